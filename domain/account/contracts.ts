@@ -1,0 +1,54 @@
+// Server actions for signing in and for looking after an account.
+import { z } from 'zod';
+import type { Contracts } from '../contract';
+import { languageSchema } from '../language';
+import { typedInput } from '../validation';
+import { addressSchema } from './address';
+import { parseBirthDate } from './birthDate';
+import { profileFormSchema } from './profile';
+import { sixDigitsSchema } from './sixDigits';
+
+const proofOfAddressSchema = z.strictObject({
+  address: addressSchema,
+  code: sixDigitsSchema,
+  pin: sixDigitsSchema.nullish(),
+});
+
+export const accountContracts = {
+  requestCode: {
+    input: z.strictObject({ address: addressSchema, language: languageSchema }),
+    output: z.object({ resendAt: z.number() }),
+  },
+  verifyCode: {
+    input: proofOfAddressSchema,
+    output: z.object({ token: z.string() }),
+  },
+  'account.checkUsername': {
+    input: profileFormSchema.pick({ username: true }),
+    output: z.null(),
+  },
+  'account.createProfile': {
+    input: profileFormSchema.extend({ birthDate: typedInput(parseBirthDate) }),
+    output: z.null(),
+  },
+  'account.updateProfile': {
+    input: profileFormSchema,
+    output: z.null(),
+  },
+  'account.addAddress': {
+    input: proofOfAddressSchema,
+    output: z.null(),
+  },
+  'account.createPin': {
+    input: z.strictObject({ pin: sixDigitsSchema }),
+    output: z.null(),
+  },
+  'account.changePin': {
+    input: z.strictObject({ pin: sixDigitsSchema, newPin: sixDigitsSchema }),
+    output: z.null(),
+  },
+  'account.setTwoFactor': {
+    input: z.strictObject({ pin: sixDigitsSchema, enabled: z.boolean() }),
+    output: z.null(),
+  },
+} satisfies Contracts;

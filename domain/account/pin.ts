@@ -1,0 +1,42 @@
+// Counting wrong PINs and locking after five.
+import { z } from 'zod';
+import { DONE, refuse, type Refusal, type Result } from '../result';
+import { hasPassed, MINUTE_MS, storedInstant, type Instant } from '../time';
+
+export const PIN_TRIES = 5;
+export const PIN_LOCK_MS = 30 * MINUTE_MS;
+
+export const guardSchema = z.object({
+  pinSalt: z.string(),
+  pinHash: z.string().nullable(),
+  wrongTries: z.int(),
+  lockedUntil: storedInstant.nullable(),
+});
+export type Guard = z.infer<typeof guardSchema>;
+export type PinTally = Pick<Guard, 'wrongTries' | 'lockedUntil'>;
+
+export function lockRefusal(lockedUntil: Instant | null, now: Instant): Refusal | null {
+  if (lockedUntil === null || hasPassed(lockedUntil, now)) return null;
+  return refuse('pin-locked', { retryAt: lockedUntil });
+}
+
+export function countPinTry(
+  { wrongTries }: PinTally,
+  isRight: boolean,
+  now: Instant,
+): { tally: PinTally; verdict: Result } {
+  if (isRight) return { tally: { wrongTries: 0, lockedUntil: null }, verdict: DONE };
+
+  const triesLeft = PIN_TRIES - wrongTries - 1;
+  if (triesLeft > 0) {
+    return {
+      tally: { wrongTries: wrongTries + 1, lockedUntil: null },
+      verdict: refuse('pin-wrong', { triesLeft }),
+    };
+  }
+  const lockedUntil = now + PIN_LOCK_MS;
+  return {
+    tally: { wrongTries: 0, lockedUntil },
+    verdict: refuse('pin-locked', { retryAt: lockedUntil }),
+  };
+}

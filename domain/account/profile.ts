@@ -1,0 +1,51 @@
+// What others see of a member: their name and username.
+import { z } from 'zod';
+import { refuse, succeed, type Result } from '../result';
+import { foldTyped, isBlank, isLongerThan, tidyLine } from '../text';
+import { typedInput } from '../validation';
+
+export const MAX_NAME_CHARACTERS = 40;
+export const MIN_USERNAME_LENGTH = 3;
+export const MAX_USERNAME_LENGTH = 24;
+const MAX_TYPED_LENGTH = 400;
+
+const STAFF_WORDS =
+  /^(admin|administrator|agent|help|moderator|official|root|security|staff|support|system|wallet)$/;
+
+export function parseDisplayName(typed: string): Result<string> {
+  if (typed.length > MAX_TYPED_LENGTH) return refuse('name-too-long');
+  const name = tidyLine(typed);
+  if (isBlank(name)) return refuse('name-empty');
+  return isLongerThan(name, MAX_NAME_CHARACTERS) ? refuse('name-too-long') : succeed(name);
+}
+
+export function parseUsername(typed: string): Result<string> {
+  if (typed.length > MAX_TYPED_LENGTH) return refuse('username-length');
+  const username = foldTyped(typed).toLowerCase().replace(/^@|@$/, '');
+  if (!/^[a-z0-9_]*$/.test(username)) return refuse('username-characters');
+  if (username.length < MIN_USERNAME_LENGTH || username.length > MAX_USERNAME_LENGTH) {
+    return refuse('username-length');
+  }
+  return succeed(username);
+}
+
+/** Names that could pass for Istikan's own, with or without digits and underscores. */
+export function isReservedUsername(username: string): boolean {
+  const letters = username.replace(/[\d_]/g, '');
+  return STAFF_WORDS.test(letters) || letters.includes('istikan');
+}
+
+export const profileFormSchema = z.strictObject({
+  displayName: typedInput(parseDisplayName),
+  username: typedInput(parseUsername),
+});
+
+export const profileSchema = z.object({
+  displayName: z.string(),
+  username: z.string(),
+  isAgent: z.boolean(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const personSchema = profileSchema.extend({ id: z.string() });
+export type Person = z.infer<typeof personSchema>;

@@ -1,0 +1,40 @@
+// Every server action. The part of a name before the dot is the callable that serves it.
+import type { z } from 'zod';
+import { accountContracts } from './account/contracts';
+import { chatContracts } from './chats/contracts';
+import { peopleContracts } from './people/contracts';
+import type { Result } from './result';
+import type { Instant } from './time';
+import { walletContracts } from './wallet/contracts';
+
+/** Doha, the nearest open region to Iraq. */
+export const REGION = 'me-central1';
+
+export const contracts = {
+  ...accountContracts,
+  ...chatContracts,
+  ...peopleContracts,
+  ...walletContracts,
+};
+
+export type ActionName = keyof typeof contracts;
+export type ActionInput<Name extends ActionName> = z.input<(typeof contracts)[Name]['input']>;
+export type ParsedInput<Name extends ActionName> = z.output<(typeof contracts)[Name]['input']>;
+export type ActionOutput<Name extends ActionName> = z.output<(typeof contracts)[Name]['output']>;
+
+export const ACTION_NAMES = Object.keys(contracts) as ActionName[];
+
+export interface ActionRequest {
+  action: ActionName;
+  input: unknown;
+}
+
+export interface ActionReply<Value = unknown> {
+  result: Result<Value>;
+  /** Lets the app correct its own clock. */
+  serverNow: Instant;
+}
+
+export function callableOf(action: ActionName): string {
+  return action.replace(/\..*/, '');
+}

@@ -1,0 +1,5 @@
+// Ids become path segments, so their alphabet is closed.
+import { z } from 'zod';
+
+/** No underscore: it joins two user ids into the id of their chat. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);

@@ -1,0 +1,35 @@
+// Iraqi mobile numbers, however they were typed or pasted.
+import { refuse, succeed, type Result } from '../result';
+import { foldTyped } from '../text';
+
+export const IRAQ_CALLING_CODE = '+964';
+
+const MAX_TYPED_LENGTH = 64;
+const NATIONAL_DIGITS = 10;
+// One country needs one pattern, not 150 KB of metadata. A test holds it to libphonenumber's.
+const MOBILE_PREFIX = /^7[3-9]/;
+const PUNCTUATION = /[\s().\u2010-\u2015\u2212-]/g;
+
+/** Returns the number in E.164 form. */
+export function parseMobileNumber(typed: string): Result<string> {
+  if (typed.length > MAX_TYPED_LENGTH) return refuse('phone-too-long');
+  const compact = foldTyped(typed)
+    .replace(/^tel:/i, '')
+    .replace(PUNCTUATION, '')
+    // People type the plus last so that it shows on the left of a right-to-left field.
+    .replace(/^(\d+)\+$/, '+$1');
+  if (!compact) return refuse('phone-empty');
+  if (!/^\+?\d+$/.test(compact)) return refuse('phone-invalid');
+  if (/^(\+|00)(?!964)/.test(compact)) return refuse('phone-not-iraqi');
+
+  const national = compact.replace(/^(\+|00)?964/, '').replace(/^0/, '');
+  if (national.length > 1 && !MOBILE_PREFIX.test(national)) return refuse('phone-not-mobile');
+  if (national.length < NATIONAL_DIGITS) return refuse('phone-too-short');
+  if (national.length > NATIONAL_DIGITS) return refuse('phone-too-long');
+  return succeed(IRAQ_CALLING_CODE + national);
+}
+
+/** `+9647700000123` as `+964`, `770`, `000`, `0123`. */
+export function groupsOfNumber(e164: string): string[] {
+  return [e164.slice(0, 4), e164.slice(4, 7), e164.slice(7, 10), e164.slice(10)];
+}

@@ -1,0 +1,52 @@
+// "May A reach B": the one rule behind messages, money and every other approach.
+// firestore.rules states it again for direct writes; one table of cases tests both.
+import { z } from 'zod';
+import { DONE, refuse, type Result } from '../result';
+
+export const audienceSchema = z.enum(['everyone', 'contacts', 'nobody']);
+export type Audience = z.infer<typeof audienceSchema>;
+
+export const privacySchema = z.object({
+  whoCanMessage: audienceSchema,
+  whoCanCall: audienceSchema,
+  whoCanAddToGroups: audienceSchema,
+  whoCanComment: audienceSchema,
+  whoCanTag: audienceSchema,
+  whoCanPay: audienceSchema,
+});
+export type Privacy = z.infer<typeof privacySchema>;
+
+/** What one member has decided about another. */
+export const edgeSchema = z.object({
+  isContact: z.boolean().default(false),
+  isBlocked: z.boolean().default(false),
+});
+export type Edge = z.infer<typeof edgeSchema>;
+
+export const NO_EDGE: Edge = edgeSchema.parse({});
+
+export function defaultPrivacy(isMinor: boolean): Privacy {
+  const audience = isMinor ? 'contacts' : 'everyone';
+  return {
+    whoCanMessage: audience,
+    whoCanCall: audience,
+    whoCanAddToGroups: audience,
+    whoCanComment: audience,
+    whoCanTag: audience,
+    whoCanPay: audience,
+  };
+}
+
+export interface Approach {
+  sendersEdge: Edge;
+  recipientsEdge: Edge;
+  audience: Audience;
+}
+
+/** Being blocked reads the same as a privacy setting, so a refusal never reveals a block. */
+export function mayReach({ sendersEdge, recipientsEdge, audience }: Approach): Result {
+  if (sendersEdge.isBlocked) return refuse('you-blocked');
+  const isWelcome =
+    audience === 'everyone' || (audience === 'contacts' && recipientsEdge.isContact);
+  return isWelcome && !recipientsEdge.isBlocked ? DONE : refuse('cannot-reach');
+}

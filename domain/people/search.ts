@@ -1,0 +1,28 @@
+// Matching that forgives the spellings and keyboards of Arabic and Sorani.
+import { foldTyped } from '../text';
+
+const LOOK_ALIKES: readonly [RegExp, string][] = [
+  [/[ٱٲٳ]/g, 'ا'],
+  [/[ىیێېے]/g, 'ي'],
+  [/[ةەھہ]/g, 'ه'],
+  [/[کڪ]/g, 'ك'],
+  [/[ۆۇۊ]/g, 'و'],
+  [/ڵ/g, 'ل'],
+  [/ڕ/g, 'ر'],
+];
+
+/** Lossy: for search only, never for display or identity. */
+export function foldForSearch(text: string): string {
+  const bare = foldTyped(text)
+    .toLowerCase()
+    // Sorani opens a word's first vowel with a hamza seat, where Arabic writes an alef.
+    .replace(/(^|\s)ئ[اە]?/g, '$1ا')
+    .normalize('NFD')
+    .replace(/[\p{M}\s\u0640]/gu, '');
+  return LOOK_ALIKES.reduce((folded, [letters, plain]) => folded.replace(letters, plain), bare);
+}
+
+export function matchesSearch(query: string, text: string): boolean {
+  const wanted = foldForSearch(query).replace(/^@/, '');
+  return wanted !== '' && foldForSearch(text).includes(wanted);
+}

@@ -1,0 +1,28 @@
+// Every reason for saying no. The server returns the code and the app words it.
+import { z } from 'zod';
+import { ACCOUNT_REFUSALS } from './account/refusals';
+import { CHAT_REFUSALS } from './chats/refusals';
+import { PEOPLE_REFUSALS } from './people/refusals';
+import { WALLET_REFUSALS } from './wallet/refusals';
+
+const COMMON_REFUSALS = [
+  'invalid-request',
+  'not-allowed',
+  'offline',
+  'profile-required',
+  'signed-out',
+  'storage-full',
+  'suspended',
+  'too-many-requests',
+  'unreachable',
+] as const;
+
+export const refusalCodeSchema = z.enum([
+  ...COMMON_REFUSALS,
+  ...ACCOUNT_REFUSALS,
+  ...CHAT_REFUSALS,
+  ...PEOPLE_REFUSALS,
+  ...WALLET_REFUSALS,
+]);
+
+export type RefusalCode = z.infer<typeof refusalCodeSchema>;

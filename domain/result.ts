@@ -1,0 +1,34 @@
+// Refusals are values. Only bugs throw.
+import type { RefusalCode } from './refusals';
+import type { Instant } from './time';
+
+export interface Success<Value> {
+  ok: true;
+  value: Value;
+}
+
+export interface RefusalDetails {
+  retryAt?: Instant;
+  triesLeft?: number;
+  amountIqd?: number;
+}
+
+export interface Refusal<Reason extends RefusalCode = RefusalCode> extends RefusalDetails {
+  ok: false;
+  reason: Reason;
+}
+
+export type Result<Value = null> = Success<Value> | Refusal;
+
+export const DONE: Success<null> = { ok: true, value: null };
+
+export function succeed<Value>(value: Value): Success<Value> {
+  return { ok: true, value };
+}
+
+export function refuse<Reason extends RefusalCode>(
+  reason: Reason,
+  details: RefusalDetails = {},
+): Refusal<Reason> {
+  return { ok: false, reason, ...details };
+}

@@ -1,0 +1,39 @@
+// Ledger entries: a balance is always the sum of its own.
+import { z } from 'zod';
+import { paths } from '../paths';
+import { storedInstant } from '../time';
+
+/** Something that holds dinars: a member's wallet or an agent's float. */
+export interface Purse {
+  kind: 'wallet' | 'float';
+  ownerId: string;
+}
+
+export function pursePath({ kind, ownerId }: Purse): string {
+  return paths[kind](ownerId);
+}
+
+export const floatSchema = z.object({ floatIqd: z.int() });
+
+export const entryTypeSchema = z.enum(['topup', 'transferIn', 'transferOut', 'floatFunding']);
+export type EntryType = z.infer<typeof entryTypeSchema>;
+
+export const ledgerEntrySchema = z.object({
+  /** Shared by all the entries of one movement, and the id of each. */
+  refId: z.string(),
+  walletUserId: z.string(),
+  type: entryTypeSchema,
+  /** Negative for money out. */
+  amountIqd: z.int(),
+  /** The other member, or the agent of a top-up. */
+  counterpartyId: z.string().nullable(),
+  note: z.string(),
+  idempotencyKey: z.string(),
+  createdAt: storedInstant,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+/** The part of a reference that people read out to each other. */
+export function shortReference(refId: string): string {
+  return refId.slice(0, 13).toUpperCase();
+}
