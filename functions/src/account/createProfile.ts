@@ -1,0 +1,34 @@
+// Completes a new account with a name, a username and a birth date.
+import { checkAge, isMinor } from '@domain/account/birthDate';
+import type { Profile } from '@domain/account/profile';
+import { paths } from '@domain/paths';
+import { defaultPrivacy } from '@domain/people/reach';
+import { DONE } from '@domain/result';
+import { commitOptimistically } from '../platform/commit';
+import { readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { mayTakeUsername } from './usernames';
+
+export const createProfile: Handler<'account.createProfile'> = {
+  allowance: perHour(60),
+  allowsNoProfile: true,
+  async run({ db, now }, { userId }, { displayName, username, birthDate }) {
+    const age = checkAge(birthDate, now());
+    if (!age.ok) return age;
+
+    return commitOptimistically(db, async (writes) => {
+      const [profile, index] = await readAll(db, paths.profile(userId), paths.username(username));
+      // A repeat changes nothing, so the birth date is given once.
+      if (profile.exists) return DONE;
+      const available = mayTakeUsername(userId, username, index);
+      if (!available.ok) return available;
+
+      writes.create(index.ref, { userId });
+      writes.create(profile.ref, { displayName, username, isAgent: false } satisfies Profile);
+      writes.create(db.doc(paths.settings(userId)), defaultPrivacy(isMinor(birthDate, now())));
+      writes.update(db.doc(paths.account(userId)), { birthDate });
+      return DONE;
+    });
+  },
+};

@@ -1,0 +1,81 @@
+// The one judge of PINs, for sign-in, settings and money.
+import { randomBytes, scrypt } from 'node:crypto';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { countPinTry, guardSchema, lockRefusal, type Guard } from '@domain/account/pin';
+import { paths } from '@domain/paths';
+import { refuse, type Result } from '@domain/result';
+import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
+import { isSameDigest, pepperedDigest } from '../platform/digest';
+import { readAll } from '../platform/documents';
+import type { Server } from '../platform/server';
+
+// Stored hashes depend on these: changing one needs a migration.
+const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 1, maxmem: 64 * 1024 * 1024 };
+const HASH_BYTES = 32;
+
+export function newGuard(): Guard {
+  return {
+    pinSalt: randomBytes(16).toString('hex'),
+    pinHash: null,
+    wrongTries: 0,
+    lockedUntil: null,
+  };
+}
+
+/** A million PINs fall to any hash, so the pepper keeps a stolen database from being tried. */
+export function hashPin(pepper: string, salt: string, pin: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    scrypt(pepperedDigest(pepper, `pin:${pin}`), salt, HASH_BYTES, SCRYPT_COST, (error, hash) =>
+      error ? reject(error) : resolve(hash.toString('hex')),
+    );
+  });
+}
+
+/** Slow by design: call it before a transaction, never inside one. */
+export async function hashPinOf(server: Server, userId: string, pin: string): Promise<string> {
+  const [snapshot] = await readAll(server.db, paths.guard(userId));
+  return hashPin(server.pepper, guardSchema.parse(snapshot.data()).pinSalt, pin);
+}
+
+/**
+ * Every verdict comes with a write to the guard as it was read. So guesses sent at once are
+ * counted one by one, and of two debits planned from one balance only one commits.
+ */
+export function judgePin(
+  { db, now }: Server,
+  writes: Writes,
+  guardSnapshot: DocumentSnapshot,
+  pinHash: string,
+): Result {
+  const guard = guardSchema.parse(guardSnapshot.data());
+  if (guard.pinHash === null) return refuse('pin-not-set');
+  const locked = lockRefusal(guard.lockedUntil, now());
+  if (locked) return locked;
+
+  const { tally, verdict } = countPinTry(guard, isSameDigest(guard.pinHash, pinHash), now());
+  const judged = guardSchema.encode({ ...guard, ...tally });
+  // A write that changes nothing keeps its update time, and would let a rival commit too.
+  const revision = FieldValue.increment(1);
+  writes.update(guardSnapshot.ref, { ...judged, revision }, unchangedSince(guardSnapshot));
+  if (tally.lockedUntil !== guard.lockedUntil) {
+    writes.update(db.doc(paths.account(guardSnapshot.id)), { pinLockedUntil: judged.lockedUntil });
+  }
+  return verdict;
+}
+
+/** Judges the PIN and, if it is right, commits the writes of `whenRight` with the verdict. */
+export async function requirePin(
+  server: Server,
+  userId: string,
+  pin: string | null | undefined,
+  whenRight?: (writes: Writes) => void,
+): Promise<Result> {
+  if (!pin) return refuse('pin-required');
+  const pinHash = await hashPinOf(server, userId, pin);
+  return commitOptimistically(server.db, async (writes) => {
+    const [guard] = await readAll(server.db, paths.guard(userId));
+    const verdict = judgePin(server, writes, guard, pinHash);
+    if (verdict.ok) whenRight?.(writes);
+    return verdict;
+  });
+}

@@ -1,0 +1,49 @@
+// Sends a one-time code. It never looks for an account, so its reply cannot reveal one.
+import { once } from 'es-toolkit';
+import { logger } from 'firebase-functions';
+import type { Address } from '@domain/account/address';
+import { CODES_PER_ADDRESS_PER_HOUR, CODES_PER_IP_PER_HOUR } from '@domain/account/code';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
+import type { PublicHandler } from '../platform/handler';
+import { perDay, perHour, spendAllowance, type Allowance } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
+import { addressKey } from './addresses';
+import { issueCode, withdrawCode } from './codes';
+import { wordCode } from './codeWording';
+
+// In order, so that one noisy caller cannot use up the day's SMS for everyone.
+async function spendAllowances(server: Server, address: Address, ip: string): Promise<Result> {
+  const allowances: [string, Allowance][] = [
+    [`codes-from:${ip}`, perHour(CODES_PER_IP_PER_HOUR)],
+    [`codes-to:${addressKey(address)}`, perHour(CODES_PER_ADDRESS_PER_HOUR)],
+  ];
+  if (address.kind === 'phone' && server.sms) allowances.push(['sms', perDay(server.sms.dailyCap)]);
+
+  for (const [subject, allowance] of allowances) {
+    const spent = await spendAllowance(server, subject, allowance);
+    if (!spent.ok) return spent;
+  }
+  return DONE;
+}
+
+export const requestCode: PublicHandler<'requestCode'> = {
+  isPublic: true,
+  async run(server, { ip }, { address, language }) {
+    const sender = address.kind === 'phone' ? server.sms?.sender : server.mail;
+    if (!sender) return refuse(address.kind === 'phone' ? 'sms-unavailable' : 'mail-unavailable');
+
+    const mayIssue = once(() => spendAllowances(server, address, ip));
+    const issued = await issueCode(server, address, mayIssue);
+    if (!issued.ok) return issued;
+
+    try {
+      await sender.send({ to: address.value, ...wordCode(issued.value.code, language) });
+    } catch (error) {
+      const cause = String(error).replaceAll(address.value, '[address]');
+      logger.error('A code could not be delivered', { kind: address.kind, cause });
+      await withdrawCode(server, address);
+      return refuse('code-undelivered');
+    }
+    return succeed({ resendAt: issued.value.resendAt });
+  },
+};

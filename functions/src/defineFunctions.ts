@@ -1,0 +1,47 @@
+// The deployed functions: a callable for each area, and the schedule. Both entries export these.
+import { once } from 'es-toolkit';
+import { onInit, type GlobalOptions } from 'firebase-functions';
+import { onCall, type CallableRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { ACTION_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
+import { refuse } from '@domain/result';
+import { handlers } from './handlers';
+import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
+import { passGate, requestSchema } from './platform/gate';
+import type { Visitor } from './platform/handler';
+import type { Server } from './platform/server';
+
+function visitorOf({ auth, rawRequest }: CallableRequest<unknown>): Visitor {
+  // A client can forge the start of this header. Google's front end appends the true address.
+  const forwardedFor = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return { userId: auth?.uid ?? null, ip: forwardedFor ?? 'direct' };
+}
+
+export function defineFunctions(
+  buildServer: () => Server,
+  secrets: GlobalOptions['secrets'] = [],
+): Record<string, unknown> {
+  const getServer = once(buildServer);
+  // Secrets cannot be read while the CLI lists the functions, only once an instance starts.
+  onInit(getServer);
+  const options = { region: REGION, memory: '512MiB', secrets } satisfies GlobalOptions;
+
+  async function answer(callable: string, call: CallableRequest<unknown>): Promise<ActionReply> {
+    const server = getServer();
+    const request = requestSchema.safeParse(call.data).data;
+    const result =
+      request && callableOf(request.action) === callable
+        ? await passGate(server, handlers, visitorOf(call), request)
+        : refuse('invalid-request');
+    return { result, serverNow: server.now() };
+  }
+
+  const callables = [...new Set(ACTION_NAMES.map(callableOf))].map(
+    (name) => [name, onCall(options, (call) => answer(name, call))] as const,
+  );
+  const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;
+  return {
+    ...Object.fromEntries(callables),
+    sweep: onSchedule({ ...options, schedule, timeoutSeconds: 280 }, () => runJobs(getServer())),
+  };
+}

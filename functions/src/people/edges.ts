@@ -1,0 +1,32 @@
+// Writes what one member has decided about another. An edge is never deleted, so that the
+// owner's other devices learn of the change.
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import type { Edge } from '@domain/people/reach';
+import { DONE, refuse, type Result } from '@domain/result';
+import { commitOptimistically, type Writes } from '../platform/commit';
+import { readAll } from '../platform/documents';
+
+interface EdgeChange extends Partial<Edge> {
+  ownerId: string;
+  otherId: string;
+}
+
+export function writeEdge(db: Firestore, writes: Writes, change: EdgeChange): void {
+  const { ownerId, ...fields } = change;
+  writes.set(
+    db.doc(paths.edge(ownerId, change.otherId)),
+    { ...fields, updatedAt: FieldValue.serverTimestamp() },
+    { merge: true },
+  );
+}
+
+export async function changeEdge(db: Firestore, change: EdgeChange): Promise<Result> {
+  if (change.ownerId === change.otherId) return refuse('yourself');
+  return commitOptimistically(db, async (writes) => {
+    const [other] = await readAll(db, paths.profile(change.otherId));
+    if (!other.exists) return refuse('person-not-found');
+    writeEdge(db, writes, change);
+    return DONE;
+  });
+}

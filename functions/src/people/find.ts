@@ -1,0 +1,17 @@
+// Finds one person by their exact username or mobile number.
+import { paths } from '@domain/paths';
+import { refuse, succeed } from '@domain/result';
+import { addressPath } from '../account/addresses';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { lookUpPeople } from './directory';
+
+export const find: Handler<'people.find'> = {
+  allowance: perHour(300),
+  async run({ db }, { userId }, { query: { by, value } }) {
+    const index = by === 'phone' ? addressPath({ kind: 'phone', value }) : paths.username(value);
+    const [person] = await lookUpPeople(db, [index]);
+    if (!person) return refuse('person-not-found');
+    return person.id === userId ? refuse('yourself') : succeed(person);
+  },
+};

@@ -1,0 +1,47 @@
+// The one door to every action: parse, authenticate, limit, check standing, then run.
+import { z } from 'zod';
+import { accountSchema, hasProfile, isSuspended } from '@domain/account/account';
+import { ACTION_NAMES, contracts, type ActionName, type ParsedInput } from '@domain/api';
+import { paths } from '@domain/paths';
+import { refuse, succeed, type Result } from '@domain/result';
+import { validate } from '@domain/validation';
+import { readOne } from './documents';
+import type { Caller, Handler, Handlers, Visitor } from './handler';
+import { spendAllowance } from './rateLimit';
+import type { Server } from './server';
+
+export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), input: z.unknown() });
+
+async function admit(
+  server: Server,
+  userId: string | null,
+  action: ActionName,
+  needs: Omit<Handler<ActionName>, 'run'>,
+): Promise<Result<Caller>> {
+  if (!userId) return refuse('signed-out');
+  const [account, allowance] = await Promise.all([
+    readOne(server.db, paths.account(userId), accountSchema),
+    spendAllowance(server, `${action}:${userId}`, needs.allowance),
+  ]);
+  if (!account) return refuse('signed-out');
+  if (!allowance.ok) return allowance;
+  if (!needs.allowsNoProfile && !hasProfile(account)) return refuse('profile-required');
+  if (!needs.allowsSuspended && isSuspended(account, server.now())) return refuse('suspended');
+  if (needs.role && account.role !== needs.role) return refuse('not-allowed');
+  return succeed({ userId, account });
+}
+
+export async function passGate<Name extends ActionName>(
+  server: Server,
+  handlers: Handlers,
+  visitor: Visitor,
+  { action, input }: { action: Name; input: unknown },
+): Promise<Result<unknown>> {
+  const parsed = validate<unknown>(contracts[action].input, input) as Result<ParsedInput<Name>>;
+  if (!parsed.ok) return parsed;
+
+  const handler: Handlers[Name] = handlers[action];
+  if (handler.isPublic) return handler.run(server, visitor, parsed.value);
+  const caller = await admit(server, visitor.userId, action, handler);
+  return caller.ok ? handler.run(server, caller.value, parsed.value) : caller;
+}

@@ -1,0 +1,37 @@
+// Fixed-window allowances.
+import { FieldValue } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import { DONE, refuse, type Result } from '@domain/result';
+import { DAY_MS, HOUR_MS } from '@domain/time';
+import { digest } from './digest';
+import type { Server } from './server';
+
+export interface Allowance {
+  max: number;
+  windowMs: number;
+}
+
+export function perHour(max: number): Allowance {
+  return { max, windowMs: HOUR_MS };
+}
+
+export function perDay(max: number): Allowance {
+  return { max, windowMs: DAY_MS };
+}
+
+/** Counts before it reads, so a burst can be refused early but never slips past. */
+export async function spendAllowance(
+  { db, now }: Server,
+  subject: string,
+  { max, windowMs }: Allowance,
+  cost = 1,
+): Promise<Result> {
+  const windowEndsAt = (Math.floor(now() / windowMs) + 1) * windowMs;
+  const counter = db.doc(paths.rateLimit(digest(`${subject}:${windowEndsAt}`)));
+  await counter.set(
+    { spent: FieldValue.increment(cost), expiresAt: new Date(windowEndsAt) },
+    { merge: true },
+  );
+  const spent = Number((await counter.get()).get('spent'));
+  return spent > max ? refuse('too-many-requests', { retryAt: windowEndsAt }) : DONE;
+}

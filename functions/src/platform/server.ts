@@ -1,0 +1,30 @@
+// Everything that a handler may use. Each entry builds one.
+import { initializeApp, type App } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { Instant } from '@domain/time';
+
+export interface SmsSender {
+  send(sms: { to: string; text: string }): Promise<void>;
+}
+
+export interface MailSender {
+  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+/** What the operator's settings decide. A null service is reported as unavailable. */
+export interface Facilities {
+  pepper: string;
+  mail: MailSender | null;
+  sms: { sender: SmsSender; dailyCap: number } | null;
+}
+
+export interface Server extends Facilities {
+  auth: Auth;
+  db: Firestore;
+  now(): Instant;
+}
+
+export function createServer(facilities: Facilities, app: App = initializeApp()): Server {
+  return { ...facilities, auth: getAuth(app), db: getFirestore(app), now: Date.now };
+}

@@ -1,0 +1,29 @@
+// Paging for scheduled jobs, whose cost must follow what is due rather than what is stored.
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { unchangedSince } from './commit';
+import type { Server } from './server';
+
+const PAGE_SIZE = 300;
+// What is left over waits for the next run.
+const MAX_PAGES = 200;
+
+export async function forEachPage(
+  query: Query,
+  visit: (page: QueryDocumentSnapshot[]) => Promise<unknown>,
+): Promise<void> {
+  let remaining = query;
+  for (let pages = 0; pages < MAX_PAGES; pages += 1) {
+    const { docs } = await remaining.limit(PAGE_SIZE).get();
+    if (docs.length > 0) await visit(docs);
+    if (docs.length < PAGE_SIZE) return;
+    remaining = query.startAfter(docs.at(-1));
+  }
+}
+
+export function deleteExpired({ db, now }: Server, collection: string): Promise<void> {
+  const due = db.collection(collection).where('expiresAt', '<=', new Date(now()));
+  // A document renewed since it was read fails its precondition, and rightly stays.
+  return forEachPage(due, (page) =>
+    Promise.allSettled(page.map((expired) => expired.ref.delete(unchangedSince(expired)))),
+  );
+}
