@@ -38,3 +38,5 @@ export interface ActionReply<Value = unknown> {
 export function callableOf(action: ActionName): string {
   return action.replace(/\..*/, '');
 }
+
+export const CALLABLE_NAMES = [...new Set(ACTION_NAMES.map(callableOf))];

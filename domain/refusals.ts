@@ -14,6 +14,7 @@ const COMMON_REFUSALS = [
   'storage-full',
   'suspended',
   'too-many-requests',
+  'unexpected',
   'unreachable',
 ] as const;
 

@@ -39,6 +39,7 @@ export const profileFormSchema = z.strictObject({
   displayName: typedInput(parseDisplayName),
   username: typedInput(parseUsername),
 });
+export type ProfileForm = z.infer<typeof profileFormSchema>;
 
 export const profileSchema = z.object({
   displayName: z.string(),

@@ -33,3 +33,10 @@ export function parseMobileNumber(typed: string): Result<string> {
 export function groupsOfNumber(e164: string): string[] {
   return [e164.slice(0, 4), e164.slice(4, 7), e164.slice(7, 10), e164.slice(10)];
 }
+
+/** For a field that already shows +964: a whole pasted number loses its own calling code. */
+export function withoutCallingCode(typed: string): string {
+  const number = parseMobileNumber(typed);
+  const hasCallingCode = /^0*964/.test(foldTyped(typed).replace(/\D/g, ''));
+  return number.ok && hasCallingCode ? number.value.slice(IRAQ_CALLING_CODE.length) : typed;
+}

@@ -1,4 +1,5 @@
 // Matching that forgives the spellings and keyboards of Arabic and Sorani.
+import type { Profile } from '../account/profile';
 import { foldTyped } from '../text';
 
 const LOOK_ALIKES: readonly [RegExp, string][] = [
@@ -25,4 +26,8 @@ export function foldForSearch(text: string): string {
 export function matchesSearch(query: string, text: string): boolean {
   const wanted = foldForSearch(query).replace(/^@/, '');
   return wanted !== '' && foldForSearch(text).includes(wanted);
+}
+
+export function matchesPerson(query: string, { displayName, username }: Profile): boolean {
+  return matchesSearch(query, displayName) || matchesSearch(query, username);
 }

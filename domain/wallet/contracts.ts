@@ -14,13 +14,16 @@ export const authorisationSchema = z.strictObject({
   pin: sixDigitsSchema,
 });
 
+const transferSchema = z.strictObject({
+  payeeId: idSchema,
+  amountIqd: z.number(),
+  note: typedInput(parseNote),
+});
+export type TransferDetails = z.infer<typeof transferSchema>;
+
 export const walletContracts = {
   'wallet.transfer': {
-    input: authorisationSchema.extend({
-      payeeId: idSchema,
-      amountIqd: z.number(),
-      note: typedInput(parseNote),
-    }),
+    input: authorisationSchema.extend(transferSchema.shape),
     output: ledgerEntrySchema,
   },
   'wallet.settle': {

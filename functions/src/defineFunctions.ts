@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import { onInit, type GlobalOptions } from 'firebase-functions';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { ACTION_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
+import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
 import { refuse } from '@domain/result';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
@@ -36,7 +36,7 @@ export function defineFunctions(
     return { result, serverNow: server.now() };
   }
 
-  const callables = [...new Set(ACTION_NAMES.map(callableOf))].map(
+  const callables = CALLABLE_NAMES.map(
     (name) => [name, onCall(options, (call) => answer(name, call))] as const,
   );
   const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;

@@ -1,0 +1,57 @@
+// A screen above the tabs: a way back, a title and a hairline.
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { useLocale } from '@/i18n/locale';
+import { IconButton } from './ui/IconButton';
+import { Page } from './ui/Page';
+import { Text } from './ui/Text';
+
+interface Props extends PropsWithChildren {
+  /** Words are centred. Anything else fills the bar. */
+  title: ReactNode;
+}
+
+export function SubPage({ title, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  return (
+    <Page>
+      <View style={styles.bar}>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        {typeof title === 'string' ? (
+          <Text
+            variant="barTitle"
+            align="center"
+            role="heading"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 58,
+    paddingHorizontal: SPACE.tight,
+    borderBottomWidth: 1,
+    borderBottomColor: INK.accentLine,
+  },
+  title: { flex: 1, marginEnd: MIN_TARGET },
+});

@@ -1,0 +1,14 @@
+// A member's avatar, before and after their profile is known.
+import type { ReactNode } from 'react';
+import type { Profile } from '@domain/account/profile';
+import { Avatar } from '../ui/Avatar';
+
+interface Props {
+  userId: string;
+  profile: Profile | undefined;
+  size: number;
+}
+
+export function PersonAvatar({ userId, profile, size }: Props): ReactNode {
+  return <Avatar id={userId} name={profile?.displayName} size={size} />;
+}

@@ -1,0 +1,25 @@
+// A person in a list.
+import type { ReactNode } from 'react';
+import type { Person } from '@domain/account/profile';
+import { handleOf, isolate } from '@/i18n/bidi';
+import { RowCard, type RowCardProps } from '../ui/RowCard';
+import { Text } from '../ui/Text';
+import { PersonAvatar } from './PersonAvatar';
+import { PersonName } from './PersonName';
+
+interface Props extends Omit<RowCardProps, 'leading'> {
+  person: Person;
+  detail?: string;
+}
+
+export function PersonRow({ person, detail, ...row }: Props): ReactNode {
+  return (
+    <RowCard {...row} leading={<PersonAvatar userId={person.id} profile={person} size={44} />}>
+      <PersonName person={person} />
+      <Text variant="subtitle" tone="secondary" numberOfLines={1}>
+        {handleOf(person.username)}
+        {detail ? ` · ${isolate(detail)}` : null}
+      </Text>
+    </RowCard>
+  );
+}

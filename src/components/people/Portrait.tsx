@@ -1,0 +1,35 @@
+// A person shown large and whole: avatar, full name and username.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Person } from '@domain/account/profile';
+import { SPACE } from '@/config/metrics';
+import { handleOf } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+import { Text } from '../ui/Text';
+import { PersonAvatar } from './PersonAvatar';
+
+export function Portrait({ person, size }: { person: Person; size: number }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <View>
+      <View style={styles.avatar}>
+        <PersonAvatar userId={person.id} profile={person} size={size} />
+      </View>
+      <Text variant="cardTitle" align="center">
+        {person.displayName}
+      </Text>
+      <Text tone="secondary" align="center" selectable>
+        {handleOf(person.username)}
+      </Text>
+      {person.isAgent && (
+        <Text variant="label" tone="link" align="center">
+          {t('people.agent')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignSelf: 'center', marginBottom: SPACE.snug },
+});

@@ -1,0 +1,41 @@
+// A round avatar with initials, in a colour picked from the id.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { bucketOf } from '@/utils/bucketOf';
+import { initialsOf } from '@/utils/initialsOf';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  id: string;
+  name: string | undefined;
+  size: number;
+}
+
+export function Avatar({ id, name = '', size }: Props): ReactNode {
+  const backgroundColor = INK.avatars[bucketOf(id, INK.avatars.length)];
+  const initials = initialsOf(name);
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      {initials ? (
+        <Text
+          variant="title"
+          tone="onBlue"
+          align="center"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.7 }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} tone="onBlue" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: CORNER.round, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+// A recycled list of cards, for anything that can grow long.
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/config/metrics';
+
+// New rows arrive at the top, where they should be seen rather than scrolled past.
+const FOLLOW_THE_TOP = { disabled: true };
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
+  gap: { height: SPACE.betweenRows },
+});

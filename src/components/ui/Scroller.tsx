@@ -1,0 +1,27 @@
+// A short scrolling column: a form, or a few rows.
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '@/config/metrics';
+
+interface Props extends PropsWithChildren {
+  layout: 'rows' | 'form' | 'centred';
+}
+
+export function Scroller({ layout, children }: Props): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { padding: SPACE.listGutter, gap: SPACE.betweenRows },
+  form: { padding: SPACE.formGutter, gap: SPACE.listGutter },
+  centred: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACE.formGutter,
+    gap: SPACE.listGutter,
+  },
+});

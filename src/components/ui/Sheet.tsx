@@ -1,0 +1,58 @@
+// A sheet at the foot of the screen. It is open for as long as it is mounted.
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { useLocale } from '@/i18n/locale';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  layout?: 'rows' | 'form';
+  onClose(): void;
+}
+
+export function Sheet({ title, layout = 'rows', onClose, children }: Props): ReactNode {
+  const { t } = useLocale();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} placement="flex-end" onClose={onClose}>
+      <Backdrop style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <Text variant="barTitle" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <Scroller layout={layout}>{children}</Scroller>
+      </Backdrop>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.snug,
+    borderRadius: CORNER.round,
+    backgroundColor: INK.accent,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -SPACE.snug,
+    paddingStart: SPACE.formGutter,
+    paddingEnd: SPACE.snug,
+    zIndex: 1,
+  },
+  title: { flex: 1 },
+});

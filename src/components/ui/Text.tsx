@@ -1,0 +1,42 @@
+// All text in the app: a size from the type scale, a tone from the palette, and an edge.
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import type { Direction } from '@domain/text';
+import type { Tone } from '@/config/palette';
+import { usePalette } from '@/config/paletteContext';
+import { TYPE_SCALE, type TextVariant } from '@/config/typography';
+import { useLocale } from '@/i18n/locale';
+
+type Alignment = 'start' | 'end' | 'center';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: Alignment;
+}
+
+// Phones mirror `left` and `right` in a right-to-left layout. Browsers take them literally.
+function sideOf(align: Alignment, direction: Direction): 'left' | 'right' | 'center' {
+  if (align === 'center') return align;
+  const startsOnRight = direction === 'rtl' && Platform.OS === 'web';
+  return (align === 'start') === startsOnRight ? 'right' : 'left';
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align = 'start',
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = usePalette().tones[tone];
+  const side = sideOf(align, useLocale().direction);
+  return <NativeText {...rest} style={[styles[variant], styles[side], { color }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  ...TYPE_SCALE,
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,76 @@
+// A short message at the top of the screen. It leaves by itself, or when swiped up.
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, SPACE } from '@/config/metrics';
+import { SHADOWS } from '@/config/palette';
+import type { IconName } from '@/types/icon';
+import { Backdrop } from './Backdrop';
+import { Disc } from './Disc';
+import { Glass } from './Glass';
+import { Text } from './Text';
+
+const SHOWN_FOR_MS = 4000;
+const SWIPE_DISTANCE = 16;
+const HIDDEN_OFFSET = -120;
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body?: string;
+  onDismiss(): void;
+}
+
+export function Toast({ icon, title, body, onDismiss }: Props): ReactNode {
+  const top = useSafeAreaInsets().top + SPACE.snug;
+  const [translateY] = useState(() => new Animated.Value(HIDDEN_OFFSET));
+
+  useEffect(() => {
+    Animated.spring(translateY, { toValue: 0, bounciness: 4, useNativeDriver: false }).start();
+    const timer = setTimeout(onDismiss, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [title, body, translateY, onDismiss]);
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        // A tap dismisses it too, since it lies over the back button.
+        onPanResponderRelease: (_, { dy }) => dy < SWIPE_DISTANCE && onDismiss(),
+      }),
+    [onDismiss],
+  );
+
+  return (
+    <Animated.View {...panHandlers} style={[styles.frame, { top, transform: [{ translateY }] }]}>
+      <Backdrop style={styles.backdrop}>
+        <Glass role="status" aria-live="polite" style={styles.toast}>
+          <Disc icon={icon} size={40} isBlue />
+          <View style={styles.words}>
+            <Text variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {body !== undefined && (
+              <Text variant="subtitle" tone="secondary" numberOfLines={2}>
+                {body}
+              </Text>
+            )}
+          </View>
+        </Glass>
+      </Backdrop>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', start: SPACE.listGutter, end: SPACE.listGutter },
+  backdrop: { borderRadius: CORNER.card, boxShadow: SHADOWS.glow },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.besideAvatar,
+    padding: SPACE.besideAvatar,
+    borderRadius: CORNER.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+// Every colour in the app. LOOK.md explains them, and a test holds text to a contrast of 4.5.
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const BACKDROP_NAMES = ['sky', 'mint', 'tea', 'rose'] as const;
+
+export type Scheme = 'light' | 'dark';
+export type BackdropName = (typeof BACKDROP_NAMES)[number];
+export type Gradient = readonly [string, string, ...string[]];
+export type Tone = 'text' | 'secondary' | 'link' | 'danger' | 'success' | 'warning' | 'onBlue';
+
+export interface Palette {
+  scheme: Scheme;
+  backdrop: Gradient;
+  tones: Record<Tone, string>;
+  glass: {
+    backgroundColor: string;
+    borderTopColor: string;
+    borderStartColor: string;
+    borderBottomColor: string;
+    borderEndColor: string;
+  };
+  ownBubble: string;
+}
+
+/** The same in light and dark. */
+export const INK = {
+  accent: '#1E9CF0',
+  accentWash: 'rgba(30,156,240,0.06)',
+  accentLine: 'rgba(30,156,240,0.18)',
+  blue: ['#0D7BC5', '#085A9B'],
+  unread: '#188842',
+  tabBadge: '#EB1616',
+  destructive: '#D21F1F',
+  white: '#FFFFFF',
+  scrim: 'rgba(0,0,0,0.45)',
+  shade: 'rgba(0,0,0,0.22)',
+  avatars: ['#C55405', '#8655F6', '#E2187C', '#048298', '#0C875E', '#A56A07', '#6265F1', '#E11D48'],
+} as const;
+
+export const SHADOWS = {
+  bubble: '2px 4px 10px rgba(14,110,168,0.18)',
+  button: '0px 4px 12px rgba(30,156,240,0.4)',
+  glow: '0px 0px 20px rgba(30,156,240,0.45)',
+} as const;
+
+const BACKDROPS: Record<BackdropName, Record<Scheme, Gradient>> = {
+  sky: { light: ['#87CEEB', '#C5E8F7', '#E8F6FF'], dark: ['#0F0C29', '#302B63', '#24243E'] },
+  mint: { light: ['#8FDCC4', '#C6F0E0', '#ECFBF4'], dark: ['#04201C', '#0E3A35', '#12292B'] },
+  tea: { light: ['#F3C98B', '#FAE3BF', '#FFF6E8'], dark: ['#1F1206', '#452A10', '#2B2015'] },
+  rose: { light: ['#F5BDD2', '#FADCE8', '#FFF1F6'], dark: ['#240A1C', '#511F43', '#2F1D30'] },
+};
+
+const SCHEMES: Record<Scheme, Omit<Palette, 'scheme' | 'backdrop'>> = {
+  light: {
+    tones: {
+      text: '#1A2840',
+      secondary: '#3C546A',
+      link: '#095588',
+      danger: '#A31414',
+      success: '#105E2D',
+      warning: '#724905',
+      onBlue: INK.white,
+    },
+    glass: {
+      backgroundColor: 'rgba(255,255,255,0.25)',
+      borderTopColor: 'rgba(255,255,255,0.85)',
+      borderStartColor: 'rgba(255,255,255,0.55)',
+      borderBottomColor: 'rgba(10,77,122,0.35)',
+      borderEndColor: 'rgba(10,77,122,0.22)',
+    },
+    ownBubble: 'rgba(255,255,255,0.55)',
+  },
+  dark: {
+    tones: {
+      text: INK.white,
+      secondary: 'rgba(255,255,255,0.75)',
+      link: '#6CC0F6',
+      danger: '#F29494',
+      success: '#22C55E',
+      warning: '#F59E0B',
+      onBlue: INK.white,
+    },
+    glass: {
+      backgroundColor: 'rgba(255,255,255,0.06)',
+      borderTopColor: 'rgba(255,255,255,0.85)',
+      borderStartColor: 'rgba(255,255,255,0.55)',
+      borderBottomColor: 'rgba(255,255,255,0.3)',
+      borderEndColor: 'rgba(255,255,255,0.38)',
+    },
+    ownBubble: 'rgba(255,255,255,0.1)',
+  },
+};
+
+export function paletteFor(scheme: Scheme, backdrop: BackdropName): Palette {
+  return { scheme, backdrop: BACKDROPS[backdrop][scheme], ...SCHEMES[scheme] };
+}

@@ -1,0 +1,34 @@
+// The app's settings, checked at start.
+import { z } from 'zod';
+
+const required = z.string('is not set').trim().min(1, 'is not set');
+
+const settingsSchema = z.object({
+  EXPO_PUBLIC_FIREBASE_API_KEY: required,
+  EXPO_PUBLIC_FIREBASE_APP_ID: required,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: required,
+  EXPO_PUBLIC_SENTRY_DSN: z
+    .url({ protocol: /^https$/ })
+    .or(z.literal(''))
+    .optional(),
+});
+
+export type SettingName = keyof z.infer<typeof settingsSchema>;
+
+export interface Settings {
+  firebase: { apiKey: string; appId: string; projectId: string };
+  sentryDsn: string | null;
+}
+
+export function readSettings(values: Record<SettingName, string | undefined>): Settings {
+  const { data, error } = settingsSchema.safeParse(values);
+  if (error) throw new Error(`Check the settings in .env:\n${z.prettifyError(error)}`);
+  return {
+    firebase: {
+      apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,
+      appId: data.EXPO_PUBLIC_FIREBASE_APP_ID,
+      projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    },
+    sentryDsn: data.EXPO_PUBLIC_SENTRY_DSN || null,
+  };
+}

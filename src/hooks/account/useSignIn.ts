@@ -1,0 +1,27 @@
+// Signing in and out.
+import { useStore } from 'zustand';
+import { useAppServices, useMember } from '@/context/services';
+import type { SignIn } from '@/services/account/signIn';
+
+interface SignOut {
+  signOut(): void;
+  unsentCount: number;
+  hasPaymentInDoubt: boolean;
+}
+
+export function useSignIn(): SignIn {
+  return useAppServices().signIn;
+}
+
+export function useSignOut(): SignOut {
+  const { device, session } = useAppServices();
+  const { chats, wallet } = useMember();
+  return {
+    signOut: () => void session.signOut().catch(device.reportError),
+    unsentCount: useStore(
+      chats.store,
+      ({ outbox }) => outbox.filter(({ stage }) => stage !== 'sent').length,
+    ),
+    hasPaymentInDoubt: useStore(wallet.store, ({ payment }) => payment?.outcome === null),
+  };
+}

@@ -1,0 +1,19 @@
+// Another member, and how the signed-in member stands with them.
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { Person } from '@domain/account/profile';
+import { NO_EDGE, type Edge } from '@domain/people/reach';
+import { useMember } from '@/context/services';
+
+/** Undefined until their profile has been fetched once. */
+export function usePerson(userId: string | null): Person | undefined {
+  const { people } = useMember();
+  useEffect(() => {
+    if (userId) people.profiles.refresh(userId);
+  }, [people, userId]);
+  return useStore(people.store, (state) => (userId ? state.people[userId] : undefined));
+}
+
+export function useEdge(userId: string): Edge {
+  return useStore(useMember().people.store, ({ edges }) => edges[userId] ?? NO_EDGE);
+}

@@ -1,0 +1,34 @@
+// The corrected time, for screens.
+import { useCallback, useSyncExternalStore } from 'react';
+import { MINUTE_MS, SECOND_MS, type Instant } from '@domain/time';
+import { useAppServices } from '@/context/services';
+
+function useSampled(everyMs: number | null, sample: () => number): number {
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      const timer = everyMs === null ? undefined : setInterval(onTick, everyMs);
+      return () => clearInterval(timer);
+    },
+    [everyMs],
+  );
+  return useSyncExternalStore(subscribe, sample);
+}
+
+export function useNow(): () => Instant {
+  return useAppServices().clock.now;
+}
+
+/** The start of today, so that "Today" becomes "Yesterday" on a screen left open. */
+export function useToday(): Instant {
+  const now = useNow();
+  return useSampled(MINUTE_MS, () => new Date(now()).setHours(0, 0, 0, 0));
+}
+
+/** The time left, in whole seconds' worth of milliseconds. Zero once it has passed. */
+export function useCountdownMs(deadline: Instant | null): number {
+  const now = useNow();
+  return useSampled(
+    deadline === null ? null : SECOND_MS / 2,
+    () => Math.max(0, Math.ceil(((deadline ?? 0) - now()) / SECOND_MS)) * SECOND_MS,
+  );
+}

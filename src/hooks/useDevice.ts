@@ -1,0 +1,7 @@
+// What a screen may ask of the phone directly.
+import { useAppServices } from '@/context/services';
+import type { Device } from '@/types/device';
+
+export function useDevice(): Pick<Device, 'openSettings' | 'reportError' | 'vibrate'> {
+  return useAppServices().device;
+}

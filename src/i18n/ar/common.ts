@@ -1,0 +1,42 @@
+// Words used across the app, in Arabic.
+import type { common as source } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof source> = {
+  appName: 'استكان',
+  back: 'رجوع',
+  cancel: 'إلغاء',
+  close: 'إغلاق',
+  clear: 'مسح',
+  continue: 'متابعة',
+  delete: 'حذف',
+  done: 'تم',
+  save: 'حفظ',
+  loading: 'جارٍ التحميل',
+  tryAgain: 'حاول مرة أخرى',
+  openSettings: 'افتح الإعدادات',
+  offline: 'غير متصل',
+  discardTitle: 'هل تريد تجاهل ما كتبته؟',
+  discardHelp: 'لم يُحفظ بعد.',
+  discard: 'تجاهل',
+  crashTitle: 'حدث خطأ ما',
+  crashHelp: 'رسائلك وأموالك بأمان.',
+  triesLeft_zero: 'لم تبقَ أي محاولة.',
+  triesLeft_one: 'بقيت محاولة واحدة.',
+  triesLeft_two: 'بقيت محاولتان.',
+  triesLeft_few: 'بقيت {{count, grouped}} محاولات.',
+  triesLeft_many: 'بقيت {{count, grouped}} محاولة.',
+  triesLeft_other: 'بقيت {{count, grouped}} محاولة.',
+  refusals: {
+    'invalid-request': 'لم يُفهم الطلب. حدّث استكان وحاول مرة أخرى.',
+    'not-allowed': 'لا يمكن لحسابك القيام بذلك.',
+    offline: 'أنت غير متصل. اتصل بالإنترنت وحاول مرة أخرى.',
+    'profile-required': 'أكمل ملفك الشخصي أولاً.',
+    'signed-out': 'سجّل الدخول مجدداً للمتابعة.',
+    'storage-full': 'ذاكرة الهاتف ممتلئة. أفرغ بعض المساحة وحاول مرة أخرى.',
+    suspended: 'حسابك موقوف، فلا يمكنه إرسال الرسائل أو تحويل الأموال.',
+    'too-many-requests': 'طلبات كثيرة. حاول مرة أخرى بعد الساعة {{time}}.',
+    unexpected: 'حدث خطأ في التطبيق. حاول مرة أخرى.',
+    unreachable: 'تعذّر الوصول إلى استكان. تحقق من اتصالك.',
+  },
+};

@@ -1,0 +1,29 @@
+// All the Sorani strings.
+import type { en } from '../en/strings';
+import type { Translation } from '../translation';
+import { account } from './account';
+import { calendar } from './calendar';
+import { chats } from './chats';
+import { common } from './common';
+import { people } from './people';
+import { reels } from './reels';
+import { statuses } from './statuses';
+import { wallet } from './wallet';
+
+export const ckb: Translation<typeof en> = {
+  account,
+  calendar,
+  chats,
+  common,
+  people,
+  reels,
+  statuses,
+  wallet,
+  refusals: {
+    ...account.refusals,
+    ...chats.refusals,
+    ...common.refusals,
+    ...people.refusals,
+    ...wallet.refusals,
+  },
+};

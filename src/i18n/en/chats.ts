@@ -1,0 +1,37 @@
+// The chats list and a conversation, in English.
+export const chats = {
+  tab: 'Chats',
+  search: 'Search chats',
+  noMatches: 'No chats match',
+  noMatchesHelp: 'Try another name, or look in your contacts.',
+  emptyTitle: 'Start a chat',
+  emptyHelp: 'Find a friend by username or number, and say hello.',
+  new: 'New',
+  newChat: 'New chat',
+  offlineHelp: 'You are offline. Messages wait here and go when you reconnect.',
+  draft: 'Draft',
+  message: 'Message',
+  send: 'Send',
+  retry: 'Retry',
+  sayHello: 'No messages yet',
+  sayHelloHelp: 'Write the first one below.',
+  olderNeedConnection: 'Earlier messages load when you are online.',
+  jumpToNewest: 'Jump to newest',
+  stranger: '{{name}} is not in your contacts.',
+  length: '{{length, grouped}} of {{max, grouped}} characters',
+  unreadDivider: 'Unread messages',
+  unread: '{{number}} unread',
+  states: {
+    queued: 'Queued',
+    sent: 'Sent',
+    delivered: 'Delivered',
+    read: 'Read',
+    failed: 'Failed',
+  },
+  refusals: {
+    'message-empty': 'Write a message first.',
+    'message-too-long':
+      'A message can have up to 4,000 characters. Shorten it or send it in parts.',
+    'message-too-old': 'This message waited more than 30 days.',
+  },
+};

@@ -1,0 +1,27 @@
+// All the English strings.
+import { account } from './account';
+import { calendar } from './calendar';
+import { chats } from './chats';
+import { common } from './common';
+import { people } from './people';
+import { reels } from './reels';
+import { statuses } from './statuses';
+import { wallet } from './wallet';
+
+export const en = {
+  account,
+  calendar,
+  chats,
+  common,
+  people,
+  reels,
+  statuses,
+  wallet,
+  refusals: {
+    ...account.refusals,
+    ...chats.refusals,
+    ...common.refusals,
+    ...people.refusals,
+    ...wallet.refusals,
+  },
+};

@@ -1,0 +1,66 @@
+// Everything that depends on the language: words, direction and formats.
+// Hermes has no Intl.PluralRules, and Arabic has six plural forms.
+import 'intl-pluralrules';
+import { createInstance, type TFunction } from 'i18next';
+import { createContext, use } from 'react';
+import { directionOfLanguage, type Language } from '@domain/language';
+import type { Refusal } from '@domain/result';
+import type { Direction } from '@domain/text';
+import { ar } from './ar/strings';
+import { ckb } from './ckb/strings';
+import { createDateFormats, type DateFormats } from './dates';
+import { en } from './en/strings';
+import { createNumberFormats, type NumberFormats } from './numbers';
+
+/** Each in its own script, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  ar: 'العربية',
+  ckb: 'کوردی',
+  en: 'English',
+};
+
+export const STRINGS = { ar, ckb, en };
+
+export interface Locale {
+  language: Language;
+  direction: Direction;
+  t: TFunction;
+  format: NumberFormats & DateFormats;
+  explain(refusal: Omit<Refusal, 'ok'>): string;
+}
+
+export function createLocale(language: Language): Locale {
+  const numbers = createNumberFormats(language);
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: STRINGS[language] } },
+    initAsync: false,
+    // React Native draws text, never markup.
+    interpolation: { escapeValue: false },
+  });
+  i18n.services.formatter?.add('grouped', numbers.grouped);
+  const t = i18n.getFixedT(language);
+  const format = { ...numbers, ...createDateFormats(t, numbers.digits) };
+
+  return {
+    language,
+    direction: directionOfLanguage(language),
+    t,
+    format,
+    explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0 }) =>
+      t(`refusals.${reason}`, {
+        triesLeft: t('common.triesLeft', { count: triesLeft }),
+        time: retryAt && format.time(retryAt),
+        amount: format.dinars(amountIqd),
+      }),
+  };
+}
+
+export const LocaleContext = createContext<Locale | null>(null);
+
+export function useLocale(): Locale {
+  const locale = use(LocaleContext);
+  if (!locale) throw new Error('useLocale needs a LocaleContext above it');
+  return locale;
+}

@@ -1,0 +1,31 @@
+// The real adapters, gathered for an entry to hand in.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+import type { Device } from '@/types/device';
+import { readAddressBook } from './addressBook';
+import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
+import { createNetwork } from './network';
+import { createSecureStore } from './secureStore';
+
+export function createPhoneDevice(reportError: Device['reportError']): Device {
+  return {
+    storage: AsyncStorage,
+    secureStore: createSecureStore(),
+    network: createNetwork(),
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    newId: randomUUID,
+    readAddressBook,
+    openSettings: () => Linking.openSettings(),
+    vibrate(feeling) {
+      const { Success, Error: Failure } = NotificationFeedbackType;
+      notificationAsync(feeling === 'success' ? Success : Failure).catch(reportError);
+    },
+    reportError,
+    switchDirection,
+    Frame: PhoneFrame,
+    KeyboardAvoider: PhoneKeyboardAvoider,
+  };
+}

@@ -1,0 +1,27 @@
+// Home and its five tabs. Each tab's code loads when it is first opened.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { MyProfileScreen } from '@/screens/account/MyProfileScreen';
+import { ChatListScreen } from '@/screens/chats/ChatListScreen';
+import { ReelFeedScreen } from '@/screens/ReelFeedScreen';
+import { StatusListScreen } from '@/screens/StatusListScreen';
+import { WalletScreen } from '@/screens/wallet/WalletScreen';
+import type { TabRoutes } from '@/types/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function HomeTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Chats" getComponent={() => ChatListScreen} />
+      <Tabs.Screen name="Reels" getComponent={() => ReelFeedScreen} />
+      <Tabs.Screen name="Statuses" getComponent={() => StatusListScreen} />
+      <Tabs.Screen name="Wallet" getComponent={() => WalletScreen} />
+      <Tabs.Screen name="Profile" getComponent={() => MyProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,75 @@
+// The one stack, whose screens depend on how far sign-in has come.
+// With Metro's inline requires, `getComponent` keeps a screen's code from loading before its turn.
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { usePalette } from '@/config/paletteContext';
+import { useStage, type Stage } from '@/hooks/account/useStage';
+import { useLocale } from '@/i18n/locale';
+import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
+import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
+import { CodeScreen } from '@/screens/account/CodeScreen';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { LookScreen } from '@/screens/account/LookScreen';
+import { NewPinScreen } from '@/screens/account/NewPinScreen';
+import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
+import { SettingsMenuScreen } from '@/screens/account/SettingsMenuScreen';
+import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
+import { ContactListScreen } from '@/screens/people/ContactListScreen';
+import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
+import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
+import { SendMoneyScreen } from '@/screens/wallet/SendMoneyScreen';
+import type { Routes } from '@/types/routes';
+import { HomeTabs } from './HomeTabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const SCREENS: Record<Stage, ReactNode> = {
+  'signed-out': (
+    <>
+      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      <Stack.Screen name="Code" getComponent={() => CodeScreen} />
+    </>
+  ),
+  loading: <Stack.Screen name="AccountLoading" getComponent={() => AccountLoadingScreen} />,
+  'profile-setup': <Stack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />,
+  member: (
+    <>
+      <Stack.Screen name="Home" getComponent={() => HomeTabs} />
+
+      <Stack.Screen name="AddAddress" getComponent={() => AddAddressScreen} />
+      <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+      <Stack.Screen name="Look" getComponent={() => LookScreen} />
+      <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
+      <Stack.Screen name="SettingsMenu" getComponent={() => SettingsMenuScreen} />
+
+      <Stack.Screen name="AddressBook" getComponent={() => AddressBookScreen} />
+      <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
+
+      <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+
+      <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
+      <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+      <Stack.Screen name="SendMoney" getComponent={() => SendMoneyScreen} />
+    </>
+  ),
+};
+
+export function RootNavigator(): ReactNode {
+  const { stage, userId } = useStage();
+  const { direction } = useLocale();
+  const { scheme } = usePalette();
+  return (
+    // Keyed by member, so that no screen or its state outlives a sign-out.
+    <NavigationContainer
+      key={userId}
+      direction={direction}
+      theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[stage]}</Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,98 @@
+// The capsule of five tabs.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blue } from '@/components/ui/Blue';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Glass } from '@/components/ui/Glass';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER, SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
+import { SHADOWS } from '@/config/palette';
+import { useUnreadChatCount } from '@/hooks/chats/useChatList';
+import { useLocale } from '@/i18n/locale';
+import type { TabRoutes } from '@/types/routes';
+
+const TABS = {
+  Chats: { icon: 'chatbubble', label: 'chats.tab' },
+  Reels: { icon: 'play-circle', label: 'reels.tab' },
+  Statuses: { icon: 'aperture', label: 'statuses.tab' },
+  Wallet: { icon: 'wallet', label: 'wallet.tab' },
+  Profile: { icon: 'person', label: 'account.tab' },
+} as const satisfies Record<keyof TabRoutes, object>;
+
+interface TabProps {
+  name: keyof TabRoutes;
+  isCurrent: boolean;
+  onPress(): void;
+}
+
+function UnreadChatsBadge(): ReactNode {
+  return <CountBadge count={useUnreadChatCount()} colour="tabBadge" style={styles.badge} />;
+}
+
+function Tab({ name, isCurrent, onPress }: TabProps): ReactNode {
+  const { t } = useLocale();
+  const { icon, label } = TABS[name];
+  const Tile = isCurrent ? Blue : View;
+  return (
+    <Touchable role="tab" aria-selected={isCurrent} onPress={onPress} style={styles.tab}>
+      <View>
+        <Tile style={[styles.tile, isCurrent && styles.current]}>
+          <Icon
+            name={isCurrent ? icon : `${icon}-outline`}
+            size={22}
+            tone={isCurrent ? 'onBlue' : 'secondary'}
+          />
+        </Tile>
+        {name === 'Chats' && <UnreadChatsBadge />}
+      </View>
+      <Text
+        variant={isCurrent ? 'badge' : 'caption'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {t(label)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  return (
+    <Glass role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.snug }]}>
+      {state.routes.map(({ key, name }, position) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          isCurrent={position === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    start: SPACE.formGutter,
+    end: SPACE.formGutter,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.snug,
+    borderRadius: CORNER.round,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tile: {
+    width: 46,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.field,
+  },
+  current: { boxShadow: SHADOWS.button },
+  badge: { position: 'absolute', top: -4, end: -8 },
+});

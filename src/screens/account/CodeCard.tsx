@@ -1,0 +1,87 @@
+// Takes the code that was sent, and then the PIN if the account asks for it.
+import { useState, type ReactNode } from 'react';
+import type { ActionInput } from '@domain/api';
+import type { Result } from '@domain/result';
+import { SecretEntry } from '@/components/account/SecretEntry';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Text } from '@/components/ui/Text';
+import { useSignIn } from '@/hooks/account/useSignIn';
+import { useAction } from '@/hooks/useAction';
+import { useCountdownMs } from '@/hooks/useClock';
+import { useLocale } from '@/i18n/locale';
+import type { SentCode } from '@/types/routes';
+
+interface Props {
+  sent: SentCode;
+  onProof(proof: ActionInput<'verifyCode'>): Promise<Result>;
+  onDone?(): void;
+}
+
+export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
+  const { address } = sent;
+  const { t, format } = useLocale();
+  const { requestCode } = useSignIn();
+  const [resendAt, setResendAt] = useState(sent.resendAt);
+  const [rightCode, setRightCode] = useState<string | null>(null);
+  const waitMs = useCountdownMs(resendAt);
+  const resend = useAction(() => requestCode(address), {
+    success(again) {
+      setResendAt(again.resendAt);
+      setRightCode(null);
+    },
+  });
+
+  async function submitCode(code: string): Promise<Result> {
+    const proven = await onProof({ address, code });
+    if (!proven.ok && proven.reason === 'pin-required') setRightCode(code);
+    return proven;
+  }
+
+  const resending = (
+    <>
+      <ErrorLine>{resend.error}</ErrorLine>
+      {waitMs > 0 ? (
+        <Text variant="subtitle" tone="secondary" align="center">
+          {t('account.resendIn', { time: format.minutesAndSeconds(waitMs) })}
+        </Text>
+      ) : (
+        <Button
+          look="link"
+          label={t('account.resend')}
+          isBusy={resend.isBusy}
+          onPress={resend.run}
+        />
+      )}
+    </>
+  );
+
+  return rightCode === null ? (
+    <Card
+      key={resendAt}
+      title={t('account.codeTitle')}
+      help={t('account.codeHelp', { address: format.address(address) })}
+    >
+      <SecretEntry
+        kind="code"
+        label={t('account.code')}
+        submitLabel={t('account.verify')}
+        onSubmit={submitCode}
+        onDone={onDone}
+      />
+      {resending}
+    </Card>
+  ) : (
+    <Card key="pin" title={t('account.pinTitle')} help={t('account.pinAfterCodeHelp')}>
+      <SecretEntry
+        kind="pin"
+        label={t('account.pin')}
+        submitLabel={t('account.verify')}
+        onSubmit={(pin) => onProof({ address, code: rightCode, pin })}
+        onDone={onDone}
+      />
+      {resending}
+    </Card>
+  );
+}

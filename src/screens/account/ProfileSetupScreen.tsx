@@ -1,0 +1,70 @@
+// A new member gives their name, username and birth date.
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { contracts } from '@domain/api';
+import type { RefusalCode } from '@domain/refusals';
+import { refusalCodeOf } from '@domain/validation';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Page } from '@/components/ui/Page';
+import { Scroller } from '@/components/ui/Scroller';
+import { useAccountActions } from '@/hooks/account/useMe';
+import { useSignOut } from '@/hooks/account/useSignIn';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+import { BirthDateField } from './BirthDateField';
+import { ProfileFields } from './ProfileFields';
+
+const FIELD_AT_FAULT: Partial<Record<RefusalCode, 'username' | 'birthDate'>> = {
+  'username-taken': 'username',
+  'birth-date-invalid': 'birthDate',
+  'too-young': 'birthDate',
+};
+
+export function ProfileSetupScreen(): ReactNode {
+  const { t, explain } = useLocale();
+  const { signOut } = useSignOut();
+  const form = useForm({
+    resolver: zodResolver(contracts['account.createProfile'].input),
+    defaultValues: { displayName: '', username: '', birthDate: '' },
+  });
+  const create = useAction(useAccountActions().createProfile, {
+    refusal({ reason }) {
+      const field = FIELD_AT_FAULT[reason];
+      if (field) form.setError(field, { message: reason });
+    },
+  });
+  const isBesideField = create.refusal !== null && create.refusal.reason in FIELD_AT_FAULT;
+
+  return (
+    <Page>
+      <Scroller layout="centred">
+        <Card title={t('account.setupTitle')}>
+          <FormProvider {...form}>
+            <ProfileFields />
+          </FormProvider>
+          <Controller
+            control={form.control}
+            name="birthDate"
+            render={({ field: { value, onChange }, fieldState: { error } }) => (
+              <BirthDateField
+                value={value}
+                onChange={onChange}
+                error={error && explain({ reason: refusalCodeOf(error.message) })}
+              />
+            )}
+          />
+          {!isBesideField && <ErrorLine>{create.error}</ErrorLine>}
+          <Button
+            label={create.buttonLabel(t('common.continue'))}
+            isBusy={create.isBusy}
+            onPress={() => void form.handleSubmit((profile) => create.run(profile))()}
+          />
+        </Card>
+        <Button look="link" label={t('account.useAnotherAccount')} onPress={signOut} />
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+// Settings.
+import { useState, type ReactNode } from 'react';
+import { SubPage } from '@/components/SubPage';
+import { Scroller } from '@/components/ui/Scroller';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMe } from '@/hooks/account/useMe';
+import { LANGUAGE_NAMES, useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { AddressRow } from './AddressRow';
+import { LanguageChoice } from './LanguageChoice';
+import { SignOutRow } from './SignOutRow';
+import { TwoFactorRow } from './TwoFactorRow';
+
+export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>): ReactNode {
+  const { t, language } = useLocale();
+  const { account } = useMe();
+  const [isChoosingLanguage, setChoosingLanguage] = useState(false);
+
+  return (
+    <SubPage title={t('account.settings')}>
+      <Scroller layout="rows">
+        <SectionLabel>{t('account.accountSection')}</SectionLabel>
+        <SettingRow
+          icon="person-outline"
+          label={t('account.editProfile')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <AddressRow kind="phone" />
+        <AddressRow kind="email" />
+
+        <SectionLabel>{t('account.securitySection')}</SectionLabel>
+        <TwoFactorRow />
+        <SettingRow
+          icon="keypad-outline"
+          label={t(account?.hasPin ? 'account.changePin' : 'account.createPin')}
+          onPress={() => navigation.navigate('NewPin')}
+        />
+
+        <SectionLabel>{t('account.appSection')}</SectionLabel>
+        <SettingRow
+          icon="language-outline"
+          label={t('account.language')}
+          detail={LANGUAGE_NAMES[language]}
+          onPress={() => setChoosingLanguage(true)}
+        />
+        <SettingRow
+          icon="color-palette-outline"
+          label={t('account.appearance')}
+          onPress={() => navigation.navigate('Look')}
+        />
+        <SignOutRow />
+      </Scroller>
+      {isChoosingLanguage && (
+        <Sheet
+          title={t('account.language')}
+          layout="form"
+          onClose={() => setChoosingLanguage(false)}
+        >
+          <LanguageChoice />
+        </Sheet>
+      )}
+    </SubPage>
+  );
+}

@@ -1,0 +1,97 @@
+// The Chats tab, drawn from the device's cache.
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isBlank } from '@domain/text';
+import { TabPage } from '@/components/TabPage';
+import { CardList } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SPACE } from '@/config/metrics';
+import { useChatIds } from '@/hooks/chats/useChatList';
+import { useToday } from '@/hooks/useClock';
+import { useLocale } from '@/i18n/locale';
+import { ChatListRow } from './ChatListRow';
+import { NewChatSheet } from './NewChatSheet';
+import { OfflineNotice } from './OfflineNotice';
+
+const PLUS_SIZE = 56;
+
+function Chats({ query }: { query: string }): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const today = useToday();
+  const { chatIds, hasSynced } = useChatIds(query);
+
+  if (chatIds.length > 0) {
+    return (
+      <CardList
+        data={chatIds}
+        extraData={today}
+        keyExtractor={(chatId) => chatId}
+        renderItem={({ item }) => <ChatListRow chatId={item} today={today} />}
+        ListFooterComponent={<View style={styles.clearOfPlus} />}
+      />
+    );
+  }
+  if (!hasSynced) return <SkeletonRows style={styles.skeleton} />;
+  return (
+    <EmptyState
+      icon={isBlank(query) ? 'chatbubbles-outline' : 'search-outline'}
+      title={t(isBlank(query) ? 'chats.emptyTitle' : 'chats.noMatches')}
+      help={t(isBlank(query) ? 'chats.emptyHelp' : 'chats.noMatchesHelp')}
+      action={{
+        label: t('people.contacts'),
+        onPress: () => navigation.navigate('ContactList', { toDo: 'chat' }),
+      }}
+    />
+  );
+}
+
+export function ChatListScreen(): ReactNode {
+  const { t } = useLocale();
+  const [query, setQuery] = useState<string | null>(null);
+  const [isStarting, setStarting] = useState(false);
+  const isSearching = query !== null;
+
+  return (
+    <TabPage
+      isWordmark
+      title={t('common.appName')}
+      buttons={
+        <IconButton
+          look="glass"
+          icon={isSearching ? 'close' : 'search-outline'}
+          label={t(isSearching ? 'common.close' : 'chats.search')}
+          onPress={() => setQuery(isSearching ? null : '')}
+        />
+      }
+    >
+      {isSearching && (
+        <SearchField autoFocus label={t('chats.search')} value={query} onChangeText={setQuery} />
+      )}
+      <OfflineNotice />
+      <View style={styles.body}>
+        <Chats query={query ?? ''} />
+        <IconButton
+          look="floating"
+          icon="add"
+          size={PLUS_SIZE}
+          label={t('chats.new')}
+          onPress={() => setStarting(true)}
+          style={styles.plus}
+        />
+      </View>
+      {isStarting && <NewChatSheet onClose={() => setStarting(false)} />}
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  skeleton: { paddingHorizontal: SPACE.listGutter, paddingTop: SPACE.snug },
+  plus: { position: 'absolute', end: SPACE.formGutter, bottom: SPACE.listGutter },
+  clearOfPlus: { height: PLUS_SIZE + SPACE.listGutter },
+});

@@ -1,0 +1,81 @@
+// The scrolling messages of a chat. It opens at the first unread, else at the newest.
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACE } from '@/config/metrics';
+import { useToday } from '@/hooks/useClock';
+import { useLocale } from '@/i18n/locale';
+import type { MessageRow } from '@/services/chats/messageRows';
+import { MessageBubble } from './MessageBubble';
+import { OlderMessagesHint } from './OlderMessagesHint';
+
+const AWAY_FROM_END = 240;
+const STAY_AT_NEWEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+interface Props {
+  rows: MessageRow[];
+  hasOlder: boolean;
+  onNearOldest(): void;
+}
+
+export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode {
+  const { t } = useLocale();
+  const today = useToday();
+  const list = useRef<FlashListRef<MessageRow>>(null);
+  const [isAway, setAway] = useState(false);
+  const [firstUnread] = useState(() => rows.findIndex((row) => row.startsUnread));
+
+  // Sending brings the member down to what they sent, from wherever they had scrolled.
+  const newest = rows.at(-1);
+  const justSentId = newest?.state === 'queued' ? newest.id : null;
+  useEffect(() => {
+    if (justSentId) list.current?.scrollToEnd({ animated: false });
+  }, [justSentId]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    setAway(contentSize.height - layoutMeasurement.height - contentOffset.y > AWAY_FROM_END);
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={rows}
+        extraData={today}
+        keyExtractor={({ id }) => id}
+        getItemType={({ state }) => (state === null ? 'received' : 'mine')}
+        renderItem={({ item }) => <MessageBubble {...item} today={today} />}
+        initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
+        maintainVisibleContentPosition={STAY_AT_NEWEST}
+        onStartReached={hasOlder ? onNearOldest : undefined}
+        onStartReachedThreshold={1}
+        onScroll={onScroll}
+        ListHeaderComponent={hasOlder ? OlderMessagesHint : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isAway && (
+        <IconButton
+          look="floating"
+          icon="chevron-down"
+          size={42}
+          label={t('chats.jumpToNewest')}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          style={styles.jump}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingHorizontal: SPACE.listGutter, paddingBottom: SPACE.besideAvatar },
+  jump: { position: 'absolute', end: SPACE.listGutter, bottom: SPACE.snug },
+});

@@ -1,0 +1,62 @@
+// Contacts: search them, find someone new, and pick a person to write to or to pay.
+import { uniqBy } from 'es-toolkit/array';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { isBlank } from '@domain/text';
+import { SubPage } from '@/components/SubPage';
+import { CardList } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SPACE } from '@/config/metrics';
+
+import { useContactSearch } from '@/hooks/people/useContactSearch';
+import { usePickPerson } from '@/hooks/people/usePickPerson';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { ContactRow } from './ContactRow';
+
+export function ContactListScreen({ navigation, route }: ScreenProps<'ContactList'>): ReactNode {
+  const { toDo } = route.params;
+  const { t, explain } = useLocale();
+  const [query, setQuery] = useState('');
+  const { contacts, lookup, isLookingUp } = useContactSearch(query);
+  const pick = usePickPerson(toDo);
+  const people = lookup?.ok ? uniqBy([...contacts, lookup.value], ({ id }) => id) : contacts;
+
+  const nobody = isLookingUp ? (
+    <SkeletonRows count={1} />
+  ) : (
+    <EmptyState
+      icon={isBlank(query) ? 'people-outline' : 'search-outline'}
+      title={t(isBlank(query) ? 'people.emptyTitle' : 'people.nobodyFound')}
+      help={lookup?.ok === false ? explain(lookup) : t('people.emptyHelp')}
+    />
+  );
+  const addressBook = (
+    <SettingRow
+      icon="phone-portrait-outline"
+      label={t('people.addressBook')}
+      onPress={() => navigation.navigate('AddressBook', { toDo })}
+    />
+  );
+
+  return (
+    <SubPage title={t(toDo === 'pay' ? 'wallet.sendMoney' : 'people.contacts')}>
+      <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
+      <CardList
+        data={people}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ContactRow person={item} onPick={pick} />}
+        ListHeaderComponent={isBlank(query) ? addressBook : null}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={nobody}
+      />
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACE.betweenRows },
+});

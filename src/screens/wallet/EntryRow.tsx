@@ -1,0 +1,59 @@
+// One transaction. Pressing it opens its receipt.
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PersonName } from '@/components/people/PersonName';
+import { RowCard } from '@/components/ui/RowCard';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/config/metrics';
+import { usePerson } from '@/hooks/people/usePerson';
+import { isolate } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+
+interface Props {
+  entry: LedgerEntry;
+  /** Given to the first entry of each day. */
+  dayLabel: string | undefined;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { t, format } = useLocale();
+  const counterparty = usePerson(entry.counterpartyId);
+
+  return (
+    <View style={styles.group}>
+      {dayLabel !== undefined && <SectionLabel>{dayLabel}</SectionLabel>}
+      <RowCard
+        testID="transaction"
+        onPress={() => navigation.navigate('Receipt', { entry })}
+        leading={
+          <PersonAvatar userId={entry.counterpartyId ?? ''} profile={counterparty} size={44} />
+        }
+        trailing={
+          <View>
+            <Text variant="title" tone={entry.amountIqd > 0 ? 'success' : 'text'} align="end">
+              {format.signedDinars(entry.amountIqd)}
+            </Text>
+            <Text variant="caption" tone="secondary" align="end">
+              {format.time(entry.createdAt)}
+            </Text>
+          </View>
+        }
+      >
+        <PersonName person={counterparty} />
+        <Text variant="subtitle" tone="secondary" numberOfLines={1}>
+          {t(`wallet.entries.${entry.type}`)}
+          {entry.note ? ` · ${isolate(entry.note)}` : null}
+        </Text>
+      </RowCard>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.snug },
+});

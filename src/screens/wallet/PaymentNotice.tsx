@@ -1,0 +1,27 @@
+// Points to a payment that is being checked, or whose outcome has not been seen.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { usePayment } from '@/hooks/wallet/useWallet';
+import { useLocale } from '@/i18n/locale';
+
+const LOOKS = {
+  checking: { icon: 'hourglass-outline', tone: 'warning' },
+  wentThrough: { icon: 'checkmark-circle-outline', tone: 'success' },
+  notSent: { icon: 'close-circle-outline', tone: 'danger' },
+} as const;
+
+export function PaymentNotice(): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { payment } = usePayment();
+  if (!payment) return null;
+  const settledAs = payment.outcome?.ok ? 'wentThrough' : 'notSent';
+  const state = payment.outcome ? settledAs : 'checking';
+  return (
+    <Notice {...LOOKS[state]} text={t(`wallet.${state}`)}>
+      <Pill isBlue label={t('wallet.view')} onPress={() => navigation.navigate('Payment')} />
+    </Notice>
+  );
+}

@@ -1,0 +1,55 @@
+// The signed-in member's own account: kept in step with the server, and changed through it.
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import { accountSchema } from '@domain/account/account';
+import { profileSchema } from '@domain/account/profile';
+import { paths } from '@domain/paths';
+import { createAccountStore, type AccountState } from '@/stores/accountStore';
+import type { Action } from '../core/api';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import { mirrorValue } from '../storage/mirror';
+import type { PinLock } from './pinLock';
+
+export interface AccountService extends AreaService {
+  store: StoreApi<AccountState>;
+  addAddress: Action<'account.addAddress'>;
+  changePin: Action<'account.changePin'>;
+  checkUsername: Action<'account.checkUsername'>;
+  createPin: Action<'account.createPin'>;
+  createProfile: Action<'account.createProfile'>;
+  setTwoFactor: Action<'account.setTwoFactor'>;
+  updateProfile: Action<'account.updateProfile'>;
+}
+
+export function createAccountService(
+  { userId, cache, call, database }: MemberContext,
+  pinLock: PinLock,
+): AccountService {
+  const store = createAccountStore();
+  return {
+    store,
+    restore: () =>
+      Promise.all([
+        mirrorValue(cache, store, 'account', z.output(accountSchema).nullable()),
+        mirrorValue(cache, store, 'profile', profileSchema.nullable()),
+      ]),
+    connect() {
+      database.watchDocument(paths.account(userId), accountSchema, {
+        onValue(account) {
+          store.setState({ account });
+          pinLock.set(account?.pinLockedUntil ?? null);
+        },
+      });
+      database.watchDocument(paths.profile(userId), profileSchema, {
+        onValue: (profile) => store.setState({ profile }),
+      });
+    },
+    addAddress: (input) => call('account.addAddress', input),
+    changePin: (input) => call('account.changePin', input),
+    checkUsername: (input) => call('account.checkUsername', input),
+    createPin: (input) => call('account.createPin', input),
+    createProfile: (input) => call('account.createProfile', input),
+    setTwoFactor: (input) => call('account.setTwoFactor', input),
+    updateProfile: (input) => call('account.updateProfile', input),
+  };
+}

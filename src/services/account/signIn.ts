@@ -1,0 +1,47 @@
+// Signing in with a one-time code.
+import { signInWithCustomToken } from 'firebase/auth';
+import type { Address } from '@domain/account/address';
+import type { ActionInput } from '@domain/api';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
+import type { Instant } from '@domain/time';
+import type { Call } from '../core/api';
+import type { Backend } from '../core/backend';
+import type { PreferencesService } from './preferences';
+
+export interface SignIn {
+  requestCode(address: Address): Promise<Result<{ resendAt: Instant }>>;
+  verifyCode(proof: ActionInput<'verifyCode'>): Promise<Result>;
+}
+
+export function createSignIn(
+  call: Call,
+  getBackend: () => Backend,
+  preferences: PreferencesService,
+): SignIn {
+  // A code works once, so its token is kept in case the network drops before it is used.
+  let unused: { proof: string; token: string } | null = null;
+
+  return {
+    async requestCode(address) {
+      const sent = await call('requestCode', { address, language: preferences.language() });
+      // The code sent a moment ago is still good, so carry on to where it is typed.
+      const wasJustSent = !sent.ok && sent.reason === 'code-too-soon';
+      return wasJustSent && sent.retryAt ? succeed({ resendAt: sent.retryAt }) : sent;
+    },
+    async verifyCode(input) {
+      const proof = JSON.stringify(input);
+      if (unused?.proof !== proof) {
+        const verified = await call('verifyCode', input);
+        if (!verified.ok) return verified;
+        unused = { proof, token: verified.value.token };
+      }
+      try {
+        await signInWithCustomToken(getBackend().auth, unused.token);
+      } catch {
+        return refuse('unreachable');
+      }
+      unused = null;
+      return DONE;
+    },
+  };
+}

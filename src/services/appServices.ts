@@ -1,0 +1,60 @@
+// The services that outlive any one member. An entry builds them and hands them to `App`.
+import { once } from 'es-toolkit/function';
+import { createToastStore, type ToastStore } from '@/stores/toastStore';
+import type { Device } from '@/types/device';
+import { createPinLock, type PinLock } from './account/pinLock';
+import { createPreferences, type PreferencesService } from './account/preferences';
+import { createSignIn, type SignIn } from './account/signIn';
+import { createCall } from './core/api';
+import type { Backend } from './core/backend';
+import { createClock, type Clock } from './core/clock';
+import { openMember } from './memberServices';
+import { createSession, type Session } from './session';
+import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
+import { openRows } from './storage/rows';
+
+export interface AppServices {
+  clock: Clock;
+  device: Device;
+  pinLock: PinLock;
+  preferences: PreferencesService;
+  session: Session;
+  signIn: SignIn;
+  toasts: ToastStore;
+  /** Loads what the device holds. It needs no network. */
+  restore(): Promise<void>;
+}
+
+export function createAppServices(device: Device, openBackend: () => Backend): AppServices {
+  const getBackend = once(openBackend);
+  const rows = openRows(device.storage, DEVICE_PREFIX);
+  const clock = createClock(rows);
+  const pinLock = createPinLock(device);
+  const preferences = createPreferences(rows, device);
+  const call = createCall(getBackend, clock, pinLock.noteRefusal);
+  const session = createSession({
+    device,
+    getBackend,
+    pinLock,
+    openMember: (userId) => openMember(userId, { call, clock, device, getBackend, pinLock }),
+  });
+
+  return {
+    clock,
+    device,
+    pinLock,
+    preferences,
+    session,
+    signIn: createSignIn(call, getBackend, preferences),
+    toasts: createToastStore(),
+    async restore() {
+      await upgradeStorage(device.storage);
+      await Promise.all([
+        clock.restore(),
+        pinLock.restore(),
+        preferences.restore(),
+        session.restore(),
+      ]);
+    },
+  };
+}

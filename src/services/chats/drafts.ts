@@ -1,0 +1,27 @@
+// Text that was typed in a chat and not sent.
+import { omit } from 'es-toolkit/object';
+import { z } from 'zod';
+import { isBlank } from '@domain/text';
+import type { ChatsStore } from '@/stores/chatsStore';
+import type { MemberContext } from '../core/memberContext';
+
+export interface Drafts {
+  restore(): Promise<void>;
+  save(chatId: string, text: string): void;
+}
+
+export function createDrafts({ scope, vault }: MemberContext, store: ChatsStore): Drafts {
+  const shelf = vault.shelf('drafts', z.string());
+  return {
+    async restore() {
+      store.setState({ drafts: Object.fromEntries(await shelf.readAll()) });
+    },
+    save(chatId, typed) {
+      const { drafts } = store.getState();
+      const text = isBlank(typed) ? undefined : typed;
+      if (text === drafts[chatId]) return;
+      store.setState({ drafts: text ? { ...drafts, [chatId]: text } : omit(drafts, [chatId]) });
+      scope.run(text ? shelf.put(chatId, text) : shelf.remove(chatId));
+    },
+  };
+}

@@ -1,0 +1,71 @@
+// Derives the rows of a conversation from its history and the outbox.
+import { isSameDay } from 'date-fns/isSameDay';
+import type { Content, Message, MessageState } from '@domain/chats/message';
+import { stateOfSent, type Marks } from '@domain/chats/receipts';
+import type { RefusalCode } from '@domain/refusals';
+import { MINUTE_MS, type Instant } from '@domain/time';
+import type { History, Outgoing } from '@/stores/chatsStore';
+
+const RUN_GAP_MS = 5 * MINUTE_MS;
+
+interface Bubble {
+  id: string;
+  content: Content;
+  at: Instant;
+  /** Null for a received message. */
+  state: MessageState | null;
+  failure: RefusalCode | null;
+}
+
+export interface MessageRow extends Bubble {
+  startsDay: boolean;
+  startsUnread: boolean;
+  /** It closely follows another from the same person. */
+  joinsRun: boolean;
+}
+
+interface Sources {
+  myId: string;
+  history: History;
+  outgoing: Outgoing[];
+  peerMarks: Marks;
+  firstUnreadAt: Instant | undefined;
+}
+
+export function stateOfOutgoing({ stage }: Outgoing): MessageState {
+  return stage === 'saving' ? 'queued' : stage;
+}
+
+function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
+  const fromStored = ({ id, content, senderId, createdAt }: Message): Bubble => {
+    const state = senderId === myId ? stateOfSent(createdAt, peerMarks) : null;
+    return { id, content, at: createdAt, state, failure: null };
+  };
+  const fromOutgoing = (entry: Outgoing): Bubble => {
+    const { id, content, typedAt, failure } = entry;
+    return { id, content, at: typedAt, state: stateOfOutgoing(entry), failure };
+  };
+
+  const storedIds = new Set(history.messages.map(({ id }) => id));
+  const unsent = outgoing.filter(({ id }) => !storedIds.has(id)).map(fromOutgoing);
+  // A failed message stays where it was typed. One on its way will land last, so it waits there.
+  const settled = [...history.messages.map(fromStored), ...unsent.filter((one) => one.failure)];
+  return [
+    ...settled.sort((one, other) => one.at - other.at),
+    ...unsent.filter((one) => !one.failure),
+  ];
+}
+
+export function messageRowsOf(sources: Sources): MessageRow[] {
+  return bubblesOf(sources).map((bubble, position, bubbles) => {
+    const above = bubbles[position - 1];
+    const isReceived = bubble.state === null;
+    const startsDay = above
+      ? bubble.at > above.at && !isSameDay(above.at, bubble.at)
+      : sources.history.reachedStart;
+    const startsUnread = isReceived && bubble.at === sources.firstUnreadAt;
+    const followsSameSender = above !== undefined && (above.state === null) === isReceived;
+    const joinsRun = followsSameSender && bubble.at - above.at < RUN_GAP_MS;
+    return { ...bubble, startsDay, startsUnread, joinsRun };
+  });
+}

@@ -1,0 +1,106 @@
+// Sends queued messages: one lane a chat, in order, with three attempts each.
+import { SEND_ATTEMPTS, type Content } from '@domain/chats/message';
+import { refuse, type Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
+import type { Outgoing } from '@/stores/chatsStore';
+import { takeTurns } from '@/utils/takeTurns';
+import type { MemberContext } from '../core/memberContext';
+import type { Courier } from './courier';
+import type { OutboxQueue } from './outboxQueue';
+
+// Both grow with each attempt.
+const DEADLINE_STEP_MS = 8 * SECOND_MS;
+const PAUSE_STEP_MS = SECOND_MS;
+
+export interface Outbox {
+  resume(): void;
+  /** Resolves once the message is safe on the device, not once it is sent. */
+  send(conversationId: string, content: Content): Promise<Result>;
+  retry(id: string): void;
+  discard(id: string): void;
+}
+
+export function createOutbox(
+  { clock, connection, scope }: MemberContext,
+  queue: OutboxQueue,
+  courier: Courier,
+): Outbox {
+  const inLane = takeTurns();
+  // A deadline cancels nothing, so a later attempt waits on the write already under way.
+  const underWay = new Map<string, Promise<Result>>();
+
+  async function deliver(entry: Outgoing): Promise<Result> {
+    const firstTriedAt = entry.firstTriedAt ?? clock.now();
+    if (entry.firstTriedAt === null) await queue.update(entry.id, { firstTriedAt });
+    const delivered = await courier({ ...entry, firstTriedAt });
+    if (delivered.ok) queue.markSent(entry.id);
+    return delivered;
+  }
+
+  // An unanswered Firestore write neither resolves nor rejects.
+  function attempt(entry: Outgoing): Promise<Result | 'silence'> {
+    const { id, attempts } = entry;
+    const delivery = underWay.get(id) ?? deliver(entry).finally(() => underWay.delete(id));
+    underWay.set(id, delivery);
+    scope.run(delivery);
+    return new Promise((resolve) => {
+      const cancel = scope.after((attempts + 1) * DEADLINE_STEP_MS, () => resolve('silence'));
+      delivery.finally(cancel).then(resolve, () => resolve(refuse('unreachable')));
+    });
+  }
+
+  async function tryOnce(entry: Outgoing): Promise<void> {
+    const hasDropped = connection.watchForDrop();
+    const answer = await attempt(entry);
+    if (answer !== 'silence' && answer.ok) return;
+    const failure = answer === 'silence' ? 'unreachable' : answer.reason;
+    if (failure !== 'unreachable') return queue.update(entry.id, { stage: 'failed', failure });
+    // Time spent offline uses no attempt.
+    if (hasDropped()) return;
+
+    const attempts = entry.attempts + 1;
+    if (answer === 'silence') connection.redial();
+    if (attempts >= SEND_ATTEMPTS) return queue.update(entry.id, { stage: 'failed', failure });
+    await queue.update(entry.id, { attempts });
+    await scope.sleep(attempts * PAUSE_STEP_MS);
+  }
+
+  function nextIn(chatId: string): Outgoing | undefined {
+    const next = queue
+      .entries()
+      .filter(({ conversationId }) => conversationId === chatId)
+      .find(({ stage }) => stage === 'saving' || stage === 'queued');
+    return next?.stage === 'queued' ? next : undefined;
+  }
+
+  async function drain(chatId: string): Promise<void> {
+    for (;;) {
+      await connection.whenOnline();
+      const entry = nextIn(chatId);
+      if (!entry || scope.isClosed()) return;
+      await tryOnce(entry);
+    }
+  }
+
+  const wake = (chatId: string): void => scope.run(inLane(chatId, () => drain(chatId)));
+
+  return {
+    resume() {
+      for (const { conversationId } of queue.entries()) wake(conversationId);
+    },
+    async send(conversationId, content) {
+      const saved = await queue.add(conversationId, content);
+      wake(conversationId);
+      return saved;
+    },
+    retry(id) {
+      const entry = queue.find(id);
+      if (entry?.stage !== 'failed') return;
+      // The server has confirmed that it lacks a message that is too old, so that one starts anew.
+      const firstTriedAt = entry.failure === 'message-too-old' ? null : entry.firstTriedAt;
+      scope.run(queue.update(id, { stage: 'queued', failure: null, attempts: 0, firstTriedAt }));
+      wake(entry.conversationId);
+    },
+    discard: (id) => scope.run(queue.discard(id)),
+  };
+}

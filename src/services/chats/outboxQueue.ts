@@ -1,0 +1,85 @@
+// The outbox's entries, kept alike in the store and in the vault.
+import type { Content } from '@domain/chats/message';
+import type { Result } from '@domain/result';
+import { outgoingSchema, type ChatsStore, type Outgoing } from '@/stores/chatsStore';
+import type { MemberContext } from '../core/memberContext';
+
+export interface OutboxQueue {
+  restore(): Promise<void>;
+  entries(): Outgoing[];
+  find(id: string): Outgoing | undefined;
+  /** Shown at once, and taken back if the device cannot save it. */
+  add(conversationId: string, content: Content): Promise<Result>;
+  update(id: string, change: Partial<Outgoing>): Promise<void>;
+  /** Left as queued on the device: a restart before it reaches the cache only checks it again. */
+  markSent(id: string): void;
+  /** For messages that are now in the history. */
+  release(ids: string[]): Promise<void>;
+  discard(id: string): Promise<void>;
+}
+
+export function createOutboxQueue(
+  { cache, clock, device, vault }: MemberContext,
+  store: ChatsStore,
+): OutboxQueue {
+  const shelf = vault.shelf('outbox', outgoingSchema);
+  const entries = (): Outgoing[] => store.getState().outbox;
+  const find = (id: string): Outgoing | undefined => entries().find((entry) => entry.id === id);
+  let lastSequence = 0;
+
+  function show(id: string, change: Partial<Outgoing>): void {
+    if (!find(id)) return;
+    const outbox = entries().map((entry) => (entry.id === id ? { ...entry, ...change } : entry));
+    store.setState({ outbox });
+  }
+
+  function hide(ids: string[]): void {
+    store.setState({ outbox: entries().filter(({ id }) => !ids.includes(id)) });
+  }
+
+  return {
+    async restore() {
+      const outbox = [...(await shelf.readAll()).values()].sort((a, b) => a.sequence - b.sequence);
+      lastSequence = outbox.at(-1)?.sequence ?? 0;
+      store.setState({ outbox });
+    },
+    entries,
+    find,
+    async add(conversationId, content) {
+      const entry: Outgoing = {
+        id: device.newId(),
+        conversationId,
+        content,
+        sequence: ++lastSequence,
+        typedAt: clock.now(),
+        firstTriedAt: null,
+        attempts: 0,
+        stage: 'queued',
+        failure: null,
+      };
+      store.setState({ outbox: [...entries(), { ...entry, stage: 'saving' }] });
+      const saved = await shelf.put(entry.id, entry);
+      if (saved.ok) show(entry.id, entry);
+      else hide([entry.id]);
+      return saved;
+    },
+    async update(id, change) {
+      const entry = find(id);
+      if (!entry || entry.stage === 'sent') return;
+      show(id, change);
+      await shelf.put(id, { ...entry, ...change });
+    },
+    markSent: (id) => show(id, { stage: 'sent', failure: null }),
+    async release(ids) {
+      const released = ids.filter(find);
+      if (released.length === 0) return;
+      hide(released);
+      await cache.saved();
+      await Promise.all(released.map(shelf.remove));
+    },
+    discard(id) {
+      hide([id]);
+      return shelf.remove(id);
+    },
+  };
+}

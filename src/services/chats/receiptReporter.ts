@@ -1,0 +1,50 @@
+// Tells the server how far this member has received and read, whenever the device is ahead of it.
+// The marks are cached, so what was read offline is reported after a restart too.
+import { serverTimestamp, setDoc } from 'firebase/firestore';
+import { participantsOf } from '@domain/chats/conversation';
+import { isAhead, NO_MARKS, type Marks } from '@domain/chats/receipts';
+import { paths } from '@domain/paths';
+import type { ChatsStore } from '@/stores/chatsStore';
+import { refusalOf, toTimestamp } from '../core/database';
+import type { MemberContext } from '../core/memberContext';
+
+// Long enough for a burst of messages to cost one write.
+const GATHER_MS = 200;
+
+export function reportReceipts(
+  { userId, connection, database, scope }: MemberContext,
+  store: ChatsStore,
+): void {
+  const tried = new Map<string, Marks>();
+  let isDue = false;
+
+  // The feed confirms a write. A denial means that another device is ahead, which it brings too.
+  function report(conversationId: string, marks: Marks): Promise<unknown> {
+    tried.set(conversationId, marks);
+    return setDoc(database.doc(paths.cursor(conversationId, userId)), {
+      conversationId,
+      participantIds: participantsOf(conversationId),
+      userId,
+      deliveredUpTo: toTimestamp(marks.deliveredUpTo),
+      readUpTo: toTimestamp(marks.readUpTo),
+      updatedAt: serverTimestamp(),
+    }).catch(refusalOf);
+  }
+
+  async function reportSoon(): Promise<void> {
+    if (isDue) return;
+    isDue = true;
+    await scope.sleep(GATHER_MS);
+    await connection.whenOnline();
+    isDue = false;
+    for (const { id, myMarks, reportedMarks } of Object.values(store.getState().summaries)) {
+      const isNews = isAhead(myMarks, reportedMarks) && isAhead(myMarks, tried.get(id) ?? NO_MARKS);
+      if (isNews) scope.run(report(id, myMarks));
+    }
+  }
+
+  scope.run(reportSoon());
+  store.subscribe(({ summaries }, previous) => {
+    if (summaries !== previous.summaries) scope.run(reportSoon());
+  });
+}

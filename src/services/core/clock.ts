@@ -1,0 +1,30 @@
+// The time, corrected by the server's: phones here are often hours or days out.
+import { z } from 'zod';
+import { SECOND_MS, type Instant } from '@domain/time';
+import type { Rows } from '../storage/rows';
+
+const KEY = 'clockOffsetMs';
+const TOLERANCE_MS = 2 * SECOND_MS;
+
+export interface Clock {
+  now(): Instant;
+  restore(): Promise<void>;
+  /** `serverNow` was read somewhere between `askedAt`, on the device's clock, and now. */
+  correct(serverNow: Instant, askedAt: Instant): void;
+}
+
+export function createClock(rows: Rows): Clock {
+  let offsetMs = 0;
+  return {
+    now: () => Date.now() + offsetMs,
+    async restore() {
+      offsetMs = (await rows.read(KEY, z.number())) ?? 0;
+    },
+    correct(serverNow, askedAt) {
+      const onDevice = serverNow - offsetMs;
+      if (onDevice > askedAt - TOLERANCE_MS && onDevice < Date.now() + TOLERANCE_MS) return;
+      offsetMs = serverNow - Date.now();
+      void rows.write(KEY, offsetMs);
+    },
+  };
+}

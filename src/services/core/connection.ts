@@ -1,0 +1,91 @@
+// Online means that the server is answering, not that the phone has a network: here it often has
+// one that carries nothing.
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import { paths } from '@domain/paths';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
+import { createConnectionStore, type ConnectionState } from '@/stores/connectionStore';
+import type { Network } from '@/types/device';
+import { whenState } from '@/utils/whenState';
+import type { Database } from './database';
+import type { Scope } from './scope';
+
+const GRACE_MS = 3 * SECOND_MS;
+const FIRST_REDIAL_MS = 15 * SECOND_MS;
+const MAX_REDIAL_MS = MINUTE_MS;
+
+export interface Connection {
+  store: StoreApi<ConnectionState>;
+  connect(): void;
+  isOffline(): boolean;
+  whenOnline(): Promise<void>;
+  /** Returns a check of whether the connection has dropped since this call. */
+  watchForDrop(): () => boolean;
+  /** Drops a connection that has gone silent and opens a new one. */
+  redial(): void;
+}
+
+export function createConnection(
+  userId: string,
+  { database, scope, network }: { database: Database; scope: Scope; network: Network },
+): Connection {
+  const store = createConnectionStore();
+  const isOnline = ({ status }: ConnectionState): boolean => status === 'online';
+  let drops = 0;
+  let cancelTimers: (() => void)[] = [];
+
+  function setStatus(status: ConnectionState['status']): void {
+    if (status !== store.getState().status) store.setState({ status });
+  }
+
+  function stopWaiting(): void {
+    for (const cancel of cancelTimers) cancel();
+    cancelTimers = [];
+  }
+
+  // The wait doubles, so that a very slow link still gets long enough to connect.
+  function awaitAnswer(redialAfterMs: number): void {
+    stopWaiting();
+    drops += 1;
+    if (isOnline(store.getState())) setStatus('connecting');
+    cancelTimers = [
+      scope.after(GRACE_MS, () => setStatus('offline')),
+      scope.after(redialAfterMs, () => redial(Math.min(2 * redialAfterMs, MAX_REDIAL_MS))),
+    ];
+  }
+
+  // Left alone, the SDK backs off for up to a minute before it tries again.
+  function redial(againAfterMs = FIRST_REDIAL_MS): void {
+    awaitAnswer(againAfterMs);
+    scope.run(database.restartNetwork());
+  }
+
+  return {
+    store,
+    connect() {
+      awaitAnswer(FIRST_REDIAL_MS);
+      database.watchDocument(paths.account(userId), z.unknown(), {
+        onValue() {
+          stopWaiting();
+          setStatus('online');
+        },
+        onStale() {
+          if (isOnline(store.getState())) awaitAnswer(FIRST_REDIAL_MS);
+        },
+      });
+      scope.onClose(
+        network.onChange((isConnected) => {
+          redial();
+          if (!isConnected) setStatus('offline');
+        }),
+      );
+    },
+    isOffline: () => store.getState().status === 'offline',
+    whenOnline: () => whenState(store, isOnline),
+    watchForDrop() {
+      const dropsSoFar = drops;
+      return () => drops !== dropsSoFar;
+    },
+    redial: () => redial(),
+  };
+}

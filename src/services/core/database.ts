@@ -1,0 +1,132 @@
+// One member's Firestore. Only what the server has confirmed comes out of it: the SDK's own
+// cache starts empty, and must never overwrite the device's.
+import { once } from 'es-toolkit/function';
+import {
+  collection,
+  collectionGroup,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  terminate,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type FirestoreError,
+  type Query,
+  type QueryDocumentSnapshot,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+import { refuse, succeed, type Refusal, type Result } from '@domain/result';
+import { SECOND_MS, toTimestampParts, type Instant } from '@domain/time';
+import type { Backend } from './backend';
+import type { Scope } from './scope';
+
+const REATTACH_AFTER_MS = 5 * SECOND_MS;
+const WITH_METADATA = { includeMetadataChanges: true };
+
+interface Watcher<Value> {
+  onValue(value: Value): void;
+  /** Listeners raise no error when the network drops. They only stop being live. */
+  onStale?(): void;
+}
+
+export interface Database {
+  doc(path: string): DocumentReference;
+  collection(path: string): Query;
+  group(collectionId: string): Query;
+  /** Leaves out, and reports, a malformed document, so that one cannot blank a list. */
+  decode<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[];
+  fetchDocument(path: string): Promise<Result<DocumentSnapshot>>;
+  fetchPage(query: Query): Promise<Result<QueryDocumentSnapshot[]>>;
+  watchDocument<Value>(
+    path: string,
+    schema: z.ZodType<Value>,
+    on: Watcher<Value | null>,
+  ): () => void;
+  watchQuery(query: Query, on: Watcher<QuerySnapshot>): () => void;
+  restartNetwork(): Promise<void>;
+}
+
+export function toTimestamp(at: Instant): Timestamp {
+  const { seconds, nanoseconds } = toTimestampParts(at);
+  return new Timestamp(seconds, nanoseconds);
+}
+
+export function isConfirmed(snapshot: DocumentSnapshot): boolean {
+  return snapshot.exists() && !snapshot.metadata.hasPendingWrites;
+}
+
+export function refusalOf({ code }: FirestoreError): Refusal {
+  return refuse(code === 'permission-denied' ? 'not-allowed' : 'unreachable');
+}
+
+export function createDatabase(
+  getBackend: () => Backend,
+  scope: Scope,
+  reportError: (error: unknown) => void,
+): Database {
+  // Opened at first use, so that the chats list is drawn before the SDK loads.
+  const getFirestore = once(() => {
+    const firestore = getBackend().openFirestore();
+    scope.onClose(() => void terminate(firestore).catch(reportError));
+    return firestore;
+  });
+
+  function keepAttached(attach: (onError: (error: unknown) => void) => () => void): () => void {
+    let hasReported = false;
+    let stop = attach(function reattach(error) {
+      if (!hasReported && !scope.isClosed()) reportError(error);
+      hasReported = true;
+      stop = scope.after(REATTACH_AFTER_MS, () => (stop = attach(reattach)));
+    });
+    return scope.onClose(() => stop());
+  }
+
+  function watch<Snapshot extends DocumentSnapshot | QuerySnapshot>(
+    listen: (onNext: (snapshot: Snapshot) => void, onError: (error: unknown) => void) => () => void,
+    { onValue, onStale }: Watcher<Snapshot>,
+  ): () => void {
+    return keepAttached((reattach) =>
+      listen(
+        (snapshot) => (snapshot.metadata.fromCache ? onStale?.() : onValue(snapshot)),
+        (error) => {
+          onStale?.();
+          reattach(error);
+        },
+      ),
+    );
+  }
+
+  function decode<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[] {
+    return snapshots.filter(isConfirmed).flatMap((snapshot) => {
+      const parsed = schema.safeParse(snapshot.data());
+      if (!parsed.success)
+        reportError(new Error(`Malformed document in ${snapshot.ref.parent.id}`));
+      return parsed.success ? [parsed.data] : [];
+    });
+  }
+
+  return {
+    doc: (path) => doc(getFirestore(), path),
+    collection: (path) => collection(getFirestore(), path),
+    group: (collectionId) => collectionGroup(getFirestore(), collectionId),
+    decode,
+    fetchDocument: (path) => getDocFromServer(doc(getFirestore(), path)).then(succeed, refusalOf),
+    fetchPage: (query) => getDocsFromServer(query).then(({ docs }) => succeed(docs), refusalOf),
+    watchDocument: (path, schema, { onValue, onStale }) =>
+      watch<DocumentSnapshot>(
+        (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),
+        { onValue: (snapshot) => onValue(decode([snapshot], schema)[0] ?? null), onStale },
+      ),
+    watchQuery: (query, on) =>
+      watch((onNext, onError) => onSnapshot(query, WITH_METADATA, onNext, onError), on),
+    async restartNetwork() {
+      await disableNetwork(getFirestore());
+      await enableNetwork(getFirestore());
+    },
+  };
+}

@@ -1,0 +1,127 @@
+// Delta sync: brings the device every document of a query that changed since its bookmark.
+// A small newest-first listener carries live changes, and paging fills whatever it could not see.
+import {
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { z } from 'zod';
+import { succeed, type Result } from '@domain/result';
+import { MINUTE_MS, SECOND_MS, storedInstant, type Instant } from '@domain/time';
+import { takeTurns } from '@/utils/takeTurns';
+import { isConfirmed, toTimestamp } from './database';
+import { insist } from './insist';
+import type { MemberContext } from './memberContext';
+
+const WINDOW_SIZE = 20;
+const PAGE_SIZE = 300;
+const FIRST_PAGE_SIZE = 50;
+// Server timestamps are not in commit order, so catching up starts a little before the bookmark.
+const OVERLAP_ON_ATTACH_MS = 2 * MINUTE_MS;
+const OVERLAP_WHILE_LIVE_MS = 2 * SECOND_MS;
+
+export interface Feed<Item> {
+  name: string;
+  /** Its documents carry a server-set `updatedAt`, and are changed rather than deleted. */
+  source: Query;
+  schema: z.ZodType<Item>;
+  onNewDevice: 'everything' | 'newest-page';
+  /** May be given an item twice, and in any order. */
+  apply(items: Item[]): void | Promise<void>;
+  onCaughtUp?(): void;
+}
+
+function updatedAtOf(snapshot: DocumentSnapshot | undefined): Instant {
+  return snapshot ? storedInstant.parse(snapshot.get('updatedAt')) : 0;
+}
+
+function versionOf(snapshot: DocumentSnapshot): string {
+  return `${snapshot.ref.path}@${updatedAtOf(snapshot)}`;
+}
+
+function changedSince(source: Query, floor: Instant): Query {
+  const since = toTimestamp(Math.max(floor, 0));
+  return query(source, where('updatedAt', '>', since), orderBy('updatedAt', 'desc'));
+}
+
+/** Resolves to a function that stops following. */
+export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Promise<() => void> {
+  const { cache, database, scope } = context;
+  const key = `bookmarks/${feed.name}`;
+  const mustResync = cache.isDamaged() && feed.onNewDevice === 'everything';
+  let bookmark = mustResync ? null : await cache.read(key, z.number());
+  let owedOverlapMs = 0;
+  /** Null while the listener is not live. */
+  let inWindow: Set<string> | null = null;
+  const inTurn = takeTurns();
+
+  async function apply(snapshots: DocumentSnapshot[]): Promise<void> {
+    if (snapshots.length > 0) await feed.apply(database.decode(snapshots, feed.schema));
+  }
+
+  async function catchUp(overlapMs: number): Promise<Result<Instant>> {
+    const isOnePage = bookmark === null && feed.onNewDevice === 'newest-page';
+    const changes = changedSince(feed.source, (bookmark ?? 0) - overlapMs);
+    let next = query(changes, limit(isOnePage ? FIRST_PAGE_SIZE : PAGE_SIZE));
+    let newest = 0;
+    for (;;) {
+      const page = await insist(context, () => database.fetchPage(next));
+      if (!page.ok) return page;
+      const confirmed = page.value.filter(isConfirmed);
+      await apply(confirmed);
+      newest = Math.max(newest, updatedAtOf(confirmed[0]));
+      if (page.value.length < PAGE_SIZE) return succeed(newest);
+      next = query(changes, startAfter(confirmed.at(-1)), limit(PAGE_SIZE));
+    }
+  }
+
+  function advanceTo(at: Instant): void {
+    if (bookmark !== null && at <= bookmark) return;
+    bookmark = at;
+    // Never saved ahead of the data, or a crash in between would skip that data for good.
+    scope.run(cache.saved().then(() => cache.write(key, () => at)));
+  }
+
+  async function closeGapsThenAdvanceTo(at: Instant): Promise<void> {
+    while (owedOverlapMs > 0) {
+      const overlapMs = owedOverlapMs;
+      owedOverlapMs = 0;
+      const reached = await catchUp(overlapMs);
+      if (!reached.ok) {
+        // The gap stays owed, and the bookmark stays behind it.
+        owedOverlapMs = OVERLAP_ON_ATTACH_MS;
+        return;
+      }
+      advanceTo(reached.value);
+      feed.onCaughtUp?.();
+    }
+    advanceTo(at);
+  }
+
+  function onValue(snapshot: QuerySnapshot): void {
+    const confirmed = snapshot.docs.filter(isConfirmed);
+    const changed = confirmed.filter((document) => !inWindow?.has(versionOf(document)));
+    const mayHaveOverflowed =
+      changed.length > 0 &&
+      snapshot.size === WINDOW_SIZE &&
+      updatedAtOf(confirmed.at(-1)) > (bookmark ?? 0) - OVERLAP_WHILE_LIVE_MS;
+    if (!inWindow) owedOverlapMs = OVERLAP_ON_ATTACH_MS;
+    else if (mayHaveOverflowed) owedOverlapMs = Math.max(owedOverlapMs, OVERLAP_WHILE_LIVE_MS);
+    inWindow = new Set(confirmed.map(versionOf));
+
+    // Shown at once, even while a long catch-up is still paging.
+    const applied = apply(changed);
+    const newest = updatedAtOf(confirmed[0]);
+    scope.run(inTurn(key, () => applied.then(() => closeGapsThenAdvanceTo(newest))));
+  }
+
+  return database.watchQuery(query(changedSince(feed.source, bookmark ?? 0), limit(WINDOW_SIZE)), {
+    onValue,
+    onStale: () => (inWindow = null),
+  });
+}

@@ -1,0 +1,28 @@
+// What every service of one signed-in member is built from.
+import type { Device } from '@/types/device';
+import type { Cache } from '../storage/cache';
+import type { Vault } from '../storage/vault';
+import type { Call } from './api';
+import type { Clock } from './clock';
+import type { Connection } from './connection';
+import type { Database } from './database';
+import type { Scope } from './scope';
+
+export interface MemberContext {
+  userId: string;
+  cache: Cache;
+  call: Call;
+  clock: Clock;
+  connection: Connection;
+  database: Database;
+  device: Device;
+  scope: Scope;
+  vault: Vault;
+}
+
+export interface AreaService {
+  /** Fills the area's store from the device. It must not touch the network. */
+  restore(): Promise<unknown>;
+  /** Starts the area's listeners, once the member is known to be signed in. */
+  connect(): void;
+}

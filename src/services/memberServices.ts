@@ -1,0 +1,82 @@
+// The services of one signed-in member. They are closed at sign-out, so nothing carries over.
+import { once } from 'es-toolkit/function';
+import { refuse } from '@domain/result';
+import { createAccountService, type AccountService } from './account/accountService';
+import type { PinLock } from './account/pinLock';
+import { createChatsService, type ChatsService } from './chats/chatsService';
+import type { Backend } from './core/backend';
+import { createConnection, type Connection } from './core/connection';
+import { createDatabase } from './core/database';
+import type { MemberContext } from './core/memberContext';
+import { createScope } from './core/scope';
+import { createPeopleService, type PeopleService } from './people/peopleService';
+import { createCache } from './storage/cache';
+import { memberPrefix } from './storage/format';
+import { openRows } from './storage/rows';
+import { createVault } from './storage/vault';
+import { createWalletService, type WalletService } from './wallet/walletService';
+
+interface Areas {
+  account: AccountService;
+  chats: ChatsService;
+  people: PeopleService;
+  wallet: WalletService;
+}
+
+export interface MemberServices extends Areas {
+  userId: string;
+  connection: Connection;
+  connect(): void;
+  close(): void;
+}
+
+interface Shared extends Pick<MemberContext, 'call' | 'clock' | 'device'> {
+  getBackend(): Backend;
+  pinLock: PinLock;
+}
+
+function createContext(userId: string, { call, clock, device, getBackend }: Shared): MemberContext {
+  const { network, reportError, storage } = device;
+  const scope = createScope(reportError);
+  const database = createDatabase(getBackend, scope, reportError);
+  const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
+  const vaultRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
+    reportError(new Error('A row of the vault could not be read')),
+  );
+  return {
+    userId,
+    cache,
+    // After sign-out the token may be the next member's.
+    call: async (action, input) => (scope.isClosed() ? refuse('signed-out') : call(action, input)),
+    clock,
+    connection: createConnection(userId, { database, scope, network }),
+    database,
+    device,
+    scope,
+    vault: createVault(vaultRows, cache, scope),
+  };
+}
+
+export async function openMember(userId: string, shared: Shared): Promise<MemberServices> {
+  const context = createContext(userId, shared);
+  const account = createAccountService(context, shared.pinLock);
+  const people = createPeopleService(context);
+  const areas = {
+    account,
+    chats: createChatsService(context, { account, people }),
+    people,
+    wallet: createWalletService(context),
+  } satisfies Areas;
+  await Promise.all(Object.values(areas).map((area) => area.restore()));
+
+  return {
+    ...areas,
+    userId,
+    connection: context.connection,
+    connect: once(() => {
+      context.connection.connect();
+      for (const area of Object.values(areas)) area.connect();
+    }),
+    close: context.scope.close,
+  };
+}

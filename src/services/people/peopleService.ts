@@ -1,0 +1,79 @@
+// Finding, adding and blocking people.
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import { personSchema, type Person } from '@domain/account/profile';
+import { collections } from '@domain/paths';
+import { edgeSchema, NO_EDGE, type Edge } from '@domain/people/reach';
+import type { Result } from '@domain/result';
+import { createPeopleStore, type PeopleState } from '@/stores/peopleStore';
+import { follow } from '../core/feed';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import { mirrorTable } from '../storage/mirror';
+import { matchAddressBook, type AddressBookMatch } from './addressBook';
+import { createProfiles, type Profiles } from './profiles';
+
+const edgeDocumentSchema = edgeSchema.extend({ otherId: z.string() });
+
+export interface PeopleService extends AreaService {
+  store: StoreApi<PeopleState>;
+  profiles: Profiles;
+  find(query: string): Promise<Result<Person>>;
+  matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
+  setContact(userId: string, isContact: boolean): Promise<Result>;
+  setBlocked(userId: string, isBlocked: boolean): Promise<Result>;
+}
+
+export function createPeopleService(context: MemberContext): PeopleService {
+  const { cache, call, database, scope } = context;
+  const store = createPeopleStore();
+  const profiles = createProfiles(context, store);
+
+  function applyEdges(changes: (Partial<Edge> & { otherId: string })[]): void {
+    const edges = { ...store.getState().edges };
+    for (const { otherId, ...change } of changes) {
+      edges[otherId] = { ...(edges[otherId] ?? NO_EDGE), ...change };
+    }
+    store.setState({ edges });
+    profiles.ensure(changes.map(({ otherId }) => otherId));
+  }
+
+  return {
+    store,
+    profiles,
+    restore: () =>
+      Promise.all([
+        mirrorTable(cache, store, 'people', personSchema),
+        mirrorTable(cache, store, 'edges', edgeSchema),
+      ]),
+    connect: () =>
+      scope.run(
+        follow(context, {
+          name: 'edges',
+          source: database.collection(collections.edges(context.userId)),
+          schema: edgeDocumentSchema,
+          onNewDevice: 'everything',
+          apply: applyEdges,
+        }),
+      ),
+    async find(query) {
+      const found = await call('people.find', { query });
+      if (found.ok) profiles.remember([found.value]);
+      return found;
+    },
+    async matchAddressBook() {
+      const matches = await matchAddressBook(context);
+      if (matches.ok) profiles.remember(matches.value.map(({ person }) => person));
+      return matches;
+    },
+    async setContact(userId, isContact) {
+      const changed = await call('people.setContact', { userId, isContact });
+      if (changed.ok) applyEdges([{ otherId: userId, isContact }]);
+      return changed;
+    },
+    async setBlocked(userId, isBlocked) {
+      const changed = await call('people.setBlocked', { userId, isBlocked });
+      if (changed.ok) applyEdges([{ otherId: userId, isBlocked }]);
+      return changed;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+// Fetches other members' profiles as they are needed.
+import { keyBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { Semaphore } from 'es-toolkit/promise';
+import type { StoreApi } from 'zustand/vanilla';
+import { profileSchema, type Person } from '@domain/account/profile';
+import { paths } from '@domain/paths';
+import { hasPassed, MINUTE_MS, type Instant } from '@domain/time';
+import type { PeopleState } from '@/stores/peopleStore';
+import { insist } from '../core/insist';
+import type { MemberContext } from '../core/memberContext';
+
+const FRESH_FOR_MS = 10 * MINUTE_MS;
+const BACKGROUND_FETCHES_AT_ONCE = 8;
+
+export interface Profiles {
+  remember(people: Person[]): void;
+  /** For someone on screen: fetched now, unless that was done a moment ago. */
+  refresh(userId: string): void;
+  /** For people who must be searchable: those never seen are fetched, a few at a time. */
+  ensure(userIds: string[]): void;
+}
+
+export function createProfiles(context: MemberContext, store: StoreApi<PeopleState>): Profiles {
+  const { clock, database, scope } = context;
+  const freshUntil = new Map<string, Instant>();
+  const background = new Semaphore(BACKGROUND_FETCHES_AT_ONCE);
+
+  function remember(people: Person[]): void {
+    const known = store.getState().people;
+    const changed = people.filter((person) => !isEqual(person, known[person.id]));
+    if (changed.length > 0)
+      store.setState({ people: { ...known, ...keyBy(changed, ({ id }) => id) } });
+  }
+
+  async function fetchIfStale(id: string): Promise<void> {
+    if (!hasPassed(freshUntil.get(id) ?? 0, clock.now())) return;
+    freshUntil.set(id, Infinity);
+    const fetched = await insist(context, () => database.fetchDocument(paths.profile(id)));
+    freshUntil.set(id, clock.now() + FRESH_FOR_MS);
+    const [profile] = fetched.ok ? database.decode([fetched.value], profileSchema) : [];
+    if (profile) remember([{ id, ...profile }]);
+  }
+
+  async function fetchInBackground(id: string): Promise<void> {
+    await background.acquire();
+    await fetchIfStale(id).finally(() => background.release());
+  }
+
+  return {
+    remember,
+    refresh: (userId) => scope.run(fetchIfStale(userId)),
+    ensure(userIds) {
+      const { people } = store.getState();
+      for (const id of userIds) if (!people[id]) scope.run(fetchInBackground(id));
+    },
+  };
+}

@@ -1,0 +1,78 @@
+// Who is signed in. The last member's data opens from the device before Firebase is asked,
+// because Firebase waits on the network before it answers.
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device } from '@/types/device';
+import { takeTurns } from '@/utils/takeTurns';
+import type { PinLock } from './account/pinLock';
+import type { Backend } from './core/backend';
+import type { MemberServices } from './memberServices';
+import { memberPrefix } from './storage/format';
+import { openRows } from './storage/rows';
+
+const MEMBER_KEY = 'signedInUserId';
+
+export interface SessionState {
+  member: MemberServices | null;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  restore(): Promise<void>;
+  /** Follows Firebase's view of who is signed in, until the returned function is called. */
+  connect(): () => void;
+  /** Removes everything of the member's from the device, unsent messages included. */
+  signOut(): Promise<void>;
+}
+
+interface Parts {
+  device: Device;
+  pinLock: PinLock;
+  getBackend(): Backend;
+  openMember(userId: string): Promise<MemberServices>;
+}
+
+export function createSession({ device, pinLock, getBackend, openMember }: Parts): Session {
+  const { secureStore, storage } = device;
+  const store = createStore<SessionState>(() => ({ member: null }));
+  const inTurn = takeTurns();
+
+  async function leave(wipe: 'everything' | 'cache'): Promise<void> {
+    const { member } = store.getState();
+    if (!member) return;
+    member.close();
+    store.setState({ member: null });
+    pinLock.set(null);
+    await openRows(storage, memberPrefix(member.userId, wipe === 'cache' ? 'cache/' : '')).clear();
+    await secureStore.removeItem(MEMBER_KEY);
+  }
+
+  async function become(userId: string | undefined): Promise<void> {
+    if (store.getState().member?.userId !== userId) {
+      // They did not choose to go, so their unsent messages wait for their return.
+      await leave('cache');
+      if (!userId) return;
+      await secureStore.setItem(MEMBER_KEY, userId);
+      store.setState({ member: await openMember(userId) });
+    }
+    store.getState().member?.connect();
+  }
+
+  return {
+    store,
+    restore: () =>
+      inTurn(MEMBER_KEY, async () => {
+        const userId = await secureStore.getItem(MEMBER_KEY);
+        if (userId && !store.getState().member)
+          store.setState({ member: await openMember(userId) });
+      }),
+    connect: () =>
+      onAuthStateChanged(getBackend().auth, (user) => {
+        inTurn(MEMBER_KEY, () => become(user?.uid)).catch(device.reportError);
+      }),
+    signOut: () =>
+      inTurn(MEMBER_KEY, async () => {
+        await Promise.all([leave('everything'), signOut(getBackend().auth)]);
+      }),
+  };
+}

@@ -1,0 +1,69 @@
+// Sends a payment once and always learns what became of it. Money is never queued or resent.
+import { DONE, refuse, type Result } from '@domain/result';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import { paymentIntentSchema, type PaymentIntent, type WalletStore } from '@/stores/walletStore';
+import { insist } from '../core/insist';
+import type { AreaService, MemberContext } from '../core/memberContext';
+
+type Submit = (idempotencyKey: string) => Promise<Result<LedgerEntry>>;
+
+export interface Payments extends AreaService {
+  /** A refusal means that nothing moved. Otherwise the store's `payment` tells the rest. */
+  pay(details: Omit<PaymentIntent, 'idempotencyKey'>, submit: Submit): Promise<Result>;
+  /** Forgets a payment whose outcome the member has seen. One in doubt stays. */
+  acknowledge(): void;
+}
+
+export function createPayments(context: MemberContext, store: WalletStore): Payments {
+  const { call, connection, device, scope, vault } = context;
+  const shelf = vault.shelf('payments', paymentIntentSchema);
+  let isSending = false;
+
+  // The PIN is gone, so the request cannot be repeated. The server is asked to decide its key.
+  async function settle(intent: PaymentIntent): Promise<void> {
+    const settled = await insist(context, async () => {
+      const answer = await call('wallet.settle', { idempotencyKey: intent.idempotencyKey });
+      // A refusal to settle says nothing about the payment, so it counts as no answer.
+      return answer.ok ? answer : refuse('unreachable');
+    });
+    if (settled.ok) store.setState({ payment: { intent, outcome: settled.value.outcome } });
+  }
+
+  async function send(intent: PaymentIntent, submit: Submit): Promise<Result> {
+    const saved = await shelf.put(intent.idempotencyKey, intent);
+    if (!saved.ok) return saved;
+
+    const answer = await submit(intent.idempotencyKey);
+    if (!answer.ok && answer.reason !== 'unreachable') {
+      await shelf.remove(intent.idempotencyKey);
+      return answer;
+    }
+    store.setState({ payment: { intent, outcome: answer.ok ? answer : null } });
+    if (!answer.ok) scope.run(settle(intent));
+    return DONE;
+  }
+
+  return {
+    async restore() {
+      const [intent] = (await shelf.readAll()).values();
+      if (intent) store.setState({ payment: { intent, outcome: null } });
+    },
+    connect() {
+      const { payment } = store.getState();
+      if (payment) scope.run(settle(payment.intent));
+    },
+    async pay(details, submit) {
+      if (connection.isOffline()) return refuse('offline');
+      if (isSending || store.getState().payment) return refuse('payment-in-progress');
+      isSending = true;
+      const intent = { ...details, idempotencyKey: device.newId() };
+      return send(intent, submit).finally(() => (isSending = false));
+    },
+    acknowledge() {
+      const { payment } = store.getState();
+      if (!payment?.outcome) return;
+      store.setState({ payment: null });
+      scope.run(shelf.remove(payment.intent.idempotencyKey));
+    },
+  };
+}

@@ -1,0 +1,78 @@
+// What the chat screens draw. The schemas are also the format of what the device stores.
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { contentSchema, messageSchema } from '@domain/chats/message';
+import { marksSchema } from '@domain/chats/receipts';
+import { refusalCodeSchema } from '@domain/refusals';
+
+const heldMessageSchema = z.output(messageSchema);
+const heldMarksSchema = z.output(marksSchema);
+
+/** All that the chats list needs of a chat, so that starting the app loads no history. */
+export const chatSummarySchema = z.object({
+  id: z.string(),
+  joinedAt: z.number(),
+  /** Null until a message has been seen. Its text is cut to a preview. */
+  lastMessage: heldMessageSchema.nullable(),
+  /** The server has confirmed that there are no messages. */
+  isEmpty: z.boolean(),
+  /** When each of the newest unread messages was sent. */
+  unreadAt: z.array(z.number()),
+  myMarks: heldMarksSchema,
+  /** How much of `myMarks` the server knows. */
+  reportedMarks: heldMarksSchema,
+  peerMarks: heldMarksSchema,
+});
+export type ChatSummary = z.infer<typeof chatSummarySchema>;
+
+/** The newest messages of a chat, oldest first. */
+export const historySchema = z.object({
+  messages: z.array(heldMessageSchema),
+  /** Earlier messages were dropped from the device. Only paging back may bring them in again. */
+  keptFrom: z.number(),
+  reachedStart: z.boolean(),
+});
+export type History = z.infer<typeof historySchema>;
+
+export const outgoingSchema = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  content: contentSchema,
+  sequence: z.int(),
+  typedAt: z.number(),
+  firstTriedAt: z.number().nullable(),
+  attempts: z.int(),
+  /**
+   * saving → queued → sent, after which it leaves the outbox as it enters the history.
+   * queued → failed after a refusal or three attempts; failed → queued on retry, or → sent when
+   * an attempt that had timed out lands after all.
+   */
+  stage: z.enum(['saving', 'queued', 'sent', 'failed']),
+  failure: refusalCodeSchema.nullable(),
+});
+export type Outgoing = z.infer<typeof outgoingSchema>;
+
+export interface ChatsState {
+  /** False until this device has once learned which chats exist. */
+  hasSynced: boolean;
+  summaries: Record<string, ChatSummary>;
+  /** Only the open and the recently used chats. */
+  histories: Record<string, History>;
+  /** In the order typed. */
+  outbox: Outgoing[];
+  drafts: Record<string, string>;
+  /** The chat that is on screen in the foreground. */
+  readingChatId: string | null;
+}
+export type ChatsStore = StoreApi<ChatsState>;
+
+export function createChatsStore(): ChatsStore {
+  return createStore<ChatsState>(() => ({
+    hasSynced: false,
+    summaries: {},
+    histories: {},
+    outbox: [],
+    drafts: {},
+    readingChatId: null,
+  }));
+}

@@ -1,0 +1,46 @@
+// What an entry hands to the app: the things that differ between a phone and a browser.
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { Result } from '@domain/result';
+import type { Direction } from '@domain/text';
+
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(rows: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Network {
+  /** Reports a lost network, and each moment at which open connections may have gone stale. */
+  onChange(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface AddressBookEntry {
+  name: string;
+  numbers: string[];
+}
+
+export interface Device {
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  network: Network;
+  languageTags: readonly string[];
+  newId(): string;
+  /** Asks for permission at first use. */
+  readAddressBook(): Promise<Result<AddressBookEntry[]>>;
+  openSettings(): Promise<void>;
+  vibrate(feeling: 'success' | 'error'): void;
+  reportError(error: unknown): void;
+  /** Called after the member picks a language. A phone restarts the app to change direction. */
+  switchDirection(direction: Direction): Promise<void>;
+  /** Wraps the whole app and lays it out in one direction. */
+  Frame: ComponentType<PropsWithChildren<{ direction: Direction }>>;
+  /** Fills its parent and shrinks by the height of the keyboard. */
+  KeyboardAvoider: ComponentType<PropsWithChildren>;
+}

@@ -1,0 +1,46 @@
+// Every screen, and what it is opened with.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Address, AddressKind } from '@domain/account/address';
+import type { Instant } from '@domain/time';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+
+export interface SentCode {
+  address: Address;
+  resendAt: Instant;
+}
+
+export type PickPurpose = 'chat' | 'pay';
+
+export type TabRoutes = {
+  Chats: undefined;
+  Reels: undefined;
+  Statuses: undefined;
+  Wallet: undefined;
+  Profile: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  Code: SentCode;
+  AccountLoading: undefined;
+  ProfileSetup: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  AddAddress: { kind: AddressKind };
+  EditProfile: undefined;
+  Look: undefined;
+  NewPin: undefined;
+  SettingsMenu: undefined;
+
+  AddressBook: { toDo: PickPurpose };
+  ContactList: { toDo: PickPurpose };
+
+  Conversation: { chatId: string };
+
+  Payment: undefined;
+  Receipt: { entry: LedgerEntry };
+  SendMoney: { payeeId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
