@@ -1,0 +1,14 @@
+// The release app's config, under its own name and id, plus the browser.
+const { expo } = require('../app.json');
+
+const release = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+
+module.exports = {
+  ...release,
+  name: 'Istikan Dev',
+  platforms: [...release.platforms, 'web'],
+  ios: { ...release.ios, bundleIdentifier: `${release.ios.bundleIdentifier}.dev` },
+  android: { ...release.android, package: `${release.android.package}.dev` },
+  web: { favicon: '../assets/favicon.png' },
+  plugins: release.plugins.filter((plugin) => plugin !== '@sentry/react-native/expo'),
+};

@@ -1,0 +1,40 @@
+// A browser tab standing in for a phone.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { succeed } from '@domain/result';
+import type { Device, Network, SecureStore } from '@/types/device';
+import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
+import { BrowserFrame, NoKeyboard } from './BrowserFrame';
+
+const tabStore: SecureStore = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+};
+
+const network: Network = {
+  onChange(listener) {
+    const listening = new AbortController();
+    for (const event of ['online', 'offline']) {
+      addEventListener(event, () => listener(navigator.onLine), { signal: listening.signal });
+    }
+    return () => listening.abort();
+  },
+};
+
+export function createBrowserDevice(): Device {
+  return {
+    storage: AsyncStorage,
+    secureStore: tabStore,
+    network,
+    languageTags: navigator.languages,
+    newId: () => crypto.randomUUID(),
+    readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),
+    openSettings: async () => alert('Permissions are under the icon beside the address bar.'),
+    vibrate: () => undefined,
+    // As an uncaught error, which fails a browser test.
+    reportError: (error) => reportError(error),
+    switchDirection: async () => undefined,
+    Frame: BrowserFrame,
+    KeyboardAvoider: NoKeyboard,
+  };
+}

@@ -1,0 +1,52 @@
+// The panel's side of the desk.
+import { reloadAppAsync } from 'expo';
+import { getAuth, signInWithCustomToken } from 'firebase/auth';
+import type { AppServices } from '@/services/appServices';
+import type { DeskState } from '../deskState';
+
+const DAYS_KEY = 'dev/daysPassed';
+
+export interface DeskClient {
+  readState(): Promise<DeskState>;
+  signInAs(phone: string): Promise<void>;
+  passADay(): Promise<void>;
+}
+
+export function createDeskClient(deskUrl: string, { device, session }: AppServices): DeskClient {
+  const { storage } = device;
+  let daysSeen: string | null | undefined;
+
+  async function ask<Answer>(method: 'GET' | 'POST', path: string): Promise<Answer> {
+    const reply = await fetch(deskUrl + path, { method });
+    if (!reply.ok) throw new Error(`The desk answered ${reply.status} to ${path}`);
+    return reply.json() as Promise<Answer>;
+  }
+
+  // Passing a day moves the server's timestamps, which leaves every cached copy of them wrong.
+  async function dropCacheIfTimeMoved(daysPassed: string): Promise<void> {
+    daysSeen ??= (await storage.multiGet([DAYS_KEY]))[0]?.[1] ?? daysPassed;
+    await storage.multiSet([[DAYS_KEY, daysPassed]]);
+    if (daysSeen === daysPassed) return;
+    session.store.getState().member?.close();
+    await storage.multiRemove(
+      (await storage.getAllKeys()).filter((key) => key.includes('/cache/')),
+    );
+    await reloadAppAsync();
+  }
+
+  return {
+    async readState() {
+      const state = await ask<DeskState>('GET', '/state');
+      await dropCacheIfTimeMoved(String(state.daysPassed));
+      return state;
+    },
+    async signInAs(phone) {
+      const { token } = await ask<{ token: string }>(
+        'POST',
+        `/sign-in/${encodeURIComponent(phone)}`,
+      );
+      await signInWithCustomToken(getAuth(), token);
+    },
+    passADay: () => ask('POST', '/pass-a-day'),
+  };
+}

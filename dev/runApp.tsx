@@ -1,0 +1,40 @@
+// Starts the app against the development stack that served it, with the panel beside it.
+import { registerRootComponent } from 'expo';
+import type { Persistence } from 'firebase/auth';
+import { StyleSheet, View } from 'react-native';
+import { createAppServices } from '@/services/appServices';
+import type { Device } from '@/types/device';
+import { App } from '../App';
+import { createEmulatorBackend } from './emulatorBackend';
+import { createDeskClient } from './panel/deskClient';
+import { DevPanel } from './panel/DevPanel';
+import { portsFrom } from './ports';
+
+interface Surroundings {
+  device: Device;
+  servedFrom: URL;
+  getPersistence(): Persistence;
+}
+
+export function runApp({
+  device,
+  servedFrom: { hostname, port },
+  getPersistence,
+}: Surroundings): void {
+  const ports = portsFrom(Number(port));
+  const services = createAppServices(device, () =>
+    createEmulatorBackend(hostname, ports, getPersistence()),
+  );
+  const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services);
+
+  registerRootComponent(() => (
+    <View style={styles.root}>
+      <App services={services} />
+      <DevPanel desk={desk} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,110 @@
+// Makes members, chats and money through the real handlers. The samples and the tests share it.
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
+import type { ActionInput, ActionName, ActionOutput } from '@domain/api';
+import { participantsOf } from '@domain/chats/conversation';
+import { messageSchema } from '@domain/chats/message';
+import { paths } from '@domain/paths';
+import type { Result } from '@domain/result';
+import type { Instant } from '@domain/time';
+import { findOrOpenAccount } from '@functions/account/openAccount';
+import { fundFloat } from '@functions/admin/fundFloat';
+import { topUp } from '@functions/agents/topUp';
+import { handlers } from '@functions/handlers';
+import { passGate } from '@functions/platform/gate';
+import type { Server } from '@functions/platform/server';
+import type { NewMember } from './people';
+
+const WRITES_PER_BATCH = 500;
+
+export function must<Value>(result: Result<Value>): Value {
+  if (!result.ok) throw new Error(`Refused: ${result.reason}`);
+  return result.value;
+}
+
+export function act<Name extends ActionName>(
+  server: Server,
+  userId: string | null,
+  action: Name,
+  input: ActionInput<Name>,
+): Promise<Result<ActionOutput<Name>>> {
+  const visitor = { userId, ip: randomUUID() };
+  return passGate(server, handlers, visitor, { action, input }) as Promise<
+    Result<ActionOutput<Name>>
+  >;
+}
+
+/** Safe to repeat. Resolves to the member's id. */
+export async function enrol(server: Server, member: NewMember): Promise<string> {
+  const { phone, displayName, username, birthDate, pin } = member;
+  const userId = await findOrOpenAccount(server, { kind: 'phone', value: phone });
+  if ((await server.db.doc(paths.profile(userId)).get()).exists) return userId;
+  must(await act(server, userId, 'account.createProfile', { displayName, username, birthDate }));
+  if (pin) must(await act(server, userId, 'account.createPin', { pin }));
+  return userId;
+}
+
+/** The operator funds the agent's float, and the agent tops the member up. */
+export async function cashIn(
+  server: Server,
+  agent: { agentId: string; pin: string },
+  memberId: string,
+  amountIqd: number,
+): Promise<void> {
+  must(
+    await fundFloat(server, { agentId: agent.agentId, amountIqd, idempotencyKey: randomUUID() }),
+  );
+  must(await topUp(server, { ...agent, memberId, amountIqd, idempotencyKey: randomUUID() }));
+}
+
+export interface PastMessage {
+  senderId: string;
+  text: string;
+  at: Instant;
+}
+
+/** Writes as the app does, but with times in the past, which the rules would refuse. */
+export async function writeHistory(
+  { db }: Server,
+  conversationId: string,
+  messages: PastMessage[],
+): Promise<void> {
+  const participantIds = participantsOf(conversationId);
+  for (const page of chunk(messages, WRITES_PER_BATCH)) {
+    const batch = db.batch();
+    for (const { senderId, text, at } of page) {
+      const id = randomUUID();
+      const content = { kind: 'text', text } as const;
+      batch.create(db.doc(paths.message(conversationId, id)), {
+        ...messageSchema.encode({
+          id,
+          conversationId,
+          senderId,
+          content,
+          createdAt: at,
+          updatedAt: at,
+        }),
+        participantIds,
+        firstTriedAt: new Date(at),
+      });
+    }
+    await batch.commit();
+  }
+}
+
+export async function writeReadMark(
+  { db }: Server,
+  conversationId: string,
+  userId: string,
+  upTo: Instant,
+): Promise<void> {
+  const at = new Date(upTo);
+  await db.doc(paths.cursor(conversationId, userId)).set({
+    conversationId,
+    participantIds: participantsOf(conversationId),
+    userId,
+    deliveredUpTo: at,
+    readUpTo: at,
+    updatedAt: at,
+  });
+}

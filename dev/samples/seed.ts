@@ -1,0 +1,30 @@
+// Adds each set of samples that the database does not have yet.
+import { randomUUID } from 'node:crypto';
+import type { Server } from '@functions/platform/server';
+import { enrol } from './builders';
+import { seedChats } from './chats';
+import { seedMoney } from './money';
+import { SAMPLE_PEOPLE, type SampleIds } from './people';
+
+const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
+  chats: seedChats,
+  money: seedMoney,
+};
+
+/** Resolves to an id that lasts as long as this database does. */
+export async function seedSamples(server: Server): Promise<string> {
+  const enrolled = Object.entries(SAMPLE_PEOPLE).map(async ([name, person]) => [
+    name,
+    await enrol(server, person),
+  ]);
+  const ids = Object.fromEntries(await Promise.all(enrolled)) as SampleIds;
+
+  const record = await server.db.doc('dev/samples').get();
+  const dataId = String(record.get('dataId') ?? randomUUID());
+  for (const [name, seed] of Object.entries(SAMPLE_SETS)) {
+    if (record.get(name)) continue;
+    await seed(server, ids);
+    await record.ref.set({ dataId, [name]: true }, { merge: true });
+  }
+  return dataId;
+}

@@ -1,0 +1,33 @@
+// An SMTP server that keeps nothing and delivers nowhere.
+import { once } from 'node:events';
+import type { Server } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+
+export interface Delivery {
+  to: string;
+  text: string;
+  subject?: string;
+}
+
+export async function startMailSink(
+  port: number,
+  onMail: (mail: Delivery) => void,
+): Promise<Server> {
+  const sink = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, done) {
+      buffer(stream)
+        .then((raw) => PostalMime.parse(raw))
+        .then(({ subject, text = '' }) => {
+          for (const { address } of envelope.rcptTo) onMail({ to: address, subject, text });
+          done();
+        }, done);
+    },
+  });
+  const server = sink.listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}

@@ -1,0 +1,53 @@
+// Starts everything behind the app: the emulators, the desk and the mail sink.
+import { once } from 'node:events';
+import { createServer as createListener } from 'node:net';
+import { CALLABLE_NAMES, REGION } from '@domain/api';
+import { createServer, type Server } from '@functions/platform/server';
+import type { SentCode } from '../deskState';
+import { PROJECT_ID, type Ports } from '../ports';
+import { startDesk } from '../server/desk';
+import { devFacilities } from '../server/devFacilities';
+import { startEmulators, type EmulatorOptions } from './emulators';
+import { emulatorEnvironment } from './environment';
+import type { Supervisor } from './supervisor';
+
+async function demandFreePorts({ host, ports }: EmulatorOptions): Promise<void> {
+  for (const port of Object.values(ports)) {
+    const probe = createListener().listen(port, host);
+    await once(probe, 'listening').catch(() => {
+      throw new Error(
+        `Port ${port} is in use. Stop what holds it, or move the block with ISTIKAN_PORT.`,
+      );
+    });
+    await once(probe.close(), 'close');
+  }
+}
+
+export function callableUrl(ports: Ports, callable: string): string {
+  return `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/${REGION}/${callable}`;
+}
+
+// Each callable starts its own process at its first request, which takes seconds.
+async function warmUp(ports: Ports, callable: string): Promise<void> {
+  const reply = await fetch(callableUrl(ports, callable), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ data: {} }),
+  });
+  if (!reply.ok) throw new Error(`The function ${callable} did not load: ${await reply.text()}`);
+}
+
+export async function startBackEnd(
+  supervisor: Supervisor,
+  options: EmulatorOptions & { onCode?(sent: SentCode): void },
+): Promise<Server> {
+  const { ports } = options;
+  await demandFreePorts(options);
+  Object.assign(process.env, emulatorEnvironment(ports));
+  await startEmulators(supervisor, options);
+
+  const server = createServer(devFacilities(ports));
+  supervisor.onStop(await startDesk(server, options));
+  await Promise.all(CALLABLE_NAMES.map((callable) => warmUp(ports, callable)));
+  return server;
+}
