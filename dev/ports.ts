@@ -1,4 +1,6 @@
 // Every port that one copy of the development stack uses, as a block from a first port.
+import { REGION } from '@domain/api';
+
 const NAMES = [
   'app',
   'desk',
@@ -22,4 +24,8 @@ export type Ports = Record<(typeof NAMES)[number], number>;
 
 export function portsFrom(firstPort: number): Ports {
   return Object.fromEntries(NAMES.map((name, offset) => [name, firstPort + offset])) as Ports;
+}
+
+export function callableUrl(ports: Ports, callable: string): string {
+  return `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/${REGION}/${callable}`;
 }

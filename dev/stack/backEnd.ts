@@ -1,10 +1,10 @@
 // Starts everything behind the app: the emulators, the desk and the mail sink.
 import { once } from 'node:events';
 import { createServer as createListener } from 'node:net';
-import { CALLABLE_NAMES, REGION } from '@domain/api';
+import { CALLABLE_NAMES } from '@domain/api';
 import { createServer, type Server } from '@functions/platform/server';
 import type { SentCode } from '../deskState';
-import { PROJECT_ID, type Ports } from '../ports';
+import { callableUrl, type Ports } from '../ports';
 import { startDesk } from '../server/desk';
 import { devFacilities } from '../server/devFacilities';
 import { startEmulators, type EmulatorOptions } from './emulators';
@@ -21,10 +21,6 @@ async function demandFreePorts({ host, ports }: EmulatorOptions): Promise<void> 
     });
     await once(probe.close(), 'close');
   }
-}
-
-export function callableUrl(ports: Ports, callable: string): string {
-  return `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/${REGION}/${callable}`;
 }
 
 // Each callable starts its own process at its first request, which takes seconds.

@@ -37,7 +37,9 @@ function readGroupedDigits(number: string): Result<number> {
 }
 
 function readDinars(typed: string): Result<number> {
-  if (typed.length > MAX_TYPED_LENGTH) return refuse('amount-not-a-number');
+  // Folding would turn a long-pressed ² or ½ into plain digits.
+  if (typed.length > MAX_TYPED_LENGTH || /\p{No}/u.test(typed))
+    return refuse('amount-not-a-number');
   const text = foldTyped(typed).replace(/\s+/g, ' ');
   if (!text) return refuse('amount-empty');
   if (OTHER_CURRENCY.test(foldForSearch(text))) return refuse('amount-other-currency');

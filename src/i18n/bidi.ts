@@ -1,5 +1,5 @@
 // Keeps a name, handle or number from reordering the sentence around it, or being reordered by it.
-import { stripDirectionMarks } from '@domain/text';
+import { stripDirectionMarks, type Direction } from '@domain/text';
 
 /** In its own direction. */
 export function isolate(text: string): string {
@@ -12,4 +12,10 @@ export function leftToRight(text: string): string {
 
 export function handleOf(username: string): string {
   return leftToRight(`@${username}`);
+}
+
+/** A sentence that opens with a name would otherwise take that name's direction. */
+export function anchored(sentence: string, direction: Direction): string {
+  if (!/^[\u2066-\u2068]/.test(sentence)) return sentence;
+  return (direction === 'rtl' ? '\u200f' : '\u200e') + sentence;
 }

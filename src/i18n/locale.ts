@@ -7,6 +7,7 @@ import { directionOfLanguage, type Language } from '@domain/language';
 import type { Refusal } from '@domain/result';
 import type { Direction } from '@domain/text';
 import { ar } from './ar/strings';
+import { anchored } from './bidi';
 import { ckb } from './ckb/strings';
 import { createDateFormats, type DateFormats } from './dates';
 import { en } from './en/strings';
@@ -31,11 +32,17 @@ export interface Locale {
 
 export function createLocale(language: Language): Locale {
   const numbers = createNumberFormats(language);
-  const i18n = createInstance();
+  const direction = directionOfLanguage(language);
+  const i18n = createInstance().use({
+    type: 'postProcessor',
+    name: 'anchor',
+    process: (sentence: string) => anchored(sentence, direction),
+  });
   void i18n.init({
     lng: language,
     resources: { [language]: { translation: STRINGS[language] } },
     initAsync: false,
+    postProcess: 'anchor',
     // React Native draws text, never markup.
     interpolation: { escapeValue: false },
   });
@@ -45,7 +52,7 @@ export function createLocale(language: Language): Locale {
 
   return {
     language,
-    direction: directionOfLanguage(language),
+    direction,
     t,
     format,
     explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0 }) =>

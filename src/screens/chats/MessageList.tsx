@@ -9,6 +9,7 @@ import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { MessageBubble } from './MessageBubble';
 import { OlderMessagesHint } from './OlderMessagesHint';
+import { useSettledRows } from './useSettledRows';
 
 const AWAY_FROM_END = 240;
 const STAY_AT_NEWEST = {
@@ -28,6 +29,7 @@ export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode 
   const today = useToday();
   const list = useRef<FlashListRef<MessageRow>>(null);
   const [isAway, setAway] = useState(false);
+  const { settledRows, onLoad } = useSettledRows(rows);
   const [firstUnread] = useState(() => rows.findIndex((row) => row.startsUnread));
 
   // Sending brings the member down to what they sent, from wherever they had scrolled.
@@ -40,21 +42,23 @@ export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     setAway(contentSize.height - layoutMeasurement.height - contentOffset.y > AWAY_FROM_END);
+    // Not `onStartReached`, which also fires on opening, before the list has gone to its end.
+    if (hasOlder && contentOffset.y < layoutMeasurement.height) onNearOldest();
   }
 
   return (
     <View style={styles.frame}>
       <FlashList
         ref={list}
-        data={rows}
+        tabIndex={0}
+        data={settledRows}
+        onLoad={onLoad}
         extraData={today}
         keyExtractor={({ id }) => id}
         getItemType={({ state }) => (state === null ? 'received' : 'mine')}
         renderItem={({ item }) => <MessageBubble {...item} today={today} />}
         initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
         maintainVisibleContentPosition={STAY_AT_NEWEST}
-        onStartReached={hasOlder ? onNearOldest : undefined}
-        onStartReachedThreshold={1}
         onScroll={onScroll}
         ListHeaderComponent={hasOlder ? OlderMessagesHint : undefined}
         keyboardShouldPersistTaps="handled"

@@ -27,7 +27,8 @@ export function withChanges(history: History, changes: Message[]): History {
 
 export function withOlderPage(history: History, page: Message[], reachedStart: boolean): History {
   const messages = union(history.messages, page);
-  return { messages, reachedStart, keptFrom: reachedStart ? 0 : (messages[0]?.createdAt ?? 0) };
+  const keptFrom = Math.min(history.keptFrom, messages[0]?.createdAt ?? 0);
+  return { messages, reachedStart, keptFrom };
 }
 
 /** Cuts a history down to what one storage row holds. */

@@ -31,7 +31,7 @@ export interface Timeline {
 }
 
 export function createTimeline(context: MemberContext, store: ChatsStore): Timeline {
-  const { userId, database, scope } = context;
+  const { userId, connection, database, scope } = context;
   const histories = createHistories(context, store);
   const paging = new Map<string, Promise<History>>();
 
@@ -77,7 +77,12 @@ export function createTimeline(context: MemberContext, store: ChatsStore): Timel
     return loading;
   }
 
-  async function loadUnread(chatId: string): Promise<void> {
+  async function fillSummary(chatId: string): Promise<void> {
+    await connection.whenOnline();
+    await whenState(store, ({ hasSynced }) => hasSynced);
+    const summary = store.getState().summaries[chatId];
+    if (!summary || (summary.lastMessage && summary.unreadAt.length === 0)) return;
+
     let history = await histories.load(chatId);
     for (let pages = 0; pages < MAX_COUNTED_UNREAD / PAGE_SIZE; pages += 1) {
       const readUpTo = store.getState().summaries[chatId]?.myMarks.readUpTo ?? 0;
@@ -117,11 +122,6 @@ export function createTimeline(context: MemberContext, store: ChatsStore): Timel
       };
     },
     loadOlder: (chatId) => scope.run(loadOlder(chatId)),
-    fillSummary(chatId) {
-      const summary = store.getState().summaries[chatId];
-      if (summary && (!summary.lastMessage || summary.unreadAt.length > 0)) {
-        scope.run(context.connection.whenOnline().then(() => loadUnread(chatId)));
-      }
-    },
+    fillSummary: (chatId) => scope.run(fillSummary(chatId)),
   };
 }

@@ -32,7 +32,8 @@ export function createConnection(
   const store = createConnectionStore();
   const isOnline = ({ status }: ConnectionState): boolean => status === 'online';
   let drops = 0;
-  let cancelTimers: (() => void)[] = [];
+  // Running from the start, because on a dead network even Firebase's sign-in check hangs.
+  let cancelTimers = [scope.after(GRACE_MS, () => setStatus('offline'))];
 
   function setStatus(status: ConnectionState['status']): void {
     if (status !== store.getState().status) store.setState({ status });

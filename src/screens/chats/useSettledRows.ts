@@ -1,0 +1,18 @@
+// Holds back older rows while FlashList makes its first scroll. For those 100 ms it does not keep
+// its place, so rows added above would throw the reader to another part of the chat.
+import { useMemo, useState } from 'react';
+import type { MessageRow } from '@/services/chats/messageRows';
+
+const FIRST_SCROLL_MS = 200;
+
+export function useSettledRows(rows: MessageRow[]): { settledRows: MessageRow[]; onLoad(): void } {
+  const [topIdOnOpening, setTopIdOnOpening] = useState(rows[0]?.id);
+  const settledRows = useMemo(() => {
+    const addedAbove = rows.findIndex(({ id }) => id === topIdOnOpening);
+    return addedAbove > 0 ? rows.slice(addedAbove) : rows;
+  }, [rows, topIdOnOpening]);
+  return {
+    settledRows,
+    onLoad: () => setTimeout(() => setTopIdOnOpening(undefined), FIRST_SCROLL_MS),
+  };
+}
