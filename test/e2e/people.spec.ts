@@ -1,0 +1,91 @@
+import { enrol } from '../../dev/samples/builders';
+import { SAMPLE_PEOPLE } from '../../dev/samples/people';
+import { expect, test } from '../support/browser';
+import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
+import { newMember, server, yearsAgo } from '../support/world';
+
+test('contacts are found by number or username, searched, and removed @people', async ({
+  newPerson,
+}) => {
+  const [phone, ahmed, fatima] = await Promise.all([
+    newPerson(),
+    newMember({ displayName: 'أحمد' }),
+    newMember({ displayName: 'فاطمة' }),
+  ]);
+  const search = phone.field('Name, username or number');
+  await phone.tap('Contacts');
+  await search.fill('nobody_by_this_name');
+  await phone.sees('Nobody on Istikan has that username or number.');
+  for (const [query, { displayName }] of [
+    [ahmed.phone.replace('+964', '0'), ahmed],
+    [`@${fatima.username}`, fatima],
+  ]) {
+    await search.fill(query);
+    await phone.tap(`Add ${displayName}`);
+    await phone.seesToast('is in your contacts');
+  }
+
+  await search.fill('احمد');
+  await phone.sees('أحمد');
+  await phone.doesNotSee('فاطمة');
+  await phone.tap('More about أحمد');
+  await phone.tap('Remove from contacts');
+  await phone.seesToast('was removed');
+  await phone.tap('Clear');
+  await phone.sees('فاطمة');
+  await phone.doesNotSee('أحمد');
+});
+
+test('the address book finds a member under the name saved for them @people', async ({
+  newPerson,
+}) => {
+  const [phone] = await Promise.all([newPerson(), enrol(server, SAMPLE_PEOPLE.ali)]);
+  await phone.tap('Contacts');
+  await phone.tap('Find friends in your phone');
+  await phone.tap('Find friends');
+  await phone.doesNotSee('The generator man');
+  await phone.tap(/Ali from work/);
+  await phone.sees('No messages yet');
+});
+
+test('a stranger can be blocked, unblocked and added, and their failed message retried @people @chats', async ({
+  newPerson,
+}) => {
+  const [stranger, huda] = await Promise.all([
+    newPerson({ displayName: 'Stranger' }),
+    newPerson({ displayName: 'Huda' }),
+  ]);
+  await startChat(stranger, huda.member);
+  await say(stranger, 'hello');
+  await openChat(huda, stranger.member);
+  await huda.sees('is not in your contacts');
+  await huda.tap('Block');
+  await huda.page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await huda.sees('You blocked this person.');
+
+  await say(stranger, 'are you there');
+  await expectState(stranger, 'are you there', 'failed');
+  await stranger.sees('This person cannot be reached right now.');
+  await stranger.tap('Back');
+  await expect(stranger.row('chat', 'Huda').getByRole('img', { name: 'Failed' })).toBeVisible();
+
+  await huda.tap('Unblock');
+  await huda.tap('Add Stranger');
+  await huda.doesNotSee('is not in your contacts');
+  await expectMessages(huda, ['hello']);
+  await openChat(stranger, huda.member);
+  await stranger.tap('Retry');
+  await expectMessages(huda, ['hello', 'are you there']);
+});
+
+test('a stranger’s message to a teenager fails, and can be deleted @people @chats', async ({
+  newPerson,
+}) => {
+  const [adult, teen] = await Promise.all([newPerson(), newMember({ birthDate: yearsAgo(15) })]);
+  await startChat(adult, teen);
+  await say(adult, 'hi');
+  await expectState(adult, 'hi', 'failed');
+  await adult.tap('Delete');
+  await adult.tap('Back');
+  await adult.sees('Start a chat');
+});

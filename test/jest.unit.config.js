@@ -1,0 +1,21 @@
+const shared = require('./jest.shared');
+
+process.env.TZ = 'Asia/Baghdad';
+
+const screensOn = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|react-navigation|flash-list))'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/nativeDoubles.ts'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    screensOn('android'),
+    screensOn('ios'),
+  ],
+};

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { portsFromEnvironment } from '../dev/stack/environment';
+import { stackDir } from '../dev/stack/folders';
+import { findChromium } from '../dev/stack/prerequisites';
+
+const ports = portsFromEnvironment();
+
+export default defineConfig({
+  outputDir: path.join(stackDir(ports), 'results'),
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  use: {
+    baseURL: `http://127.0.0.1:${ports.app}`,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Baghdad',
+    actionTimeout: 30_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', fullyParallel: true },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
+  ],
+});

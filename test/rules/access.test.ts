@@ -1,0 +1,88 @@
+// For every kind of document: all that its owner, someone who shares a chat with them, a stranger
+// and a signed-out client can do.
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+} from 'firebase/firestore';
+import { paths } from '@domain/paths';
+import { defaultPrivacy } from '@domain/people/reach';
+import { CHAT, clientOf, cursorData, isAllowed, messageData, remove, seed } from '../support/rules';
+
+const SERVER_ONLY = {};
+const OWNER_READS = { owner: 'get' };
+const OWNER_LISTS = { owner: 'get list' };
+
+// Each row: the arguments of its path, who may do what, and valid data where clients may write.
+const ACCESS = {
+  account: [['owner'], OWNER_READS],
+  address: [['key'], SERVER_ONLY],
+  code: [['key'], SERVER_ONLY],
+  guard: [['owner'], SERVER_ONLY],
+  profile: [['owner'], { owner: 'get', peer: 'get', stranger: 'get' }],
+  settings: [['owner'], { owner: 'get update' }, defaultPrivacy(true)],
+  username: [['owner'], SERVER_ONLY],
+
+  edge: [['owner', 'peer'], OWNER_LISTS],
+
+  conversation: [[CHAT], { owner: 'get', peer: 'get' }],
+  cursor: [[CHAT, 'owner'], { owner: 'get create update', peer: 'get' }, cursorData()],
+  member: [[CHAT, 'owner'], { owner: 'get', peer: 'get' }],
+  message: [
+    [CHAT, 'm1'],
+    { owner: 'get list create', peer: 'get list' },
+    messageData({ id: 'm1' }),
+  ],
+
+  agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
+  float: [['owner'], OWNER_READS],
+  ledgerEntry: [[paths.wallet('owner'), 'ref'], OWNER_LISTS],
+  'ledgerEntry of a float': [[paths.float('owner'), 'ref'], OWNER_LISTS],
+  operation: [['owner', 'key'], OWNER_READS],
+  wallet: [['owner'], OWNER_READS],
+
+  audit: [['entry'], SERVER_ONLY],
+  rateLimit: [['key'], SERVER_ONLY],
+};
+
+async function abilitiesOf(userId, path, data) {
+  const document = doc(clientOf(userId), path);
+  const siblings = collection(document.firestore, document.parent.path);
+  const attempts = {
+    get: () => getDoc(document),
+    list: () => getDocs(query(siblings, limit(10))),
+    'list-without-limit': () => getDocs(siblings),
+    create: () => remove(path).then(() => setDoc(document, data)),
+    update: () => seed({ [path]: data }).then(() => setDoc(document, data)),
+    delete: () => deleteDoc(document),
+  };
+  await seed({ [path]: data });
+  const abilities = [];
+  for (const [name, attempt] of Object.entries(attempts)) {
+    if (await isAllowed(attempt())) abilities.push(name);
+  }
+  return abilities.join(' ') || undefined;
+}
+
+test.each(Object.keys(ACCESS))('%s', async (name) => {
+  const [args, expected, data = { userId: 'owner' }] = ACCESS[name];
+  const path = paths[name.split(' ')[0]](...args);
+  const found = {};
+  for (const userId of ['owner', 'peer', 'stranger', null]) {
+    found[userId ?? 'signedOut'] = await abilitiesOf(userId, path, data);
+  }
+  expect(found).toEqual(expected);
+});
+
+test('every kind of document has a row', () => {
+  expect(Object.keys(ACCESS)).toEqual(expect.arrayContaining(Object.keys(paths)));
+});
+
+test('a collection that the rules do not name is closed', async () => {
+  expect(await abilitiesOf('owner', 'anything/owner', { userId: 'owner' })).toBeUndefined();
+});

@@ -1,0 +1,45 @@
+// Runs one suite against its own throw-away stack, on the block of ports after development's.
+import { once } from 'node:events';
+import path from 'node:path';
+import express from 'express';
+import { BLOCK_SIZE, portsFrom } from '../dev/ports';
+import { startBackEnd } from '../dev/stack/backEnd';
+import { portsFromEnvironment, QUIET_EXPO } from '../dev/stack/environment';
+import { stackDir } from '../dev/stack/folders';
+import { demand } from '../dev/stack/prerequisites';
+import { supervise } from '../dev/stack/supervisor';
+import { checkIndexes } from './support/checkIndexes';
+
+const [suite, ...extraArgs] = process.argv.slice(2);
+
+async function serveWebExport(supervisor, ports) {
+  const folder = path.join(stackDir(ports), 'web');
+  await supervisor.runToEnd('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+    cwd: 'dev',
+    env: { ...process.env, ...QUIET_EXPO },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const site = express().use(express.static(folder, { maxAge: '1h' }));
+  await once(site.listen(ports.app, '127.0.0.1'), 'listening');
+}
+
+supervise(async (supervisor) => {
+  if (suite === 'unit') {
+    demand(['node']);
+    return supervisor.runToEnd('jest', ['--config', 'test/jest.unit.config.js', ...extraArgs]);
+  }
+
+  const usesBrowser = suite !== 'server';
+  demand(usesBrowser ? ['node', 'firebase', 'chromium'] : ['node', 'firebase']);
+  const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
+  await Promise.all([
+    startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' }),
+    usesBrowser && serveWebExport(supervisor, ports),
+  ]);
+
+  const [command, ...args] = usesBrowser
+    ? ['playwright', 'test', '--config', 'test/playwright.config.ts', `--project=${suite}`]
+    : ['jest', '--config', 'test/jest.server.config.js'];
+  await supervisor.runToEnd(command, [...args, ...extraArgs]);
+  await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
+});

@@ -1,0 +1,107 @@
+import { collections } from '@domain/paths';
+import { HOUR_MS } from '@domain/time';
+import { writeHistory } from '../../dev/samples/builders';
+import { eventually } from '../support/eventually';
+import { startPhone } from '../support/headlessPhone';
+import { db, newChat, newMember, server, writeNumbered } from '../support/world';
+
+const numbered = (from, to) =>
+  Array.from({ length: to - from + 1 }, (_, index) => `m${from + index}`);
+
+async function readerAndWriter() {
+  const [reader, writer] = await Promise.all([newMember(), newMember()]);
+  return { reader, writer, chatId: await newChat(writer, reader) };
+}
+
+function pageToStart(phone, chatId) {
+  phone.member.chats.timeline.open(chatId);
+  return eventually(() => {
+    phone.member.chats.timeline.loadOlder(chatId);
+    expect(phone.chats.histories[chatId].reachedStart).toBe(true);
+  });
+}
+
+test('hundreds of messages that arrived while offline leave no hole', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  phone.member.chats.timeline.open(chatId);
+  phone.goOffline();
+  await writeNumbered(chatId, writer, 700);
+  phone.goOnline();
+  await phone.shows(chatId, numbered(1, 700));
+});
+
+test('a live burst larger than the listener’s window leaves no hole', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  await writeNumbered(chatId, writer, 150);
+  await phone.shows(chatId, numbered(1, 150));
+});
+
+test('a message stamped before the bookmark but committed after it still arrives', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  const now = Date.now();
+  await writeHistory(server, chatId, [{ senderId: writer.id, text: 'later', at: now }]);
+  await phone.hasSaved('later');
+  phone.goOffline();
+  await writeHistory(server, chatId, [{ senderId: writer.id, text: 'earlier', at: now - 30_000 }]);
+  phone.goOnline();
+  await phone.shows(chatId, ['earlier', 'later']);
+});
+
+test('a new device reads one page, fills an older row when shown, and can page to the start', async () => {
+  const { reader, writer, chatId: busyId } = await readerAndWriter();
+  const oldFriend = await newMember();
+  const quietId = await newChat(oldFriend, reader);
+  await writeHistory(server, quietId, [
+    { senderId: oldFriend.id, text: 'long ago', at: Date.now() - 900 * HOUR_MS },
+  ]);
+  await writeNumbered(busyId, writer, 130, { gapMs: HOUR_MS, readBy: [reader] });
+
+  const phone = await startPhone(reader);
+  expect(phone.shown(busyId)).toEqual(numbered(81, 130));
+  expect(phone.chats.summaries[busyId].unreadAt).toEqual([]);
+  expect(phone.chats.summaries[quietId].lastMessage).toBeNull();
+
+  phone.member.chats.timeline.fillSummary(quietId);
+  await eventually(() => expect(phone.chats.summaries[quietId].unreadAt).toHaveLength(1));
+  await pageToStart(phone, busyId);
+  expect(phone.shown(busyId)).toEqual(numbered(1, 130));
+});
+
+test('paging passes messages that share one timestamp', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  await writeNumbered(chatId, writer, 120, { gapMs: 0 });
+  const phone = await startPhone(reader);
+  await pageToStart(phone, chatId);
+  expect(phone.shown(chatId).sort()).toEqual(numbered(1, 120).sort());
+});
+
+test('what was read offline clears the count on another device, even across a restart', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const [phone, tablet] = await Promise.all([startPhone(reader), startPhone(reader)]);
+  await writeNumbered(chatId, writer, 3);
+  for (const device of [phone, tablet]) {
+    await eventually(() => expect(device.chats.summaries[chatId].unreadAt).toHaveLength(3));
+  }
+
+  phone.goOffline();
+  phone.member.chats.timeline.startReading(chatId);
+  await phone.hasSaved(`\\"readUpTo\\":${phone.chats.summaries[chatId].myMarks.readUpTo}`);
+  await phone.restart();
+  phone.goOnline();
+  await eventually(() => expect(tablet.chats.summaries[chatId].unreadAt).toEqual([]));
+});
+
+test('a malformed document is reported and hides nothing else', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  await db
+    .collection(collections.messages(chatId))
+    .add({ participantIds: [reader.id], updatedAt: new Date() });
+  await writeNumbered(chatId, writer, 2);
+  const phone = await startPhone(reader);
+  expect(phone.shown(chatId)).toEqual(['m1', 'm2']);
+  phone.kill();
+  expect(phone.device.errors.splice(0)[0].message).toBe('Malformed document in messages');
+});

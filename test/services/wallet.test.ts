@@ -1,0 +1,74 @@
+import { must } from '../../dev/samples/builders';
+import { eventually } from '../support/eventually';
+import { startPhone } from '../support/headlessPhone';
+import { balanceOf, fund, newMember, PIN } from '../support/world';
+
+async function payersPhone() {
+  const [payer, payee] = await Promise.all([newMember({ balanceIqd: 5000 }), newMember()]);
+  const phone = await startPhone(payer);
+  const pay = (pin = PIN) =>
+    phone.member.wallet.transfer({ payeeId: payee.id, amountIqd: 3000, note: '' }, pin);
+  return { payer, payee, phone, pay };
+}
+
+test('a lost reply, a restart and a retry give one debit and the first receipt', async () => {
+  const { payer, payee, phone, pay } = await payersPhone();
+  phone.line.set('one-way');
+  void pay();
+  await eventually(async () => expect(await balanceOf(payee)).toBe(3000));
+  expect(JSON.stringify([phone.device.storage.rows, [...phone.device.secrets]])).not.toContain(
+    `"${PIN}`,
+  );
+
+  await phone.restart();
+  expect(phone.wallet.payment).toMatchObject({ intent: { amountIqd: 3000 }, outcome: null });
+  phone.goOnline();
+  await phone.synced();
+  expect((await pay()).reason).toBe('payment-in-progress');
+  await eventually(() =>
+    expect(phone.wallet.payment.outcome).toMatchObject({ ok: true, value: { amountIqd: -3000 } }),
+  );
+  expect([await balanceOf(payer), await balanceOf(payee)]).toEqual([2000, 3000]);
+});
+
+test('a request that never arrived is "Checking", then not paid, and can be made anew', async () => {
+  const { payee, phone, pay } = await payersPhone();
+  phone.line.set('down');
+  must(await pay());
+  phone.member.wallet.payments.acknowledge();
+  expect(phone.wallet.payment.outcome).toBeNull();
+
+  phone.goOnline();
+  await eventually(() => expect(phone.wallet.payment.outcome?.reason).toBe('payment-abandoned'));
+  phone.member.wallet.payments.acknowledge();
+  must(await pay());
+  expect(await balanceOf(payee)).toBe(3000);
+});
+
+test('money is not queued offline, and a double tap pays once', async () => {
+  const { payee, phone, pay } = await payersPhone();
+  phone.goOffline();
+  expect([(await pay()).reason, phone.wallet.payment]).toEqual(['offline', null]);
+  phone.goOnline();
+  await phone.synced();
+  expect((await Promise.all([pay(), pay()])).map(({ ok }) => ok)).toEqual([true, false]);
+  expect(await balanceOf(payee)).toBe(3000);
+});
+
+test('transactions page back with none missed while new ones arrive', async () => {
+  const { payer, phone } = await payersPhone();
+  await Promise.all(Array.from({ length: 35 }, () => fund(payer.id, 250)));
+  await phone.app.session.signOut();
+  await phone.signInAs(payer);
+  await eventually(() => expect(phone.wallet.statement.entries).toHaveLength(30));
+
+  phone.member.wallet.statement.loadOlder();
+  await fund(payer.id, 999);
+  await eventually(() => {
+    const { entries, hasOlder } = phone.wallet.statement;
+    expect([entries.map(({ amountIqd }) => amountIqd), hasOlder]).toEqual([
+      [999, ...Array(35).fill(250), 5000],
+      false,
+    ]);
+  });
+});

@@ -1,0 +1,54 @@
+// Playwright's `test`, with people who each hold their own phone.
+// A page error, or a request that would leave this machine, fails the test.
+import { test as base, expect } from '@playwright/test';
+import { createLine } from './line';
+import { Phone } from './phone';
+import { newMember, ports } from './world';
+
+const STAYS_HERE = /^(\w+:\/\/127\.0\.0\.1:|data:|blob:)/;
+
+export { expect };
+
+export const test = base.extend({
+  /** A phone with the app freshly installed. The options are those of a browser context. */
+  async newPhone({ browser }, provide, testInfo) {
+    const phones = [];
+    const errors = [];
+    const outward = [];
+
+    await provide(async (options = {}) => {
+      const line = createLine();
+      const proxy = {
+        server: `socks5://127.0.0.1:${await line.proxy(ports)}`,
+        bypass: '<-loopback>',
+      };
+      const context = await browser.newContext({ locale: 'en', proxy, ...options });
+      context.on('weberror', (report) => errors.push(report.error().stack));
+      context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
+      const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
+      phones.push(phone);
+      await phone.page.goto('/');
+      return phone;
+    });
+
+    for (const [index, { page, line }] of phones.entries()) {
+      if (testInfo.status !== 'passed')
+        await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
+      await page.context().close();
+      line.close();
+    }
+    expect(errors).toEqual([]);
+    // What the page's own security policy refused was never sent.
+    const sent = outward.filter((request) => request.failure()?.errorText !== 'csp');
+    expect(sent.map((request) => request.url())).toEqual([]);
+  },
+
+  /** A new member, signed in on a phone through the screens. */
+  async newPerson({ newPhone }, provide) {
+    await provide(async (details = {}, options = {}) => {
+      const [member, phone] = await Promise.all([newMember(details), newPhone(options)]);
+      await phone.signIn(member);
+      return phone;
+    });
+  },
+});

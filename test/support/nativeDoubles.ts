@@ -1,0 +1,47 @@
+// Doubles for what has native code or needs a network. The app's own adapters run for real.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-contacts', () => ({
+  Contact: { getAllDetails: jest.fn() },
+  ContactField: {},
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
+// With the real library's limits on keys and sizes.
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (key) => items.get(key) ?? null,
+    deleteItemAsync: async (key) => items.delete(key),
+    setItemAsync: jest.fn(async (key, value) => {
+      if (!/^[\w.-]+$/.test(key) || Buffer.byteLength(value) > 2048) throw new Error('Refused');
+      items.set(key, value);
+    }),
+  };
+});
+
+jest.mock('firebase/app', () => ({}));
+jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/auth', () => ({ onAuthStateChanged: () => () => {}, signOut: async () => {} }));
+jest.mock('firebase/functions', () => ({ httpsCallable: (answer) => answer }));

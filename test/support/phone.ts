@@ -1,0 +1,89 @@
+// One person's phone in a browser test: the moves that every area needs.
+import { expect } from '@playwright/test';
+import { sortBy } from 'es-toolkit';
+import { createLocale } from '@/i18n/locale';
+import { codesSentTo } from './world';
+
+export class Phone {
+  member;
+
+  constructor(
+    readonly page,
+    readonly line,
+    language,
+    readonly t = createLocale(language).t,
+  ) {}
+
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  field = (label) =>
+    this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator('input, textarea'))
+      .filter({ visible: true });
+  text = (words) => this.page.getByText(words).filter({ visible: true });
+  row = (testId, words) => this.page.getByTestId(testId).filter({ hasText: words, visible: true });
+
+  /** In a sheet or dialog if one is open, else on the screen. */
+  tap = (name) => this.button(name).last().click();
+  sees = (words) => expect(this.text(words).first()).toBeVisible();
+  doesNotSee = (words) => expect(this.text(words)).toHaveCount(0);
+  openTab = (area) => this.page.getByRole('tab', { name: this.t(`${area}.tab`) }).click();
+  restart = () => this.page.reload();
+
+  /** Checks a toast, then dismisses it: it lies over the top bar. */
+  seesToast = (words) => this.page.getByRole('status').filter({ hasText: words }).click();
+
+  /** A recycled list is not in document order, so rows are sorted by where they are drawn. */
+  async rowsFromTop(testId) {
+    const rows = await this.row(testId, '').evaluateAll((nodes) =>
+      nodes.map((node) => ({ top: node.getBoundingClientRect().top, text: node.innerText })),
+    );
+    return sortBy(rows, ['top']).map(({ text }) => text);
+  }
+
+  async setAirplaneMode(isOn) {
+    this.line.set(isOn ? 'down' : 'up');
+    await this.page.context().setOffline(isOn);
+  }
+
+  /** Resolves to the code. */
+  async askForCode(address, typed = address) {
+    await this.field(this.t(`account.${address.includes('@') ? 'email' : 'phone'}.label`)).fill(
+      typed,
+    );
+    await this.tap(this.t('account.sendCode'));
+    await expect(this.field(this.t('account.code'))).toBeVisible();
+    return (await codesSentTo(address))[0];
+  }
+
+  async passCode(address, typed = address) {
+    await this.field(this.t('account.code')).fill(await this.askForCode(address, typed));
+  }
+
+  async signIn(member) {
+    this.member = member;
+    await this.passCode(member.phone);
+    await this.isHome();
+  }
+
+  isHome = () => expect(this.page.getByRole('tab')).toHaveCount(5);
+
+  async openSettings() {
+    await this.openTab('account');
+    await this.tap(this.t('account.settings'));
+  }
+
+  /** From Settings. */
+  async signOut() {
+    await this.tap(this.t('account.signOut'));
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: this.t('account.signOut') })
+      .click();
+    await expect(this.button(this.t('account.sendCode'))).toBeVisible();
+  }
+
+  stored = () =>
+    this.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  hasStored = (words) => expect.poll(this.stored).toContain(words);
+}

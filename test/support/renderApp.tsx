@@ -1,0 +1,47 @@
+// The whole app on the phone's own adapters, with a scripted server.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { refuse } from '@domain/result';
+import { createPhoneDevice } from '@/native/phoneDevice';
+import { createAppServices } from '@/services/appServices';
+import { App } from '../../App';
+import savedDevice from './storage/format-1.json';
+
+// A screen's code is compiled when it is first shown.
+configure({ asyncUtilTimeout: 60_000 });
+
+let services;
+
+afterEach(async () => {
+  services?.session.store.getState().member?.close();
+  await AsyncStorage.clear();
+  jest.requireMock('expo-secure-store').items.clear();
+});
+
+/** `answers` holds the result of each action. The rest are unreachable. */
+export async function renderApp({ isSignedIn = true, answers = {} } = {}) {
+  const errors = [];
+  const device = createPhoneDevice((error) => errors.push(error));
+  if (isSignedIn) {
+    await device.storage.multiSet(Object.entries(savedDevice.rows));
+    for (const [key, value] of Object.entries(savedDevice.secrets))
+      await device.secureStore.setItem(key, value);
+  }
+  const functions = jest.fn(async ({ action }) => ({
+    data: { result: answers[action] ?? refuse('unreachable'), serverNow: Date.now() },
+  }));
+  services = createAppServices({ ...device, languageTags: ['en'] }, () => ({ functions }));
+  render(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Istikan' });
+  return { errors, functions, services, member: services.session.store.getState().member };
+}
+
+export async function press(name, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => fireEvent.press(control));
+}
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();

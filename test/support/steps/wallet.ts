@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+import { PIN } from '../world';
+import { pickPerson } from './chats';
+
+export const expectBalance = (phone, text) =>
+  expect(phone.page.getByTestId('balance')).toHaveText(text);
+
+export async function fillTransfer(phone, payee, amount, note = '') {
+  await phone.openTab('wallet');
+  await phone.tap(phone.t('wallet.send'));
+  await pickPerson(phone, payee);
+  await phone.field(phone.t('wallet.amount')).fill(amount);
+  await phone.field(phone.t('wallet.noteOptional')).fill(note);
+  await phone.tap(phone.t('common.continue'));
+}
+
+export async function confirmWithPin(phone, pin = PIN) {
+  await phone.tap(phone.t('account.confirm'));
+  await phone.field(phone.t('account.pin')).fill(pin);
+}

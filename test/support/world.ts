@@ -1,0 +1,108 @@
+// The server side of a test: throw-away members, their money and their chats.
+import { randomInt, randomUUID } from 'node:crypto';
+import { once } from 'es-toolkit';
+import { directChatId } from '@domain/chats/conversation';
+import { collections, paths } from '@domain/paths';
+import { appointAgent } from '@functions/admin/appointAgent';
+import { createServer } from '@functions/platform/server';
+import { act, cashIn, enrol, must, writeHistory, writeReadMark } from '../../dev/samples/builders';
+import { devFacilities } from '../../dev/server/devFacilities';
+import { emulatorEnvironment, portsFromEnvironment } from '../../dev/stack/environment';
+
+export const PIN = '482913';
+export const ports = portsFromEnvironment();
+// Whoever runs the tests, they can only ever reach the emulators.
+Object.assign(process.env, emulatorEnvironment(ports));
+export const server = createServer(devFacilities(ports));
+export const { db } = server;
+
+/** The server with its clock stopped at `now`. */
+export const serverAt = (now) => ({ ...server, now: () => now });
+
+export const newNumber = () => `+96477${randomInt(10_000_000, 99_999_999)}`;
+export const newUsername = () => `t_${randomUUID().slice(0, 8)}`;
+export const yearsAgo = (years) => `${new Date().getFullYear() - years}-01-01`;
+
+const getAgent = once(async () => {
+  const { id, pin } = await newMember({ displayName: 'Test agent', pin: PIN });
+  must(
+    await appointAgent(server, id, {
+      name: 'Test agent',
+      governorate: 'basra',
+      lat: 30.5,
+      lng: 47.8,
+    }),
+  );
+  return { agentId: id, pin };
+});
+
+export async function fund(userId, amountIqd) {
+  for (let owed = amountIqd; owed > 0; owed -= 1_000_000) {
+    await cashIn(server, await getAgent(), userId, Math.min(owed, 1_000_000));
+  }
+}
+
+/** A member with money also gets `PIN`, unless `pin` says otherwise. */
+export async function newMember({ balanceIqd = 0, ...overrides } = {}) {
+  const details = {
+    displayName: 'Test member',
+    username: newUsername(),
+    phone: newNumber(),
+    birthDate: yearsAgo(30),
+    pin: balanceIqd > 0 ? PIN : undefined,
+    ...overrides,
+  };
+  const id = await enrol(server, details);
+  await fund(id, balanceIqd);
+  return { ...details, id, act: (action, input, on = server) => act(on, id, action, input) };
+}
+
+export const read = async (path) => (await db.doc(path).get()).data();
+export const balanceOf = async ({ id }) => (await read(paths.wallet(id))).balanceIqd;
+
+export async function ledgerOf({ id }) {
+  const { docs } = await db.collection(collections.ledger(id)).get();
+  return docs.map((entry) => entry.data()).sort((a, b) => a.createdAt - b.createdAt);
+}
+
+export const suspend = ({ id }, until = null) =>
+  db.doc(paths.account(id)).update({ suspension: { until } });
+
+/** Both have added each other. */
+export async function newChat(one, other) {
+  must(await one.act('chats.startDirect', { userId: other.id }));
+  must(await other.act('people.setContact', { userId: one.id, isContact: true }));
+  return directChatId(one.id, other.id);
+}
+
+/** Writes "m1" to "m<count>", ending now. */
+export async function writeNumbered(
+  chatId,
+  sender,
+  count,
+  { gapMs = 1, readBy = [], padding = '' } = {},
+) {
+  const endsAt = Date.now();
+  const messages = Array.from({ length: count }, (_, index) => ({
+    senderId: sender.id,
+    text: `m${index + 1}${padding}`,
+    at: endsAt - (count - index) * gapMs,
+  }));
+  await writeHistory(server, chatId, messages);
+  for (const { id } of readBy) await writeReadMark(server, chatId, id, endsAt);
+}
+
+export async function textsOnServer(chatId) {
+  const { docs } = await db
+    .collection(collections.messages(chatId))
+    .orderBy('createdAt', 'desc')
+    .get();
+  return docs.map((message) => message.get('content.text')).reverse();
+}
+
+export async function codesSentTo(address) {
+  const { codes } = await (await fetch(`http://127.0.0.1:${ports.desk}/state`)).json();
+  return codes.filter(({ to }) => to === address).map(({ code }) => code);
+}
+
+export const anotherCode = (code) => (code === '000000' ? '111111' : '000000');

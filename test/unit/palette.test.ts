@@ -1,0 +1,40 @@
+import { BACKDROP_NAMES, INK, paletteFor } from '@/config/palette';
+
+function channelsOf(colour) {
+  if (!colour.startsWith('#')) return colour.match(/[\d.]+/g).map(Number);
+  return [...colour.match(/\w\w/g).map((pair) => parseInt(pair, 16)), 1];
+}
+
+function luminanceOf(layers) {
+  const [red, green, blue] = layers
+    .map(channelsOf)
+    .reduce((under, over) => under.map((value, i) => value * (1 - over[3]) + over[i] * over[3]))
+    .map((value) => value / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+}
+
+function contrast(text, ...ground) {
+  const ratio = luminanceOf([...ground, text]) / luminanceOf(ground);
+  return Math.max(ratio, 1 / ratio);
+}
+
+const looks = BACKDROP_NAMES.flatMap((name) => ['light', 'dark'].map((scheme) => [scheme, name]));
+
+test.each(looks)('every tone reads on the %s %s backdrop and on its glass', (scheme, name) => {
+  const { backdrop, glass, tones } = paletteFor(scheme, name);
+  const tooFaint = Object.entries(tones).filter(
+    ([tone, colour]) =>
+      tone !== 'onBlue' &&
+      backdrop.some(
+        (stop) =>
+          Math.min(contrast(colour, stop), contrast(colour, stop, glass.backgroundColor)) < 4.5,
+      ),
+  );
+  expect(tooFaint).toEqual([]);
+});
+
+test('white reads on every fill', () => {
+  const fills = [...INK.blue, ...INK.avatars, INK.unread, INK.tabBadge, INK.destructive];
+  expect(fills.filter((fill) => contrast(INK.white, fill) < 4.5)).toEqual([]);
+});

@@ -1,0 +1,9 @@
+import { mayReach } from '@domain/people/reach';
+import { REACH_CASES } from '../../support/reachCases';
+
+test.each(REACH_CASES)(
+  '$name: $refusal',
+  ({ audience, sendersEdge = {}, recipientsEdge = {}, refusal }) => {
+    expect(mayReach({ audience, sendersEdge, recipientsEdge }).reason ?? null).toBe(refusal);
+  },
+);

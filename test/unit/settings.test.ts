@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { facilitiesFromSettings } from '@functions/platform/settings';
+import { readSettings } from '@/config/settings';
+import { scrubEvent } from '@/utils/scrubEvent';
+
+const pepper = 'p'.repeat(32);
+const sms = {
+  url: 'https://sms.example.com/cgi-bin/sendsms',
+  username: 'u',
+  password: 'p',
+  from: 'Istikan',
+  dailyCap: 9,
+};
+
+test('the app names each setting that is missing', () => {
+  expect(() =>
+    readSettings({ EXPO_PUBLIC_FIREBASE_API_KEY: 'key', EXPO_PUBLIC_FIREBASE_APP_ID: ' ' }),
+  ).toThrow(/EXPO_PUBLIC_FIREBASE_APP_ID[\s\S]*EXPO_PUBLIC_FIREBASE_PROJECT_ID/);
+});
+
+test('.env.example lists all that the app needs', () => {
+  const names = readFileSync('.env.example', 'utf8').match(/^\w+(?==)/gm);
+  const filled = Object.fromEntries(
+    names.map((name) => [name, name.includes('FIREBASE') ? 'x' : '']),
+  );
+  expect(readSettings(filled)).toMatchObject({ firebase: { projectId: 'x' }, sentryDsn: null });
+});
+
+test('the functions refuse settings that are unsafe or leave no way to sign in', () => {
+  expect(() => facilitiesFromSettings({ pepper })).toThrow('Sign-in needs');
+  expect(() => facilitiesFromSettings({ pepper: 'short', sms })).toThrow('pepper');
+  expect(() =>
+    facilitiesFromSettings({ pepper, sms: { ...sms, url: 'http://sms.example.com' } }),
+  ).toThrow('https');
+  expect(facilitiesFromSettings({ pepper, sms })).toMatchObject({
+    mail: null,
+    sms: { dailyCap: 9 },
+  });
+});
+
+test('a crash report says where, and holds no number, code, PIN or message text', () => {
+  const secret = '+9647700000123 482913 أحبك';
+  const frame = { filename: 'outbox.ts', lineno: 7 };
+  const scrubbed = scrubEvent({
+    release: '0.1.0',
+    message: secret,
+    user: { username: secret },
+    extra: { secret },
+    request: { data: secret },
+    breadcrumbs: [{ message: secret }],
+    contexts: { device: { name: secret, model: 'A03' }, state: { secret } },
+    exception: {
+      values: [
+        {
+          type: 'TypeError',
+          value: secret,
+          stacktrace: { frames: [{ ...frame, vars: { secret } }] },
+        },
+      ],
+    },
+  });
+  expect(JSON.stringify(scrubbed)).not.toMatch(/964|482913|أحبك/);
+  expect(scrubbed).toMatchObject({
+    release: '0.1.0',
+    exception: { values: [{ type: 'TypeError', stacktrace: { frames: [frame] } }] },
+  });
+});
