@@ -1,0 +1,103 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+// Each layer may import only those after it. docs/architecture.md says what each holds.
+const LAYERS = [
+  ['index.ts'],
+  ['App.tsx'],
+  ['src/navigation'],
+  ['src/screens'],
+  ['src/components'],
+  ['src/hooks'],
+  ['src/context'],
+  ['src/services'],
+  ['src/stores'],
+  ['src/types', 'src/config', 'src/i18n', 'src/utils'],
+  ['domain'],
+];
+const APP = ['App.tsx', 'index.ts', 'src'];
+const GROUND = ['./types', './config', './i18n', './utils'];
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  { target: LAYERS.slice(1).flat(), from: 'src/native', message: 'An entry hands these in.' },
+  { target: 'src/native', from: 'src', except: ['./native', ...GROUND] },
+  { target: 'src/components/ui', from: 'src', except: ['./components/ui', ...GROUND] },
+  { target: 'functions/src', from: APP },
+  { target: [...APP, 'domain'], from: 'functions/src' },
+  { target: [...APP, 'domain', 'functions/src'], from: ['dev', 'scripts', 'test'] },
+  { target: ['dev', 'scripts'], from: 'test' },
+];
+
+const FIREBASE = { group: ['firebase/*'], message: 'Only services talk to Firebase.' };
+const DATA_LAYERS = {
+  group: ['@/context/*', '@/services/*', '@/stores/*'],
+  allowTypeImports: true,
+  message: 'A screen reaches data and actions through a hook.',
+};
+const banning = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+});
+
+module.exports = defineConfig(
+  globalIgnores(['local', 'dist', 'functions/lib', '**/.expo']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      // The compiler checks these, and they parse every package that is imported.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['**/*.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**', '**/*.d.ts'],
+    languageOptions: { parser: typescript.parser, parserOptions: { project: 'tsconfig.json' } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  { files: ['**/*.d.ts'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
+  {
+    files: ['App.tsx', 'index.ts', '{src,domain,functions}/**/*.{ts,tsx}'],
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['domain/**/*.ts'],
+    rules: banning({ regex: '^(?!\\.|zod$|es-toolkit|date-fns)', message: 'The domain is pure.' }),
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/services/**', '**/*.d.ts'],
+    rules: banning(FIREBASE),
+  },
+  {
+    files: ['src/{components,navigation,screens}/**/*.{ts,tsx}'],
+    rules: {
+      ...banning(FIREBASE, DATA_LAYERS),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^((margin|padding)(Left|Right)|border(Left|Right).*)$/]',
+          message: 'Use Start or End, so that the layout mirrors.',
+        },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours live in src/config/palette.ts.',
+        },
+      ],
+    },
+  },
+);
