@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ACCOUNT_REFUSALS } from './account/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
+import { MEDIA_REFUSALS } from './media/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
 
@@ -22,6 +23,7 @@ export const refusalCodeSchema = z.enum([
   ...COMMON_REFUSALS,
   ...ACCOUNT_REFUSALS,
   ...CHAT_REFUSALS,
+  ...MEDIA_REFUSALS,
   ...PEOPLE_REFUSALS,
   ...WALLET_REFUSALS,
 ]);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { refuse, succeed, type Result } from '../result';
 import { isBlank, isLongerThan, tidyParagraphs } from '../text';
 import { DAY_MS, storedInstant } from '../time';
+import { contentSchema } from './content';
 
 export const MAX_MESSAGE_CHARACTERS = 4000;
 export const SEND_ATTEMPTS = 3;
@@ -10,12 +11,6 @@ export const SEND_ATTEMPTS = 3;
 export const RESEND_WINDOW_MS = 30 * DAY_MS;
 
 export type MessageState = 'queued' | 'sent' | 'delivered' | 'read' | 'failed';
-
-/** What a message says, by kind. It is the same in the outbox, the document and the cache. */
-export const contentSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('text'), text: z.string() }),
-]);
-export type Content = z.infer<typeof contentSchema>;
 
 export const messageSchema = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
 // What the chat screens draw. The schemas are also the format of what the device stores.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { contentSchema, messageSchema } from '@domain/chats/message';
+import { contentSchema } from '@domain/chats/content';
+import { messageSchema } from '@domain/chats/message';
 import { marksSchema } from '@domain/chats/receipts';
 import { refusalCodeSchema } from '@domain/refusals';
 

@@ -2,6 +2,7 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { wordsOf } from '@domain/chats/content';
 import { peerOf } from '@domain/chats/conversation';
 import { matchesPerson, matchesSearch } from '@domain/people/search';
 import { isBlank } from '@domain/text';
@@ -18,7 +19,8 @@ export function useChatIds(query: string): { chatIds: string[]; hasSynced: boole
     if (!searched) return allIds;
     return allIds.filter((chatId) => {
       const peer = searched[peerOf(chatId, userId)];
-      const preview = chatRowOf(chats.store.getState(), chatId, userId).content?.text ?? '';
+      const { content } = chatRowOf(chats.store.getState(), chatId, userId);
+      const preview = content ? wordsOf(content) : '';
       return (peer !== undefined && matchesPerson(query, peer)) || matchesSearch(query, preview);
     });
   }, [allIds, searched, query, chats, userId]);

@@ -5,6 +5,7 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
+import { media } from './media';
 import { people } from './people';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -15,6 +16,7 @@ export const ar: Translation<typeof en> = {
   calendar,
   chats,
   common,
+  media,
   people,
   reels,
   statuses,
@@ -23,6 +25,7 @@ export const ar: Translation<typeof en> = {
     ...account.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...media.refusals,
     ...people.refusals,
     ...wallet.refusals,
   },

@@ -3,6 +3,7 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
+import { media } from './media';
 import { people } from './people';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -13,6 +14,7 @@ export const en = {
   calendar,
   chats,
   common,
+  media,
   people,
   reels,
   statuses,
@@ -21,6 +23,7 @@ export const en = {
     ...account.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...media.refusals,
     ...people.refusals,
     ...wallet.refusals,
   },

@@ -6,6 +6,7 @@ import type { Instant } from '@domain/time';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { PersonName } from '@/components/people/PersonName';
 import { CountBadge } from '@/components/ui/CountBadge';
+import { Icon } from '@/components/ui/Icon';
 import { RowCard } from '@/components/ui/RowCard';
 import { SkeletonLine } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { SPACE } from '@/config/metrics';
 import { useChatRow } from '@/hooks/chats/useChatList';
 import { usePeerId } from '@/hooks/chats/useDirectChat';
 import { usePerson } from '@/hooks/people/usePerson';
+import { describeContent } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 import { StateIcon } from './StateIcon';
 
@@ -23,13 +25,16 @@ interface Props {
 
 export const ChatListRow = memo(function ChatListRow({ chatId, today }: Props): ReactNode {
   const navigation = useNavigation();
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const peerId = usePeerId(chatId);
   const peer = usePerson(peerId);
   const { content, at, state, unreadCount, draft } = useChatRow(chatId);
   const showsDraft = draft !== undefined && unreadCount === 0;
   const needsAttention = state === 'queued' || state === 'failed';
-  const preview = showsDraft ? draft : content?.text;
+  const preview = showsDraft
+    ? { icon: null, text: draft }
+    : content && describeContent(content, locale);
 
   return (
     <RowCard
@@ -52,11 +57,12 @@ export const ChatListRow = memo(function ChatListRow({ chatId, today }: Props): 
             {t('chats.draft')}
           </Text>
         )}
+        {preview?.icon && <Icon name={preview.icon} size={15} tone="secondary" />}
         {preview === undefined ? (
           <SkeletonLine width="70%" />
         ) : (
           <Text variant="subtitle" tone="secondary" numberOfLines={1} style={styles.preview}>
-            {preview}
+            {preview.text}
           </Text>
         )}
         <CountBadge count={unreadCount} colour="unread" />

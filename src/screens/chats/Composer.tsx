@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { useComposer } from '@/hooks/chats/useComposer';
 import { useLocale } from '@/i18n/locale';
+import { AttachButton } from './AttachButton';
 
 const COUNT_FROM_CHARACTERS = MAX_MESSAGE_CHARACTERS - 200;
 // A long paste is kept, so that it can be cut down. This only stops one from outgrowing storage.
@@ -37,6 +38,7 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
         </Text>
       )}
       <View style={styles.row}>
+        <AttachButton chatId={chatId} />
         <Input
           multiline
           aria-label={t('chats.message')}

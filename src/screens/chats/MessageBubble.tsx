@@ -10,7 +10,7 @@ import { INK } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { FailureActions } from './FailureActions';
-import { LinkedText } from './LinkedText';
+import { MessageContent } from './MessageContent';
 import { StateIcon } from './StateIcon';
 
 interface Props extends MessageRow {
@@ -37,7 +37,7 @@ export const MessageBubble = memo(function MessageBubble(row: Props): ReactNode 
       )}
       <View testID="message">
         <Bubble isMine={isMine}>
-          <LinkedText text={row.content.text} isOnBlue={!isMine} />
+          <MessageContent messageId={row.id} content={row.content} isMine={isMine} />
           <View style={styles.foot}>
             <Text variant="caption" tone={isMine ? 'secondary' : 'onBlue'}>
               {format.time(row.at)}

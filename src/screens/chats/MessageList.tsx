@@ -55,7 +55,9 @@ export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode 
         onLoad={onLoad}
         extraData={today}
         keyExtractor={({ id }) => id}
-        getItemType={({ state }) => (state === null ? 'received' : 'mine')}
+        getItemType={({ content, state }) =>
+          `${state === null ? 'received' : 'my'} ${content.kind}`
+        }
         renderItem={({ item }) => <MessageBubble {...item} today={today} />}
         initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
         maintainVisibleContentPosition={STAY_AT_NEWEST}

@@ -1,5 +1,6 @@
 // Derives the chats list from the store.
-import type { Content, MessageState } from '@domain/chats/message';
+import type { Content } from '@domain/chats/content';
+import type { MessageState } from '@domain/chats/message';
 import { stateOfSent } from '@domain/chats/receipts';
 import type { Instant } from '@domain/time';
 import type { ChatsState } from '@/stores/chatsStore';

@@ -1,6 +1,7 @@
 // Derives the rows of a conversation from its history and the outbox.
 import { isSameDay } from 'date-fns/isSameDay';
-import type { Content, Message, MessageState } from '@domain/chats/message';
+import type { Content } from '@domain/chats/content';
+import type { Message, MessageState } from '@domain/chats/message';
 import { stateOfSent, type Marks } from '@domain/chats/receipts';
 import type { RefusalCode } from '@domain/refusals';
 import { MINUTE_MS, type Instant } from '@domain/time';

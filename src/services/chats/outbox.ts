@@ -1,5 +1,6 @@
 // Sends queued messages: one lane a chat, in order, with three attempts each.
-import { SEND_ATTEMPTS, type Content } from '@domain/chats/message';
+import type { Content } from '@domain/chats/content';
+import { SEND_ATTEMPTS } from '@domain/chats/message';
 import { refuse, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import type { Outgoing } from '@/stores/chatsStore';

@@ -1,5 +1,5 @@
 // The outbox's entries, kept alike in the store and in the vault.
-import type { Content } from '@domain/chats/message';
+import type { Content } from '@domain/chats/content';
 import type { Result } from '@domain/result';
 import { outgoingSchema, type ChatsStore, type Outgoing } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';

@@ -1,9 +1,9 @@
 // Changes to chat summaries. The preview and the unread count are derived here, on the device,
 // so the server writes nothing per message but the message.
+import { shortened } from '@domain/chats/content';
 import { isEqual } from 'es-toolkit/predicate';
 import { compareMessages, type Message } from '@domain/chats/message';
 import { furthestMarks, NO_MARKS, type Cursor, type Marks } from '@domain/chats/receipts';
-import { firstCharacters } from '@domain/text';
 import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
 
 export const MAX_COUNTED_UNREAD = 100;
@@ -36,8 +36,7 @@ export function changeSummaries(store: ChatsStore, changes: SummaryChange[]): vo
 }
 
 function asPreview(message: Message): Message {
-  const text = firstCharacters(message.content.text, PREVIEW_CHARACTERS);
-  return { ...message, content: { ...message.content, text } };
+  return { ...message, content: shortened(message.content, PREVIEW_CHARACTERS) };
 }
 
 function withMyMarks(summary: ChatSummary, marks: Marks): ChatSummary {

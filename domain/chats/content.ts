@@ -1,0 +1,38 @@
+// What a message says, by kind. It is the same in the outbox, the document and the cache.
+import { z } from 'zod';
+import {
+  documentContentSchema,
+  imageContentSchema,
+  locationContentSchema,
+  videoContentSchema,
+  voiceContentSchema,
+} from '../media/content';
+import { firstCharacters } from '../text';
+
+export const contentSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('text'), text: z.string() }),
+  documentContentSchema,
+  imageContentSchema,
+  locationContentSchema,
+  videoContentSchema,
+  voiceContentSchema,
+]);
+export type Content = z.infer<typeof contentSchema>;
+export type ContentOf<Kind extends Content['kind']> = Extract<Content, { kind: Kind }>;
+export type FileContent = Extract<Content, { mediaKey: string }>;
+
+/** The sender's own words, for searching and copying: a text, a caption or a file's name. */
+export function wordsOf(content: Content): string {
+  if (content.kind === 'document') return content.name;
+  return 'text' in content ? content.text : '';
+}
+
+export function shortened(content: Content, characters: number): Content {
+  return 'text' in content
+    ? { ...content, text: firstCharacters(content.text, characters) }
+    : content;
+}
+
+export function hasFile(content: Content): content is FileContent {
+  return 'mediaKey' in content;
+}

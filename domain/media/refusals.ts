@@ -1,0 +1,21 @@
+// Why a file, a recording or a position is refused.
+export const MEDIA_REFUSALS = [
+  'camera-denied',
+  'compression-failed',
+  'file-damaged',
+  'file-empty',
+  'file-mislabelled',
+  'file-missing',
+  'file-too-large',
+  'location-denied',
+  'location-unknown',
+  'media-gone',
+  'media-unavailable',
+  'microphone-busy',
+  'microphone-denied',
+  'upload-allowance',
+  'upload-cancelled',
+  'upload-expired',
+  'upload-refused',
+  'voice-too-long',
+] as const;

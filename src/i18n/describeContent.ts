@@ -1,0 +1,28 @@
+// A message in one line, for previews, quotes and notifications.
+import type { Content } from '@domain/chats/content';
+import type { IconName } from '@/types/icon';
+import type { Locale } from './locale';
+
+export interface ContentLine {
+  icon: IconName | null;
+  text: string;
+}
+
+export function describeContent(content: Content, { t, format }: Locale): ContentLine {
+  switch (content.kind) {
+    case 'text':
+      return { icon: null, text: content.text };
+    case 'document':
+      return { icon: 'document-text', text: content.name };
+    case 'image':
+      return { icon: 'image', text: content.text || t('media.photo') };
+    case 'location':
+      return { icon: 'location', text: t('media.location') };
+    case 'video':
+      return { icon: 'videocam', text: content.text || t('media.video') };
+    case 'voice': {
+      const length = format.minutesAndSeconds(content.durationMs);
+      return { icon: 'mic', text: t('media.voiceOfLength', { length }) };
+    }
+  }
+}
