@@ -1,7 +1,10 @@
 // The release app's config, under its own name and id, plus the browser.
+const withSettings = require('../app.config');
 const { expo } = require('../app.json');
 
-const release = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+const release = JSON.parse(
+  JSON.stringify(withSettings({ config: expo })).replaceAll('"./assets/', '"../assets/'),
+);
 
 module.exports = {
   ...release,

@@ -1,9 +1,12 @@
 // A browser tab standing in for a phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { succeed } from '@domain/result';
+import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
 import { BrowserFrame, NoKeyboard } from './BrowserFrame';
+import { BrowserMap } from './BrowserMap';
+import { browserPermissions } from './browserPermissions';
 
 const tabStore: SecureStore = {
   getItem: async (key) => sessionStorage.getItem(key),
@@ -29,6 +32,8 @@ export function createBrowserDevice(): Device {
     languageTags: navigator.languages,
     newId: () => crypto.randomUUID(),
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),
+    permissions: browserPermissions,
+    readPosition,
     openSettings: async () => alert('Permissions are under the icon beside the address bar.'),
     vibrate: () => undefined,
     // As an uncaught error, which fails a browser test.
@@ -36,5 +41,6 @@ export function createBrowserDevice(): Device {
     switchDirection: async () => undefined,
     Frame: BrowserFrame,
     KeyboardAvoider: NoKeyboard,
+    MapView: BrowserMap,
   };
 }

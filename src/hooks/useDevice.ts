@@ -2,6 +2,6 @@
 import { useAppServices } from '@/context/services';
 import type { Device } from '@/types/device';
 
-export function useDevice(): Pick<Device, 'openSettings' | 'reportError' | 'vibrate'> {
+export function useDevice(): Pick<Device, 'MapView' | 'openSettings' | 'reportError' | 'vibrate'> {
   return useAppServices().device;
 }

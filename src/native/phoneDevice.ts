@@ -8,6 +8,9 @@ import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
 import { createNetwork } from './network';
+import { phonePermissions } from './permissions';
+import { canShowMap, PhoneMap } from './PhoneMap';
+import { readPosition } from './position';
 import { createSecureStore } from './secureStore';
 
 export function createPhoneDevice(reportError: Device['reportError']): Device {
@@ -18,6 +21,8 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
     languageTags: getLocales().map(({ languageTag }) => languageTag),
     newId: randomUUID,
     readAddressBook,
+    permissions: phonePermissions,
+    readPosition,
     openSettings: () => Linking.openSettings(),
     vibrate(feeling) {
       const { Success, Error: Failure } = NotificationFeedbackType;
@@ -27,5 +32,6 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
     switchDirection,
     Frame: PhoneFrame,
     KeyboardAvoider: PhoneKeyboardAvoider,
+    MapView: canShowMap() ? PhoneMap : null,
   };
 }

@@ -1,7 +1,9 @@
 // What an entry hands to the app: the things that differ between a phone and a browser.
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
+import type { MapProps } from './map';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -26,6 +28,10 @@ export interface AddressBookEntry {
   numbers: string[];
 }
 
+export type PermissionName = 'camera' | 'location' | 'microphone';
+export type Permission = Record<'ask' | 'check', () => Promise<{ granted: boolean }>>;
+export type Permissions = Record<PermissionName, Permission>;
+
 export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
@@ -34,6 +40,8 @@ export interface Device {
   newId(): string;
   /** Asks for permission at first use. */
   readAddressBook(): Promise<Result<AddressBookEntry[]>>;
+  permissions: Permissions;
+  readPosition(): Promise<Result<Point>>;
   openSettings(): Promise<void>;
   vibrate(feeling: 'success' | 'error'): void;
   reportError(error: unknown): void;
@@ -43,4 +51,6 @@ export interface Device {
   Frame: ComponentType<PropsWithChildren<{ direction: Direction }>>;
   /** Fills its parent and shrinks by the height of the keyboard. */
   KeyboardAvoider: ComponentType<PropsWithChildren>;
+  /** Fills its parent. Null where there is no map. */
+  MapView: ComponentType<MapProps> | null;
 }

@@ -1,0 +1,5 @@
+// A place on Earth, in degrees.
+export interface Point {
+  lat: number;
+  lng: number;
+}
