@@ -7,6 +7,7 @@ import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
 import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
 import { browserPermissions } from './browserPermissions';
+import { createBrowserTray } from './browserTray';
 
 const tabStore: SecureStore = {
   getItem: async (key) => sessionStorage.getItem(key),
@@ -29,12 +30,14 @@ export function createBrowserDevice(): Device {
     storage: AsyncStorage,
     secureStore: tabStore,
     network,
+    tray: createBrowserTray(),
     languageTags: navigator.languages,
     newId: () => crypto.randomUUID(),
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),
     permissions: browserPermissions,
     readPosition,
     openSettings: async () => alert('Permissions are under the icon beside the address bar.'),
+    shareText: async (text) => prompt('A phone would open its share sheet with:', text),
     vibrate: () => undefined,
     // As an uncaught error, which fails a browser test.
     reportError: (error) => reportError(error),

@@ -1,8 +1,19 @@
 // A conversation and who belongs to it.
 import { z } from 'zod';
 import { storedInstant } from '../time';
+import { timerSchema } from './timer';
 
 const PAIR_SEPARATOR = '_';
+
+export type ChatType = 'direct' | 'group' | 'channel';
+
+export const chatIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}(_[A-Za-z0-9-]{1,64})?$/);
+
+/** An id tells its type, so that neither the app nor the rules need look it up. */
+export function typeOfChat(chatId: string): ChatType {
+  if (chatId.startsWith('group-')) return 'group';
+  return chatId.startsWith('channel-') ? 'channel' : 'direct';
+}
 
 /** Both people work out the same id, even offline, so a pair never has two chats. */
 export function directChatId(oneId: string, otherId: string): string {
@@ -17,10 +28,28 @@ export function peerOf(directId: string, myId: string): string {
   return participantsOf(directId).find((userId) => userId !== myId) ?? myId;
 }
 
+const CHAT_ROLES = ['owner', 'admin', 'member', 'subscriber'] as const;
+export const chatRoleSchema = z.enum(CHAT_ROLES);
+export type ChatRole = z.infer<typeof chatRoleSchema>;
+
+/** Lower is mightier. */
+export function rankOf(role: ChatRole): number {
+  return CHAT_ROLES.indexOf(role);
+}
+
+export function isAdmin(role: ChatRole): boolean {
+  return role === 'owner' || role === 'admin';
+}
+
+export const conversationSchema = z.object({ timerSeconds: timerSchema.nullable().default(null) });
+
 export const membershipSchema = z.object({
   conversationId: z.string(),
   userId: z.string(),
-  role: z.enum(['owner', 'admin', 'member', 'subscriber']),
+  role: chatRoleSchema,
   joinedAt: storedInstant,
+  ended: z.enum(['left', 'removed']).nullable().default(null),
+  /** A direct chat's timer is copied here, so that it needs no listener of its own. */
+  timerSeconds: timerSchema.nullable().optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
@@ -12,18 +12,21 @@ import { phonePermissions } from './permissions';
 import { canShowMap, PhoneMap } from './PhoneMap';
 import { readPosition } from './position';
 import { createSecureStore } from './secureStore';
+import { tray } from './tray';
 
 export function createPhoneDevice(reportError: Device['reportError']): Device {
   return {
     storage: AsyncStorage,
     secureStore: createSecureStore(),
     network: createNetwork(),
+    tray,
     languageTags: getLocales().map(({ languageTag }) => languageTag),
     newId: randomUUID,
     readAddressBook,
     permissions: phonePermissions,
     readPosition,
     openSettings: () => Linking.openSettings(),
+    shareText: (message) => Share.share({ message }),
     vibrate(feeling) {
       const { Success, Error: Failure } = NotificationFeedbackType;
       notificationAsync(feeling === 'success' ? Success : Failure).catch(reportError);

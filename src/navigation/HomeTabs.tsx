@@ -1,6 +1,7 @@
 // Home and its five tabs. Each tab's code loads when it is first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useAttention } from '@/hooks/notifications/useAttention';
 import { MyProfileScreen } from '@/screens/account/MyProfileScreen';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { ReelFeedScreen } from '@/screens/ReelFeedScreen';
@@ -12,6 +13,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactNode {
+  useAttention();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

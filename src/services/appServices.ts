@@ -1,5 +1,6 @@
 // The services that outlive any one member. An entry builds them and hands them to `App`.
 import { once } from 'es-toolkit/function';
+import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
 import { createPinLock, type PinLock } from './account/pinLock';
@@ -8,12 +9,15 @@ import { createSignIn, type SignIn } from './account/signIn';
 import { createCall } from './core/api';
 import type { Backend } from './core/backend';
 import { createClock, type Clock } from './core/clock';
+import type { OpenPushChannel } from './core/memberContext';
 import { openMember } from './memberServices';
+import { createNotifier } from './notifications/notifier';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
 
 export interface AppServices {
+  attention: AttentionStore;
   clock: Clock;
   device: Device;
   pinLock: PinLock;
@@ -25,28 +29,46 @@ export interface AppServices {
   restore(): Promise<void>;
 }
 
-export function createAppServices(device: Device, openBackend: () => Backend): AppServices {
+export function createAppServices(
+  device: Device,
+  openBackend: () => Backend,
+  openPushChannel?: OpenPushChannel,
+): AppServices {
   const getBackend = once(openBackend);
   const rows = openRows(device.storage, DEVICE_PREFIX);
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
   const call = createCall(getBackend, clock, pinLock.noteRefusal);
+  const attention = createAttentionStore();
+  const toasts = createToastStore();
+  const notifier = createNotifier({ attention, device, preferences, toasts });
   const session = createSession({
     device,
     getBackend,
     pinLock,
-    openMember: (userId) => openMember(userId, { call, clock, device, getBackend, pinLock }),
+    openMember: (userId) =>
+      openMember(userId, {
+        attention,
+        call,
+        clock,
+        device,
+        getBackend,
+        notifier,
+        openPushChannel,
+        pinLock,
+      }),
   });
 
   return {
+    attention,
     clock,
     device,
     pinLock,
     preferences,
     session,
     signIn: createSignIn(call, getBackend, preferences),
-    toasts: createToastStore(),
+    toasts,
     async restore() {
       await upgradeStorage(device.storage);
       await Promise.all([

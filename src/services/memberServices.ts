@@ -30,14 +30,19 @@ export interface MemberServices extends Areas {
   close(): void;
 }
 
-interface Shared extends Pick<MemberContext, 'call' | 'clock' | 'device'> {
+interface Shared extends Pick<
+  MemberContext,
+  'attention' | 'call' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
+> {
   getBackend(): Backend;
   pinLock: PinLock;
 }
 
-function createContext(userId: string, { call, clock, device, getBackend }: Shared): MemberContext {
+function createContext(userId: string, shared: Shared): MemberContext {
+  const { attention, call, clock, device, getBackend, notifier, openPushChannel } = shared;
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
+  scope.onClose(notifier.withdrawAll);
   const database = createDatabase(getBackend, scope, reportError);
   const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
   const vaultRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
@@ -45,6 +50,7 @@ function createContext(userId: string, { call, clock, device, getBackend }: Shar
   );
   return {
     userId,
+    attention,
     cache,
     // After sign-out the token may be the next member's.
     call: async (action, input) => (scope.isClosed() ? refuse('signed-out') : call(action, input)),
@@ -52,6 +58,8 @@ function createContext(userId: string, { call, clock, device, getBackend }: Shar
     connection: createConnection(userId, { database, scope, network }),
     database,
     device,
+    notifier,
+    openPushChannel,
     scope,
     vault: createVault(vaultRows, cache, scope),
   };

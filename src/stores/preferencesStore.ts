@@ -9,9 +9,15 @@ export const preferencesSchema = z.object({
   language: languageSchema.nullable().catch(null),
   theme: z.enum(THEME_CHOICES).catch('system'),
   backdrop: z.enum(BACKDROP_NAMES).catch('sky'),
+  showsPreviews: z.boolean().default(true),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export function createPreferencesStore(): StoreApi<Preferences> {
-  return createStore<Preferences>(() => ({ language: null, theme: 'system', backdrop: 'sky' }));
+  return createStore<Preferences>(() => ({
+    language: null,
+    theme: 'system',
+    backdrop: 'sky',
+    showsPreviews: true,
+  }));
 }

@@ -3,9 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { IconName } from '@/types/icon';
 
 export interface ToastContent {
+  id?: string;
   icon: IconName;
   title: string;
   body?: string;
+  onPress?(): void;
 }
 
 export type ToastStore = StoreApi<{ toast: ToastContent | null }>;

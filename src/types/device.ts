@@ -4,6 +4,7 @@ import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
 import type { MapProps } from './map';
+import type { Tray } from './notifications';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -36,6 +37,7 @@ export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
   network: Network;
+  tray: Tray;
   languageTags: readonly string[];
   newId(): string;
   /** Asks for permission at first use. */
@@ -43,6 +45,8 @@ export interface Device {
   permissions: Permissions;
   readPosition(): Promise<Result<Point>>;
   openSettings(): Promise<void>;
+  /** Opens the phone's share sheet. */
+  shareText(text: string): Promise<unknown>;
   vibrate(feeling: 'success' | 'error'): void;
   reportError(error: unknown): void;
   /** Called after the member picks a language. A phone restarts the app to change direction. */

@@ -49,6 +49,12 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
       },
       announce: (isConnected) => networkListeners.forEach((listener) => listener(isConnected)),
     },
+    tray: {
+      shown: new Map(),
+      show: async (notification) => device.tray.shown.set(notification.id, notification),
+      dismiss: async (id) => device.tray.shown.delete(id),
+      dismissAll: async () => device.tray.shown.clear(),
+    },
     languageTags: ['en'],
     newId: randomUUID,
     readAddressBook: async () => device.addressBook,

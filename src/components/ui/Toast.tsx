@@ -18,10 +18,11 @@ interface Props {
   icon: IconName;
   title: string;
   body?: string;
+  onPress?(): void;
   onDismiss(): void;
 }
 
-export function Toast({ icon, title, body, onDismiss }: Props): ReactNode {
+export function Toast({ icon, title, body, onPress, onDismiss }: Props): ReactNode {
   const top = useSafeAreaInsets().top + SPACE.snug;
   const [translateY] = useState(() => new Animated.Value(HIDDEN_OFFSET));
 
@@ -36,9 +37,12 @@ export function Toast({ icon, title, body, onDismiss }: Props): ReactNode {
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
         // A tap dismisses it too, since it lies over the back button.
-        onPanResponderRelease: (_, { dy }) => dy < SWIPE_DISTANCE && onDismiss(),
+        onPanResponderRelease(_, { dx, dy }) {
+          if (dy < SWIPE_DISTANCE) onDismiss();
+          if (Math.hypot(dx, dy) < SWIPE_DISTANCE) onPress?.();
+        },
       }),
-    [onDismiss],
+    [onDismiss, onPress],
   );
 
   return (

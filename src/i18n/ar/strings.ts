@@ -6,6 +6,7 @@ import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
 import { media } from './media';
+import { notifications } from './notifications';
 import { people } from './people';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -17,6 +18,7 @@ export const ar: Translation<typeof en> = {
   chats,
   common,
   media,
+  notifications,
   people,
   reels,
   statuses,

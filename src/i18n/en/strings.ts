@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
 import { media } from './media';
+import { notifications } from './notifications';
 import { people } from './people';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -15,6 +16,7 @@ export const en = {
   chats,
   common,
   media,
+  notifications,
   people,
   reels,
   statuses,

@@ -1,5 +1,8 @@
 // What every service of one signed-in member is built from.
+import type { AttentionStore } from '@/stores/attentionStore';
 import type { Device } from '@/types/device';
+import type { PushChannel } from '@/types/notifications';
+import type { Notifier } from '../notifications/notifier';
 import type { Cache } from '../storage/cache';
 import type { Vault } from '../storage/vault';
 import type { Call } from './api';
@@ -8,14 +11,19 @@ import type { Connection } from './connection';
 import type { Database } from './database';
 import type { Scope } from './scope';
 
+export type OpenPushChannel = (context: MemberContext) => PushChannel;
+
 export interface MemberContext {
   userId: string;
+  attention: AttentionStore;
   cache: Cache;
   call: Call;
   clock: Clock;
   connection: Connection;
   database: Database;
   device: Device;
+  notifier: Notifier;
+  openPushChannel?: OpenPushChannel;
   scope: Scope;
   vault: Vault;
 }

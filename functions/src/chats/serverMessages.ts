@@ -1,0 +1,65 @@
+// Puts a message that only the server may write into a chat, as part of a larger commit.
+import { randomUUID } from 'node:crypto';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import {
+  conversationSchema,
+  directChatId,
+  participantsOf,
+  typeOfChat,
+} from '@domain/chats/conversation';
+import type { Content } from '@domain/chats/content';
+import type { TimerSeconds } from '@domain/chats/timer';
+import { paths } from '@domain/paths';
+import type { Writes } from '../platform/commit';
+import { readOne } from '../platform/documents';
+import type { Server } from '../platform/server';
+import { membershipDocument } from './membership';
+
+export interface Destination {
+  id: string;
+  timerSeconds: TimerSeconds | null;
+}
+
+/** Finds the chat of two people, or creates it. The caller has checked "may A reach B". */
+export async function openDirectChat(
+  { db, now }: Server,
+  writes: Writes,
+  starterId: string,
+  peerId: string,
+): Promise<Destination> {
+  const id = directChatId(starterId, peerId);
+  const existing = await readOne(db, paths.conversation(id), conversationSchema);
+  if (existing) return { id, timerSeconds: existing.timerSeconds };
+
+  writes.create(db.doc(paths.conversation(id)), {
+    type: 'direct',
+    createdBy: starterId,
+    timerSeconds: null,
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  const membership = { conversationId: id, role: 'member', joinedAt: now(), ended: null } as const;
+  for (const userId of participantsOf(id)) {
+    writes.create(db.doc(paths.member(id, userId)), membershipDocument({ ...membership, userId }));
+  }
+  return { id, timerSeconds: null };
+}
+
+export function postMessage(
+  db: Firestore,
+  writes: Writes,
+  { id: conversationId, timerSeconds }: Destination,
+  { id = randomUUID(), senderId, content }: { id?: string; senderId: string; content: Content },
+): void {
+  writes.create(db.doc(paths.message(conversationId, id)), {
+    id,
+    conversationId,
+    ...(typeOfChat(conversationId) === 'direct' && {
+      participantIds: participantsOf(conversationId),
+    }),
+    senderId,
+    content,
+    ...(timerSeconds && { timerSeconds }),
+    createdAt: FieldValue.serverTimestamp(),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}

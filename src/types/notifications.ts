@@ -1,0 +1,23 @@
+// How news reaches the app, and how the app shows it while it is not on screen.
+import type { Message } from '@domain/chats/message';
+import type { Routes } from './routes';
+
+/** A screen, with what it is opened with. */
+export type Place = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
+
+/** The phone's own notification tray. */
+export interface Tray {
+  /** Asks the first time, and afterwards only answers. Android lists `name` in its settings. */
+  askPermission(name: string): Promise<boolean>;
+  show(notification: { id: string; title: string; body?: string; place: Place }): Promise<void>;
+  dismiss(id: string): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Includes the tap that started the app. */
+  onTap(listener: (place: Place) => void): () => void;
+}
+
+/** A second road for messages, beside the app's own listeners. It serves one signed-in member. */
+export interface PushChannel {
+  register(): Promise<void>;
+  onMessage(handler: (message: Message) => void): () => void;
+}
