@@ -1,6 +1,6 @@
 // The whole app on the phone's own adapters, with a scripted server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { refuse } from '@domain/result';
 import { createPhoneDevice } from '@/native/phoneDevice';
 import { createAppServices } from '@/services/appServices';
