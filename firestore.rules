@@ -15,9 +15,12 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    function membership(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)/members/$(request.auth.uid)).data;
+    }
+
     function isMember(conversationId) {
-      return isSignedIn()
-        && exists(/databases/$(database)/documents/conversations/$(conversationId)/members/$(request.auth.uid));
+      return isSignedIn() && membership(conversationId).get('ended', null) == null;
     }
 
     function isSuspended() {
@@ -50,11 +53,8 @@ service cloud.firestore {
       return data.keys().toSet() == fields.toSet();
     }
 
-    // Reading is granted by participantIds, so it must be the chat's own pair.
-    function belongsToDirectChat(data, conversationId) {
-      return data.conversationId == conversationId
-        && data.participantIds.size() == 2
-        && data.participantIds == conversationId.split('_');
+    function isId(value) {
+      return value.matches('[A-Za-z0-9-]{1,64}');
     }
 
     // Accounts and people
@@ -82,15 +82,83 @@ service cloud.firestore {
 
       allow get: if isMe(userId);
       allow update: if isMe(userId) && isPrivacy(request.resource.data);
+
+      match /chats/{conversationId} {
+        function isChatSettings(data) {
+          return data.keys().hasOnly([
+              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'hiddenIds', 'updatedAt'
+            ])
+            && data.conversationId == conversationId
+            && data.get('mutedUntil', request.time) is timestamp
+            && data.get('pinnedAt', request.time) is timestamp
+            && data.get('clearedAt', request.time) is timestamp
+            && data.get('deletedAt', request.time) is timestamp
+            && data.get('hiddenIds', []).join('').size() <= 360000
+            && data.updatedAt == request.time;
+        }
+
+        allow list: if isMe(userId) && isPaged();
+        allow create, update: if isMe(userId) && isChatSettings(request.resource.data);
+      }
+    }
+
+    match /presence/{userId} {
+      function isPresence(data) {
+        return data.keys().hasOnly(['isShared', 'isOnline', 'seenAt'])
+          && (data.get('isShared', true)
+            ? data.isOnline is bool && data.seenAt == request.time
+            : data.isOnline == false && data.seenAt == null);
+      }
+
+      function isTheirContact() {
+        let theirs = edge(userId, request.auth.uid);
+        return theirs.get('isContact', false)
+          && !theirs.get('isBlocked', false)
+          && !edge(request.auth.uid, userId).get('isBlocked', false);
+      }
+
+      allow get: if isMe(userId) || (isSignedIn() && isTheirContact());
+      allow create, update: if isMe(userId) && isPresence(request.resource.data);
     }
 
     // Chats
 
     match /conversations/{conversationId} {
+      function isChannel() {
+        return conversationId.matches('channel-.*');
+      }
+
+      function isDirect() {
+        return !conversationId.matches('(group|channel)-.*');
+      }
+
+      function pair() {
+        return conversationId.split('_');
+      }
+
+      function isAdmin() {
+        return membership(conversationId).role in ['owner', 'admin'];
+      }
+
+      function seesTheOthers() {
+        return !isChannel() && isMember(conversationId);
+      }
+
+      function mayTakePart() {
+        return isMember(conversationId)
+          && !isSuspended()
+          && (!isDirect() || mayReach(pair().removeAll([request.auth.uid])[0], 'whoCanMessage'));
+      }
+
       allow get: if isMember(conversationId);
 
       match /members/{userId} {
-        allow get: if isMember(conversationId);
+        function seesTheRoster() {
+          return isMember(conversationId) && (!isChannel() || isAdmin());
+        }
+
+        allow get: if seesTheRoster();
+        allow list: if !isDirect() && seesTheRoster() && isPaged();
       }
 
       match /messages/{messageId} {
@@ -103,31 +171,83 @@ service cloud.firestore {
             && content.text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000;
         }
 
+        // A message that waited in the outbox may keep a shorter timer, but never a longer one.
+        function keepsTheTimer(data) {
+          let timer = get(/databases/$(database)/documents/conversations/$(conversationId)).data.get('timerSeconds', null);
+          return 'timerSeconds' in data
+            ? data.timerSeconds in [86400, 604800] && (timer == null || data.timerSeconds <= timer)
+            : timer == null;
+        }
+
         function isNewMessage(data) {
-          return hasExactly(data, [
+          return data.keys().hasOnly([
               'id', 'conversationId', 'participantIds', 'senderId', 'content',
-              'firstTriedAt', 'createdAt', 'updatedAt'
+              'timerSeconds', 'replyToId', 'isForwarded', 'firstTriedAt', 'createdAt', 'updatedAt'
             ])
             && data.id == messageId
-            && messageId.matches('[A-Za-z0-9-]{1,64}')
-            && belongsToDirectChat(data, conversationId)
+            && isId(messageId)
+            && data.conversationId == conversationId
+            // Reading is granted by participantIds, so it is the chat's own pair or absent.
+            && (isDirect() ? data.participantIds == pair() : !('participantIds' in data))
+            && isId(data.get('replyToId', messageId))
+            && data.get('isForwarded', true) == true
+            && keepsTheTimer(data)
             && isText(data.content)
             && data.firstTriedAt > request.time - duration.value(30, 'd')
             && data.createdAt == request.time
             && data.updatedAt == request.time;
         }
 
-        function recipientOf(data) {
-          return data.participantIds.removeAll([data.senderId])[0];
+        // Only what a phone wrote has a firstTriedAt, so the server's own messages stay.
+        function isDeletion(before, after) {
+          let details = ['replyToId', 'isForwarded', 'reactions'];
+          return 'firstTriedAt' in before
+            && !('sweepAt' in before)
+            && request.time < before.createdAt + duration.value(48, 'h')
+            && after.diff(before).affectedKeys().hasOnly(details.concat(['content', 'sweepAt', 'updatedAt']))
+            && !after.keys().hasAny(details)
+            && after.content == {'kind': 'deleted'}
+            && after.sweepAt == request.time
+            && after.updatedAt == request.time;
         }
 
         allow get: if isMember(conversationId);
         allow list: if isMember(conversationId) && isPaged();
         allow create: if isMe(request.resource.data.senderId)
           && isNewMessage(request.resource.data)
-          && isMember(conversationId)
-          && !isSuspended()
-          && mayReach(recipientOf(request.resource.data), 'whoCanMessage');
+          && mayTakePart()
+          && (!isChannel() || isAdmin());
+        allow update: if isMe(resource.data.senderId)
+          && isDeletion(resource.data, request.resource.data)
+          && isMember(conversationId);
+
+        match /reactions/{userId} {
+          function isMyReaction(data, changedFields) {
+            let message = get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
+            return isMe(userId)
+              && changedFields.hasOnly(['conversationId', 'messageId', 'userId', 'emoji', 'isCounted', 'updatedAt'])
+              && data.conversationId == conversationId
+              && data.messageId == messageId
+              && data.userId == userId
+              && data.emoji in [null, '👍', '❤️', '😂', '😮', '😢', '🌹']
+              && data.isCounted == false
+              && data.updatedAt == request.time
+              && !(message.content.kind in ['notice', 'deleted', 'expired'])
+              && mayTakePart();
+          }
+
+          allow list: if seesTheOthers() && isPaged();
+          allow create: if isMyReaction(request.resource.data, request.resource.data.keys());
+          allow update: if isMyReaction(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
+        }
+      }
+
+      match /typing/{userId} {
+        allow list: if seesTheOthers() && isPaged();
+        allow create, update: if isMe(userId)
+          && request.resource.data == {'userId': userId, 'typedAt': request.time}
+          && !isChannel()
+          && mayTakePart();
       }
 
       match /cursors/{userId} {
@@ -137,14 +257,16 @@ service cloud.firestore {
               'conversationId', 'participantIds', 'userId', 'deliveredUpTo', 'readUpTo', 'updatedAt'
             ])
             && data.userId == userId
-            && belongsToDirectChat(data, conversationId)
+            && data.conversationId == conversationId
+            && data.participantIds == (isDirect() ? pair() : [userId])
             && data.readUpTo <= data.deliveredUpTo
             && data.deliveredUpTo <= request.time
             && data.updatedAt == request.time
             && isMember(conversationId);
         }
 
-        allow get: if isMember(conversationId);
+        allow get: if seesTheOthers();
+        allow list: if !isDirect() && seesTheOthers() && isPaged();
         allow create: if isMyCursor(request.resource.data);
         allow update: if isMyCursor(request.resource.data)
           && request.resource.data.deliveredUpTo >= resource.data.deliveredUpTo
@@ -158,12 +280,28 @@ service cloud.firestore {
       allow list: if isMe(resource.data.userId) && isPaged();
     }
 
+    match /{parent=**}/reactions/{userId} {
+      allow list: if isMe(resource.data.userId) && isPaged();
+    }
+
     match /{parent=**}/messages/{messageId} {
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
     }
 
     match /{parent=**}/cursors/{userId} {
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
+    }
+
+    // Moderation
+
+    match /reports/{reportId} {
+      function isModerator() {
+        return isSignedIn()
+          && get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.role == 'moderator';
+      }
+
+      allow get: if isModerator();
+      allow list: if isModerator() && isPaged();
     }
 
     // Money

@@ -2,6 +2,8 @@
 import type { z } from 'zod';
 import { accountContracts } from './account/contracts';
 import { chatContracts } from './chats/contracts';
+import { groupContracts } from './groups/contracts';
+import { moderationContracts } from './moderation/contracts';
 import { peopleContracts } from './people/contracts';
 import type { Result } from './result';
 import type { Instant } from './time';
@@ -13,6 +15,8 @@ export const REGION = 'me-central1';
 export const contracts = {
   ...accountContracts,
   ...chatContracts,
+  ...groupContracts,
+  ...moderationContracts,
   ...peopleContracts,
   ...walletContracts,
 };

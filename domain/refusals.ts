@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ACCOUNT_REFUSALS } from './account/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
+import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
@@ -23,6 +24,7 @@ export const refusalCodeSchema = z.enum([
   ...COMMON_REFUSALS,
   ...ACCOUNT_REFUSALS,
   ...CHAT_REFUSALS,
+  ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,
   ...PEOPLE_REFUSALS,
   ...WALLET_REFUSALS,

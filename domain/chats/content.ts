@@ -8,6 +8,7 @@ import {
   voiceContentSchema,
 } from '../media/content';
 import { firstCharacters } from '../text';
+import { noticeSchema } from './notice';
 
 export const contentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
@@ -16,6 +17,10 @@ export const contentSchema = z.discriminatedUnion('kind', [
   locationContentSchema,
   videoContentSchema,
   voiceContentSchema,
+  noticeSchema,
+  // Tombstones.
+  z.object({ kind: z.literal('deleted') }),
+  z.object({ kind: z.literal('expired') }),
 ]);
 export type Content = z.infer<typeof contentSchema>;
 export type ContentOf<Kind extends Content['kind']> = Extract<Content, { kind: Kind }>;
@@ -35,4 +40,14 @@ export function shortened(content: Content, characters: number): Content {
 
 export function hasFile(content: Content): content is FileContent {
   return 'mediaKey' in content;
+}
+
+/** Something that a person sent and that is still there: not a notice, and not a tombstone. */
+export function isSaid({ kind }: Content): boolean {
+  return kind !== 'notice' && kind !== 'deleted' && kind !== 'expired';
+}
+
+/** Only what a phone may write can be forwarded, or deleted for all by its sender. */
+export function isWrittenByPhones(content: Content): boolean {
+  return content.kind === 'text' || content.kind === 'location' || hasFile(content);
 }

@@ -1,11 +1,21 @@
-// Server actions for chats. Messages and cursors are written directly, under the rules.
+// Server actions for chats. Messages, cursors and reactions are written under the rules.
 import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
+import { chatIdSchema } from './conversation';
+import { timerSchema } from './timer';
 
 export const chatContracts = {
   'chats.startDirect': {
     input: z.strictObject({ userId: idSchema }),
+    output: z.null(),
+  },
+  'chats.setTimer': {
+    input: z.strictObject({ chatId: chatIdSchema, timerSeconds: timerSchema.nullable() }),
+    output: z.null(),
+  },
+  'chats.countReactions': {
+    input: z.strictObject({ chatId: chatIdSchema, messageId: idSchema }),
     output: z.null(),
   },
 } satisfies Contracts;

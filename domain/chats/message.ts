@@ -2,21 +2,35 @@
 import { z } from 'zod';
 import { refuse, succeed, type Result } from '../result';
 import { isBlank, isLongerThan, tidyParagraphs } from '../text';
-import { DAY_MS, storedInstant } from '../time';
-import { contentSchema } from './content';
+import { DAY_MS, hasPassed, HOUR_MS, storedInstant, type Instant } from '../time';
+import { contentSchema, isWrittenByPhones } from './content';
+import { totalsSchema } from './reactions';
+import { timerSchema } from './timer';
 
 export const MAX_MESSAGE_CHARACTERS = 4000;
 export const SEND_ATTEMPTS = 3;
 /** Past this, the server may have forgotten an id, so a resend could not be told from a new one. */
 export const RESEND_WINDOW_MS = 30 * DAY_MS;
+export const TOMBSTONE_LIFE_MS = 32 * DAY_MS;
+const DELETE_WINDOW_MS = 48 * HOUR_MS;
 
 export type MessageState = 'queued' | 'sent' | 'delivered' | 'read' | 'failed';
 
-export const messageSchema = z.object({
+/** What a sender adds to the content. */
+export const envelopeSchema = z.object({
+  timerSeconds: timerSchema.optional(),
+  /** Never a copy of the quoted words, which would outlive them. */
+  replyToId: z.string().optional(),
+  isForwarded: z.literal(true).optional(),
+});
+export type Envelope = z.infer<typeof envelopeSchema>;
+
+export const messageSchema = envelopeSchema.extend({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),
   content: contentSchema,
+  reactions: totalsSchema.optional(),
   createdAt: storedInstant,
   updatedAt: storedInstant,
 });
@@ -32,4 +46,12 @@ export function parseMessageText(typed: string): Result<string> {
 /** Server time, then id: the order in which Firestore pages them. */
 export function compareMessages(one: Message, other: Message): number {
   return one.createdAt - other.createdAt || Number(one.id > other.id) - Number(one.id < other.id);
+}
+
+export function mayDeleteForAll(message: Message, userId: string, now: Instant): boolean {
+  return (
+    message.senderId === userId &&
+    isWrittenByPhones(message.content) &&
+    !hasPassed(message.createdAt + DELETE_WINDOW_MS, now)
+  );
 }

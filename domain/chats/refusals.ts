@@ -1,2 +1,8 @@
 // Why a message is refused.
-export const CHAT_REFUSALS = ['message-empty', 'message-too-long', 'message-too-old'] as const;
+export const CHAT_REFUSALS = [
+  'message-empty',
+  'message-gone',
+  'message-too-long',
+  'message-too-old',
+  'too-late-to-delete',
+] as const;

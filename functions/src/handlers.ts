@@ -8,7 +8,19 @@ import { requestCode } from './account/requestCode';
 import { setTwoFactor } from './account/setTwoFactor';
 import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
+import { countReactions } from './chats/countReactions';
+import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
+import { addMembers } from './groups/addMembers';
+import { changeMember } from './groups/changeMember';
+import { createGroup } from './groups/createGroup';
+import { findChannels } from './groups/findChannels';
+import { joinGroup } from './groups/joinGroup';
+import { leaveGroup } from './groups/leaveGroup';
+import { previewInvite } from './groups/previewInvite';
+import { renameGroup } from './groups/renameGroup';
+import { resetInvite } from './groups/resetInvite';
+import { report } from './moderation/report';
 import { find } from './people/find';
 import { matchNumbers } from './people/matchNumbers';
 import { setBlocked } from './people/setBlocked';
@@ -29,7 +41,21 @@ export const handlers: Handlers = {
   'account.setTwoFactor': setTwoFactor,
   'account.updateProfile': updateProfile,
 
+  'chats.countReactions': countReactions,
+  'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
+
+  'groups.add': addMembers,
+  'groups.changeMember': changeMember,
+  'groups.create': createGroup,
+  'groups.findChannels': findChannels,
+  'groups.join': joinGroup,
+  'groups.leave': leaveGroup,
+  'groups.previewInvite': previewInvite,
+  'groups.rename': renameGroup,
+  'groups.resetInvite': resetInvite,
+
+  'moderation.report': report,
 
   'people.find': find,
   'people.matchNumbers': matchNumbers,

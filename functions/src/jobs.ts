@@ -1,5 +1,7 @@
 // The work done every five minutes. Each job is safe to run twice.
 import { collections } from '@domain/paths';
+import { countForgottenReactions } from './chats/countReactions';
+import { sweepMessages } from './chats/sweepMessages';
 import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
 
@@ -8,6 +10,8 @@ export const JOB_INTERVAL_MINUTES = 5;
 const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.codes),
   (server) => deleteExpired(server, collections.rateLimits),
+  countForgottenReactions,
+  sweepMessages,
 ];
 
 /** One failing job does not hold back the others. */

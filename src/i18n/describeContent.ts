@@ -12,6 +12,11 @@ export function describeContent(content: Content, { t, format }: Locale): Conten
   switch (content.kind) {
     case 'text':
       return { icon: null, text: content.text };
+    case 'deleted':
+    case 'expired':
+      return { icon: 'ban', text: t('messages.deleted') };
+    case 'notice':
+      return { icon: null, text: t('notices.generic') };
     case 'document':
       return { icon: 'document-text', text: content.name };
     case 'image':

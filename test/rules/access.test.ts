@@ -8,6 +8,7 @@ import {
   getDocs,
   limit,
   query,
+  serverTimestamp,
   setDoc,
 } from 'firebase/firestore';
 import { paths } from '@domain/paths';
@@ -24,19 +25,47 @@ const ACCESS = {
   address: [['key'], SERVER_ONLY],
   code: [['key'], SERVER_ONLY],
   guard: [['owner'], SERVER_ONLY],
+  presence: [
+    ['owner'],
+    { owner: 'get create update' },
+    { isOnline: true, seenAt: serverTimestamp() },
+  ],
   profile: [['owner'], { owner: 'get', peer: 'get', stranger: 'get' }],
   settings: [['owner'], { owner: 'get update' }, defaultPrivacy(true)],
   username: [['owner'], SERVER_ONLY],
 
   edge: [['owner', 'peer'], OWNER_LISTS],
 
+  chatSettings: [
+    ['owner', CHAT],
+    { owner: 'list create update' },
+    { conversationId: CHAT, hiddenIds: ['m1'], updatedAt: serverTimestamp() },
+  ],
   conversation: [[CHAT], { owner: 'get', peer: 'get' }],
   cursor: [[CHAT, 'owner'], { owner: 'get create update', peer: 'get' }, cursorData()],
+  invite: [['code'], SERVER_ONLY],
   member: [[CHAT, 'owner'], { owner: 'get', peer: 'get' }],
   message: [
     [CHAT, 'm1'],
     { owner: 'get list create', peer: 'get list' },
     messageData({ id: 'm1' }),
+  ],
+  reaction: [
+    [CHAT, 'm0', 'owner'],
+    { owner: 'list create update', peer: 'list' },
+    {
+      conversationId: CHAT,
+      messageId: 'm0',
+      userId: 'owner',
+      emoji: '🌹',
+      isCounted: false,
+      updatedAt: serverTimestamp(),
+    },
+  ],
+  typing: [
+    [CHAT, 'owner'],
+    { owner: 'list create update', peer: 'list' },
+    { userId: 'owner', typedAt: serverTimestamp() },
   ],
 
   agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
@@ -45,6 +74,8 @@ const ACCESS = {
   'ledgerEntry of a float': [[paths.float('owner'), 'ref'], OWNER_LISTS],
   operation: [['owner', 'key'], OWNER_READS],
   wallet: [['owner'], OWNER_READS],
+
+  report: [['report'], SERVER_ONLY],
 
   audit: [['entry'], SERVER_ONLY],
   rateLimit: [['key'], SERVER_ONLY],
@@ -72,6 +103,7 @@ async function abilitiesOf(userId, path, data) {
 test.each(Object.keys(ACCESS))('%s', async (name) => {
   const [args, expected, data = { userId: 'owner' }] = ACCESS[name];
   const path = paths[name.split(' ')[0]](...args);
+  await seed({ [paths.message(CHAT, 'm0')]: messageData() });
   const found = {};
   for (const userId of ['owner', 'peer', 'stranger', null]) {
     found[userId ?? 'signedOut'] = await abilitiesOf(userId, path, data);

@@ -3,7 +3,11 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
+import { groups } from './groups';
 import { media } from './media';
+import { messages } from './messages';
+import { moderation } from './moderation';
+import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { reels } from './reels';
@@ -15,7 +19,11 @@ export const en = {
   calendar,
   chats,
   common,
+  groups,
   media,
+  messages,
+  moderation,
+  notices,
   notifications,
   people,
   reels,
@@ -25,7 +33,9 @@ export const en = {
     ...account.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...groups.refusals,
     ...media.refusals,
+    ...messages.refusals,
     ...people.refusals,
     ...wallet.refusals,
   },

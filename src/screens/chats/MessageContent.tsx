@@ -16,6 +16,10 @@ interface Props {
 export function MessageContent({ content, isMine }: Props): ReactNode {
   const locale = useLocale();
   switch (content.kind) {
+    case 'deleted':
+    case 'expired':
+    case 'notice':
+      return null;
     case 'text':
       return <LinkedText text={content.text} isOnBlue={!isMine} />;
     case 'document':

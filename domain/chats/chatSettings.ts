@@ -1,0 +1,24 @@
+// What one member has decided about one chat. Nobody else sees it.
+import { z } from 'zod';
+import { hasPassed, storedInstant, type Instant } from '../time';
+
+export const MUTED_FOR_GOOD: Instant = Date.UTC(2200, 0);
+
+/** A time of zero means never. */
+export const chatSettingsSchema = z.object({
+  mutedUntil: storedInstant.default(0),
+  pinnedAt: storedInstant.default(0),
+  /** Messages up to this one are gone for the member. */
+  clearedAt: storedInstant.default(0),
+  /** The chat is out of the list until something later happens in it. */
+  deletedAt: storedInstant.default(0),
+  /** Messages deleted "for me". */
+  hiddenIds: z.array(z.string()).default([]),
+});
+export type ChatSettings = z.infer<typeof chatSettingsSchema>;
+
+export const NO_SETTINGS: ChatSettings = chatSettingsSchema.parse({});
+
+export function isMuted({ mutedUntil }: ChatSettings, now: Instant): boolean {
+  return !hasPassed(mutedUntil, now);
+}

@@ -1,0 +1,41 @@
+// Server actions for groups and channels. Roles change only here.
+import { z } from 'zod';
+import type { Contracts } from '../contract';
+import { idSchema } from '../ids';
+import { typedInput } from '../validation';
+import {
+  groupCardSchema,
+  groupIdSchema as groupId,
+  MAX_GROUP_MEMBERS,
+  memberChangeSchema,
+  parseTitle,
+} from './group';
+import { parseInvite } from './invite';
+
+const title = typedInput(parseTitle);
+const userIds = z.array(idSchema).max(MAX_GROUP_MEMBERS - 1, 'group-full');
+const invite = typedInput(parseInvite);
+/** Those whose privacy settings or blocks kept them out. */
+const leftOut = z.object({ leftOutIds: z.array(z.string()) });
+
+export const groupContracts = {
+  'groups.create': { input: z.strictObject({ groupId, title, userIds }), output: leftOut },
+  'groups.rename': { input: z.strictObject({ groupId, title }), output: z.null() },
+  'groups.add': { input: z.strictObject({ groupId, userIds }), output: leftOut },
+  'groups.changeMember': {
+    input: z.strictObject({ groupId, userId: idSchema, change: memberChangeSchema }),
+    output: z.null(),
+  },
+  'groups.leave': { input: z.strictObject({ groupId }), output: z.null() },
+  'groups.resetInvite': { input: z.strictObject({ groupId }), output: z.null() },
+  'groups.previewInvite': { input: z.strictObject({ invite }), output: groupCardSchema },
+  'groups.join': {
+    /** A channel needs no invite. */
+    input: z.strictObject({ groupId, invite: invite.optional() }),
+    output: z.null(),
+  },
+  'groups.findChannels': {
+    input: z.strictObject({ query: z.string().max(200) }),
+    output: z.array(groupCardSchema),
+  },
+} satisfies Contracts;

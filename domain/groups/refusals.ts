@@ -1,0 +1,12 @@
+// Why something in a group or a channel is refused.
+export const GROUP_REFUSALS = [
+  'admins-only',
+  'group-full',
+  'invite-invalid',
+  'invite-reset',
+  'member-gone',
+  'not-a-member',
+  'removed-by-admin',
+  'title-empty',
+  'title-too-long',
+] as const;

@@ -1,0 +1,15 @@
+// What can be reported, and why.
+import { z } from 'zod';
+import { chatIdSchema } from '../chats/conversation';
+import { groupIdSchema } from '../groups/group';
+import { idSchema } from '../ids';
+
+export const REPORT_REASONS = ['spam', 'abuse', 'nudity', 'fraud', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const reportTargetSchema = z.discriminatedUnion('type', [
+  z.strictObject({ type: z.literal('user'), id: idSchema }),
+  z.strictObject({ type: z.literal('message'), id: idSchema, conversationId: chatIdSchema }),
+  z.strictObject({ type: z.literal('group'), id: groupIdSchema }),
+]);
+export type ReportTarget = z.infer<typeof reportTargetSchema>;

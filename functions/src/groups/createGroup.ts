@@ -1,0 +1,47 @@
+// Creates a group or a channel. Repeating it after a lost reply changes nothing.
+import { FieldValue } from 'firebase-admin/firestore';
+import { typeOfGroup, type Group } from '@domain/groups/group';
+import { paths } from '@domain/paths';
+import { refuse, succeed } from '@domain/result';
+import { commitOptimistically } from '../platform/commit';
+import { readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perDay } from '../platform/rateLimit';
+import { announce } from './groupChange';
+import { issueInvite } from './invites';
+import { titleFields } from './renameGroup';
+import { admit, sortByReach } from './roster';
+
+export const createGroup: Handler<'groups.create'> = {
+  allowance: perDay(50),
+  async run({ db, now }, { userId }, { groupId, title, userIds }) {
+    const [welcomeIds, leftOutIds] = await sortByReach(db, userId, userIds);
+    return commitOptimistically(db, async (writes) => {
+      const [existing] = await readAll(db, paths.conversation(groupId));
+      if (existing.exists) {
+        return existing.get('createdBy') === userId
+          ? succeed({ leftOutIds })
+          : refuse('not-allowed');
+      }
+
+      const to = { db, writes, group: { id: groupId } };
+      const group: Group = {
+        ...titleFields(groupId, title),
+        photoKey: null,
+        memberCount: welcomeIds.length + 1,
+        inviteCode: issueInvite(to),
+        timerSeconds: null,
+      };
+      writes.create(existing.ref, {
+        ...group,
+        type: typeOfGroup(groupId),
+        createdBy: userId,
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+      admit(to, userId, now(), 'owner');
+      for (const memberId of welcomeIds) admit(to, memberId, now());
+      announce(to, userId, { kind: 'notice', event: 'created', title });
+      return succeed({ leftOutIds });
+    });
+  },
+};

@@ -1,0 +1,25 @@
+// Finds channels by name, the largest first.
+import { groupCardSchema } from '@domain/groups/group';
+import { termOf } from '@domain/groups/searchTerms';
+import { collections } from '@domain/paths';
+import { succeed } from '@domain/result';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+
+const MAX_FOUND = 30;
+
+export const findChannels: Handler<'groups.findChannels'> = {
+  allowance: perHour(600),
+  allowsSuspended: true,
+  async run({ db }, _caller, { query }) {
+    const term = termOf(query);
+    if (term === null) return succeed([]);
+    const { docs } = await db
+      .collection(collections.conversations)
+      .where('searchTerms', 'array-contains', term)
+      .orderBy('memberCount', 'desc')
+      .limit(MAX_FOUND)
+      .get();
+    return succeed(docs.map((found) => groupCardSchema.parse({ ...found.data(), id: found.id })));
+  },
+};

@@ -1,0 +1,44 @@
+// Joins a group by its invite, or subscribes to a channel.
+import { FieldValue } from 'firebase-admin/firestore';
+import { membershipSchema } from '@domain/chats/conversation';
+import { groupSchema, typeOfGroup } from '@domain/groups/group';
+import { paths } from '@domain/paths';
+import { DONE, refuse } from '@domain/result';
+import { commitOptimistically, unchangedSince } from '../platform/commit';
+import { decode, readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { announce } from './groupChange';
+import { admit, hasRoom } from './roster';
+
+export const joinGroup: Handler<'groups.join'> = {
+  allowance: perHour(60),
+  run: ({ db, now }, { userId }, { groupId, invite }) =>
+    commitOptimistically(db, async (writes) => {
+      const [stored, member] = await readAll(
+        db,
+        paths.conversation(groupId),
+        paths.member(groupId, userId),
+      );
+      const group = decode(stored, groupSchema);
+      const ended = decode(member, membershipSchema)?.ended;
+      const isChannel = typeOfGroup(groupId) === 'channel';
+      if (ended === null) return DONE;
+      if (!group?.memberCount || (!isChannel && !invite)) return refuse('invite-invalid');
+      if (invite && invite !== group.inviteCode) return refuse('invite-reset');
+      if (ended === 'removed') return refuse('removed-by-admin');
+      const to = { db, writes, group: { ...group, id: groupId } };
+      if (!hasRoom(to.group, 1)) return refuse('group-full');
+
+      // A channel has no limit to guard, so a crowd need not take turns. Each is still counted
+      // once, because their own document must be as it was read.
+      const canClose = group.memberCount === 1;
+      const guard = isChannel && !canClose ? { exists: true } : unchangedSince(stored);
+      writes.update(stored.ref, { memberCount: FieldValue.increment(1) }, guard);
+      if (member.exists) writes.delete(member.ref, unchangedSince(member));
+      else writes.create(member.ref, {});
+      admit(to, userId, now());
+      announce(to, userId, { kind: 'notice', event: 'joined' });
+      return DONE;
+    }),
+};

@@ -1,0 +1,36 @@
+// Anyone can leave. An owner is followed by the longest-serving admin, else member.
+import { membershipSchema } from '@domain/chats/conversation';
+import { collections } from '@domain/paths';
+import { DONE } from '@domain/result';
+import { membershipDocument } from '../chats/membership';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { announce, changeGroup, type GroupChange } from './groupChange';
+import { issueInvite } from './invites';
+import { dismiss } from './roster';
+
+async function handOver(change: GroupChange): Promise<void> {
+  const roster = change.db.collection(collections.members(change.group.id));
+  const { docs } = await roster.orderBy('rank').orderBy('rankedAt').limit(2).get();
+  const heir = docs.find(({ id }) => id !== change.actor.userId);
+  if (!heir) return;
+  const membership = membershipSchema.parse(heir.data());
+  change.writes.set(heir.ref, membershipDocument({ ...membership, role: 'owner' }));
+  announce(change, heir.id, { kind: 'notice', event: 'tookOver' });
+}
+
+export const leaveGroup: Handler<'groups.leave'> = {
+  allowance: perHour(300),
+  allowsSuspended: true,
+  run: ({ db }, { userId }, { groupId }) =>
+    changeGroup(db, { groupId, userId }, 'anyone', async (change) => {
+      const memberCount = change.group.memberCount - 1;
+      // The last to leave closes it: it cannot be found, and nobody holds its link.
+      const closing = memberCount === 0 && { searchTerms: [], inviteCode: issueInvite(change) };
+      change.updateGroup({ memberCount, ...closing });
+      dismiss(change, change.actor, 'left');
+      announce(change, userId, { kind: 'notice', event: 'left' });
+      if (change.actor.role === 'owner') await handOver(change);
+      return DONE;
+    }),
+};

@@ -1,0 +1,60 @@
+// Lets people into a group and out of it.
+import { partition } from 'es-toolkit';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { Membership } from '@domain/chats/conversation';
+import { cursorSchema } from '@domain/chats/receipts';
+import { MAX_GROUP_MEMBERS, plainRoleIn, typeOfGroup } from '@domain/groups/group';
+import { paths } from '@domain/paths';
+import type { Instant } from '@domain/time';
+import { membershipDocument } from '../chats/membership';
+import { checkReach } from '../people/checkReach';
+import type { GroupWrites } from './groupChange';
+
+export function hasRoom(group: { id: string; memberCount: number }, newcomers: number): boolean {
+  return typeOfGroup(group.id) === 'channel' || group.memberCount + newcomers <= MAX_GROUP_MEMBERS;
+}
+
+export async function sortByReach(
+  db: Firestore,
+  adderId: string,
+  userIds: string[],
+): Promise<[welcomeIds: string[], leftOutIds: string[]]> {
+  const otherIds = [...new Set(userIds)].filter((userId) => userId !== adderId);
+  const verdicts = await Promise.all(
+    otherIds.map((userId) => checkReach(db, adderId, userId, 'whoCanAddToGroups')),
+  );
+  return partition(otherIds, (_, position) => verdicts[position]?.ok === true);
+}
+
+export function admit(
+  { db, writes, group }: GroupWrites,
+  userId: string,
+  joinedAt: Instant,
+  role = plainRoleIn(group.id),
+): void {
+  const place = { conversationId: group.id, userId };
+  writes.set(
+    db.doc(paths.member(group.id, userId)),
+    membershipDocument({ ...place, role, joinedAt, ended: null }),
+  );
+  // With a cursor for every member, the hindmost one says what everyone has read.
+  writes.set(db.doc(paths.cursor(group.id, userId)), {
+    ...cursorSchema.encode({ ...place, deliveredUpTo: joinedAt, readUpTo: joinedAt }),
+    participantIds: [userId],
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+export function dismiss(
+  { db, writes, group }: GroupWrites,
+  membership: Membership,
+  ended: NonNullable<Membership['ended']>,
+): void {
+  const { userId } = membership;
+  writes.set(
+    db.doc(paths.member(group.id, userId)),
+    membershipDocument({ ...membership, role: plainRoleIn(group.id), ended }),
+  );
+  writes.delete(db.doc(paths.cursor(group.id, userId)));
+  writes.delete(db.doc(paths.typing(group.id, userId)));
+}

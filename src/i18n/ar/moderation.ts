@@ -1,0 +1,19 @@
+// Reports, in Arabic.
+import type { moderation as source } from '../en/moderation';
+import type { Translation } from '../translation';
+
+export const moderation: Translation<typeof source> = {
+  report: 'إبلاغ',
+  help: 'تصل إلى فريق الإشراف نسخة مما تبلغ عنه، ولا يُخبَر أحد غيرهم.',
+  reason: 'السبب',
+  reasons: {
+    spam: 'رسائل مزعجة',
+    abuse: 'إساءة',
+    nudity: 'عري',
+    fraud: 'احتيال',
+    other: 'سبب آخر',
+  },
+  alsoBlock: 'حظر {{name}} أيضاً',
+  send: 'إرسال البلاغ',
+  sent: 'أُرسل البلاغ. شكراً لك.',
+};

@@ -1,0 +1,19 @@
+// Reports, in Sorani.
+import type { moderation as source } from '../en/moderation';
+import type { Translation } from '../translation';
+
+export const moderation: Translation<typeof source> = {
+  report: 'سکاڵا',
+  help: 'کۆپییەک لەوەی سکاڵای لێ دەکەیت دەگاتە چاودێران. کەسی تر ئاگادار ناکرێتەوە.',
+  reason: 'هۆکار',
+  reasons: {
+    spam: 'سپام',
+    abuse: 'سووکایەتی',
+    nudity: 'ڕووتی',
+    fraud: 'فێڵکردن',
+    other: 'شتێکی تر',
+  },
+  alsoBlock: '{{name}} بلۆکیش بکە',
+  send: 'ناردنی سکاڵا',
+  sent: 'سکاڵاکە نێردرا. سوپاس.',
+};

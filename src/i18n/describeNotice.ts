@@ -1,0 +1,34 @@
+// A change to a chat, in a sentence.
+import type { ChatNotice } from '@domain/chats/notice';
+import { isolate } from './bidi';
+import type { Locale } from './locale';
+
+export interface Cast {
+  /** A channel does not say which admin acted. */
+  voice: 'byMe' | 'byOther' | 'byChannel';
+  actorName: string;
+  nameOf(userId: string): string;
+}
+
+export function describeNotice(
+  notice: ChatNotice,
+  { voice, actorName, nameOf }: Cast,
+  { t }: Locale,
+): string {
+  const sentences = voice === 'byMe' ? 'notices.byMe' : 'notices.byOther';
+  const actor = voice === 'byChannel' ? t('notices.anAdmin') : isolate(actorName);
+  if (notice.event === 'timerSet') {
+    if (notice.timerSeconds === null) return t(`${sentences}.timerOff`, { actor });
+    return t(`${sentences}.timerOn`, { actor, timer: t(`messages.timers.${notice.timerSeconds}`) });
+  }
+  if ('title' in notice)
+    return t(`${sentences}.${notice.event}`, { actor, title: isolate(notice.title) });
+  if (!('userIds' in notice)) return t(`${sentences}.${notice.event}`, { actor });
+
+  const named = notice.userIds
+    .map((userId) => isolate(nameOf(userId)))
+    .join(t('notices.comma') + ' ');
+  const more = notice.count - notice.userIds.length;
+  const names = more > 0 ? t('notices.andMore', { names: named, more }) : named;
+  return t(`${sentences}.${notice.event}`, { actor, names });
+}

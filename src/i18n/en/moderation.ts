@@ -1,0 +1,16 @@
+// Reports, in English.
+export const moderation = {
+  report: 'Report',
+  help: 'Moderators get a copy of what you report. Nobody else is told.',
+  reason: 'Reason',
+  reasons: {
+    spam: 'Spam',
+    abuse: 'Abuse',
+    nudity: 'Nudity',
+    fraud: 'Fraud',
+    other: 'Something else',
+  },
+  alsoBlock: 'Also block {{name}}',
+  send: 'Send report',
+  sent: 'Report sent. Thank you.',
+};
