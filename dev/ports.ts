@@ -14,6 +14,7 @@ const NAMES = [
   'tasks',
   'mail',
   'metadata',
+  'media',
 ] as const;
 
 export const PROJECT_ID = 'demo-istikan';

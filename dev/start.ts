@@ -25,6 +25,8 @@ async function develop(supervisor: Supervisor): Promise<never> {
   }
 
   const ports = portsFromEnvironment();
+  const network = lan ? await lanNetwork({ noProbe: true, noDhcp: true }) : null;
+  if (network) process.env.ISTIKAN_LAN_ADDRESS = network.address;
   console.log('Starting the emulators…');
   const server = await startBackEnd(supervisor, {
     host: lan ? '0.0.0.0' : '127.0.0.1',
@@ -39,8 +41,7 @@ async function develop(supervisor: Supervisor): Promise<never> {
   setInterval(() => void runJobs(server).catch(console.error), JOB_INTERVAL_MINUTES * MINUTE_MS);
 
   const address = await startExpo(supervisor, { ports, isOnLan: lan, dataId });
-  if (lan) {
-    const network = await lanNetwork({ noProbe: true, noDhcp: true });
+  if (network) {
     console.log(`In the phone's development build, open http://${network.address}:${ports.app}`);
   }
   console.log(`Istikan is ready at ${address}`);

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { accountContracts } from './account/contracts';
 import { chatContracts } from './chats/contracts';
 import { groupContracts } from './groups/contracts';
+import { mediaContracts } from './media/contracts';
 import { moderationContracts } from './moderation/contracts';
 import { peopleContracts } from './people/contracts';
 import type { Result } from './result';
@@ -16,6 +17,7 @@ export const contracts = {
   ...accountContracts,
   ...chatContracts,
   ...groupContracts,
+  ...mediaContracts,
   ...moderationContracts,
   ...peopleContracts,
   ...walletContracts,

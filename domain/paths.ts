@@ -3,6 +3,7 @@ export const collections = {
   codes: 'codes',
   conversations: 'conversations',
   rateLimits: 'rateLimits',
+  uploads: 'uploads',
   edges: (ownerId: string) => `users/${ownerId}/edges`,
   chatSettings: (userId: string) => `settings/${userId}/chats`,
   cursors: (conversationId: string) => `conversations/${conversationId}/cursors`,
@@ -54,6 +55,8 @@ export const paths = {
   ledgerEntry: (pursePath: string, refId: string) => `${pursePath}/ledger/${refId}`,
   operation: (actorId: string, idempotencyKey: string) =>
     `wallets/${actorId}/operations/${idempotencyKey}`,
+
+  upload: (key: string) => `${collections.uploads}/${key}`,
 
   report: (reportId: string) => `reports/${reportId}`,
 

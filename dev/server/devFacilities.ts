@@ -1,7 +1,14 @@
-// Development's settings: real SMTP into the local sink, and SMS that only reaches the desk.
+// Development's settings: the real SMTP and S3 adapters on stand-ins, and SMS that only reaches the
+// desk.
+import { createS3Bucket } from '@functions/platform/s3Bucket';
 import type { Facilities, SmsSender } from '@functions/platform/server';
 import { createSmtpMailSender } from '@functions/platform/smtpMailSender';
 import type { Ports } from '../ports';
+
+export const DEV_BUCKET = {
+  name: 'istikan',
+  credentials: { accessKeyId: 'development', secretAccessKey: 'known to all', region: 'us-east-1' },
+};
 
 function createDeskSmsSender(deskPort: number): SmsSender {
   return {
@@ -16,8 +23,12 @@ function createDeskSmsSender(deskPort: number): SmsSender {
 }
 
 export function devFacilities(ports: Ports): Facilities {
+  // Signed URLs name their host, so a phone needs the one that it can reach.
+  const mediaHost = process.env.ISTIKAN_LAN_ADDRESS ?? '127.0.0.1';
+  const bucketUrl = `http://${mediaHost}:${ports.media}/${DEV_BUCKET.name}`;
   return {
     pepper: 'a pepper for development, known to all',
+    bucket: createS3Bucket({ ...DEV_BUCKET.credentials, bucketUrl }),
     mail: createSmtpMailSender({ host: '127.0.0.1', port: ports.mail, from: 'codes@istikan.test' }),
     sms: { sender: createDeskSmsSender(ports.desk), dailyCap: 10_000 },
   };

@@ -1,14 +1,18 @@
-// Starts everything behind the app: the emulators, the desk and the mail sink.
+// Starts everything behind the app: the emulators, the desk, the mail sink and the bucket.
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { createServer as createListener } from 'node:net';
+import path from 'node:path';
 import { CALLABLE_NAMES } from '@domain/api';
 import { createServer, type Server } from '@functions/platform/server';
 import type { SentCode } from '../deskState';
 import { callableUrl, type Ports } from '../ports';
 import { startDesk } from '../server/desk';
 import { devFacilities } from '../server/devFacilities';
+import { startDiskBucket } from '../server/diskBucket';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { emulatorEnvironment } from './environment';
+import { stackDir } from './folders';
 import type { Supervisor } from './supervisor';
 
 async function demandFreePorts({ host, ports }: EmulatorOptions): Promise<void> {
@@ -41,6 +45,10 @@ export async function startBackEnd(
   await demandFreePorts(options);
   Object.assign(process.env, emulatorEnvironment(ports));
   await startEmulators(supervisor, options);
+
+  const mediaDir = path.join(stackDir(ports), 'media');
+  if (options.data !== 'kept') await rm(mediaDir, { recursive: true, force: true });
+  supervisor.onStop(await startDiskBucket(mediaDir, options.host, ports.media));
 
   const server = createServer(devFacilities(ports));
   supervisor.onStop(await startDesk(server, options));

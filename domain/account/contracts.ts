@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { languageSchema } from '../language';
+import { mediaKeySchema } from '../media/file';
 import { typedInput } from '../validation';
 import { addressSchema } from './address';
 import { parseBirthDate } from './birthDate';
@@ -28,11 +29,15 @@ export const accountContracts = {
     output: z.null(),
   },
   'account.createProfile': {
-    input: profileFormSchema.extend({ birthDate: typedInput(parseBirthDate) }),
+    input: profileFormSchema.extend({
+      birthDate: typedInput(parseBirthDate),
+      avatarKey: mediaKeySchema.nullish(),
+    }),
     output: z.null(),
   },
   'account.updateProfile': {
-    input: profileFormSchema,
+    // Without a key the photo stays, and with null it goes.
+    input: profileFormSchema.extend({ avatarKey: mediaKeySchema.nullish() }),
     output: z.null(),
   },
   'account.addAddress': {

@@ -1,5 +1,6 @@
 // What others see of a member: their name and username.
 import { z } from 'zod';
+import { mediaKeySchema } from '../media/file';
 import { refuse, succeed, type Result } from '../result';
 import { foldTyped, isBlank, isLongerThan, tidyLine } from '../text';
 import { typedInput } from '../validation';
@@ -45,6 +46,7 @@ export const profileSchema = z.object({
   displayName: z.string(),
   username: z.string(),
   isAgent: z.boolean(),
+  avatarKey: mediaKeySchema.nullish(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -1,7 +1,13 @@
 // The kinds of message that carry a file or a place.
 import { z } from 'zod';
+import { mediaKeySchema } from './file';
 
-const pictured = { mediaKey: z.string(), text: z.string(), width: z.number(), height: z.number() };
+const pictured = {
+  mediaKey: mediaKeySchema,
+  text: z.string(),
+  width: z.number(),
+  height: z.number(),
+};
 
 export const imageContentSchema = z.object({ kind: z.literal('image'), ...pictured });
 
@@ -14,7 +20,7 @@ export const videoContentSchema = z.object({
 
 export const voiceContentSchema = z.object({
   kind: z.literal('voice'),
-  mediaKey: z.string(),
+  mediaKey: mediaKeySchema,
   durationMs: z.number(),
   /** One hexadecimal digit for each bar. */
   waveform: z.string(),
@@ -22,7 +28,7 @@ export const voiceContentSchema = z.object({
 
 export const documentContentSchema = z.object({
   kind: z.literal('document'),
-  mediaKey: z.string(),
+  mediaKey: mediaKeySchema,
   name: z.string(),
   sizeBytes: z.number(),
 });

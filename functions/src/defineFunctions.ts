@@ -7,9 +7,12 @@ import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/ap
 import { refuse } from '@domain/result';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
+import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
 import type { Visitor } from './platform/handler';
 import type { Server } from './platform/server';
+
+const EXTRA_RESOURCES: Record<string, GlobalOptions> = { finishUpload: FINISH_RESOURCES };
 
 function visitorOf({ auth, rawRequest }: CallableRequest<unknown>): Visitor {
   // A client can forge the start of this header. Google's front end appends the true address.
@@ -37,7 +40,11 @@ export function defineFunctions(
   }
 
   const callables = CALLABLE_NAMES.map(
-    (name) => [name, onCall(options, (call) => answer(name, call))] as const,
+    (name) =>
+      [
+        name,
+        onCall({ ...options, ...EXTRA_RESOURCES[name] }, (call) => answer(name, call)),
+      ] as const,
   );
   const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;
   return {

@@ -20,6 +20,12 @@ import { leaveGroup } from './groups/leaveGroup';
 import { previewInvite } from './groups/previewInvite';
 import { renameGroup } from './groups/renameGroup';
 import { resetInvite } from './groups/resetInvite';
+import { attach } from './media/attach';
+import { discard } from './media/discard';
+import { finishUpload } from './media/finishUpload';
+import { getDownloadUrls } from './media/getDownloadUrls';
+import { resumeUpload } from './media/resumeUpload';
+import { startUpload } from './media/startUpload';
 import { report } from './moderation/report';
 import { find } from './people/find';
 import { matchNumbers } from './people/matchNumbers';
@@ -54,6 +60,13 @@ export const handlers: Handlers = {
   'groups.previewInvite': previewInvite,
   'groups.rename': renameGroup,
   'groups.resetInvite': resetInvite,
+
+  finishUpload,
+  'media.attach': attach,
+  'media.discard': discard,
+  'media.getDownloadUrls': getDownloadUrls,
+  'media.resumeUpload': resumeUpload,
+  'media.startUpload': startUpload,
 
   'moderation.report': report,
 

@@ -4,6 +4,7 @@ import type { Profile } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { DONE } from '@domain/result';
+import { replacePhoto } from '../media/photo';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -13,7 +14,7 @@ import { mayTakeUsername } from './usernames';
 export const createProfile: Handler<'account.createProfile'> = {
   allowance: perHour(60),
   allowsNoProfile: true,
-  async run({ db, now }, { userId }, { displayName, username, birthDate }) {
+  async run({ db, now }, { userId }, { displayName, username, birthDate, avatarKey = null }) {
     const age = checkAge(birthDate, now());
     if (!age.ok) return age;
 
@@ -23,9 +24,22 @@ export const createProfile: Handler<'account.createProfile'> = {
       if (profile.exists) return DONE;
       const available = mayTakeUsername(userId, username, index);
       if (!available.ok) return available;
+      const change = {
+        ownerId: userId,
+        shownIn: profile.ref.path,
+        key: avatarKey,
+        formerKey: null,
+      };
+      const photo = await replacePhoto({ db, now }, writes, change);
+      if (!photo.ok) return photo;
 
       writes.create(index.ref, { userId });
-      writes.create(profile.ref, { displayName, username, isAgent: false } satisfies Profile);
+      writes.create(profile.ref, {
+        displayName,
+        username,
+        isAgent: false,
+        avatarKey,
+      } satisfies Profile);
       writes.create(db.doc(paths.settings(userId)), defaultPrivacy(isMinor(birthDate, now())));
       writes.update(db.doc(paths.account(userId)), { birthDate });
       return DONE;

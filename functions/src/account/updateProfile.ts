@@ -2,6 +2,7 @@
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
+import { replacePhoto } from '../media/photo';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -10,18 +11,28 @@ import { mayTakeUsername } from './usernames';
 
 export const updateProfile: Handler<'account.updateProfile'> = {
   allowance: perHour(20),
-  run: ({ db }, { userId }, { displayName, username }) =>
+  run: ({ db, now }, { userId }, { displayName, username, avatarKey }) =>
     commitOptimistically(db, async (writes) => {
       const [profile, index] = await readAll(db, paths.profile(userId), paths.username(username));
       const available = mayTakeUsername(userId, username, index);
       if (!available.ok) return available;
 
-      const formerUsername = profileSchema.parse(profile.data()).username;
-      if (formerUsername !== username) {
+      const former = profileSchema.parse(profile.data());
+      const formerKey = former.avatarKey ?? null;
+      const key = avatarKey === undefined ? formerKey : avatarKey;
+      const change = { ownerId: userId, shownIn: profile.ref.path, key, formerKey };
+      const photo = await replacePhoto({ db, now }, writes, change);
+      if (!photo.ok) return photo;
+
+      if (former.username !== username) {
         writes.create(index.ref, { userId });
-        writes.delete(db.doc(paths.username(formerUsername)));
+        writes.delete(db.doc(paths.username(former.username)));
       }
-      writes.update(profile.ref, { displayName, username }, unchangedSince(profile));
+      writes.update(
+        profile.ref,
+        { displayName, username, avatarKey: key },
+        unchangedSince(profile),
+      );
       return DONE;
     }),
 };

@@ -3,6 +3,7 @@ import { initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Instant } from '@domain/time';
+import type { Bucket } from './s3Bucket';
 
 export interface SmsSender {
   send(sms: { to: string; text: string }): Promise<void>;
@@ -15,6 +16,7 @@ export interface MailSender {
 /** What the operator's settings decide. A null service is reported as unavailable. */
 export interface Facilities {
   pepper: string;
+  bucket: Bucket | null;
   mail: MailSender | null;
   sms: { sender: SmsSender; dailyCap: number } | null;
 }

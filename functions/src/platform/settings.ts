@@ -1,6 +1,7 @@
 // Checks the operator's settings and builds the real adapters from them.
 import { z } from 'zod';
 import { createKannelSmsSender, kannelSettingsSchema } from './kannelSmsSender';
+import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
 import type { Facilities } from './server';
 import { createSmtpMailSender, smtpSettingsSchema } from './smtpMailSender';
 
@@ -8,6 +9,7 @@ const settingsSchema = z
   .strictObject({
     pepper: z.string().min(32),
     mail: smtpSettingsSchema.optional(),
+    media: s3SettingsSchema.optional(),
     sms: kannelSettingsSchema.extend({ dailyCap: z.int().positive() }).optional(),
   })
   .refine(({ mail, sms }) => mail ?? sms, 'Sign-in needs a "mail" or an "sms" section');
@@ -17,9 +19,10 @@ export function facilitiesFromSettings(raw: unknown): Facilities {
   if (!parsed.success) {
     throw new Error(`ISTIKAN_SETTINGS is not valid:\n${z.prettifyError(parsed.error)}`);
   }
-  const { pepper, mail, sms } = parsed.data;
+  const { pepper, mail, media, sms } = parsed.data;
   return {
     pepper,
+    bucket: media ? createS3Bucket(media) : null,
     mail: mail ? createSmtpMailSender(mail) : null,
     sms: sms ? { sender: createKannelSmsSender(sms), dailyCap: sms.dailyCap } : null,
   };

@@ -1,0 +1,38 @@
+// Server actions for files. The bytes themselves go straight to the operator's storage.
+import { z } from 'zod';
+import type { Contracts } from '../contract';
+import { idSchema } from '../ids';
+import { mediaKeySchema, mediaKindSchema, storedFileSchema, variantKeySchema } from './file';
+
+export const MAX_KEYS_AT_ONCE = 30;
+
+const keyInput = z.strictObject({ key: mediaKeySchema });
+const chunksSchema = z.array(z.object({ start: z.int(), length: z.int(), url: z.string() }));
+
+/** What an upload still lacks. */
+export const uploadPlanSchema = z.object({ key: z.string(), missing: chunksSchema });
+export type UploadPlan = z.infer<typeof uploadPlanSchema>;
+
+export const mediaContracts = {
+  'media.startUpload': {
+    input: z.strictObject({ kind: mediaKindSchema, sizeBytes: z.int().nonnegative() }),
+    output: uploadPlanSchema,
+  },
+  'media.resumeUpload': { input: keyInput, output: uploadPlanSchema },
+  /** Its own callable, with the memory and time to convert video. Null while another call does. */
+  finishUpload: { input: keyInput, output: storedFileSchema.nullable() },
+  /** Returns the key for the message to hold: that of a copy, when the file is forwarded. */
+  'media.attach': {
+    input: keyInput.extend({
+      conversationId: z.string().regex(/^[A-Za-z0-9-]{1,64}(_[A-Za-z0-9-]{1,64})?$/),
+      messageId: idSchema,
+    }),
+    output: mediaKeySchema,
+  },
+  'media.discard': { input: keyInput, output: z.null() },
+  /** Leaves out each key that the caller may not see. */
+  'media.getDownloadUrls': {
+    input: z.strictObject({ keys: z.array(variantKeySchema).max(MAX_KEYS_AT_ONCE) }),
+    output: z.record(z.string(), z.string()),
+  },
+} satisfies Contracts;

@@ -1,0 +1,54 @@
+// The documents that can show a file, and who may see the file that each shows.
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { hasExpired, timerSchema } from '@domain/chats/timer';
+import { storedInstant } from '@domain/time';
+import { readMembership } from '../chats/membership';
+import type { Caller } from '../platform/handler';
+import type { Server } from '../platform/server';
+import type { UploadRecord } from './uploads';
+
+interface Place {
+  /** The field that holds the key, or a list of keys. */
+  field: string;
+  admits(server: Server, caller: Caller, document: DocumentSnapshot): Promise<boolean> | boolean;
+}
+
+/** By collection. */
+const PLACES: Record<string, Place> = {
+  // Invite previews and channel search show this photo to people who have not joined.
+  conversations: { field: 'photoKey', admits: () => true },
+  messages: {
+    field: 'content.mediaKey',
+    async admits({ db, now }, { userId }, message) {
+      const createdAt = storedInstant.parse(message.get('createdAt'));
+      const timerSeconds = timerSchema.safeParse(message.get('timerSeconds')).data;
+      if (hasExpired({ createdAt, timerSeconds }, now())) return false;
+      return (await readMembership(db, String(message.get('conversationId')), userId)) !== null;
+    },
+  },
+  reports: { field: 'content.mediaKey', admits: (_, { account }) => account.role === 'moderator' },
+  users: { field: 'avatarKey', admits: () => true },
+};
+
+async function findShowing(
+  { db }: Server,
+  { key, shownIn }: UploadRecord,
+): Promise<{ place: Place; document: DocumentSnapshot } | null> {
+  if (!shownIn) return null;
+  const document = await db.doc(shownIn).get();
+  const place = PLACES[document.ref.parent.id];
+  return place && [document.get(place.field)].flat().includes(key) ? { place, document } : null;
+}
+
+export async function isShown(server: Server, upload: UploadRecord): Promise<boolean> {
+  return (await findShowing(server, upload)) !== null;
+}
+
+export async function maySee(
+  server: Server,
+  caller: Caller,
+  upload: UploadRecord,
+): Promise<boolean> {
+  const showing = upload.file && (await findShowing(server, upload));
+  return showing !== null && showing.place.admits(server, caller, showing.document);
+}

@@ -1,0 +1,61 @@
+// Deletes files that nothing shows: abandoned, cancelled, replaced, deleted or expired.
+import { collections } from '@domain/paths';
+import { commitOptimistically, unchangedSince } from '../platform/commit';
+import type { Server } from '../platform/server';
+import { forEachPage } from '../platform/sweep';
+import { isShown } from './places';
+import {
+  CHUNK_URL_LIFE_MS,
+  chunkPrefixOf,
+  readUpload,
+  recordOf,
+  removeObjects,
+  type UploadRecord,
+} from './uploads';
+
+/** Resolves to false, and leaves the file, if a document shows it or `isSpared` says so. */
+export async function dropUpload(
+  server: Server,
+  key: string,
+  isSpared: (upload: UploadRecord) => boolean = () => false,
+): Promise<boolean> {
+  const { bucket, db, now } = server;
+  const isDropped = await commitOptimistically(db, async (writes) => {
+    const upload = await readUpload(db, key);
+    if (!upload) return true;
+    if (isSpared(upload) || (await isShown(server, upload))) return false;
+    // Chunks can still arrive on URLs already handed out, so the sweep comes back for them.
+    const dropped = {
+      state: 'dropped',
+      shownIn: null,
+      checkAt: new Date(now() + CHUNK_URL_LIFE_MS),
+    };
+    writes.update(upload.snapshot.ref, dropped, unchangedSince(upload.snapshot));
+    return true;
+  });
+  if (isDropped && bucket) await removeObjects(bucket, key);
+  return isDropped;
+}
+
+/** Call it after a document has lost its content. It is safe to repeat. */
+export async function releaseMedia(server: Server, documentPath: string): Promise<void> {
+  const bound = server.db.collection(collections.uploads).where('shownIn', '==', documentPath);
+  await forEachPage(bound, (page) => Promise.all(page.map(({ id }) => dropUpload(server, id))));
+}
+
+export async function sweepUploads(server: Server): Promise<void> {
+  const { bucket, db, now } = server;
+  if (!bucket) return;
+
+  const check = async ({ key, state, checkAt, snapshot }: UploadRecord): Promise<void> => {
+    if (await dropUpload(server, key, (latest) => latest.checkAt !== checkAt)) {
+      if (state === 'dropped') await snapshot.ref.delete();
+      return;
+    }
+    await removeObjects(bucket, chunkPrefixOf(key));
+    // One that was used meanwhile fails its precondition, and rightly keeps its new time.
+    await Promise.allSettled([snapshot.ref.update({ checkAt: null }, unchangedSince(snapshot))]);
+  };
+  const due = db.collection(collections.uploads).where('checkAt', '<=', new Date(now()));
+  await forEachPage(due, (page) => Promise.all(page.map(recordOf).map(check)));
+}

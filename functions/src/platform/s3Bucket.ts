@@ -1,0 +1,76 @@
+// A bucket on any S3-compatible server. Every request, the server's own too, uses a signed URL.
+import { AwsClient } from 'aws4fetch';
+import { z } from 'zod';
+import { CHUNK_TYPE } from '@domain/media/file';
+import { MINUTE_MS, SECOND_MS, type Instant } from '@domain/time';
+import { secureUrlSchema } from './transportSecurity';
+
+export const s3SettingsSchema = z.strictObject({
+  /** The bucket's own address, such as https://files.example.com/istikan. */
+  bucketUrl: secureUrlSchema,
+  region: z.string().default('us-east-1'),
+  accessKeyId: z.string().min(1),
+  secretAccessKey: z.string().min(1),
+});
+export type S3Settings = z.infer<typeof s3SettingsSchema>;
+
+interface Grant {
+  method: 'DELETE' | 'GET' | 'PUT';
+  /** The request must carry exactly these. */
+  headers?: Record<string, string>;
+  query?: Record<string, string>;
+}
+
+export interface Bucket {
+  sign(name: string, grant: Grant & { from: Instant; forMs: number }): Promise<string>;
+  read(name: string): Promise<Uint8Array>;
+  write(name: string, body: Blob): Promise<void>;
+  copy(fromName: string, toName: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** The first 1,000 names. */
+  list(prefix: string): Promise<string[]>;
+}
+
+const OWN_REQUEST_MS = 5 * MINUTE_MS;
+
+export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucket {
+  const client = new AwsClient({ ...credentials, service: 's3' });
+  const root = bucketUrl.replace(/\/$/, '');
+
+  const sign: Bucket['sign'] = async (name, { method, headers, query, from, forMs }) => {
+    const search = new URLSearchParams({ ...query, 'X-Amz-Expires': String(forMs / SECOND_MS) });
+    const datetime = new Date(from).toISOString().replace(/[:-]|\.\d+/g, '');
+    // Without `allHeaders`, neither the size nor the type would be signed.
+    const aws = { signQuery: true, allHeaders: true, datetime };
+    return (await client.sign(`${root}/${name}?${search}`, { method, headers, aws })).url;
+  };
+
+  async function send(name: string, grant: Grant, body?: Blob): Promise<Buffer> {
+    const url = await sign(name, { ...grant, from: Date.now(), forMs: OWN_REQUEST_MS });
+    const signal = AbortSignal.timeout(OWN_REQUEST_MS);
+    const reply = await fetch(url, { method: grant.method, headers: grant.headers, body, signal });
+    const bytes = Buffer.from(await reply.arrayBuffer());
+    if (!reply.ok) throw new Error(`Storage answered a ${grant.method} with ${reply.status}`);
+    return bytes;
+  }
+
+  return {
+    sign,
+    read: (name) => send(name, { method: 'GET' }),
+    async write(name, body) {
+      await send(name, { method: 'PUT', headers: { 'content-type': CHUNK_TYPE } }, body);
+    },
+    async copy(fromName, toName) {
+      const headers = { 'x-amz-copy-source': new URL(`${root}/${fromName}`).pathname };
+      await send(toName, { method: 'PUT', headers });
+    },
+    async remove(name) {
+      await send(name, { method: 'DELETE' });
+    },
+    async list(prefix) {
+      const xml = await send('', { method: 'GET', query: { 'list-type': '2', prefix } });
+      // Our names hold nothing that XML escapes.
+      return xml.toString().match(/(?<=<Key>)[^<]+/g) ?? [];
+    },
+  };
+}
