@@ -6,6 +6,7 @@ import { createAppServices } from '@/services/appServices';
 import type { Device } from '@/types/device';
 import { App } from '../App';
 import { createEmulatorBackend } from './emulatorBackend';
+import { openListenerPushChannel } from './listenerPushChannel';
 import { createDeskClient } from './panel/deskClient';
 import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
@@ -22,8 +23,10 @@ export function runApp({
   getPersistence,
 }: Surroundings): void {
   const ports = portsFrom(Number(port));
-  const services = createAppServices(device, () =>
-    createEmulatorBackend(hostname, ports, getPersistence()),
+  const services = createAppServices(
+    device,
+    () => createEmulatorBackend(hostname, ports, getPersistence()),
+    openListenerPushChannel,
   );
   const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services);
 

@@ -18,4 +18,5 @@ export const chatContracts = {
     input: z.strictObject({ chatId: chatIdSchema, messageId: idSchema }),
     output: z.null(),
   },
+  'chats.tellTime': { input: z.strictObject({}), output: z.null() },
 } satisfies Contracts;

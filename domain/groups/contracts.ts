@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
+import { mediaKeySchema } from '../media/file';
 import { typedInput } from '../validation';
 import {
   groupCardSchema,
@@ -13,14 +14,18 @@ import {
 import { parseInvite } from './invite';
 
 const title = typedInput(parseTitle);
+const photoKey = mediaKeySchema.nullable().default(null);
 const userIds = z.array(idSchema).max(MAX_GROUP_MEMBERS - 1, 'group-full');
 const invite = typedInput(parseInvite);
 /** Those whose privacy settings or blocks kept them out. */
 const leftOut = z.object({ leftOutIds: z.array(z.string()) });
 
 export const groupContracts = {
-  'groups.create': { input: z.strictObject({ groupId, title, userIds }), output: leftOut },
-  'groups.rename': { input: z.strictObject({ groupId, title }), output: z.null() },
+  'groups.create': {
+    input: z.strictObject({ groupId, title, photoKey, userIds }),
+    output: leftOut,
+  },
+  'groups.edit': { input: z.strictObject({ groupId, title, photoKey }), output: z.null() },
   'groups.add': { input: z.strictObject({ groupId, userIds }), output: leftOut },
   'groups.changeMember': {
     input: z.strictObject({ groupId, userId: idSchema, change: memberChangeSchema }),

@@ -11,14 +11,15 @@ import { verifyCode } from './account/verifyCode';
 import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
+import { tellTime } from './chats/tellTime';
 import { addMembers } from './groups/addMembers';
 import { changeMember } from './groups/changeMember';
 import { createGroup } from './groups/createGroup';
+import { editGroup } from './groups/editGroup';
 import { findChannels } from './groups/findChannels';
 import { joinGroup } from './groups/joinGroup';
 import { leaveGroup } from './groups/leaveGroup';
 import { previewInvite } from './groups/previewInvite';
-import { renameGroup } from './groups/renameGroup';
 import { resetInvite } from './groups/resetInvite';
 import { attach } from './media/attach';
 import { discard } from './media/discard';
@@ -50,15 +51,16 @@ export const handlers: Handlers = {
   'chats.countReactions': countReactions,
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
+  'chats.tellTime': tellTime,
 
   'groups.add': addMembers,
   'groups.changeMember': changeMember,
   'groups.create': createGroup,
+  'groups.edit': editGroup,
   'groups.findChannels': findChannels,
   'groups.join': joinGroup,
   'groups.leave': leaveGroup,
   'groups.previewInvite': previewInvite,
-  'groups.rename': renameGroup,
   'groups.resetInvite': resetInvite,
 
   finishUpload,

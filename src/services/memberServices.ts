@@ -4,11 +4,13 @@ import { refuse } from '@domain/result';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
 import { createChatsService, type ChatsService } from './chats/chatsService';
+import type { Action } from './core/api';
 import type { Backend } from './core/backend';
 import { createConnection, type Connection } from './core/connection';
 import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createScope } from './core/scope';
+import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
@@ -26,6 +28,8 @@ interface Areas {
 export interface MemberServices extends Areas {
   userId: string;
   connection: Connection;
+  groups: GroupsService;
+  report: Action<'moderation.report'>;
   connect(): void;
   close(): void;
 }
@@ -81,6 +85,8 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     ...areas,
     userId,
     connection: context.connection,
+    groups: createGroupsService(context, areas.chats),
+    report: (input) => context.call('moderation.report', input),
     connect: once(() => {
       context.connection.connect();
       for (const area of Object.values(areas)) area.connect();

@@ -1,9 +1,13 @@
 // What the chat screens draw. The schemas are also the format of what the device stores.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { chatSettingsSchema } from '@domain/chats/chatSettings';
 import { contentSchema } from '@domain/chats/content';
-import { messageSchema } from '@domain/chats/message';
+import { chatRoleSchema, membershipSchema } from '@domain/chats/conversation';
+import { envelopeSchema, messageSchema, type Message } from '@domain/chats/message';
+import { reactionSchema } from '@domain/chats/reactions';
 import { marksSchema } from '@domain/chats/receipts';
+import { groupSchema } from '@domain/groups/group';
 import { refusalCodeSchema } from '@domain/refusals';
 
 const heldMessageSchema = z.output(messageSchema);
@@ -13,12 +17,25 @@ const heldMarksSchema = z.output(marksSchema);
 export const chatSummarySchema = z.object({
   id: z.string(),
   joinedAt: z.number(),
+  role: chatRoleSchema.default('member'),
+  ended: membershipSchema.shape.ended,
+  timerSeconds: groupSchema.shape.timerSeconds,
+  /** Null for a direct chat, and until it has been fetched. */
+  group: groupSchema.omit({ timerSeconds: true }).nullable().default(null),
+  /** When the newest message seen was sent, even if it has gone since. */
+  activeAt: z.number().default(0),
+  /** When the next message that the device holds will expire. */
+  nextExpiryAt: z.number().nullable().default(null),
   /** Null until a message has been seen. Its text is cut to a preview. */
   lastMessage: heldMessageSchema.nullable(),
   /** The server has confirmed that there are no messages. */
   isEmpty: z.boolean(),
   /** When each of the newest unread messages was sent. */
   unreadAt: z.array(z.number()),
+  /** Those of them that will expire. */
+  timedUnread: z
+    .array(z.object({ id: z.string(), at: z.number(), expiresAt: z.number() }))
+    .default([]),
   myMarks: heldMarksSchema,
   /** How much of `myMarks` the server knows. */
   reportedMarks: heldMarksSchema,
@@ -35,7 +52,20 @@ export const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
-export const outgoingSchema = z.object({
+export const heldSettingsSchema = z.output(
+  chatSettingsSchema.extend({ unsent: z.array(chatSettingsSchema.keyof()) }),
+);
+export type HeldSettings = z.infer<typeof heldSettingsSchema>;
+
+export const heldReactionSchema = z.output(reactionSchema.extend({ isUnsent: z.boolean() }));
+export type HeldReaction = z.infer<typeof heldReactionSchema>;
+
+/** A sender picks a message's id, so it is unique only within its chat. */
+export function keyOfMessage(chatId: string, messageId: string): string {
+  return `${chatId}/${messageId}`;
+}
+
+export const outgoingSchema = envelopeSchema.extend({
   id: z.string(),
   conversationId: z.string(),
   content: contentSchema,
@@ -62,6 +92,14 @@ export interface ChatsState {
   /** In the order typed. */
   outbox: Outgoing[];
   drafts: Record<string, string>;
+  /** By chat: what the next message sent there will quote. */
+  replyingTo: Record<string, string | undefined>;
+  settings: Record<string, HeldSettings>;
+  /** The member's newest, by `keyOfMessage`. */
+  myReactions: Record<string, HeldReaction>;
+  /** Quoted messages from before the history, by `keyOfMessage`. Null when one has gone. */
+  quoted: Record<string, Message | null>;
+  sharesPresence: boolean;
   /** The chat that is on screen in the foreground. */
   readingChatId: string | null;
 }
@@ -74,6 +112,11 @@ export function createChatsStore(): ChatsStore {
     histories: {},
     outbox: [],
     drafts: {},
+    replyingTo: {},
+    settings: {},
+    myReactions: {},
+    quoted: {},
+    sharesPresence: true,
     readingChatId: null,
   }));
 }

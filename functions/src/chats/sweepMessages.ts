@@ -5,10 +5,12 @@ import { TOMBSTONE_LIFE_MS } from '@domain/chats/message';
 import { TIMERS_SECONDS } from '@domain/chats/timer';
 import { collectionGroups } from '@domain/paths';
 import { hasPassed, SECOND_MS, storedInstant } from '@domain/time';
+import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
 
 async function removeBelongings(server: Server, { ref }: QueryDocumentSnapshot): Promise<void> {
+  await releaseMedia(server, ref.path);
   await forEachPage(ref.collection(collectionGroups.reactions), (page) =>
     Promise.all(page.map((reaction) => reaction.ref.delete())),
   );

@@ -3,18 +3,20 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { typeOfGroup, type Group } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
+import { replacePhoto } from '../media/photo';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perDay } from '../platform/rateLimit';
+import { titleFields } from './editGroup';
 import { announce } from './groupChange';
 import { issueInvite } from './invites';
-import { titleFields } from './renameGroup';
 import { admit, sortByReach } from './roster';
 
 export const createGroup: Handler<'groups.create'> = {
   allowance: perDay(50),
-  async run({ db, now }, { userId }, { groupId, title, userIds }) {
+  async run(server, { userId }, { groupId, title, photoKey, userIds }) {
+    const { db, now } = server;
     const [welcomeIds, leftOutIds] = await sortByReach(db, userId, userIds);
     return commitOptimistically(db, async (writes) => {
       const [existing] = await readAll(db, paths.conversation(groupId));
@@ -24,10 +26,18 @@ export const createGroup: Handler<'groups.create'> = {
           : refuse('not-allowed');
       }
 
+      const photo = await replacePhoto(server, writes, {
+        ownerId: userId,
+        shownIn: existing.ref.path,
+        key: photoKey,
+        formerKey: null,
+      });
+      if (!photo.ok) return photo;
+
       const to = { db, writes, group: { id: groupId } };
       const group: Group = {
         ...titleFields(groupId, title),
-        photoKey: null,
+        photoKey,
         memberCount: welcomeIds.length + 1,
         inviteCode: issueInvite(to),
         timerSeconds: null,

@@ -13,7 +13,7 @@ import { readOne } from '../platform/documents';
 export interface Evidence {
   /** Who answers for it. A group has no one author. */
   authorId: string | null;
-  copy: object;
+  content: { mediaKey?: string; [field: string]: unknown };
 }
 
 export async function gatherEvidence(
@@ -23,21 +23,21 @@ export async function gatherEvidence(
 ): Promise<Result<Evidence>> {
   switch (target.type) {
     case 'user': {
-      const copy = await readOne(db, paths.profile(target.id), profileSchema);
-      return copy ? succeed({ authorId: target.id, copy }) : refuse('person-not-found');
+      const content = await readOne(db, paths.profile(target.id), profileSchema);
+      return content ? succeed({ authorId: target.id, content }) : refuse('person-not-found');
     }
     case 'message': {
       const { conversationId, id } = target;
       if (!(await readMembership(db, conversationId, reporterId))) return refuse('not-a-member');
       const message = await readOne(db, paths.message(conversationId, id), messageSchema);
       if (!message || !isSaid(message.content)) return refuse('message-gone');
-      return succeed({ authorId: message.senderId, copy: messageSchema.encode(message) });
+      return succeed({ authorId: message.senderId, content: message.content });
     }
     case 'group': {
-      const copy =
+      const content =
         (await readMembership(db, target.id, reporterId)) &&
         (await readOne(db, paths.conversation(target.id), groupCardSchema.omit({ id: true })));
-      return copy ? succeed({ authorId: null, copy }) : refuse('not-a-member');
+      return content ? succeed({ authorId: null, content }) : refuse('not-a-member');
     }
   }
 }

@@ -2,6 +2,7 @@
 import { paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
 import { baghdadDate } from '@domain/time';
+import { copyMedia } from '../media/copy';
 import { writeEdge } from '../people/edges';
 import { commitOptimistically } from '../platform/commit';
 import { digest } from '../platform/digest';
@@ -17,11 +18,16 @@ export const report: Handler<'moderation.report'> = {
     const { db, now } = server;
     const evidence = await gatherEvidence(db, reporterId, target);
     if (!evidence.ok) return evidence;
-    const { authorId, copy } = evidence.value;
+    const { authorId, content } = evidence.value;
     if (authorId === reporterId) return refuse('yourself');
 
     // Repeats on one day are one report.
     const path = paths.report(digest(JSON.stringify([reporterId, target, baghdadDate(now())])));
+    // A file that has already gone does not stop the report.
+    const file =
+      content.mediaKey === undefined
+        ? null
+        : await copyMedia(server, content.mediaKey, { ownerId: 'reports', shownIn: path });
     return commitOptimistically(db, async (writes) => {
       const [earlier] = await readAll(db, path);
       if (!earlier.exists) {
@@ -31,7 +37,7 @@ export const report: Handler<'moderation.report'> = {
           target,
           reason,
           authorId,
-          copy,
+          content: { ...content, ...(file?.ok && { mediaKey: file.value }) },
           state: 'open',
           createdAt,
         });

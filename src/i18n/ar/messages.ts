@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 
 export const messages: Translation<typeof source> = {
   you: 'أنت',
+  from: '{{name}}: {{text}}',
   actions: 'خيارات الرسالة',
   reply: 'رد',
   cancelReply: 'إلغاء الرد',

@@ -6,6 +6,7 @@ export const notices: Translation<typeof source> = {
   generic: 'تم تحديث المحادثة',
   anAdmin: 'أحد المشرفين',
   someone: 'شخص ما',
+  addedYou: '{{actor}} أضافك',
   comma: '،',
   andMore: '{{names}} و{{more, grouped}} غيرهم',
   byMe: {

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 
 export const messages: Translation<typeof source> = {
   you: 'تۆ',
+  from: '{{name}}: {{text}}',
   actions: 'کردارەکانی نامە',
   reply: 'وەڵام',
   cancelReply: 'لابردنی وەڵام',

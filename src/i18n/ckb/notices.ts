@@ -6,6 +6,7 @@ export const notices: Translation<typeof source> = {
   generic: 'گفتوگۆکە نوێ کرایەوە',
   anAdmin: 'بەڕێوەبەرێک',
   someone: 'کەسێک',
+  addedYou: '{{actor}} تۆی زیاد کرد',
   comma: '،',
   andMore: '{{names}} و {{more, grouped}} کەسی تر',
   byMe: {

@@ -3,6 +3,7 @@ export const notices = {
   generic: 'The chat was updated',
   anAdmin: 'An admin',
   someone: 'Someone',
+  addedYou: '{{actor}} added you',
   comma: ',',
   andMore: '{{names}} and {{more, grouped}} more',
   byMe: {

@@ -1,23 +1,25 @@
-// The three feeds behind all of a member's direct chats: memberships, cursors and messages.
+// The feeds that each serve all of a member's chats at once, in the order that a new device needs.
 import { query, where, type Query } from 'firebase/firestore';
-import { membershipSchema } from '@domain/chats/conversation';
+import { membershipSchema, type Membership } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { cursorSchema } from '@domain/chats/receipts';
 import { collectionGroups } from '@domain/paths';
 import type { ChatsStore } from '@/stores/chatsStore';
 import { follow, type Feed } from '../core/feed';
 import type { MemberContext } from '../core/memberContext';
-import { changeSummaries, withCursor } from './summaries';
+import { changeSummaries, withCursor, withMembership } from './summaries';
 
 interface Listeners {
-  onChats(chatIds: string[]): void;
+  onMembership(membership: Membership): void;
+  onLapsed(): Promise<void>;
   onMessages(messages: Message[]): Promise<void>;
 }
 
-export async function syncChats(
+export async function syncChats<Settings, Reaction>(
   context: MemberContext,
   store: ChatsStore,
-  { onChats, onMessages }: Listeners,
+  feeds: { settings: Feed<Settings>; reactions: Feed<Reaction> },
+  { onMembership, onMessages, onLapsed }: Listeners,
 ): Promise<void> {
   const { userId, database, scope } = context;
 
@@ -35,12 +37,9 @@ export async function syncChats(
     apply(changes) {
       changeSummaries(
         store,
-        changes.map(({ conversationId, joinedAt }) => [
-          conversationId,
-          (summary) => ({ ...summary, joinedAt }),
-        ]),
+        changes.map((one) => [one.conversationId, (summary) => withMembership(summary, one)]),
       );
-      onChats(changes.map(({ conversationId }) => conversationId));
+      changes.forEach(onMembership);
     },
   });
 
@@ -59,14 +58,18 @@ export async function syncChats(
       ),
   });
 
+  const settings = catchUpWith(feeds.settings);
+  scope.run(catchUpWith(feeds.reactions));
+
   // A new device learns what has been read first, or every old message would count as unread.
-  if (!store.getState().hasSynced) await Promise.all([memberships, cursors]);
+  if (!store.getState().hasSynced) await Promise.all([memberships, cursors, settings]);
   await catchUpWith({
     name: 'messages',
     source: inMyDirectChats(collectionGroups.messages),
     schema: messageSchema,
     onNewDevice: 'newest-page',
     apply: onMessages,
+    onLapsed,
   });
   store.setState({ hasSynced: true });
 }

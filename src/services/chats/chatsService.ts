@@ -1,61 +1,154 @@
 // Puts the parts of chats together for one member.
 import { z } from 'zod';
-import { peerOf } from '@domain/chats/conversation';
-import { chatSummarySchema, createChatsStore, type ChatsStore } from '@/stores/chatsStore';
+import { peerOf, typeOfChat, type Membership } from '@domain/chats/conversation';
+import type { Message } from '@domain/chats/message';
+import type { TimerSeconds } from '@domain/chats/timer';
+import type { Result } from '@domain/result';
+import {
+  chatSummarySchema,
+  createChatsStore,
+  heldReactionSchema,
+  heldSettingsSchema,
+  type ChatsStore,
+} from '@/stores/chatsStore';
+import { whenState } from '@/utils/whenState';
 import type { AccountService } from '../account/accountService';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import type { FetchPage } from '../core/pages';
 import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
+import { createChatSettings, type ChatSettingsService } from './chatSettings';
 import { syncChats } from './chatSync';
 import { createCourier } from './courier';
+import { deleteForAll } from './deleteForAll';
+import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
+import { createExpiry } from './expiry';
+import { createGroupFeeds, type GroupFeeds } from './groupFeeds';
+import { createHistories } from './histories';
+import { createIntake } from './intake';
+import { createMessageAlerts } from './messageAlerts';
 import { createOutbox, type Outbox } from './outbox';
 import { createOutboxQueue } from './outboxQueue';
+import { createPresence, type PresenceService } from './presence';
+import { createQuotes, type Quotes } from './quotes';
+import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
+import { sharedMediaOf } from './sharedMedia';
 import { createTimeline, type Timeline } from './timeline';
+import { createTyping, type TypingService } from './typing';
 
 export interface ChatsService extends AreaService {
   store: ChatsStore;
   drafts: Drafts;
+  groupFeeds: GroupFeeds;
   outbox: Outbox;
+  presence: PresenceService;
+  quotes: Quotes;
+  reactions: Reactions;
+  refreshDetails: RefreshDetails;
+  settings: ChatSettingsService;
   timeline: Timeline;
+  typing: TypingService;
+  deleteForAll(chatId: string, messageId: string): Promise<Result>;
+  setTimer(chatId: string, timerSeconds: TimerSeconds | null): Promise<Result>;
+  sharedMedia(chatId: string): FetchPage<Message>;
 }
 
 export function createChatsService(
   context: MemberContext,
   areas: { account: AccountService; people: PeopleService },
 ): ChatsService {
-  const { userId, cache, scope } = context;
+  const { userId, cache, call, database, scope } = context;
   const store = createChatsStore();
+  const histories = createHistories(context, store);
+  const intake = createIntake(context, store, histories, onVanished);
+  const timeline = createTimeline(context, store, { histories, intake });
+  const alerts = createMessageAlerts(context, store, areas.people);
   const drafts = createDrafts(context, store);
+  const expiry = createExpiry(context, store, { prune: intake.prune, reload });
+  const groupFeeds = createGroupFeeds(context, store, { onMessages, onLapsed: intake.reset });
+  const presence = createPresence(context, store);
+  const quotes = createQuotes(context, store, intake.keeps);
+  const reactions = createReactions(context, store);
+  const refreshDetails = createDetails(context, store);
+  const settings = createChatSettings(context, store, intake.prune);
   const queue = createOutboxQueue(context, store);
-  const outbox = createOutbox(context, queue, createCourier(context, store, areas));
-  const timeline = createTimeline(context, store);
+  const courier = createCourier(context, store, { ...areas, refreshDetails, onMessages });
+  const outbox = createOutbox(context, queue, courier);
+
+  async function reload(chatId: string): Promise<void> {
+    await intake.reset(chatId);
+    timeline.loadOlder(chatId);
+  }
+
+  function onVanished(chatId: string, messages: Message[]): void {
+    alerts.withdraw(messages);
+    quotes.forget(messages);
+    scope.run(expiry.doubleCheck(chatId, messages));
+  }
+
+  function onMembership({ conversationId: chatId, ended }: Membership): void {
+    if (typeOfChat(chatId) === 'direct') areas.people.profiles.ensure([peerOf(chatId, userId)]);
+    else if (ended === null) scope.run(refreshDetails(chatId));
+  }
+
+  async function onMessages(messages: Message[]): Promise<void> {
+    alerts.consider(messages.filter(intake.keeps));
+    await intake.receive(messages);
+    scope.run(queue.release(messages.map(({ id }) => id)));
+    const notices = messages.filter(({ content }) => content.kind === 'notice');
+    for (const chatId of new Set(notices.map(({ conversationId }) => conversationId))) {
+      if (typeOfChat(chatId) !== 'direct') scope.run(refreshDetails(chatId));
+    }
+  }
+
+  async function onLapsed(): Promise<void> {
+    const chatIds = Object.keys(store.getState().summaries);
+    await Promise.all(chatIds.filter((id) => typeOfChat(id) === 'direct').map(intake.reset));
+  }
+
+  async function connectOnceSynced(): Promise<void> {
+    await whenState(store, ({ hasSynced }) => hasSynced);
+    groupFeeds.start();
+    const push = context.openPushChannel?.(context);
+    if (!push) return;
+    scope.onClose(push.onMessage((message) => alerts.consider([message].filter(intake.keeps))));
+    await push.register();
+  }
 
   return {
     store,
     drafts,
+    groupFeeds,
     outbox,
+    presence,
+    quotes,
+    reactions,
+    refreshDetails,
+    settings,
     timeline,
+    typing: createTyping(context),
+    deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
+    setTimer: (chatId, timerSeconds) => call('chats.setTimer', { chatId, timerSeconds }),
+    sharedMedia: (chatId) => sharedMediaOf(database, chatId, intake.keeps),
     restore: () =>
       Promise.all([
         mirrorValue(cache, store, 'hasSynced', z.boolean()),
+        mirrorValue(cache, store, 'sharesPresence', z.boolean()),
+        mirrorTable(cache, store, 'myReactions', heldReactionSchema),
+        mirrorTable(cache, store, 'settings', heldSettingsSchema),
         mirrorTable(cache, store, 'summaries', chatSummarySchema),
         drafts.restore(),
         queue.restore(),
-      ]),
+      ]).then(expiry.start),
     connect() {
-      scope.run(
-        syncChats(context, store, {
-          onChats: (ids) => areas.people.profiles.ensure(ids.map((id) => peerOf(id, userId))),
-          async onMessages(messages) {
-            await timeline.receive(messages);
-            scope.run(queue.release(messages.map(({ id }) => id)));
-          },
-        }),
-      );
+      const feeds = { settings: settings.feed(), reactions: reactions.feed() };
+      scope.run(syncChats(context, store, feeds, { onMembership, onMessages, onLapsed }));
+      scope.run(connectOnceSynced());
       reportReceipts(context, store);
-      outbox.resume();
+      presence.connect();
+      for (const sender of [outbox, reactions, settings]) sender.resume();
     },
   };
 }

@@ -1,56 +1,96 @@
 // Takes one message to the server, and finds out for certain whether it is there.
 import { serverTimestamp, setDoc } from 'firebase/firestore';
 import { isSuspended } from '@domain/account/account';
-import { participantsOf, peerOf } from '@domain/chats/conversation';
-import { RESEND_WINDOW_MS } from '@domain/chats/message';
+import { isSaid } from '@domain/chats/content';
+import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
+import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/message';
+import { shortestTimer, type TimerSeconds } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Refusal, type Result } from '@domain/result';
 import { hasPassed, type Instant } from '@domain/time';
 import type { ChatsStore, Outgoing } from '@/stores/chatsStore';
 import type { AccountService } from '../account/accountService';
-import { isConfirmed, refusalOf, toTimestamp } from '../core/database';
+import { refusalOf, toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import type { PeopleService } from '../people/peopleService';
+import type { RefreshDetails } from './details';
 
-export type Courier = (message: Outgoing & { firstTriedAt: Instant }) => Promise<Result>;
+type Parcel = Outgoing & { firstTriedAt: Instant };
+
+export type Courier = (message: Parcel) => Promise<Result>;
+
+interface Helpers {
+  account: AccountService;
+  people: PeopleService;
+  refreshDetails: RefreshDetails;
+  onMessages(messages: Message[]): Promise<void>;
+}
 
 export function createCourier(
   { userId, call, clock, database }: MemberContext,
   store: ChatsStore,
-  areas: { account: AccountService; people: PeopleService },
+  helpers: Helpers,
 ): Courier {
   // The rules give no reason, so it is worked out from what the sender is allowed to know.
-  function explainDenial(peerId: string, firstTriedAt: Instant): Refusal {
-    const { account } = areas.account.store.getState();
+  function explainDenial(
+    { conversationId: chatId, firstTriedAt }: Parcel,
+    isMember: boolean,
+  ): Refusal {
+    const { account } = helpers.account.store.getState();
     if (account && isSuspended(account, clock.now())) return refuse('suspended');
-    if (areas.people.store.getState().edges[peerId]?.isBlocked) return refuse('you-blocked');
     if (hasPassed(firstTriedAt + RESEND_WINDOW_MS, clock.now())) return refuse('message-too-old');
-    return refuse('cannot-reach');
+    if (typeOfChat(chatId) === 'direct') {
+      const edge = helpers.people.store.getState().edges[peerOf(chatId, userId)];
+      return refuse(edge?.isBlocked ? 'you-blocked' : 'cannot-reach');
+    }
+    if (!isMember) return refuse('not-a-member');
+    return refuse(typeOfChat(chatId) === 'channel' ? 'admins-only' : 'not-allowed');
   }
 
-  return async ({ id, conversationId, content, firstTriedAt }) => {
-    const peerId = peerOf(conversationId, userId);
-    if (!store.getState().summaries[conversationId]) {
-      const started = await call('chats.startDirect', { userId: peerId });
-      if (!started.ok) return started;
-    }
+  const timerOf = ({ conversationId, timerSeconds }: Parcel): TimerSeconds | undefined =>
+    shortestTimer(timerSeconds, store.getState().summaries[conversationId]?.timerSeconds);
 
+  async function write(parcel: Parcel): Promise<Result> {
+    const { id, conversationId, content, replyToId, isForwarded } = parcel;
+    const timerSeconds = timerOf(parcel);
     const path = paths.message(conversationId, id);
     const written = await setDoc(database.doc(path), {
       id,
       conversationId,
-      participantIds: participantsOf(conversationId),
+      ...(typeOfChat(conversationId) === 'direct' && {
+        participantIds: participantsOf(conversationId),
+      }),
       senderId: userId,
       content,
-      firstTriedAt: toTimestamp(firstTriedAt),
+      ...(timerSeconds && { timerSeconds }),
+      ...(replyToId && { replyToId }),
+      ...(isForwarded && { isForwarded }),
+      firstTriedAt: toTimestamp(parcel.firstTriedAt),
       createdAt: serverTimestamp(),
       updatedAt: serverTimestamp(),
     }).then(() => DONE, refusalOf);
     if (written.ok || written.reason !== 'not-allowed') return written;
 
-    // A resend of a write whose acknowledgement was lost is denied too: messages are create-only.
-    const stored = await database.fetchDocument(path);
-    if (!stored.ok && stored.reason === 'unreachable') return stored;
-    return stored.ok && isConfirmed(stored.value) ? DONE : explainDenial(peerId, firstTriedAt);
+    // A resend of a write whose acknowledgement was lost is denied too: it would be a rewrite.
+    const fetched = await database.fetchDocument(path);
+    if (!fetched.ok)
+      return fetched.reason === 'unreachable' ? fetched : explainDenial(parcel, false);
+    const [stored] = database.decode([fetched.value], messageSchema);
+    if (stored && !isSaid(stored.content)) await helpers.onMessages([stored]);
+    if (stored) return DONE;
+
+    // Or the timer was shortened, and this device has not heard yet.
+    await helpers.refreshDetails(conversationId);
+    const isShorter = (timerOf(parcel) ?? Infinity) < (timerSeconds ?? Infinity);
+    return isShorter ? write(parcel) : explainDenial(parcel, true);
+  }
+
+  return async (parcel) => {
+    const { conversationId: chatId } = parcel;
+    if (typeOfChat(chatId) === 'direct' && !store.getState().summaries[chatId]) {
+      const started = await call('chats.startDirect', { userId: peerOf(chatId, userId) });
+      if (!started.ok) return started;
+    }
+    return write(parcel);
   };
 }

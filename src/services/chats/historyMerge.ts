@@ -1,5 +1,6 @@
 // Pure changes to a chat's history. It always holds the newest messages with no hole, so paging
 // back from its oldest misses nothing.
+import { partition } from 'es-toolkit/array';
 import { compareMessages, type Message } from '@domain/chats/message';
 import type { History } from '@/stores/chatsStore';
 
@@ -16,13 +17,23 @@ function union(held: Message[], incoming: Message[]): Message[] {
 /** Takes new and changed messages from the feed. */
 export function withChanges(history: History, changes: Message[]): History {
   const heldFrom = history.reachedStart ? 0 : (history.messages[0]?.createdAt ?? Infinity);
-  // A change to a message far back in the chat would otherwise stand alone, with a hole after it.
-  const fitting = changes.filter(
-    ({ createdAt, updatedAt }) =>
-      createdAt >= heldFrom || (createdAt === updatedAt && createdAt >= history.keptFrom),
-  );
+  const newAt = changes
+    .filter(({ createdAt, updatedAt }) => createdAt === updatedAt && createdAt >= history.keptFrom)
+    .map(({ createdAt }) => createdAt);
+  // A change to a message far back in the chat would stand alone, with a hole after it. Once it is
+  // left out, so must everything before it be.
+  const floor = Math.min(heldFrom, ...newAt);
+  const [fitting, strays] = partition(changes, ({ createdAt }) => createdAt >= floor);
+  const keptFrom = Math.max(history.keptFrom, ...strays.map(({ createdAt }) => createdAt));
   const messages = union(history.messages, fitting);
-  return messages === history.messages ? history : { ...history, messages };
+  const isSame = messages === history.messages && keptFrom === history.keptFrom;
+  return isSame ? history : { ...history, messages, keptFrom };
+}
+
+export function without(history: History, gone: Message[]): History {
+  const goneIds = new Set(gone.map(({ id }) => id));
+  const messages = history.messages.filter(({ id }) => !goneIds.has(id));
+  return messages.length === history.messages.length ? history : { ...history, messages };
 }
 
 export function withOlderPage(history: History, page: Message[], reachedStart: boolean): History {

@@ -1,7 +1,8 @@
 // Derives the rows of a conversation from its history and the outbox.
 import { isSameDay } from 'date-fns/isSameDay';
-import type { Content } from '@domain/chats/content';
-import type { Message, MessageState } from '@domain/chats/message';
+import { isSaid, type Content } from '@domain/chats/content';
+import type { Envelope, Message, MessageState } from '@domain/chats/message';
+import type { Totals } from '@domain/chats/reactions';
 import { stateOfSent, type Marks } from '@domain/chats/receipts';
 import type { RefusalCode } from '@domain/refusals';
 import { MINUTE_MS, type Instant } from '@domain/time';
@@ -9,11 +10,14 @@ import type { History, Outgoing } from '@/stores/chatsStore';
 
 const RUN_GAP_MS = 5 * MINUTE_MS;
 
-interface Bubble {
+interface Bubble extends Envelope {
   id: string;
+  senderId: string;
+  isMine: boolean;
   content: Content;
+  reactions?: Totals;
   at: Instant;
-  /** Null for a received message. */
+  /** Null for a received message, a notice and a tombstone. */
   state: MessageState | null;
   failure: RefusalCode | null;
 }
@@ -38,14 +42,19 @@ export function stateOfOutgoing({ stage }: Outgoing): MessageState {
 }
 
 function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
-  const fromStored = ({ id, content, senderId, createdAt }: Message): Bubble => {
-    const state = senderId === myId ? stateOfSent(createdAt, peerMarks) : null;
-    return { id, content, at: createdAt, state, failure: null };
+  const fromStored = (message: Message): Bubble => {
+    const isMine = message.senderId === myId;
+    const state =
+      isMine && isSaid(message.content) ? stateOfSent(message.createdAt, peerMarks) : null;
+    return { ...message, isMine, at: message.createdAt, state, failure: null };
   };
-  const fromOutgoing = (entry: Outgoing): Bubble => {
-    const { id, content, typedAt, failure } = entry;
-    return { id, content, at: typedAt, state: stateOfOutgoing(entry), failure };
-  };
+  const fromOutgoing = (entry: Outgoing): Bubble => ({
+    ...entry,
+    senderId: myId,
+    isMine: true,
+    at: entry.typedAt,
+    state: stateOfOutgoing(entry),
+  });
 
   const storedIds = new Set(history.messages.map(({ id }) => id));
   const unsent = outgoing.filter(({ id }) => !storedIds.has(id)).map(fromOutgoing);
@@ -60,12 +69,12 @@ function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
 export function messageRowsOf(sources: Sources): MessageRow[] {
   return bubblesOf(sources).map((bubble, position, bubbles) => {
     const above = bubbles[position - 1];
-    const isReceived = bubble.state === null;
     const startsDay = above
       ? bubble.at > above.at && !isSameDay(above.at, bubble.at)
       : sources.history.reachedStart;
-    const startsUnread = isReceived && bubble.at === sources.firstUnreadAt;
-    const followsSameSender = above !== undefined && (above.state === null) === isReceived;
+    const startsUnread = !bubble.isMine && bubble.at === sources.firstUnreadAt;
+    const followsSameSender =
+      above?.senderId === bubble.senderId && above.content.kind !== 'notice';
     const joinsRun = followsSameSender && bubble.at - above.at < RUN_GAP_MS;
     return { ...bubble, startsDay, startsUnread, joinsRun };
   });

@@ -16,7 +16,7 @@ const PAUSE_STEP_MS = SECOND_MS;
 export interface Outbox {
   resume(): void;
   /** Resolves once the message is safe on the device, not once it is sent. */
-  send(conversationId: string, content: Content): Promise<Result>;
+  send(conversationId: string, content: Content, extras?: Partial<Outgoing>): Promise<Result>;
   retry(id: string): void;
   discard(id: string): void;
 }
@@ -89,8 +89,8 @@ export function createOutbox(
     resume() {
       for (const { conversationId } of queue.entries()) wake(conversationId);
     },
-    async send(conversationId, content) {
-      const saved = await queue.add(conversationId, content);
+    async send(conversationId, content, extras) {
+      const saved = await queue.add(conversationId, content, extras);
       wake(conversationId);
       return saved;
     },

@@ -9,7 +9,7 @@ export interface OutboxQueue {
   entries(): Outgoing[];
   find(id: string): Outgoing | undefined;
   /** Shown at once, and taken back if the device cannot save it. */
-  add(conversationId: string, content: Content): Promise<Result>;
+  add(conversationId: string, content: Content, extras?: Partial<Outgoing>): Promise<Result>;
   update(id: string, change: Partial<Outgoing>): Promise<void>;
   /** Left as queued on the device: a restart before it reaches the cache only checks it again. */
   markSent(id: string): void;
@@ -45,7 +45,10 @@ export function createOutboxQueue(
     },
     entries,
     find,
-    async add(conversationId, content) {
+    async add(conversationId, content, extras) {
+      const { summaries, replyingTo } = store.getState();
+      const replyToId = extras?.isForwarded ? undefined : replyingTo[conversationId];
+      if (replyToId) store.setState({ replyingTo: { ...replyingTo, [conversationId]: undefined } });
       const entry: Outgoing = {
         id: device.newId(),
         conversationId,
@@ -56,6 +59,9 @@ export function createOutboxQueue(
         attempts: 0,
         stage: 'queued',
         failure: null,
+        timerSeconds: summaries[conversationId]?.timerSeconds ?? undefined,
+        replyToId,
+        ...extras,
       };
       store.setState({ outbox: [...entries(), { ...entry, stage: 'saving' }] });
       const saved = await shelf.put(entry.id, entry);

@@ -1,7 +1,7 @@
 // Tells the server how far this member has received and read, whenever the device is ahead of it.
 // The marks are cached, so what was read offline is reported after a restart too.
 import { serverTimestamp, setDoc } from 'firebase/firestore';
-import { participantsOf } from '@domain/chats/conversation';
+import { participantsOf, typeOfChat } from '@domain/chats/conversation';
 import { isAhead, NO_MARKS, type Marks } from '@domain/chats/receipts';
 import { paths } from '@domain/paths';
 import type { ChatsStore } from '@/stores/chatsStore';
@@ -23,7 +23,8 @@ export function reportReceipts(
     tried.set(conversationId, marks);
     return setDoc(database.doc(paths.cursor(conversationId, userId)), {
       conversationId,
-      participantIds: participantsOf(conversationId),
+      participantIds:
+        typeOfChat(conversationId) === 'direct' ? participantsOf(conversationId) : [userId],
       userId,
       deliveredUpTo: toTimestamp(marks.deliveredUpTo),
       readUpTo: toTimestamp(marks.readUpTo),
@@ -37,9 +38,11 @@ export function reportReceipts(
     await scope.sleep(GATHER_MS);
     await connection.whenOnline();
     isDue = false;
-    for (const { id, myMarks, reportedMarks } of Object.values(store.getState().summaries)) {
+    for (const { id, ended, myMarks, reportedMarks } of Object.values(store.getState().summaries)) {
       const isNews = isAhead(myMarks, reportedMarks) && isAhead(myMarks, tried.get(id) ?? NO_MARKS);
-      if (isNews) scope.run(report(id, myMarks));
+      // A channel shows no ticks, so only the member's other devices care, and only about reading.
+      const matters = typeOfChat(id) !== 'channel' || myMarks.readUpTo > reportedMarks.readUpTo;
+      if (isNews && matters && ended === null) scope.run(report(id, myMarks));
     }
   }
 

@@ -1,10 +1,14 @@
 // Changes to chat summaries. The preview and the unread count are derived here, on the device,
 // so the server writes nothing per message but the message.
-import { shortened } from '@domain/chats/content';
+import { partition, uniqBy } from 'es-toolkit/array';
+import { isSaid, shortened } from '@domain/chats/content';
 import { isEqual } from 'es-toolkit/predicate';
+import { typeOfChat, type Membership } from '@domain/chats/conversation';
 import { compareMessages, type Message } from '@domain/chats/message';
 import { furthestMarks, NO_MARKS, type Cursor, type Marks } from '@domain/chats/receipts';
-import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
+import { expiryOf } from '@domain/chats/timer';
+import { hasPassed, type Instant } from '@domain/time';
+import type { ChatsStore, ChatSummary, History } from '@/stores/chatsStore';
 
 export const MAX_COUNTED_UNREAD = 100;
 const PREVIEW_CHARACTERS = 80;
@@ -15,9 +19,16 @@ function blankSummary(id: string): ChatSummary {
   return {
     id,
     joinedAt: 0,
+    role: 'member',
+    ended: null,
+    timerSeconds: null,
+    group: null,
+    activeAt: 0,
+    nextExpiryAt: null,
     lastMessage: null,
     isEmpty: false,
     unreadAt: [],
+    timedUnread: [],
     myMarks: NO_MARKS,
     reportedMarks: NO_MARKS,
     peerMarks: NO_MARKS,
@@ -41,7 +52,12 @@ function asPreview(message: Message): Message {
 
 function withMyMarks(summary: ChatSummary, marks: Marks): ChatSummary {
   const myMarks = furthestMarks(summary.myMarks, marks);
-  return { ...summary, myMarks, unreadAt: summary.unreadAt.filter((at) => at > myMarks.readUpTo) };
+  return {
+    ...summary,
+    myMarks,
+    unreadAt: summary.unreadAt.filter((at) => at > myMarks.readUpTo),
+    timedUnread: summary.timedUnread.filter(({ at }) => at > myMarks.readUpTo),
+  };
 }
 
 export function withMessages(summary: ChatSummary, messages: Message[], myId: string): ChatSummary {
@@ -51,14 +67,74 @@ export function withMessages(summary: ChatSummary, messages: Message[], myId: st
     .at(-1);
   if (!newest) return summary;
 
-  const receivedAt = messages.filter(({ senderId }) => senderId !== myId).map((m) => m.createdAt);
+  const received = messages.filter(({ senderId, content }) => senderId !== myId && isSaid(content));
+  const receivedAt = received.map(({ createdAt }) => createdAt);
+  const deletedAt = messages
+    .filter(({ content }) => content.kind === 'deleted')
+    .map(({ createdAt }) => createdAt);
   const unreadAt = [...new Set([...summary.unreadAt, ...receivedAt])]
+    .filter((at) => !deletedAt.includes(at))
     .sort((one, other) => one - other)
     .slice(-MAX_COUNTED_UNREAD);
+  const timed = received
+    .filter(({ timerSeconds }) => timerSeconds)
+    .map((message) => ({ id: message.id, at: message.createdAt, expiresAt: expiryOf(message) }));
+  const timedUnread = uniqBy([...summary.timedUnread, ...timed], ({ id }) => id).filter(({ at }) =>
+    unreadAt.includes(at),
+  );
+  const activeAt = Math.max(summary.activeAt, newest.createdAt);
   return withMyMarks(
-    { ...summary, lastMessage: asPreview(newest), isEmpty: false, unreadAt },
+    { ...summary, lastMessage: asPreview(newest), activeAt, unreadAt, timedUnread },
     { ...NO_MARKS, deliveredUpTo: Math.max(0, ...receivedAt) },
   );
+}
+
+interface Aftermath {
+  gone: Message[];
+  history: History;
+  keeps(message: Message): boolean;
+  now: Instant;
+}
+
+/** The history may have been evicted, so the summary's own copies are checked as well. */
+export function withoutGone(
+  summary: ChatSummary,
+  { gone, history, keeps, now }: Aftermath,
+): ChatSummary {
+  const isGone = ({ id }: { id: string }): boolean => gone.some((message) => message.id === id);
+  const [lapsed, timedUnread] = partition(
+    summary.timedUnread,
+    (unread) => isGone(unread) || hasPassed(unread.expiresAt, now),
+  );
+  const goneAt = [...gone.map(({ createdAt }) => createdAt), ...lapsed.map(({ at }) => at)];
+  const last = summary.lastMessage;
+  const newest = last && !isGone(last) && keeps(last) ? last : history.messages.at(-1);
+  const nextExpiryAt = Math.min(
+    ...[...history.messages, ...(newest ? [newest] : [])].map(expiryOf),
+    ...timedUnread.map(({ expiresAt }) => expiresAt),
+  );
+  return {
+    ...summary,
+    lastMessage: newest ? asPreview(newest) : null,
+    isEmpty: history.reachedStart && !newest,
+    nextExpiryAt: Number.isFinite(nextExpiryAt) ? nextExpiryAt : null,
+    unreadAt: summary.unreadAt.filter((at) => !goneAt.includes(at)),
+    timedUnread,
+  };
+}
+
+/** When the newest message that the device knows of was sent, whether or not it holds it. */
+export function newestKnownAt({ id, activeAt, myMarks, peerMarks }: ChatSummary): Instant {
+  const peerHas = typeOfChat(id) === 'direct' ? peerMarks.deliveredUpTo : 0;
+  return Math.max(activeAt, myMarks.deliveredUpTo, peerHas);
+}
+
+export function withMembership(summary: ChatSummary, membership: Membership): ChatSummary {
+  const { userId, joinedAt, role, ended, timerSeconds = null } = membership;
+  if (typeOfChat(summary.id) === 'direct') return { ...summary, joinedAt, timerSeconds };
+  // Nothing from before joining is unread.
+  const cursor = { ...membership, deliveredUpTo: joinedAt, readUpTo: joinedAt };
+  return withCursor({ ...summary, joinedAt, role, ended }, cursor, userId);
 }
 
 export function withAllRead(summary: ChatSummary): ChatSummary {

@@ -1,78 +1,83 @@
-// Brings messages into chats: live from the feed, and page by page from the past.
-import { groupBy } from 'es-toolkit/array';
+// Opens chats, and brings their past in page by page.
+import { query, where } from 'firebase/firestore';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { collections } from '@domain/paths';
 import type { ChatsStore, History } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
+import { toTimestamp } from '../core/database';
 import { insist } from '../core/insist';
 import type { MemberContext } from '../core/memberContext';
 import { newestFirst } from '../core/paging';
-import { createHistories } from './histories';
-import { withChanges, withOlderPage } from './historyMerge';
-import {
-  changeSummaries,
-  MAX_COUNTED_UNREAD,
-  withAllRead,
-  withMessages,
-  type SummaryChange,
-} from './summaries';
+import type { Histories } from './histories';
+import { withOlderPage } from './historyMerge';
+import type { Intake } from './intake';
+import { changeSummaries, MAX_COUNTED_UNREAD, withAllRead } from './summaries';
 
 const PAGE_SIZE = 40;
+const LONG_PAGE_SIZE = 300;
+export const SCREENFUL = PAGE_SIZE / 2;
 
 export interface Timeline {
-  receive(messages: Message[]): Promise<void>;
   /** Shows what the device holds and tops it up. Call the returned function on leaving. */
   open(chatId: string): () => void;
   /** Marks the chat read, now and as messages arrive, until the returned function is called. */
   startReading(chatId: string): () => void;
   loadOlder(chatId: string): void;
+  /** For a search, which wants many at once. */
+  loadMuchOlder(chatId: string): Promise<unknown>;
+  /** Pages back as far as a message, for as long as its chat is being read. */
+  reach(message: Message): Promise<void>;
   /** Gives a row of the chats list its preview and unread count, on a device that has neither. */
   fillSummary(chatId: string): void;
 }
 
-export function createTimeline(context: MemberContext, store: ChatsStore): Timeline {
-  const { userId, connection, database, scope } = context;
-  const histories = createHistories(context, store);
+export function createTimeline(
+  context: MemberContext,
+  store: ChatsStore,
+  { histories, intake }: { histories: Histories; intake: Intake },
+): Timeline {
+  const { connection, database, scope } = context;
   const paging = new Map<string, Promise<History>>();
 
-  function summarising(chatId: string, messages: Message[]): SummaryChange {
-    const isReading = store.getState().readingChatId === chatId;
-    return [
-      chatId,
-      (before) => {
-        const after = withMessages(before, messages, userId);
-        return isReading ? withAllRead(after) : after;
-      },
-    ];
-  }
-
-  async function fetchOlder(chatId: string): Promise<History> {
-    // A chat that nobody has written in has no summary, and no documents to ask for.
-    await whenState(store, ({ hasSynced, summaries }) => hasSynced && chatId in summaries);
-    const before = await histories.load(chatId);
-    if (before.reachedStart) return before;
-
-    const [oldest] = before.messages;
-    const fetched = await insist(context, () =>
-      database.fetchPage(
-        newestFirst(database.collection(collections.messages(chatId)), PAGE_SIZE, oldest),
-      ),
+  async function fetchBefore(chatId: string, size: number, oldest?: Message): Promise<void> {
+    const clearedAt = toTimestamp(store.getState().settings[chatId]?.clearedAt ?? 0);
+    const source = query(
+      database.collection(collections.messages(chatId)),
+      where('createdAt', '>', clearedAt),
     );
-    const snapshots = fetched.ok ? fetched.value : [];
-    const page = database.decode(snapshots, messageSchema);
-    const after = await histories.change(chatId, (history) =>
+    const page: Message[] = [];
+    let reachedStart = false;
+    // A whole page may have vanished, which would leave nothing to page on from.
+    while (!reachedStart && !page.some(intake.keeps)) {
+      const next = newestFirst(source, size, page.at(-1) ?? oldest);
+      const fetched = await insist(context, () => database.fetchPage(next));
+      if (!fetched.ok) return;
+      const messages = database.decode(fetched.value, messageSchema);
+      page.push(...messages);
+      reachedStart = fetched.value.length < size || messages.length === 0;
+    }
+    await intake.receivePage(chatId, page, (history, kept) =>
       // Trimmed in the meantime, it would no longer join up with this page.
       history.keptFrom > (oldest?.createdAt ?? Infinity)
         ? history
-        : withOlderPage(history, page, snapshots.length < PAGE_SIZE),
+        : withOlderPage(history, kept, reachedStart),
     );
-    const isEmpty = after.reachedStart && after.messages.length === 0;
-    changeSummaries(store, [summarising(chatId, page), [chatId, (chat) => ({ ...chat, isEmpty })]]);
-    return after;
   }
 
-  function loadOlder(chatId: string): Promise<History> {
-    const loading = paging.get(chatId) ?? fetchOlder(chatId).finally(() => paging.delete(chatId));
+  async function fetchOlder(chatId: string, size: number): Promise<History> {
+    // A chat that nobody has written in has no summary, and no documents to ask for.
+    await whenState(
+      store,
+      ({ hasSynced, summaries }) => hasSynced && summaries[chatId]?.ended === null,
+    );
+    const { messages, reachedStart } = await histories.load(chatId);
+    if (!reachedStart) await fetchBefore(chatId, size, messages[0]);
+    return histories.load(chatId);
+  }
+
+  function loadOlder(chatId: string, size = PAGE_SIZE): Promise<History> {
+    const loading =
+      paging.get(chatId) ?? fetchOlder(chatId, size).finally(() => paging.delete(chatId));
     paging.set(chatId, loading);
     return loading;
   }
@@ -95,20 +100,10 @@ export function createTimeline(context: MemberContext, store: ChatsStore): Timel
 
   async function loadFirstScreen(chatId: string): Promise<void> {
     const { messages } = await histories.load(chatId);
-    if (messages.length < PAGE_SIZE / 2) await loadOlder(chatId);
+    if (messages.length < SCREENFUL) await loadOlder(chatId);
   }
 
   return {
-    async receive(messages) {
-      const byChat = Object.entries(groupBy(messages, (message) => message.conversationId));
-      await Promise.all(
-        byChat.map(([id, changes]) => histories.change(id, (held) => withChanges(held, changes))),
-      );
-      changeSummaries(
-        store,
-        byChat.map(([chatId, changes]) => summarising(chatId, changes)),
-      );
-    },
     open(chatId) {
       const release = histories.hold(chatId);
       scope.run(loadFirstScreen(chatId));
@@ -122,6 +117,14 @@ export function createTimeline(context: MemberContext, store: ChatsStore): Timel
       };
     },
     loadOlder: (chatId) => scope.run(loadOlder(chatId)),
+    loadMuchOlder: (chatId) => loadOlder(chatId, LONG_PAGE_SIZE),
+    async reach({ conversationId: chatId, createdAt }) {
+      let [oldest] = (await histories.load(chatId)).messages;
+      while (oldest && oldest.createdAt > createdAt && store.getState().readingChatId === chatId) {
+        const [older] = (await loadOlder(chatId, LONG_PAGE_SIZE)).messages;
+        oldest = older?.id === oldest.id ? undefined : older;
+      }
+    },
     fillSummary: (chatId) => scope.run(fillSummary(chatId)),
   };
 }

@@ -32,6 +32,8 @@ interface Watcher<Value> {
   onValue(value: Value): void;
   /** Listeners raise no error when the network drops. They only stop being live. */
   onStale?(): void;
+  /** For what the member can lose the right to read. A denial then ends the listener quietly. */
+  mayBeDenied?: boolean;
 }
 
 export interface Database {
@@ -87,15 +89,18 @@ export function createDatabase(
   }
 
   function watch<Snapshot extends DocumentSnapshot | QuerySnapshot>(
-    listen: (onNext: (snapshot: Snapshot) => void, onError: (error: unknown) => void) => () => void,
-    { onValue, onStale }: Watcher<Snapshot>,
+    listen: (
+      onNext: (snapshot: Snapshot) => void,
+      onError: (error: FirestoreError) => void,
+    ) => () => void,
+    { onValue, onStale, mayBeDenied }: Watcher<Snapshot>,
   ): () => void {
     return keepAttached((reattach) =>
       listen(
         (snapshot) => (snapshot.metadata.fromCache ? onStale?.() : onValue(snapshot)),
         (error) => {
           onStale?.();
-          reattach(error);
+          if (!mayBeDenied || error.code !== 'permission-denied') reattach(error);
         },
       ),
     );
@@ -117,10 +122,10 @@ export function createDatabase(
     decode,
     fetchDocument: (path) => getDocFromServer(doc(getFirestore(), path)).then(succeed, refusalOf),
     fetchPage: (query) => getDocsFromServer(query).then(({ docs }) => succeed(docs), refusalOf),
-    watchDocument: (path, schema, { onValue, onStale }) =>
+    watchDocument: (path, schema, { onValue, ...rest }) =>
       watch<DocumentSnapshot>(
         (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),
-        { onValue: (snapshot) => onValue(decode([snapshot], schema)[0] ?? null), onStale },
+        { onValue: (snapshot) => onValue(decode([snapshot], schema)[0] ?? null), ...rest },
       ),
     watchQuery: (query, on) =>
       watch((onNext, onError) => onSnapshot(query, WITH_METADATA, onNext, onError), on),

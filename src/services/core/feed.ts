@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import { succeed, type Result } from '@domain/result';
-import { MINUTE_MS, SECOND_MS, storedInstant, type Instant } from '@domain/time';
+import { DAY_MS, hasPassed, MINUTE_MS, SECOND_MS, storedInstant, type Instant } from '@domain/time';
 import { takeTurns } from '@/utils/takeTurns';
 import { isConfirmed, toTimestamp } from './database';
 import { insist } from './insist';
@@ -24,6 +24,8 @@ const FIRST_PAGE_SIZE = 50;
 // Server timestamps are not in commit order, so catching up starts a little before the bookmark.
 const OVERLAP_ON_ATTACH_MS = 2 * MINUTE_MS;
 const OVERLAP_WHILE_LIVE_MS = 2 * SECOND_MS;
+// Tombstones are kept for a little longer than this.
+const LAPSES_AFTER_MS = 30 * DAY_MS;
 
 export interface Feed<Item> {
   name: string;
@@ -34,6 +36,9 @@ export interface Feed<Item> {
   /** May be given an item twice, and in any order. */
   apply(items: Item[]): void | Promise<void>;
   onCaughtUp?(): void;
+  /** The device was away for so long that it may have missed deletions, and starts as if new. */
+  onLapsed?(): Promise<void>;
+  mayBeDenied?: true;
 }
 
 function updatedAtOf(snapshot: DocumentSnapshot | undefined): Instant {
@@ -51,7 +56,7 @@ function changedSince(source: Query, floor: Instant): Query {
 
 /** Resolves to a function that stops following. */
 export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Promise<() => void> {
-  const { cache, database, scope } = context;
+  const { cache, clock, database, scope } = context;
   const key = `bookmarks/${feed.name}`;
   const mustResync = cache.isDamaged() && feed.onNewDevice === 'everything';
   let bookmark = mustResync ? null : await cache.read(key, z.number());
@@ -64,7 +69,19 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
     if (snapshots.length > 0) await feed.apply(database.decode(snapshots, feed.schema));
   }
 
+  async function startOverIfLapsed(onLapsed: () => Promise<void>): Promise<void> {
+    const followedKey = `followedAt/${feed.name}`;
+    const followedAt = await cache.read(followedKey, z.number());
+    const now = clock.now();
+    if (followedAt !== null && hasPassed(followedAt + LAPSES_AFTER_MS, now)) {
+      await onLapsed();
+      bookmark = null;
+    }
+    cache.write(followedKey, () => now);
+  }
+
   async function catchUp(overlapMs: number): Promise<Result<Instant>> {
+    if (feed.onLapsed) await startOverIfLapsed(feed.onLapsed);
     const isOnePage = bookmark === null && feed.onNewDevice === 'newest-page';
     const changes = changedSince(feed.source, (bookmark ?? 0) - overlapMs);
     let next = query(changes, limit(isOnePage ? FIRST_PAGE_SIZE : PAGE_SIZE));
@@ -121,6 +138,7 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
   }
 
   return database.watchQuery(query(changedSince(feed.source, bookmark ?? 0), limit(WINDOW_SIZE)), {
+    mayBeDenied: feed.mayBeDenied,
     onValue,
     onStale: () => (inWindow = null),
   });

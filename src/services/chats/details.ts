@@ -1,0 +1,35 @@
+// Fetches a chat's own document. Every change to it leaves a notice, so it needs no listener.
+import { conversationSchema, typeOfChat } from '@domain/chats/conversation';
+import { groupSchema } from '@domain/groups/group';
+import { paths } from '@domain/paths';
+import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
+import { takeTurns } from '@/utils/takeTurns';
+import { insist } from '../core/insist';
+import type { MemberContext } from '../core/memberContext';
+import { changeSummaries } from './summaries';
+
+export type RefreshDetails = (chatId: string) => Promise<void>;
+
+const groupDetailsSchema = groupSchema.transform(({ timerSeconds, ...group }) => ({
+  timerSeconds,
+  group,
+}));
+
+export function createDetails(context: MemberContext, store: ChatsStore): RefreshDetails {
+  const { database } = context;
+  const inTurn = takeTurns();
+
+  return (chatId) =>
+    inTurn(chatId, async () => {
+      const fetched = await insist(context, () =>
+        database.fetchDocument(paths.conversation(chatId)),
+      );
+      const schema = typeOfChat(chatId) === 'direct' ? conversationSchema : groupDetailsSchema;
+      const [details] = fetched.ok
+        ? database.decode<Partial<ChatSummary>>([fetched.value], schema)
+        : [];
+      if (details && chatId in store.getState().summaries) {
+        changeSummaries(store, [[chatId, (summary) => ({ ...summary, ...details })]]);
+      }
+    });
+}

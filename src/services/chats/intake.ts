@@ -1,0 +1,90 @@
+// Every change to what the device holds of a chat, so that history and summary always agree, and
+// what has vanished is gone from both.
+import { groupBy, partition } from 'es-toolkit/array';
+import { NO_SETTINGS } from '@domain/chats/chatSettings';
+import type { Message } from '@domain/chats/message';
+import { hasExpired } from '@domain/chats/timer';
+import type { ChatsStore, History } from '@/stores/chatsStore';
+import type { MemberContext } from '../core/memberContext';
+import type { Histories } from './histories';
+import { withChanges, without } from './historyMerge';
+import {
+  changeSummaries,
+  withAllRead,
+  withMessages,
+  withoutGone,
+  type SummaryChange,
+} from './summaries';
+
+export interface Intake {
+  /** False for what has expired, or what the member cleared or deleted for themselves. */
+  keeps(message: Message): boolean;
+  receive(messages: Message[]): Promise<void>;
+  receivePage(chatId: string, page: Message[], merge: Merge): Promise<void>;
+  /** Drops what the device holds and no longer keeps. */
+  prune(chatId: string): Promise<void>;
+  /** Forgets the messages, which paging will bring again. */
+  reset(chatId: string): Promise<void>;
+}
+
+type Merge = (history: History, kept: Message[]) => History;
+
+export function createIntake(
+  { userId, clock }: MemberContext,
+  store: ChatsStore,
+  histories: Histories,
+  onVanished: (chatId: string, messages: Message[]) => void,
+): Intake {
+  function keeps(message: Message): boolean {
+    const { clearedAt, hiddenIds } =
+      store.getState().settings[message.conversationId] ?? NO_SETTINGS;
+    return (
+      message.content.kind !== 'expired' &&
+      !hasExpired(message, clock.now()) &&
+      message.createdAt > clearedAt &&
+      !hiddenIds.includes(message.id)
+    );
+  }
+
+  async function absorb(chatId: string, incoming: Message[], merge: Merge): Promise<SummaryChange> {
+    const [kept, gone] = partition(incoming, keeps);
+    const history = await histories.change(chatId, (held) => {
+      gone.push(...held.messages.filter((message) => !keeps(message)));
+      return without(merge(held, kept), gone);
+    });
+    const vanished = [...gone, ...kept.filter(({ content }) => content.kind === 'deleted')];
+    if (vanished.length > 0) onVanished(chatId, vanished);
+
+    return [
+      chatId,
+      (before) => {
+        // An old message that changed must not pass for the newest of a chat not yet seen.
+        const isStray = before.lastMessage === null && history.messages.length === 0;
+        const grown = withMessages(before, isStray ? [] : kept, userId);
+        const after = withoutGone(grown, { gone, history, keeps, now: clock.now() });
+        return store.getState().readingChatId === chatId ? withAllRead(after) : after;
+      },
+    ];
+  }
+
+  const receivePage: Intake['receivePage'] = async (chatId, page, merge) =>
+    changeSummaries(store, [await absorb(chatId, page, merge)]);
+
+  return {
+    keeps,
+    async receive(messages) {
+      const byChat = Object.entries(groupBy(messages, (message) => message.conversationId));
+      const absorbing = byChat.map(([chatId, changes]) => absorb(chatId, changes, withChanges));
+      changeSummaries(store, await Promise.all(absorbing));
+    },
+    receivePage,
+    // The copy forces a save, which also overwrites a row that was too stale to be loaded.
+    prune: (chatId) => receivePage(chatId, [], (held) => ({ ...held })),
+    async reset(chatId) {
+      await histories.change(chatId, () => ({ messages: [], keptFrom: 0, reachedStart: false }));
+      changeSummaries(store, [
+        [chatId, (chat) => ({ ...chat, lastMessage: null, unreadAt: [], timedUnread: [] })],
+      ]);
+    },
+  };
+}

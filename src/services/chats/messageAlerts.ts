@@ -1,0 +1,123 @@
+// Decides which messages are news, and takes the news back once they are read or gone.
+import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
+import { isSaid, shortened } from '@domain/chats/content';
+import { typeOfChat } from '@domain/chats/conversation';
+import type { Message } from '@domain/chats/message';
+import { SECOND_MS } from '@domain/time';
+import { isolate } from '@/i18n/bidi';
+import { describeContent } from '@/i18n/describeContent';
+import type { Locale } from '@/i18n/locale';
+import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
+import { whenState } from '@/utils/whenState';
+import type { MemberContext } from '../core/memberContext';
+import type { PeopleService } from '../people/peopleService';
+
+const PREVIEW_CHARACTERS = 160;
+const WAIT_FOR_NAMES_MS = 3 * SECOND_MS;
+const MAX_SHOWN_PER_CHAT = 5;
+const ICONS = { direct: 'chatbubble', group: 'people', channel: 'megaphone' } as const;
+
+export interface MessageAlerts {
+  /** Call it before the messages are counted as unread. */
+  consider(messages: Message[]): void;
+  withdraw(messages: Message[]): void;
+}
+
+const idOf = ({ conversationId, id }: Message): string => keyOfMessage(conversationId, id);
+
+export function createMessageAlerts(
+  { userId, attention, clock, notifier, scope }: MemberContext,
+  store: ChatsStore,
+  people: PeopleService,
+): MessageAlerts {
+  const startedOnDeviceAt = Date.now();
+  let shown: Message[] = [];
+
+  function invitesMe({ content }: Message): boolean {
+    if (content.kind !== 'notice') return false;
+    return (
+      content.event === 'created' || (content.event === 'added' && content.userIds.includes(userId))
+    );
+  }
+
+  function isSeen({ conversationId, createdAt }: Message): boolean {
+    const { readingChatId, summaries } = store.getState();
+    const isOpen = readingChatId === conversationId && attention.getState().isInForeground;
+    return isOpen || createdAt <= (summaries[conversationId]?.myMarks.readUpTo ?? 0);
+  }
+
+  function isNews(message: Message): boolean {
+    const { conversationId, senderId, content, createdAt } = message;
+    const { settings, summaries } = store.getState();
+    // What came while the app was closed is shown by the counts alone.
+    const startedAt = clock.now() - (Date.now() - startedOnDeviceAt);
+    return (
+      senderId !== userId &&
+      createdAt > startedAt &&
+      (isSaid(content) || invitesMe(message)) &&
+      !isSeen(message) &&
+      !shown.some((one) => idOf(one) === idOf(message)) &&
+      !summaries[conversationId]?.unreadAt.includes(createdAt) &&
+      !isMuted(settings[conversationId] ?? NO_SETTINGS, clock.now()) &&
+      !people.store.getState().edges[senderId]?.isBlocked
+    );
+  }
+
+  function word(
+    { conversationId, senderId, content }: Message,
+    locale: Locale,
+  ): { title: string; body: string } {
+    const { t } = locale;
+    const sender = people.store.getState().people[senderId]?.displayName ?? t('notices.someone');
+    const title = store.getState().summaries[conversationId]?.group?.title ?? t('common.appName');
+    if (content.kind === 'notice')
+      return { title, body: t('notices.addedYou', { actor: isolate(sender) }) };
+    const { text } = describeContent(shortened(content, PREVIEW_CHARACTERS), locale);
+    const type = typeOfChat(conversationId);
+    return {
+      title: type === 'direct' ? sender : title,
+      body:
+        type === 'group'
+          ? t('messages.from', { name: isolate(sender), text: isolate(text) })
+          : text,
+    };
+  }
+
+  async function raise(message: Message): Promise<void> {
+    const { conversationId: chatId, senderId } = message;
+    const type = typeOfChat(chatId);
+    people.profiles.ensure([senderId]);
+    const names = Promise.all([
+      whenState(people.store, (state) => senderId in state.people),
+      whenState(store, ({ summaries }) => type === 'direct' || Boolean(summaries[chatId]?.group)),
+    ]);
+    await Promise.race([names, scope.sleep(WAIT_FOR_NAMES_MS)]);
+    if (!shown.includes(message) || scope.isClosed()) return;
+    notifier.raise({
+      id: idOf(message),
+      icon: ICONS[type],
+      place: { name: 'Conversation', params: { chatId } },
+      word: (locale) => word(message, locale),
+    });
+  }
+
+  function withdraw(messages: Message[]): void {
+    const ids = new Set(messages.map(idOf));
+    shown = shown.filter((message) => !ids.has(idOf(message)));
+    notifier.withdraw([...ids]);
+  }
+
+  store.subscribe(() => withdraw(shown.filter(isSeen)));
+
+  return {
+    consider(messages) {
+      for (const message of messages.filter(isNews).sort((a, b) => a.createdAt - b.createdAt)) {
+        shown.push(message);
+        const inChat = shown.filter((one) => one.conversationId === message.conversationId);
+        withdraw(inChat.slice(0, -MAX_SHOWN_PER_CHAT));
+        scope.run(raise(message));
+      }
+    },
+    withdraw,
+  };
+}

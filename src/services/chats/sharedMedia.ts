@@ -1,0 +1,21 @@
+// The photos, videos and documents of a chat, newest first.
+import { orderBy, query, where } from 'firebase/firestore';
+import { messageSchema, type Message } from '@domain/chats/message';
+import { collections } from '@domain/paths';
+import type { Database } from '../core/database';
+import { pagesOf, type FetchPage } from '../core/pages';
+
+export const SHARED_KINDS = ['image', 'video', 'document'];
+
+export function sharedMediaOf(
+  database: Database,
+  chatId: string,
+  keeps: (message: Message) => boolean,
+): FetchPage<Message> {
+  const source = query(
+    database.collection(collections.messages(chatId)),
+    where('content.kind', 'in', SHARED_KINDS),
+    orderBy('createdAt', 'desc'),
+  );
+  return pagesOf(database, source, messageSchema, keeps);
+}

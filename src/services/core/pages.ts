@@ -1,0 +1,34 @@
+// A list that is read from the server while a screen shows it, and not kept.
+import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'firebase/firestore';
+import type { z } from 'zod';
+import { succeed, type Result } from '@domain/result';
+import type { Database } from './database';
+
+const PAGE_SIZE = 48;
+
+export interface Page<Item> {
+  items: Item[];
+  next: FetchPage<Item> | null;
+}
+export type FetchPage<Item> = () => Promise<Result<Page<Item>>>;
+
+export function pagesOf<Item>(
+  database: Database,
+  source: Query,
+  schema: z.ZodType<Item>,
+  keeps: (item: Item) => boolean = () => true,
+): FetchPage<Item> {
+  const after =
+    (last?: DocumentSnapshot): FetchPage<Item> =>
+    async () => {
+      const fetched = await database.fetchPage(
+        query(source, ...(last ? [startAfter(last)] : []), limit(PAGE_SIZE)),
+      );
+      if (!fetched.ok) return fetched;
+      return succeed({
+        items: database.decode(fetched.value, schema).filter(keeps),
+        next: fetched.value.length < PAGE_SIZE ? null : after(fetched.value.at(-1)),
+      });
+    };
+  return after();
+}

@@ -1,0 +1,67 @@
+// Creating, joining and running groups and channels. Their messages belong to `chats`.
+import { orderBy, query } from 'firebase/firestore';
+import { membershipSchema, type Membership } from '@domain/chats/conversation';
+import { collections } from '@domain/paths';
+import type { Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
+import { whenState } from '@/utils/whenState';
+import type { ChatsService } from '../chats/chatsService';
+import type { Action } from '../core/api';
+import type { MemberContext } from '../core/memberContext';
+import { pagesOf, type FetchPage } from '../core/pages';
+
+const CATCH_UP_MS = 5 * SECOND_MS;
+
+export interface GroupsService {
+  add: Action<'groups.add'>;
+  changeMember: Action<'groups.changeMember'>;
+  create: Action<'groups.create'>;
+  edit: Action<'groups.edit'>;
+  findChannels: Action<'groups.findChannels'>;
+  join: Action<'groups.join'>;
+  leave: Action<'groups.leave'>;
+  previewInvite: Action<'groups.previewInvite'>;
+  resetInvite: Action<'groups.resetInvite'>;
+  /** The owner, then admins, then the rest. */
+  roster(groupId: string): FetchPage<Membership>;
+}
+
+export function createGroupsService(
+  { call, database, scope }: MemberContext,
+  chats: ChatsService,
+): GroupsService {
+  async function catchUp(groupId: string): Promise<void> {
+    await whenState(chats.store, ({ summaries }) => summaries[groupId]?.ended === null);
+    await chats.refreshDetails(groupId);
+  }
+
+  // An action is over only when the screen that comes next would show it.
+  async function shown<Value>(
+    groupId: string,
+    asked: Promise<Result<Value>>,
+  ): Promise<Result<Value>> {
+    const result = await asked;
+    if (result.ok) await Promise.race([catchUp(groupId), scope.sleep(CATCH_UP_MS)]);
+    return result;
+  }
+
+  return {
+    add: (input) => shown(input.groupId, call('groups.add', input)),
+    changeMember: (input) => shown(input.groupId, call('groups.changeMember', input)),
+    create: (input) => shown(input.groupId, call('groups.create', input)),
+    edit: (input) => shown(input.groupId, call('groups.edit', input)),
+    findChannels: (input) => call('groups.findChannels', input),
+    join: (input) => shown(input.groupId, call('groups.join', input)),
+    leave: (input) => call('groups.leave', input),
+    previewInvite: (input) => call('groups.previewInvite', input),
+    resetInvite: (input) => shown(input.groupId, call('groups.resetInvite', input)),
+    roster(groupId) {
+      const members = database.collection(collections.members(groupId));
+      return pagesOf(
+        database,
+        query(members, orderBy('rank'), orderBy('rankedAt')),
+        membershipSchema,
+      );
+    },
+  };
+}
