@@ -7,8 +7,20 @@ service cloud.firestore {
 
     // Who is asking
 
+    function myAccount() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    // As in domain/account/sessions.ts
+    function hasSessionEnded() {
+      let ended = myAccount().get('endedSessions', null);
+      return ended != null
+        && request.auth.token.auth_time < ended.before
+        && request.auth.token.auth_time != ended.except;
+    }
+
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null && !hasSessionEnded();
     }
 
     function isMe(userId) {
@@ -24,7 +36,7 @@ service cloud.firestore {
     }
 
     function isSuspended() {
-      let suspension = get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.suspension;
+      let suspension = myAccount().suspension;
       return suspension != null && (suspension.until == null || request.time < suspension.until);
     }
 
@@ -65,6 +77,10 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isSignedIn();
+
+      match /activity/{activityId} {
+        allow list: if isMe(userId) && isPaged();
+      }
 
       match /edges/{otherId} {
         allow get: if isMe(userId);
@@ -314,6 +330,10 @@ service cloud.firestore {
         allow list: if isMe(userId) && isPaged();
       }
 
+      match /holds/{holdId} {
+        allow list: if isMe(userId) && isPaged();
+      }
+
       match /operations/{idempotencyKey} {
         allow get: if isMe(userId);
       }
@@ -326,6 +346,10 @@ service cloud.firestore {
         allow get: if isMe(agentId);
         allow list: if isMe(agentId) && isPaged();
       }
+    }
+
+    match /gifts/{giftId} {
+      allow list: if isSignedIn() && isPaged();
     }
 
     match /agents/{agentId} {

@@ -1,6 +1,7 @@
 // Every server action. The part of a name before the dot is the callable that serves it.
 import type { z } from 'zod';
 import { accountContracts } from './account/contracts';
+import { agentContracts } from './agents/contracts';
 import { chatContracts } from './chats/contracts';
 import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
@@ -15,6 +16,7 @@ export const REGION = 'me-central1';
 
 export const contracts = {
   ...accountContracts,
+  ...agentContracts,
   ...chatContracts,
   ...groupContracts,
   ...mediaContracts,

@@ -1,9 +1,15 @@
 // Where each document lives. docs/data.md says who may read and write it.
 export const collections = {
+  agents: 'agents',
   codes: 'codes',
   conversations: 'conversations',
+  floats: 'floats',
+  gifts: 'gifts',
+  issuance: 'issuance',
   rateLimits: 'rateLimits',
   uploads: 'uploads',
+  wallets: 'wallets',
+  activity: (userId: string) => `users/${userId}/activity`,
   edges: (ownerId: string) => `users/${ownerId}/edges`,
   chatSettings: (userId: string) => `settings/${userId}/chats`,
   cursors: (conversationId: string) => `conversations/${conversationId}/cursors`,
@@ -12,11 +18,13 @@ export const collections = {
   reactions: (conversationId: string, messageId: string) =>
     `conversations/${conversationId}/messages/${messageId}/reactions`,
   typing: (conversationId: string) => `conversations/${conversationId}/typing`,
-  ledger: (userId: string) => `wallets/${userId}/ledger`,
+  holds: (userId: string) => `wallets/${userId}/holds`,
+  ledger: (pursePath: string) => `${pursePath}/ledger`,
 } as const;
 
 export const collectionGroups = {
   cursors: 'cursors',
+  holds: 'holds',
   members: 'members',
   messages: 'messages',
   reactions: 'reactions',
@@ -27,11 +35,13 @@ export const paths = {
   address: (addressKey: string) => `addresses/${addressKey}`,
   code: (addressKey: string) => `${collections.codes}/${addressKey}`,
   guard: (userId: string) => `secrets/${userId}`,
+  memberCode: (memberCode: string) => `memberCodes/${memberCode}`,
   presence: (userId: string) => `presence/${userId}`,
   profile: (userId: string) => `users/${userId}`,
   settings: (userId: string) => `settings/${userId}`,
   username: (username: string) => `usernames/@${username}`,
 
+  activity: (userId: string, id: string) => `${collections.activity(userId)}/${id}`,
   edge: (ownerId: string, otherId: string) => `${collections.edges(ownerId)}/${otherId}`,
 
   chatSettings: (userId: string, conversationId: string) =>
@@ -51,7 +61,10 @@ export const paths = {
 
   agent: (userId: string) => `agents/${userId}`,
   float: (agentId: string) => `floats/${agentId}`,
+  gift: (giftId: string) => `${collections.gifts}/${giftId}`,
   wallet: (userId: string) => `wallets/${userId}`,
+  hold: (userId: string, holdId: string) => `${collections.holds(userId)}/${holdId}`,
+  issuance: (refId: string) => `${collections.issuance}/${refId}`,
   ledgerEntry: (pursePath: string, refId: string) => `${pursePath}/ledger/${refId}`,
   operation: (actorId: string, idempotencyKey: string) =>
     `wallets/${actorId}/operations/${idempotencyKey}`,
@@ -61,5 +74,6 @@ export const paths = {
   report: (reportId: string) => `reports/${reportId}`,
 
   audit: (entryId: string) => `audit/${entryId}`,
+  reconciliation: (date: string) => `reconciliations/${date}`,
   rateLimit: (windowKey: string) => `${collections.rateLimits}/${windowKey}`,
 } as const;

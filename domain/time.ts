@@ -17,6 +17,10 @@ export function baghdadDate(at: Instant): string {
   return new Date(at + BAGHDAD_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+export function startOfBaghdadDay(at: Instant): Instant {
+  return Date.parse(baghdadDate(at)) - BAGHDAD_OFFSET_MS;
+}
+
 /** The one test of a deadline. Sweeps only tidy up what this already treats as over. */
 export function hasPassed(deadline: Instant, now: Instant): boolean {
   return now >= deadline;

@@ -6,10 +6,10 @@ import { participantsOf } from '@domain/chats/conversation';
 import { messageSchema } from '@domain/chats/message';
 import { paths } from '@domain/paths';
 import type { Result } from '@domain/result';
-import type { Instant } from '@domain/time';
+import { SECOND_MS, type Instant } from '@domain/time';
 import { findOrOpenAccount } from '@functions/account/openAccount';
-import { fundFloat } from '@functions/admin/fundFloat';
-import { topUp } from '@functions/agents/topUp';
+import type { Office } from '@functions/admin/audit';
+import { fundFloat } from '@functions/admin/cash';
 import { handlers } from '@functions/handlers';
 import { passGate } from '@functions/platform/gate';
 import type { Server } from '@functions/platform/server';
@@ -28,10 +28,14 @@ export function act<Name extends ActionName>(
   action: Name,
   input: ActionInput<Name>,
 ): Promise<Result<ActionOutput<Name>>> {
-  const visitor = { userId, ip: randomUUID() };
+  const visitor = { userId, ip: randomUUID(), authTime: Math.floor(server.now() / SECOND_MS) };
   return passGate(server, handlers, visitor, { action, input }) as Promise<
     Result<ActionOutput<Name>>
   >;
+}
+
+export function officeOf(server: Server): Office {
+  return { ...server, staffName: 'samples' };
 }
 
 /** Safe to repeat. Resolves to the member's id. */
@@ -47,14 +51,13 @@ export async function enrol(server: Server, member: NewMember): Promise<string> 
 /** The operator funds the agent's float, and the agent tops the member up. */
 export async function cashIn(
   server: Server,
-  agent: { agentId: string; pin: string },
+  { agentId, pin }: { agentId: string; pin: string },
   memberId: string,
   amountIqd: number,
 ): Promise<void> {
-  must(
-    await fundFloat(server, { agentId: agent.agentId, amountIqd, idempotencyKey: randomUUID() }),
-  );
-  must(await topUp(server, { ...agent, memberId, amountIqd, idempotencyKey: randomUUID() }));
+  must(await fundFloat(officeOf(server), { agentId, amountIqd, voucher: randomUUID() }));
+  const topUp = { memberId, amountIqd, pin, idempotencyKey: randomUUID() };
+  must(await act(server, agentId, 'agents.topUp', topUp));
 }
 
 export interface PastMessage {

@@ -1,12 +1,23 @@
 // The sample people's money, which arrives through the ledger as real money would.
 import { randomUUID } from 'node:crypto';
-import { appointAgent } from '@functions/admin/appointAgent';
-import { fundFloat } from '@functions/admin/fundFloat';
+import type { CashPoint } from '@domain/agents/agent';
+import { fundFloat } from '@functions/admin/cash';
+import { stockGifts } from '@functions/admin/gifts';
+import { appointAgent } from '@functions/admin/roles';
 import type { Server } from '@functions/platform/server';
-import { act, cashIn, must } from './builders';
+import { act, cashIn, must, officeOf } from './builders';
 import { SAMPLE_PEOPLE, type SampleIds, type SampleName } from './people';
 
 const STANDING_FLOAT_IQD = 5_000_000;
+
+const KARRADA: CashPoint = {
+  name: SAMPLE_PEOPLE.agent.displayName,
+  address: 'الكرادة داخل، قرب ساحة كهرمانة',
+  governorate: 'baghdad',
+  lat: 33.3,
+  lng: 44.42,
+  hours: { opensMinute: 0, closesMinute: 0, closedWeekdays: [] },
+};
 
 const TOP_UPS: [SampleName, number][] = [
   ['zainab', 500_000],
@@ -20,32 +31,31 @@ const TRANSFERS: [from: SampleName, to: SampleName, amountIqd: number, note: str
   ['zainab', 'ali', 30_000, 'اشتراك المولدة'],
 ];
 
+function signedBy(name: SampleName): { pin: string; idempotencyKey: string } {
+  return { pin: SAMPLE_PEOPLE[name].pin, idempotencyKey: randomUUID() };
+}
+
 export async function seedMoney(server: Server, ids: SampleIds): Promise<void> {
+  const office = officeOf(server);
   const agentId = ids.agent;
-  const { displayName: name, pin } = SAMPLE_PEOPLE.agent;
-  must(
-    await appointAgent(server, agentId, { name, governorate: 'baghdad', lat: 33.3, lng: 44.42 }),
-  );
-  must(
-    await fundFloat(server, {
-      agentId,
-      amountIqd: STANDING_FLOAT_IQD,
-      idempotencyKey: randomUUID(),
-    }),
-  );
+  await stockGifts(office);
+  must(await appointAgent(office, agentId, KARRADA));
+  must(await fundFloat(office, { agentId, amountIqd: STANDING_FLOAT_IQD, voucher: 'opening' }));
 
   for (const [member, amountIqd] of TOP_UPS) {
-    await cashIn(server, { agentId, pin }, ids[member], amountIqd);
+    await cashIn(server, { agentId, pin: SAMPLE_PEOPLE.agent.pin }, ids[member], amountIqd);
   }
   for (const [from, to, amountIqd, note] of TRANSFERS) {
-    const authorisation = { pin: SAMPLE_PEOPLE[from].pin, idempotencyKey: randomUUID() };
-    must(
-      await act(server, ids[from], 'wallet.transfer', {
-        ...authorisation,
-        payeeId: ids[to],
-        amountIqd,
-        note,
-      }),
-    );
+    const transfer = { ...signedBy(from), payeeId: ids[to], amountIqd, note };
+    must(await act(server, ids[from], 'wallet.transfer', transfer));
   }
+  must(await act(server, ids.ali, 'wallet.withdraw', { ...signedBy('ali'), amountIqd: 50_000 }));
+  must(
+    await act(server, ids.rojan, 'wallet.sendGift', {
+      ...signedBy('rojan'),
+      giftId: 'rose',
+      priceIqd: 1000,
+      target: { kind: 'chat', peerId: ids.zainab },
+    }),
+  );
 }

@@ -1,12 +1,14 @@
 // Adds each set of samples that the database does not have yet.
 import { randomUUID } from 'node:crypto';
 import type { Server } from '@functions/platform/server';
+import { seedAgents } from './agents';
 import { enrol } from './builders';
 import { seedChats } from './chats';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
 
 const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
+  agents: seedAgents,
   chats: seedChats,
   money: seedMoney,
 };

@@ -4,6 +4,7 @@ import { isPlainObject, mapValues } from 'es-toolkit';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { DAY_MS, SECOND_MS } from '@domain/time';
 import { runJobs } from '@functions/jobs';
+import { reconcileDaily } from '@functions/ledger/reconcile';
 import { commitOptimistically, unchangedSince } from '@functions/platform/commit';
 import type { Server } from '@functions/platform/server';
 
@@ -39,6 +40,7 @@ async function ageBeneath(
 export async function passADay(server: Server): Promise<void> {
   await ageBeneath(server.db, DAY_MS);
   await runJobs(server);
+  await reconcileDaily(server);
   await server.db.doc(CLOCK_PATH).set({ daysPassed: FieldValue.increment(1) }, { merge: true });
 }
 

@@ -1,6 +1,9 @@
 // The private, server-written side of a member.
 import { z } from 'zod';
+import { governorateSchema } from '../agents/governorates';
 import { hasPassed, storedInstant, type Instant } from '../time';
+import { pinResetSchema } from './pinReset';
+import { endedSessionsSchema } from './sessions';
 
 export const roleSchema = z.enum(['member', 'agent', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
@@ -11,10 +14,15 @@ export const accountSchema = z.object({
   email: z.string().nullable(),
   /** Null until the profile is set up. */
   birthDate: z.string().nullable(),
+  memberCode: z.string(),
+  governorate: governorateSchema.nullable(),
+  activitySeenAt: storedInstant,
   hasPin: z.boolean(),
   twoFactorEnabled: z.boolean(),
   /** A copy of the guard's lock, so that every device can count it down. */
   pinLockedUntil: storedInstant.nullable(),
+  pinReset: pinResetSchema.nullable(),
+  endedSessions: endedSessionsSchema.nullable(),
   /** `until` is null for a permanent suspension. */
   suspension: z.object({ until: storedInstant.nullable() }).nullable(),
   deletionRequestedAt: storedInstant.nullable(),

@@ -1,5 +1,6 @@
 // Server actions for signing in and for looking after an account.
 import { z } from 'zod';
+import { governorateSchema } from '../agents/governorates';
 import type { Contracts } from '../contract';
 import { languageSchema } from '../language';
 import { mediaKeySchema } from '../media/file';
@@ -56,4 +57,19 @@ export const accountContracts = {
     input: z.strictObject({ pin: sixDigitsSchema, enabled: z.boolean() }),
     output: z.null(),
   },
+  'account.resetPin': {
+    input: proofOfAddressSchema.omit({ pin: true }).extend({ newPin: sixDigitsSchema.nullish() }),
+    /** When the wait ends; or, once the PIN is new, a token for a device that was signed out. */
+    output: z.union([
+      z.object({ readyAt: z.number() }),
+      z.object({ token: z.string().nullable() }),
+    ]),
+  },
+  'account.cancelPinReset': { input: z.strictObject({}), output: z.null() },
+  'account.checkSession': { input: z.strictObject({}), output: z.null() },
+  'account.setGovernorate': {
+    input: z.strictObject({ governorate: governorateSchema }),
+    output: z.null(),
+  },
+  'account.markActivitySeen': { input: z.strictObject({ upTo: z.number() }), output: z.null() },
 } satisfies Contracts;

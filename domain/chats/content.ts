@@ -8,6 +8,7 @@ import {
   voiceContentSchema,
 } from '../media/content';
 import { firstCharacters } from '../text';
+import { giftContentSchema } from '../wallet/gift';
 import { noticeSchema } from './notice';
 
 export const contentSchema = z.discriminatedUnion('kind', [
@@ -17,6 +18,7 @@ export const contentSchema = z.discriminatedUnion('kind', [
   locationContentSchema,
   videoContentSchema,
   voiceContentSchema,
+  giftContentSchema,
   noticeSchema,
   // Tombstones.
   z.object({ kind: z.literal('deleted') }),

@@ -36,7 +36,8 @@ function readGroupedDigits(number: string): Result<number> {
   return succeed(Number(first + groups.join('')));
 }
 
-function readDinars(typed: string): Result<number> {
+/** Without the limits of a single payment. */
+export function readDinars(typed: string): Result<number> {
   // Folding would turn a long-pressed ² or ½ into plain digits.
   if (typed.length > MAX_TYPED_LENGTH || /\p{No}/u.test(typed))
     return refuse('amount-not-a-number');

@@ -1,10 +1,14 @@
 // Server actions for the wallet.
 import { z } from 'zod';
+import { personSchema } from '../account/profile';
 import { sixDigitsSchema } from '../account/sixDigits';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { typedInput } from '../validation';
+import { giftTargetSchema } from './gift';
+import { holdSchema } from './hold';
 import { ledgerEntrySchema } from './ledger';
+import { memberCodeSchema } from './memberCode';
 import { parseNote } from './note';
 import { outcomeSchema } from './operation';
 
@@ -25,6 +29,23 @@ export const walletContracts = {
   'wallet.transfer': {
     input: authorisationSchema.extend(transferSchema.shape),
     output: ledgerEntrySchema,
+  },
+  'wallet.sendGift': {
+    /** `priceIqd` is the price that the member was shown. */
+    input: authorisationSchema.extend({ giftId: idSchema, priceIqd: z.number(), target: giftTargetSchema }),
+    output: ledgerEntrySchema,
+  },
+  'wallet.withdraw': {
+    input: authorisationSchema.extend({ amountIqd: z.number() }),
+    output: holdSchema,
+  },
+  'wallet.cancelWithdrawal': {
+    input: z.strictObject({ holdId: idSchema }),
+    output: holdSchema,
+  },
+  'wallet.findMember': {
+    input: z.strictObject({ memberCode: memberCodeSchema }),
+    output: personSchema,
   },
   'wallet.settle': {
     input: authorisationSchema.pick({ idempotencyKey: true }),

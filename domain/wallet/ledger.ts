@@ -13,10 +13,22 @@ export function pursePath({ kind, ownerId }: Purse): string {
   return paths[kind](ownerId);
 }
 
+export const BALANCE_FIELD = { wallet: 'balanceIqd', float: 'floatIqd' } as const;
+
 export const floatSchema = z.object({ floatIqd: z.int() });
 
-export const entryTypeSchema = z.enum(['topup', 'transferIn', 'transferOut', 'floatFunding']);
+export const entryTypeSchema = z.enum(['topup', 'withdrawal', 'transferIn', 'transferOut', 'giftIn', 'giftOut', 'floatFunding', 'floatRedemption', 'balancePayout']);
 export type EntryType = z.infer<typeof entryTypeSchema>;
+
+export const ENTRY_FILTERS = ['transfers', 'gifts', 'topUps', 'withdrawals'] as const;
+export type EntryFilter = (typeof ENTRY_FILTERS)[number];
+
+export const TYPES_OF_FILTER: Record<EntryFilter, EntryType[]> = {
+  transfers: ['transferIn', 'transferOut'],
+  gifts: ['giftIn', 'giftOut'],
+  topUps: ['topup'],
+  withdrawals: ['withdrawal', 'balancePayout'],
+};
 
 export const ledgerEntrySchema = z.object({
   /** Shared by all the entries of one movement, and the id of each. */
@@ -25,7 +37,7 @@ export const ledgerEntrySchema = z.object({
   type: entryTypeSchema,
   /** Negative for money out. */
   amountIqd: z.int(),
-  /** The other member, or the agent of a top-up. */
+  /** The other member or the agent. Null when it is the operator. */
   counterpartyId: z.string().nullable(),
   note: z.string(),
   idempotencyKey: z.string(),

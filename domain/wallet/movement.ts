@@ -1,19 +1,37 @@
 // The kinds of money movement, and what the planner makes of one.
+import type { GiftTarget } from './gift';
+import type { Hold } from './hold';
 import type { LedgerEntry, Purse } from './ledger';
 import type { Wallet } from './wallet';
 
 /** `actorId` makes the movement: its key is theirs, and the plan reads their wallet and float. */
-export type Movement = { actorId: string; amountIqd: number } & (
-  | { kind: 'transfer'; payeeId: string; note: string }
-  | { kind: 'topUp'; memberId: string }
-  | { kind: 'floatFunding' }
+export type Movement = { actorId: string } & (
+  | { kind: 'transfer'; amountIqd: number; payeeId: string; note: string }
+  | { kind: 'gift'; amountIqd: number; payeeId: string; giftId: string; target: GiftTarget }
+  | { kind: 'withdrawal'; amountIqd: number }
+  | { kind: 'holdCancellation'; holdId: string }
+  | { kind: 'holdExpiry'; holdId: string }
+  | { kind: 'topUp'; amountIqd: number; memberId: string }
+  | { kind: 'cashOut'; amountIqd: number; memberId: string; holdId: string }
+  | { kind: 'floatFunding'; amountIqd: number }
+  | { kind: 'floatRedemption'; amountIqd: number }
+  | { kind: 'balancePayout' }
 );
 
-export type MovementOf<Kind extends Movement['kind']> = Extract<Movement, { kind: Kind }>;
+export type MovementKind = Movement['kind'];
+export type MovementOf<Kind extends MovementKind> = Extract<Movement, { kind: Kind }>;
+
+export type ReceiptOf<Made extends Movement> = Made['kind'] extends 'withdrawal' | 'holdCancellation' | 'holdExpiry'
+  ? Hold
+  : LedgerEntry;
 
 export interface ActorFunds {
   wallet: Wallet;
   floatIqd: number;
+  /** The actor's holds that nothing has ended yet. */
+  openHolds: Hold[];
+  /** The hold that the movement names, in whatever state it is. */
+  namedHold: Hold | null;
 }
 
 export interface Posting extends Pick<
@@ -25,7 +43,15 @@ export interface Posting extends Pick<
 
 export interface Plan {
   /** The actor's own posting comes first and becomes the receipt. */
-  postings: [Posting, ...Posting[]];
+  postings: Posting[];
+  /** The postings' reference, if it is not to be a new one. */
+  refId?: string;
+  /** The writer draws its id and its code. */
+  opensHold?: Omit<Hold, 'id' | 'code'>;
+  /** Each in the state that it ends in. */
+  endsHolds?: Hold[];
   /** The actor's new total for today, when the movement counts towards the daily limit. */
   dailySentIqd?: number;
+  /** Money that the operator puts into circulation, or takes out if negative. */
+  issuedIqd?: number;
 }

@@ -1,11 +1,15 @@
 // What an idempotency key came to. One key has one outcome for ever.
 import { z } from 'zod';
 import { refusalCodeSchema } from '../refusals';
+import { holdSchema } from './hold';
 import { ledgerEntrySchema } from './ledger';
 
-/** A receipt is the entry on the side of whoever made the movement. */
+/** The entry on the side of whoever made the movement, or the hold if no money moved yet. */
+const receiptSchema = z.union([ledgerEntrySchema, holdSchema]);
+export type Receipt = z.infer<typeof receiptSchema>;
+
 export const outcomeSchema = z.discriminatedUnion('ok', [
-  z.object({ ok: z.literal(true), value: ledgerEntrySchema }),
+  z.object({ ok: z.literal(true), value: receiptSchema }),
   z.object({ ok: z.literal(false), reason: refusalCodeSchema, amountIqd: z.int().optional() }),
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;

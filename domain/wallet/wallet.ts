@@ -1,6 +1,8 @@
 // A member's wallet, and what may be spent from it.
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { baghdadDate, storedInstant, type Instant } from '../time';
+import type { Hold } from './hold';
 
 export const walletSchema = z.object({
   balanceIqd: z.int(),
@@ -20,6 +22,10 @@ export const EMPTY_WALLET: Wallet = {
 
 export function spendableIqd({ balanceIqd, heldIqd }: Wallet): number {
   return balanceIqd - heldIqd;
+}
+
+export function afterReleasing(wallet: Wallet, holds: Hold[]): Wallet {
+  return { ...wallet, heldIqd: wallet.heldIqd - sumBy(holds, ({ amountIqd }) => amountIqd) };
 }
 
 export function sentTodayIqd({ dailySentIqd, lastSentAt }: Wallet, now: Instant): number {

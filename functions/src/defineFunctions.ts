@@ -1,4 +1,4 @@
-// The deployed functions: a callable for each area, and the schedule. Both entries export these.
+// The deployed functions: a callable for each area, and the schedules. Both entries export these.
 import { once } from 'es-toolkit';
 import { onInit, type GlobalOptions } from 'firebase-functions';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
@@ -7,6 +7,7 @@ import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/ap
 import { refuse } from '@domain/result';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
+import { reconcileDaily } from './ledger/reconcile';
 import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
 import type { Visitor } from './platform/handler';
@@ -17,7 +18,11 @@ const EXTRA_RESOURCES: Record<string, GlobalOptions> = { finishUpload: FINISH_RE
 function visitorOf({ auth, rawRequest }: CallableRequest<unknown>): Visitor {
   // A client can forge the start of this header. Google's front end appends the true address.
   const forwardedFor = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return { userId: auth?.uid ?? null, ip: forwardedFor ?? 'direct' };
+  return {
+    userId: auth?.uid ?? null,
+    authTime: auth?.token.auth_time ?? 0,
+    ip: forwardedFor ?? 'direct',
+  };
 }
 
 export function defineFunctions(
@@ -50,5 +55,9 @@ export function defineFunctions(
   return {
     ...Object.fromEntries(callables),
     sweep: onSchedule({ ...options, schedule, timeoutSeconds: 280 }, () => runJobs(getServer())),
+    reconcile: onSchedule(
+      { ...options, schedule: 'every day 03:00', timeZone: 'Asia/Baghdad', timeoutSeconds: 1800 },
+      () => reconcileDaily(getServer()),
+    ),
   };
 }

@@ -1,13 +1,21 @@
 // Every action's handler. The type fails when a contract has none.
 import { addAddress } from './account/addAddress';
+import { cancelPinReset } from './account/cancelPinReset';
 import { changePin } from './account/changePin';
+import { checkSession } from './account/checkSession';
 import { checkUsername } from './account/checkUsername';
 import { createPin } from './account/createPin';
 import { createProfile } from './account/createProfile';
 import { requestCode } from './account/requestCode';
+import { resetPin } from './account/resetPin';
+import { setGovernorate } from './account/setGovernorate';
 import { setTwoFactor } from './account/setTwoFactor';
 import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
+import { markActivitySeen } from './activity/markActivitySeen';
+import { cashOut } from './agents/cashOut';
+import { findWithdrawal } from './agents/findWithdrawal';
+import { topUp } from './agents/topUp';
 import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
@@ -33,20 +41,33 @@ import { matchNumbers } from './people/matchNumbers';
 import { setBlocked } from './people/setBlocked';
 import { setContact } from './people/setContact';
 import type { Handlers } from './platform/handler';
+import { cancelWithdrawal } from './wallet/cancelWithdrawal';
+import { findMember } from './wallet/findMember';
+import { sendGift } from './wallet/sendGift';
 import { settle } from './wallet/settle';
 import { transfer } from './wallet/transfer';
+import { withdraw } from './wallet/withdraw';
 
 export const handlers: Handlers = {
   requestCode,
   verifyCode,
 
   'account.addAddress': addAddress,
+  'account.cancelPinReset': cancelPinReset,
   'account.changePin': changePin,
+  'account.checkSession': checkSession,
   'account.checkUsername': checkUsername,
   'account.createPin': createPin,
   'account.createProfile': createProfile,
+  'account.markActivitySeen': markActivitySeen,
+  'account.resetPin': resetPin,
+  'account.setGovernorate': setGovernorate,
   'account.setTwoFactor': setTwoFactor,
   'account.updateProfile': updateProfile,
+
+  'agents.cashOut': cashOut,
+  'agents.findWithdrawal': findWithdrawal,
+  'agents.topUp': topUp,
 
   'chats.countReactions': countReactions,
   'chats.setTimer': setTimer,
@@ -77,6 +98,10 @@ export const handlers: Handlers = {
   'people.setBlocked': setBlocked,
   'people.setContact': setContact,
 
+  'wallet.cancelWithdrawal': cancelWithdrawal,
+  'wallet.findMember': findMember,
+  'wallet.sendGift': sendGift,
   'wallet.settle': settle,
   'wallet.transfer': transfer,
+  'wallet.withdraw': withdraw,
 };

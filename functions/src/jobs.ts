@@ -2,6 +2,7 @@
 import { collections } from '@domain/paths';
 import { countForgottenReactions } from './chats/countReactions';
 import { sweepMessages } from './chats/sweepMessages';
+import { expireHolds } from './ledger/expireHolds';
 import { sweepUploads } from './media/release';
 import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
@@ -12,6 +13,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.codes),
   (server) => deleteExpired(server, collections.rateLimits),
   countForgottenReactions,
+  expireHolds,
   sweepMessages,
   sweepUploads,
 ];

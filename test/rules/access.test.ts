@@ -25,6 +25,7 @@ const ACCESS = {
   address: [['key'], SERVER_ONLY],
   code: [['key'], SERVER_ONLY],
   guard: [['owner'], SERVER_ONLY],
+  memberCode: [['code'], SERVER_ONLY],
   presence: [
     ['owner'],
     { owner: 'get create update' },
@@ -34,6 +35,7 @@ const ACCESS = {
   settings: [['owner'], { owner: 'get update' }, defaultPrivacy(true)],
   username: [['owner'], SERVER_ONLY],
 
+  activity: [['owner', 'item'], { owner: 'list' }],
   edge: [['owner', 'peer'], OWNER_LISTS],
 
   chatSettings: [
@@ -70,6 +72,9 @@ const ACCESS = {
 
   agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
   float: [['owner'], OWNER_READS],
+  gift: [['tea'], { owner: 'list', peer: 'list', stranger: 'list' }],
+  hold: [['owner', 'hold'], { owner: 'list' }],
+  issuance: [['ref'], SERVER_ONLY],
   ledgerEntry: [[paths.wallet('owner'), 'ref'], OWNER_LISTS],
   'ledgerEntry of a float': [[paths.float('owner'), 'ref'], OWNER_LISTS],
   operation: [['owner', 'key'], OWNER_READS],
@@ -79,6 +84,7 @@ const ACCESS = {
 
   audit: [['entry'], SERVER_ONLY],
   rateLimit: [['key'], SERVER_ONLY],
+  reconciliation: [['2027-03-10'], SERVER_ONLY],
 };
 
 async function abilitiesOf(userId, path, data) {

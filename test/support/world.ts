@@ -3,9 +3,17 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
-import { appointAgent } from '@functions/admin/appointAgent';
+import { appointAgent } from '@functions/admin/roles';
 import { createServer } from '@functions/platform/server';
-import { act, cashIn, enrol, must, writeHistory, writeReadMark } from '../../dev/samples/builders';
+import {
+  act,
+  cashIn,
+  enrol,
+  must,
+  officeOf,
+  writeHistory,
+  writeReadMark,
+} from '../../dev/samples/builders';
 import { devFacilities } from '../../dev/server/devFacilities';
 import { emulatorEnvironment, portsFromEnvironment } from '../../dev/stack/environment';
 
@@ -23,16 +31,18 @@ export const newNumber = () => `+96477${randomInt(10_000_000, 99_999_999)}`;
 export const newUsername = () => `t_${randomUUID().slice(0, 8)}`;
 export const yearsAgo = (years) => `${new Date().getFullYear() - years}-01-01`;
 
+export const CASH_POINT = {
+  name: 'Test agent',
+  address: 'Al-Ashar',
+  governorate: 'basra',
+  lat: 30.5,
+  lng: 47.8,
+  hours: { opensMinute: 540, closesMinute: 1260, closedWeekdays: [5] },
+};
+
 const getAgent = once(async () => {
   const { id, pin } = await newMember({ displayName: 'Test agent', pin: PIN });
-  must(
-    await appointAgent(server, id, {
-      name: 'Test agent',
-      governorate: 'basra',
-      lat: 30.5,
-      lng: 47.8,
-    }),
-  );
+  must(await appointAgent(officeOf(server), id, CASH_POINT));
   return { agentId: id, pin };
 });
 
@@ -61,7 +71,7 @@ export const read = async (path) => (await db.doc(path).get()).data();
 export const balanceOf = async ({ id }) => (await read(paths.wallet(id))).balanceIqd;
 
 export async function ledgerOf({ id }) {
-  const { docs } = await db.collection(collections.ledger(id)).get();
+  const { docs } = await db.collection(collections.ledger(paths.wallet(id))).get();
   return docs.map((entry) => entry.data()).sort((a, b) => a.createdAt - b.createdAt);
 }
 

@@ -3,7 +3,7 @@ import { randomBytes, scrypt } from 'node:crypto';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { countPinTry, guardSchema, lockRefusal, type Guard } from '@domain/account/pin';
 import { paths } from '@domain/paths';
-import { refuse, type Result } from '@domain/result';
+import { DONE, refuse, type Result } from '@domain/result';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { isSameDigest, pepperedDigest } from '../platform/digest';
 import { readAll } from '../platform/documents';
@@ -61,6 +61,15 @@ export function judgePin(
     writes.update(db.doc(paths.account(guardSnapshot.id)), { pinLockedUntil: judged.lockedUntil });
   }
   return verdict;
+}
+
+/** The same write with no PIN to judge. A deleted member's wallet can outlive their guard. */
+export function touchGuard(writes: Writes, guardSnapshot: DocumentSnapshot): Result {
+  const touched = { revision: FieldValue.increment(1) };
+  if (guardSnapshot.exists)
+    writes.update(guardSnapshot.ref, touched, unchangedSince(guardSnapshot));
+  else writes.create(guardSnapshot.ref, touched);
+  return DONE;
 }
 
 /** Judges the PIN and, if it is right, commits the writes of `whenRight` with the verdict. */

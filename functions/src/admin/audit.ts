@@ -4,11 +4,17 @@ import { paths } from '@domain/paths';
 import type { Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
 
+/** The server, as one of the operator's staff uses it. */
+export interface Office extends Server {
+  staffName: string;
+}
+
 export function writeAudit(
-  { db, now }: Server,
+  { db, now, staffName }: Office,
   writes: Writes,
   action: string,
   details: object,
 ): void {
-  writes.create(db.doc(paths.audit(randomUUID())), { action, details, createdAt: new Date(now()) });
+  const createdAt = new Date(now());
+  writes.create(db.doc(paths.audit(randomUUID())), { action, details, staffName, createdAt });
 }

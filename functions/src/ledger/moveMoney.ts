@@ -1,50 +1,46 @@
-// The single ledger writer. Every dinar that moves, moves here.
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+// The single ledger writer. Every dinar that moves or is held, moves or is held here.
+import { flattenObject } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
-import { floatSchema, type LedgerEntry } from '@domain/wallet/ledger';
-import type { ActorFunds, Movement } from '@domain/wallet/movement';
-import { operationSchema, type Operation } from '@domain/wallet/operation';
+import type { Movement, MovementKind, ReceiptOf } from '@domain/wallet/movement';
+import { operationSchema, type Operation, type Receipt } from '@domain/wallet/operation';
 import { planMovement } from '@domain/wallet/planner';
-import { walletSchema } from '@domain/wallet/wallet';
-import { hashPinOf, judgePin } from '../account/guard';
+import { hashPinOf, judgePin, touchGuard } from '../account/guard';
 import { commitOptimistically, type Writes } from '../platform/commit';
 import { digest } from '../platform/digest';
-import { decode, readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { postPlan } from './post';
+import { readBooks } from './readBooks';
 
-type Credit = Extract<Movement, { kind: 'floatFunding' }>;
+type NeedsNoPin = Extract<
+  MovementKind,
+  'holdCancellation' | 'holdExpiry' | 'floatFunding' | 'floatRedemption' | 'balancePayout'
+>;
 
-// Judging a PIN writes the actor's guard, which is what keeps two debits from sharing a balance.
-// So only a movement that takes nothing from the actor may go without one.
-type Authorised = { movement: Movement; pin: string } | { movement: Credit; pin: null };
-
-export type Order = Authorised & {
+export interface Order<Made extends Movement> {
+  movement: Made;
+  /** The server's own keys hold an underscore, which an app's cannot. */
   idempotencyKey: string;
+  pin: Made['kind'] extends NeedsNoPin ? null : string;
   /** Checks that do not depend on funds, such as whether the payee can be reached. */
-  checkParties?: () => Promise<Result>;
+  checkParties?(): Promise<Result<unknown>>;
   /** Further writes that must commit with the money or not at all. */
-  alsoWrite?: (writes: Writes, receipt: LedgerEntry) => void;
-};
-
-function fingerprintOf(movement: Movement): string {
-  return digest(JSON.stringify(movement, Object.keys(movement).sort()));
+  alsoWrite?(writes: Writes, receipt: ReceiptOf<Made>): void | Promise<void>;
 }
 
-function replay(operation: Operation, fingerprint: string): Result<LedgerEntry> {
+function fingerprintOf(movement: Movement): string {
+  return digest(JSON.stringify(Object.entries(flattenObject(movement)).sort()));
+}
+
+function replay(operation: Operation, fingerprint: string): Result<Receipt> {
   const isSameRequest = operation.fingerprint === null || operation.fingerprint === fingerprint;
   return isSameRequest ? operation.outcome : refuse('key-reused');
 }
 
-function fundsOf(wallet: DocumentSnapshot, float: DocumentSnapshot): ActorFunds {
-  return {
-    wallet: walletSchema.parse(wallet.data()),
-    floatIqd: decode(float, floatSchema)?.floatIqd ?? 0,
-  };
-}
-
-export async function moveMoney(server: Server, order: Order): Promise<Result<LedgerEntry>> {
+export async function moveMoney<Made extends Movement>(
+  server: Server,
+  order: Order<Made>,
+): Promise<Result<ReceiptOf<Made>>> {
   const { db } = server;
   const { movement, idempotencyKey, pin } = order;
   const { actorId } = movement;
@@ -55,28 +51,25 @@ export async function moveMoney(server: Server, order: Order): Promise<Result<Le
   ]);
 
   // Refusals are returned, not thrown, or the count of wrong PINs would roll back with them.
-  return commitOptimistically(db, async (writes) => {
-    const [guard, wallet, float, operation] = await readAll(
-      db,
-      paths.guard(actorId),
-      paths.wallet(actorId),
-      paths.float(actorId),
-      paths.operation(actorId, idempotencyKey),
-    );
-    const earlier = decode(operation, operationSchema);
+  async function attempt(writes: Writes): Promise<Result<Receipt>> {
+    const { guard, earlier, funds, holdSnapshots } = await readBooks(db, movement, idempotencyKey);
     if (earlier) return replay(earlier, fingerprint);
 
+    // Either way the guard is written, which keeps two debits from sharing a balance.
+    const verdict = pinHash === null ? touchGuard(writes, guard) : judgePin(server, writes, guard, pinHash);
     // A wrong PIN is not an outcome: the key stays usable.
-    const verdict = pinHash === null ? DONE : judgePin(server, writes, guard, pinHash);
     if (!verdict.ok) return verdict;
 
     const now = server.now();
-    const plan = parties.ok ? planMovement(movement, fundsOf(wallet, float), now) : parties;
+    const plan = parties.ok ? planMovement(movement, funds, now) : parties;
     const outcome = plan.ok
-      ? succeed(postPlan(db, writes, plan.value, { idempotencyKey, now }))
+      ? succeed(postPlan(db, writes, plan.value, { actorId, holdSnapshots, idempotencyKey, now }))
       : plan;
-    writes.create(operation.ref, operationSchema.encode({ fingerprint, outcome }));
-    if (outcome.ok) order.alsoWrite?.(writes, outcome.value);
+    const operation = db.doc(paths.operation(actorId, idempotencyKey));
+    writes.create(operation, operationSchema.encode({ fingerprint, outcome }));
+    if (outcome.ok) await order.alsoWrite?.(writes, outcome.value as ReceiptOf<Made>);
     return outcome;
-  });
+  }
+
+  return commitOptimistically(db, attempt) as Promise<Result<ReceiptOf<Made>>>;
 }

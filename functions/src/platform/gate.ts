@@ -1,6 +1,7 @@
 // The one door to every action: parse, authenticate, limit, check standing, then run.
 import { z } from 'zod';
 import { accountSchema, hasProfile, isSuspended } from '@domain/account/account';
+import { hasSessionEnded } from '@domain/account/sessions';
 import { ACTION_NAMES, contracts, type ActionName, type ParsedInput } from '@domain/api';
 import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
@@ -14,7 +15,7 @@ export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), inpu
 
 async function admit(
   server: Server,
-  userId: string | null,
+  { userId, authTime }: Visitor,
   action: ActionName,
   needs: Omit<Handler<ActionName>, 'run'>,
 ): Promise<Result<Caller>> {
@@ -24,6 +25,7 @@ async function admit(
     spendAllowance(server, `${action}:${userId}`, needs.allowance),
   ]);
   if (!account) return refuse('signed-out');
+  if (hasSessionEnded(account.endedSessions, authTime)) return refuse('session-ended');
   if (!allowance.ok) return allowance;
   if (!needs.allowsNoProfile && !hasProfile(account)) return refuse('profile-required');
   if (!needs.allowsSuspended && isSuspended(account, server.now())) return refuse('suspended');
@@ -42,6 +44,6 @@ export async function passGate<Name extends ActionName>(
 
   const handler: Handlers[Name] = handlers[action];
   if (handler.isPublic) return handler.run(server, visitor, parsed.value);
-  const caller = await admit(server, visitor.userId, action, handler);
+  const caller = await admit(server, visitor, action, handler);
   return caller.ok ? handler.run(server, caller.value, parsed.value) : caller;
 }

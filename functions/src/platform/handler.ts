@@ -8,6 +8,8 @@ import type { Server } from './server';
 export interface Visitor {
   ip: string;
   userId: string | null;
+  /** When they signed in, in seconds. */
+  authTime: number;
 }
 
 export interface Caller {

@@ -7,7 +7,7 @@ const MIDNIGHT = Date.parse('2027-03-10T00:00:00+03:00');
 const plan = (amountIqd, wallet, now = MIDNIGHT) =>
   planMovement(
     { kind: 'transfer', actorId: 'payer', payeeId: 'payee', amountIqd, note: '' },
-    { wallet: { ...EMPTY_WALLET, ...wallet }, floatIqd: 0 },
+    { wallet: { ...EMPTY_WALLET, ...wallet }, floatIqd: 0, openHolds: [] },
     now,
   );
 
