@@ -1,0 +1,30 @@
+// `npm run admin`: what the operator does to a deployed project, or to the development one.
+import { program } from 'commander';
+import { addCashCommands } from './cashCommands';
+import { addGiftCommands } from './giftCommands';
+import { addTargetOptions } from './office';
+import { addReconcileCommand } from './reconcileCommand';
+import { addRoleCommands } from './roleCommands';
+
+program
+  .name('npm run admin --')
+  .description('Operator commands. Each change is audited, and safe to repeat.')
+  .configureHelp({ showGlobalOptions: true })
+  .addHelpText(
+    'afterAll',
+    '\nA <member> is a username, a mobile number, a member code or a user id.',
+  );
+
+for (const add of [
+  addTargetOptions,
+  addRoleCommands,
+  addCashCommands,
+  addGiftCommands,
+  addReconcileCommand,
+]) {
+  add(program);
+}
+
+program.parseAsync().catch((error: unknown) => {
+  program.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+});
