@@ -2,7 +2,11 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withInlineRequires } = require('../scripts/withInlineRequires');
 
+const config = getDefaultConfig(__dirname);
+// The browser's QR decoder.
+config.resolver.assetExts.push('wasm');
+
 module.exports = withInlineRequires({
-  ...getDefaultConfig(__dirname),
+  ...config,
   watchFolders: [path.join(__dirname, '..')],
 });

@@ -1,11 +1,14 @@
 // The browser's own permission questions.
 import { phonePermissions } from '@/native/permissions';
 import type { Permission, Permissions } from '@/types/device';
+import { installQrDecoder } from './qrDecoder';
 
 function captureOf(name: 'camera' | 'microphone'): Permission {
-  const check: Permission['check'] = async () => ({
-    granted: (await navigator.permissions.query({ name })).state === 'granted',
-  });
+  const check: Permission['check'] = async () => {
+    // No viewfinder opens before this has answered.
+    if (name === 'camera') await installQrDecoder();
+    return { granted: (await navigator.permissions.query({ name })).state === 'granted' };
+  };
   return {
     check,
     async ask() {

@@ -2,6 +2,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
+import { PinResetNotice } from './account/PinResetNotice';
 import { Page } from './ui/Page';
 import { Text } from './ui/Text';
 
@@ -20,6 +21,7 @@ export function TabPage({ title, isWordmark, buttons, children }: Props): ReactN
         </Text>
         {buttons}
       </View>
+      <PinResetNotice />
       {children}
     </Page>
   );

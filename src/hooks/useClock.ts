@@ -1,6 +1,6 @@
 // The corrected time, for screens.
 import { useCallback, useSyncExternalStore } from 'react';
-import { MINUTE_MS, SECOND_MS, type Instant } from '@domain/time';
+import { hasPassed, MINUTE_MS, SECOND_MS, startOfBaghdadDay, type Instant } from '@domain/time';
 import { useAppServices } from '@/context/services';
 
 function useSampled(everyMs: number | null, sample: () => number): number {
@@ -22,6 +22,19 @@ export function useNow(): () => Instant {
 export function useToday(): Instant {
   const now = useNow();
   return useSampled(MINUTE_MS, () => new Date(now()).setHours(0, 0, 0, 0));
+}
+
+export function useBaghdadToday(): Instant {
+  const now = useNow();
+  return useSampled(SECOND_MS, () => startOfBaghdadDay(now()));
+}
+
+/** The latest of the deadlines to have passed, or zero. It stands for "now" in judging them. */
+export function useLastPassed(deadlines: Instant[]): Instant {
+  const now = useNow();
+  return useSampled(deadlines.length > 0 ? SECOND_MS : null, () =>
+    Math.max(0, ...deadlines.filter((deadline) => hasPassed(deadline, now()))),
+  );
 }
 
 /** The time left, in whole seconds' worth of milliseconds. Zero once it has passed. */

@@ -2,6 +2,9 @@
 import { useAppServices } from '@/context/services';
 import type { Device } from '@/types/device';
 
-export function useDevice(): Pick<Device, 'MapView' | 'openSettings' | 'reportError' | 'vibrate'> {
+export function useDevice(): Pick<
+  Device,
+  'MapView' | 'openSettings' | 'reportError' | 'shareText' | 'vibrate'
+> {
   return useAppServices().device;
 }

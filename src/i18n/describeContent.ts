@@ -8,7 +8,7 @@ export interface ContentLine {
   text: string;
 }
 
-export function describeContent(content: Content, { t, format }: Locale): ContentLine {
+export function describeContent(content: Content, { t, format, language }: Locale): ContentLine {
   switch (content.kind) {
     case 'text':
       return { icon: null, text: content.text };
@@ -19,6 +19,8 @@ export function describeContent(content: Content, { t, format }: Locale): Conten
       return { icon: null, text: t('notices.generic') };
     case 'document':
       return { icon: 'document-text', text: content.name };
+    case 'gift':
+      return { icon: 'gift', text: t('gifts.named', { gift: content.gift.names[language] }) };
     case 'image':
       return { icon: 'image', text: content.text || t('media.photo') };
     case 'location':

@@ -1,4 +1,5 @@
 // Digits, dinars and phone numbers as each language writes them.
+import { chunk } from 'es-toolkit/array';
 import type { Address } from '@domain/account/address';
 import type { Language } from '@domain/language';
 import { groupsOfNumber } from '@domain/people/phone';
@@ -16,6 +17,8 @@ export interface NumberFormats {
   dinars(amountIqd: number): string;
   signedDinars(amountIqd: number): string;
   address(address: Address): string;
+  /** Digits to be read out, in groups. */
+  code(code: string, groupSize: number): string;
   minutesAndSeconds(durationMs: number): string;
 }
 
@@ -45,6 +48,10 @@ export function createNumberFormats(language: Language): NumberFormats {
     // Groups of Arabic-Indic digits swap places around a plain space, even inside an isolate.
     address: ({ kind, value }) =>
       leftToRight(kind === 'phone' ? digits(groupsOfNumber(value).join(NO_BREAK_SPACE)) : value),
+    code(code, groupSize) {
+      const groups = chunk([...digits(code)], groupSize).map((group) => group.join(''));
+      return leftToRight(groups.join(NO_BREAK_SPACE));
+    },
     minutesAndSeconds(durationMs) {
       const seconds = Math.ceil(durationMs / SECOND_MS);
       return digits(`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);

@@ -10,17 +10,25 @@ import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
 import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { ForgotPinScreen } from '@/screens/account/ForgotPinScreen';
 import { LookScreen } from '@/screens/account/LookScreen';
 import { NewPinScreen } from '@/screens/account/NewPinScreen';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SettingsMenuScreen } from '@/screens/account/SettingsMenuScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { ActivityScreen } from '@/screens/ActivityScreen';
+import { AgentConsoleScreen } from '@/screens/agents/AgentConsoleScreen';
+import { ServeMemberScreen } from '@/screens/agents/ServeMemberScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
+import { ScanScreen } from '@/screens/wallet/ScanScreen';
 import { SendMoneyScreen } from '@/screens/wallet/SendMoneyScreen';
+import { TopUpScreen } from '@/screens/wallet/TopUpScreen';
+import { WithdrawalScreen } from '@/screens/wallet/WithdrawalScreen';
+import { WithdrawScreen } from '@/screens/wallet/WithdrawScreen';
 import type { Routes } from '@/types/routes';
 import { HomeTabs } from './HomeTabs';
 
@@ -41,6 +49,7 @@ const SCREENS: Record<Stage, ReactNode> = {
 
       <Stack.Screen name="AddAddress" getComponent={() => AddAddressScreen} />
       <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+      <Stack.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />
       <Stack.Screen name="Look" getComponent={() => LookScreen} />
       <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
       <Stack.Screen name="SettingsMenu" getComponent={() => SettingsMenuScreen} />
@@ -52,7 +61,16 @@ const SCREENS: Record<Stage, ReactNode> = {
 
       <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+      <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
       <Stack.Screen name="SendMoney" getComponent={() => SendMoneyScreen} />
+      <Stack.Screen name="TopUp" getComponent={() => TopUpScreen} />
+      <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
+      <Stack.Screen name="Withdrawal" getComponent={() => WithdrawalScreen} />
+
+      <Stack.Screen name="AgentConsole" getComponent={() => AgentConsoleScreen} />
+      <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />
+
+      <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
     </>
   ),
 };

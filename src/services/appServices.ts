@@ -39,7 +39,10 @@ export function createAppServices(
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
-  const call = createCall(getBackend, clock, pinLock.noteRefusal);
+  const call = createCall(getBackend, clock, (refusal): void => {
+    pinLock.noteRefusal(refusal);
+    if (refusal.reason === 'session-ended') session.expire();
+  });
   const attention = createAttentionStore();
   const toasts = createToastStore();
   const notifier = createNotifier({ attention, device, preferences, toasts });

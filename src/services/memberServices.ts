@@ -3,6 +3,8 @@ import { once } from 'es-toolkit/function';
 import { refuse } from '@domain/result';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
+import { createActivityService, type ActivityService } from './activityService';
+import { createAgentsService, type AgentsService } from './agents/agentsService';
 import { createChatsService, type ChatsService } from './chats/chatsService';
 import type { Action } from './core/api';
 import type { Backend } from './core/backend';
@@ -20,6 +22,8 @@ import { createWalletService, type WalletService } from './wallet/walletService'
 
 interface Areas {
   account: AccountService;
+  activity: ActivityService;
+  agents: AgentsService;
   chats: ChatsService;
   people: PeopleService;
   wallet: WalletService;
@@ -47,7 +51,10 @@ function createContext(userId: string, shared: Shared): MemberContext {
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
-  const database = createDatabase(getBackend, scope, reportError);
+  const database = createDatabase(getBackend, scope, reportError, async () => {
+    const session = await call('account.checkSession', {});
+    return !session.ok && session.reason === 'session-ended';
+  });
   const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
   const vaultRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
     reportError(new Error('A row of the vault could not be read')),
@@ -73,11 +80,14 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const context = createContext(userId, shared);
   const account = createAccountService(context, shared.pinLock);
   const people = createPeopleService(context);
+  const wallet = createWalletService(context, people);
   const areas = {
     account,
+    activity: createActivityService(context, people),
+    agents: createAgentsService(context, wallet.payments),
     chats: createChatsService(context, { account, people }),
     people,
-    wallet: createWalletService(context),
+    wallet,
   } satisfies Areas;
   await Promise.all(Object.values(areas).map((area) => area.restore()));
 

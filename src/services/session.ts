@@ -23,6 +23,8 @@ export interface Session {
   connect(): () => void;
   /** Removes everything of the member's from the device, unsent messages included. */
   signOut(): Promise<void>;
+  /** Leaves a session that was ended from another device. */
+  expire(): void;
 }
 
 interface Parts {
@@ -70,6 +72,7 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
       onAuthStateChanged(getBackend().auth, (user) => {
         inTurn(MEMBER_KEY, () => become(user?.uid)).catch(device.reportError);
       }),
+    expire: () => void signOut(getBackend().auth).catch(device.reportError),
     signOut: () =>
       inTurn(MEMBER_KEY, async () => {
         await Promise.all([leave('everything'), signOut(getBackend().auth)]);

@@ -1,14 +1,18 @@
 // What the wallet screens draw.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import type { Gift } from '@domain/wallet/gift';
+import type { Hold } from '@domain/wallet/hold';
+import type { EntryFilter, LedgerEntry } from '@domain/wallet/ledger';
 import type { Outcome } from '@domain/wallet/operation';
 import type { Wallet } from '@domain/wallet/wallet';
+import type { Listing } from './listing';
 
 /** What is saved before a payment is sent. Never the PIN. */
 export const paymentIntentSchema = z.object({
+  kind: z.enum(['transfer', 'gift', 'withdrawal', 'topUp', 'cashOut']),
   idempotencyKey: z.string(),
-  counterpartyId: z.string(),
+  counterpartyId: z.string().nullable(),
   amountIqd: z.int(),
 });
 export type PaymentIntent = z.infer<typeof paymentIntentSchema>;
@@ -20,19 +24,17 @@ export interface Payment {
   outcome: Outcome | null;
 }
 
-export interface Statement {
-  /** Newest first. */
-  entries: LedgerEntry[];
-  hasOlder: boolean;
-}
-
-export interface WalletState {
+/** Each filter has a statement of its own, so a rare kind is found without paging through the rest. */
+export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerEntry>>> {
   wallet: Wallet | null;
-  statement: Statement | null;
+  statement?: Listing<LedgerEntry>;
+  holds?: Listing<Hold>;
+  /** Cheapest first. */
+  giftCatalog: Gift[] | null;
   payment: Payment | null;
 }
 export type WalletStore = StoreApi<WalletState>;
 
 export function createWalletStore(): WalletStore {
-  return createStore<WalletState>(() => ({ wallet: null, statement: null, payment: null }));
+  return createStore<WalletState>(() => ({ wallet: null, giftCatalog: null, payment: null }));
 }

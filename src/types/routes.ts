@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
 import type { Instant } from '@domain/time';
+import type { Hold } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 
 export interface SentCode {
@@ -29,6 +30,7 @@ export type Routes = {
 
   AddAddress: { kind: AddressKind };
   EditProfile: undefined;
+  ForgotPin: undefined;
   Look: undefined;
   NewPin: undefined;
   SettingsMenu: undefined;
@@ -40,7 +42,16 @@ export type Routes = {
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry };
+  Scan: undefined;
   SendMoney: { payeeId: string };
+  TopUp: undefined;
+  Withdraw: undefined;
+  Withdrawal: { hold: Hold };
+
+  AgentConsole: undefined;
+  ServeMember: undefined;
+
+  Activity: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

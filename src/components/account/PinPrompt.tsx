@@ -4,7 +4,9 @@ import type { Result } from '@domain/result';
 import { useAccountActions, useMe } from '@/hooks/account/useMe';
 import { usePinLock } from '@/hooks/account/usePinLock';
 import { useLocale } from '@/i18n/locale';
+import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { MyPinReset } from './MyPinReset';
 import { NewPinEntry } from './NewPinEntry';
 import { PinLockNotice } from './PinLockNotice';
 import { SecretEntry } from './SecretEntry';
@@ -21,12 +23,14 @@ export function PinPrompt({ help, onPin, onDone }: Props): ReactNode {
   const { isLocked } = usePinLock();
   // Fixed on opening, or creating the PIN would swap the prompt in the middle of the action.
   const [hadPin] = useState(useMe().account?.hasPin);
+  const [isForgotten, setForgotten] = useState(false);
 
   async function createThenAct(pin: string): Promise<Result> {
     const created = await createPin({ pin });
     return created.ok || created.reason === 'pin-already-set' ? onPin(pin) : created;
   }
 
+  if (isForgotten) return <MyPinReset onLeave={() => setForgotten(false)} />;
   if (isLocked) return <PinLockNotice />;
   if (!hadPin) return <NewPinEntry onChosen={createThenAct} onDone={onDone} />;
   return (
@@ -39,6 +43,7 @@ export function PinPrompt({ help, onPin, onDone }: Props): ReactNode {
         onSubmit={onPin}
         onDone={onDone}
       />
+      <Button look="link" label={t('pinReset.forgot')} onPress={() => setForgotten(true)} />
     </>
   );
 }

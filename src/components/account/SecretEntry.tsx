@@ -26,7 +26,7 @@ export function SecretEntry({ kind, label, submitLabel, onSubmit, onDone }: Prop
   function onRefusal({ reason }: Refusal): void {
     vibrate('error');
     // After a network failure the digits stay, ready for "Try again".
-    if (/^(code|pin)-/.test(reason)) setDigits('');
+    if (/\b(code|pin)-/.test(reason)) setDigits('');
   }
 
   const submit = useAction(

@@ -7,9 +7,9 @@ import { Pill } from './Pill';
 interface Props<Option> {
   label: string;
   options: readonly Option[];
-  chosen: Option;
+  chosen: Option | null;
   nameOf(option: Option): string;
-  onChoose(option: Option): void;
+  onChoose(option: NoInfer<Option>): void;
   style?: ViewProps['style'];
 }
 

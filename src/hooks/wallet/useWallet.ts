@@ -1,18 +1,23 @@
-// The balance, the transactions and the payment in hand.
+// The balance, the payment in hand, and what can be done with them.
 import { useStore } from 'zustand';
-import type { Wallet } from '@domain/wallet/wallet';
+import { afterReleasing, type Wallet } from '@domain/wallet/wallet';
 import { useMember } from '@/context/services';
-import type { Payment, Statement } from '@/stores/walletStore';
+import type { WalletService } from '@/services/wallet/walletService';
+import type { Payment } from '@/stores/walletStore';
 import { usePinLock } from '../account/usePinLock';
 import { useIsOffline } from '../useIsOffline';
+import { useHolds } from './useHolds';
 
 export function useWallet(): Wallet | null {
-  return useStore(useMember().wallet.store, (state) => state.wallet);
+  const wallet = useStore(useMember().wallet.store, (state) => state.wallet);
+  const { lapsed } = useHolds();
+  const released = wallet && afterReleasing(wallet, lapsed);
+  // Holds from the cache can be older than the wallet, which has then released them already.
+  return released && released.heldIqd >= 0 ? released : wallet;
 }
 
-export function useStatement(): { statement: Statement | null; loadOlder(): void } {
-  const { store, statement } = useMember().wallet;
-  return { statement: useStore(store, (state) => state.statement), loadOlder: statement.loadOlder };
+export function useWalletActions(): Pick<WalletService, 'cancelWithdrawal' | 'findMember' | 'transfer' | 'withdraw'> {
+  return useMember().wallet;
 }
 
 export function usePayment(): { payment: Payment | null; acknowledge(): void } {
@@ -24,4 +29,10 @@ export function usePayment(): { payment: Payment | null; acknowledge(): void } {
 export function useCanMoveMoney(): boolean {
   const { isLocked } = usePinLock();
   return !useIsOffline() && !isLocked;
+}
+
+/** Nor does a payment start before the last one's outcome has been seen. */
+export function useCanStartPayment(): boolean {
+  const { payment } = usePayment();
+  return useCanMoveMoney() && payment === null;
 }

@@ -16,6 +16,7 @@ export const common: Translation<typeof source> = {
   tryAgain: 'حاول مرة أخرى',
   openSettings: 'افتح الإعدادات',
   offline: 'غير متصل',
+  showsWhenOnline: 'سيظهر هذا عند عودة الاتصال.',
   discardTitle: 'هل تريد تجاهل ما كتبته؟',
   discardHelp: 'لم يُحفظ بعد.',
   discard: 'تجاهل',

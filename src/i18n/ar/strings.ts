@@ -2,9 +2,12 @@
 import type { en } from '../en/strings';
 import type { Translation } from '../translation';
 import { account } from './account';
+import { activity } from './activity';
+import { agents } from './agents';
 import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
+import { gifts } from './gifts';
 import { groups } from './groups';
 import { media } from './media';
 import { messages } from './messages';
@@ -12,15 +15,20 @@ import { moderation } from './moderation';
 import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
+import { pinReset } from './pinReset';
 import { reels } from './reels';
 import { statuses } from './statuses';
 import { wallet } from './wallet';
+import { withdrawals } from './withdrawals';
 
 export const ar: Translation<typeof en> = {
   account,
+  activity,
+  agents,
   calendar,
   chats,
   common,
+  gifts,
   groups,
   media,
   messages,
@@ -28,9 +36,11 @@ export const ar: Translation<typeof en> = {
   notices,
   notifications,
   people,
+  pinReset,
   reels,
   statuses,
   wallet,
+  withdrawals,
   refusals: {
     ...account.refusals,
     ...chats.refusals,

@@ -16,6 +16,7 @@ export const common: Translation<typeof source> = {
   tryAgain: 'دووبارە هەوڵ بدەوە',
   openSettings: 'ڕێکخستنەکان بکەوە',
   offline: 'ئۆفلاین',
+  showsWhenOnline: 'کە هێڵ گەڕایەوە ئەمە دەردەکەوێت.',
   discardTitle: 'واز لەوە دەهێنیت کە نووسیوتە؟',
   discardHelp: 'هێشتا پاشەکەوت نەکراوە.',
   discard: 'وازهێنان',

@@ -13,6 +13,7 @@ export const common = {
   tryAgain: 'Try again',
   openSettings: 'Open Settings',
   offline: 'offline',
+  showsWhenOnline: 'This will show when you are back online.',
   discardTitle: 'Discard what you typed?',
   discardHelp: 'It has not been saved.',
   discard: 'Discard',

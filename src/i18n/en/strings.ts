@@ -1,8 +1,11 @@
 // All the English strings.
 import { account } from './account';
+import { activity } from './activity';
+import { agents } from './agents';
 import { calendar } from './calendar';
 import { chats } from './chats';
 import { common } from './common';
+import { gifts } from './gifts';
 import { groups } from './groups';
 import { media } from './media';
 import { messages } from './messages';
@@ -10,15 +13,20 @@ import { moderation } from './moderation';
 import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
+import { pinReset } from './pinReset';
 import { reels } from './reels';
 import { statuses } from './statuses';
 import { wallet } from './wallet';
+import { withdrawals } from './withdrawals';
 
 export const en = {
   account,
+  activity,
+  agents,
   calendar,
   chats,
   common,
+  gifts,
   groups,
   media,
   messages,
@@ -26,9 +34,11 @@ export const en = {
   notices,
   notifications,
   people,
+  pinReset,
   reels,
   statuses,
   wallet,
+  withdrawals,
   refusals: {
     ...account.refusals,
     ...chats.refusals,

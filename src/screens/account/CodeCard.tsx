@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import type { ActionInput } from '@domain/api';
 import type { Result } from '@domain/result';
+import { PinResetSteps } from '@/components/account/PinResetSteps';
 import { SecretEntry } from '@/components/account/SecretEntry';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,6 +26,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
   const { requestCode } = useSignIn();
   const [resendAt, setResendAt] = useState(sent.resendAt);
   const [rightCode, setRightCode] = useState<string | null>(null);
+  const [isPinForgotten, setPinForgotten] = useState(false);
   const waitMs = useCountdownMs(resendAt);
   const resend = useAction(() => requestCode(address), {
     success(again) {
@@ -57,6 +59,13 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
     </>
   );
 
+  if (isPinForgotten) {
+    return (
+      <Card title={t('pinReset.title')}>
+        <PinResetSteps addresses={[address]} onLeave={() => setPinForgotten(false)} />
+      </Card>
+    );
+  }
   return rightCode === null ? (
     <Card
       key={resendAt}
@@ -81,6 +90,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
         onSubmit={(pin) => onProof({ address, code: rightCode, pin })}
         onDone={onDone}
       />
+      <Button look="link" label={t('pinReset.forgot')} onPress={() => setPinForgotten(true)} />
       {resending}
     </Card>
   );

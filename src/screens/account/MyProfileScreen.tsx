@@ -1,6 +1,8 @@
 // The Profile tab: how the member appears to others, and the way to their settings.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ActivityButton } from '@/components/ActivityButton';
+import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { Portrait } from '@/components/people/Portrait';
 import { TabPage } from '@/components/TabPage';
 import { Card } from '@/components/ui/Card';
@@ -15,11 +17,12 @@ export function MyProfileScreen(): ReactNode {
   const { t } = useLocale();
   const { userId, profile } = useMe();
   return (
-    <TabPage title={t('account.tab')}>
+    <TabPage title={t('account.tab')} buttons={<ActivityButton />}>
       <Scroller layout="rows">
         <Card>
           {profile ? <Portrait person={{ id: userId, ...profile }} size={110} /> : <Spinner />}
         </Card>
+        <AgentConsoleRow />
         <SettingRow
           icon="create-outline"
           label={t('account.editProfile')}

@@ -37,6 +37,13 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           label={t(account?.hasPin ? 'account.changePin' : 'account.createPin')}
           onPress={() => navigation.navigate('NewPin')}
         />
+        {account?.hasPin && (
+          <SettingRow
+            icon="key-outline"
+            label={t('pinReset.forgot')}
+            onPress={() => navigation.navigate('ForgotPin')}
+          />
+        )}
 
         <SectionLabel>{t('account.appSection')}</SectionLabel>
         <SettingRow

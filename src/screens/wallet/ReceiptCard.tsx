@@ -1,58 +1,53 @@
-// The proof of one transaction.
+// The proof of one transaction, and a way to share it.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shortReference, type LedgerEntry } from '@domain/wallet/ledger';
+import { succeed } from '@domain/result';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
+import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Text } from '@/components/ui/Text';
+import { Detail } from '@/components/wallet/Detail';
 import { SPACE } from '@/config/metrics';
+import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
-import { handleOf, leftToRight } from '@/i18n/bidi';
+import { useAction } from '@/hooks/useAction';
+import { useDevice } from '@/hooks/useDevice';
+import { receiptDetails, receiptText } from '@/i18n/describeReceipt';
 import { useLocale } from '@/i18n/locale';
 
-function Detail({ label, lines }: { label: string; lines: string[] }): ReactNode {
-  return (
-    <View style={styles.detail}>
-      <Text tone="secondary">{label}</Text>
-      <View style={styles.value}>
-        {lines.map((line, position) => (
-          <Text
-            key={position}
-            variant={position === 0 ? 'title' : 'subtitle'}
-            align="end"
-            selectable
-          >
-            {line}
-          </Text>
-        ))}
-      </View>
-    </View>
-  );
+interface Props {
+  entry: LedgerEntry;
+  /** Leaves out the tick and the amount, where something above has said them. */
+  isBrief?: boolean;
 }
 
-export function ReceiptCard({ entry }: { entry: LedgerEntry }): ReactNode {
-  const { t, format } = useLocale();
+export function ReceiptCard({ entry, isBrief }: Props): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { shareText } = useDevice();
+  const { profile: owner } = useMe();
   const counterparty = usePerson(entry.counterpartyId);
+  const sharing = useAction(() => shareText(receiptText(entry, { counterparty, owner }, locale)).then(succeed));
   return (
     <Card>
-      <View style={styles.head}>
-        <Disc icon="checkmark" size={84} isBlue />
-        <Text variant="barTitle" align="center" role="heading" style={styles.kind}>
-          {t(`wallet.entries.${entry.type}`)}
-        </Text>
-        <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
-          {format.signedDinars(entry.amountIqd)}
-        </Text>
-      </View>
-      {counterparty && (
-        <Detail
-          label={t(entry.amountIqd < 0 ? 'wallet.to' : 'wallet.from')}
-          lines={[counterparty.displayName, handleOf(counterparty.username)]}
-        />
+      {!isBrief && (
+        <View style={styles.head}>
+          <Disc icon="checkmark" size={84} isBlue />
+          <Text variant="barTitle" align="center" role="heading" style={styles.kind}>
+            {t(`wallet.entries.${entry.type}`)}
+          </Text>
+          <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
+            {format.signedDinars(entry.amountIqd)}
+          </Text>
+        </View>
       )}
-      {entry.note !== '' && <Detail label={t('wallet.note')} lines={[entry.note]} />}
-      <Detail label={t('wallet.time')} lines={[format.dateAndTime(entry.createdAt)]} />
-      <Detail label={t('wallet.reference')} lines={[leftToRight(shortReference(entry.refId))]} />
+      {receiptDetails(entry, { counterparty }, locale).map((detail) => (
+        <Detail key={detail.label} {...detail} />
+      ))}
+      <ErrorLine>{sharing.error}</ErrorLine>
+      <Button look="secondary" label={t('wallet.shareReceipt')} onPress={sharing.run} />
     </Card>
   );
 }
@@ -60,6 +55,4 @@ export function ReceiptCard({ entry }: { entry: LedgerEntry }): ReactNode {
 const styles = StyleSheet.create({
   head: { alignItems: 'center' },
   kind: { marginTop: SPACE.listGutter },
-  detail: { flexDirection: 'row', gap: SPACE.listGutter },
-  value: { flex: 1 },
 });

@@ -4,10 +4,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Disc } from '@/components/ui/Disc';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SPACE } from '@/config/metrics';
 import { useCanMoveMoney, usePayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
+import type { IconName } from '@/types/icon';
+
+function Action({ icon, label, ...press }: { icon: IconName; label: string } & TouchableProps): ReactNode {
+  return (
+    <Touchable {...press} style={styles.action}>
+      <Disc icon={icon} size={64} isBlue />
+      <Text variant="label" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function WalletActions(): ReactNode {
   const navigation = useNavigation();
@@ -23,17 +35,14 @@ export function WalletActions(): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Touchable disabled={!canMoveMoney} onPress={send} style={styles.action}>
-        <Disc icon="paper-plane" size={64} isBlue />
-        <Text variant="label" align="center">
-          {t('wallet.send')}
-        </Text>
-      </Touchable>
+      <Action icon="paper-plane" label={t('wallet.send')} disabled={!canMoveMoney} onPress={send} />
+      <Action icon="add" label={t('wallet.topUp')} onPress={() => navigation.navigate('TopUp')} />
+      <Action icon="cash" label={t('wallet.withdraw')} disabled={!canMoveMoney} onPress={() => navigation.navigate(payment ? 'Payment' : 'Withdraw')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  action: { alignItems: 'center', gap: SPACE.tight },
+  action: { flexShrink: 1, alignItems: 'center', gap: SPACE.tight },
 });

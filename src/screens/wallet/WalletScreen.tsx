@@ -1,75 +1,94 @@
-// The Wallet tab: the balance, its actions, and the transactions by day.
+// The Wallet tab: the balance, its actions, pending withdrawals, and the transactions by day.
+import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ENTRY_FILTERS, type LedgerEntry } from '@domain/wallet/ledger';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
+import { ActivityButton } from '@/components/ActivityButton';
+import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { TabPage } from '@/components/TabPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { IconButton } from '@/components/ui/IconButton';
+import { MoreRows } from '@/components/ui/MoreRows';
+import { PillChoice } from '@/components/ui/PillChoice';
+import { WaitingRows } from '@/components/WaitingRows';
+import { EntryRow } from '@/components/wallet/EntryRow';
+import { PaymentNotice } from '@/components/wallet/PaymentNotice';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
-import { useStatement } from '@/hooks/wallet/useWallet';
+import { useHolds } from '@/hooks/wallet/useHolds';
+import { useStatement } from '@/hooks/wallet/useStatement';
 import { useLocale } from '@/i18n/locale';
 import { BalanceCard } from './BalanceCard';
-import { EntryRow } from './EntryRow';
-import { PaymentNotice } from './PaymentNotice';
+import { HoldRow } from './HoldRow';
 import { WalletActions } from './WalletActions';
 
-function Overview(): ReactNode {
+const FILTERS = ['all', ...ENTRY_FILTERS] as const;
+type Filter = (typeof FILTERS)[number];
+
+function Overview({ filter, onFilter }: { filter: Filter; onFilter(filter: Filter): void }): ReactNode {
+  const { t } = useLocale();
+  const pending = useHolds().holds.filter(({ state }) => state === 'pending');
   return (
     <View style={styles.overview}>
+      <AgentConsoleRow />
       <BalanceCard />
       <PinLockNotice />
       <PaymentNotice />
       <WalletActions />
+      {pending.map((hold) => (
+        <HoldRow key={hold.id} hold={hold} />
+      ))}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filterStrip}>
+        <PillChoice label={t('wallet.filter')} options={FILTERS} chosen={filter} nameOf={(option) => t(`wallet.filters.${option}`)} onChoose={onFilter} style={styles.filters} />
+      </ScrollView>
     </View>
   );
 }
 
 export function WalletScreen(): ReactNode {
+  const navigation = useNavigation();
   const { t, format } = useLocale();
   const today = useToday();
-  const { statement, loadOlder } = useStatement();
+  const [filter, setFilter] = useState<Filter>('all');
+  const { statement, loadOlder } = useStatement(filter);
+  const entries = statement?.entries ?? [];
 
   function dayLabelOf({ createdAt }: LedgerEntry, position: number): string | undefined {
-    const above = statement?.entries[position - 1];
-    return above && isSameDay(above.createdAt, createdAt)
-      ? undefined
-      : format.day(createdAt, today);
+    const above = entries[position - 1];
+    return above && isSameDay(above.createdAt, createdAt) ? undefined : format.day(createdAt, today);
   }
 
-  const noEntries = statement ? (
-    <EmptyState
-      icon="receipt-outline"
-      title={t('wallet.emptyTitle')}
-      help={t('wallet.emptyHelp')}
-    />
-  ) : (
-    <SkeletonRows count={3} />
+  const buttons = (
+    <>
+      <IconButton look="glass" icon="qr-code-outline" label={t('wallet.payByQr')} onPress={() => navigation.navigate('Scan')} />
+      <ActivityButton />
+    </>
+  );
+  const noEntries = (
+    <EmptyState icon="receipt-outline" title={t('wallet.emptyTitle')} help={t(filter === 'all' ? 'wallet.emptyHelp' : 'wallet.emptyFilterHelp')} />
   );
 
   return (
-    <TabPage title={t('wallet.tab')}>
+    <TabPage title={t('wallet.tab')} buttons={buttons}>
       <CardList
-        data={statement?.entries ?? []}
+        data={entries}
         keyExtractor={({ refId }) => refId}
-        renderItem={({ item, index }) => (
-          <EntryRow entry={item} dayLabel={dayLabelOf(item, index)} />
-        )}
+        renderItem={({ item, index }) => <EntryRow entry={item} dayLabel={dayLabelOf(item, index)} />}
         onEndReached={loadOlder}
-        ListHeaderComponent={Overview}
-        ListEmptyComponent={noEntries}
-        ListFooterComponent={
-          statement?.hasOlder ? <SkeletonRows count={1} style={styles.more} /> : null
-        }
+        ListHeaderComponent={<Overview filter={filter} onFilter={setFilter} />}
+        ListEmptyComponent={statement?.hasOlder === false ? noEntries : WaitingRows}
+        ListFooterComponent={statement?.hasOlder && entries.length > 0 ? MoreRows : null}
       />
     </TabPage>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACE.listGutter, paddingBottom: SPACE.snug },
-  more: { paddingTop: SPACE.betweenRows },
+  overview: { gap: SPACE.listGutter },
+  // The strip runs to the screen's edges, and is padded so that it does not clip the glow.
+  filterStrip: { marginHorizontal: -SPACE.listGutter, marginVertical: -SPACE.betweenRows },
+  filters: { flexWrap: 'nowrap', paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.betweenRows },
 });

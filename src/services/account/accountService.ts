@@ -13,6 +13,7 @@ import type { PinLock } from './pinLock';
 export interface AccountService extends AreaService {
   store: StoreApi<AccountState>;
   addAddress: Action<'account.addAddress'>;
+  cancelPinReset: Action<'account.cancelPinReset'>;
   changePin: Action<'account.changePin'>;
   checkUsername: Action<'account.checkUsername'>;
   createPin: Action<'account.createPin'>;
@@ -45,6 +46,7 @@ export function createAccountService(
       });
     },
     addAddress: (input) => call('account.addAddress', input),
+    cancelPinReset: (input) => call('account.cancelPinReset', input),
     changePin: (input) => call('account.changePin', input),
     checkUsername: (input) => call('account.checkUsername', input),
     createPin: (input) => call('account.createPin', input),

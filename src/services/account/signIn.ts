@@ -11,6 +11,8 @@ import type { PreferencesService } from './preferences';
 export interface SignIn {
   requestCode(address: Address): Promise<Result<{ resendAt: Instant }>>;
   verifyCode(proof: ActionInput<'verifyCode'>): Promise<Result>;
+  /** Gives the end of the wait, or null once the PIN is new. */
+  resetPin(proof: ActionInput<'account.resetPin'>): Promise<Result<{ readyAt: Instant } | null>>;
 }
 
 export function createSignIn(
@@ -41,6 +43,15 @@ export function createSignIn(
         return refuse('unreachable');
       }
       unused = null;
+      return DONE;
+    },
+    async resetPin(input) {
+      const reset = await call('account.resetPin', input);
+      if (!reset.ok) return reset;
+      if ('readyAt' in reset.value) return succeed(reset.value);
+      const { token } = reset.value;
+      // The PIN is new even if this fails, and an ordinary sign-in will take it.
+      if (token) await signInWithCustomToken(getBackend().auth, token).catch(() => null);
       return DONE;
     },
   };

@@ -70,6 +70,7 @@ export function createDatabase(
   getBackend: () => Backend,
   scope: Scope,
   reportError: (error: unknown) => void,
+  hasSessionEnded: () => Promise<boolean>,
 ): Database {
   // Opened at first use, so that the chats list is drawn before the SDK loads.
   const getFirestore = once(() => {
@@ -78,11 +79,17 @@ export function createDatabase(
     return firestore;
   });
 
-  function keepAttached(attach: (onError: (error: unknown) => void) => () => void): () => void {
-    let hasReported = false;
+  function keepAttached(
+    attach: (onError: (error: FirestoreError) => void) => () => void,
+  ): () => void {
+    const reportOnce = once(reportError);
+    async function report(error: FirestoreError): Promise<void> {
+      if (error.code === 'permission-denied' && (await hasSessionEnded())) return;
+      if (!scope.isClosed()) reportOnce(error);
+    }
+
     let stop = attach(function reattach(error) {
-      if (!hasReported && !scope.isClosed()) reportError(error);
-      hasReported = true;
+      scope.run(report(error));
       stop = scope.after(REATTACH_AFTER_MS, () => (stop = attach(reattach)));
     });
     return scope.onClose(() => stop());

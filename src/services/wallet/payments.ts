@@ -1,17 +1,22 @@
 // Sends a payment once and always learns what became of it. Money is never queued or resent.
-import { DONE, refuse, type Result } from '@domain/result';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import { DONE, refuse, type Refusal, type Result } from '@domain/result';
+import type { Receipt } from '@domain/wallet/operation';
 import { paymentIntentSchema, type PaymentIntent, type WalletStore } from '@/stores/walletStore';
 import { insist } from '../core/insist';
 import type { AreaService, MemberContext } from '../core/memberContext';
 
-type Submit = (idempotencyKey: string) => Promise<Result<LedgerEntry>>;
+type Submit = (idempotencyKey: string) => Promise<Result<Receipt>>;
 
 export interface Payments extends AreaService {
   /** A refusal means that nothing moved. Otherwise the store's `payment` tells the rest. */
   pay(details: Omit<PaymentIntent, 'idempotencyKey'>, submit: Submit): Promise<Result>;
   /** Forgets a payment whose outcome the member has seen. One in doubt stays. */
   acknowledge(): void;
+}
+
+// With cash on the counter, a line of small print under the PIN is too easy to miss.
+function needsWholeScreen({ kind }: PaymentIntent, { reason }: Refusal): boolean {
+  return (kind === 'topUp' || kind === 'cashOut') && !reason.startsWith('pin-');
 }
 
 export function createPayments(context: MemberContext, store: WalletStore): Payments {
@@ -34,12 +39,13 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
     if (!saved.ok) return saved;
 
     const answer = await submit(intent.idempotencyKey);
-    if (!answer.ok && answer.reason !== 'unreachable') {
+    const isInDoubt = !answer.ok && answer.reason === 'unreachable';
+    if (!answer.ok && !isInDoubt && !needsWholeScreen(intent, answer)) {
       await shelf.remove(intent.idempotencyKey);
       return answer;
     }
-    store.setState({ payment: { intent, outcome: answer.ok ? answer : null } });
-    if (!answer.ok) scope.run(settle(intent));
+    store.setState({ payment: { intent, outcome: isInDoubt ? null : answer } });
+    if (isInDoubt) scope.run(settle(intent));
     return DONE;
   }
 

@@ -3,26 +3,28 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@domain/wallet/ledger';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { PersonName } from '@/components/people/PersonName';
-import { RowCard } from '@/components/ui/RowCard';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { usePerson } from '@/hooks/people/usePerson';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
+import { PersonAvatar } from '../people/PersonAvatar';
+import { PersonName } from '../people/PersonName';
+import { Disc } from '../ui/Disc';
+import { RowCard } from '../ui/RowCard';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Text } from '../ui/Text';
 
 interface Props {
   entry: LedgerEntry;
   /** Given to the first entry of each day. */
-  dayLabel: string | undefined;
+  dayLabel?: string;
 }
 
 export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): ReactNode {
+  const { counterpartyId } = entry;
   const navigation = useNavigation();
   const { t, format } = useLocale();
-  const counterparty = usePerson(entry.counterpartyId);
+  const counterparty = usePerson(counterpartyId);
 
   return (
     <View style={styles.group}>
@@ -31,7 +33,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
         testID="transaction"
         onPress={() => navigation.navigate('Receipt', { entry })}
         leading={
-          <PersonAvatar userId={entry.counterpartyId ?? ''} profile={counterparty} size={44} />
+          counterpartyId ? <PersonAvatar userId={counterpartyId} profile={counterparty} size={44} /> : <Disc icon="business" size={44} isBlue />
         }
         trailing={
           <View>
@@ -44,7 +46,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
           </View>
         }
       >
-        <PersonName person={counterparty} />
+        {counterpartyId ? <PersonName person={counterparty} /> : <Text variant="title">{t('common.appName')}</Text>}
         <Text variant="subtitle" tone="secondary" numberOfLines={1}>
           {t(`wallet.entries.${entry.type}`)}
           {entry.note ? ` · ${isolate(entry.note)}` : null}

@@ -1,10 +1,10 @@
 // Points to a payment that is being checked, or whose outcome has not been seen.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
-import { Pill } from '@/components/ui/Pill';
 import { usePayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
 
 const LOOKS = {
   checking: { icon: 'hourglass-outline', tone: 'warning' },
@@ -12,16 +12,23 @@ const LOOKS = {
   notSent: { icon: 'close-circle-outline', tone: 'danger' },
 } as const;
 
-export function PaymentNotice(): ReactNode {
+/** `onLeave` closes the sheet that the notice stands in. */
+export function PaymentNotice({ onLeave }: { onLeave?(): void }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { payment } = usePayment();
   if (!payment) return null;
   const settledAs = payment.outcome?.ok ? 'wentThrough' : 'notSent';
   const state = payment.outcome ? settledAs : 'checking';
+
+  function view(): void {
+    onLeave?.();
+    navigation.navigate('Payment');
+  }
+
   return (
     <Notice {...LOOKS[state]} text={t(`wallet.${state}`)}>
-      <Pill isBlue label={t('wallet.view')} onPress={() => navigation.navigate('Payment')} />
+      <Pill isBlue label={t('wallet.view')} onPress={view} />
     </Notice>
   );
 }

@@ -1,0 +1,56 @@
+// Shows who and how much, then takes the PIN and pays.
+import { useState, type ReactNode } from 'react';
+import type { Person } from '@domain/account/profile';
+import type { Result } from '@domain/result';
+import { useLocale } from '@/i18n/locale';
+import { PinPrompt } from '../account/PinPrompt';
+import { PersonRow } from '../people/PersonRow';
+import { Portrait } from '../people/Portrait';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface Props {
+  kind: 'transfer' | 'topUp' | 'cashOut';
+  person: Person;
+  amountIqd: number;
+  note?: string;
+  onPin(pin: string): Promise<Result>;
+  onSent(): void;
+  onClose(): void;
+}
+
+export function ConfirmPaymentSheet(props: Props): ReactNode {
+  const { kind, person, amountIqd, note, onPin, onSent, onClose } = props;
+  const { t, format } = useLocale();
+  const [isConfirmed, setConfirmed] = useState(false);
+  const amount = format.dinars(amountIqd);
+
+  function finish(): void {
+    onClose();
+    onSent();
+  }
+
+  return (
+    <Sheet title={t(`wallet.confirm.${kind}.${isConfirmed ? 'act' : 'check'}`)} layout="form" onClose={onClose}>
+      {isConfirmed ? (
+        <>
+          <PersonRow person={person} trailing={<Text variant="barTitle">{amount}</Text>} />
+          <PinPrompt onPin={onPin} onDone={finish} />
+        </>
+      ) : (
+        <>
+          <Portrait person={person} size={84} />
+          <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
+            {amount}
+          </Text>
+          {note ? <Text align="center">{note}</Text> : null}
+          <Text variant="subtitle" tone="secondary" align="center">
+            {t(`wallet.confirm.${kind}.help`)}
+          </Text>
+          <Button label={t('account.confirm')} onPress={() => setConfirmed(true)} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+// A label with its value opposite, as on a receipt.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/config/metrics';
+import type { ReceiptDetail } from '@/i18n/describeReceipt';
+import { Text } from '../ui/Text';
+
+export function Detail({ label, lines }: ReceiptDetail): ReactNode {
+  return (
+    <View testID="detail" style={styles.detail}>
+      <Text tone="secondary">{label}</Text>
+      <View style={styles.value}>
+        {lines.map((line, position) => (
+          <Text key={position} variant={position === 0 ? 'title' : 'subtitle'} align="end" selectable>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { flexDirection: 'row', gap: SPACE.listGutter },
+  value: { flex: 1 },
+});

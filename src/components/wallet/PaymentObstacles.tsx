@@ -1,0 +1,18 @@
+// Whatever keeps a payment from starting just now.
+import type { ReactNode } from 'react';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useLocale } from '@/i18n/locale';
+import { PinLockNotice } from '../account/PinLockNotice';
+import { Notice } from '../ui/Notice';
+import { PaymentNotice } from './PaymentNotice';
+
+export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <>
+      {useIsOffline() && <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />}
+      <PinLockNotice />
+      <PaymentNotice onLeave={onLeave} />
+    </>
+  );
+}

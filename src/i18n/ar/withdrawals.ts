@@ -1,0 +1,28 @@
+// Withdrawal requests, in Arabic.
+import type { withdrawals as source } from '../en/withdrawals';
+import type { Translation } from '../translation';
+
+export const withdrawals: Translation<typeof source> = {
+  help: 'احصل على رمز، واستلم النقد من أي وكيل خلال ٢٤ ساعة.',
+  requests: 'طلباتك',
+  requested: 'وقت الطلب',
+  madeAt: 'طلب سحب، {{time}}',
+  codeFor: 'رمزك لسحب {{amount}}',
+  validUntil: 'صالح حتى {{time}}',
+  cancel: 'إلغاء طلب السحب',
+  cancelTitle: 'هل تريد إلغاء طلب السحب؟',
+  cancelHelp: 'سيتوقف الرمز عن العمل، ويعود المبلغ متاحاً لك.',
+  release: 'فكّ حجز المبلغ',
+  states: {
+    pending: 'قيد الانتظار',
+    completed: 'مكتمل',
+    expired: 'منتهي الصلاحية',
+    cancelled: 'ملغى',
+  },
+  explained: {
+    pending: 'اعرض الرمزين على الوكيل في مكتبه فقط. لا تعطهما لأحد عبر الهاتف أو المحادثة.',
+    completed: 'أكمل الوكيل الطلب ليسلّمك هذا المبلغ نقداً.',
+    expired: 'لم يُستلم خلال ٢٤ ساعة، وبقي المبلغ في محفظتك.',
+    cancelled: 'لم يعد الرمز يعمل، وبقي المبلغ في محفظتك.',
+  },
+};

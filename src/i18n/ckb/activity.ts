@@ -1,0 +1,26 @@
+// The Activity list, in Sorani.
+import type { activity as source } from '../en/activity';
+import type { Translation } from '../translation';
+
+export const activity: Translation<typeof source> = {
+  title: 'چالاکی',
+  unseen: 'نوێ',
+  emptyTitle: 'هێشتا هیچ نییە',
+  emptyHelp: 'ئەو پارە و دیارییانەی پێت دەگەن لێرە دەردەکەون.',
+  transferIn: {
+    title: 'پارەت پێ گەیشت',
+    body: '{{amount}} لە {{name}}',
+  },
+  giftIn: {
+    title: 'دیاریت پێ گەیشت',
+    body: 'دیارییەک بە بڕی {{amount}} لە {{name}}',
+  },
+  topup: {
+    title: 'جزدانەکەت پڕ کرایەوە',
+    body: '{{amount}} زیاد کرا لەلایەن {{name}}',
+  },
+  withdrawal: {
+    title: 'ڕاکێشان تەواو بوو',
+    body: '{{amount}} بە کاش لە {{name}}',
+  },
+};

@@ -1,0 +1,29 @@
+// Withdrawal requests, in Sorani.
+import type { withdrawals as source } from '../en/withdrawals';
+import type { Translation } from '../translation';
+
+export const withdrawals: Translation<typeof source> = {
+  help: 'کۆدێک وەربگرە و لە ماوەی ٢٤ کاتژمێردا کاشەکە لە هەر بریکارێک وەربگرە.',
+  requests: 'داواکارییەکانت',
+  requested: 'کاتی داواکاری',
+  madeAt: 'ڕاکێشان، {{time}}',
+  codeFor: 'کۆدەکەت بۆ {{amount}}',
+  validUntil: 'کار دەکات تا {{time}}',
+  cancel: 'هەڵوەشاندنەوەی ڕاکێشان',
+  cancelTitle: 'ڕاکێشانەکە هەڵبوەشێتەوە؟',
+  cancelHelp: 'کۆدەکە لە کار دەکەوێت و دەتوانیت پارەکە خەرج بکەیتەوە.',
+  release: 'ئازادکردنی پارەکە',
+  states: {
+    pending: 'چاوەڕوان',
+    completed: 'تەواو بوو',
+    expired: 'بەسەرچوو',
+    cancelled: 'هەڵوەشایەوە',
+  },
+  explained: {
+    pending:
+      'هەردوو کۆدەکە تەنها لە نووسینگەی بریکار پیشان بدە. بە تەلەفۆن یان لە چاتدا بە کەسیان مەدە.',
+    completed: 'بریکار تەواوی کرد بۆ ئەوەی ئەم بڕەت بە کاش بداتێ.',
+    expired: 'لە ماوەی ٢٤ کاتژمێردا وەرنەگیرا. پارەکە لە جزدانەکەتدا مایەوە.',
+    cancelled: 'کۆدەکە چیتر کار ناکات. پارەکە لە جزدانەکەتدا مایەوە.',
+  },
+};

@@ -1,0 +1,35 @@
+// What a receipt says, on the screen and when it is shared.
+import type { Profile } from '@domain/account/profile';
+import { shortReference, type LedgerEntry } from '@domain/wallet/ledger';
+import { handleOf, isolate, leftToRight } from './bidi';
+import type { Locale } from './locale';
+
+export interface ReceiptDetail {
+  label: string;
+  lines: string[];
+}
+
+interface Parties {
+  counterparty: Profile | undefined;
+  /** Named only on a receipt that others will read. */
+  owner?: Profile | null;
+}
+
+export function receiptDetails(entry: LedgerEntry, { counterparty, owner }: Parties, { t, format }: Locale): ReceiptDetail[] {
+  const [payer, payee] = entry.amountIqd < 0 ? [owner, counterparty] : [counterparty, owner];
+  const linesOf = (party?: Profile | null): string[] => (party ? [party.displayName, handleOf(party.username)] : []);
+  return [
+    { label: t('wallet.from'), lines: linesOf(payer) },
+    { label: t('wallet.to'), lines: linesOf(payee) },
+    { label: t('wallet.note'), lines: entry.note ? [entry.note] : [] },
+    { label: t('wallet.time'), lines: [format.dateAndTime(entry.createdAt)] },
+    { label: t('wallet.reference'), lines: [leftToRight(shortReference(entry.refId))] },
+  ].filter(({ lines }) => lines.length > 0);
+}
+
+export function receiptText(entry: LedgerEntry, parties: Parties, locale: Locale): string {
+  return [
+    locale.t('wallet.sharedReceipt', { amount: locale.format.dinars(Math.abs(entry.amountIqd)) }),
+    ...receiptDetails(entry, parties, locale).map(({ label, lines }) => `${label}: ${lines.map(isolate).join(' ')}`),
+  ].join('\n');
+}

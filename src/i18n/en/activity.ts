@@ -1,0 +1,23 @@
+// The Activity list, in English.
+export const activity = {
+  title: 'Activity',
+  unseen: 'New',
+  emptyTitle: 'Nothing yet',
+  emptyHelp: 'Money and gifts that reach you show here.',
+  transferIn: {
+    title: 'Money received',
+    body: '{{amount}} from {{name}}',
+  },
+  giftIn: {
+    title: 'Gift received',
+    body: 'A gift of {{amount}} from {{name}}',
+  },
+  topup: {
+    title: 'Wallet topped up',
+    body: '{{amount}} added by {{name}}',
+  },
+  withdrawal: {
+    title: 'Withdrawal completed',
+    body: '{{amount}} in cash from {{name}}',
+  },
+};

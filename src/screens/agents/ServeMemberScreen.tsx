@@ -1,0 +1,41 @@
+// The member at an agent's counter: who they are, then a top-up or a withdrawal.
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Portrait } from '@/components/people/Portrait';
+import { SubPage } from '@/components/SubPage';
+import { Card } from '@/components/ui/Card';
+import { PillChoice } from '@/components/ui/PillChoice';
+import { Scroller } from '@/components/ui/Scroller';
+import { MemberFinder, type FoundMember } from '@/components/wallet/MemberFinder';
+import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
+import { useLocale } from '@/i18n/locale';
+import { CashOutForm } from './CashOutForm';
+import { TopUpForm } from './TopUpForm';
+
+const SERVICES = ['topup', 'withdrawal'] as const;
+
+export function ServeMemberScreen(): ReactNode {
+  const { t } = useLocale();
+  const [member, setMember] = useState<FoundMember | null>(null);
+  const [service, setService] = useState<(typeof SERVICES)[number]>('topup');
+  return (
+    <SubPage title={t('agents.serve')}>
+      <Scroller layout="rows">
+        <PaymentObstacles />
+        {member ? (
+          <Card>
+            <Portrait person={member.person} size={84} />
+            <PillChoice label={t('agents.service')} options={SERVICES} chosen={service} nameOf={(option) => t(`wallet.entries.${option}`)} onChoose={setService} style={styles.services} />
+            {service === 'topup' ? <TopUpForm {...member} /> : <CashOutForm {...member} />}
+          </Card>
+        ) : (
+          <MemberFinder onFound={setMember} />
+        )}
+      </Scroller>
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  services: { justifyContent: 'center' },
+});

@@ -1,0 +1,33 @@
+// Takes the amount of cash that a member has handed over.
+import { useState, type ReactNode } from 'react';
+import type { TopUpDetails } from '@domain/agents/contracts';
+import { AmountForm } from '@/components/wallet/AmountForm';
+import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
+import type { FoundMember } from '@/components/wallet/MemberFinder';
+import { useCounterActions, useFloatIqd } from '@/hooks/agents/useCounter';
+import { useForesight } from '@/hooks/wallet/useForesight';
+import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
+import { useLocale } from '@/i18n/locale';
+
+export function TopUpForm({ person }: FoundMember): ReactNode {
+  const memberId = person.id;
+  const { t, format } = useLocale();
+  const { topUp } = useCounterActions();
+  const floatIqd = useFloatIqd();
+  const foresee = useForesight();
+  const showOutcome = useShowOutcome('AgentConsole');
+  const [toConfirm, setToConfirm] = useState<TopUpDetails | null>(null);
+  return (
+    <>
+      <AmountForm
+        autoFocus
+        hint={floatIqd === null ? undefined : t('agents.floatIs', { amount: format.dinars(floatIqd) })}
+        foresee={(amountIqd) => foresee({ kind: 'topUp', memberId, amountIqd })}
+        onSubmit={({ amountIqd }) => setToConfirm({ memberId, amountIqd })}
+      />
+      {toConfirm && (
+        <ConfirmPaymentSheet kind="topUp" person={person} amountIqd={toConfirm.amountIqd} onPin={(pin) => topUp(toConfirm, pin)} onSent={showOutcome} onClose={() => setToConfirm(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+// Takes the amount of a new withdrawal, above the pending and past ones.
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PinPrompt } from '@/components/account/PinPrompt';
+import { SubPage } from '@/components/SubPage';
+import { Card } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/CardList';
+import { MoreRows } from '@/components/ui/MoreRows';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { AmountForm } from '@/components/wallet/AmountForm';
+import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
+import { SPACE } from '@/config/metrics';
+import { useForesight } from '@/hooks/wallet/useForesight';
+import { useHolds } from '@/hooks/wallet/useHolds';
+import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
+import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
+import { useWalletActions } from '@/hooks/wallet/useWallet';
+import { useLocale } from '@/i18n/locale';
+import { HoldRow } from './HoldRow';
+
+export function WithdrawScreen(): ReactNode {
+  const { t, format } = useLocale();
+  const { holds, hasOlder, loadOlder } = useHolds();
+  const { withdraw } = useWalletActions();
+  const foresee = useForesight();
+  const showOutcome = useShowOutcome('Wallet');
+  const [toConfirmIqd, setToConfirmIqd] = useState<number | null>(null);
+
+  function finish(): void {
+    setToConfirmIqd(null);
+    showOutcome();
+  }
+
+  const form = (
+    <View style={styles.form}>
+      <PaymentObstacles />
+      <Card>
+        <Text tone="secondary">{t('withdrawals.help')}</Text>
+        <AmountForm
+          hint={useSpendableHint()}
+          foresee={(amountIqd) => foresee({ kind: 'withdrawal', amountIqd })}
+          onSubmit={({ amountIqd }) => setToConfirmIqd(amountIqd)}
+        />
+      </Card>
+      {holds.length > 0 && <SectionLabel>{t('withdrawals.requests')}</SectionLabel>}
+    </View>
+  );
+
+  return (
+    <SubPage title={t('wallet.withdraw')}>
+      <CardList
+        data={holds}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <HoldRow hold={item} />}
+        onEndReached={loadOlder}
+        ListHeaderComponent={form}
+        ListFooterComponent={hasOlder ? MoreRows : null}
+      />
+      {toConfirmIqd !== null && (
+        <Sheet title={t('wallet.withdraw')} layout="form" onClose={() => setToConfirmIqd(null)}>
+          <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
+            {format.dinars(toConfirmIqd)}
+          </Text>
+          <PinPrompt onPin={(pin) => withdraw(toConfirmIqd, pin)} onDone={finish} />
+        </Sheet>
+      )}
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.betweenRows, paddingVertical: 6 },
+});

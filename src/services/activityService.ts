@@ -1,0 +1,63 @@
+// The Activity list: kept live, announced as it grows, and marked as seen.
+import type { StoreApi } from 'zustand/vanilla';
+import { activitySchema, type Activity } from '@domain/activity/activity';
+
+import { collections } from '@domain/paths';
+import type { Instant } from '@domain/time';
+import { describeActivity } from '@/i18n/describeActivity';
+import { createActivityStore, type ActivityState } from '@/stores/activityStore';
+import { whenState } from '@/utils/whenState';
+import { insist } from './core/insist';
+import { createLiveList } from './core/liveList';
+import type { AreaService, MemberContext } from './core/memberContext';
+import type { PeopleService } from './people/peopleService';
+
+export interface ActivityService extends AreaService {
+  store: StoreApi<ActivityState>;
+  loadOlder(): void;
+  markSeen(upTo: Instant): void;
+}
+
+export function createActivityService(
+  context: MemberContext,
+  people: PeopleService,
+): ActivityService {
+  const { userId, call, clock, database, notifier, scope } = context;
+  const store = createActivityStore();
+  const list = createLiveList(context, store, 'activity', {
+    query: () => database.collection(collections.activity(userId)),
+    schema: activitySchema,
+    idOf: ({ id }) => id,
+  });
+
+  async function announce(activity: Activity): Promise<void> {
+    const { id, actorId, entry } = activity;
+    // A gift's message announces it, unless its chat is open or muted.
+    if (entry.type === 'giftIn') return;
+
+    people.profiles.refresh(actorId);
+    await whenState(people.store, (state) => actorId in state.people);
+    notifier.raise({ id, ...describeActivity(activity, people.store.getState().people[actorId]) });
+  }
+
+  return {
+    store,
+    restore: list.restore,
+    connect() {
+      const connectedAt = clock.now();
+      store.subscribe(({ activity }, { activity: known }) => {
+        const knownIds = new Set(known?.entries.map(({ id }) => id));
+        // Neither a new device's first page nor an older page is news.
+        const since = known ? (known.entries.at(-1)?.createdAt ?? 0) : connectedAt;
+        const news = activity?.entries.filter(
+          ({ id, createdAt }) => createdAt > since && !knownIds.has(id),
+        );
+        for (const item of news?.reverse() ?? []) scope.run(announce(item));
+      });
+      list.watch();
+    },
+    loadOlder: list.loadOlder,
+    markSeen: (upTo) =>
+      scope.run(insist(context, () => call('account.markActivitySeen', { upTo }))),
+  };
+}

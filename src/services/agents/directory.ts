@@ -1,0 +1,61 @@
+// The agents of a governorate, from the device first so that they can be found offline.
+import { limit, query, startAfter, where } from 'firebase/firestore';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import { agentSchema, type Agent } from '@domain/agents/agent';
+import type { GovernorateId } from '@domain/agents/governorates';
+import { collections } from '@domain/paths';
+import { succeed, type Result } from '@domain/result';
+import type { AgentsState } from '@/stores/agentsStore';
+import { takeTurns } from '@/utils/takeTurns';
+import { insist } from '../core/insist';
+import type { MemberContext } from '../core/memberContext';
+
+const PAGE_SIZE = 300;
+
+export interface Directory {
+  load(governorate: GovernorateId): void;
+  /** Keeps the choice on the account, as soon as there is a connection. */
+  choose(governorate: GovernorateId): void;
+}
+
+export function createDirectory(context: MemberContext, store: StoreApi<AgentsState>): Directory {
+  const { cache, call, database, scope } = context;
+  const inTurn = takeTurns();
+
+  function show(governorate: GovernorateId, agents: Agent[]): void {
+    store.setState(({ directory }) => ({ directory: { ...directory, [governorate]: agents } }));
+  }
+
+  async function fetchAgents(governorate: GovernorateId): Promise<Result<Agent[]>> {
+    const agents: Agent[] = [];
+    const first = query(
+      database.collection(collections.agents),
+      where('governorate', '==', governorate),
+      limit(PAGE_SIZE),
+    );
+    for (let next = first; ; ) {
+      const page = await database.fetchPage(next);
+      if (!page.ok) return page;
+      agents.push(...database.decode(page.value, agentSchema).filter(({ active }) => active));
+      if (page.value.length < PAGE_SIZE) return succeed(agents);
+      next = query(first, startAfter(page.value.at(-1)));
+    }
+  }
+
+  async function load(governorate: GovernorateId): Promise<void> {
+    const key = `agents/${governorate}`;
+    const saved = await cache.read(key, z.array(agentSchema));
+    if (saved) show(governorate, saved);
+    const fetched = await insist(context, () => fetchAgents(governorate));
+    if (!fetched.ok) return;
+    show(governorate, fetched.value);
+    cache.write(key, () => fetched.value, { isEvictable: true });
+  }
+
+  return {
+    load: (governorate) => scope.run(load(governorate)),
+    choose: (governorate) =>
+      scope.run(inTurn('choice', () => insist(context, () => call('account.setGovernorate', { governorate })))),
+  };
+}

@@ -1,0 +1,83 @@
+// A list that grows at its head: the newest page live and cached, older pages on request.
+import { uniqBy } from 'es-toolkit/array';
+import type { Query } from 'firebase/firestore';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Instant } from '@domain/time';
+import type { Listing } from '@/stores/listing';
+import { insist } from './insist';
+import type { MemberContext } from './memberContext';
+import { newestFirst } from './paging';
+import { watchOnceOnline } from './watchOnceOnline';
+
+const PAGE_SIZE = 30;
+
+export interface LiveList {
+  restore(): Promise<void>;
+  /** Returns a function that stops watching. */
+  watch(): () => void;
+  loadOlder(): void;
+}
+
+export interface Source<Item> {
+  query(): Query;
+  schema: z.ZodType<Item>;
+  /** The id of an item's document. */
+  idOf(item: Item): string;
+}
+
+export function createLiveList<
+  Field extends string,
+  Item extends { createdAt: Instant },
+  State extends Partial<Record<Field, Listing<Item>>>,
+>(context: MemberContext, store: StoreApi<State>, field: Field, { query, schema, idOf }: Source<Item>): LiveList {
+  const { cache, database, scope } = context;
+  const held = (): Listing<Item> | undefined => store.getState()[field];
+  const hold = (listing: Listing<Item>): void => store.setState((state) => ({ ...state, [field]: listing }));
+  const lastIdOf = (items: Item[] = []): string | undefined => items.slice(-1).map(idOf)[0];
+  let isLoadingOlder = false;
+
+  function pageAfter(item?: Item): Query {
+    return newestFirst(query(), PAGE_SIZE, item && { id: idOf(item), createdAt: item.createdAt });
+  }
+
+  /** Older items stay only if they join up with the newest page. */
+  function withOlder(newest: Listing<Item>): Listing<Item> {
+    const older = held();
+    const joinId = lastIdOf(newest.entries);
+    if (!newest.hasOlder || !older?.entries.some((item) => idOf(item) === joinId)) return newest;
+    return { entries: uniqBy([...newest.entries, ...older.entries], idOf), hasOlder: older.hasOlder };
+  }
+
+  async function loadOlder(): Promise<void> {
+    const before = held();
+    if (isLoadingOlder || !before?.hasOlder) return;
+    isLoadingOlder = true;
+    const page = await insist(context, () => database.fetchPage(pageAfter(before.entries.at(-1))));
+    isLoadingOlder = false;
+    if (!page.ok) return;
+
+    const entries = held()?.entries ?? [];
+    if (lastIdOf(entries) !== lastIdOf(before.entries)) return loadOlder();
+    hold({ entries: [...entries, ...database.decode(page.value, schema)], hasOlder: page.value.length === PAGE_SIZE });
+  }
+
+  return {
+    async restore() {
+      const savedSchema = z.object({ entries: z.array(z.output(schema)), hasOlder: z.boolean() });
+      const saved = await cache.read(field, savedSchema);
+      if (saved) hold(saved);
+    },
+    watch: () =>
+      watchOnceOnline(context, () =>
+        database.watchQuery(pageAfter(), {
+          onValue({ docs }) {
+            const newest = { entries: database.decode(docs, schema), hasOlder: docs.length === PAGE_SIZE };
+            hold(withOlder(newest));
+            cache.write(field, () => newest);
+          },
+        }),
+      ),
+    loadOlder: () => scope.run(loadOlder()),
+  };
+}
