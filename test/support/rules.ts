@@ -13,9 +13,9 @@ const inChat = { conversationId: CHAT, participantIds: ['owner', 'peer'] };
 let environment;
 
 /** `null` is a signed-out client. */
-export const clientOf = (userId) =>
+export const clientOf = (userId, claims) =>
   (userId
-    ? environment.authenticatedContext(userId)
+    ? environment.authenticatedContext(userId, claims)
     : environment.unauthenticatedContext()
   ).firestore();
 

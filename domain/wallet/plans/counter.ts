@@ -11,9 +11,9 @@ function planExchange(
   { floatIqd }: ActorFunds,
   type: 'topup' | 'withdrawal',
 ): Result<Plan> {
+  if (actorId === memberId) return refuse('yourself');
   const amount = checkAmount(amountIqd);
   if (!amount.ok) return amount;
-  if (actorId === memberId) return refuse('yourself');
   if (floatIqd < amountIqd) return refuse('insufficient-float');
 
   const toMemberIqd = type === 'topup' ? amountIqd : -amountIqd;
@@ -41,7 +41,11 @@ export function planTopUp(movement: MovementOf<'topUp'>, funds: ActorFunds): Res
   return planExchange(movement, funds, 'topup');
 }
 
-export function planCashOut(movement: MovementOf<'cashOut'>, funds: ActorFunds, now: Instant): Result<Plan> {
+export function planCashOut(
+  movement: MovementOf<'cashOut'>,
+  funds: ActorFunds,
+  now: Instant,
+): Result<Plan> {
   const hold = checkPending(funds.namedHold, now);
   if (!hold.ok) return hold;
   if (hold.value.amountIqd !== movement.amountIqd) return refuse('invalid-request');
