@@ -178,13 +178,44 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
-        function isText(content) {
-          return hasExactly(content, ['kind', 'text'])
-            && content.kind == 'text'
-            && content.text is string
-            && content.text.size() > 0
-            // size() counts an emoji as two; the limit counts it as one.
-            && content.text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000;
+        function isWords(text) {
+          // size() counts an emoji as two; the limit counts it as one.
+          return text is string && text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000;
+        }
+
+        function isCount(value) {
+          return value is int && value >= 0;
+        }
+
+        // A key starts with its uploader's id.
+        function isMyFile(content, extension, fields) {
+          return hasExactly(content, fields.concat(['kind', 'mediaKey']))
+            && content.mediaKey.matches(request.auth.uid + '_[A-Za-z0-9-]{1,64}[.]' + extension);
+        }
+
+        function isPicture(content, extension, fields) {
+          return isMyFile(content, extension, fields.concat(['text', 'width', 'height']))
+            && isWords(content.text) && isCount(content.width) && isCount(content.height);
+        }
+
+        function isSayable(content) {
+          return content.kind == 'text'
+              && hasExactly(content, ['kind', 'text']) && isWords(content.text) && content.text != ''
+            || content.kind == 'image'
+              && isPicture(content, 'jpg', [])
+            || content.kind == 'video'
+              && isPicture(content, 'mp4', ['durationMs', 'sizeBytes'])
+              && isCount(content.durationMs) && isCount(content.sizeBytes)
+            || content.kind == 'voice'
+              && isMyFile(content, 'm4a', ['durationMs', 'waveform'])
+              && isCount(content.durationMs) && content.durationMs <= 300000
+              && content.waveform.matches('[0-9a-f]{40}')
+            || content.kind == 'document'
+              && isMyFile(content, 'bin', ['name', 'sizeBytes'])
+              && content.name.matches('.{1,200}') && isCount(content.sizeBytes)
+            || content.kind == 'location'
+              && hasExactly(content, ['kind', 'lat', 'lng'])
+              && math.abs(content.lat) <= 90 && math.abs(content.lng) <= 180;
         }
 
         // A message that waited in the outbox may keep a shorter timer, but never a longer one.
@@ -208,7 +239,7 @@ service cloud.firestore {
             && isId(data.get('replyToId', messageId))
             && data.get('isForwarded', true) == true
             && keepsTheTimer(data)
-            && isText(data.content)
+            && isSayable(data.content)
             && data.firstTriedAt > request.time - duration.value(30, 'd')
             && data.createdAt == request.time
             && data.updatedAt == request.time;

@@ -30,7 +30,7 @@ supervise(async (supervisor) => {
   }
 
   const usesBrowser = suite !== 'server';
-  demand(usesBrowser ? ['node', 'firebase', 'chromium'] : ['node', 'firebase']);
+  demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
   const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
   await Promise.all([
     startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' }),

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import atlas from 'world-atlas/countries-50m.json';
+import { GOVERNORATES } from '@domain/agents/governorates';
 import type { Point } from '@domain/point';
 import { IconButton } from '@/components/ui/IconButton';
 import { TYPE_SCALE } from '@/config/typography';
@@ -31,7 +32,7 @@ const GRID = geoGraticule()
 
 export default function OutlineMap(props: MapProps): ReactNode {
   const { markers = [], isStill, onMove, onMarkerPress } = props;
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
   const [centre, setCentre] = useState(props.centre);
   const [span, setSpan] = useState(
@@ -83,6 +84,12 @@ export default function OutlineMap(props: MapProps): ReactNode {
           />
         ))}
         <path d={outline(GRID) ?? ''} fill="none" stroke="#8E8672" strokeOpacity={0.18} />
+        {Object.entries(GOVERNORATES).map(([id, capital]) => (
+          <g key={id} transform={placed(capital)} fill="#4A4232">
+            <circle r={2.5} />
+            <text y={14}>{capital.names[language]}</text>
+          </g>
+        ))}
         {markers.map((marker) => (
           <g
             key={marker.id}

@@ -4,8 +4,10 @@ import { succeed } from '@domain/result';
 import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
+import { browserFiles } from './browserFiles';
 import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
+import { browserMediaTools } from './browserMediaTools';
 import { browserPermissions } from './browserPermissions';
 import { createBrowserTray } from './browserTray';
 
@@ -29,6 +31,8 @@ export function createBrowserDevice(): Device {
   return {
     storage: AsyncStorage,
     secureStore: tabStore,
+    files: browserFiles,
+    mediaTools: browserMediaTools,
     network,
     tray: createBrowserTray(),
     languageTags: navigator.languages,
@@ -36,6 +40,7 @@ export function createBrowserDevice(): Device {
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),
     permissions: browserPermissions,
     readPosition,
+    openInMaps: null,
     openSettings: async () => alert('Permissions are under the icon beside the address bar.'),
     shareText: async (text) => prompt('A phone would open its share sheet with:', text),
     vibrate: () => undefined,

@@ -4,12 +4,14 @@ import type { Server } from '@functions/platform/server';
 import { seedAgents } from './agents';
 import { enrol } from './builders';
 import { seedChats } from './chats';
+import { seedMedia } from './media';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
 
 const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
   agents: seedAgents,
   chats: seedChats,
+  media: seedMedia,
   money: seedMoney,
 };
 

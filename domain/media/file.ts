@@ -1,4 +1,5 @@
 // A stored file: its key, its limits, and what the server finds out about it.
+import { findKey } from 'es-toolkit/object';
 import { z } from 'zod';
 import { DONE, refuse, type Result } from '../result';
 import { MINUTE_MS } from '../time';
@@ -31,6 +32,10 @@ export const variantKeySchema = z.string().regex(new RegExp(`${KEY.source}(-prev
 
 export function mediaKeyOf(ownerId: string, id: string, kind: MediaKind): string {
   return `${ownerId}_${id}.${EXTENSIONS[kind]}`;
+}
+
+export function kindOfKey(key: string): MediaKind {
+  return mediaKindSchema.parse(findKey(EXTENSIONS, (extension) => key.endsWith(extension)));
 }
 
 /** The small picture of a photo or a video. */

@@ -18,4 +18,5 @@ export const MEDIA_REFUSALS = [
   'upload-expired',
   'upload-refused',
   'voice-too-long',
+  'voice-too-short',
 ] as const;

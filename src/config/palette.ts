@@ -33,6 +33,8 @@ export const INK = {
   white: '#FFFFFF',
   scrim: 'rgba(0,0,0,0.45)',
   shade: 'rgba(0,0,0,0.22)',
+  /** Dark enough for white text over any picture. */
+  overPicture: 'rgba(10,26,48,0.66)',
   avatars: ['#C55405', '#8655F6', '#E2187C', '#048298', '#0C875E', '#A56A07', '#6265F1', '#E11D48'],
 } as const;
 
@@ -88,6 +90,13 @@ const SCHEMES: Record<Scheme, Omit<Palette, 'scheme' | 'backdrop'>> = {
     },
     ownBubble: 'rgba(255,255,255,0.1)',
   },
+};
+
+/** Behind a full-screen photo or video, whatever the theme. */
+export const STAGE_PALETTE: Palette = {
+  scheme: 'dark',
+  backdrop: ['#0A1A30', '#0A1A30'],
+  ...SCHEMES.dark,
 };
 
 export function paletteFor(scheme: Scheme, backdrop: BackdropName): Palette {

@@ -17,11 +17,15 @@ interface PermissionFlow {
 export function usePermissions(): PermissionFlow {
   const { permissions, readPosition } = useAppServices().device;
   return useMemo(() => {
+    const isGranted: PermissionFlow['isGranted'] = async (name) =>
+      (await permissions[name].check()).granted;
     const ask: PermissionFlow['ask'] = async (name) =>
-      (await permissions[name].ask()).granted ? DONE : refuse(`${name}-denied`);
+      (await isGranted(name)) || (await permissions[name].ask()).granted
+        ? DONE
+        : refuse(`${name}-denied`);
     return {
       ask,
-      isGranted: async (name) => (await permissions[name].check()).granted,
+      isGranted,
       async locate() {
         const allowed = await ask('location');
         return allowed.ok ? readPosition() : allowed;

@@ -11,6 +11,7 @@ import { anchored } from './bidi';
 import { ckb } from './ckb/strings';
 import { createDateFormats, type DateFormats } from './dates';
 import { en } from './en/strings';
+import { createFileSizeFormat } from './fileSize';
 import { createNumberFormats, type NumberFormats } from './numbers';
 
 /** Each in its own script, so that anyone can find theirs. */
@@ -26,7 +27,7 @@ export interface Locale {
   language: Language;
   direction: Direction;
   t: TFunction;
-  format: NumberFormats & DateFormats;
+  format: NumberFormats & DateFormats & { fileSize(bytes: number): string };
   explain(refusal: Omit<Refusal, 'ok'>): string;
 }
 
@@ -48,7 +49,11 @@ export function createLocale(language: Language): Locale {
   });
   i18n.services.formatter?.add('grouped', numbers.grouped);
   const t = i18n.getFixedT(language);
-  const format = { ...numbers, ...createDateFormats(t, numbers.digits) };
+  const format = {
+    ...numbers,
+    ...createDateFormats(t, numbers.digits),
+    fileSize: createFileSizeFormat(t, numbers),
+  };
 
   return {
     language,

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { Address } from '@domain/account/address';
 import type { Language } from '@domain/language';
 import { groupsOfNumber } from '@domain/people/phone';
+import type { Point } from '@domain/point';
 import { SECOND_MS } from '@domain/time';
 import { leftToRight } from './bidi';
 
@@ -14,6 +15,9 @@ export interface NumberFormats {
   currency: string;
   digits(value: number | string): string;
   grouped(value: number): string;
+  decimal(value: number): string;
+  /** In Latin digits, as map apps take them. */
+  point(point: Point): string;
   dinars(amountIqd: number): string;
   signedDinars(amountIqd: number): string;
   address(address: Address): string;
@@ -43,6 +47,8 @@ export function createNumberFormats(language: Language): NumberFormats {
     currency,
     digits,
     grouped,
+    decimal: (value) => digits(String(value).replace('.', isLatin ? '.' : '٫')),
+    point: ({ lat, lng }) => leftToRight(`${lat}, ${lng}`),
     dinars,
     signedDinars: (amountIqd) => (amountIqd < 0 ? '−' : '+') + dinars(Math.abs(amountIqd)),
     // Groups of Arabic-Indic digits swap places around a plain space, even inside an isolate.

@@ -6,8 +6,11 @@ import { getLocales } from 'expo-localization';
 import { Linking, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
+import { phoneFiles } from './files';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
+import { phoneMediaTools } from './mediaTools';
 import { createNetwork } from './network';
+import { openInMaps } from './otherApps';
 import { phonePermissions } from './permissions';
 import { canShowMap, PhoneMap } from './PhoneMap';
 import { readPosition } from './position';
@@ -18,6 +21,8 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
   return {
     storage: AsyncStorage,
     secureStore: createSecureStore(),
+    files: phoneFiles,
+    mediaTools: phoneMediaTools,
     network: createNetwork(),
     tray,
     languageTags: getLocales().map(({ languageTag }) => languageTag),
@@ -25,6 +30,7 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
     readAddressBook,
     permissions: phonePermissions,
     readPosition,
+    openInMaps,
     openSettings: () => Linking.openSettings(),
     shareText: (message) => Share.share({ message }),
     vibrate(feeling) {

@@ -20,6 +20,10 @@ import { ActivityScreen } from '@/screens/ActivityScreen';
 import { AgentConsoleScreen } from '@/screens/agents/AgentConsoleScreen';
 import { ServeMemberScreen } from '@/screens/agents/ServeMemberScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
+import { PlaceScreen } from '@/screens/media/PlaceScreen';
+import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
+import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
@@ -58,6 +62,11 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
 
       <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+
+      <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />
+      <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+      <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
+      <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
 
       <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />

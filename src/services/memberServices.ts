@@ -13,6 +13,7 @@ import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createScope } from './core/scope';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
+import { createMediaService, type MediaService } from './media/mediaService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
@@ -25,6 +26,7 @@ interface Areas {
   activity: ActivityService;
   agents: AgentsService;
   chats: ChatsService;
+  media: MediaService;
   people: PeopleService;
   wallet: WalletService;
 }
@@ -79,13 +81,15 @@ function createContext(userId: string, shared: Shared): MemberContext {
 export async function openMember(userId: string, shared: Shared): Promise<MemberServices> {
   const context = createContext(userId, shared);
   const account = createAccountService(context, shared.pinLock);
+  const media = createMediaService(context);
   const people = createPeopleService(context);
   const wallet = createWalletService(context, people);
   const areas = {
     account,
     activity: createActivityService(context, people),
     agents: createAgentsService(context, wallet.payments),
-    chats: createChatsService(context, { account, people }),
+    chats: createChatsService(context, { account, media, people }),
+    media,
     people,
     wallet,
   } satisfies Areas;

@@ -6,6 +6,7 @@ import type { Device } from '@/types/device';
 import { takeTurns } from '@/utils/takeTurns';
 import type { PinLock } from './account/pinLock';
 import type { Backend } from './core/backend';
+import { cacheFolder, keptFolder } from './media/filePaths';
 import type { MemberServices } from './memberServices';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
@@ -35,7 +36,7 @@ interface Parts {
 }
 
 export function createSession({ device, pinLock, getBackend, openMember }: Parts): Session {
-  const { secureStore, storage } = device;
+  const { files, secureStore, storage } = device;
   const store = createStore<SessionState>(() => ({ member: null }));
   const inTurn = takeTurns();
 
@@ -46,6 +47,8 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
     store.setState({ member: null });
     pinLock.set(null);
     await openRows(storage, memberPrefix(member.userId, wipe === 'cache' ? 'cache/' : '')).clear();
+    await files.removeFolder(cacheFolder(member.userId));
+    if (wipe === 'everything') await files.removeFolder(keptFolder(member.userId));
     await secureStore.removeItem(MEMBER_KEY);
   }
 

@@ -4,6 +4,7 @@ import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
 import type { MapProps } from './map';
+import type { Files, MediaStore, MediaTools } from './media';
 import type { Tray } from './notifications';
 
 export interface KeyValueStorage {
@@ -36,6 +37,10 @@ export type Permissions = Record<PermissionName, Permission>;
 export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
+  files: Files;
+  mediaTools: MediaTools;
+  /** Takes the place of the operator's storage. */
+  openMediaStore?(userId: string): MediaStore;
   network: Network;
   tray: Tray;
   languageTags: readonly string[];
@@ -44,6 +49,8 @@ export interface Device {
   readAddressBook(): Promise<Result<AddressBookEntry[]>>;
   permissions: Permissions;
   readPosition(): Promise<Result<Point>>;
+  /** Null where there is no maps app. */
+  openInMaps: ((point: Point) => Promise<unknown>) | null;
   openSettings(): Promise<void>;
   /** Opens the phone's share sheet. */
   shareText(text: string): Promise<unknown>;

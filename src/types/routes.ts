@@ -2,9 +2,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
+import type { ContentOf } from '@domain/chats/content';
+import type { Point } from '@domain/point';
 import type { Instant } from '@domain/time';
 import type { Hold } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
+import type { MessagePlace, PickedFile } from './media';
 
 export interface SentCode {
   address: Address;
@@ -39,6 +42,11 @@ export type Routes = {
   ContactList: { toDo: PickPurpose };
 
   Conversation: { chatId: string };
+
+  MediaViewer: { content: ContentOf<'image' | 'video'>; place: MessagePlace };
+  Place: Point;
+  PlacePicker: { chatId: string };
+  SendFiles: { chatId: string; picked: PickedFile[] };
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry };

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+const TIMER_SLACK_MS = 10;
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
@@ -11,7 +12,24 @@ export function createLine() {
   const sockets = new Set();
   const listeners = [];
   const documents = { read: 0, written: 0 };
+  const uplink = { sentBytes: 0, bytesPerMs: Infinity };
   let state = 'up';
+  let uplinkFreeAt = 0;
+  let plannedCut = null;
+
+  // All connections share the one uplink.
+  function meter(near, { length }) {
+    uplink.sentBytes += length;
+    if (uplink.sentBytes >= plannedCut?.atBytes) {
+      plannedCut.resolve(set('down'));
+      plannedCut = null;
+    }
+    uplinkFreeAt =
+      Math.max(uplinkFreeAt, performance.now() - TIMER_SLACK_MS) + length / uplink.bytesPerMs;
+    if (uplinkFreeAt <= performance.now()) return;
+    near.pause();
+    setTimeout(() => near.resume(), uplinkFreeAt - performance.now());
+  }
 
   // Whatever host is asked for, the far end is always this machine.
   function carry(near, port, isBreakable) {
@@ -21,6 +39,7 @@ export function createLine() {
     far.on('data', (data) => (!isBreakable || state === 'up') && near.write(data));
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
     far.on('data', (data) => (documents.read += occurrences(data, '"documentChange"')));
+    near.on('data', (data) => meter(near, data));
     far.on('error', () => near.destroy()).on('close', () => state === 'up' && near.end());
     near.on('close', () => far.destroy());
     if (isBreakable) sockets.add(near);
@@ -46,6 +65,11 @@ export function createLine() {
 
   return {
     set,
+    /** Set `bytesPerMs` to slow it down. */
+    uplink,
+    /** Goes down, and resolves, once this much more has been sent. */
+    cutAfter: (bytes) =>
+      new Promise((resolve) => (plannedCut = { atBytes: uplink.sentBytes + bytes, resolve })),
     /** How many documents a browser has read and written, counted on Firestore's web channel. */
     documents,
     /** Resolves to a port that leads to `port`. */

@@ -1,6 +1,7 @@
 // A phone in memory, with the storage limits of Android.
 import { randomUUID } from 'node:crypto';
 import { succeed } from '@domain/result';
+import { createIdleMediaTools, createMemoryFiles } from './memoryFiles';
 
 export function createMemoryStorage({
   rows = {},
@@ -35,6 +36,8 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
   const device = {
     storage,
     secrets,
+    files: createMemoryFiles(),
+    mediaTools: createIdleMediaTools(),
     errors: [],
     addressBook: succeed([]),
     secureStore: {

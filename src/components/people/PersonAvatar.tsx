@@ -1,7 +1,7 @@
 // A member's avatar, before and after their profile is known.
 import type { ReactNode } from 'react';
 import type { Profile } from '@domain/account/profile';
-import { Avatar } from '../ui/Avatar';
+import { PhotoAvatar } from '../media/PhotoAvatar';
 
 interface Props {
   userId: string;
@@ -10,5 +10,12 @@ interface Props {
 }
 
 export function PersonAvatar({ userId, profile, size }: Props): ReactNode {
-  return <Avatar id={userId} name={profile?.displayName} size={size} />;
+  return (
+    <PhotoAvatar
+      photoKey={profile?.avatarKey}
+      id={userId}
+      name={profile?.displayName}
+      size={size}
+    />
+  );
 }

@@ -65,5 +65,6 @@ export const media: Translation<typeof source> = {
     'upload-expired': 'تأخر الرفع كثيراً ويجب أن يبدأ من جديد.',
     'upload-refused': 'رفض الخادم رفع الملف.',
     'voice-too-long': 'لا تزيد الرسالة الصوتية على ٥ دقائق.',
+    'voice-too-short': 'أبقِ إصبعك على الميكروفون وأنت تتكلم، وارفعه للإرسال.',
   },
 };

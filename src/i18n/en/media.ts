@@ -64,5 +64,6 @@ export const media = {
     'upload-expired': 'The upload waited too long and must start again.',
     'upload-refused': 'The server refused the upload.',
     'voice-too-long': 'A voice message can be up to 5 minutes long.',
+    'voice-too-short': 'Hold the microphone while you speak, and let go to send.',
   },
 };

@@ -1,4 +1,4 @@
-// Changes the member's name and username.
+// Changes the member's photo, name and username.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
 import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
@@ -25,7 +26,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName: profile?.displayName ?? '', username: profile?.username ?? '' },
   });
-  const save = useAction(useAccountActions().updateProfile, {
+  const photo = usePhotoChoice(profile?.avatarKey);
+  const { updateProfile } = useAccountActions();
+  const save = useAction(photo.withKey, {
     success() {
       toaster.confirm(t('account.profileSaved'));
       setSaved(true);
@@ -42,17 +45,21 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
 
   return (
     <SubPage title={t('account.editProfile')}>
-      <DiscardGuard hasTyping={form.formState.isDirty && !isSaved} />
+      <DiscardGuard hasTyping={(form.formState.isDirty || photo.isChanged) && !isSaved} />
       <Scroller layout="form">
         <Card>
           <FormProvider {...form}>
-            <ProfileFields />
+            <ProfileFields photo={photo} />
           </FormProvider>
           {save.refusal?.reason !== 'username-taken' && <ErrorLine>{save.error}</ErrorLine>}
           <Button
             label={save.buttonLabel(t('common.save'))}
             isBusy={save.isBusy}
-            onPress={() => void form.handleSubmit((changed) => save.run(changed))()}
+            onPress={() =>
+              void form.handleSubmit((changed) =>
+                save.run((avatarKey) => updateProfile({ ...changed, avatarKey })),
+              )()
+            }
           />
         </Card>
       </Scroller>

@@ -1,13 +1,13 @@
 // The avatar, name and username of a profile form. The username is checked as it is typed.
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { parseUsername, type ProfileForm } from '@domain/account/profile';
 import { FormField } from '@/components/FormField';
-import { Avatar } from '@/components/ui/Avatar';
+import { PhotoField } from '@/components/media/PhotoField';
 import type { FieldProps } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import type { PhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAnswerAsTyped } from '@/hooks/useAnswerAsTyped';
 import { handleOf } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -28,7 +28,7 @@ function useUsernameVerdict(typed: string): Pick<FieldProps, 'error' | 'hint' | 
   return { hint: t('account.usernameHelp') };
 }
 
-export function ProfileFields(): ReactNode {
+export function ProfileFields({ photo }: { photo: PhotoChoice }): ReactNode {
   const { t } = useLocale();
   const { userId } = useMe();
   const { control } = useFormContext<ProfileForm>();
@@ -37,9 +37,7 @@ export function ProfileFields(): ReactNode {
 
   return (
     <>
-      <View style={styles.avatar}>
-        <Avatar id={userId} name={displayName} size={110} />
-      </View>
+      <PhotoField photo={photo} id={userId} name={displayName} />
       <FormField
         control={control}
         name="displayName"
@@ -60,7 +58,3 @@ export function ProfileFields(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { alignSelf: 'center' },
-});

@@ -12,6 +12,7 @@ import { Page } from '@/components/ui/Page';
 import { Scroller } from '@/components/ui/Scroller';
 import { useAccountActions } from '@/hooks/account/useMe';
 import { useSignOut } from '@/hooks/account/useSignIn';
+import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 import { BirthDateField } from './BirthDateField';
@@ -30,7 +31,9 @@ export function ProfileSetupScreen(): ReactNode {
     resolver: zodResolver(contracts['account.createProfile'].input),
     defaultValues: { displayName: '', username: '', birthDate: '' },
   });
-  const create = useAction(useAccountActions().createProfile, {
+  const photo = usePhotoChoice();
+  const { createProfile } = useAccountActions();
+  const create = useAction(photo.withKey, {
     refusal({ reason }) {
       const field = FIELD_AT_FAULT[reason];
       if (field) form.setError(field, { message: reason });
@@ -43,7 +46,7 @@ export function ProfileSetupScreen(): ReactNode {
       <Scroller layout="centred">
         <Card title={t('account.setupTitle')}>
           <FormProvider {...form}>
-            <ProfileFields />
+            <ProfileFields photo={photo} />
           </FormProvider>
           <Controller
             control={form.control}
@@ -60,7 +63,11 @@ export function ProfileSetupScreen(): ReactNode {
           <Button
             label={create.buttonLabel(t('common.continue'))}
             isBusy={create.isBusy}
-            onPress={() => void form.handleSubmit((profile) => create.run(profile))()}
+            onPress={() =>
+              void form.handleSubmit((profile) =>
+                create.run((avatarKey) => createProfile({ ...profile, avatarKey })),
+              )()
+            }
           />
         </Card>
         <Button look="link" label={t('account.useAnotherAccount')} onPress={signOut} />

@@ -1,22 +1,74 @@
 // The composer's "+", and the sheet of things that can be attached.
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { typeOfChat } from '@domain/chats/conversation';
+import { RefusalNotice } from '@/components/RefusalNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { GiftSheet } from '@/components/wallet/GiftSheet';
+import { usePeerId } from '@/hooks/chats/useDirectChat';
+import { usePick } from '@/hooks/media/usePick';
 import { useLocale } from '@/i18n/locale';
+import { AttachTile } from './AttachTile';
+
+const PICKERS = [
+  { source: 'gallery', icon: 'images', label: 'media.gallery' },
+  { source: 'camera', icon: 'camera', label: 'media.camera' },
+  { source: 'video-camera', icon: 'videocam', label: 'media.recordVideo' },
+  { source: 'documents', icon: 'document-text', label: 'media.document' },
+] as const;
+
+interface SheetProps {
+  chatId: string;
+  onGift(): void;
+  onClose(): void;
+}
+
+function AttachSheet({ chatId, onGift, onClose }: SheetProps): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  // The sheet stays open under a picker, because iOS shows none while a sheet is closing.
+  const pick = usePick((picked) => {
+    onClose();
+    navigation.navigate('SendFiles', { chatId, picked });
+  });
+
+  function pickPlace(): void {
+    onClose();
+    navigation.navigate('PlacePicker', { chatId });
+  }
+
+  return (
+    <Sheet title={t('media.attach')} onClose={onClose}>
+      <RefusalNotice refusal={pick.refusal} />
+      <View style={styles.tiles}>
+        {PICKERS.map(({ source, icon, label }) => (
+          <AttachTile key={source} icon={icon} label={t(label)} onPress={() => pick.run(source)} />
+        ))}
+        <AttachTile icon="location" label={t('media.location')} onPress={pickPlace} />
+        {typeOfChat(chatId) === 'direct' && (
+          <AttachTile icon="gift" label={t('gifts.gift')} onPress={onGift} />
+        )}
+      </View>
+    </Sheet>
+  );
+}
 
 export function AttachButton({ chatId }: { chatId: string }): ReactNode {
   const { t } = useLocale();
-  const [open, setOpen] = useState<'tiles' | null>(null);
+  const peerId = usePeerId(chatId);
+  const [open, setOpen] = useState<'tiles' | 'gift' | null>(null);
   const close = (): void => setOpen(null);
 
   return (
     <>
       <IconButton icon="add" size={28} label={t('media.attach')} onPress={() => setOpen('tiles')} />
       {open === 'tiles' && (
-        <Sheet title={t('media.attach')} onClose={close}>
-          <View style={styles.tiles}></View>
-        </Sheet>
+        <AttachSheet chatId={chatId} onGift={() => setOpen('gift')} onClose={close} />
+      )}
+      {open === 'gift' && (
+        <GiftSheet recipientId={peerId} target={{ kind: 'chat', peerId }} onClose={close} />
       )}
     </>
   );

@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { useComposer } from '@/hooks/chats/useComposer';
 import { useLocale } from '@/i18n/locale';
+import { CameraButton } from '../media/CameraButton';
+import { VoiceRow } from '../media/VoiceRow';
 import { AttachButton } from './AttachButton';
 
 const COUNT_FROM_CHARACTERS = MAX_MESSAGE_CHARACTERS - 200;
@@ -29,6 +31,17 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
     send();
   }
 
+  const sendButton = text !== '' && (
+    <IconButton
+      look="blue"
+      icon="send"
+      size={42}
+      label={t('chats.send')}
+      disabled={!canSend}
+      onPress={send}
+    />
+  );
+
   return (
     <View style={styles.composer}>
       <ErrorLine>{refusal && explain(refusal)}</ErrorLine>
@@ -37,7 +50,7 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
           {t('chats.length', { length, max: MAX_MESSAGE_CHARACTERS })}
         </Text>
       )}
-      <View style={styles.row}>
+      <VoiceRow chatId={chatId} sendButton={sendButton}>
         <AttachButton chatId={chatId} />
         <Input
           multiline
@@ -51,22 +64,14 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
           frameStyle={styles.field}
           style={styles.input}
         />
-        <IconButton
-          look="blue"
-          icon="send"
-          size={42}
-          label={t('chats.send')}
-          disabled={!canSend}
-          onPress={send}
-        />
-      </View>
+        {text === '' && <CameraButton chatId={chatId} />}
+      </VoiceRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: SPACE.tight, paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
+  composer: { gap: SPACE.tight, padding: SPACE.snug },
   field: { flex: 1, minHeight: MIN_TARGET, borderRadius: CORNER.card },
   input: { maxHeight: 140 },
 });

@@ -37,7 +37,12 @@ export const MessageBubble = memo(function MessageBubble(row: Props): ReactNode 
       )}
       <View testID="message">
         <Bubble isMine={isMine}>
-          <MessageContent messageId={row.id} content={row.content} isMine={isMine} />
+          <MessageContent
+            chatId={row.conversationId}
+            messageId={row.id}
+            content={row.content}
+            isMine={isMine}
+          />
           <View style={styles.foot}>
             <Text variant="caption" tone={isMine ? 'secondary' : 'onBlue'}>
               {format.time(row.at)}

@@ -2,11 +2,14 @@
 import type { ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
 import { GiftCard } from '@/components/wallet/GiftCard';
-import { describeContent } from '@/i18n/describeContent';
-import { useLocale } from '@/i18n/locale';
+import { DocumentBody } from '../media/DocumentBody';
+import { LocationBody } from '../media/LocationBody';
+import { PictureBody } from '../media/PictureBody';
+import { VoiceBody } from '../media/VoiceBody';
 import { LinkedText } from './LinkedText';
 
 interface Props {
+  chatId: string;
   messageId: string;
   content: Content;
   isMine: boolean;
@@ -14,8 +17,14 @@ interface Props {
   onLongPress?(): void;
 }
 
-export function MessageContent({ content, isMine, onLongPress }: Props): ReactNode {
-  const locale = useLocale();
+export function MessageContent({
+  chatId,
+  messageId,
+  content,
+  isMine,
+  onLongPress,
+}: Props): ReactNode {
+  const body = { place: { conversationId: chatId, messageId }, isMine, onLongPress };
   switch (content.kind) {
     case 'deleted':
     case 'expired':
@@ -26,10 +35,17 @@ export function MessageContent({ content, isMine, onLongPress }: Props): ReactNo
     case 'text':
       return <LinkedText text={content.text} isOnBlue={!isMine} />;
     case 'document':
+      return <DocumentBody {...body} content={content} />;
     case 'image':
-    case 'location':
     case 'video':
+      return (
+        <PictureBody {...body} content={content}>
+          {content.text !== '' && <LinkedText text={content.text} isOnBlue={!isMine} />}
+        </PictureBody>
+      );
+    case 'location':
+      return <LocationBody {...body} content={content} />;
     case 'voice':
-      return <LinkedText text={describeContent(content, locale).text} isOnBlue={!isMine} />;
+      return <VoiceBody {...body} content={content} />;
   }
 }

@@ -15,6 +15,7 @@ import { whenState } from '@/utils/whenState';
 import type { AccountService } from '../account/accountService';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import type { FetchPage } from '../core/pages';
+import type { MediaService } from '../media/mediaService';
 import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
 import { createChatSettings, type ChatSettingsService } from './chatSettings';
@@ -24,6 +25,7 @@ import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
+import { forgetClearedFiles } from './forgetClearedFiles';
 import { createGroupFeeds, type GroupFeeds } from './groupFeeds';
 import { createHistories } from './histories';
 import { createIntake } from './intake';
@@ -57,9 +59,10 @@ export interface ChatsService extends AreaService {
 
 export function createChatsService(
   context: MemberContext,
-  areas: { account: AccountService; people: PeopleService },
+  areas: { account: AccountService; media: MediaService; people: PeopleService },
 ): ChatsService {
   const { userId, cache, call, database, scope } = context;
+  const { attachments, downloads } = areas.media;
   const store = createChatsStore();
   const histories = createHistories(context, store);
   const intake = createIntake(context, store, histories, onVanished);
@@ -73,9 +76,9 @@ export function createChatsService(
   const reactions = createReactions(context, store);
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, intake.prune);
-  const queue = createOutboxQueue(context, store);
+  const queue = createOutboxQueue(context, store, attachments.close);
   const courier = createCourier(context, store, { ...areas, refreshDetails, onMessages });
-  const outbox = createOutbox(context, queue, courier);
+  const outbox = createOutbox(context, queue, courier, attachments.deliver);
 
   async function reload(chatId: string): Promise<void> {
     await intake.reset(chatId);
@@ -85,6 +88,7 @@ export function createChatsService(
   function onVanished(chatId: string, messages: Message[]): void {
     alerts.withdraw(messages);
     quotes.forget(messages);
+    for (const { id } of messages) scope.run(downloads.forget(chatId, id));
     scope.run(expiry.doubleCheck(chatId, messages));
   }
 
@@ -148,6 +152,8 @@ export function createChatsService(
       scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
+      forgetClearedFiles(scope, store, downloads);
+      scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       for (const sender of [outbox, reactions, settings]) sender.resume();
     },
   };

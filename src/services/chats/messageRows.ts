@@ -12,6 +12,7 @@ const RUN_GAP_MS = 5 * MINUTE_MS;
 
 interface Bubble extends Envelope {
   id: string;
+  conversationId: string;
   senderId: string;
   isMine: boolean;
   content: Content;

@@ -1,11 +1,12 @@
 // Sends queued messages: one lane a chat, in order, with three attempts each.
-import type { Content } from '@domain/chats/content';
+import { hasFile, type Content } from '@domain/chats/content';
 import { SEND_ATTEMPTS } from '@domain/chats/message';
 import { refuse, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import type { Outgoing } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
+import type { Attachments } from '../media/attachments';
 import type { Courier } from './courier';
 import type { OutboxQueue } from './outboxQueue';
 
@@ -25,6 +26,7 @@ export function createOutbox(
   { clock, connection, scope }: MemberContext,
   queue: OutboxQueue,
   courier: Courier,
+  deliverFile: Attachments['deliver'],
 ): Outbox {
   const inLane = takeTurns();
   // A deadline cancels nothing, so a later attempt waits on the write already under way.
@@ -50,9 +52,20 @@ export function createOutbox(
     });
   }
 
+  // A file has no deadline: its upload gives up only when it stops moving.
+  async function attemptWithFile(entry: Outgoing): Promise<Result | 'silence'> {
+    const { id: messageId, conversationId, content } = entry;
+    if (!hasFile(content) || underWay.has(messageId)) return attempt(entry);
+    const delivery = deliverFile(content, { conversationId, messageId });
+    scope.run(delivery);
+    const delivered = await delivery.catch(() => refuse('unexpected'));
+    if (!queue.find(messageId)) return refuse('upload-cancelled');
+    return delivered.ok ? attempt({ ...entry, content: delivered.value }) : delivered;
+  }
+
   async function tryOnce(entry: Outgoing): Promise<void> {
     const hasDropped = connection.watchForDrop();
-    const answer = await attempt(entry);
+    const answer = await attemptWithFile(entry);
     if (answer !== 'silence' && answer.ok) return;
     const failure = answer === 'silence' ? 'unreachable' : answer.reason;
     if (failure !== 'unreachable') return queue.update(entry.id, { stage: 'failed', failure });

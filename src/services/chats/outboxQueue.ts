@@ -3,6 +3,7 @@ import type { Content } from '@domain/chats/content';
 import type { Result } from '@domain/result';
 import { outgoingSchema, type ChatsStore, type Outgoing } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';
+import type { Attachments } from '../media/attachments';
 
 export interface OutboxQueue {
   restore(): Promise<void>;
@@ -21,6 +22,7 @@ export interface OutboxQueue {
 export function createOutboxQueue(
   { cache, clock, device, vault }: MemberContext,
   store: ChatsStore,
+  closeFile: Attachments['close'],
 ): OutboxQueue {
   const shelf = vault.shelf('outbox', outgoingSchema);
   const entries = (): Outgoing[] => store.getState().outbox;
@@ -35,6 +37,11 @@ export function createOutboxQueue(
 
   function hide(ids: string[]): void {
     store.setState({ outbox: entries().filter(({ id }) => !ids.includes(id)) });
+  }
+
+  async function remove({ id, content }: Outgoing, ending: 'release' | 'cancel'): Promise<void> {
+    await shelf.remove(id);
+    await closeFile(content, ending);
   }
 
   return {
@@ -77,15 +84,16 @@ export function createOutboxQueue(
     },
     markSent: (id) => show(id, { stage: 'sent', failure: null }),
     async release(ids) {
-      const released = ids.filter(find);
+      const released = ids.flatMap((id) => find(id) ?? []);
       if (released.length === 0) return;
-      hide(released);
+      hide(ids);
       await cache.saved();
-      await Promise.all(released.map(shelf.remove));
+      await Promise.all(released.map((entry) => remove(entry, 'release')));
     },
-    discard(id) {
+    async discard(id) {
+      const entry = find(id);
       hide([id]);
-      return shelf.remove(id);
+      if (entry) await remove(entry, 'cancel');
     },
   };
 }

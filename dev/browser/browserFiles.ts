@@ -1,0 +1,88 @@
+// Files in a browser: blobs in its cache storage, which outlives the tab.
+import { CHUNK_TYPE } from '@domain/media/file';
+import type { Files, Transfer } from '@/types/media';
+
+const uris = new Map<string, string>();
+const blobs = new Map<string, Blob>();
+const openDisk = (): Promise<Cache> => caches.open('files');
+const blobOf = async (uri: string): Promise<Blob> => blobs.get(uri) ?? (await fetch(uri)).blob();
+
+async function save(path: string, blob: Blob): Promise<void> {
+  const headers = { 'content-length': String(blob.size), 'saved-at': String(Date.now()) };
+  await (await openDisk()).put(`/${path}`, new Response(blob, { headers }));
+}
+
+async function pathsBeneath(folder: string): Promise<string[]> {
+  const paths = (await (await openDisk()).keys()).map(({ url }) => new URL(url).pathname.slice(1));
+  return paths.filter((path) => path.startsWith(`${folder}/`));
+}
+
+// `fetch` reports no progress of an upload.
+function request(
+  url: string,
+  body: Blob | null,
+  { onProgress, signal }: Transfer,
+): Promise<XMLHttpRequest> {
+  return new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const xhr = new XMLHttpRequest();
+    xhr.open(body ? 'PUT' : 'GET', url);
+    xhr.responseType = 'blob';
+    (body ? xhr.upload : xhr).onprogress = ({ loaded, total }) =>
+      onProgress(total && loaded / total);
+    xhr.onloadend = () => (xhr.status ? resolve(xhr) : reject(new Error('The transfer was cut')));
+    signal.addEventListener('abort', () => xhr.readyState === xhr.DONE || xhr.abort());
+    xhr.send(body);
+  });
+}
+
+// As bare bytes, so that a web page sent as a document is saved and never shown.
+async function saveAs(uri: string, name: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([await blobOf(uri)], { type: CHUNK_TYPE }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
+export const browserFiles: Files = {
+  async uriOf(path) {
+    const blob = uris.has(path) ? null : await (await (await openDisk()).match(`/${path}`))?.blob();
+    if (blob && !uris.has(path)) {
+      const uri = URL.createObjectURL(blob);
+      uris.set(path, uri);
+      blobs.set(uri, blob);
+    }
+    return uris.get(path) ?? null;
+  },
+  sizeOf: async (uri) => (await blobOf(uri)).size,
+  copyIn: async (uri, path) => save(path, await blobOf(uri)),
+  async download(url, path, transfer) {
+    const xhr = await request(url, null, transfer);
+    if (xhr.status !== 200) throw new Error(`The download was answered with ${xhr.status}`);
+    await save(path, xhr.response as Blob);
+  },
+  async sendRange(uri, { start, length }, url, transfer) {
+    const part = (await blobOf(uri)).slice(start, start + length, CHUNK_TYPE);
+    return (await request(url, part, transfer)).status;
+  },
+  async list(folder) {
+    const disk = await openDisk();
+    return Promise.all(
+      (await pathsBeneath(folder)).map(async (path) => {
+        const headers = (await disk.match(`/${path}`))?.headers;
+        const sizeBytes = Number(headers?.get('content-length'));
+        return { path, sizeBytes, savedAt: Number(headers?.get('saved-at')) };
+      }),
+    );
+  },
+  async removeFolder(folder) {
+    for (const path of await pathsBeneath(folder)) {
+      const uri = uris.get(path) ?? '';
+      URL.revokeObjectURL(uri);
+      blobs.delete(uri);
+      uris.delete(path);
+      await (await openDisk()).delete(`/${path}`);
+    }
+  },
+  open: saveAs,
+  share: saveAs,
+};

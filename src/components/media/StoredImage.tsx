@@ -1,0 +1,30 @@
+// A stored picture that fills its parent once it is on the device.
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { previewKeyOf } from '@domain/media/file';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
+import type { MessagePlace } from '@/types/media';
+
+interface Props {
+  /** Of a photo or a video, whose small picture is shown. */
+  mediaKey: string;
+  place?: MessagePlace;
+  fit?: 'cover' | 'contain';
+}
+
+export function StoredImage({ mediaKey, place, fit = 'cover' }: Props): ReactNode {
+  const { uri } = useMediaFile({ key: previewKeyOf(mediaKey), place });
+  if (!uri) return null;
+  // The library's own disk cache would keep a copy of a message that has disappeared.
+  return (
+    <Image
+      source={uri}
+      alt=""
+      cachePolicy="memory"
+      contentFit={fit}
+      recyclingKey={place?.messageId ?? mediaKey}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

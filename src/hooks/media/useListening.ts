@@ -1,0 +1,42 @@
+// Playing one voice message.
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useAppServices, useMember } from '@/context/services';
+import { pathOf, type FileRef } from '@/services/media/filePaths';
+import type { Listening } from '@/stores/mediaStore';
+import { useToaster } from '../useToasts';
+
+interface Listener {
+  /** Null unless it is this message that is playing or paused. */
+  listening: Listening | null;
+  speed: number;
+  play(fromMs?: number): void;
+  pause(): void;
+  nextSpeed(): void;
+}
+
+export function useListening(file: FileRef): Listener {
+  const navigation = useNavigation();
+  const { reportError } = useAppServices().device;
+  const { media, userId } = useMember();
+  const { play, pause, stop, nextSpeed } = media.voicePlayer;
+  const toaster = useToaster();
+  const path = pathOf(userId, file);
+
+  return {
+    listening: useStore(media.store, ({ listening }) =>
+      listening?.path === path ? listening : null,
+    ),
+    speed: useStore(media.store, ({ speed }) => speed),
+    play(fromMs) {
+      // It plays on when its bubble scrolls away, but not when its screen is left.
+      const unsubscribe = navigation.addListener('blur', () => {
+        unsubscribe();
+        stop();
+      });
+      play(file, fromMs).then((played) => played.ok || toaster.explain(played), reportError);
+    },
+    pause,
+    nextSpeed,
+  };
+}

@@ -1,0 +1,22 @@
+// The upload behind a message in the outbox.
+import { useStore } from 'zustand';
+import { useMember } from '@/context/services';
+import { isLocalKey } from '@/services/media/filePaths';
+
+export interface RunningUpload {
+  progress: number;
+  cancel(): void;
+}
+
+/** Null once the message itself is on its way, when it can no longer be called back. */
+export function useUpload(messageId: string, key: string): RunningUpload | null {
+  const { chats, media } = useMember();
+  const progress = useStore(media.store, ({ uploaded }) => uploaded[key] ?? 0);
+  const isUploading = useStore(
+    chats.store,
+    ({ outbox }) =>
+      isLocalKey(key) &&
+      outbox.some(({ id, firstTriedAt }) => id === messageId && firstTriedAt === null),
+  );
+  return isUploading ? { progress, cancel: () => chats.outbox.discard(messageId) } : null;
+}

@@ -1,0 +1,40 @@
+// The system's camera, gallery and file pickers.
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { MAX_FILES_AT_ONCE } from '@domain/media/file';
+import type { PickedFile, PickSource } from '@/types/media';
+
+const UNMEASURED = { width: 0, height: 0, durationMs: 0 };
+
+const LAUNCHERS: Record<Exclude<PickSource, 'documents'>, () => Promise<ImagePickerResult>> = {
+  camera: () => launchCameraAsync({ mediaTypes: 'images' }),
+  gallery: () =>
+    launchImageLibraryAsync({
+      mediaTypes: ['images', 'videos'],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: MAX_FILES_AT_ONCE,
+    }),
+  'one-photo': () => launchImageLibraryAsync({ mediaTypes: 'images' }),
+  'video-camera': () => launchCameraAsync({ mediaTypes: 'videos' }),
+};
+
+export async function pick(source: PickSource): Promise<PickedFile[]> {
+  if (source === 'documents') {
+    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+    return (assets ?? []).map(({ uri, name }) => ({ kind: 'document', uri, name, ...UNMEASURED }));
+  }
+  const { assets } = await LAUNCHERS[source]();
+  return (assets ?? []).map(({ type, uri, fileName, width, height, duration }) => ({
+    kind: type === 'video' ? 'video' : 'image',
+    uri,
+    name: fileName ?? '',
+    width,
+    height,
+    durationMs: duration ?? 0,
+  }));
+}

@@ -1,0 +1,15 @@
+// An upload's progress. Pressing it gives the message up.
+import type { ReactNode } from 'react';
+import { TransferRing } from '@/components/media/TransferRing';
+import { Touchable } from '@/components/ui/Touchable';
+import type { RunningUpload } from '@/hooks/media/useUpload';
+import { useLocale } from '@/i18n/locale';
+
+export function CancelUploadButton({ progress, cancel }: RunningUpload): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Touchable aria-label={t('media.cancelUpload')} onPress={cancel}>
+      <TransferRing icon="close" label={t('media.uploading')} progress={progress} />
+    </Touchable>
+  );
+}

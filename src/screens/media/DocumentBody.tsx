@@ -1,0 +1,73 @@
+// A document in a bubble: its name, type and size. It is fetched only when it is opened or shared.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { extensionOf, tidyFileName } from '@domain/media/fileName';
+import { TransferRing } from '@/components/media/TransferRing';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { useFileState, useHandOver } from '@/hooks/media/useMediaFile';
+import { useUpload } from '@/hooks/media/useUpload';
+import { useLocale } from '@/i18n/locale';
+import { BODY_WIDTH, type BodyProps } from './bubbleProps';
+import { CancelUploadButton } from './CancelUploadButton';
+
+export function DocumentBody({
+  content,
+  place,
+  isMine,
+  onLongPress,
+}: BodyProps<'document'>): ReactNode {
+  const { t, format } = useLocale();
+  const file = { key: content.mediaKey, place };
+  const name = tidyFileName(content.name);
+  const upload = useUpload(place.messageId, content.mediaKey);
+  const { progress } = useFileState(file);
+  const handOver = useHandOver(file, name);
+  const facts = [extensionOf(name).slice(1).toUpperCase(), format.fileSize(content.sizeBytes)];
+
+  return (
+    <View style={styles.body}>
+      <Touchable
+        aria-label={t('media.openFile', { name })}
+        onPress={() => handOver.run('open')}
+        onLongPress={onLongPress}
+        style={styles.file}
+      >
+        <TransferRing icon="document-text" label={t('media.downloading')} progress={progress} />
+        <View style={styles.words}>
+          <Text variant="label" tone={isMine ? 'text' : 'onBlue'} numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.facts}>
+            {facts.filter(Boolean).map((fact) => (
+              <Text key={fact} variant="caption" tone={isMine ? 'secondary' : 'onBlue'}>
+                {fact}
+              </Text>
+            ))}
+          </View>
+        </View>
+      </Touchable>
+      {upload ? (
+        <CancelUploadButton {...upload} />
+      ) : (
+        <Touchable
+          aria-label={t('media.share')}
+          onPress={() => handOver.run('share')}
+          style={styles.share}
+        >
+          <Icon name="share-outline" tone={isMine ? 'link' : 'onBlue'} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { width: BODY_WIDTH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  file: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
+  words: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
+  share: { width: MIN_TARGET, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,69 @@
+// A message's photo or video on the whole screen, to zoom, play or share.
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { extensionOf } from '@domain/media/fileName';
+import { StoredImage } from '@/components/media/StoredImage';
+import { TransferRing } from '@/components/media/TransferRing';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/config/metrics';
+import { useHandOver, useMediaFile } from '@/hooks/media/useMediaFile';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { Stage } from './Stage';
+import { VideoPane } from './VideoPane';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactNode {
+  const { content, place } = route.params;
+  const { t, explain } = useLocale();
+  const file = { key: content.mediaKey, place };
+  const { uri, progress, refusal, retry } = useMediaFile(file);
+  const name = `Istikan-${place.messageId.slice(0, 8)}${extensionOf(content.mediaKey)}`;
+  const handOver = useHandOver(file, name);
+  const isVideo = content.kind === 'video';
+  const isGone = refusal?.reason === 'media-gone';
+
+  return (
+    <Stage
+      title={t(isVideo ? 'media.video' : 'media.photo')}
+      button={
+        uri && (
+          <IconButton
+            icon="share-outline"
+            label={t('media.share')}
+            onPress={() => handOver.run('share')}
+          />
+        )
+      }
+    >
+      {uri && (isVideo ? <VideoPane uri={uri} startsItself /> : <ZoomablePhoto uri={uri} />)}
+      {!uri && (
+        <View style={styles.waiting}>
+          {!isGone && <StoredImage mediaKey={content.mediaKey} place={place} fit="contain" />}
+          {progress !== undefined && (
+            <TransferRing icon="arrow-down" label={t('media.downloading')} progress={progress} />
+          )}
+        </View>
+      )}
+      {refusal && (
+        <Notice isInset icon="alert-circle-outline" text={explain(refusal)}>
+          {!isGone && <Pill isBlue label={t('common.tryAgain')} onPress={retry} />}
+        </Notice>
+      )}
+      {content.text !== '' && !isGone && (
+        <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
+          <Text align="center">{content.text}</Text>
+        </ScrollView>
+      )}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  caption: { flexGrow: 0, maxHeight: 140 },
+  captionContent: { padding: SPACE.listGutter },
+});

@@ -1,0 +1,83 @@
+// A photo or a video in a bubble. Its size comes from the message, so nothing moves as it loads.
+import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit/math';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StoredImage } from '@/components/media/StoredImage';
+import { TransferRing } from '@/components/media/TransferRing';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { useUpload } from '@/hooks/media/useUpload';
+import { useLocale } from '@/i18n/locale';
+import { BODY_WIDTH, type BodyProps } from './bubbleProps';
+import { CancelUploadButton } from './CancelUploadButton';
+
+/** The children are its caption. */
+export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'>>): ReactNode {
+  const { content, place, onLongPress, children } = props;
+  const navigation = useNavigation();
+  const { t, format } = useLocale();
+  const upload = useUpload(place.messageId, content.mediaKey);
+  const isVideo = content.kind === 'video';
+  const aspectRatio = clamp(content.width / content.height || 1, 0.7, 2);
+
+  return (
+    <View style={styles.body}>
+      <View style={[styles.frame, { aspectRatio }]}>
+        <Touchable
+          aria-label={t(isVideo ? 'media.video' : 'media.photo')}
+          onPress={() => navigation.navigate('MediaViewer', { content, place })}
+          onLongPress={onLongPress}
+          style={[StyleSheet.absoluteFill, styles.picture]}
+        >
+          {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
+          <StoredImage mediaKey={content.mediaKey} place={place} />
+          {isVideo && !upload && <TransferRing icon="play" />}
+          {isVideo && (
+            <View style={styles.facts}>
+              {[
+                format.minutesAndSeconds(content.durationMs),
+                format.fileSize(content.sizeBytes),
+              ].map((fact) => (
+                <Text key={fact} variant="caption" tone="onBlue" style={styles.fact}>
+                  {fact}
+                </Text>
+              ))}
+            </View>
+          )}
+        </Touchable>
+        {upload && <CancelUploadButton {...upload} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { width: BODY_WIDTH, maxWidth: '100%', gap: SPACE.tight, paddingVertical: SPACE.tight },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: CORNER.small,
+    backgroundColor: INK.shade,
+  },
+  facts: {
+    position: 'absolute',
+    start: 6,
+    end: 6,
+    bottom: 6,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  fact: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACE.snug,
+    borderRadius: SPACE.snug,
+    backgroundColor: INK.overPicture,
+  },
+});

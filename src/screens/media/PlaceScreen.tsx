@@ -1,0 +1,46 @@
+// A place that someone sent, on a map that can be moved.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DONE } from '@domain/result';
+import { MAP_SPAN, PlaceMap } from '@/components/PlaceMap';
+import { SubPage } from '@/components/SubPage';
+import { Button } from '@/components/ui/Button';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/config/metrics';
+import { useAction } from '@/hooks/useAction';
+import { useDevice } from '@/hooks/useDevice';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+
+export function PlaceScreen({ route: { params: point } }: ScreenProps<'Place'>): ReactNode {
+  const { t, format } = useLocale();
+  const { openInMaps } = useDevice();
+  const open = useAction(async () => {
+    await openInMaps?.(point);
+    return DONE;
+  });
+
+  return (
+    <SubPage title={t('media.location')}>
+      <View style={styles.page}>
+        <PlaceMap
+          centre={point}
+          spanDegrees={MAP_SPAN.street}
+          markers={[{ ...point, id: 'sent', label: t('media.location') }]}
+          style={styles.map}
+        />
+        <Text align="center" selectable>
+          {format.point(point)}
+        </Text>
+        <ErrorLine>{open.refusal && t('media.noMap')}</ErrorLine>
+        {openInMaps && <Button label={t('media.openInMaps')} onPress={open.run} />}
+      </View>
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: SPACE.betweenRows, padding: SPACE.listGutter },
+  map: { flex: 1 },
+});

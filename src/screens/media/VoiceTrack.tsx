@@ -1,0 +1,76 @@
+// A recording's play button and waveform. Touching the waveform plays from that point.
+import { clamp } from 'es-toolkit/math';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ContentOf } from '@domain/chats/content';
+import { decodeWaveform } from '@domain/media/waveform';
+import { TransferRing } from '@/components/media/TransferRing';
+import { Disc } from '@/components/ui/Disc';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/config/metrics';
+import { useListening } from '@/hooks/media/useListening';
+import { useFileState } from '@/hooks/media/useMediaFile';
+import { useLocale } from '@/i18n/locale';
+import type { MessagePlace } from '@/types/media';
+import { Bars } from './Bars';
+
+const STEPS: Record<string, number> = { increment: 0.1, decrement: -0.1 };
+const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
+
+interface Props {
+  content: ContentOf<'voice'>;
+  place?: MessagePlace;
+  isOnBlue?: boolean;
+}
+
+export function VoiceTrack({ content, place, isOnBlue }: Props): ReactNode {
+  const { t, direction } = useLocale();
+  const file = { key: content.mediaKey, place };
+  const { listening, play, pause } = useListening(file);
+  const { progress } = useFileState(file);
+  const [width, setWidth] = useState(1);
+  const played = (listening?.positionMs ?? 0) / content.durationMs || 0;
+  const action = listening?.isPlaying ? 'pause' : 'play';
+  const playFrom = (fraction: number): void => play(clamp(fraction, 0, 1) * content.durationMs);
+
+  return (
+    <View style={styles.track}>
+      <Touchable aria-label={t(`media.${action}`)} onPress={() => ({ pause, play })[action]()}>
+        {isOnBlue || progress !== undefined ? (
+          <TransferRing icon={action} label={t('media.downloading')} progress={progress} />
+        ) : (
+          <Disc icon={action} size={44} isBlue />
+        )}
+      </Touchable>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('media.seek')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(played * 100)}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          playFrom(played + (STEPS[nativeEvent.actionName] ?? 0))
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent: { locationX } }) =>
+          playFrom(direction === 'rtl' ? 1 - locationX / width : locationX / width)
+        }
+        style={styles.waveform}
+      >
+        <Bars
+          heights={decodeWaveform(content.waveform)}
+          litUpTo={listening ? played : 1}
+          tone={isOnBlue ? 'onBlue' : 'link'}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexGrow: 1, flexDirection: 'row', gap: SPACE.snug },
+  waveform: { flex: 1 },
+});

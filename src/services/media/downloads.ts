@@ -1,0 +1,107 @@
+// Files on their way in. Each is fetched once and kept by its key, so it opens offline afterwards.
+import { mapValues } from 'es-toolkit/object';
+import { refuse, succeed, type Result } from '@domain/result';
+import type { FileState, MediaStateStore } from '@/stores/mediaStore';
+import type { MediaStore, Transfer } from '@/types/media';
+import { whenState } from '@/utils/whenState';
+import type { MemberContext } from '../core/memberContext';
+import { createCacheTrimmer } from './cacheTrimmer';
+import { cacheFolder, isLocalKey, pathOf, type FileRef } from './filePaths';
+import { unlessStalled } from './unlessStalled';
+
+const GONE = refuse('media-gone');
+
+export interface Downloads {
+  /** Resolves to the file's URI on the device. */
+  fetch(file: FileRef): Promise<Result<string>>;
+  /** Fills the cache from a file that the member sent, so that they never download it. */
+  adopt(localKey: string, file: FileRef): Promise<void>;
+  /** Removes the files of a message that has gone, or of a whole chat. */
+  forget(conversationId: string, messageId?: string): Promise<void>;
+}
+
+export function createDownloads(
+  { userId, connection, device: { files }, scope }: MemberContext,
+  store: MediaStateStore,
+  mediaStore: MediaStore,
+): Downloads {
+  const running = new Map<string, { stopper: AbortController; uri: Promise<Result<string>> }>();
+  const trim = createCacheTrimmer(files, cacheFolder(userId));
+  const show = (path: string, state: FileState): void =>
+    store.setState({ files: { ...store.getState().files, [path]: state } });
+
+  async function noteSaved(path: string): Promise<Result<string>> {
+    const uri = await files.uriOf(path);
+    if (!uri) return GONE;
+    scope.run(files.sizeOf(uri).then(trim));
+    return succeed(uri);
+  }
+
+  async function obtain(key: string, path: string, transfer: Transfer): Promise<Result<string>> {
+    const held = await files.uriOf(path);
+    if (held) return succeed(held);
+    if (isLocalKey(key)) return refuse('file-missing');
+
+    transfer.onProgress(0);
+    await whenState(connection.store, ({ status }) => status !== 'connecting');
+    const url = connection.isOffline() ? refuse('offline') : await mediaStore.getDownloadUrl(key);
+    if (!url.ok) return url;
+    return unlessStalled(scope, transfer, (watched) =>
+      files.download(url.value, path, watched),
+    ).then(
+      () => noteSaved(path),
+      () => (transfer.signal.aborted ? GONE : refuse('unreachable')),
+    );
+  }
+
+  async function fetchOnce(
+    key: string,
+    path: string,
+    signal: AbortSignal,
+  ): Promise<Result<string>> {
+    const onProgress = (fraction: number): void => {
+      const progress = Math.floor(fraction * 100) / 100;
+      if (progress !== store.getState().files[path]?.progress) show(path, { progress });
+    };
+    const uri = await obtain(key, path, { onProgress, signal }).finally(() => running.delete(path));
+    if (!uri.ok) show(path, { refusal: uri });
+    else if (uri.value !== store.getState().files[path]?.uri) show(path, { uri: uri.value });
+    return uri;
+  }
+
+  return {
+    fetch(file) {
+      const path = pathOf(userId, file);
+      const stopper = new AbortController();
+      const download = running.get(path) ?? {
+        stopper,
+        uri: fetchOnce(file.key, path, stopper.signal),
+      };
+      running.set(path, download);
+      return download.uri;
+    },
+    async adopt(localKey, file) {
+      const path = pathOf(userId, file);
+      const source = await files.uriOf(pathOf(userId, { key: localKey }));
+      if (!source) return;
+      // On a full phone the message still goes, and the file can be downloaded later.
+      const saved = await files.copyIn(source, path).then(
+        () => noteSaved(path),
+        () => GONE,
+      );
+      if (saved.ok) show(path, { uri: saved.value });
+    },
+    forget(conversationId, messageId) {
+      const folder = cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []));
+      const isWithin = (path: string): boolean => path.startsWith(`${folder}/`);
+      for (const [path, { stopper }] of running) if (isWithin(path)) stopper.abort();
+      const shown = store.getState().files;
+      if (Object.keys(shown).some(isWithin)) {
+        store.setState({
+          files: mapValues(shown, (state, path) => (isWithin(path) ? { refusal: GONE } : state)),
+        });
+      }
+      return files.removeFolder(folder);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+// Sends the chunks that an upload lacks, until all have gone or one fails.
+import { sumBy } from 'es-toolkit/math';
+import type { UploadPlan } from '@domain/media/contracts';
+import { DONE, refuse, type Result } from '@domain/result';
+import type { Transfer } from '@/types/media';
+import type { MemberContext } from '../core/memberContext';
+import { unlessStalled } from './unlessStalled';
+
+// One fills the link while the other awaits its reply, and a cut loses no more than 1 MB.
+const CHUNKS_IN_FLIGHT = 2;
+
+export async function sendChunks(
+  { device: { files }, scope }: Pick<MemberContext, 'device' | 'scope'>,
+  uri: string,
+  missing: UploadPlan['missing'],
+  { onProgress, signal }: Transfer,
+): Promise<{ outcome: Result; hasAdvanced: boolean }> {
+  const sizeBytes = await files.sizeOf(uri);
+  const waiting = [...missing];
+  let doneBytes = sizeBytes - sumBy(missing, ({ length }) => length);
+  let outcome: Result = DONE;
+  let hasAdvanced = false;
+
+  async function send({ url, ...range }: UploadPlan['missing'][number]): Promise<void> {
+    let countedBytes = 0;
+    const count = (fraction: number): void => {
+      doneBytes += Math.round(fraction * range.length) - countedBytes;
+      countedBytes = Math.round(fraction * range.length);
+      onProgress(doneBytes / sizeBytes);
+    };
+    const status = await unlessStalled(scope, { onProgress: count, signal }, (transfer) =>
+      files.sendRange(uri, range, url, transfer),
+    ).catch(() => null);
+    if (status === 200) {
+      hasAdvanced = true;
+      count(1);
+    } else {
+      outcome = refuse(status && status < 500 ? 'upload-refused' : 'unreachable');
+    }
+  }
+
+  async function work(): Promise<void> {
+    for (let next = waiting.shift(); next && outcome.ok; next = waiting.shift()) await send(next);
+  }
+
+  onProgress(doneBytes / sizeBytes);
+  await Promise.all(Array.from({ length: CHUNKS_IN_FLIGHT }, work));
+  return { outcome, hasAdvanced };
+}

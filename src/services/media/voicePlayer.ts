@@ -1,0 +1,89 @@
+// Plays voice messages, one at a time.
+import { DONE, type Result } from '@domain/result';
+import type { Listening, MediaStateStore } from '@/stores/mediaStore';
+import type { Sound, SoundStatus } from '@/types/media';
+import type { MemberContext } from '../core/memberContext';
+import type { Downloads } from './downloads';
+import { pathOf, type FileRef } from './filePaths';
+import type { Speaker } from './speaker';
+
+const SPEEDS = [1, 1.5, 2] as const;
+
+export interface VoicePlayer {
+  /** From where it was paused, unless a position is given. */
+  play(file: FileRef, fromMs?: number): Promise<Result>;
+  pause(): void;
+  stop(): void;
+  nextSpeed(): void;
+}
+
+export function createVoicePlayer(
+  { userId, device, scope }: Pick<MemberContext, 'userId' | 'device' | 'scope'>,
+  store: MediaStateStore,
+  { downloads, speaker }: { downloads: Downloads; speaker: Speaker },
+): VoicePlayer {
+  let current: { path: string; sound?: Sound } | null = null;
+
+  function show(change: Partial<Listening>): void {
+    const { listening } = store.getState();
+    if (listening) store.setState({ listening: { ...listening, ...change } });
+  }
+
+  function pause(): void {
+    current?.sound?.pause();
+    show({ isPlaying: false });
+  }
+
+  function stop(): void {
+    current?.sound?.close();
+    current = null;
+    store.setState({ listening: null });
+  }
+
+  async function load(file: FileRef, path: string): Promise<Result> {
+    stop();
+    const turn: NonNullable<typeof current> = (current = { path });
+    store.setState({ listening: { path, isPlaying: true, positionMs: 0 } });
+    const onStatus = ({ hasEnded, ...status }: SoundStatus): void => {
+      if (current !== turn) return;
+      if (hasEnded) stop();
+      else show(status);
+    };
+
+    const uri = await downloads.fetch(file);
+    if (uri.ok) turn.sound = await device.mediaTools.openSound(uri.value, onStatus);
+    // Another message may have been chosen while this one was on its way.
+    if (current !== turn) turn.sound?.close();
+    else if (!uri.ok) stop();
+    return uri.ok ? DONE : uri;
+  }
+
+  scope.onClose(stop);
+  store.subscribe(({ files }, before) => {
+    const path = current?.sound && current.path;
+    if (path && files[path]?.refusal && files !== before.files) stop();
+  });
+
+  return {
+    async play(file, fromMs) {
+      const path = pathOf(userId, file);
+      speaker.take(pause);
+      show({ isPlaying: true });
+      const loaded = current?.path === path ? DONE : await load(file, path);
+      const sound = current?.path === path ? current.sound : undefined;
+      if (!sound || !store.getState().listening?.isPlaying) return loaded;
+      if (fromMs !== undefined) await sound.seekTo(fromMs);
+      if (current?.sound !== sound) return DONE;
+      sound.setSpeed(store.getState().speed);
+      sound.play();
+      return DONE;
+    },
+    pause,
+    stop,
+    nextSpeed() {
+      const speed = SPEEDS.find((faster) => faster > store.getState().speed) ?? SPEEDS[0];
+      store.setState({ speed });
+      if (store.getState().listening?.isPlaying) current?.sound?.setSpeed(speed);
+    },
+  };
+}

@@ -1,0 +1,89 @@
+// Where files are stored, and what the device does with them.
+import type { ByteRange, MediaKind, StoredFile } from '@domain/media/file';
+import type { Result } from '@domain/result';
+
+/** From 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
+export interface Transfer {
+  onProgress: OnProgress;
+  signal: AbortSignal;
+}
+
+export interface MessagePlace {
+  conversationId: string;
+  messageId: string;
+}
+
+export interface MediaStore {
+  /** The URL is a ticket: it can be saved, and each `upload` with it goes on from the last. */
+  getUploadUrl(kind: MediaKind, sizeBytes: number): Promise<Result<string>>;
+  upload(
+    uri: string,
+    url: string,
+    onProgress: OnProgress,
+    signal?: AbortSignal,
+  ): Promise<Result<StoredFile>>;
+  getDownloadUrl(key: string): Promise<Result<string>>;
+  /** Resolves to the key that the message must hold. */
+  attach(key: string, place: MessagePlace): Promise<Result<string>>;
+  discard(url: string): Promise<Result>;
+}
+
+/**
+ * A path starts with `kept/`, or with `cache/` for what the system may remove. Only paths are
+ * saved: iOS moves an app's folders at each update.
+ */
+export interface Files {
+  uriOf(path: string): Promise<string | null>;
+  sizeOf(uri: string): Promise<number>;
+  copyIn(uri: string, path: string): Promise<void>;
+  /** Leaves no file unless all of it came. */
+  download(url: string, path: string, transfer: Transfer): Promise<void>;
+  /** PUTs part of a file, holding no more than that in memory. Resolves to the HTTP status. */
+  sendRange(uri: string, range: ByteRange, url: string, transfer: Transfer): Promise<number>;
+  /** Every file beneath a folder. */
+  list(folder: string): Promise<{ path: string; sizeBytes: number; savedAt: number }[]>;
+  removeFolder(folder: string): Promise<void>;
+  /** In the app that handles its type. */
+  open(uri: string, name: string): Promise<void>;
+  share(uri: string, name: string): Promise<void>;
+}
+
+export interface Picture {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PickedFile extends Picture {
+  kind: 'document' | 'image' | 'video';
+  name: string;
+  durationMs: number;
+}
+
+export type PickSource = 'camera' | 'documents' | 'gallery' | 'one-photo' | 'video-camera';
+
+export interface SoundStatus {
+  isPlaying: boolean;
+  hasEnded: boolean;
+  positionMs: number;
+}
+
+export interface Sound {
+  play(): void;
+  pause(): void;
+  seekTo(positionMs: number): Promise<void>;
+  setSpeed(speed: number): void;
+  close(): void;
+}
+
+export interface MediaTools {
+  /** Resolves to nothing when the member backs out. */
+  pick(source: PickSource): Promise<PickedFile[]>;
+  /** To an upright JPEG, from any format that the device reads, HEIC included. */
+  shrinkPhoto(uri: string, longestSide: number): Promise<Picture>;
+  compressVideo(uri: string, transfer: Transfer): Promise<string>;
+  thumbnailOf(videoUri: string): Promise<Picture>;
+  openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;
+}

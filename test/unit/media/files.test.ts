@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { chunksOf, MAX_FILE_BYTES, MEGABYTE } from '@domain/media/file';
+import { tidyFileName } from '@domain/media/fileName';
+import { tidyPoint } from '@domain/point';
+import { blankLocation } from '@functions/media/clean/blankLocation';
+import { createLocale } from '@/i18n/locale';
+import { createScope } from '@/services/core/scope';
+import { createCacheTrimmer } from '@/services/media/cacheTrimmer';
+import { batchDownloadUrls } from '@/services/media/downloadUrls';
+import { unlessStalled } from '@/services/media/unlessStalled';
+import { hasLocation, taggedPhoto } from '../../support/mediaFiles';
+import { createMemoryFiles } from '../../support/memoryFiles';
+
+afterEach(() => jest.useRealTimers());
+
+test('chunks cover a file exactly', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: MAX_FILE_BYTES }), (size) => {
+      const end = chunksOf(size).reduce(
+        (at, { start, length }) => (at === start && length > 0 ? at + length : NaN),
+        0,
+      );
+      expect(end).toBe(size);
+    }),
+  );
+});
+
+test.each([
+  ['عقد الإيجار ٢٠٢٦.pdf', 'عقد الإيجار ٢٠٢٦.pdf'],
+  ['../../secret.txt', '_.._secret.txt'],
+  ['photo\u202Egpj.apk', 'photogpj.apk'],
+  ['..', '_'],
+  [`${'س'.repeat(300)}.docx`, `${'س'.repeat(60)}.docx`],
+])('the name %j is saved as %j', (given, tidy) => expect(tidyFileName(given)).toBe(tidy));
+
+test('any name becomes one that a file system takes', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 400, size: 'max' }), (given) => {
+      expect(tidyFileName(given)).toMatch(/^[^./\0][^/\0]*$/);
+      expect(Buffer.byteLength(tidyFileName(given))).toBeLessThanOrEqual(255);
+    }),
+  );
+});
+
+test.each([
+  ['en', 12, '1 KB'],
+  ['en', 1.26 * MEGABYTE, '1.3 MB'],
+  ['ar', 1.5 * MEGABYTE, '١٫٥ م.ب'],
+])('in %s, %d bytes read %s', (language, bytes, words) =>
+  expect(createLocale(language).format.fileSize(bytes)).toBe(words),
+);
+
+test('a pin dragged around the world is still on it', () => {
+  expect(tidyPoint({ lat: 33.312345678, lng: 404.4 })).toEqual({ lat: 33.31235, lng: 44.4 });
+});
+
+test('blanking a motion photo changes its coordinates and leaves its picture alone', async () => {
+  const photo = await taggedPhoto();
+  const motionPhoto = Buffer.concat([
+    photo,
+    Buffer.from('xyz+33.3152+044.3661/II*\0\xff', 'latin1'),
+  ]);
+  blankLocation(motionPhoto);
+  expect(await hasLocation(motionPhoto)).toBe(false);
+  const scanAt = photo.lastIndexOf(Buffer.from([0xff, 0xda]));
+  expect(motionPhoto.subarray(scanAt, photo.length)).toEqual(photo.subarray(scanAt));
+});
+
+test('a slow transfer goes on, and one that stands still for a minute is given up', async () => {
+  jest.useFakeTimers();
+  let transfer;
+  const outer = { onProgress: jest.fn(), signal: new AbortController().signal };
+  void unlessStalled(
+    createScope(jest.fn()),
+    outer,
+    (given) => new Promise(() => (transfer = given)),
+  );
+  for (let step = 0; step < 10; step += 1) {
+    jest.advanceTimersByTime(59_000);
+    transfer.onProgress(step / 10);
+  }
+  expect(transfer.signal.aborted).toBe(false);
+  jest.advanceTimersByTime(60_000);
+  expect(transfer.signal.aborted).toBe(true);
+});
+
+test('the cache keeps the newest gigabyte', async () => {
+  const files = createMemoryFiles();
+  for (let index = 0; index < 12; index += 1)
+    files.disk.set(`cache/${index}/file`, { length: MAX_FILE_BYTES });
+  await createCacheTrimmer(files, 'cache')(1);
+  expect(files.beneath('cache')).toHaveLength(10);
+  expect(files.beneath('cache')[0]).toBe('cache/2/file');
+});
+
+test('40 photos on a screen cost two calls', async () => {
+  const call = jest.fn(async (_action, { keys }) => ({
+    ok: true,
+    value: Object.fromEntries(keys.map((key) => [key, `url of ${key}`])),
+  }));
+  const getUrl = batchDownloadUrls(call);
+  const urls = await Promise.all(Array.from({ length: 40 }, (_, index) => getUrl(`${index}`)));
+  expect(urls.map(({ value }) => value)).toEqual(urls.map((_, index) => `url of ${index}`));
+  expect(call).toHaveBeenCalledTimes(2);
+});
