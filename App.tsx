@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from '@/components/ToastHost';
 import { KeyboardAvoiderContext } from '@/components/ui/KeyboardAvoider';
 import { Providers } from '@/context/Providers';
+import { useInviteLinks } from '@/hooks/groups/useInviteLinks';
 import { useStartup } from '@/hooks/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
@@ -15,6 +16,7 @@ void Splash.preventAutoHideAsync();
 
 function Shell(): ReactNode {
   const { isReady } = useStartup();
+  useInviteLinks();
   useEffect(() => {
     if (isReady) Splash.hide();
   }, [isReady]);

@@ -11,7 +11,8 @@ export function createBrowserTray(): Tray {
   }
 
   return {
-    askPermission: async () => (await Notification.requestPermission()) === 'granted',
+    askPermission: () => Notification.requestPermission(),
+    isAllowed: async () => Notification.permission === 'granted',
     async show({ id, title, body, place }) {
       const notification = new Notification(title, { body, tag: id });
       notification.onclick = () => {

@@ -11,7 +11,7 @@ import {
   memberChangeSchema,
   parseTitle,
 } from './group';
-import { parseInvite } from './invite';
+import { MAX_PASTED_LENGTH, parseInvite } from './invite';
 
 const title = typedInput(parseTitle);
 const photoKey = mediaKeySchema.nullable().default(null);
@@ -40,7 +40,7 @@ export const groupContracts = {
     output: z.null(),
   },
   'groups.findChannels': {
-    input: z.strictObject({ query: z.string().max(200) }),
+    input: z.strictObject({ query: z.string().max(MAX_PASTED_LENGTH) }),
     output: z.array(groupCardSchema),
   },
 } satisfies Contracts;

@@ -4,11 +4,11 @@ import { foldTyped } from '../text';
 
 export const INVITE_PARAMETER = 'invite';
 export const INVITE_CODE_BYTES = 12;
-const MAX_TYPED_LENGTH = 2000;
+export const MAX_PASTED_LENGTH = 1000;
 const CODE = /(?:^|[?&]invite=)([0-9a-f]{24})(?![0-9a-z])/;
 
 /** Takes a bare code, a link, or a pasted message with a link in it. */
 export function parseInvite(typed: string): Result<string> {
-  const code = typed.length <= MAX_TYPED_LENGTH && CODE.exec(foldTyped(typed).toLowerCase())?.[1];
+  const code = typed.length <= MAX_PASTED_LENGTH && CODE.exec(foldTyped(typed).toLowerCase())?.[1];
   return code ? succeed(code) : refuse('invite-invalid');
 }

@@ -37,6 +37,13 @@ export function useLastPassed(deadlines: Instant[]): Instant {
   );
 }
 
+/** The time to the nearest half minute, for words that go stale slowly. */
+export function useRoughNow(): Instant {
+  const now = useNow();
+  const stepMs = MINUTE_MS / 2;
+  return useSampled(stepMs, () => Math.round(now() / stepMs) * stepMs);
+}
+
 /** The time left, in whole seconds' worth of milliseconds. Zero once it has passed. */
 export function useCountdownMs(deadline: Instant | null): number {
   const now = useNow();

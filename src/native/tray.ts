@@ -15,8 +15,9 @@ export const tray: Tray = {
       });
     }
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   async show({ id, title, body, place }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,

@@ -20,6 +20,12 @@ import { ActivityScreen } from '@/screens/ActivityScreen';
 import { AgentConsoleScreen } from '@/screens/agents/AgentConsoleScreen';
 import { ServeMemberScreen } from '@/screens/agents/ServeMemberScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
+import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
+import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
+import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
+import { InviteScreen } from '@/screens/groups/InviteScreen';
+import { NewGroupScreen } from '@/screens/groups/NewGroupScreen';
 import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
 import { PlaceScreen } from '@/screens/media/PlaceScreen';
 import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
@@ -62,6 +68,13 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
 
       <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+      <Stack.Screen name="SharedMedia" getComponent={() => SharedMediaScreen} />
+
+      <Stack.Screen name="EditGroup" getComponent={() => EditGroupScreen} />
+      <Stack.Screen name="FindChannels" getComponent={() => FindChannelsScreen} />
+      <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
+      <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+      <Stack.Screen name="NewGroup" getComponent={() => NewGroupScreen} />
 
       <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />
       <Stack.Screen name="Place" getComponent={() => PlaceScreen} />

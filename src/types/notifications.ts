@@ -7,8 +7,9 @@ export type Place = { [Name in keyof Routes]: { name: Name; params: Routes[Name]
 
 /** The phone's own notification tray. */
 export interface Tray {
-  /** Asks the first time, and afterwards only answers. Android lists `name` in its settings. */
-  askPermission(name: string): Promise<boolean>;
+  /** Asks unless the phone has settled it. Android lists `name` in its settings. */
+  askPermission(name: string): Promise<unknown>;
+  isAllowed(): Promise<boolean>;
   show(notification: { id: string; title: string; body?: string; place: Place }): Promise<void>;
   dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;

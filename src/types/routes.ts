@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
 import type { ContentOf } from '@domain/chats/content';
+import type { GroupType } from '@domain/groups/group';
 import type { Point } from '@domain/point';
 import type { Instant } from '@domain/time';
 import type { Hold } from '@domain/wallet/hold';
@@ -42,6 +43,13 @@ export type Routes = {
   ContactList: { toDo: PickPurpose };
 
   Conversation: { chatId: string };
+  SharedMedia: { chatId: string };
+
+  EditGroup: { chatId: string };
+  FindChannels: undefined;
+  GroupInfo: { chatId: string };
+  Invite: { code: string };
+  NewGroup: { type: GroupType };
 
   MediaViewer: { content: ContentOf<'image' | 'video'>; place: MessagePlace };
   Place: Point;

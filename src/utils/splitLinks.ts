@@ -1,5 +1,6 @@
-// Cuts text into plain spans and web links.
-import { find } from 'linkifyjs';
+// Cuts text into plain spans and links: to the web, and invites.
+import { once } from 'es-toolkit/function';
+import { find, registerCustomProtocol } from 'linkifyjs';
 import { stripDirectionMarks } from '@domain/text';
 
 export interface Span {
@@ -11,16 +12,20 @@ export interface Span {
 const MAY_HOLD_LINK = /\S\.\p{L}{2}|:\/\//u;
 // The scanner knows only Latin punctuation as the end of a link.
 const ARABIC_PUNCTUATION = /[،؛؟]/g;
+const OPENABLE = /^(https?:|istikan:.*[?&]invite=)/i;
+
+const learnOwnScheme = once(() => registerCustomProtocol('istikan'));
 
 export function splitLinks(written: string): Span[] {
   if (!MAY_HOLD_LINK.test(written)) return [{ text: written }];
   // An override could make a link read as another address than the one it opens.
   const text = stripDirectionMarks(written);
+  learnOwnScheme();
   const links = find(text.replace(ARABIC_PUNCTUATION, ' '), 'url', { defaultProtocol: 'https' });
 
   const spans: Span[] = [];
   let position = 0;
-  for (const { href, start, end } of links.filter((link) => /^https?:/i.test(link.href))) {
+  for (const { href, start, end } of links.filter((link) => OPENABLE.test(link.href))) {
     spans.push({ text: text.slice(position, start) }, { text: text.slice(start, end), url: href });
     position = end;
   }

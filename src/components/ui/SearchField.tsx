@@ -14,9 +14,10 @@ interface Props {
   value: string;
   onChangeText(text: string): void;
   autoFocus?: boolean;
+  maxLength?: number;
 }
 
-export function SearchField({ label, ...input }: Props): ReactNode {
+export function SearchField({ label, maxLength = MAX_QUERY_LENGTH, ...input }: Props): ReactNode {
   const { t } = useLocale();
   const clear = (
     <IconButton
@@ -32,7 +33,7 @@ export function SearchField({ label, ...input }: Props): ReactNode {
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={maxLength}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -14,10 +14,20 @@ import { Text } from './Text';
 interface Props extends PropsWithChildren {
   title: string;
   layout?: 'rows' | 'form';
+  /** These two stay in place while the rest scrolls. */
+  header?: ReactNode;
+  footer?: ReactNode;
   onClose(): void;
 }
 
-export function Sheet({ title, layout = 'rows', onClose, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  layout = 'rows',
+  header,
+  footer,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -30,7 +40,9 @@ export function Sheet({ title, layout = 'rows', onClose, children }: Props): Rea
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
+        {header}
         <Scroller layout={layout}>{children}</Scroller>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Backdrop>
     </Overlay>
   );
@@ -55,4 +67,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   title: { flex: 1 },
+  footer: { gap: SPACE.tight, padding: SPACE.listGutter, paddingTop: SPACE.tight },
 });

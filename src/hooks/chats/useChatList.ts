@@ -2,44 +2,74 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Person } from '@domain/account/profile';
+import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
 import { wordsOf } from '@domain/chats/content';
-import { peerOf } from '@domain/chats/conversation';
+import { typeOfChat } from '@domain/chats/conversation';
+import type { GroupType } from '@domain/groups/group';
 import { matchesPerson, matchesSearch } from '@domain/people/search';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
 import { chatRowOf, orderedChatIds, type ChatRow } from '@/services/chats/chatRows';
+import { useNow } from '../useClock';
+import { chatOf, type Chat } from './useChat';
 
-export function useChatIds(query: string): { chatIds: string[]; hasSynced: boolean } {
+export type ChatFilter = 'all' | GroupType;
+
+export function matchesChatName(
+  query: string,
+  { peerId, group }: Chat,
+  people: Record<string, Person>,
+): boolean {
+  const peer = peerId === null ? undefined : people[peerId];
+  return peer ? matchesPerson(query, peer) : matchesSearch(query, group?.title ?? '');
+}
+
+export function useChatIds(
+  query: string,
+  filter: ChatFilter,
+): { chatIds: string[]; hasSynced: boolean } {
   const { chats, people, userId } = useMember();
   const hasSynced = useStore(chats.store, (state) => state.hasSynced);
   const allIds = useStore(chats.store, useShallow(orderedChatIds));
   const searched = useStore(people.store, (state) => (isBlank(query) ? null : state.people));
 
   const chatIds = useMemo(() => {
-    if (!searched) return allIds;
-    return allIds.filter((chatId) => {
-      const peer = searched[peerOf(chatId, userId)];
-      const { content } = chatRowOf(chats.store.getState(), chatId, userId);
-      const preview = content ? wordsOf(content) : '';
-      return (peer !== undefined && matchesPerson(query, peer)) || matchesSearch(query, preview);
+    const ofType = filter === 'all' ? allIds : allIds.filter((id) => typeOfChat(id) === filter);
+    if (!searched) return ofType;
+    const state = chats.store.getState();
+    return ofType.filter((chatId) => {
+      const { content } = chatRowOf(state, chatId, userId);
+      return (
+        matchesChatName(query, chatOf(state, chatId, userId), searched) ||
+        matchesSearch(query, content ? wordsOf(content) : '')
+      );
     });
-  }, [allIds, searched, query, chats, userId]);
+  }, [allIds, filter, searched, query, chats, userId]);
 
   return { chatIds, hasSynced };
 }
 
 export function useChatRow(chatId: string): ChatRow {
   const { chats, userId } = useMember();
-  useEffect(() => chats.timeline.fillSummary(chatId), [chats, chatId]);
-  return useStore(
+  const row = useStore(
     chats.store,
     useShallow((state) => chatRowOf(state, chatId, userId)),
   );
+  // A preview that vanishes gives way to the message before it.
+  const hasPreview = row.content !== undefined;
+  useEffect(() => chats.timeline.fillSummary(chatId), [chats, chatId, hasPreview]);
+  useEffect(() => chats.groupFeeds.show(chatId), [chats, chatId]);
+  return row;
 }
 
 export function useUnreadChatCount(): number {
+  const now = useNow();
   return useStore(
     useMember().chats.store,
-    ({ summaries }) => Object.values(summaries).filter(({ unreadAt }) => unreadAt.length).length,
+    ({ summaries, settings }) =>
+      Object.values(summaries).filter(
+        ({ id, unreadAt }) => unreadAt.length > 0 && !isMuted(settings[id] ?? NO_SETTINGS, now()),
+      ).length,
   );
 }

@@ -17,7 +17,7 @@ interface ComposerState {
 }
 
 export function useComposer(chatId: string): ComposerState {
-  const { store, drafts, outbox } = useMember().chats;
+  const { store, drafts, outbox, typing } = useMember().chats;
   const [text, setText] = useState(() => store.getState().drafts[chatId] ?? '');
   const [unsaved, setUnsaved] = useState<Refusal | null>(null);
   // A double tap can arrive before the render that empties `text`.
@@ -30,6 +30,8 @@ export function useComposer(chatId: string): ComposerState {
   useEffect(() => saveDraft.flush, [saveDraft, isInForeground]);
 
   function write(typed: string): void {
+    // One change alone is a paste or a slip.
+    if (latest.current !== '' && typed !== '') typing.noteKeystroke(chatId);
     latest.current = typed;
     setText(typed);
     setUnsaved(null);

@@ -3,10 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { typeOfChat } from '@domain/chats/conversation';
 import { NO_MARKS } from '@domain/chats/receipts';
 import { useMember } from '@/context/services';
 import { messageRowsOf, type MessageRow } from '@/services/chats/messageRows';
 import type { Outbox } from '@/services/chats/outbox';
+import { SCREENFUL } from '@/services/chats/timeline';
 import { useIsInForeground } from '../useIsInForeground';
 
 interface Conversation {
@@ -16,12 +18,19 @@ interface Conversation {
   loadOlder(): void;
 }
 
+export function useHasOlder(chatId: string): boolean {
+  return useStore(useMember().chats.store, ({ hasSynced, summaries, histories }) => {
+    const mayRead = !hasSynced || summaries[chatId]?.ended === null;
+    return mayRead && !histories[chatId]?.reachedStart;
+  });
+}
+
 export function useConversation(chatId: string): Conversation {
   const { chats, userId: myId } = useMember();
-  const { store, timeline } = chats;
+  const { store, groupFeeds, refreshDetails, timeline } = chats;
   const history = useStore(store, ({ histories }) => histories[chatId]);
   const peerMarks = useStore(store, ({ summaries }) => summaries[chatId]?.peerMarks ?? NO_MARKS);
-  const isUnstarted = useStore(store, (state) => state.hasSynced && !state.summaries[chatId]);
+  const hasOlder = useHasOlder(chatId);
   const outgoing = useStore(
     store,
     useShallow(({ outbox }) => outbox.filter(({ conversationId }) => conversationId === chatId)),
@@ -36,12 +45,22 @@ export function useConversation(chatId: string): Conversation {
     () => (isOnScreen ? timeline.startReading(chatId) : undefined),
     [timeline, chatId, isOnScreen],
   );
+  useEffect(() => {
+    // A channel's size changes without a notice.
+    if (typeOfChat(chatId) === 'channel') void refreshDetails(chatId);
+    return groupFeeds.show(chatId);
+  }, [groupFeeds, refreshDetails, chatId]);
+
+  // When messages vanish, too few may be left to scroll back with.
+  const heldCount = history?.messages.length ?? SCREENFUL;
+  useEffect(() => {
+    if (hasOlder && heldCount < SCREENFUL) timeline.loadOlder(chatId);
+  }, [timeline, chatId, hasOlder, heldCount]);
 
   const rows = useMemo(
     () => (history ? messageRowsOf({ myId, history, outgoing, peerMarks, firstUnreadAt }) : null),
     [myId, history, outgoing, peerMarks, firstUnreadAt],
   );
-  const hasOlder = !isUnstarted && !history?.reachedStart;
   return { rows, hasOlder, loadOlder: () => timeline.loadOlder(chatId) };
 }
 

@@ -7,12 +7,17 @@ export function usePeerId(chatId: string): string {
   return peerOf(chatId, useMember().userId);
 }
 
-/** Going back from the chat leads to the chats list, not to where the person was picked. */
-export function useOpenChatWith(): (personId: string) => void {
+/** Going back from the chat leads to the chats list, not to where it was picked. */
+export function useOpenChat(): (chatId: string) => void {
   const navigation = useNavigation();
-  const { userId } = useMember();
-  return (personId) => {
+  return (chatId) => {
     navigation.navigate('Home', { screen: 'Chats' }, { pop: true });
-    navigation.navigate('Conversation', { chatId: directChatId(userId, personId) });
+    navigation.navigate('Conversation', { chatId });
   };
+}
+
+export function useOpenChatWith(): (personId: string) => void {
+  const openChat = useOpenChat();
+  const { userId } = useMember();
+  return (personId) => openChat(directChatId(userId, personId));
 }

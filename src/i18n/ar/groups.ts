@@ -55,7 +55,8 @@ export const groups: Translation<typeof source> = {
   leftOut: 'تعذّرت إضافة: {{names}}',
   leftOutHelp: 'لا يمكن الوصول إليهم الآن.',
   onlyAdminsPost: 'لا ينشر هنا إلا المشرفون. اضغط مطولاً على منشور لتتفاعل معه.',
-  rename: 'تغيير الاسم',
+  edit: 'تعديل الاسم والصورة',
+  showMore: 'عرض المزيد',
   roles: {
     owner: 'المالك',
     admin: 'مشرف',

@@ -47,7 +47,8 @@ export const groups: Translation<typeof source> = {
   leftOut: 'زیاد نەکران: {{names}}',
   leftOutHelp: 'ئێستا ناتوانرێت پەیوەندییان پێوە بکرێت.',
   onlyAdminsPost: 'لێرە تەنها بەڕێوەبەران بڵاو دەکەنەوە. بۆ کاردانەوە پەنجە لەسەر بابەتێک ڕابگرە.',
-  rename: 'گۆڕینی ناو',
+  edit: 'گۆڕینی ناو و وێنە',
+  showMore: 'زیاتر پیشان بدە',
   roles: {
     owner: 'خاوەن',
     admin: 'بەڕێوەبەر',

@@ -44,7 +44,8 @@ export const groups = {
   leftOut: 'Not added: {{names}}',
   leftOutHelp: 'They cannot be reached right now.',
   onlyAdminsPost: 'Only admins post here. Hold a post to react.',
-  rename: 'Change name',
+  edit: 'Edit name and photo',
+  showMore: 'Show more',
   roles: {
     owner: 'Owner',
     admin: 'Admin',

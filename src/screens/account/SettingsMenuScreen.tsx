@@ -9,6 +9,7 @@ import { useMe } from '@/hooks/account/useMe';
 import { LANGUAGE_NAMES, useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { AddressRow } from './AddressRow';
+import { ChatSettingRows } from './ChatSettingRows';
 import { LanguageChoice } from './LanguageChoice';
 import { SignOutRow } from './SignOutRow';
 import { TwoFactorRow } from './TwoFactorRow';
@@ -44,6 +45,9 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
             onPress={() => navigation.navigate('ForgotPin')}
           />
         )}
+
+        <SectionLabel>{t('chats.tab')}</SectionLabel>
+        <ChatSettingRows />
 
         <SectionLabel>{t('account.appSection')}</SectionLabel>
         <SettingRow

@@ -2,48 +2,75 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { typeOfGroup } from '@domain/groups/group';
 import type { Instant } from '@domain/time';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { PersonName } from '@/components/people/PersonName';
+import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { RowCard } from '@/components/ui/RowCard';
 import { SkeletonLine } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
+import { useChat, type Chat } from '@/hooks/chats/useChat';
 import { useChatRow } from '@/hooks/chats/useChatList';
-import { usePeerId } from '@/hooks/chats/useDirectChat';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useChatSettings } from '@/hooks/chats/useChatSettings';
+import { useAuthorName } from '@/hooks/chats/useNames';
+import { isolate } from '@/i18n/bidi';
 import { describeContent } from '@/i18n/describeContent';
-import { useLocale } from '@/i18n/locale';
+import { useLocale, type Locale } from '@/i18n/locale';
+import type { ChatRow } from '@/services/chats/chatRows';
+import type { IconName } from '@/types/icon';
+import { NoticeWords } from './NoticeWords';
 import { StateIcon } from './StateIcon';
 
 interface Props {
   chatId: string;
   today: Instant;
+  onHold(chatId: string): void;
 }
 
-export const ChatListRow = memo(function ChatListRow({ chatId, today }: Props): ReactNode {
+function Attributed(props: { chatId: string; senderId: string; text: string }): ReactNode {
+  const name = isolate(useAuthorName(props.chatId, props.senderId));
+  return useLocale().t('messages.from', { name, text: isolate(props.text) });
+}
+
+function previewOf(
+  { id, type, ended }: Chat,
+  { content, senderId = '' }: ChatRow,
+  locale: Locale,
+): { icon?: IconName | null; text: ReactNode } {
+  if (ended) return { text: locale.t(`groups.${typeOfGroup(id)}.${ended}`) };
+  if (!content) return { text: locale.t('messages.none') };
+  if (content.kind === 'notice')
+    return { text: <NoticeWords chatId={id} actorId={senderId} notice={content} /> };
+  const { icon, text } = describeContent(content, locale);
+  return {
+    icon,
+    text: type === 'group' ? <Attributed chatId={id} senderId={senderId} text={text} /> : text,
+  };
+}
+
+export const ChatListRow = memo(function ChatListRow({ chatId, today, onHold }: Props): ReactNode {
   const navigation = useNavigation();
   const locale = useLocale();
   const { t, format } = locale;
-  const peerId = usePeerId(chatId);
-  const peer = usePerson(peerId);
-  const { content, at, state, unreadCount, draft } = useChatRow(chatId);
-  const showsDraft = draft !== undefined && unreadCount === 0;
+  const chat = useChat(chatId);
+  const row = useChatRow(chatId);
+  const { isMuted, isPinned } = useChatSettings(chatId);
+  const { at, state, unreadCount, draft } = row;
+  const showsDraft = draft !== undefined && unreadCount === 0 && chat.mayPost;
   const needsAttention = state === 'queued' || state === 'failed';
-  const preview = showsDraft
-    ? { icon: null, text: draft }
-    : content && describeContent(content, locale);
+  const preview = showsDraft ? { icon: null, text: draft } : previewOf(chat, row, locale);
 
   return (
     <RowCard
       testID="chat"
-      leading={<PersonAvatar userId={peerId} profile={peer} size={50} />}
+      leading={<ChatAvatar chat={chat} size={50} />}
       onPress={() => navigation.navigate('Conversation', { chatId })}
+      onLongPress={() => onHold(chatId)}
     >
       <View style={styles.line}>
-        <PersonName person={peer} />
+        <ChatName chat={chat} />
         {at !== undefined && (
           <Text variant="caption" tone="secondary" style={styles.time}>
             {format.brief(at, today)}
@@ -51,20 +78,24 @@ export const ChatListRow = memo(function ChatListRow({ chatId, today }: Props): 
         )}
       </View>
       <View style={styles.line}>
-        {state && (needsAttention || !showsDraft) && <StateIcon state={state} />}
+        {state && (needsAttention || (!showsDraft && !chat.ended)) && <StateIcon state={state} />}
         {showsDraft && (
           <Text variant="label" tone="danger">
             {t('chats.draft')}
           </Text>
         )}
-        {preview?.icon && <Icon name={preview.icon} size={15} tone="secondary" />}
-        {preview === undefined ? (
+        {preview.icon && <Icon name={preview.icon} size={15} tone="secondary" />}
+        {row.isLoading && !showsDraft ? (
           <SkeletonLine width="70%" />
         ) : (
           <Text variant="subtitle" tone="secondary" numberOfLines={1} style={styles.preview}>
             {preview.text}
           </Text>
         )}
+        {isMuted && (
+          <Icon name="notifications-off" size={15} tone="secondary" label={t('messages.muted')} />
+        )}
+        {isPinned && <Icon name="pin" size={15} tone="secondary" label={t('messages.pinned')} />}
         <CountBadge count={unreadCount} colour="unread" />
       </View>
     </RowCard>

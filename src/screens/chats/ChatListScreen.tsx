@@ -7,23 +7,32 @@ import { TabPage } from '@/components/TabPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { PillChoice } from '@/components/ui/PillChoice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { SPACE } from '@/config/metrics';
-import { useChatIds } from '@/hooks/chats/useChatList';
+import { useChatIds, type ChatFilter } from '@/hooks/chats/useChatList';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { ChatListRow } from './ChatListRow';
+import { ChatMenuSheet } from './ChatMenuSheet';
 import { NewChatSheet } from './NewChatSheet';
 import { OfflineNotice } from './OfflineNotice';
 
 const PLUS_SIZE = 56;
+const FILTERS: ChatFilter[] = ['all', 'group', 'channel'];
 
-function Chats({ query }: { query: string }): ReactNode {
+interface ChatsProps {
+  query: string;
+  filter: ChatFilter;
+  onHold(chatId: string): void;
+}
+
+function Chats({ query, filter, onHold }: ChatsProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useToday();
-  const { chatIds, hasSynced } = useChatIds(query);
+  const { chatIds, hasSynced } = useChatIds(query, filter);
 
   if (chatIds.length > 0) {
     return (
@@ -31,12 +40,29 @@ function Chats({ query }: { query: string }): ReactNode {
         data={chatIds}
         extraData={today}
         keyExtractor={(chatId) => chatId}
-        renderItem={({ item }) => <ChatListRow chatId={item} today={today} />}
+        renderItem={({ item }) => <ChatListRow chatId={item} today={today} onHold={onHold} />}
         ListFooterComponent={<View style={styles.clearOfPlus} />}
       />
     );
   }
   if (!hasSynced) return <SkeletonRows style={styles.skeleton} />;
+  if (filter !== 'all' && isBlank(query)) {
+    const action =
+      filter === 'group'
+        ? {
+            label: t('groups.group.new'),
+            onPress: () => navigation.navigate('NewGroup', { type: filter }),
+          }
+        : { label: t('groups.findTitle'), onPress: () => navigation.navigate('FindChannels') };
+    return (
+      <EmptyState
+        icon={filter === 'group' ? 'people-outline' : 'megaphone-outline'}
+        title={t(`groups.${filter}.none`)}
+        help={t(`groups.${filter}.help`)}
+        action={action}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={isBlank(query) ? 'chatbubbles-outline' : 'search-outline'}
@@ -54,6 +80,8 @@ export function ChatListScreen(): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState<string | null>(null);
   const [isStarting, setStarting] = useState(false);
+  const [filter, setFilter] = useState<ChatFilter>('all');
+  const [heldId, setHeldId] = useState<string | null>(null);
   const isSearching = query !== null;
 
   return (
@@ -72,9 +100,17 @@ export function ChatListScreen(): ReactNode {
       {isSearching && (
         <SearchField autoFocus label={t('chats.search')} value={query} onChangeText={setQuery} />
       )}
+      <PillChoice
+        label={t('groups.filter')}
+        options={FILTERS}
+        chosen={filter}
+        nameOf={(option) => t(`groups.filters.${option}`)}
+        onChoose={setFilter}
+        style={styles.filters}
+      />
       <OfflineNotice />
       <View style={styles.body}>
-        <Chats query={query ?? ''} />
+        <Chats query={query ?? ''} filter={filter} onHold={setHeldId} />
         <IconButton
           look="floating"
           icon="add"
@@ -85,11 +121,13 @@ export function ChatListScreen(): ReactNode {
         />
       </View>
       {isStarting && <NewChatSheet onClose={() => setStarting(false)} />}
+      {heldId !== null && <ChatMenuSheet chatId={heldId} onClose={() => setHeldId(null)} />}
     </TabPage>
   );
 }
 
 const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACE.listGutter },
   body: { flex: 1 },
   skeleton: { paddingHorizontal: SPACE.listGutter, paddingTop: SPACE.snug },
   plus: { position: 'absolute', end: SPACE.formGutter, bottom: SPACE.listGutter },

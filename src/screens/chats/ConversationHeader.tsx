@@ -1,40 +1,93 @@
-// Who the chat is with. Pressing it opens what can be done about them.
+// Whom the chat is with and what they are doing, then its timer and its menu.
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { PersonName } from '@/components/people/PersonName';
+import { typeOfGroup } from '@domain/groups/group';
+import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
 import { PersonSheet } from '@/components/people/PersonSheet';
-import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/config/metrics';
+import type { Chat } from '@/hooks/chats/useChat';
+import { usePresenceLine } from '@/hooks/chats/useLiveness';
 import { usePerson } from '@/hooks/people/usePerson';
-import { handleOf } from '@/i18n/bidi';
+import { handleOf, isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
+import { ChatMenuSheet } from './ChatMenuSheet';
+import { TimerSheet } from './TimerSheet';
 
-export function ConversationHeader({ peerId }: { peerId: string }): ReactNode {
+interface Props {
+  chat: Chat;
+  typistId: string | null;
+  onSearch(): void;
+}
+
+function PeerLine({ peerId, isTyping }: { peerId: string; isTyping: boolean }): ReactNode {
   const { t } = useLocale();
   const peer = usePerson(peerId);
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const presence = usePresenceLine(peerId);
+  return isTyping ? t('messages.typing') : (presence ?? (peer && handleOf(peer.username)));
+}
+
+function GroupLine({ chat: { id, group, ended }, typistId }: Omit<Props, 'onSearch'>): ReactNode {
+  const { t } = useLocale();
+  const typist = usePerson(typistId);
+  if (typist) return t('messages.isTyping', { name: isolate(typist.displayName) });
+  return group && !ended && t(`groups.${typeOfGroup(id)}.size`, { count: group.memberCount });
+}
+
+export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { id: chatId, peerId } = chat;
+  const peer = usePerson(peerId);
+  const [open, setOpen] = useState<'person' | 'timer' | 'menu' | null>(null);
+  const close = (): void => setOpen(null);
+
   return (
     <>
       <Touchable
-        aria-label={t('people.moreAbout', { name: peer?.displayName ?? '' })}
-        onPress={() => setSheetOpen(true)}
+        aria-label={t('people.moreAbout', { name: peer?.displayName ?? chat.group?.title ?? '' })}
+        onPress={() => (peerId ? setOpen('person') : navigation.navigate('GroupInfo', { chatId }))}
         style={styles.header}
       >
-        <PersonAvatar userId={peerId} profile={peer} size={40} />
+        <ChatAvatar chat={chat} size={40} />
         <View style={styles.names}>
-          <PersonName person={peer} />
-          {peer && (
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
-              {handleOf(peer.username)}
-            </Text>
-          )}
+          <ChatName chat={chat} />
+          <Text variant="caption" tone={typistId ? 'link' : 'secondary'} numberOfLines={1}>
+            {peerId ? (
+              <PeerLine peerId={peerId} isTyping={typistId !== null} />
+            ) : (
+              <GroupLine chat={chat} typistId={typistId} />
+            )}
+          </Text>
         </View>
-        <Icon name="ellipsis-vertical" />
       </Touchable>
-      {isSheetOpen && peer && <PersonSheet person={peer} onClose={() => setSheetOpen(false)} />}
+      {(peerId !== null || chat.isAdmin) && (
+        <IconButton
+          icon={chat.timerSeconds ? 'timer' : 'timer-outline'}
+          size={22}
+          label={t('messages.timer')}
+          onPress={() => setOpen('timer')}
+        />
+      )}
+      <IconButton
+        icon="ellipsis-vertical"
+        size={20}
+        label={t('messages.menu')}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'person' && peer && <PersonSheet person={peer} onClose={close} />}
+      {open === 'timer' && <TimerSheet chat={chat} onClose={close} />}
+      {open === 'menu' && (
+        <ChatMenuSheet
+          chatId={chatId}
+          onSearch={onSearch}
+          onDeleted={() => navigation.goBack()}
+          onClose={close}
+        />
+      )}
     </>
   );
 }
@@ -46,7 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.betweenRows,
     paddingVertical: SPACE.tight,
-    paddingEnd: SPACE.besideAvatar,
   },
   names: { flex: 1 },
 });

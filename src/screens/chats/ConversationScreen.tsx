@@ -1,49 +1,88 @@
-// A one-to-one chat.
-import type { ReactNode } from 'react';
+// A direct chat, a group or a channel.
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useChat } from '@/hooks/chats/useChat';
 import { useConversation, useHasReceived } from '@/hooks/chats/useConversation';
-import { usePeerId } from '@/hooks/chats/useDirectChat';
+import { useTypistId } from '@/hooks/chats/useLiveness';
+import { useHeldMessage } from '@/hooks/chats/useQuote';
+import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useSpotlight';
 import { useEdge } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { BlockedNotice } from './BlockedNotice';
-import { Composer } from './Composer';
+import { ConversationContext, useConversationControls } from './conversationContext';
+import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
-import { MessageList } from './MessageList';
+import { MessageList, type Emphasis } from './MessageList';
+import { MessageToolbar } from './MessageToolbar';
 import { OfflineNotice } from './OfflineNotice';
 import { OlderMessagesHint } from './OlderMessagesHint';
+import { SearchHeader, SearchSteps } from './SearchInChat';
 import { StrangerNotice } from './StrangerNotice';
 
-function Messages({ chatId }: { chatId: string }): ReactNode {
+function Messages(emphasis: Emphasis): ReactNode {
   const { t } = useLocale();
+  const { chatId, mayReply } = useConversationControls();
   const { rows, hasOlder, loadOlder } = useConversation(chatId);
-  if (rows?.length) return <MessageList rows={rows} hasOlder={hasOlder} onNearOldest={loadOlder} />;
+  if (rows?.length)
+    return <MessageList {...emphasis} rows={rows} hasOlder={hasOlder} onNearOldest={loadOlder} />;
   if (!rows || hasOlder) return <View style={styles.waiting}>{rows && <OlderMessagesHint />}</View>;
   return (
     <EmptyState
       icon="chatbubble-ellipses-outline"
       title={t('chats.sayHello')}
-      help={t('chats.sayHelloHelp')}
+      help={mayReply ? t('chats.sayHelloHelp') : ''}
     />
   );
 }
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  const { chatId } = route.params;
-  const peerId = usePeerId(chatId);
-  const { isContact, isBlocked } = useEdge(peerId);
+function Conversation({ chatId }: { chatId: string }): ReactNode {
+  const chat = useChat(chatId);
+  const { isContact, isBlocked } = useEdge(chat.peerId ?? '');
   const isFromStranger = useHasReceived(chatId) && !isContact && !isBlocked;
+  const typistId = useTypistId(chatId);
+  const search = useChatSearch(chatId);
+  const { quotedId, jumpTo } = useJumpToQuoted();
+  const [selectedId, select] = useState<string | null>(null);
+  const selected = useHeldMessage(chatId, selectedId);
+
+  const namesSenders = chat.type === 'group';
+  const mayReply = chat.mayPost && !isBlocked;
+  const mayReact = chat.ended === null && !isBlocked;
+  const controls = useMemo(
+    () => ({ chatId, namesSenders, mayReply, mayReact, select, jumpTo }),
+    [chatId, namesSenders, mayReply, mayReact, jumpTo],
+  );
+  const header =
+    search.query === null ? (
+      <ConversationHeader chat={chat} typistId={typistId} onSearch={() => search.setQuery('')} />
+    ) : (
+      <SearchHeader {...search} />
+    );
 
   return (
-    <SubPage key={chatId} title={<ConversationHeader peerId={peerId} />}>
-      <OfflineNotice />
-      {isFromStranger && <StrangerNotice peerId={peerId} />}
-      <Messages chatId={chatId} />
-      {isBlocked ? <BlockedNotice peerId={peerId} /> : <Composer chatId={chatId} />}
-    </SubPage>
+    <ConversationContext value={controls}>
+      <SubPage title={header}>
+        {search.query !== null && <SearchSteps {...search} />}
+        <OfflineNotice />
+        {isFromStranger && chat.peerId && <StrangerNotice peerId={chat.peerId} />}
+        <Messages
+          selectedId={selected?.id}
+          spotlitId={quotedId ?? search.matchIds[search.position]}
+          isSomeoneTyping={typistId !== null}
+        />
+        {selected && (
+          <MessageToolbar key={selected.id} message={selected} onClose={() => select(null)} />
+        )}
+        <ConversationFoot chat={chat} isBlocked={isBlocked} />
+      </SubPage>
+    </ConversationContext>
   );
+}
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  return <Conversation key={route.params.chatId} chatId={route.params.chatId} />;
 }
 
 const styles = StyleSheet.create({

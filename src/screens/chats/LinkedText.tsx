@@ -1,14 +1,14 @@
-// A message's text, in its own direction, with its web links tappable.
+// A message's text, in its own direction, with its links tappable.
 import { useMemo, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { directionOfText } from '@domain/text';
 import { Text } from '@/components/ui/Text';
-import { useDevice } from '@/hooks/useDevice';
+import { useOpenLink } from '@/hooks/groups/useInviteLinks';
 import { useLocale } from '@/i18n/locale';
 import { splitLinks } from '@/utils/splitLinks';
 
 export function LinkedText({ text, isOnBlue }: { text: string; isOnBlue: boolean }): ReactNode {
-  const { reportError } = useDevice();
+  const openLink = useOpenLink();
   const layout = useLocale().direction;
   const direction = directionOfText(text) ?? layout;
   const spans = useMemo(() => splitLinks(text), [text]);
@@ -27,7 +27,7 @@ export function LinkedText({ text, isOnBlue }: { text: string; isOnBlue: boolean
             key={position}
             role="link"
             tone={isOnBlue ? 'onBlue' : 'link'}
-            onPress={() => void Linking.openURL(url).catch(reportError)}
+            onPress={() => openLink(url)}
             style={styles.link}
           >
             {words}

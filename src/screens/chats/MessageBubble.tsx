@@ -1,78 +1,105 @@
-// One message, with the date pill or unread divider that comes before it.
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Instant } from '@domain/time';
+// One message. Holding it opens the toolbar, and pulling it replies.
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { isSaid } from '@domain/chats/content';
 import { Bubble } from '@/components/ui/Bubble';
-import { Glass } from '@/components/ui/Glass';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { CORNER, SPACE } from '@/config/metrics';
-import { INK } from '@/config/palette';
+import { SPACE } from '@/config/metrics';
+import { INK, type Tone } from '@/config/palette';
+import { useSetReplyingTo } from '@/hooks/chats/useQuote';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
+import type { IconName } from '@/types/icon';
+import { useConversationControls } from './conversationContext';
 import { FailureActions } from './FailureActions';
 import { MessageContent } from './MessageContent';
+import { AuthorName, Quote } from './Quote';
+import { ReactionChips } from './ReactionChips';
 import { StateIcon } from './StateIcon';
+import { SwipeToReply } from './SwipeToReply';
 
-interface Props extends MessageRow {
-  today: Instant;
-}
-
-export const MessageBubble = memo(function MessageBubble(row: Props): ReactNode {
-  const { t, format } = useLocale();
-  const isMine = row.state !== null;
-
+function Remark({ icon, text, tone }: { icon: IconName; text: string; tone: Tone }): ReactNode {
   return (
-    <View style={row.joinsRun ? styles.inRun : styles.apart}>
-      {row.startsDay && (
-        <Glass style={styles.datePill}>
-          <Text variant="caption" align="center">
-            {format.day(row.at, row.today)}
-          </Text>
-        </Glass>
-      )}
-      {row.startsUnread && (
-        <Text variant="label" align="center" style={styles.unreadDivider}>
-          {t('chats.unreadDivider')}
-        </Text>
-      )}
-      <View testID="message">
-        <Bubble isMine={isMine}>
-          <MessageContent
-            chatId={row.conversationId}
-            messageId={row.id}
-            content={row.content}
-            isMine={isMine}
-          />
-          <View style={styles.foot}>
-            <Text variant="caption" tone={isMine ? 'secondary' : 'onBlue'}>
-              {format.time(row.at)}
-            </Text>
-            {row.state && <StateIcon state={row.state} />}
-          </View>
-        </Bubble>
-        {row.failure && <FailureActions messageId={row.id} failure={row.failure} />}
-      </View>
+    <View style={styles.remark}>
+      <Icon name={icon} size={14} tone={tone} />
+      <Text variant="subtitle" tone={tone} style={styles.remarkText}>
+        {text}
+      </Text>
     </View>
   );
-});
+}
+
+export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNode {
+  const { t, format } = useLocale();
+  const { chatId, namesSenders, mayReply, select } = useConversationControls();
+  const replyTo = useSetReplyingTo(chatId);
+  const { id, content, isMine, state, timerSeconds } = row;
+  const quiet = isMine ? 'secondary' : 'onBlue';
+  const canBeAnswered = mayReply && isSaid(content) && state !== 'queued' && state !== 'failed';
+  const hold = (): void => select(id);
+
+  return (
+    <SwipeToReply onReply={canBeAnswered ? () => replyTo(id) : undefined}>
+      <Pressable
+        testID="message"
+        accessible={false}
+        onLongPress={hold}
+        style={[styles.row, row.isWashed && styles.washed]}
+      >
+        <Bubble isMine={isMine}>
+          {namesSenders && !isMine && !row.joinsRun && (
+            <Text variant="label" tone="onBlue" numberOfLines={1}>
+              <AuthorName senderId={row.senderId} />
+            </Text>
+          )}
+          {row.isForwarded && (
+            <Remark icon="arrow-redo" text={t('messages.forwarded')} tone={quiet} />
+          )}
+          {row.replyToId !== undefined && (
+            <Quote messageId={row.replyToId} isOnBlue={!isMine} onLongPress={hold} />
+          )}
+          {content.kind === 'deleted' && (
+            <Remark icon="ban" text={t('messages.deleted')} tone={quiet} />
+          )}
+          <MessageContent
+            chatId={chatId}
+            messageId={id}
+            content={content}
+            isMine={isMine}
+            onLongPress={hold}
+          />
+          <View style={styles.foot}>
+            {timerSeconds && (
+              <Icon
+                name="timer-outline"
+                size={13}
+                tone={quiet}
+                label={t('messages.disappears', { timer: t(`messages.timers.${timerSeconds}`) })}
+              />
+            )}
+            <Text variant="caption" tone={quiet}>
+              {format.time(row.at)}
+            </Text>
+            {state && <StateIcon state={state} />}
+          </View>
+        </Bubble>
+        {isSaid(content) && <ReactionChips {...row} />}
+        {row.failure && <FailureActions messageId={id} failure={row.failure} />}
+      </Pressable>
+    </SwipeToReply>
+  );
+}
 
 const styles = StyleSheet.create({
-  apart: { paddingTop: SPACE.betweenRows },
-  inRun: { paddingTop: 3 },
-  datePill: {
-    alignSelf: 'center',
-    marginBottom: SPACE.betweenRows,
+  row: {
     paddingHorizontal: SPACE.listGutter,
-    paddingVertical: 3,
-    borderWidth: 1,
-    borderRadius: CORNER.round,
+    paddingVertical: 1.5,
+    userSelect: 'none',
+    cursor: 'auto',
   },
-  unreadDivider: {
-    marginBottom: SPACE.betweenRows,
-    marginTop: SPACE.tight,
-    paddingVertical: SPACE.tight,
-    borderRadius: CORNER.small,
-    backgroundColor: INK.accentLine,
-  },
+  washed: { backgroundColor: INK.accentLine },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  remarkText: { flexShrink: 1 },
   foot: { flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'center', gap: SPACE.tight },
 });

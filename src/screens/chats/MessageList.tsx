@@ -7,8 +7,9 @@ import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
-import { MessageBubble } from './MessageBubble';
+import { ConversationRow } from './ConversationRow';
 import { OlderMessagesHint } from './OlderMessagesHint';
+import { TypingBubble } from './TypingBubble';
 import { useSettledRows } from './useSettledRows';
 
 const AWAY_FROM_END = 240;
@@ -18,16 +19,26 @@ const STAY_AT_NEWEST = {
   animateAutoScrollToBottom: false,
 };
 
-interface Props {
+export interface Emphasis {
+  selectedId: string | undefined;
+  /** The list scrolls to this one. */
+  spotlitId: string | undefined;
+  isSomeoneTyping: boolean;
+}
+
+interface Props extends Emphasis {
   rows: MessageRow[];
   hasOlder: boolean;
   onNearOldest(): void;
 }
 
-export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode {
+export function MessageList(props: Props): ReactNode {
+  const { rows, hasOlder, selectedId, spotlitId, isSomeoneTyping, onNearOldest } = props;
   const { t } = useLocale();
   const today = useToday();
   const list = useRef<FlashListRef<MessageRow>>(null);
+  const isAtEnd = useRef(false);
+  const washedId = selectedId ?? spotlitId;
   const [isAway, setAway] = useState(false);
   const { settledRows, onLoad } = useSettledRows(rows);
   const [firstUnread] = useState(() => rows.findIndex((row) => row.startsUnread));
@@ -39,30 +50,46 @@ export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode 
     if (justSentId) list.current?.scrollToEnd({ animated: false });
   }, [justSentId]);
 
+  const spotlitIndex = spotlitId ? settledRows.findIndex(({ id }) => id === spotlitId) : -1;
+  useEffect(() => {
+    if (spotlitIndex >= 0)
+      void list.current?.scrollToIndex({ index: spotlitIndex, viewPosition: 0.5 });
+  }, [spotlitId, spotlitIndex]);
+
+  // What docks beneath the list, or joins its end, must not cover the newest message.
+  function stayAtEnd(): void {
+    if (isAtEnd.current) list.current?.scrollToEnd({ animated: false });
+  }
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    setAway(contentSize.height - layoutMeasurement.height - contentOffset.y > AWAY_FROM_END);
+    const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isAtEnd.current = fromEnd < SPACE.formGutter;
+    setAway(fromEnd > AWAY_FROM_END);
     // Not `onStartReached`, which also fires on opening, before the list has gone to its end.
     if (hasOlder && contentOffset.y < layoutMeasurement.height) onNearOldest();
   }
 
   return (
-    <View style={styles.frame}>
+    <View onLayout={stayAtEnd} style={styles.frame}>
       <FlashList
         ref={list}
         tabIndex={0}
         data={settledRows}
         onLoad={onLoad}
-        extraData={today}
+        extraData={`${today} ${washedId}`}
         keyExtractor={({ id }) => id}
         getItemType={({ content, state }) =>
           `${state === null ? 'received' : 'my'} ${content.kind}`
         }
-        renderItem={({ item }) => <MessageBubble {...item} today={today} />}
+        renderItem={({ item }) => (
+          <ConversationRow {...item} today={today} isWashed={item.id === washedId} />
+        )}
         initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
         maintainVisibleContentPosition={STAY_AT_NEWEST}
         onScroll={onScroll}
         ListHeaderComponent={hasOlder ? OlderMessagesHint : undefined}
+        ListFooterComponent={isSomeoneTyping ? <TypingBubble onLayout={stayAtEnd} /> : null}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -82,6 +109,6 @@ export function MessageList({ rows, hasOlder, onNearOldest }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { paddingHorizontal: SPACE.listGutter, paddingBottom: SPACE.besideAvatar },
+  content: { paddingBottom: SPACE.besideAvatar },
   jump: { position: 'absolute', end: SPACE.listGutter, bottom: SPACE.snug },
 });

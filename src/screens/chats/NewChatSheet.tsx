@@ -11,11 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSortedContacts } from '@/hooks/people/useContactSearch';
 import { useLocale } from '@/i18n/locale';
+import type { IconName } from '@/types/icon';
 
 const MAX_CONTACTS_SHOWN = 20;
 
 export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const { t } = useLocale();
   const openChatWith = useOpenChatWith();
   const contacts = useSortedContacts().slice(0, MAX_CONTACTS_SHOWN);
@@ -25,15 +26,25 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
     go();
   };
 
+  const starts: [IconName, string, () => void][] = [
+    ['chatbubble', t('chats.newChat'), () => navigate('ContactList', { toDo: 'chat' })],
+    ['people', t('groups.group.new'), () => navigate('NewGroup', { type: 'group' })],
+    ['megaphone', t('groups.channel.new'), () => navigate('NewGroup', { type: 'channel' })],
+    ['link', t('groups.find'), () => navigate('FindChannels')],
+  ];
+
   return (
     <Sheet title={t('chats.new')} onClose={onClose}>
-      <RowCard
-        leading={<Disc icon="chatbubble" size={44} isBlue />}
-        trailing={<Icon name="chevron-forward" size={18} tone="secondary" />}
-        onPress={closeAnd(() => navigation.navigate('ContactList', { toDo: 'chat' }))}
-      >
-        <Text variant="title">{t('chats.newChat')}</Text>
-      </RowCard>
+      {starts.map(([icon, label, go]) => (
+        <RowCard
+          key={icon}
+          leading={<Disc icon={icon} size={44} isBlue />}
+          trailing={<Icon name="chevron-forward" size={18} tone="secondary" />}
+          onPress={closeAnd(go)}
+        >
+          <Text variant="title">{label}</Text>
+        </RowCard>
+      ))}
       {contacts.length > 0 && <SectionLabel>{t('people.contacts')}</SectionLabel>}
       {contacts.map((person) => (
         <PersonRow

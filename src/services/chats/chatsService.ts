@@ -99,7 +99,7 @@ export function createChatsService(
 
   async function onMessages(messages: Message[]): Promise<void> {
     alerts.consider(messages.filter(intake.keeps));
-    await intake.receive(messages);
+    await timeline.receive(messages);
     scope.run(queue.release(messages.map(({ id }) => id)));
     const notices = messages.filter(({ content }) => content.kind === 'notice');
     for (const chatId of new Set(notices.map(({ conversationId }) => conversationId))) {

@@ -22,11 +22,11 @@ export function createQuotes(
   const askedKeys = new Set<string>();
 
   function forget(vanished: Message[]): void {
-    const stays = (message: Message): boolean =>
-      keeps(message) && !vanished.some(({ id }) => id === message.id);
-    store.setState(({ quoted }) => ({
-      quoted: mapValues(quoted, (message) => (message && stays(message) ? message : null)),
-    }));
+    const gone = vanished.map(
+      ({ conversationId, id }) => [keyOfMessage(conversationId, id), null] as const,
+    );
+    const kept = mapValues(store.getState().quoted, (one) => (one && keeps(one) ? one : null));
+    store.setState({ quoted: { ...kept, ...Object.fromEntries(gone) } });
   }
 
   async function fetch(chatId: string, messageId: string): Promise<void> {

@@ -1,16 +1,16 @@
 // The member's own reactions. They show at once, and are sent when the server can be reached.
-import { limit, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { reactionSchema, type Emoji, type Reaction } from '@domain/chats/reactions';
 import { collectionGroups, collections, paths } from '@domain/paths';
-import { DONE, succeed, type Result } from '@domain/result';
+import { DONE, type Result } from '@domain/result';
 import { keyOfMessage, type ChatsStore, type HeldReaction } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import { refusalOf } from '../core/database';
 import type { Feed } from '../core/feed';
 import type { MemberContext } from '../core/memberContext';
+import { pagesOf, type FetchPage } from '../core/pages';
 
 const MAX_REMEMBERED = 500;
-const MAX_LISTED = 100;
 
 export interface Reactions {
   feed(): Feed<Reaction>;
@@ -18,7 +18,7 @@ export interface Reactions {
   /** Null takes the reaction back. */
   react(chatId: string, messageId: string, emoji: Emoji | null): Promise<Result>;
   /** Who reacted. A channel refuses. */
-  list(chatId: string, messageId: string): Promise<Result<Reaction[]>>;
+  list(chatId: string, messageId: string): FetchPage<Reaction>;
 }
 
 const keyOf = ({ conversationId, messageId }: Reaction): string =>
@@ -99,12 +99,9 @@ export function createReactions(
       ]);
       return sendInTurn(key);
     },
-    async list(chatId, messageId) {
+    list(chatId, messageId) {
       const source = database.collection(collections.reactions(chatId, messageId));
-      const page = await database.fetchPage(
-        query(source, where('emoji', '!=', null), limit(MAX_LISTED)),
-      );
-      return page.ok ? succeed(database.decode(page.value, reactionSchema)) : page;
+      return pagesOf(database, query(source, where('emoji', '!=', null)), reactionSchema);
     },
   };
 }

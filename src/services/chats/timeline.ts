@@ -17,7 +17,7 @@ const PAGE_SIZE = 40;
 const LONG_PAGE_SIZE = 300;
 export const SCREENFUL = PAGE_SIZE / 2;
 
-export interface Timeline {
+export interface Timeline extends Pick<Intake, 'receive'> {
   /** Shows what the device holds and tops it up. Call the returned function on leaving. */
   open(chatId: string): () => void;
   /** Marks the chat read, now and as messages arrive, until the returned function is called. */
@@ -104,6 +104,7 @@ export function createTimeline(
   }
 
   return {
+    receive: intake.receive,
     open(chatId) {
       const release = histories.hold(chatId);
       scope.run(loadFirstScreen(chatId));

@@ -1,0 +1,57 @@
+// Reports anything to the moderators, and can block its author too.
+import { useState, type ReactNode } from 'react';
+import { REPORT_REASONS, type ReportReason, type ReportTarget } from '@domain/moderation/report';
+import { usePerson } from '@/hooks/people/usePerson';
+import { useReport } from '@/hooks/useReport';
+import { isolate } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+import { Button } from './ui/Button';
+import { ErrorLine } from './ui/ErrorLine';
+import { PillChoice } from './ui/PillChoice';
+import { SettingRow } from './ui/SettingRow';
+import { Sheet } from './ui/Sheet';
+import { Text } from './ui/Text';
+
+interface Props {
+  target: ReportTarget;
+  /** Null when there is nobody to block. */
+  authorId: string | null;
+  onClose(): void;
+}
+
+export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
+  const { t } = useLocale();
+  const author = usePerson(authorId);
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [alsoBlock, setAlsoBlock] = useState(false);
+  const report = useReport(onClose);
+
+  return (
+    <Sheet title={t('moderation.report')} layout="form" onClose={onClose}>
+      <Text tone="secondary">{t('moderation.help')}</Text>
+      <PillChoice
+        label={t('moderation.reason')}
+        options={REPORT_REASONS}
+        chosen={reason}
+        nameOf={(option) => t(`moderation.reasons.${option}`)}
+        onChoose={setReason}
+      />
+      {author && (
+        <SettingRow
+          icon="ban-outline"
+          label={t('moderation.alsoBlock', { name: isolate(author.displayName) })}
+          isOn={alsoBlock}
+          onPress={() => setAlsoBlock(!alsoBlock)}
+        />
+      )}
+      <ErrorLine>{report.error}</ErrorLine>
+      <Button
+        look="destructive"
+        label={report.buttonLabel(t('moderation.send'))}
+        isBusy={report.isBusy}
+        disabled={reason === null}
+        onPress={() => reason && report.run({ target, reason, alsoBlock })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+// Replying, and the message that a reply quotes.
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { Message } from '@domain/chats/message';
+import { useMember } from '@/context/services';
+import { keyOfMessage } from '@/stores/chatsStore';
+
+export function useHeldMessage(chatId: string, messageId: string | null): Message | undefined {
+  return useStore(useMember().chats.store, ({ histories }) =>
+    messageId === null ? undefined : histories[chatId]?.messages.find(({ id }) => id === messageId),
+  );
+}
+
+/** Undefined until it has been fetched, and null if it has gone. */
+export function useQuoted(chatId: string, messageId: string): Message | null | undefined {
+  const { store, quotes } = useMember().chats;
+  const held = useHeldMessage(chatId, messageId);
+  const fetched = useStore(store, ({ histories, quoted }) =>
+    histories[chatId]?.reachedStart ? null : quoted[keyOfMessage(chatId, messageId)],
+  );
+  const quoted = held ?? fetched;
+  useEffect(() => {
+    if (quoted === undefined) quotes.fetch(chatId, messageId);
+  }, [quotes, chatId, messageId, quoted]);
+  return quoted;
+}
+
+export function useReplyingTo(chatId: string): string | undefined {
+  return useStore(useMember().chats.store, ({ replyingTo }) => replyingTo[chatId]);
+}
+
+export function useSetReplyingTo(chatId: string): (messageId: string | undefined) => void {
+  const { store } = useMember().chats;
+  return (messageId) =>
+    store.setState(({ replyingTo }) => ({ replyingTo: { ...replyingTo, [chatId]: messageId } }));
+}

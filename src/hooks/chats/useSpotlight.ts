@@ -1,0 +1,71 @@
+// The message that a conversation scrolls to and lights up: a search's match, or a quoted one.
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { wordsOf } from '@domain/chats/content';
+import type { Message } from '@domain/chats/message';
+import { foldForSearch } from '@domain/people/search';
+import { DONE } from '@domain/result';
+import { useMember } from '@/context/services';
+import { useAction, type RunningAction } from '../useAction';
+
+const LIT_FOR_MS = 1800;
+
+export interface ChatSearch {
+  /** Null while the search is closed. */
+  query: string | null;
+  setQuery(query: string | null): void;
+  /** Newest first. */
+  matchIds: string[];
+  position: number;
+  step(by: 1 | -1): void;
+  goFurtherBack: RunningAction<[]>;
+}
+
+export function useChatSearch(chatId: string): ChatSearch {
+  const { store, timeline } = useMember().chats;
+  const [{ query, chosenId }, setSearch] = useState<{ query: string | null; chosenId?: string }>({
+    query: null,
+  });
+  const messages = useStore(store, ({ histories }) =>
+    query === null ? undefined : histories[chatId]?.messages,
+  );
+  const folded = useMemo(
+    () =>
+      (messages ?? [])
+        .map(({ id, content }) => ({ id, words: foldForSearch(wordsOf(content)) }))
+        .reverse(),
+    [messages],
+  );
+
+  const wanted = foldForSearch(query ?? '');
+  const matchIds = folded
+    .filter(({ words }) => wanted && words.includes(wanted))
+    .map(({ id }) => id);
+  const position = Math.max(0, matchIds.indexOf(chosenId ?? ''));
+  return {
+    query,
+    setQuery: (typed) => setSearch({ query: typed }),
+    matchIds,
+    position,
+    step: (by) => setSearch({ query, chosenId: matchIds[position + by] }),
+    goFurtherBack: useAction(() => timeline.loadMuchOlder(chatId).then(() => DONE)),
+  };
+}
+
+export function useJumpToQuoted(): {
+  quotedId: string | undefined;
+  jumpTo(message: Message): void;
+} {
+  const { timeline } = useMember().chats;
+  const [quotedId, setQuotedId] = useState<string>();
+  useEffect(() => {
+    if (quotedId === undefined) return undefined;
+    const timer = setTimeout(() => setQuotedId(undefined), LIT_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [quotedId]);
+  const jumpTo = useCallback(
+    (message: Message) => void timeline.reach(message).then(() => setQuotedId(message.id)),
+    [timeline],
+  );
+  return { quotedId, jumpTo };
+}

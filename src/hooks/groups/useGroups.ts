@@ -1,0 +1,56 @@
+// Creating and running groups and channels.
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { Membership } from '@domain/chats/conversation';
+import { groupIdOf, type GroupType } from '@domain/groups/group';
+import { useAppServices, useMember } from '@/context/services';
+import { isolate } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+import type { GroupsService } from '@/services/groups/groupsService';
+import { usePages, type Pages } from '../usePages';
+
+export function useGroupActions(): GroupsService {
+  return useMember().groups;
+}
+
+/** The same for as long as the form is open, so that trying again creates one group. */
+export function useNewGroupId(type: GroupType): string {
+  const { newId } = useAppServices().device;
+  return useState(() => groupIdOf(type, newId()))[0];
+}
+
+/** Says who could not be added, if anyone. */
+export function useTellLeftOut(): (leftOutIds: string[]) => void {
+  const { toasts } = useAppServices();
+  const { store } = useMember().people;
+  const { t } = useLocale();
+  return (leftOutIds) => {
+    if (leftOutIds.length === 0) return;
+    const names = leftOutIds
+      .map((id) => isolate(store.getState().people[id]?.displayName ?? t('notices.someone')))
+      .join(`${t('notices.comma')} `);
+    toasts.setState({
+      toast: {
+        icon: 'alert',
+        title: t('groups.leftOut', { names }),
+        body: t('groups.leftOutHelp'),
+      },
+    });
+  };
+}
+
+export function useRoster(groupId: string): Pages<Membership> & { refresh(): void } {
+  const { chats, groups } = useMember();
+  const [ownChanges, setOwnChanges] = useState(0);
+  const othersChanges = useStore(chats.store, ({ summaries, histories }) => {
+    const { group, role } = summaries[groupId] ?? {};
+    const notice = histories[groupId]?.messages.findLast(
+      ({ content }) => content.kind === 'notice',
+    );
+    return [group?.memberCount, role, notice?.id].join();
+  });
+  return {
+    ...usePages(() => groups.roster(groupId)(), `${ownChanges},${othersChanges}`),
+    refresh: () => setOwnChanges((count) => count + 1),
+  };
+}

@@ -1,0 +1,37 @@
+// Making invite links, and following one that opens the app.
+import { addEventListener, createURL, getInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import { INVITE_PARAMETER, parseInvite } from '@domain/groups/invite';
+import { useAppServices } from '@/context/services';
+import type { AttentionStore } from '@/stores/attentionStore';
+
+export function inviteLinkOf(code: string): string {
+  return createURL('', { queryParams: { [INVITE_PARAMETER]: code } });
+}
+
+/** False when it is some other link. */
+function followInvite(attention: AttentionStore, url: string | null): boolean {
+  const code = parseInvite(url ?? '');
+  if (code.ok)
+    attention.setState({ wantedPlace: { name: 'Invite', params: { code: code.value } } });
+  return code.ok;
+}
+
+/** Above the navigator, so that a link outlasts signing in. */
+export function useInviteLinks(): void {
+  const { attention, device } = useAppServices();
+  useEffect(() => {
+    getInitialURL().then((url) => followInvite(attention, url), device.reportError);
+    const subscription = addEventListener('url', ({ url }) => followInvite(attention, url));
+    return () => subscription.remove();
+  }, [attention, device]);
+}
+
+/** An invite opens in the app, and any other link outside it. */
+export function useOpenLink(): (url: string) => void {
+  const { attention, device } = useAppServices();
+  return (url) => {
+    if (!followInvite(attention, url)) Linking.openURL(url).catch(device.reportError);
+  };
+}

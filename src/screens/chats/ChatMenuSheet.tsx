@@ -1,0 +1,112 @@
+// What can be done with a whole chat, from its header or its row in the list.
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { MUTED_FOR_GOOD } from '@domain/chats/chatSettings';
+import { DAY_MS, HOUR_MS } from '@domain/time';
+import { Dialog } from '@/components/ui/Dialog';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useChat } from '@/hooks/chats/useChat';
+import { useChatSettings } from '@/hooks/chats/useChatSettings';
+import { useNow } from '@/hooks/useClock';
+import { useLocale } from '@/i18n/locale';
+
+const MUTE_CHOICES = [
+  ['hours', 8 * HOUR_MS],
+  ['week', 7 * DAY_MS],
+  ['always', Infinity],
+] as const;
+
+interface Props {
+  chatId: string;
+  onSearch?(): void;
+  onDeleted?(): void;
+  onClose(): void;
+}
+
+export function ChatMenuSheet({ chatId, onSearch, onDeleted, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const now = useNow();
+  const { type, ended } = useChat(chatId);
+  const settings = useChatSettings(chatId);
+  const [step, setStep] = useState<'menu' | 'mute' | 'clear' | 'remove'>('menu');
+
+  const closeAnd = (act: () => void) => (): void => {
+    onClose();
+    act();
+  };
+
+  function remove(): void {
+    settings.remove();
+    onDeleted?.();
+  }
+
+  if (step === 'mute') {
+    return (
+      <Sheet title={t('messages.mute')} onClose={onClose}>
+        {MUTE_CHOICES.map(([name, durationMs]) => (
+          <SettingRow
+            key={name}
+            icon="notifications-off-outline"
+            label={t(`messages.muteFor.${name}`)}
+            onPress={closeAnd(() =>
+              settings.muteUntil(Math.min(now() + durationMs, MUTED_FOR_GOOD)),
+            )}
+          />
+        ))}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={t('messages.menu')} onClose={onClose}>
+      {onSearch && (
+        <>
+          <SettingRow
+            icon="search-outline"
+            label={t('messages.search')}
+            onPress={closeAnd(onSearch)}
+          />
+          <SettingRow
+            icon="images-outline"
+            label={t('groups.sharedMedia')}
+            onPress={closeAnd(() => navigation.navigate('SharedMedia', { chatId }))}
+          />
+        </>
+      )}
+      <SettingRow
+        icon={settings.isMuted ? 'notifications-outline' : 'notifications-off-outline'}
+        label={t(settings.isMuted ? 'messages.unmute' : 'messages.mute')}
+        onPress={settings.isMuted ? closeAnd(() => settings.muteUntil(0)) : () => setStep('mute')}
+      />
+      <SettingRow
+        icon="pin-outline"
+        label={t(settings.isPinned ? 'messages.unpin' : 'messages.pin')}
+        onPress={closeAnd(() => settings.pin(!settings.isPinned))}
+      />
+      <SettingRow
+        isDanger
+        icon="remove-circle-outline"
+        label={t('messages.clear.label')}
+        onPress={() => setStep('clear')}
+      />
+      {(type === 'direct' || ended !== null) && (
+        <SettingRow
+          isDanger
+          icon="trash-outline"
+          label={t('messages.remove.label')}
+          onPress={() => setStep('remove')}
+        />
+      )}
+      {step !== 'menu' && (
+        <Dialog
+          title={t(`messages.${step}.title`)}
+          help={t(`messages.${step}.help`)}
+          confirmLabel={t(`messages.${step}.label`)}
+          onConfirm={closeAnd(step === 'clear' ? settings.clear : remove)}
+          onClose={() => setStep('menu')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+// An admin changes the name or the photo.
+import type { ReactNode } from 'react';
+import { SubPage } from '@/components/SubPage';
+import { useChat } from '@/hooks/chats/useChat';
+import { useGroupActions } from '@/hooks/groups/useGroups';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { GroupForm } from './GroupForm';
+
+export function EditGroupScreen({ navigation, route }: ScreenProps<'EditGroup'>): ReactNode {
+  const { t } = useLocale();
+  const { id: groupId, group } = useChat(route.params.chatId);
+  const { edit } = useGroupActions();
+  return (
+    <SubPage title={t('groups.edit')}>
+      {group && (
+        <GroupForm
+          groupId={groupId}
+          initial={group}
+          buttonLabel={t('common.save')}
+          save={(fields) => edit({ ...fields, groupId })}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </SubPage>
+  );
+}

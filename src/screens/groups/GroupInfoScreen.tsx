@@ -1,0 +1,97 @@
+// All about a group or a channel: its link, its media, its people, and the way out.
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { typeOfGroup } from '@domain/groups/group';
+import { ReportSheet } from '@/components/ReportSheet';
+import { SubPage } from '@/components/SubPage';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Notice } from '@/components/ui/Notice';
+import { Scroller } from '@/components/ui/Scroller';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useChat, type Chat } from '@/hooks/chats/useChat';
+import { useGroupActions } from '@/hooks/groups/useGroups';
+import { useAction } from '@/hooks/useAction';
+import { isolate } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { GroupPortrait } from './GroupPortrait';
+import { InviteLinkCard } from './InviteLinkCard';
+import { Roster } from './Roster';
+
+function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const type = typeOfGroup(groupId);
+  const [open, setOpen] = useState<'report' | 'leave' | null>(null);
+  const close = (): void => setOpen(null);
+  const leave = useAction(useGroupActions().leave, {
+    success: () => navigation.navigate('Home', { screen: 'Chats' }, { pop: true }),
+  });
+  const handsOver = role === 'owner' && group?.memberCount !== 1;
+
+  return (
+    <>
+      <SettingRow
+        isDanger
+        icon="flag-outline"
+        label={t('moderation.report')}
+        onPress={() => setOpen('report')}
+      />
+      <SettingRow
+        isDanger
+        icon="log-out-outline"
+        label={t(`groups.${type}.leave`)}
+        onPress={() => setOpen('leave')}
+      />
+      {open === 'report' && (
+        <ReportSheet target={{ type: 'group', id: groupId }} authorId={null} onClose={close} />
+      )}
+      {open === 'leave' && (
+        <Dialog
+          title={t('groups.leaveTitle', { title: isolate(group?.title ?? '') })}
+          help={t(handsOver ? 'groups.handOver' : `groups.${type}.leaveHelp`)}
+          confirmLabel={leave.buttonLabel(t(`groups.${type}.leave`))}
+          isBusy={leave.isBusy}
+          onConfirm={() => leave.run({ groupId })}
+          onClose={close}
+        >
+          <ErrorLine>{leave.error}</ErrorLine>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>): ReactNode {
+  const { chatId } = route.params;
+  const { t } = useLocale();
+  const chat = useChat(chatId);
+  const { group, ended, isAdmin } = chat;
+  const type = typeOfGroup(chatId);
+
+  return (
+    <SubPage title={t(`groups.${type}.info`)}>
+      <Scroller layout="rows">
+        {group ? <GroupPortrait card={{ ...group, id: chatId }} /> : <SkeletonRows count={1} />}
+        {ended && <Notice icon="exit-outline" text={t(`groups.${type}.${ended}`)} />}
+        {group && !ended && <InviteLinkCard {...group} groupId={chatId} mayReset={isAdmin} />}
+        {isAdmin && (
+          <SettingRow
+            icon="create-outline"
+            label={t('groups.edit')}
+            onPress={() => navigation.navigate('EditGroup', { chatId })}
+          />
+        )}
+        <SettingRow
+          icon="images-outline"
+          label={t('groups.sharedMedia')}
+          onPress={() => navigation.navigate('SharedMedia', { chatId })}
+        />
+        {!ended && (type === 'group' || isAdmin) && <Roster chat={chat} />}
+        {!ended && <WaysOut chat={chat} />}
+      </Scroller>
+    </SubPage>
+  );
+}

@@ -1,0 +1,32 @@
+// The preview of a group or a channel, with the way in.
+import type { ReactNode } from 'react';
+import { typeOfGroup, type GroupCard } from '@domain/groups/group';
+import { Button } from '@/components/ui/Button';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { useIsMemberOf } from '@/hooks/chats/useChat';
+import { useOpenChat } from '@/hooks/chats/useDirectChat';
+import { useGroupActions } from '@/hooks/groups/useGroups';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+import { GroupPortrait } from './GroupPortrait';
+
+export function JoinCard({ card, invite }: { card: GroupCard; invite?: string }): ReactNode {
+  const { t } = useLocale();
+  const openChat = useOpenChat();
+  const isMember = useIsMemberOf(card.id);
+  const open = (): void => openChat(card.id);
+  const join = useAction(useGroupActions().join, { success: open });
+  return (
+    <>
+      <GroupPortrait card={card} />
+      <ErrorLine>{join.error}</ErrorLine>
+      <Button
+        label={
+          isMember ? t('groups.open') : join.buttonLabel(t(`groups.${typeOfGroup(card.id)}.join`))
+        }
+        isBusy={join.isBusy}
+        onPress={isMember ? open : () => join.run({ groupId: card.id, invite })}
+      />
+    </>
+  );
+}
