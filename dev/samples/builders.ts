@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import type { ActionInput, ActionName, ActionOutput } from '@domain/api';
-import { participantsOf } from '@domain/chats/conversation';
-import { messageSchema } from '@domain/chats/message';
+import { participantsOf, typeOfChat } from '@domain/chats/conversation';
+import { messageSchema, type Envelope } from '@domain/chats/message';
 import { paths } from '@domain/paths';
 import type { Result } from '@domain/result';
 import { SECOND_MS, type Instant } from '@domain/time';
@@ -60,7 +60,8 @@ export async function cashIn(
   must(await act(server, agentId, 'agents.topUp', topUp));
 }
 
-export interface PastMessage {
+export interface PastMessage extends Envelope {
+  id?: string;
   senderId: string;
   text: string;
   at: Instant;
@@ -72,14 +73,16 @@ export async function writeHistory(
   conversationId: string,
   messages: PastMessage[],
 ): Promise<void> {
-  const participantIds = participantsOf(conversationId);
+  const readers = typeOfChat(conversationId) === 'direct' && {
+    participantIds: participantsOf(conversationId),
+  };
   for (const page of chunk(messages, WRITES_PER_BATCH)) {
     const batch = db.batch();
-    for (const { senderId, text, at } of page) {
-      const id = randomUUID();
+    for (const { id = randomUUID(), senderId, text, at, ...envelope } of page) {
       const content = { kind: 'text', text } as const;
       batch.create(db.doc(paths.message(conversationId, id)), {
         ...messageSchema.encode({
+          ...envelope,
           id,
           conversationId,
           senderId,
@@ -87,7 +90,7 @@ export async function writeHistory(
           createdAt: at,
           updatedAt: at,
         }),
-        participantIds,
+        ...readers,
         firstTriedAt: new Date(at),
       });
     }

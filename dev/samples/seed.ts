@@ -4,6 +4,7 @@ import type { Server } from '@functions/platform/server';
 import { seedAgents } from './agents';
 import { enrol } from './builders';
 import { seedChats } from './chats';
+import { seedGroups } from './groups';
 import { seedMedia } from './media';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
@@ -11,6 +12,7 @@ import { SAMPLE_PEOPLE, type SampleIds } from './people';
 const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
   agents: seedAgents,
   chats: seedChats,
+  groups: seedGroups,
   media: seedMedia,
   money: seedMoney,
 };

@@ -1,7 +1,7 @@
 // The picture of a group or a channel.
 import type { ReactNode } from 'react';
 import type { Group } from '@domain/groups/group';
-import { Avatar } from '../ui/Avatar';
+import { PhotoAvatar } from '../media/PhotoAvatar';
 
 interface Props {
   id: string;
@@ -10,5 +10,5 @@ interface Props {
 }
 
 export function GroupAvatar({ id, group, size }: Props): ReactNode {
-  return <Avatar id={id} name={group?.title} size={size} />;
+  return <PhotoAvatar id={id} name={group?.title} photoKey={group?.photoKey} size={size} />;
 }

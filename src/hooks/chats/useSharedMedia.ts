@@ -1,18 +1,18 @@
 // A chat's photos, videos and documents: from the server, or what the device holds without one.
 import { useStore } from 'zustand';
 import type { Message } from '@domain/chats/message';
-import { hasExpired } from '@domain/chats/timer';
+import { expiryOf, hasExpired } from '@domain/chats/timer';
 import { useMember } from '@/context/services';
 import { SHARED_KINDS } from '@/services/chats/sharedMedia';
-import { useRoughNow } from '../useClock';
+import { useLastPassed } from '../useClock';
 import { usePages, type Pages } from '../usePages';
 
 export function useSharedMedia(chatId: string): Pages<Message> {
   const { store, sharedMedia } = useMember().chats;
-  const now = useRoughNow();
   const messages = useStore(store, ({ histories }) => histories[chatId]?.messages);
   const held = (messages ?? []).filter(({ content }) => SHARED_KINDS.includes(content.kind));
   const pages = usePages(() => sharedMedia(chatId)(), held.length);
   const items = pages.items ?? (held.length > 0 ? held.reverse() : null);
+  const now = useLastPassed((items ?? []).map(expiryOf));
   return { ...pages, items: items?.filter((message) => !hasExpired(message, now)) ?? null };
 }

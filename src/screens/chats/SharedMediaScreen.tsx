@@ -1,13 +1,48 @@
 // The photos, videos and documents of a chat.
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Message } from '@domain/chats/message';
+import { StoredImage } from '@/components/media/StoredImage';
+import { TransferRing } from '@/components/media/TransferRing';
 import { PagesFooter } from '@/components/PagesFooter';
 import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Glass } from '@/components/ui/Glass';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
 import { useSharedMedia } from '@/hooks/chats/useSharedMedia';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { MessageContent } from './MessageContent';
+import { DocumentBody } from '../media/DocumentBody';
+
+const COLUMNS = 3;
+
+function SharedItem({ id, conversationId, content }: Message): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const place = { conversationId, messageId: id };
+  if (content.kind === 'document') {
+    return (
+      <Glass style={styles.document}>
+        <DocumentBody isMine content={content} place={place} />
+      </Glass>
+    );
+  }
+  if (content.kind !== 'image' && content.kind !== 'video') return null;
+  return (
+    <Touchable
+      aria-label={t(content.kind === 'video' ? 'media.video' : 'media.photo')}
+      onPress={() => navigation.navigate('MediaViewer', { content, place })}
+      style={styles.tile}
+    >
+      <StoredImage mediaKey={content.mediaKey} place={place} />
+      {content.kind === 'video' && <TransferRing icon="play" />}
+    </Touchable>
+  );
+}
 
 export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactNode {
   const { t } = useLocale();
@@ -23,18 +58,30 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactN
       ) : (
         <CardList
           data={media.items}
+          numColumns={COLUMNS}
+          overrideItemLayout={(layout, { content }) => {
+            layout.span = content.kind === 'document' ? COLUMNS : 1;
+          }}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <MessageContent
-              chatId={item.conversationId}
-              messageId={item.id}
-              content={item.content}
-              isMine
-            />
-          )}
+          getItemType={({ content }) => content.kind}
+          renderItem={({ item }) => <SharedItem {...item} />}
+          ItemSeparatorComponent={undefined}
           ListFooterComponent={<PagesFooter {...media} />}
         />
       )}
     </SubPage>
   );
 }
+
+const styles = StyleSheet.create({
+  document: { margin: 3, padding: SPACE.betweenRows },
+  tile: {
+    aspectRatio: 1,
+    margin: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: CORNER.small,
+    backgroundColor: INK.shade,
+  },
+});

@@ -3,11 +3,13 @@ import { useEffect, useEffectEvent, useState, type PropsWithChildren, type React
 import { parseTitle, typeOfGroup, type Group } from '@domain/groups/group';
 import type { Result } from '@domain/result';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { PhotoField } from '@/components/media/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Field } from '@/components/ui/Field';
 import { Scroller } from '@/components/ui/Scroller';
+import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 
@@ -25,11 +27,14 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
   const { t } = useLocale();
   const type = typeOfGroup(groupId);
   const [title, setTitle] = useState(initial.title);
+  const photo = usePhotoChoice(initial.photoKey);
   const [isSaved, setSaved] = useState(false);
   const save = useAction(
     async () => {
       const parsed = parseTitle(title);
-      return parsed.ok ? on.save({ title: parsed.value, photoKey: initial.photoKey }) : parsed;
+      return parsed.ok
+        ? photo.withKey((photoKey) => on.save({ title: parsed.value, photoKey }))
+        : parsed;
     },
     { success: () => setSaved(true) },
   );
@@ -43,8 +48,9 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
 
   return (
     <Scroller layout="form">
-      <DiscardGuard hasTyping={title !== initial.title && !isSaved} />
+      <DiscardGuard hasTyping={(title !== initial.title || photo.isChanged) && !isSaved} />
       <Card>
+        <PhotoField photo={photo} id={groupId} name={title} />
         <Field
           label={t(`groups.${type}.name`)}
           hint={t(`groups.${type}.help`)}

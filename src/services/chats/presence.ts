@@ -7,7 +7,7 @@ import type { ChatsStore } from '@/stores/chatsStore';
 import { confirmWrite } from '../core/confirmWrite';
 import { refusalOf } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
-import { whileShown } from '../core/whileShown';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 
 export interface PresenceService {
   connect(): void;
@@ -63,7 +63,7 @@ export function createPresence(context: MemberContext, store: ChatsStore): Prese
       return saved;
     },
     watch: (otherId, onChange) =>
-      whileShown(context, () =>
+      watchOnceOnline(context, () =>
         database.watchDocument(paths.presence(otherId), presenceSchema, {
           mayBeDenied: true,
           onValue: onChange,

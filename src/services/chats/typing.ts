@@ -10,7 +10,7 @@ import {
 import { collections, paths } from '@domain/paths';
 import { refusalOf, toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
-import { whileShown } from '../core/whileShown';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 
 const MAX_TYPISTS = 4;
 
@@ -62,6 +62,6 @@ export function createTyping(context: MemberContext): TypingService {
       const typing = { userId, typedAt: serverTimestamp() };
       scope.run(setDoc(database.doc(paths.typing(chatId, userId)), typing).catch(refusalOf));
     },
-    watch: (chatId, onChange) => whileShown(context, () => listen(chatId, onChange)),
+    watch: (chatId, onChange) => watchOnceOnline(context, () => listen(chatId, onChange)),
   };
 }
