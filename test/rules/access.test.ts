@@ -80,6 +80,8 @@ const ACCESS = {
   operation: [['owner', 'key'], OWNER_READS],
   wallet: [['owner'], OWNER_READS],
 
+  upload: [['owner_1.jpg'], SERVER_ONLY],
+
   report: [['report'], SERVER_ONLY],
 
   audit: [['entry'], SERVER_ONLY],

@@ -12,6 +12,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Bucket } from '../platform/s3Bucket';
 import type { Server } from '../platform/server';
+import { CLEANERS } from './clean/cleaners';
 import { dropUpload } from './release';
 import {
   chunkPrefixOf,
@@ -45,8 +46,6 @@ async function store(
   const received = path.join(folder, 'received');
   await writeFile(received, bytesOf(bucket, names));
 
-  // Loaded here, so that no other function pays for libvips when it starts.
-  const { CLEANERS } = await import('./clean/cleaners');
   const cleaned = await CLEANERS[kind](received);
   if (!cleaned.ok) return cleaned;
   const { filePath, preview, ...measures } = cleaned.value;
