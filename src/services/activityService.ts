@@ -2,11 +2,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { activitySchema, type Activity } from '@domain/activity/activity';
 
+import { directChatId } from '@domain/chats/conversation';
 import { collections } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
+import type { ChatsService } from './chats/chatsService';
 import { insist } from './core/insist';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
@@ -20,9 +22,9 @@ export interface ActivityService extends AreaService {
 
 export function createActivityService(
   context: MemberContext,
-  people: PeopleService,
+  { chats, people }: { chats: ChatsService; people: PeopleService },
 ): ActivityService {
-  const { userId, call, clock, database, notifier, scope } = context;
+  const { userId, call, clock, database, device, notifier, scope } = context;
   const store = createActivityStore();
   const list = createLiveList(context, store, 'activity', {
     query: () => database.collection(collections.activity(userId)),
@@ -32,8 +34,12 @@ export function createActivityService(
 
   async function announce(activity: Activity): Promise<void> {
     const { id, actorId, entry } = activity;
-    // A gift's message announces it, unless its chat is open or muted.
-    if (entry.type === 'giftIn') return;
+    // A gift is announced by its message, and felt if its chat is open.
+    if (entry.type === 'giftIn') {
+      if (chats.store.getState().readingChatId === directChatId(userId, actorId))
+        device.vibrate('success');
+      return;
+    }
 
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);

@@ -83,12 +83,13 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const account = createAccountService(context, shared.pinLock);
   const media = createMediaService(context);
   const people = createPeopleService(context);
+  const chats = createChatsService(context, { account, media, people });
   const wallet = createWalletService(context, people);
   const areas = {
     account,
-    activity: createActivityService(context, people),
+    activity: createActivityService(context, { chats, people }),
     agents: createAgentsService(context, wallet.payments),
-    chats: createChatsService(context, { account, media, people }),
+    chats,
     media,
     people,
     wallet,
