@@ -3,7 +3,13 @@ import { MINUTE_MS } from '@domain/time';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
-import { confirmWithPin, expectBalance, fillTransfer } from '../support/steps/wallet';
+import {
+  confirmWithPin,
+  expectBalance,
+  fillTransfer,
+  loseRepliesOf,
+  REFERENCE,
+} from '../support/steps/wallet';
 import { balanceOf, db, ledgerOf, newMember, PIN } from '../support/world';
 
 test('check 7: sending 6,000 from 5,000 shows "Insufficient balance" @wallet', async ({
@@ -55,7 +61,7 @@ test('check 8: 2,000 sent with the PIN shows on both sides, with a ledger entry 
   );
   await confirmWithPin(ali);
   await ali.sees('Reference');
-  const reference = await ali.text(/[0-9A-F]{8}-[0-9A-F]{4}/).innerText();
+  const reference = await ali.text(REFERENCE).innerText();
   await ali.tap('Done');
 
   await expectBalance(ali, '3,000 IQD');
@@ -111,15 +117,7 @@ test('after a lost reply and a restart, a retry shows the first receipt @wallet'
   newPerson,
 }) => {
   const [phone, payee] = await Promise.all([newPerson({ balanceIqd: 5000 }), newMember()]);
-  await phone.page.route('**/wallet', async (route) => {
-    const request = route.request();
-    await fetch(request.url(), {
-      method: 'POST',
-      headers: request.headers(),
-      body: request.postData(),
-    });
-    await route.abort();
-  });
+  await loseRepliesOf(phone, 'wallet');
   await fillTransfer(phone, payee, '3000');
   await confirmWithPin(phone);
   await expect(phone.page.getByRole('heading', { name: 'Checking' })).toBeVisible();
@@ -180,7 +178,7 @@ test('in Arabic, a handle and an amount read rightly beside any name @wallet', a
   await phone.openTab('wallet');
   await phone.sees('لا توجد معاملات بعد');
   for (const displayName of ['علي', 'Omar\u202e']) {
-    const payer = await newMember({ balanceIqd: 2000, username: `ali_${Date.now()}` });
+    const payer = await newMember({ balanceIqd: 2000, username: `ali_${Date.now() % 1e6}` });
     // Written past the server's cleaning, which would remove the override.
     await db.doc(paths.profile(payer.id)).update({ displayName });
     await payer.act('wallet.transfer', {
@@ -190,6 +188,10 @@ test('in Arabic, a handle and an amount read rightly beside any name @wallet', a
       pin: PIN,
       idempotencyKey: 'k',
     });
+
+    const notified = await drawnOrder(phone.page.getByRole('status').getByText(payer.username));
+    for (const part of [`@${payer.username}`, 'ع.د٢٬٠٠٠']) expect(notified).toContain(part);
+    await expect(phone.page.getByRole('status')).toHaveCount(0);
 
     const row = phone.row('transaction', displayName);
     expect(await drawnOrder(row.getByText('د.ع'))).toBe('ع.د٢٬٠٠٠+');

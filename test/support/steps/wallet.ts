@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { PIN } from '../world';
 import { pickPerson } from './chats';
 
+export const REFERENCE = /[0-9A-F]{8}-[0-9A-F]{4}/;
+
 export const expectBalance = (phone, text) =>
   expect(phone.page.getByTestId('balance')).toHaveText(text);
 
@@ -18,3 +20,14 @@ export async function confirmWithPin(phone, pin = PIN) {
   await phone.tap(phone.t('account.confirm'));
   await phone.field(phone.t('account.pin')).fill(pin);
 }
+
+export const loseRepliesOf = (phone, callable) =>
+  phone.page.route(`**/${callable}`, async (route) => {
+    const request = route.request();
+    await fetch(request.url(), {
+      method: 'POST',
+      headers: request.headers(),
+      body: request.postData(),
+    });
+    await route.abort();
+  });

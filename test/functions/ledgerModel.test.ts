@@ -1,0 +1,86 @@
+import { sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { paths } from '@domain/paths';
+import { fundFloat, redeemFloat } from '@functions/admin/cash';
+import { expireHolds } from '@functions/ledger/expireHolds';
+import { reconcile } from '@functions/ledger/reconcile';
+import { must } from '../../dev/samples/builders';
+import { runStory } from '../support/ledgerModel/runStory';
+import { AGENTS, GIFT_PRICE_IQD, PEOPLE, stories } from '../support/ledgerModel/steps';
+import { givingOf, makeAgent, newGift, newMemberOf, newProject, signed } from '../support/money';
+
+async function realBooks(project) {
+  const people = await Promise.all(PEOPLE.map(() => newMemberOf(project)));
+  await Promise.all(AGENTS.map((agent) => makeAgent(people[agent], 0, {}, project)));
+  const gift = await newGift(GIFT_PRICE_IQD, project);
+  const at = (now) => ({ ...project, now: () => now });
+
+  return {
+    submit({ key, kind, actor, other, amountIqd, hold }, now) {
+      const pay = (action, input) =>
+        people[actor].act(action, signed({ ...input, idempotencyKey: key }), at(now));
+      const floatChange = { agentId: people[actor].id, amountIqd, voucher: key };
+      const otherId = people[other]?.id;
+      return {
+        transfer: () => pay('wallet.transfer', { payeeId: otherId, amountIqd, note: '' }),
+        gift: () => pay('wallet.sendGift', givingOf(gift, people[other])),
+        withdrawal: () => pay('wallet.withdraw', { amountIqd }),
+        holdCancellation: () =>
+          people[actor].act('wallet.cancelWithdrawal', { holdId: hold.id }, at(now)),
+        topUp: () => pay('agents.topUp', { memberId: otherId, amountIqd }),
+        cashOut: () => pay('agents.cashOut', { memberId: otherId, amountIqd, holdId: hold.id }),
+        floatFunding: () => fundFloat(at(now), floatChange),
+        floatRedemption: () => redeemFloat(at(now), floatChange),
+      }[kind]();
+    },
+    settle: async ({ key, actor }) =>
+      must(await people[actor].act('wallet.settle', { idempotencyKey: key })).outcome,
+    sweep: (now) => expireHolds(at(now)),
+    async read() {
+      const groups = ['wallets', 'floats', 'ledger', 'holds', 'issuance'];
+      const stored = (
+        await Promise.all(groups.map((group) => project.db.collectionGroup(group).get()))
+      ).flatMap(({ docs }) => docs);
+      const under = (prefix) =>
+        stored.filter(({ ref }) => ref.path.startsWith(prefix)).map((doc) => doc.data());
+      function purseAt(path) {
+        const {
+          balanceIqd,
+          floatIqd = 0,
+          heldIqd,
+        } = stored.find(({ ref }) => ref.path === path)?.data() ?? {};
+        const openHolds = under(`${path}/holds/`).filter(({ state }) => state === 'pending');
+        return {
+          balanceIqd: balanceIqd ?? floatIqd,
+          heldIqd,
+          openHolds,
+          entries: under(`${path}/ledger/`),
+        };
+      }
+      return {
+        wallets: people.map(({ id }) => purseAt(paths.wallet(id))),
+        floats: people.map(({ id }) => purseAt(paths.float(id))),
+        issuedIqd: sumBy(under('issuance/'), ({ amountIqd }) => amountIqd),
+      };
+    },
+  };
+}
+
+test('the real functions keep the books balanced through 70 mixed operations', async () => {
+  const project = newProject();
+  // A seed whose short story reaches everything below.
+  const [steps] = fc.sample(stories(60), { seed: 961, numRuns: 1 });
+  expect(await runStory(await realBooks(project), steps)).toEqual(
+    expect.arrayContaining([
+      'cashOut',
+      'daily-limit',
+      'floatRedemption',
+      'gift',
+      'holdCancellation',
+      'payment-abandoned',
+      'transfer',
+      'withdrawal-expired',
+    ]),
+  );
+  expect((await reconcile(project)).differences).toEqual([]);
+});

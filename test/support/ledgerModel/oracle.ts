@@ -1,0 +1,73 @@
+// The rules of money said again, naively and with none of the product's code, to compare it with.
+import { sumBy } from 'es-toolkit';
+import { PEOPLE } from './steps';
+
+const DAY_MS = 86_400_000;
+const dayInBaghdad = (at) => Math.floor((at + DAY_MS / 8) / DAY_MS);
+const total = (items) => sumBy(items, ({ amountIqd }) => amountIqd);
+
+export class Oracle {
+  now = Date.parse('2040-03-10T09:00:00+03:00');
+  balances = PEOPLE.map(() => 0);
+  floats = PEOPLE.map(() => 0);
+  issuedIqd = 0;
+  holds = [];
+  sent = [];
+
+  stateOf = ({ state, expiresAt }) =>
+    state === 'pending' && this.now >= expiresAt ? 'expired' : state;
+  pendingOf = (owner) =>
+    this.holds.filter((hold) => hold.owner === owner && this.stateOf(hold) === 'pending');
+
+  wait({ until, offsetMs }) {
+    const midnight = (dayInBaghdad(this.now) + 1) * DAY_MS - DAY_MS / 8;
+    const expiry = this.holds.find((hold) => this.stateOf(hold) === 'pending')?.expiresAt;
+    this.now = Math.max(this.now, ((until === 'expiry' && expiry) || midnight) + offsetMs);
+  }
+
+  /** The reason for refusing a request, or undefined if it should go through. */
+  judge({ kind, actor, other, amountIqd, hold }) {
+    if (hold && this.stateOf(hold) !== 'pending') return `withdrawal-${this.stateOf(hold)}`;
+    if (kind === 'holdCancellation' || kind === 'floatFunding') return undefined;
+    const lacksFloat = this.floats[actor] < amountIqd ? 'insufficient-float' : undefined;
+    if (kind === 'floatRedemption') return lacksFloat;
+
+    if (actor === other) return 'yourself';
+    if (amountIqd < 250) return 'amount-below-minimum';
+    if (amountIqd > 1_000_000) return 'amount-above-maximum';
+    if (kind === 'topUp' || kind === 'cashOut') return lacksFloat;
+
+    if (this.balances[actor] - total(this.pendingOf(actor)) < amountIqd)
+      return 'insufficient-balance';
+    if (kind === 'withdrawal')
+      return this.pendingOf(actor).length >= 5 ? 'too-many-withdrawals' : undefined;
+    const today = this.sent.filter(
+      (sent) => sent.actor === actor && sent.day === dayInBaghdad(this.now),
+    );
+    return total(today) + amountIqd > 3_000_000 ? 'daily-limit' : undefined;
+  }
+
+  apply({ kind, actor, other, amountIqd, hold }, receipt) {
+    const signedIqd = kind === 'cashOut' || kind === 'floatRedemption' ? -amountIqd : amountIqd;
+    if (kind === 'transfer' || kind === 'gift') {
+      this.balances[actor] -= amountIqd;
+      this.balances[other] += amountIqd;
+      this.sent.push({ actor, amountIqd, day: dayInBaghdad(this.now) });
+    } else if (kind === 'topUp' || kind === 'cashOut') {
+      this.floats[actor] -= signedIqd;
+      this.balances[other] += signedIqd;
+    } else if (kind === 'floatFunding' || kind === 'floatRedemption') {
+      this.floats[actor] += signedIqd;
+      this.issuedIqd += signedIqd;
+    } else if (kind === 'withdrawal') {
+      this.holds.push({
+        id: receipt.id,
+        owner: actor,
+        amountIqd,
+        state: 'pending',
+        expiresAt: this.now + DAY_MS,
+      });
+    }
+    if (hold) hold.state = kind === 'cashOut' ? 'completed' : 'cancelled';
+  }
+}

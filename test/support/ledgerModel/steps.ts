@@ -1,0 +1,67 @@
+// What can happen to the books, as fast-check draws it. People are numbers, and the first two are agents.
+import fc from 'fast-check';
+import { HOUR_MS } from '@domain/time';
+
+export const PEOPLE = [0, 1, 2, 3];
+export const AGENTS = [0, 1];
+export const GIFT_PRICE_IQD = 600_000;
+
+const person = fc.constantFrom(...PEOPLE);
+const agent = fc.constantFrom(...AGENTS);
+const amountIqd = fc.oneof(
+  fc.integer({ min: 250, max: 400_000 }),
+  fc.constantFrom(249, 250, 900_000, 1_000_000, 1_000_000, 1_000_000, 1_000_001),
+);
+const delivery = fc.constantFrom(
+  'answered',
+  'answered',
+  'answered',
+  'answered',
+  'reply lost',
+  'reply lost',
+  'request late',
+);
+/** Counted back from the latest. */
+const earlier = fc.nat(3);
+
+const step = (weight, kind, fields = {}) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+});
+
+const anyStep = fc.oneof(
+  step(14, 'transfer', { actor: person, other: person, amountIqd, delivery }),
+  step(5, 'gift', {
+    actor: person,
+    other: person,
+    amountIqd: fc.constant(GIFT_PRICE_IQD),
+    delivery,
+  }),
+  step(6, 'topUp', { actor: agent, other: person, amountIqd, delivery }),
+  step(7, 'withdrawal', { actor: person, amountIqd, delivery }),
+  step(6, 'cashOut', { actor: agent, earlier, delivery }),
+  step(2, 'holdCancellation', { earlier }),
+  step(2, 'floatFunding', { actor: agent, amountIqd: fc.integer({ min: 1, max: 3_000_000 }) }),
+  step(1, 'floatRedemption', { actor: agent, amountIqd }),
+  step(4, 'repeat', { earlier: fc.nat(20) }),
+  step(1, 'sweep'),
+  step(2, 'wait', {
+    until: fc.constantFrom('midnight', 'expiry'),
+    offsetMs: fc.constantFrom(-1, 0, HOUR_MS),
+  }),
+);
+
+const OPENING = [
+  ...AGENTS.map((actor) => ({ kind: 'floatFunding', actor, amountIqd: 6_000_000 })),
+  ...[...PEOPLE, ...PEOPLE].map((other) => ({
+    kind: 'topUp',
+    actor: (other + 1) % 2,
+    other,
+    amountIqd: 1_000_000,
+  })),
+];
+
+export const stories = (length) =>
+  fc
+    .array(anyStep, { minLength: length, maxLength: length })
+    .map((steps) => [...OPENING, ...steps]);

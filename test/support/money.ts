@@ -1,0 +1,117 @@
+// Agents, withdrawals, gifts and crowds for tests of money.
+import { randomUUID } from 'node:crypto';
+import { initializeApp } from 'firebase-admin/app';
+import { paths } from '@domain/paths';
+import { fundFloat } from '@functions/admin/cash';
+import { setGift } from '@functions/admin/gifts';
+import { appointAgent } from '@functions/admin/roles';
+import { moveMoney } from '@functions/ledger/moveMoney';
+import { createServer } from '@functions/platform/server';
+import { act, enrol, must, officeOf } from '../../dev/samples/builders';
+import {
+  CASH_POINT,
+  newMember,
+  newNumber,
+  newUsername,
+  PIN,
+  read,
+  server,
+  yearsAgo,
+} from './world';
+
+export const office = officeOf(server);
+export const signed = (input) => ({ pin: PIN, idempotencyKey: randomUUID(), ...input });
+
+export const floatOf = async ({ id }) => (await read(paths.float(id))).floatIqd;
+export const heldOf = async ({ id }) => (await read(paths.wallet(id))).heldIqd;
+export const memberCodeOf = async ({ id }) => (await read(paths.account(id))).memberCode;
+
+export async function makeAgent(member, floatIqd, cashPoint = {}, on = office) {
+  must(await appointAgent(on, member.id, { ...CASH_POINT, ...cashPoint }));
+  if (floatIqd)
+    must(await fundFloat(on, { agentId: member.id, amountIqd: floatIqd, voucher: 'opening' }));
+  return member;
+}
+
+export const newAgent = async (floatIqd, cashPoint) =>
+  makeAgent(
+    await newMember({ displayName: 'Test agent', pin: floatIqd ? PIN : undefined }),
+    floatIqd,
+    cashPoint,
+  );
+
+export const newWithdrawal = async (member, amountIqd, on = server) =>
+  must(await member.act('wallet.withdraw', signed({ amountIqd }), on));
+
+export const cashOutOf = ({ id, userId, amountIqd }) =>
+  signed({ memberId: userId, holdId: id, amountIqd });
+
+export async function newGift(priceIqd, on = office) {
+  const id = randomUUID().slice(0, 8);
+  const gift = {
+    id,
+    priceIqd,
+    iconKey: 'rose',
+    names: { ar: `وردة ${id}`, ckb: `گوڵ ${id}`, en: `Gift ${id}` },
+  };
+  await setGift(on, gift);
+  return gift;
+}
+
+export const givingOf = ({ id: giftId, priceIqd }, { id: peerId }) =>
+  signed({ giftId, priceIqd, target: { kind: 'chat', peerId } });
+
+/** A project of its own in the emulator, whose books no other test touches. */
+export function newProject() {
+  const projectId = `demo-books-${randomUUID().slice(0, 8)}`;
+  return { ...officeOf(createServer(server, initializeApp({ projectId }, projectId))), projectId };
+}
+
+export async function newMemberOf(project, overrides = {}) {
+  const details = {
+    displayName: 'Test member',
+    username: newUsername(),
+    phone: newNumber(),
+    birthDate: yearsAgo(30),
+    pin: PIN,
+    ...overrides,
+  };
+  const id = await enrol(project, details);
+  return { ...details, id, act: (action, input, on = project) => act(on, id, action, input) };
+}
+
+/** Many funded members, made without the two slow PIN hashes that each would take. */
+export async function newCrowd(project, count, amountIqd) {
+  const first = await newMemberOf(project);
+  const guard = (await project.db.doc(paths.guard(first.id)).get()).data();
+  const lanes = Array.from({ length: 10 }, async () => {
+    const agent = await makeAgent(
+      await newMemberOf(project, { pin: undefined }),
+      count * amountIqd,
+      {},
+      project,
+    );
+    const members = [];
+    while (members.length < count / 10) {
+      const member = await newMemberOf(project, { pin: undefined });
+      await project.db.doc(paths.guard(member.id)).set(guard);
+      const movement = { kind: 'topUp', actorId: agent.id, memberId: member.id, amountIqd };
+      must(await moveMoney(project, { movement, idempotencyKey: member.id, pin: null }));
+      members.push(member);
+    }
+    return members;
+  });
+  return (await Promise.all(lanes)).flat();
+}
+
+/** Counts the transactions that a project begins from now on. */
+export function countingTransactions(project) {
+  const { db } = project;
+  const runTransaction = db.runTransaction.bind(db);
+  const tally = { count: 0 };
+  db.runTransaction = (...args) => {
+    tally.count += 1;
+    return runTransaction(...args);
+  };
+  return tally;
+}

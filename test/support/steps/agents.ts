@@ -1,0 +1,48 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import { stackDir } from '../../../dev/stack/folders';
+import config from '../../playwright.config';
+import { PIN, ports } from '../world';
+
+const CAMERA_FILE = path.join(stackDir(ports), 'results', `camera-${process.pid}.mjpeg`);
+const { launchOptions } = config.use;
+
+/** For `test.use`: a browser whose camera sees whatever `holdQrToCamera` last held up. */
+export const WITH_CAMERA_FILE = {
+  launchOptions: {
+    ...launchOptions,
+    args: [...launchOptions.args, `--use-file-for-fake-video-capture=${CAMERA_FILE}`],
+  },
+};
+
+/** A photograph of the phone's screen, around its QR. */
+export async function holdQrToCamera({ page, t }) {
+  const { y } = await page.getByRole('img', { name: t('wallet.myCode') }).boundingBox();
+  const clip = { x: 35, y: Math.max(0, Math.round(y) - 40), width: 320, height: 320 };
+  mkdirSync(path.dirname(CAMERA_FILE), { recursive: true });
+  writeFileSync(CAMERA_FILE, await page.screenshot({ type: 'jpeg', clip }));
+}
+
+export const choosePill = (phone, name) =>
+  phone.page.getByRole('radio', { name, exact: true }).last().click();
+
+export const expectFloat = (phone, text) =>
+  expect(phone.page.getByTestId('float')).toHaveText(text);
+
+export async function openConsole(phone) {
+  await phone.openTab('wallet');
+  await phone.tap(phone.t('agents.console'));
+}
+
+/** From the Wallet tab. Resolves to the two codes, as the screen shows them. */
+export async function withdraw(phone, amount) {
+  await phone.tap(phone.t('wallet.withdraw'));
+  await phone.field(phone.t('wallet.amount')).fill(amount);
+  await phone.tap(phone.t('common.continue'));
+  await phone.field(phone.t('account.pin')).fill(PIN);
+  return {
+    code: await phone.page.getByTestId('withdrawal-code').innerText(),
+    memberCode: await phone.page.getByTestId('member-code').innerText(),
+  };
+}

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { refuse, succeed } from '@domain/result';
+import { planMovement } from '@domain/wallet/planner';
+import { EMPTY_WALLET } from '@domain/wallet/wallet';
+import { runStory } from '../../support/ledgerModel/runStory';
+import { PEOPLE, stories } from '../../support/ledgerModel/steps';
+
+/** Books in memory, which do whatever the planner says and nothing else. */
+function plannedBooks() {
+  const holds = [];
+  const outcomes = new Map();
+  const purses = {
+    wallet: PEOPLE.map(() => ({ ...EMPTY_WALLET, entries: [] })),
+    float: PEOPLE.map(() => ({ balanceIqd: 0, entries: [] })),
+  };
+  const openHoldsOf = (owner) =>
+    holds.filter(({ userId, state }) => userId === owner && state === 'pending');
+  let issuedIqd = 0;
+
+  function move(movement, now) {
+    const { actorId, holdId } = movement;
+    const wallet = purses.wallet[actorId];
+    const funds = {
+      wallet,
+      floatIqd: purses.float[actorId].balanceIqd,
+      openHolds: openHoldsOf(actorId),
+      namedHold: holds[holdId],
+    };
+    const planned = planMovement(movement, funds, now);
+    if (!planned.ok) return planned;
+
+    const { postings, opensHold, endsHolds = [], dailySentIqd } = planned.value;
+    for (const { purse, amountIqd } of postings) {
+      purses[purse.kind][purse.ownerId].balanceIqd += amountIqd;
+      purses[purse.kind][purse.ownerId].entries.push({ amountIqd });
+    }
+    for (const hold of endsHolds) {
+      purses.wallet[hold.userId].heldIqd -= hold.amountIqd;
+      holds[hold.id] = hold;
+    }
+    if (opensHold) {
+      wallet.heldIqd += opensHold.amountIqd;
+      holds.push({ ...opensHold, id: holds.length });
+    }
+    if (dailySentIqd) Object.assign(wallet, { dailySentIqd, lastSentAt: now });
+    issuedIqd += planned.value.issuedIqd ?? 0;
+    return succeed(opensHold ? holds.at(-1) : postings[0]);
+  }
+
+  const onceFor = (key, decide) => outcomes.get(key) ?? outcomes.set(key, decide()).get(key);
+  return {
+    submit: ({ key, kind, actor, other, amountIqd, hold }, now) =>
+      onceFor(key, () =>
+        move(
+          { kind, actorId: actor, payeeId: other, memberId: other, amountIqd, holdId: hold?.id },
+          now,
+        ),
+      ),
+    settle: ({ key }) => onceFor(key, () => refuse('payment-abandoned')),
+    sweep: (now) =>
+      holds.forEach(({ id, userId }) =>
+        move({ kind: 'holdExpiry', actorId: userId, holdId: id }, now),
+      ),
+    read: () => ({
+      wallets: purses.wallet.map((wallet, owner) => ({ ...wallet, openHolds: openHoldsOf(owner) })),
+      floats: purses.float,
+      issuedIqd,
+    }),
+  };
+}
+
+test('the planner keeps the books balanced through 6,000 mixed operations', async () => {
+  const seen = new Set();
+  await fc.assert(
+    fc.asyncProperty(stories(200), async (steps) => {
+      for (const outcome of await runStory(plannedBooks(), steps)) seen.add(outcome);
+    }),
+    { seed: 964, numRuns: 30 },
+  );
+  // The stories prove little unless they reach these movements and refusals.
+  expect([...seen].sort()).toEqual([
+    'amount-above-maximum',
+    'amount-below-minimum',
+    'cashOut',
+    'daily-limit',
+    'floatFunding',
+    'floatRedemption',
+    'gift',
+    'holdCancellation',
+    'insufficient-balance',
+    'insufficient-float',
+    'payment-abandoned',
+    'topUp',
+    'transfer',
+    'withdrawal',
+    'withdrawal-cancelled',
+    'withdrawal-completed',
+    'withdrawal-expired',
+    'yourself',
+  ]);
+});
+
+test('a sixth withdrawal waits until one of the five has expired', async () => {
+  const withdrawal = { kind: 'withdrawal', actor: 2, amountIqd: 250 };
+  const [opening] = fc.sample(stories(0), 1);
+  const expiry = { kind: 'wait', until: 'expiry', offsetMs: 0 };
+  const outcomes = await runStory(plannedBooks(), [
+    ...opening,
+    ...Array(6).fill(withdrawal),
+    expiry,
+    withdrawal,
+  ]);
+  expect(outcomes.slice(-3)).toEqual(['withdrawal', 'too-many-withdrawals', 'withdrawal']);
+});
