@@ -83,6 +83,7 @@ export const browserFiles: Files = {
       await (await openDisk()).delete(`/${path}`);
     }
   },
+  removeTemporary: (uri) => URL.revokeObjectURL(uri),
   open: saveAs,
   share: saveAs,
 };

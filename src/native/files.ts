@@ -85,6 +85,10 @@ export const phoneFiles: Files = {
     const directory = new Directory(rootOf(folder), folder);
     if (directory.exists) directory.delete();
   },
+  removeTemporary(uri) {
+    const file = uri.startsWith(Paths.cache.uri) ? new File(uri) : null;
+    if (file?.exists) file.delete();
+  },
   open: (uri, name) => openInAnotherApp(uri, name),
   share: (uri, name) => shareWithAnotherApp(uri, name),
 };

@@ -8,6 +8,7 @@ const UPDATE_EVERY_MS = 100;
 export const openSound: MediaTools['openSound'] = async (uri, onStatus) => {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
   const player = createAudioPlayer(uri, { updateInterval: UPDATE_EVERY_MS });
+  player.shouldCorrectPitch = true;
   const listening = player.addListener('playbackStatusUpdate', (status) =>
     onStatus({
       isPlaying: status.playing,

@@ -45,6 +45,8 @@ export interface Files {
   /** Every file beneath a folder. */
   list(folder: string): Promise<{ path: string; sizeBytes: number; savedAt: number }[]>;
   removeFolder(folder: string): Promise<void>;
+  /** Removes what a picker, the compressor or the recorder made, and never the member's original. */
+  removeTemporary(uri: string): void;
   /** In the app that handles its type. */
   open(uri: string, name: string): Promise<void>;
   share(uri: string, name: string): Promise<void>;

@@ -29,6 +29,7 @@ export function createMemoryFiles() {
     },
     list: async (folder) =>
       beneath(folder).map((path, savedAt) => ({ path, sizeBytes: disk.get(path).length, savedAt })),
+    removeTemporary: (uri) => disk.delete(uri),
     removeFolder: async (folder) => beneath(folder).forEach((path) => disk.delete(path)),
   };
 }

@@ -20,7 +20,7 @@ export function StoredImage({ mediaKey, place, fit = 'cover' }: Props): ReactNod
   return (
     <Image
       source={uri}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory"
       contentFit={fit}
       recyclingKey={place?.messageId ?? mediaKey}

@@ -4,7 +4,7 @@ import { parseMessageText } from '@domain/chats/message';
 import { MAX_FILES_AT_ONCE } from '@domain/media/file';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { isBlank } from '@domain/text';
-import { useMember } from '@/context/services';
+import { useAppServices, useMember } from '@/context/services';
 import type { PickedFile } from '@/types/media';
 import { useAction, type RunningAction } from '../useAction';
 import { useSendContent } from './useSendContent';
@@ -21,12 +21,19 @@ interface FileDraft {
 
 export function useSendFiles(chatId: string, picked: PickedFile[]): FileDraft {
   const { media } = useMember();
+  const { removeTemporary } = useAppServices().device.files;
   const sendContent = useSendContent(chatId);
   const [files, setFiles] = useState(picked.slice(0, MAX_FILES_AT_ONCE));
   const [caption, setCaption] = useState('');
   const [progress, onProgress] = useState(0);
   const stopper = useRef<AbortController | null>(null);
-  useEffect(() => () => stopper.current?.abort(), []);
+  useEffect(
+    () => () => {
+      stopper.current?.abort();
+      for (const { uri } of picked) removeTemporary(uri);
+    },
+    [picked, removeTemporary],
+  );
   const drop = (file: PickedFile): void => setFiles((all) => all.filter((one) => one !== file));
 
   async function sendOne(file: PickedFile, text: string): Promise<Result> {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ContentOf } from '@domain/chats/content';
 import { DONE, refuse, type Refusal, type Result } from '@domain/result';
-import { useMember } from '@/context/services';
+import { useAppServices, useMember } from '@/context/services';
 import type { Take } from '@/services/media/takeRecording';
 import { usePermissions } from '../usePermissions';
 import { useSendContent } from './useSendContent';
@@ -34,6 +34,7 @@ export interface VoiceNote {
 
 export function useVoiceNote(chatId: string): VoiceNote {
   const { store, recordings, voicePlayer } = useMember().media;
+  const { files } = useAppServices().device;
   const sendContent = useSendContent(chatId);
   const { ask } = usePermissions();
   const [recording, setRecording] = useState<VoiceNote['recording']>(null);
@@ -87,6 +88,9 @@ export function useVoiceNote(chatId: string): VoiceNote {
     stop: () => end(undefined),
     send: () => endOr('send', () => recordings.handOver(chatId, sendContent)),
     discard: () => endOr('cancel', () => recordings.discard(chatId)),
-    onTake: (take) => conclude(take, press.current?.ending).then(settle),
+    async onTake(take) {
+      settle(await conclude(take, press.current?.ending));
+      if (take?.uri) files.removeTemporary(take.uri);
+    },
   };
 }

@@ -19,16 +19,12 @@ const PICKERS = [
   { source: 'documents', icon: 'document-text', label: 'media.document' },
 ] as const;
 
-interface SheetProps {
-  chatId: string;
-  onGift(): void;
-  onClose(): void;
-}
-
-function AttachSheet({ chatId, onGift, onClose }: SheetProps): ReactNode {
+function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
-  // The sheet stays open under a picker, because iOS shows none while a sheet is closing.
+  const peerId = usePeerId(chatId);
+  const [isGifting, setGifting] = useState(false);
+  // It stays open under a picker or the gifts, because iOS shows neither while a sheet is closing.
   const pick = usePick((picked) => {
     onClose();
     navigation.navigate('SendFiles', { chatId, picked });
@@ -48,28 +44,23 @@ function AttachSheet({ chatId, onGift, onClose }: SheetProps): ReactNode {
         ))}
         <AttachTile icon="location" label={t('media.location')} onPress={pickPlace} />
         {typeOfChat(chatId) === 'direct' && (
-          <AttachTile icon="gift" label={t('gifts.gift')} onPress={onGift} />
+          <AttachTile icon="gift" label={t('gifts.gift')} onPress={() => setGifting(true)} />
         )}
       </View>
+      {isGifting && (
+        <GiftSheet recipientId={peerId} target={{ kind: 'chat', peerId }} onClose={onClose} />
+      )}
     </Sheet>
   );
 }
 
 export function AttachButton({ chatId }: { chatId: string }): ReactNode {
   const { t } = useLocale();
-  const peerId = usePeerId(chatId);
-  const [open, setOpen] = useState<'tiles' | 'gift' | null>(null);
-  const close = (): void => setOpen(null);
-
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="add" size={28} label={t('media.attach')} onPress={() => setOpen('tiles')} />
-      {open === 'tiles' && (
-        <AttachSheet chatId={chatId} onGift={() => setOpen('gift')} onClose={close} />
-      )}
-      {open === 'gift' && (
-        <GiftSheet recipientId={peerId} target={{ kind: 'chat', peerId }} onClose={close} />
-      )}
+      <IconButton icon="add" size={28} label={t('media.attach')} onPress={() => setOpen(true)} />
+      {isOpen && <AttachSheet chatId={chatId} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -14,7 +14,14 @@ function Thumbnail({ file, ...touchable }: { file: PickedFile } & TouchableProps
   const uri = useThumbnail(file);
   return (
     <Touchable {...touchable}>
-      {uri && <Image source={uri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={uri}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {file.kind !== 'image' && (
         <Icon name={file.kind === 'video' ? 'videocam' : 'document-text'} tone="onBlue" />
       )}

@@ -34,7 +34,7 @@ function Preview({ kind, uri, name }: PickedFile): ReactNode {
       return (
         <Image
           source={uri}
-          alt={t('media.photo')}
+          accessibilityLabel={t('media.photo')}
           cachePolicy="none"
           contentFit="contain"
           style={styles.fill}

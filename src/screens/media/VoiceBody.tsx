@@ -12,7 +12,7 @@ import { BODY_WIDTH, type BodyProps } from './bubbleProps';
 import { CancelUploadButton } from './CancelUploadButton';
 import { VoiceTrack } from './VoiceTrack';
 
-export function VoiceBody({ content, place, isMine }: BodyProps<'voice'>): ReactNode {
+export function VoiceBody({ content, place, isMine, onLongPress }: BodyProps<'voice'>): ReactNode {
   const { t, format } = useLocale();
   const { listening, speed, nextSpeed } = useListening({ key: content.mediaKey, place });
   const upload = useUpload(place.messageId, content.mediaKey);
@@ -20,7 +20,7 @@ export function VoiceBody({ content, place, isMine }: BodyProps<'voice'>): React
 
   return (
     <View style={styles.body}>
-      <VoiceTrack content={content} place={place} isOnBlue={!isMine} />
+      <VoiceTrack content={content} place={place} isOnBlue={!isMine} onLongPress={onLongPress} />
       <View style={styles.foot}>
         <Text
           variant="caption"

@@ -1,6 +1,6 @@
 // A recording's play button and waveform. Touching the waveform plays from that point.
 import { clamp } from 'es-toolkit/math';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ContentOf } from '@domain/chats/content';
 import { decodeWaveform } from '@domain/media/waveform';
@@ -21,29 +21,34 @@ interface Props {
   content: ContentOf<'voice'>;
   place?: MessagePlace;
   isOnBlue?: boolean;
+  onLongPress?(): void;
 }
 
-export function VoiceTrack({ content, place, isOnBlue }: Props): ReactNode {
+export function VoiceTrack({ content, place, isOnBlue, onLongPress }: Props): ReactNode {
   const { t, direction } = useLocale();
   const file = { key: content.mediaKey, place };
   const { listening, play, pause } = useListening(file);
   const { progress } = useFileState(file);
   const [width, setWidth] = useState(1);
+  const touched = useRef(0);
   const played = (listening?.positionMs ?? 0) / content.durationMs || 0;
   const action = listening?.isPlaying ? 'pause' : 'play';
   const playFrom = (fraction: number): void => play(clamp(fraction, 0, 1) * content.durationMs);
 
   return (
     <View style={styles.track}>
-      <Touchable aria-label={t(`media.${action}`)} onPress={() => ({ pause, play })[action]()}>
+      <Touchable
+        aria-label={t(`media.${action}`)}
+        onPress={() => ({ pause, play })[action]()}
+        onLongPress={onLongPress}
+      >
         {isOnBlue || progress !== undefined ? (
           <TransferRing icon={action} label={t('media.downloading')} progress={progress} />
         ) : (
           <Disc icon={action} size={44} isBlue />
         )}
       </Touchable>
-      <View
-        accessible
+      <Touchable
         role="slider"
         aria-label={t('media.seek')}
         aria-valuemin={0}
@@ -54,10 +59,9 @@ export function VoiceTrack({ content, place, isOnBlue }: Props): ReactNode {
           playFrom(played + (STEPS[nativeEvent.actionName] ?? 0))
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent: { locationX } }) =>
-          playFrom(direction === 'rtl' ? 1 - locationX / width : locationX / width)
-        }
+        onPressIn={({ nativeEvent }) => (touched.current = nativeEvent.locationX / width || 0)}
+        onPress={() => playFrom(direction === 'rtl' ? 1 - touched.current : touched.current)}
+        onLongPress={onLongPress}
         style={styles.waveform}
       >
         <Bars
@@ -65,7 +69,7 @@ export function VoiceTrack({ content, place, isOnBlue }: Props): ReactNode {
           litUpTo={listening ? played : 1}
           tone={isOnBlue ? 'onBlue' : 'link'}
         />
-      </View>
+      </Touchable>
     </View>
   );
 }

@@ -63,7 +63,7 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
           <Animated.View style={[styles.photo, zoomed]}>
             <Image
               source={uri}
-              alt={t('media.photo')}
+              accessibilityLabel={t('media.photo')}
               cachePolicy="none"
               contentFit="contain"
               allowDownscaling={false}

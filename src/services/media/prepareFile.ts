@@ -31,6 +31,7 @@ export function createPrepareFile({ files, mediaTools }: Device, uploads: Upload
 
     const { uri, width, height } = photo;
     const kept = await uploads.keep('image', uri, uri);
+    if (uri !== picked.uri) files.removeTemporary(uri);
     return kept.ok ? succeed({ kind: 'image', mediaKey: kept.value, text, width, height }) : kept;
   };
 
@@ -47,15 +48,13 @@ export function createPrepareFile({ files, mediaTools }: Device, uploads: Upload
     // A video that this device cannot show still goes: the server converts it.
     const thumbnail = await mediaTools.thumbnailOf(uri).catch(() => null);
     const kept = await uploads.keep('video', uri, thumbnail?.uri);
+    const sizeBytes = await files.sizeOf(uri);
+    if (thumbnail) files.removeTemporary(thumbnail.uri);
+    if (uri !== picked.uri) files.removeTemporary(uri);
     if (!kept.ok) return kept;
 
     const { width, height } = thumbnail ?? picked;
-    const measures = {
-      width,
-      height,
-      durationMs: Math.round(picked.durationMs),
-      sizeBytes: await files.sizeOf(uri),
-    };
+    const measures = { width, height, durationMs: Math.round(picked.durationMs), sizeBytes };
     return succeed({ kind: 'video', mediaKey: kept.value, text, ...measures });
   };
 

@@ -1,0 +1,145 @@
+import '../support/mediaDoubles';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { Linking, Platform } from 'react-native';
+import { Video } from 'react-native-compressor';
+import MapView from 'react-native-maps';
+import { phoneFiles } from '@/native/files';
+import { expectText, press, renderApp, type } from '../support/renderApp';
+
+function temporary(name, bytes) {
+  const file = new File(Paths.cache, name);
+  file.write(bytes);
+  return file.uri;
+}
+
+async function openChat() {
+  const { member } = await renderApp();
+  await press(/Ali \(sample\)/);
+  await type('Message', '');
+  return (content) =>
+    waitFor(() =>
+      expect(member.chats.store.getState().outbox.at(-1).content).toMatchObject(content),
+    );
+}
+
+async function pickFromGallery(asset) {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
+  await press('Attach');
+  await press('Gallery');
+}
+
+test('a compressor that throws, or returns 120 MB, keeps the draft and says why', async () => {
+  const expectQueued = await openChat();
+  getThumbnailAsync.mockImplementation(async () => ({
+    uri: temporary('frame.jpg', 'frame'),
+    width: 720,
+    height: 1280,
+  }));
+  await pickFromGallery({ type: 'video', uri: temporary('clip.mov', 'raw'), duration: 4000.4 });
+  await type('Add a caption', 'العرس');
+
+  Video.compress.mockRejectedValueOnce(new Error('No encoder'));
+  await press('Send');
+  await expectText(/could not be prepared/);
+  Video.compress.mockResolvedValueOnce(temporary('big.mp4', new Uint8Array(120 * 2 ** 20)));
+  await press('Send');
+  await expectText('A file can be up to 100 MB.');
+
+  Video.compress.mockResolvedValueOnce(temporary('small.mp4', 'small'));
+  await press('Send');
+  await expectQueued({ kind: 'video', text: 'العرس', width: 720, durationMs: 4000, sizeBytes: 5 });
+  await waitFor(() =>
+    expect(Paths.cache.list().filter((entry) => entry instanceof File)).toEqual([]),
+  );
+});
+
+test('a HEIC photo is queued as a smaller JPEG, and its upload can be cancelled', async () => {
+  const expectQueued = await openChat();
+  let size = { width: 3000, height: 4000 };
+  ImageManipulator.manipulate.mockReturnValue({
+    resize: ({ height }) => (size = { width: height * 0.75, height }),
+    renderAsync: async () => ({
+      ...size,
+      saveAsync: async ({ format }) => ({ ...size, uri: temporary('saved', format) }),
+      release: jest.fn(),
+    }),
+    release: jest.fn(),
+  });
+  await phoneFiles.removeFolder('kept');
+  await pickFromGallery({
+    type: 'image',
+    fileName: 'IMG_1.HEIC',
+    uri: temporary('1.heic', 'heic'),
+  });
+  await press('Send');
+  await expectQueued({ kind: 'image', width: 1536, height: 2048 });
+  const [{ path }] = await phoneFiles.list('kept');
+  expect(await new File(Paths.document, path).text()).toBe('jpeg');
+
+  await press('Cancel upload');
+  await waitFor(async () => expect(await phoneFiles.list('kept')).toEqual([]));
+});
+
+test('a denied camera is explained, with a link to Settings', async () => {
+  await openChat();
+  await press('Camera');
+  await expectText(/needs the camera/);
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('with no Android maps key, no map is drawn there and the current position still goes', async () => {
+  const expectQueued = await openChat();
+  await press('Attach');
+  await press('Location');
+  await expectText(/36.19, 44.01/);
+  await press('Send this location');
+  await expectQueued({ kind: 'location', lat: 36.19, lng: 44.01 });
+  await press('Location');
+  await press('Open in Maps');
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('36.19,44.01'));
+  expect(MapView.mock.calls.length > 0).toBe(Platform.OS === 'ios');
+});
+
+test('a recording that a call interrupts is kept, and can then be sent', async () => {
+  const expectQueued = await openChat();
+  const recorder = jest.requireMock('expo-audio').useAudioRecorder();
+  recorder.uri = temporary('take.m4a', 'sound');
+  recorder.getStatus.mockReturnValue({ isRecording: true, durationMillis: 7000, metering: -12 });
+  await act(async () => fireEvent(screen.getByLabelText(/Hold to record/), 'accessibilityAction'));
+  await expectText('0:07');
+
+  recorder.getStatus.mockReturnValue({ isRecording: false, durationMillis: 0 });
+  await screen.findByRole('button', { name: 'Play' });
+  await press('Send voice message');
+  await expectQueued({ kind: 'voice', durationMs: 7000 });
+  expect(setAudioModeAsync.mock.lastCall).toMatchObject([{ allowsRecording: false }]);
+});
+
+test('the phone sends one range of a file, and opens a document under its own name', async () => {
+  await phoneFiles.copyIn(temporary('picked', '0123456789'), 'cache/me/chat/message/key.bin');
+  const uri = await phoneFiles.uriOf('cache/me/chat/message/key.bin');
+  const sent = [];
+  jest.spyOn(File.prototype, 'upload').mockImplementation(async function (_url, { httpMethod }) {
+    sent.push(httpMethod, this.textSync());
+    return { status: 200 };
+  });
+  expect(await phoneFiles.sendRange(uri, { start: 4, length: 3 }, 'signed', {})).toBe(200);
+  expect(sent).toEqual(['PUT', '456']);
+
+  await phoneFiles.open(uri, 'plan.pdf');
+  const opener = Platform.OS === 'android' ? startActivityAsync : shareAsync;
+  expect(opener).toHaveBeenCalledTimes(1);
+  await phoneFiles.share(uri, 'plan.pdf');
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    expect.stringMatching(/chat\/message\/named\/plan\.pdf$/),
+  );
+});

@@ -1,0 +1,49 @@
+// Doubles for the media libraries that ship none. expo-file-system has its own, in memory.
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 36.19, longitude: 44.01 } })),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
+jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  Marker: () => null,
+}));
+
+jest.mock('expo-video', () => {
+  const player = { play: jest.fn(), pause: jest.fn() };
+  return { useVideoPlayer: () => player, VideoView: () => null };
+});
+
+jest.mock('expo-audio', () => {
+  const recorder = {
+    uri: null,
+    prepareToRecordAsync: async () => undefined,
+    record: jest.fn(),
+    stop: jest.fn(async () => undefined),
+    getStatus: jest.fn(),
+  };
+  return {
+    RecordingPresets: {},
+    getRecordingPermissionsAsync: async () => ({ granted: true }),
+    setAudioModeAsync: jest.fn(async () => undefined),
+    useAudioRecorder: () => recorder,
+  };
+});
