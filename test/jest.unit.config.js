@@ -8,7 +8,11 @@ const screensOn = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|react-navigation|flash-list))'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/nativeDoubles.ts'],
+  setupFilesAfterEnv: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/nativeDoubles.ts',
+    '<rootDir>/test/support/mediaDoubles.ts',
+  ],
 });
 
 module.exports = {

@@ -1,4 +1,3 @@
-import '../support/mediaDoubles';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
