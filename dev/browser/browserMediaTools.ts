@@ -1,5 +1,6 @@
 // The phone's own pickers, photo scaling and sound, which also run in a browser. A browser has no
 // video compressor, so the server converts what it must.
+import { withTimeout } from 'es-toolkit/promise';
 import { SECOND_MS } from '@domain/time';
 import { pick } from '@/native/pickers';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
@@ -7,8 +8,13 @@ import { openSound } from '@/native/sound';
 import type { MediaTools, Picture } from '@/types/media';
 
 async function thumbnailOf(src: string): Promise<Picture> {
-  const video = Object.assign(document.createElement('video'), { src, currentTime: 0.001 });
-  await new Promise((onseeked, onerror) => Object.assign(video, { onseeked, onerror }));
+  const video = Object.assign(document.createElement('video'), { src, preload: 'auto' });
+  await new Promise((resolve, reject) => {
+    video.requestVideoFrameCallback(resolve);
+    video.onerror = reject;
+    // With a codec that it lacks, such as HEVC, the browser loads only the sound.
+    video.onloadeddata = () => video.videoWidth > 0 || reject(new Error('No picture'));
+  });
   const { videoWidth: width, videoHeight: height } = video;
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(video, 0, 0);
@@ -25,6 +31,7 @@ export const browserMediaTools: MediaTools = {
     })),
   shrinkPhoto,
   compressVideo: async (uri) => uri,
-  thumbnailOf,
+  // A hidden tab draws no frames.
+  thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
   openSound,
 };

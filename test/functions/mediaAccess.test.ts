@@ -128,3 +128,10 @@ test('a member has 2 GB a day, and a refused file uses none of it', async () => 
   must(await start(1000));
   must(await start(MAX_FILE_BYTES, serverAt(Date.now() + DAY_MS)));
 });
+
+test('with no storage in the settings, files say that they are unavailable', async () => {
+  const bare = { ...server, bucket: null };
+  expect((await uploadAs(bare, sender.id, 'document', Buffer.from('x'))).reason).toBe(
+    'media-unavailable',
+  );
+});

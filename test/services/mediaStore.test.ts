@@ -83,6 +83,17 @@ describe.each(BUCKETS)('on %s', (_name, bucket) => {
     expect(must(await storeOf(sender).upload(uri, ticket, jest.fn()))).toEqual(file);
   });
 
+  test('no more than two chunks are in memory at once', async () => {
+    const { sendRange } = device.files;
+    let [held, most] = [0, 0];
+    jest.spyOn(device.files, 'sendRange').mockImplementation((...args) => {
+      most = Math.max(most, ++held);
+      return sendRange(...args).finally(() => held--);
+    });
+    await sentKey();
+    expect(most).toBe(2);
+  });
+
   test('an expired, altered or unsigned download URL is refused', async () => {
     const [key, otherKey] = [await sentKey(), await sentKey()];
     const url = must(await storeOf(reader).getDownloadUrl(key));

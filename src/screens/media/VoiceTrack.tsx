@@ -7,7 +7,7 @@ import { decodeWaveform } from '@domain/media/waveform';
 import { TransferRing } from '@/components/media/TransferRing';
 import { Disc } from '@/components/ui/Disc';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE } from '@/config/metrics';
+import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useListening } from '@/hooks/media/useListening';
 import { useFileState } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
@@ -41,11 +41,12 @@ export function VoiceTrack({ content, place, isOnBlue, onLongPress }: Props): Re
         aria-label={t(`media.${action}`)}
         onPress={() => ({ pause, play })[action]()}
         onLongPress={onLongPress}
+        style={styles.button}
       >
         {isOnBlue || progress !== undefined ? (
           <TransferRing icon={action} label={t('media.downloading')} progress={progress} />
         ) : (
-          <Disc icon={action} size={44} isBlue />
+          <Disc icon={action} size={place ? 42 : 32} isBlue />
         )}
       </Touchable>
       <Touchable
@@ -76,5 +77,6 @@ export function VoiceTrack({ content, place, isOnBlue, onLongPress }: Props): Re
 
 const styles = StyleSheet.create({
   track: { flexGrow: 1, flexDirection: 'row', gap: SPACE.snug },
+  button: { width: MIN_TARGET, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
   waveform: { flex: 1 },
 });

@@ -26,10 +26,10 @@ const cleanPng: Cleaner = async (received) => {
 async function cleanMovie(received: string, container: string): Promise<Result<Cleaned>> {
   const movie = await probe(received);
   if (!movie.ok) return movie;
-  const { format, streams } = movie.value;
+  const { format, streams, video } = movie.value;
   const tagNames = [format, ...streams].flatMap(({ tags }) => Object.keys(tags));
   // Action cameras and drones keep their whole route in a data track.
-  const hasDataTrack = streams.some((stream) => stream.codec_type === 'data');
+  const hasDataTrack = video && streams.some((stream) => stream.codec_type === 'data');
   if (!hasDataTrack && !/location|gps/i.test(tagNames.join()))
     return succeed({ filePath: received });
 

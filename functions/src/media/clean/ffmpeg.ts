@@ -1,6 +1,7 @@
 // Runs ffprobe and ffmpeg on a file that a member sent.
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
+import { logger } from 'firebase-functions';
 import { z } from 'zod';
 import { refuse, succeed, type Result } from '@domain/result';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
@@ -50,8 +51,10 @@ function run(
   }).then(
     ({ stdout, stderr }) => (CUT_SHORT.test(stderr) ? refuse('file-damaged') : succeed(stdout)),
     (error: ExecFileException) => {
-      if (error.code === 'ENOENT') throw new Error(`${program} is not installed`);
-      return refuse(error.killed ? 'compression-failed' : 'file-damaged');
+      if (error.code !== 'ENOENT')
+        return refuse(error.killed ? 'compression-failed' : 'file-damaged');
+      logger.error(`${program} is not installed`);
+      return refuse('media-unavailable');
     },
   );
 }

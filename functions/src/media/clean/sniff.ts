@@ -7,7 +7,7 @@ const SIGNATURES = {
   png: /^\x89PNG/,
   webp: /^RIFF.{4}WEBP/s,
   tiff: /^(II\*\0|MM\0\*)/,
-  heif: /^.{4}ftyp(hei[cmsx]|hev[cx]|m[is]f1|avi[fs])/s,
+  heif: /^.{4}ftyp(hei[cmsx]|hev[cx]|m[is]f1|avi[fs]|crx )/s,
   mov: /^\0.{3}(ftyp|moov|mdat|free|wide)/s,
   matroska: /^\x1aE\xdf\xa3/,
 };
