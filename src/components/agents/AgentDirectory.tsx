@@ -5,6 +5,7 @@ import { GOVERNORATES } from '@domain/agents/governorates';
 import { SPACE } from '@/config/metrics';
 import { useAgentDirectory } from '@/hooks/agents/useAgentDirectory';
 import { useLocale } from '@/i18n/locale';
+import { OpenInMapsButton } from '../OpenInMapsButton';
 import { RefusalNotice } from '../RefusalNotice';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
@@ -32,17 +33,40 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
       {children}
       <SettingRow
         icon="location-outline"
-        label={governorate ? t('agents.in', { governorate: GOVERNORATES[governorate].names[language] }) : t('agents.find')}
+        label={
+          governorate
+            ? t('agents.in', { governorate: GOVERNORATES[governorate].names[language] })
+            : t('agents.find')
+        }
         detail={t(governorate ? 'agents.changeGovernorate' : 'agents.chooseGovernorate')}
         onPress={() => setChoosing(true)}
       />
       {governorate && !agents && <WaitingRows />}
-      {agents?.length === 0 && <EmptyState icon="storefront-outline" title={t('agents.emptyTitle')} help={t('agents.emptyHelp')} />}
+      {agents?.length === 0 && (
+        <EmptyState
+          icon="storefront-outline"
+          title={t('agents.emptyTitle')}
+          help={t('agents.emptyHelp')}
+        />
+      )}
       {agents && agents.length > 0 && (
         <>
           <View style={styles.controls}>
-            <PillChoice label={t('agents.view')} options={VIEWS} chosen={view} nameOf={(option) => t(`agents.views.${option}`)} onChoose={setView} />
-            {!isLocated && view === 'list' && <Pill label={t('agents.nearestFirst')} tone="link" isBusy={locating.isBusy} onPress={locating.run} />}
+            <PillChoice
+              label={t('agents.view')}
+              options={VIEWS}
+              chosen={view}
+              nameOf={(option) => t(`agents.views.${option}`)}
+              onChoose={setView}
+            />
+            {!isLocated && view === 'list' && (
+              <Pill
+                label={t('agents.nearestFirst')}
+                tone="link"
+                isBusy={locating.isBusy}
+                onPress={locating.run}
+              />
+            )}
           </View>
           <RefusalNotice refusal={locating.refusal} />
           {view === 'map' && <AgentMap agents={agents} onPress={setOpenedId} />}
@@ -56,14 +80,23 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
       <CardList
         data={view === 'list' ? (agents ?? []) : []}
         keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => <AgentRow agent={item} onPress={() => setOpenedId(item.userId)} />}
+        renderItem={({ item }) => (
+          <AgentRow agent={item} onPress={() => setOpenedId(item.userId)} />
+        )}
         ListHeaderComponent={head}
       />
-      {isChoosing && <GovernorateSheet chosen={governorate} onChoose={choose} onClose={() => setChoosing(false)} />}
+      {isChoosing && (
+        <GovernorateSheet
+          chosen={governorate}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
       {opened && (
         <Sheet title={t('people.agent')} onClose={() => setOpenedId(null)}>
           <AgentRow agent={opened} />
           <AgentMap agents={[opened]} />
+          <OpenInMapsButton point={opened} />
         </Sheet>
       )}
     </>

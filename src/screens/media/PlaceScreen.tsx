@@ -1,26 +1,16 @@
 // A place that someone sent, on a map that can be moved.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DONE } from '@domain/result';
+import { OpenInMapsButton } from '@/components/OpenInMapsButton';
 import { MAP_SPAN, PlaceMap } from '@/components/PlaceMap';
 import { SubPage } from '@/components/SubPage';
-import { Button } from '@/components/ui/Button';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
-import { useAction } from '@/hooks/useAction';
-import { useDevice } from '@/hooks/useDevice';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 
 export function PlaceScreen({ route: { params: point } }: ScreenProps<'Place'>): ReactNode {
   const { t, format } = useLocale();
-  const { openInMaps } = useDevice();
-  const open = useAction(async () => {
-    await openInMaps?.(point);
-    return DONE;
-  });
-
   return (
     <SubPage title={t('media.location')}>
       <View style={styles.page}>
@@ -33,8 +23,7 @@ export function PlaceScreen({ route: { params: point } }: ScreenProps<'Place'>):
         <Text align="center" selectable>
           {format.point(point)}
         </Text>
-        <ErrorLine>{open.refusal && t('media.noMap')}</ErrorLine>
-        {openInMaps && <Button label={t('media.openInMaps')} onPress={open.run} />}
+        <OpenInMapsButton point={point} />
       </View>
     </SubPage>
   );

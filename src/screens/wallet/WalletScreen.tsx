@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ENTRY_FILTERS, type LedgerEntry } from '@domain/wallet/ledger';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
 import { ActivityButton } from '@/components/ActivityButton';
@@ -28,7 +28,13 @@ import { WalletActions } from './WalletActions';
 const FILTERS = ['all', ...ENTRY_FILTERS] as const;
 type Filter = (typeof FILTERS)[number];
 
-function Overview({ filter, onFilter }: { filter: Filter; onFilter(filter: Filter): void }): ReactNode {
+function Overview({
+  filter,
+  onFilter,
+}: {
+  filter: Filter;
+  onFilter(filter: Filter): void;
+}): ReactNode {
   const { t } = useLocale();
   const pending = useHolds().holds.filter(({ state }) => state === 'pending');
   return (
@@ -41,9 +47,13 @@ function Overview({ filter, onFilter }: { filter: Filter; onFilter(filter: Filte
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filterStrip}>
-        <PillChoice label={t('wallet.filter')} options={FILTERS} chosen={filter} nameOf={(option) => t(`wallet.filters.${option}`)} onChoose={onFilter} style={styles.filters} />
-      </ScrollView>
+      <PillChoice
+        label={t('wallet.filter')}
+        options={FILTERS}
+        chosen={filter}
+        nameOf={(option) => t(`wallet.filters.${option}`)}
+        onChoose={onFilter}
+      />
     </View>
   );
 }
@@ -58,17 +68,28 @@ export function WalletScreen(): ReactNode {
 
   function dayLabelOf({ createdAt }: LedgerEntry, position: number): string | undefined {
     const above = entries[position - 1];
-    return above && isSameDay(above.createdAt, createdAt) ? undefined : format.day(createdAt, today);
+    return above && isSameDay(above.createdAt, createdAt)
+      ? undefined
+      : format.day(createdAt, today);
   }
 
   const buttons = (
     <>
-      <IconButton look="glass" icon="qr-code-outline" label={t('wallet.payByQr')} onPress={() => navigation.navigate('Scan')} />
+      <IconButton
+        look="glass"
+        icon="qr-code-outline"
+        label={t('wallet.payByQr')}
+        onPress={() => navigation.navigate('Scan')}
+      />
       <ActivityButton />
     </>
   );
   const noEntries = (
-    <EmptyState icon="receipt-outline" title={t('wallet.emptyTitle')} help={t(filter === 'all' ? 'wallet.emptyHelp' : 'wallet.emptyFilterHelp')} />
+    <EmptyState
+      icon="receipt-outline"
+      title={t('wallet.emptyTitle')}
+      help={t(filter === 'all' ? 'wallet.emptyHelp' : 'wallet.emptyFilterHelp')}
+    />
   );
 
   return (
@@ -76,7 +97,9 @@ export function WalletScreen(): ReactNode {
       <CardList
         data={entries}
         keyExtractor={({ refId }) => refId}
-        renderItem={({ item, index }) => <EntryRow entry={item} dayLabel={dayLabelOf(item, index)} />}
+        renderItem={({ item, index }) => (
+          <EntryRow entry={item} dayLabel={dayLabelOf(item, index)} />
+        )}
         onEndReached={loadOlder}
         ListHeaderComponent={<Overview filter={filter} onFilter={setFilter} />}
         ListEmptyComponent={statement?.hasOlder === false ? noEntries : WaitingRows}
@@ -88,7 +111,4 @@ export function WalletScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   overview: { gap: SPACE.listGutter },
-  // The strip runs to the screen's edges, and is padded so that it does not clip the glow.
-  filterStrip: { marginHorizontal: -SPACE.listGutter, marginVertical: -SPACE.betweenRows },
-  filters: { flexWrap: 'nowrap', paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.betweenRows },
 });

@@ -15,6 +15,9 @@ import { ledgerSource } from '../wallet/ledgerSource';
 import type { Payments } from '../wallet/payments';
 import { createDirectory, type Directory } from './directory';
 
+// A day's totals wait for all of its entries, so they are fetched in as few trips as possible.
+const BUSY_DAY_ENTRIES = 300;
+
 export interface AgentsService extends AreaService {
   store: StoreApi<AgentsState>;
   directory: Directory;
@@ -28,13 +31,20 @@ export interface AgentsService extends AreaService {
 export function createAgentsService(context: MemberContext, payments: Payments): AgentsService {
   const { userId, cache, call, database } = context;
   const store = createAgentsStore();
-  const floatStatement = createLiveList(context, store, 'floatStatement', ledgerSource(context, 'float'));
+  const floatStatement = createLiveList(context, store, 'floatStatement', {
+    ...ledgerSource(context, 'float'),
+    olderPageSize: BUSY_DAY_ENTRIES,
+  });
 
   return {
     store,
     directory: createDirectory(context, store),
     floatStatement,
-    restore: () => Promise.all([mirrorValue(cache, store, 'floatIqd', z.int().nullable()), floatStatement.restore()]),
+    restore: () =>
+      Promise.all([
+        mirrorValue(cache, store, 'floatIqd', z.int().nullable()),
+        floatStatement.restore(),
+      ]),
     // Few members are agents, so the console starts its own listeners.
     connect: () => undefined,
     watchFloat: () =>

@@ -1,5 +1,5 @@
 // The agents of a governorate, from the device first so that they can be found offline.
-import { limit, query, startAfter, where } from 'firebase/firestore';
+import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { agentSchema, type Agent } from '@domain/agents/agent';
@@ -10,8 +10,7 @@ import type { AgentsState } from '@/stores/agentsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import { insist } from '../core/insist';
 import type { MemberContext } from '../core/memberContext';
-
-const PAGE_SIZE = 300;
+import { pagesOf, type FetchPage, type Page } from '../core/pages';
 
 export interface Directory {
   load(governorate: GovernorateId): void;
@@ -29,18 +28,23 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
 
   async function fetchAgents(governorate: GovernorateId): Promise<Result<Agent[]>> {
     const agents: Agent[] = [];
-    const first = query(
+    const source = query(
       database.collection(collections.agents),
       where('governorate', '==', governorate),
-      limit(PAGE_SIZE),
     );
-    for (let next = first; ; ) {
-      const page = await database.fetchPage(next);
+    let next: FetchPage<Agent> | null = pagesOf(
+      database,
+      source,
+      agentSchema,
+      ({ active }) => active,
+    );
+    while (next) {
+      const page: Result<Page<Agent>> = await next();
       if (!page.ok) return page;
-      agents.push(...database.decode(page.value, agentSchema).filter(({ active }) => active));
-      if (page.value.length < PAGE_SIZE) return succeed(agents);
-      next = query(first, startAfter(page.value.at(-1)));
+      agents.push(...page.value.items);
+      next = page.value.next;
     }
+    return succeed(agents);
   }
 
   async function load(governorate: GovernorateId): Promise<void> {
@@ -56,6 +60,10 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
   return {
     load: (governorate) => scope.run(load(governorate)),
     choose: (governorate) =>
-      scope.run(inTurn('choice', () => insist(context, () => call('account.setGovernorate', { governorate })))),
+      scope.run(
+        inTurn('choice', () =>
+          insist(context, () => call('account.setGovernorate', { governorate })),
+        ),
+      ),
   };
 }

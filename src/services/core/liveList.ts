@@ -24,21 +24,29 @@ export interface Source<Item> {
   schema: z.ZodType<Item>;
   /** The id of an item's document. */
   idOf(item: Item): string;
+  olderPageSize?: number;
 }
 
 export function createLiveList<
   Field extends string,
   Item extends { createdAt: Instant },
   State extends Partial<Record<Field, Listing<Item>>>,
->(context: MemberContext, store: StoreApi<State>, field: Field, { query, schema, idOf }: Source<Item>): LiveList {
+>(
+  context: MemberContext,
+  store: StoreApi<State>,
+  field: Field,
+  { query, schema, idOf, olderPageSize = PAGE_SIZE }: Source<Item>,
+): LiveList {
   const { cache, database, scope } = context;
   const held = (): Listing<Item> | undefined => store.getState()[field];
-  const hold = (listing: Listing<Item>): void => store.setState((state) => ({ ...state, [field]: listing }));
+  const hold = (listing: Listing<Item>): void =>
+    store.setState((state) => ({ ...state, [field]: listing }));
   const lastIdOf = (items: Item[] = []): string | undefined => items.slice(-1).map(idOf)[0];
   let isLoadingOlder = false;
 
   function pageAfter(item?: Item): Query {
-    return newestFirst(query(), PAGE_SIZE, item && { id: idOf(item), createdAt: item.createdAt });
+    if (!item) return newestFirst(query(), PAGE_SIZE);
+    return newestFirst(query(), olderPageSize, { id: idOf(item), createdAt: item.createdAt });
   }
 
   /** Older items stay only if they join up with the newest page. */
@@ -46,7 +54,10 @@ export function createLiveList<
     const older = held();
     const joinId = lastIdOf(newest.entries);
     if (!newest.hasOlder || !older?.entries.some((item) => idOf(item) === joinId)) return newest;
-    return { entries: uniqBy([...newest.entries, ...older.entries], idOf), hasOlder: older.hasOlder };
+    return {
+      entries: uniqBy([...newest.entries, ...older.entries], idOf),
+      hasOlder: older.hasOlder,
+    };
   }
 
   async function loadOlder(): Promise<void> {
@@ -59,7 +70,10 @@ export function createLiveList<
 
     const entries = held()?.entries ?? [];
     if (lastIdOf(entries) !== lastIdOf(before.entries)) return loadOlder();
-    hold({ entries: [...entries, ...database.decode(page.value, schema)], hasOlder: page.value.length === PAGE_SIZE });
+    hold({
+      entries: [...entries, ...database.decode(page.value, schema)],
+      hasOlder: page.value.length === olderPageSize,
+    });
   }
 
   return {
@@ -72,7 +86,10 @@ export function createLiveList<
       watchOnceOnline(context, () =>
         database.watchQuery(pageAfter(), {
           onValue({ docs }) {
-            const newest = { entries: database.decode(docs, schema), hasOlder: docs.length === PAGE_SIZE };
+            const newest = {
+              entries: database.decode(docs, schema),
+              hasOlder: docs.length === PAGE_SIZE,
+            };
             hold(withOlder(newest));
             cache.write(field, () => newest);
           },
