@@ -10,6 +10,7 @@ import {
 import type { Content } from '@domain/chats/content';
 import type { TimerSeconds } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
+import { writeEdge } from '../people/edges';
 import type { Writes } from '../platform/commit';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
@@ -41,6 +42,8 @@ export async function openDirectChat(
   for (const userId of participantsOf(id)) {
     writes.create(db.doc(paths.member(id, userId)), membershipDocument({ ...membership, userId }));
   }
+  // Or a teenager who opened the chat could not be answered.
+  writeEdge(db, writes, { ownerId: starterId, otherId: peerId, isContact: true });
   return { id, timerSeconds: null };
 }
 
