@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { refuse, succeed } from '@domain/result';
-import { expectText, press, renderApp, type } from '../support/renderApp';
+import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 
 test('sign-in sends the clean number and code, then asks for the PIN', async () => {
   const answers = { requestCode: succeed({ resendAt: 0 }), verifyCode: refuse('pin-required') };
@@ -65,11 +65,7 @@ test('a payment refused for a locked PIN counts down, and the secure store keeps
   const { member, services } = await renderApp({
     answers: { 'wallet.transfer': refuse('pin-locked', { retryAt }) },
   });
-  act(() => member.wallet.store.setState({ payment: null }));
-  const stayOnline = () =>
-    member.connection.isOffline() && member.connection.store.setState({ status: 'connecting' });
-  member.connection.store.subscribe(stayOnline);
-  act(() => void stayOnline());
+  readyToPay(member);
 
   await press(/Wallet/, 'tab');
   await press(/Send/);

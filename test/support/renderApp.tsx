@@ -36,6 +36,17 @@ export async function renderApp({ isSignedIn = true, answers = {} } = {}) {
   return { errors, functions, services, member: services.session.store.getState().member };
 }
 
+/** Clears the saved device's payment in doubt, and keeps it from deciding that it is offline. */
+export function readyToPay({ connection, wallet }) {
+  const stayOnline = () =>
+    connection.isOffline() && connection.store.setState({ status: 'connecting' });
+  connection.store.subscribe(stayOnline);
+  act(() => {
+    wallet.store.setState({ payment: null });
+    stayOnline();
+  });
+}
+
 export async function press(name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => fireEvent.press(control));
