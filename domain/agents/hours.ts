@@ -14,8 +14,12 @@ export const hoursSchema = z.object({
 });
 export type Hours = z.infer<typeof hoursSchema>;
 
-export function isOpen({ opensMinute, closesMinute, closedWeekdays }: Hours, now: Instant): boolean {
-  const openMinutes = (closesMinute - opensMinute + MINUTES_IN_DAY) % MINUTES_IN_DAY || MINUTES_IN_DAY;
+export function isOpen(
+  { opensMinute, closesMinute, closedWeekdays }: Hours,
+  now: Instant,
+): boolean {
+  const openMinutes =
+    (closesMinute - opensMinute + MINUTES_IN_DAY) % MINUTES_IN_DAY || MINUTES_IN_DAY;
   // Counted from opening time, the hours after midnight belong to the day before.
   const sinceOpening = now - opensMinute * MINUTE_MS;
   return (

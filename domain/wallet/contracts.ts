@@ -32,7 +32,11 @@ export const walletContracts = {
   },
   'wallet.sendGift': {
     /** `priceIqd` is the price that the member was shown. */
-    input: authorisationSchema.extend({ giftId: idSchema, priceIqd: z.number(), target: giftTargetSchema }),
+    input: authorisationSchema.extend({
+      giftId: idSchema,
+      priceIqd: z.number(),
+      target: giftTargetSchema,
+    }),
     output: ledgerEntrySchema,
   },
   'wallet.withdraw': {

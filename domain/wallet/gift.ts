@@ -5,7 +5,17 @@ import { languageSchema } from '../language';
 import { MAX_AMOUNT_IQD, MIN_AMOUNT_IQD } from './limits';
 
 /** The pictures that the app can draw. It draws the box for a key newer than itself. */
-export const GIFT_ICON_KEYS = ['tea', 'dates', 'rose', 'kleicha', 'dallah', 'lantern', 'palm', 'oud', 'box'] as const;
+export const GIFT_ICON_KEYS = [
+  'tea',
+  'dates',
+  'rose',
+  'kleicha',
+  'dallah',
+  'lantern',
+  'palm',
+  'oud',
+  'box',
+] as const;
 export type GiftIconKey = (typeof GIFT_ICON_KEYS)[number];
 
 export const giftSchema = z.object({

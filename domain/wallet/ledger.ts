@@ -17,7 +17,17 @@ export const BALANCE_FIELD = { wallet: 'balanceIqd', float: 'floatIqd' } as cons
 
 export const floatSchema = z.object({ floatIqd: z.int() });
 
-export const entryTypeSchema = z.enum(['topup', 'withdrawal', 'transferIn', 'transferOut', 'giftIn', 'giftOut', 'floatFunding', 'floatRedemption', 'balancePayout']);
+export const entryTypeSchema = z.enum([
+  'topup',
+  'withdrawal',
+  'transferIn',
+  'transferOut',
+  'giftIn',
+  'giftOut',
+  'floatFunding',
+  'floatRedemption',
+  'balancePayout',
+]);
 export type EntryType = z.infer<typeof entryTypeSchema>;
 
 export const ENTRY_FILTERS = ['transfers', 'gifts', 'topUps', 'withdrawals'] as const;

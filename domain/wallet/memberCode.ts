@@ -25,8 +25,11 @@ export function qrTextOf(memberCode: string): string {
 export function parseMemberCode(typed: string): Result<string> {
   if (typed.length > MAX_TYPED_LENGTH) return refuse('member-code-invalid');
   const digits = foldTyped(typed).replace(QR_PREFIX, '').replace(/[\s-]/g, '');
-  if (digits.length !== MEMBER_CODE_LENGTH || /\D/.test(digits)) return refuse('member-code-invalid');
-  return digits === withCheckDigit(digits.slice(0, -1)) ? succeed(digits) : refuse('member-code-mistyped');
+  if (digits.length !== MEMBER_CODE_LENGTH || /\D/.test(digits))
+    return refuse('member-code-invalid');
+  return digits === withCheckDigit(digits.slice(0, -1))
+    ? succeed(digits)
+    : refuse('member-code-mistyped');
 }
 
 export const memberCodeSchema = typedInput(parseMemberCode);

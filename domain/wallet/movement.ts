@@ -21,7 +21,8 @@ export type Movement = { actorId: string } & (
 export type MovementKind = Movement['kind'];
 export type MovementOf<Kind extends MovementKind> = Extract<Movement, { kind: Kind }>;
 
-export type ReceiptOf<Made extends Movement> = Made['kind'] extends 'withdrawal' | 'holdCancellation' | 'holdExpiry'
+export type ReceiptOf<Made extends Movement> = Made['kind'] extends
+  'withdrawal' | 'holdCancellation' | 'holdExpiry'
   ? Hold
   : LedgerEntry;
 

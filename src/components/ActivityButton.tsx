@@ -12,7 +12,12 @@ export function ActivityButton(): ReactNode {
   const { t } = useLocale();
   return (
     <View>
-      <IconButton look="glass" icon="notifications-outline" label={t('activity.title')} onPress={() => navigation.navigate('Activity')} />
+      <IconButton
+        look="glass"
+        icon="notifications-outline"
+        label={t('activity.title')}
+        onPress={() => navigation.navigate('Activity')}
+      />
       <CountBadge count={useActivity().unseenCount} colour="tabBadge" style={styles.badge} />
     </View>
   );

@@ -7,5 +7,9 @@ import { SkeletonRows } from './ui/SkeletonRows';
 
 export function WaitingRows(): ReactNode {
   const { t } = useLocale();
-  return useIsOffline() ? <Notice icon="cloud-offline-outline" tone="warning" text={t('common.showsWhenOnline')} /> : <SkeletonRows count={3} />;
+  return useIsOffline() ? (
+    <Notice icon="cloud-offline-outline" tone="warning" text={t('common.showsWhenOnline')} />
+  ) : (
+    <SkeletonRows count={3} />
+  );
 }

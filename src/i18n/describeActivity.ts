@@ -13,7 +13,12 @@ interface Description {
   word(locale: Locale): { title: string; body: string };
 }
 
-const MONEY_ICONS = { giftIn: 'gift', topup: 'add', transferIn: 'wallet', withdrawal: 'cash' } as const;
+const MONEY_ICONS = {
+  giftIn: 'gift',
+  topup: 'add',
+  transferIn: 'wallet',
+  withdrawal: 'cash',
+} as const;
 
 function isWorded(type: EntryType): type is keyof typeof MONEY_ICONS {
   return type in MONEY_ICONS;

@@ -15,9 +15,14 @@ interface Parties {
   owner?: Profile | null;
 }
 
-export function receiptDetails(entry: LedgerEntry, { counterparty, owner }: Parties, { t, format }: Locale): ReceiptDetail[] {
+export function receiptDetails(
+  entry: LedgerEntry,
+  { counterparty, owner }: Parties,
+  { t, format }: Locale,
+): ReceiptDetail[] {
   const [payer, payee] = entry.amountIqd < 0 ? [owner, counterparty] : [counterparty, owner];
-  const linesOf = (party?: Profile | null): string[] => (party ? [party.displayName, handleOf(party.username)] : []);
+  const linesOf = (party?: Profile | null): string[] =>
+    party ? [party.displayName, handleOf(party.username)] : [];
   return [
     { label: t('wallet.from'), lines: linesOf(payer) },
     { label: t('wallet.to'), lines: linesOf(payee) },
@@ -30,6 +35,8 @@ export function receiptDetails(entry: LedgerEntry, { counterparty, owner }: Part
 export function receiptText(entry: LedgerEntry, parties: Parties, locale: Locale): string {
   return [
     locale.t('wallet.sharedReceipt', { amount: locale.format.dinars(Math.abs(entry.amountIqd)) }),
-    ...receiptDetails(entry, parties, locale).map(({ label, lines }) => `${label}: ${lines.map(isolate).join(' ')}`),
+    ...receiptDetails(entry, parties, locale).map(
+      ({ label, lines }) => `${label}: ${lines.map(isolate).join(' ')}`,
+    ),
   ].join('\n');
 }

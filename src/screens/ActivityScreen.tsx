@@ -64,10 +64,20 @@ export function ActivityScreen(): ReactNode {
       <CardList
         data={listing?.entries ?? []}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ActivityRow activity={item} isNew={item.createdAt > seenBefore} />}
+        renderItem={({ item }) => (
+          <ActivityRow activity={item} isNew={item.createdAt > seenBefore} />
+        )}
         onEndReached={loadOlder}
         ListEmptyComponent={
-          listing ? <EmptyState icon="notifications-outline" title={t('activity.emptyTitle')} help={t('activity.emptyHelp')} /> : WaitingRows
+          listing ? (
+            <EmptyState
+              icon="notifications-outline"
+              title={t('activity.emptyTitle')}
+              help={t('activity.emptyHelp')}
+            />
+          ) : (
+            WaitingRows
+          )
         }
         ListFooterComponent={listing?.hasOlder ? MoreRows : null}
       />

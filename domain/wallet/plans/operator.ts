@@ -34,6 +34,9 @@ export function planBalancePayout(
   if (owedIqd <= 0) return refuse('insufficient-balance');
   return succeed({
     ...issue({ kind: 'wallet', ownerId: actorId }, kind, -owedIqd),
-    endsHolds: openHolds.map((hold) => ({ ...hold, state: hasLapsed(hold, now) ? 'expired' : 'cancelled' })),
+    endsHolds: openHolds.map((hold) => ({
+      ...hold,
+      state: hasLapsed(hold, now) ? 'expired' : 'cancelled',
+    })),
   });
 }

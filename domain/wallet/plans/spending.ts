@@ -15,6 +15,7 @@ export function planSpending(
   const amount = checkAmount(amountIqd);
   if (!amount.ok) return amount;
   const lapsed = openHolds.filter((hold) => hasLapsed(hold, now));
-  if (spendableIqd(afterReleasing(wallet, lapsed)) < amountIqd) return refuse('insufficient-balance');
+  if (spendableIqd(afterReleasing(wallet, lapsed)) < amountIqd)
+    return refuse('insufficient-balance');
   return succeed({ endsHolds: lapsed.map((hold) => ({ ...hold, state: 'expired' })) });
 }

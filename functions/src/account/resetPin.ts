@@ -34,20 +34,40 @@ async function readProgress({ db, now }: Server, address: Address): Promise<Resu
   return succeed({ account, readyAt, isReady: readyAt !== null && hasPassed(readyAt, now()) });
 }
 
-async function beginWait({ now }: Server, { kind }: Address, account: DocumentSnapshot): Promise<Instant> {
+async function beginWait(
+  { now }: Server,
+  { kind }: Address,
+  account: DocumentSnapshot,
+): Promise<Instant> {
   const readyAt = now() + PIN_RESET_WAIT_MS;
   await account.ref.update({ pinReset: pinResetSchema.encode({ addressKind: kind, readyAt }) });
   return readyAt;
 }
 
-function replacePin(server: Server, address: Address, pinHash: string, keptAuthTime: number | null): Promise<Result> {
+function replacePin(
+  server: Server,
+  address: Address,
+  pinHash: string,
+  keptAuthTime: number | null,
+): Promise<Result> {
   return commitOptimistically(server.db, async (writes) => {
     const progress = await readProgress(server, address);
     if (!progress.ok || !progress.value.isReady) return refuse('pin-reset-cancelled');
     const { account } = progress.value;
-    const endedSessions: EndedSessions = { before: Math.floor(server.now() / SECOND_MS), except: keptAuthTime };
-    writes.update(server.db.doc(paths.guard(account.id)), { pinHash, wrongTries: 0, lockedUntil: null });
-    writes.update(account.ref, { pinReset: null, pinLockedUntil: null, endedSessions }, unchangedSince(account));
+    const endedSessions: EndedSessions = {
+      before: Math.floor(server.now() / SECOND_MS),
+      except: keptAuthTime,
+    };
+    writes.update(server.db.doc(paths.guard(account.id)), {
+      pinHash,
+      wrongTries: 0,
+      lockedUntil: null,
+    });
+    writes.update(
+      account.ref,
+      { pinReset: null, pinLockedUntil: null, endedSessions },
+      unchangedSince(account),
+    );
     return DONE;
   });
 }
@@ -64,11 +84,17 @@ export const resetPin: PublicHandler<'account.resetPin'> = {
     if (!progress.ok) return progress;
 
     const { account, readyAt } = progress.value;
-    if (!newPin) return succeed({ readyAt: readyAt ?? (await beginWait(server, address, account)) });
+    if (!newPin)
+      return succeed({ readyAt: readyAt ?? (await beginWait(server, address, account)) });
 
     const isSignedIn = visitor.userId === account.id;
     const pinHash = await hashPinOf(server, account.id, newPin);
-    const replaced = await replacePin(server, address, pinHash, isSignedIn ? visitor.authTime : null);
+    const replaced = await replacePin(
+      server,
+      address,
+      pinHash,
+      isSignedIn ? visitor.authTime : null,
+    );
     if (!replaced.ok) return replaced;
     return succeed({ token: isSignedIn ? null : await server.auth.createCustomToken(account.id) });
   },

@@ -33,22 +33,33 @@ function book(
   });
 }
 
-export async function fundFloat(office: Office, { agentId, amountIqd, voucher }: FloatChange): Promise<Result<LedgerEntry>> {
+export async function fundFloat(
+  office: Office,
+  { agentId, amountIqd, voucher }: FloatChange,
+): Promise<Result<LedgerEntry>> {
   const agent = await readOne(office.db, paths.agent(agentId), agentSchema);
   if (!agent?.active) return refuse('not-allowed');
   return book(office, { kind: 'floatFunding', actorId: agentId, amountIqd }, voucher);
 }
 
 /** Also for an agent who has been retired. */
-export async function redeemFloat(office: Office, { agentId, amountIqd, voucher }: FloatChange): Promise<Result<LedgerEntry>> {
+export async function redeemFloat(
+  office: Office,
+  { agentId, amountIqd, voucher }: FloatChange,
+): Promise<Result<LedgerEntry>> {
   if (!(await readOne(office.db, paths.agent(agentId), agentSchema))) return refuse('not-allowed');
   return book(office, { kind: 'floatRedemption', actorId: agentId, amountIqd }, voucher);
 }
 
 /** Only for someone who is banned for good, is being deleted, or has left nothing but a wallet. */
-export async function payOutBalance(office: Office, userId: string, voucher: string): Promise<Result<LedgerEntry>> {
+export async function payOutBalance(
+  office: Office,
+  userId: string,
+  voucher: string,
+): Promise<Result<LedgerEntry>> {
   const account = await readOne(office.db, paths.account(userId), accountSchema);
-  const isGone = !account || account.deletionRequestedAt !== null || account.suspension?.until === null;
+  const isGone =
+    !account || account.deletionRequestedAt !== null || account.suspension?.until === null;
   if (!isGone) return refuse('not-allowed');
   return book(office, { kind: 'balancePayout', actorId: userId }, voucher);
 }

@@ -12,7 +12,8 @@ import type { Server } from '../platform/server';
 function indexPathOf(typed: string): string | null {
   const lookup = parseLookup(typed);
   const memberCode = parseMemberCode(typed);
-  if (lookup.ok && lookup.value.by === 'phone') return addressPath({ kind: 'phone', value: lookup.value.value });
+  if (lookup.ok && lookup.value.by === 'phone')
+    return addressPath({ kind: 'phone', value: lookup.value.value });
   if (memberCode.ok) return paths.memberCode(memberCode.value);
   return lookup.ok ? paths.username(lookup.value.value) : null;
 }
@@ -20,7 +21,9 @@ function indexPathOf(typed: string): string | null {
 /** By mobile number, member code, username or user id. Only the id outlives a deletion. */
 export async function findWalletOwner({ db }: Server, typed: string): Promise<Result<string>> {
   const indexPath = indexPathOf(typed);
-  const userId = indexPath ? (await readOne(db, indexPath, ownerSchema))?.userId : idSchema.safeParse(typed).data;
+  const userId = indexPath
+    ? (await readOne(db, indexPath, ownerSchema))?.userId
+    : idSchema.safeParse(typed).data;
   if (!userId) return refuse('person-not-found');
   const [wallet] = await readAll(db, paths.wallet(userId));
   return wallet.exists ? succeed(userId) : refuse('person-not-found');

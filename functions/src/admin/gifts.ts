@@ -44,5 +44,7 @@ export function removeGift(office: Office, giftId: string): Promise<boolean> {
 export async function stockGifts(office: Office): Promise<void> {
   const stocked = new Set((await listGifts(office)).map(({ id }) => id));
   const missing = STANDARD_GIFTS.filter(([id]) => !stocked.has(id));
-  await Promise.all(missing.map(([id, priceIqd, names]) => setGift(office, { id, iconKey: id, priceIqd, names })));
+  await Promise.all(
+    missing.map(([id, priceIqd, names]) => setGift(office, { id, iconKey: id, priceIqd, names })),
+  );
 }

@@ -15,7 +15,11 @@ interface RoleChange {
   alsoWrite?(writes: Writes): void;
 }
 
-function changeRole(office: Office, userId: string, { verb, role, details, alsoWrite }: RoleChange): Promise<Result> {
+function changeRole(
+  office: Office,
+  userId: string,
+  { verb, role, details, alsoWrite }: RoleChange,
+): Promise<Result> {
   const { db } = office;
   return commitOptimistically(db, async (writes) => {
     const [snapshot] = await readAll(db, paths.account(userId));
@@ -43,7 +47,11 @@ export function appointAgent(office: Office, userId: string, details: CashPoint)
     alsoWrite(writes) {
       writes.set(db.doc(paths.agent(userId)), { ...details, userId, active: true } satisfies Agent);
       // Adding nothing opens a float without resetting one that exists.
-      writes.set(db.doc(paths.float(userId)), { floatIqd: FieldValue.increment(0) }, { merge: true });
+      writes.set(
+        db.doc(paths.float(userId)),
+        { floatIqd: FieldValue.increment(0) },
+        { merge: true },
+      );
     },
   });
 }

@@ -5,7 +5,11 @@ import { DONE, refuse, type Result } from '@domain/result';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 
-export async function checkCustomer({ db, now }: Server, memberId: string, service: 'topUp' | 'cashOut'): Promise<Result> {
+export async function checkCustomer(
+  { db, now }: Server,
+  memberId: string,
+  service: 'topUp' | 'cashOut',
+): Promise<Result> {
   const account = await readOne(db, paths.account(memberId), accountSchema);
   if (!account || !hasProfile(account)) return refuse('person-not-found');
   // An account that is being deleted can be emptied, but takes no new money.

@@ -21,13 +21,24 @@ export const findWithdrawal: Handler<'agents.findWithdrawal'> = {
 
     // A try is spent first and given back if it was right, so guesses sent at once all count.
     const pair = `withdrawal-codes:${agentId}:${owner.userId}`;
-    if (!(await spendAllowance(server, pair, WRONG_CODES)).ok) return refuse('withdrawal-tries-spent');
-    const { docs } = await db.collection(collections.holds(owner.userId)).where('code', '==', code).get();
+    if (!(await spendAllowance(server, pair, WRONG_CODES)).ok)
+      return refuse('withdrawal-tries-spent');
+    const { docs } = await db
+      .collection(collections.holds(owner.userId))
+      .where('code', '==', code)
+      .get();
     if (docs.length > 0) await spendAllowance(server, pair, WRONG_CODES, -1);
 
     const matches = docs.map((snapshot) => holdSchema.parse(snapshot.data()));
-    const hold = checkPending(matches.find(({ state }) => state === 'pending') ?? matches[0] ?? null, server.now());
+    const hold = checkPending(
+      matches.find(({ state }) => state === 'pending') ?? matches[0] ?? null,
+      server.now(),
+    );
     if (!hold.ok) return hold;
-    return succeed({ memberId: owner.userId, holdId: hold.value.id, amountIqd: hold.value.amountIqd });
+    return succeed({
+      memberId: owner.userId,
+      holdId: hold.value.id,
+      amountIqd: hold.value.amountIqd,
+    });
   },
 };

@@ -56,7 +56,8 @@ export async function moveMoney<Made extends Movement>(
     if (earlier) return replay(earlier, fingerprint);
 
     // Either way the guard is written, which keeps two debits from sharing a balance.
-    const verdict = pinHash === null ? touchGuard(writes, guard) : judgePin(server, writes, guard, pinHash);
+    const verdict =
+      pinHash === null ? touchGuard(writes, guard) : judgePin(server, writes, guard, pinHash);
     // A wrong PIN is not an outcome: the key stays usable.
     if (!verdict.ok) return verdict;
 

@@ -5,7 +5,12 @@ import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admi
 import { paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { holdSchema, type Hold } from '@domain/wallet/hold';
-import { BALANCE_FIELD, ledgerEntrySchema, pursePath, type LedgerEntry } from '@domain/wallet/ledger';
+import {
+  BALANCE_FIELD,
+  ledgerEntrySchema,
+  pursePath,
+  type LedgerEntry,
+} from '@domain/wallet/ledger';
 import type { Plan, Posting } from '@domain/wallet/movement';
 import type { Receipt } from '@domain/wallet/operation';
 import { randomSixDigits } from '../account/codes';
@@ -29,7 +34,11 @@ export function postPlan(
   // An increment needs no read, so credits to one purse never conflict with each other.
   function add(path: string, field: string, amountIqd: number, alsoSet: object = {}): void {
     const updatedAt = FieldValue.serverTimestamp();
-    writes.update(db.doc(path), { [field]: FieldValue.increment(amountIqd), updatedAt, ...alsoSet });
+    writes.update(db.doc(path), {
+      [field]: FieldValue.increment(amountIqd),
+      updatedAt,
+      ...alsoSet,
+    });
   }
 
   function post({ purse, ...posting }: Posting): LedgerEntry {
@@ -41,7 +50,13 @@ export function postPlan(
     add(path, BALANCE_FIELD[purse.kind], posting.amountIqd, tally);
     writes.create(db.doc(paths.ledgerEntry(path, refId)), ledgerEntrySchema.encode(entry));
     if (!isOwn) {
-      writeActivity(db, writes, walletUserId, { kind: 'money', id: refId, actorId, entry, createdAt: now });
+      writeActivity(db, writes, walletUserId, {
+        kind: 'money',
+        id: refId,
+        actorId,
+        entry,
+        createdAt: now,
+      });
     }
     return entry;
   }
@@ -63,9 +78,16 @@ export function postPlan(
   }
 
   if (issuedIqd) {
-    writes.create(db.doc(paths.issuance(refId)), { amountIqd: issuedIqd, createdAt: new Date(now) });
+    writes.create(db.doc(paths.issuance(refId)), {
+      amountIqd: issuedIqd,
+      createdAt: new Date(now),
+    });
   }
-  const [receipt] = [...postings.map(post), ...(opensHold ? [open(opensHold)] : []), ...endsHolds.map(end)];
+  const [receipt] = [
+    ...postings.map(post),
+    ...(opensHold ? [open(opensHold)] : []),
+    ...endsHolds.map(end),
+  ];
   invariant(receipt, 'A plan did nothing');
   return receipt;
 }

@@ -18,10 +18,16 @@ interface Books {
 
 function namedHoldPaths(movement: Movement): string[] {
   if (!('holdId' in movement)) return [];
-  return [paths.hold('memberId' in movement ? movement.memberId : movement.actorId, movement.holdId)];
+  return [
+    paths.hold('memberId' in movement ? movement.memberId : movement.actorId, movement.holdId),
+  ];
 }
 
-export async function readBooks(db: Firestore, movement: Movement, idempotencyKey: string): Promise<Books> {
+export async function readBooks(
+  db: Firestore,
+  movement: Movement,
+  idempotencyKey: string,
+): Promise<Books> {
   const { actorId } = movement;
   const [guard, operation, walletSnapshot, float, ...named] = await readAll(
     db,

@@ -1,6 +1,12 @@
 // Checks that the books balance. Every read is of one moment, so payments can go on meanwhile.
 import { logger } from 'firebase-functions';
-import { AggregateField, type Firestore, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import {
+  AggregateField,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { collectionGroups, collections, paths } from '@domain/paths';
 import { baghdadDate } from '@domain/time';
 import { BALANCE_FIELD, type Purse } from '@domain/wallet/ledger';
@@ -24,8 +30,11 @@ export interface Reconciliation {
 }
 
 // Unlike a sweep, it may leave nothing for a next run.
-async function* pagesOf(moment: Transaction, query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
-  for (let remaining = query; ; ) {
+async function* pagesOf(
+  moment: Transaction,
+  query: Query,
+): AsyncGenerator<QueryDocumentSnapshot[]> {
+  for (let remaining = query; ;) {
     const { docs } = await moment.get(remaining.limit(PAGE_SIZE));
     yield docs;
     if (docs.length < PAGE_SIZE) return;
@@ -37,7 +46,12 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
   const differences: Difference[] = [];
   const heldByPath = new Map<string, number>();
 
-  function compare(check: Difference['check'], path: string, foundIqd: number, expectedIqd: number): void {
+  function compare(
+    check: Difference['check'],
+    path: string,
+    foundIqd: number,
+    expectedIqd: number,
+  ): void {
     if (foundIqd !== expectedIqd) differences.push({ check, path, foundIqd, expectedIqd });
   }
 
@@ -62,7 +76,10 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
     return totalIqd;
   }
 
-  const openHolds = db.collectionGroup(collectionGroups.holds).where('state', '==', 'pending').orderBy('expiresAt');
+  const openHolds = db
+    .collectionGroup(collectionGroups.holds)
+    .where('state', '==', 'pending')
+    .orderBy('expiresAt');
   for await (const page of pagesOf(moment, openHolds)) {
     for (const hold of page) {
       const path = paths.wallet(String(hold.get('userId')));

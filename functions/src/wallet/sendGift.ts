@@ -24,7 +24,11 @@ function venueOf(server: Server, senderId: string, { peerId }: GiftTarget): Venu
     check: () => checkReach(server.db, senderId, peerId, 'whoCanMessage'),
     async show(writes, gift, refId) {
       const chat = await openDirectChat(server, writes, senderId, peerId);
-      postMessage(server.db, writes, chat, { id: refId, senderId, content: { kind: 'gift', gift } });
+      postMessage(server.db, writes, chat, {
+        id: refId,
+        senderId,
+        content: { kind: 'gift', gift },
+      });
     },
   };
 }
@@ -40,9 +44,14 @@ export const sendGift: Handler<'wallet.sendGift'> = {
       idempotencyKey,
       pin,
       async checkParties() {
-        const [gift, ...reach] = await Promise.all([listing, checkReach(server.db, userId, payeeId, 'whoCanPay'), check()]);
+        const [gift, ...reach] = await Promise.all([
+          listing,
+          checkReach(server.db, userId, payeeId, 'whoCanPay'),
+          check(),
+        ]);
         if (!gift) return refuse('gift-unavailable');
-        if (gift.priceIqd !== priceIqd) return refuse('gift-price-changed', { amountIqd: gift.priceIqd });
+        if (gift.priceIqd !== priceIqd)
+          return refuse('gift-price-changed', { amountIqd: gift.priceIqd });
         return reach.find(({ ok }) => !ok) ?? DONE;
       },
       alsoWrite: async (writes, { refId }) => show(writes, giftSchema.parse(await listing), refId),

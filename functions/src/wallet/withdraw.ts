@@ -6,5 +6,9 @@ import { perHour } from '../platform/rateLimit';
 export const withdraw: Handler<'wallet.withdraw'> = {
   allowance: perHour(60),
   run: (server, { userId }, { idempotencyKey, pin, amountIqd }) =>
-    moveMoney(server, { movement: { kind: 'withdrawal', actorId: userId, amountIqd }, idempotencyKey, pin }),
+    moveMoney(server, {
+      movement: { kind: 'withdrawal', actorId: userId, amountIqd },
+      idempotencyKey,
+      pin,
+    }),
 };

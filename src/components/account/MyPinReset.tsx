@@ -11,6 +11,8 @@ export function MyPinReset({ onLeave }: { onLeave(): void }): ReactNode {
   const reset = pendingReset(account?.pinReset ?? null, now());
   // A code to the other address would begin the wait again.
   const kinds = reset ? [reset.addressKind] : (['phone', 'email'] as const);
-  const addresses = kinds.flatMap((kind) => (account?.[kind] ? [{ kind, value: account[kind] }] : []));
+  const addresses = kinds.flatMap((kind) =>
+    account?.[kind] ? [{ kind, value: account[kind] }] : [],
+  );
   return <PinResetSteps addresses={addresses} onLeave={onLeave} />;
 }

@@ -20,11 +20,19 @@ function PendingReset({ readyAt }: PinReset): ReactNode {
     success: () => toaster.confirm(t('pinReset.cancelled')),
     refusal: toaster.explain,
   });
-  const text = isReady ? t('pinReset.readyNotice') : t('pinReset.pendingNotice', { time: format.dateAndTime(readyAt) });
+  const text = isReady
+    ? t('pinReset.readyNotice')
+    : t('pinReset.pendingNotice', { time: format.dateAndTime(readyAt) });
   return (
     <Notice isInset icon="key-outline" tone="warning" text={text}>
       <Pill label={t('pinReset.cancel')} isBusy={cancelling.isBusy} onPress={cancelling.run} />
-      {isReady && <Pill isBlue label={t('pinReset.finish')} onPress={() => navigation.navigate('ForgotPin')} />}
+      {isReady && (
+        <Pill
+          isBlue
+          label={t('pinReset.finish')}
+          onPress={() => navigation.navigate('ForgotPin')}
+        />
+      )}
     </Notice>
   );
 }

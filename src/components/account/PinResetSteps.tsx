@@ -43,7 +43,8 @@ export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
     const answer = await resetPin({ address, code, newPin });
     if (!answer.ok) {
       if (answer.reason === 'pin-new-required') setStep({ name: 'newPin', address, code });
-      if (NEEDS_ANOTHER_CODE.includes(answer.reason)) setStep({ name: 'explaining', setback: answer });
+      if (NEEDS_ANOTHER_CODE.includes(answer.reason))
+        setStep({ name: 'explaining', setback: answer });
       return answer;
     }
     if (answer.value) setStep({ name: 'waiting', readyAt: answer.value.readyAt });
@@ -58,7 +59,12 @@ export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
           <Text>{t('pinReset.help')}</Text>
           <RefusalNotice refusal={step.setback ?? null} />
           {addresses.map((address) => (
-            <Button key={address.kind} label={t(`pinReset.sendCode.${address.kind}`)} isBusy={sending.isBusy} onPress={() => sending.run(address)} />
+            <Button
+              key={address.kind}
+              label={t(`pinReset.sendCode.${address.kind}`)}
+              isBusy={sending.isBusy}
+              onPress={() => sending.run(address)}
+            />
           ))}
           <Button look="link" label={t('pinReset.remembered')} onPress={onLeave} />
         </>
@@ -66,9 +72,20 @@ export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
     case 'code':
       return (
         <>
-          <Text tone="secondary">{t('account.codeHelp', { address: format.address(step.address) })}</Text>
-          <SecretEntry kind="code" label={t('account.code')} submitLabel={t('account.verify')} onSubmit={(code) => prove(step.address, code)} />
-          <Button look="link" label={t('pinReset.noCode')} onPress={() => setStep({ name: 'explaining' })} />
+          <Text tone="secondary">
+            {t('account.codeHelp', { address: format.address(step.address) })}
+          </Text>
+          <SecretEntry
+            kind="code"
+            label={t('account.code')}
+            submitLabel={t('account.verify')}
+            onSubmit={(code) => prove(step.address, code)}
+          />
+          <Button
+            look="link"
+            label={t('pinReset.noCode')}
+            onPress={() => setStep({ name: 'explaining' })}
+          />
         </>
       );
     case 'waiting':
@@ -79,6 +96,8 @@ export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
         </>
       );
     case 'newPin':
-      return <NewPinEntry onChosen={(pin) => prove(step.address, step.code, pin)} onDone={onLeave} />;
+      return (
+        <NewPinEntry onChosen={(pin) => prove(step.address, step.code, pin)} onDone={onLeave} />
+      );
   }
 }

@@ -9,5 +9,11 @@ export function AgentConsoleRow(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   if (useMe().account?.role !== 'agent') return null;
-  return <SettingRow icon="storefront-outline" label={t('agents.console')} onPress={() => navigation.navigate('AgentConsole')} />;
+  return (
+    <SettingRow
+      icon="storefront-outline"
+      label={t('agents.console')}
+      onPress={() => navigation.navigate('AgentConsole')}
+    />
+  );
 }

@@ -11,7 +11,13 @@ function extentOf(degrees: number[]): { middle: number; span: number } {
   return { middle: (least + most) / 2, span: most - least };
 }
 
-export function AgentMap({ agents, onPress }: { agents: Agent[]; onPress?(agentId: string): void }): ReactNode {
+export function AgentMap({
+  agents,
+  onPress,
+}: {
+  agents: Agent[];
+  onPress?(agentId: string): void;
+}): ReactNode {
   const northward = extentOf(agents.map(({ lat }) => lat));
   const eastward = extentOf(agents.map(({ lng }) => lng));
   return (

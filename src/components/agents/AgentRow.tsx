@@ -8,12 +8,20 @@ import { Disc } from '../ui/Disc';
 import { RowCard } from '../ui/RowCard';
 import { Text } from '../ui/Text';
 
-function wordHours({ opensMinute, closesMinute, closedWeekdays }: Hours, { t, format }: Locale): string {
-  const [opens, closes] = [opensMinute, closesMinute].map((minute) => format.time(new Date(2000, 0, 1, 0, minute).getTime()));
+function wordHours(
+  { opensMinute, closesMinute, closedWeekdays }: Hours,
+  { t, format }: Locale,
+): string {
+  const [opens, closes] = [opensMinute, closesMinute].map((minute) =>
+    format.time(new Date(2000, 0, 1, 0, minute).getTime()),
+  );
   const hours = opens === closes ? t('agents.allDay') : t('agents.hours', { opens, closes });
   if (closedWeekdays.length === 0) return hours;
   const weekdays = t('calendar.weekdays').split('|');
-  return t('agents.hoursExcept', { hours, days: closedWeekdays.map((day) => weekdays[day]).join(' / ') });
+  return t('agents.hoursExcept', {
+    hours,
+    days: closedWeekdays.map((day) => weekdays[day]).join(' / '),
+  });
 }
 
 function wordDistance(awayKm: number, { t, format }: Locale): string {
@@ -28,7 +36,11 @@ export function AgentRow({ agent, onPress }: { agent: NearbyAgent; onPress?(): v
   const now = useNow();
   const isOpenNow = isOpen(agent.hours, now());
   return (
-    <RowCard testID="agent" onPress={onPress} leading={<Disc icon="storefront" size={44} isBlue={isOpenNow} />}>
+    <RowCard
+      testID="agent"
+      onPress={onPress}
+      leading={<Disc icon="storefront" size={44} isBlue={isOpenNow} />}
+    >
       <Text variant="title">{agent.name}</Text>
       <Text variant="subtitle" tone="secondary">
         {agent.address}
@@ -38,7 +50,9 @@ export function AgentRow({ agent, onPress }: { agent: NearbyAgent; onPress?(): v
       </Text>
       <Text variant="label" tone={isOpenNow ? 'success' : 'danger'}>
         {locale.t(isOpenNow ? 'agents.openNow' : 'agents.closedNow')}
-        {agent.awayKm !== null && <Text variant="label">{` – ${wordDistance(agent.awayKm, locale)}`}</Text>}
+        {agent.awayKm !== null && (
+          <Text variant="label">{` – ${wordDistance(agent.awayKm, locale)}`}</Text>
+        )}
       </Text>
     </RowCard>
   );

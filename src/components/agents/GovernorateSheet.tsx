@@ -18,7 +18,9 @@ export function GovernorateSheet({ chosen, onChoose, onClose }: Props): ReactNod
     <Sheet title={t('agents.chooseGovernorate')} layout="form" onClose={onClose}>
       <PillChoice
         label={t('agents.governorate')}
-        options={[...GOVERNORATE_IDS].sort((one, other) => nameOf(one).localeCompare(nameOf(other)))}
+        options={[...GOVERNORATE_IDS].sort((one, other) =>
+          nameOf(one).localeCompare(nameOf(other)),
+        )}
         chosen={chosen}
         nameOf={nameOf}
         onChoose={(governorate) => {

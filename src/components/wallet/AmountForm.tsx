@@ -63,11 +63,17 @@ export function AmountForm({ hint, hasNote, autoFocus, foresee, onSubmit }: Prop
       {suggestedIqd !== null && (
         <Pill
           label={t('wallet.didYouMean', { amount: format.dinars(suggestedIqd) })}
-          onPress={() => setValue('amountIqd', format.grouped(suggestedIqd), { shouldValidate: true })}
+          onPress={() =>
+            setValue('amountIqd', format.grouped(suggestedIqd), { shouldValidate: true })
+          }
         />
       )}
       {hasNote && <FormField control={control} name="note" label={t('wallet.noteOptional')} />}
-      <Button label={t('common.continue')} disabled={!canStartPayment} onPress={() => void submit()} />
+      <Button
+        label={t('common.continue')}
+        disabled={!canStartPayment}
+        onPress={() => void submit()}
+      />
     </>
   );
 }

@@ -32,7 +32,11 @@ export function ConfirmPaymentSheet(props: Props): ReactNode {
   }
 
   return (
-    <Sheet title={t(`wallet.confirm.${kind}.${isConfirmed ? 'act' : 'check'}`)} layout="form" onClose={onClose}>
+    <Sheet
+      title={t(`wallet.confirm.${kind}.${isConfirmed ? 'act' : 'check'}`)}
+      layout="form"
+      onClose={onClose}
+    >
       {isConfirmed ? (
         <>
           <PersonRow person={person} trailing={<Text variant="barTitle">{amount}</Text>} />

@@ -11,7 +11,12 @@ export function Detail({ label, lines }: ReceiptDetail): ReactNode {
       <Text tone="secondary">{label}</Text>
       <View style={styles.value}>
         {lines.map((line, position) => (
-          <Text key={position} variant={position === 0 ? 'title' : 'subtitle'} align="end" selectable>
+          <Text
+            key={position}
+            variant={position === 0 ? 'title' : 'subtitle'}
+            align="end"
+            selectable
+          >
             {line}
           </Text>
         ))}

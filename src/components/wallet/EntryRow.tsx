@@ -33,7 +33,11 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
         testID="transaction"
         onPress={() => navigation.navigate('Receipt', { entry })}
         leading={
-          counterpartyId ? <PersonAvatar userId={counterpartyId} profile={counterparty} size={44} /> : <Disc icon="business" size={44} isBlue />
+          counterpartyId ? (
+            <PersonAvatar userId={counterpartyId} profile={counterparty} size={44} />
+          ) : (
+            <Disc icon="business" size={44} isBlue />
+          )
         }
         trailing={
           <View>
@@ -46,7 +50,11 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
           </View>
         }
       >
-        {counterpartyId ? <PersonName person={counterparty} /> : <Text variant="title">{t('common.appName')}</Text>}
+        {counterpartyId ? (
+          <PersonName person={counterparty} />
+        ) : (
+          <Text variant="title">{t('common.appName')}</Text>
+        )}
         <Text variant="subtitle" tone="secondary" numberOfLines={1}>
           {t(`wallet.entries.${entry.type}`)}
           {entry.note ? ` · ${isolate(entry.note)}` : null}

@@ -22,12 +22,19 @@ export function GiftGrid({ catalog, onPick }: Props): ReactNode {
   const canStartPayment = useCanStartPayment();
   if (!catalog) return <SkeletonRows count={3} />;
   if (catalog.length === 0) {
-    return <EmptyState icon="gift-outline" title={t('gifts.emptyTitle')} help={t('gifts.emptyHelp')} />;
+    return (
+      <EmptyState icon="gift-outline" title={t('gifts.emptyTitle')} help={t('gifts.emptyHelp')} />
+    );
   }
   return (
     <View style={styles.grid}>
       {catalog.map((gift) => (
-        <Touchable key={gift.id} disabled={!canStartPayment} onPress={() => onPick(gift)} style={styles.cell}>
+        <Touchable
+          key={gift.id}
+          disabled={!canStartPayment}
+          onPress={() => onPick(gift)}
+          style={styles.cell}
+        >
           <Glass style={styles.tile}>
             <GiftIcon iconKey={gift.iconKey} size={56} />
             <Text variant="label" align="center">
@@ -46,5 +53,10 @@ export function GiftGrid({ catalog, onPick }: Props): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.tight },
   cell: { width: '33.33%', padding: SPACE.tight },
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.tight, paddingVertical: SPACE.snug },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.tight,
+    paddingVertical: SPACE.snug,
+  },
 });

@@ -12,8 +12,25 @@ import palm from '../../../assets/gifts/palm.svg';
 import rose from '../../../assets/gifts/rose.svg';
 import tea from '../../../assets/gifts/tea.svg';
 
-const DRAWINGS: Record<string, number> = { box, dallah, dates, kleicha, lantern, oud, palm, rose, tea } satisfies Record<GiftIconKey, number>;
+const DRAWINGS: Record<string, number> = {
+  box,
+  dallah,
+  dates,
+  kleicha,
+  lantern,
+  oud,
+  palm,
+  rose,
+  tea,
+} satisfies Record<GiftIconKey, number>;
 
 export function GiftIcon({ iconKey, size }: { iconKey: string; size: number }): ReactNode {
-  return <Image source={DRAWINGS[iconKey] ?? box} alt="" contentFit="contain" style={{ width: size, height: size }} />;
+  return (
+    <Image
+      source={DRAWINGS[iconKey] ?? box}
+      alt=""
+      contentFit="contain"
+      style={{ width: size, height: size }}
+    />
+  );
 }

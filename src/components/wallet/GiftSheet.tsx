@@ -38,7 +38,13 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   function pick(gift: Gift): void {
-    const foreseen = foresee({ kind: 'gift', payeeId: recipientId, amountIqd: gift.priceIqd, giftId: gift.id, target });
+    const foreseen = foresee({
+      kind: 'gift',
+      payeeId: recipientId,
+      amountIqd: gift.priceIqd,
+      giftId: gift.id,
+      target,
+    });
     if (foreseen.ok) setPicked(gift);
     else setRefusal(foreseen);
   }
@@ -62,7 +68,10 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
           <View style={styles.picked}>
             <GiftIcon iconKey={picked.iconKey} size={72} />
             <Text variant="cardTitle" align="center">
-              {t('gifts.withPrice', { gift: picked.names[language], amount: format.dinars(picked.priceIqd) })}
+              {t('gifts.withPrice', {
+                gift: picked.names[language],
+                amount: format.dinars(picked.priceIqd),
+              })}
             </Text>
           </View>
           <PersonRow person={recipient} />

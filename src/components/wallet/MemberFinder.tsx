@@ -54,7 +54,11 @@ export function MemberFinder({ onFound }: { onFound(found: FoundMember): void })
           inputMode="numeric"
           autoComplete="off"
         />
-        <Button label={finding.buttonLabel(t('wallet.findMember'))} isBusy={finding.isBusy} onPress={() => finding.run(typed)} />
+        <Button
+          label={finding.buttonLabel(t('wallet.findMember'))}
+          isBusy={finding.isBusy}
+          onPress={() => finding.run(typed)}
+        />
       </Card>
     </>
   );

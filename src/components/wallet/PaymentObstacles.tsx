@@ -10,7 +10,9 @@ export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
   const { t } = useLocale();
   return (
     <>
-      {useIsOffline() && <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />}
+      {useIsOffline() && (
+        <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />
+      )}
       <PinLockNotice />
       <PaymentNotice onLeave={onLeave} />
     </>

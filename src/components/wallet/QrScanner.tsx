@@ -27,7 +27,8 @@ export function QrScanner({ onScan }: { onScan(text: string): void }): ReactNode
   useEffect(() => void permissions.ask('camera').then(setPermission), [permissions]);
   // It may have been allowed in Settings meanwhile.
   useEffect(() => {
-    if (isInForeground) void permissions.isGranted('camera').then((isGranted) => isGranted && setPermission(DONE));
+    if (isInForeground)
+      void permissions.isGranted('camera').then((isGranted) => isGranted && setPermission(DONE));
   }, [permissions, isInForeground]);
   useEffect(() => {
     if (text !== null) report(text);
@@ -61,5 +62,11 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.card,
     backgroundColor: INK.scrim,
   },
-  target: { width: 170, height: 170, borderWidth: 3, borderRadius: CORNER.row, borderColor: INK.white },
+  target: {
+    width: 170,
+    height: 170,
+    borderWidth: 3,
+    borderRadius: CORNER.row,
+    borderColor: INK.white,
+  },
 });

@@ -30,7 +30,9 @@ export function useAgentDirectory(): AgentDirectory {
   const [chosen, setChosen] = useState<GovernorateId | null>(null);
   const [position, setPosition] = useState<Point | null>(null);
   const governorate = chosen ?? account?.governorate ?? null;
-  const listed = useStore(store, (state) => (governorate ? state.directory[governorate] : undefined));
+  const listed = useStore(store, (state) =>
+    governorate ? state.directory[governorate] : undefined,
+  );
   const locating = useAction(permissions.locate, { success: setPosition });
   const locate = useEffectEvent(() => locating.run());
 
@@ -42,7 +44,10 @@ export function useAgentDirectory(): AgentDirectory {
   }, [permissions]);
 
   const agents = useMemo(() => {
-    const measured = listed?.map((agent) => ({ ...agent, awayKm: position && distanceKm(position, agent) }));
+    const measured = listed?.map((agent) => ({
+      ...agent,
+      awayKm: position && distanceKm(position, agent),
+    }));
     return measured && sortBy(measured, ['awayKm', 'name']);
   }, [listed, position]);
 

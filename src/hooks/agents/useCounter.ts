@@ -29,7 +29,10 @@ export function useFloatDay(startsAt: Instant): FloatDay | null {
   }, [floatStatement, isWhole, statement]);
 
   return useMemo(
-    () => (statement && isWhole && floatIqd !== null ? floatDay(floatIqd, statement.entries, startsAt) : null),
+    () =>
+      statement && isWhole && floatIqd !== null
+        ? floatDay(floatIqd, statement.entries, startsAt)
+        : null,
     [floatIqd, isWhole, startsAt, statement],
   );
 }

@@ -10,12 +10,20 @@ import { useWallet } from './useWallet';
 
 type Own<Made> = Made extends unknown ? Omit<Made, 'actorId'> : never;
 
-export function useForesight(): (movement: Own<MovementOf<'transfer' | 'gift' | 'withdrawal' | 'topUp'>>) => Result<unknown> {
+export function useForesight(): (
+  movement: Own<MovementOf<'transfer' | 'gift' | 'withdrawal' | 'topUp'>>,
+) => Result<unknown> {
   const { userId: actorId, agents } = useMember();
   const now = useNow();
   const wallet = useWallet();
   const openHolds = useHolds().holds.filter(({ state }) => state === 'pending');
   const floatIqd = useStore(agents.store, (state) => state.floatIqd) ?? Infinity;
   return (movement) =>
-    wallet ? planMovement({ ...movement, actorId }, { wallet, floatIqd, openHolds, namedHold: null }, now()) : DONE;
+    wallet
+      ? planMovement(
+          { ...movement, actorId },
+          { wallet, floatIqd, openHolds, namedHold: null },
+          now(),
+        )
+      : DONE;
 }

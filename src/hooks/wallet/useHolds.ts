@@ -17,7 +17,9 @@ interface Holds {
 export function useHolds(): Holds {
   const { holds: list, store } = useMember().wallet;
   const { entries = [], hasOlder = false } = useStore(store, (state) => state.holds) ?? {};
-  const now = useLastPassed(entries.filter(({ state }) => state === 'pending').map(({ expiresAt }) => expiresAt));
+  const now = useLastPassed(
+    entries.filter(({ state }) => state === 'pending').map(({ expiresAt }) => expiresAt),
+  );
   useEffect(() => list.watch(), [list]);
   return {
     holds: entries.map((hold) => ({ ...hold, state: stateOf(hold, now) })),

@@ -6,5 +6,7 @@ import { useWallet } from './useWallet';
 export function useSpendableHint(): string | undefined {
   const { t, format } = useLocale();
   const wallet = useWallet();
-  return wallet ? t('wallet.available', { amount: format.dinars(spendableIqd(wallet)) }) : undefined;
+  return wallet
+    ? t('wallet.available', { amount: format.dinars(spendableIqd(wallet)) })
+    : undefined;
 }

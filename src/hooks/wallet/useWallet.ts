@@ -16,7 +16,10 @@ export function useWallet(): Wallet | null {
   return released && released.heldIqd >= 0 ? released : wallet;
 }
 
-export function useWalletActions(): Pick<WalletService, 'cancelWithdrawal' | 'findMember' | 'transfer' | 'withdraw'> {
+export function useWalletActions(): Pick<
+  WalletService,
+  'cancelWithdrawal' | 'findMember' | 'transfer' | 'withdraw'
+> {
   return useMember().wallet;
 }
 

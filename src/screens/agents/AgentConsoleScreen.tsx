@@ -40,11 +40,20 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
       <PinLockNotice />
       <PaymentNotice />
       {isAgent ? (
-        <Button label={t('agents.serve')} disabled={!canMoveMoney} onPress={() => navigation.navigate(payment ? 'Payment' : 'ServeMember')} />
+        <Button
+          label={t('agents.serve')}
+          disabled={!canMoveMoney}
+          onPress={() => navigation.navigate(payment ? 'Payment' : 'ServeMember')}
+        />
       ) : (
         <Notice icon="storefront-outline" text={t('agents.retired')} />
       )}
-      <DayCard title={format.day(startsAt + NOON_MS, today + NOON_MS)} day={day} isToday={daysAgo === 0} onStep={(days) => setDaysAgo(daysAgo - days)} />
+      <DayCard
+        title={format.day(startsAt + NOON_MS, today + NOON_MS)}
+        day={day}
+        isToday={daysAgo === 0}
+        onStep={(days) => setDaysAgo(daysAgo - days)}
+      />
     </View>
   );
 
@@ -55,7 +64,17 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
         keyExtractor={({ refId }) => refId}
         renderItem={({ item }) => <EntryRow entry={item} />}
         ListHeaderComponent={head}
-        ListEmptyComponent={day ? <EmptyState icon="receipt-outline" title={t('agents.quietDayTitle')} help={t('agents.quietDayHelp')} /> : WaitingRows}
+        ListEmptyComponent={
+          day ? (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('agents.quietDayTitle')}
+              help={t('agents.quietDayHelp')}
+            />
+          ) : (
+            WaitingRows
+          )
+        }
       />
     </SubPage>
   );

@@ -29,9 +29,21 @@ export function CashOutForm({ person, memberCode }: FoundMember): ReactNode {
   return (
     <>
       <Text tone="secondary">{t('agents.askForCode')}</Text>
-      <SecretEntry kind="code" label={t('agents.withdrawalCode')} submitLabel={t('common.continue')} onSubmit={find} />
+      <SecretEntry
+        kind="code"
+        label={t('agents.withdrawalCode')}
+        submitLabel={t('common.continue')}
+        onSubmit={find}
+      />
       {toConfirm && (
-        <ConfirmPaymentSheet kind="cashOut" person={person} amountIqd={toConfirm.amountIqd} onPin={(pin) => cashOut(toConfirm, pin)} onSent={showOutcome} onClose={() => setToConfirm(null)} />
+        <ConfirmPaymentSheet
+          kind="cashOut"
+          person={person}
+          amountIqd={toConfirm.amountIqd}
+          onPin={(pin) => cashOut(toConfirm, pin)}
+          onSent={showOutcome}
+          onClose={() => setToConfirm(null)}
+        />
       )}
     </>
   );

@@ -27,12 +27,21 @@ export function DayCard({ title, day, isToday, onStep }: Props): ReactNode {
         <Text variant="title" align="center" role="heading" style={styles.title}>
           {title}
         </Text>
-        <IconButton icon="chevron-forward" label={t('agents.dayAfter')} disabled={isToday} onPress={() => onStep(1)} />
+        <IconButton
+          icon="chevron-forward"
+          label={t('agents.dayAfter')}
+          disabled={isToday}
+          onPress={() => onStep(1)}
+        />
       </View>
       {day && (
         <View style={styles.totals}>
           {TOTALS.map((total) => (
-            <Detail key={total} label={t(`agents.totals.${total}`)} lines={[format.dinars(day[`${total}Iqd`])]} />
+            <Detail
+              key={total}
+              label={t(`agents.totals.${total}`)}
+              lines={[format.dinars(day[`${total}Iqd`])]}
+            />
           ))}
         </View>
       )}
@@ -43,5 +52,9 @@ export function DayCard({ title, day, isToday, onStep }: Props): ReactNode {
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  totals: { gap: SPACE.tight, paddingHorizontal: SPACE.listGutter, paddingBottom: SPACE.listGutter },
+  totals: {
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.listGutter,
+    paddingBottom: SPACE.listGutter,
+  },
 });

@@ -25,7 +25,14 @@ export function ServeMemberScreen(): ReactNode {
         {member ? (
           <Card>
             <Portrait person={member.person} size={84} />
-            <PillChoice label={t('agents.service')} options={SERVICES} chosen={service} nameOf={(option) => t(`wallet.entries.${option}`)} onChoose={setService} style={styles.services} />
+            <PillChoice
+              label={t('agents.service')}
+              options={SERVICES}
+              chosen={service}
+              nameOf={(option) => t(`wallet.entries.${option}`)}
+              onChoose={setService}
+              style={styles.services}
+            />
             {service === 'topup' ? <TopUpForm {...member} /> : <CashOutForm {...member} />}
           </Card>
         ) : (

@@ -21,12 +21,21 @@ export function TopUpForm({ person }: FoundMember): ReactNode {
     <>
       <AmountForm
         autoFocus
-        hint={floatIqd === null ? undefined : t('agents.floatIs', { amount: format.dinars(floatIqd) })}
+        hint={
+          floatIqd === null ? undefined : t('agents.floatIs', { amount: format.dinars(floatIqd) })
+        }
         foresee={(amountIqd) => foresee({ kind: 'topUp', memberId, amountIqd })}
         onSubmit={({ amountIqd }) => setToConfirm({ memberId, amountIqd })}
       />
       {toConfirm && (
-        <ConfirmPaymentSheet kind="topUp" person={person} amountIqd={toConfirm.amountIqd} onPin={(pin) => topUp(toConfirm, pin)} onSent={showOutcome} onClose={() => setToConfirm(null)} />
+        <ConfirmPaymentSheet
+          kind="topUp"
+          person={person}
+          amountIqd={toConfirm.amountIqd}
+          onPin={(pin) => topUp(toConfirm, pin)}
+          onSent={showOutcome}
+          onClose={() => setToConfirm(null)}
+        />
       )}
     </>
   );

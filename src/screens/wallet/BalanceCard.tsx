@@ -9,7 +9,17 @@ export function BalanceCard(): ReactNode {
   const { t, format } = useLocale();
   const wallet = useWallet();
   const held = wallet?.heldIqd
-    ? t('wallet.held', { held: format.dinars(wallet.heldIqd), free: format.dinars(spendableIqd(wallet)) })
+    ? t('wallet.held', {
+        held: format.dinars(wallet.heldIqd),
+        free: format.dinars(spendableIqd(wallet)),
+      })
     : undefined;
-  return <AmountCard testID="balance" label={t('wallet.balance')} amountIqd={wallet?.balanceIqd ?? null} remark={held} />;
+  return (
+    <AmountCard
+      testID="balance"
+      label={t('wallet.balance')}
+      amountIqd={wallet?.balanceIqd ?? null}
+      remark={held}
+    />
+  );
 }

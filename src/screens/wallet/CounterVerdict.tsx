@@ -20,7 +20,9 @@ export function CounterVerdict({ kind, amountIqd, outcome }: Props): ReactNode {
     <View role="alert" style={[styles.verdict, outcome.ok ? styles.done : styles.failed]}>
       <Icon name={outcome.ok ? 'checkmark-circle' : 'close-circle'} size={56} tone="onBlue" />
       <Text variant="tabTitle" tone="onBlue" align="center" role="heading">
-        {outcome.ok ? t(`agents.${kind}.done`, { amount: format.dinars(amountIqd) }) : t('agents.notCompleted')}
+        {outcome.ok
+          ? t(`agents.${kind}.done`, { amount: format.dinars(amountIqd) })
+          : t('agents.notCompleted')}
       </Text>
       <Text variant="title" tone="onBlue" align="center">
         {t(`agents.${kind}.${outcome.ok ? 'doneHelp' : 'failedHelp'}`)}
@@ -35,7 +37,12 @@ export function CounterVerdict({ kind, amountIqd, outcome }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  verdict: { alignItems: 'center', gap: SPACE.tight, padding: SPACE.listGutter, borderRadius: CORNER.card },
+  verdict: {
+    alignItems: 'center',
+    gap: SPACE.tight,
+    padding: SPACE.listGutter,
+    borderRadius: CORNER.card,
+  },
   done: { backgroundColor: INK.unread },
   failed: { backgroundColor: INK.destructive },
 });

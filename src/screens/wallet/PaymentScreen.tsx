@@ -37,8 +37,16 @@ function PaymentOutcome({ intent, outcome }: Payment): ReactNode {
   return (
     <>
       {isAtCounter && <CounterVerdict kind={kind} amountIqd={amountIqd} outcome={outcome} />}
-      {outcome.ok && 'refId' in outcome.value && <ReceiptCard entry={outcome.value} isBrief={isAtCounter} />}
-      {!outcome.ok && !isAtCounter && <EmptyState icon="close-circle-outline" title={t('wallet.notSent')} help={explain(outcome)} />}
+      {outcome.ok && 'refId' in outcome.value && (
+        <ReceiptCard entry={outcome.value} isBrief={isAtCounter} />
+      )}
+      {!outcome.ok && !isAtCounter && (
+        <EmptyState
+          icon="close-circle-outline"
+          title={t('wallet.notSent')}
+          help={explain(outcome)}
+        />
+      )}
     </>
   );
 }
@@ -55,7 +63,8 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>): ReactNode
     if (isPaid !== undefined) vibrate(isPaid ? 'success' : 'error');
   }, [isPaid, vibrate]);
   useEffect(() => {
-    if (outcome?.ok && 'code' in outcome.value) navigation.replace('Withdrawal', { hold: outcome.value });
+    if (outcome?.ok && 'code' in outcome.value)
+      navigation.replace('Withdrawal', { hold: outcome.value });
   }, [navigation, outcome]);
 
   return (

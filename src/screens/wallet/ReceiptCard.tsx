@@ -29,7 +29,9 @@ export function ReceiptCard({ entry, isBrief }: Props): ReactNode {
   const { shareText } = useDevice();
   const { profile: owner } = useMe();
   const counterparty = usePerson(entry.counterpartyId);
-  const sharing = useAction(() => shareText(receiptText(entry, { counterparty, owner }, locale)).then(succeed));
+  const sharing = useAction(() =>
+    shareText(receiptText(entry, { counterparty, owner }, locale)).then(succeed),
+  );
   return (
     <Card>
       {!isBrief && (

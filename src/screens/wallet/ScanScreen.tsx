@@ -21,11 +21,19 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   return (
     <SubPage title={t('wallet.payByQr')}>
       <Scroller layout="rows">
-        <PillChoice label={t('wallet.payByQr')} options={SIDES} chosen={side} nameOf={(option) => t(`wallet.${option}`)} onChoose={setSide} />
+        <PillChoice
+          label={t('wallet.payByQr')}
+          options={SIDES}
+          chosen={side}
+          nameOf={(option) => t(`wallet.${option}`)}
+          onChoose={setSide}
+        />
         {side === 'scan' ? (
           <>
             <PaymentObstacles />
-            <MemberFinder onFound={({ person }) => navigation.replace('SendMoney', { payeeId: person.id })} />
+            <MemberFinder
+              onFound={({ person }) => navigation.replace('SendMoney', { payeeId: person.id })}
+            />
           </>
         ) : (
           <Card>

@@ -10,7 +10,11 @@ import { useCanMoveMoney, usePayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
 
-function Action({ icon, label, ...press }: { icon: IconName; label: string } & TouchableProps): ReactNode {
+function Action({
+  icon,
+  label,
+  ...press
+}: { icon: IconName; label: string } & TouchableProps): ReactNode {
   return (
     <Touchable {...press} style={styles.action}>
       <Disc icon={icon} size={64} isBlue />
@@ -37,7 +41,12 @@ export function WalletActions(): ReactNode {
     <View style={styles.row}>
       <Action icon="paper-plane" label={t('wallet.send')} disabled={!canMoveMoney} onPress={send} />
       <Action icon="add" label={t('wallet.topUp')} onPress={() => navigation.navigate('TopUp')} />
-      <Action icon="cash" label={t('wallet.withdraw')} disabled={!canMoveMoney} onPress={() => navigation.navigate(payment ? 'Payment' : 'Withdraw')} />
+      <Action
+        icon="cash"
+        label={t('wallet.withdraw')}
+        disabled={!canMoveMoney}
+        onPress={() => navigation.navigate(payment ? 'Payment' : 'Withdraw')}
+      />
     </View>
   );
 }

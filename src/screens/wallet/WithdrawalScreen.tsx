@@ -24,7 +24,13 @@ import type { ScreenProps } from '@/types/routes';
 import { HOLD_LOOKS } from './holdLooks';
 import { MemberCode } from './MemberCode';
 
-function PendingCard({ hold, onCancelled }: { hold: Hold; onCancelled(hold: Hold): void }): ReactNode {
+function PendingCard({
+  hold,
+  onCancelled,
+}: {
+  hold: Hold;
+  onCancelled(hold: Hold): void;
+}): ReactNode {
   const { t, format } = useLocale();
   const { cancelWithdrawal } = useWalletActions();
   const isOffline = useIsOffline();
@@ -47,7 +53,12 @@ function PendingCard({ hold, onCancelled }: { hold: Hold; onCancelled(hold: Hold
       <Text variant="subtitle" tone="secondary" align="center">
         {t('withdrawals.explained.pending')}
       </Text>
-      <Button look="secondary" label={t('withdrawals.cancel')} disabled={isOffline} onPress={() => setAsking(true)} />
+      <Button
+        look="secondary"
+        label={t('withdrawals.cancel')}
+        disabled={isOffline}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
         <Dialog
           title={t('withdrawals.cancelTitle')}
@@ -83,7 +94,9 @@ function EndedCard({ hold }: { hold: Hold }): ReactNode {
           {t(`withdrawals.explained.${hold.state}`)}
         </Text>
       </View>
-      {agent && <Detail label={t('people.agent')} lines={[agent.displayName, handleOf(agent.username)]} />}
+      {agent && (
+        <Detail label={t('people.agent')} lines={[agent.displayName, handleOf(agent.username)]} />
+      )}
       <Detail label={t('withdrawals.requested')} lines={[format.dateAndTime(hold.createdAt)]} />
       <Detail label={t('wallet.reference')} lines={[leftToRight(shortReference(hold.id))]} />
     </Card>
@@ -99,7 +112,10 @@ export function WithdrawalScreen({ navigation, route }: ScreenProps<'Withdrawal'
     <SubPage title={t('wallet.entries.withdrawal')}>
       {hold.state === 'pending' ? (
         <AgentDirectory>
-          <PendingCard hold={hold} onCancelled={(cancelled) => navigation.setParams({ hold: cancelled })} />
+          <PendingCard
+            hold={hold}
+            onCancelled={(cancelled) => navigation.setParams({ hold: cancelled })}
+          />
         </AgentDirectory>
       ) : (
         <Scroller layout="form">

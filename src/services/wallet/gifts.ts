@@ -31,14 +31,22 @@ export function createGifts(context: MemberContext, store: WalletStore, payments
     watchCatalog: () =>
       watchOnceOnline(context, () =>
         database.watchQuery(
-          query(database.collection(collections.gifts), orderBy('priceIqd'), limit(MAX_CATALOG_SIZE)),
-          { onValue: ({ docs }) => store.setState({ giftCatalog: database.decode(docs, giftSchema) }) },
+          query(
+            database.collection(collections.gifts),
+            orderBy('priceIqd'),
+            limit(MAX_CATALOG_SIZE),
+          ),
+          {
+            onValue: ({ docs }) =>
+              store.setState({ giftCatalog: database.decode(docs, giftSchema) }),
+          },
         ),
       ),
     async give({ gift: { id: giftId, priceIqd }, recipientId, target }, pin) {
       const sent = await payments.pay(
         { kind: 'gift', counterpartyId: recipientId, amountIqd: priceIqd },
-        (idempotencyKey) => call('wallet.sendGift', { giftId, priceIqd, target, pin, idempotencyKey }),
+        (idempotencyKey) =>
+          call('wallet.sendGift', { giftId, priceIqd, target, pin, idempotencyKey }),
       );
       if (!sent.ok) return sent;
       // The gift shows where it was given, which is all the receipt that it needs.
