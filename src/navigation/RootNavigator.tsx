@@ -44,6 +44,9 @@ import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// The chat stays laid out beneath, so it keeps its place and can scroll to what is sent from here.
+const OVER_THE_CHAT = { presentation: 'containedTransparentModal', animation: 'fade' } as const;
+
 const SCREENS: Record<Stage, ReactNode> = {
   'signed-out': (
     <>
@@ -76,10 +79,12 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
       <Stack.Screen name="NewGroup" getComponent={() => NewGroupScreen} />
 
-      <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />
-      <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
-      <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
-      <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
+      <Stack.Group screenOptions={OVER_THE_CHAT}>
+        <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />
+        <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+        <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
+        <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
+      </Stack.Group>
 
       <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
