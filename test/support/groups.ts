@@ -1,0 +1,53 @@
+// Groups, single messages and reactions, made on the server side of a test.
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
+import { collections, paths } from '@domain/paths';
+import { act, must, writeHistory } from '../../dev/samples/builders';
+import { db, newMember, read, server } from './world';
+
+export const DAY_SECONDS = 86_400;
+export const WEEK_SECONDS = 604_800;
+
+export async function newGroup(owner, others = [], { type = 'group', title = 'Picnic' } = {}) {
+  const groupId = `${type}-${randomUUID()}`;
+  must(await owner.act('groups.create', { groupId, title, userIds: others.map(({ id }) => id) }));
+  return groupId;
+}
+
+export const groupOf = (groupId) => read(paths.conversation(groupId));
+
+/** Resolves to the message's id. */
+export async function post(chatId, sender, text, more = {}) {
+  const id = randomUUID();
+  await writeHistory(server, chatId, [{ id, senderId: sender.id, text, at: Date.now(), ...more }]);
+  return id;
+}
+
+export async function noticesIn(chatId) {
+  const { docs } = await db.collection(collections.messages(chatId)).orderBy('createdAt').get();
+  return docs.flatMap((message) => message.get('content.event') ?? []);
+}
+
+/** Copies of one member, which is far quicker than signing each up. */
+export async function newCrowd(size) {
+  const model = await newMember({ displayName: 'One of many' });
+  const kinds = [paths.account, paths.settings];
+  const documents = await Promise.all(kinds.map((pathOf) => read(pathOf(model.id))));
+  const ids = Array.from({ length: size }, () => randomUUID());
+  for (const some of chunk(ids, 250)) {
+    const batch = db.batch();
+    for (const id of some)
+      kinds.forEach((pathOf, at) => batch.set(db.doc(pathOf(id)), documents[at]));
+    await batch.commit();
+  }
+  return ids.map((id) => ({ id, act: (action, input) => act(server, id, action, input) }));
+}
+
+/** As the app writes it, before it asks for the count. */
+export const writeReaction = (conversationId, messageId, { id: userId }, emoji) =>
+  db
+    .doc(paths.reaction(conversationId, messageId, userId))
+    .set(
+      { conversationId, messageId, userId, emoji, isCounted: false, updatedAt: new Date() },
+      { merge: true },
+    );
