@@ -35,8 +35,8 @@ export const groupContracts = {
   'groups.resetInvite': { input: z.strictObject({ groupId }), output: z.null() },
   'groups.previewInvite': { input: z.strictObject({ invite }), output: groupCardSchema },
   'groups.join': {
-    /** A channel needs no invite. */
-    input: z.strictObject({ groupId, invite: invite.optional() }),
+    /** A channel needs no invite. A callable turns undefined into null. */
+    input: z.strictObject({ groupId, invite: invite.nullish() }),
     output: z.null(),
   },
   'groups.findChannels': {

@@ -1,5 +1,7 @@
 // Keeps a name, handle or number from reordering the sentence around it, or being reordered by it.
-import { stripDirectionMarks, type Direction } from '@domain/text';
+import { firstCharacters, isLongerThan, stripDirectionMarks, type Direction } from '@domain/text';
+
+const MAX_SPEAKER_CHARACTERS = 14;
 
 /** In its own direction. */
 export function isolate(text: string): string {
@@ -18,4 +20,10 @@ export function handleOf(username: string): string {
 export function anchored(sentence: string, direction: Direction): string {
   if (!/^[\u2066-\u2068]/.test(sentence)) return sentence;
   return (direction === 'rtl' ? '\u200f' : '\u200e') + sentence;
+}
+
+/** "Name: words", in the direction of the words, and with room left for them. */
+export function attributed(name: string, words: string): string {
+  const cut = isLongerThan(name, MAX_SPEAKER_CHARACTERS) ? '…' : '';
+  return `${isolate(firstCharacters(name, MAX_SPEAKER_CHARACTERS) + cut)}: ${words}`;
 }

@@ -19,7 +19,7 @@ afterEach(async () => {
 });
 
 /** `answers` holds the result of each action. The rest are unreachable. */
-export async function renderApp({ isSignedIn = true, answers = {} } = {}) {
+export async function renderApp({ isSignedIn = true, answers = {}, opensOn = 'Istikan' } = {}) {
   const errors = [];
   const device = createPhoneDevice((error) => errors.push(error));
   if (isSignedIn) {
@@ -32,7 +32,7 @@ export async function renderApp({ isSignedIn = true, answers = {} } = {}) {
   }));
   services = createAppServices({ ...device, languageTags: ['en'] }, () => ({ functions }));
   render(<App services={services} />);
-  await screen.findByRole('heading', { name: 'Istikan' });
+  await screen.findByRole('heading', { name: opensOn });
   return { errors, functions, services, member: services.session.store.getState().member };
 }
 

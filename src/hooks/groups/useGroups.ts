@@ -1,5 +1,5 @@
 // Creating and running groups and channels.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Membership } from '@domain/chats/conversation';
 import { groupIdOf, type GroupType } from '@domain/groups/group';
@@ -7,6 +7,7 @@ import { useAppServices, useMember } from '@/context/services';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { GroupsService } from '@/services/groups/groupsService';
+import { useChat, type Chat } from '../chats/useChat';
 import { usePages, type Pages } from '../usePages';
 
 export function useGroupActions(): GroupsService {
@@ -37,6 +38,12 @@ export function useTellLeftOut(): (leftOutIds: string[]) => void {
       },
     });
   };
+}
+
+export function useLiveGroup(groupId: string): Chat {
+  const { groups } = useMember();
+  useEffect(() => groups.watch(groupId), [groups, groupId]);
+  return useChat(groupId);
 }
 
 export function useRoster(groupId: string): Pages<Membership> & { refresh(): void } {

@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 
 export const messages: Translation<typeof source> = {
   you: 'أنت',
-  from: '{{name}}: {{text}}',
   actions: 'خيارات الرسالة',
   reply: 'رد',
   cancelReply: 'إلغاء الرد',

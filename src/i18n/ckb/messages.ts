@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 
 export const messages: Translation<typeof source> = {
   you: 'تۆ',
-  from: '{{name}}: {{text}}',
   actions: 'کردارەکانی نامە',
   reply: 'وەڵام',
   cancelReply: 'لابردنی وەڵام',

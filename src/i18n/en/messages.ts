@@ -1,7 +1,6 @@
 // What can be done with a message or a chat, in English.
 export const messages = {
   you: 'You',
-  from: '{{name}}: {{text}}',
   actions: 'Message actions',
   reply: 'Reply',
   cancelReply: 'Cancel reply',

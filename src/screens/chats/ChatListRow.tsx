@@ -15,7 +15,7 @@ import { useChat, type Chat } from '@/hooks/chats/useChat';
 import { useChatRow } from '@/hooks/chats/useChatList';
 import { useChatSettings } from '@/hooks/chats/useChatSettings';
 import { useAuthorName } from '@/hooks/chats/useNames';
-import { isolate } from '@/i18n/bidi';
+import { attributed } from '@/i18n/bidi';
 import { describeContent } from '@/i18n/describeContent';
 import { useLocale, type Locale } from '@/i18n/locale';
 import type { ChatRow } from '@/services/chats/chatRows';
@@ -30,8 +30,7 @@ interface Props {
 }
 
 function Attributed(props: { chatId: string; senderId: string; text: string }): ReactNode {
-  const name = isolate(useAuthorName(props.chatId, props.senderId));
-  return useLocale().t('messages.from', { name, text: isolate(props.text) });
+  return attributed(useAuthorName(props.chatId, props.senderId), props.text);
 }
 
 function previewOf(

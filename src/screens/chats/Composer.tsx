@@ -1,6 +1,6 @@
 // Where a message is written and sent.
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { MAX_MESSAGE_CHARACTERS } from '@domain/chats/message';
 import { characterCount } from '@domain/text';
 import { ErrorLine } from '@/components/ui/ErrorLine';
@@ -9,6 +9,7 @@ import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { useComposer } from '@/hooks/chats/useComposer';
+import { useReplyingTo } from '@/hooks/chats/useQuote';
 import { useLocale } from '@/i18n/locale';
 import { CameraButton } from '../media/CameraButton';
 import { VoiceRow } from '../media/VoiceRow';
@@ -22,6 +23,11 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
   const { t, explain } = useLocale();
   const { text, canSend, refusal, write, send } = useComposer(chatId);
   const length = characterCount(text);
+  const input = useRef<TextInput>(null);
+  const replyToId = useReplyingTo(chatId);
+  useEffect(() => {
+    if (replyToId) input.current?.focus();
+  }, [replyToId]);
 
   // Only a physical keyboard reports Shift. On a touch keyboard, Enter stays a new line.
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -53,6 +59,7 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
       <VoiceRow chatId={chatId} sendButton={sendButton}>
         <AttachButton chatId={chatId} />
         <Input
+          ref={input}
           multiline
           aria-label={t('chats.message')}
           placeholder={t('chats.message')}

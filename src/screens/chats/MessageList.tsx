@@ -10,6 +10,7 @@ import type { MessageRow } from '@/services/chats/messageRows';
 import { ConversationRow } from './ConversationRow';
 import { OlderMessagesHint } from './OlderMessagesHint';
 import { TypingBubble } from './TypingBubble';
+import { useScrollToRow } from './useScrollToRow';
 import { useSettledRows } from './useSettledRows';
 
 const AWAY_FROM_END = 240;
@@ -50,15 +51,11 @@ export function MessageList(props: Props): ReactNode {
     if (justSentId) list.current?.scrollToEnd({ animated: false });
   }, [justSentId]);
 
-  const spotlitIndex = spotlitId ? settledRows.findIndex(({ id }) => id === spotlitId) : -1;
-  useEffect(() => {
-    if (spotlitIndex >= 0)
-      void list.current?.scrollToIndex({ index: spotlitIndex, viewPosition: 0.5 });
-  }, [spotlitId, spotlitIndex]);
+  useScrollToRow(list, spotlitId ? settledRows.findIndex(({ id }) => id === spotlitId) : -1);
 
   // What docks beneath the list, or joins its end, must not cover the newest message.
   function stayAtEnd(): void {
-    if (isAtEnd.current) list.current?.scrollToEnd({ animated: false });
+    if (isAtEnd.current && !spotlitId) list.current?.scrollToEnd({ animated: false });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

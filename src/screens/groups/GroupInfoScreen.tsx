@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { useChat, type Chat } from '@/hooks/chats/useChat';
-import { useGroupActions } from '@/hooks/groups/useGroups';
+import type { Chat } from '@/hooks/chats/useChat';
+import { useGroupActions, useLiveGroup } from '@/hooks/groups/useGroups';
 import { useAction } from '@/hooks/useAction';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -67,7 +67,7 @@ function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactN
 export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>): ReactNode {
   const { chatId } = route.params;
   const { t } = useLocale();
-  const chat = useChat(chatId);
+  const chat = useLiveGroup(chatId);
   const { group, ended, isAdmin } = chat;
   const type = typeOfGroup(chatId);
 

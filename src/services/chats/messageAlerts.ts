@@ -4,7 +4,7 @@ import { isSaid, shortened } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
 import { SECOND_MS } from '@domain/time';
-import { isolate } from '@/i18n/bidi';
+import { attributed, isolate } from '@/i18n/bidi';
 import { describeContent } from '@/i18n/describeContent';
 import type { Locale } from '@/i18n/locale';
 import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
@@ -76,10 +76,7 @@ export function createMessageAlerts(
     const type = typeOfChat(conversationId);
     return {
       title: type === 'direct' ? sender : title,
-      body:
-        type === 'group'
-          ? t('messages.from', { name: isolate(sender), text: isolate(text) })
-          : text,
+      body: type === 'group' ? attributed(sender, text) : text,
     };
   }
 

@@ -1,7 +1,8 @@
 // Creating, joining and running groups and channels. Their messages belong to `chats`.
 import { orderBy, query } from 'firebase/firestore';
+import { z } from 'zod';
 import { membershipSchema, type Membership } from '@domain/chats/conversation';
-import { collections } from '@domain/paths';
+import { collections, paths } from '@domain/paths';
 import type { Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { whenState } from '@/utils/whenState';
@@ -9,6 +10,7 @@ import type { ChatsService } from '../chats/chatsService';
 import type { Action } from '../core/api';
 import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 
 const CATCH_UP_MS = 5 * SECOND_MS;
 
@@ -24,12 +26,13 @@ export interface GroupsService {
   resetInvite: Action<'groups.resetInvite'>;
   /** The owner, then admins, then the rest. */
   roster(groupId: string): FetchPage<Membership>;
+  /** Keeps even the size current, which in a channel changes with no notice. */
+  watch(groupId: string): () => void;
 }
 
-export function createGroupsService(
-  { call, database, scope }: MemberContext,
-  chats: ChatsService,
-): GroupsService {
+export function createGroupsService(context: MemberContext, chats: ChatsService): GroupsService {
+  const { call, database, scope } = context;
+
   async function catchUp(groupId: string): Promise<void> {
     await whenState(chats.store, ({ summaries }) => summaries[groupId]?.ended === null);
     await chats.refreshDetails(groupId);
@@ -55,6 +58,13 @@ export function createGroupsService(
     leave: (input) => call('groups.leave', input),
     previewInvite: (input) => call('groups.previewInvite', input),
     resetInvite: (input) => shown(input.groupId, call('groups.resetInvite', input)),
+    watch: (groupId) =>
+      watchOnceOnline(context, () =>
+        database.watchDocument(paths.conversation(groupId), z.unknown(), {
+          mayBeDenied: true,
+          onValue: () => scope.run(chats.refreshDetails(groupId)),
+        }),
+      ),
     roster(groupId) {
       const members = database.collection(collections.members(groupId));
       return pagesOf(
