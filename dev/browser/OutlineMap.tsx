@@ -16,7 +16,7 @@ import type { MapProps } from '@/types/map';
 const IRAQ_ID = '368';
 const NEIGHBOUR_IDS = ['364', '400', '414', '682', '760', '792'];
 // Outlines show nothing at the scale of a street, so a bare map opens wider.
-const BARE_SPAN_DEGREES = 3.5;
+const BARE_SPAN_DEGREES = 2.4;
 
 const world = atlas as unknown as Topology<{ countries: GeometryCollection }>;
 const countries = feature(world, world.objects.countries).features.filter(({ id }) =>

@@ -67,7 +67,7 @@ export function DocumentBody({
 const styles = StyleSheet.create({
   body: { width: BODY_WIDTH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   file: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
-  words: { flex: 1 },
+  words: { flex: 1, marginEnd: SPACE.tight },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
   share: { width: MIN_TARGET, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

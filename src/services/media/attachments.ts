@@ -29,8 +29,10 @@ export function createAttachments(
 
       const key = attached.value;
       if (localKey) {
-        await downloads.adopt(previewKeyOf(localKey), { key: previewKeyOf(key), place });
-        await downloads.adopt(localKey, { key, place });
+        const preview = { key: previewKeyOf(key), place };
+        const hasPreview = await downloads.adopt(previewKeyOf(localKey), preview);
+        // A video that gave no thumbnail will not play here either, but its converted form will.
+        if (hasPreview || content.kind !== 'video') await downloads.adopt(localKey, { key, place });
       }
       // The server's measures replace the device's guesses.
       return succeed(contentSchema.parse({ ...content, ...file.value, mediaKey: key }));

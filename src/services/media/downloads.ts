@@ -15,7 +15,7 @@ export interface Downloads {
   /** Resolves to the file's URI on the device. */
   fetch(file: FileRef): Promise<Result<string>>;
   /** Fills the cache from a file that the member sent, so that they never download it. */
-  adopt(localKey: string, file: FileRef): Promise<void>;
+  adopt(localKey: string, file: FileRef): Promise<boolean>;
   /** Removes the files of a message that has gone, or of a whole chat. */
   forget(conversationId: string, messageId?: string): Promise<void>;
 }
@@ -83,13 +83,14 @@ export function createDownloads(
     async adopt(localKey, file) {
       const path = pathOf(userId, file);
       const source = await files.uriOf(pathOf(userId, { key: localKey }));
-      if (!source) return;
+      if (!source) return false;
       // On a full phone the message still goes, and the file can be downloaded later.
       const saved = await files.copyIn(source, path).then(
         () => noteSaved(path),
         () => GONE,
       );
       if (saved.ok) show(path, { uri: saved.value });
+      return saved.ok;
     },
     forget(conversationId, messageId) {
       const folder = cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []));
