@@ -99,6 +99,9 @@ export function createTimeline(
   }
 
   async function loadFirstScreen(chatId: string): Promise<void> {
+    await histories.load(chatId);
+    // On a new device, the feed's first page may bring all that is needed.
+    await whenState(store, ({ hasSynced }) => hasSynced);
     const { messages } = await histories.load(chatId);
     if (messages.length < SCREENFUL) await loadOlder(chatId);
   }
