@@ -62,7 +62,12 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={t('gifts.send')} layout="form" onClose={onClose}>
+    <Sheet
+      title={t('gifts.send')}
+      layout="form"
+      footer={!picked && refusal && <RefusalNotice refusal={refusal} />}
+      onClose={onClose}
+    >
       {picked && recipient ? (
         <>
           <View style={styles.picked}>
@@ -85,7 +90,6 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
             <Text variant="subtitle" tone="secondary">
               {t('gifts.help')}
             </Text>
-            <RefusalNotice refusal={refusal} />
           </View>
           <GiftGrid catalog={catalog} onPick={pick} />
         </>
