@@ -19,7 +19,9 @@ async function serveWebExport(supervisor, ports) {
     env: { ...process.env, ...QUIET_EXPO },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  const site = express().use(express.static(folder, { maxAge: '1h' }));
+  const site = express()
+    .use(express.static(folder, { maxAge: '1h' }))
+    .get('/join', (_, response) => response.sendFile('index.html', { root: folder }));
   await once(site.listen(ports.app, '127.0.0.1'), 'listening');
 }
 

@@ -13,11 +13,12 @@ async function hold(text) {
 }
 
 test('a held message is copied, answered and deleted with no network', async () => {
-  const { member } = await renderApp();
+  const { member, services } = await renderApp();
   await press(/Ali \(sample\)/);
   await hold('هلو زينب');
   await press('Copy');
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('هلو زينب');
+  act(() => services.toasts.setState({ toast: null }));
 
   await hold('چۆنیت؟');
   await press('Reply');

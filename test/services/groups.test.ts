@@ -16,7 +16,10 @@ test('in a group, delivered and read mean everyone', async () => {
   const [owner, quick, slow] = await named('Owner', 'Quick', 'Slow');
   const groupId = await newGroup(owner, [quick, slow]);
   const [sender, first] = await Promise.all([startPhone(owner), startPhone(quick)]);
-  first.member.chats.timeline.startReading(groupId);
+  for (const phone of [sender, first]) {
+    phone.member.chats.timeline.startReading(groupId);
+    await phone.hasSaved(`bookmarks/messages/${groupId}`);
+  }
   await sender.send(groupId, 'hello');
   await endsWith(first, groupId, 'hello');
   await eventually(() => {

@@ -109,7 +109,7 @@ test('a deletion reaches a phone that was offline, and a resend does not revive 
   reader.goOffline();
 
   const { id } = heldBy(reader, chatId)[1];
-  for (const _ of [1, 2])
+  for (let repeat = 0; repeat < 2; repeat += 1)
     expect((await tablet.member.chats.deleteForAll(chatId, id)).ok).toBe(true);
   sender.goOffline();
   await sender.restart();

@@ -48,6 +48,8 @@ export const test = base.extend({
     await provide(async (details = {}, options = {}) => {
       const [member, phone] = await Promise.all([newMember(details), newPhone(options)]);
       await phone.signIn(member);
+      // The emulator can lose a write that races a listener's attach.
+      await phone.hasStored('cache/hasSynced');
       return phone;
     });
   },

@@ -35,6 +35,12 @@ test.each(readdirSync(SAMPLES_DIR))('%s opens whole', async (name) => {
   }, 5000);
   expect(chats().summaries[chatId].unreadAt).toHaveLength(1);
   expect(chats().outbox).toMatchObject([{ content: { text: 'Still to send' }, stage: 'queued' }]);
+  expect(Object.values(chats().summaries)[1]).toMatchObject({
+    role: 'admin',
+    group: { title: 'Picnic (sample)' },
+  });
+  expect(Object.values(chats().settings)).toMatchObject([{ unsent: ['mutedUntil'] }]);
+  expect(Object.values(chats().myReactions)).toMatchObject([{ emoji: '🌹', isUnsent: true }]);
   expect(chats().drafts).toEqual({ [chatId]: 'Half a thought' });
   expect(member.account.store.getState()).toMatchObject({
     account: { hasPin: true },

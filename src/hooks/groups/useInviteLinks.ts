@@ -7,7 +7,7 @@ import { useAppServices } from '@/context/services';
 import type { AttentionStore } from '@/stores/attentionStore';
 
 export function inviteLinkOf(code: string): string {
-  return createURL('', { queryParams: { [INVITE_PARAMETER]: code } });
+  return createURL('join', { queryParams: { [INVITE_PARAMETER]: code } });
 }
 
 /** False when it is some other link. */

@@ -23,7 +23,7 @@ export interface ChatRow {
 export function chatRowOf(chats: ChatsState, chatId: string, myId: string): ChatRow {
   const summary = chats.summaries[chatId];
   const common = {
-    isLoading: summary?.activeAt === 0 && !summary.isEmpty,
+    isLoading: summary?.lastMessage === null && summary.activeAt === 0 && !summary.isEmpty,
     unreadCount: summary?.unreadAt.length ?? 0,
     draft: chats.drafts[chatId],
   };

@@ -37,6 +37,13 @@ test('a change replaces a held message, and one from far back is left out', () =
   expect(withChanges(history, range(51, 51)).messages).toEqual([message(50), changed(51)]);
 });
 
+test('a message that changed before it first arrived leaves no hole', () => {
+  const reactedTo = { ...message(2), updatedAt: 999 };
+  expect(withChanges(EMPTY, [message(1), reactedTo, message(3)]).messages).toHaveLength(3);
+  const inTwoPages = withChanges(withChanges(EMPTY, [reactedTo, message(3)]), [message(1)]);
+  expect(inTwoPages.messages).toEqual([message(3)]);
+});
+
 test('a history of the longest messages still fits a storage row', () => {
   const longest = range(1, 200).map(({ createdAt }) => message(createdAt, '🌹'.repeat(4000)));
   const { messages } = trimmed(withChanges(EMPTY, longest));

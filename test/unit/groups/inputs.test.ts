@@ -3,14 +3,14 @@ import { termOf, termsOf } from '@domain/groups/searchTerms';
 import { splitLinks } from '@/utils/splitLinks';
 
 const CODE = '0123456789abcdef01234567';
-const LINK = `istikan://?invite=${CODE}`;
+const LINK = `istikan://join?invite=${CODE}`;
 
 test.each([
   CODE,
   LINK,
   `\u2066${LINK}\u2069`,
   `انضم إلى «سفرة» على استكان:\n${LINK}، تعال`,
-  `http://localhost:8100/?x=1&invite=${CODE.toUpperCase()}`,
+  `http://localhost:8100/join?x=1&invite=${CODE.toUpperCase()}`,
   LINK.replace('0123', '٠١٢٣'),
 ])('the invite in %j is found', (typed) => {
   expect(parseInvite(typed).value).toBe(CODE);
