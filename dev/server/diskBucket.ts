@@ -9,8 +9,11 @@ import { AwsV4Signer } from 'aws4fetch';
 import cors from 'cors';
 import { parseISO } from 'date-fns/parseISO';
 import express, { type Request } from 'express';
+import { MEGABYTE } from '@domain/media/file';
 import { hasPassed, SECOND_MS } from '@domain/time';
 import { DEV_BUCKET } from './devFacilities';
+
+const LARGE_BUFFERS = { highWaterMark: MEGABYTE };
 
 async function isSigned(request: Request): Promise<boolean> {
   const url = new URL(request.originalUrl, `http://${request.header('host')}`);
@@ -35,7 +38,7 @@ async function isSigned(request: Request): Promise<boolean> {
 async function receive(request: Request, file: string): Promise<void> {
   const partial = path.join(path.dirname(file), `.${randomUUID()}`);
   try {
-    await pipeline(request, createWriteStream(partial));
+    await pipeline(request, createWriteStream(partial, LARGE_BUFFERS));
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });
@@ -63,7 +66,7 @@ export async function startDiskBucket(
         'content-type': query['response-content-type'] ?? 'application/octet-stream',
         'content-disposition': query['response-content-disposition'] ?? 'inline',
       };
-      response.sendFile(params.name, { root: folder, headers }, (error) => {
+      response.sendFile(params.name, { ...LARGE_BUFFERS, root: folder, headers }, (error) => {
         if (error && !response.headersSent) response.sendStatus(404);
       });
     })

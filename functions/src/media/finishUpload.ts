@@ -1,10 +1,11 @@
 // Joins an upload's chunks, checks what the file really is, and stores its clean form.
-import { openAsBlob } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { chunk, isSubset } from 'es-toolkit';
-import { chunksOf, previewKeyOf, type StoredFile } from '@domain/media/file';
+import { CHUNK_BYTES, chunksOf, previewKeyOf, type StoredFile } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
 import { hasPassed, SECOND_MS } from '@domain/time';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
@@ -30,7 +31,7 @@ export const FINISH_RESOURCES = {
   timeoutSeconds: 540,
 } as const;
 
-const READS_AT_ONCE = 8;
+const READS_AT_ONCE = 20;
 
 async function* bytesOf(bucket: Bucket, names: string[]): AsyncGenerator<Uint8Array> {
   for (const batch of chunk(names, READS_AT_ONCE)) yield* await Promise.all(batch.map(bucket.read));
@@ -44,17 +45,17 @@ async function store(
   const names = chunksOf(declaredBytes).map(({ start }) => chunkPrefixOf(key) + start);
   if (!isSubset(await bucket.list(chunkPrefixOf(key)), names)) return refuse('file-damaged');
   const received = path.join(folder, 'received');
-  await writeFile(received, bytesOf(bucket, names));
+  const highWaterMark = READS_AT_ONCE * CHUNK_BYTES;
+  await pipeline(bytesOf(bucket, names), createWriteStream(received, { highWaterMark }));
 
   const cleaned = await CLEANERS[kind](received);
   if (!cleaned.ok) return cleaned;
   const { filePath, preview, ...measures } = cleaned.value;
-  const body = await openAsBlob(filePath);
-  await Promise.all([
-    bucket.write(key, body),
-    preview && bucket.write(previewKeyOf(key), new Blob([new Uint8Array(preview)])),
+  const [sizeBytes] = await Promise.all([
+    bucket.write(key, filePath),
+    preview && bucket.write(previewKeyOf(key), preview),
   ]);
-  return succeed({ mediaKey: key, sizeBytes: body.size, ...measures });
+  return succeed({ mediaKey: key, sizeBytes, ...measures });
 }
 
 /** Null while another call holds the upload. */

@@ -1,7 +1,13 @@
 // A bucket on any S3-compatible server. Every request, the server's own too, uses a signed URL.
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import http from 'node:http';
+import https from 'node:https';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { AwsClient } from 'aws4fetch';
 import { z } from 'zod';
-import { CHUNK_TYPE } from '@domain/media/file';
+import { CHUNK_TYPE, MEGABYTE } from '@domain/media/file';
 import { MINUTE_MS, SECOND_MS, type Instant } from '@domain/time';
 import { secureUrlSchema } from './transportSecurity';
 
@@ -24,7 +30,8 @@ interface Grant {
 export interface Bucket {
   sign(name: string, grant: Grant & { from: Instant; forMs: number }): Promise<string>;
   read(name: string): Promise<Uint8Array>;
-  write(name: string, body: Blob): Promise<void>;
+  /** Takes bytes or a file's path, and resolves to the size. */
+  write(name: string, source: Buffer | string): Promise<number>;
   copy(fromName: string, toName: string): Promise<void>;
   remove(name: string): Promise<void>;
   /** The first 1,000 names. */
@@ -45,20 +52,39 @@ export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucke
     return (await client.sign(`${root}/${name}?${search}`, { method, headers, aws })).url;
   };
 
-  async function send(name: string, grant: Grant, body?: Blob): Promise<Buffer> {
+  // Not `fetch`, whose streams are slow for a 100 MB file.
+  async function send(name: string, grant: Grant, body?: Readable): Promise<Buffer> {
     const url = await sign(name, { ...grant, from: Date.now(), forMs: OWN_REQUEST_MS });
     const signal = AbortSignal.timeout(OWN_REQUEST_MS);
-    const reply = await fetch(url, { method: grant.method, headers: grant.headers, body, signal });
-    const bytes = Buffer.from(await reply.arrayBuffer());
-    if (!reply.ok) throw new Error(`Storage answered a ${grant.method} with ${reply.status}`);
+    const { request } = url.startsWith('https:') ? https : http;
+    const reply = await new Promise<http.IncomingMessage>((resolve, reject) => {
+      const outgoing = request(
+        url,
+        { method: grant.method, headers: grant.headers, signal },
+        resolve,
+      );
+      outgoing.on('error', reject);
+      if (body) pipeline(body, outgoing).catch(reject);
+      else outgoing.end();
+    });
+    const bytes = Buffer.concat((await reply.toArray()) as Buffer[]);
+    const { statusCode = 500 } = reply;
+    if (statusCode >= 300) throw new Error(`Storage answered a ${grant.method} with ${statusCode}`);
     return bytes;
   }
 
   return {
     sign,
     read: (name) => send(name, { method: 'GET' }),
-    async write(name, body) {
-      await send(name, { method: 'PUT', headers: { 'content-type': CHUNK_TYPE } }, body);
+    async write(name, source) {
+      const isFile = typeof source === 'string';
+      const sizeBytes = isFile ? (await stat(source)).size : source.length;
+      const body = isFile
+        ? createReadStream(source, { highWaterMark: MEGABYTE })
+        : Readable.from(source);
+      const headers = { 'content-length': String(sizeBytes), 'content-type': CHUNK_TYPE };
+      await send(name, { method: 'PUT', headers }, body);
+      return sizeBytes;
     },
     async copy(fromName, toName) {
       const headers = { 'x-amz-copy-source': new URL(`${root}/${fromName}`).pathname };
