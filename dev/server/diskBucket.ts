@@ -14,6 +14,7 @@ import { hasPassed, SECOND_MS } from '@domain/time';
 import { DEV_BUCKET } from './devFacilities';
 
 const LARGE_BUFFERS = { highWaterMark: MEGABYTE };
+const signingKeys = new Map<string, ArrayBuffer>();
 
 async function isSigned(request: Request): Promise<boolean> {
   const url = new URL(request.originalUrl, `http://${request.header('host')}`);
@@ -28,7 +29,7 @@ async function isSigned(request: Request): Promise<boolean> {
   url.searchParams.delete('X-Amz-Signature');
   const expected = new AwsV4Signer({
     ...DEV_BUCKET.credentials,
-    ...{ service: 's3', signQuery: true, allHeaders: true },
+    ...{ service: 's3', signQuery: true, allHeaders: true, cache: signingKeys },
     ...{ method: request.method, url: url.href, headers, datetime },
   });
   return signature === (await expected.signature());

@@ -1,10 +1,7 @@
 // A bucket on any S3-compatible server. Every request, the server's own too, uses a signed URL.
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import http from 'node:http';
-import https from 'node:https';
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 import { z } from 'zod';
 import { CHUNK_TYPE, MEGABYTE } from '@domain/media/file';
@@ -52,24 +49,14 @@ export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucke
     return (await client.sign(`${root}/${name}?${search}`, { method, headers, aws })).url;
   };
 
-  // Not `fetch`, whose streams are slow for a 100 MB file.
-  async function send(name: string, grant: Grant, body?: Readable): Promise<Buffer> {
+  async function send(name: string, grant: Grant, body?: Buffer | Readable): Promise<Buffer> {
     const url = await sign(name, { ...grant, from: Date.now(), forMs: OWN_REQUEST_MS });
     const signal = AbortSignal.timeout(OWN_REQUEST_MS);
-    const { request } = url.startsWith('https:') ? https : http;
-    const reply = await new Promise<http.IncomingMessage>((resolve, reject) => {
-      const outgoing = request(
-        url,
-        { method: grant.method, headers: grant.headers, signal },
-        resolve,
-      );
-      outgoing.on('error', reject);
-      if (body) pipeline(body, outgoing).catch(reject);
-      else outgoing.end();
-    });
-    const bytes = Buffer.concat((await reply.toArray()) as Buffer[]);
-    const { statusCode = 500 } = reply;
-    if (statusCode >= 300) throw new Error(`Storage answered a ${grant.method} with ${statusCode}`);
+    // To be able to follow a redirect, `fetch` would keep a streamed body whole.
+    const request = { ...grant, body, signal, duplex: 'half', redirect: 'error' };
+    const reply = await fetch(url, request as RequestInit);
+    const bytes = Buffer.from(await reply.arrayBuffer());
+    if (!reply.ok) throw new Error(`Storage answered a ${grant.method} with ${reply.status}`);
     return bytes;
   }
 
@@ -79,9 +66,7 @@ export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucke
     async write(name, source) {
       const isFile = typeof source === 'string';
       const sizeBytes = isFile ? (await stat(source)).size : source.length;
-      const body = isFile
-        ? createReadStream(source, { highWaterMark: MEGABYTE })
-        : Readable.from(source);
+      const body = isFile ? createReadStream(source, { highWaterMark: MEGABYTE }) : source;
       const headers = { 'content-length': String(sizeBytes), 'content-type': CHUNK_TYPE };
       await send(name, { method: 'PUT', headers }, body);
       return sizeBytes;
