@@ -15,7 +15,15 @@ export async function checkIndexes(ports, { isWholeSuite }) {
   const { reports = [] } = await (await fetch(url)).json();
   if (isWholeSuite && reports.length === 0) throw new Error('The emulator reported no queries.');
 
-  const declared = JSON.parse(readFileSync('firestore.indexes.json', 'utf8')).indexes.map(describe);
+  const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+  const singleField = fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes: kinds }) =>
+    kinds.map(({ queryScope, ...kind }) => ({
+      collectionGroup,
+      queryScope,
+      fields: [{ fieldPath, ...kind }],
+    })),
+  );
+  const declared = [...indexes, ...singleField].map(describe);
   const missing = reports
     .map(({ index }) => describe({ ...index, collectionGroup: index.name.split('/').at(-3) }))
     .filter((needed) => !declared.includes(needed));
