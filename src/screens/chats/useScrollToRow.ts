@@ -3,6 +3,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 
+// The first aims by estimated heights, and the list shifts as those rows are measured.
+const PASSES = 2;
+
 export function useScrollToRow<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   index: number,
@@ -11,7 +14,9 @@ export function useScrollToRow<Row>(
   useEffect(() => {
     let isWanted = index >= 0;
     scrolling.current = scrolling.current.then(async () => {
-      if (isWanted) await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      for (let pass = 0; isWanted && pass < PASSES; pass += 1) {
+        await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      }
     });
     return () => {
       isWanted = false;

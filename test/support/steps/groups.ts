@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test';
 import { messageOn } from './chats';
 
-export async function pressAndHold(phone, target, until) {
-  await target.hover();
-  await phone.page.mouse.down();
-  await expect(until).toBeVisible();
-  await phone.page.mouse.up();
-}
+/** A list that scrolls under the finger cancels the press, so it is made again, as a person would. */
+export const pressAndHold = (phone, target, until) =>
+  expect(async () => {
+    if (await until.isVisible()) return;
+    await target.hover({ timeout: 3000 });
+    await phone.page.mouse.down();
+    await until.waitFor({ timeout: 3000 }).finally(() => phone.page.mouse.up());
+  }).toPass({ timeout: 30_000 });
 
 export const bubbleOn = (phone, text) =>
   messageOn(phone, text).filter({
