@@ -10,7 +10,6 @@ import type { MessageRow } from '@/services/chats/messageRows';
 import { ConversationRow } from './ConversationRow';
 import { OlderMessagesHint } from './OlderMessagesHint';
 import { TypingBubble } from './TypingBubble';
-import { useScrollToRow } from './useScrollToRow';
 import { useSettledRows } from './useSettledRows';
 
 const AWAY_FROM_END = 240;
@@ -22,7 +21,7 @@ const STAY_AT_NEWEST = {
 
 export interface Emphasis {
   selectedId: string | undefined;
-  /** The list scrolls to this one. */
+  /** The list jumps to this one. */
   spotlitId: string | undefined;
   isSomeoneTyping: boolean;
 }
@@ -33,7 +32,7 @@ interface Props extends Emphasis {
   onNearOldest(): void;
 }
 
-export function MessageList(props: Props): ReactNode {
+function OpenedList(props: Props): ReactNode {
   const { rows, hasOlder, selectedId, spotlitId, isSomeoneTyping, onNearOldest } = props;
   const { t } = useLocale();
   const today = useToday();
@@ -42,16 +41,18 @@ export function MessageList(props: Props): ReactNode {
   const washedId = selectedId ?? spotlitId;
   const [isAway, setAway] = useState(false);
   const { settledRows, onLoad } = useSettledRows(rows);
-  const [firstUnread] = useState(() => rows.findIndex((row) => row.startsUnread));
+  const [opensAt] = useState(() =>
+    rows.findIndex((row) => (spotlitId ? row.id === spotlitId : row.startsUnread)),
+  );
 
   // Sending brings the member down to what they sent, from wherever they had scrolled.
   const newest = rows.at(-1);
   const justSentId = newest?.state === 'queued' ? newest.id : null;
+  const [sentBeforeJumpId] = useState(spotlitId && justSentId);
   useEffect(() => {
-    if (justSentId) list.current?.scrollToEnd({ animated: false });
-  }, [justSentId]);
-
-  useScrollToRow(list, spotlitId ? settledRows.findIndex(({ id }) => id === spotlitId) : -1);
+    if (justSentId && justSentId !== sentBeforeJumpId)
+      list.current?.scrollToEnd({ animated: false });
+  }, [justSentId, sentBeforeJumpId]);
 
   // What docks beneath the list, or joins its end, must not cover the newest message.
   function stayAtEnd(): void {
@@ -82,7 +83,7 @@ export function MessageList(props: Props): ReactNode {
         renderItem={({ item }) => (
           <ConversationRow {...item} today={today} isWashed={item.id === washedId} />
         )}
-        initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
+        initialScrollIndex={opensAt < 0 ? undefined : opensAt}
         maintainVisibleContentPosition={STAY_AT_NEWEST}
         onScroll={onScroll}
         ListHeaderComponent={hasOlder ? OlderMessagesHint : undefined}
@@ -102,6 +103,15 @@ export function MessageList(props: Props): ReactNode {
       )}
     </View>
   );
+}
+
+// A jump opens the list anew at its row. FlashList's own scrolling fights with keeping its place
+// when older rows have just arrived, and ends far from either.
+export function MessageList(props: Props): ReactNode {
+  const { spotlitId } = props;
+  const [jump, setJump] = useState({ spotlitId, count: 0 });
+  if (spotlitId !== jump.spotlitId) setJump({ spotlitId, count: jump.count + (spotlitId ? 1 : 0) });
+  return <OpenedList key={jump.count} {...props} />;
 }
 
 const styles = StyleSheet.create({
