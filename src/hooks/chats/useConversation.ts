@@ -8,7 +8,6 @@ import { NO_MARKS } from '@domain/chats/receipts';
 import { useMember } from '@/context/services';
 import { messageRowsOf, type MessageRow } from '@/services/chats/messageRows';
 import type { Outbox } from '@/services/chats/outbox';
-import { SCREENFUL } from '@/services/chats/timeline';
 import { useIsInForeground } from '../useIsInForeground';
 
 interface Conversation {
@@ -52,9 +51,9 @@ export function useConversation(chatId: string): Conversation {
   }, [groupFeeds, refreshDetails, chatId]);
 
   // When messages vanish, too few may be left to scroll back with.
-  const heldCount = history?.messages.length ?? SCREENFUL;
+  const heldCount = history?.messages.length;
   useEffect(() => {
-    if (hasOlder && heldCount < SCREENFUL) timeline.loadOlder(chatId);
+    if (hasOlder) timeline.fillScreen(chatId);
   }, [timeline, chatId, hasOlder, heldCount]);
 
   const rows = useMemo(

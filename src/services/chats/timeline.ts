@@ -15,13 +15,15 @@ import { changeSummaries, MAX_COUNTED_UNREAD, withAllRead } from './summaries';
 
 const PAGE_SIZE = 40;
 const LONG_PAGE_SIZE = 300;
-export const SCREENFUL = PAGE_SIZE / 2;
+const SCREENFUL = PAGE_SIZE / 2;
 
 export interface Timeline extends Pick<Intake, 'receive'> {
   /** Shows what the device holds and tops it up. Call the returned function on leaving. */
   open(chatId: string): () => void;
   /** Marks the chat read, now and as messages arrive, until the returned function is called. */
   startReading(chatId: string): () => void;
+  /** Loads a page if too few messages are held to scroll back with. */
+  fillScreen(chatId: string): void;
   loadOlder(chatId: string): void;
   /** For a search, which wants many at once. */
   loadMuchOlder(chatId: string): Promise<unknown>;
@@ -98,7 +100,7 @@ export function createTimeline(
     }
   }
 
-  async function loadFirstScreen(chatId: string): Promise<void> {
+  async function fillScreen(chatId: string): Promise<void> {
     await histories.load(chatId);
     // On a new device, the feed's first page may bring all that is needed.
     await whenState(store, ({ hasSynced }) => hasSynced);
@@ -110,7 +112,7 @@ export function createTimeline(
     receive: intake.receive,
     open(chatId) {
       const release = histories.hold(chatId);
-      scope.run(loadFirstScreen(chatId));
+      scope.run(fillScreen(chatId));
       return release;
     },
     startReading(chatId) {
@@ -120,6 +122,7 @@ export function createTimeline(
         if (store.getState().readingChatId === chatId) store.setState({ readingChatId: null });
       };
     },
+    fillScreen: (chatId) => scope.run(fillScreen(chatId)),
     loadOlder: (chatId) => scope.run(loadOlder(chatId)),
     loadMuchOlder: (chatId) => loadOlder(chatId, LONG_PAGE_SIZE),
     async reach({ conversationId: chatId, createdAt }) {
