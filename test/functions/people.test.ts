@@ -10,6 +10,7 @@ const publicSide = ({ id, displayName, username }) => ({
   displayName,
   username,
   isAgent: false,
+  avatarKey: null,
 });
 const startChat = (from, to) => from.act('chats.startDirect', { userId: to.id });
 
