@@ -25,7 +25,7 @@ export async function startPhone(owner, device = createMemoryDevice()) {
   const line = createLine();
   const route = {
     ...ports,
-    firestore: await line.forward(ports.firestore),
+    firestore: await line.forwardGrpc(ports.firestore),
     functions: await line.forward(ports.functions),
   };
   let backend, disconnect;

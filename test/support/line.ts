@@ -1,8 +1,10 @@
 // One person's line to the back end, which a test can break in the ways that real networks do.
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { createGrpcRelay } from './grpcRelay';
 
 const TIMER_SLACK_MS = 10;
+const HTTP2_PREFACE = 'PRI * HTTP/2';
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
@@ -74,6 +76,23 @@ export function createLine() {
     documents,
     /** Resolves to a port that leads to `port`. */
     forward: (port) => listen((near) => carry(near, port, true)),
+    /** The same, for Firestore as it is spoken outside a browser. */
+    forwardGrpc(port) {
+      const relay = createGrpcRelay(port, {
+        passesRequests: () => state !== 'silent',
+        passesReplies: () => state === 'up',
+      });
+      return listen((near) => {
+        if (state === 'down') return near.destroy();
+        sockets.add(near);
+        near.once('data', (opening) => {
+          near.pause().unshift(opening);
+          // The emulator's own REST API shares the port.
+          if (String(opening).startsWith(HTTP2_PREFACE)) relay.accept(near);
+          else carry(near.resume(), port, true);
+        });
+      });
+    },
     /** Resolves to the port of a SOCKS proxy. The app's own files always load, as on a phone. */
     proxy: (ports) =>
       listen((near) =>

@@ -6,10 +6,13 @@ import { deleteDoc, doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/f
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { portsFromEnvironment } from '../../dev/stack/environment';
+import { createLine } from './line';
 
 export const CHAT = 'owner_peer';
 const inChat = { conversationId: CHAT, participantIds: ['owner', 'peer'] };
 
+// Reads are listen streams too, which must not close under another test's commit.
+const line = createLine();
 let environment;
 
 /** `null` is a signed-out client. */
@@ -78,10 +81,10 @@ beforeAll(async () => {
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: {
       host: '127.0.0.1',
-      port: portsFromEnvironment().firestore,
+      port: await line.forwardGrpc(portsFromEnvironment().firestore),
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });
 });
 beforeEach(resetProject);
-afterAll(() => environment.cleanup());
+afterAll(() => environment.cleanup().finally(line.close));
