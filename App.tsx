@@ -9,6 +9,7 @@ import { Providers } from '@/context/Providers';
 import { useInviteLinks } from '@/hooks/groups/useInviteLinks';
 import { useStartup } from '@/hooks/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { CallLayer } from '@/screens/calls/CallLayer';
 import { CrashScreen } from '@/screens/CrashScreen';
 import type { AppServices } from '@/services/appServices';
 
@@ -25,6 +26,7 @@ function Shell(): ReactNode {
   return (
     <>
       <RootNavigator />
+      <CallLayer />
       <ToastHost />
     </>
   );

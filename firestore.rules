@@ -35,9 +35,12 @@ service cloud.firestore {
       return isSignedIn() && membership(conversationId).get('ended', null) == null;
     }
 
-    function isSuspended() {
-      let suspension = myAccount().suspension;
+    function isInForce(suspension) {
       return suspension != null && (suspension.until == null || request.time < suspension.until);
+    }
+
+    function isSuspended() {
+      return isInForce(myAccount().suspension);
     }
 
     function isPaged() {
@@ -279,7 +282,7 @@ service cloud.firestore {
               && data.emoji in [null, '👍', '❤️', '😂', '😮', '😢', '🌹']
               && data.isCounted == false
               && data.updatedAt == request.time
-              && !(message.content.kind in ['notice', 'deleted', 'expired'])
+              && !(message.content.kind in ['notice', 'call', 'deleted', 'expired'])
               && mayTakePart();
           }
 
@@ -336,6 +339,101 @@ service cloud.firestore {
     }
 
     match /{parent=**}/cursors/{userId} {
+      allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
+    }
+
+    // Calls
+
+    match /calls/{callId} {
+      function isNewCall(data) {
+        return data == {
+            'id': callId, 'callerId': request.auth.uid, 'calleeId': data.calleeId,
+            'participantIds': [request.auth.uid, data.calleeId], 'media': data.media,
+            'state': 'ringing', 'ending': null, 'createdAt': request.time, 'startedAt': null, 'endedAt': null
+          }
+          && isId(callId)
+          && isId(data.calleeId)
+          && data.calleeId != request.auth.uid
+          && data.media in ['audio', 'video'];
+      }
+
+      function mayCall(calleeId) {
+        return !isSuspended()
+          && !isInForce(get(/databases/$(database)/documents/accounts/$(calleeId)).data.suspension)
+          && mayReach(calleeId, 'whoCanCall');
+      }
+
+      allow get: if isSignedIn() && request.auth.uid in resource.data.participantIds;
+      allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
+      allow create: if isSignedIn() && isNewCall(request.resource.data) && mayCall(request.resource.data.calleeId);
+
+      match /sides/{userId} {
+        // The caller's side is first written together with the call.
+        function theCall() {
+          return getAfter(/databases/$(database)/documents/calls/$(callId)).data;
+        }
+
+        function isSignal(signal) {
+          return hasExactly(signal, ['round', 'sdp', 'candidates'])
+            && signal.round is int
+            && signal.sdp is string && signal.sdp.size() <= 30000
+            && signal.candidates.size() <= 60 && signal.candidates.join('').size() <= 30000;
+        }
+
+        function isSide(data, call) {
+          return hasExactly(data, [
+              'callId', 'userId', 'deviceId', 'participantIds', 'media', 'signal', 'isMuted', 'isCameraOn',
+              'talkedMs', 'ending', 'mergedInto', 'updatedAt'
+            ].concat(userId == call.callerId ? ['calledAt'] : []))
+            && data.callId == callId
+            && data.userId == userId
+            && isId(data.deviceId)
+            && data.participantIds == call.participantIds
+            && data.media == call.media
+            && (data.signal == null || isSignal(data.signal))
+            && data.isMuted is bool
+            && data.isCameraOn is bool
+            && (data.talkedMs == null || (data.talkedMs is int && data.talkedMs >= 0))
+            && (data.mergedInto == null || isId(data.mergedInto))
+            && data.updatedAt == request.time;
+        }
+
+        function isCallersSide(data, call) {
+          return data.calledAt == call.createdAt
+            && data.ending in [null, 'cancelled', 'dropped', 'failed', 'hung-up', 'merged', 'unanswered']
+            // No address until the callee has accepted.
+            && (data.signal.candidates == [] && !data.signal.sdp.matches('(?s).*a=candidate.*')
+              || get(/databases/$(database)/documents/calls/$(callId)/sides/$(call.calleeId)).data.signal != null);
+        }
+
+        function mayGoOn(call) {
+          return !isSuspended()
+            && !edge(call.callerId, call.calleeId).get('isBlocked', false)
+            && !edge(call.calleeId, call.callerId).get('isBlocked', false);
+        }
+
+        function isMySide(data, call) {
+          return isMe(userId)
+            && userId in call.participantIds
+            && call.ending == null
+            && isSide(data, call)
+            && (userId == call.callerId
+              ? isCallersSide(data, call)
+              : data.ending in [null, 'busy', 'declined', 'dropped', 'failed', 'hung-up'])
+            // Anyone may hang up.
+            && (data.ending != null || mayGoOn(call));
+        }
+
+        allow create: if isMySide(request.resource.data, theCall())
+          && request.time < theCall().createdAt + duration.value(45, 's');
+        // The first of a member's devices to answer keeps the call.
+        allow update: if isMySide(request.resource.data, theCall())
+          && request.resource.data.deviceId == resource.data.deviceId
+          && resource.data.ending == null;
+      }
+    }
+
+    match /{parent=**}/sides/{userId} {
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
     }
 

@@ -7,6 +7,7 @@ import type { Device } from '@/types/device';
 import { App } from '../App';
 import { createEmulatorBackend } from './emulatorBackend';
 import { openListenerPushChannel } from './listenerPushChannel';
+import { withLoopback } from './loopbackCalls';
 import { createDeskClient } from './panel/deskClient';
 import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
@@ -24,7 +25,7 @@ export function runApp({
 }: Surroundings): void {
   const ports = portsFrom(Number(port));
   const services = createAppServices(
-    device,
+    { ...device, calls: withLoopback(device.calls) },
     () => createEmulatorBackend(hostname, ports, getPersistence()),
     openListenerPushChannel,
   );

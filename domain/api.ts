@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { accountContracts } from './account/contracts';
 import { agentContracts } from './agents/contracts';
+import { callContracts } from './calls/contracts';
 import { chatContracts } from './chats/contracts';
 import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
@@ -17,6 +18,7 @@ export const REGION = 'me-central1';
 export const contracts = {
   ...accountContracts,
   ...agentContracts,
+  ...callContracts,
   ...chatContracts,
   ...groupContracts,
   ...mediaContracts,

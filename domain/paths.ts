@@ -1,6 +1,7 @@
 // Where each document lives. docs/data.md says who may read and write it.
 export const collections = {
   agents: 'agents',
+  calls: 'calls',
   codes: 'codes',
   conversations: 'conversations',
   floats: 'floats',
@@ -28,6 +29,7 @@ export const collectionGroups = {
   members: 'members',
   messages: 'messages',
   reactions: 'reactions',
+  sides: 'sides',
 } as const;
 
 export const paths = {
@@ -58,6 +60,9 @@ export const paths = {
     `${collections.reactions(conversationId, messageId)}/${userId}`,
   typing: (conversationId: string, userId: string) =>
     `${collections.typing(conversationId)}/${userId}`,
+
+  call: (callId: string) => `${collections.calls}/${callId}`,
+  callSide: (callId: string, userId: string) => `${collections.calls}/${callId}/sides/${userId}`,
 
   agent: (userId: string) => `agents/${userId}`,
   float: (agentId: string) => `floats/${agentId}`,

@@ -1,6 +1,7 @@
 // Every reason for saying no. The server returns the code and the app words it.
 import { z } from 'zod';
 import { ACCOUNT_REFUSALS } from './account/refusals';
+import { CALL_REFUSALS } from './calls/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
 import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
@@ -23,6 +24,7 @@ const COMMON_REFUSALS = [
 export const refusalCodeSchema = z.enum([
   ...COMMON_REFUSALS,
   ...ACCOUNT_REFUSALS,
+  ...CALL_REFUSALS,
   ...CHAT_REFUSALS,
   ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,

@@ -12,6 +12,7 @@ const screensOn = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/nativeDoubles.ts',
     '<rootDir>/test/support/mediaDoubles.ts',
+    '<rootDir>/test/support/callDoubles.ts',
   ],
 });
 

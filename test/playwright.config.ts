@@ -26,6 +26,7 @@ export default defineConfig({
         '--disable-sync',
         '--disable-quic',
         '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
       ],
     },
   },

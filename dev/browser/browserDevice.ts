@@ -4,6 +4,7 @@ import { succeed } from '@domain/result';
 import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
+import { createBrowserCallTools } from './browserCallTools';
 import { browserFiles } from './browserFiles';
 import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
@@ -31,6 +32,7 @@ export function createBrowserDevice(): Device {
   return {
     storage: AsyncStorage,
     secureStore: tabStore,
+    calls: createBrowserCallTools(),
     files: browserFiles,
     mediaTools: browserMediaTools,
     network,

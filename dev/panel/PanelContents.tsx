@@ -1,8 +1,10 @@
-// The codes just "sent", the sample logins, and the clock.
+// The codes just "sent", the sample logins, the clock, and loopback calls.
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
+import { useStore } from 'zustand';
 import { isolate } from '@/i18n/bidi';
 import type { DeskState } from '../deskState';
+import { loopbackSwitch } from '../loopbackCalls';
 import { SAMPLE_PEOPLE } from '../samples/people';
 import type { DeskClient } from './deskClient';
 import { PanelButton } from './PanelButton';
@@ -19,6 +21,7 @@ export function PanelContents({
 }): ReactNode {
   const [state, setState] = useState<DeskState>({ codes: [], daysPassed: 0 });
   const [problem, setProblem] = useState('');
+  const { isOn: isLoopback } = useStore(loopbackSwitch);
   const attempt = (work: Promise<void>): void =>
     void work.then(
       () => setProblem(''),
@@ -62,6 +65,13 @@ export function PanelContents({
         title="Pass 24 h"
         detail={`Ages all data and runs the jobs. Days passed: ${state.daysPassed}`}
         onPress={() => attempt(desk.passADay())}
+      />
+
+      <Text style={styles.heading}>Calls</Text>
+      <PanelButton
+        title={`Loopback media: ${isLoopback ? 'on' : 'off'}`}
+        detail="Calls with no camera or microphone. Both people must turn it on."
+        onPress={() => loopbackSwitch.setState({ isOn: !isLoopback })}
       />
     </ScrollView>
   );

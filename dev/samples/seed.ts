@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Server } from '@functions/platform/server';
 import { seedAgents } from './agents';
 import { enrol } from './builders';
+import { seedCalls } from './calls';
 import { seedChats } from './chats';
 import { seedGroups } from './groups';
 import { seedMedia } from './media';
@@ -15,6 +16,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   groups: seedGroups,
   media: seedMedia,
   money: seedMoney,
+  calls: seedCalls,
 };
 
 /** Resolves to an id that lasts as long as this database does. */

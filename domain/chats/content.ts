@@ -1,5 +1,6 @@
 // What a message says, by kind. It is the same in the outbox, the document and the cache.
 import { z } from 'zod';
+import { callContentSchema } from '../calls/call';
 import {
   documentContentSchema,
   imageContentSchema,
@@ -18,6 +19,7 @@ export const contentSchema = z.discriminatedUnion('kind', [
   locationContentSchema,
   videoContentSchema,
   voiceContentSchema,
+  callContentSchema,
   giftContentSchema,
   noticeSchema,
   // Tombstones.
@@ -44,9 +46,14 @@ export function hasFile(content: Content): content is FileContent {
   return 'mediaKey' in content;
 }
 
-/** Something that a person sent and that is still there: not a notice, and not a tombstone. */
+/** Something that a person sent and that is still there: not a notice, a call or a tombstone. */
 export function isSaid({ kind }: Content): boolean {
-  return kind !== 'notice' && kind !== 'deleted' && kind !== 'expired';
+  return kind !== 'notice' && kind !== 'call' && kind !== 'deleted' && kind !== 'expired';
+}
+
+/** What counts as unread, and is announced, for the one who receives it. */
+export function wantsAttention(content: Content): boolean {
+  return content.kind === 'call' ? content.state === 'missed' : isSaid(content);
 }
 
 /** Only what a phone may write can be forwarded, or deleted for all by its sender. */

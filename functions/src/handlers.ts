@@ -16,6 +16,8 @@ import { markActivitySeen } from './activity/markActivitySeen';
 import { cashOut } from './agents/cashOut';
 import { findWithdrawal } from './agents/findWithdrawal';
 import { topUp } from './agents/topUp';
+import { getIceServers } from './calls/getIceServers';
+import { recordCall } from './calls/recordCall';
 import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
@@ -68,6 +70,9 @@ export const handlers: Handlers = {
   'agents.cashOut': cashOut,
   'agents.findWithdrawal': findWithdrawal,
   'agents.topUp': topUp,
+
+  'calls.getIceServers': getIceServers,
+  'calls.record': recordCall,
 
   'chats.countReactions': countReactions,
   'chats.setTimer': setTimer,

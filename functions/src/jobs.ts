@@ -1,5 +1,6 @@
 // The work done every five minutes. Each job is safe to run twice.
 import { collections } from '@domain/paths';
+import { sweepCalls } from './calls/recordCall';
 import { countForgottenReactions } from './chats/countReactions';
 import { sweepMessages } from './chats/sweepMessages';
 import { expireHolds } from './ledger/expireHolds';
@@ -14,6 +15,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.rateLimits),
   countForgottenReactions,
   expireHolds,
+  sweepCalls,
   sweepMessages,
   sweepUploads,
 ];

@@ -14,7 +14,13 @@ import { emulatorEnvironment, portsFromEnvironment } from '../../dev/stack/envir
 import { orFail } from './wording';
 
 // No command sends anything or judges a PIN, so none needs the functions' secret.
-const NO_FACILITIES: Facilities = { pepper: '', bucket: null, mail: null, sms: null };
+const NO_FACILITIES: Facilities = {
+  pepper: '',
+  bucket: null,
+  issueIceServers: null,
+  mail: null,
+  sms: null,
+};
 
 export function addTargetOptions(command: Command): void {
   command

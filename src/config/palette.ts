@@ -30,6 +30,8 @@ export const INK = {
   unread: '#188842',
   tabBadge: '#EB1616',
   destructive: '#D21F1F',
+  accept: '#24883D',
+  hangUp: '#E52828',
   white: '#FFFFFF',
   scrim: 'rgba(0,0,0,0.45)',
   shade: 'rgba(0,0,0,0.22)',
@@ -92,7 +94,7 @@ const SCHEMES: Record<Scheme, Omit<Palette, 'scheme' | 'backdrop'>> = {
   },
 };
 
-/** Behind a full-screen photo or video, whatever the theme. */
+/** Behind a full-screen photo, video or call, whatever the theme. */
 export const STAGE_PALETTE: Palette = {
   scheme: 'dark',
   backdrop: ['#0A1A30', '#0A1A30'],

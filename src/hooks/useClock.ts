@@ -44,6 +44,14 @@ export function useRoughNow(): Instant {
   return useSampled(stepMs, () => Math.round(now() / stepMs) * stepMs);
 }
 
+/** The time since a start, in whole seconds' worth of milliseconds. */
+export function useElapsedMs(startedAt: Instant | null): number {
+  const now = useNow();
+  return useSampled(startedAt === null ? null : SECOND_MS / 4, () =>
+    startedAt === null ? 0 : Math.max(0, Math.floor((now() - startedAt) / SECOND_MS)) * SECOND_MS,
+  );
+}
+
 /** The time left, in whole seconds' worth of milliseconds. Zero once it has passed. */
 export function useCountdownMs(deadline: Instant | null): number {
   const now = useNow();

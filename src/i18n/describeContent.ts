@@ -1,6 +1,7 @@
 // A message in one line, for previews, quotes and notifications.
 import type { Content } from '@domain/chats/content';
 import type { IconName } from '@/types/icon';
+import { describeCall } from './describeCall';
 import type { Locale } from './locale';
 
 export interface ContentLine {
@@ -8,7 +9,8 @@ export interface ContentLine {
   text: string;
 }
 
-export function describeContent(content: Content, { t, format, language }: Locale): ContentLine {
+export function describeContent(content: Content, locale: Locale, isMine = false): ContentLine {
+  const { t, format, language } = locale;
   switch (content.kind) {
     case 'text':
       return { icon: null, text: content.text };
@@ -17,6 +19,10 @@ export function describeContent(content: Content, { t, format, language }: Local
       return { icon: 'ban', text: t('messages.deleted') };
     case 'notice':
       return { icon: null, text: t('notices.generic') };
+    case 'call': {
+      const { icon, title } = describeCall(content, isMine, locale);
+      return { icon, text: title };
+    }
     case 'document':
       return { icon: 'document-text', text: content.name };
     case 'gift':

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { Linking, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
+import { createPhoneCallTools } from './calls/phoneCallTools';
 import { phoneFiles } from './files';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
 import { phoneMediaTools } from './mediaTools';
@@ -21,6 +22,7 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
   return {
     storage: AsyncStorage,
     secureStore: createSecureStore(),
+    calls: createPhoneCallTools(reportError),
     files: phoneFiles,
     mediaTools: phoneMediaTools,
     network: createNetwork(),

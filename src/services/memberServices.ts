@@ -3,8 +3,10 @@ import { once } from 'es-toolkit/function';
 import { refuse } from '@domain/result';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
+import { createPrivacyService, type PrivacyService } from './account/privacy';
 import { createActivityService, type ActivityService } from './activityService';
 import { createAgentsService, type AgentsService } from './agents/agentsService';
+import { createCallsService, type CallsService } from './calls/callsService';
 import { createChatsService, type ChatsService } from './chats/chatsService';
 import type { Action } from './core/api';
 import type { Backend } from './core/backend';
@@ -25,6 +27,7 @@ interface Areas {
   account: AccountService;
   activity: ActivityService;
   agents: AgentsService;
+  calls: CallsService;
   chats: ChatsService;
   media: MediaService;
   people: PeopleService;
@@ -35,6 +38,7 @@ export interface MemberServices extends Areas {
   userId: string;
   connection: Connection;
   groups: GroupsService;
+  privacy: PrivacyService;
   report: Action<'moderation.report'>;
   connect(): void;
   close(): void;
@@ -89,6 +93,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     account,
     activity: createActivityService(context, { chats, people }),
     agents: createAgentsService(context, wallet.payments),
+    calls: createCallsService(context, { account, people, speaker: media.speaker }),
     chats,
     media,
     people,
@@ -101,6 +106,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     userId,
     connection: context.connection,
     groups: createGroupsService(context, areas.chats),
+    privacy: createPrivacyService(context),
     report: (input) => context.call('moderation.report', input),
     connect: once(() => {
       context.connection.connect();

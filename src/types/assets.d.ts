@@ -1,5 +1,10 @@
-// Metro turns an imported picture into an asset id.
+// Metro turns an imported picture or sound into an asset id.
 declare module '*.svg' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
   const asset: number;
   export default asset;
 }

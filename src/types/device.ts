@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
+import type { CallTools } from './calls';
 import type { MapProps } from './map';
 import type { Files, MediaStore, MediaTools } from './media';
 import type { Tray } from './notifications';
@@ -37,6 +38,7 @@ export type Permissions = Record<PermissionName, Permission>;
 export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
+  calls: CallTools;
   files: Files;
   mediaTools: MediaTools;
   /** Takes the place of the operator's storage. */

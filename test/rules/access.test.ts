@@ -13,8 +13,10 @@ import {
 } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
+import { callData, sideData } from '../support/callData';
 import { CHAT, clientOf, cursorData, isAllowed, messageData, remove, seed } from '../support/rules';
 
+const RINGING = callData('peer', 'owner', { id: 'c0' });
 const SERVER_ONLY = {};
 const OWNER_READS = { owner: 'get' };
 const OWNER_LISTS = { owner: 'get list' };
@@ -70,6 +72,10 @@ const ACCESS = {
     { userId: 'owner', typedAt: serverTimestamp() },
   ],
 
+  // Calls and sides are listed by participant, which calls.test.ts covers.
+  call: [['c1'], { owner: 'get create', peer: 'get' }, callData('owner', 'peer', { id: 'c1' })],
+  callSide: [['c0', 'owner'], { owner: 'create update' }, sideData(RINGING, 'owner')],
+
   agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
   float: [['owner'], OWNER_READS],
   gift: [['tea'], { owner: 'list', peer: 'list', stranger: 'list' }],
@@ -111,7 +117,7 @@ async function abilitiesOf(userId, path, data) {
 test.each(Object.keys(ACCESS))('%s', async (name) => {
   const [args, expected, data = { userId: 'owner' }] = ACCESS[name];
   const path = paths[name.split(' ')[0]](...args);
-  await seed({ [paths.message(CHAT, 'm0')]: messageData() });
+  await seed({ [paths.message(CHAT, 'm0')]: messageData(), [paths.call('c0')]: RINGING });
   const found = {};
   for (const userId of ['owner', 'peer', 'stranger', null]) {
     found[userId ?? 'signedOut'] = await abilitiesOf(userId, path, data);

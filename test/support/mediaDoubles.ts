@@ -42,6 +42,12 @@ jest.mock('expo-audio', () => {
   };
   return {
     RecordingPresets: {},
+    createAudioPlayer: jest.fn(() => ({
+      play: jest.fn(),
+      pause() {},
+      remove() {},
+      release: jest.fn(),
+    })),
     getRecordingPermissionsAsync: async () => ({ granted: true }),
     setAudioModeAsync: jest.fn(async () => undefined),
     useAudioRecorder: () => recorder,

@@ -1,6 +1,7 @@
 // A phone in memory, with the storage limits of Android.
 import { randomUUID } from 'node:crypto';
 import { succeed } from '@domain/result';
+import { createMemoryCallTools } from './memoryCalls';
 import { createIdleMediaTools, createMemoryFiles } from './memoryFiles';
 
 export function createMemoryStorage({
@@ -36,6 +37,7 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
   const device = {
     storage,
     secrets,
+    calls: createMemoryCallTools(),
     files: createMemoryFiles(),
     mediaTools: createIdleMediaTools(),
     errors: [],

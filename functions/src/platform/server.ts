@@ -3,6 +3,7 @@ import { initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Instant } from '@domain/time';
+import type { IssueIceServers } from './iceServers';
 import type { Bucket } from './s3Bucket';
 
 export interface SmsSender {
@@ -17,6 +18,7 @@ export interface MailSender {
 export interface Facilities {
   pepper: string;
   bucket: Bucket | null;
+  issueIceServers: IssueIceServers | null;
   mail: MailSender | null;
   sms: { sender: SmsSender; dailyCap: number } | null;
 }

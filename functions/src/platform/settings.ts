@@ -1,5 +1,6 @@
 // Checks the operator's settings and builds the real adapters from them.
 import { z } from 'zod';
+import { createIceIssuer, iceSettingsSchema } from './iceServers';
 import { createKannelSmsSender, kannelSettingsSchema } from './kannelSmsSender';
 import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
 import type { Facilities } from './server';
@@ -8,6 +9,7 @@ import { createSmtpMailSender, smtpSettingsSchema } from './smtpMailSender';
 const settingsSchema = z
   .strictObject({
     pepper: z.string().min(32),
+    calls: iceSettingsSchema.optional(),
     mail: smtpSettingsSchema.optional(),
     media: s3SettingsSchema.optional(),
     sms: kannelSettingsSchema.extend({ dailyCap: z.int().positive() }).optional(),
@@ -19,10 +21,11 @@ export function facilitiesFromSettings(raw: unknown): Facilities {
   if (!parsed.success) {
     throw new Error(`ISTIKAN_SETTINGS is not valid:\n${z.prettifyError(parsed.error)}`);
   }
-  const { pepper, mail, media, sms } = parsed.data;
+  const { pepper, calls, mail, media, sms } = parsed.data;
   return {
     pepper,
     bucket: media ? createS3Bucket(media) : null,
+    issueIceServers: calls ? createIceIssuer(calls) : null,
     mail: mail ? createSmtpMailSender(mail) : null,
     sms: sms ? { sender: createKannelSmsSender(sms), dailyCap: sms.dailyCap } : null,
   };

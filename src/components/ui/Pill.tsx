@@ -1,7 +1,7 @@
 // A small capsule: blue for the chosen option or the next step, glass otherwise.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CORNER, MIN_TARGET } from '@/config/metrics';
+import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { SHADOWS, type Tone } from '@/config/palette';
 import { Blue } from './Blue';
 import { Glass } from './Glass';
@@ -14,10 +14,20 @@ interface Props extends TouchableProps {
   onPress(): void;
   isBlue?: boolean;
   isBusy?: boolean;
+  /** Takes its share of a row, in place of its padding. */
+  isStretched?: boolean;
   tone?: Tone;
 }
 
-export function Pill({ label, onPress, isBlue, isBusy, tone = 'text', ...rest }: Props): ReactNode {
+export function Pill({
+  label,
+  onPress,
+  isBlue,
+  isBusy,
+  isStretched,
+  tone = 'text',
+  ...rest
+}: Props): ReactNode {
   const Surface = isBlue ? Blue : Glass;
   const labelTone = isBlue ? 'onBlue' : tone;
   return (
@@ -25,9 +35,9 @@ export function Pill({ label, onPress, isBlue, isBusy, tone = 'text', ...rest }:
       aria-label={label}
       {...rest}
       onPress={isBusy ? undefined : () => onPress()}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretched]}
     >
-      <Surface style={[styles.pill, isBlue && styles.glowing]}>
+      <Surface style={[styles.pill, isBlue && styles.glowing, isStretched && styles.snug]}>
         {isBusy ? (
           <Spinner tone={labelTone} />
         ) : (
@@ -49,5 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.round,
     justifyContent: 'center',
   },
+  stretched: { flexGrow: 1 },
+  snug: { paddingHorizontal: SPACE.snug },
   glowing: { boxShadow: SHADOWS.button },
 });

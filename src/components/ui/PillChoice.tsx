@@ -10,11 +10,12 @@ interface Props<Option> {
   chosen: Option | null;
   nameOf(option: Option): string;
   onChoose(option: NoInfer<Option>): void;
+  fillsRow?: boolean;
   style?: ViewProps['style'];
 }
 
 export function PillChoice<Option extends string>(props: Props<Option>): ReactNode {
-  const { label, options, chosen, nameOf, onChoose, style } = props;
+  const { label, options, chosen, nameOf, onChoose, fillsRow, style } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
       {options.map((option) => (
@@ -23,6 +24,7 @@ export function PillChoice<Option extends string>(props: Props<Option>): ReactNo
           role="radio"
           aria-checked={option === chosen}
           isBlue={option === chosen}
+          isStretched={fillsRow}
           label={nameOf(option)}
           onPress={() => onChoose(option)}
         />

@@ -33,7 +33,7 @@ export interface VoiceNote {
 }
 
 export function useVoiceNote(chatId: string): VoiceNote {
-  const { store, recordings, voicePlayer } = useMember().media;
+  const { store, recordings, speaker, voicePlayer } = useMember().media;
   const { files } = useAppServices().device;
   const sendContent = useSendContent(chatId);
   const { ask } = usePermissions();
@@ -50,6 +50,7 @@ export function useVoiceNote(chatId: string): VoiceNote {
 
   async function start(isLocked: boolean): Promise<void> {
     if (press.current) return;
+    if (speaker.isReserved()) return show(refuse('in-call'));
     const { stopper } = (press.current = { stopper: new AbortController(), startedAt: Date.now() });
     setRefusal(null);
     const allowed = await ask('microphone');

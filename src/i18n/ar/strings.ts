@@ -5,6 +5,7 @@ import { account } from './account';
 import { activity } from './activity';
 import { agents } from './agents';
 import { calendar } from './calendar';
+import { calls } from './calls';
 import { chats } from './chats';
 import { common } from './common';
 import { gifts } from './gifts';
@@ -26,6 +27,7 @@ export const ar: Translation<typeof en> = {
   activity,
   agents,
   calendar,
+  calls,
   chats,
   common,
   gifts,
@@ -43,6 +45,7 @@ export const ar: Translation<typeof en> = {
   withdrawals,
   refusals: {
     ...account.refusals,
+    ...calls.refusals,
     ...chats.refusals,
     ...common.refusals,
     ...groups.refusals,

@@ -3,6 +3,7 @@ import { account } from './account';
 import { activity } from './activity';
 import { agents } from './agents';
 import { calendar } from './calendar';
+import { calls } from './calls';
 import { chats } from './chats';
 import { common } from './common';
 import { gifts } from './gifts';
@@ -24,6 +25,7 @@ export const en = {
   activity,
   agents,
   calendar,
+  calls,
   chats,
   common,
   gifts,
@@ -41,6 +43,7 @@ export const en = {
   withdrawals,
   refusals: {
     ...account.refusals,
+    ...calls.refusals,
     ...chats.refusals,
     ...common.refusals,
     ...groups.refusals,

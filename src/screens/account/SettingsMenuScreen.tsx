@@ -13,6 +13,7 @@ import { ChatSettingRows } from './ChatSettingRows';
 import { LanguageChoice } from './LanguageChoice';
 import { SignOutRow } from './SignOutRow';
 import { TwoFactorRow } from './TwoFactorRow';
+import { WhoCanCallRow } from './WhoCanCallRow';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>): ReactNode {
   const { t, language } = useLocale();
@@ -47,6 +48,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
         )}
 
         <SectionLabel>{t('chats.tab')}</SectionLabel>
+        <WhoCanCallRow />
         <ChatSettingRows />
 
         <SectionLabel>{t('account.appSection')}</SectionLabel>

@@ -34,7 +34,7 @@ function Attributed(props: { chatId: string; senderId: string; text: string }): 
 }
 
 function previewOf(
-  { id, type, ended }: Chat,
+  { id, type, ended, peerId }: Chat,
   { content, senderId = '' }: ChatRow,
   locale: Locale,
 ): { icon?: IconName | null; text: ReactNode } {
@@ -42,7 +42,7 @@ function previewOf(
   if (!content) return { text: locale.t('messages.none') };
   if (content.kind === 'notice')
     return { text: <NoticeWords chatId={id} actorId={senderId} notice={content} /> };
-  const { icon, text } = describeContent(content, locale);
+  const { icon, text } = describeContent(content, locale, peerId !== null && senderId !== peerId);
   return {
     icon,
     text: type === 'group' ? <Attributed chatId={id} senderId={senderId} text={text} /> : text,

@@ -14,13 +14,14 @@ import { SPACE } from '@/config/metrics';
 import { useChatIds, type ChatFilter } from '@/hooks/chats/useChatList';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
+import { CallLog } from '../calls/CallLog';
 import { ChatListRow } from './ChatListRow';
 import { ChatMenuSheet } from './ChatMenuSheet';
 import { NewChatSheet } from './NewChatSheet';
 import { OfflineNotice } from './OfflineNotice';
 
 const PLUS_SIZE = 56;
-const FILTERS: ChatFilter[] = ['all', 'group', 'channel'];
+const FILTERS = ['all', 'group', 'channel', 'calls'] as const;
 
 interface ChatsProps {
   query: string;
@@ -80,7 +81,7 @@ export function ChatListScreen(): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState<string | null>(null);
   const [isStarting, setStarting] = useState(false);
-  const [filter, setFilter] = useState<ChatFilter>('all');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [heldId, setHeldId] = useState<string | null>(null);
   const isSearching = query !== null;
 
@@ -104,13 +105,18 @@ export function ChatListScreen(): ReactNode {
         label={t('groups.filter')}
         options={FILTERS}
         chosen={filter}
-        nameOf={(option) => t(`groups.filters.${option}`)}
+        nameOf={(option) => t(option === 'calls' ? 'calls.title' : `groups.filters.${option}`)}
         onChoose={setFilter}
+        fillsRow
         style={styles.filters}
       />
       <OfflineNotice />
       <View style={styles.body}>
-        <Chats query={query ?? ''} filter={filter} onHold={setHeldId} />
+        {filter === 'calls' ? (
+          <CallLog query={query ?? ''} foot={<View style={styles.clearOfPlus} />} />
+        ) : (
+          <Chats query={query ?? ''} filter={filter} onHold={setHeldId} />
+        )}
         <IconButton
           look="floating"
           icon="add"

@@ -1,4 +1,4 @@
-// Whom the chat is with and what they are doing, then its timer and its menu.
+// Whom the chat is with and what they are doing, then its calls, its timer and its menu.
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { usePresenceLine } from '@/hooks/chats/useLiveness';
 import { usePerson } from '@/hooks/people/usePerson';
 import { handleOf, isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
+import { DialButtons } from '../calls/DialButtons';
 import { ChatMenuSheet } from './ChatMenuSheet';
 import { TimerSheet } from './TimerSheet';
 
@@ -64,6 +65,7 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
           </Text>
         </View>
       </Touchable>
+      {peerId !== null && <DialButtons peerId={peerId} />}
       {(peerId !== null || chat.isAdmin) && (
         <IconButton
           icon={chat.timerSeconds ? 'timer' : 'timer-outline'}

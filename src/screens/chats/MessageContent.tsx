@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
 import { GiftCard } from '@/components/wallet/GiftCard';
+import { CallBody } from '../calls/CallBody';
 import { DocumentBody } from '../media/DocumentBody';
 import { LocationBody } from '../media/LocationBody';
 import { PictureBody } from '../media/PictureBody';
@@ -30,6 +31,10 @@ export function MessageContent({
     case 'expired':
     case 'notice':
       return null;
+    case 'call':
+      return (
+        <CallBody chatId={chatId} content={content} isMine={isMine} onLongPress={onLongPress} />
+      );
     case 'gift':
       return <GiftCard gift={content.gift} isMine={isMine} onLongPress={onLongPress} />;
     case 'text':

@@ -3,15 +3,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useIsInCall } from '@/hooks/calls/useCall';
 import { useSpeaker } from '@/hooks/media/useSpeaker';
+import { useLocale } from '@/i18n/locale';
 
-export function VideoPane({
-  uri,
-  startsItself,
-}: {
+interface Props {
   uri: string;
   startsItself?: boolean;
-}): ReactNode {
+}
+
+function Player({ uri, startsItself }: Props): ReactNode {
   const player = useVideoPlayer(uri);
   const isFocused = useIsFocused();
   useSpeaker(() => player.pause());
@@ -23,6 +25,13 @@ export function VideoPane({
     if (!isFocused) player.pause();
   }, [player, isFocused]);
   return <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />;
+}
+
+// The platform's controls could start it over a call, so there is no player during one.
+export function VideoPane(props: Props): ReactNode {
+  const { t } = useLocale();
+  if (!useIsInCall()) return <Player {...props} />;
+  return <EmptyState icon="call-outline" title={t('media.video')} help={t('refusals.in-call')} />;
 }
 
 const styles = StyleSheet.create({

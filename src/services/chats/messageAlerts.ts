@@ -1,6 +1,6 @@
 // Decides which messages are news, and takes the news back once they are read or gone.
 import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
-import { isSaid, shortened } from '@domain/chats/content';
+import { shortened, wantsAttention } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
 import { SECOND_MS } from '@domain/time';
@@ -54,7 +54,7 @@ export function createMessageAlerts(
     return (
       senderId !== userId &&
       createdAt > startedAt &&
-      (isSaid(content) || invitesMe(message)) &&
+      (wantsAttention(content) || invitesMe(message)) &&
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
       !summaries[conversationId]?.unreadAt.includes(createdAt) &&

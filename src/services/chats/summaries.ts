@@ -1,7 +1,7 @@
 // Changes to chat summaries. The preview and the unread count are derived here, on the device,
 // so the server writes nothing per message but the message.
 import { partition, uniqBy } from 'es-toolkit/array';
-import { isSaid, shortened } from '@domain/chats/content';
+import { shortened, wantsAttention } from '@domain/chats/content';
 import { isEqual } from 'es-toolkit/predicate';
 import { typeOfChat, type Membership } from '@domain/chats/conversation';
 import { compareMessages, type Message } from '@domain/chats/message';
@@ -67,7 +67,9 @@ export function withMessages(summary: ChatSummary, messages: Message[], myId: st
     .at(-1);
   if (!newest) return summary;
 
-  const received = messages.filter(({ senderId, content }) => senderId !== myId && isSaid(content));
+  const received = messages.filter(
+    ({ senderId, content }) => senderId !== myId && wantsAttention(content),
+  );
   const receivedAt = received.map(({ createdAt }) => createdAt);
   const deletedAt = messages
     .filter(({ content }) => content.kind === 'deleted')

@@ -2,11 +2,22 @@
 export interface Speaker {
   /** Returns a function that gives it back. */
   take(silence: () => void): () => void;
+  /** For a call, which nothing may interrupt. Returns a function that gives it back. */
+  reserve(): () => void;
+  /** While it is, nothing else may start. */
+  isReserved(): boolean;
 }
 
 export function createSpeaker(): Speaker {
   let silenceHolder: (() => void) | null = null;
+  let isReserved = false;
   return {
+    reserve() {
+      silenceHolder?.();
+      isReserved = true;
+      return () => (isReserved = false);
+    },
+    isReserved: () => isReserved,
     take(silence) {
       if (silenceHolder !== silence) silenceHolder?.();
       silenceHolder = silence;

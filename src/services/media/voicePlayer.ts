@@ -1,5 +1,5 @@
 // Plays voice messages, one at a time.
-import { DONE, type Result } from '@domain/result';
+import { DONE, refuse, type Result } from '@domain/result';
 import type { Listening, MediaStateStore } from '@/stores/mediaStore';
 import type { Sound, SoundStatus } from '@/types/media';
 import type { MemberContext } from '../core/memberContext';
@@ -66,6 +66,7 @@ export function createVoicePlayer(
 
   return {
     async play(file, fromMs) {
+      if (speaker.isReserved()) return refuse('in-call');
       const path = pathOf(userId, file);
       speaker.take(pause);
       show({ isPlaying: true });

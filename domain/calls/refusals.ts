@@ -1,0 +1,8 @@
+// Why a call cannot be made, or stands in the way of something else.
+export const CALL_REFUSALS = [
+  'call-camera-denied',
+  'call-microphone-denied',
+  'calls-unavailable',
+  'camera-busy',
+  'in-call',
+] as const;

@@ -1,0 +1,54 @@
+// The call in hand, and earlier ones, for screens.
+import { pick } from 'es-toolkit/object';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { CallRecord } from '@domain/calls/call';
+import { isEngaged } from '@domain/calls/machine';
+import { matchesPerson } from '@domain/people/search';
+import { isBlank } from '@domain/text';
+import { useMember } from '@/context/services';
+import type { CallsState } from '@/stores/callsStore';
+
+export interface LoggedCall extends CallRecord {
+  peerId: string;
+  isMine: boolean;
+}
+
+interface CallLog {
+  /** Undefined until the device has any of the list. */
+  entries: LoggedCall[] | undefined;
+  hasOlder: boolean;
+  loadOlder(): void;
+}
+
+export function useCall<Field extends keyof CallsState>(
+  ...fields: Field[]
+): Pick<CallsState, Field> {
+  return useStore(
+    useMember().calls.store,
+    useShallow((state) => pick(state, fields)),
+  );
+}
+
+export function useIsInCall(): boolean {
+  return useStore(useMember().calls.store, ({ phase }) => isEngaged(phase));
+}
+
+export function useCallLog(query: string): CallLog {
+  const { calls, people, userId } = useMember();
+  const listing = useStore(calls.store, ({ callLog }) => callLog);
+  const searched = useStore(people.store, (state) => (isBlank(query) ? null : state.people));
+  useEffect(() => calls.log.watch(), [calls]);
+
+  const entries = listing?.entries
+    .map((call) => {
+      const isMine = call.callerId === userId;
+      return { ...call, isMine, peerId: isMine ? call.calleeId : call.callerId };
+    })
+    .filter(({ peerId }) => {
+      const peer = searched?.[peerId];
+      return peer ? matchesPerson(query, peer) : !searched;
+    });
+  return { entries, hasOlder: listing?.hasOlder ?? false, loadOlder: calls.log.loadOlder };
+}

@@ -1,0 +1,30 @@
+// Calls on a phone, through react-native-webrtc.
+import { mediaDevices, RTCPeerConnection, type MediaStreamTrack } from 'react-native-webrtc';
+import type { CallTools } from '@/types/calls';
+import { createCallAudio } from './callAudio';
+import { PhoneTrackView } from './PhoneTrackView';
+import type { WebRtc } from './webRtc';
+import { createWebRtcMedia } from './webRtcMedia';
+
+const phoneWebRtc: WebRtc = {
+  connect: (configuration) => new RTCPeerConnection(configuration),
+  async capture(constraints) {
+    const stream = await mediaDevices.getUserMedia(constraints);
+    const tracks = stream.getTracks();
+    stream.release(false);
+    return tracks;
+  },
+  // `stop` alone only disables a track here.
+  release(track: MediaStreamTrack) {
+    track.stop();
+    track.release();
+  },
+};
+
+export function createPhoneCallTools(reportError: (error: unknown) => void): CallTools {
+  return {
+    media: createWebRtcMedia(phoneWebRtc),
+    audio: createCallAudio(reportError),
+    TrackView: PhoneTrackView,
+  };
+}

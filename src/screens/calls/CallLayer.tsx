@@ -1,0 +1,37 @@
+// Shows the call in hand above the navigator: on the whole screen, or as a tile.
+import type { ReactNode } from 'react';
+import type { Refusal } from '@domain/result';
+import { RefusalNotice } from '@/components/RefusalNotice';
+import { Sheet } from '@/components/ui/Sheet';
+import { STAGE_PALETTE } from '@/config/palette';
+import { PaletteContext } from '@/config/paletteContext';
+import { useStage } from '@/hooks/account/useStage';
+import { useCall } from '@/hooks/calls/useCall';
+import { useCallActions } from '@/hooks/calls/useCallActions';
+import { useLocale } from '@/i18n/locale';
+import { CallStage } from './CallStage';
+import { CallTile } from './CallTile';
+
+function RefusalSheet({ refusal }: { refusal: Refusal }): ReactNode {
+  const { t } = useLocale();
+  const { dismissRefusal } = useCallActions();
+  return (
+    <Sheet title={t('calls.cannotCall')} layout="form" onClose={dismissRefusal}>
+      <RefusalNotice refusal={refusal} />
+    </Sheet>
+  );
+}
+
+function MembersCall(): ReactNode {
+  const { phase, isShrunk, refusal } = useCall('phase', 'isShrunk', 'refusal');
+  if (phase.name === 'idle') return refusal && <RefusalSheet refusal={refusal} />;
+  return (
+    <PaletteContext value={STAGE_PALETTE}>
+      {isShrunk ? <CallTile call={phase.call} /> : <CallStage call={phase.call} />}
+    </PaletteContext>
+  );
+}
+
+export function CallLayer(): ReactNode {
+  return useStage().stage === 'member' && <MembersCall />;
+}

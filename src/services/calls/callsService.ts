@@ -1,0 +1,131 @@
+// Puts the parts of calling together for one member.
+import { query, where } from 'firebase/firestore';
+import { isSuspended } from '@domain/account/account';
+import { callRecordSchema, type CallKind } from '@domain/calls/call';
+import { isEngaged, type LiveCall } from '@domain/calls/machine';
+import { collections } from '@domain/paths';
+import { DONE, refuse, type Result } from '@domain/result';
+import { createCallsStore, type CallsStore } from '@/stores/callsStore';
+import type { AccountService } from '../account/accountService';
+import { insist } from '../core/insist';
+import { createLiveList, type LiveList } from '../core/liveList';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import type { Speaker } from '../media/speaker';
+import type { PeopleService } from '../people/peopleService';
+import { createCallRunner } from './callRunner';
+import { soundCalls } from './callSounds';
+import { createIceServers } from './iceServers';
+import { openOwnSide } from './ownSide';
+import { alertToRings } from './ringAlerts';
+import { createSwitchboard } from './switchboard';
+
+export interface CallsService extends AreaService {
+  store: CallsStore;
+  log: LiveList;
+  /** As far as this phone knows. The rules have the last word. */
+  mayDial(peerId: string): Result;
+  dial(peerId: string, media: CallKind): void;
+  accept(callId: string, withCamera: boolean): void;
+  /** Also declines, cancels, and closes a call that is over. */
+  hangUp(): void;
+  setLoudspeaker(isOn: boolean): void;
+}
+
+export function createCallsService(
+  context: MemberContext,
+  {
+    account,
+    people,
+    speaker,
+  }: { account: AccountService; people: PeopleService; speaker: Speaker },
+): CallsService {
+  const { userId, clock, connection, database, device, scope } = context;
+  const store = createCallsStore();
+  const deviceId = device.newId();
+  const getIceServers = createIceServers(context);
+  const hasBlocked = (peerId: string): boolean =>
+    Boolean(people.store.getState().edges[peerId]?.isBlocked);
+  const record = (callId: string): void =>
+    scope.run(insist(context, () => context.call('calls.record', { callId })));
+
+  function mayDial(peerId: string): Result {
+    const mine = account.store.getState().account;
+    if (mine && isSuspended(mine, clock.now())) return refuse('suspended');
+    if (hasBlocked(peerId)) return refuse('you-blocked');
+    return connection.isOffline() ? refuse('offline') : DONE;
+  }
+
+  async function onDenied({ id: callId, peerId }: LiveCall, wasPlacing: boolean): Promise<void> {
+    if (!wasPlacing) {
+      await switchboard.checkOn(callId);
+      runner.dispatch({ type: 'broken', callId });
+    } else if (runner.dispatch({ type: 'refused', callId })) {
+      // The rules give no reason, so it is worked out from what the caller is allowed to know.
+      const allowed = mayDial(peerId);
+      store.setState({ refusal: allowed.ok ? refuse('cannot-reach') : allowed });
+    }
+  }
+
+  const runner = createCallRunner({
+    clock,
+    scope,
+    store,
+    media: device.calls.media,
+    getIceServers,
+    openSide: (call) =>
+      openOwnSide(context, deviceId, call, {
+        onDenied: (wasPlacing) => scope.run(onDenied(call, wasPlacing)),
+        onMilestone: () => record(call.id),
+      }),
+  });
+  const switchboard = createSwitchboard(context, {
+    deviceId,
+    store,
+    runner,
+    getIceServers,
+    record,
+  });
+  const log = createLiveList(context, store, 'callLog', {
+    query: () =>
+      query(
+        database.collection(collections.calls),
+        where('participantIds', 'array-contains', userId),
+      ),
+    schema: callRecordSchema,
+    idOf: ({ id }) => id,
+  });
+  const hangUp = (): void => void runner.dispatch({ type: 'hang-up' });
+
+  soundCalls(scope, store, device.calls.audio, speaker);
+  alertToRings(context, store, people);
+  people.store.subscribe(() => {
+    const { phase } = store.getState();
+    if (isEngaged(phase) && hasBlocked(phase.call.peerId)) hangUp();
+  });
+
+  return {
+    store,
+    log,
+    restore: log.restore,
+    connect: switchboard.connect,
+    mayDial,
+    dial(peerId, media) {
+      const startsWithCamera = media === 'video';
+      const call: LiveCall = {
+        id: device.newId(),
+        peerId,
+        role: 'caller',
+        media,
+        startsWithCamera,
+      };
+      // With a call in hand, a call button leads back to it.
+      if (!runner.dispatch({ type: 'dial', call })) store.setState({ isShrunk: false });
+    },
+    accept: (callId, withCamera) => runner.dispatch({ type: 'accept', callId, withCamera }),
+    hangUp,
+    setLoudspeaker(isOnLoudspeaker) {
+      device.calls.audio.setLoudspeaker(isOnLoudspeaker);
+      store.setState({ isOnLoudspeaker });
+    },
+  };
+}

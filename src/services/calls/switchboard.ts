@@ -1,0 +1,119 @@
+// One listener on the sides of all the member's live calls, turned into events for the machine.
+import { difference, uniq } from 'es-toolkit/array';
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import { callRecordSchema, RING_MS } from '@domain/calls/call';
+import { isEngaged, type LiveCall } from '@domain/calls/machine';
+import { sideSchema, type Side } from '@domain/calls/side';
+import { collectionGroups, paths } from '@domain/paths';
+import { SECOND_MS, type Instant } from '@domain/time';
+import type { CallsStore } from '@/stores/callsStore';
+import { insist } from '../core/insist';
+import type { MemberContext } from '../core/memberContext';
+import type { CallRunner } from './callRunner';
+import type { GetIceServers } from './iceServers';
+
+const MAX_SIDES = 20;
+// More than the corrected clock can be out by.
+const CLOCK_MARGIN_MS = 3 * SECOND_MS;
+
+export interface Switchboard {
+  connect(): void;
+  /** Asks the server whether a call is over, and ends it here if so. */
+  checkOn(callId: string): Promise<void>;
+}
+
+interface Parts {
+  deviceId: string;
+  store: CallsStore;
+  runner: CallRunner;
+  getIceServers: GetIceServers;
+  record(callId: string): void;
+}
+
+export function createSwitchboard(
+  context: MemberContext,
+  { deviceId, store, runner, getIceServers, record }: Parts,
+): Switchboard {
+  const { userId, clock, database, scope } = context;
+  const incoming = new Map<string, 'preparing' | 'ready' | 'handled'>();
+  let sides: Side[] = [];
+  let liveIds: string[] = [];
+
+  const sideOf = (callId: string, ownerId: string): Side | undefined =>
+    sides.find((side) => side.callId === callId && side.userId === ownerId);
+
+  function followCall({ id: callId, peerId }: LiveCall): void {
+    const mine = sideOf(callId, userId);
+    const theirs = sideOf(callId, peerId);
+    if (mine && mine.deviceId !== deviceId) {
+      runner.dispatch({ type: 'ended', callId, farewell: mine.ending ?? 'elsewhere' });
+    } else if (theirs?.ending) {
+      runner.dispatch({ type: 'ended', callId, farewell: theirs.ending });
+    } else if (theirs?.signal) {
+      runner.hear(callId, theirs);
+      runner.dispatch({ type: 'answered', callId });
+    }
+  }
+
+  // The server's reply also corrects the clock, by which an old call is told from a new one.
+  async function prepare(callId: string, calledAt: Instant): Promise<void> {
+    incoming.set(callId, 'preparing');
+    if (!(await insist(context, getIceServers)).ok) return;
+    incoming.set(callId, 'ready');
+    review();
+    // A caller whose app has died cannot report that nobody answered.
+    await scope.sleep(Math.max(0, calledAt + RING_MS + CLOCK_MARGIN_MS - clock.now()));
+    if (liveIds.includes(callId) && !sideOf(callId, userId)) record(callId);
+  }
+
+  function offer({ callId: id, userId: peerId, media, calledAt, ending }: Side): void {
+    if (calledAt === undefined || peerId === userId || ending || sideOf(id, userId)) return;
+    if (!incoming.has(id)) scope.run(prepare(id, calledAt));
+    const ringsForMs = Math.min(RING_MS, calledAt + RING_MS - clock.now());
+    if (incoming.get(id) !== 'ready' || ringsForMs <= 0) return;
+    const call: LiveCall = { id, peerId, role: 'callee', media, startsWithCamera: false };
+    if (runner.dispatch({ type: 'incoming', call, ringsForMs })) incoming.set(id, 'handled');
+  }
+
+  function review(): void {
+    const { phase } = store.getState();
+    if (isEngaged(phase)) followCall(phase.call);
+    sides.forEach(offer);
+  }
+
+  async function checkOn(callId: string): Promise<void> {
+    const { phase } = store.getState();
+    if (!isEngaged(phase) || phase.call.id !== callId) return;
+    const fetched = await insist(context, () => database.fetchDocument(paths.call(callId)));
+    const [call] = fetched.ok ? database.decode([fetched.value], callRecordSchema) : [];
+    const farewell = call ? call.ending : 'cancelled';
+    if (farewell) runner.dispatch({ type: 'ended', callId, farewell });
+  }
+
+  // Afterwards, so that the machine is never entered from inside one of its own steps.
+  store.subscribe(({ phase }, before) => {
+    if (phase !== before.phase) scope.run(Promise.resolve().then(review));
+  });
+
+  return {
+    checkOn,
+    connect() {
+      const live = query(
+        database.group(collectionGroups.sides),
+        where('participantIds', 'array-contains', userId),
+        orderBy('updatedAt', 'desc'),
+        limit(MAX_SIDES),
+      );
+      database.watchQuery(live, {
+        onValue({ docs }) {
+          const formerIds = liveIds;
+          liveIds = docs.map((side) => String(side.get('callId')));
+          sides = database.decode(docs, sideSchema).reverse();
+          review();
+          // The server may have swept a call before this phone saw how it ended.
+          for (const goneId of difference(uniq(formerIds), liveIds)) scope.run(checkOn(goneId));
+        },
+      });
+    },
+  };
+}
