@@ -54,15 +54,17 @@ export function negotiate(
     },
     async receive(signal) {
       if (signal.round < mine.round) return;
-      if (signal.round > theirs.round) await startRound(signal);
+      // Not awaited yet: the connection itself queues the addresses behind the description.
+      const started = signal.round > theirs.round && startRound(signal);
       const fresh = signal.candidates.slice(theirs.candidateCount);
       theirs.candidateCount += fresh.length;
       // Everything is bundled on the first line. One unusable address leaves the others.
-      await Promise.all(
-        fresh.map((candidate) =>
+      await Promise.all([
+        started,
+        ...fresh.map((candidate) =>
           connection.addIceCandidate({ candidate, sdpMLineIndex: 0 }).catch(noop),
         ),
-      );
+      ]);
     },
   };
 }

@@ -1,6 +1,5 @@
 // `CallMedia` over peer-to-peer WebRTC. The devices open while the connection is being made.
 import type { CallMedia, Track } from '@/types/calls';
-import { takeTurns } from '@/utils/takeTurns';
 import { createCapture } from './capture';
 import { negotiate } from './negotiation';
 import type { WebRtc } from './webRtc';
@@ -11,13 +10,14 @@ const PICTURE = { width: 640, height: 480, frameRate: 24 };
 export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
   const open: CallMedia['open'] = ({ role, media }, iceServers, events) => {
     const connection = webRtc.connect({ iceServers, bundlePolicy: 'max-bundle' });
-    const inTurn = takeTurns();
+    let lastStep: Promise<unknown> | undefined;
     let isClosed = false;
     let isMuted = false;
     let stopSound: (() => void) | undefined;
 
+    // One step at a time. The first starts at once, and works while the screen is being drawn.
     function run(task: () => Promise<void>): void {
-      inTurn('negotiation', async () => isClosed || task()).catch(() => {
+      lastStep = (lastStep?.then(async () => isClosed || task()) ?? task()).catch(() => {
         if (!isClosed) events.onState('broken');
       });
     }

@@ -4,12 +4,16 @@ import type { Ending } from '@domain/calls/call';
 import type { CallEvent, LiveCall } from '@domain/calls/machine';
 import { BLANK_REPORT, HEARTBEAT_MS, type SideReport, type Signal } from '@domain/calls/side';
 import { refuse, type Refusal } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
 import type { CallsState, CallsStore } from '@/stores/callsStore';
 import type { CallMedia, Facing, LinkEvents, MediaLink } from '@/types/calls';
 import type { Clock } from '../core/clock';
 import type { Scope } from '../core/scope';
 import type { GetIceServers } from './iceServers';
 import type { TellPeer } from './ownSide';
+
+// Late enough to leave the link and the processor to the first sound and picture.
+const FIRST_BEAT_MS = 2 * SECOND_MS;
 
 export interface SessionParts {
   clock: Pick<Clock, 'now'>;
@@ -42,6 +46,7 @@ export function openSession(
   let mySignal: Signal | null = null;
   let peerSignal: Signal | null = null;
   let lastTold: unknown;
+  let stopHeartbeat: (() => void) | undefined;
   let isClosed = false;
 
   function report(): SideReport {
@@ -55,7 +60,7 @@ export function openSession(
 
   function tellIfChanged(): void {
     const latest = report();
-    const news = { ...latest, talkedMs: latest.talkedMs !== null };
+    const news = { ...latest, talkedMs: null };
     if (!isClosed && !isEqual(news, lastTold)) tellPeer(latest);
     lastTold = news;
   }
@@ -93,14 +98,16 @@ export function openSession(
     link.setCamera(cameraOf(store.getState()));
   }
 
+  function beat(): void {
+    tellPeer(report());
+    stopHeartbeat = scope.after(HEARTBEAT_MS, beat);
+  }
+
   const unsubscribe = store.subscribe((state, before) => {
     if (state.isMuted !== before.isMuted) link?.setMuted(state.isMuted);
     if (cameraOf(state) !== cameraOf(before)) link?.setCamera(cameraOf(state));
+    if (state.startedAt !== null) stopHeartbeat ??= scope.after(FIRST_BEAT_MS, beat);
     tellIfChanged();
-  });
-  let stopHeartbeat = scope.after(HEARTBEAT_MS, function beat() {
-    tellPeer(report());
-    stopHeartbeat = scope.after(HEARTBEAT_MS, beat);
   });
   scope.run(connect());
 
@@ -116,7 +123,7 @@ export function openSession(
     close() {
       isClosed = true;
       unsubscribe();
-      stopHeartbeat();
+      stopHeartbeat?.();
       link?.close();
     },
   };

@@ -10,13 +10,18 @@ export type GetIceServers = () => Promise<Result<IceServer[]>>;
 
 export function createIceServers({ call }: MemberContext): GetIceServers {
   let kept: { askedAt: number; answer: ReturnType<GetIceServers> } | null = null;
-  return async () => {
-    // A phone's clock can also be set back.
-    if (!kept || Math.abs(Date.now() - kept.askedAt) > KEEP_MS) {
-      kept = { askedAt: Date.now(), answer: call('calls.getIceServers', {}) };
-    }
-    const answer = await kept.answer;
+
+  async function ask(): ReturnType<GetIceServers> {
+    const answer = await call('calls.getIceServers', {});
     if (!answer.ok) kept = null;
     return answer;
+  }
+
+  return () => {
+    // A phone's clock can also be set back.
+    if (!kept || Math.abs(Date.now() - kept.askedAt) > KEEP_MS) {
+      kept = { askedAt: Date.now(), answer: ask() };
+    }
+    return kept.answer;
   };
 }
