@@ -40,8 +40,9 @@ test('a long chat opens at its newest, pages back to its first, and jumps back @
 
 test('an older page arrives without moving what is being read @chats', async ({ newPhone }) => {
   const { phone, friend } = await longChat(newPhone, { count: 90, unread: 0 });
-  await openChat(phone, friend);
+  // Opened any sooner, the chat would hold so little that it fetched the older page at once.
   await phone.hasStored('m41');
+  await openChat(phone, friend);
   await phone.setAirplaneMode(true);
   await phone.page.mouse.move(200, 400);
   await expect(async () => {
