@@ -44,9 +44,11 @@ module.exports = defineConfig(
   globalIgnores(['local', 'dist', 'functions/lib', '**/.expo']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      // Or looking for cycles would parse every package.
+      'import/ignore': ['node_modules', '\\.(json|png|wav|m4a)$'], 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones }],
       // The compiler checks these, and they parse every package that is imported.
       'import/namespace': 'off',
