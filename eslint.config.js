@@ -46,7 +46,9 @@ module.exports = defineConfig(
   {
     settings: {
       // Or looking for cycles would parse every package.
-      'import/ignore': ['node_modules', '\\.(json|png|wav|m4a)$'], 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+      'import/ignore': ['node_modules', '\\.(json|png|wav|m4a)$'],
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones }],

@@ -105,3 +105,15 @@ test('a malformed document is reported and hides nothing else', async () => {
   phone.kill();
   expect(phone.device.errors.splice(0)[0].message).toBe('Malformed document in messages');
 });
+
+test('a page asked for on a connection that has gone silent arrives after a redial', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  await writeNumbered(chatId, writer, 60, { gapMs: HOUR_MS, readBy: [reader] });
+  const phone = await startPhone(reader);
+  phone.member.chats.timeline.open(chatId);
+  phone.line.set('silent');
+  phone.member.chats.timeline.loadOlder(chatId);
+  await eventually(() => expect(phone.status).not.toBe('online'));
+  phone.line.set('up');
+  await phone.shows(chatId, numbered(1, 60));
+});

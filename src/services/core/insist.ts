@@ -5,6 +5,8 @@ import type { MemberContext } from './memberContext';
 
 const FIRST_PAUSE_MS = SECOND_MS;
 const MAX_PAUSE_MS = 15 * SECOND_MS;
+// Patience grows with the pause, so that a slow link gets long enough in the end.
+const PATIENCE_IN_PAUSES = 10;
 
 export async function insist<Value>(
   { connection, scope }: Pick<MemberContext, 'connection' | 'scope'>,
@@ -12,7 +14,9 @@ export async function insist<Value>(
 ): Promise<Result<Value>> {
   for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, MAX_PAUSE_MS)) {
     await connection.whenOnline();
-    const answer = await request();
+    // A read on a connection that has gone silent would wait for ever. Redialling ends it.
+    const stopWaiting = scope.after(pauseMs * PATIENCE_IN_PAUSES, connection.redial);
+    const answer = await request().finally(stopWaiting);
     if (answer.ok || answer.reason !== 'unreachable') return answer;
     await scope.sleep(pauseMs);
   }
