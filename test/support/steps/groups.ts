@@ -17,7 +17,10 @@ export const bubbleOn = (phone, text) =>
 
 /** Holds a message, and picks from its toolbar. */
 export async function hold(phone, text, tool) {
-  await pressAndHold(phone, bubbleOn(phone, text), phone.page.getByRole('toolbar'));
+  const toolbar = phone.page.getByRole('toolbar');
+  // The last message's toolbar stays until the server has answered its action.
+  await expect(toolbar).toBeHidden();
+  await pressAndHold(phone, bubbleOn(phone, text), toolbar);
   if (tool) await phone.tap(tool);
 }
 
