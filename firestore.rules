@@ -439,14 +439,18 @@ service cloud.firestore {
 
     // Moderation
 
-    match /reports/{reportId} {
+    // Nobody reads a case's reports, so a moderator never learns who made one.
+    match /cases/{caseId} {
       function isModerator() {
-        return isSignedIn()
-          && get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.role == 'moderator';
+        return isSignedIn() && myAccount().role == 'moderator' && !isSuspended();
       }
 
       allow get: if isModerator();
       allow list: if isModerator() && isPaged();
+
+      match /exhibits/{exhibitId} {
+        allow list: if isModerator() && isPaged();
+      }
     }
 
     // Money

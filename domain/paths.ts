@@ -1,12 +1,17 @@
 // Where each document lives. docs/data.md says who may read and write it.
 export const collections = {
+  accounts: 'accounts',
   agents: 'agents',
+  audit: 'audit',
   calls: 'calls',
+  cases: 'cases',
   codes: 'codes',
   conversations: 'conversations',
   floats: 'floats',
   gifts: 'gifts',
+  invites: 'invites',
   issuance: 'issuance',
+  purges: 'purges',
   rateLimits: 'rateLimits',
   uploads: 'uploads',
   wallets: 'wallets',
@@ -19,12 +24,17 @@ export const collections = {
   reactions: (conversationId: string, messageId: string) =>
     `conversations/${conversationId}/messages/${messageId}/reactions`,
   typing: (conversationId: string) => `conversations/${conversationId}/typing`,
+  exhibits: (caseId: string) => `cases/${caseId}/exhibits`,
+  reports: (caseId: string) => `cases/${caseId}/reports`,
+  operations: (userId: string) => `wallets/${userId}/operations`,
   holds: (userId: string) => `wallets/${userId}/holds`,
   ledger: (pursePath: string) => `${pursePath}/ledger`,
 } as const;
 
 export const collectionGroups = {
+  activity: 'activity',
   cursors: 'cursors',
+  edges: 'edges',
   holds: 'holds',
   members: 'members',
   messages: 'messages',
@@ -72,11 +82,15 @@ export const paths = {
   issuance: (refId: string) => `${collections.issuance}/${refId}`,
   ledgerEntry: (pursePath: string, refId: string) => `${pursePath}/ledger/${refId}`,
   operation: (actorId: string, idempotencyKey: string) =>
-    `wallets/${actorId}/operations/${idempotencyKey}`,
+    `${collections.operations(actorId)}/${idempotencyKey}`,
 
   upload: (key: string) => `${collections.uploads}/${key}`,
 
-  report: (reportId: string) => `reports/${reportId}`,
+  case: (caseId: string) => `${collections.cases}/${caseId}`,
+  exhibit: (caseId: string, exhibitId: string) => `${collections.exhibits(caseId)}/${exhibitId}`,
+  report: (caseId: string, reporterId: string) => `${collections.reports(caseId)}/${reporterId}`,
+  claim: (claimKey: string) => `claims/${claimKey}`,
+  purge: (userId: string) => `${collections.purges}/${userId}`,
 
   audit: (entryId: string) => `audit/${entryId}`,
   reconciliation: (date: string) => `reconciliations/${date}`,

@@ -5,7 +5,8 @@ import { groupIdSchema } from '../groups/group';
 import { idSchema } from '../ids';
 
 export const REPORT_REASONS = ['spam', 'abuse', 'nudity', 'fraud', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
+export const reportReasonSchema = z.enum(REPORT_REASONS);
+export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('user'), id: idSchema }),
@@ -13,3 +14,5 @@ export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('group'), id: groupIdSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
+export type TargetType = ReportTarget['type'];
+export type TargetOf<Type extends TargetType> = ReportTarget & { type: Type };

@@ -3,15 +3,8 @@ import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { DAY_MS } from '@domain/time';
 import { REACH_CASES } from '../support/reachCases';
-import {
-  CHAT,
-  clientOf,
-  cursorData,
-  isAllowed,
-  mayWrite,
-  messageData,
-  seed,
-} from '../support/rules';
+import { CHAT, cursorData, messageData } from '../support/chatData';
+import { clientOf, isAllowed, mayWrite, seed } from '../support/rules';
 
 const inDays = (days) => new Date(Date.now() + days * DAY_MS);
 const saying = (text) => ({ content: { kind: 'text', text } });

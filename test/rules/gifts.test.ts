@@ -1,6 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { paths } from '@domain/paths';
-import { CHAT, mayWrite, messageData, seed } from '../support/rules';
+import { CHAT, messageData } from '../support/chatData';
+import { mayWrite, seed } from '../support/rules';
 
 const content = {
   kind: 'gift',

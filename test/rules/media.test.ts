@@ -1,5 +1,6 @@
 import { paths } from '@domain/paths';
-import { CHAT, mayWrite, messageData } from '../support/rules';
+import { CHAT, messageData } from '../support/chatData';
+import { mayWrite } from '../support/rules';
 
 const image = { kind: 'image', mediaKey: 'owner_1.jpg', text: '', width: 4, height: 3 };
 const video = { ...image, kind: 'video', mediaKey: 'owner_1.mp4', durationMs: 900, sizeBytes: 5 };

@@ -1,7 +1,8 @@
 import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { hasSessionEnded } from '@domain/account/sessions';
 import { paths } from '@domain/paths';
-import { CHAT, clientOf, isAllowed, messageData, seed } from '../support/rules';
+import { CHAT, messageData } from '../support/chatData';
+import { clientOf, isAllowed, seed } from '../support/rules';
 
 const ENDED = { before: 2000, except: 1000 };
 

@@ -2,14 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteDoc, doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { portsFromEnvironment } from '../../dev/stack/environment';
+import { CHAT } from './chatData';
 import { createLine } from './line';
-
-export const CHAT = 'owner_peer';
-const inChat = { conversationId: CHAT, participantIds: ['owner', 'peer'] };
 
 // Reads are listen streams too, which must not close under another test's commit.
 const line = createLine();
@@ -42,26 +40,6 @@ export const isAllowed = (request) =>
 export const mayWrite = (userId, path, data) =>
   isAllowed(setDoc(doc(clientOf(userId), path), data));
 
-export const messageData = (overrides = {}) => ({
-  ...inChat,
-  id: randomUUID(),
-  senderId: 'owner',
-  content: { kind: 'text', text: 'هلو' },
-  firstTriedAt: new Date(),
-  createdAt: serverTimestamp(),
-  updatedAt: serverTimestamp(),
-  ...overrides,
-});
-
-export const cursorData = (overrides = {}) => ({
-  ...inChat,
-  userId: 'owner',
-  deliveredUpTo: new Date(2000),
-  readUpTo: new Date(1000),
-  updatedAt: serverTimestamp(),
-  ...overrides,
-});
-
 export async function resetProject() {
   await environment.clearFirestore();
   const documents = { [paths.conversation(CHAT)]: { type: 'direct' } };
@@ -69,7 +47,7 @@ export async function resetProject() {
     documents[paths.account(userId)] = { role: 'member', suspension: null };
     documents[paths.settings(userId)] = defaultPrivacy(false);
   }
-  for (const userId of inChat.participantIds) {
+  for (const userId of ['owner', 'peer']) {
     documents[paths.member(CHAT, userId)] = { conversationId: CHAT, userId, role: 'member' };
   }
   await seed(documents);

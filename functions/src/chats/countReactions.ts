@@ -49,7 +49,7 @@ function tryToCount(db: Firestore, reactionPath: string): Promise<boolean> {
   });
 }
 
-async function count(db: Firestore, reactionPath: string): Promise<void> {
+export async function countReaction(db: Firestore, reactionPath: string): Promise<void> {
   while (!(await tryToCount(db, reactionPath))) await wait(REST_MS * (0.5 + Math.random()));
 }
 
@@ -61,7 +61,7 @@ export const countReactions: Handler<'chats.countReactions'> = {
     // In a crowd, only whoever is first in line starts at once. The rest find that it is done.
     const [first] = (await waiting.get()).docs;
     if (first && first.id !== userId) await wait(REST_MS * (1 + 2 * Math.random()));
-    await count(db, own.path);
+    await countReaction(db, own.path);
     return DONE;
   },
 };
@@ -70,6 +70,6 @@ export const countReactions: Handler<'chats.countReactions'> = {
 export function countForgottenReactions({ db }: Server): Promise<void> {
   const uncounted = db.collectionGroup(collectionGroups.reactions).where('isCounted', '==', false);
   return forEachPage(uncounted, async (page) => {
-    for (const { ref } of page) await count(db, ref.path);
+    for (const { ref } of page) await countReaction(db, ref.path);
   });
 }

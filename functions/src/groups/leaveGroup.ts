@@ -1,12 +1,13 @@
 // Anyone can leave. An owner is followed by the longest-serving admin, else member.
 import { membershipSchema } from '@domain/chats/conversation';
 import { collections } from '@domain/paths';
-import { DONE } from '@domain/result';
+import { DONE, type Result } from '@domain/result';
 import { membershipDocument } from '../chats/membership';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
+import { closingFields } from './closeGroup';
 import { announce, changeGroup, type GroupChange } from './groupChange';
-import { issueInvite } from './invites';
 import { dismiss } from './roster';
 
 async function handOver(change: GroupChange): Promise<void> {
@@ -19,18 +20,20 @@ async function handOver(change: GroupChange): Promise<void> {
   announce(change, heir.id, { kind: 'notice', event: 'tookOver' });
 }
 
+export function leave({ db, now }: Server, groupId: string, userId: string): Promise<Result> {
+  return changeGroup(db, { groupId, userId }, 'anyone', async (change) => {
+    const memberCount = change.group.memberCount - 1;
+    // The last to leave closes it.
+    change.updateGroup(memberCount > 0 ? { memberCount } : closingFields(change, now()));
+    dismiss(change, change.actor, 'left');
+    announce(change, userId, { kind: 'notice', event: 'left' });
+    if (change.actor.role === 'owner') await handOver(change);
+    return DONE;
+  });
+}
+
 export const leaveGroup: Handler<'groups.leave'> = {
   allowance: perHour(300),
   allowsSuspended: true,
-  run: ({ db }, { userId }, { groupId }) =>
-    changeGroup(db, { groupId, userId }, 'anyone', async (change) => {
-      const memberCount = change.group.memberCount - 1;
-      // The last to leave closes it: it cannot be found, and nobody holds its link.
-      const closing = memberCount === 0 && { searchTerms: [], inviteCode: issueInvite(change) };
-      change.updateGroup({ memberCount, ...closing });
-      dismiss(change, change.actor, 'left');
-      announce(change, userId, { kind: 'notice', event: 'left' });
-      if (change.actor.role === 'owner') await handOver(change);
-      return DONE;
-    }),
+  run: (server, { userId }, { groupId }) => leave(server, groupId, userId),
 };

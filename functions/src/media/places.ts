@@ -1,8 +1,10 @@
 // The documents that can show a file, and who may see the file that each shows.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { isSuspended } from '@domain/account/account';
 import { hasExpired, timerSchema } from '@domain/chats/timer';
 import { storedInstant } from '@domain/time';
 import { readMembership } from '../chats/membership';
+import { isCutOff } from '../people/isCutOff';
 import type { Caller } from '../platform/handler';
 import type { Server } from '../platform/server';
 import type { UploadRecord } from './uploads';
@@ -10,13 +12,20 @@ import type { UploadRecord } from './uploads';
 interface Place {
   /** The field that holds the key, or a list of keys. */
   field: string;
+  /** The file is no longer its uploader's own, so their blocks do not hide it. */
+  isCommon?: true;
   admits(server: Server, caller: Caller, document: DocumentSnapshot): Promise<boolean> | boolean;
 }
 
 /** By collection. */
 const PLACES: Record<string, Place> = {
   // Invite previews and channel search show this photo to people who have not joined.
-  conversations: { field: 'photoKey', admits: () => true },
+  conversations: { field: 'photoKey', isCommon: true, admits: () => true },
+  exhibits: {
+    field: 'mediaKeys',
+    isCommon: true,
+    admits: ({ now }, { account }) => account.role === 'moderator' && !isSuspended(account, now()),
+  },
   messages: {
     field: 'content.mediaKey',
     async admits({ db, now }, { userId }, message) {
@@ -26,7 +35,6 @@ const PLACES: Record<string, Place> = {
       return (await readMembership(db, String(message.get('conversationId')), userId)) !== null;
     },
   },
-  reports: { field: 'content.mediaKey', admits: (_, { account }) => account.role === 'moderator' },
   users: { field: 'avatarKey', admits: () => true },
 };
 
@@ -50,5 +58,11 @@ export async function maySee(
   upload: UploadRecord,
 ): Promise<boolean> {
   const showing = upload.file && (await findShowing(server, upload));
-  return showing !== null && showing.place.admits(server, caller, showing.document);
+  if (!showing) return false;
+  const { place, document } = showing;
+  const [isAdmitted, isBlocked] = await Promise.all([
+    place.admits(server, caller, document),
+    !place.isCommon && isCutOff(server.db, caller.userId, upload.ownerId),
+  ]);
+  return isAdmitted && !isBlocked;
 }

@@ -1,56 +1,114 @@
-// Files a report, with a copy of the content that outlives its deletion or expiry.
-import { paths } from '@domain/paths';
+// Files a report in the open case on its target, with a copy that outlives deletion and expiry.
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { accountSchema } from '@domain/account/account';
+import { isMinor } from '@domain/account/birthDate';
+import { caseSchema, type Exhibit } from '@domain/moderation/case';
+import type { ReportReason, ReportTarget } from '@domain/moderation/report';
+import { collections, paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
-import { baghdadDate } from '@domain/time';
+import { firstCharacters } from '@domain/text';
 import { copyMedia } from '../media/copy';
-import { writeEdge } from '../people/edges';
-import { commitOptimistically } from '../platform/commit';
+import { setBlocked } from '../people/setBlocked';
+import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { digest } from '../platform/digest';
-import { readAll } from '../platform/documents';
-import type { Handler } from '../platform/handler';
+import { decode, readAll } from '../platform/documents';
+import type { Caller, Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { gatherEvidence } from './evidence';
+import type { Server } from '../platform/server';
+import type { Evidence } from './reportable';
+import { reportableOf } from './reportables';
+
+const EXCERPT_CHARACTERS = 120;
+
+interface Complaint extends Evidence {
+  target: ReportTarget;
+  reason: ReportReason;
+}
+
+/** A new case's id follows from the last one's, so that reports sent at once open one case. */
+async function findCase(
+  { db }: Server,
+  targetKey: string,
+): Promise<{ id: string; open?: DocumentSnapshot }> {
+  const onTarget = db.collection(collections.cases).where('targetKey', '==', targetKey);
+  const [latest] = (await onTarget.orderBy('openedAt', 'desc').limit(1).get()).docs;
+  if (latest?.get('state') === 'open') return { id: latest.id, open: latest };
+  return { id: digest(targetKey + (latest?.id ?? '')) };
+}
+
+/** A file that has already gone does not stop the report. */
+async function withOwnFiles(server: Server, exhibit: Exhibit, shownIn: string): Promise<Exhibit> {
+  const copies = await Promise.all(
+    exhibit.mediaKeys.map((key) => copyMedia(server, key, { ownerId: 'reports', shownIn })),
+  );
+  return { ...exhibit, mediaKeys: copies.flatMap((copy) => (copy.ok ? copy.value : [])) };
+}
+
+function file(
+  server: Server,
+  { userId: reporterId, account }: Caller,
+  { target, reason, authorId, exhibit }: Complaint,
+): Promise<void> {
+  const { db } = server;
+  const targetKey = digest(JSON.stringify(Object.entries(target).sort()));
+  return commitOptimistically(db, async (writes) => {
+    const now = server.now();
+    const createdAt = new Date(now);
+    const { id, open } = await findCase(server, targetKey);
+    // Content that has not changed is copied once, however many report it.
+    const [earlier, copy, author] = await readAll(
+      db,
+      paths.report(id, reporterId),
+      paths.exhibit(id, digest(JSON.stringify([exhibit.text, exhibit.mediaKeys]))),
+      paths.account(authorId),
+    );
+    if (!copy.exists) {
+      writes.create(copy.ref, {
+        ...(await withOwnFiles(server, exhibit, copy.ref.path)),
+        createdAt,
+      });
+    }
+    if (earlier.exists) return;
+
+    writes.create(earlier.ref, { reporterId, target, reason, state: 'open', createdAt });
+    const involvesMinor = [account, decode(author, accountSchema)].some(
+      (party) => party?.birthDate && isMinor(party.birthDate, now),
+    );
+    if (open) {
+      const counted = { [`reasons.${reason}`]: FieldValue.increment(1) };
+      writes.update(
+        open.ref,
+        { ...counted, ...(involvesMinor && { involvesMinor }) },
+        unchangedSince(open),
+      );
+      return;
+    }
+    const opened = caseSchema.encode({
+      id,
+      target,
+      authorId,
+      excerpt: firstCharacters(exhibit.text, EXCERPT_CHARACTERS),
+      reasons: { [reason]: 1 },
+      involvesMinor,
+      state: 'open',
+      openedAt: now,
+    });
+    writes.create(db.doc(paths.case(id)), { ...opened, targetKey });
+  });
+}
 
 export const report: Handler<'moderation.report'> = {
   allowance: perHour(30),
   allowsSuspended: true,
-  async run(server, { userId: reporterId }, { target, reason, alsoBlock }) {
-    const { db, now } = server;
-    const evidence = await gatherEvidence(db, reporterId, target);
+  async run(server, reporter, { target, reason, alsoBlock }) {
+    const evidence = await reportableOf(target.type).examine(server, reporter, target);
     if (!evidence.ok) return evidence;
-    const { authorId, content } = evidence.value;
-    if (authorId === reporterId) return refuse('yourself');
+    const { authorId } = evidence.value;
+    if (authorId === reporter.userId) return refuse('yourself');
 
-    // Repeats on one day are one report.
-    const path = paths.report(digest(JSON.stringify([reporterId, target, baghdadDate(now())])));
-    // A file that has already gone does not stop the report.
-    const file =
-      content.mediaKey === undefined
-        ? null
-        : await copyMedia(server, content.mediaKey, { ownerId: 'reports', shownIn: path });
-    return commitOptimistically(db, async (writes) => {
-      const [earlier] = await readAll(db, path);
-      if (!earlier.exists) {
-        const createdAt = new Date(now());
-        writes.create(earlier.ref, {
-          reporterId,
-          target,
-          reason,
-          authorId,
-          content: { ...content, ...(file?.ok && { mediaKey: file.value }) },
-          state: 'open',
-          createdAt,
-        });
-      }
-      if (alsoBlock && authorId) {
-        writeEdge(db, writes, {
-          ownerId: reporterId,
-          otherId: authorId,
-          isBlocked: true,
-          isContact: false,
-        });
-      }
-      return DONE;
-    });
+    await file(server, reporter, { ...evidence.value, target, reason });
+    // The blocked list would name a channel's owner to a subscriber.
+    if (!alsoBlock || target.type === 'group') return DONE;
+    return setBlocked.run(server, reporter, { userId: authorId, isBlocked: true });
   },
 };

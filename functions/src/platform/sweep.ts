@@ -10,14 +10,27 @@ const MAX_PAGES = 200;
 export async function forEachPage(
   query: Query,
   visit: (page: QueryDocumentSnapshot[]) => Promise<unknown>,
+  maxPages = MAX_PAGES,
 ): Promise<void> {
   let remaining = query;
-  for (let pages = 0; pages < MAX_PAGES; pages += 1) {
+  for (let pages = 0; pages < maxPages; pages += 1) {
     const { docs } = await remaining.limit(PAGE_SIZE).get();
     if (docs.length > 0) await visit(docs);
     if (docs.length < PAGE_SIZE) return;
     remaining = query.startAfter(docs.at(-1));
   }
+}
+
+/** Visits every document, and leaves none for a next run. */
+export function drain(
+  query: Query,
+  visit: (document: QueryDocumentSnapshot) => Promise<unknown>,
+): Promise<void> {
+  return forEachPage(query, (page) => Promise.all(page.map((one) => visit(one))), Infinity);
+}
+
+export function deleteAll(query: Query): Promise<void> {
+  return drain(query, ({ ref }) => ref.delete());
 }
 
 export function deleteExpired({ db, now }: Server, collection: string): Promise<void> {

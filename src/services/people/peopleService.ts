@@ -10,6 +10,7 @@ import { follow } from '../core/feed';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { mirrorTable } from '../storage/mirror';
 import { matchAddressBook, type AddressBookMatch } from './addressBook';
+import { watchCutOffs } from './cutOffs';
 import { createProfiles, type Profiles } from './profiles';
 
 const edgeDocumentSchema = edgeSchema.extend({ otherId: z.string() });
@@ -21,6 +22,8 @@ export interface PeopleService extends AreaService {
   matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
   setContact(userId: string, isContact: boolean): Promise<Result>;
   setBlocked(userId: string, isBlocked: boolean): Promise<Result>;
+  /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
+  onCutOff(drop: (userId: string) => void): void;
 }
 
 export function createPeopleService(context: MemberContext): PeopleService {
@@ -70,6 +73,7 @@ export function createPeopleService(context: MemberContext): PeopleService {
       if (changed.ok) applyEdges([{ otherId: userId, isContact }]);
       return changed;
     },
+    onCutOff: (drop) => watchCutOffs(store, drop),
     async setBlocked(userId, isBlocked) {
       const changed = await call('people.setBlocked', { userId, isBlocked });
       if (changed.ok) applyEdges([{ otherId: userId, isBlocked }]);

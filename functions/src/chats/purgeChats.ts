@@ -1,0 +1,41 @@
+// Takes a deleted member out of every chat, with all that they sent.
+import { FieldValue, type Query } from 'firebase-admin/firestore';
+import { membershipSchema, typeOfChat } from '@domain/chats/conversation';
+import { collectionGroups, paths } from '@domain/paths';
+import { leave } from '../groups/leaveGroup';
+import type { Server } from '../platform/server';
+import { drain } from '../platform/sweep';
+import { countReaction } from './countReactions';
+import { entomb } from './tombstones';
+
+function ownedBy({ db }: Server, group: string, userId: string): Query {
+  return db.collectionGroup(group).where('userId', '==', userId).orderBy('updatedAt', 'desc');
+}
+
+/** Each is taken back and counted first, so that the totals stay true. */
+export function purgeReactions(server: Server, userId: string): Promise<void> {
+  return drain(ownedBy(server, collectionGroups.reactions, userId), async ({ ref }) => {
+    await ref.update({ emoji: null, isCounted: false, updatedAt: FieldValue.serverTimestamp() });
+    await countReaction(server.db, ref.path);
+    await ref.delete();
+  });
+}
+
+export function purgeMemberships(server: Server, userId: string): Promise<void> {
+  return drain(ownedBy(server, collectionGroups.members, userId), async (member) => {
+    const { conversationId: chatId } = membershipSchema.parse(member.data());
+    if (typeOfChat(chatId) !== 'direct') await leave(server, chatId, userId);
+    for (const pathOf of [paths.cursor, paths.typing, paths.member]) {
+      await server.db.doc(pathOf(chatId, userId)).delete();
+    }
+  });
+}
+
+export function purgeMessages(server: Server, userId: string): Promise<void> {
+  // An expired tombstone is dated to 1970, so a run that is resumed does not read it again.
+  const sent = server.db
+    .collectionGroup(collectionGroups.messages)
+    .where('senderId', '==', userId)
+    .where('createdAt', '>', new Date(0));
+  return drain(sent, ({ ref }) => entomb(server, ref, 'expired'));
+}

@@ -1,0 +1,29 @@
+// A message, as it is reported and removed.
+import { isSaid, hasFile, wordsOf } from '@domain/chats/content';
+import { messageSchema } from '@domain/chats/message';
+import { hasExpired } from '@domain/chats/timer';
+import { paths } from '@domain/paths';
+import { refuse, succeed } from '@domain/result';
+import type { Reportable } from '../moderation/reportable';
+import { readOne } from '../platform/documents';
+import { readMembership } from './membership';
+import { entomb, removeBelongings } from './tombstones';
+
+export const reportableMessage: Reportable<'message'> = {
+  async examine({ db, now }, { userId }, { conversationId, id }) {
+    if (!(await readMembership(db, conversationId, userId))) return refuse('not-a-member');
+    const message = await readOne(db, paths.message(conversationId, id), messageSchema);
+    if (!message || !isSaid(message.content) || hasExpired(message, now())) {
+      return refuse('message-gone');
+    }
+    const { senderId: authorId, content } = message;
+    const mediaKeys = hasFile(content) ? [content.mediaKey] : [];
+    return succeed({ authorId, exhibit: { text: wordsOf(content), mediaKeys, detail: content } });
+  },
+  async remove(server, { conversationId, id }) {
+    const path = paths.message(conversationId, id);
+    const message = await readOne(server.db, path, messageSchema);
+    if (message && isSaid(message.content)) await entomb(server, server.db.doc(path), 'deleted');
+    await removeBelongings(server, server.db.doc(path));
+  },
+};

@@ -1,0 +1,16 @@
+// Everything that can be reported. The type fails when a kind of target has no row.
+import type { TargetType } from '@domain/moderation/report';
+import { reportableMessage } from '../chats/reportableMessage';
+import { reportableGroup } from '../groups/reportableGroup';
+import { reportableUser } from '../people/reportableUser';
+import type { Reportable } from './reportable';
+
+const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {
+  group: reportableGroup,
+  message: reportableMessage,
+  user: reportableUser,
+};
+
+export function reportableOf<Type extends TargetType>(type: Type): Reportable<Type> {
+  return REPORTABLES[type];
+}

@@ -1,0 +1,67 @@
+// Access to accounts and people.
+import { serverTimestamp } from 'firebase/firestore';
+import { paths } from '@domain/paths';
+import { defaultPrivacy } from '@domain/people/reach';
+import { DONE } from '@domain/result';
+import { issueCode } from '@functions/account/codes';
+import { must } from '../../../dev/samples/builders';
+import { newNumber, newUsername, PIN, server, yearsAgo } from '../world';
+import { NO_INPUT, ownAffair, OWNER_LISTS, OWNER_READS, SERVER_ONLY } from './rows';
+
+const PUBLIC = { signedOut: 'ok', suspended: 'ok' };
+const phone = (value) => ({ kind: 'phone', value });
+const names = ({ me }) => ({ displayName: me.displayName, username: me.username });
+
+async function proofOf(address) {
+  return { address, code: must(await issueCode(server, address, async () => DONE)).code };
+}
+
+export const actions = {
+  requestCode: { ...PUBLIC, input: () => ({ address: phone(newNumber()), language: 'ar' }) },
+  verifyCode: { ...PUBLIC, input: ({ me }) => proofOf(phone(me.phone)) },
+  'account.addAddress': {
+    input: () => proofOf({ kind: 'email', value: `${newUsername()}@example.com` }),
+  },
+  'account.cancelPinReset': { ...NO_INPUT, suspended: 'ok' },
+  'account.changePin': { input: () => ({ pin: PIN, newPin: PIN }), suspended: 'ok' },
+  'account.checkSession': { ...NO_INPUT, suspended: 'ok' },
+  'account.checkUsername': { input: () => ({ username: newUsername() }) },
+  'account.createPin': { input: () => ({ pin: PIN }), suspended: 'ok' },
+  'account.createProfile': { input: (scene) => ({ ...names(scene), birthDate: yearsAgo(30) }) },
+  'account.markActivitySeen': { input: () => ({ upTo: 1 }), suspended: 'ok' },
+  'account.resetPin': { ...PUBLIC, input: ({ me }) => proofOf(phone(me.phone)) },
+  'account.setGovernorate': { input: () => ({ governorate: 'basra' }), suspended: 'ok' },
+  'account.setTwoFactor': { input: () => ({ pin: PIN, enabled: false }), suspended: 'ok' },
+  'account.updateProfile': { input: names },
+
+  'people.find': { input: ({ owner }) => ({ query: owner.username }) },
+  'people.matchNumbers': { input: ({ owner }) => ({ numbers: [owner.phone] }) },
+  'people.setBlocked': {
+    input: ({ owner }) => ({ userId: owner.id, isBlocked: false }),
+    suspended: 'ok',
+  },
+  'people.setContact': {
+    input: ({ owner, me }) => ({ userId: owner.id, isContact: me.isFriend }),
+    suspended: 'ok',
+  },
+};
+
+export const documents = {
+  account: [['owner'], OWNER_READS],
+  activity: [['owner', 'item'], { owner: 'list' }],
+  address: [['key'], SERVER_ONLY],
+  claim: [['key'], SERVER_ONLY],
+  code: [['key'], SERVER_ONLY],
+  edge: [['owner', 'peer'], OWNER_LISTS],
+  guard: [['owner'], SERVER_ONLY],
+  presence: [
+    ['owner'],
+    ownAffair('get create update'),
+    { isOnline: true, seenAt: serverTimestamp() },
+  ],
+  profile: [['owner'], { owner: 'get', peer: 'get', stranger: 'get' }],
+  purge: [['owner'], SERVER_ONLY],
+  rateLimit: [['key'], SERVER_ONLY],
+  settings: [['owner'], ownAffair('get update'), defaultPrivacy(true)],
+  username: [['owner'], SERVER_ONLY],
+};
