@@ -8,6 +8,7 @@ import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
 import { moderationContracts } from './moderation/contracts';
 import { peopleContracts } from './people/contracts';
+import { profileContracts } from './profiles/contracts';
 import type { Result } from './result';
 import type { Instant } from './time';
 import { walletContracts } from './wallet/contracts';
@@ -24,6 +25,7 @@ export const contracts = {
   ...mediaContracts,
   ...moderationContracts,
   ...peopleContracts,
+  ...profileContracts,
   ...walletContracts,
 };
 

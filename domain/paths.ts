@@ -12,6 +12,7 @@ export const collections = {
   invites: 'invites',
   issuance: 'issuance',
   purges: 'purges',
+  posts: 'posts',
   rateLimits: 'rateLimits',
   uploads: 'uploads',
   wallets: 'wallets',

@@ -6,6 +6,7 @@ import { CHAT_REFUSALS } from './chats/refusals';
 import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
+import { PROFILE_REFUSALS } from './profiles/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
 
 const COMMON_REFUSALS = [
@@ -29,6 +30,7 @@ export const refusalCodeSchema = z.enum([
   ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,
   ...PEOPLE_REFUSALS,
+  ...PROFILE_REFUSALS,
   ...WALLET_REFUSALS,
 ]);
 

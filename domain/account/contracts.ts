@@ -4,6 +4,7 @@ import { governorateSchema } from '../agents/governorates';
 import type { Contracts } from '../contract';
 import { languageSchema } from '../language';
 import { mediaKeySchema } from '../media/file';
+import { parseBio } from '../profiles/bio';
 import { typedInput } from '../validation';
 import { addressSchema } from './address';
 import { parseBirthDate } from './birthDate';
@@ -38,7 +39,10 @@ export const accountContracts = {
   },
   'account.updateProfile': {
     // Without a key the photo stays, and with null it goes.
-    input: profileFormSchema.extend({ avatarKey: mediaKeySchema.nullish() }),
+    input: profileFormSchema.extend({
+      avatarKey: mediaKeySchema.nullish(),
+      bio: typedInput(parseBio).optional(),
+    }),
     output: z.null(),
   },
   'account.addAddress': {

@@ -47,6 +47,7 @@ export const profileSchema = z.object({
   username: z.string(),
   isAgent: z.boolean(),
   avatarKey: mediaKeySchema.nullish(),
+  bio: z.string().optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -20,6 +20,9 @@ export type Privacy = z.infer<typeof privacySchema>;
 export const edgeSchema = z.object({
   isContact: z.boolean().default(false),
   isBlocked: z.boolean().default(false),
+  isFollowed: z.boolean().default(false),
+  isCloseFriend: z.boolean().default(false),
+  isStatusMuted: z.boolean().default(false),
 });
 export type Edge = z.infer<typeof edgeSchema>;
 

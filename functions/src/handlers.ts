@@ -38,10 +38,13 @@ import { getDownloadUrls } from './media/getDownloadUrls';
 import { resumeUpload } from './media/resumeUpload';
 import { startUpload } from './media/startUpload';
 import { report } from './moderation/report';
+import { countProfile } from './people/countProfile';
 import { find } from './people/find';
+import { listFollows } from './people/listFollows';
 import { matchNumbers } from './people/matchNumbers';
 import { setBlocked } from './people/setBlocked';
 import { setContact } from './people/setContact';
+import { setFollowed } from './people/setFollowed';
 import type { Handlers } from './platform/handler';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
 import { findMember } from './wallet/findMember';
@@ -98,10 +101,13 @@ export const handlers: Handlers = {
 
   'moderation.report': report,
 
+  'people.count': countProfile,
   'people.find': find,
+  'people.listFollows': listFollows,
   'people.matchNumbers': matchNumbers,
   'people.setBlocked': setBlocked,
   'people.setContact': setContact,
+  'people.setFollowed': setFollowed,
 
   'wallet.cancelWithdrawal': cancelWithdrawal,
   'wallet.findMember': findMember,

@@ -12,9 +12,11 @@ import { Text } from './ui/Text';
 interface Props extends PropsWithChildren {
   /** Words are centred. Anything else fills the bar. */
   title: ReactNode;
+  /** One icon button, at the bar's end. */
+  button?: ReactNode;
 }
 
-export function SubPage({ title, children }: Props): ReactNode {
+export function SubPage({ title, button, children }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   return (
@@ -31,13 +33,14 @@ export function SubPage({ title, children }: Props): ReactNode {
             align="center"
             role="heading"
             numberOfLines={1}
-            style={styles.title}
+            style={[styles.title, !button && styles.alone]}
           >
             {title}
           </Text>
         ) : (
           title
         )}
+        {button}
       </View>
       {children}
     </Page>
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: INK.accentLine,
   },
-  title: { flex: 1, marginEnd: MIN_TARGET },
+  title: { flex: 1 },
+  alone: { marginEnd: MIN_TARGET },
 });

@@ -2,8 +2,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAttention } from '@/hooks/notifications/useAttention';
-import { MyProfileScreen } from '@/screens/account/MyProfileScreen';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
+import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
 import { ReelFeedScreen } from '@/screens/ReelFeedScreen';
 import { StatusListScreen } from '@/screens/StatusListScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';

@@ -32,6 +32,8 @@ import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
 import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
+import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
+import { PersonScreen } from '@/screens/profiles/PersonScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -69,6 +71,8 @@ const SCREENS: Record<Stage, ReactNode> = {
 
       <Stack.Screen name="AddressBook" getComponent={() => AddressBookScreen} />
       <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
+      <Stack.Screen name="FollowList" getComponent={() => FollowListScreen} />
+      <Stack.Screen name="Person" getComponent={() => PersonScreen} />
 
       <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
       <Stack.Screen name="SharedMedia" getComponent={() => SharedMediaScreen} />

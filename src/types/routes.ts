@@ -5,6 +5,7 @@ import type { Address, AddressKind } from '@domain/account/address';
 import type { ContentOf } from '@domain/chats/content';
 import type { GroupType } from '@domain/groups/group';
 import type { Point } from '@domain/point';
+import type { FollowSide } from '@domain/profiles/contracts';
 import type { Instant } from '@domain/time';
 import type { Hold } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
@@ -41,6 +42,8 @@ export type Routes = {
 
   AddressBook: { toDo: PickPurpose };
   ContactList: { toDo: PickPurpose };
+  FollowList: { userId: string; side: FollowSide };
+  Person: { userId: string };
 
   Conversation: { chatId: string };
   SharedMedia: { chatId: string };

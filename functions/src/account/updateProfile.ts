@@ -1,4 +1,4 @@
-// Changes a member's name and username.
+// Changes a member's name, username, photo and bio.
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
@@ -11,7 +11,7 @@ import { mayTakeUsername } from './usernames';
 
 export const updateProfile: Handler<'account.updateProfile'> = {
   allowance: perHour(20),
-  run: ({ db, now }, { userId }, { displayName, username, avatarKey }) =>
+  run: ({ db, now }, { userId }, { displayName, username, avatarKey, bio }) =>
     commitOptimistically(db, async (writes) => {
       const [profile, index] = await readAll(db, paths.profile(userId), paths.username(username));
       const available = mayTakeUsername(userId, username, index);
@@ -30,7 +30,7 @@ export const updateProfile: Handler<'account.updateProfile'> = {
       }
       writes.update(
         profile.ref,
-        { displayName, username, avatarKey: key },
+        { displayName, username, avatarKey: key, ...(bio !== undefined && { bio }) },
         unchangedSince(profile),
       );
       return DONE;

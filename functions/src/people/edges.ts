@@ -1,8 +1,8 @@
 // Writes what one member has decided about another. An edge is never deleted, so that the
 // owner's other devices learn of the change.
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
-import type { Edge } from '@domain/people/reach';
+import { edgeSchema, type Edge } from '@domain/people/reach';
 import { DONE, refuse, type Result } from '@domain/result';
 import { commitOptimistically, type Writes } from '../platform/commit';
 import { readAll } from '../platform/documents';
@@ -10,6 +10,7 @@ import { readAll } from '../platform/documents';
 interface EdgeChange extends Partial<Edge> {
   ownerId: string;
   otherId: string;
+  followedAt?: Date;
 }
 
 export function writeEdge(db: Firestore, writes: Writes, change: EdgeChange): void {
@@ -19,6 +20,20 @@ export function writeEdge(db: Firestore, writes: Writes, change: EdgeChange): vo
     { ...fields, updatedAt: FieldValue.serverTimestamp() },
     { merge: true },
   );
+}
+
+/** The owner's edge, then the other's. The locks keep a follow from slipping past a block. */
+export async function lockEdges(
+  db: Firestore,
+  transaction: Transaction,
+  ownerId: string,
+  otherId: string,
+): Promise<[Edge, Edge]> {
+  const [own, theirs] = await transaction.getAll(
+    db.doc(paths.edge(ownerId, otherId)),
+    db.doc(paths.edge(otherId, ownerId)),
+  );
+  return [edgeSchema.parse(own?.data() ?? {}), edgeSchema.parse(theirs?.data() ?? {})];
 }
 
 export async function changeEdge(db: Firestore, change: EdgeChange): Promise<Result> {

@@ -1,10 +1,24 @@
 // Whether a block stands between two members, whichever of them set it.
+import { uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { readAll } from '../platform/documents';
 
-export async function isCutOff(db: Firestore, oneId: string, otherId: string): Promise<boolean> {
-  if (oneId === otherId) return false;
-  const edges = await readAll(db, paths.edge(oneId, otherId), paths.edge(otherId, oneId));
-  return edges.some((edge) => edge.get('isBlocked') === true);
+/** Those of `otherIds` who are cut off from the member. */
+export async function cutOffAmong(
+  db: Firestore,
+  userId: string,
+  otherIds: string[],
+): Promise<Set<string>> {
+  const ids = uniq(otherIds).filter((id) => id !== userId);
+  const edges = await readAll(
+    db,
+    ...ids.flatMap((id) => [paths.edge(userId, id), paths.edge(id, userId)]),
+  );
+  const isBlocked = (position: number): boolean => edges[position]?.get('isBlocked') === true;
+  return new Set(ids.filter((_, index) => isBlocked(2 * index) || isBlocked(2 * index + 1)));
+}
+
+export async function isCutOff(db: Firestore, userId: string, otherId: string): Promise<boolean> {
+  return (await cutOffAmong(db, userId, [otherId])).size > 0;
 }

@@ -1,16 +1,35 @@
-// Blocks or unblocks someone. A block also takes them out of the caller's contacts.
+// Blocks or unblocks someone. A block also ends being a contact, and following both ways.
+import type { Firestore } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import { DONE, refuse, type Result } from '@domain/result';
+import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { changeEdge } from './edges';
+import { changeEdge, lockEdges, writeEdge } from './edges';
+
+const BLOCKED = { isBlocked: true, isContact: false, isCloseFriend: false, isFollowed: false };
+
+async function block(db: Firestore, ownerId: string, otherId: string): Promise<Result> {
+  if (ownerId === otherId) return refuse('yourself');
+  const [other] = await readAll(db, paths.profile(otherId));
+  if (!other.exists) return refuse('person-not-found');
+
+  await db.runTransaction(async (transaction) => {
+    const [, theirs] = await lockEdges(db, transaction, ownerId, otherId);
+    writeEdge(db, transaction, { ownerId, otherId, ...BLOCKED });
+    // Their devices follow their edges, so a needless write would tell them of the block.
+    if (theirs.isFollowed) {
+      writeEdge(db, transaction, { ownerId: otherId, otherId: ownerId, isFollowed: false });
+    }
+  });
+  return DONE;
+}
 
 export const setBlocked: Handler<'people.setBlocked'> = {
   allowance: perHour(600),
   allowsSuspended: true,
   run: ({ db }, caller, { userId, isBlocked }) =>
-    changeEdge(db, {
-      ownerId: caller.userId,
-      otherId: userId,
-      isBlocked,
-      ...(isBlocked && { isContact: false }),
-    }),
+    isBlocked
+      ? block(db, caller.userId, userId)
+      : changeEdge(db, { ownerId: caller.userId, otherId: userId, isBlocked }),
 };

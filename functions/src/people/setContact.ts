@@ -7,5 +7,10 @@ export const setContact: Handler<'people.setContact'> = {
   allowance: perHour(600),
   allowsSuspended: true,
   run: ({ db }, caller, { userId, isContact }) =>
-    changeEdge(db, { ownerId: caller.userId, otherId: userId, isContact }),
+    changeEdge(db, {
+      ownerId: caller.userId,
+      otherId: userId,
+      isContact,
+      ...(!isContact && { isCloseFriend: false }),
+    }),
 };

@@ -17,6 +17,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { profiles } from './profiles';
 import { reels } from './reels';
 import { statuses } from './statuses';
 import { wallet } from './wallet';
@@ -39,6 +40,7 @@ export const ckb: Translation<typeof en> = {
   notifications,
   people,
   pinReset,
+  profiles,
   reels,
   statuses,
   wallet,
@@ -52,6 +54,7 @@ export const ckb: Translation<typeof en> = {
     ...media.refusals,
     ...messages.refusals,
     ...people.refusals,
+    ...profiles.refusals,
     ...wallet.refusals,
   },
 };

@@ -15,6 +15,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { profiles } from './profiles';
 import { reels } from './reels';
 import { statuses } from './statuses';
 import { wallet } from './wallet';
@@ -37,6 +38,7 @@ export const en = {
   notifications,
   people,
   pinReset,
+  profiles,
   reels,
   statuses,
   wallet,
@@ -50,6 +52,7 @@ export const en = {
     ...media.refusals,
     ...messages.refusals,
     ...people.refusals,
+    ...profiles.refusals,
     ...wallet.refusals,
   },
 };

@@ -1,9 +1,12 @@
-// Changes the member's photo, name and username.
+// Changes the member's photo, name, username and bio.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { profileFormSchema } from '@domain/account/profile';
+import { parseBio } from '@domain/profiles/bio';
+import { typedInput } from '@domain/validation';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { FormField } from '@/components/FormField';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,14 +20,20 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { ProfileFields } from './ProfileFields';
 
+const formSchema = profileFormSchema.extend({ bio: typedInput(parseBio) });
+
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { t } = useLocale();
   const { profile } = useMe();
   const toaster = useToaster();
   const [isSaved, setSaved] = useState(false);
   const form = useForm({
-    resolver: zodResolver(profileFormSchema),
-    defaultValues: { displayName: profile?.displayName ?? '', username: profile?.username ?? '' },
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      displayName: profile?.displayName ?? '',
+      username: profile?.username ?? '',
+      bio: profile?.bio ?? '',
+    },
   });
   const photo = usePhotoChoice(profile?.avatarKey);
   const { updateProfile } = useAccountActions();
@@ -51,6 +60,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           <FormProvider {...form}>
             <ProfileFields photo={photo} />
           </FormProvider>
+          <FormField control={form.control} name="bio" label={t('profiles.bio')} multiline />
           {save.refusal?.reason !== 'username-taken' && <ErrorLine>{save.error}</ErrorLine>}
           <Button
             label={save.buttonLabel(t('common.save'))}

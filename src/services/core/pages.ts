@@ -1,6 +1,7 @@
 // A list that is read from the server while a screen shows it, and not kept.
 import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'firebase/firestore';
 import type { z } from 'zod';
+import type { PageCursor, ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
 import type { Database } from './database';
 
@@ -31,4 +32,21 @@ export function pagesOf<Item>(
       });
     };
   return after();
+}
+
+/** For a list that a server action reads, such as one that must honour blocks. */
+export function pagesFrom<Item, Cursor = PageCursor>(
+  fetchAfter: (
+    cursor: NoInfer<Cursor> | null,
+  ) => Promise<Result<ServedPage<Item, NoInfer<Cursor>>>>,
+): FetchPage<Item> {
+  const after =
+    (cursor: Cursor | null): FetchPage<Item> =>
+    async () => {
+      const fetched = await fetchAfter(cursor);
+      if (!fetched.ok) return fetched;
+      const { items, next } = fetched.value;
+      return succeed({ items, next: next === null ? null : after(next) });
+    };
+  return after(null);
 }

@@ -4,10 +4,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { personSchema, type Person } from '@domain/account/profile';
 import { collections } from '@domain/paths';
 import { edgeSchema, NO_EDGE, type Edge } from '@domain/people/reach';
+import type { FollowSide } from '@domain/profiles/contracts';
 import type { Result } from '@domain/result';
 import { createPeopleStore, type PeopleState } from '@/stores/peopleStore';
+import type { Action } from '../core/api';
 import { follow } from '../core/feed';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { pagesFrom, type FetchPage } from '../core/pages';
 import { mirrorTable } from '../storage/mirror';
 import { matchAddressBook, type AddressBookMatch } from './addressBook';
 import { watchCutOffs } from './cutOffs';
@@ -22,6 +25,9 @@ export interface PeopleService extends AreaService {
   matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
   setContact(userId: string, isContact: boolean): Promise<Result>;
   setBlocked(userId: string, isBlocked: boolean): Promise<Result>;
+  setFollowed(userId: string, isFollowed: boolean): Promise<Result>;
+  count: Action<'people.count'>;
+  follows(userId: string, side: FollowSide): FetchPage<Person>;
   /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
   onCutOff(drop: (userId: string) => void): void;
 }
@@ -74,6 +80,14 @@ export function createPeopleService(context: MemberContext): PeopleService {
       return changed;
     },
     onCutOff: (drop) => watchCutOffs(store, drop),
+    async setFollowed(userId, isFollowed) {
+      const changed = await call('people.setFollowed', { userId, isFollowed });
+      if (changed.ok) applyEdges([{ otherId: userId, isFollowed }]);
+      return changed;
+    },
+    count: (input) => call('people.count', input),
+    follows: (userId, side) =>
+      pagesFrom((after) => call('people.listFollows', { userId, side, after })),
     async setBlocked(userId, isBlocked) {
       const changed = await call('people.setBlocked', { userId, isBlocked });
       if (changed.ok) applyEdges([{ otherId: userId, isBlocked }]);

@@ -1,0 +1,2 @@
+// Why a bio or a follow is refused.
+export const PROFILE_REFUSALS = ['bio-too-long', 'following-too-many'] as const;

@@ -1,0 +1,45 @@
+// A page of a member's followers, or of those whom they follow.
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { profileSchema } from '@domain/account/profile';
+import { paths } from '@domain/paths';
+import { succeed } from '@domain/result';
+import { storedInstant } from '@domain/time';
+import { decode, readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { newestAfter } from '../platform/paging';
+import { perHour } from '../platform/rateLimit';
+import { followsOf } from './follows';
+import { cutOffAmong } from './isCutOff';
+
+const PAGE_SIZE = 30;
+
+export const listFollows: Handler<'people.listFollows'> = {
+  allowance: perHour(600),
+  allowsSuspended: true,
+  async run({ db }, caller, { userId, side, after }) {
+    const isOwnEdge = side === 'following';
+    const pathOf = (id: string): string =>
+      isOwnEdge ? paths.edge(userId, id) : paths.edge(id, userId);
+    const personOn = ({ ref }: QueryDocumentSnapshot): string =>
+      isOwnEdge ? ref.id : String(ref.parent.parent?.id);
+
+    const { docs } = await newestAfter(followsOf(db, userId, side), 'followedAt', after, pathOf)
+      .limit(PAGE_SIZE)
+      .get();
+    const ids = docs.map(personOn);
+    const [cutOff, profiles] = await Promise.all([
+      cutOffAmong(db, caller.userId, [userId, ...ids]),
+      readAll(db, ...ids.map(paths.profile)),
+    ]);
+    if (cutOff.has(userId)) return succeed({ items: [], next: null });
+
+    const last = docs[PAGE_SIZE - 1];
+    return succeed({
+      items: profiles.flatMap((snapshot) => {
+        const profile = decode(snapshot, profileSchema);
+        return profile && !cutOff.has(snapshot.id) ? { id: snapshot.id, ...profile } : [];
+      }),
+      next: last ? { at: storedInstant.parse(last.get('followedAt')), id: personOn(last) } : null,
+    });
+  },
+};

@@ -1,0 +1,35 @@
+// Follows or unfollows someone.
+import { paths } from '@domain/paths';
+import { mayReach } from '@domain/people/reach';
+import { MAX_FOLLOWED } from '@domain/profiles/contracts';
+import { DONE, refuse } from '@domain/result';
+import { readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { countOf } from '../platform/paging';
+import { perHour } from '../platform/rateLimit';
+import { lockEdges, writeEdge } from './edges';
+import { followsOf } from './follows';
+
+export const setFollowed: Handler<'people.setFollowed'> = {
+  allowance: perHour(300),
+  async run({ db, now }, { userId: ownerId }, { userId: otherId, isFollowed }) {
+    if (ownerId === otherId) return refuse('yourself');
+    if (isFollowed) {
+      const [[other], followedCount] = await Promise.all([
+        readAll(db, paths.profile(otherId)),
+        countOf(followsOf(db, ownerId, 'following')),
+      ]);
+      if (!other.exists) return refuse('person-not-found');
+      if (followedCount >= MAX_FOLLOWED) return refuse('following-too-many');
+    }
+
+    return db.runTransaction(async (transaction) => {
+      const [sendersEdge, recipientsEdge] = await lockEdges(db, transaction, ownerId, otherId);
+      if (sendersEdge.isFollowed === isFollowed) return DONE;
+      const reach = mayReach({ sendersEdge, recipientsEdge, audience: 'everyone' });
+      if (isFollowed && !reach.ok) return reach;
+      writeEdge(db, transaction, { ownerId, otherId, isFollowed, followedAt: new Date(now()) });
+      return DONE;
+    });
+  },
+};

@@ -1,0 +1,34 @@
+// What a profile shows beside the person: its counts, and the lists behind them.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { Person } from '@domain/account/profile';
+import type { FollowSide, ProfileCounts } from '@domain/profiles/contracts';
+import { useMember } from '@/context/services';
+import { useEdge } from '../people/usePerson';
+import { useIsOffline } from '../useIsOffline';
+import { usePages, type Pages } from '../usePages';
+
+/** Null until the server has said. */
+export function useProfileCounts(userId: string): ProfileCounts | null {
+  const { people } = useMember();
+  const { isBlocked, isFollowed } = useEdge(userId);
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const [counts, setCounts] = useState<ProfileCounts | null>(null);
+
+  useEffect(() => {
+    if (!isFocused || isOffline) return;
+    let isCurrent = true;
+    void people.count({ userId }).then((counted) => {
+      if (isCurrent && counted.ok) setCounts(counted.value);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [people, userId, isBlocked, isFollowed, isFocused, isOffline]);
+  return counts;
+}
+
+export function useFollowList(userId: string, side: FollowSide): Pages<Person> {
+  return usePages(useMember().people.follows(userId, side), userId + side);
+}

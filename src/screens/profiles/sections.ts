@@ -1,0 +1,13 @@
+// The grids of a profile, in the order of their pills.
+import type { ComponentType, ReactElement } from 'react';
+
+export interface SectionProps {
+  userId: string;
+  /** The top of the profile, which scrolls with the grid. */
+  header: ReactElement;
+}
+
+export const SECTION_NAMES = ['posts', 'reels', 'tagged'] as const;
+export type SectionName = (typeof SECTION_NAMES)[number];
+
+export const SECTIONS: Partial<Record<SectionName, ComponentType<SectionProps>>> = {};
