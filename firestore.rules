@@ -204,6 +204,10 @@ service cloud.firestore {
         function isSayable(content) {
           return content.kind == 'text'
               && hasExactly(content, ['kind', 'text']) && isWords(content.text) && content.text != ''
+            || content.kind == 'card'
+              && hasExactly(content, ['kind', 'subject', 'text']) && isWords(content.text)
+              && hasExactly(content.subject, ['kind', 'id']) && isId(content.subject.id)
+              && content.subject.kind in ['post', 'reel', 'status']
             || content.kind == 'image'
               && isPicture(content, 'jpg', [])
             || content.kind == 'video'

@@ -4,6 +4,7 @@ import { accountContracts } from './account/contracts';
 import { agentContracts } from './agents/contracts';
 import { callContracts } from './calls/contracts';
 import { chatContracts } from './chats/contracts';
+import { engagementContracts } from './engagement/contracts';
 import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
 import { moderationContracts } from './moderation/contracts';
@@ -21,6 +22,7 @@ export const contracts = {
   ...agentContracts,
   ...callContracts,
   ...chatContracts,
+  ...engagementContracts,
   ...groupContracts,
   ...mediaContracts,
   ...moderationContracts,

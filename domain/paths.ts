@@ -1,4 +1,7 @@
 // Where each document lives. docs/data.md says who may read and write it.
+import type { Piece } from './engagement/piece';
+const piecePath = ({ kind, id }: Piece): string => `${kind}s/${id}`;
+
 export const collections = {
   accounts: 'accounts',
   agents: 'agents',
@@ -14,6 +17,7 @@ export const collections = {
   purges: 'purges',
   posts: 'posts',
   rateLimits: 'rateLimits',
+  reels: 'reels',
   uploads: 'uploads',
   wallets: 'wallets',
   activity: (userId: string) => `users/${userId}/activity`,
@@ -28,19 +32,26 @@ export const collections = {
   exhibits: (caseId: string) => `cases/${caseId}/exhibits`,
   reports: (caseId: string) => `cases/${caseId}/reports`,
   operations: (userId: string) => `wallets/${userId}/operations`,
+  comments: (piece: Piece) => `${piecePath(piece)}/comments`,
+  likes: (piece: Piece) => `${piecePath(piece)}/likes`,
+  tallies: (piece: Piece) => `${piecePath(piece)}/tallies`,
+
   holds: (userId: string) => `wallets/${userId}/holds`,
   ledger: (pursePath: string) => `${pursePath}/ledger`,
 } as const;
 
 export const collectionGroups = {
   activity: 'activity',
+  comments: 'comments',
   cursors: 'cursors',
   edges: 'edges',
   holds: 'holds',
+  likes: 'likes',
   members: 'members',
   messages: 'messages',
   reactions: 'reactions',
   sides: 'sides',
+  tallies: 'tallies',
 } as const;
 
 export const paths = {
@@ -74,6 +85,12 @@ export const paths = {
 
   call: (callId: string) => `${collections.calls}/${callId}`,
   callSide: (callId: string, userId: string) => `${collections.calls}/${callId}/sides/${userId}`,
+
+  comment: (piece: Piece, commentId: string) => `${collections.comments(piece)}/${commentId}`,
+  like: (piece: Piece, userId: string) => `${collections.likes(piece)}/${userId}`,
+  piece: piecePath,
+  post: (id: string) => piecePath({ kind: 'post', id }),
+  reel: (id: string) => piecePath({ kind: 'reel', id }),
 
   agent: (userId: string) => `agents/${userId}`,
   float: (agentId: string) => `floats/${agentId}`,

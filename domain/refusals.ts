@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ACCOUNT_REFUSALS } from './account/refusals';
 import { CALL_REFUSALS } from './calls/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
+import { ENGAGEMENT_REFUSALS } from './engagement/refusals';
 import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
@@ -27,6 +28,7 @@ export const refusalCodeSchema = z.enum([
   ...ACCOUNT_REFUSALS,
   ...CALL_REFUSALS,
   ...CHAT_REFUSALS,
+  ...ENGAGEMENT_REFUSALS,
   ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,
   ...PEOPLE_REFUSALS,

@@ -1,11 +1,19 @@
 // Something that another person did and a member should hear of. Each area adds its own kinds.
 import { z } from 'zod';
+import { pieceSchema } from '../engagement/piece';
 import { storedInstant } from '../time';
 import { ledgerEntrySchema } from '../wallet/ledger';
 
 const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
 
 export const activitySchema = z.discriminatedUnion('kind', [
-  happeningSchema.extend({ kind: z.literal('money'), entry: ledgerEntrySchema }),
+  happeningSchema.extend({
+    kind: z.literal('money'),
+    entry: ledgerEntrySchema,
+    /** What a gift was given on. */
+    piece: pieceSchema.optional(),
+  }),
+  happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
+  happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;

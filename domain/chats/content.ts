@@ -10,10 +10,12 @@ import {
 } from '../media/content';
 import { firstCharacters } from '../text';
 import { giftContentSchema } from '../wallet/gift';
+import { cardContentSchema } from './card';
 import { noticeSchema } from './notice';
 
 export const contentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
+  cardContentSchema,
   documentContentSchema,
   imageContentSchema,
   locationContentSchema,
@@ -58,5 +60,5 @@ export function wantsAttention(content: Content): boolean {
 
 /** Only what a phone may write can be forwarded, or deleted for all by its sender. */
 export function isWrittenByPhones(content: Content): boolean {
-  return content.kind === 'text' || content.kind === 'location' || hasFile(content);
+  return ['card', 'location', 'text'].includes(content.kind) || hasFile(content);
 }

@@ -1,5 +1,6 @@
 // The gift catalog, and the message that the server writes when one is given in a chat.
 import { z } from 'zod';
+import { pieceSchema } from '../engagement/piece';
 import { idSchema } from '../ids';
 import { languageSchema } from '../language';
 import { MAX_AMOUNT_IQD, MIN_AMOUNT_IQD } from './limits';
@@ -32,5 +33,7 @@ export const giftContentSchema = z.object({ kind: z.literal('gift'), gift: giftS
 /** Where a gift is given. The server works out from it who is paid. */
 export const giftTargetSchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('chat'), peerId: idSchema }),
+  // The author is named, so that a replay still finds its receipt once the piece has gone.
+  pieceSchema.extend({ authorId: idSchema }),
 ]);
 export type GiftTarget = z.infer<typeof giftTargetSchema>;

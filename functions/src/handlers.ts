@@ -22,6 +22,11 @@ import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
 import { tellTime } from './chats/tellTime';
+import { addComment } from './engagement/addComment';
+import { deleteComment } from './engagement/deleteComment';
+import { listComments } from './engagement/listComments';
+import { previewPiece } from './engagement/previewPiece';
+import { setLiked } from './engagement/setLiked';
 import { addMembers } from './groups/addMembers';
 import { changeMember } from './groups/changeMember';
 import { createGroup } from './groups/createGroup';
@@ -81,6 +86,12 @@ export const handlers: Handlers = {
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
   'chats.tellTime': tellTime,
+
+  'engagement.addComment': addComment,
+  'engagement.deleteComment': deleteComment,
+  'engagement.listComments': listComments,
+  'engagement.preview': previewPiece,
+  'engagement.setLiked': setLiked,
 
   'groups.add': addMembers,
   'groups.changeMember': changeMember,

@@ -3,6 +3,7 @@ import { collections } from '@domain/paths';
 import { sweepCalls } from './calls/recordCall';
 import { countForgottenReactions } from './chats/countReactions';
 import { sweepMessages } from './chats/sweepMessages';
+import { rollUpForgottenTallies } from './engagement/totals';
 import { sweepClosedGroups } from './groups/closeGroup';
 import { expireHolds } from './ledger/expireHolds';
 import { sweepUploads } from './media/release';
@@ -16,6 +17,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.rateLimits),
   countForgottenReactions,
   expireHolds,
+  rollUpForgottenTallies,
   sweepCalls,
   sweepClosedGroups,
   sweepMessages,

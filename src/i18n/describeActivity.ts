@@ -4,6 +4,7 @@ import type { Activity } from '@domain/activity/activity';
 import type { EntryType } from '@domain/wallet/ledger';
 import type { IconName } from '@/types/icon';
 import type { Place } from '@/types/notifications';
+import { placeOfPiece } from '@/utils/placeOfPiece';
 import { handleOf, isolate } from './bidi';
 import type { Locale } from './locale';
 
@@ -24,15 +25,44 @@ function isWorded(type: EntryType): type is keyof typeof MONEY_ICONS {
   return type in MONEY_ICONS;
 }
 
-export function describeActivity({ entry }: Activity, actor: Profile | undefined): Description {
+function describeMoney(
+  { entry, piece }: Extract<Activity, { kind: 'money' }>,
+  name: string,
+): Description {
   const type = isWorded(entry.type) ? entry.type : 'transferIn';
-  const name = actor ? `${isolate(actor.displayName)} (${handleOf(actor.username)})` : '…';
   return {
     icon: MONEY_ICONS[type],
-    place: { name: 'Receipt', params: { entry } },
+    place: piece ? placeOfPiece(piece) : { name: 'Receipt', params: { entry } },
     word: ({ t, format }) => ({
-      title: t(`activity.${type}.title`),
+      title: t(piece ? `engagement.gifted.${piece.kind}` : `activity.${type}.title`),
       body: t(`activity.${type}.body`, { name, amount: format.dinars(Math.abs(entry.amountIqd)) }),
     }),
   };
+}
+
+export function describeActivity(activity: Activity, actor: Profile | undefined): Description {
+  const name = actor ? `${isolate(actor.displayName)} (${handleOf(actor.username)})` : '…';
+
+  switch (activity.kind) {
+    case 'money':
+      return describeMoney(activity, name);
+    case 'like':
+      return {
+        icon: 'heart',
+        place: placeOfPiece(activity.piece),
+        word: ({ t }) => ({
+          title: t(`engagement.liked.${activity.piece.kind}`),
+          body: t('engagement.from', { name }),
+        }),
+      };
+    case 'comment':
+      return {
+        icon: 'chatbubble',
+        place: placeOfPiece(activity.piece),
+        word: ({ t }) => ({
+          title: t(`engagement.commented.${activity.piece.kind}`),
+          body: t('engagement.said', { name, text: isolate(activity.text) }),
+        }),
+      };
+  }
 }

@@ -1,8 +1,11 @@
 // A message in one line, for previews, quotes and notifications.
+import type { CardKind } from '@domain/chats/card';
 import type { Content } from '@domain/chats/content';
 import type { IconName } from '@/types/icon';
 import { describeCall } from './describeCall';
 import type { Locale } from './locale';
+
+export const CARD_ICONS: Record<CardKind, IconName> = { post: 'images', reel: 'play-circle' };
 
 export interface ContentLine {
   icon: IconName | null;
@@ -22,6 +25,10 @@ export function describeContent(content: Content, locale: Locale, isMine = false
     case 'call': {
       const { icon, title } = describeCall(content, isMine, locale);
       return { icon, text: title };
+    }
+    case 'card': {
+      const { kind } = content.subject;
+      return { icon: CARD_ICONS[kind], text: content.text || t(`engagement.cards.${kind}`) };
     }
     case 'document':
       return { icon: 'document-text', text: content.name };

@@ -33,9 +33,9 @@ export function createActivityService(
   });
 
   async function announce(activity: Activity): Promise<void> {
-    const { id, actorId, entry } = activity;
-    // A gift is announced by its message, and felt if its chat is open.
-    if (entry.type === 'giftIn') {
+    const { id, actorId } = activity;
+    // A gift in a chat is announced by its message, and felt if the chat is open.
+    if (activity.kind === 'money' && activity.entry.type === 'giftIn' && !activity.piece) {
       if (chats.store.getState().readingChatId === directChatId(userId, actorId))
         device.vibrate('success');
       return;

@@ -14,6 +14,7 @@ import { createConnection, type Connection } from './core/connection';
 import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createScope } from './core/scope';
+import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
@@ -37,6 +38,7 @@ interface Areas {
 export interface MemberServices extends Areas {
   userId: string;
   connection: Connection;
+  engagement: EngagementService;
   groups: GroupsService;
   privacy: PrivacyService;
   report: Action<'moderation.report'>;
@@ -105,6 +107,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     ...areas,
     userId,
     connection: context.connection,
+    engagement: createEngagementService(context),
     groups: createGroupsService(context, areas.chats),
     privacy: createPrivacyService(context),
     report: (input) => context.call('moderation.report', input),

@@ -59,6 +59,10 @@ export type Routes = {
   PlacePicker: { chatId: string };
   SendFiles: { chatId: string; picked: PickedFile[] };
 
+  Post: { postId: string };
+
+  Reel: { reelId: string };
+
   Payment: undefined;
   Receipt: { entry: LedgerEntry };
   Scan: undefined;

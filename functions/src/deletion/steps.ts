@@ -1,6 +1,7 @@
 // What a purge removes, area by area and in this order. purge.ts adds what is common to them all.
 import { purgeCalls } from '../calls/purgeCalls';
 import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeChats';
+import { purgeEngagement } from '../engagement/clearEngagement';
 import type { Server } from '../platform/server';
 
 /** It may be cut off at any point, and then runs again from its start. */
@@ -8,6 +9,7 @@ export type PurgeStep = (server: Server, userId: string) => Promise<unknown>;
 
 export const PURGE_STEPS: Record<string, PurgeStep> = {
   calls: purgeCalls,
+  engagement: purgeEngagement,
   reactions: purgeReactions,
   // Before the messages, which include the notices that leaving writes.
   memberships: purgeMemberships,

@@ -1,11 +1,13 @@
 // Everything that can be reported. The type fails when a kind of target has no row.
 import type { TargetType } from '@domain/moderation/report';
 import { reportableMessage } from '../chats/reportableMessage';
+import { reportableComment } from '../engagement/reportableComment';
 import { reportableGroup } from '../groups/reportableGroup';
 import { reportableUser } from '../people/reportableUser';
 import type { Reportable } from './reportable';
 
 const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {
+  comment: reportableComment,
   group: reportableGroup,
   message: reportableMessage,
   user: reportableUser,

@@ -6,6 +6,7 @@ import { DONE, type Refusal, type Result } from '@domain/result';
 import type { Gift, GiftTarget } from '@domain/wallet/gift';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useDevice } from '@/hooks/useDevice';
+import { useToaster } from '@/hooks/useToasts';
 import { useForesight } from '@/hooks/wallet/useForesight';
 import { useGifts } from '@/hooks/wallet/useGifts';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
@@ -29,6 +30,7 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const { t, format, language } = useLocale();
   const { vibrate } = useDevice();
+  const toaster = useToaster();
   const { catalog, give } = useGifts();
   const foresee = useForesight();
   const spendableHint = useSpendableHint();
@@ -49,6 +51,12 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
     else setRefusal(foreseen);
   }
 
+  function confirm(): void {
+    vibrate('success');
+    // In a chat, the gift's own bubble says so.
+    if (target.kind !== 'chat') toaster.confirm(t('engagement.giftSent'));
+  }
+
   async function pay(gift: Gift, pin: string): Promise<Result> {
     const sent = await give({ gift, recipientId, target }, pin);
     if (!sent.ok) {
@@ -56,7 +64,7 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
       if (sent.reason.startsWith('gift-')) setPicked(null);
       return sent;
     }
-    if (sent.value === 'given') vibrate('success');
+    if (sent.value === 'given') confirm();
     else navigation.navigate('Payment');
     return DONE;
   }

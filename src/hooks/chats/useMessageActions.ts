@@ -2,8 +2,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Content } from '@domain/chats/content';
 import { directChatId } from '@domain/chats/conversation';
-import { mayDeleteForAll, type Message } from '@domain/chats/message';
+import { mayDeleteForAll, type Envelope, type Message } from '@domain/chats/message';
 import { DONE, type Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
@@ -17,24 +18,28 @@ interface MessageActions {
   deleteForMe(): void;
   mayDeleteForAll: boolean;
   deleteForAll(): Promise<Result>;
-  forward(chatIds: string[]): Promise<Result>;
 }
 
 export function useMessageActions(message: Message): MessageActions {
   const { chats, userId } = useMember();
   const now = useNow();
-  const { id, conversationId, content } = message;
+  const { id, conversationId } = message;
   const isMember = useIsMemberOf(conversationId);
   return {
     deleteForMe: () => chats.settings.hide(conversationId, id),
     mayDeleteForAll: isMember && mayDeleteForAll(message, userId, now()),
     deleteForAll: () => chats.deleteForAll(conversationId, id),
-    async forward(chatIds) {
-      const saving = chatIds.map((chatId) =>
-        chats.outbox.send(chatId, content, { isForwarded: true }),
-      );
-      return (await Promise.all(saving)).find(({ ok }) => !ok) ?? DONE;
-    },
+  };
+}
+
+export function useSendToChats(
+  content: Content,
+  envelope: Envelope,
+): (chatIds: string[]) => Promise<Result> {
+  const { outbox } = useMember().chats;
+  return async (chatIds) => {
+    const saving = chatIds.map((chatId) => outbox.send(chatId, content, envelope));
+    return (await Promise.all(saving)).find(({ ok }) => !ok) ?? DONE;
   };
 }
 

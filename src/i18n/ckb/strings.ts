@@ -8,6 +8,7 @@ import { calendar } from './calendar';
 import { calls } from './calls';
 import { chats } from './chats';
 import { common } from './common';
+import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
 import { media } from './media';
@@ -31,6 +32,7 @@ export const ckb: Translation<typeof en> = {
   calls,
   chats,
   common,
+  engagement,
   gifts,
   groups,
   media,
@@ -50,6 +52,7 @@ export const ckb: Translation<typeof en> = {
     ...calls.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...engagement.refusals,
     ...groups.refusals,
     ...media.refusals,
     ...messages.refusals,

@@ -6,6 +6,7 @@ import { calendar } from './calendar';
 import { calls } from './calls';
 import { chats } from './chats';
 import { common } from './common';
+import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
 import { media } from './media';
@@ -29,6 +30,7 @@ export const en = {
   calls,
   chats,
   common,
+  engagement,
   gifts,
   groups,
   media,
@@ -48,6 +50,7 @@ export const en = {
     ...calls.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...engagement.refusals,
     ...groups.refusals,
     ...media.refusals,
     ...messages.refusals,

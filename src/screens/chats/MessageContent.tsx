@@ -7,6 +7,7 @@ import { DocumentBody } from '../media/DocumentBody';
 import { LocationBody } from '../media/LocationBody';
 import { PictureBody } from '../media/PictureBody';
 import { VoiceBody } from '../media/VoiceBody';
+import { CardBody } from './CardBody';
 import { LinkedText } from './LinkedText';
 
 interface Props {
@@ -34,6 +35,13 @@ export function MessageContent({
     case 'call':
       return (
         <CallBody chatId={chatId} content={content} isMine={isMine} onLongPress={onLongPress} />
+      );
+    case 'card':
+      return (
+        <>
+          <CardBody {...content.subject} onLongPress={onLongPress} />
+          {content.text !== '' && <LinkedText text={content.text} isOnBlue={!isMine} />}
+        </>
       );
     case 'gift':
       return <GiftCard gift={content.gift} isMine={isMine} onLongPress={onLongPress} />;

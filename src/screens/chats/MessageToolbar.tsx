@@ -5,6 +5,7 @@ import { isSaid, isWrittenByPhones, wordsOf } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
 import { EMOJI } from '@domain/chats/reactions';
+import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Dock } from '@/components/ui/Dock';
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +22,6 @@ import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
 import { useConversationControls } from './conversationContext';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
-import { ForwardSheet } from './ForwardSheet';
 
 interface ToolProps {
   icon: IconName;
@@ -123,7 +123,7 @@ export function MessageToolbar({
         </View>
       </Dock>
       {open === 'forward' && isWrittenByPhones(content) && (
-        <ForwardSheet message={message} onClose={onClose} />
+        <SendToChatsSheet content={content} isForwarded onClose={onClose} />
       )}
       {open === 'delete' && <DeleteMessageDialog message={message} onClose={onClose} />}
       {open === 'report' && (

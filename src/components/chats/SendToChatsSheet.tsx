@@ -1,17 +1,27 @@
-// Sends a copy of a message to several chats.
+// Sends one thing to several chats: a message that is forwarded, or a card that is shared.
 import { useState, type ReactNode } from 'react';
-import type { Message } from '@domain/chats/message';
-import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
-import { ChoiceSheet, type ChoiceRowProps } from '@/components/ChoiceSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { RowCard } from '@/components/ui/RowCard';
+import type { Content } from '@domain/chats/content';
 import { useChat } from '@/hooks/chats/useChat';
-import { useForwardTargets, useMessageActions } from '@/hooks/chats/useMessageActions';
+import { useForwardTargets, useSendToChats } from '@/hooks/chats/useMessageActions';
 import { useAction } from '@/hooks/useAction';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
+import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { RowCard } from '../ui/RowCard';
+import { ChatAvatar, ChatName } from './ChatIdentity';
 
 const MAX_CHATS = 10;
+const FORWARDING = {
+  title: 'messages.forwardTo',
+  send: 'messages.forward',
+  sent: 'messages.forwarded',
+} as const;
+const SHARING = {
+  title: 'engagement.share',
+  send: 'chats.send',
+  sent: 'engagement.shared',
+} as const;
 
 function Target({ chatId, ...row }: ChoiceRowProps & { chatId: string }): ReactNode {
   const chat = useChat(chatId);
@@ -22,26 +32,27 @@ function Target({ chatId, ...row }: ChoiceRowProps & { chatId: string }): ReactN
   );
 }
 
-export function ForwardSheet({
-  message,
-  onClose,
-}: {
-  message: Message;
+interface Props {
+  content: Content;
+  isForwarded?: true;
   onClose(): void;
-}): ReactNode {
+}
+
+export function SendToChatsSheet({ content, onClose, ...envelope }: Props): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
   const [query, setQuery] = useState('');
-  const forward = useAction(useMessageActions(message).forward, {
+  const words = envelope.isForwarded ? FORWARDING : SHARING;
+  const send = useAction(useSendToChats(content, envelope), {
     success() {
-      toaster.confirm(t('messages.forwarded'));
+      toaster.confirm(t(words.sent));
       onClose();
     },
   });
 
   return (
     <ChoiceSheet
-      title={t('messages.forwardTo')}
+      title={t(words.title)}
       search={{ label: t('chats.search'), value: query, onChangeText: setQuery }}
       ids={useForwardTargets(query)}
       limit={{ max: MAX_CHATS, help: t('messages.forwardLimit', { max: MAX_CHATS }) }}
@@ -53,7 +64,7 @@ export function ForwardSheet({
           help={t('chats.noMatchesHelp')}
         />
       }
-      confirm={{ ...forward, label: t('messages.forward') }}
+      confirm={{ ...send, label: t(words.send) }}
       onClose={onClose}
     />
   );

@@ -1,0 +1,15 @@
+// A message that points at something published. It holds no copy, so a block or a deletion
+// empties it.
+import { z } from 'zod';
+import { PIECE_KINDS } from '../engagement/piece';
+import { idSchema } from '../ids';
+
+export const CARD_KINDS = [...PIECE_KINDS] as const;
+export type CardKind = (typeof CARD_KINDS)[number];
+
+export const cardContentSchema = z.object({
+  kind: z.literal('card'),
+  subject: z.object({ kind: z.enum(CARD_KINDS), id: idSchema }),
+  /** What the sender says about it, if anything. */
+  text: z.string(),
+});

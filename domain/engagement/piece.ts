@@ -1,0 +1,30 @@
+// A piece is a reel or a post: what members like, comment on, share and give gifts to.
+import { z } from 'zod';
+import { idSchema } from '../ids';
+
+export const PIECE_KINDS = ['reel', 'post'] as const;
+
+export const pieceSchema = z.strictObject({ kind: z.enum(PIECE_KINDS), id: idSchema });
+export type Piece = z.infer<typeof pieceSchema>;
+
+const total = z.int().default(0);
+
+export const pieceTotalsSchema = z.object({
+  likeCount: total,
+  commentCount: total,
+  viewCount: total,
+  giftCount: total,
+  giftTotalIqd: total,
+});
+export type PieceTotals = z.infer<typeof pieceTotalsSchema>;
+
+export const NO_TOTALS: PieceTotals = pieceTotalsSchema.parse({});
+
+/** How a piece stands for one viewer. Its gifts read as zero to all but its author. */
+export const engagementSchema = z.object({
+  totals: pieceTotalsSchema,
+  isLiked: z.boolean(),
+  /** So that the app can tell which of two copies is the later. */
+  readAt: z.number(),
+});
+export type Engagement = z.infer<typeof engagementSchema>;

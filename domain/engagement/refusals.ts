@@ -1,0 +1,8 @@
+// Why a like, a comment or a shared card is refused.
+
+export const ENGAGEMENT_REFUSALS = [
+  'comment-empty',
+  'comment-too-long',
+  'comments-limited',
+  'piece-gone',
+] as const;

@@ -1,0 +1,34 @@
+// Removes likes and comments in bulk: those on a piece that has gone, or by a member who has.
+import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { pieceSchema, type Piece } from '@domain/engagement/piece';
+import { collectionGroups, collections } from '@domain/paths';
+import type { Server } from '../platform/server';
+import { drain } from '../platform/sweep';
+import { removeComment } from './comments';
+import { removeLike } from './likes';
+
+function pieceOf(stored: QueryDocumentSnapshot): Piece {
+  return pieceSchema.parse(stored.get('piece'));
+}
+
+// The next scheduled roll-up takes the tallies that this leaves.
+async function removeAll(db: Firestore, likes: Query, comments: Query): Promise<void> {
+  await drain(likes, (like) => removeLike(db, pieceOf(like), like.id));
+  await drain(comments, (comment) => removeComment(db, pieceOf(comment), comment.id));
+}
+
+export function clearEngagement(db: Firestore, piece: Piece): Promise<void> {
+  return removeAll(
+    db,
+    db.collection(collections.likes(piece)),
+    db.collection(collections.comments(piece)),
+  );
+}
+
+export function purgeEngagement({ db }: Server, userId: string): Promise<void> {
+  return removeAll(
+    db,
+    db.collectionGroup(collectionGroups.likes).where('userId', '==', userId),
+    db.collectionGroup(collectionGroups.comments).where('authorId', '==', userId),
+  );
+}

@@ -1,0 +1,23 @@
+// Deletes a comment, for whoever wrote it or the author of its piece.
+import { commentSchema, mayDeleteComment } from '@domain/engagement/comment';
+import { paths } from '@domain/paths';
+import { DONE, refuse } from '@domain/result';
+import { readOne } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { removeComment } from './comments';
+import { settleTotals } from './totals';
+
+export const deleteComment: Handler<'engagement.deleteComment'> = {
+  allowance: perHour(600),
+  allowsSuspended: true,
+  async run({ db }, { userId }, { piece, commentId }) {
+    const comment = await readOne(db, paths.comment(piece, commentId), commentSchema);
+    if (!comment) return DONE;
+    if (!mayDeleteComment(comment, userId)) return refuse('not-allowed');
+
+    await removeComment(db, piece, commentId);
+    await settleTotals(db, piece);
+    return DONE;
+  },
+};

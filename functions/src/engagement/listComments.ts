@@ -1,0 +1,38 @@
+// A page of a piece's comments, newest first, without those across a block.
+import { commentSchema } from '@domain/engagement/comment';
+import { collections, paths } from '@domain/paths';
+import { succeed } from '@domain/result';
+import { cutOffAmong } from '../people/isCutOff';
+import type { Handler } from '../platform/handler';
+import { newestAfter } from '../platform/paging';
+import { perHour } from '../platform/rateLimit';
+import { readPiece } from './pieces';
+
+const PAGE_SIZE = 20;
+
+export const listComments: Handler<'engagement.listComments'> = {
+  allowance: perHour(1200),
+  allowsSuspended: true,
+  async run({ db }, { userId }, { piece, after }) {
+    const all = db.collection(collections.comments(piece));
+    const [seen, { docs }] = await Promise.all([
+      readPiece(db, userId, piece),
+      newestAfter(all, 'createdAt', after, (id) => paths.comment(piece, id))
+        .limit(PAGE_SIZE)
+        .get(),
+    ]);
+    if (!seen.ok) return seen;
+
+    const comments = docs.map((comment) => commentSchema.parse(comment.data()));
+    const cutOff = await cutOffAmong(
+      db,
+      userId,
+      comments.map(({ authorId }) => authorId),
+    );
+    const last = comments[PAGE_SIZE - 1];
+    return succeed({
+      items: comments.filter(({ authorId }) => !cutOff.has(authorId)),
+      next: last ? { at: last.createdAt, id: last.id } : null,
+    });
+  },
+};

@@ -1,0 +1,32 @@
+// What a member wrote, in its own direction whatever the app's.
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { directionOfText } from '@domain/text';
+import { useLocale } from '@/i18n/locale';
+import { Text } from './Text';
+
+/** Children, if any, are `text` with parts of it marked up. */
+export function WrittenText({
+  text,
+  children = text,
+  style,
+  ...rest
+}: ComponentProps<typeof Text> & { text: string }): ReactNode {
+  const layout = useLocale().direction;
+  const direction = directionOfText(text) ?? layout;
+
+  return (
+    <Text
+      {...rest}
+      align={direction === layout ? 'start' : 'end'}
+      style={[styles[direction], style]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+});

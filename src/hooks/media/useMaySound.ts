@@ -1,0 +1,27 @@
+// Whether a video that starts by itself may play now.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useMember } from '@/context/services';
+import { useIsInCall } from '../calls/useCall';
+import { useIsInForeground } from '../useIsInForeground';
+
+/**
+ * Only on the focused screen, with the app in front and no call. While it may, it holds the
+ * speaker, and `onSilenced` says that something else has taken it.
+ */
+export function useMaySound(isWanted: boolean, onSilenced: () => void): boolean {
+  const { speaker } = useMember().media;
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const isInCall = useIsInCall();
+  const silence = useEffectEvent(onSilenced);
+  const maySound = isWanted && isFocused && isInForeground && !isInCall;
+
+  useEffect(() => {
+    if (!maySound) return undefined;
+    // A call only holds it up: it goes on afterwards.
+    return speaker.take(() => speaker.isReserved() || silence());
+  }, [maySound, speaker]);
+
+  return maySound;
+}

@@ -1,0 +1,39 @@
+// Likes, comments, sharing and gifts on reels and posts, in Arabic.
+import type { engagement as source } from '../en/engagement';
+import type { Translation } from '../translation';
+
+export const engagement: Translation<typeof source> = {
+  like: 'إعجاب',
+  unlike: 'إلغاء الإعجاب',
+  counted: '{{label}}، {{number}}',
+  thousands: '{{number}} ألف',
+  millions: '{{number}} مليون',
+  views: 'المشاهدات: {{number, grouped}}',
+  gifts: 'الهدايا: {{amount}}',
+  giftSent: 'أُرسلت الهدية',
+
+  comments: 'التعليقات',
+  addComment: 'أضف تعليقاً',
+  noComments: 'لا توجد تعليقات بعد',
+  noCommentsHelp: 'كن أول من يعلّق.',
+  reportComment: 'الإبلاغ عن التعليق',
+  deleteComment: 'حذف التعليق',
+  deleteCommentHelp: 'سيُحذف عند الجميع.',
+
+  share: 'مشاركة في محادثة',
+  shared: 'تم الإرسال',
+  cards: { post: 'منشور', reel: 'ريل' },
+
+  liked: { post: 'إعجاب جديد بمنشورك', reel: 'إعجاب جديد بمقطعك' },
+  commented: { post: 'تعليق جديد على منشورك', reel: 'تعليق جديد على مقطعك' },
+  gifted: { post: 'هدية على منشورك', reel: 'هدية على مقطعك' },
+  from: 'من {{name}}',
+  said: '{{name}}: {{text}}',
+
+  refusals: {
+    'comment-empty': 'اكتب تعليقاً أولاً.',
+    'comment-too-long': 'الحد الأقصى للتعليق ٥٠٠ حرف.',
+    'comments-limited': 'هذا الحساب يحدد من يمكنه التعليق.',
+    'piece-gone': 'لم يعد هذا متاحاً.',
+  },
+};

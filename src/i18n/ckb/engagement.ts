@@ -1,0 +1,39 @@
+// Likes, comments, sharing and gifts on reels and posts, in Sorani.
+import type { engagement as source } from '../en/engagement';
+import type { Translation } from '../translation';
+
+export const engagement: Translation<typeof source> = {
+  like: 'بەدڵمە',
+  unlike: 'لابردنی بەدڵبوون',
+  counted: '{{label}}، {{number}}',
+  thousands: '{{number}} هەزار',
+  millions: '{{number}} ملیۆن',
+  views: 'بینین: {{number, grouped}}',
+  gifts: 'دیاری: {{amount}}',
+  giftSent: 'دیارییەکە نێردرا',
+
+  comments: 'لێدوانەکان',
+  addComment: 'لێدوانێک بنووسە',
+  noComments: 'هێشتا هیچ لێدوانێک نییە',
+  noCommentsHelp: 'یەکەم کەس بە کە شتێک دەڵێت.',
+  reportComment: 'سکاڵا لە لێدوان',
+  deleteComment: 'سڕینەوەی لێدوان',
+  deleteCommentHelp: 'بۆ هەمووان دەسڕدرێتەوە.',
+
+  share: 'ناردن بۆ گفتوگۆ',
+  shared: 'نێردرا',
+  cards: { post: 'پۆست', reel: 'ڕیڵ' },
+
+  liked: { post: 'پۆستەکەت بەدڵی کەسێک بوو', reel: 'ڕیڵەکەت بەدڵی کەسێک بوو' },
+  commented: { post: 'لێدوانی نوێ لەسەر پۆستەکەت', reel: 'لێدوانی نوێ لەسەر ڕیڵەکەت' },
+  gifted: { post: 'دیاری بۆ پۆستەکەت', reel: 'دیاری بۆ ڕیڵەکەت' },
+  from: 'لە {{name}}',
+  said: '{{name}}: {{text}}',
+
+  refusals: {
+    'comment-empty': 'سەرەتا لێدوانێک بنووسە.',
+    'comment-too-long': 'لێدوان دەتوانێت تا ٥٠٠ پیت بێت.',
+    'comments-limited': 'ئەم هەژمارە دیاری دەکات کێ دەتوانێت لێدوان بنووسێت.',
+    'piece-gone': 'ئەمە چیتر بەردەست نییە.',
+  },
+};

@@ -1,0 +1,18 @@
+// A shared card, by the kind of thing that it points at.
+import type { ReactNode } from 'react';
+import type { CardKind } from '@domain/chats/card';
+import { PieceCard } from './PieceCard';
+
+interface Props {
+  id: string;
+  onLongPress?(): void;
+}
+
+const BODIES: Record<CardKind, (props: Props) => ReactNode> = {
+  post: (props) => <PieceCard kind="post" {...props} />,
+  reel: (props) => <PieceCard kind="reel" {...props} />,
+};
+
+export function CardBody({ kind, ...props }: Props & { kind: CardKind }): ReactNode {
+  return BODIES[kind](props);
+}
