@@ -93,9 +93,9 @@ service cloud.firestore {
 
     match /settings/{userId} {
       function isPrivacy(data) {
-        return hasExactly(data, [
-            'whoCanMessage', 'whoCanCall', 'whoCanAddToGroups', 'whoCanComment', 'whoCanTag', 'whoCanPay'
-          ])
+        let reach = ['whoCanMessage', 'whoCanCall', 'whoCanAddToGroups', 'whoCanComment', 'whoCanTag', 'whoCanPay'];
+        return data.keys().hasAll(reach)
+          && data.keys().hasOnly(reach.concat(['whoCanFindByNumber']))
           && data.values().hasOnly(['everyone', 'contacts', 'nobody']);
       }
 

@@ -6,6 +6,7 @@ import { CHAT_REFUSALS } from './chats/refusals';
 import { ENGAGEMENT_REFUSALS } from './engagement/refusals';
 import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
+import { MODERATION_REFUSALS } from './moderation/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
 import { PROFILE_REFUSALS } from './profiles/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
@@ -31,6 +32,7 @@ export const refusalCodeSchema = z.enum([
   ...ENGAGEMENT_REFUSALS,
   ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,
+  ...MODERATION_REFUSALS,
   ...PEOPLE_REFUSALS,
   ...PROFILE_REFUSALS,
   ...WALLET_REFUSALS,

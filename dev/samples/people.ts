@@ -50,6 +50,30 @@ export const SAMPLE_PEOPLE = {
     pin: '555666',
     about: 'an agent in Baghdad',
   },
+  moderator: {
+    displayName: 'نور (تجريبي)',
+    username: 'sample_noor',
+    phone: '+9647700000006',
+    birthDate: '1988-05-09',
+    pin: '666777',
+    about: 'a moderator',
+  },
+  teenager: {
+    displayName: 'يوسف (تجريبي)',
+    username: 'sample_yousif',
+    phone: '+9647800000007',
+    birthDate: `${new Date().getFullYear() - 15}-01-01`,
+    pin: '777888',
+    about: 'aged 15, whose one contact is Ali',
+  },
+  spammer: {
+    displayName: 'اربح معنا (تجريبي)',
+    username: 'sample_prizes',
+    phone: '+9647500000008',
+    birthDate: '1985-09-17',
+    pin: '888999',
+    about: 'has been reported',
+  },
 } satisfies Record<string, NewMember & { about: string }>;
 
 export type SampleName = keyof typeof SAMPLE_PEOPLE;

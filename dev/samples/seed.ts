@@ -7,6 +7,7 @@ import { seedCalls } from './calls';
 import { seedChats } from './chats';
 import { seedGroups } from './groups';
 import { seedMedia } from './media';
+import { seedModeration } from './moderation';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
 
@@ -17,6 +18,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   media: seedMedia,
   money: seedMoney,
   calls: seedCalls,
+  moderation: seedModeration,
 };
 
 /** Resolves to an id that lasts as long as this database does. */

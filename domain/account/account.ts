@@ -1,7 +1,9 @@
 // The private, server-written side of a member.
 import { z } from 'zod';
 import { governorateSchema } from '../agents/governorates';
+import { suspensionSchema } from '../moderation/suspension';
 import { hasPassed, storedInstant, type Instant } from '../time';
+import { isMinor } from './birthDate';
 import { pinResetSchema } from './pinReset';
 import { endedSessionsSchema } from './sessions';
 
@@ -23,15 +25,20 @@ export const accountSchema = z.object({
   pinLockedUntil: storedInstant.nullable(),
   pinReset: pinResetSchema.nullable(),
   endedSessions: endedSessionsSchema.nullable(),
-  /** `until` is null for a permanent suspension. */
-  suspension: z.object({ until: storedInstant.nullable() }).nullable(),
+  suspension: suspensionSchema.nullable(),
   deletionRequestedAt: storedInstant.nullable(),
+  /** Set with the request. It leads the operator to the wallet after the purge. */
+  claimReference: z.string().nullable().default(null),
   createdAt: storedInstant,
 });
 export type Account = z.infer<typeof accountSchema>;
 
 export function hasProfile(account: Account): boolean {
   return account.birthDate !== null;
+}
+
+export function isUnderAge({ birthDate }: Account, now: Instant): boolean {
+  return birthDate !== null && isMinor(birthDate, now);
 }
 
 export function isSuspended({ suspension }: Account, now: Instant): boolean {

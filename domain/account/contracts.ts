@@ -71,6 +71,12 @@ export const accountContracts = {
   },
   'account.cancelPinReset': { input: z.strictObject({}), output: z.null() },
   'account.checkSession': { input: z.strictObject({}), output: z.null() },
+  'account.endOtherSessions': { input: z.strictObject({}), output: z.null() },
+  'account.requestDeletion': {
+    input: z.strictObject({ pin: sixDigitsSchema.nullish() }),
+    output: z.null(),
+  },
+  'account.cancelDeletion': { input: z.strictObject({}), output: z.null() },
   'account.setGovernorate': {
     input: z.strictObject({ governorate: governorateSchema }),
     output: z.null(),

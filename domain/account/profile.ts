@@ -51,5 +51,9 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const personSchema = profileSchema.extend({ id: z.string() });
+export const personSchema = profileSchema.extend({
+  id: z.string(),
+  /** The device's mark on someone whose profile has gone. Their names are then empty. */
+  isDeleted: z.literal(true).optional(),
+});
 export type Person = z.infer<typeof personSchema>;

@@ -1,5 +1,6 @@
 // Why a sign-in, a profile or a PIN is refused.
 export const ACCOUNT_REFUSALS = [
+  'account-deleted',
   'address-already-set',
   'address-taken',
   'birth-date-invalid',
@@ -11,7 +12,9 @@ export const ACCOUNT_REFUSALS = [
   'mail-unavailable',
   'name-empty',
   'name-too-long',
+  'no-screen-lock',
   'not-six-digits',
+  'owner-unconfirmed',
   'pin-already-set',
   'pin-locked',
   'pin-mismatch',

@@ -1,13 +1,9 @@
-// What can be reported, and why.
+// What can be reported.
 import { z } from 'zod';
 import { chatIdSchema } from '../chats/conversation';
 import { pieceSchema } from '../engagement/piece';
 import { groupIdSchema } from '../groups/group';
 import { idSchema } from '../ids';
-
-export const REPORT_REASONS = ['spam', 'abuse', 'nudity', 'fraud', 'other'] as const;
-export const reportReasonSchema = z.enum(REPORT_REASONS);
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('user'), id: idSchema }),

@@ -13,6 +13,7 @@ export const privacySchema = z.object({
   whoCanComment: audienceSchema,
   whoCanTag: audienceSchema,
   whoCanPay: audienceSchema,
+  whoCanFindByNumber: audienceSchema.default('everyone'),
 });
 export type Privacy = z.infer<typeof privacySchema>;
 
@@ -37,6 +38,7 @@ export function defaultPrivacy(isMinor: boolean): Privacy {
     whoCanComment: audience,
     whoCanTag: audience,
     whoCanPay: audience,
+    whoCanFindByNumber: audience,
   };
 }
 

@@ -6,6 +6,7 @@ import { checkSession } from './account/checkSession';
 import { checkUsername } from './account/checkUsername';
 import { createPin } from './account/createPin';
 import { createProfile } from './account/createProfile';
+import { endOtherSessions } from './account/endOtherSessions';
 import { requestCode } from './account/requestCode';
 import { resetPin } from './account/resetPin';
 import { setGovernorate } from './account/setGovernorate';
@@ -22,6 +23,8 @@ import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
 import { tellTime } from './chats/tellTime';
+import { cancelDeletion } from './deletion/cancelDeletion';
+import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
 import { deleteComment } from './engagement/deleteComment';
 import { listComments } from './engagement/listComments';
@@ -42,6 +45,10 @@ import { finishUpload } from './media/finishUpload';
 import { getDownloadUrls } from './media/getDownloadUrls';
 import { resumeUpload } from './media/resumeUpload';
 import { startUpload } from './media/startUpload';
+import { decideCase } from './moderation/decideCase';
+import { getRecord } from './moderation/getRecord';
+import { liftSuspension } from './moderation/liftSuspension';
+import { listSuspended } from './moderation/listSuspended';
 import { report } from './moderation/report';
 import { countProfile } from './people/countProfile';
 import { find } from './people/find';
@@ -63,13 +70,16 @@ export const handlers: Handlers = {
   verifyCode,
 
   'account.addAddress': addAddress,
+  'account.cancelDeletion': cancelDeletion,
   'account.cancelPinReset': cancelPinReset,
   'account.changePin': changePin,
   'account.checkSession': checkSession,
   'account.checkUsername': checkUsername,
   'account.createPin': createPin,
   'account.createProfile': createProfile,
+  'account.endOtherSessions': endOtherSessions,
   'account.markActivitySeen': markActivitySeen,
+  'account.requestDeletion': requestDeletion,
   'account.resetPin': resetPin,
   'account.setGovernorate': setGovernorate,
   'account.setTwoFactor': setTwoFactor,
@@ -110,6 +120,10 @@ export const handlers: Handlers = {
   'media.resumeUpload': resumeUpload,
   'media.startUpload': startUpload,
 
+  'moderation.decide': decideCase,
+  'moderation.getRecord': getRecord,
+  'moderation.lift': liftSuspension,
+  'moderation.listSuspended': listSuspended,
   'moderation.report': report,
 
   'people.count': countProfile,

@@ -46,7 +46,7 @@ beforeAll(async () => {
 
 afterEach(async () => {
   await Promise.all([
-    changeAccounts(() => ({ role: 'member', suspension: null })),
+    changeAccounts(() => ({ role: 'member', suspension: null, deletionRequestedAt: null })),
     setBlocked(false),
   ]);
   must(await owner.act('people.setContact', { userId: cast.blocked.id, isContact: true }));

@@ -40,6 +40,7 @@ export function findOrOpenAccount({ db, now }: Server, address: Address): Promis
       endedSessions: null,
       suspension: null,
       deletionRequestedAt: null,
+      claimReference: null,
       createdAt: now(),
     });
     writes.create(db.doc(addressPath(address)), { userId });

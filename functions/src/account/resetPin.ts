@@ -4,10 +4,10 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { accountSchema } from '@domain/account/account';
 import type { Address } from '@domain/account/address';
 import { pendingReset, PIN_RESET_WAIT_MS, pinResetSchema } from '@domain/account/pinReset';
-import type { EndedSessions } from '@domain/account/sessions';
+import { sessionsEndedAt } from '@domain/account/sessions';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
-import { hasPassed, SECOND_MS, type Instant } from '@domain/time';
+import { hasPassed, type Instant } from '@domain/time';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll, readOne } from '../platform/documents';
 import type { PublicHandler } from '../platform/handler';
@@ -54,10 +54,7 @@ function replacePin(
     const progress = await readProgress(server, address);
     if (!progress.ok || !progress.value.isReady) return refuse('pin-reset-cancelled');
     const { account } = progress.value;
-    const endedSessions: EndedSessions = {
-      before: Math.floor(server.now() / SECOND_MS),
-      except: keptAuthTime,
-    };
+    const endedSessions = sessionsEndedAt(server.now(), keptAuthTime);
     writes.update(server.db.doc(paths.guard(account.id)), {
       pinHash,
       wrongTries: 0,

@@ -5,7 +5,7 @@ import { agentSchema } from '@domain/agents/agent';
 import { paths } from '@domain/paths';
 import { refuse, type Result } from '@domain/result';
 import { foldTyped } from '@domain/text';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import { floatSchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { MovementOf } from '@domain/wallet/movement';
 import { moveMoney } from '../ledger/moveMoney';
 import { digest } from '../platform/digest';
@@ -42,12 +42,12 @@ export async function fundFloat(
   return book(office, { kind: 'floatFunding', actorId: agentId, amountIqd }, voucher);
 }
 
-/** Also for an agent who has been retired. */
+/** Also for an agent who has been retired or deleted. */
 export async function redeemFloat(
   office: Office,
   { agentId, amountIqd, voucher }: FloatChange,
 ): Promise<Result<LedgerEntry>> {
-  if (!(await readOne(office.db, paths.agent(agentId), agentSchema))) return refuse('not-allowed');
+  if (!(await readOne(office.db, paths.float(agentId), floatSchema))) return refuse('not-allowed');
   return book(office, { kind: 'floatRedemption', actorId: agentId, amountIqd }, voucher);
 }
 

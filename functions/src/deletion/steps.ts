@@ -1,13 +1,18 @@
 // What a purge removes, area by area and in this order. purge.ts adds what is common to them all.
+import { purgeAudit } from '../admin/purgeAudit';
 import { purgeCalls } from '../calls/purgeCalls';
 import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
+import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
 import type { Server } from '../platform/server';
 
 /** It may be cut off at any point, and then runs again from its start. */
 export type PurgeStep = (server: Server, userId: string) => Promise<unknown>;
 
 export const PURGE_STEPS: Record<string, PurgeStep> = {
+  holds: purgeHolds,
+  notes: purgeNotes,
+  audit: purgeAudit,
   calls: purgeCalls,
   engagement: purgeEngagement,
   reactions: purgeReactions,

@@ -4,17 +4,20 @@ import { membershipSchema } from '@domain/chats/conversation';
 import { groupSchema, typeOfGroup } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
+import { isCutOff } from '../people/isCutOff';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { announce } from './groupChange';
-import { admit, hasRoom } from './roster';
+import { admit, findOwnerId, hasRoom } from './roster';
 
 export const joinGroup: Handler<'groups.join'> = {
   allowance: perHour(60),
-  run: ({ db, now }, { userId }, { groupId, invite }) =>
-    commitOptimistically(db, async (writes) => {
+  async run({ db, now }, { userId }, { groupId, invite }) {
+    // A link is no way round a block between its holder and the group's owner.
+    const isShutOut = await isCutOff(db, userId, (await findOwnerId(db, groupId)) ?? userId);
+    return commitOptimistically(db, async (writes) => {
       const [stored, member] = await readAll(
         db,
         paths.conversation(groupId),
@@ -24,7 +27,8 @@ export const joinGroup: Handler<'groups.join'> = {
       const ended = decode(member, membershipSchema)?.ended;
       const isChannel = typeOfGroup(groupId) === 'channel';
       if (ended === null) return DONE;
-      if (!group?.memberCount || (!isChannel && !invite)) return refuse('invite-invalid');
+      if (!group?.memberCount || (!isChannel && !invite) || isShutOut)
+        return refuse('invite-invalid');
       if (invite && invite !== group.inviteCode) return refuse('invite-reset');
       if (ended === 'removed') return refuse('removed-by-admin');
       const to = { db, writes, group: { ...group, id: groupId } };
@@ -40,5 +44,6 @@ export const joinGroup: Handler<'groups.join'> = {
       admit(to, userId, now());
       announce(to, userId, { kind: 'notice', event: 'joined' });
       return DONE;
-    }),
+    });
+  },
 };

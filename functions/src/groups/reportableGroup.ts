@@ -1,23 +1,22 @@
 // A group or a channel, as it is reported and closed down. Its owner answers for it.
 import { groupSchema, typeOfGroup } from '@domain/groups/group';
-import { collections, paths } from '@domain/paths';
+import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
 import { readMembership } from '../chats/membership';
 import type { Reportable } from '../moderation/reportable';
 import { readOne } from '../platform/documents';
 import { closeDown } from './closeGroup';
+import { findOwnerId } from './roster';
 
 export const reportableGroup: Reportable<'group'> = {
   async examine({ db }, { userId }, { id }) {
     // Anyone can find a channel.
     const isVisible = typeOfGroup(id) === 'channel' || (await readMembership(db, id, userId));
     const group = isVisible && (await readOne(db, paths.conversation(id), groupSchema));
-    if (!group) return refuse('not-a-member');
-    const roster = db.collection(collections.members(id)).orderBy('rank');
-    const [owner] = (await roster.limit(1).get()).docs;
-    if (!owner) return refuse('not-a-member');
+    const authorId = group && (await findOwnerId(db, id));
+    if (!group || !authorId) return refuse('not-a-member');
     const mediaKeys = group.photoKey ? [group.photoKey] : [];
-    return succeed({ authorId: owner.id, exhibit: { text: group.title, mediaKeys } });
+    return succeed({ authorId, exhibit: { text: group.title, mediaKeys } });
   },
   remove: (server, { id }) => closeDown(server, id),
 };

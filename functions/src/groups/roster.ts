@@ -4,7 +4,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { Membership } from '@domain/chats/conversation';
 import { cursorSchema } from '@domain/chats/receipts';
 import { MAX_GROUP_MEMBERS, plainRoleIn, typeOfGroup } from '@domain/groups/group';
-import { paths } from '@domain/paths';
+import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { membershipDocument } from '../chats/membership';
 import { checkReach } from '../people/checkReach';
@@ -12,6 +12,12 @@ import type { GroupWrites } from './groupChange';
 
 export function hasRoom(group: { id: string; memberCount: number }, newcomers: number): boolean {
   return typeOfGroup(group.id) === 'channel' || group.memberCount + newcomers <= MAX_GROUP_MEMBERS;
+}
+
+/** Null for a group that has closed. */
+export async function findOwnerId(db: Firestore, groupId: string): Promise<string | null> {
+  const roster = db.collection(collections.members(groupId)).orderBy('rank');
+  return (await roster.limit(1).get()).docs[0]?.id ?? null;
 }
 
 export async function sortByReach(

@@ -13,17 +13,16 @@ import {
   type UploadRecord,
 } from './uploads';
 
-/** Resolves to false, and leaves the file, if a document shows it or `isSpared` says so. */
-export async function dropUpload(
-  server: Server,
+/** Deletes a file even if a document shows it. Resolves to false if `isSpared` kept it. */
+export async function destroyUpload(
+  { bucket, db, now }: Server,
   key: string,
-  isSpared: (upload: UploadRecord) => boolean = () => false,
+  isSpared?: (upload: UploadRecord) => Promise<boolean>,
 ): Promise<boolean> {
-  const { bucket, db, now } = server;
   const isDropped = await commitOptimistically(db, async (writes) => {
     const upload = await readUpload(db, key);
     if (!upload) return true;
-    if (isSpared(upload) || (await isShown(server, upload))) return false;
+    if (await isSpared?.(upload)) return false;
     // Chunks can still arrive on URLs already handed out, so the sweep comes back for them.
     const dropped = {
       state: 'dropped',
@@ -35,6 +34,15 @@ export async function dropUpload(
   });
   if (isDropped && bucket) await removeObjects(bucket, key);
   return isDropped;
+}
+
+/** Resolves to false, and leaves the file, if a document shows it or `isSpared` says so. */
+export function dropUpload(
+  server: Server,
+  key: string,
+  isSpared: (upload: UploadRecord) => boolean = () => false,
+): Promise<boolean> {
+  return destroyUpload(server, key, async (upload) => isSpared(upload) || isShown(server, upload));
 }
 
 /** Call it after a document has lost its content. It is safe to repeat. */

@@ -1,9 +1,9 @@
 // Files a report in the open case on its target, with a copy that outlives deletion and expiry.
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { accountSchema } from '@domain/account/account';
-import { isMinor } from '@domain/account/birthDate';
+import { accountSchema, isUnderAge } from '@domain/account/account';
 import { caseSchema, type Exhibit } from '@domain/moderation/case';
-import type { ReportReason, ReportTarget } from '@domain/moderation/report';
+import type { ReportReason } from '@domain/moderation/reason';
+import type { ReportTarget } from '@domain/moderation/report';
 import { collections, paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
 import { firstCharacters } from '@domain/text';
@@ -72,7 +72,7 @@ function file(
 
     writes.create(earlier.ref, { reporterId, target, reason, state: 'open', createdAt });
     const involvesMinor = [account, decode(author, accountSchema)].some(
-      (party) => party?.birthDate && isMinor(party.birthDate, now),
+      (party) => party && isUnderAge(party, now),
     );
     if (open) {
       const counted = { [`reasons.${reason}`]: FieldValue.increment(1) };

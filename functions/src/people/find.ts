@@ -5,13 +5,17 @@ import { addressPath } from '../account/addresses';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { lookUpPeople } from './directory';
+import { isFoundByNumber } from './isFoundByNumber';
 
 export const find: Handler<'people.find'> = {
   allowance: perHour(300),
+  allowsSuspended: true,
   async run({ db }, { userId }, { query: { by, value } }) {
     const index = by === 'phone' ? addressPath({ kind: 'phone', value }) : paths.username(value);
     const [person] = await lookUpPeople(db, [index]);
     if (!person) return refuse('person-not-found');
-    return person.id === userId ? refuse('yourself') : succeed(person);
+    if (person.id === userId) return refuse('yourself');
+    const isFound = by === 'username' || (await isFoundByNumber(db, userId, person.id));
+    return isFound ? succeed(person) : refuse('person-not-found');
   },
 };

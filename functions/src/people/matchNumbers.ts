@@ -4,6 +4,7 @@ import { addressPath } from '../account/addresses';
 import type { Handler } from '../platform/handler';
 import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
 import { lookUpPeople } from './directory';
+import { isFoundByNumber } from './isFoundByNumber';
 
 // Enough for a large address book twice over, and too few to walk through a carrier's range.
 const NUMBERS_PER_DAY = 10_000;
@@ -17,11 +18,13 @@ export const matchNumbers: Handler<'people.matchNumbers'> = {
 
     const indexes = numbers.map((value) => addressPath({ kind: 'phone', value }));
     const people = await lookUpPeople(server.db, indexes);
-    return succeed(
-      numbers.flatMap((number, position) => {
+    const matches = await Promise.all(
+      numbers.map(async (number, position) => {
         const person = people[position];
-        return person && person.id !== userId ? { number, person } : [];
+        const isFound = person && (await isFoundByNumber(server.db, userId, person.id));
+        return isFound ? [{ number, person }] : [];
       }),
     );
+    return succeed(matches.flat());
   },
 };

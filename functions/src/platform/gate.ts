@@ -6,7 +6,7 @@ import { ACTION_NAMES, contracts, type ActionName, type ParsedInput } from '@dom
 import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';
-import { readOne } from './documents';
+import { readAll, readOne } from './documents';
 import type { Caller, Handler, Handlers, Visitor } from './handler';
 import { spendAllowance } from './rateLimit';
 import type { Server } from './server';
@@ -24,13 +24,17 @@ async function admit(
     readOne(server.db, paths.account(userId), accountSchema),
     spendAllowance(server, `${action}:${userId}`, needs.allowance),
   ]);
-  if (!account) return refuse('signed-out');
+  if (!account) {
+    // A wallet is all that a purge leaves.
+    const [wallet] = await readAll(server.db, paths.wallet(userId));
+    return refuse(wallet.exists ? 'account-deleted' : 'signed-out');
+  }
   if (hasSessionEnded(account.endedSessions, authTime)) return refuse('session-ended');
   if (!allowance.ok) return allowance;
   if (!needs.allowsNoProfile && !hasProfile(account)) return refuse('profile-required');
   if (!needs.allowsSuspended && isSuspended(account, server.now())) return refuse('suspended');
   if (needs.role && account.role !== needs.role) return refuse('not-allowed');
-  return succeed({ userId, account });
+  return succeed({ userId, authTime, account });
 }
 
 export async function passGate<Name extends ActionName>(

@@ -12,7 +12,7 @@ export interface Visitor {
   authTime: number;
 }
 
-export interface Caller {
+export interface Caller extends Pick<Visitor, 'authTime'> {
   userId: string;
   account: Account;
 }

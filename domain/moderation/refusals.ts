@@ -1,0 +1,2 @@
+// Why a moderator's action is refused.
+export const MODERATION_REFUSALS = ['case-closed', 'own-case'] as const;

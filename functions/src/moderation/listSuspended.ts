@@ -1,0 +1,53 @@
+// The members who are suspended now, the latest first.
+import { accountSchema, isSuspended } from '@domain/account/account';
+import { collections, paths } from '@domain/paths';
+import { succeed } from '@domain/result';
+import { storedInstant } from '@domain/time';
+import { unchangedSince } from '../platform/commit';
+import type { Handler } from '../platform/handler';
+import { newestAfter } from '../platform/paging';
+import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
+import { forEachPage } from '../platform/sweep';
+
+const PAGE_SIZE = 30;
+const SINCE = 'suspension.since';
+
+export const listSuspended: Handler<'moderation.listSuspended'> = {
+  allowance: perHour(600),
+  role: 'moderator',
+  async run({ db, now }, _caller, { after }) {
+    const { docs } = await newestAfter(
+      db.collection(collections.accounts),
+      SINCE,
+      after,
+      paths.account,
+    )
+      .limit(PAGE_SIZE)
+      .get();
+    const last = docs[PAGE_SIZE - 1];
+    return succeed({
+      items: docs.flatMap((stored) => {
+        const account = accountSchema.parse(stored.data());
+        const { suspension } = account;
+        return suspension && isSuspended(account, now())
+          ? { ...suspension, userId: stored.id }
+          : [];
+      }),
+      next: last ? { at: storedInstant.parse(last.get(SINCE)), id: last.id } : null,
+    });
+  },
+};
+
+/** Only keeps the list short: a suspension that has run out already counts for nothing. */
+export function clearServedSuspensions({ db, now }: Server): Promise<void> {
+  const served = db
+    .collection(collections.accounts)
+    .where('suspension.until', '<=', new Date(now()));
+  // One that was renewed since it was read fails its precondition, and rightly stays.
+  return forEachPage(served, (page) =>
+    Promise.allSettled(
+      page.map((one) => one.ref.update({ suspension: null }, unchangedSince(one))),
+    ),
+  );
+}
