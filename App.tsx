@@ -9,6 +9,7 @@ import { Providers } from '@/context/Providers';
 import { useInviteLinks } from '@/hooks/groups/useInviteLinks';
 import { useStartup } from '@/hooks/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { LockLayer } from '@/screens/account/LockLayer';
 import { CallLayer } from '@/screens/calls/CallLayer';
 import { CrashScreen } from '@/screens/CrashScreen';
 import type { AppServices } from '@/services/appServices';
@@ -28,6 +29,7 @@ function Shell(): ReactNode {
       <RootNavigator />
       <CallLayer />
       <ToastHost />
+      <LockLayer />
     </>
   );
 }

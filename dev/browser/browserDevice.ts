@@ -1,6 +1,6 @@
 // A browser tab standing in for a phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { succeed } from '@domain/result';
+import { DONE, refuse, succeed } from '@domain/result';
 import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
@@ -41,6 +41,10 @@ export function createBrowserDevice(): Device {
     newId: () => crypto.randomUUID(),
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),
     permissions: browserPermissions,
+    confirmOwner: async ({ title }) =>
+      confirm(`A phone would ask for a fingerprint or a face: ${title}`)
+        ? DONE
+        : refuse('owner-unconfirmed'),
     readPosition,
     openInMaps: null,
     openSettings: async () => alert('Permissions are under the icon beside the address bar.'),

@@ -24,6 +24,8 @@ interface Props {
   whenEmpty: ReactNode;
   confirm: { label: string; isBusy?: boolean; error?: string | null; run(ids: string[]): void };
   onClose(): void;
+  /** A dialog that opens over the sheet, which iOS presents only from inside it. */
+  children?: ReactNode;
 }
 
 export function ChoiceSheet(props: Props): ReactNode {
@@ -68,6 +70,7 @@ export function ChoiceSheet(props: Props): ReactNode {
           onPress={() => setShownCount(shownCount + ROWS_AT_ONCE)}
         />
       )}
+      {props.children}
     </Sheet>
   );
 }

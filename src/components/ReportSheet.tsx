@@ -1,6 +1,7 @@
 // Reports anything to the moderators, and can block its author too.
 import { useState, type ReactNode } from 'react';
-import { REPORT_REASONS, type ReportReason, type ReportTarget } from '@domain/moderation/report';
+import { REPORT_REASONS, type ReportReason } from '@domain/moderation/reason';
+import type { ReportTarget } from '@domain/moderation/report';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useReport } from '@/hooks/useReport';
 import { isolate } from '@/i18n/bidi';

@@ -2,7 +2,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
+import { DeletionNotice } from './account/DeletionNotice';
 import { PinResetNotice } from './account/PinResetNotice';
+import { SuspensionNotice } from './account/SuspensionNotice';
 import { Page } from './ui/Page';
 import { Text } from './ui/Text';
 
@@ -21,6 +23,8 @@ export function TabPage({ title, isWordmark, buttons, children }: Props): ReactN
         </Text>
         {buttons}
       </View>
+      <SuspensionNotice isInset />
+      <DeletionNotice />
       <PinResetNotice />
       {children}
     </Page>

@@ -8,7 +8,7 @@ import { useToaster } from './useToasts';
 export function useReport(onDone: () => void): RunningAction<[ActionInput<'moderation.report'>]> {
   const { t } = useLocale();
   const toaster = useToaster();
-  return useAction(useMember().report, {
+  return useAction(useMember().moderation.report, {
     success() {
       toaster.confirm(t('moderation.sent'));
       onDone();

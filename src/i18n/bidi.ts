@@ -12,8 +12,9 @@ export function leftToRight(text: string): string {
   return `\u2066${stripDirectionMarks(text)}\u2069`;
 }
 
+/** A deleted account has none. */
 export function handleOf(username: string): string {
-  return leftToRight(`@${username}`);
+  return username && leftToRight(`@${username}`);
 }
 
 /** A sentence that opens with a name would otherwise take that name's direction. */

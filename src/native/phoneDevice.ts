@@ -7,6 +7,7 @@ import { Linking, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { createPhoneCallTools } from './calls/phoneCallTools';
+import { confirmOwner } from './confirmOwner';
 import { phoneFiles } from './files';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
 import { phoneMediaTools } from './mediaTools';
@@ -31,6 +32,7 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
     newId: randomUUID,
     readAddressBook,
     permissions: phonePermissions,
+    confirmOwner,
     readPosition,
     openInMaps,
     openSettings: () => Linking.openSettings(),

@@ -9,10 +9,12 @@ import { useLocale } from '@/i18n/locale';
 import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
 import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
 import { CodeScreen } from '@/screens/account/CodeScreen';
+import { DeletionScreen } from '@/screens/account/DeletionScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ForgotPinScreen } from '@/screens/account/ForgotPinScreen';
 import { LookScreen } from '@/screens/account/LookScreen';
 import { NewPinScreen } from '@/screens/account/NewPinScreen';
+import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SettingsMenuScreen } from '@/screens/account/SettingsMenuScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
@@ -30,7 +32,10 @@ import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
 import { PlaceScreen } from '@/screens/media/PlaceScreen';
 import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
 import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
+import { CaseScreen } from '@/screens/moderation/CaseScreen';
+import { ModeratorConsoleScreen } from '@/screens/moderation/ModeratorConsoleScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
+import { BlockedListScreen } from '@/screens/people/BlockedListScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
 import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
 import { PersonScreen } from '@/screens/profiles/PersonScreen';
@@ -63,13 +68,16 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="Home" getComponent={() => HomeTabs} />
 
       <Stack.Screen name="AddAddress" getComponent={() => AddAddressScreen} />
+      <Stack.Screen name="Deletion" getComponent={() => DeletionScreen} />
       <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
       <Stack.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />
       <Stack.Screen name="Look" getComponent={() => LookScreen} />
       <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="SettingsMenu" getComponent={() => SettingsMenuScreen} />
 
       <Stack.Screen name="AddressBook" getComponent={() => AddressBookScreen} />
+      <Stack.Screen name="BlockedList" getComponent={() => BlockedListScreen} />
       <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
       <Stack.Screen name="FollowList" getComponent={() => FollowListScreen} />
       <Stack.Screen name="Person" getComponent={() => PersonScreen} />
@@ -100,6 +108,9 @@ const SCREENS: Record<Stage, ReactNode> = {
 
       <Stack.Screen name="AgentConsole" getComponent={() => AgentConsoleScreen} />
       <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />
+
+      <Stack.Screen name="Case" getComponent={() => CaseScreen} />
+      <Stack.Screen name="ModeratorConsole" getComponent={() => ModeratorConsoleScreen} />
 
       <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
     </>

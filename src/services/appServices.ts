@@ -3,6 +3,7 @@ import { once } from 'es-toolkit/function';
 import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
+import { createAppLock, type AppLock } from './account/appLock';
 import { createPinLock, type PinLock } from './account/pinLock';
 import { createPreferences, type PreferencesService } from './account/preferences';
 import { createSignIn, type SignIn } from './account/signIn';
@@ -17,6 +18,7 @@ import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
 
 export interface AppServices {
+  appLock: AppLock;
   attention: AttentionStore;
   clock: Clock;
   device: Device;
@@ -42,6 +44,7 @@ export function createAppServices(
   const call = createCall(getBackend, clock, (refusal): void => {
     pinLock.noteRefusal(refusal);
     if (refusal.reason === 'session-ended') session.expire();
+    if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
   });
   const attention = createAttentionStore();
   const toasts = createToastStore();
@@ -63,7 +66,13 @@ export function createAppServices(
       }),
   });
 
+  const appLock = createAppLock(device);
+  session.store.subscribe(({ member }) => {
+    if (!member) appLock.forget().catch(device.reportError);
+  });
+
   return {
+    appLock,
     attention,
     clock,
     device,
@@ -75,6 +84,7 @@ export function createAppServices(
     async restore() {
       await upgradeStorage(device.storage);
       await Promise.all([
+        appLock.restore(),
         clock.restore(),
         pinLock.restore(),
         preferences.restore(),

@@ -8,7 +8,6 @@ import { createActivityService, type ActivityService } from './activityService';
 import { createAgentsService, type AgentsService } from './agents/agentsService';
 import { createCallsService, type CallsService } from './calls/callsService';
 import { createChatsService, type ChatsService } from './chats/chatsService';
-import type { Action } from './core/api';
 import type { Backend } from './core/backend';
 import { createConnection, type Connection } from './core/connection';
 import { createDatabase } from './core/database';
@@ -17,6 +16,7 @@ import { createScope } from './core/scope';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
+import { createModerationService, type ModerationService } from './moderationService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
@@ -40,8 +40,8 @@ export interface MemberServices extends Areas {
   connection: Connection;
   engagement: EngagementService;
   groups: GroupsService;
+  moderation: ModerationService;
   privacy: PrivacyService;
-  report: Action<'moderation.report'>;
   connect(): void;
   close(): void;
 }
@@ -61,7 +61,7 @@ function createContext(userId: string, shared: Shared): MemberContext {
   scope.onClose(notifier.withdrawAll);
   const database = createDatabase(getBackend, scope, reportError, async () => {
     const session = await call('account.checkSession', {});
-    return !session.ok && session.reason === 'session-ended';
+    return !session.ok && ['account-deleted', 'session-ended'].includes(session.reason);
   });
   const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
   const vaultRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
@@ -89,6 +89,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const account = createAccountService(context, shared.pinLock);
   const media = createMediaService(context);
   const people = createPeopleService(context);
+  people.onCutOff((otherId) => context.scope.run(media.downloads.forgetUploadsOf(otherId)));
   const chats = createChatsService(context, { account, media, people });
   const wallet = createWalletService(context, people);
   const areas = {
@@ -109,8 +110,8 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     connection: context.connection,
     engagement: createEngagementService(context),
     groups: createGroupsService(context, areas.chats),
+    moderation: createModerationService(context),
     privacy: createPrivacyService(context),
-    report: (input) => context.call('moderation.report', input),
     connect: once(() => {
       context.connection.connect();
       for (const area of Object.values(areas)) area.connect();

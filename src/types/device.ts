@@ -35,6 +35,11 @@ export type PermissionName = 'camera' | 'location' | 'microphone';
 export type Permission = Record<'ask' | 'check', () => Promise<{ granted: boolean }>>;
 export type Permissions = Record<PermissionName, Permission>;
 
+export interface OwnerPrompt {
+  title: string;
+  cancelLabel: string;
+}
+
 export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
@@ -50,6 +55,8 @@ export interface Device {
   /** Asks for permission at first use. */
   readAddressBook(): Promise<Result<AddressBookEntry[]>>;
   permissions: Permissions;
+  /** By fingerprint, face or the phone's screen lock. */
+  confirmOwner(prompt: OwnerPrompt): Promise<Result>;
   readPosition(): Promise<Result<Point>>;
   /** Null where there is no maps app. */
   openInMaps: ((point: Point) => Promise<unknown>) | null;

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
 import type { ContentOf } from '@domain/chats/content';
 import type { GroupType } from '@domain/groups/group';
+import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
 import type { FollowSide } from '@domain/profiles/contracts';
 import type { Instant } from '@domain/time';
@@ -34,13 +35,16 @@ export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
   AddAddress: { kind: AddressKind };
+  Deletion: undefined;
   EditProfile: undefined;
   ForgotPin: undefined;
   Look: undefined;
   NewPin: undefined;
+  Privacy: undefined;
   SettingsMenu: undefined;
 
   AddressBook: { toDo: PickPurpose };
+  BlockedList: undefined;
   ContactList: { toDo: PickPurpose };
   FollowList: { userId: string; side: FollowSide };
   Person: { userId: string };
@@ -73,6 +77,9 @@ export type Routes = {
 
   AgentConsole: undefined;
   ServeMember: undefined;
+
+  Case: { opened: ModerationCase };
+  ModeratorConsole: undefined;
 
   Activity: undefined;
 };

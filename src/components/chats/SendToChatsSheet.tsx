@@ -1,6 +1,7 @@
 // Sends one thing to several chats: a message that is forwarded, or a card that is shared.
 import { useState, type ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
+import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
 import { useChat } from '@/hooks/chats/useChat';
 import { useForwardTargets, useSendToChats } from '@/hooks/chats/useMessageActions';
 import { useAction } from '@/hooks/useAction';
@@ -10,6 +11,7 @@ import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { RowCard } from '../ui/RowCard';
 import { ChatAvatar, ChatName } from './ChatIdentity';
+import { LocationDialog } from './LocationDialog';
 
 const MAX_CHATS = 10;
 const FORWARDING = {
@@ -42,6 +44,8 @@ export function SendToChatsSheet({ content, onClose, ...envelope }: Props): Reac
   const { t } = useLocale();
   const toaster = useToaster();
   const [query, setQuery] = useState('');
+  const needsWarning = useIsUnderAge() && content.kind === 'location';
+  const [warnedOf, setWarnedOf] = useState<string[] | null>(null);
   const words = envelope.isForwarded ? FORWARDING : SHARING;
   const send = useAction(useSendToChats(content, envelope), {
     success() {
@@ -64,8 +68,16 @@ export function SendToChatsSheet({ content, onClose, ...envelope }: Props): Reac
           help={t('chats.noMatchesHelp')}
         />
       }
-      confirm={{ ...send, label: t(words.send) }}
+      confirm={{ ...send, label: t(words.send), run: needsWarning ? setWarnedOf : send.run }}
       onClose={onClose}
-    />
+    >
+      {warnedOf && (
+        <LocationDialog
+          chatIds={warnedOf}
+          onSend={() => send.run(warnedOf)}
+          onClose={() => setWarnedOf(null)}
+        />
+      )}
+    </ChoiceSheet>
   );
 }

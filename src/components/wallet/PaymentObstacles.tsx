@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
 import { PinLockNotice } from '../account/PinLockNotice';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 import { Notice } from '../ui/Notice';
 import { PaymentNotice } from './PaymentNotice';
 
@@ -13,6 +14,7 @@ export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
       {useIsOffline() && (
         <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />
       )}
+      <SuspensionNotice />
       <PinLockNotice />
       <PaymentNotice onLeave={onLeave} />
     </>

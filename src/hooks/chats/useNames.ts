@@ -30,7 +30,7 @@ export function useNoticeText(chatId: string, actorId: string, notice: ChatNotic
     useShallow((state) => userIds.map((id) => state.people[id]?.displayName)),
   );
 
-  const nameOf = (id: string): string => names[userIds.indexOf(id)] ?? locale.t('notices.someone');
+  const nameOf = (id: string): string => names[userIds.indexOf(id)] || locale.t('notices.someone');
   const othersVoice = typeOfChat(chatId) === 'channel' ? 'byChannel' : 'byOther';
   const voice = actorId === userId ? 'byMe' : othersVoice;
   return describeNotice(notice, { voice, actorName: nameOf(actorId), nameOf }, locale);

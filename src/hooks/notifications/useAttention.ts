@@ -1,25 +1,23 @@
 // Joins the app to the phone around it: the foreground, and taps that ask for a screen.
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppServices } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
+import { isInFront, watchFront } from '../useIsInForeground';
 
 /** For Home, which is mounted for as long as a member's screens can be reached. */
 export function useAttention(): void {
   const navigation = useNavigation();
-  const { attention, device } = useAppServices();
+  const { appLock, attention, device } = useAppServices();
   const trayName = useLocale().t('notifications.title');
   const wantedPlace = useStore(attention, (state) => state.wantedPlace);
 
   useEffect(() => {
-    const note = (): void =>
-      attention.setState({ isInForeground: AppState.currentState !== 'background' });
+    const note = (): void => attention.setState({ isInForeground: isInFront(appLock) });
     note();
-    const subscription = AppState.addEventListener('change', note);
-    return () => subscription.remove();
-  }, [attention]);
+    return watchFront(appLock, note);
+  }, [appLock, attention]);
 
   useEffect(() => {
     device.tray.askPermission(trayName).catch(device.reportError);

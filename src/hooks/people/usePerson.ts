@@ -1,17 +1,23 @@
 // Another member, and how the signed-in member stands with them.
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Person } from '@domain/account/profile';
 import { NO_EDGE, type Edge } from '@domain/people/reach';
 import { useMember } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
 
 /** Undefined until their profile has been fetched once. */
 export function usePerson(userId: string | null): Person | undefined {
   const { people } = useMember();
+  const { t } = useLocale();
   useEffect(() => {
     if (userId) people.profiles.refresh(userId);
   }, [people, userId]);
-  return useStore(people.store, (state) => (userId ? state.people[userId] : undefined));
+  const person = useStore(people.store, (state) => (userId ? state.people[userId] : undefined));
+  return useMemo(
+    () => (person?.isDeleted ? { ...person, displayName: t('deletion.deletedAccount') } : person),
+    [person, t],
+  );
 }
 
 export function useEdge(userId: string): Edge {

@@ -5,6 +5,7 @@ import { useMember } from '@/context/services';
 import type { WalletService } from '@/services/wallet/walletService';
 import type { Payment } from '@/stores/walletStore';
 import { usePinLock } from '../account/usePinLock';
+import { useSuspension } from '../account/useSuspension';
 import { useIsOffline } from '../useIsOffline';
 import { useHolds } from './useHolds';
 
@@ -28,10 +29,11 @@ export function usePayment(): { payment: Payment | null; acknowledge(): void } {
   return { payment: useStore(store, (state) => state.payment), acknowledge: payments.acknowledge };
 }
 
-/** The wallet is read-only offline, and while the PIN is locked. */
+/** The wallet is read-only offline, while the PIN is locked, and during a suspension. */
 export function useCanMoveMoney(): boolean {
   const { isLocked } = usePinLock();
-  return !useIsOffline() && !isLocked;
+  const suspension = useSuspension();
+  return !useIsOffline() && !isLocked && !suspension;
 }
 
 /** Nor does a payment start before the last one's outcome has been seen. */

@@ -90,6 +90,7 @@ export const account: Translation<typeof source> = {
   unsent_other: 'هناك {{count, grouped}} رسالة لم تُرسل وستُفقد.',
   paymentInDoubt: 'هناك تحويل ما زال قيد التحقق. راجع معاملاتك قبل إرساله مرة أخرى.',
   refusals: {
+    'account-deleted': 'حُذف هذا الحساب.',
     'address-already-set': 'لدى حسابك واحد بالفعل.',
     'address-taken': 'هذا مرتبط بحساب آخر في استكان.',
     'birth-date-invalid': 'أدخل تاريخاً صحيحاً، والسنة بأربعة أرقام.',
@@ -101,7 +102,9 @@ export const account: Translation<typeof source> = {
     'mail-unavailable': 'إرسال الرموز بالبريد غير متاح. استخدم رقم الموبايل.',
     'name-empty': 'أدخل اسمك.',
     'name-too-long': 'لا يزيد الاسم على ٤٠ حرفاً.',
+    'no-screen-lock': 'فعّل البصمة أو الوجه أو قفل الشاشة من إعدادات هاتفك أولاً.',
     'not-six-digits': 'أدخل الأرقام الستة كلها.',
+    'owner-unconfirmed': 'لم يؤكد الهاتف هويتك.',
     'pin-already-set': 'لحسابك رمز سري بالفعل.',
     'pin-locked': 'أُدخل الرمز السري خطأً عدة مرات. حاول بعد الساعة {{time}}.',
     'pin-mismatch': 'الرمزان غير متطابقين. اختر رمزاً من جديد.',

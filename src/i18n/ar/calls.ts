@@ -49,13 +49,6 @@ export const calls: Translation<typeof source> = {
   noMatches: 'لم نجد مكالمات',
   emptyHelp: 'افتح محادثة واضغط على الهاتف أو الكاميرا. المكالمات مجانية.',
   cannotCall: 'تعذّرت المكالمة',
-  whoCanCall: 'من يمكنه الاتصال بي',
-  whoCanCallHelp: 'جهات اتصالك هم من أضفتهم. من حظرته لا يمكنه الاتصال أبداً.',
-  audiences: {
-    everyone: 'الجميع',
-    contacts: 'جهات اتصالي',
-    nobody: 'لا أحد',
-  },
   refusals: {
     'call-camera-denied': 'يحتاج استكان إلى الكاميرا ليراك الطرف الآخر. اسمح بها من الإعدادات.',
     'call-microphone-denied':

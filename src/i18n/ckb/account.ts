@@ -87,6 +87,7 @@ export const account: Translation<typeof source> = {
   unsent_other: '{{count, grouped}} نامە نەنێردراون و لەدەست دەچن.',
   paymentInDoubt: 'پارەدانێک هێشتا دەپشکنرێت. پێش دووبارە ناردنەوەی، سەیری مامەڵەکانت بکە.',
   refusals: {
+    'account-deleted': 'ئەم هەژمارە سڕاوەتەوە.',
     'address-already-set': 'هەژمارەکەت پێشتر یەکێکی هەیە.',
     'address-taken': 'ئەمە هی هەژمارێکی تری ئیستیکانە.',
     'birth-date-invalid': 'ڕێکەوتێکی دروست بنووسە، ساڵەکە بە چوار ژمارە.',
@@ -98,7 +99,9 @@ export const account: Translation<typeof source> = {
     'mail-unavailable': 'ناردنی کۆد بە ئیمەیڵ بەردەست نییە. ژمارەی مۆبایل بەکار بهێنە.',
     'name-empty': 'ناوەکەت بنووسە.',
     'name-too-long': 'ناو نابێت لە ٤٠ پیت زیاتر بێت.',
+    'no-screen-lock': 'سەرەتا لە ڕێکخستنەکانی مۆبایلەکەت پەنجەمۆر، ڕوخسار یان قفڵی شاشە دابنێ.',
     'not-six-digits': 'هەر ٦ ژمارەکە بنووسە.',
+    'owner-unconfirmed': 'مۆبایلەکە نەیسەلماند کە خۆتی.',
     'pin-already-set': 'هەژمارەکەت پێشتر ژمارەی نهێنیی هەیە.',
     'pin-locked': 'ژمارەی نهێنی چەند جارێک هەڵە بوو. دوای کاتژمێر {{time}} هەوڵ بدەوە.',
     'pin-mismatch': 'دوو ژمارەکە وەک یەک نین. دووبارە هەڵبژێرە.',

@@ -20,7 +20,7 @@ export const moderation: Translation<typeof source> = {
     message: 'نامە',
     post: 'پۆست',
     reel: 'ڕیڵ',
-    status: 'ستاتەس',
+    status: 'ستۆری',
     user: 'پرۆفایل',
   },
   alsoBlock: '{{name}} بلۆکیش بکە',

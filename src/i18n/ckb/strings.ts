@@ -6,8 +6,10 @@ import { activity } from './activity';
 import { agents } from './agents';
 import { calendar } from './calendar';
 import { calls } from './calls';
+import { cases } from './cases';
 import { chats } from './chats';
 import { common } from './common';
+import { deletion } from './deletion';
 import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
@@ -18,6 +20,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { privacy } from './privacy';
 import { profiles } from './profiles';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -30,8 +33,10 @@ export const ckb: Translation<typeof en> = {
   agents,
   calendar,
   calls,
+  cases,
   chats,
   common,
+  deletion,
   engagement,
   gifts,
   groups,
@@ -42,6 +47,7 @@ export const ckb: Translation<typeof en> = {
   notifications,
   people,
   pinReset,
+  privacy,
   profiles,
   reels,
   statuses,
@@ -50,6 +56,7 @@ export const ckb: Translation<typeof en> = {
   refusals: {
     ...account.refusals,
     ...calls.refusals,
+    ...cases.refusals,
     ...chats.refusals,
     ...common.refusals,
     ...engagement.refusals,

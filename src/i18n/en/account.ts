@@ -85,6 +85,7 @@ export const account = {
   paymentInDoubt:
     'A payment is still being checked. Look at your transactions before sending it again.',
   refusals: {
+    'account-deleted': 'This account has been deleted.',
     'address-already-set': 'Your account already has one.',
     'address-taken': 'That belongs to another Istikan account.',
     'birth-date-invalid': 'Enter a real date, with the year in four digits.',
@@ -96,7 +97,9 @@ export const account = {
     'mail-unavailable': 'Codes by e-mail are unavailable. Use a mobile number.',
     'name-empty': 'Enter your name.',
     'name-too-long': 'A name can have up to 40 characters.',
+    'no-screen-lock': 'Set a fingerprint, face or screen lock in your phone’s settings first.',
     'not-six-digits': 'Enter all 6 digits.',
+    'owner-unconfirmed': 'Your phone did not confirm that it is you.',
     'pin-already-set': 'Your account already has a PIN.',
     'pin-locked': 'Too many wrong PINs. Try again after {{time}}.',
     'pin-mismatch': 'The two PINs differ. Choose one again.',

@@ -46,13 +46,6 @@ export const calls = {
   noMatches: 'No calls found',
   emptyHelp: 'Open a chat and tap the phone or the camera. Calls are free.',
   cannotCall: 'Cannot call',
-  whoCanCall: 'Who can call',
-  whoCanCallHelp: 'Your contacts are the people you added. Someone you blocked can never call.',
-  audiences: {
-    everyone: 'Everyone',
-    contacts: 'My contacts',
-    nobody: 'Nobody',
-  },
   refusals: {
     'call-camera-denied':
       'Istikan needs the camera so that you can be seen in a call. Allow it in Settings.',

@@ -15,7 +15,8 @@ export const people = {
   moreAbout: 'More about {{name}}',
   block: 'Block',
   blockTitle: 'Block {{name}}?',
-  blockHelp: 'Neither of you will be able to message or pay the other. They are not told.',
+  blockHelp:
+    'Neither of you will be able to message, call or pay the other, or see the other’s statuses, reels and posts. They are not told.',
   unblock: 'Unblock',
   agent: 'Authorized agent',
   addressBook: 'Find friends in your phone',

@@ -4,8 +4,10 @@ import { activity } from './activity';
 import { agents } from './agents';
 import { calendar } from './calendar';
 import { calls } from './calls';
+import { cases } from './cases';
 import { chats } from './chats';
 import { common } from './common';
+import { deletion } from './deletion';
 import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
@@ -16,6 +18,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { privacy } from './privacy';
 import { profiles } from './profiles';
 import { reels } from './reels';
 import { statuses } from './statuses';
@@ -28,8 +31,10 @@ export const en = {
   agents,
   calendar,
   calls,
+  cases,
   chats,
   common,
+  deletion,
   engagement,
   gifts,
   groups,
@@ -40,6 +45,7 @@ export const en = {
   notifications,
   people,
   pinReset,
+  privacy,
   profiles,
   reels,
   statuses,
@@ -48,6 +54,7 @@ export const en = {
   refusals: {
     ...account.refusals,
     ...calls.refusals,
+    ...cases.refusals,
     ...chats.refusals,
     ...common.refusals,
     ...engagement.refusals,

@@ -9,11 +9,11 @@ import { useMe } from '@/hooks/account/useMe';
 import { LANGUAGE_NAMES, useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { AddressRow } from './AddressRow';
-import { ChatSettingRows } from './ChatSettingRows';
+import { DeviceSecurityRows } from './DeviceSecurityRows';
 import { LanguageChoice } from './LanguageChoice';
+import { PreviewRows } from './PreviewRows';
 import { SignOutRow } from './SignOutRow';
 import { TwoFactorRow } from './TwoFactorRow';
-import { WhoCanCallRow } from './WhoCanCallRow';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>): ReactNode {
   const { t, language } = useLocale();
@@ -32,6 +32,19 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
         <AddressRow kind="phone" />
         <AddressRow kind="email" />
 
+        <SectionLabel>{t('privacy.section')}</SectionLabel>
+        <SettingRow
+          icon="lock-closed-outline"
+          label={t('privacy.title')}
+          detail={t('privacy.help')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <SettingRow
+          icon="ban-outline"
+          label={t('privacy.blocked')}
+          onPress={() => navigation.navigate('BlockedList')}
+        />
+
         <SectionLabel>{t('account.securitySection')}</SectionLabel>
         <TwoFactorRow />
         <SettingRow
@@ -46,10 +59,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
             onPress={() => navigation.navigate('ForgotPin')}
           />
         )}
-
-        <SectionLabel>{t('chats.tab')}</SectionLabel>
-        <WhoCanCallRow />
-        <ChatSettingRows />
+        <DeviceSecurityRows />
 
         <SectionLabel>{t('account.appSection')}</SectionLabel>
         <SettingRow
@@ -62,6 +72,12 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           icon="color-palette-outline"
           label={t('account.appearance')}
           onPress={() => navigation.navigate('Look')}
+        />
+        <PreviewRows />
+        <SettingRow
+          icon="trash-outline"
+          label={t('deletion.request')}
+          onPress={() => navigation.navigate('Deletion')}
         />
         <SignOutRow />
       </Scroller>

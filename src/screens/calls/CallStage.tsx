@@ -7,6 +7,7 @@ import { callOnAir, type LiveCall } from '@domain/calls/machine';
 import { RefusalNotice } from '@/components/RefusalNotice';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { IconButton } from '@/components/ui/IconButton';
+import { OverEverything } from '@/components/ui/OverEverything';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
@@ -19,7 +20,6 @@ import { handleOf } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { CallControls } from './CallControls';
 import { CallProgress } from './CallProgress';
-import { OverEverything } from './OverEverything';
 import { PeerNotes } from './PeerNotes';
 import { PulsingAvatar } from './PulsingAvatar';
 

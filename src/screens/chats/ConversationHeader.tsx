@@ -45,12 +45,14 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
   const peer = usePerson(peerId);
   const [open, setOpen] = useState<'person' | 'timer' | 'menu' | null>(null);
   const close = (): void => setOpen(null);
+  const showDetails = (): void =>
+    peerId ? setOpen('person') : navigation.navigate('GroupInfo', { chatId });
 
   return (
     <>
       <Touchable
         aria-label={t('people.moreAbout', { name: peer?.displayName ?? chat.group?.title ?? '' })}
-        onPress={() => (peerId ? setOpen('person') : navigation.navigate('GroupInfo', { chatId }))}
+        onPress={peer?.isDeleted ? undefined : showDetails}
         style={styles.header}
       >
         <ChatAvatar chat={chat} size={40} />
@@ -65,8 +67,8 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
           </Text>
         </View>
       </Touchable>
-      {peerId !== null && <DialButtons peerId={peerId} />}
-      {(peerId !== null || chat.isAdmin) && (
+      {peerId !== null && !peer?.isDeleted && <DialButtons peerId={peerId} />}
+      {(peerId !== null || chat.isAdmin) && !peer?.isDeleted && (
         <IconButton
           icon={chat.timerSeconds ? 'timer' : 'timer-outline'}
           size={22}

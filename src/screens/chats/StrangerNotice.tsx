@@ -12,7 +12,7 @@ export function StrangerNotice({ peerId }: { peerId: string }): ReactNode {
   const { t } = useLocale();
   const peer = usePerson(peerId);
   const [isConfirming, setConfirming] = useState(false);
-  if (!peer) return null;
+  if (!peer || peer.isDeleted) return null;
   return (
     <Notice
       isInset

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GOVERNORATES } from '@domain/agents/governorates';
 import { tidyPoint, type Point } from '@domain/point';
+import { LocationDialog } from '@/components/chats/LocationDialog';
 import { MAP_SPAN, PlaceMap } from '@/components/PlaceMap';
 import { RefusalNotice } from '@/components/RefusalNotice';
 import { SubPage } from '@/components/SubPage';
@@ -11,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
 import { useSendContent } from '@/hooks/media/useSendContent';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
@@ -32,8 +34,14 @@ export function PlacePickerScreen({ navigation, route }: ScreenProps<'PlacePicke
     },
   });
   const send = useAction(useSendContent(route.params.chatId), { success: navigation.goBack });
+  const isUnderAge = useIsUnderAge();
+  const [isWarning, setWarning] = useState(false);
   const locateOnOpening = useEffectEvent(locate.run);
   useEffect(() => locateOnOpening(), []);
+
+  function sendPin(): void {
+    if (pin) send.run({ kind: 'location', ...tidyPoint(pin) });
+  }
 
   return (
     <SubPage title={t('media.location')}>
@@ -72,9 +80,16 @@ export function PlacePickerScreen({ navigation, route }: ScreenProps<'PlacePicke
           label={t('media.sendLocation')}
           disabled={!pin}
           isBusy={send.isBusy}
-          onPress={() => pin && send.run({ kind: 'location', ...tidyPoint(pin) })}
+          onPress={isUnderAge ? () => setWarning(true) : sendPin}
         />
       </View>
+      {isWarning && (
+        <LocationDialog
+          chatIds={[route.params.chatId]}
+          onSend={sendPin}
+          onClose={() => setWarning(false)}
+        />
+      )}
     </SubPage>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { Pill } from '@/components/ui/Pill';
 import { useLocale } from '@/i18n/locale';
+import { ModeratorConsoleRow } from '../moderation/ModeratorConsoleRow';
 import { PillRow } from './PillRow';
 
 export function OwnActions(): ReactNode {
@@ -24,6 +25,7 @@ export function OwnActions(): ReactNode {
         />
       </PillRow>
       <AgentConsoleRow />
+      <ModeratorConsoleRow />
     </>
   );
 }

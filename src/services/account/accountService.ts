@@ -13,11 +13,14 @@ import type { PinLock } from './pinLock';
 export interface AccountService extends AreaService {
   store: StoreApi<AccountState>;
   addAddress: Action<'account.addAddress'>;
+  cancelDeletion: Action<'account.cancelDeletion'>;
   cancelPinReset: Action<'account.cancelPinReset'>;
   changePin: Action<'account.changePin'>;
   checkUsername: Action<'account.checkUsername'>;
   createPin: Action<'account.createPin'>;
   createProfile: Action<'account.createProfile'>;
+  endOtherSessions: Action<'account.endOtherSessions'>;
+  requestDeletion: Action<'account.requestDeletion'>;
   setTwoFactor: Action<'account.setTwoFactor'>;
   updateProfile: Action<'account.updateProfile'>;
 }
@@ -37,6 +40,8 @@ export function createAccountService(
     connect() {
       database.watchDocument(paths.account(userId), accountSchema, {
         onValue(account) {
+          // If it has been purged, the refusal signs this device out.
+          if (!account) void call('account.checkSession', {});
           store.setState({ account });
           pinLock.set(account?.pinLockedUntil ?? null);
         },
@@ -46,11 +51,14 @@ export function createAccountService(
       });
     },
     addAddress: (input) => call('account.addAddress', input),
+    cancelDeletion: (input) => call('account.cancelDeletion', input),
     cancelPinReset: (input) => call('account.cancelPinReset', input),
     changePin: (input) => call('account.changePin', input),
     checkUsername: (input) => call('account.checkUsername', input),
     createPin: (input) => call('account.createPin', input),
     createProfile: (input) => call('account.createProfile', input),
+    endOtherSessions: (input) => call('account.endOtherSessions', input),
+    requestDeletion: (input) => call('account.requestDeletion', input),
     setTwoFactor: (input) => call('account.setTwoFactor', input),
     updateProfile: (input) => call('account.updateProfile', input),
   };

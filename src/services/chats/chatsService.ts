@@ -27,6 +27,7 @@ import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
 import { forgetClearedFiles } from './forgetClearedFiles';
 import { createGroupFeeds, type GroupFeeds } from './groupFeeds';
+import { followBlocks, isHiddenByBlock } from './hideBlocked';
 import { createHistories } from './histories';
 import { createIntake } from './intake';
 import { createMessageAlerts } from './messageAlerts';
@@ -65,7 +66,9 @@ export function createChatsService(
   const { attachments, downloads } = areas.media;
   const store = createChatsStore();
   const histories = createHistories(context, store);
-  const intake = createIntake(context, store, histories, onVanished);
+  const intake = createIntake(context, store, histories, onVanished, (message) =>
+    isHiddenByBlock(areas.people, message),
+  );
   const timeline = createTimeline(context, store, { histories, intake });
   const alerts = createMessageAlerts(context, store, areas.people);
   const drafts = createDrafts(context, store);
@@ -152,6 +155,7 @@ export function createChatsService(
       scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
+      followBlocks(scope, store, areas.people, { prune: intake.prune, reload });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       for (const sender of [outbox, reactions, settings]) sender.resume();

@@ -17,7 +17,7 @@ import {
 } from './summaries';
 
 export interface Intake {
-  /** False for what has expired, or what the member cleared or deleted for themselves. */
+  /** False for what has expired, or what the member cleared, deleted for themselves or blocked. */
   keeps(message: Message): boolean;
   receive(messages: Message[]): Promise<void>;
   receivePage(chatId: string, page: Message[], merge: Merge): Promise<void>;
@@ -34,6 +34,7 @@ export function createIntake(
   store: ChatsStore,
   histories: Histories,
   onVanished: (chatId: string, messages: Message[]) => void,
+  isBlocked: (message: Message) => boolean,
 ): Intake {
   function keeps(message: Message): boolean {
     const { clearedAt, hiddenIds } =
@@ -42,7 +43,8 @@ export function createIntake(
       message.content.kind !== 'expired' &&
       !hasExpired(message, clock.now()) &&
       message.createdAt > clearedAt &&
-      !hiddenIds.includes(message.id)
+      !hiddenIds.includes(message.id) &&
+      !isBlocked(message)
     );
   }
 

@@ -18,6 +18,7 @@ export interface Downloads {
   adopt(localKey: string, file: FileRef): Promise<boolean>;
   /** Removes the files of a message that has gone, or of a whole chat. */
   forget(conversationId: string, messageId?: string): Promise<void>;
+  forgetUploadsOf(uploaderId: string): Promise<void>;
 }
 
 export function createDownloads(
@@ -69,6 +70,18 @@ export function createDownloads(
     return uri;
   }
 
+  function forgetFolder(folder: string): Promise<void> {
+    const isWithin = (path: string): boolean => path.startsWith(`${folder}/`);
+    for (const [path, { stopper }] of running) if (isWithin(path)) stopper.abort();
+    const shown = store.getState().files;
+    if (Object.keys(shown).some(isWithin)) {
+      store.setState({
+        files: mapValues(shown, (state, path) => (isWithin(path) ? { refusal: GONE } : state)),
+      });
+    }
+    return files.removeFolder(folder);
+  }
+
   return {
     fetch(file) {
       const path = pathOf(userId, file);
@@ -92,17 +105,15 @@ export function createDownloads(
       if (saved.ok) show(path, { uri: saved.value });
       return saved.ok;
     },
-    forget(conversationId, messageId) {
-      const folder = cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []));
-      const isWithin = (path: string): boolean => path.startsWith(`${folder}/`);
-      for (const [path, { stopper }] of running) if (isWithin(path)) stopper.abort();
-      const shown = store.getState().files;
-      if (Object.keys(shown).some(isWithin)) {
-        store.setState({
-          files: mapValues(shown, (state, path) => (isWithin(path) ? { refusal: GONE } : state)),
-        });
-      }
-      return files.removeFolder(folder);
+    forget: (conversationId, messageId) =>
+      forgetFolder(cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []))),
+    async forgetUploadsOf(uploaderId) {
+      const held = await files.list(cacheFolder(userId));
+      const folders = [...held.map(({ path }) => path), ...running.keys()]
+        .map((path) => path.split('/'))
+        .filter((parts) => parts.at(-1)?.startsWith(`${uploaderId}_`))
+        .map((parts) => parts.slice(0, -1).join('/'));
+      await Promise.all([...new Set(folders)].map(forgetFolder));
     },
   };
 }

@@ -2,17 +2,26 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PeopleState } from '@/stores/peopleStore';
 
-function newlyMarked<Row>(
+type Listener = (userId: string) => void;
+
+function markedOnlyIn<Row>(
   rows: Record<string, Row>,
-  before: Record<string, Row>,
+  others: Record<string, Row>,
   mark: keyof Row,
 ): string[] {
-  if (rows === before) return [];
-  return Object.keys(rows).filter((id) => rows[id]?.[mark] && !before[id]?.[mark]);
+  if (rows === others) return [];
+  return Object.keys(rows).filter((id) => rows[id]?.[mark] && !others[id]?.[mark]);
 }
 
-export function watchCutOffs(store: StoreApi<PeopleState>, drop: (userId: string) => void): void {
-  store.subscribe(({ edges }, before) => {
-    for (const userId of newlyMarked(edges, before.edges, 'isBlocked')) drop(userId);
+export function watchCutOffs(store: StoreApi<PeopleState>, drop: Listener): void {
+  store.subscribe(({ edges, people }, before) => {
+    markedOnlyIn(edges, before.edges, 'isBlocked').forEach(drop);
+    markedOnlyIn(people, before.people, 'isDeleted').forEach(drop);
   });
+}
+
+export function watchUnblocks(store: StoreApi<PeopleState>, onUnblock: Listener): void {
+  store.subscribe(({ edges }, before) =>
+    markedOnlyIn(before.edges, edges, 'isBlocked').forEach(onUnblock),
+  );
 }

@@ -16,7 +16,10 @@ import { matchAddressBook, type AddressBookMatch } from './addressBook';
 import { watchCutOffs } from './cutOffs';
 import { createProfiles, type Profiles } from './profiles';
 
-const edgeDocumentSchema = edgeSchema.extend({ otherId: z.string() });
+const edgeDocumentSchema = edgeSchema.extend({
+  otherId: z.string(),
+  isDeleted: z.boolean().optional(),
+});
 
 export interface PeopleService extends AreaService {
   store: StoreApi<PeopleState>;
@@ -36,10 +39,12 @@ export function createPeopleService(context: MemberContext): PeopleService {
   const { cache, call, database, scope } = context;
   const store = createPeopleStore();
   const profiles = createProfiles(context, store);
+  const droppers: ((userId: string) => void)[] = [];
 
-  function applyEdges(changes: (Partial<Edge> & { otherId: string })[]): void {
+  function applyEdges(changes: (Partial<Edge> & { otherId: string; isDeleted?: boolean })[]): void {
     const edges = { ...store.getState().edges };
-    for (const { otherId, ...change } of changes) {
+    for (const { otherId, isDeleted, ...change } of changes) {
+      if (isDeleted) profiles.noteDeleted(otherId);
       edges[otherId] = { ...(edges[otherId] ?? NO_EDGE), ...change };
     }
     store.setState({ edges });
@@ -49,11 +54,14 @@ export function createPeopleService(context: MemberContext): PeopleService {
   return {
     store,
     profiles,
-    restore: () =>
-      Promise.all([
+    async restore() {
+      await Promise.all([
         mirrorTable(cache, store, 'people', personSchema),
         mirrorTable(cache, store, 'edges', edgeSchema),
-      ]),
+      ]);
+      // Only now, or every old block would count as new at each start.
+      watchCutOffs(store, (userId) => droppers.forEach((drop) => drop(userId)));
+    },
     connect: () =>
       scope.run(
         follow(context, {
@@ -79,7 +87,7 @@ export function createPeopleService(context: MemberContext): PeopleService {
       if (changed.ok) applyEdges([{ otherId: userId, isContact }]);
       return changed;
     },
-    onCutOff: (drop) => watchCutOffs(store, drop),
+    onCutOff: (drop) => void droppers.push(drop),
     async setFollowed(userId, isFollowed) {
       const changed = await call('people.setFollowed', { userId, isFollowed });
       if (changed.ok) applyEdges([{ otherId: userId, isFollowed }]);

@@ -15,6 +15,7 @@ const BACKGROUND_FETCHES_AT_ONCE = 8;
 
 export interface Profiles {
   remember(people: Person[]): void;
+  noteDeleted(userId: string): void;
   /** For someone on screen: fetched now, unless that was done a moment ago. */
   refresh(userId: string): void;
   /** For people who must be searchable: those never seen are fetched, a few at a time. */
@@ -33,6 +34,10 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
       store.setState({ people: { ...known, ...keyBy(changed, ({ id }) => id) } });
   }
 
+  function noteDeleted(id: string): void {
+    remember([{ id, displayName: '', username: '', isAgent: false, isDeleted: true }]);
+  }
+
   async function fetchIfStale(id: string): Promise<void> {
     if (!hasPassed(freshUntil.get(id) ?? 0, clock.now())) return;
     freshUntil.set(id, Infinity);
@@ -40,6 +45,7 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
     freshUntil.set(id, clock.now() + FRESH_FOR_MS);
     const [profile] = fetched.ok ? database.decode([fetched.value], profileSchema) : [];
     if (profile) remember([{ id, ...profile }]);
+    else if (fetched.ok && !fetched.value.exists()) noteDeleted(id);
   }
 
   async function fetchInBackground(id: string): Promise<void> {
@@ -49,6 +55,7 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
 
   return {
     remember,
+    noteDeleted,
     refresh: (userId) => scope.run(fetchIfStale(userId)),
     ensure(userIds) {
       const { people } = store.getState();

@@ -1,0 +1,14 @@
+// Tells a suspended member why, until when, and what they cannot do.
+import type { ReactNode } from 'react';
+import { useSuspension } from '@/hooks/account/useSuspension';
+import { describeSuspension } from '@/i18n/describeCase';
+import { useLocale } from '@/i18n/locale';
+import { Notice } from '../ui/Notice';
+
+export function SuspensionNotice({ isInset }: { isInset?: boolean }): ReactNode {
+  const locale = useLocale();
+  const suspension = useSuspension();
+  if (!suspension) return null;
+  const text = `${describeSuspension(suspension, locale)} ${locale.t('cases.limits')}`;
+  return <Notice isInset={isInset} icon="hand-left-outline" tone="danger" text={text} />;
+}

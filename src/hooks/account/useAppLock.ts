@@ -1,0 +1,40 @@
+// The app lock: where it stands, and opening or switching it.
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useAppServices } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
+import type { OwnerPrompt } from '@/types/device';
+import { useAction, type RunningAction } from '../useAction';
+import { useToaster } from '../useToasts';
+
+function usePrompt(): OwnerPrompt {
+  const { t } = useLocale();
+  return { title: t('privacy.unlockPrompt'), cancelLabel: t('common.cancel') };
+}
+
+/** For the lock's own layer, which also tells it when the app is left. */
+export function useLockPhase(): 'open' | 'away' | 'locked' {
+  const { appLock } = useAppServices();
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      appLock.noteForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, [appLock]);
+  return useStore(appLock.store, ({ phase }) => phase);
+}
+
+export function useUnlock(): RunningAction<[]> {
+  const { appLock } = useAppServices();
+  const prompt = usePrompt();
+  return useAction(() => appLock.unlock(prompt));
+}
+
+export function useLockSwitch(): { isOn: boolean; toggle: RunningAction<[]> } {
+  const { appLock } = useAppServices();
+  const prompt = usePrompt();
+  const isOn = useStore(appLock.store, (state) => state.isOn);
+  const toggle = useAction(() => appLock.turn(!isOn, prompt), { refusal: useToaster().explain });
+  return { isOn, toggle };
+}

@@ -1,0 +1,65 @@
+// One case: its latest state, its copies, its author's record, and the verdict.
+import { useEffect, useState } from 'react';
+import type { KeptExhibit, ModerationCase, Verdict } from '@domain/moderation/case';
+import type { MemberRecord } from '@domain/moderation/record';
+import { succeed } from '@domain/result';
+import { useMember } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
+import type { MessagePlace } from '@/types/media';
+import { useAction, type RunningAction } from '../useAction';
+import { useDevice } from '../useDevice';
+import { usePages, type Pages } from '../usePages';
+import { useToaster } from '../useToasts';
+
+const CASES_FOLDER = 'cases';
+
+export function useLiveCase(opened: ModerationCase): ModerationCase {
+  const { moderation } = useMember();
+  const [latest, setLatest] = useState(opened);
+  useEffect(() => moderation.watchCase(opened.id, setLatest), [moderation, opened.id]);
+  return latest;
+}
+
+/** Their files are filed under `place`, and leave the device when the case is put down. */
+export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; place: MessagePlace } {
+  const { media, moderation } = useMember();
+  const { reportError } = useDevice();
+  useEffect(
+    () => () => void media.downloads.forget(CASES_FOLDER, caseId).catch(reportError),
+    [media, caseId, reportError],
+  );
+  return {
+    pages: usePages(() => moderation.exhibits(caseId)(), caseId),
+    place: { conversationId: CASES_FOLDER, messageId: caseId },
+  };
+}
+
+/** A list of one, or of none once the account has been deleted. */
+export function useRecord(userId: string): { pages: Pages<MemberRecord>; refresh(): void } {
+  const { moderation } = useMember();
+  const [version, setVersion] = useState(0);
+  const pages = usePages<MemberRecord>(async () => {
+    const record = await moderation.getRecord({ userId });
+    return record.ok ? succeed({ items: record.value ? [record.value] : [], next: null }) : record;
+  }, version);
+  return { pages, refresh: () => setVersion(version + 1) };
+}
+
+export function useDecide(caseId: string, onDone: () => void): RunningAction<[Verdict]> {
+  const { moderation } = useMember();
+  const { t } = useLocale();
+  const toaster = useToaster();
+  return useAction(
+    async (verdict: Verdict) => {
+      const decided = await moderation.decide({ caseId, ...verdict });
+      return decided.ok ? succeed(verdict) : decided;
+    },
+    {
+      success({ removesContent, sentence }) {
+        const lesser = removesContent ? 'remove' : 'dismiss';
+        toaster.confirm(t(`cases.actions.${sentence ? 'suspend' : lesser}`));
+        onDone();
+      },
+    },
+  );
+}

@@ -1,0 +1,36 @@
+// The moderator's two lists, and lifting a suspension.
+import { useEffect, useState } from 'react';
+import type { ModerationCase } from '@domain/moderation/case';
+import type { SuspendedMember } from '@domain/moderation/contracts';
+import { useMember } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
+import { QUEUE_LENGTH } from '@/services/moderationService';
+import { useAction, type RunningAction } from '../useAction';
+import { usePages, type Pages } from '../usePages';
+import { useToaster } from '../useToasts';
+
+/** `cases` is null until the server has answered. */
+export function useQueue(): { cases: ModerationCase[] | null; hasMore: boolean } {
+  const { moderation } = useMember();
+  const [cases, setCases] = useState<ModerationCase[] | null>(null);
+  useEffect(() => moderation.watchQueue(setCases), [moderation]);
+  return { cases, hasMore: cases?.length === QUEUE_LENGTH };
+}
+
+export function useSuspendedMembers(): { pages: Pages<SuspendedMember>; refresh(): void } {
+  const [version, setVersion] = useState(0);
+  const pages = usePages(useMember().moderation.suspended, version);
+  return { pages, refresh: () => setVersion(version + 1) };
+}
+
+export function useLift(userId: string, onDone: () => void): RunningAction<[]> {
+  const { moderation } = useMember();
+  const { t } = useLocale();
+  const toaster = useToaster();
+  return useAction(() => moderation.lift({ userId }), {
+    success() {
+      toaster.confirm(t('cases.actions.lift'));
+      onDone();
+    },
+  });
+}

@@ -1,0 +1,55 @@
+// The moderator console and suspensions, in Sorani.
+import type { cases as source } from '../en/cases';
+import type { Translation } from '../translation';
+
+export const cases: Translation<typeof source> = {
+  console: 'پانێڵی چاودێر',
+  lists: { queue: 'سکاڵاکان', suspended: 'ڕاگیراوەکان' },
+  emptyQueue: 'هیچ نییە بۆ پێداچوونەوە',
+  emptyQueueHelp: 'سکاڵا نوێیەکان هەر کە هاتن لێرە دەردەکەون.',
+  moreWaiting: 'کە ئەمانە داخران دۆسیەی تر دەردەکەون.',
+  noneSuspended: 'کەس ڕانەگیراوە',
+  noneSuspendedHelp: 'ئەندام لە دۆسیەیەکی سکاڵاکانەوە ڕادەگیرێت.',
+  reports_one: 'یەک سکاڵا',
+  reports_other: '{{count, grouped}} سکاڵا',
+  involvesMinor: 'پەیوەندی بە کەسێکی خوار ١٨ ساڵەوە هەیە',
+  underAge: 'خوار ١٨ ساڵ',
+  copied: 'وەک لە {{time}} سکاڵای لێ کرا',
+  nothingKept: 'فایلەکەی پێش سکاڵاکە نەمابوو.',
+  record: 'تۆمار',
+  joined: 'بەرواری هاتن',
+  openCases: 'دۆسیە کراوەکان',
+  cleanRecord: 'هیچ بڕیارێکی پێشوو نییە.',
+  actions: {
+    dismiss: 'سکاڵاکە ڕەتکرایەوە',
+    remove: 'ناوەڕۆکەکە لابرا',
+    suspend: 'هەژمارەکە ڕاگیرا',
+    lift: 'ڕاگرتنەکە هەڵگیرا',
+  },
+  by: '{{when}}، لەلایەن {{name}}',
+  dismiss: 'ڕەتکردنەوە',
+  remove: 'لابردن',
+  removeTitle: 'ئەم ناوەڕۆکە لادەبەیت؟',
+  removeHelp: {
+    group: 'هەمووان لێی دەردەکرێن و نامەکانی دەسڕدرێنەوە.',
+    user: 'ناو و وێنە و ناساندنەکەی دەسڕدرێنەوە.',
+    other: 'لای هەمووان دەسڕدرێتەوە و ناگەڕێتەوە.',
+  },
+  suspend: 'ڕاگرتن',
+  term: 'بۆ چەند',
+  terms: { day: 'یەک ڕۆژ', week: '٧ ڕۆژ', permanent: 'هەمیشەیی' },
+  reason: 'ئەو هۆکارەی دەیبینێت',
+  alsoRemove: 'ناوەڕۆکەکەش لاببە',
+  lift: 'هەڵگرتن',
+  liftTitle: 'ئەم ڕاگرتنە هەڵدەگریت؟',
+  liftHelp: '{{name}} یەکسەر دەتوانێتەوە بڵاو بکاتەوە، نامە و پارە بنێرێت و پەیوەندی بکات.',
+  until: 'هەژمارەکە تا {{time}} ڕاگیراوە. هۆکار: {{reason}}.',
+  forGood: 'هەژمارەکە بۆ هەمیشە ڕاگیراوە. هۆکار: {{reason}}.',
+  limits:
+    'دەتوانیت بخوێنیتەوە، بەڵام ناتوانیت بڵاو بکەیتەوە، نامە و پارە بنێریت یان پەیوەندی بکەیت.',
+  brokeRules: 'شکاندنی یاساکانی ئیستیکان',
+  refusals: {
+    'case-closed': 'چاودێرێکی تر ئەم دۆسیەیەی داخستووە.',
+    'own-case': 'ئەم دۆسیەیە لەسەر تۆیە، بۆیە دەبێت چاودێرێکی تر بڕیاری لەسەر بدات.',
+  },
+};

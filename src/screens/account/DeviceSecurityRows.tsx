@@ -1,0 +1,57 @@
+// The app lock, and signing other devices out.
+import { useState, type ReactNode } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { useLockSwitch } from '@/hooks/account/useAppLock';
+import { useAccountActions } from '@/hooks/account/useMe';
+import { useAction } from '@/hooks/useAction';
+import { useToaster } from '@/hooks/useToasts';
+import { useLocale } from '@/i18n/locale';
+
+function OtherDevicesDialog({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useLocale();
+  const toaster = useToaster();
+  const ending = useAction(useAccountActions().endOtherSessions, {
+    success() {
+      toaster.confirm(t('privacy.otherDevicesDone'));
+      onClose();
+    },
+  });
+  return (
+    <Dialog
+      title={t('privacy.otherDevicesTitle')}
+      help={t('privacy.otherDevicesHelp')}
+      confirmLabel={ending.buttonLabel(t('privacy.otherDevices'))}
+      isBusy={ending.isBusy}
+      onConfirm={() => ending.run({})}
+      onClose={onClose}
+    >
+      <ErrorLine>{ending.error}</ErrorLine>
+    </Dialog>
+  );
+}
+
+export function DeviceSecurityRows(): ReactNode {
+  const { t } = useLocale();
+  const { isOn, toggle } = useLockSwitch();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <SettingRow
+        icon="finger-print-outline"
+        label={t('privacy.appLock')}
+        detail={t('privacy.appLockHelp')}
+        isOn={isOn}
+        isBusy={toggle.isBusy}
+        onPress={toggle.run}
+      />
+      <SettingRow
+        icon="phone-portrait-outline"
+        label={t('privacy.otherDevices')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <OtherDevicesDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+// Lifts a suspension, after asking.
+import { useState, type ReactNode } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Pill } from '@/components/ui/Pill';
+import { useLift } from '@/hooks/moderation/useConsole';
+import { usePerson } from '@/hooks/people/usePerson';
+import { isolate } from '@/i18n/bidi';
+import { useLocale } from '@/i18n/locale';
+
+export function LiftPill({ userId, onLifted }: { userId: string; onLifted(): void }): ReactNode {
+  const { t } = useLocale();
+  const name = isolate(usePerson(userId)?.displayName ?? '…');
+  const [isAsking, setAsking] = useState(false);
+  const lift = useLift(userId, () => {
+    setAsking(false);
+    onLifted();
+  });
+  return (
+    <>
+      <Pill label={t('cases.lift')} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <Dialog
+          title={t('cases.liftTitle')}
+          help={t('cases.liftHelp', { name })}
+          confirmLabel={lift.buttonLabel(t('cases.lift'))}
+          isBusy={lift.isBusy}
+          onConfirm={lift.run}
+          onClose={() => setAsking(false)}
+        >
+          <ErrorLine>{lift.error}</ErrorLine>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+// The copy of a reported message. A voice message, a document or a place keeps its bubble.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { contentSchema } from '@domain/chats/content';
+import { Blue } from '@/components/ui/Blue';
+import { CORNER, SPACE } from '@/config/metrics';
+import { MessageContent } from '../chats/MessageContent';
+import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
+
+const PLAIN_KINDS = ['image', 'text', 'video'];
+
+export function MessageExhibit({ exhibit, place }: ExhibitProps): ReactNode {
+  const { data: content } = contentSchema.safeParse(
+    Object.assign({}, exhibit.detail, { mediaKey: exhibit.mediaKeys[0] }),
+  );
+  if (!content || PLAIN_KINDS.includes(content.kind)) {
+    return <PlainExhibit exhibit={exhibit} place={place} />;
+  }
+  return (
+    <Blue style={styles.bubble}>
+      <MessageContent
+        chatId={place.conversationId}
+        messageId={place.messageId}
+        content={content}
+        isMine={false}
+      />
+    </Blue>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { alignItems: 'center', padding: SPACE.besideAvatar, borderRadius: CORNER.row },
+});

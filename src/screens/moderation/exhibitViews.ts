@@ -1,0 +1,9 @@
+// The kinds of target whose copy needs more than its words and files to be judged.
+import type { ComponentType } from 'react';
+import type { TargetType } from '@domain/moderation/report';
+import { MessageExhibit } from './MessageExhibit';
+import type { ExhibitProps } from './PlainExhibit';
+
+export const EXHIBIT_VIEWS: Partial<Record<TargetType, ComponentType<ExhibitProps>>> = {
+  message: MessageExhibit,
+};

@@ -1,0 +1,67 @@
+// Reporting, and the moderator's console. Nothing of a case is kept on the device.
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  caseSchema,
+  keptExhibitSchema,
+  type KeptExhibit,
+  type ModerationCase,
+} from '@domain/moderation/case';
+import type { SuspendedMember } from '@domain/moderation/contracts';
+import { collections, paths } from '@domain/paths';
+import type { Action } from './core/api';
+import type { MemberContext } from './core/memberContext';
+import { pagesFrom, pagesOf, type FetchPage } from './core/pages';
+import { watchOnceOnline } from './core/watchOnceOnline';
+
+export const QUEUE_LENGTH = 50;
+
+type Stop = () => void;
+
+export interface ModerationService {
+  report: Action<'moderation.report'>;
+  decide: Action<'moderation.decide'>;
+  getRecord: Action<'moderation.getRecord'>;
+  lift: Action<'moderation.lift'>;
+  /** The head of the queue: minors' cases, then the longest waiting. */
+  watchQueue(onCases: (cases: ModerationCase[]) => void): Stop;
+  watchCase(caseId: string, onCase: (latest: ModerationCase) => void): Stop;
+  exhibits(caseId: string): FetchPage<KeptExhibit>;
+  suspended: FetchPage<SuspendedMember>;
+}
+
+export function createModerationService(context: MemberContext): ModerationService {
+  const { call, database } = context;
+  return {
+    report: (input) => call('moderation.report', input),
+    decide: (input) => call('moderation.decide', input),
+    getRecord: (input) => call('moderation.getRecord', input),
+    lift: (input) => call('moderation.lift', input),
+    watchQueue: (onCases) =>
+      watchOnceOnline(context, () =>
+        database.watchQuery(
+          query(
+            database.collection(collections.cases),
+            where('state', '==', 'open'),
+            orderBy('involvesMinor', 'desc'),
+            orderBy('openedAt'),
+            limit(QUEUE_LENGTH),
+          ),
+          { mayBeDenied: true, onValue: ({ docs }) => onCases(database.decode(docs, caseSchema)) },
+        ),
+      ),
+    watchCase: (caseId, onCase) =>
+      watchOnceOnline(context, () =>
+        database.watchDocument(paths.case(caseId), caseSchema, {
+          mayBeDenied: true,
+          onValue: (latest) => latest && onCase(latest),
+        }),
+      ),
+    exhibits: (caseId) =>
+      pagesOf(
+        database,
+        query(database.collection(collections.exhibits(caseId)), orderBy('createdAt', 'desc')),
+        keptExhibitSchema,
+      ),
+    suspended: pagesFrom((after) => call('moderation.listSuspended', { after })),
+  };
+}
