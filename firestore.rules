@@ -54,12 +54,16 @@ service cloud.firestore {
       return exists(edgePath) ? get(edgePath).data : {};
     }
 
-    function mayReach(recipientId, setting) {
-      let recipientsEdge = edge(recipientId, request.auth.uid);
+    function reaches(senderId, recipientId, setting) {
+      let recipientsEdge = edge(recipientId, senderId);
       let audience = get(/databases/$(database)/documents/settings/$(recipientId)).data[setting];
-      return !edge(request.auth.uid, recipientId).get('isBlocked', false)
+      return !edge(senderId, recipientId).get('isBlocked', false)
         && !recipientsEdge.get('isBlocked', false)
         && (audience == 'everyone' || (audience == 'contacts' && recipientsEdge.get('isContact', false)));
+    }
+
+    function mayReach(recipientId, setting) {
+      return reaches(request.auth.uid, recipientId, setting);
     }
 
     // Shapes
@@ -82,6 +86,10 @@ service cloud.firestore {
       allow get: if isSignedIn();
 
       match /activity/{activityId} {
+        allow list: if isMe(userId) && isPaged();
+      }
+
+      match /rings/{authorId} {
         allow list: if isMe(userId) && isPaged();
       }
 
@@ -439,6 +447,38 @@ service cloud.firestore {
 
     match /{parent=**}/sides/{userId} {
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
+    }
+
+    // Statuses
+
+    match /statuses/{statusId} {
+      // As in domain/statuses/status.ts
+      function isInAudience(status) {
+        let authorsEdge = edge(status.authorId, request.auth.uid);
+        return authorsEdge.get('isContact', false)
+          && (status.audience == 'contacts' || authorsEdge.get('isCloseFriend', false))
+          && reaches(status.authorId, request.auth.uid, 'whoCanMessage');
+      }
+
+      allow get: if isSignedIn()
+        && request.time < resource.data.expiresAt
+        && (request.auth.uid == resource.data.authorId || isInAudience(resource.data));
+
+      match /viewings/{viewerId} {
+        function theStatus() {
+          return get(/databases/$(database)/documents/statuses/$(statusId)).data;
+        }
+
+        allow list: if isMe(theStatus().authorId) && request.time < theStatus().expiresAt && isPaged();
+        allow create: if isMe(viewerId)
+          && request.resource.data == {'statusId': statusId, 'viewerId': viewerId, 'viewedAt': request.time}
+          && request.time < theStatus().expiresAt
+          && isInAudience(theStatus());
+      }
+    }
+
+    match /{parent=**}/viewings/{viewerId} {
+      allow list: if isMe(resource.data.viewerId) && isPaged();
     }
 
     // Moderation

@@ -9,8 +9,10 @@ import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
 import { moderationContracts } from './moderation/contracts';
 import { peopleContracts } from './people/contracts';
+import { postContracts } from './posts/contracts';
 import { profileContracts } from './profiles/contracts';
 import type { Result } from './result';
+import { statusContracts } from './statuses/contracts';
 import type { Instant } from './time';
 import { walletContracts } from './wallet/contracts';
 
@@ -27,7 +29,9 @@ export const contracts = {
   ...mediaContracts,
   ...moderationContracts,
   ...peopleContracts,
+  ...postContracts,
   ...profileContracts,
+  ...statusContracts,
   ...walletContracts,
 };
 

@@ -18,10 +18,13 @@ export const collections = {
   posts: 'posts',
   rateLimits: 'rateLimits',
   reels: 'reels',
+  statuses: 'statuses',
   uploads: 'uploads',
   wallets: 'wallets',
   activity: (userId: string) => `users/${userId}/activity`,
   edges: (ownerId: string) => `users/${ownerId}/edges`,
+  rings: (viewerId: string) => `users/${viewerId}/rings`,
+  viewings: (statusId: string) => `statuses/${statusId}/viewings`,
   chatSettings: (userId: string) => `settings/${userId}/chats`,
   cursors: (conversationId: string) => `conversations/${conversationId}/cursors`,
   members: (conversationId: string) => `conversations/${conversationId}/members`,
@@ -50,7 +53,9 @@ export const collectionGroups = {
   members: 'members',
   messages: 'messages',
   reactions: 'reactions',
+  rings: 'rings',
   sides: 'sides',
+  viewings: 'viewings',
   tallies: 'tallies',
 } as const;
 
@@ -91,6 +96,10 @@ export const paths = {
   piece: piecePath,
   post: (id: string) => piecePath({ kind: 'post', id }),
   reel: (id: string) => piecePath({ kind: 'reel', id }),
+
+  ring: (viewerId: string, authorId: string) => `${collections.rings(viewerId)}/${authorId}`,
+  status: (statusId: string) => `${collections.statuses}/${statusId}`,
+  viewing: (statusId: string, viewerId: string) => `${collections.viewings(statusId)}/${viewerId}`,
 
   agent: (userId: string) => `agents/${userId}`,
   float: (agentId: string) => `floats/${agentId}`,

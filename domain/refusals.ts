@@ -8,7 +8,9 @@ import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
 import { MODERATION_REFUSALS } from './moderation/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
+import { POST_REFUSALS } from './posts/refusals';
 import { PROFILE_REFUSALS } from './profiles/refusals';
+import { STATUS_REFUSALS } from './statuses/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
 
 const COMMON_REFUSALS = [
@@ -34,7 +36,9 @@ export const refusalCodeSchema = z.enum([
   ...MEDIA_REFUSALS,
   ...MODERATION_REFUSALS,
   ...PEOPLE_REFUSALS,
+  ...POST_REFUSALS,
   ...PROFILE_REFUSALS,
+  ...STATUS_REFUSALS,
   ...WALLET_REFUSALS,
 ]);
 

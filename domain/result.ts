@@ -11,6 +11,8 @@ export interface RefusalDetails {
   retryAt?: Instant;
   triesLeft?: number;
   amountIqd?: number;
+  /** Whom it concerns, when the request named several people. */
+  userId?: string;
 }
 
 export interface Refusal<Reason extends RefusalCode = RefusalCode> extends RefusalDetails {

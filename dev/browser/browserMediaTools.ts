@@ -2,6 +2,7 @@
 // video compressor, so the server converts what it must.
 import { withTimeout } from 'es-toolkit/promise';
 import { SECOND_MS } from '@domain/time';
+import { captureView } from '@/native/captureView';
 import { pick } from '@/native/pickers';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
 import { openSound } from '@/native/sound';
@@ -33,5 +34,6 @@ export const browserMediaTools: MediaTools = {
   compressVideo: async (uri) => uri,
   // A hidden tab draws no frames.
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
+  captureView,
   openSound,
 };

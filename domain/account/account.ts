@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { governorateSchema } from '../agents/governorates';
 import { suspensionSchema } from '../moderation/suspension';
+import { statusAudienceSchema } from '../statuses/audience';
 import { hasPassed, storedInstant, type Instant } from '../time';
 import { isMinor } from './birthDate';
 import { pinResetSchema } from './pinReset';
@@ -19,6 +20,8 @@ export const accountSchema = z.object({
   memberCode: z.string(),
   governorate: governorateSchema.nullable(),
   activitySeenAt: storedInstant,
+  /** What the status editor starts with. Contacts, until the member chooses. */
+  statusAudience: statusAudienceSchema.optional(),
   hasPin: z.boolean(),
   twoFactorEnabled: z.boolean(),
   /** A copy of the guard's lock, so that every device can count it down. */

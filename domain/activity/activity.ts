@@ -6,6 +6,9 @@ import { ledgerEntrySchema } from '../wallet/ledger';
 
 const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
 
+const postNewsKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
+export type PostNewsKind = z.infer<typeof postNewsKindSchema>;
+
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
     kind: z.literal('money'),
@@ -15,5 +18,6 @@ export const activitySchema = z.discriminatedUnion('kind', [
   }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
+  happeningSchema.extend({ kind: postNewsKindSchema, postId: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { PIECE_KINDS } from '../engagement/piece';
 import { idSchema } from '../ids';
 
-export const CARD_KINDS = [...PIECE_KINDS] as const;
+export const CARD_KINDS = [...PIECE_KINDS, 'status'] as const;
 export type CardKind = (typeof CARD_KINDS)[number];
 
 export const cardContentSchema = z.object({

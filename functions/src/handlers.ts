@@ -58,6 +58,14 @@ import { setBlocked } from './people/setBlocked';
 import { setContact } from './people/setContact';
 import { setFollowed } from './people/setFollowed';
 import type { Handlers } from './platform/handler';
+import { acceptPost, editPostCaption, untiePost } from './posts/changePost';
+import { publishPost } from './posts/publishPost';
+import { getPost, listPosts } from './posts/readPosts';
+import { deletePost } from './posts/removePost';
+import { countViewers } from './statuses/countViewers';
+import { publishStatus } from './statuses/publishStatus';
+import { deleteStatus } from './statuses/removeStatus';
+import { setCloseFriend, setStatusAudience, setStatusMuted } from './statuses/statusChoices';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
 import { findMember } from './wallet/findMember';
 import { sendGift } from './wallet/sendGift';
@@ -133,6 +141,21 @@ export const handlers: Handlers = {
   'people.setBlocked': setBlocked,
   'people.setContact': setContact,
   'people.setFollowed': setFollowed,
+
+  'posts.accept': acceptPost,
+  'posts.delete': deletePost,
+  'posts.editCaption': editPostCaption,
+  'posts.get': getPost,
+  'posts.list': listPosts,
+  'posts.publish': publishPost,
+  'posts.untie': untiePost,
+
+  'statuses.countViewers': countViewers,
+  'statuses.delete': deleteStatus,
+  'statuses.publish': publishStatus,
+  'statuses.setAudience': setStatusAudience,
+  'statuses.setCloseFriend': setCloseFriend,
+  'statuses.setMuted': setStatusMuted,
 
   'wallet.cancelWithdrawal': cancelWithdrawal,
   'wallet.findMember': findMember,

@@ -13,6 +13,7 @@ import { sweepCases } from './moderation/sweepCases';
 import { runEach } from './platform/runEach';
 import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
+import { sweepStatuses } from './statuses/removeStatus';
 
 export const JOB_INTERVAL_MINUTES = 5;
 
@@ -28,6 +29,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   sweepCases,
   sweepClosedGroups,
   sweepMessages,
+  sweepStatuses,
   sweepUploads,
 ];
 

@@ -59,7 +59,10 @@ export function ChoiceSheet(props: Props): ReactNode {
             role: 'checkbox',
             'aria-checked': chosenIds.includes(id),
             trailing: <CheckMark isOn={chosenIds.includes(id)} />,
-            onPress: () => setChosenIds((chosen) => xor(chosen, [id])),
+            onPress: () =>
+              setChosenIds((chosen) =>
+                limit.max === 1 && !chosen.includes(id) ? [id] : xor(chosen, [id]),
+              ),
           })}
         </Fragment>
       ))}

@@ -1,24 +1,35 @@
 // Asks before a screen with unsaved typing is left by going back.
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/locale';
 import { Dialog } from './ui/Dialog';
 
 // A form that has finished leaves by naming where it goes, and is let through.
 const GOING_BACK = ['GO_BACK', 'POP'];
 
-export function DiscardGuard({ hasTyping }: { hasTyping: boolean }): ReactNode {
+interface Props {
+  hasTyping: boolean;
+  /** Goes back, with no question. */
+  isSaved?: boolean;
+  title?: string;
+}
+
+export function DiscardGuard({ hasTyping, isSaved, title }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasTyping, ({ data: { action } }) =>
+  usePreventRemove(hasTyping && !isSaved, ({ data: { action } }) =>
     GOING_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
   );
+  // One render later, once the navigator knows that nothing is unsaved.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     leaving && (
       <Dialog
-        title={t('common.discardTitle')}
+        title={title ?? t('common.discardTitle')}
         help={t('common.discardHelp')}
         confirmLabel={t('common.discard')}
         onConfirm={() => navigation.dispatch(leaving)}

@@ -1,5 +1,5 @@
 // A sheet for a setting with a few values. It closes once the server has the choice.
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { Result } from '@domain/result';
 import { useAction } from '@/hooks/useAction';
 import { CheckMark } from './ui/CheckMark';
@@ -9,7 +9,7 @@ import { Sheet } from './ui/Sheet';
 import { Spinner } from './ui/Spinner';
 import { Text } from './ui/Text';
 
-interface Props<Option> {
+interface Props<Option> extends PropsWithChildren {
   title: string;
   help: string;
   options: readonly Option[];
@@ -48,6 +48,7 @@ export function OptionSheet<Option extends string | number | null>(
         </RowCard>
       ))}
       <ErrorLine>{saving.error}</ErrorLine>
+      {props.children}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from './ui/EmptyState';
 
 interface Props<Item> {
   header?: ReactElement;
-  pages: Pages<Item>;
+  pages: Pages<Item> & { refresh?(): void };
   columns?: number;
   keyOf(item: Item): string;
   renderItem(item: Item, position: number): ReactElement;
@@ -24,6 +24,8 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
       renderItem={({ item, index }) => renderItem(item, index)}
       {...(columns && { numColumns: columns, ItemSeparatorComponent: undefined })}
       onEndReached={refusal ? undefined : () => more?.run()}
+      refreshing={false}
+      onRefresh={pages.refresh}
       ListHeaderComponent={header}
       ListFooterComponent={
         items?.length === 0 && !more ? <EmptyState {...empty} /> : <PagesFooter {...pages} />

@@ -46,6 +46,17 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
   switch (activity.kind) {
     case 'money':
       return describeMoney(activity, name);
+    case 'coAuthorAccepted':
+    case 'coAuthorInvite':
+    case 'tag':
+      return {
+        icon: activity.kind === 'tag' ? 'pricetag' : 'people',
+        place: placeOfPiece({ kind: 'post', id: activity.postId }),
+        word: ({ t }) => ({
+          title: t(`posts.news.${activity.kind}.title`),
+          body: t(`posts.news.${activity.kind}.body`, { name }),
+        }),
+      };
     case 'like':
       return {
         icon: 'heart',

@@ -5,7 +5,11 @@ import type { IconName } from '@/types/icon';
 import { describeCall } from './describeCall';
 import type { Locale } from './locale';
 
-export const CARD_ICONS: Record<CardKind, IconName> = { post: 'images', reel: 'play-circle' };
+export const CARD_ICONS: Record<CardKind, IconName> = {
+  post: 'images',
+  reel: 'play-circle',
+  status: 'aperture',
+};
 
 export interface ContentLine {
   icon: IconName | null;

@@ -3,6 +3,7 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Video } from 'react-native-compressor';
 import { MAX_VIDEO_PIXELS } from '@domain/media/file';
 import type { MediaTools } from '@/types/media';
+import { captureView } from './captureView';
 import { pick } from './pickers';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
@@ -22,5 +23,6 @@ export const phoneMediaTools: MediaTools = {
       onProgress,
     ),
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
+  captureView,
   openSound,
 };

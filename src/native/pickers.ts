@@ -9,17 +9,18 @@ import { MAX_FILES_AT_ONCE } from '@domain/media/file';
 import type { PickedFile, PickSource } from '@/types/media';
 
 const UNMEASURED = { width: 0, height: 0, durationMs: 0 };
+const SEVERAL = {
+  allowsMultipleSelection: true,
+  orderedSelection: true,
+  selectionLimit: MAX_FILES_AT_ONCE,
+};
 
 const LAUNCHERS: Record<Exclude<PickSource, 'documents'>, () => Promise<ImagePickerResult>> = {
   camera: () => launchCameraAsync({ mediaTypes: 'images' }),
-  gallery: () =>
-    launchImageLibraryAsync({
-      mediaTypes: ['images', 'videos'],
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: MAX_FILES_AT_ONCE,
-    }),
+  gallery: () => launchImageLibraryAsync({ mediaTypes: ['images', 'videos'], ...SEVERAL }),
   'one-photo': () => launchImageLibraryAsync({ mediaTypes: 'images' }),
+  'photo-or-video': () => launchImageLibraryAsync({ mediaTypes: ['images', 'videos'] }),
+  photos: () => launchImageLibraryAsync({ mediaTypes: 'images', ...SEVERAL }),
   'video-camera': () => launchCameraAsync({ mediaTypes: 'videos' }),
 };
 

@@ -5,7 +5,7 @@ import { useAttention } from '@/hooks/notifications/useAttention';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
 import { ReelFeedScreen } from '@/screens/ReelFeedScreen';
-import { StatusListScreen } from '@/screens/StatusListScreen';
+import { StatusListScreen } from '@/screens/statuses/StatusListScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
 import type { TabRoutes } from '@/types/routes';
 import { TabBar } from './TabBar';

@@ -37,8 +37,14 @@ import { ModeratorConsoleScreen } from '@/screens/moderation/ModeratorConsoleScr
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { BlockedListScreen } from '@/screens/people/BlockedListScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
+import { PostComposerScreen } from '@/screens/posts/composer/PostComposerScreen';
+import { EditCaptionScreen } from '@/screens/posts/EditCaptionScreen';
+import { PostScreen } from '@/screens/posts/PostScreen';
 import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
 import { PersonScreen } from '@/screens/profiles/PersonScreen';
+import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
+import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
+import { StatusPlayerScreen } from '@/screens/statuses/player/StatusPlayerScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -53,6 +59,8 @@ const Stack = createNativeStackNavigator<Routes>();
 
 // The chat stays laid out beneath, so it keeps its place and can scroll to what is sent from here.
 const OVER_THE_CHAT = { presentation: 'containedTransparentModal', animation: 'fade' } as const;
+// A stroke or a swipe there must not be taken for iOS's swipe back.
+const OWNS_EVERY_TOUCH = { animation: 'fade', gestureEnabled: false } as const;
 
 const SCREENS: Record<Stage, ReactNode> = {
   'signed-out': (
@@ -97,6 +105,16 @@ const SCREENS: Record<Stage, ReactNode> = {
         <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
         <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
       </Stack.Group>
+
+      <Stack.Screen name="CloseFriends" getComponent={() => CloseFriendsScreen} />
+      <Stack.Group screenOptions={OWNS_EVERY_TOUCH}>
+        <Stack.Screen name="StatusEditor" getComponent={() => StatusEditorScreen} />
+        <Stack.Screen name="StatusPlayer" getComponent={() => StatusPlayerScreen} />
+      </Stack.Group>
+
+      <Stack.Screen name="EditCaption" getComponent={() => EditCaptionScreen} />
+      <Stack.Screen name="Post" getComponent={() => PostScreen} />
+      <Stack.Screen name="PostComposer" getComponent={() => PostComposerScreen} />
 
       <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />

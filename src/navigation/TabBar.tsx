@@ -2,6 +2,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NewStatusDot } from '@/components/statuses/NewStatusDot';
 import { Blue } from '@/components/ui/Blue';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Glass } from '@/components/ui/Glass';
@@ -47,6 +48,7 @@ function Tab({ name, isCurrent, onPress }: TabProps): ReactNode {
           />
         </Tile>
         {name === 'Chats' && <UnreadChatsBadge />}
+        {name === 'Statuses' && <NewStatusDot />}
       </View>
       <Text
         variant={isCurrent ? 'badge' : 'caption'}

@@ -18,6 +18,8 @@ import { createGroupsService, type GroupsService } from './groups/groupsService'
 import { createMediaService, type MediaService } from './media/mediaService';
 import { createModerationService, type ModerationService } from './moderationService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
+import { createPostsService, type PostsService } from './postsService';
+import { createStatusesService, type StatusesService } from './statuses/statusesService';
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
@@ -32,6 +34,7 @@ interface Areas {
   chats: ChatsService;
   media: MediaService;
   people: PeopleService;
+  statuses: StatusesService;
   wallet: WalletService;
 }
 
@@ -40,6 +43,7 @@ export interface MemberServices extends Areas {
   connection: Connection;
   engagement: EngagementService;
   groups: GroupsService;
+  posts: PostsService;
   moderation: ModerationService;
   privacy: PrivacyService;
   connect(): void;
@@ -100,6 +104,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     chats,
     media,
     people,
+    statuses: createStatusesService(context, { media, people }),
     wallet,
   } satisfies Areas;
   await Promise.all(Object.values(areas).map((area) => area.restore()));
@@ -110,6 +115,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     connection: context.connection,
     engagement: createEngagementService(context),
     groups: createGroupsService(context, areas.chats),
+    posts: createPostsService(context, people),
     moderation: createModerationService(context),
     privacy: createPrivacyService(context),
     connect: once(() => {

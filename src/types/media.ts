@@ -1,4 +1,5 @@
 // Where files are stored, and what the device does with them.
+import type { View } from 'react-native';
 import type { ByteRange, MediaKind, StoredFile } from '@domain/media/file';
 import type { Result } from '@domain/result';
 
@@ -64,7 +65,8 @@ export interface PickedFile extends Picture {
   durationMs: number;
 }
 
-export type PickSource = 'camera' | 'documents' | 'gallery' | 'one-photo' | 'video-camera';
+export type PickSource =
+  'camera' | 'documents' | 'gallery' | 'one-photo' | 'photo-or-video' | 'photos' | 'video-camera';
 
 export interface SoundStatus {
   isPlaying: boolean;
@@ -87,5 +89,7 @@ export interface MediaTools {
   shrinkPhoto(uri: string, longestSide: number): Promise<Picture>;
   compressVideo(uri: string, transfer: Transfer): Promise<string>;
   thumbnailOf(videoUri: string): Promise<Picture>;
+  /** Resolves to a temporary JPEG of what the view shows. */
+  captureView(view: View): Promise<string>;
   openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;
 }

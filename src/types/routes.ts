@@ -7,6 +7,7 @@ import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
 import type { FollowSide } from '@domain/profiles/contracts';
+import type { ListedStatus } from '@domain/statuses/playlist';
 import type { Instant } from '@domain/time';
 import type { Hold } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
@@ -17,7 +18,7 @@ export interface SentCode {
   resendAt: Instant;
 }
 
-export type PickPurpose = 'chat' | 'pay';
+export type PickPurpose = 'chat' | 'pay' | 'visit';
 
 export type TabRoutes = {
   Chats: undefined;
@@ -63,9 +64,15 @@ export type Routes = {
   PlacePicker: { chatId: string };
   SendFiles: { chatId: string; picked: PickedFile[] };
 
-  Post: { postId: string };
-
   Reel: { reelId: string };
+
+  CloseFriends: undefined;
+  StatusEditor: { picked?: PickedFile };
+  StatusPlayer: { playlist: ListedStatus[]; firstAuthorId: string };
+
+  EditCaption: { postId: string; caption: string };
+  Post: { postId: string };
+  PostComposer: undefined;
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry };

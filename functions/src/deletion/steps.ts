@@ -5,6 +5,8 @@ import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeC
 import { purgeEngagement } from '../engagement/clearEngagement';
 import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
 import type { Server } from '../platform/server';
+import { purgePosts } from '../posts/removePost';
+import { purgeStatuses } from '../statuses/removeStatus';
 
 /** It may be cut off at any point, and then runs again from its start. */
 export type PurgeStep = (server: Server, userId: string) => Promise<unknown>;
@@ -16,6 +18,8 @@ export const PURGE_STEPS: Record<string, PurgeStep> = {
   calls: purgeCalls,
   engagement: purgeEngagement,
   reactions: purgeReactions,
+  posts: purgePosts,
+  statuses: purgeStatuses,
   // Before the messages, which include the notices that leaving writes.
   memberships: purgeMemberships,
   messages: purgeMessages,

@@ -15,7 +15,7 @@ interface Kind {
 export const KINDS: Record<Piece['kind'], Kind> = {
   post: {
     isPublished: (post) => post.exists,
-    namedIds: (post) => [post.get('authorId')],
+    namedIds: (post) => post.get('ownerIds'),
     coverKey: (post) => post.get('mediaKeys')[0],
   },
   reel: {

@@ -1,8 +1,9 @@
 // Binds a photo to a document that the server writes, such as a profile or a group.
-import { DONE, refuse, type Result } from '@domain/result';
-import { unchangedSince, type Writes } from '../platform/commit';
+import { DONE, type Result } from '@domain/result';
+import type { Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
-import { readOwnUpload, readUpload } from './uploads';
+import { bindUpload } from './bind';
+import { readUpload } from './uploads';
 
 interface Replacement {
   /** Who is setting the photo. It must be their own upload. */
@@ -20,11 +21,8 @@ export async function replacePhoto(
 ): Promise<Result> {
   if (key === formerKey) return DONE;
   if (key) {
-    const upload = await readOwnUpload(db, key, ownerId);
-    if (!upload.ok) return upload;
-    const { kind, file, snapshot } = upload.value;
-    if (kind !== 'image' || !file || upload.value.shownIn) return refuse('not-allowed');
-    writes.update(snapshot.ref, { shownIn }, unchangedSince(snapshot));
+    const bound = await bindUpload(db, writes, key, { ownerId, shownIn, kinds: ['image'] });
+    if (!bound.ok) return bound;
   }
   const former = formerKey && (await readUpload(db, formerKey));
   if (former) writes.update(former.snapshot.ref, { checkAt: new Date(now()) });

@@ -4,9 +4,10 @@ import { isSuspended } from '@domain/account/account';
 import { hasExpired, timerSchema } from '@domain/chats/timer';
 import { storedInstant } from '@domain/time';
 import { readMembership } from '../chats/membership';
-import { isCutOff } from '../people/isCutOff';
+import { cutOffAmong, isCutOff } from '../people/isCutOff';
 import type { Caller } from '../platform/handler';
 import type { Server } from '../platform/server';
+import { viewStatus } from '../statuses/viewStatus';
 import type { UploadRecord } from './uploads';
 
 interface Place {
@@ -34,6 +35,15 @@ const PLACES: Record<string, Place> = {
       if (hasExpired({ createdAt, timerSeconds }, now())) return false;
       return (await readMembership(db, String(message.get('conversationId')), userId)) !== null;
     },
+  },
+  posts: {
+    field: 'mediaKeys',
+    admits: async ({ db }, { userId }, post) =>
+      (await cutOffAmong(db, userId, post.get('ownerIds'))).size === 0,
+  },
+  statuses: {
+    field: 'scene.media.mediaKey',
+    admits: async (server, { userId }, status) => (await viewStatus(server, userId, status)).ok,
   },
   users: { field: 'avatarKey', admits: () => true },
 };

@@ -4,12 +4,16 @@ import { reportableMessage } from '../chats/reportableMessage';
 import { reportableComment } from '../engagement/reportableComment';
 import { reportableGroup } from '../groups/reportableGroup';
 import { reportableUser } from '../people/reportableUser';
+import { reportablePost } from '../posts/removePost';
+import { reportableStatus } from '../statuses/reportableStatus';
 import type { Reportable } from './reportable';
 
 const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {
   comment: reportableComment,
   group: reportableGroup,
   message: reportableMessage,
+  post: reportablePost,
+  status: reportableStatus,
   user: reportableUser,
 };
 

@@ -1,10 +1,13 @@
-// Blocks or unblocks someone. A block also ends being a contact, and following both ways.
+// Blocks or unblocks someone. A block also ends being a contact and, both ways, following, tags,
+// shared posts and the sight of statuses.
 import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { untieAll } from '../posts/changePost';
+import { trimRing } from '../statuses/rings';
 import { changeEdge, lockEdges, writeEdge } from './edges';
 
 const BLOCKED = { isBlocked: true, isContact: false, isCloseFriend: false, isFollowed: false };
@@ -22,6 +25,9 @@ async function block(db: Firestore, ownerId: string, otherId: string): Promise<R
       writeEdge(db, transaction, { ownerId: otherId, otherId: ownerId, isFollowed: false });
     }
   });
+  await Promise.all(
+    [trimRing, untieAll].flatMap((end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)]),
+  );
   return DONE;
 }
 

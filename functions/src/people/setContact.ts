@@ -1,16 +1,16 @@
 // Adds someone to the caller's contacts, or removes them.
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { trimRing } from '../statuses/rings';
 import { changeEdge } from './edges';
 
 export const setContact: Handler<'people.setContact'> = {
   allowance: perHour(600),
   allowsSuspended: true,
-  run: ({ db }, caller, { userId, isContact }) =>
-    changeEdge(db, {
-      ownerId: caller.userId,
-      otherId: userId,
-      isContact,
-      ...(!isContact && { isCloseFriend: false }),
-    }),
+  async run({ db }, { userId: ownerId }, { userId: otherId, isContact }) {
+    if (isContact) return changeEdge(db, { ownerId, otherId, isContact });
+    const removed = await changeEdge(db, { ownerId, otherId, isContact, isCloseFriend: false });
+    if (removed.ok) await trimRing(db, ownerId, otherId);
+    return removed;
+  },
 };

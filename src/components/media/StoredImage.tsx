@@ -9,12 +9,14 @@ import type { MessagePlace } from '@/types/media';
 interface Props {
   /** Of a photo or a video, whose small picture is shown. */
   mediaKey: string;
+  /** Shows the photo itself instead. */
+  isWhole?: boolean;
   place?: MessagePlace;
   fit?: 'cover' | 'contain';
 }
 
-export function StoredImage({ mediaKey, place, fit = 'cover' }: Props): ReactNode {
-  const { uri } = useMediaFile({ key: previewKeyOf(mediaKey), place });
+export function StoredImage({ mediaKey, isWhole, place, fit = 'cover' }: Props): ReactNode {
+  const { uri } = useMediaFile({ key: isWhole ? mediaKey : previewKeyOf(mediaKey), place });
   if (!uri) return null;
   // The library's own disk cache would keep a copy of a message that has disappeared.
   return (

@@ -22,7 +22,7 @@ export const engagement: Translation<typeof source> = {
 
   share: 'مشاركة في محادثة',
   shared: 'تم الإرسال',
-  cards: { post: 'منشور', reel: 'ريل' },
+  cards: { post: 'منشور', reel: 'ريل', status: 'حالة' },
 
   liked: { post: 'إعجاب جديد بمنشورك', reel: 'إعجاب جديد بمقطعك' },
   commented: { post: 'تعليق جديد على منشورك', reel: 'تعليق جديد على مقطعك' },

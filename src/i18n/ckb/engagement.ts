@@ -22,7 +22,7 @@ export const engagement: Translation<typeof source> = {
 
   share: 'ناردن بۆ گفتوگۆ',
   shared: 'نێردرا',
-  cards: { post: 'پۆست', reel: 'ڕیڵ' },
+  cards: { post: 'پۆست', reel: 'ڕیڵ', status: 'ستۆری' },
 
   liked: { post: 'پۆستەکەت بەدڵی کەسێک بوو', reel: 'ڕیڵەکەت بەدڵی کەسێک بوو' },
   commented: { post: 'لێدوانی نوێ لەسەر پۆستەکەت', reel: 'لێدوانی نوێ لەسەر ڕیڵەکەت' },

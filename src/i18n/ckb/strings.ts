@@ -20,6 +20,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { posts } from './posts';
 import { privacy } from './privacy';
 import { profiles } from './profiles';
 import { reels } from './reels';
@@ -47,6 +48,7 @@ export const ckb: Translation<typeof en> = {
   notifications,
   people,
   pinReset,
+  posts,
   privacy,
   profiles,
   reels,
@@ -64,7 +66,9 @@ export const ckb: Translation<typeof en> = {
     ...media.refusals,
     ...messages.refusals,
     ...people.refusals,
+    ...posts.refusals,
     ...profiles.refusals,
+    ...statuses.refusals,
     ...wallet.refusals,
   },
 };

@@ -20,7 +20,7 @@ export const engagement = {
 
   share: 'Share to chat',
   shared: 'Sent',
-  cards: { post: 'Post', reel: 'Reel' },
+  cards: { post: 'Post', reel: 'Reel', status: 'Status' },
 
   liked: { post: 'New like on your post', reel: 'New like on your reel' },
   commented: { post: 'New comment on your post', reel: 'New comment on your reel' },

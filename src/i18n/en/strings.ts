@@ -18,6 +18,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { people } from './people';
 import { pinReset } from './pinReset';
+import { posts } from './posts';
 import { privacy } from './privacy';
 import { profiles } from './profiles';
 import { reels } from './reels';
@@ -45,6 +46,7 @@ export const en = {
   notifications,
   people,
   pinReset,
+  posts,
   privacy,
   profiles,
   reels,
@@ -62,7 +64,9 @@ export const en = {
     ...media.refusals,
     ...messages.refusals,
     ...people.refusals,
+    ...posts.refusals,
     ...profiles.refusals,
+    ...statuses.refusals,
     ...wallet.refusals,
   },
 };

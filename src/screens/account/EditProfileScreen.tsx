@@ -1,6 +1,6 @@
 // Changes the member's photo, name, username and bio.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { profileFormSchema } from '@domain/account/profile';
 import { parseBio } from '@domain/profiles/bio';
@@ -17,12 +17,11 @@ import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
-import type { ScreenProps } from '@/types/routes';
 import { ProfileFields } from './ProfileFields';
 
 const formSchema = profileFormSchema.extend({ bio: typedInput(parseBio) });
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
   const { t } = useLocale();
   const { profile } = useMe();
   const toaster = useToaster();
@@ -47,14 +46,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     },
   });
 
-  // Leaves one render later, once the guard knows that nothing is unsaved.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   return (
     <SubPage title={t('account.editProfile')}>
-      <DiscardGuard hasTyping={(form.formState.isDirty || photo.isChanged) && !isSaved} />
+      <DiscardGuard hasTyping={form.formState.isDirty || photo.isChanged} isSaved={isSaved} />
       <Scroller layout="form">
         <Card>
           <FormProvider {...form}>

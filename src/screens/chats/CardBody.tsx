@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import type { CardKind } from '@domain/chats/card';
 import { PieceCard } from './PieceCard';
+import { StatusCard } from './StatusCard';
 
 interface Props {
   id: string;
@@ -11,6 +12,7 @@ interface Props {
 const BODIES: Record<CardKind, (props: Props) => ReactNode> = {
   post: (props) => <PieceCard kind="post" {...props} />,
   reel: (props) => <PieceCard kind="reel" {...props} />,
+  status: (props) => <StatusCard {...props} />,
 };
 
 export function CardBody({ kind, ...props }: Props & { kind: CardKind }): ReactNode {

@@ -14,6 +14,8 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { CARD_ICONS } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 
+export const CARD_WIDTH = 180;
+
 interface Props extends PropsWithChildren {
   kind: CardKind;
   /** Null until it is known, and when the reader may not see it. */
@@ -69,7 +71,7 @@ export function CardFrame({
 
 const styles = StyleSheet.create({
   card: {
-    width: 180,
+    width: CARD_WIDTH,
     height: 250,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,12 +1,12 @@
 // Creates a group or a channel.
 import { useState, type ReactNode } from 'react';
+import { PeopleSheet } from '@/components/people/PeopleSheet';
 import { SubPage } from '@/components/SubPage';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useGroupActions, useNewGroupId, useTellLeftOut } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { GroupForm } from './GroupForm';
-import { PeopleSheet } from './PeopleSheet';
 
 export function NewGroupScreen({ navigation, route }: ScreenProps<'NewGroup'>): ReactNode {
   const { type } = route.params;

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { Membership } from '@domain/chats/conversation';
 import { typeOfGroup } from '@domain/groups/group';
 import { PagesFooter } from '@/components/PagesFooter';
+import { PeopleSheet, PersonRowById } from '@/components/people/PeopleSheet';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { useGroupActions, useRoster, useTellLeftOut } from '@/hooks/groups/useGr
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 import { MemberSheet } from './MemberSheet';
-import { PeopleSheet, PersonRowById } from './PeopleSheet';
 
 function AddRow({ groupId }: { groupId: string }): ReactNode {
   const { t } = useLocale();

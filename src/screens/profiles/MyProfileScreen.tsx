@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { useMe } from '@/hooks/account/useMe';
 import { useLocale } from '@/i18n/locale';
+import { NewPostButton } from '../posts/NewPostButton';
 import { OwnActions } from './OwnActions';
 import { ProfileBody } from './ProfileBody';
 
@@ -16,6 +17,7 @@ export function MyProfileScreen(): ReactNode {
   const { userId, profile } = useMe();
   const buttons = (
     <>
+      <NewPostButton />
       <ActivityButton />
       <IconButton
         look="glass"

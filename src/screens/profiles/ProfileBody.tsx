@@ -3,9 +3,11 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@domain/account/profile';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { RingedAvatar } from '@/components/statuses/RingedAvatar';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
+import { WrittenText } from '@/components/ui/WrittenText';
 import { SPACE } from '@/config/metrics';
 import { useEdge } from '@/hooks/people/usePerson';
 import { handleOf } from '@/i18n/bidi';
@@ -25,7 +27,9 @@ export function ProfileBody({
   const header = (
     <View style={styles.header}>
       <View style={styles.top}>
-        <PersonAvatar userId={person.id} profile={person} size={110} />
+        <RingedAvatar userId={person.id} size={110}>
+          <PersonAvatar userId={person.id} profile={person} size={110} />
+        </RingedAvatar>
         <Counts userId={person.id} />
       </View>
       <View>
@@ -38,7 +42,7 @@ export function ProfileBody({
             {t('people.agent')}
           </Text>
         )}
-        {person.bio && !isBlocked ? <Text selectable>{person.bio}</Text> : null}
+        {person.bio && !isBlocked ? <WrittenText selectable text={person.bio} /> : null}
       </View>
       {children}
       {!isBlocked && (

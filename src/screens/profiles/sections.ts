@@ -1,5 +1,6 @@
 // The grids of a profile, in the order of their pills.
 import type { ComponentType, ReactElement } from 'react';
+import { OwnPostsGrid, TaggedPostsGrid } from '../posts/PostGrid';
 
 export interface SectionProps {
   userId: string;
@@ -10,4 +11,7 @@ export interface SectionProps {
 export const SECTION_NAMES = ['posts', 'reels', 'tagged'] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];
 
-export const SECTIONS: Partial<Record<SectionName, ComponentType<SectionProps>>> = {};
+export const SECTIONS: Partial<Record<SectionName, ComponentType<SectionProps>>> = {
+  posts: OwnPostsGrid,
+  tagged: TaggedPostsGrid,
+};

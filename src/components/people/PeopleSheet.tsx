@@ -1,19 +1,21 @@
-// Chooses people for a group: contacts, or anyone by their username or number.
+// Chooses people: contacts, or anyone by their username or number.
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { MAX_GROUP_MEMBERS } from '@domain/groups/group';
 import { isBlank } from '@domain/text';
-import { ChoiceSheet, type ChoiceRowProps } from '@/components/ChoiceSheet';
-import { PersonRow } from '@/components/people/PersonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useContactSearch } from '@/hooks/people/useContactSearch';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
+import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { PersonRow } from './PersonRow';
 
-type Props = Pick<
-  ComponentProps<typeof ChoiceSheet>,
-  'title' | 'chosenAtFirst' | 'confirm' | 'onClose'
->;
+type ChoiceProps = ComponentProps<typeof ChoiceSheet>;
+
+interface Props extends Pick<ChoiceProps, 'title' | 'chosenAtFirst' | 'confirm' | 'onClose'> {
+  /** Without one, as many as a group can hold. */
+  limit?: ChoiceProps['limit'];
+}
 
 export function PersonRowById({ userId, ...row }: ChoiceRowProps & { userId: string }): ReactNode {
   const person = usePerson(userId);
@@ -39,7 +41,7 @@ export function PeopleSheet(props: Props): ReactNode {
       {...props}
       search={{ label: t('people.search'), value: query, onChangeText: setQuery }}
       ids={[...new Set([...earlierIds, ...foundIds])]}
-      limit={{ max: MAX_GROUP_MEMBERS - 1, help: t('refusals.group-full') }}
+      limit={props.limit ?? { max: MAX_GROUP_MEMBERS - 1, help: t('refusals.group-full') }}
       renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
       whenEmpty={isLookingUp ? <SkeletonRows count={1} /> : nobody}
     />

@@ -1,0 +1,7 @@
+// Why a post is refused.
+export const POST_REFUSALS = [
+  'cannot-tag',
+  'post-caption-too-long',
+  'post-photo-count',
+  'too-many-tags',
+] as const;

@@ -1,0 +1,27 @@
+// The Activity items of a post. Each has a fixed id, so that it can be taken back.
+import type { Firestore } from 'firebase-admin/firestore';
+import type { PostNewsKind } from '@domain/activity/activity';
+import { paths } from '@domain/paths';
+import { writeActivity } from '../activity/writeActivity';
+import type { Writes } from '../platform/commit';
+import type { Server } from '../platform/server';
+
+interface PostNews {
+  kind: PostNewsKind;
+  postId: string;
+}
+
+const idOf = ({ kind, postId }: PostNews): string => `${kind}_${postId}`;
+
+export function tell(
+  { db, now }: Server,
+  writes: Writes,
+  userId: string,
+  news: PostNews & { actorId: string },
+): void {
+  writeActivity(db, writes, userId, { ...news, id: idOf(news), createdAt: now() });
+}
+
+export function takeBack(db: Firestore, writes: Writes, userId: string, news: PostNews): void {
+  writes.delete(db.doc(paths.activity(userId, idOf(news))));
+}

@@ -1,0 +1,97 @@
+// Each viewer has one ring for each author, so that one listener brings them every status.
+import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import { collectionGroups, collections, paths } from '@domain/paths';
+import { edgeSchema, privacySchema, type Approach } from '@domain/people/reach';
+import {
+  isInAudience,
+  ringSchema,
+  statusPointerSchema,
+  type StatusPointer,
+} from '@domain/statuses/status';
+import { decode, readAll } from '../platform/documents';
+import { drain, forEachPage } from '../platform/sweep';
+
+export async function readApproaches(
+  db: Firestore,
+  authorId: string,
+  viewerIds: string[],
+): Promise<(Approach & { viewerId: string })[]> {
+  const documents = await readAll(
+    db,
+    ...viewerIds.flatMap((id) => [
+      paths.edge(authorId, id),
+      paths.edge(id, authorId),
+      paths.settings(id),
+    ]),
+  );
+  return viewerIds.map((viewerId, index) => {
+    const [senders, recipients, settings] = documents.slice(3 * index, 3 * index + 3);
+    return {
+      viewerId,
+      sendersEdge: edgeSchema.parse(senders?.data() ?? {}),
+      recipientsEdge: edgeSchema.parse(recipients?.data() ?? {}),
+      audience: (settings && decode(settings, privacySchema))?.whoCanMessage ?? 'nobody',
+    };
+  });
+}
+
+async function point(db: Firestore, status: StatusPointer, viewerIds: string[]): Promise<void> {
+  const { id, authorId } = status;
+  const change = {
+    authorId,
+    pointers: { [id]: statusPointerSchema.encode(status) },
+    updatedAt: FieldValue.serverTimestamp(),
+  };
+  const batch = db.batch();
+  for (const viewerId of viewerIds) {
+    batch.set(db.doc(paths.ring(viewerId, authorId)), change, { merge: true });
+  }
+  await batch.commit();
+}
+
+/** Safe to repeat. */
+export async function addToRings(db: Firestore, status: StatusPointer): Promise<void> {
+  const { authorId, audience } = status;
+  const mark = audience === 'contacts' ? 'isContact' : 'isCloseFriend';
+  const chosen = db.collection(collections.edges(authorId)).where(mark, '==', true).select();
+  await point(db, status, [authorId]);
+  await forEachPage(chosen, async (edges) => {
+    const approaches = await readApproaches(
+      db,
+      authorId,
+      edges.map(({ id }) => id),
+    );
+    const reached = approaches.filter((approach) => isInAudience(audience, approach));
+    await point(
+      db,
+      status,
+      reached.map(({ viewerId }) => viewerId),
+    );
+  });
+}
+
+async function dropPointers(
+  ring: DocumentSnapshot,
+  isDropped: (pointer: StatusPointer) => boolean,
+): Promise<void> {
+  const dropped = Object.values(decode(ring, ringSchema)?.pointers ?? {}).filter(isDropped);
+  if (dropped.length === 0) return;
+  await ring.ref.update({
+    ...Object.fromEntries(dropped.map(({ id }) => [`pointers.${id}`, FieldValue.delete()])),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+export function takeFromRings(db: Firestore, authorId: string, statusId: string): Promise<void> {
+  const rings = db.collectionGroup(collectionGroups.rings).where('authorId', '==', authorId);
+  return drain(rings, (ring) => dropPointers(ring, ({ id }) => id === statusId));
+}
+
+/** Takes out of one ring whatever its viewer may no longer see. */
+export async function trimRing(db: Firestore, authorId: string, viewerId: string): Promise<void> {
+  const [[ring], [approach]] = await Promise.all([
+    readAll(db, paths.ring(viewerId, authorId)),
+    readApproaches(db, authorId, [viewerId]),
+  ]);
+  if (approach) await dropPointers(ring, ({ audience }) => !isInAudience(audience, approach));
+}

@@ -1,0 +1,12 @@
+// An avatar that opens its owner's profile, also inside a row that does something else.
+import type { ComponentProps, ReactNode } from 'react';
+import { PersonAvatar } from './PersonAvatar';
+import { ProfileLink } from './ProfileLink';
+
+export function LinkedAvatar(props: ComponentProps<typeof PersonAvatar>): ReactNode {
+  return (
+    <ProfileLink userId={props.userId}>
+      <PersonAvatar {...props} />
+    </ProfileLink>
+  );
+}

@@ -1,0 +1,57 @@
+// Posts, in Arabic.
+import type { posts as source } from '../en/posts';
+import type { Translation } from '../translation';
+
+export const posts: Translation<typeof source> = {
+  tab: 'المنشورات',
+  empty: { posts: 'لا توجد منشورات بعد', tagged: 'لا توجد إشارات بعد' },
+  emptyHelp: {
+    feed: 'تظهر هنا منشورات من تتابعهم.',
+    posts: 'تظهر هنا الصور والألبومات التي ينشرها هذا الحساب.',
+    tagged: 'تظهر هنا المنشورات التي يشير فيها الأصدقاء إلى هذا الحساب.',
+  },
+  goneTitle: 'هذا المنشور غير متاح',
+  goneHelp: 'ربما حُذف.',
+
+  new: 'منشور جديد',
+  first: 'انشر أول منشور لك',
+  photos: 'الصور',
+  addPhotos: 'إضافة صور',
+  orderHelp: 'اضغط مطولاً واسحب لتغيير الترتيب',
+  moveEarlier: 'تقديم',
+  moveLater: 'تأخير',
+  caption: 'الوصف',
+  tagFriends: 'الإشارة إلى أصدقاء',
+  inviteCoAuthor: 'دعوة شريك في المنشور',
+  coAuthorHelp: 'يظهر في الحسابين بعد موافقته',
+  oneCoAuthor: 'للمنشور شريك واحد فقط.',
+  andMore: '{{name}} و{{number, grouped}} غيره',
+  cannotTag: 'لا يمكن الإشارة إلى {{name}} أو دعوته. أزله وحاول مرة أخرى.',
+  share: 'نشر',
+  uploading: 'جارٍ الرفع {{percent, grouped}}٪',
+  discard: 'هل تريد تجاهل هذا المنشور؟',
+
+  and: 'و',
+  invitation: 'دعوة من {{name}} لتكون شريكاً في هذا المنشور. سيظهر في الحسابين.',
+  waitingFor: 'بانتظار موافقة {{name}}.',
+  accept: 'قبول',
+  decline: 'رفض',
+  options: 'خيارات المنشور',
+  editCaption: 'تعديل الوصف',
+  remove: {
+    coAuthor: { label: 'مغادرة المنشور', help: 'لن يظهر باسمك ولا في ملفك الشخصي بعد الآن.' },
+    post: { label: 'حذف المنشور', help: 'تُحذف معه صوره وإعجاباته وتعليقاته، وتبقى لك هداياه.' },
+    tag: { label: 'إزالة الإشارة إليّ', help: 'لن تبقى إشارة إليك في هذا المنشور.' },
+  },
+  news: {
+    coAuthorAccepted: { title: 'قُبلت دعوتك', body: 'صار منشورك مشتركاً مع {{name}}' },
+    coAuthorInvite: { title: 'دعوة إلى منشور مشترك', body: 'من {{name}}' },
+    tag: { title: 'إشارة إليك', body: 'في منشور من {{name}}' },
+  },
+  refusals: {
+    'cannot-tag': 'لا يمكن الإشارة إلى أحد هؤلاء أو دعوته.',
+    'post-caption-too-long': 'لا يزيد الوصف على ٢٬٠٠٠ حرف.',
+    'post-photo-count': 'يضم المنشور من صورة واحدة إلى ١٠ صور.',
+    'too-many-tags': 'يمكنك الإشارة إلى ٢٠ شخصاً كحد أقصى.',
+  },
+};

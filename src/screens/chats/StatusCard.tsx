@@ -1,0 +1,40 @@
+// A status that was answered or shared in a chat. It empties when the status goes.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { refuse } from '@domain/result';
+import { SceneView } from '@/components/statuses/SceneView';
+import { useOneStatus } from '@/hooks/statuses/useOneStatus';
+import { usePlayStatuses } from '@/hooks/statuses/usePlayStatuses';
+import { placeOfStatus } from '@/utils/placeOfStatus';
+import { CARD_WIDTH, CardFrame } from './CardFrame';
+
+export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): void }): ReactNode {
+  const status = useOneStatus(id);
+  const play = usePlayStatuses();
+  return (
+    <CardFrame
+      kind="status"
+      shown={status ?? null}
+      refusal={status === null ? refuse('status-gone') : null}
+      onPress={() =>
+        status && play({ playlist: [{ ...status, isSeen: false }], firstAuthorId: status.authorId })
+      }
+      onLongPress={onLongPress}
+    >
+      {status && (
+        <View style={styles.picture}>
+          <SceneView
+            mode="thumbnail"
+            scene={status.scene}
+            width={CARD_WIDTH}
+            place={placeOfStatus(id)}
+          />
+        </View>
+      )}
+    </CardFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute' },
+});

@@ -1,0 +1,38 @@
+// Changes the caption of the member's own post.
+import { useState, type ReactNode } from 'react';
+import { parsePostCaption } from '@domain/posts/post';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { SubPage } from '@/components/SubPage';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Scroller } from '@/components/ui/Scroller';
+import { usePostActions } from '@/hooks/posts/usePosts';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { CaptionField } from './CaptionField';
+
+export function EditCaptionScreen({ route: { params } }: ScreenProps<'EditCaption'>): ReactNode {
+  const { t } = useLocale();
+  const [caption, setCaption] = useState(params.caption);
+  const [isSaved, setSaved] = useState(false);
+  const save = useAction(usePostActions().editCaption, { success: () => setSaved(true) });
+  return (
+    <SubPage title={t('posts.editCaption')}>
+      <DiscardGuard hasTyping={caption !== params.caption} isSaved={isSaved} />
+      <Scroller layout="form">
+        <Card>
+          <CaptionField autoFocus value={caption} onChangeText={setCaption} />
+          <ErrorLine>{save.error}</ErrorLine>
+          <Button
+            label={save.buttonLabel(t('common.save'))}
+            isBusy={save.isBusy}
+            disabled={!parsePostCaption(caption).ok}
+            onPress={() => save.run({ postId: params.postId, caption })}
+          />
+        </Card>
+      </Scroller>
+    </SubPage>
+  );
+}

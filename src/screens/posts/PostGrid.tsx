@@ -1,0 +1,72 @@
+// The grids of a profile that hold posts: the member's own, and those in which they are tagged.
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Post } from '@domain/posts/post';
+import { firstCharacters } from '@domain/text';
+import { StoredImage } from '@/components/media/StoredImage';
+import { TileGrid } from '@/components/TileGrid';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { useMe } from '@/hooks/account/useMe';
+import { usePostList } from '@/hooks/posts/usePosts';
+import { useLocale } from '@/i18n/locale';
+
+const SPOKEN_CHARACTERS = 80;
+
+function PostTile({ id, caption, mediaKeys: [coverKey, secondKey] }: Post): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  return (
+    <Touchable
+      testID="post-tile"
+      aria-label={firstCharacters(caption, SPOKEN_CHARACTERS) || t('engagement.cards.post')}
+      onPress={() => navigation.dispatch(StackActions.push('Post', { postId: id }))}
+      style={styles.tile}
+    >
+      {coverKey && <StoredImage mediaKey={coverKey} />}
+      {secondKey && (
+        <View style={styles.mark}>
+          <Icon name="copy" size={13} tone="onBlue" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface Props {
+  userId: string;
+  header: ReactElement;
+}
+
+function PostGrid({ kind, userId, header }: Props & { kind: 'posts' | 'tagged' }): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const mayAdd = useMe().userId === userId && kind === 'posts';
+  const compose = { label: t('posts.first'), onPress: () => navigation.navigate('PostComposer') };
+  return (
+    <TileGrid
+      header={header}
+      pages={usePostList({ kind, userId })}
+      keyOf={({ id }) => id}
+      renderTile={(post) => <PostTile {...post} />}
+      aspect={1}
+      empty={{
+        icon: kind === 'posts' ? 'images-outline' : 'pricetag-outline',
+        title: t(`posts.empty.${kind}`),
+        help: t(`posts.emptyHelp.${kind}`),
+        action: mayAdd ? compose : undefined,
+      }}
+    />
+  );
+}
+
+export const OwnPostsGrid = (props: Props): ReactNode => <PostGrid kind="posts" {...props} />;
+export const TaggedPostsGrid = (props: Props): ReactNode => <PostGrid kind="tagged" {...props} />;
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignItems: 'flex-end', padding: SPACE.tight },
+  mark: { padding: 5, borderRadius: CORNER.round, backgroundColor: INK.overPicture },
+});

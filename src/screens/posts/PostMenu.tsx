@@ -1,0 +1,81 @@
+// What the member can do with a post, by how they stand to it.
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import type { Post } from '@domain/posts/post';
+import { ReportSheet } from '@/components/ReportSheet';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMe } from '@/hooks/account/useMe';
+import { usePostActions } from '@/hooks/posts/usePosts';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+
+const ICONS = { coAuthor: 'exit-outline', tag: 'pricetag-outline', post: 'trash-outline' } as const;
+type Removal = keyof typeof ICONS;
+
+export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): ReactNode {
+  const { id: postId, authorId, caption, ownerIds, taggedUserIds } = post;
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { userId } = useMe();
+  const { remove, untie } = usePostActions();
+  const [step, setStep] = useState<Removal | 'report' | null>(null);
+  const removing = useAction(
+    (what: Removal) => (what === 'post' ? remove({ postId }) : untie({ postId, tie: what })),
+    { success: onClose },
+  );
+  const isMine = authorId === userId;
+
+  const removalRow = (what: Removal): ReactNode => (
+    <SettingRow
+      isDanger
+      icon={ICONS[what]}
+      label={t(`posts.remove.${what}.label`)}
+      onPress={() => setStep(what)}
+    />
+  );
+
+  function editCaption(): void {
+    onClose();
+    navigation.navigate('EditCaption', { postId, caption });
+  }
+
+  return (
+    <Sheet title={t('posts.options')} onClose={onClose}>
+      {isMine ? (
+        <>
+          <SettingRow icon="create-outline" label={t('posts.editCaption')} onPress={editCaption} />
+          {removalRow('post')}
+        </>
+      ) : (
+        <>
+          {ownerIds.includes(userId) && removalRow('coAuthor')}
+          {taggedUserIds.includes(userId) && removalRow('tag')}
+          <SettingRow
+            isDanger
+            icon="flag-outline"
+            label={t('moderation.report')}
+            onPress={() => setStep('report')}
+          />
+        </>
+      )}
+      {step === 'report' && (
+        <ReportSheet target={{ type: 'post', id: postId }} authorId={authorId} onClose={onClose} />
+      )}
+      {step && step !== 'report' && (
+        <Dialog
+          title={t(`posts.remove.${step}.label`)}
+          help={t(`posts.remove.${step}.help`)}
+          confirmLabel={removing.buttonLabel(t(`posts.remove.${step}.label`))}
+          isBusy={removing.isBusy}
+          onConfirm={() => removing.run(step)}
+          onClose={() => setStep(null)}
+        >
+          <ErrorLine>{removing.error}</ErrorLine>
+        </Dialog>
+      )}
+    </Sheet>
+  );
+}

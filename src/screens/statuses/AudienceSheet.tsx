@@ -1,0 +1,47 @@
+// Chooses who sees a status.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Result } from '@domain/result';
+import { statusAudienceSchema, type StatusAudience } from '@domain/statuses/audience';
+import { OptionSheet } from '@/components/OptionSheet';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { useCloseFriendCount } from '@/hooks/statuses/useCloseFriendCount';
+import { useLocale } from '@/i18n/locale';
+
+export function CloseFriendsRow({ onOpen }: { onOpen?(): void }): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const count = useCloseFriendCount();
+  return (
+    <SettingRow
+      icon="star-outline"
+      label={t('statuses.editCloseFriends')}
+      detail={count === 0 ? t('profiles.nobodyYet') : t('statuses.people', { count })}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('CloseFriends');
+      }}
+    />
+  );
+}
+
+interface Props {
+  title: string;
+  chosen: StatusAudience;
+  save(audience: StatusAudience): Promise<Result>;
+  onClose(): void;
+}
+
+export function AudienceSheet(props: Props): ReactNode {
+  const { t } = useLocale();
+  return (
+    <OptionSheet
+      {...props}
+      help={t('statuses.audienceHelp')}
+      options={statusAudienceSchema.options}
+      nameOf={(audience) => t(`statuses.audiences.${audience}`)}
+    >
+      <CloseFriendsRow onOpen={props.onClose} />
+    </OptionSheet>
+  );
+}

@@ -1,0 +1,66 @@
+// The foot of the editor: who will see the status, and the button that shares it.
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DONE } from '@domain/result';
+import { isEmptyScene } from '@domain/statuses/scene';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TARGET, SPACE } from '@/config/metrics';
+import type { StatusDraft } from '@/hooks/statuses/useStatusDraft';
+import { useLocale } from '@/i18n/locale';
+import { AudienceSheet } from '../AudienceSheet';
+
+export function ShareBar({ draft }: { draft: StatusDraft }): ReactNode {
+  const { scene, audience, setAudience, attach, share } = draft;
+  const { t } = useLocale();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <Touchable disabled={share.isBusy} onPress={() => setChoosing(true)} style={styles.audience}>
+        <Icon name={audience === 'contacts' ? 'people' : 'star'} />
+        <Text variant="title" numberOfLines={1} style={styles.name}>
+          {t(`statuses.audiences.${audience}`)}
+        </Text>
+        <Icon name="chevron-down" size={16} tone="secondary" />
+      </Touchable>
+      <Pill
+        isBlue
+        label={share.buttonLabel(t('statuses.share'))}
+        isBusy={share.isBusy}
+        disabled={isEmptyScene(scene) || attach.isBusy}
+        onPress={share.run}
+      />
+      {isChoosing && (
+        <AudienceSheet
+          title={t('statuses.whoSeesThis')}
+          chosen={audience}
+          save={async (chosen) => {
+            setAudience(chosen);
+            return DONE;
+          }}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.snug,
+    paddingHorizontal: SPACE.listGutter,
+    paddingBottom: SPACE.tight,
+  },
+  audience: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.snug,
+    minHeight: MIN_TARGET,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,70 @@
+// Where a status's text is typed. It covers the canvas, which the keyboard leaves too small to type in.
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import type { Lettering } from '@domain/statuses/scene';
+import { directionOfText } from '@domain/text';
+import { Pill } from '@/components/ui/Pill';
+import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
+import { INK } from '@/config/palette';
+import { INK_COLOURS, plateFor } from '@/config/sceneColours';
+import { SCENE_FONTS } from '@/config/sceneFonts';
+import type { EditScene } from '@/hooks/statuses/useStatusDraft';
+import { useLocale } from '@/i18n/locale';
+
+interface Props {
+  lettering: Lettering;
+  edit: EditScene;
+  onDone(): void;
+}
+
+export function TextEntry({ lettering: { text, font, ink }, edit, onDone }: Props): ReactNode {
+  const { t, direction } = useLocale();
+  const look = {
+    fontFamily: SCENE_FONTS[font],
+    color: INK_COLOURS[ink],
+    backgroundColor: plateFor(ink),
+    writingDirection: directionOfText(text) ?? direction,
+  };
+  return (
+    <View style={styles.cover}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDone} style={StyleSheet.absoluteFill} />
+      <TextInput
+        autoFocus
+        multiline
+        aria-label={t('statuses.typeHere')}
+        placeholder={t('statuses.typeHere')}
+        placeholderTextColor={`${INK_COLOURS[ink]}B3`}
+        keyboardAppearance="dark"
+        value={text}
+        onChangeText={(typed) =>
+          edit(({ lettering }) => ({ lettering: { ...lettering, text: typed } }))
+        }
+        style={[styles.input, look]}
+      />
+      <View style={styles.done}>
+        <Pill isBlue label={t('common.done')} onPress={onDone} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    padding: SPACE.formGutter,
+    paddingTop: MIN_TARGET + SPACE.besideAvatar,
+    backgroundColor: INK.shade,
+  },
+  input: {
+    flexShrink: 1,
+    zIndex: 1,
+    padding: SPACE.listGutter,
+    borderRadius: CORNER.row,
+    fontSize: 26,
+    textAlign: 'center',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  done: { position: 'absolute', top: SPACE.snug, end: SPACE.listGutter },
+});

@@ -1,0 +1,100 @@
+// What can be done with a status: one's own, and someone else's.
+import { useState, type ReactNode, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { hasVideo, isEmptyScene } from '@domain/statuses/scene';
+import type { Status } from '@domain/statuses/status';
+import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
+import { ReportSheet } from '@/components/ReportSheet';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useEdge } from '@/hooks/people/usePerson';
+import { useShareOut, useStatusActions } from '@/hooks/statuses/useOneStatus';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+
+interface Props {
+  status: Status;
+  canvas: RefObject<View | null>;
+  onClose(): void;
+}
+
+export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
+  const { id, scene } = status;
+  const { t } = useLocale();
+  const [step, setStep] = useState<'menu' | 'send' | 'delete'>('menu');
+  const shareOut = useAction(useShareOut(status, canvas), { success: onClose });
+  const remove = useAction(useStatusActions().remove);
+  const losesOverlay = hasVideo(scene) && !isEmptyScene({ ...scene, media: null });
+
+  return (
+    <Sheet title={t('statuses.mine')} onClose={onClose}>
+      <ErrorLine>{shareOut.error}</ErrorLine>
+      <SettingRow
+        icon="paper-plane-outline"
+        label={t('statuses.sendToChat')}
+        detail={t('statuses.sendToChatHelp')}
+        onPress={() => setStep('send')}
+      />
+      <SettingRow
+        icon="share-outline"
+        label={t('statuses.shareOut')}
+        detail={losesOverlay ? t('statuses.videoAlone') : undefined}
+        isBusy={shareOut.isBusy}
+        onPress={shareOut.run}
+      />
+      <SettingRow
+        isDanger
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => setStep('delete')}
+      />
+      {step === 'send' && (
+        <SendToChatsSheet
+          content={{ kind: 'card', subject: { kind: 'status', id }, text: '' }}
+          onClose={onClose}
+        />
+      )}
+      {step === 'delete' && (
+        <Dialog
+          title={t('statuses.deleteTitle')}
+          help={t('statuses.deleteHelp')}
+          confirmLabel={remove.buttonLabel(t('common.delete'))}
+          isBusy={remove.isBusy}
+          onConfirm={() => remove.run(id)}
+          onClose={() => setStep('menu')}
+        >
+          <ErrorLine>{remove.error}</ErrorLine>
+        </Dialog>
+      )}
+    </Sheet>
+  );
+}
+
+export function OthersMenu({ status: { id, authorId }, onClose }: Props): ReactNode {
+  const { t } = useLocale();
+  const { isStatusMuted } = useEdge(authorId);
+  const [isReporting, setReporting] = useState(false);
+  const mute = useAction(useStatusActions().setMuted, { success: onClose });
+  return (
+    <Sheet title={t('profiles.more')} onClose={onClose}>
+      <ErrorLine>{mute.error}</ErrorLine>
+      <SettingRow
+        icon={isStatusMuted ? 'eye-outline' : 'eye-off-outline'}
+        label={t(isStatusMuted ? 'statuses.unmute' : 'statuses.mute')}
+        isBusy={mute.isBusy}
+        onPress={() => mute.run({ userId: authorId, isStatusMuted: !isStatusMuted })}
+      />
+      <SettingRow
+        isDanger
+        icon="flag-outline"
+        label={t('moderation.report')}
+        onPress={() => setReporting(true)}
+      />
+      {isReporting && (
+        <ReportSheet target={{ type: 'status', id }} authorId={authorId} onClose={onClose} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,153 @@
+// Statuses: the rings on one listener, each status fetched when it is wanted, and who saw what.
+import { noop } from 'es-toolkit/function';
+import { pickBy } from 'es-toolkit/object';
+import { limit, orderBy, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { z } from 'zod';
+import { collectionGroups, collections, paths } from '@domain/paths';
+import type { Result } from '@domain/result';
+import {
+  ringSchema,
+  STATUS_LIFE_MS,
+  statusSchema,
+  viewingSchema,
+  type Ring,
+  type Viewing,
+} from '@domain/statuses/status';
+import { hasPassed, type Instant } from '@domain/time';
+import { createStatusesStore, type StatusesStore } from '@/stores/statusesStore';
+import { placeOfStatus } from '@/utils/placeOfStatus';
+import { takeTurns } from '@/utils/takeTurns';
+import type { Action } from '../core/api';
+import { follow } from '../core/feed';
+import { insist } from '../core/insist';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import { pagesOf, type FetchPage } from '../core/pages';
+import type { MediaService } from '../media/mediaService';
+import type { PeopleService } from '../people/peopleService';
+import { mirrorTable, mirrorValue } from '../storage/mirror';
+import { createRingKeeper } from './ringKeeper';
+
+const VIEWINGS_RECALLED = 300;
+
+export interface StatusesService extends AreaService {
+  store: StatusesStore;
+  /** Puts the status in the store, or marks it as gone. */
+  load(statusId: string): void;
+  /** Loads it with its file. */
+  preload(statusId: string): void;
+  markSeen(statusId: string): void;
+  viewings(statusId: string): FetchPage<Viewing>;
+  remove(statusId: string): Promise<Result>;
+  countViewers: Action<'statuses.countViewers'>;
+  publish: Action<'statuses.publish'>;
+  setAudience: Action<'statuses.setAudience'>;
+  setCloseFriend: Action<'statuses.setCloseFriend'>;
+  setMuted: Action<'statuses.setMuted'>;
+}
+
+export function createStatusesService(
+  context: MemberContext,
+  { media: { downloads }, people }: { media: MediaService; people: PeopleService },
+): StatusesService {
+  const { userId, attention, cache, call, clock, database, scope } = context;
+  const store = createStatusesStore();
+  const keeper = createRingKeeper(context, store, downloads);
+  const inTurn = takeTurns();
+
+  async function fetchOnce(id: string): Promise<void> {
+    if (id in store.getState().statuses) return;
+    const fetched = await insist(context, () => database.fetchDocument(paths.status(id)));
+    const [status] = fetched.ok ? database.decode([fetched.value], statusSchema) : [];
+    if (!status) return keeper.drop([id]);
+    // One that was withdrawn meanwhile stays gone.
+    store.setState(({ statuses }) => ({ statuses: { [id]: status, ...statuses } }));
+    keeper.expire();
+  }
+  const load = (id: string): Promise<void> => inTurn(id, () => fetchOnce(id));
+
+  async function preload(id: string): Promise<void> {
+    await load(id);
+    const key = store.getState().statuses[id]?.scene.media?.mediaKey;
+    if (key) await downloads.fetch({ key, place: placeOfStatus(id) });
+  }
+
+  function noteSeen(seen: Record<string, Instant>): void {
+    const all = { ...store.getState().seenStatuses, ...seen };
+    const isRecent = (at: Instant): boolean => !hasPassed(at + STATUS_LIFE_MS, clock.now());
+    store.setState({ seenStatuses: pickBy(all, isRecent) as typeof all });
+  }
+
+  async function apply(rings: Ring[]): Promise<void> {
+    const pointers = rings.flatMap((ring) => Object.values(ring.pointers));
+    // Any reply corrects a fast clock, which would otherwise drop a status that is still live.
+    if (pointers.some(({ expiresAt }) => hasPassed(expiresAt, clock.now()))) {
+      await insist(context, () => call('chats.tellTime', {}));
+    }
+    keeper.apply(rings);
+  }
+
+  /** A new device learns what the member has seen on another. */
+  async function finishFirstSync(): Promise<void> {
+    if (store.getState().hasRings) return;
+    if (Object.keys(store.getState().rings).length > 0) {
+      const own = query(
+        database.group(collectionGroups.viewings),
+        where('viewerId', '==', userId),
+        limit(VIEWINGS_RECALLED),
+      );
+      const page = await insist(context, () => database.fetchPage(own));
+      const viewings = page.ok ? database.decode(page.value, viewingSchema) : [];
+      noteSeen(Object.fromEntries(viewings.map(({ statusId, viewedAt }) => [statusId, viewedAt])));
+    }
+    store.setState({ hasRings: true });
+  }
+
+  return {
+    store,
+    restore: () =>
+      Promise.all([
+        mirrorValue(cache, store, 'hasRings', z.boolean()),
+        mirrorValue(cache, store, 'seenStatuses', z.record(z.string(), z.number())),
+        mirrorTable(cache, store, 'rings', z.output(ringSchema)),
+      ]).then(keeper.expire),
+    connect() {
+      people.onCutOff(keeper.dropAuthor);
+      scope.onClose(attention.subscribe(keeper.expire));
+      scope.run(
+        follow(context, {
+          name: 'rings',
+          source: database.collection(collections.rings(userId)),
+          schema: ringSchema,
+          onNewDevice: 'everything',
+          apply,
+          onCaughtUp: () => scope.run(finishFirstSync()),
+        }),
+      );
+    },
+    load: (id) => scope.run(load(id)),
+    preload: (id) => scope.run(preload(id)),
+    markSeen(statusId) {
+      if (statusId in store.getState().seenStatuses) return;
+      noteSeen({ [statusId]: clock.now() });
+      const viewing = { statusId, viewerId: userId, viewedAt: serverTimestamp() };
+      // Denied if another device saw it first, or it has just gone.
+      setDoc(database.doc(paths.viewing(statusId, userId)), viewing).catch(noop);
+    },
+    viewings: (statusId) => () =>
+      pagesOf(
+        database,
+        query(database.collection(collections.viewings(statusId)), orderBy('viewedAt', 'desc')),
+        viewingSchema,
+      )(),
+    async remove(statusId) {
+      const removed = await call('statuses.delete', { statusId });
+      if (removed.ok) keeper.drop([statusId]);
+      return removed;
+    },
+    countViewers: (input) => call('statuses.countViewers', input),
+    publish: (input) => call('statuses.publish', input),
+    setAudience: (input) => call('statuses.setAudience', input),
+    setCloseFriend: (input) => call('statuses.setCloseFriend', input),
+    setMuted: (input) => call('statuses.setMuted', input),
+  };
+}
