@@ -481,6 +481,13 @@ service cloud.firestore {
       allow list: if isMe(resource.data.viewerId) && isPaged();
     }
 
+    // Reels come through the functions, which honour blocks. Only their sounds are read directly.
+
+    match /sounds/{soundId} {
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && isPaged();
+    }
+
     // Moderation
 
     // Nobody reads a case's reports, so a moderator never learns who made one.

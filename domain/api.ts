@@ -11,6 +11,7 @@ import { moderationContracts } from './moderation/contracts';
 import { peopleContracts } from './people/contracts';
 import { postContracts } from './posts/contracts';
 import { profileContracts } from './profiles/contracts';
+import { reelContracts } from './reels/contracts';
 import type { Result } from './result';
 import { statusContracts } from './statuses/contracts';
 import type { Instant } from './time';
@@ -32,6 +33,7 @@ export const contracts = {
   ...postContracts,
   ...profileContracts,
   ...statusContracts,
+  ...reelContracts,
   ...walletContracts,
 };
 

@@ -17,9 +17,12 @@ export const collections = {
   purges: 'purges',
   posts: 'posts',
   rateLimits: 'rateLimits',
+  reelFeeds: 'reelFeeds',
   reels: 'reels',
+  sounds: 'sounds',
   statuses: 'statuses',
   uploads: 'uploads',
+  usernames: 'usernames',
   wallets: 'wallets',
   activity: (userId: string) => `users/${userId}/activity`,
   edges: (ownerId: string) => `users/${ownerId}/edges`,
@@ -57,6 +60,7 @@ export const collectionGroups = {
   sides: 'sides',
   viewings: 'viewings',
   tallies: 'tallies',
+  watchers: 'watchers',
 } as const;
 
 export const paths = {
@@ -96,6 +100,10 @@ export const paths = {
   piece: piecePath,
   post: (id: string) => piecePath({ kind: 'post', id }),
   reel: (id: string) => piecePath({ kind: 'reel', id }),
+  reelFeed: (id: string) => `${collections.reelFeeds}/${id}`,
+  sound: (id: string) => `${collections.sounds}/${id}`,
+  taste: (userId: string) => `tastes/${userId}`,
+  watcher: (reelId: string, userId: string) => `${collections.reels}/${reelId}/watchers/${userId}`,
 
   ring: (viewerId: string, authorId: string) => `${collections.rings(viewerId)}/${authorId}`,
   status: (statusId: string) => `${collections.statuses}/${statusId}`,

@@ -10,6 +10,7 @@ import { MODERATION_REFUSALS } from './moderation/refusals';
 import { PEOPLE_REFUSALS } from './people/refusals';
 import { POST_REFUSALS } from './posts/refusals';
 import { PROFILE_REFUSALS } from './profiles/refusals';
+import { REEL_REFUSALS } from './reels/refusals';
 import { STATUS_REFUSALS } from './statuses/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
 
@@ -39,6 +40,7 @@ export const refusalCodeSchema = z.enum([
   ...POST_REFUSALS,
   ...PROFILE_REFUSALS,
   ...STATUS_REFUSALS,
+  ...REEL_REFUSALS,
   ...WALLET_REFUSALS,
 ]);
 

@@ -10,6 +10,7 @@ import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
 import { browserMediaTools } from './browserMediaTools';
 import { browserPermissions } from './browserPermissions';
+import { onStep } from './browserSteps';
 import { createBrowserTray } from './browserTray';
 
 const tabStore: SecureStore = {
@@ -37,6 +38,7 @@ export function createBrowserDevice(): Device {
     mediaTools: browserMediaTools,
     network,
     tray: createBrowserTray(),
+    onStep,
     languageTags: navigator.languages,
     newId: () => crypto.randomUUID(),
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),

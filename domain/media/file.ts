@@ -28,7 +28,9 @@ const KEY = /^[A-Za-z0-9-]{1,64}_[A-Za-z0-9-]{1,64}\.(bin|jpg|m4a|mp4)/;
 
 export const mediaKeySchema = z.string().regex(new RegExp(`${KEY.source}$`));
 /** A key, or the key of something made from that file. */
-export const variantKeySchema = z.string().regex(new RegExp(`${KEY.source}(-preview\\.jpg)?$`));
+export const variantKeySchema = z
+  .string()
+  .regex(new RegExp(`${KEY.source}(-preview\\.jpg|-\\d{3}p\\.mp4)?$`));
 
 export function mediaKeyOf(ownerId: string, id: string, kind: MediaKind): string {
   return `${ownerId}_${id}.${EXTENSIONS[kind]}`;

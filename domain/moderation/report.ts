@@ -9,6 +9,7 @@ export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('user'), id: idSchema }),
   z.strictObject({ type: z.literal('message'), id: idSchema, conversationId: chatIdSchema }),
   z.strictObject({ type: z.literal('group'), id: groupIdSchema }),
+  z.strictObject({ type: z.literal('reel'), id: idSchema }),
   z.strictObject({ type: z.literal('post'), id: idSchema }),
   z.strictObject({ type: z.literal('status'), id: idSchema }),
   z.strictObject({ type: z.literal('comment'), id: idSchema, piece: pieceSchema }),

@@ -22,6 +22,8 @@ export const edgeSchema = z.object({
   isContact: z.boolean().default(false),
   isBlocked: z.boolean().default(false),
   isFollowed: z.boolean().default(false),
+  /** Their reels are kept out of feeds and Explore. */
+  isHidden: z.boolean().default(false),
   isCloseFriend: z.boolean().default(false),
   isStatusMuted: z.boolean().default(false),
 });

@@ -12,8 +12,12 @@ import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
 import type { Visitor } from './platform/handler';
 import type { Server } from './platform/server';
+import { PUBLISH_RESOURCES } from './reels/publishReel';
 
-const EXTRA_RESOURCES: Record<string, GlobalOptions> = { finishUpload: FINISH_RESOURCES };
+const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
+  finishUpload: FINISH_RESOURCES,
+  publishReel: PUBLISH_RESOURCES,
+};
 
 function visitorOf({ auth, rawRequest }: CallableRequest<unknown>): Visitor {
   // A client can forge the start of this header. Google's front end appends the true address.

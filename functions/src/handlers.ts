@@ -62,6 +62,13 @@ import { acceptPost, editPostCaption, untiePost } from './posts/changePost';
 import { publishPost } from './posts/publishPost';
 import { getPost, listPosts } from './posts/readPosts';
 import { deletePost } from './posts/removePost';
+import { deleteReel } from './reels/deleteReel';
+import { listReels } from './reels/listReels';
+import { listUnfinished } from './reels/listUnfinished';
+import { publishReel } from './reels/publishReel';
+import { recordWatches } from './reels/recordWatches';
+import { search } from './reels/search';
+import { setHidden } from './reels/setHidden';
 import { countViewers } from './statuses/countViewers';
 import { publishStatus } from './statuses/publishStatus';
 import { deleteStatus } from './statuses/removeStatus';
@@ -156,6 +163,14 @@ export const handlers: Handlers = {
   'statuses.setAudience': setStatusAudience,
   'statuses.setCloseFriend': setCloseFriend,
   'statuses.setMuted': setStatusMuted,
+
+  publishReel,
+  'reels.delete': deleteReel,
+  'reels.list': listReels,
+  'reels.listUnfinished': listUnfinished,
+  'reels.recordWatches': recordWatches,
+  'reels.search': search,
+  'reels.setHidden': setHidden,
 
   'wallet.cancelWithdrawal': cancelWithdrawal,
   'wallet.findMember': findMember,

@@ -5,6 +5,7 @@ import { addGiftCommands } from './giftCommands';
 import { addTargetOptions } from './office';
 import { addReconcileCommand } from './reconcileCommand';
 import { addRoleCommands } from './roleCommands';
+import { addSoundCommands } from './soundCommands';
 
 program
   .name('npm run admin --')
@@ -20,6 +21,7 @@ for (const add of [
   addRoleCommands,
   addCashCommands,
   addGiftCommands,
+  addSoundCommands,
   addReconcileCommand,
 ]) {
   add(program);

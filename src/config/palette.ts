@@ -40,6 +40,13 @@ export const INK = {
   avatars: ['#C55405', '#8655F6', '#E2187C', '#048298', '#0C875E', '#A56A07', '#6265F1', '#E11D48'],
 } as const;
 
+/** Under the words at each end of a reel, so that they can be read over any picture. */
+export const REEL_FADES = {
+  top: ['rgba(6,14,26,0.75)', 'rgba(6,14,26,0.45)', 'rgba(6,14,26,0)'],
+  foot: ['rgba(6,14,26,0)', 'rgba(6,14,26,0.56)', 'rgba(6,14,26,0.9)'],
+} as const;
+export const REEL_TRACK = 'rgba(255,255,255,0.3)';
+
 export const SHADOWS = {
   bubble: '2px 4px 10px rgba(14,110,168,0.18)',
   button: '0px 4px 12px rgba(30,156,240,0.4)',

@@ -1,5 +1,5 @@
 // A list that is read from the server a page at a time.
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { refuse, type Refusal } from '@domain/result';
 import { useMember } from '@/context/services';
 import type { FetchPage, Page } from '@/services/core/pages';
@@ -14,26 +14,34 @@ export interface Pages<Item> {
   more: RunningAction<[]> | null;
 }
 
-/** It starts again whenever `version` changes, or the connection returns. */
-export function usePages<Item>(fetchFirst: FetchPage<Item>, version: unknown): Pages<Item> {
+/** It starts again when `version` changes and, unless it keeps its place, when the connection returns. */
+export function usePages<Item>(
+  fetchFirst: FetchPage<Item>,
+  version: unknown,
+  { keepsItsPlace = false } = {},
+): Pages<Item> {
   const { connection } = useMember();
   const isOffline = useIsOffline();
   const [page, setPage] = useState<Page<Item> | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const fetchNow = useEffectEvent(fetchFirst);
+  const loaded = useRef<{ version: unknown } | null>(null);
 
   useEffect(() => {
+    if (keepsItsPlace && loaded.current && loaded.current.version === version) return undefined;
     let isCurrent = true;
     void connection.whenOnline().then(async () => {
       const first = isCurrent && (await fetchNow());
       if (!first || !isCurrent) return;
       setRefusal(first.ok ? null : first);
-      if (first.ok) setPage(first.value);
+      if (!first.ok) return;
+      loaded.current = { version };
+      setPage(first.value);
     });
     return () => {
       isCurrent = false;
     };
-  }, [connection, version, isOffline]);
+  }, [connection, version, isOffline, keepsItsPlace]);
 
   const more = useAction(page?.next ?? fetchFirst, {
     success: ({ items, next }) =>

@@ -6,6 +6,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { MAX_FILES_AT_ONCE } from '@domain/media/file';
+import { MAX_REEL_S } from '@domain/reels/reel';
 import type { PickedFile, PickSource } from '@/types/media';
 
 const UNMEASURED = { width: 0, height: 0, durationMs: 0 };
@@ -21,6 +22,8 @@ const LAUNCHERS: Record<Exclude<PickSource, 'documents'>, () => Promise<ImagePic
   'one-photo': () => launchImageLibraryAsync({ mediaTypes: 'images' }),
   'photo-or-video': () => launchImageLibraryAsync({ mediaTypes: ['images', 'videos'] }),
   photos: () => launchImageLibraryAsync({ mediaTypes: 'images', ...SEVERAL }),
+  'one-video': () => launchImageLibraryAsync({ mediaTypes: 'videos' }),
+  'reel-camera': () => launchCameraAsync({ mediaTypes: 'videos', videoMaxDuration: MAX_REEL_S }),
   'video-camera': () => launchCameraAsync({ mediaTypes: 'videos' }),
 };
 

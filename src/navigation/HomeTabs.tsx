@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAttention } from '@/hooks/notifications/useAttention';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
-import { ReelFeedScreen } from '@/screens/ReelFeedScreen';
+import { ReelFeedScreen } from '@/screens/reels/ReelFeedScreen';
 import { StatusListScreen } from '@/screens/statuses/StatusListScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
 import type { TabRoutes } from '@/types/routes';

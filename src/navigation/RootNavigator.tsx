@@ -42,6 +42,12 @@ import { EditCaptionScreen } from '@/screens/posts/EditCaptionScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
 import { PersonScreen } from '@/screens/profiles/PersonScreen';
+import { ExploreScreen } from '@/screens/reels/ExploreScreen';
+import { HashtagScreen } from '@/screens/reels/HashtagScreen';
+import { HiddenAccountsScreen } from '@/screens/reels/HiddenAccountsScreen';
+import { ReelComposerScreen } from '@/screens/reels/ReelComposerScreen';
+import { ReelScreen } from '@/screens/reels/ReelScreen';
+import { SoundScreen } from '@/screens/reels/SoundScreen';
 import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
 import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
 import { StatusPlayerScreen } from '@/screens/statuses/player/StatusPlayerScreen';
@@ -115,6 +121,13 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="EditCaption" getComponent={() => EditCaptionScreen} />
       <Stack.Screen name="Post" getComponent={() => PostScreen} />
       <Stack.Screen name="PostComposer" getComponent={() => PostComposerScreen} />
+
+      <Stack.Screen name="Explore" getComponent={() => ExploreScreen} />
+      <Stack.Screen name="Hashtag" getComponent={() => HashtagScreen} />
+      <Stack.Screen name="HiddenAccounts" getComponent={() => HiddenAccountsScreen} />
+      <Stack.Screen name="Reel" getComponent={() => ReelScreen} />
+      <Stack.Screen name="ReelComposer" getComponent={() => ReelComposerScreen} />
+      <Stack.Screen name="Sound" getComponent={() => SoundScreen} />
 
       <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />

@@ -10,7 +10,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
-import { SHADOWS } from '@/config/palette';
+import { SHADOWS, STAGE_PALETTE } from '@/config/palette';
+import { PaletteContext, usePalette } from '@/config/paletteContext';
 import { useUnreadChatCount } from '@/hooks/chats/useChatList';
 import { useLocale } from '@/i18n/locale';
 import type { TabRoutes } from '@/types/routes';
@@ -63,17 +64,22 @@ function Tab({ name, isCurrent, onPress }: TabProps): ReactNode {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const palette = usePalette();
+  const isOverReels = state.routes[state.index]?.name === 'Reels';
+
   return (
-    <Glass role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.snug }]}>
-      {state.routes.map(({ key, name }, position) => (
-        <Tab
-          key={key}
-          name={name as keyof TabRoutes}
-          isCurrent={position === state.index}
-          onPress={() => navigation.navigate(name)}
-        />
-      ))}
-    </Glass>
+    <PaletteContext value={isOverReels ? STAGE_PALETTE : palette}>
+      <Glass role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.snug }]}>
+        {state.routes.map(({ key, name }, position) => (
+          <Tab
+            key={key}
+            name={name as keyof TabRoutes}
+            isCurrent={position === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </Glass>
+    </PaletteContext>
   );
 }
 

@@ -19,6 +19,7 @@ import { createMediaService, type MediaService } from './media/mediaService';
 import { createModerationService, type ModerationService } from './moderationService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
 import { createPostsService, type PostsService } from './postsService';
+import { createReelsService, type ReelsService } from './reels/reelsService';
 import { createStatusesService, type StatusesService } from './statuses/statusesService';
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
@@ -35,6 +36,7 @@ interface Areas {
   media: MediaService;
   people: PeopleService;
   statuses: StatusesService;
+  reels: ReelsService;
   wallet: WalletService;
 }
 
@@ -105,6 +107,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     media,
     people,
     statuses: createStatusesService(context, { media, people }),
+    reels: createReelsService(context, { media, people }),
     wallet,
   } satisfies Areas;
   await Promise.all(Object.values(areas).map((area) => area.restore()));

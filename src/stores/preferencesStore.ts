@@ -10,6 +10,7 @@ export const preferencesSchema = z.object({
   theme: z.enum(THEME_CHOICES).catch('system'),
   backdrop: z.enum(BACKDROP_NAMES).catch('sky'),
   showsPreviews: z.boolean().default(true),
+  savesData: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -19,5 +20,6 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     theme: 'system',
     backdrop: 'sky',
     showsPreviews: true,
+    savesData: false,
   }));
 }

@@ -40,6 +40,9 @@ export interface OwnerPrompt {
   cancelLabel: string;
 }
 
+/** To the next item, or the one before. */
+export type Step = 1 | -1;
+
 export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
@@ -50,6 +53,8 @@ export interface Device {
   openMediaStore?(userId: string): MediaStore;
   network: Network;
   tray: Tray;
+  /** Where there is a wheel or arrow keys. Returns a function that stops listening. */
+  onStep?(listener: (step: Step) => void): () => void;
   languageTags: readonly string[];
   newId(): string;
   /** Asks for permission at first use. */

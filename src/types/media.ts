@@ -66,7 +66,15 @@ export interface PickedFile extends Picture {
 }
 
 export type PickSource =
-  'camera' | 'documents' | 'gallery' | 'one-photo' | 'photo-or-video' | 'photos' | 'video-camera';
+  | 'camera'
+  | 'documents'
+  | 'gallery'
+  | 'one-photo'
+  | 'photo-or-video'
+  | 'photos'
+  | 'one-video'
+  | 'reel-camera'
+  | 'video-camera';
 
 export interface SoundStatus {
   isPlaying: boolean;

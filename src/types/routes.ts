@@ -7,11 +7,14 @@ import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
 import type { FollowSide } from '@domain/profiles/contracts';
+import type { Feed } from '@domain/reels/contracts';
+import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
 import type { Instant } from '@domain/time';
 import type { Hold } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { MessagePlace, PickedFile } from './media';
+import type { ListedReel } from './reels';
 
 export interface SentCode {
   address: Address;
@@ -64,7 +67,12 @@ export type Routes = {
   PlacePicker: { chatId: string };
   SendFiles: { chatId: string; picked: PickedFile[] };
 
-  Reel: { reelId: string };
+  Explore: undefined;
+  Hashtag: { hashtag: string };
+  HiddenAccounts: undefined;
+  Reel: { reelId: string; grid?: { feed: Feed; reels: ListedReel[] } };
+  ReelComposer: { sound?: LibrarySound };
+  Sound: { sound: SoundCredit };
 
   CloseFriends: undefined;
   StatusEditor: { picked?: PickedFile };

@@ -9,7 +9,7 @@ import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { mayTakeUsername } from './usernames';
+import { mayTakeUsername, usernameEntry } from './usernames';
 
 export const createProfile: Handler<'account.createProfile'> = {
   allowance: perHour(60),
@@ -33,7 +33,7 @@ export const createProfile: Handler<'account.createProfile'> = {
       const photo = await replacePhoto({ db, now }, writes, change);
       if (!photo.ok) return photo;
 
-      writes.create(index.ref, { userId });
+      writes.create(index.ref, usernameEntry(userId, { displayName, username }));
       writes.create(profile.ref, {
         displayName,
         username,

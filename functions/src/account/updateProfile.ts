@@ -7,7 +7,7 @@ import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { mayTakeUsername } from './usernames';
+import { mayTakeUsername, usernameEntry } from './usernames';
 
 export const updateProfile: Handler<'account.updateProfile'> = {
   allowance: perHour(20),
@@ -24,8 +24,11 @@ export const updateProfile: Handler<'account.updateProfile'> = {
       const photo = await replacePhoto({ db, now }, writes, change);
       if (!photo.ok) return photo;
 
-      if (former.username !== username) {
-        writes.create(index.ref, { userId });
+      const entry = usernameEntry(userId, { displayName, username });
+      if (former.username === username) {
+        writes.set(index.ref, entry);
+      } else {
+        writes.create(index.ref, entry);
         writes.delete(db.doc(paths.username(former.username)));
       }
       writes.update(

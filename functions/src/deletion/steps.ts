@@ -6,6 +6,7 @@ import { purgeEngagement } from '../engagement/clearEngagement';
 import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
 import type { Server } from '../platform/server';
 import { purgePosts } from '../posts/removePost';
+import { purgeReels } from '../reels/removeReel';
 import { purgeStatuses } from '../statuses/removeStatus';
 
 /** It may be cut off at any point, and then runs again from its start. */
@@ -17,6 +18,7 @@ export const PURGE_STEPS: Record<string, PurgeStep> = {
   audit: purgeAudit,
   calls: purgeCalls,
   engagement: purgeEngagement,
+  reels: purgeReels,
   reactions: purgeReactions,
   posts: purgePosts,
   statuses: purgeStatuses,

@@ -8,8 +8,8 @@ import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { writeComment } from './comments';
+import { followUp } from './followUp';
 import { readPiece } from './pieces';
-import { settleTotals } from './totals';
 
 export const addComment: Handler<'engagement.addComment'> = {
   allowance: perHour(120),
@@ -30,7 +30,7 @@ export const addComment: Handler<'engagement.addComment'> = {
       return earlier ?? comment;
     });
     if (stored.authorId !== authorId) return refuse('not-allowed');
-    await settleTotals(db, piece);
+    await followUp(server, authorId, seen.value, 'commented');
     return succeed(stored);
   },
 };

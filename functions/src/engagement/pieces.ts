@@ -1,15 +1,28 @@
 // Who may see a piece, and what differs between a reel and a post.
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import type { Piece } from '@domain/engagement/piece';
+import type { Piece, PieceTotals } from '@domain/engagement/piece';
 import { paths } from '@domain/paths';
+import type { Signal } from '@domain/reels/interests';
+import { heatOf } from '@domain/reels/ranking';
 import { refuse, succeed, type Result } from '@domain/result';
+import { storedInstant } from '@domain/time';
 import { cutOffAmong } from '../people/isCutOff';
+import type { Server } from '../platform/server';
+import { learn } from '../reels/taste';
 
 interface Kind {
   isPublished(piece: DocumentSnapshot): boolean;
   /** A block between the viewer and any of these hides it. */
   namedIds(piece: DocumentSnapshot): string[];
   coverKey(piece: DocumentSnapshot): string;
+  /** Fields that are stored with new totals. */
+  derive?(piece: DocumentSnapshot, totals: PieceTotals): object;
+  onEngaged?(
+    server: Server,
+    userId: string,
+    piece: DocumentSnapshot,
+    signal: Signal,
+  ): Promise<void>;
 }
 
 export const KINDS: Record<Piece['kind'], Kind> = {
@@ -22,10 +35,15 @@ export const KINDS: Record<Piece['kind'], Kind> = {
     isPublished: (reel) => reel.get('state') === 'ready',
     namedIds: (reel) => [reel.get('authorId')],
     coverKey: (reel) => reel.get('videoKey'),
+    derive: (reel, totals) => ({
+      heat: heatOf(totals, storedInstant.parse(reel.get('createdAt'))),
+    }),
+    onEngaged: (server, userId, reel, signal) => learn(server, userId, [{ reel, signal }]),
   },
 };
 
 export interface SeenPiece {
+  piece: Piece;
   authorId: string;
   snapshot: DocumentSnapshot;
 }
@@ -41,6 +59,6 @@ export async function readPiece(
   const isVisible =
     isPublished(snapshot) && (await cutOffAmong(db, viewerId, namedIds(snapshot))).size === 0;
   return isVisible
-    ? succeed({ authorId: String(snapshot.get('authorId')), snapshot })
+    ? succeed({ piece, authorId: String(snapshot.get('authorId')), snapshot })
     : refuse('piece-gone');
 }

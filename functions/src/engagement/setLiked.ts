@@ -2,6 +2,7 @@
 import { DONE } from '@domain/result';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { followUp } from './followUp';
 import { addLike, removeLike } from './likes';
 import { readPiece } from './pieces';
 import { settleTotals } from './totals';
@@ -18,7 +19,7 @@ export const setLiked: Handler<'engagement.setLiked'> = {
     const seen = await readPiece(db, userId, piece);
     if (!seen.ok) return seen;
     if (await addLike(server, { piece, pieceAuthorId: seen.value.authorId, userId }))
-      await settleTotals(db, piece);
+      await followUp(server, userId, seen.value, 'liked');
     return DONE;
   },
 };

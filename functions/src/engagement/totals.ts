@@ -14,6 +14,7 @@ import { SECOND_MS, storedInstant } from '@domain/time';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
+import { KINDS } from './pieces';
 
 const MAX_AT_ONCE = 400;
 const REST_MS = SECOND_MS;
@@ -43,7 +44,11 @@ function rollUpPage(db: Firestore, piece: Piece): Promise<boolean> {
       (sum, name) => sum + sumBy(docs, (tally) => Number(tally.get(`change.${name}`) ?? 0)),
     );
     if (stored.exists && docs.length > 0)
-      writes.update(stored.ref, { totals }, unchangedSince(stored));
+      writes.update(
+        stored.ref,
+        { totals, ...KINDS[piece.kind].derive?.(stored, totals) },
+        unchangedSince(stored),
+      );
     for (const { ref } of docs) writes.delete(ref);
     return docs.length === MAX_AT_ONCE;
   });

@@ -45,6 +45,13 @@ const PLACES: Record<string, Place> = {
     field: 'scene.media.mediaKey',
     admits: async (server, { userId }, status) => (await viewStatus(server, userId, status)).ok,
   },
+  // Until it is ready, the file still has the sound that its author may be replacing.
+  reels: { field: 'videoKey', admits: (_server, _caller, reel) => reel.get('state') === 'ready' },
+  sounds: {
+    field: 'audioKey',
+    isCommon: true,
+    admits: (_server, _caller, sound) => sound.get('isOffered') === true,
+  },
   users: { field: 'avatarKey', admits: () => true },
 };
 

@@ -5,6 +5,7 @@ import { reportableComment } from '../engagement/reportableComment';
 import { reportableGroup } from '../groups/reportableGroup';
 import { reportableUser } from '../people/reportableUser';
 import { reportablePost } from '../posts/removePost';
+import { reportableReel } from '../reels/reportableReel';
 import { reportableStatus } from '../statuses/reportableStatus';
 import type { Reportable } from './reportable';
 
@@ -14,6 +15,7 @@ const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {
   message: reportableMessage,
   post: reportablePost,
   status: reportableStatus,
+  reel: reportableReel,
   user: reportableUser,
 };
 

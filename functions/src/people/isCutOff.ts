@@ -4,11 +4,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { readAll } from '../platform/documents';
 
-/** Those of `otherIds` who are cut off from the member. */
+/** Those of `otherIds` who are cut off from the member, or whom the member has marked `orMarked`. */
 export async function cutOffAmong(
   db: Firestore,
   userId: string,
   otherIds: string[],
+  orMarked?: 'isHidden',
 ): Promise<Set<string>> {
   const ids = uniq(otherIds).filter((id) => id !== userId);
   const edges = await readAll(
@@ -16,7 +17,13 @@ export async function cutOffAmong(
     ...ids.flatMap((id) => [paths.edge(userId, id), paths.edge(id, userId)]),
   );
   const isBlocked = (position: number): boolean => edges[position]?.get('isBlocked') === true;
-  return new Set(ids.filter((_, index) => isBlocked(2 * index) || isBlocked(2 * index + 1)));
+  const isMarked = (position: number): boolean =>
+    orMarked !== undefined && edges[position]?.get(orMarked) === true;
+  return new Set(
+    ids.filter(
+      (_, index) => isBlocked(2 * index) || isBlocked(2 * index + 1) || isMarked(2 * index),
+    ),
+  );
 }
 
 export async function isCutOff(db: Firestore, userId: string, otherId: string): Promise<boolean> {

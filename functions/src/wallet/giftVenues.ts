@@ -4,8 +4,9 @@ import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import type { Gift, GiftTarget } from '@domain/wallet/gift';
 import { openDirectChat, postMessage } from '../chats/serverMessages';
+import { followUp } from '../engagement/followUp';
 import { readPiece } from '../engagement/pieces';
-import { settleTotals, writeTally } from '../engagement/totals';
+import { writeTally } from '../engagement/totals';
 import { checkReach } from '../people/checkReach';
 import type { Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
@@ -35,17 +36,21 @@ function inChat(server: Server, senderId: string, peerId: string): Venue {
 
 function onPiece(server: Server, senderId: string, piece: Piece, authorId: string): Venue {
   const { db } = server;
+  const reading = readPiece(db, senderId, piece);
   return {
     payeeId: authorId,
     async check() {
-      const seen = await readPiece(db, senderId, piece);
+      const seen = await reading;
       return seen.ok && seen.value.authorId === authorId ? DONE : refuse('piece-gone');
     },
     show(writes, { priceIqd }, refId) {
       writeTally(db, writes, piece, { giftCount: 1, giftTotalIqd: priceIqd });
       writes.set(db.doc(paths.activity(authorId, refId)), { piece }, { merge: true });
     },
-    afterwards: () => settleTotals(db, piece),
+    async afterwards() {
+      const seen = await reading;
+      if (seen.ok) await followUp(server, senderId, seen.value, 'gifted');
+    },
   };
 }
 

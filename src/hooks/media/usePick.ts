@@ -8,6 +8,7 @@ import { usePermissions } from '../usePermissions';
 
 const NEEDS: Partial<Record<PickSource, PermissionName[]>> = {
   camera: ['camera'],
+  'reel-camera': ['camera', 'microphone'],
   'video-camera': ['camera', 'microphone'],
 };
 

@@ -69,6 +69,7 @@ export const ckb: Translation<typeof en> = {
     ...posts.refusals,
     ...profiles.refusals,
     ...statuses.refusals,
+    ...reels.refusals,
     ...wallet.refusals,
   },
 };

@@ -67,6 +67,7 @@ export const en = {
     ...posts.refusals,
     ...profiles.refusals,
     ...statuses.refusals,
+    ...reels.refusals,
     ...wallet.refusals,
   },
 };

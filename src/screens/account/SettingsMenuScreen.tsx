@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useMe } from '@/hooks/account/useMe';
 import { LANGUAGE_NAMES, useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { ReelSettingRows } from '../reels/ReelSettingRows';
 import { AddressRow } from './AddressRow';
 import { DeviceSecurityRows } from './DeviceSecurityRows';
 import { LanguageChoice } from './LanguageChoice';
@@ -60,6 +61,8 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           />
         )}
         <DeviceSecurityRows />
+
+        <ReelSettingRows />
 
         <SectionLabel>{t('account.appSection')}</SectionLabel>
         <SettingRow

@@ -1,6 +1,7 @@
 // The grids of a profile, in the order of their pills.
 import type { ComponentType, ReactElement } from 'react';
 import { OwnPostsGrid, TaggedPostsGrid } from '../posts/PostGrid';
+import { ProfileReels } from '../reels/ProfileReels';
 
 export interface SectionProps {
   userId: string;
@@ -12,6 +13,7 @@ export const SECTION_NAMES = ['posts', 'reels', 'tagged'] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];
 
 export const SECTIONS: Partial<Record<SectionName, ComponentType<SectionProps>>> = {
+  reels: ProfileReels,
   posts: OwnPostsGrid,
   tagged: TaggedPostsGrid,
 };

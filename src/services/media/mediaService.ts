@@ -2,6 +2,7 @@
 import { noop } from 'es-toolkit/function';
 import { hasFile, type Content } from '@domain/chats/content';
 import { createMediaStateStore, type MediaStateStore } from '@/stores/mediaStore';
+import type { MediaStore } from '@/types/media';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { createAttachments, type Attachments } from './attachments';
 import { createDownloads, type Downloads } from './downloads';
@@ -16,6 +17,8 @@ export interface MediaService extends AreaService {
   store: MediaStateStore;
   attachments: Attachments;
   downloads: Downloads;
+  /** For what is streamed rather than kept. */
+  getDownloadUrl: MediaStore['getDownloadUrl'];
   prepare: PrepareFile;
   recordings: Recordings;
   speaker: Speaker;
@@ -38,6 +41,7 @@ export function createMediaService(context: MemberContext): MediaService {
     store,
     attachments: createAttachments(mediaStore, uploads, downloads),
     downloads,
+    getDownloadUrl: mediaStore.getDownloadUrl,
     prepare: createPrepareFile(device, uploads),
     recordings,
     speaker,

@@ -1,0 +1,56 @@
+// Server actions for reels. Every list comes from one, since a rule cannot filter out blocks.
+import { z } from 'zod';
+import { personSchema } from '../account/profile';
+import type { Contracts } from '../contract';
+import { idSchema } from '../ids';
+import { pageCursorSchema, pageSchemaOf } from '../page';
+import { MAX_CAPTION_CHARACTERS, reelOrderSchema, shownReelSchema, topicSchema } from './reel';
+
+export const MAX_WATCHES_AT_ONCE = 30;
+
+const feedSchema = z.discriminatedUnion('kind', [
+  z.strictObject({ kind: z.literal('forYou') }),
+  z.strictObject({ kind: z.literal('following') }),
+  z.strictObject({ kind: z.literal('popular') }),
+  z.strictObject({ kind: z.literal('explore'), topic: topicSchema.nullable() }),
+  z.strictObject({
+    kind: z.literal('hashtag'),
+    hashtag: z.string().max(2 * MAX_CAPTION_CHARACTERS),
+  }),
+  z.strictObject({ kind: z.literal('sound'), soundId: idSchema }),
+  z.strictObject({ kind: z.literal('author'), userId: idSchema }),
+  z.strictObject({ kind: z.literal('one'), reelId: idSchema }),
+]);
+export type Feed = z.infer<typeof feedSchema>;
+
+const watchSchema = z.strictObject({
+  reelId: idSchema,
+  signal: z.enum(['skipped', 'watched', 'finished']),
+});
+export type Watch = z.infer<typeof watchSchema>;
+
+export const reelContracts = {
+  /** Its own callable, with the memory and time for ffmpeg. A repeat retries a reel that failed. */
+  publishReel: { input: reelOrderSchema, output: z.enum(['processing', 'ready']) },
+  'reels.listUnfinished': {
+    input: z.strictObject({}),
+    output: z.array(z.object({ order: reelOrderSchema, hasFailed: z.boolean() })),
+  },
+  'reels.delete': { input: z.strictObject({ reelId: idSchema }), output: z.null() },
+  'reels.list': {
+    input: z.strictObject({ feed: feedSchema, after: pageCursorSchema.nullable() }),
+    output: pageSchemaOf(shownReelSchema),
+  },
+  'reels.recordWatches': {
+    input: z.strictObject({ watches: z.array(watchSchema).max(MAX_WATCHES_AT_ONCE) }),
+    output: z.null(),
+  },
+  'reels.setHidden': {
+    input: z.strictObject({ userId: idSchema, isHidden: z.boolean() }),
+    output: z.null(),
+  },
+  'reels.search': {
+    input: z.strictObject({ query: z.string().max(200) }),
+    output: z.object({ people: z.array(personSchema), hashtags: z.array(z.string()) }),
+  },
+} satisfies Contracts;

@@ -1,0 +1,10 @@
+// Why a reel is refused.
+
+export const REEL_REFUSALS = [
+  'reel-caption-too-long',
+  'reel-not-processed',
+  'reel-too-long',
+  'reel-too-short',
+  'reel-unplayable',
+  'sound-withdrawn',
+] as const;

@@ -1,0 +1,50 @@
+// Finds people by the start of a word in their name or username.
+import { accountSchema } from '@domain/account/account';
+import { isMinor } from '@domain/account/birthDate';
+import { parseUsername, type Person } from '@domain/account/profile';
+import { termOf } from '@domain/groups/searchTerms';
+import { collections, paths } from '@domain/paths';
+import { decode, readAll } from '../platform/documents';
+import type { Server } from '../platform/server';
+import { lookUpPeople } from './directory';
+import { cutOffAmong } from './isCutOff';
+
+const MAX_FOUND = 20;
+
+/** Someone under 18 is found only by their whole username, so that nobody can browse for them. */
+export async function searchPeople(
+  { db, now }: Server,
+  searcherId: string,
+  query: string,
+): Promise<Person[]> {
+  const term = termOf(query);
+  if (term === null) return [];
+  const { docs } = await db
+    .collection(collections.usernames)
+    .where('searchTerms', 'array-contains', term)
+    .select()
+    .limit(MAX_FOUND)
+    .get();
+
+  const typed = parseUsername(query);
+  const username = typed.ok ? typed.value : null;
+  const indexes = new Set([
+    ...(username ? [paths.username(username)] : []),
+    ...docs.map(({ ref }) => ref.path),
+  ]);
+  const people = (await lookUpPeople(db, [...indexes])).filter((person) => person !== undefined);
+  const ids = people.map(({ id }) => id);
+  const [cutOff, accounts] = await Promise.all([
+    cutOffAmong(db, searcherId, ids),
+    readAll(db, ...ids.map(paths.account)),
+  ]);
+
+  const adultIds = accounts.flatMap((account) => {
+    const birthDate = decode(account, accountSchema)?.birthDate;
+    return birthDate && !isMinor(birthDate, now()) ? account.id : [];
+  });
+  return people.filter(
+    (person) =>
+      !cutOff.has(person.id) && (adultIds.includes(person.id) || person.username === username),
+  );
+}

@@ -1,0 +1,70 @@
+// A page of any feed, as it stands for the caller.
+import { zipWith } from 'es-toolkit';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { ParsedInput } from '@domain/api';
+import type { ServedPage } from '@domain/page';
+import { reelSchema } from '@domain/reels/reel';
+import { succeed } from '@domain/result';
+import { readPiece } from '../engagement/pieces';
+import { readEngagements } from '../engagement/readEngagements';
+import { followedIdsOf } from '../people/follows';
+import { cutOffAmong, isCutOff } from '../people/isCutOff';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
+import { newestPage } from './newestPage';
+import { rankedPage } from './rankedPage';
+
+// A pager's pages are short, so that the next can use what this one taught.
+const PAGER_SIZE = 8;
+const GRID_SIZE = 18;
+
+async function pageOf(
+  server: Server,
+  viewerId: string,
+  { feed, after }: ParsedInput<'reels.list'>,
+): Promise<ServedPage<DocumentSnapshot>> {
+  const { db } = server;
+  switch (feed.kind) {
+    case 'forYou':
+    case 'popular':
+      return rankedPage(server, viewerId, { feed, after, size: PAGER_SIZE });
+    case 'explore':
+    case 'hashtag':
+    case 'sound':
+      return rankedPage(server, viewerId, { feed, after, size: GRID_SIZE });
+    case 'following': {
+      const { items, next } = await newestPage(db, await followedIdsOf(db, viewerId), {
+        after,
+        size: PAGER_SIZE,
+      });
+      const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
+      const unwanted = await cutOffAmong(db, viewerId, items.map(authorOf), 'isHidden');
+      return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
+    }
+    case 'author': {
+      const authorIds = (await isCutOff(db, viewerId, feed.userId)) ? [] : [feed.userId];
+      return newestPage(db, authorIds, { after, size: GRID_SIZE });
+    }
+    case 'one': {
+      const seen = await readPiece(db, viewerId, { kind: 'reel', id: feed.reelId });
+      return { items: seen.ok ? [seen.value.snapshot] : [], next: null };
+    }
+  }
+}
+
+export const listReels: Handler<'reels.list'> = {
+  allowance: perHour(1200),
+  allowsSuspended: true,
+  async run(server, { userId }, request) {
+    const { items, next } = await pageOf(server, userId, request);
+    const engagements = await readEngagements(server, userId, items);
+    return succeed({
+      items: zipWith(items, engagements, (reel, engagement) => ({
+        ...reelSchema.parse(reel.data()),
+        engagement,
+      })),
+      next,
+    });
+  },
+};

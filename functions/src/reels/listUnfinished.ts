@@ -1,0 +1,29 @@
+// The caller's reels that are not ready, so that any of their devices can retry or discard them.
+import { collections } from '@domain/paths';
+import { succeed } from '@domain/result';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { storedReelSchema } from './storedReel';
+
+const MAX_LISTED = 10;
+
+export const listUnfinished: Handler<'reels.listUnfinished'> = {
+  allowance: perHour(300),
+  allowsSuspended: true,
+  async run({ db }, { userId }) {
+    const { docs } = await db
+      .collection(collections.reels)
+      .where('authorId', '==', userId)
+      .where('state', 'in', ['processing', 'failed'])
+      .limit(MAX_LISTED)
+      .get();
+
+    return succeed(
+      docs.map((stored) => {
+        const { videoKey, caption, topics, sound, state } = storedReelSchema.parse(stored.data());
+        const order = { videoKey, caption, topics, soundId: sound?.id ?? null };
+        return { order, hasFailed: state === 'failed' };
+      }),
+    );
+  },
+};

@@ -1,0 +1,52 @@
+// Explore's search: people, and the hashtags of the hottest reels that match.
+import { uniqBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { termOf, termsOf } from '@domain/groups/searchTerms';
+import { collections } from '@domain/paths';
+import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
+import { succeed } from '@domain/result';
+import { foldTyped } from '@domain/text';
+import { cutOffAmong } from '../people/isCutOff';
+import { searchPeople } from '../people/searchPeople';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+
+const REELS_READ = 20;
+const MAX_HASHTAGS = 8;
+
+async function searchHashtags(db: Firestore, searcherId: string, query: string): Promise<string[]> {
+  const term = termOf(query);
+  if (term === null) return [];
+  const { docs } = await db
+    .collection(collections.reels)
+    .where('searchTerms', 'array-contains', term)
+    .orderBy('heat', 'desc')
+    .select('authorId', 'caption')
+    .limit(REELS_READ)
+    .get();
+
+  const unwanted = await cutOffAmong(
+    db,
+    searcherId,
+    docs.map((reel) => reel.get('authorId')),
+    'isHidden',
+  );
+  const matching = docs
+    .filter((reel) => !unwanted.has(reel.get('authorId')))
+    .flatMap((reel) => hashtagsOf(reel.get('caption')))
+    .filter((hashtag) => termsOf(hashtag).includes(term));
+  return uniqBy(matching, hashtagKeyOf).slice(0, MAX_HASHTAGS);
+}
+
+export const search: Handler<'reels.search'> = {
+  allowance: perHour(600),
+  allowsSuspended: true,
+  async run(server, { userId }, { query }) {
+    const [sign] = foldTyped(query);
+    const [people, hashtags] = await Promise.all([
+      sign === '#' ? [] : searchPeople(server, userId, query),
+      sign === '@' ? [] : searchHashtags(server.db, userId, query),
+    ]);
+    return succeed({ people, hashtags });
+  },
+};

@@ -1,0 +1,27 @@
+// A reel's document: what viewers get, and what only the server needs.
+import { z } from 'zod';
+import { NO_TOTALS } from '@domain/engagement/piece';
+import { termsOf } from '@domain/groups/searchTerms';
+import { hashtagsOf } from '@domain/reels/hashtags';
+import { heatOf } from '@domain/reels/ranking';
+import { reelSchema, type Reel } from '@domain/reels/reel';
+import { shelvesOf } from '@domain/reels/shelves';
+import { storedInstant } from '@domain/time';
+
+export const storedReelSchema = reelSchema.extend({
+  /** processing → ready, or failed, from which a retry goes back to processing. */
+  state: z.enum(['processing', 'ready', 'failed']),
+  /** A call is processing it, and no other starts before this. */
+  busyUntil: storedInstant.nullable(),
+});
+export type StoredReel = z.infer<typeof storedReelSchema>;
+
+/** With the fields that feeds and search look for, which an unfinished reel lacks. */
+export function asReadyDocument(reel: Reel): Record<string, unknown> {
+  return {
+    ...storedReelSchema.encode({ ...reel, state: 'ready', busyUntil: null }),
+    shelves: shelvesOf(reel),
+    heat: heatOf(NO_TOTALS, reel.createdAt),
+    searchTerms: [...new Set(hashtagsOf(reel.caption).flatMap(termsOf))],
+  };
+}

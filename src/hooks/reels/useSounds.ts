@@ -1,0 +1,38 @@
+// The library of sounds: searching it, looking one up, and listening.
+import { useEffect, useState } from 'react';
+import type { LibrarySound } from '@domain/reels/sound';
+import type { Result } from '@domain/result';
+import { useAppServices, useMember } from '@/context/services';
+import type { FileState } from '@/stores/mediaStore';
+import { useMediaFile } from '../media/useMediaFile';
+import { useAnswerAsTyped } from '../useAnswerAsTyped';
+import { usePages, type Pages } from '../usePages';
+
+export function useSoundSearch(typed: string): Pages<LibrarySound> {
+  return usePages(useMember().reels.searchSounds(typed), typed);
+}
+
+/** Null until the server has answered. */
+export function useOfferedSound(id: string): Result<LibrarySound> | null {
+  return useAnswerAsTyped(id, useMember().reels.fetchSound);
+}
+
+/** Plays it over and over, for as long as its component is mounted. */
+export function useSoundLoop(audioKey: string): FileState {
+  const { mediaTools, reportError } = useAppServices().device;
+  const file = useMediaFile({ key: audioKey });
+  const [lap, setLap] = useState(0);
+  const { uri } = file;
+
+  useEffect(() => {
+    if (!uri) return undefined;
+    // A sound that ends where it began could not be played, and is not tried again.
+    const opening = mediaTools.openSound(uri, ({ hasEnded, positionMs }) => {
+      if (hasEnded && positionMs > 0) setLap(lap + 1);
+    });
+    opening.then((sound) => sound.play(), reportError);
+    return () => void opening.then((sound) => sound.close(), reportError);
+  }, [mediaTools, reportError, uri, lap]);
+
+  return file;
+}

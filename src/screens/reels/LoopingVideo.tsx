@@ -1,0 +1,81 @@
+// A video with no controls, which plays over and over and says how it is getting on.
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { READ_AHEAD_S } from '@domain/reels/players';
+
+export const PROGRESS_EVERY_S = 0.25;
+
+interface Props {
+  uri: string;
+  /** It goes there whenever this changes, and to the start when it becomes null. */
+  startS: number | null;
+  isPlaying: boolean;
+  isMuted?: boolean;
+  fit: 'contain' | 'cover';
+  onProgress(progress: { positionS: number; bufferedS: number }): void;
+  /** What it returns is called when the wait is over. */
+  onWaiting?(): () => void;
+  onError?(): void;
+}
+
+function begin(player: VideoPlayer, isMuted: boolean): () => void {
+  player.muted = isMuted;
+  player.timeUpdateEventInterval = PROGRESS_EVERY_S;
+  // A browser would otherwise go on downloading, and ticking, after the player has gone.
+  return () => {
+    player.timeUpdateEventInterval = 0;
+    player.replace(null, true);
+  };
+}
+
+function seek(player: VideoPlayer, toS: number): void {
+  if (player.currentTime !== toS) player.currentTime = toS;
+}
+
+/** Give it a new `key` when `uri` or `isMuted` changes. */
+export function LoopingVideo(props: Props): ReactNode {
+  const { uri, startS, isPlaying, isMuted = false, fit, onProgress, onWaiting, onError } = props;
+  // Without the cache, a phone downloads the video again for every loop.
+  const player = useVideoPlayer({ uri, useCaching: uri.startsWith('http') }, (created) => {
+    created.loop = true;
+    created.bufferOptions = {
+      preferredForwardBufferDuration: READ_AHEAD_S,
+      minBufferForPlayback: 0.5,
+    };
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const isWaiting = isPlaying && status !== 'readyToPlay';
+
+  useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) =>
+    onProgress({ positionS: currentTime, bufferedS: Math.max(bufferedPosition, 0) }),
+  );
+  useEventListener(player, 'statusChange', ({ error }) => error && onError?.());
+
+  // A layout effect ends before the library releases the player.
+  useLayoutEffect(() => begin(player, isMuted), [player, isMuted]);
+  useEffect(() => seek(player, startS ?? 0), [player, startS]);
+  useEffect(() => {
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [player, isPlaying]);
+  useEffect(() => (isWaiting ? onWaiting?.() : undefined), [isWaiting, onWaiting]);
+
+  return (
+    <VideoView
+      player={player}
+      contentFit={fit}
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      playsInline
+      // Android's other surface can be neither slid nor clipped.
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+});

@@ -1,0 +1,79 @@
+// A reel's menu: hide its author or report it, or delete it if it is the member's own.
+import { useState, type ReactNode } from 'react';
+import type { Reel } from '@domain/reels/reel';
+import { CountButton } from '@/components/engagement/CountButton';
+import { ReportSheet } from '@/components/ReportSheet';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDeleteReel } from '@/hooks/reels/useReelActions';
+import { useLocale } from '@/i18n/locale';
+import { DataSaverRow } from './ReelSettingRows';
+
+interface Props {
+  reel: Reel;
+  isOwn: boolean;
+  onHide(authorId: string): void;
+}
+
+export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): ReactNode {
+  const { t } = useLocale();
+  const deletion = useDeleteReel();
+  const [open, setOpen] = useState<'delete' | 'menu' | 'report' | null>(null);
+  const close = (): void => setOpen(null);
+
+  function hide(): void {
+    close();
+    onHide(authorId);
+  }
+
+  return (
+    <>
+      <CountButton
+        layout="column"
+        icon="ellipsis-horizontal"
+        label={t('reels.more')}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && (
+        <Sheet title={t('reels.more')} onClose={close}>
+          <DataSaverRow />
+          {isOwn ? (
+            <SettingRow
+              icon="trash-outline"
+              isDanger
+              label={t('reels.delete')}
+              onPress={() => setOpen('delete')}
+            />
+          ) : (
+            <>
+              <SettingRow icon="eye-off-outline" label={t('reels.hide')} onPress={hide} />
+              <SettingRow
+                icon="flag-outline"
+                isDanger
+                label={t('moderation.report')}
+                onPress={() => setOpen('report')}
+              />
+            </>
+          )}
+        </Sheet>
+      )}
+      {open === 'report' && (
+        <ReportSheet target={{ type: 'reel', id }} authorId={authorId} onClose={close} />
+      )}
+      {open === 'delete' && (
+        <Dialog
+          title={t('reels.delete')}
+          help={t('reels.deleteHelp')}
+          confirmLabel={deletion.buttonLabel(t('common.delete'))}
+          isBusy={deletion.isBusy}
+          onConfirm={() => deletion.run(id)}
+          onClose={close}
+        >
+          <ErrorLine>{deletion.error}</ErrorLine>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+// A reel that was opened from a card, from Activity, or from a grid whose other reels follow it.
+import type { ReactNode } from 'react';
+import { CountButton } from '@/components/engagement/CountButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACE } from '@/config/metrics';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { FeedPager } from './FeedPager';
+import { ReelStage } from './ReelStage';
+import { useHideWithUndo } from './useHideWithUndo';
+
+export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNode {
+  const { reelId, grid } = route.params;
+  const { t } = useLocale();
+  const { hide, undoNotice } = useHideWithUndo();
+
+  return (
+    <ReelStage
+      bar={
+        <CountButton
+          layout="row"
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+      notices={undoNotice}
+    >
+      <FeedPager
+        key={reelId}
+        feed={grid?.feed ?? { kind: 'one', reelId }}
+        from={grid && { reels: grid.reels, reelId }}
+        footRoom={SPACE.listGutter}
+        onHide={hide}
+        whenEmpty={
+          <EmptyState icon="eye-off-outline" title={t('reels.gone')} help={t('reels.goneHelp')} />
+        }
+      />
+    </ReelStage>
+  );
+}

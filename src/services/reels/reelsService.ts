@@ -1,0 +1,103 @@
+// Puts the parts of reels together for one member.
+import { once } from 'es-toolkit/function';
+import { omit } from 'es-toolkit/object';
+import type { PageCursor } from '@domain/page';
+import type { Feed } from '@domain/reels/contracts';
+import type { LibrarySound } from '@domain/reels/sound';
+import { succeed, type Result } from '@domain/result';
+import { createReelsStore, type ReelsStore } from '@/stores/reelsStore';
+import type { ListedReel } from '@/types/reels';
+import { takeTurns } from '@/utils/takeTurns';
+import { whenState } from '@/utils/whenState';
+import type { Action } from '../core/api';
+import { insist } from '../core/insist';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import { pagesFrom, type FetchPage } from '../core/pages';
+import type { MediaService } from '../media/mediaService';
+import type { PeopleService } from '../people/peopleService';
+import { createLinkMeter } from './linkMeter';
+import { createPlayback, type Playback, type PlaybackParts } from './playback';
+import { createPublisher, type Publisher } from './publisher';
+import { fetchOfferedSound, searchSounds } from './sounds';
+import { createStreamUrls } from './streamUrls';
+import { createWatchLog } from './watchLog';
+
+export interface ReelsService extends AreaService {
+  store: ReelsStore;
+  publisher: Publisher;
+  /** With `known`, those are the first page, and the feed goes on from them. */
+  pages(feed: Feed, known?: ListedReel[]): FetchPage<ListedReel>;
+  openPlayback(): Playback;
+  /** Takes effect at once, and is taken back if the server refuses. */
+  setHidden(userId: string, isHidden: boolean): Promise<Result>;
+  remove(reelId: string): Promise<Result>;
+  search: Action<'reels.search'>;
+  searchSounds(typed: string): FetchPage<LibrarySound>;
+  fetchSound(id: string): Promise<Result<LibrarySound>>;
+}
+
+export function createReelsService(
+  context: MemberContext,
+  { media, people }: { media: MediaService; people: PeopleService },
+): ReelsService {
+  const { call, database, device, scope } = context;
+  const store = createReelsStore();
+  const publisher = createPublisher(context, store, media.uploads);
+  const inTurn = takeTurns();
+
+  // Shared by every pager, and made when the first one opens.
+  const getPlaybackParts = once((): PlaybackParts => {
+    const meter = createLinkMeter();
+    const urls = createStreamUrls(context, media.getDownloadUrl);
+    scope.onClose(device.network.onChange(meter.forget));
+    people.onCutOff(urls.forgetAll);
+    return { meter, urls, scope, watchLog: createWatchLog(context) };
+  });
+
+  return {
+    store,
+    publisher,
+    restore: publisher.restore,
+    connect: publisher.connect,
+
+    pages: (feed, known) =>
+      pagesFrom(async (after: PageCursor | null) => {
+        if (known && !after) return succeed({ items: known, next: known.at(-1)?.next ?? null });
+        const page = await call('reels.list', { feed, after });
+        if (!page.ok) return page;
+        const { items, next } = page.value;
+        return succeed({ items: items.map((reel) => ({ ...reel, next })), next });
+      }),
+
+    openPlayback: () => createPlayback(getPlaybackParts()),
+
+    async setHidden(userId, isHidden) {
+      const wish = { isHidden };
+      const settle = (): void =>
+        store.setState(({ hiding }) => ({
+          hiding: hiding[userId] === wish ? omit(hiding, [userId]) : hiding,
+        }));
+      store.setState(({ hiding }) => ({ hiding: { ...hiding, [userId]: wish } }));
+
+      const saved = await inTurn(userId, () =>
+        insist(context, () => call('reels.setHidden', { userId, isHidden })),
+      );
+      if (saved.ok)
+        scope.run(
+          whenState(people.store, ({ edges }) => edges[userId]?.isHidden === isHidden).then(settle),
+        );
+      else settle();
+      return saved;
+    },
+
+    async remove(reelId) {
+      const deleted = await call('reels.delete', { reelId });
+      if (deleted.ok) store.setState(({ deletedIds }) => ({ deletedIds: [...deletedIds, reelId] }));
+      return deleted;
+    },
+
+    search: (input) => call('reels.search', input),
+    searchSounds: (typed) => () => searchSounds(database, typed)(),
+    fetchSound: (id) => fetchOfferedSound(database, id),
+  };
+}

@@ -1,0 +1,31 @@
+// Reads the library of sounds.
+import { orderBy, query, where } from 'firebase/firestore';
+import { termOf } from '@domain/groups/searchTerms';
+import { collections, paths } from '@domain/paths';
+import { librarySoundSchema, type LibrarySound } from '@domain/reels/sound';
+import { refuse, succeed, type Result } from '@domain/result';
+import type { Database } from '../core/database';
+import { pagesOf, type FetchPage } from '../core/pages';
+
+/** All that are offered, until enough has been typed to search by. */
+export function searchSounds(database: Database, typed: string): FetchPage<LibrarySound> {
+  const term = termOf(typed);
+  const matching = term === null ? [] : [where('searchTerms', 'array-contains', term)];
+  const offered = query(
+    database.collection(collections.sounds),
+    where('isOffered', '==', true),
+    ...matching,
+    orderBy('title'),
+  );
+  return pagesOf(database, offered, librarySoundSchema);
+}
+
+export async function fetchOfferedSound(
+  database: Database,
+  id: string,
+): Promise<Result<LibrarySound>> {
+  const fetched = await database.fetchDocument(paths.sound(id));
+  if (!fetched.ok) return fetched;
+  const [sound] = database.decode([fetched.value], librarySoundSchema);
+  return sound?.isOffered ? succeed(sound) : refuse('sound-withdrawn');
+}

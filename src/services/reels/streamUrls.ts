@@ -1,0 +1,36 @@
+// The URLs that players stream from. One is used again while it lasts, so that caches know it.
+import type { Result } from '@domain/result';
+import { MINUTE_MS } from '@domain/time';
+import type { MediaStore } from '@/types/media';
+import { insist } from '../core/insist';
+import type { MemberContext } from '../core/memberContext';
+
+// Half of a URL's life, which leaves the other half to watch in.
+const REUSE_FOR_MS = 5 * MINUTE_MS;
+
+export interface StreamUrls {
+  get(key: string): Promise<Result<string>>;
+  forget(key: string): void;
+  forgetAll(): void;
+}
+
+export function createStreamUrls(
+  context: MemberContext,
+  getDownloadUrl: MediaStore['getDownloadUrl'],
+): StreamUrls {
+  const held = new Map<string, { url: Result<string>; at: number }>();
+
+  return {
+    async get(key) {
+      for (const [oldKey, { at }] of held) if (Date.now() - at > REUSE_FOR_MS) held.delete(oldKey);
+      const earlier = held.get(key);
+      if (earlier) return earlier.url;
+
+      const url = await insist(context, () => getDownloadUrl(key));
+      if (url.ok) held.set(key, { url, at: Date.now() });
+      return url;
+    },
+    forget: (key) => held.delete(key),
+    forgetAll: () => held.clear(),
+  };
+}

@@ -1,0 +1,26 @@
+// What one pager's players are given, and how the reel on show is doing.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Refusal } from '@domain/result';
+
+export interface PlayerSource {
+  uri: string;
+  startS: number;
+}
+
+export interface PlaybackState {
+  /** By reel. */
+  sources: Record<string, PlayerSource>;
+  refusal: Refusal | null;
+  isStalled: boolean;
+  /** From 0 to 1. */
+  played: number;
+}
+
+export function createPlaybackStore(): StoreApi<PlaybackState> {
+  return createStore<PlaybackState>(() => ({
+    sources: {},
+    refusal: null,
+    isStalled: false,
+    played: 0,
+  }));
+}
