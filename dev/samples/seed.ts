@@ -10,6 +10,7 @@ import { seedMedia } from './media';
 import { seedModeration } from './moderation';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
+import { seedReels } from './reels/seedReels';
 
 const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
   agents: seedAgents,
@@ -18,6 +19,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   media: seedMedia,
   money: seedMoney,
   calls: seedCalls,
+  reels: seedReels,
   moderation: seedModeration,
 };
 
