@@ -6,8 +6,8 @@ import type { Rendition } from '@domain/reels/renditions';
 import { librarySoundSchema, soundCreditSchema } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
 import { hasPassed, SECOND_MS } from '@domain/time';
+import { bindUpload } from '../media/bind';
 import { dropUpload } from '../media/release';
-import { readOwnUpload } from '../media/uploads';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -30,20 +30,21 @@ async function draftReel(
   authorId: string,
   { soundId, ...order }: ReelOrder,
 ): Promise<Result<Reel>> {
-  const [upload, sound] = await Promise.all([
-    readOwnUpload(db, order.videoKey, authorId),
-    soundId === null ? null : readOne(db, paths.sound(soundId), librarySoundSchema),
-  ]);
-  if (!upload.ok) return upload;
-  const { kind, file, shownIn, snapshot } = upload.value;
-  if (kind !== 'video' || !file || shownIn) return refuse('not-allowed');
-  const { durationMs = 0, width = 1, height = 1 } = file;
-  const length = checkReelLength(durationMs);
-  if (!length.ok) return length;
+  const id = reelIdOf(order.videoKey);
+  const sound =
+    soundId === null ? null : await readOne(db, paths.sound(soundId), librarySoundSchema);
   if (soundId !== null && !sound?.isOffered) return refuse('sound-withdrawn');
 
-  const id = reelIdOf(order.videoKey);
-  writes.update(snapshot.ref, { shownIn: paths.reel(id) }, unchangedSince(snapshot));
+  const file = await bindUpload(db, writes, order.videoKey, {
+    ownerId: authorId,
+    shownIn: paths.reel(id),
+    kinds: ['video'],
+  });
+  if (!file.ok) return file;
+  const { durationMs = 0, width = 1, height = 1 } = file.value;
+  const length = checkReelLength(durationMs);
+  if (!length.ok) return length;
+
   return succeed({
     ...order,
     id,

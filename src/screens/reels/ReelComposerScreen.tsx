@@ -5,6 +5,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CAPTION_CHARACTERS, MAX_REEL_S, MIN_REEL_S, reelFormSchema } from '@domain/reels/reel';
 import { characterCount } from '@domain/text';
+import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { RefusalNotice } from '@/components/RefusalNotice';
@@ -62,7 +63,8 @@ export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelCompo
         )
       }
     >
-      <DiscardGuard hasTyping={caption !== '' || video !== null} />
+      <DiscardGuard hasTyping={caption !== '' || video !== null} title={t('reels.discardTitle')} />
+      <SuspensionNotice isInset />
       {video ? (
         <>
           <Scroller layout="rows">

@@ -1,8 +1,8 @@
 // The Reels tab: For you and Following, and the ways to the composer and to Explore.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { CountButton } from '@/components/engagement/CountButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PictureButton } from '@/components/ui/PictureButton';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -57,12 +57,7 @@ export function ReelFeedScreen(): ReactNode {
     <ReelStage
       bar={
         <>
-          <CountButton
-            layout="row"
-            icon="camera-outline"
-            label={t('reels.new')}
-            onPress={compose}
-          />
+          <PictureButton icon="camera-outline" label={t('reels.new')} onPress={compose} />
           <PillChoice
             label={t('reels.tab')}
             options={FEEDS}
@@ -73,8 +68,7 @@ export function ReelFeedScreen(): ReactNode {
               setVisits(visits + 1);
             }}
           />
-          <CountButton
-            layout="row"
+          <PictureButton
             icon="search"
             label={t('reels.explore')}
             onPress={() => navigation.navigate('Explore')}

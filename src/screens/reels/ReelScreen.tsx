@@ -1,7 +1,7 @@
 // A reel that was opened from a card, from Activity, or from a grid whose other reels follow it.
 import type { ReactNode } from 'react';
-import { CountButton } from '@/components/engagement/CountButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PictureButton } from '@/components/ui/PictureButton';
 import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
@@ -17,8 +17,7 @@ export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNod
   return (
     <ReelStage
       bar={
-        <CountButton
-          layout="row"
+        <PictureButton
           icon="chevron-back"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
