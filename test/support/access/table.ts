@@ -23,8 +23,9 @@ import * as chats from './chats';
 import * as media from './media';
 import * as moderation from './moderation';
 import * as money from './money';
+import * as reels from './reels';
 
-const AREAS = [account, chats, media, moderation, money];
+const AREAS = [account, chats, media, moderation, money, reels];
 
 export const ACTIONS = Object.assign({}, ...AREAS.map((area) => area.actions));
 export const DOCUMENTS = Object.assign({}, ...AREAS.map((area) => area.documents));

@@ -1,0 +1,104 @@
+// Reels and sounds, on the server side of a test.
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { chunk } from 'es-toolkit';
+import { Firestore, Query } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import { TOPICS } from '@domain/reels/reel';
+import { MINUTE_MS } from '@domain/time';
+import { addSound } from '@functions/admin/sounds';
+import { encodeRenditions } from '@functions/reels/encodeRenditions';
+import { asReadyDocument } from '@functions/reels/storedReel';
+import { must, officeOf } from '../../dev/samples/builders';
+import { RENDERED } from '../../dev/samples/reels/catalog';
+import { plantReel, reelOf } from '../../dev/samples/reels/plantReel';
+import { server } from './world';
+
+const withPiece = (reel) => ({ ...reel, piece: { kind: 'reel', id: reel.id } });
+
+/** Ready and playable, with no run of ffmpeg. */
+export const newReel = async ({ id }, details = {}, on = server) =>
+  withPiece(await plantReel(on, reelOf(id, details), 'tea'));
+
+/** "Clip 1" is the newest. Each size fills its cap, as a phone's footage does. */
+export async function newGrainyReels({ id }, count, durationS) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'istikan-'));
+  const master = path.join(folder, 'master.mp4');
+  const sources = '-f lavfi -i testsrc2=s=180x320:r=15,noise=alls=40:allf=t -f lavfi -i anoisesrc';
+  execFileSync('ffmpeg', [
+    ...`-v error ${sources} -t ${durationS} -preset ultrafast`.split(' '),
+    master,
+  ]);
+  must(await encodeRenditions(master, null));
+
+  const now = Date.now();
+  const planting = Array.from({ length: count }, (_, index) =>
+    plantReel(
+      server,
+      reelOf(id, { durationS, caption: `Clip ${index + 1}`, createdAt: now - index }),
+      'tea',
+      master,
+    ),
+  );
+  return Promise.all(planting).finally(() => rm(folder, { recursive: true }));
+}
+
+/** Documents alone, a minute apart, with the topics by turns. */
+export async function fillShelves({ db }, count, authorOf) {
+  const reels = Array.from({ length: count }, (_, index) =>
+    reelOf(authorOf(index), {
+      topics: [TOPICS[index % TOPICS.length]],
+      createdAt: Date.now() - index * MINUTE_MS,
+    }),
+  );
+  for (const page of chunk(reels, 500)) {
+    const batch = db.batch();
+    for (const reel of page) batch.create(db.doc(paths.reel(reel.id)), asReadyDocument(reel));
+    await batch.commit();
+  }
+  return reels;
+}
+
+export async function newSound(
+  title = `Tune ${randomUUID().slice(0, 8)}`,
+  filePath = path.join(RENDERED, 'sample-hijaz.m4a'),
+) {
+  const credit = { id: randomUUID(), title, artist: 'Test band' };
+  must(await addSound(officeOf(server), credit, { filePath, durationS: 6 }));
+  return credit;
+}
+
+export const listReels = async (viewer, feed, after = null) =>
+  must(await viewer.act('reels.list', { feed, after }));
+
+export async function wholeFeed(viewer, feed, after = null) {
+  const { items, next } = await listReels(viewer, feed, after);
+  return next ? [...items, ...(await wholeFeed(viewer, feed, next))] : items;
+}
+
+export const newComment = async (author, piece, text = 'Nice') =>
+  must(await author.act('engagement.addComment', { piece, commentId: randomUUID(), text }));
+
+/** How many documents the server reads for `work`, as Firestore would bill them. */
+export async function readsOf(work) {
+  const [{ get }, { getAll }] = [Query.prototype, Firestore.prototype];
+  let reads = 0;
+  Query.prototype.get = async function () {
+    const found = await get.call(this);
+    reads += Math.max(found.size, 1);
+    return found;
+  };
+  // A single document's `get` comes through here too.
+  Firestore.prototype.getAll = function (...documents) {
+    reads += documents.length;
+    return getAll.apply(this, documents);
+  };
+  await work().finally(() => {
+    Query.prototype.get = get;
+    Firestore.prototype.getAll = getAll;
+  });
+  return reads;
+}
