@@ -10,7 +10,9 @@ import { seedMedia } from './media';
 import { seedModeration } from './moderation';
 import { seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
+import { seedPosts } from './posts';
 import { seedReels } from './reels/seedReels';
+import { seedStatuses } from './statuses';
 
 const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<void>> = {
   agents: seedAgents,
@@ -19,6 +21,8 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   media: seedMedia,
   money: seedMoney,
   calls: seedCalls,
+  posts: seedPosts,
+  statuses: seedStatuses,
   reels: seedReels,
   moderation: seedModeration,
 };

@@ -24,8 +24,9 @@ import * as media from './media';
 import * as moderation from './moderation';
 import * as money from './money';
 import * as reels from './reels';
+import * as social from './social';
 
-const AREAS = [account, chats, media, moderation, money, reels];
+const AREAS = [account, chats, media, moderation, money, reels, social];
 
 export const ACTIONS = Object.assign({}, ...AREAS.map((area) => area.actions));
 export const DOCUMENTS = Object.assign({}, ...AREAS.map((area) => area.documents));
