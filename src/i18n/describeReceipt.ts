@@ -7,6 +7,8 @@ import type { Locale } from './locale';
 export interface ReceiptDetail {
   label: string;
   lines: string[];
+  /** Whom it names, if that is the other party. */
+  userId?: string | null;
 }
 
 interface Parties {
@@ -20,12 +22,14 @@ export function receiptDetails(
   { counterparty, owner }: Parties,
   { t, format }: Locale,
 ): ReceiptDetail[] {
-  const [payer, payee] = entry.amountIqd < 0 ? [owner, counterparty] : [counterparty, owner];
+  const isPaidOut = entry.amountIqd < 0;
+  const other = { userId: entry.counterpartyId };
+  const [payer, payee] = isPaidOut ? [owner, counterparty] : [counterparty, owner];
   const linesOf = (party?: Profile | null): string[] =>
     party ? [party.displayName, handleOf(party.username)] : [];
   return [
-    { label: t('wallet.from'), lines: linesOf(payer) },
-    { label: t('wallet.to'), lines: linesOf(payee) },
+    { label: t('wallet.from'), lines: linesOf(payer), ...(!isPaidOut && other) },
+    { label: t('wallet.to'), lines: linesOf(payee), ...(isPaidOut && other) },
     { label: t('wallet.note'), lines: entry.note ? [entry.note] : [] },
     { label: t('wallet.time'), lines: [format.dateAndTime(entry.createdAt)] },
     { label: t('wallet.reference'), lines: [leftToRight(shortReference(entry.refId))] },

@@ -23,10 +23,9 @@ import { WrittenText } from '../ui/WrittenText';
 interface Props {
   comment: Comment;
   remove(commentId: string): Promise<Result>;
-  onLeave(): void;
 }
 
-export function CommentRow({ comment, remove, onLeave }: Props): ReactNode {
+export function CommentRow({ comment, remove }: Props): ReactNode {
   const { id, piece, authorId, text, createdAt } = comment;
   const { t, format } = useLocale();
   const { userId } = useMe();
@@ -39,7 +38,7 @@ export function CommentRow({ comment, remove, onLeave }: Props): ReactNode {
   return (
     <Glass testID="comment" style={styles.row}>
       <View style={styles.head}>
-        <ProfileLink userId={authorId} onOpen={onLeave} style={styles.author}>
+        <ProfileLink userId={authorId} style={styles.author}>
           <PersonAvatar userId={authorId} profile={author} size={30} />
           <PersonName person={author} />
           <Text variant="caption" tone="secondary">

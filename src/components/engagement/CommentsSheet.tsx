@@ -50,7 +50,7 @@ export function CommentsSheet({
   return (
     <Sheet title={t('engagement.comments')} footer={composer} onClose={onClose}>
       {pages.items?.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} remove={remove} onLeave={onClose} />
+        <CommentRow key={comment.id} comment={comment} remove={remove} />
       ))}
       {pages.items?.length === 0 && !pages.more && (
         <EmptyState

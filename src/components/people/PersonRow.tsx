@@ -4,6 +4,7 @@ import type { Person } from '@domain/account/profile';
 import { handleOf, isolate } from '@/i18n/bidi';
 import { RowCard, type RowCardProps } from '../ui/RowCard';
 import { Text } from '../ui/Text';
+import { LinkedAvatar } from './LinkedAvatar';
 import { PersonAvatar } from './PersonAvatar';
 import { PersonName } from './PersonName';
 
@@ -13,8 +14,10 @@ interface Props extends Omit<RowCardProps, 'leading'> {
 }
 
 export function PersonRow({ person, detail, ...row }: Props): ReactNode {
+  // Leaving for a profile would lose what has been ticked so far.
+  const Avatar = row.role === 'checkbox' ? PersonAvatar : LinkedAvatar;
   return (
-    <RowCard {...row} leading={<PersonAvatar userId={person.id} profile={person} size={44} />}>
+    <RowCard {...row} leading={<Avatar userId={person.id} profile={person} size={44} />}>
       <PersonName person={person} />
       <Text variant="subtitle" tone="secondary" numberOfLines={1}>
         {handleOf(person.username)}

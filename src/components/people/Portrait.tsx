@@ -7,11 +7,12 @@ import { handleOf } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { Text } from '../ui/Text';
 import { PersonAvatar } from './PersonAvatar';
+import { ProfileLink } from './ProfileLink';
 
 export function Portrait({ person, size }: { person: Person; size: number }): ReactNode {
   const { t } = useLocale();
   return (
-    <View>
+    <ProfileLink userId={person.id} aria-label={undefined}>
       <View style={styles.avatar}>
         <PersonAvatar userId={person.id} profile={person} size={size} />
       </View>
@@ -26,7 +27,7 @@ export function Portrait({ person, size }: { person: Person; size: number }): Re
           {t('people.agent')}
         </Text>
       )}
-    </View>
+    </ProfileLink>
   );
 }
 

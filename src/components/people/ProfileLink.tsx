@@ -1,26 +1,25 @@
 // Makes a name or an avatar open that person's profile.
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
+import { CloseOverlaysContext } from '../ui/overlayContext';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
-interface Props extends TouchableProps {
-  userId: string;
-  /** For a link inside a sheet, which must close or it would cover the profile. */
-  onOpen?(): void;
-}
-
-export function ProfileLink({ userId, onOpen, ...touchable }: Props): ReactNode {
+export function ProfileLink({
+  userId,
+  ...touchable
+}: TouchableProps & { userId: string }): ReactNode {
   const { t } = useLocale();
   const openProfile = useOpenProfile();
+  const closeOverlays = use(CloseOverlaysContext);
   return (
     <Touchable
       role="link"
       aria-label={t('profiles.open', { name: usePerson(userId)?.displayName ?? '' })}
       {...touchable}
       onPress={() => {
-        onOpen?.();
+        closeOverlays();
         openProfile(userId);
       }}
     />

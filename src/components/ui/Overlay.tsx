@@ -1,10 +1,11 @@
 // The scrim behind a sheet or a dialog. Pressing it, or Android's back button, closes them.
-import type { PropsWithChildren, ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { CloseOverlaysContext } from './overlayContext';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -14,6 +15,13 @@ interface Props extends PropsWithChildren {
 
 export function Overlay({ label, placement, onClose, children }: Props): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACE.formGutter;
+  const closeBeneath = use(CloseOverlaysContext);
+
+  function closeAll(): void {
+    onClose();
+    closeBeneath();
+  }
+
   return (
     <Modal
       aria-label={label}
@@ -26,7 +34,7 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
       <KeyboardAvoider>
         <View style={[styles.stage, { justifyContent: placement, paddingTop }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+          <CloseOverlaysContext value={closeAll}>{children}</CloseOverlaysContext>
         </View>
       </KeyboardAvoider>
     </Modal>

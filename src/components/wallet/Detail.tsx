@@ -3,24 +3,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
 import type { ReceiptDetail } from '@/i18n/describeReceipt';
+import { ProfileLink } from '../people/ProfileLink';
 import { Text } from '../ui/Text';
 
-export function Detail({ label, lines }: ReceiptDetail): ReactNode {
+export function Detail({ label, lines, userId }: ReceiptDetail): ReactNode {
+  const value = lines.map((line, position) => (
+    <Text key={position} variant={position === 0 ? 'title' : 'subtitle'} align="end" selectable>
+      {line}
+    </Text>
+  ));
   return (
     <View testID="detail" style={styles.detail}>
       <Text tone="secondary">{label}</Text>
-      <View style={styles.value}>
-        {lines.map((line, position) => (
-          <Text
-            key={position}
-            variant={position === 0 ? 'title' : 'subtitle'}
-            align="end"
-            selectable
-          >
-            {line}
-          </Text>
-        ))}
-      </View>
+      {userId ? (
+        <ProfileLink userId={userId} style={styles.value}>
+          {value}
+        </ProfileLink>
+      ) : (
+        <View style={styles.value}>{value}</View>
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { SPACE } from '@/config/metrics';
 import { usePerson } from '@/hooks/people/usePerson';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
-import { PersonAvatar } from '../people/PersonAvatar';
+import { LinkedAvatar } from '../people/LinkedAvatar';
 import { PersonName } from '../people/PersonName';
 import { Disc } from '../ui/Disc';
 import { RowCard } from '../ui/RowCard';
@@ -34,7 +34,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
         onPress={() => navigation.navigate('Receipt', { entry })}
         leading={
           counterpartyId ? (
-            <PersonAvatar userId={counterpartyId} profile={counterparty} size={44} />
+            <LinkedAvatar userId={counterpartyId} profile={counterparty} size={44} />
           ) : (
             <Disc icon="business" size={44} isBlue />
           )

@@ -1,7 +1,12 @@
 // The way from any name or avatar to that person's profile.
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit/predicate';
 
 export function useOpenProfile(): (userId: string) => void {
   const navigation = useNavigation();
-  return (userId) => navigation.dispatch(StackActions.push('Person', { userId }));
+  const { name, params } = useRoute();
+  return (userId) => {
+    const isOpen = name === 'Person' && isEqual(params, { userId });
+    if (!isOpen) navigation.dispatch(StackActions.push('Person', { userId }));
+  };
 }

@@ -10,6 +10,7 @@ import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
 import { usePrivacy } from '@/hooks/account/usePrivacy';
 import { usePresenceSharing } from '@/hooks/chats/useLiveness';
 import { useLocale } from '@/i18n/locale';
+import { StatusPrivacyRows } from '../statuses/StatusPrivacyRows';
 import { AudienceRow } from './AudienceRow';
 
 const WAYS_TO_REACH = [
@@ -48,6 +49,7 @@ export function PrivacyScreen(): ReactNode {
           isBusy={presence.set.isBusy}
           onPress={() => presence.set.run(!presence.isShared)}
         />
+        <StatusPrivacyRows />
       </Scroller>
     </SubPage>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { durationOf } from '@domain/calls/call';
 import type { Instant } from '@domain/time';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { LinkedAvatar } from '@/components/people/LinkedAvatar';
 import { PersonName } from '@/components/people/PersonName';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -30,7 +30,7 @@ export function CallLogRow({ call, today }: { call: LoggedCall; today: Instant }
   return (
     <RowCard
       testID="logged-call"
-      leading={<PersonAvatar userId={peerId} profile={peer} size={50} />}
+      leading={<LinkedAvatar userId={peerId} profile={peer} size={50} />}
       action={
         <IconButton
           look="glass"

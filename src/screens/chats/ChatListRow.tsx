@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { typeOfGroup } from '@domain/groups/group';
 import type { Instant } from '@domain/time';
 import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
+import { ProfileLink } from '@/components/people/ProfileLink';
+import { RingedAvatar } from '@/components/statuses/RingedAvatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { RowCard } from '@/components/ui/RowCard';
@@ -23,6 +25,8 @@ import type { IconName } from '@/types/icon';
 import { NoticeWords } from './NoticeWords';
 import { StateIcon } from './StateIcon';
 
+const AVATAR_SIZE = 50;
+
 interface Props {
   chatId: string;
   today: Instant;
@@ -31,6 +35,16 @@ interface Props {
 
 function Attributed(props: { chatId: string; senderId: string; text: string }): ReactNode {
   return attributed(useAuthorName(props.chatId, props.senderId), props.text);
+}
+
+function RowAvatar({ chat }: { chat: Chat }): ReactNode {
+  const avatar = <ChatAvatar chat={chat} size={AVATAR_SIZE} />;
+  if (chat.peerId === null) return avatar;
+  return (
+    <RingedAvatar userId={chat.peerId} size={AVATAR_SIZE}>
+      <ProfileLink userId={chat.peerId}>{avatar}</ProfileLink>
+    </RingedAvatar>
+  );
 }
 
 function previewOf(
@@ -64,7 +78,7 @@ export const ChatListRow = memo(function ChatListRow({ chatId, today, onHold }: 
   return (
     <RowCard
       testID="chat"
-      leading={<ChatAvatar chat={chat} size={50} />}
+      leading={<RowAvatar chat={chat} />}
       onPress={() => navigation.navigate('Conversation', { chatId })}
       onLongPress={() => onHold(chatId)}
     >

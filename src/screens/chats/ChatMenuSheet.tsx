@@ -20,15 +20,16 @@ const MUTE_CHOICES = [
 interface Props {
   chatId: string;
   onSearch?(): void;
+  onTimer?(): void;
   onDeleted?(): void;
   onClose(): void;
 }
 
-export function ChatMenuSheet({ chatId, onSearch, onDeleted, onClose }: Props): ReactNode {
+export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const now = useNow();
-  const { type, ended } = useChat(chatId);
+  const { type, ended, timerSeconds } = useChat(chatId);
   const settings = useChatSettings(chatId);
   const [step, setStep] = useState<'menu' | 'mute' | 'clear' | 'remove'>('menu');
 
@@ -60,6 +61,14 @@ export function ChatMenuSheet({ chatId, onSearch, onDeleted, onClose }: Props): 
   }
   return (
     <Sheet title={t('messages.menu')} onClose={onClose}>
+      {onTimer && (
+        <SettingRow
+          icon="timer-outline"
+          label={t('messages.timer')}
+          detail={t(`messages.timers.${timerSeconds ?? 'off'}`)}
+          onPress={onTimer}
+        />
+      )}
       {onSearch && (
         <>
           <SettingRow

@@ -1,16 +1,18 @@
-// Whom the chat is with and what they are doing, then its calls, its timer and its menu.
+// Whom the chat is with and what they are doing, then its calls, and the menu that holds its timer.
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typeOfGroup } from '@domain/groups/group';
 import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
-import { PersonSheet } from '@/components/people/PersonSheet';
+import { Blue } from '@/components/ui/Blue';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE } from '@/config/metrics';
+import { CORNER, SPACE } from '@/config/metrics';
 import type { Chat } from '@/hooks/chats/useChat';
 import { usePresenceLine } from '@/hooks/chats/useLiveness';
+import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { handleOf, isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -43,10 +45,12 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
   const { t } = useLocale();
   const { id: chatId, peerId } = chat;
   const peer = usePerson(peerId);
-  const [open, setOpen] = useState<'person' | 'timer' | 'menu' | null>(null);
+  const openProfile = useOpenProfile();
+  const maySetTimer = (peerId !== null || chat.isAdmin) && !peer?.isDeleted;
+  const [open, setOpen] = useState<'timer' | 'menu' | null>(null);
   const close = (): void => setOpen(null);
   const showDetails = (): void =>
-    peerId ? setOpen('person') : navigation.navigate('GroupInfo', { chatId });
+    peerId ? openProfile(peerId) : navigation.navigate('GroupInfo', { chatId });
 
   return (
     <>
@@ -55,7 +59,14 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
         onPress={peer?.isDeleted ? undefined : showDetails}
         style={styles.header}
       >
-        <ChatAvatar chat={chat} size={40} />
+        <View>
+          <ChatAvatar chat={chat} size={40} />
+          {chat.timerSeconds ? (
+            <Blue testID="timer-mark" style={styles.timer}>
+              <Icon name="timer-outline" size={13} tone="onBlue" />
+            </Blue>
+          ) : null}
+        </View>
         <View style={styles.names}>
           <ChatName chat={chat} />
           <Text variant="caption" tone={typistId ? 'link' : 'secondary'} numberOfLines={1}>
@@ -68,26 +79,18 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
         </View>
       </Touchable>
       {peerId !== null && !peer?.isDeleted && <DialButtons peerId={peerId} />}
-      {(peerId !== null || chat.isAdmin) && !peer?.isDeleted && (
-        <IconButton
-          icon={chat.timerSeconds ? 'timer' : 'timer-outline'}
-          size={22}
-          label={t('messages.timer')}
-          onPress={() => setOpen('timer')}
-        />
-      )}
       <IconButton
         icon="ellipsis-vertical"
         size={20}
         label={t('messages.menu')}
         onPress={() => setOpen('menu')}
       />
-      {open === 'person' && peer && <PersonSheet person={peer} onClose={close} />}
       {open === 'timer' && <TimerSheet chat={chat} onClose={close} />}
       {open === 'menu' && (
         <ChatMenuSheet
           chatId={chatId}
           onSearch={onSearch}
+          onTimer={maySetTimer ? () => setOpen('timer') : undefined}
           onDeleted={() => navigation.goBack()}
           onClose={close}
         />
@@ -101,8 +104,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.betweenRows,
+    gap: SPACE.snug,
     paddingVertical: SPACE.tight,
   },
-  names: { flex: 1 },
+  // The name may run into the empty margin of the button beside it.
+  names: { flex: 1, marginEnd: -SPACE.snug },
+  timer: { position: 'absolute', bottom: -2, end: -4, padding: 2, borderRadius: CORNER.round },
 });

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { isSaid } from '@domain/chats/content';
+import { ProfileLink } from '@/components/people/ProfileLink';
 import { Bubble } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -49,9 +50,11 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
       >
         <Bubble isMine={isMine}>
           {namesSenders && !isMine && !row.joinsRun && (
-            <Text variant="label" tone="onBlue" numberOfLines={1}>
-              <AuthorName senderId={row.senderId} />
-            </Text>
+            <ProfileLink userId={row.senderId} hitSlop={SPACE.snug} onLongPress={hold}>
+              <Text variant="label" tone="onBlue" numberOfLines={1}>
+                <AuthorName senderId={row.senderId} />
+              </Text>
+            </ProfileLink>
           )}
           {row.isForwarded && (
             <Remark icon="arrow-redo" text={t('messages.forwarded')} tone={quiet} />

@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 import type { TargetType } from '@domain/moderation/report';
 import { MessageExhibit } from './MessageExhibit';
 import type { ExhibitProps } from './PlainExhibit';
+import { StatusExhibit } from './StatusExhibit';
 
 export const EXHIBIT_VIEWS: Partial<Record<TargetType, ComponentType<ExhibitProps>>> = {
   message: MessageExhibit,
+  status: StatusExhibit,
 };

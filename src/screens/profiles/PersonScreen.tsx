@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { SubPage } from '@/components/SubPage';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Scroller } from '@/components/ui/Scroller';
 import { WaitingRows } from '@/components/WaitingRows';
@@ -28,6 +29,17 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
     />
   );
 
+  if (person?.isDeleted) {
+    return (
+      <SubPage title={t('profiles.title')}>
+        <EmptyState
+          icon="person-outline"
+          title={person.displayName}
+          help={t('refusals.piece-gone')}
+        />
+      </SubPage>
+    );
+  }
   return (
     <SubPage title={t('profiles.title')} button={person && !isMe && menuButton}>
       {person ? (

@@ -1,16 +1,18 @@
 // Chooses who sees a status.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { Result } from '@domain/result';
 import { statusAudienceSchema, type StatusAudience } from '@domain/statuses/audience';
 import { OptionSheet } from '@/components/OptionSheet';
+import { CloseOverlaysContext } from '@/components/ui/overlayContext';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useCloseFriendCount } from '@/hooks/statuses/useCloseFriendCount';
 import { useLocale } from '@/i18n/locale';
 
-export function CloseFriendsRow({ onOpen }: { onOpen?(): void }): ReactNode {
+export function CloseFriendsRow(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const closeOverlays = use(CloseOverlaysContext);
   const count = useCloseFriendCount();
   return (
     <SettingRow
@@ -18,7 +20,7 @@ export function CloseFriendsRow({ onOpen }: { onOpen?(): void }): ReactNode {
       label={t('statuses.editCloseFriends')}
       detail={count === 0 ? t('profiles.nobodyYet') : t('statuses.people', { count })}
       onPress={() => {
-        onOpen?.();
+        closeOverlays();
         navigation.navigate('CloseFriends');
       }}
     />
@@ -41,7 +43,7 @@ export function AudienceSheet(props: Props): ReactNode {
       options={statusAudienceSchema.options}
       nameOf={(audience) => t(`statuses.audiences.${audience}`)}
     >
-      <CloseFriendsRow onOpen={props.onClose} />
+      <CloseFriendsRow />
     </OptionSheet>
   );
 }

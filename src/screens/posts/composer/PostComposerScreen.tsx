@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TAGS, parsePostCaption } from '@domain/posts/post';
+import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,7 @@ export function PostComposerScreen(): ReactNode {
         isSaved={draft.isShared}
         title={t('posts.discard')}
       />
+      <SuspensionNotice isInset />
       <Scroller layout="rows">
         <View style={[styles.fields, share.isBusy && styles.frozen]}>
           <PhotoTable draft={draft} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { refuse } from '@domain/result';
 import { isDrawingFull, type Pen } from '@domain/statuses/drawing';
 import { isEmptyScene, parseStatusText } from '@domain/statuses/scene';
+import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { TransferRing } from '@/components/media/TransferRing';
 import { SceneView } from '@/components/statuses/SceneView';
@@ -51,6 +52,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
         isSaved={isShared}
         title={t('statuses.discard')}
       />
+      <SuspensionNotice isInset />
       <View style={styles.stage}>
         <SceneStage>
           {(width) => (
