@@ -184,6 +184,7 @@ test('news shows as a toast or in the tray and opens its chat; last seen can be 
     .toEqual([['Zainab', 'Tap to see what is new.']]);
   await setHidden(ali, false);
   await zainab.sees('online');
+  await ali.tap(/Who can reach you/);
   await ali.page.getByRole('switch', { name: 'Online and last seen' }).click();
   await zainab.sees(`@${ali.member.username}`);
   await ali.page.evaluate(() => tray[0].onclick());

@@ -1,53 +1,58 @@
 // Tries every read and write on every kind of document in the access table.
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-} from 'firebase/firestore';
+import { intersection, mapValues, memoize } from 'es-toolkit';
+import { deleteDoc, doc, getDoc, getDocs, limit, query, setDoc } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { DOCUMENTS } from '../support/access/table';
 import { clientOf, isAllowed, remove, seed } from '../support/rules';
 
-async function abilitiesOf(userId, path, data) {
-  const document = doc(clientOf(userId), path);
-  const siblings = collection(document.firestore, document.parent.path);
+const ABILITIES = ['get', 'list', 'list-without-limit', 'create', 'update', 'delete'];
+const CAST = {
+  owner: 'owner',
+  peer: 'peer',
+  stranger: 'stranger',
+  moderator: 'moderator',
+  signedOut: null,
+};
+
+const clientFor = memoize((userId) => clientOf(userId));
+
+/** What each of `userIds` can do to the document, by their name in the table. */
+async function abilitiesOf(userIds, path, data) {
+  const present = () => seed({ [path]: data });
+  // Each is a request, and what to do before it so that it meets the state that it needs.
   const attempts = {
-    get: () => getDoc(document),
-    list: () => getDocs(query(siblings, limit(10))),
-    'list-without-limit': () => getDocs(siblings),
-    create: () => remove(path).then(() => setDoc(document, data)),
-    update: () => seed({ [path]: data }).then(() => setDoc(document, data)),
-    delete: () => deleteDoc(document),
+    create: [(document) => setDoc(document, data), () => remove(path)],
+    update: [(document) => setDoc(document, data), present],
+    get: [getDoc],
+    list: [({ parent }) => getDocs(query(parent, limit(10)))],
+    'list-without-limit': [({ parent }) => getDocs(parent)],
+    delete: [deleteDoc, present],
   };
-  await seed({ [path]: data });
-  const abilities = [];
-  for (const [name, attempt] of Object.entries(attempts)) {
-    if (await isAllowed(attempt())) abilities.push(name);
+  const allowed = mapValues(userIds, () => []);
+  for (const [ability, [request, prepare]] of Object.entries(attempts)) {
+    await prepare?.();
+    for (const [name, userId] of Object.entries(userIds)) {
+      if (!(await isAllowed(request(doc(clientFor(userId), path))))) continue;
+      allowed[name].push(ability);
+      await prepare?.();
+    }
   }
-  return abilities.join(' ') || undefined;
+  return mapValues(allowed, (some) => intersection(ABILITIES, some).join(' ') || undefined);
 }
 
 test.each(Object.keys(DOCUMENTS))('%s', async (name) => {
   const [args, expected, data = { userId: 'owner' }, others] = DOCUMENTS[name];
   const path = paths[name.split(' ')[0]](...args);
   await seed({ [paths.account('moderator')]: { role: 'moderator', suspension: null }, ...others });
-  const found = {};
-  for (const userId of ['owner', 'peer', 'stranger', 'moderator', null]) {
-    found[userId ?? 'signedOut'] = await abilitiesOf(userId, path, data);
-  }
+  const found = await abilitiesOf(CAST, path, data);
   if (/create|update|delete/.test(found.owner)) {
     await seed({ [paths.account('owner')]: { role: 'member', suspension: { until: null } } });
-    found.suspended = await abilitiesOf('owner', path, data);
+    Object.assign(found, await abilitiesOf({ suspended: 'owner' }, path, data));
     await seed({
       [paths.account('owner')]: { role: 'member', suspension: null },
       [paths.edge('peer', 'owner')]: { isBlocked: true },
     });
-    found.blocked = await abilitiesOf('owner', path, data);
+    Object.assign(found, await abilitiesOf({ blocked: 'owner' }, path, data));
   }
   expect(found).toEqual({ moderator: expected.stranger, ...expected });
 });
@@ -57,10 +62,12 @@ test('every kind of document has a row', () => {
 });
 
 test('a collection that the rules do not name is closed', async () => {
-  expect(await abilitiesOf('owner', 'anything/owner', { userId: 'owner' })).toBeUndefined();
+  expect(await abilitiesOf(CAST, 'anything/owner', { userId: 'owner' })).toEqual({});
 });
 
 test('a suspended moderator cannot read cases', async () => {
   await seed({ [paths.account('stranger')]: { role: 'moderator', suspension: { until: null } } });
-  expect(await abilitiesOf('stranger', paths.case('case'), { state: 'open' })).toBeUndefined();
+  expect(
+    await abilitiesOf({ suspended: 'stranger' }, paths.case('case'), { state: 'open' }),
+  ).toEqual({});
 });

@@ -1,6 +1,7 @@
 // The preview of a group or a channel, with the way in.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { typeOfGroup, type GroupCard } from '@domain/groups/group';
+import { ReportSheet } from '@/components/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { useIsMemberOf } from '@/hooks/chats/useChat';
@@ -14,6 +15,7 @@ export function JoinCard({ card, invite }: { card: GroupCard; invite?: string })
   const { t } = useLocale();
   const openChat = useOpenChat();
   const isMember = useIsMemberOf(card.id);
+  const [isReporting, setReporting] = useState(false);
   const open = (): void => openChat(card.id);
   const join = useAction(useGroupActions().join, { success: open });
   return (
@@ -27,6 +29,16 @@ export function JoinCard({ card, invite }: { card: GroupCard; invite?: string })
         isBusy={join.isBusy}
         onPress={isMember ? open : () => join.run({ groupId: card.id, invite })}
       />
+      {typeOfGroup(card.id) === 'channel' && !isMember && (
+        <Button look="link" label={t('moderation.report')} onPress={() => setReporting(true)} />
+      )}
+      {isReporting && (
+        <ReportSheet
+          target={{ type: 'group', id: card.id }}
+          authorId={null}
+          onClose={() => setReporting(false)}
+        />
+      )}
     </>
   );
 }

@@ -30,7 +30,13 @@ export const actions = {
   'account.changePin': { input: () => ({ pin: PIN, newPin: PIN }), suspended: 'ok' },
   'account.checkSession': { ...NO_INPUT, suspended: 'ok' },
   'account.checkUsername': { input: () => ({ username: newUsername() }) },
-  'account.createPin': { input: () => ({ pin: PIN }), suspended: 'ok' },
+  'account.createPin': {
+    input: () => ({ pin: PIN }),
+    friend: 'pin-already-set',
+    stranger: 'pin-already-set',
+    blocked: 'pin-already-set',
+    suspended: 'pin-already-set',
+  },
   'account.createProfile': { input: (scene) => ({ ...names(scene), birthDate: yearsAgo(30) }) },
   'account.endOtherSessions': { ...NO_INPUT, suspended: 'ok' },
   'account.markActivitySeen': { input: () => ({ upTo: 1 }), suspended: 'ok' },
@@ -40,8 +46,16 @@ export const actions = {
   'account.setTwoFactor': { input: () => ({ pin: PIN, enabled: false }), suspended: 'ok' },
   'account.updateProfile': { input: names },
 
-  'people.find': { input: ({ owner }) => ({ query: owner.username }) },
-  'people.matchNumbers': { input: ({ owner }) => ({ numbers: [owner.phone] }) },
+  'people.find': {
+    input: ({ owner }) => ({ query: owner.phone }),
+    blocked: 'person-not-found',
+    suspended: 'ok',
+  },
+  'people.matchNumbers': {
+    input: ({ owner }) => ({ numbers: [owner.phone] }),
+    isEmpty: (matches) => matches.length === 0,
+    blocked: 'empty',
+  },
   'people.setBlocked': {
     input: ({ owner }) => ({ userId: owner.id, isBlocked: false }),
     suspended: 'ok',

@@ -62,6 +62,7 @@ export const actions = {
     given: ({ owner }) => ownersGroup({ owner, friends: [] }),
     input: ({ groupId, invite, me }) => ({ groupId, invite: me.isFriend ? invite : null }),
     stranger: 'invite-invalid',
+    blocked: 'invite-invalid',
   },
   'groups.leave': {
     given: ownersGroup,

@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { paths } from '@domain/paths';
+import { DAY_MS } from '@domain/time';
+import { findWalletOwner } from '@functions/admin/findWalletOwner';
+import { purgeAccounts } from '@functions/deletion/purge';
+import { must } from '../../dev/samples/builders';
+import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
+import { age } from '../../dev/server/passTime';
+import { expect, test } from '../support/browser';
+import { post } from '../support/groups';
+import { taggedVideo } from '../support/mediaFiles';
+import { makeModerator } from '../support/moderation';
+import { WITH_DEVICES } from '../support/steps/calls';
+import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
+import { hold, radio, seesSentence } from '../support/steps/groups';
+import { db, newChat, PIN, server, textsOnServer, yearsAgo } from '../support/world';
+
+const TEENAGER = { displayName: 'Yousif', birthDate: yearsAgo(15) };
+const UNREACHABLE = 'This person cannot be reached right now.';
+
+test('a report leads to removal and a suspension, which is then lifted @moderation', async ({
+  newPerson,
+}) => {
+  const [teenager, bully, moderator] = await Promise.all([
+    newPerson(TEENAGER),
+    newPerson({ displayName: 'Bully' }),
+    newPerson(),
+  ]);
+  await Promise.all([makeModerator(moderator.member), newChat(teenager.member, bully.member)]);
+  const text = `insult ${randomUUID().slice(0, 8)}`;
+  const video = must(await uploadAs(server, bully.member.id, 'video', await taggedVideo()));
+  await sendAs(server, [bully.member.id, teenager.member.id], { ...video, kind: 'video', text });
+  await Promise.all([openChat(teenager, bully.member), openChat(bully, teenager.member)]);
+
+  await hold(teenager, text, 'Report');
+  await radio(teenager, 'Abuse').click();
+  await teenager.page.getByRole('switch').click();
+  await teenager.tap('Send report');
+  await teenager.seesToast('Report sent');
+
+  await moderator.openTab('account');
+  await moderator.tap('Moderator console');
+  await expect(moderator.row('case', text)).toContainText(
+    /Bully.*Message · Abuse.*1 report.*Under 18/,
+  );
+  await moderator.row('case', text).click();
+  const preview = moderator.page.locator('video');
+  await preview.evaluate((element) => element.play());
+  await expect.poll(() => preview.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
+  await moderator.sees('No earlier decisions.');
+  await moderator.tap('Suspend');
+  await radio(moderator, '7 days').click();
+  await moderator.tap('Suspend');
+  await moderator.seesToast('Account suspended');
+  await expect(moderator.row('case', text)).toHaveCount(0);
+
+  await teenager.sees(teenager.t('messages.deleted'));
+  await bully.sees(/Suspended until .* Reason: Abuse\. You can read/);
+  await expect(bully.field('Message')).toHaveCount(0);
+
+  await teenager.tap('Back');
+  await teenager.openSettings();
+  await teenager.tap('Blocked people');
+  await teenager.tap('Unblock Bully');
+  await teenager.sees('You have blocked nobody');
+
+  await radio(moderator, 'Suspended').click();
+  await moderator
+    .row('suspended', 'Bully')
+    .locator('..')
+    .getByRole('button', { name: 'Lift' })
+    .click();
+  await moderator.page.getByRole('dialog').getByRole('button', { name: 'Lift' }).click();
+  await expect(bully.field('Message')).toBeVisible();
+});
+
+test('a stranger cannot reach a teenager, who is told who will see a location @moderation', async ({
+  newPerson,
+}) => {
+  const [teenager, stranger] = await Promise.all([
+    newPerson(TEENAGER, {
+      permissions: ['geolocation'],
+      geolocation: { latitude: 33.3, longitude: 44.4 },
+    }),
+    newPerson({ displayName: 'Stranger' }, WITH_DEVICES),
+  ]);
+  await stranger.tap(stranger.t('chats.new'));
+  await stranger.tap('New chat');
+  await stranger.field(stranger.t('people.search')).fill(teenager.member.phone);
+  await stranger.sees('Nobody found');
+  await stranger.tap('Back');
+  await startChat(stranger, teenager.member);
+  await stranger.tap('Voice call');
+  await stranger.sees(UNREACHABLE);
+  await stranger.tap('Close');
+  await say(stranger, 'Where do you live?');
+  await expectState(stranger, 'Where do you live?', 'failed');
+  const group = { groupId: `group-${randomUUID()}`, title: 'Trap', userIds: [teenager.member.id] };
+  expect(must(await stranger.member.act('groups.create', group)).leftOutIds).toEqual(group.userIds);
+  await teenager.sees('Start a chat');
+
+  await teenager.openSettings();
+  await teenager.tap(/Who can reach you/);
+  await expect(teenager.button(/^Who can .*My contacts/)).toHaveCount(7);
+  await teenager.tap(/^Who can message/);
+  await radio(teenager, 'Everyone').click();
+  await expect(teenager.page.getByRole('dialog')).toHaveCount(0);
+  await stranger.tap('Retry');
+  await teenager.seesToast('Where do you live?');
+
+  for (const label of ['Attach', 'Location', 'Send this location']) await teenager.tap(label);
+  await seesSentence(
+    teenager,
+    `Stranger (@${stranger.member.username}), who is not in your contacts.`,
+  );
+  await teenager.tap('Send this location');
+  await stranger.sees('33.3, 44.4');
+});
+
+test('other devices are signed out, and a deletion is cancelled, requested again and purged @moderation', async ({
+  newPerson,
+  newPhone,
+}) => {
+  const [lost, friend, leaver] = await Promise.all([
+    newPerson({ displayName: 'Abu Sami', balanceIqd: 7500 }),
+    newPerson(),
+    newPhone(),
+  ]);
+  const { member } = lost;
+  const chatId = await newChat(member, friend.member);
+  await post(chatId, friend.member, 'Are you leaving?');
+  await post(chatId, member, 'Goodbye');
+  await openChat(friend, member);
+  await expect(messageOn(friend, 'Goodbye')).toBeVisible();
+
+  // Sessions are told apart by the second in which they began.
+  await leaver.page.waitForTimeout(1000);
+  await leaver.signIn(member);
+  await leaver.openSettings();
+  await leaver.tap('Sign out other devices');
+  await leaver.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out other devices' })
+    .click();
+  await leaver.seesToast('Your other devices are signed out');
+  await lost.restart();
+  await expect(lost.button('Send code')).toBeVisible();
+
+  async function request() {
+    await leaver.tap('Delete in 30 days');
+    await leaver.field('PIN').fill(PIN);
+    return leaver.page.getByTestId('claim-reference').textContent();
+  }
+  await leaver.tap('Request data deletion');
+  await leaver.sees(/7,500\sIQD/);
+  await request();
+  await leaver.tap('Keep my account');
+  const claimReference = await request();
+
+  await age(db.doc(paths.account(member.id)), 30 * DAY_MS);
+  await purgeAccounts(server);
+  await expect(leaver.button('Send code')).toBeVisible();
+  await friend.sees('This account has been deleted.');
+  await friend.doesNotSee(/Goodbye|Abu Sami/);
+  expect((await textsOnServer(chatId)).filter(Boolean)).toEqual(['Are you leaving?']);
+  expect(must(await findWalletOwner(server, claimReference))).toBe(member.id);
+});

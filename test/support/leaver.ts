@@ -1,0 +1,95 @@
+// A member who has used every part of the app, in a project of their own. All that they wrote holds MARK.
+import { randomUUID } from 'node:crypto';
+import { paths } from '@domain/paths';
+import { DONE } from '@domain/result';
+import { issueCode } from '@functions/account/codes';
+import { cashIn, must, writeHistory } from '../../dev/samples/builders';
+import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
+import { callData } from './callData';
+import { taggedPhoto } from './mediaFiles';
+import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
+import { newChat, PIN } from './world';
+
+export const MARK = 'zqleaver';
+
+const photoOf = async (project, { id }) =>
+  must(await uploadAs(project, id, 'image', await taggedPhoto()));
+
+async function fillProfile({ project, leaver }) {
+  const { displayName, username } = leaver;
+  const { mediaKey: avatarKey } = await photoOf(project, leaver);
+  must(await leaver.act('account.updateProfile', { displayName, username, bio: MARK, avatarKey }));
+  const address = { kind: 'email', value: `${MARK}@example.com` };
+  const { code } = must(await issueCode(project, address, async () => DONE));
+  must(await leaver.act('account.addAddress', { address, code, pin: PIN }));
+  await project.db.doc(paths.presence(leaver.id)).set({ isOnline: false, seenAt: new Date() });
+  await project.auth.createUser({ uid: leaver.id });
+}
+
+async function payAndHold({ project, leaver, friend }) {
+  await makeAgent(leaver, 3000, { name: MARK, address: MARK }, project);
+  await makeAgent(friend, 0, {}, project);
+  await cashIn(project, { agentId: friend.id, pin: PIN }, leaver.id, 10_000);
+  const pay = async (payer, { id: payeeId }, amountIqd) =>
+    must(await payer.act('wallet.transfer', signed({ payeeId, amountIqd, note: `About ${MARK}` })));
+  await pay(leaver, friend, 3000);
+  await pay(friend, leaver, 1000);
+  await newWithdrawal(leaver, 500, project);
+}
+
+async function chat({ project, leaver, friend, chatId }) {
+  const { db } = project;
+  const pair = [leaver.id, friend.id];
+  const say = async (conversationId, { id: senderId }, text) => {
+    const id = randomUUID();
+    await writeHistory(project, conversationId, [{ id, senderId, text, at: Date.now() }]);
+    return id;
+  };
+  const [groupId, soloId] = [`group-${randomUUID()}`, `channel-${randomUUID()}`];
+  const { mediaKey: photoKey } = await photoOf(project, leaver);
+  must(
+    await leaver.act('groups.create', { groupId, title: 'Picnic', photoKey, userIds: [friend.id] }),
+  );
+  must(await leaver.act('groups.create', { groupId: soloId, title: MARK, userIds: [] }));
+  for (const id of [chatId, groupId, soloId]) await say(id, leaver, MARK);
+
+  const paper = must(await uploadAs(project, leaver.id, 'document', Buffer.from(MARK)));
+  await sendAs(project, pair, { ...paper, kind: 'document', name: `${MARK}.txt` });
+  const photo = { ...(await photoOf(project, leaver)), kind: 'image', text: MARK };
+  const { messageId: photoId } = await sendAs(project, pair, photo);
+
+  const messageId = await say(groupId, friend, 'Mine stays');
+  const reaction = { conversationId: groupId, messageId, userId: leaver.id, emoji: '🌹' };
+  await db
+    .doc(paths.reaction(groupId, messageId, leaver.id))
+    .set({ ...reaction, isCounted: false, updatedAt: new Date() });
+  must(await leaver.act('chats.countReactions', { chatId: groupId, messageId }));
+  await db.doc(paths.chatSettings(leaver.id, chatId)).set({ conversationId: chatId });
+  const call = callData(...pair, { createdAt: new Date(), state: 'ended', ending: 'hung-up' });
+  await db.doc(paths.call(call.id)).set(call);
+  return { groupId, messageId, photoId };
+}
+
+export async function newLeaver() {
+  const project = newProject();
+  const [leaver, friend] = await Promise.all([
+    newMemberOf(project, { displayName: `Abu ${MARK}`, username: MARK, birthDate: '1971-02-03' }),
+    newMemberOf(project),
+  ]);
+  const scene = { project, leaver, friend, chatId: await newChat(leaver, friend) };
+  const made = await Promise.all([fillProfile, payAndHold, chat].map((part) => part(scene)));
+  return Object.assign(scene, ...made);
+}
+
+/** Every document beneath `parent`, by path. */
+export async function everythingIn(parent) {
+  const found = {};
+  for (const collection of await parent.listCollections()) {
+    const reading = (await collection.listDocuments()).map(async (document) => {
+      const data = (await document.get()).data();
+      Object.assign(found, data && { [document.path]: data }, await everythingIn(document));
+    });
+    await Promise.all(reading);
+  }
+  return found;
+}
