@@ -53,6 +53,7 @@ export const reels: Translation<typeof source> = {
   },
 
   sound: 'الصوت',
+  credit: '{{title}} · {{artist}}',
   originalAudio: 'الصوت الأصلي',
   useOriginal: 'استخدم الصوت الأصلي',
   useSound: 'استخدم هذا الصوت',

@@ -53,6 +53,7 @@ export const reels: Translation<typeof source> = {
   },
 
   sound: 'دەنگ',
+  credit: '{{title}} · {{artist}}',
   originalAudio: 'دەنگی ڕەسەن',
   useOriginal: 'دەنگی ڕەسەن بەکار بهێنە',
   useSound: 'ئەم دەنگە بەکار بهێنە',

@@ -51,6 +51,7 @@ export const reels = {
   },
 
   sound: 'Sound',
+  credit: '{{title}} · {{artist}}',
   originalAudio: 'Original audio',
   useOriginal: 'Use original audio',
   useSound: 'Use this sound',

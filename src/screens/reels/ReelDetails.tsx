@@ -32,7 +32,9 @@ function SoundLine({ sound }: Pick<ShownReel, 'sound'>): ReactNode {
     <>
       <Icon name="musical-notes" size={16} tone="text" />
       <Text variant="subtitle" numberOfLines={1} style={styles.shrinking}>
-        {sound ? `${isolate(sound.title)} · ${isolate(sound.artist)}` : t('reels.originalAudio')}
+        {sound
+          ? t('reels.credit', { title: isolate(sound.title), artist: isolate(sound.artist) })
+          : t('reels.originalAudio')}
       </Text>
     </>
   );

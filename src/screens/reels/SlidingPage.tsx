@@ -20,6 +20,8 @@ export function SlidingPage({ place, offset, height, isCurrent, children }: Prop
     <Animated.View
       testID={isCurrent ? 'reel' : undefined}
       aria-hidden={!isCurrent}
+      // Or a browser's Tab key would scroll a neighbour's buttons into view.
+      {...{ inert: !isCurrent }}
       style={[StyleSheet.absoluteFill, slid]}
     >
       {children}
