@@ -12,6 +12,7 @@ export const loopbackSwitch = createStore(() => ({ isOn: false }));
 
 const openLoopback: CallMedia['open'] = ({ role, media }, _iceServers, events) => {
   let round = 0;
+  const link = (): void => void setTimeout(() => events.onState('linked'));
   const signal = (): void => events.onSignal({ round, sdp: 'loopback', candidates: [] });
   function offer(): void {
     round += 1;
@@ -24,9 +25,12 @@ const openLoopback: CallMedia['open'] = ({ role, media }, _iceServers, events) =
     receive(theirs) {
       round = theirs.round;
       signal();
-      setTimeout(() => events.onState('linked'));
+      link();
     },
     restartIce: offer,
+    openMicrophone() {
+      if (role === 'callee' && round > 0) link();
+    },
     setMuted: noop,
     setCamera: (facing) => events.onMyVideo(facing && CARD),
     close: noop,

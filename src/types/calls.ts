@@ -26,6 +26,8 @@ export interface MediaLink {
   /** May be given the same signal again. */
   receive(signal: Signal): void;
   restartIce(): void;
+  /** A link holds no device until it is told to. */
+  openMicrophone(): void;
   setMuted(isMuted: boolean): void;
   /** Null releases the camera. */
   setCamera(facing: Facing | null): void;

@@ -22,6 +22,8 @@ test('two people see and hear each other, and go on in a tile @calls', async ({ 
   await ali.tap('Video call');
   await expectStage(ali, 'Ringing…');
   await expectStage(zainab, 'Incoming video call');
+  await zainab.page.waitForFunction(() => probe.connections[0]?.iceGatheringState === 'complete');
+  expect(await zainab.page.evaluate(() => probe.tracks)).toEqual([]);
   const [{ signal }, ...others] = await sidesOf(ali);
   expect([signal.candidates, others]).toEqual([[], []]);
   expect(signal.sdp).not.toMatch(/a=candidate|c=IN IP. (?!0\.0\.0\.0)/);

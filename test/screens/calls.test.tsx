@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { getCameraPermissionsAsync } from 'expo-image-picker';
 import { Vibration } from 'react-native';
@@ -60,7 +60,7 @@ test('an incoming call silences other sound, and rings and vibrates until it sto
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
 
   act(() => member.calls.store.setState({ phase: IDLE }));
-  expect(screen.queryByText('Incoming voice call')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Incoming voice call')).toBeNull());
   expect(tone.release).toHaveBeenCalled();
   expect(Vibration.cancel).toHaveBeenCalled();
 });

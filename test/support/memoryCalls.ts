@@ -13,6 +13,7 @@ export function createMemoryCallTools() {
     const signal = () => events.onSignal({ round: 1, sdp: role, candidates: [ADDRESS] });
     const link = {
       events,
+      isListening: false,
       camera: null,
       heard: null,
       receive(theirs) {
@@ -20,6 +21,7 @@ export function createMemoryCallTools() {
         signal();
       },
       restartIce() {},
+      openMicrophone: () => (link.isListening = true),
       setMuted() {},
       setCamera: (facing) => (link.camera = facing),
       close: () => links.delete(link),

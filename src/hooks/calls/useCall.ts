@@ -1,6 +1,6 @@
 // The call in hand, and earlier ones, for screens.
 import { pick } from 'es-toolkit/object';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { CallRecord } from '@domain/calls/call';
@@ -22,13 +22,17 @@ interface CallLog {
   loadOlder(): void;
 }
 
+/** Draws a change at the next frame, so that the other phone is told of it first. */
 export function useCall<Field extends keyof CallsState>(
   ...fields: Field[]
 ): Pick<CallsState, Field> {
-  return useStore(
-    useMember().calls.store,
-    useShallow((state) => pick(state, fields)),
+  const { store } = useMember().calls;
+  const select = useShallow((state: CallsState) => pick(state, fields));
+  const subscribe = useCallback(
+    (redraw: () => void) => store.subscribe(() => requestAnimationFrame(redraw)),
+    [store],
   );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 export function useIsInCall(): boolean {

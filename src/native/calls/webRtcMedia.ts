@@ -66,7 +66,6 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
       if (state === 'disconnected' || state === 'failed') events.onState('unlinked');
     };
 
-    microphone.set({ audio: true });
     if (role === 'caller') {
       connection.addTransceiver('audio', { direction: 'sendrecv' });
       if (media === 'video') connection.addTransceiver('video', { direction: 'sendrecv' });
@@ -76,6 +75,7 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
     return {
       receive: (signal) => run(() => negotiation.receive(signal)),
       restartIce: () => run(negotiation.offer),
+      openMicrophone: () => microphone.set({ audio: true }),
       setMuted(isNowMuted) {
         isMuted = isNowMuted;
         const track = microphone.track();

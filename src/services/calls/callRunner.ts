@@ -2,6 +2,7 @@
 // machine can forget either.
 import {
   callOnAir,
+  isEngaged,
   step,
   timeLimitMs,
   type CallEvent,
@@ -59,9 +60,10 @@ export function createCallRunner(parts: SessionParts): CallRunner {
   scope.onClose(
     whileState(
       store,
-      ({ phase }) => callOnAir(phase),
-      (call) => {
-        session = openSession(parts, call, dispatch);
+      ({ phase }) => isEngaged(phase) && phase.call.id,
+      () => {
+        const { phase } = store.getState();
+        if (isEngaged(phase)) session = openSession(parts, phase.call, dispatch);
         return () => {
           session?.close();
           session = null;

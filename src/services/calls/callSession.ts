@@ -1,7 +1,8 @@
-// One call while its devices are open: joins the controls, the media link and the other side.
+// One call from its first ring: joins the controls, the media link and the other side.
+import { once } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Ending } from '@domain/calls/call';
-import type { CallEvent, LiveCall } from '@domain/calls/machine';
+import { callOnAir, type CallEvent, type LiveCall } from '@domain/calls/machine';
 import { BLANK_REPORT, HEARTBEAT_MS, type SideReport, type Signal } from '@domain/calls/side';
 import { refuse, type Refusal } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
@@ -22,6 +23,7 @@ export interface SessionParts {
   media: CallMedia;
   getIceServers: GetIceServers;
   openSide(call: LiveCall): TellPeer;
+  isContact(peerId: string): boolean;
 }
 
 export interface CallSession {
@@ -36,7 +38,7 @@ const cameraOf = ({ isCameraOn, facing }: CallsState): Facing | null =>
   isCameraOn ? facing : null;
 
 export function openSession(
-  { clock, scope, store, media, getIceServers, openSide }: SessionParts,
+  { clock, scope, store, media, getIceServers, openSide, isContact }: SessionParts,
   call: LiveCall,
   dispatch: (event: CallEvent) => void,
 ): CallSession {
@@ -47,21 +49,26 @@ export function openSession(
   let peerSignal: Signal | null = null;
   let lastTold: unknown;
   let stopHeartbeat: (() => void) | undefined;
+  let isOnAir = false;
   let isClosed = false;
 
+  // No address leaves either phone until the callee has accepted.
+  function signalToShare(): Signal | null {
+    if (!isOnAir || !mySignal) return null;
+    return store.getState().phase.name === 'calling' ? { ...mySignal, candidates: [] } : mySignal;
+  }
+
   function report(): SideReport {
-    const { phase, isMuted, isCameraOn, startedAt } = store.getState();
-    // No address leaves this phone until the other person has accepted.
-    const signal =
-      mySignal && phase.name === 'calling' ? { ...mySignal, candidates: [] } : mySignal;
+    const { isMuted, isCameraOn, startedAt } = store.getState();
     const talkedMs = startedAt === null ? null : Math.max(0, Math.round(clock.now() - startedAt));
-    return { ...BLANK_REPORT, signal, isMuted, isCameraOn, talkedMs };
+    return { ...BLANK_REPORT, signal: signalToShare(), isMuted, isCameraOn, talkedMs };
   }
 
   function tellIfChanged(): void {
+    if (isClosed || !isOnAir) return;
     const latest = report();
     const news = { ...latest, talkedMs: null };
-    if (!isClosed && !isEqual(news, lastTold)) tellPeer(latest);
+    if (!isEqual(news, lastTold)) tellPeer(latest);
     lastTold = news;
   }
 
@@ -88,14 +95,27 @@ export function openSession(
     },
   };
 
-  async function connect(): Promise<void> {
+  function openDevices(): void {
+    link?.setMuted(store.getState().isMuted);
+    link?.openMicrophone();
+    link?.setCamera(cameraOf(store.getState()));
+  }
+
+  const openLink = once(async () => {
     const servers = await getIceServers();
     if (isClosed) return;
     if (!servers.ok) return abandon(servers);
     link = media.open(call, servers.value, events);
     if (peerSignal) link.receive(peerSignal);
-    link.setMuted(store.getState().isMuted);
-    link.setCamera(cameraOf(store.getState()));
+    if (isOnAir) openDevices();
+  });
+
+  function followPhase(): void {
+    if (isOnAir || callOnAir(store.getState().phase)?.id !== callId) return;
+    isOnAir = true;
+    tellIfChanged();
+    openDevices();
+    scope.run(openLink());
   }
 
   function beat(): void {
@@ -104,12 +124,16 @@ export function openSession(
   }
 
   const unsubscribe = store.subscribe((state, before) => {
+    if (!isOnAir) return followPhase();
     if (state.isMuted !== before.isMuted) link?.setMuted(state.isMuted);
     if (cameraOf(state) !== cameraOf(before)) link?.setCamera(cameraOf(state));
     if (state.startedAt !== null) stopHeartbeat ??= scope.after(FIRST_BEAT_MS, beat);
     tellIfChanged();
   });
-  scope.run(connect());
+  followPhase();
+  // The answer to a contact is made ready while it rings. A stranger's offer stays unread until
+  // the member accepts, so that it cannot reach a fault in the media library unasked.
+  if (isContact(call.peerId)) scope.run(openLink());
 
   return {
     callId,

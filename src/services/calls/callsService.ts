@@ -72,6 +72,7 @@ export function createCallsService(
     store,
     media: device.calls.media,
     getIceServers,
+    isContact: (peerId) => Boolean(people.store.getState().edges[peerId]?.isContact),
     openSide: (call) =>
       openOwnSide(context, deviceId, call, {
         onDenied: (wasPlacing) => scope.run(onDenied(call, wasPlacing)),

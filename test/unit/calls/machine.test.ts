@@ -12,6 +12,8 @@ import { createMemoryCallTools } from '../../support/memoryCalls';
 
 jest.useFakeTimers();
 
+const CONTACT = 'ali';
+const OFFER = { signal: { round: 1, sdp: 'caller', candidates: [] } };
 // Likely moves are repeated, so that runs get deep into a call.
 const MOVES = [
   ...['accept', 'answered', 'linked', 'unlinked', 'wait'].flatMap((move) => [move, move, move]),
@@ -19,7 +21,7 @@ const MOVES = [
 ];
 const aMove = fc.record({
   type: fc.constantFrom(...MOVES),
-  peerId: fc.constantFrom('ali', 'rojan'),
+  peerId: fc.constantFrom(CONTACT, 'stranger'),
   media: fc.constantFrom('audio', 'video'),
   rank: fc.nat(9),
   isStale: fc.constantFrom(false, false, false, true),
@@ -46,11 +48,12 @@ function startPhone(hasServers) {
     media: tools.media,
     getIceServers: () =>
       scope.sleep(20).then(() => (hasServers ? succeed([]) : refuse('unreachable'))),
+    isContact: (peerId) => peerId === CONTACT,
     openSide:
       ({ id }) =>
       ({ signal, ending }) => {
-        if (store.getState().phase.name === 'calling' && signal?.candidates.length)
-          faults.push('address');
+        const isUnanswered = ['calling', 'ringing'].includes(store.getState().phase.name);
+        if (isUnanswered && signal?.candidates.length) faults.push('address');
         if (ending) open.delete(id);
         else open.add(id);
       },
@@ -78,6 +81,7 @@ function startPhone(hasServers) {
     else if (type === 'dial' || type === 'incoming')
       runner.dispatch({ type, call, ringsForMs: RING_MS });
     else runner.dispatch({ type, callId, withCamera: true, farewell: 'hung-up' });
+    if (type === 'incoming') runner.hear(call.id, OFFER);
   }
 
   const held = () => [
@@ -111,7 +115,10 @@ test('no order of events leaves a call stuck, a device open or the other side wa
         reached.add(phone.phase().name);
         const onAir = callOnAir(phone.phase());
         const mayListen = phone.phase().name !== 'ringing' && phone.consented.has(onAir?.peerId);
-        if (phone.tools.links.size > Number(mayListen)) phone.faults.push('microphone');
+        const [link, ...others] = phone.tools.links;
+        if (others.length > 0) phone.faults.push('second link');
+        if ((link?.isListening || link?.camera) && !mayListen) phone.faults.push('device');
+        if (link && onAir && !link.isListening) phone.faults.push('silence');
       }
 
       if (signsOut) phone.scope.close();
@@ -124,6 +131,22 @@ test('no order of events leaves a call stuck, a device open or the other side wa
     { numRuns: 1000 },
   );
   expect(reached.size).toBe(7);
+});
+
+test.each([
+  [CONTACT, [OFFER.signal]],
+  ['stranger', []],
+])('only a contact’s offer is read before the member accepts: %s', async (peerId, readEarly) => {
+  const phone = startPhone(true);
+  const heard = () => [...phone.tools.links].map((link) => link.heard);
+  await phone.make({ type: 'incoming', peerId, media: 'video', rank: 0 }, 0);
+  await pass(1000);
+  expect([heard(), phone.open.size]).toEqual([readEarly, 0]);
+
+  await phone.make({ type: 'accept' }, 1);
+  await pass(1000);
+  expect([heard(), phone.open.size]).toEqual([[OFFER.signal], 1]);
+  phone.scope.close();
 });
 
 test('two who call each other at once end up in the same call, with no camera they did not choose', () => {
