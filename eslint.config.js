@@ -45,12 +45,11 @@ module.exports = defineConfig(
   expo,
   {
     settings: {
-      // Or looking for cycles would parse every package.
+      // Or the import rules would parse every package.
       'import/ignore': ['node_modules', '\\.(json|png|wav|m4a)$'],
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones }],
       // The compiler checks these, and they parse every package that is imported.
       'import/namespace': 'off',
