@@ -5,7 +5,8 @@ import type { EntryType } from '@domain/wallet/ledger';
 import type { IconName } from '@/types/icon';
 import type { Place } from '@/types/notifications';
 import { placeOfPiece } from '@/utils/placeOfPiece';
-import { handleOf, isolate } from './bidi';
+import { isolate } from './bidi';
+import { nameAndHandle } from './describePerson';
 import type { Locale } from './locale';
 
 interface Description {
@@ -41,7 +42,7 @@ function describeMoney(
 }
 
 export function describeActivity(activity: Activity, actor: Profile | undefined): Description {
-  const name = actor ? `${isolate(actor.displayName)} (${handleOf(actor.username)})` : '…';
+  const name = nameAndHandle(actor);
 
   switch (activity.kind) {
     case 'money':

@@ -1,11 +1,20 @@
 // Cases and suspensions in words.
 import { typeOfGroup } from '@domain/groups/group';
+import { reasonsByCount, reportCountOf, type ModerationCase } from '@domain/moderation/case';
 import type { ReportTarget } from '@domain/moderation/report';
 import type { Suspension } from '@domain/moderation/suspension';
 import type { Locale } from './locale';
 
 export function describeTarget({ type, id }: ReportTarget, { t }: Locale): string {
   return t(`moderation.targets.${type === 'group' ? typeOfGroup(id) : type}`);
+}
+
+export function describeReports(reported: ModerationCase, { t, format }: Locale): string {
+  const reasons = reasonsByCount(reported).map((reason, _, all) => {
+    const name = t(`moderation.reasons.${reason}`);
+    return all.length > 1 ? `${name} (${format.grouped(reported.reasons[reason] ?? 0)})` : name;
+  });
+  return `${t('cases.reports', { count: reportCountOf(reported) })}: ${reasons.join(' · ')}`;
 }
 
 export function describeSuspension({ reason, until }: Suspension, { t, format }: Locale): string {

@@ -1,5 +1,5 @@
 // Likes, comments and shared cards, for reels and posts alike.
-import { omit } from 'es-toolkit/object';
+import { mapValues, omit } from 'es-toolkit/object';
 import type { StoreApi } from 'zustand/vanilla';
 import { parseComment, type Comment } from '@domain/engagement/comment';
 import type { Engagement, Piece } from '@domain/engagement/piece';
@@ -15,6 +15,7 @@ import { takeTurns } from '@/utils/takeTurns';
 import { insist } from './core/insist';
 import type { MemberContext } from './core/memberContext';
 import { pagesFrom, type FetchPage } from './core/pages';
+import type { PeopleService } from './people/peopleService';
 
 /** A piece, with how it stood when its list was read. */
 export interface ListedPiece {
@@ -33,10 +34,20 @@ export interface EngagementService {
   refreshPreview(piece: Piece): void;
 }
 
-export function createEngagementService(context: MemberContext): EngagementService {
+export function createEngagementService(
+  context: MemberContext,
+  people: PeopleService,
+): EngagementService {
   const { call, clock, connection, device, scope } = context;
   const store = createEngagementStore();
   const inTurn = takeTurns();
+  people.onCutOff((userId) =>
+    store.setState(({ previews }) => ({
+      previews: mapValues(previews, (preview) =>
+        preview.ok && preview.value.authorId === userId ? refuse('piece-gone') : preview,
+      ),
+    })),
+  );
 
   function put<Field extends keyof EngagementState>(
     field: Field,

@@ -116,7 +116,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     ...areas,
     userId,
     connection: context.connection,
-    engagement: createEngagementService(context),
+    engagement: createEngagementService(context, people),
     groups: createGroupsService(context, areas.chats),
     posts: createPostsService(context, people),
     moderation: createModerationService(context),

@@ -120,6 +120,7 @@ test('check 4: a block or "Who can call" stops a call; so does a denied micropho
 
   await zainab.tap('Back');
   await zainab.openSettings();
+  await zainab.tap(/Who can reach you/);
   await zainab.tap(/Who can call.*Everyone/);
   await choosePill(zainab, 'Nobody');
   await expect(zainab.page.getByRole('dialog')).toHaveCount(0);

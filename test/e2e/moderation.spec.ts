@@ -10,6 +10,8 @@ import { expect, test } from '../support/browser';
 import { post } from '../support/groups';
 import { taggedVideo } from '../support/mediaFiles';
 import { makeModerator } from '../support/moderation';
+import { newReel } from '../support/reels';
+import { newStatus } from '../support/statuses';
 import { WITH_DEVICES } from '../support/steps/calls';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
 import { hold, radio, seesSentence } from '../support/steps/groups';
@@ -72,6 +74,42 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
     .click();
   await moderator.page.getByRole('dialog').getByRole('button', { name: 'Lift' }).click();
   await expect(bully.field('Message')).toBeVisible();
+});
+
+test('check 4: after a block, a call fails, statuses go and a shared reel is empty @moderation', async ({
+  newPerson,
+}) => {
+  const [zainab, ali] = await Promise.all([
+    newPerson({ displayName: 'Zainab' }),
+    newPerson({ displayName: 'Ali' }, WITH_DEVICES),
+  ]);
+  await newChat(zainab.member, ali.member);
+  const [{ piece }] = await Promise.all([
+    newReel(ali.member, { caption: 'My reel' }),
+    newStatus(zainab.member),
+  ]);
+  await ali.openTab('statuses');
+  await expect(ali.row('ring', 'Zainab')).toBeVisible();
+  await sendAs(server, [zainab.member.id, ali.member.id], {
+    kind: 'card',
+    subject: piece,
+    text: '',
+  });
+  await openChat(zainab, ali.member);
+  await zainab.sees('My reel');
+
+  for (const label of ['More about Ali', 'More options', 'Block']) await zainab.tap(label);
+  await zainab.sees('They are not told.');
+  await zainab.tap('Block');
+  await expect(ali.row('ring', 'Zainab')).toHaveCount(0);
+  await ali.openTab('chats');
+  await openChat(ali, zainab.member);
+  await ali.tap('Voice call');
+  await ali.sees(UNREACHABLE);
+
+  for (const label of ['Close', 'Back']) await zainab.tap(label);
+  await zainab.sees('This is no longer available.');
+  await zainab.doesNotSee('My reel');
 });
 
 test('a stranger cannot reach a teenager, who is told who will see a location @moderation', async ({
@@ -143,7 +181,6 @@ test('other devices are signed out, and a deletion is cancelled, requested again
     .getByRole('button', { name: 'Sign out other devices' })
     .click();
   await leaver.seesToast('Your other devices are signed out');
-  await lost.restart();
   await expect(lost.button('Send code')).toBeVisible();
 
   async function request() {

@@ -134,7 +134,12 @@ describe('a purge that was cut off and resumed', () => {
   });
 
   test('hands their group on, and keeps what others wrote', () => {
-    const { groupId, messageId, friend } = scene;
+    const { groupId, messageId, friendsPostId, friend } = scene;
+    expect(left[paths.post(friendsPostId)]).toMatchObject({
+      ownerIds: [friend.id],
+      taggedUserIds: [],
+      totals: { likeCount: 0, commentCount: 0 },
+    });
     expect(left[paths.member(groupId, friend.id)].role).toBe('owner');
     expect(left[paths.conversation(groupId)]).toMatchObject({ memberCount: 1, photoKey: null });
     const { content, reactions } = left[paths.message(groupId, messageId)];

@@ -13,6 +13,9 @@ import { DAY_SECONDS, groupOf, newGroup, post } from '../support/groups';
 import { taggedPhoto } from '../support/mediaFiles';
 import { decide, exhibitsOf, fileReport, newCase, newModerator } from '../support/moderation';
 import { outcomesAtOnce } from '../support/outcomes';
+import { newPost } from '../support/posts';
+import { newComment, newReel } from '../support/reels';
+import { newStatus } from '../support/statuses';
 import {
   db,
   newChat,
@@ -178,6 +181,31 @@ describe('a verdict', () => {
     expect((await read(path)).content).toEqual({ kind: 'deleted' });
     expect(await server.bucket.list(file.mediaKey)).toEqual([]);
     expect(await read(paths.report(opened.id, reader.id))).toMatchObject({ state: 'actioned' });
+  });
+
+  test('removes a comment, a reel, a post and a status, and their copies stay', async () => {
+    const [author, reporter] = await members(2);
+    await newChat(author, reporter);
+    const [{ piece }, { postId }, { statusId }] = await Promise.all([
+      newReel(author, { caption: 'Rude' }),
+      newPost(author, { caption: 'Rude' }),
+      newStatus(author, { text: 'Rude', photo: await taggedPhoto() }),
+    ]);
+    for (const target of [
+      { type: 'comment', piece, id: (await newComment(author, piece, 'Rude')).id },
+      { type: 'reel', id: piece.id },
+      { type: 'post', id: postId },
+      { type: 'status', id: statusId },
+    ]) {
+      const opened = await newCase(reporter, target);
+      must(await decide(moderator, opened, { removesContent: true }));
+      expect((await fileReport(reporter, target)).reason).toMatch(/-gone$/);
+      const [{ text, mediaKeys: keys }] = await exhibitsOf(opened);
+      const urls = Object.values(must(await moderator.act('media.getDownloadUrls', { keys })));
+      const statuses = await Promise.all(urls.map(async (url) => (await fetch(url)).status));
+      expect([text, statuses]).toEqual(['Rude', target.type === 'comment' ? [] : [200]]);
+    }
+    expect(await server.bucket.list(`${author.id}_`)).toEqual([]);
   });
 
   test('clears a profile', async () => {

@@ -4,10 +4,13 @@ import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
 import { issueCode } from '@functions/account/codes';
 import { cashIn, must, writeHistory } from '../../dev/samples/builders';
+import { postAs } from '../../dev/samples/posts';
+import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
+import { newReel } from './reels';
 import { newChat, PIN } from './world';
 
 export const MARK = 'zqleaver';
@@ -70,6 +73,37 @@ async function chat({ project, leaver, friend, chatId }) {
   return { groupId, messageId, photoId };
 }
 
+/** Each publishes one of everything, names the other in it, and has it answered. */
+async function publish({ project, leaver, friend }) {
+  async function exchange(author, fan) {
+    const [caption, text] = author === leaver ? [`#${MARK}`, 'Nice'] : ['Mine stays', MARK];
+    const photo = await taggedPhoto();
+    const reel = await newReel(author, { caption }, project);
+    const { statusId } = await shareStatusAs(project, author.id, { text: caption, photo });
+    const { postId } = await postAs(project, author.id, [photo], {
+      caption,
+      taggedUserIds: [fan.id],
+      coAuthorId: fan.id,
+    });
+    must(await fan.act('posts.accept', { postId }));
+    await project.db
+      .doc(paths.viewing(statusId, fan.id))
+      .set({ statusId, viewerId: fan.id, viewedAt: new Date() });
+    const answers = await Promise.all([
+      fan.act('people.setFollowed', { userId: author.id, isFollowed: true }),
+      fan.act('reels.recordWatches', { watches: [{ reelId: reel.id, signal: 'finished' }] }),
+      ...[reel.piece, { kind: 'post', id: postId }].flatMap((piece) => [
+        fan.act('engagement.setLiked', { piece, isLiked: true }),
+        fan.act('engagement.addComment', { piece, commentId: randomUUID(), text }),
+      ]),
+    ]);
+    answers.forEach(must);
+    return postId;
+  }
+  await exchange(leaver, friend);
+  return { friendsPostId: await exchange(friend, leaver) };
+}
+
 export async function newLeaver() {
   const project = newProject();
   const [leaver, friend] = await Promise.all([
@@ -77,7 +111,9 @@ export async function newLeaver() {
     newMemberOf(project),
   ]);
   const scene = { project, leaver, friend, chatId: await newChat(leaver, friend) };
-  const made = await Promise.all([fillProfile, payAndHold, chat].map((part) => part(scene)));
+  const made = await Promise.all(
+    [fillProfile, payAndHold, chat, publish].map((part) => part(scene)),
+  );
   return Object.assign(scene, ...made);
 }
 

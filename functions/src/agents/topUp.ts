@@ -1,5 +1,7 @@
 // Credits a member's wallet from an agent's float, for cash that the agent received.
+import { refuse } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
+import { isCutOff } from '../people/isCutOff';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { checkCustomer } from './checkCustomer';
@@ -12,6 +14,10 @@ export const topUp: Handler<'agents.topUp'> = {
       movement: { kind: 'topUp', actorId: userId, ...details },
       idempotencyKey,
       pin,
-      checkParties: () => checkCustomer(server, details.memberId, 'topUp'),
+      // It needs nothing from the member, so it would be a way round a block.
+      checkParties: async () =>
+        (await isCutOff(server.db, userId, details.memberId))
+          ? refuse('member-unavailable')
+          : checkCustomer(server, details.memberId, 'topUp'),
     }),
 };

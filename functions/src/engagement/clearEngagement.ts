@@ -1,4 +1,4 @@
-// Removes likes and comments in bulk: those on a piece that has gone, or by a member who has.
+// Removes likes and comments in bulk: on a piece that has gone, across a block, or in a purge.
 import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { pieceSchema, type Piece } from '@domain/engagement/piece';
 import { collectionGroups, collections } from '@domain/paths';
@@ -22,6 +22,21 @@ export function clearEngagement(db: Firestore, piece: Piece): Promise<void> {
     db,
     db.collection(collections.likes(piece)),
     db.collection(collections.comments(piece)),
+  );
+}
+
+/** Neither could see these across a block, so neither could delete or report them. */
+export function clearEngagementOf(
+  db: Firestore,
+  userId: string,
+  pieceAuthorId: string,
+): Promise<void> {
+  const onTheirs = (group: string): Query =>
+    db.collectionGroup(group).where('pieceAuthorId', '==', pieceAuthorId);
+  return removeAll(
+    db,
+    onTheirs(collectionGroups.likes).where('userId', '==', userId),
+    onTheirs(collectionGroups.comments).where('authorId', '==', userId),
   );
 }
 

@@ -1,8 +1,9 @@
 // Blocks or unblocks someone. A block also ends being a contact and, both ways, following, tags,
-// shared posts and the sight of statuses.
+// shared posts, likes, comments and the sight of statuses.
 import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
+import { clearEngagementOf } from '../engagement/clearEngagement';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
@@ -26,7 +27,10 @@ async function block(db: Firestore, ownerId: string, otherId: string): Promise<R
     }
   });
   await Promise.all(
-    [trimRing, untieAll].flatMap((end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)]),
+    [clearEngagementOf, trimRing, untieAll].flatMap((end) => [
+      end(db, ownerId, otherId),
+      end(db, otherId, ownerId),
+    ]),
   );
   return DONE;
 }

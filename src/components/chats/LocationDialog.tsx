@@ -2,7 +2,8 @@
 import type { ReactNode } from 'react';
 import { useChat } from '@/hooks/chats/useChat';
 import { useEdge, usePerson } from '@/hooks/people/usePerson';
-import { handleOf, isolate } from '@/i18n/bidi';
+import { isolate } from '@/i18n/bidi';
+import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -15,8 +16,7 @@ interface Props {
 
 function OneReader({ userId }: { userId: string }): ReactNode {
   const { t } = useLocale();
-  const person = usePerson(userId);
-  const name = person ? `${isolate(person.displayName)} (${handleOf(person.username)})` : '…';
+  const name = nameAndHandle(usePerson(userId));
   return useEdge(userId).isContact ? (
     <Notice icon="person-outline" text={t('privacy.seenBy.contact', { name })} />
   ) : (

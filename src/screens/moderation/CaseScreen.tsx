@@ -1,6 +1,5 @@
 // One case: why it was reported, the server's copy, its author's record, and the verdict.
 import type { ReactNode } from 'react';
-import { reasonsByCount, reportCountOf } from '@domain/moderation/case';
 import { PagesFooter } from '@/components/PagesFooter';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { useExhibits, useLiveCase } from '@/hooks/moderation/useCase';
-import { describeTarget } from '@/i18n/describeCase';
+import { describeReports, describeTarget } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { AuthorRecord } from './AuthorRecord';
@@ -22,11 +21,6 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
   const current = useLiveCase(route.params.opened);
   const { pages, place } = useExhibits(current.id);
   const ExhibitView = EXHIBIT_VIEWS[current.target.type] ?? PlainExhibit;
-  const tally = reasonsByCount(current).map(
-    (reason) =>
-      `${t(`moderation.reasons.${reason}`)} (${format.grouped(current.reasons[reason] ?? 0)})`,
-  );
-  const summary = `${t('cases.reports', { count: reportCountOf(current) })}: ${tally.join(' · ')}`;
 
   return (
     <SubPage title={describeTarget(current.target, locale)}>
@@ -34,7 +28,7 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
         {current.involvesMinor && (
           <Notice icon="alert-circle-outline" tone="danger" text={t('cases.involvesMinor')} />
         )}
-        <Notice icon="flag-outline" text={summary} />
+        <Notice icon="flag-outline" text={describeReports(current, locale)} />
         {pages.items?.map((exhibit) => (
           <Card key={exhibit.createdAt}>
             <ExhibitView exhibit={exhibit} place={place} />

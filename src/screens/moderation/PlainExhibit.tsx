@@ -8,6 +8,7 @@ import { TransferRing } from '@/components/media/TransferRing';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrittenText } from '@/components/ui/WrittenText';
 import { CORNER } from '@/config/metrics';
 import { STAGE_PALETTE } from '@/config/palette';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
@@ -58,7 +59,7 @@ export function PlainExhibit({ exhibit: { text, mediaKeys }, place }: ExhibitPro
       {mediaKeys.map((mediaKey) => (
         <Picture key={mediaKey} mediaKey={mediaKey} place={place} />
       ))}
-      {text !== '' && <Text selectable>{text}</Text>}
+      {text !== '' && <WrittenText selectable text={text} />}
       {text === '' && mediaKeys.length === 0 && (
         <Text tone="secondary">{t('cases.nothingKept')}</Text>
       )}

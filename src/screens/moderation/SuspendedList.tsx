@@ -31,7 +31,7 @@ function SuspendedRow({
       action={<LiftPill key={userId} userId={userId} onLifted={onLifted} />}
     >
       <PersonName person={person} />
-      <Text variant="subtitle" tone="secondary">
+      <Text variant="caption" tone="secondary">
         {describeSuspension(member, useLocale())}
       </Text>
     </RowCard>

@@ -10,7 +10,7 @@ const ownersWithdrawal = async ({ owner }) => ({
 });
 
 export const actions = {
-  // An agent serves whoever comes to the counter, so neither contacts nor blocks matter.
+  // A withdrawal takes the member's own code, so a block does not keep them from their cash.
   'agents.cashOut': {
     role: 'agent',
     // A member may have five withdrawals pending, so the strangers serve someone else.
@@ -25,6 +25,7 @@ export const actions = {
   'agents.topUp': {
     role: 'agent',
     input: ({ owner }) => signed({ memberId: owner.id, amountIqd: 250 }),
+    blocked: 'member-unavailable',
   },
 
   'wallet.cancelWithdrawal': {
