@@ -1,4 +1,5 @@
 import { BACKDROP_NAMES, INK, paletteFor } from '@/config/palette';
+import { GROUND_COLOURS } from '@/config/sceneColours';
 
 function channelsOf(colour) {
   if (!colour.startsWith('#')) return colour.match(/[\d.]+/g).map(Number);
@@ -37,4 +38,9 @@ test.each(looks)('every tone reads on the %s %s backdrop and on its glass', (sch
 test('white reads on every fill', () => {
   const fills = [...INK.blue, ...INK.avatars, INK.unread, INK.tabBadge, INK.destructive];
   expect(fills.filter((fill) => contrast(INK.white, fill) < 4.5)).toEqual([]);
+});
+
+test('white reads on every ground of a status', () => {
+  const stops = Object.values(GROUND_COLOURS).flat();
+  expect(stops.filter((stop) => contrast(INK.white, stop) < 4.5)).toEqual([]);
 });

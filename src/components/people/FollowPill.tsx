@@ -4,19 +4,13 @@ import { useFollow } from '@/hooks/people/useFollow';
 import { useLocale } from '@/i18n/locale';
 import { Pill } from '../ui/Pill';
 
-interface Props {
-  userId: string;
-  isStretched?: boolean;
-}
-
-export function FollowPill({ userId, isStretched }: Props): ReactNode {
+export function FollowPill({ userId }: { userId: string }): ReactNode {
   const { t } = useLocale();
   const { mayFollow, isFollowed, toggle } = useFollow(userId);
   if (!mayFollow) return null;
   return (
     <Pill
       isBlue={!isFollowed}
-      isStretched={isStretched}
       label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
       isBusy={toggle.isBusy}
       onPress={toggle.run}

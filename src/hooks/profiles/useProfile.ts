@@ -1,10 +1,10 @@
-// What a profile shows beside the person: its counts, and the lists behind them.
+// What a profile shows: the person, their counts, and the lists behind them.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Person } from '@domain/account/profile';
 import type { FollowSide, ProfileCounts } from '@domain/profiles/contracts';
 import { useMember } from '@/context/services';
-import { useEdge } from '../people/usePerson';
+import { useEdge, usePerson } from '../people/usePerson';
 import { useIsOffline } from '../useIsOffline';
 import { usePages, type Pages } from '../usePages';
 
@@ -27,6 +27,12 @@ export function useProfileCounts(userId: string): ProfileCounts | null {
     };
   }, [people, userId, isBlocked, isFollowed, isFocused, isOffline]);
   return counts;
+}
+
+export function useLatestPerson(userId: string): Person | undefined {
+  const { profiles } = useMember().people;
+  useEffect(() => profiles.reload(userId), [profiles, userId]);
+  return usePerson(userId);
 }
 
 export function useFollowList(userId: string, side: FollowSide): Pages<Person> {

@@ -2,28 +2,28 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
-import { Pill } from '@/components/ui/Pill';
+import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/i18n/locale';
 import { ModeratorConsoleRow } from '../moderation/ModeratorConsoleRow';
-import { PillRow } from './PillRow';
+import { ButtonRow } from './ButtonRow';
 
 export function OwnActions(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   return (
     <>
-      <PillRow>
-        <Pill
-          isStretched
+      <ButtonRow>
+        <Button
+          look="secondary"
           label={t('account.editProfile')}
           onPress={() => navigation.navigate('EditProfile')}
         />
-        <Pill
-          isStretched
+        <Button
+          look="secondary"
           label={t('people.contacts')}
           onPress={() => navigation.navigate('ContactList', { toDo: 'chat' })}
         />
-      </PillRow>
+      </ButtonRow>
       <AgentConsoleRow />
       <ModeratorConsoleRow />
     </>

@@ -1,19 +1,21 @@
 // What the member can do from someone else's profile.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FollowPill } from '@/components/people/FollowPill';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSetBlocked } from '@/hooks/people/useEdgeActions';
+import { useFollow } from '@/hooks/people/useFollow';
 import { useEdge } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
-import { PillRow } from './PillRow';
+import { ButtonRow } from './ButtonRow';
 
 export function PersonActions({ userId }: { userId: string }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const openChatWith = useOpenChatWith();
+  const { isFollowed, toggle } = useFollow(userId);
   const unblock = useSetBlocked(userId, false);
 
   if (useEdge(userId).isBlocked) {
@@ -24,14 +26,19 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
     );
   }
   return (
-    <PillRow>
-      <FollowPill isStretched userId={userId} />
-      <Pill isStretched label={t('profiles.message')} onPress={() => openChatWith(userId)} />
-      <Pill
-        isStretched
+    <ButtonRow>
+      <Button
+        look={isFollowed ? 'secondary' : 'primary'}
+        label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
+        isBusy={toggle.isBusy}
+        onPress={toggle.run}
+      />
+      <Button look="secondary" label={t('profiles.message')} onPress={() => openChatWith(userId)} />
+      <Button
+        look="secondary"
         label={t('wallet.sendMoney')}
         onPress={() => navigation.navigate('SendMoney', { payeeId: userId })}
       />
-    </PillRow>
+    </ButtonRow>
   );
 }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Scroller } from '@/components/ui/Scroller';
 import { WaitingRows } from '@/components/WaitingRows';
 import { useMe } from '@/hooks/account/useMe';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useLatestPerson } from '@/hooks/profiles/useProfile';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { OwnActions } from './OwnActions';
@@ -17,7 +17,7 @@ import { ProfileBody } from './ProfileBody';
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   const { userId } = route.params;
   const { t } = useLocale();
-  const person = usePerson(userId);
+  const person = useLatestPerson(userId);
   const isMe = useMe().userId === userId;
   const [isInMenu, setInMenu] = useState(false);
   const menuButton = (

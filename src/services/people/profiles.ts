@@ -18,6 +18,8 @@ export interface Profiles {
   noteDeleted(userId: string): void;
   /** For someone on screen: fetched now, unless that was done a moment ago. */
   refresh(userId: string): void;
+  /** For their own profile's screen: fetched now, however fresh. */
+  reload(userId: string): void;
   /** For people who must be searchable: those never seen are fetched, a few at a time. */
   ensure(userIds: string[]): void;
 }
@@ -57,6 +59,10 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
     remember,
     noteDeleted,
     refresh: (userId) => scope.run(fetchIfStale(userId)),
+    reload(userId) {
+      if (freshUntil.get(userId) !== Infinity) freshUntil.delete(userId);
+      scope.run(fetchIfStale(userId));
+    },
     ensure(userIds) {
       const { people } = store.getState();
       for (const id of userIds) if (!people[id]) scope.run(fetchInBackground(id));

@@ -11,6 +11,7 @@ import { TransferRing } from '@/components/media/TransferRing';
 import { SceneView } from '@/components/statuses/SceneView';
 import { DarkPage } from '@/components/ui/DarkPage';
 import { Notice } from '@/components/ui/Notice';
+import { SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useStatusDraft } from '@/hooks/statuses/useStatusDraft';
 import { useLocale } from '@/i18n/locale';
@@ -80,7 +81,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
           </View>
         )}
         {isTyping ? (
-          <TextEntry lettering={scene.lettering} edit={edit} onDone={() => setTyping(false)} />
+          <TextEntry scene={scene} edit={edit} onDone={() => setTyping(false)} />
         ) : (
           <ToolRail draft={draft} tool={isBusy ? null : tool} onChoose={choose} />
         )}
@@ -97,7 +98,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, paddingTop: SPACE.tight },
   veil: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -1,32 +1,37 @@
 // Where a status's text is typed. It covers the canvas, which the keyboard leaves too small to type in.
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
-import type { Lettering } from '@domain/statuses/scene';
+import type { Scene } from '@domain/statuses/scene';
 import { directionOfText } from '@domain/text';
 import { Pill } from '@/components/ui/Pill';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
-import { INK_COLOURS, plateFor } from '@/config/sceneColours';
+import { GROUND_COLOURS, INK_COLOURS, plateFor } from '@/config/sceneColours';
 import { SCENE_FONTS } from '@/config/sceneFonts';
 import type { EditScene } from '@/hooks/statuses/useStatusDraft';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
-  lettering: Lettering;
+  scene: Scene;
   edit: EditScene;
   onDone(): void;
 }
 
-export function TextEntry({ lettering: { text, font, ink }, edit, onDone }: Props): ReactNode {
+export function TextEntry({ scene, edit, onDone }: Props): ReactNode {
+  const { text, font, ink } = scene.lettering;
   const { t, direction } = useLocale();
   const look = {
     fontFamily: SCENE_FONTS[font],
     color: INK_COLOURS[ink],
-    backgroundColor: plateFor(ink),
+    ...(scene.media && { backgroundColor: plateFor(ink) }),
     writingDirection: directionOfText(text) ?? direction,
   };
   return (
     <View style={styles.cover}>
+      {!scene.media && (
+        <LinearGradient colors={GROUND_COLOURS[scene.ground]} style={StyleSheet.absoluteFill} />
+      )}
       <Pressable aria-hidden tabIndex={-1} onPress={onDone} style={StyleSheet.absoluteFill} />
       <TextInput
         autoFocus
