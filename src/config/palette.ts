@@ -42,8 +42,8 @@ export const INK = {
 
 /** Under the words at each end of a reel, so that they can be read over any picture. */
 export const REEL_FADES = {
-  top: ['rgba(6,14,26,0.75)', 'rgba(6,14,26,0.45)', 'rgba(6,14,26,0)'],
-  foot: ['rgba(6,14,26,0)', 'rgba(6,14,26,0.56)', 'rgba(6,14,26,0.9)'],
+  top: ['rgba(6,14,26,0.8)', 'rgba(6,14,26,0.5)', 'rgba(6,14,26,0)'],
+  foot: ['rgba(6,14,26,0)', 'rgba(6,14,26,0.68)', 'rgba(6,14,26,0.9)'],
 } as const;
 export const REEL_TRACK = 'rgba(255,255,255,0.3)';
 

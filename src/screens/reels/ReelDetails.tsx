@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.besideAvatar,
     paddingHorizontal: 2,
     borderRadius: CORNER.round,
-    backgroundColor: INK.scrim,
+    backgroundColor: INK.overPicture,
   },
 });

@@ -1,6 +1,7 @@
 // The Reels tab: For you and Following, and the ways to the composer and to Explore.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { SECOND_MS } from '@domain/time';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PictureButton } from '@/components/ui/PictureButton';
 import { PillChoice } from '@/components/ui/PillChoice';
@@ -14,6 +15,7 @@ import { StageNotice } from './StageNotice';
 import { useHideWithUndo } from './useHideWithUndo';
 
 const FEEDS = ['forYou', 'following'] as const;
+const ANNOUNCED_FOR_MS = 8 * SECOND_MS;
 const FOOT_ROOM = TAB_BAR_HEIGHT + SPACE.snug + SPACE.betweenRows;
 
 function Announced({
@@ -22,7 +24,11 @@ function Announced({
 }: PropsWithChildren<{ onShown(isShown: boolean): void }>): ReactNode {
   useEffect(() => {
     onShown(true);
-    return () => onShown(false);
+    const timer = setTimeout(() => onShown(false), ANNOUNCED_FOR_MS);
+    return () => {
+      clearTimeout(timer);
+      onShown(false);
+    };
   }, [onShown]);
   return children;
 }

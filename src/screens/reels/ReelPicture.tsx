@@ -82,7 +82,9 @@ export function ReelPicture(props: Props): ReactNode {
           }
           style={[StyleSheet.absoluteFill, styles.picture]}
         >
-          <StoredImage mediaKey={reel.videoKey} fit={fit} />
+          <View style={[StyleSheet.absoluteFill, styles.poster]}>
+            <StoredImage mediaKey={reel.videoKey} fit={fit} />
+          </View>
           {source && (
             <LoopingVideo
               key={source.uri}
@@ -122,6 +124,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Or a browser would drag the picture away instead of swiping.
+  poster: { pointerEvents: 'none' },
   disc: {
     width: 72,
     height: 72,

@@ -34,7 +34,7 @@ export function SoundScreen({ navigation, route }: ScreenProps<'Sound'>): ReactN
       ) : (
         <Button
           label={t('reels.useSound')}
-          isBusy={!sound}
+          disabled={!sound}
           onPress={() => navigation.navigate('ReelComposer', { sound })}
         />
       )}

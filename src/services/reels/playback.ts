@@ -125,14 +125,18 @@ export function createPlayback({ meter, urls, watchLog, scope }: PlaybackParts):
     sampling = null;
   }
 
+  function shrink({ reel, size }: Slot): void {
+    const fitting = renditionFor(reel);
+    if (fitting.size < size) scope.run(open(reel, fitting));
+  }
+
   function stepDown(): void {
     const slot = currentSlot();
     if (!slot) return;
     store.setState({ isStalled: true });
     stopSampling();
     meter.noteShortOf(slot.bitsPerS);
-    const lower = renditionFor(slot.reel);
-    if (lower.size < slot.size) scope.run(open(slot.reel, lower));
+    shrink(slot);
     replan();
   }
 
@@ -147,6 +151,9 @@ export function createPlayback({ meter, urls, watchLog, scope }: PlaybackParts):
         for (const slot of slots.values()) slot.positionS = 0;
       }
       shown = { ...reels, savesData, viewing: staying?.viewing ?? watchLog.begin(reels.current) };
+      if (savesData) {
+        for (const slot of slots.values()) if (!isWhole(slot)) shrink(slot);
+      }
       replan();
     },
 
