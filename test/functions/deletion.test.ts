@@ -47,7 +47,8 @@ const KEEP_THE_ID = {
   reports: ['cases', 'cases/exhibits', 'cases/reports'],
   // The id of a direct chat is made of its two members' ids.
   othersChats: ['conversations', 'conversations/members'],
-  tombstones: ['conversations/messages', 'uploads', 'users/edges'],
+  endedTies: ['posts', 'users/edges', 'users/rings'],
+  tombstones: ['conversations/messages', 'uploads'],
 };
 
 test('a request takes the PIN, waits 30 days, and can be cancelled until the purge begins', async () => {

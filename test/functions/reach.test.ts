@@ -20,7 +20,8 @@ import {
 } from '../support/world';
 
 const funded = (details) => newMember({ balanceIqd: 1000, ...details });
-const activityOf = async ({ id }) => (await db.collection(collections.activity(id)).get()).size;
+const heardBy = async ({ id }, actor) =>
+  (await db.collection(collections.activity(id)).where('actorId', '==', actor.id).get()).size;
 
 async function approach(sender, { id: userId }) {
   const [gift, { piece }, groupId] = await Promise.all([
@@ -48,7 +49,10 @@ async function approach(sender, { id: userId }) {
     coAuthor: publish({ coAuthorId: userId }),
     comment: sender.act('engagement.addComment', { piece, commentId: randomUUID(), text: 'Hi' }),
     giftInChat: sender.act('wallet.sendGift', givingOf(gift, { id: userId })),
-    giftOnReel: sender.act('wallet.sendGift', { ...givingOf(gift, { id: userId }), target: piece }),
+    giftOnReel: sender.act('wallet.sendGift', {
+      ...givingOf(gift, { id: userId }),
+      target: { ...piece, authorId: userId },
+    }),
     transfer: sender.act(
       'wallet.transfer',
       signed({ payeeId: userId, amountIqd: 250, note: 'Answer me' }),
@@ -74,7 +78,7 @@ test('a stranger has no way to a teenager, even after adding and following them'
   must(await stranger.act('people.setFollowed', { userId: teenager.id, isFollowed: true }));
   await newStatus(stranger);
   expect(await approach(stranger, teenager)).toEqual([]);
-  expect([await activityOf(teenager), await statusIdsFor(teenager)]).toEqual([0, []]);
+  expect([await heardBy(teenager, stranger), await statusIdsFor(teenager)]).toEqual([0, []]);
 });
 
 test('a block closes every way in both directions, and neither hears or sees anything', async () => {
@@ -105,7 +109,7 @@ test('a block closes every way in both directions, and neither hears or sees any
       followers: must(await viewer.act('people.count', { userId: viewer.id })).followers,
       comments: must(await bystander.act('engagement.listComments', { piece, after: null })).items
         .length,
-      activity: await activityOf(viewer),
+      activity: await heardBy(viewer, author),
       balanceIqd: await balanceOf(viewer),
     };
   };

@@ -30,11 +30,14 @@ async function abilitiesOf(userIds, path, data) {
   };
   const allowed = mapValues(userIds, () => []);
   for (const [ability, [request, prepare]] of Object.entries(attempts)) {
+    const tries = (userId) => isAllowed(request(doc(clientFor(userId), path)));
     await prepare?.();
-    for (const [name, userId] of Object.entries(userIds)) {
-      if (!(await isAllowed(request(doc(clientFor(userId), path))))) continue;
-      allowed[name].push(ability);
-      await prepare?.();
+    const atOnce = await Promise.all(Object.values(userIds).map(tries));
+    // A write that got through has changed what the others met, so they take turns.
+    const mustRepeat = prepare && atOnce.length > 1 && atOnce.includes(true);
+    for (const [position, [name, userId]] of Object.entries(userIds).entries()) {
+      const isAble = mustRepeat ? await prepare().then(() => tries(userId)) : atOnce[position];
+      if (isAble) allowed[name].push(ability);
     }
   }
   return mapValues(allowed, (some) => intersection(ABILITIES, some).join(' ') || undefined);

@@ -76,7 +76,7 @@ async function chat({ project, leaver, friend, chatId }) {
 /** Each publishes one of everything, names the other in it, and has it answered. */
 async function publish({ project, leaver, friend }) {
   async function exchange(author, fan) {
-    const [caption, text] = author === leaver ? [`#${MARK}`, 'Nice'] : ['Mine stays', MARK];
+    const [caption, text] = author === leaver ? [`${MARK} #tea`, 'Nice'] : ['Mine stays', MARK];
     const photo = await taggedPhoto();
     const reel = await newReel(author, { caption }, project);
     const { statusId } = await shareStatusAs(project, author.id, { text: caption, photo });

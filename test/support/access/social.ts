@@ -10,7 +10,7 @@ import { uploadAs } from '../../../dev/samples/uploadAs';
 import { newPost } from '../posts';
 import { newStatus } from '../statuses';
 import { server } from '../world';
-import { ownerOnly } from './rows';
+import { ownerOnly, SERVER_ONLY } from './rows';
 
 const hasNoItems = ({ items }) => items.length === 0;
 const followedByAFriend = ({ owner, friends }) =>
@@ -113,6 +113,7 @@ const statusBy = (authorId) => ({
 });
 
 export const documents = {
+  post: [['p1'], SERVER_ONLY, { authorId: 'owner', ownerIds: ['owner'] }],
   ring: [['owner', 'peer'], { owner: 'list' }],
   status: [
     ['today'],
