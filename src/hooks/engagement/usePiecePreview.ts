@@ -1,5 +1,6 @@
 // What a shared card shows. It is asked for each time, since the right to see it can end.
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { Piece } from '@domain/engagement/piece';
 import { paths } from '@domain/paths';
@@ -10,6 +11,6 @@ import type { PiecePreview } from '@/stores/engagementStore';
 /** Undefined until the server has answered once. */
 export function usePiecePreview({ kind, id }: Piece): Result<PiecePreview> | undefined {
   const { store, refreshPreview } = useMember().engagement;
-  useEffect(() => refreshPreview({ kind, id }), [refreshPreview, kind, id]);
+  useFocusEffect(useCallback(() => refreshPreview({ kind, id }), [refreshPreview, kind, id]));
   return useStore(store, ({ previews }) => previews[paths.piece({ kind, id })]);
 }

@@ -13,8 +13,8 @@ export function createSpeaker(): Speaker {
   let isReserved = false;
   return {
     reserve() {
-      silenceHolder?.();
       isReserved = true;
+      silenceHolder?.();
       return () => (isReserved = false);
     },
     isReserved: () => isReserved,
