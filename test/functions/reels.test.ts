@@ -1,0 +1,380 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { logger } from 'firebase-functions';
+import { previewKeyOf } from '@domain/media/file';
+import { collections, paths } from '@domain/paths';
+import { reelIdOf } from '@domain/reels/reel';
+import { renditionKeyOf } from '@domain/reels/renditions';
+import { withdrawSound } from '@functions/admin/sounds';
+import { rollUpForgottenTallies } from '@functions/engagement/totals';
+import { must } from '../../dev/samples/builders';
+import { uploadAs } from '../../dev/samples/uploadAs';
+import { hasLocation, looksOf, probed, taggedVideo, tone } from '../support/mediaFiles';
+import { decide, exhibitsOf, newCase, newModerator } from '../support/moderation';
+import { newGift, newMemberOf, newProject, office, signed } from '../support/money';
+import { outcomesAtOnce } from '../support/outcomes';
+import {
+  fillShelves,
+  listReels,
+  newComment,
+  newReel,
+  newSound,
+  readsOf,
+  wholeFeed,
+} from '../support/reels';
+import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/world';
+
+const FOR_YOU = { kind: 'forYou' };
+const EXPLORE = { kind: 'explore', topic: null };
+const idsOf = (reels) => reels.map(({ id }) => id).sort();
+const oneReel = async (viewer, reelId) =>
+  (await listReels(viewer, { kind: 'one', reelId })).items[0];
+const peopleOf = (project, count) =>
+  Promise.all(Array.from({ length: count }, () => newMemberOf(project, { pin: undefined })));
+
+describe('publishing', () => {
+  const soundId = randomUUID();
+  let author, folder;
+
+  async function decoded(bytes, flags) {
+    const file = path.join(folder, randomUUID());
+    await writeFile(file, bytes);
+    return execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...flags.split(' '), '-']);
+  }
+
+  /** Of half a second, by counting how often the wave crosses zero. */
+  async function pitchOf(bytes, fromS) {
+    const samples = await decoded(bytes, `-ss ${fromS} -t 0.5 -vn -ac 1 -ar 8000 -f u8`);
+    const rises = samples.filter((sample, at) => sample >= 128 && samples[at - 1] < 128).length;
+    return Math.round(rises / 10) * 20;
+  }
+
+  async function orderOf(video, details = {}) {
+    const { mediaKey } = must(
+      await uploadAs(server, author.id, 'video', await taggedVideo({ seconds: 3, ...video })),
+    );
+    return { videoKey: mediaKey, caption: '', topics: [], soundId: null, ...details };
+  }
+
+  // The operator's own command adds the sound: 3 s, an octave above a test video's 440 Hz.
+  beforeAll(async () => {
+    [author, folder] = await Promise.all([newMember(), mkdtemp(path.join(tmpdir(), 'istikan-'))]);
+    const file = path.join(folder, 'high tone.wav');
+    await writeFile(file, await decoded(await tone('wav', 6.2), '-af asetrate=16000 -f wav'));
+    const command = ['--dev', 'add-sound', soundId, file, '--title', 'High', '--artist', 'Sine'];
+    await promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', 'scripts/admin/main.ts', ...command],
+      { env: process.env },
+    );
+  });
+  afterAll(() => rm(folder, { recursive: true }));
+
+  const TALL = ['360x640', '540x960', '720x1280'];
+  const WIDE = ['480x360', '720x540', '960x720'];
+
+  test.each([
+    [
+      'portrait',
+      { flags: '-pix_fmt yuv420p -vf scale=180:320,setsar=1', seconds: 4 },
+      true,
+      TALL,
+      880,
+    ],
+    ['landscape', {}, false, WIDE, 440],
+    ['rotated', { isRotated: true }, true, ['360x480', '540x720', '720x960'], 880],
+    ['HEVC', { codec: 'libx265', extension: 'mov' }, true, WIDE, 880],
+    ['silent', { isSilent: true }, true, WIDE, 880],
+    ['silent, with no sound chosen,', { isSilent: true }, false, WIDE, null],
+  ])('a %s video becomes three clean sizes', async (_name, video, hasSound, sizes, pitchHz) => {
+    const order = await orderOf(video, { soundId: hasSound ? soundId : null });
+    expect(must(await author.act('publishReel', order))).toBe('ready');
+    const { videoKey, renditions, durationS } = await oneReel(author, reelIdOf(order.videoKey));
+
+    const inspecting = renditions.map(async ({ size, bitsPerS }) => {
+      const bytes = await server.bucket.read(renditionKeyOf(videoKey, size));
+      const { streams, format } = await probed(bytes);
+      const [picture, sound] = streams;
+      expect([picture.codec_name, picture.side_data_list]).toEqual(['h264', undefined]);
+      expect(bitsPerS / Number(format.bit_rate)).toBeCloseTo(1, 1);
+      expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+      expect(await hasLocation(bytes)).toBe(false);
+      // Near the end, where a shorter sound must have come round again.
+      expect(sound ? await pitchOf(bytes, durationS - 0.6) : null).toBe(pitchHz);
+      return `${picture.width}x${picture.height}`;
+    });
+    expect(await Promise.all(inspecting)).toEqual(sizes);
+
+    const frame = await decoded(await server.bucket.read(videoKey), '-frames:v 1 -f mjpeg');
+    const poster = await server.bucket.read(previewKeyOf(videoKey));
+    for (const picture of [frame, poster])
+      expect((await looksOf(picture)).top).toBe(video.isRotated ? 'red' : 'blue');
+  });
+
+  test('the length, the caption and the sound are checked again', async () => {
+    const withdrawn = await newSound();
+    await withdrawSound(office, withdrawn.id);
+    const good = await orderOf({});
+    const orders = [
+      await orderOf({ seconds: 2 }),
+      await orderOf({ seconds: 92, isSilent: true, flags: '-pix_fmt yuv420p -r 1' }),
+      { ...good, caption: '🌹'.repeat(301) },
+      { ...good, soundId: withdrawn.id },
+    ];
+    const answers = await Promise.all(orders.map((order) => author.act('publishReel', order)));
+    expect(answers.map(({ reason }) => reason)).toEqual([
+      'reel-too-short',
+      'reel-too-long',
+      'reel-caption-too-long',
+      'sound-withdrawn',
+    ]);
+  });
+
+  test('a reel that failed is seen by nobody, and retries at once process it once', async () => {
+    const order = await orderOf({}, { caption: 'Again' });
+    const withWrite = (write) => ({ ...server, bucket: { ...server.bucket, write } });
+    jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
+    const failed = await author.act(
+      'publishReel',
+      order,
+      withWrite(() => Promise.reject(new Error('Disk full'))),
+    );
+    expect(failed.reason).toBe('reel-not-processed');
+    expect(must(await author.act('reels.listUnfinished', {}))).toEqual([
+      { order, hasFailed: true },
+    ]);
+    expect(await oneReel(author, reelIdOf(order.videoKey))).toBeUndefined();
+    expect(must(await author.act('media.getDownloadUrls', { keys: [order.videoKey] }))).toEqual({});
+
+    const write = jest.fn(server.bucket.write);
+    expect(
+      await outcomesAtOnce(3, () => author.act('publishReel', order, withWrite(write))),
+    ).toEqual({ ok: 3 });
+    expect(must(await author.act('publishReel', order, withWrite(write)))).toBe('ready');
+    expect(write).toHaveBeenCalledTimes(3);
+    expect(must(await author.act('reels.listUnfinished', {}))).toEqual([]);
+  });
+});
+
+describe('feeds', () => {
+  test('pages hold every reel once, and none by a hidden or blocked author', async () => {
+    const project = newProject();
+    const [viewer, ...authors] = await peopleOf(project, 6);
+    const [hidden, blocked, blocker] = authors;
+    const reels = await fillShelves(project, 100, (index) => authors[index % 5].id);
+    await Promise.all(
+      authors.map(({ id }) => viewer.act('people.setFollowed', { userId: id, isFollowed: true })),
+    );
+    must(await viewer.act('reels.setHidden', { userId: hidden.id, isHidden: true }));
+    must(await viewer.act('people.setBlocked', { userId: blocked.id, isBlocked: true }));
+    must(await blocker.act('people.setBlocked', { userId: viewer.id, isBlocked: true }));
+
+    const welcome = reels.filter((_, index) => index % 5 > 2);
+    for (const feed of [FOR_YOU, EXPLORE, { kind: 'following' }, { kind: 'popular' }])
+      expect(idsOf(await wholeFeed(viewer, feed))).toEqual(idsOf(welcome));
+    expect(idsOf(await wholeFeed(viewer, { kind: 'explore', topic: 'food' }))).toEqual(
+      idsOf(welcome.filter(({ topics }) => topics[0] === 'food')),
+    );
+
+    const { next } = await listReels(viewer, FOR_YOU);
+    const [once, again] = [
+      await listReels(viewer, FOR_YOU, next),
+      await listReels(viewer, FOR_YOU, next),
+    ];
+    expect(idsOf(again.items)).toEqual(idsOf(once.items));
+    expect(await listReels(hidden, FOR_YOU, next)).toEqual({ items: [], next: null });
+  });
+
+  test('a viewer who favours one topic of eight gets over twice its share after 20 reels', async () => {
+    const project = newProject();
+    const [viewer] = await peopleOf(project, 1);
+    await fillShelves(project, 320, (index) => `author-${index}`);
+    const isFavoured = ({ topics }) => topics[0] === 'nature';
+    const share = async () => {
+      const { items } = await listReels(viewer, EXPLORE);
+      return items.filter(isFavoured).length / items.length;
+    };
+    expect(await share()).toBeLessThan(0.2);
+
+    for (let seen = 0, after = null; seen < 20;) {
+      const { items, next } = await listReels(viewer, FOR_YOU, after);
+      const watches = items
+        .slice(0, 20 - seen)
+        .map((reel) => ({ reelId: reel.id, signal: isFavoured(reel) ? 'finished' : 'skipped' }));
+      must(await viewer.act('reels.recordWatches', { watches }));
+      [seen, after] = [seen + watches.length, next];
+    }
+    expect(await share()).toBeGreaterThanOrEqual(2 / 8);
+  });
+
+  test('a page takes the same reads with ten times the reels', async () => {
+    const counts = [40, 400].map((count) => ({ count, project: newProject() }));
+    const reads = [];
+    for (const { count, project } of counts) {
+      const [[viewer]] = await Promise.all([
+        peopleOf(project, 1),
+        fillShelves(project, count, (index) => `author-${index}`),
+      ]);
+      reads.push(await readsOf(() => listReels(viewer, EXPLORE)));
+    }
+    expect(reads[0]).toBeGreaterThan(18);
+    expect(reads[1]).toBe(reads[0]);
+  });
+
+  test('once everything has been seen, For you shows the popular reels', async () => {
+    const project = newProject();
+    const [viewer, fan] = await peopleOf(project, 2);
+    const [plain, liked, unseen] = await fillShelves(project, 3, () => 'author');
+    must(
+      await fan.act('engagement.setLiked', {
+        piece: { kind: 'reel', id: liked.id },
+        isLiked: true,
+      }),
+    );
+    const watches = [plain, liked].map(({ id }) => ({ reelId: id, signal: 'skipped' }));
+    must(await viewer.act('reels.recordWatches', { watches }));
+    expect((await wholeFeed(viewer, FOR_YOU)).map(({ id }) => id)).toEqual([
+      unseen.id,
+      liked.id,
+      plain.id,
+    ]);
+  });
+
+  test('search forgives spelling, and finds a teenager only by their whole username', async () => {
+    const project = newProject();
+    const [[viewer], adult, teen] = await Promise.all([
+      peopleOf(project, 1),
+      newMemberOf(project, { displayName: 'Before', pin: undefined }),
+      newMemberOf(project, { displayName: 'أحمد الصغير', birthDate: yearsAgo(15), pin: undefined }),
+    ]);
+    must(
+      await adult.act('account.updateProfile', {
+        displayName: 'أبو أحمد',
+        username: adult.username,
+      }),
+    );
+    const reel = await newReel(adult, { caption: 'غروب #الأهوار، #Iraq_2027' }, project);
+    const search = async (query) => must(await viewer.act('reels.search', { query }));
+
+    expect(idsOf((await search('احم')).people)).toEqual([adult.id]);
+    expect(idsOf((await search(`@${teen.username}`)).people)).toEqual([teen.id]);
+    expect((await search('اهو')).hashtags).toEqual(['#الأهوار']);
+    expect((await search('#IRAQ')).hashtags).toEqual(['#Iraq_2027']);
+    expect(idsOf(await wholeFeed(viewer, { kind: 'hashtag', hashtag: '#الاهوار' }))).toEqual([
+      reel.id,
+    ]);
+  });
+});
+
+describe('engagement', () => {
+  const activityOf = async ({ id }) =>
+    (await db.collection(collections.activity(id)).get()).docs.map((item) => item.data());
+
+  test('likes and views at once are each counted once, and a forgotten tally later', async () => {
+    const [author, ...fans] = await Promise.all(Array.from({ length: 7 }, () => newMember()));
+    const { id, piece } = await newReel(author);
+    const watches = [{ reelId: id, signal: 'finished' }];
+    await Promise.all([
+      author.act('reels.recordWatches', { watches }),
+      ...[...fans, ...fans].flatMap((fan) => [
+        fan.act('engagement.setLiked', { piece, isLiked: true }),
+        fan.act('reels.recordWatches', { watches }),
+      ]),
+    ]);
+    expect((await oneReel(fans[0], id)).engagement).toMatchObject({
+      isLiked: true,
+      totals: { likeCount: 6, viewCount: 6 },
+    });
+
+    await outcomesAtOnce(2, () => fans[0].act('engagement.setLiked', { piece, isLiked: false }));
+    await db.collection(collections.tallies(piece)).add({ piece, change: { viewCount: 1 } });
+    await Promise.all([rollUpForgottenTallies(server), rollUpForgottenTallies(server)]);
+    expect((await oneReel(fans[0], id)).engagement).toMatchObject({
+      isLiked: false,
+      totals: { likeCount: 5, viewCount: 7 },
+    });
+    expect(await activityOf(author)).toHaveLength(5);
+  });
+
+  test('a gift pays the author once, shows only to them, and outlives the reel', async () => {
+    const [author, other, fan, gift] = await Promise.all([
+      newMember(),
+      newMember(),
+      newMember({ balanceIqd: 5000 }),
+      newGift(1000),
+    ]);
+    const { id, piece, videoKey } = await newReel(author, { topics: ['art'] });
+    const givingTo = (authorId) =>
+      signed({ giftId: gift.id, priceIqd: 1000, target: { ...piece, authorId } });
+    const giving = givingTo(author.id);
+
+    expect((await fan.act('wallet.sendGift', givingTo(other.id))).reason).toBe('piece-gone');
+    const [receipt] = await Promise.all([
+      fan.act('wallet.sendGift', giving),
+      newComment(fan, piece),
+    ]);
+    expect((await oneReel(author, id)).engagement.totals).toMatchObject({
+      giftTotalIqd: 1000,
+      commentCount: 1,
+    });
+    expect((await oneReel(fan, id)).engagement.totals.giftTotalIqd).toBe(0);
+    expect((await read(paths.taste(fan.id))).interests['topic:art']).toBeCloseTo(5);
+
+    must(await author.act('reels.delete', { reelId: id }));
+    expect(await fan.act('wallet.sendGift', giving)).toEqual(receipt);
+    expect([await balanceOf(fan), await balanceOf(author)]).toEqual([4000, 1000]);
+    expect(await activityOf(author)).toMatchObject([{ kind: 'money', piece }]);
+    expect(await db.doc(paths.reel(id)).listCollections()).toEqual([]);
+    expect(await server.bucket.list(videoKey)).toEqual([]);
+  });
+
+  test('a stranger cannot comment on a teenager’s reel, and a block hides a comment', async () => {
+    const [teen, author, rude, reader] = await Promise.all([
+      newMember({ birthDate: yearsAgo(15) }),
+      newMember(),
+      newMember(),
+      newMember(),
+    ]);
+    const [teens, { piece }] = await Promise.all([newReel(teen), newReel(author)]);
+    await expect(newComment(rude, teens.piece)).rejects.toThrow('comments-limited');
+    await expect(newComment(rude, piece, '\u200f ')).rejects.toThrow('comment-empty');
+
+    const comment = { piece, commentId: 'same', text: 'Boo' };
+    expect(await outcomesAtOnce(2, () => rude.act('engagement.addComment', comment))).toEqual({
+      ok: 2,
+    });
+    expect((await reader.act('engagement.addComment', comment)).reason).toBe('not-allowed');
+    must(await rude.act('people.setBlocked', { userId: reader.id, isBlocked: true }));
+    const seenBy = async (viewer) =>
+      must(await viewer.act('engagement.listComments', { piece, after: null })).items;
+    expect([await seenBy(author), await seenBy(reader)]).toMatchObject([[{ text: 'Boo' }], []]);
+  });
+
+  test('a moderator removes a reported comment and a reported reel, and keeps their copies', async () => {
+    const [author, reporter, moderator] = await Promise.all([
+      newMember(),
+      newMember(),
+      newModerator(),
+    ]);
+    const { id, piece } = await newReel(author, { caption: 'Buy now' });
+    const comment = await newComment(author, piece, 'Cheap');
+    const onComment = await newCase(reporter, { type: 'comment', id: comment.id, piece });
+    const onReel = await newCase(reporter, { type: 'reel', id });
+
+    must(await decide(moderator, onComment, { removesContent: true }));
+    expect(await read(paths.comment(piece, comment.id))).toBeUndefined();
+    must(await decide(moderator, onReel, { removesContent: true }));
+    expect(await oneReel(reporter, id)).toBeUndefined();
+
+    expect(await exhibitsOf(onComment)).toMatchObject([{ text: 'Cheap' }]);
+    const [{ text, mediaKeys }] = await exhibitsOf(onReel);
+    expect([
+      text,
+      (await probed(await server.bucket.read(mediaKeys[0]))).streams[0].height,
+    ]).toEqual(['Buy now', 1280]);
+  });
+});
