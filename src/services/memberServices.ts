@@ -111,6 +111,10 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     wallet,
   } satisfies Areas;
   await Promise.all(Object.values(areas).map((area) => area.restore()));
+  // The member is named on their own posts and statuses, like anyone else.
+  account.store.subscribe(({ profile }) => {
+    if (profile) people.profiles.remember([{ id: userId, ...profile }]);
+  });
 
   return {
     ...areas,

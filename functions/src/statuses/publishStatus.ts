@@ -8,7 +8,7 @@ import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perDay } from '../platform/rateLimit';
-import { addToRings } from './rings';
+import { addToRings, takeFromRings } from './rings';
 import { liveStatusOf } from './viewStatus';
 
 export const publishStatus: Handler<'statuses.publish'> = {
@@ -37,6 +37,7 @@ export const publishStatus: Handler<'statuses.publish'> = {
         scene: { ...scene, media: media?.value ?? null },
       };
       // After a lost reply the author may have changed it, or narrowed its audience.
+      if (earlier && earlier.audience !== audience) await takeFromRings(db, authorId, id);
       if (earlier) writes.update(snapshot.ref, fields, unchangedSince(snapshot));
       else writes.create(snapshot.ref, fields);
       return succeed(pointer);

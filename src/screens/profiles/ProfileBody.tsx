@@ -57,7 +57,7 @@ export function ProfileBody({
       )}
     </View>
   );
-  if (isBlocked || !Section) return <Scroller layout="rows">{header}</Scroller>;
+  if (isBlocked) return <Scroller layout="rows">{header}</Scroller>;
   return <Section userId={person.id} header={header} />;
 }
 

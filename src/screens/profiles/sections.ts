@@ -12,8 +12,8 @@ export interface SectionProps {
 export const SECTION_NAMES = ['posts', 'reels', 'tagged'] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];
 
-export const SECTIONS: Partial<Record<SectionName, ComponentType<SectionProps>>> = {
-  reels: ProfileReels,
+export const SECTIONS: Record<SectionName, ComponentType<SectionProps>> = {
   posts: OwnPostsGrid,
+  reels: ProfileReels,
   tagged: TaggedPostsGrid,
 };

@@ -67,15 +67,18 @@ export function createRingKeeper(
     apply(changed) {
       const rings = { ...store.getState().rings };
       const withdrawn: string[] = [];
+      const statuses = { ...store.getState().statuses };
       for (const ring of changed) {
         const known = rings[ring.authorId];
         if (known && known.updatedAt >= ring.updatedAt) continue;
         withdrawn.push(
           ...Object.keys(known?.pointers ?? {}).filter((id) => !(id in ring.pointers)),
         );
+        // One that was taken for gone, by a fast clock or a denial, gets another chance.
+        for (const id in ring.pointers) if (statuses[id] === null) delete statuses[id];
         rings[ring.authorId] = ring;
       }
-      store.setState({ rings });
+      store.setState({ rings, statuses });
       drop(withdrawn);
       expire();
     },
