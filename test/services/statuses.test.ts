@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { collections, paths } from '@domain/paths';
+import { BLANK_SCENE } from '@domain/statuses/scene';
+import { DAY_MS } from '@domain/time';
+import { sweepStatuses } from '@functions/statuses/removeStatus';
+import { must } from '../../dev/samples/builders';
+import { uploadAs } from '../../dev/samples/uploadAs';
+import { age } from '../../dev/server/passTime';
+import { eventually } from '../support/eventually';
+import { startPhone } from '../support/headlessPhone';
+import { hasLocation, taggedPhoto, taggedVideo } from '../support/mediaFiles';
+import { exhibitsOf, fileReport, newCase } from '../support/moderation';
+import { newStatus, statusIdsFor } from '../support/statuses';
+import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/world';
+
+async function twoContacts() {
+  const pair = await Promise.all([newMember(), newMember()]);
+  await newChat(...pair);
+  return pair;
+}
+
+const urlFor = async (member, { scene: { media } }, on) =>
+  must(await member.act('media.getDownloadUrls', { keys: [media.mediaKey] }, on))[media.mediaKey];
+
+const expectRings = (phone, statuses) =>
+  eventually(() => {
+    const rings = Object.values(phone.member.statuses.store.getState().rings);
+    expect(rings.flatMap(({ pointers }) => Object.keys(pointers)).sort()).toEqual(
+      statuses.map(({ statusId }) => statusId).sort(),
+    );
+  });
+
+test('a status and its photo reach contacts, and neither a stranger nor a teenager who was only added', async () => {
+  const [[author, friend], stranger, teenager] = await Promise.all([
+    twoContacts(),
+    newMember(),
+    newMember({ birthDate: yearsAgo(15) }),
+  ]);
+  await stranger.act('people.setContact', { userId: author.id, isContact: true });
+  await author.act('people.setContact', { userId: teenager.id, isContact: true });
+  const status = await newStatus(author, { photo: await taggedPhoto() });
+
+  expect(await statusIdsFor(friend)).toEqual([status.statusId]);
+  const photo = await fetch(await urlFor(friend, status));
+  expect(await hasLocation(Buffer.from(await photo.arrayBuffer()))).toBe(false);
+  for (const outsider of [stranger, teenager]) {
+    expect([await statusIdsFor(outsider), await urlFor(outsider, status)]).toEqual([[], undefined]);
+    expect(await fileReport(outsider, { type: 'status', id: status.statusId })).toMatchObject({
+      reason: 'status-gone',
+    });
+  }
+});
+
+test('a ring follows the author’s choices at once: close friend, contact, block', async () => {
+  const [author, friend] = await twoContacts();
+  const phone = await startPhone(friend);
+  const about = async (action, change) =>
+    must(await author.act(action, { userId: friend.id, ...change }));
+
+  await newStatus(author, { audience: 'closeFriends' });
+  await about('statuses.setCloseFriend', { isCloseFriend: true });
+  const close = await newStatus(author, { audience: 'closeFriends' });
+  const open = await newStatus(author);
+  await expectRings(phone, [close, open]);
+  await about('statuses.setCloseFriend', { isCloseFriend: false });
+  await expectRings(phone, [open]);
+  await about('people.setContact', { isContact: false });
+  await expectRings(phone, []);
+  await about('people.setContact', { isContact: true });
+  await expectRings(phone, [await newStatus(author)]);
+  await about('people.setBlocked', { isBlocked: true });
+  await expectRings(phone, []);
+});
+
+test('a view reaches the author and a new device, and the sweep leaves only a report’s copy', async () => {
+  const [author, friend] = await twoContacts();
+  const status = await newStatus(author, { photo: await taggedPhoto() });
+  const { statusId, scene } = status;
+  const viewings = db.collection(collections.viewings(statusId));
+  const phone = await startPhone(friend);
+  const heldFiles = () => phone.device.files.list(`cache/${friend.id}`);
+  phone.member.statuses.preload(statusId);
+  phone.member.statuses.markSeen(statusId);
+  await eventually(async () =>
+    expect([(await viewings.get()).size, (await heldFiles()).length]).toEqual([1, 1]),
+  );
+  const { member: onNewDevice } = await startPhone(friend);
+  await eventually(() =>
+    expect(onNewDevice.statuses.store.getState().seenStatuses).toHaveProperty([statusId]),
+  );
+  const reported = await newCase(friend, { type: 'status', id: statusId });
+
+  expect(await urlFor(friend, status, serverAt(Date.now() + DAY_MS))).toBeUndefined();
+  await age(db.doc(paths.status(statusId)), DAY_MS);
+  await sweepStatuses(server);
+  expect({
+    status: await read(paths.status(statusId)),
+    views: (await viewings.get()).size,
+    files: await server.bucket.list(scene.media.mediaKey),
+    ownRing: await statusIdsFor(author),
+  }).toEqual({ status: undefined, views: 0, files: [], ownRing: [] });
+  await expectRings(phone, []);
+  await eventually(async () => expect(await heldFiles()).toEqual([]));
+  const [{ mediaKeys, detail }] = await exhibitsOf(reported);
+  expect(await server.bucket.list(mediaKeys[0])).toContain(mediaKeys[0]);
+  expect(detail.lettering).toEqual(scene.lettering);
+});
+
+test('a repeat is the same status, with the same end, and nobody else can take its id or its file', async () => {
+  const [author, friend] = await twoContacts();
+  const status = await newStatus(author, { photo: await taggedPhoto() });
+  const { expiresAt } = await read(paths.status(status.statusId));
+  must(await author.act('statuses.publish', { ...status, audience: 'closeFriends' }));
+  expect(await read(paths.status(status.statusId))).toMatchObject({
+    expiresAt,
+    audience: 'closeFriends',
+  });
+  expect([await statusIdsFor(author), await statusIdsFor(friend)]).toEqual([[status.statusId], []]);
+  expect([
+    await friend.act('statuses.publish', status),
+    await friend.act('statuses.publish', { ...status, statusId: randomUUID() }),
+  ]).toMatchObject([{ reason: 'status-gone' }, { reason: 'not-allowed' }]);
+});
+
+test('the server measures a video for itself', async () => {
+  const author = await newMember();
+  const clip = await taggedVideo({ seconds: 62, isSilent: true, flags: '-r 1 -pix_fmt yuv420p' });
+  const { mediaKey } = must(await uploadAs(server, author.id, 'video', clip));
+  const scene = { ...BLANK_SCENE, media: { mediaKey, durationMs: 1000 } };
+  expect(
+    await author.act('statuses.publish', { statusId: randomUUID(), audience: 'contacts', scene }),
+  ).toMatchObject({ reason: 'status-video-too-long' });
+});
