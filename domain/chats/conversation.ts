@@ -48,7 +48,7 @@ export const membershipSchema = z.object({
   userId: z.string(),
   role: chatRoleSchema,
   joinedAt: storedInstant,
-  ended: z.enum(['left', 'removed']).nullable().default(null),
+  ended: z.enum(['closed', 'left', 'removed']).nullable().default(null),
   /** A direct chat's timer is copied here, so that it needs no listener of its own. */
   timerSeconds: timerSchema.nullable().optional(),
 });

@@ -7,6 +7,7 @@ import { age } from '../../dev/server/passTime';
 import { eventually } from '../support/eventually';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
+import { decide, newCase, newModerator } from '../support/moderation';
 import { db, newChat, newMember, server } from '../support/world';
 
 /** The reader's phone holds the sender's name, a file from them, and their words in a group. */
@@ -33,7 +34,7 @@ async function phoneThatKnowsSomeone() {
       expect(JSON.stringify(phone.device.storage.rows)).not.toMatch(pattern);
       expect(phone.device.files.beneath('cache')).toEqual([]);
     });
-  return { reader, sender, phone, fetchFile, forgets };
+  return { groupId, reader, sender, phone, fetchFile, forgets };
 }
 
 test('a block made on another device drops the person’s files and group messages until it is undone', async () => {
@@ -46,6 +47,18 @@ test('a block made on another device drops the person’s files and group messag
   must(await phone.member.people.setBlocked(sender.id, false));
   await phone.hasSaved('said in the group');
   must(await fetchFile());
+});
+
+test('a group that moderators close leaves its members’ phones', async () => {
+  const { groupId: id, sender, phone } = await phoneThatKnowsSomeone();
+  must(
+    await decide(await newModerator(), await newCase(sender, { type: 'group', id }), {
+      removesContent: true,
+    }),
+  );
+  await eventually(() =>
+    expect(JSON.stringify(phone.device.storage.rows)).not.toContain('said in the group'),
+  );
 });
 
 test('a purge empties the member’s own phone, and other phones forget them', async () => {

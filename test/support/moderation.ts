@@ -18,7 +18,7 @@ export const fileReport = (reporter, target, more = {}) =>
 export async function newCase(reporter, target, more = {}, { db } = server) {
   must(await fileReport(reporter, target, more));
   const onTarget = db.collection(collections.cases).where('target.id', '==', target.id);
-  return (await onTarget.where('state', '==', 'open').get()).docs[0].data();
+  return (await onTarget.get()).docs.find((one) => one.get('state') === 'open').data();
 }
 
 export const exhibitsOf = async ({ id }, { db } = server) =>

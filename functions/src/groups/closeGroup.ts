@@ -27,7 +27,7 @@ async function empty(server: Server, id: string): Promise<void> {
   await releaseMedia(server, group.path);
   await drain(db.collection(collections.members(id)).orderBy('rank'), (member) =>
     commitOptimistically(db, async (writes) =>
-      dismiss({ db, writes, group }, membershipSchema.parse(member.data()), 'removed'),
+      dismiss({ db, writes, group }, membershipSchema.parse(member.data()), 'closed'),
     ),
   );
   await drain(db.collection(collections.messages(id)), async ({ ref }) => {

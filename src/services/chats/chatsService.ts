@@ -98,6 +98,8 @@ export function createChatsService(
   function onMembership({ conversationId: chatId, ended }: Membership): void {
     if (typeOfChat(chatId) === 'direct') areas.people.profiles.ensure([peerOf(chatId, userId)]);
     else if (ended === null) scope.run(refreshDetails(chatId));
+    else if (ended === 'closed')
+      scope.run(Promise.all([intake.reset(chatId), downloads.forget(chatId)]));
   }
 
   async function onMessages(messages: Message[]): Promise<void> {

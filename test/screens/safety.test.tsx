@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { AppState } from 'react-native';
+import { DONE } from '@domain/result';
 import { createSecureStore } from '@/native/secureStore';
-import { expectText, press, renderApp } from '../support/renderApp';
+import { expectText, press, renderApp, type } from '../support/renderApp';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
@@ -71,4 +72,28 @@ test('a locked app starts locked, and opens once the phone has no screen lock le
   getEnrolledLevelAsync.mockResolvedValue(0);
   await press('Unlock');
   expect(services.appLock.store.getState()).toEqual({ isOn: false, phase: 'open' });
+});
+
+test('a suspension shows until it runs out, and does not stop a request for deletion', async () => {
+  const { functions, member } = await renderApp({ answers: { 'account.requestDeletion': DONE } });
+  const suspendUntil = (until) =>
+    act(() =>
+      member.account.store.setState(({ account }) => ({
+        account: { ...account, suspension: { reason: 'spam', since: 0, until } },
+      })),
+    );
+  suspendUntil(Date.now() - 60_000);
+  expect(screen.queryByText(/Suspended/)).toBeNull();
+  suspendUntil(null);
+  await expectText(/Suspended permanently\. Reason: Spam\./);
+
+  await press('Profile', 'tab');
+  for (const label of ['Settings', 'Request data deletion', 'Delete in 30 days'])
+    await press(label);
+  await type('PIN', '٤٨٢٩١٣');
+  await act(async () => {});
+  expect(functions).toHaveBeenCalledWith({
+    action: 'account.requestDeletion',
+    input: { pin: '482913' },
+  });
 });
