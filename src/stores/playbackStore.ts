@@ -7,7 +7,7 @@ export interface PlayerSource {
   startS: number;
 }
 
-export interface PlaybackState {
+export interface PagerState {
   /** By reel. */
   sources: Record<string, PlayerSource>;
   refusal: Refusal | null;
@@ -16,8 +16,8 @@ export interface PlaybackState {
   played: number;
 }
 
-export function createPlaybackStore(): StoreApi<PlaybackState> {
-  return createStore<PlaybackState>(() => ({
+export function createPlaybackStore(): StoreApi<PagerState> {
+  return createStore<PagerState>(() => ({
     sources: {},
     refusal: null,
     isStalled: false,

@@ -47,3 +47,14 @@ test('a message may not hold another’s file, or a malformed one', async () => 
     }),
   ).toEqual([]);
 });
+
+test('a card may point at something, but hold no copy of it', async () => {
+  const card = { kind: 'card', subject: { kind: 'reel', id: 'r1' }, text: '' };
+  const contents = {
+    card,
+    copy: { ...card, subject: { ...card.subject, caption: 'Forged' } },
+    path: { ...card, subject: { kind: 'reel', id: 'r1/likes/owner' } },
+    unknown: { ...card, subject: { kind: 'wallet', id: 'r1' } },
+  };
+  expect(await allowedAmong(contents)).toEqual(['card']);
+});

@@ -130,8 +130,11 @@ test('the composer explains a denied camera and a wrong length, and keeps a draf
   await press('Publish');
   await expectText(/could not be prepared/);
   await press('Publish');
-  await expectText(/Uploading your reel|will be published/);
+  await waitFor(() =>
+    expect(screen.getAllByText(/Uploading your reel|will be published/)).toHaveLength(2),
+  );
   expect(Object.values(member.reels.store.getState().publications)).toMatchObject([
+    { form: { caption: 'Still to publish' } },
     { form: { caption: 'العرس #بغداد' } },
   ]);
   expect(live.size).toBe(0);

@@ -74,6 +74,9 @@ export async function newSound(
 export const listReels = async (viewer, feed, after = null) =>
   must(await viewer.act('reels.list', { feed, after }));
 
+export const oneReel = async (viewer, reelId) =>
+  (await listReels(viewer, { kind: 'one', reelId })).items[0];
+
 export async function wholeFeed(viewer, feed, after = null) {
   const { items, next } = await listReels(viewer, feed, after);
   return next ? [...items, ...(await wholeFeed(viewer, feed, next))] : items;

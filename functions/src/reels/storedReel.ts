@@ -14,7 +14,6 @@ export const storedReelSchema = reelSchema.extend({
   /** A call is processing it, and no other starts before this. */
   busyUntil: storedInstant.nullable(),
 });
-export type StoredReel = z.infer<typeof storedReelSchema>;
 
 /** With the fields that feeds and search look for, which an unfinished reel lacks. */
 export function asReadyDocument(reel: Reel): Record<string, unknown> {

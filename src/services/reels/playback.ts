@@ -6,7 +6,7 @@ import type { Reel } from '@domain/reels/reel';
 import { pickRendition, renditionKeyOf, type Rendition } from '@domain/reels/renditions';
 import { refuse, type Refusal } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
-import { createPlaybackStore, type PlaybackState, type PlayerSource } from '@/stores/playbackStore';
+import { createPlaybackStore, type PagerState, type PlayerSource } from '@/stores/playbackStore';
 import type { Scope } from '../core/scope';
 import type { LinkMeter } from './linkMeter';
 import type { StreamUrls } from './streamUrls';
@@ -35,7 +35,7 @@ export interface PlaybackParts {
 }
 
 export interface Playback {
-  store: StoreApi<PlaybackState>;
+  store: StoreApi<PagerState>;
   show(reels: Around<Reel>, savesData: boolean): void;
   /** Lets every player go. */
   rest(): void;

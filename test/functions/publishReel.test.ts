@@ -1,0 +1,138 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { logger } from 'firebase-functions';
+import { previewKeyOf } from '@domain/media/file';
+import { reelIdOf } from '@domain/reels/reel';
+import { renditionKeyOf } from '@domain/reels/renditions';
+import { withdrawSound } from '@functions/admin/sounds';
+import { must } from '../../dev/samples/builders';
+import { uploadAs } from '../../dev/samples/uploadAs';
+import { hasLocation, looksOf, probed, taggedVideo, tone } from '../support/mediaFiles';
+import { office } from '../support/money';
+import { outcomesAtOnce } from '../support/outcomes';
+import { newSound, oneReel } from '../support/reels';
+import { newMember, server } from '../support/world';
+
+const soundId = randomUUID();
+let author, folder;
+
+async function decoded(bytes, flags) {
+  const file = path.join(folder, randomUUID());
+  await writeFile(file, bytes);
+  return execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...flags.split(' '), '-']);
+}
+
+/** Of half a second, by counting how often the wave crosses zero. */
+async function pitchOf(bytes, fromS) {
+  const samples = await decoded(bytes, `-ss ${fromS} -t 0.5 -vn -ac 1 -ar 8000 -f u8`);
+  const rises = samples.filter((sample, at) => sample >= 128 && samples[at - 1] < 128).length;
+  return Math.round(rises / 10) * 20;
+}
+
+async function orderOf(video, details = {}) {
+  const { mediaKey } = must(
+    await uploadAs(server, author.id, 'video', await taggedVideo({ seconds: 3, ...video })),
+  );
+  return { videoKey: mediaKey, caption: '', topics: [], soundId: null, ...details };
+}
+
+// The operator's own command adds the sound: 3 s, an octave above a test video's 440 Hz.
+beforeAll(async () => {
+  [author, folder] = await Promise.all([newMember(), mkdtemp(path.join(tmpdir(), 'istikan-'))]);
+  const file = path.join(folder, 'high tone.wav');
+  await writeFile(file, await decoded(await tone('wav', 6.2), '-af asetrate=16000 -f wav'));
+  const command = ['--dev', 'add-sound', soundId, file, '--title', 'High', '--artist', 'Sine'];
+  await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/admin/main.ts', ...command],
+    { env: process.env },
+  );
+});
+afterAll(() => rm(folder, { recursive: true }));
+
+const TALL = ['360x640', '540x960', '720x1280'];
+const WIDE = ['480x360', '720x540', '960x720'];
+
+test.each([
+  [
+    'portrait',
+    { flags: '-pix_fmt yuv420p -vf scale=180:320,setsar=1', seconds: 4 },
+    true,
+    TALL,
+    880,
+  ],
+  ['landscape', {}, false, WIDE, 440],
+  ['rotated', { isRotated: true }, true, ['360x480', '540x720', '720x960'], 880],
+  ['HEVC', { codec: 'libx265', extension: 'mov' }, true, WIDE, 880],
+  ['silent', { isSilent: true }, true, WIDE, 880],
+  ['silent, with no sound chosen,', { isSilent: true }, false, WIDE, null],
+])('a %s video becomes three clean sizes', async (_name, video, hasSound, sizes, pitchHz) => {
+  const order = await orderOf(video, { soundId: hasSound ? soundId : null });
+  expect(must(await author.act('publishReel', order))).toBe('ready');
+  const { videoKey, renditions, durationS } = await oneReel(author, reelIdOf(order.videoKey));
+
+  const inspecting = renditions.map(async ({ size, bitsPerS }) => {
+    const bytes = await server.bucket.read(renditionKeyOf(videoKey, size));
+    const { streams, format } = await probed(bytes);
+    const [picture, sound] = streams;
+    expect([picture.codec_name, picture.side_data_list]).toEqual(['h264', undefined]);
+    expect(bitsPerS / Number(format.bit_rate)).toBeCloseTo(1, 1);
+    expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+    expect(await hasLocation(bytes)).toBe(false);
+    // Near the end, where a shorter sound must have come round again.
+    expect(sound ? await pitchOf(bytes, durationS - 0.6) : null).toBe(pitchHz);
+    return `${picture.width}x${picture.height}`;
+  });
+  expect(await Promise.all(inspecting)).toEqual(sizes);
+
+  const frame = await decoded(await server.bucket.read(videoKey), '-frames:v 1 -f mjpeg');
+  const poster = await server.bucket.read(previewKeyOf(videoKey));
+  for (const picture of [frame, poster])
+    expect((await looksOf(picture)).top).toBe(video.isRotated ? 'red' : 'blue');
+});
+
+test('the length, the caption and the sound are checked again', async () => {
+  const withdrawn = await newSound();
+  await withdrawSound(office, withdrawn.id);
+  const good = await orderOf({});
+  const orders = [
+    await orderOf({ seconds: 2 }),
+    await orderOf({ seconds: 92, isSilent: true, flags: '-pix_fmt yuv420p -r 1' }),
+    { ...good, caption: '🌹'.repeat(301) },
+    { ...good, soundId: withdrawn.id },
+  ];
+  const answers = await Promise.all(orders.map((order) => author.act('publishReel', order)));
+  expect(answers.map(({ reason }) => reason)).toEqual([
+    'reel-too-short',
+    'reel-too-long',
+    'reel-caption-too-long',
+    'sound-withdrawn',
+  ]);
+});
+
+test('a reel that failed is seen by nobody, and retries at once process it once', async () => {
+  const order = await orderOf({}, { caption: 'Again' });
+  const withWrite = (write) => ({ ...server, bucket: { ...server.bucket, write } });
+  jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
+  const failed = await author.act(
+    'publishReel',
+    order,
+    withWrite(() => Promise.reject(new Error('Disk full'))),
+  );
+  expect(failed.reason).toBe('reel-not-processed');
+  expect(must(await author.act('reels.listUnfinished', {}))).toEqual([{ order, hasFailed: true }]);
+  expect(await oneReel(author, reelIdOf(order.videoKey))).toBeUndefined();
+  expect(must(await author.act('media.getDownloadUrls', { keys: [order.videoKey] }))).toEqual({});
+
+  const write = jest.fn(server.bucket.write);
+  expect(await outcomesAtOnce(3, () => author.act('publishReel', order, withWrite(write)))).toEqual(
+    { ok: 3 },
+  );
+  expect(must(await author.act('publishReel', order, withWrite(write)))).toBe('ready');
+  expect(write).toHaveBeenCalledTimes(3);
+  expect(must(await author.act('reels.listUnfinished', {}))).toEqual([]);
+});
