@@ -9,12 +9,11 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
+import { DeleteDialog } from '../DeleteDialog';
 import { PersonAvatar } from '../people/PersonAvatar';
 import { PersonName } from '../people/PersonName';
 import { ProfileLink } from '../people/ProfileLink';
 import { ReportSheet } from '../ReportSheet';
-import { Dialog } from '../ui/Dialog';
-import { ErrorLine } from '../ui/ErrorLine';
 import { Glass } from '../ui/Glass';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -68,16 +67,13 @@ export function CommentRow({ comment, remove }: Props): ReactNode {
         <ReportSheet target={{ type: 'comment', id, piece }} authorId={authorId} onClose={close} />
       )}
       {open === 'delete' && (
-        <Dialog
+        <DeleteDialog
           title={t('engagement.deleteComment')}
           help={t('engagement.deleteCommentHelp')}
-          confirmLabel={removal.buttonLabel(t('common.delete'))}
-          isBusy={removal.isBusy}
-          onConfirm={() => removal.run(id)}
+          id={id}
+          deletion={removal}
           onClose={close}
-        >
-          <ErrorLine>{removal.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </Glass>
   );

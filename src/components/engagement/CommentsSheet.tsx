@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank } from '@domain/text';
-import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
+import { SPACE } from '@/config/metrics';
 import { useComments } from '@/hooks/engagement/useComments';
 import { useLocale } from '@/i18n/locale';
 import type { ListedPiece } from '@/services/engagementService';
@@ -10,7 +10,7 @@ import { PagesFooter } from '../PagesFooter';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorLine } from '../ui/ErrorLine';
 import { IconButton } from '../ui/IconButton';
-import { Input } from '../ui/Input';
+import { NoteInput } from '../ui/NoteInput';
 import { Sheet } from '../ui/Sheet';
 import { CommentRow } from './CommentRow';
 
@@ -25,15 +25,11 @@ export function CommentsSheet({
     <>
       <ErrorLine>{send.error}</ErrorLine>
       <View style={styles.composer}>
-        <Input
-          multiline
-          aria-label={t('engagement.addComment')}
-          placeholder={t('engagement.addComment')}
+        <NoteInput
+          label={t('engagement.addComment')}
           value={draft}
           onChangeText={write}
           isInvalid={send.refusal !== null}
-          frameStyle={styles.field}
-          style={styles.input}
         />
         <IconButton
           look="blue"
@@ -66,6 +62,4 @@ export function CommentsSheet({
 
 const styles = StyleSheet.create({
   composer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
-  field: { flex: 1, minHeight: MIN_TARGET, borderRadius: CORNER.card },
-  input: { maxHeight: 96 },
 });

@@ -24,3 +24,10 @@ export function usePublication(
   const { discard, retry } = reels.publisher;
   return { discard, retry, progress: useStore(media.store, ({ uploaded }) => uploaded[key] ?? 0) };
 }
+
+/** Whether a reel is still only on this device. */
+export function useHasUnsentReel(): boolean {
+  return useStore(useMember().reels.store, ({ publications }) =>
+    Object.values(publications).some(({ videoKey }) => videoKey === null),
+  );
+}

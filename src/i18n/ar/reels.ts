@@ -78,6 +78,7 @@ export const reels: Translation<typeof source> = {
   failed: 'لم يُنشر مقطعك. {{why}}',
   ready: 'مقطعك جاهز',
   readyHelp: 'اضغط لمشاهدته.',
+  unsent: 'هناك مقطع لم يُرفع بعد وسيُفقد.',
   discardTitle: 'هل تتخلى عن هذا المقطع؟',
   discardHelp: 'لن يُنشر.',
 

@@ -78,6 +78,7 @@ export const reels: Translation<typeof source> = {
   failed: 'ڕیڵەکەت بڵاو نەکرایەوە. {{why}}',
   ready: 'ڕیڵەکەت ئامادەیە',
   readyHelp: 'بۆ بینینی دەستی لێ بدە.',
+  unsent: 'ڕیڵێک هێشتا بار نەکراوە و لەدەست دەچێت.',
   discardTitle: 'واز لەم ڕیڵە دەهێنیت؟',
   discardHelp: 'بڵاو ناکرێتەوە.',
 

@@ -76,6 +76,7 @@ export const reels = {
   failed: 'Your reel was not published. {{why}}',
   ready: 'Your reel is ready',
   readyHelp: 'Tap to watch it.',
+  unsent: 'A reel that is not uploaded yet will be discarded.',
   discardTitle: 'Discard this reel?',
   discardHelp: 'It will not be published.',
 

@@ -8,9 +8,9 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { IconButton } from '@/components/ui/IconButton';
-import { Input } from '@/components/ui/Input';
+import { NoteInput } from '@/components/ui/NoteInput';
 import { Notice } from '@/components/ui/Notice';
-import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
+import { SPACE } from '@/config/metrics';
 import { useSendFiles } from '@/hooks/media/useSendFiles';
 import { useLocale } from '@/i18n/locale';
 import type { PickedFile } from '@/types/media';
@@ -92,15 +92,11 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
         <ErrorLine>{send.error}</ErrorLine>
         <View style={styles.row}>
           {shown.kind !== 'document' && (
-            <Input
-              multiline
-              aria-label={t('media.caption')}
-              placeholder={t('media.caption')}
+            <NoteInput
+              label={t('media.caption')}
               value={caption}
               onChangeText={setCaption}
               readOnly={send.isBusy}
-              frameStyle={styles.field}
-              style={styles.input}
             />
           )}
           <IconButton
@@ -126,6 +122,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACE.snug,
   },
-  field: { flex: 1, minHeight: MIN_TARGET, borderRadius: CORNER.card },
-  input: { maxHeight: 110 },
 });

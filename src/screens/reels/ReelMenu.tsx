@@ -1,10 +1,9 @@
 // A reel's menu: hide its author or report it, or delete it if it is the member's own.
 import { useState, type ReactNode } from 'react';
 import type { Reel } from '@domain/reels/reel';
+import { DeleteDialog } from '@/components/DeleteDialog';
 import { CountButton } from '@/components/engagement/CountButton';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeleteReel } from '@/hooks/reels/useReelActions';
@@ -63,16 +62,13 @@ export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): Reac
         <ReportSheet target={{ type: 'reel', id }} authorId={authorId} onClose={close} />
       )}
       {open === 'delete' && (
-        <Dialog
+        <DeleteDialog
           title={t('reels.delete')}
           help={t('reels.deleteHelp')}
-          confirmLabel={deletion.buttonLabel(t('common.delete'))}
-          isBusy={deletion.isBusy}
-          onConfirm={() => deletion.run(id)}
+          id={id}
+          deletion={deletion}
           onClose={close}
-        >
-          <ErrorLine>{deletion.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </>
   );
