@@ -70,6 +70,7 @@ test('a purge empties the member’s own phone, and other phones forget them', a
 
   await forgets(new RegExp(`Abu Sami|${sender.username}|said in the group|sent-directly`));
   await phone.hasSaved('my own words');
+  expect(Object.values(phone.chats.summaries).flatMap(({ unreadAt }) => unreadAt)).toEqual([]);
   await eventually(() => {
     expect(own.member).toBeNull();
     expect(Object.keys(own.device.storage.rows).join()).not.toContain(sender.id);

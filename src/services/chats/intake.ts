@@ -51,7 +51,9 @@ export function createIntake(
   async function absorb(chatId: string, incoming: Message[], merge: Merge): Promise<SummaryChange> {
     const [kept, gone] = partition(incoming, keeps);
     const history = await histories.change(chatId, (held) => {
-      gone.push(...held.messages.filter((message) => !keeps(message)));
+      // A tombstone has lost the time under which its message was counted as unread.
+      const goneIds = new Set(gone.map(({ id }) => id));
+      gone.push(...held.messages.filter((message) => goneIds.has(message.id) || !keeps(message)));
       return without(merge(held, kept), gone);
     });
     const vanished = [...gone, ...kept.filter(({ content }) => content.kind === 'deleted')];
