@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { countForgottenReactions } from '@functions/chats/countReactions';
 import { groupOf, newCrowd, newGroup, noticesIn, post, writeReaction } from '../support/groups';
-import { db, newMember, read, server, yearsAgo } from '../support/world';
+import { db, newMember, read, server, textsOnServer, yearsAgo } from '../support/world';
 
 const CHANNEL = { type: 'channel' };
 const members = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
@@ -169,4 +169,13 @@ test('totals stay right when 300 react at once, some changing their minds', asyn
   await writeReaction(chatId, messageId, crowd[0], '🌹');
   await Promise.all([countForgottenReactions(server), countForgottenReactions(server)]);
   expect(await totals()).toEqual({ '👍': 240, '❤️': 29, '🌹': 1 });
+});
+
+test('a group that everyone has left loses its messages', async () => {
+  const owner = await newMember();
+  const groupId = await newGroup(owner);
+  await post(groupId, owner, 'Anyone?');
+  must(await owner.act('groups.leave', { groupId }));
+  await sweepClosedGroups(server);
+  expect(await textsOnServer(groupId)).toEqual([]);
 });

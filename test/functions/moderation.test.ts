@@ -251,15 +251,6 @@ describe('a verdict', () => {
   });
 });
 
-test('a group that everyone has left loses its messages', async () => {
-  const owner = await newMember();
-  const groupId = await newGroup(owner);
-  await post(groupId, owner, 'Anyone?');
-  must(await owner.act('groups.leave', { groupId }));
-  await sweepClosedGroups(server);
-  expect(await textsOnServer(groupId)).toEqual([]);
-});
-
 describe('a suspension', () => {
   const sentence = async (author, term) =>
     must(
@@ -304,24 +295,4 @@ describe('a suspension', () => {
       { action: 'suspend', term: 'permanent' },
     ]);
   });
-});
-
-test('a number finds a teenager only for their contacts, and nobody who turned that off', async () => {
-  const [seeker, adult] = await members(2);
-  const teenager = await newMember({ birthDate: yearsAgo(15) });
-  const finds = async ({ phone }) => [
-    (await seeker.act('people.find', { query: phone })).ok,
-    must(await seeker.act('people.matchNumbers', { numbers: [phone] })).length > 0,
-  ];
-  expect([await finds(adult), await finds(teenager)]).toEqual([
-    [true, true],
-    [false, false],
-  ]);
-
-  must(await teenager.act('people.setContact', { userId: seeker.id, isContact: true }));
-  await db.doc(paths.settings(adult.id)).update({ whoCanFindByNumber: 'nobody' });
-  expect([await finds(adult), await finds(teenager)]).toEqual([
-    [false, false],
-    [true, true],
-  ]);
 });

@@ -1,6 +1,6 @@
 // Every way to approach someone through the server, tried by those who must not get through.
 import { randomUUID } from 'node:crypto';
-import { collections } from '@domain/paths';
+import { collections, paths } from '@domain/paths';
 import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
 import { newGroup } from '../support/groups';
@@ -137,4 +137,24 @@ test('a block closes every way in both directions, and neither hears or sees any
   };
   expect(await bothWays(look)).toEqual([after, after]);
   expect(await textsOnServer(chatId)).toEqual([]);
+});
+
+test('a number finds a teenager only for their contacts, and nobody who turned that off', async () => {
+  const [seeker, adult] = await Promise.all([newMember(), newMember()]);
+  const teenager = await newMember({ birthDate: yearsAgo(15) });
+  const finds = async ({ phone }) => [
+    (await seeker.act('people.find', { query: phone })).ok,
+    must(await seeker.act('people.matchNumbers', { numbers: [phone] })).length > 0,
+  ];
+  expect([await finds(adult), await finds(teenager)]).toEqual([
+    [true, true],
+    [false, false],
+  ]);
+
+  must(await teenager.act('people.setContact', { userId: seeker.id, isContact: true }));
+  await db.doc(paths.settings(adult.id)).update({ whoCanFindByNumber: 'nobody' });
+  expect([await finds(adult), await finds(teenager)]).toEqual([
+    [false, false],
+    [true, true],
+  ]);
 });

@@ -1,6 +1,5 @@
 // Access to accounts and people.
 import { serverTimestamp } from 'firebase/firestore';
-import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { DONE } from '@domain/result';
 import { issueCode } from '@functions/account/codes';
