@@ -1,5 +1,4 @@
 // The status on show, with its header and its foot. Its time runs only while it can be watched.
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showingMsOf } from '@domain/statuses/scene';
@@ -7,9 +6,9 @@ import { SceneView } from '@/components/statuses/SceneView';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMe } from '@/hooks/account/useMe';
 import { useFileState } from '@/hooks/media/useMediaFile';
+import { useIsInView } from '@/hooks/statuses/useIsInView';
 import { useOneStatus, useStatusActions } from '@/hooks/statuses/useOneStatus';
 import type { Playing } from '@/hooks/statuses/usePlaylist';
-import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useLocale } from '@/i18n/locale';
 import { placeOfStatus } from '@/utils/placeOfStatus';
 import { SceneStage } from '../SceneStage';
@@ -39,8 +38,7 @@ export function Slide({ playing, onClose }: { playing: Playing; onClose(): void 
   // These name the status, so that neither outlasts one that goes.
   const [menuFor, setMenuFor] = useState<string | null>(null);
   const [footBusyFor, setFootBusyFor] = useState<string | null>(null);
-  const isInForeground = useIsInForeground();
-  const isWatched = useIsFocused() && isInForeground && isReady;
+  const isWatched = useIsInView() && isReady;
   const isRunning = isWatched && !isStopped && !isHeld && menuFor !== id && footBusyFor !== id;
 
   useEffect(() => {
