@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { countBy } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { countForgottenReactions } from '@functions/chats/countReactions';
+import { sweepClosedGroups } from '@functions/groups/closeGroup';
+import { must } from '../../dev/samples/builders';
 import { groupOf, newCrowd, newGroup, noticesIn, post, writeReaction } from '../support/groups';
 import { db, newMember, read, server, textsOnServer, yearsAgo } from '../support/world';
 
