@@ -5,6 +5,8 @@ import type { Refusal } from '@domain/result';
 export interface PlayerSource {
   uri: string;
   startS: number;
+  /** There is nothing to step down to if it stalls. */
+  isSmallest: boolean;
 }
 
 export interface PagerState {

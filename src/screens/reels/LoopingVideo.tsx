@@ -4,6 +4,7 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { READ_AHEAD_S } from '@domain/reels/players';
+import { useHeadStart } from './useHeadStart';
 
 export const PROGRESS_EVERY_S = 0.25;
 
@@ -13,6 +14,7 @@ interface Props {
   startS: number | null;
   isPlaying: boolean;
   isMuted?: boolean;
+  needsHeadStart?: boolean;
   fit: 'contain' | 'cover';
   onProgress(progress: { positionS: number; bufferedS: number }): void;
   /** What it returns is called when the wait is over. */
@@ -46,6 +48,7 @@ export function LoopingVideo(props: Props): ReactNode {
     };
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const mayStart = useHeadStart(player, status, props.needsHeadStart ?? false);
   const isWaiting = isPlaying && status !== 'readyToPlay';
 
   useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) =>
@@ -57,9 +60,9 @@ export function LoopingVideo(props: Props): ReactNode {
   useLayoutEffect(() => begin(player, isMuted), [player, isMuted]);
   useEffect(() => seek(player, startS ?? 0), [player, startS]);
   useEffect(() => {
-    if (isPlaying) player.play();
+    if (isPlaying && mayStart) player.play();
     else player.pause();
-  }, [player, isPlaying]);
+  }, [player, isPlaying, mayStart]);
   useEffect(() => (isWaiting ? onWaiting?.() : undefined), [isWaiting, onWaiting]);
 
   return (

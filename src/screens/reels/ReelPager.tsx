@@ -60,6 +60,7 @@ export function ReelPager({ footRoom, onStep, onHide, ...around }: Props): React
                     reel={reel}
                     playback={playback}
                     isCurrent={reel === current}
+                    isNext={reel === next}
                     isPlaying={reel === current && maySound}
                     isPaused={reel.id === pausedId}
                     onTap={() => setPausedId(isPaused ? null : current.id)}

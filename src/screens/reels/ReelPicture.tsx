@@ -33,6 +33,7 @@ interface Props {
   reel: ShownReel;
   playback: Playback;
   isCurrent: boolean;
+  isNext: boolean;
   isPlaying: boolean;
   isPaused: boolean;
   onTap(): void;
@@ -40,13 +41,15 @@ interface Props {
 }
 
 export function ReelPicture(props: Props): ReactNode {
-  const { reel, playback, isCurrent, isPlaying, isPaused, onTap, onStep } = props;
+  const { reel, playback, isCurrent, isNext, isPlaying, isPaused, onTap, onStep } = props;
   const { id } = reel;
   const { t, explain } = useLocale();
   const { setLiked } = useEngagement({ kind: 'reel', id }, reel.engagement);
   const source = useStore(playback.store, ({ sources }) => sources[id]);
   const refusal = useStore(playback.store, (state) => (isCurrent ? state.refusal : null));
   const isStalled = useStore(playback.store, (state) => isCurrent && state.isStalled);
+  // The next poster leaves the link to the reel on show until that has started.
+  const showsPoster = useStore(playback.store, ({ played }) => !isNext || played > 0);
   const heart = useSharedValue(0);
   const heartStyle = useAnimatedStyle(() => ({
     opacity: heart.get(),
@@ -83,7 +86,7 @@ export function ReelPicture(props: Props): ReactNode {
           style={[StyleSheet.absoluteFill, styles.picture]}
         >
           <View style={[StyleSheet.absoluteFill, styles.poster]}>
-            <StoredImage mediaKey={reel.videoKey} fit={fit} />
+            {showsPoster && <StoredImage mediaKey={reel.videoKey} fit={fit} />}
           </View>
           {source && (
             <LoopingVideo
@@ -91,6 +94,7 @@ export function ReelPicture(props: Props): ReactNode {
               uri={source.uri}
               startS={isCurrent ? source.startS : null}
               isPlaying={isPlaying}
+              needsHeadStart={source.isSmallest}
               fit={fit}
               onProgress={(progress) => playback.onProgress(id, progress)}
               onWaiting={playback.onWaiting}

@@ -76,7 +76,8 @@ export function createPlayback({ meter, urls, watchLog, scope }: PlaybackParts):
     slots.set(reel.id, slot);
 
     const url = await urls.get(renditionKeyOf(reel.videoKey, rendition.size));
-    slot.source = url.ok ? { uri: url.value, startS: positionS } : null;
+    const isSmallest = rendition.size === reel.renditions[0]?.size;
+    slot.source = url.ok ? { uri: url.value, startS: positionS, isSmallest } : null;
     slot.refusal = url.ok ? null : url;
     publish();
   }
