@@ -30,14 +30,14 @@ test('check 3: after 24 hours a timed message has gone from both devices, online
 }) => {
   const [sender, reader] = await twoInAChat(newPerson);
   const chatId = await newChat(sender.member, reader.member);
-  for (const step of [sender.t('messages.menu'), /^Disappearing messages/]) await sender.tap(step);
+  await fromMenu(sender, /^Disappearing messages/);
   await radio(sender, '24 hours').click();
   await reader.sees('set new messages to disappear after 24 hours');
   await say(sender, 'fleeting');
   await expect(
     messageOn(reader, 'fleeting').getByRole('img', { name: 'Disappears after 24 hours' }),
   ).toBeVisible();
-  for (const step of [reader.t('messages.menu'), /^Disappearing messages/]) await reader.tap(step);
+  await fromMenu(reader, /^Disappearing messages/);
   await radio(reader, 'Off').click();
   await reader.sees('You turned off disappearing messages');
   await hold(reader, 'fleeting', 'Reply');

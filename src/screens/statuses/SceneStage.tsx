@@ -22,6 +22,6 @@ export function SceneStage({ children }: { children(width: number): ReactNode })
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  stage: { flex: 1, alignItems: 'center' },
   frame: { position: 'absolute', overflow: 'hidden', borderRadius: CORNER.row },
 });
