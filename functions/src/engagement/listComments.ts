@@ -4,7 +4,7 @@ import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { cutOffAmong } from '../people/isCutOff';
 import type { Handler } from '../platform/handler';
-import { newestAfter } from '../platform/paging';
+import { newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import { readPiece } from './pieces';
 
@@ -15,24 +15,18 @@ export const listComments: Handler<'engagement.listComments'> = {
   allowsSuspended: true,
   async run({ db }, { userId }, { piece, after }) {
     const all = db.collection(collections.comments(piece));
-    const [seen, { docs }] = await Promise.all([
+    const [seen, { items, next }] = await Promise.all([
       readPiece(db, userId, piece),
-      newestAfter(all, 'createdAt', after, (id) => paths.comment(piece, id))
-        .limit(PAGE_SIZE)
-        .get(),
+      newestPage([all], { after, size: PAGE_SIZE, pathOf: (id) => paths.comment(piece, id) }),
     ]);
     if (!seen.ok) return seen;
 
-    const comments = docs.map((comment) => commentSchema.parse(comment.data()));
+    const comments = items.map((comment) => commentSchema.parse(comment.data()));
     const cutOff = await cutOffAmong(
       db,
       userId,
       comments.map(({ authorId }) => authorId),
     );
-    const last = comments[PAGE_SIZE - 1];
-    return succeed({
-      items: comments.filter(({ authorId }) => !cutOff.has(authorId)),
-      next: last ? { at: last.createdAt, id: last.id } : null,
-    });
+    return succeed({ items: comments.filter(({ authorId }) => !cutOff.has(authorId)), next });
   },
 };

@@ -2,39 +2,30 @@
 import { accountSchema, isSuspended } from '@domain/account/account';
 import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
-import { storedInstant } from '@domain/time';
 import { unchangedSince } from '../platform/commit';
 import type { Handler } from '../platform/handler';
-import { newestAfter } from '../platform/paging';
+import { newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
 
 const PAGE_SIZE = 30;
-const SINCE = 'suspension.since';
 
 export const listSuspended: Handler<'moderation.listSuspended'> = {
   allowance: perHour(600),
   role: 'moderator',
   async run({ db, now }, _caller, { after }) {
-    const { docs } = await newestAfter(
-      db.collection(collections.accounts),
-      SINCE,
-      after,
-      paths.account,
-    )
-      .limit(PAGE_SIZE)
-      .get();
-    const last = docs[PAGE_SIZE - 1];
+    const paging = { after, size: PAGE_SIZE, pathOf: paths.account, timeField: 'suspension.since' };
+    const { items, next } = await newestPage([db.collection(collections.accounts)], paging);
     return succeed({
-      items: docs.flatMap((stored) => {
+      items: items.flatMap((stored) => {
         const account = accountSchema.parse(stored.data());
         const { suspension } = account;
         return suspension && isSuspended(account, now())
           ? { ...suspension, userId: stored.id }
           : [];
       }),
-      next: last ? { at: storedInstant.parse(last.get(SINCE)), id: last.id } : null,
+      next,
     });
   },
 };

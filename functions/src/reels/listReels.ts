@@ -3,16 +3,18 @@ import { zipWith } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/api';
 import type { ServedPage } from '@domain/page';
+import { collections, paths } from '@domain/paths';
 import { reelSchema } from '@domain/reels/reel';
+import { shelf } from '@domain/reels/shelves';
 import { succeed } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
 import { readEngagements } from '../engagement/readEngagements';
 import { followedIdsOf } from '../people/follows';
 import { cutOffAmong, isCutOff } from '../people/isCutOff';
 import type { Handler } from '../platform/handler';
+import { containingAny, newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { newestPage } from './newestPage';
 import { rankedPage } from './rankedPage';
 
 // A pager's pages are short, so that the next can use what this one taught.
@@ -25,6 +27,12 @@ async function pageOf(
   { feed, after }: ParsedInput<'reels.list'>,
 ): Promise<ServedPage<DocumentSnapshot>> {
   const { db } = server;
+  const newestBy = (authorIds: string[], size: number): ReturnType<typeof newestPage> =>
+    newestPage(
+      containingAny(db.collection(collections.reels), 'shelves', authorIds.map(shelf.author)),
+      { after, size, pathOf: paths.reel },
+    );
+
   switch (feed.kind) {
     case 'forYou':
     case 'popular':
@@ -34,17 +42,14 @@ async function pageOf(
     case 'sound':
       return rankedPage(server, viewerId, { feed, after, size: GRID_SIZE });
     case 'following': {
-      const { items, next } = await newestPage(db, await followedIdsOf(db, viewerId), {
-        after,
-        size: PAGER_SIZE,
-      });
+      const { items, next } = await newestBy(await followedIdsOf(db, viewerId), PAGER_SIZE);
       const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
       const unwanted = await cutOffAmong(db, viewerId, items.map(authorOf), 'isHidden');
       return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
     }
     case 'author': {
       const authorIds = (await isCutOff(db, viewerId, feed.userId)) ? [] : [feed.userId];
-      return newestPage(db, authorIds, { after, size: GRID_SIZE });
+      return newestBy(authorIds, GRID_SIZE);
     }
     case 'one': {
       const seen = await readPiece(db, viewerId, { kind: 'reel', id: feed.reelId });
