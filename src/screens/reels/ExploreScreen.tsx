@@ -1,12 +1,10 @@
 // Explore: reels ranked for the member, by topic, and a search for people and hashtags.
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { termOf } from '@domain/groups/searchTerms';
 import { TOPICS, type Topic } from '@domain/reels/reel';
 import { SubPage } from '@/components/SubPage';
-import { PillChoice } from '@/components/ui/PillChoice';
+import { PillStrip } from '@/components/ui/PillStrip';
 import { SearchField } from '@/components/ui/SearchField';
-import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 import { ReelGrid } from './ReelGrid';
 import { SearchResults } from './SearchResults';
@@ -21,21 +19,13 @@ export function ExploreScreen(): ReactNode {
       <SearchField label={t('reels.search')} value={query} onChangeText={setQuery} />
       {termOf(query) === null ? (
         <>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.strip}
-          >
-            <PillChoice
-              label={t('reels.topicsLabel')}
-              options={['all', ...TOPICS]}
-              chosen={topic}
-              nameOf={(option) => t(`reels.topics.${option}`)}
-              onChoose={setTopic}
-              style={styles.pills}
-            />
-          </ScrollView>
+          <PillStrip
+            label={t('reels.topicsLabel')}
+            options={['all', ...TOPICS]}
+            chosen={topic}
+            nameOf={(option) => t(`reels.topics.${option}`)}
+            onChoose={setTopic}
+          />
           <ReelGrid key={topic} feed={{ kind: 'explore', topic: topic === 'all' ? null : topic }} />
         </>
       ) : (
@@ -44,8 +34,3 @@ export function ExploreScreen(): ReactNode {
     </SubPage>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  pills: { flexWrap: 'nowrap', paddingHorizontal: SPACE.listGutter, paddingBottom: SPACE.snug },
-});

@@ -12,7 +12,7 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { MoreRows } from '@/components/ui/MoreRows';
-import { PillChoice } from '@/components/ui/PillChoice';
+import { PillStrip } from '@/components/ui/PillStrip';
 import { WaitingRows } from '@/components/WaitingRows';
 import { EntryRow } from '@/components/wallet/EntryRow';
 import { PaymentNotice } from '@/components/wallet/PaymentNotice';
@@ -47,7 +47,8 @@ function Overview({
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}
-      <PillChoice
+      <PillStrip
+        isInGutter
         label={t('wallet.filter')}
         options={FILTERS}
         chosen={filter}
