@@ -5,8 +5,8 @@ import type { Translation } from '../translation';
 export const reels: Translation<typeof source> = {
   tab: 'ڕیڵز',
   forYou: 'بۆ تۆ',
-  following: 'شوێنکەوتن',
-  popular: 'هیچ لەوانەوە نییە کە شوێنیان کەوتوویت. ئەمانە ئێستا باون.',
+  following: 'فۆڵۆکراو',
+  popular: 'هیچ لەوانەوە نییە کە فۆڵۆت کردوون. ئەمانە ئێستا باون.',
   emptyTitle: 'هێشتا هیچ ڕیڵێک نییە',
   emptyHelp: 'ڤیدیۆی کورت لە سەرانسەری عێراقەوە لێرە دەردەکەون.',
   emptyGridHelp: 'کە بڵاو کرانەوە لێرە دەردەکەون.',
