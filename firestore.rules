@@ -532,6 +532,15 @@ service cloud.firestore {
       }
     }
 
+    match /bills/{billId} {
+      function isParty() {
+        return isSignedIn() && request.auth.uid in resource.data.partyIds;
+      }
+
+      allow get: if isParty() || isMember(resource.data.chatId);
+      allow list: if isParty() && isPaged();
+    }
+
     match /gifts/{giftId} {
       allow list: if isSignedIn() && isPaged();
     }

@@ -9,6 +9,7 @@ import {
   voiceContentSchema,
 } from '../media/content';
 import { firstCharacters } from '../text';
+import { moneyCardSchema, type MoneyCard } from '../wallet/cards';
 import { giftContentSchema } from '../wallet/gift';
 import { cardContentSchema } from './card';
 import { noticeSchema } from './notice';
@@ -23,6 +24,7 @@ export const contentSchema = z.discriminatedUnion('kind', [
   voiceContentSchema,
   callContentSchema,
   giftContentSchema,
+  moneyCardSchema,
   noticeSchema,
   // Tombstones.
   z.object({ kind: z.literal('deleted') }),
@@ -35,6 +37,7 @@ export type FileContent = Extract<Content, { mediaKey: string }>;
 /** The sender's own words, for searching and copying: a text, a caption or a file's name. */
 export function wordsOf(content: Content): string {
   if (content.kind === 'document') return content.name;
+  if (content.kind === 'bill') return content.bill.note;
   return 'text' in content ? content.text : '';
 }
 
@@ -46,6 +49,10 @@ export function shortened(content: Content, characters: number): Content {
 
 export function hasFile(content: Content): content is FileContent {
   return 'mediaKey' in content;
+}
+
+export function isMoneyCard(content: Content): content is MoneyCard {
+  return content.kind === 'payment' || content.kind === 'bill' || content.kind === 'eidiya';
 }
 
 /** Something that a person sent and that is still there: not a notice, a call or a tombstone. */

@@ -2,11 +2,13 @@
 import { z } from 'zod';
 import { personSchema } from '../account/profile';
 import { sixDigitsSchema } from '../account/sixDigits';
+import { chatIdSchema } from '../chats/conversation';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { typedInput } from '../validation';
+import { billChangeSchema, billSchema, billTermsSchema } from './bill';
 import { giftTargetSchema } from './gift';
-import { holdSchema } from './hold';
+import { eidiyaHoldSchema, withdrawalSchema } from './hold';
 import { ledgerEntrySchema } from './ledger';
 import { memberCodeSchema } from './memberCode';
 import { parseNote } from './note';
@@ -22,12 +24,52 @@ const transferSchema = z.strictObject({
   payeeId: idSchema,
   amountIqd: z.number(),
   note: typedInput(parseNote),
+  opensChat: z.boolean().optional(),
 });
 export type TransferDetails = z.infer<typeof transferSchema>;
 
 export const walletContracts = {
   'wallet.transfer': {
+    /** With `opensChat`, two people who have no chat yet get one for the receipt's card. */
     input: authorisationSchema.extend(transferSchema.shape),
+    output: ledgerEntrySchema,
+  },
+  'wallet.returnPayment': {
+    input: authorisationSchema.extend({ refId: idSchema, payeeId: idSchema }),
+    output: ledgerEntrySchema,
+  },
+  'wallet.sendBill': {
+    input: z.strictObject({
+      idempotencyKey: idSchema,
+      chatId: chatIdSchema,
+      terms: billTermsSchema,
+      note: typedInput(parseNote),
+    }),
+    output: billSchema,
+  },
+  'wallet.payBill': {
+    input: authorisationSchema.extend({
+      billId: idSchema,
+      payeeId: idSchema,
+      amountIqd: z.number(),
+    }),
+    output: ledgerEntrySchema,
+  },
+  'wallet.changeBill': {
+    input: z.strictObject({ billId: idSchema, change: billChangeSchema }),
+    output: z.null(),
+  },
+  'wallet.sendEidiya': {
+    input: authorisationSchema.extend({
+      chatId: chatIdSchema,
+      shareIqd: z.number(),
+      shareCount: z.number(),
+      greeting: typedInput(parseNote),
+    }),
+    output: eidiyaHoldSchema,
+  },
+  'wallet.openEidiya': {
+    input: z.strictObject({ holdId: idSchema }),
     output: ledgerEntrySchema,
   },
   'wallet.sendGift': {
@@ -41,11 +83,11 @@ export const walletContracts = {
   },
   'wallet.withdraw': {
     input: authorisationSchema.extend({ amountIqd: z.number() }),
-    output: holdSchema,
+    output: withdrawalSchema,
   },
   'wallet.cancelWithdrawal': {
     input: z.strictObject({ holdId: idSchema }),
-    output: holdSchema,
+    output: withdrawalSchema,
   },
   'wallet.findMember': {
     input: z.strictObject({ memberCode: memberCodeSchema }),

@@ -24,6 +24,10 @@ export const entryTypeSchema = z.enum([
   'transferOut',
   'giftIn',
   'giftOut',
+  'returnIn',
+  'returnOut',
+  'eidiyaIn',
+  'eidiyaOut',
   'floatFunding',
   'floatRedemption',
   'balancePayout',
@@ -34,8 +38,8 @@ export const ENTRY_FILTERS = ['transfers', 'gifts', 'topUps', 'withdrawals'] as 
 export type EntryFilter = (typeof ENTRY_FILTERS)[number];
 
 export const TYPES_OF_FILTER: Record<EntryFilter, EntryType[]> = {
-  transfers: ['transferIn', 'transferOut'],
-  gifts: ['giftIn', 'giftOut'],
+  transfers: ['transferIn', 'transferOut', 'returnIn', 'returnOut'],
+  gifts: ['giftIn', 'giftOut', 'eidiyaIn', 'eidiyaOut'],
   topUps: ['topup'],
   withdrawals: ['withdrawal', 'balancePayout'],
 };
@@ -50,10 +54,17 @@ export const ledgerEntrySchema = z.object({
   /** The other member or the agent. Null when it is the operator. */
   counterpartyId: z.string().nullable(),
   note: z.string(),
+  /** The request or collection that a transfer paid. */
+  billId: z.string().optional(),
+  isReturned: z.literal(true).optional(),
   idempotencyKey: z.string(),
   createdAt: storedInstant,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+export function isReturnable({ type, isReturned }: LedgerEntry): boolean {
+  return type === 'transferIn' && !isReturned;
+}
 
 /** The part of a reference that people read out to each other. */
 export function shortReference(refId: string): string {

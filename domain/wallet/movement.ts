@@ -1,6 +1,7 @@
 // The kinds of money movement, and what the planner makes of one.
+import type { Bill } from './bill';
 import type { GiftTarget } from './gift';
-import type { Hold } from './hold';
+import type { EidiyaHold, Hold, PlannedHold, Withdrawal } from './hold';
 import type { LedgerEntry, Purse } from './ledger';
 import type { Wallet } from './wallet';
 
@@ -8,6 +9,11 @@ import type { Wallet } from './wallet';
 export type Movement = { actorId: string } & (
   | { kind: 'transfer'; amountIqd: number; payeeId: string; note: string }
   | { kind: 'gift'; amountIqd: number; payeeId: string; giftId: string; target: GiftTarget }
+  | { kind: 'return'; refId: string; payeeId: string }
+  | { kind: 'billPayment'; billId: string; amountIqd: number; payeeId: string }
+  | { kind: 'eidiya'; chatId: string; shareIqd: number; shareCount: number }
+  | { kind: 'eidiyaOpening'; memberId: string; holdId: string }
+  | { kind: 'eidiyaRecall'; holdId: string }
   | { kind: 'withdrawal'; amountIqd: number }
   | { kind: 'holdCancellation'; holdId: string }
   | { kind: 'holdExpiry'; holdId: string }
@@ -21,9 +27,16 @@ export type Movement = { actorId: string } & (
 export type MovementKind = Movement['kind'];
 export type MovementOf<Kind extends MovementKind> = Extract<Movement, { kind: Kind }>;
 
-export type ReceiptOf<Made extends Movement> = Made['kind'] extends
-  'withdrawal' | 'holdCancellation' | 'holdExpiry'
-  ? Hold
+interface HoldReceipts {
+  withdrawal: Withdrawal;
+  holdCancellation: Withdrawal;
+  holdExpiry: Hold;
+  eidiya: EidiyaHold;
+  eidiyaRecall: EidiyaHold;
+}
+
+export type ReceiptOf<Made extends Movement> = Made['kind'] extends keyof HoldReceipts
+  ? HoldReceipts[Made['kind']]
   : LedgerEntry;
 
 export interface ActorFunds {
@@ -31,13 +44,15 @@ export interface ActorFunds {
   floatIqd: number;
   /** The actor's holds that nothing has ended yet. */
   openHolds: Hold[];
-  /** The hold that the movement names, in whatever state it is. */
+  /** What the movement names, in whatever state it is. */
   namedHold: Hold | null;
+  namedBill?: Bill | null;
+  namedEntry?: LedgerEntry | null;
 }
 
 export interface Posting extends Pick<
   LedgerEntry,
-  'type' | 'amountIqd' | 'counterpartyId' | 'note'
+  'type' | 'amountIqd' | 'counterpartyId' | 'note' | 'billId'
 > {
   purse: Purse;
 }
@@ -47,10 +62,12 @@ export interface Plan {
   postings: Posting[];
   /** The postings' reference, if it is not to be a new one. */
   refId?: string;
-  /** The writer draws its id and its code. */
-  opensHold?: Omit<Hold, 'id' | 'code'>;
-  /** Each in the state that it ends in. */
-  endsHolds?: Hold[];
+  opensHold?: PlannedHold;
+  /** Each as the movement leaves it: ended, or with less in it. */
+  changedHolds?: Hold[];
+  changedBill?: Bill;
+  /** The actor's entry of the transfer that goes back. */
+  returnedEntry?: LedgerEntry;
   /** The actor's new total for today, when the movement counts towards the daily limit. */
   dailySentIqd?: number;
   /** Money that the operator puts into circulation, or takes out if negative. */

@@ -3,15 +3,26 @@ import type { Result } from '../result';
 import type { Instant } from '../time';
 import type { ActorFunds, Movement, Plan } from './movement';
 import { planCashOut, planTopUp } from './plans/counter';
+import { planEidiya, planEidiyaOpening, planEidiyaRecall } from './plans/eidiya';
 import { planHoldCancellation, planHoldExpiry, planWithdrawal } from './plans/holds';
 import { planBalancePayout, planFloatChange } from './plans/operator';
-import { planSending } from './plans/sending';
+import { planBillPayment, planReturn, planSending } from './plans/sending';
 
 export function planMovement(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
   switch (movement.kind) {
     case 'transfer':
     case 'gift':
       return planSending(movement, funds, now);
+    case 'return':
+      return planReturn(movement, funds, now);
+    case 'billPayment':
+      return planBillPayment(movement, funds, now);
+    case 'eidiya':
+      return planEidiya(movement, funds, now);
+    case 'eidiyaOpening':
+      return planEidiyaOpening(movement, funds, now);
+    case 'eidiyaRecall':
+      return planEidiyaRecall(funds, now);
     case 'withdrawal':
       return planWithdrawal(movement, funds, now);
     case 'holdCancellation':

@@ -19,6 +19,12 @@ import { findWithdrawal } from './agents/findWithdrawal';
 import { topUp } from './agents/topUp';
 import { getIceServers } from './calls/getIceServers';
 import { recordCall } from './calls/recordCall';
+import { changeBill } from './chatMoney/changeBill';
+import { openEidiya } from './chatMoney/openEidiya';
+import { payBill } from './chatMoney/payBill';
+import { returnPayment } from './chatMoney/returnPayment';
+import { sendBill } from './chatMoney/sendBill';
+import { sendEidiya } from './chatMoney/sendEidiya';
 import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
@@ -173,7 +179,13 @@ export const handlers: Handlers = {
   'reels.setHidden': setHidden,
 
   'wallet.cancelWithdrawal': cancelWithdrawal,
+  'wallet.changeBill': changeBill,
   'wallet.findMember': findMember,
+  'wallet.openEidiya': openEidiya,
+  'wallet.payBill': payBill,
+  'wallet.returnPayment': returnPayment,
+  'wallet.sendBill': sendBill,
+  'wallet.sendEidiya': sendEidiya,
   'wallet.sendGift': sendGift,
   'wallet.settle': settle,
   'wallet.transfer': transfer,

@@ -11,6 +11,8 @@ function describe({ check, path, foundIqd, expectedIqd }: Difference): string {
       return `${path} has ${found}, but its entries add up to ${expected}.`;
     case 'held':
       return `${path} has ${found} held, but its open holds add up to ${expected}.`;
+    case 'shares':
+      return `${path} holds ${found}, but its unopened shares come to ${expected}.`;
     case 'issued':
       return `Wallets and floats add up to ${found}, but ${expected} was issued.`;
   }

@@ -108,6 +108,28 @@ export const STAGE_PALETTE: Palette = {
   ...SCHEMES.dark,
 };
 
+export const GOLD = { bright: '#F8D57E', faint: 'rgba(248,213,126,0.35)', ink: '#3D2600' } as const;
+
+export const ENVELOPE = {
+  lining: '#06382C',
+  pocket: '#0B6A50',
+  flap: '#0E8060',
+  note: '#FFF6DC',
+  stars: [GOLD.bright, INK.white, GOLD.bright, '#5EE0B5', '#7CCBFF'],
+} as const;
+
+function gilded(backdrop: Gradient): Palette {
+  const tones = { ...STAGE_PALETTE.tones, link: GOLD.bright, secondary: 'rgba(255,255,255,0.85)' };
+  return { ...STAGE_PALETTE, backdrop, tones };
+}
+
+/** Inside each kind of money card, whatever the theme. */
+export const MONEY_PALETTES = {
+  payment: gilded(['#0B5D46', '#06382C']),
+  bill: gilded(['#173A6B', '#0C2143']),
+  eidiya: gilded(['#96142C', '#560A1E']),
+} as const;
+
 export function paletteFor(scheme: Scheme, backdrop: BackdropName): Palette {
   return { scheme, backdrop: BACKDROPS[backdrop][scheme], ...SCHEMES[scheme] };
 }

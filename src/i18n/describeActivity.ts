@@ -16,7 +16,9 @@ interface Description {
 }
 
 const MONEY_ICONS = {
+  eidiyaOut: 'moon',
   giftIn: 'gift',
+  returnIn: 'arrow-undo',
   topup: 'add',
   transferIn: 'wallet',
   withdrawal: 'cash',

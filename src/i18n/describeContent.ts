@@ -1,7 +1,9 @@
 // A message in one line, for previews, quotes and notifications.
 import type { CardKind } from '@domain/chats/card';
 import type { Content } from '@domain/chats/content';
+import { kindOfBill, sumOfShares } from '@domain/wallet/bill';
 import type { IconName } from '@/types/icon';
+import { isolate } from './bidi';
 import { describeCall } from './describeCall';
 import type { Locale } from './locale';
 
@@ -11,9 +13,16 @@ export const CARD_ICONS: Record<CardKind, IconName> = {
   status: 'aperture',
 };
 
+export const BILL_ICONS = { request: 'receipt', collection: 'pie-chart' } as const;
+
 export interface ContentLine {
   icon: IconName | null;
   text: string;
+}
+
+function moneyLine(name: string, amountIqd: number, note: string, { t, format }: Locale): string {
+  const line = t('bills.line', { name, amount: format.dinars(amountIqd) });
+  return note ? `${line} · ${isolate(note)}` : line;
 }
 
 export function describeContent(content: Content, locale: Locale, isMine = false): ContentLine {
@@ -38,6 +47,22 @@ export function describeContent(content: Content, locale: Locale, isMine = false
       return { icon: 'document-text', text: content.name };
     case 'gift':
       return { icon: 'gift', text: t('gifts.named', { gift: content.gift.names[language] }) };
+    case 'payment': {
+      const name = t(content.state === 'return' ? 'wallet.returnedPayment' : 'wallet.payment');
+      return { icon: 'wallet', text: moneyLine(name, content.amountIqd, content.text, locale) };
+    }
+    case 'bill': {
+      const { shares, note } = content.bill;
+      const kind = kindOfBill(content.bill);
+      return {
+        icon: BILL_ICONS[kind],
+        text: moneyLine(t(`bills.${kind}.name`), sumOfShares(shares), note, locale),
+      };
+    }
+    case 'eidiya': {
+      const greeting = isolate(content.text || t('eidiya.usualGreeting'));
+      return { icon: 'moon', text: t('eidiya.line', { greeting }) };
+    }
     case 'image':
       return { icon: 'image', text: content.text || t('media.photo') };
     case 'location':

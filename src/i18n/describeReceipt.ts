@@ -42,5 +42,6 @@ export function receiptText(entry: LedgerEntry, parties: Parties, locale: Locale
     ...receiptDetails(entry, parties, locale).map(
       ({ label, lines }) => `${label}: ${lines.map(isolate).join(' ')}`,
     ),
+    ...(entry.isReturned ? [locale.t('wallet.wasReturned')] : []),
   ].join('\n');
 }

@@ -21,6 +21,12 @@ import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { ActivityScreen } from '@/screens/ActivityScreen';
 import { AgentConsoleScreen } from '@/screens/agents/AgentConsoleScreen';
 import { ServeMemberScreen } from '@/screens/agents/ServeMemberScreen';
+import { BillListScreen } from '@/screens/chatMoney/BillListScreen';
+import { BillScreen } from '@/screens/chatMoney/BillScreen';
+import { CollectScreen } from '@/screens/chatMoney/CollectScreen';
+import { EidiyaScreen } from '@/screens/chatMoney/EidiyaScreen';
+import { NewEidiyaScreen } from '@/screens/chatMoney/NewEidiyaScreen';
+import { RequestScreen } from '@/screens/chatMoney/RequestScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
 import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
@@ -136,6 +142,13 @@ const SCREENS: Record<Stage, ReactNode> = {
       <Stack.Screen name="TopUp" getComponent={() => TopUpScreen} />
       <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
       <Stack.Screen name="Withdrawal" getComponent={() => WithdrawalScreen} />
+
+      <Stack.Screen name="Bill" getComponent={() => BillScreen} />
+      <Stack.Screen name="BillList" getComponent={() => BillListScreen} />
+      <Stack.Screen name="Collect" getComponent={() => CollectScreen} />
+      <Stack.Screen name="Eidiya" getComponent={() => EidiyaScreen} />
+      <Stack.Screen name="NewEidiya" getComponent={() => NewEidiyaScreen} />
+      <Stack.Screen name="Request" getComponent={() => RequestScreen} />
 
       <Stack.Screen name="AgentConsole" getComponent={() => AgentConsoleScreen} />
       <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />

@@ -20,6 +20,11 @@ export interface ActivityService extends AreaService {
   markSeen(upTo: Instant): void;
 }
 
+function isShownInChat(activity: Activity): boolean {
+  if (activity.kind !== 'money') return false;
+  return activity.hasCard ?? (activity.entry.type === 'giftIn' && !activity.piece);
+}
+
 export function createActivityService(
   context: MemberContext,
   { chats, people }: { chats: ChatsService; people: PeopleService },
@@ -34,8 +39,8 @@ export function createActivityService(
 
   async function announce(activity: Activity): Promise<void> {
     const { id, actorId } = activity;
-    // A gift in a chat is announced by its message, and felt if the chat is open.
-    if (activity.kind === 'money' && activity.entry.type === 'giftIn' && !activity.piece) {
+    // Money in a chat is announced by its message, and felt if the chat is open.
+    if (isShownInChat(activity)) {
       if (chats.store.getState().readingChatId === directChatId(userId, actorId))
         device.vibrate('success');
       return;

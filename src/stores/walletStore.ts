@@ -1,8 +1,9 @@
 // What the wallet screens draw.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoredBill } from '@domain/wallet/bill';
 import type { Gift } from '@domain/wallet/gift';
-import type { Hold } from '@domain/wallet/hold';
+import type { EidiyaHold, Withdrawal } from '@domain/wallet/hold';
 import type { EntryFilter, LedgerEntry } from '@domain/wallet/ledger';
 import type { Outcome } from '@domain/wallet/operation';
 import type { Wallet } from '@domain/wallet/wallet';
@@ -10,7 +11,7 @@ import type { Listing } from './listing';
 
 /** What is saved before a payment is sent. Never the PIN. */
 export const paymentIntentSchema = z.object({
-  kind: z.enum(['transfer', 'gift', 'withdrawal', 'topUp', 'cashOut']),
+  kind: z.enum(['transfer', 'gift', 'eidiya', 'withdrawal', 'topUp', 'cashOut']),
   idempotencyKey: z.string(),
   counterpartyId: z.string().nullable(),
   amountIqd: z.int(),
@@ -28,7 +29,9 @@ export interface Payment {
 export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerEntry>>> {
   wallet: Wallet | null;
   statement?: Listing<LedgerEntry>;
-  holds?: Listing<Hold>;
+  withdrawalHolds?: Listing<Withdrawal>;
+  eidiyaHolds?: Listing<EidiyaHold>;
+  bills?: Listing<StoredBill>;
   /** Cheapest first. */
   giftCatalog: Gift[] | null;
   payment: Payment | null;

@@ -11,7 +11,8 @@ import type { Feed } from '@domain/reels/contracts';
 import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
 import type { Instant } from '@domain/time';
-import type { Hold } from '@domain/wallet/hold';
+import type { Bill } from '@domain/wallet/bill';
+import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { MessagePlace, PickedFile } from './media';
 import type { ListedReel } from './reels';
@@ -83,12 +84,25 @@ export type Routes = {
   PostComposer: undefined;
 
   Payment: undefined;
-  Receipt: { entry: LedgerEntry };
+  Receipt: { entry: LedgerEntry } | { refId: string };
   Scan: undefined;
-  SendMoney: { payeeId: string };
+  SendMoney: { payeeId: string; isFromChat?: boolean };
   TopUp: undefined;
   Withdraw: undefined;
-  Withdrawal: { hold: Hold };
+  Withdrawal: { hold: Withdrawal };
+
+  Bill: { bill: Bill };
+  BillList: undefined;
+  Collect: { chatId: string };
+  Eidiya: {
+    id: string;
+    chatId: string;
+    senderId: string;
+    expiresAt: Instant;
+    eidiya: ContentOf<'eidiya'>;
+  };
+  NewEidiya: { chatId: string };
+  Request: { chatId: string };
 
   AgentConsole: undefined;
   ServeMember: undefined;

@@ -54,6 +54,6 @@ export function planCashOut(
   return succeed({
     ...exchange.value,
     refId: hold.value.id,
-    endsHolds: [{ ...hold.value, state: 'completed', agentId: movement.actorId }],
+    changedHolds: [{ ...hold.value, state: 'completed', agentId: movement.actorId }],
   });
 }

@@ -34,7 +34,7 @@ export function planBalancePayout(
   if (owedIqd <= 0) return refuse('insufficient-balance');
   return succeed({
     ...issue({ kind: 'wallet', ownerId: actorId }, kind, -owedIqd),
-    endsHolds: openHolds.map((hold) => ({
+    changedHolds: openHolds.map((hold) => ({
       ...hold,
       state: hasLapsed(hold, now) ? 'expired' : 'cancelled',
     })),

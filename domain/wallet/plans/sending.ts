@@ -1,44 +1,93 @@
-// From one wallet to another. Transfers and gifts share the daily limit.
+// From one wallet to another: a transfer, a gift, the share of a bill, or a return.
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
-import { DAILY_LIMIT_IQD } from '../limits';
-import type { ActorFunds, MovementOf, Plan } from '../movement';
-import { sentTodayIqd } from '../wallet';
-import { planSpending } from './spending';
+import { checkDue, withShare } from '../bill';
+import { isReturnable } from '../ledger';
+import type { ActorFunds, MovementOf, Plan, Posting } from '../movement';
+import { planDailySpending } from './spending';
+
+interface Sending {
+  kind: 'transfer' | 'gift' | 'return';
+  actorId: string;
+  payeeId: string;
+  amountIqd: number;
+  note?: string;
+}
+
+export function betweenWallets(
+  kind: Sending['kind'] | 'eidiya',
+  payerId: string,
+  payeeId: string,
+  amountIqd: number,
+  note = '',
+): [debit: Posting, credit: Posting] {
+  return [
+    {
+      purse: { kind: 'wallet', ownerId: payerId },
+      type: `${kind}Out`,
+      amountIqd: -amountIqd,
+      counterpartyId: payeeId,
+      note,
+    },
+    {
+      purse: { kind: 'wallet', ownerId: payeeId },
+      type: `${kind}In`,
+      amountIqd,
+      counterpartyId: payerId,
+      note,
+    },
+  ];
+}
 
 export function planSending(
-  movement: MovementOf<'transfer' | 'gift'>,
+  { kind, actorId, payeeId, amountIqd, note }: Sending,
   funds: ActorFunds,
   now: Instant,
 ): Result<Plan> {
-  const { kind, actorId, payeeId, amountIqd } = movement;
   if (actorId === payeeId) return refuse('yourself');
-  const spending = planSpending(amountIqd, funds, now);
+  const spending = planDailySpending(amountIqd, funds, now);
   if (!spending.ok) return spending;
-  const alreadySentIqd = sentTodayIqd(funds.wallet, now);
-  if (alreadySentIqd + amountIqd > DAILY_LIMIT_IQD) {
-    return refuse('daily-limit', { amountIqd: DAILY_LIMIT_IQD - alreadySentIqd });
-  }
-
-  const note = kind === 'transfer' ? movement.note : '';
   return succeed({
     ...spending.value,
-    dailySentIqd: alreadySentIqd + amountIqd,
-    postings: [
-      {
-        purse: { kind: 'wallet', ownerId: actorId },
-        type: `${kind}Out`,
-        amountIqd: -amountIqd,
-        counterpartyId: payeeId,
-        note,
-      },
-      {
-        purse: { kind: 'wallet', ownerId: payeeId },
-        type: `${kind}In`,
-        amountIqd,
-        counterpartyId: actorId,
-        note,
-      },
-    ],
+    postings: betweenWallets(kind, actorId, payeeId, amountIqd, note),
+  });
+}
+
+export function planReturn(
+  movement: MovementOf<'return'>,
+  funds: ActorFunds,
+  now: Instant,
+): Result<Plan> {
+  const entry = funds.namedEntry;
+  if (!entry || entry.counterpartyId !== movement.payeeId) return refuse('not-allowed');
+  if (!isReturnable(entry)) return refuse(entry.isReturned ? 'already-returned' : 'not-allowed');
+  const plan = planSending({ ...movement, amountIqd: entry.amountIqd }, funds, now);
+  return plan.ok ? succeed({ ...plan.value, returnedEntry: entry }) : plan;
+}
+
+export function planBillPayment(
+  { actorId, billId, payeeId, amountIqd }: MovementOf<'billPayment'>,
+  funds: ActorFunds,
+  now: Instant,
+): Result<Plan> {
+  const bill = funds.namedBill;
+  if (!bill) return refuse('bill-closed');
+  const share = checkDue(bill, actorId);
+  if (!share.ok) return share;
+  // The PIN was given for the person and the amount on the screen.
+  if (bill.organiserId !== payeeId || share.value.amountIqd !== amountIqd) {
+    return refuse('invalid-request');
+  }
+
+  const plan = planSending(
+    { kind: 'transfer', actorId, payeeId, amountIqd, note: bill.note },
+    funds,
+    now,
+  );
+  if (!plan.ok) return plan;
+  return succeed({
+    ...plan.value,
+    postings: plan.value.postings.map((posting) => ({ ...posting, billId })),
+    changedBill: withShare(bill, actorId, 'paid'),
   });
 }

@@ -2,20 +2,35 @@
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { hasLapsed, type Hold } from '../hold';
-import { checkAmount } from '../limits';
+import { checkAmount, DAILY_LIMIT_IQD } from '../limits';
 import type { ActorFunds } from '../movement';
-import { afterReleasing, spendableIqd } from '../wallet';
+import { afterReleasing, sentTodayIqd, spendableIqd } from '../wallet';
 
 /** An expired hold's money is free at once, so spending releases it without waiting for the sweep. */
 export function planSpending(
   amountIqd: number,
   { wallet, openHolds }: ActorFunds,
   now: Instant,
-): Result<{ endsHolds: Hold[] }> {
+): Result<{ changedHolds: Hold[] }> {
   const amount = checkAmount(amountIqd);
   if (!amount.ok) return amount;
   const lapsed = openHolds.filter((hold) => hasLapsed(hold, now));
   if (spendableIqd(afterReleasing(wallet, lapsed)) < amountIqd)
     return refuse('insufficient-balance');
-  return succeed({ endsHolds: lapsed.map((hold) => ({ ...hold, state: 'expired' })) });
+  return succeed({ changedHolds: lapsed.map((hold) => ({ ...hold, state: 'expired' })) });
+}
+
+/** Whatever is sent to another member shares the daily limit. */
+export function planDailySpending(
+  amountIqd: number,
+  funds: ActorFunds,
+  now: Instant,
+): Result<{ changedHolds: Hold[]; dailySentIqd: number }> {
+  const spending = planSpending(amountIqd, funds, now);
+  if (!spending.ok) return spending;
+  const alreadySentIqd = sentTodayIqd(funds.wallet, now);
+  if (alreadySentIqd + amountIqd > DAILY_LIMIT_IQD) {
+    return refuse('daily-limit', { amountIqd: DAILY_LIMIT_IQD - alreadySentIqd });
+  }
+  return succeed({ ...spending.value, dailySentIqd: alreadySentIqd + amountIqd });
 }

@@ -4,6 +4,7 @@ import { messageSchema } from '@domain/chats/message';
 import { hasExpired } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
+import { takeDownMoney } from '../chatMoney/takeDown';
 import type { Reportable } from '../moderation/reportable';
 import { readOne } from '../platform/documents';
 import { readMembership } from './membership';
@@ -23,6 +24,7 @@ export const reportableMessage: Reportable<'message'> = {
   async remove(server, { conversationId, id }) {
     const path = paths.message(conversationId, id);
     const message = await readOne(server.db, path, messageSchema);
+    if (message) await takeDownMoney(server, message);
     if (message && isSaid(message.content)) await entomb(server, server.db.doc(path), 'deleted');
     await removeBelongings(server, server.db.doc(path));
   },

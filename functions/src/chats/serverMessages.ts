@@ -21,6 +21,11 @@ export interface Destination {
   timerSeconds: TimerSeconds | null;
 }
 
+export async function findChat(db: Firestore, id: string): Promise<Destination | null> {
+  const chat = await readOne(db, paths.conversation(id), conversationSchema);
+  return chat && { id, timerSeconds: chat.timerSeconds };
+}
+
 /** Finds the chat of two people, or creates it. The caller has checked "may A reach B". */
 export async function openDirectChat(
   { db, now }: Server,
@@ -29,8 +34,8 @@ export async function openDirectChat(
   peerId: string,
 ): Promise<Destination> {
   const id = directChatId(starterId, peerId);
-  const existing = await readOne(db, paths.conversation(id), conversationSchema);
-  if (existing) return { id, timerSeconds: existing.timerSeconds };
+  const existing = await findChat(db, id);
+  if (existing) return existing;
 
   writes.create(db.doc(paths.conversation(id)), {
     type: 'direct',

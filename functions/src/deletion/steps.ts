@@ -1,6 +1,7 @@
 // What a purge removes, area by area and in this order. purge.ts adds what is common to them all.
 import { purgeAudit } from '../admin/purgeAudit';
 import { purgeCalls } from '../calls/purgeCalls';
+import { purgeChatMoney } from '../chatMoney/takeDown';
 import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
 import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
@@ -13,6 +14,7 @@ import { purgeStatuses } from '../statuses/removeStatus';
 export type PurgeStep = (server: Server, userId: string) => Promise<unknown>;
 
 export const PURGE_STEPS: Record<string, PurgeStep> = {
+  chatMoney: purgeChatMoney,
   holds: purgeHolds,
   notes: purgeNotes,
   audit: purgeAudit,

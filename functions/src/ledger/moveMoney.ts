@@ -2,7 +2,7 @@
 import { flattenObject } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
-import type { Movement, MovementKind, ReceiptOf } from '@domain/wallet/movement';
+import type { Movement, MovementKind, Plan, ReceiptOf } from '@domain/wallet/movement';
 import { operationSchema, type Operation, type Receipt } from '@domain/wallet/operation';
 import { planMovement } from '@domain/wallet/planner';
 import { hashPinOf, judgePin, touchGuard } from '../account/guard';
@@ -14,7 +14,13 @@ import { readBooks } from './readBooks';
 
 type NeedsNoPin = Extract<
   MovementKind,
-  'holdCancellation' | 'holdExpiry' | 'floatFunding' | 'floatRedemption' | 'balancePayout'
+  | 'holdCancellation'
+  | 'holdExpiry'
+  | 'eidiyaOpening'
+  | 'eidiyaRecall'
+  | 'floatFunding'
+  | 'floatRedemption'
+  | 'balancePayout'
 >;
 
 export interface Order<Made extends Movement> {
@@ -25,7 +31,7 @@ export interface Order<Made extends Movement> {
   /** Checks that do not depend on funds, such as whether the payee can be reached. */
   checkParties?(): Promise<Result<unknown>>;
   /** Further writes that must commit with the money or not at all. */
-  alsoWrite?(writes: Writes, receipt: ReceiptOf<Made>): void | Promise<void>;
+  alsoWrite?(writes: Writes, receipt: ReceiptOf<Made>, plan: Plan): void | Promise<void>;
 }
 
 function fingerprintOf(movement: Movement): string {
@@ -52,7 +58,7 @@ export async function moveMoney<Made extends Movement>(
 
   // Refusals are returned, not thrown, or the count of wrong PINs would roll back with them.
   async function attempt(writes: Writes): Promise<Result<Receipt>> {
-    const { guard, earlier, funds, holdSnapshots } = await readBooks(db, movement, idempotencyKey);
+    const { guard, earlier, funds, seen } = await readBooks(db, movement, idempotencyKey);
     if (earlier) return replay(earlier, fingerprint);
 
     // Either way the guard is written, which keeps two debits from sharing a balance.
@@ -64,11 +70,13 @@ export async function moveMoney<Made extends Movement>(
     const now = server.now();
     const plan = parties.ok ? planMovement(movement, funds, now) : parties;
     const outcome = plan.ok
-      ? succeed(postPlan(db, writes, plan.value, { actorId, holdSnapshots, idempotencyKey, now }))
+      ? succeed(postPlan(db, writes, plan.value, { actorId, seen, idempotencyKey, now }))
       : plan;
     const operation = db.doc(paths.operation(actorId, idempotencyKey));
     writes.create(operation, operationSchema.encode({ fingerprint, outcome }));
-    if (outcome.ok) await order.alsoWrite?.(writes, outcome.value as ReceiptOf<Made>);
+    if (plan.ok && outcome.ok) {
+      await order.alsoWrite?.(writes, outcome.value as ReceiptOf<Made>, plan.value);
+    }
     return outcome;
   }
 

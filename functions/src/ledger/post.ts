@@ -1,10 +1,15 @@
 // Turns a plan into writes: each balance moves with its entry or its hold, in the same commit.
 import { randomUUID } from 'node:crypto';
 import { invariant } from 'es-toolkit';
-import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
-import { holdSchema, type Hold } from '@domain/wallet/hold';
+import { heldIqdOf, holdSchema, type Hold, type PlannedHold } from '@domain/wallet/hold';
 import {
   BALANCE_FIELD,
   ledgerEntrySchema,
@@ -19,8 +24,8 @@ import { unchangedSince, type Writes } from '../platform/commit';
 
 interface Occasion {
   actorId: string;
-  /** The holds as the plan saw them. */
-  holdSnapshots: DocumentSnapshot[];
+  /** The holds, bill or entry as the plan saw them. */
+  seen: DocumentSnapshot[];
   idempotencyKey: string;
   now: Instant;
 }
@@ -28,9 +33,13 @@ interface Occasion {
 export function postPlan(
   db: Firestore,
   writes: Writes,
-  { postings, refId = randomUUID(), opensHold, endsHolds = [], dailySentIqd, issuedIqd }: Plan,
-  { actorId, holdSnapshots, idempotencyKey, now }: Occasion,
+  plan: Plan,
+  { actorId, seen, idempotencyKey, now }: Occasion,
 ): Receipt {
+  const { postings, refId = randomUUID(), dailySentIqd, issuedIqd } = plan;
+  const { opensHold, changedHolds = [], changedBill, returnedEntry } = plan;
+  const tally = dailySentIqd ? { dailySentIqd, lastSentAt: new Date(now) } : {};
+
   // An increment needs no read, so credits to one purse never conflict with each other.
   function add(path: string, field: string, amountIqd: number, alsoSet: object = {}): void {
     const updatedAt = FieldValue.serverTimestamp();
@@ -46,8 +55,7 @@ export function postPlan(
     const walletUserId = purse.ownerId;
     const isOwn = walletUserId === actorId;
     const entry = { ...posting, refId, walletUserId, idempotencyKey, createdAt: now };
-    const tally = isOwn && dailySentIqd ? { dailySentIqd, lastSentAt: new Date(now) } : {};
-    add(path, BALANCE_FIELD[purse.kind], posting.amountIqd, tally);
+    add(path, BALANCE_FIELD[purse.kind], posting.amountIqd, isOwn ? tally : {});
     writes.create(db.doc(paths.ledgerEntry(path, refId)), ledgerEntrySchema.encode(entry));
     if (!isOwn) {
       writeActivity(db, writes, walletUserId, {
@@ -61,22 +69,39 @@ export function postPlan(
     return entry;
   }
 
-  function open(planned: Omit<Hold, 'id' | 'code'>): Hold {
-    const hold = { ...planned, id: refId, code: randomSixDigits() };
-    add(paths.wallet(hold.userId), 'heldIqd', hold.amountIqd);
+  function open(planned: PlannedHold): Hold {
+    const hold =
+      planned.kind === 'withdrawal'
+        ? { ...planned, id: refId, code: randomSixDigits() }
+        : { ...planned, id: refId };
+    add(paths.wallet(hold.userId), 'heldIqd', hold.amountIqd, tally);
     writes.create(db.doc(paths.hold(hold.userId, hold.id)), holdSchema.encode(hold));
     return hold;
   }
 
-  function end(hold: Hold): Hold {
-    const seen = holdSnapshots.find(({ id }) => id === hold.id);
-    invariant(seen, 'A plan ended a hold that was not read');
-    add(paths.wallet(hold.userId), 'heldIqd', -hold.amountIqd);
-    // Without the precondition, a cancellation and a payout could both commit.
-    writes.update(seen.ref, { state: hold.state, agentId: hold.agentId }, unchangedSince(seen));
+  // Without the precondition, a cancellation and a payout could both commit.
+  function rewrite(path: string, fields: DocumentData): DocumentSnapshot {
+    const before = seen.find(({ ref }) => ref.path === path);
+    invariant(before, 'A plan changed a document that was not read');
+    writes.update(before.ref, fields, unchangedSince(before));
+    return before;
+  }
+
+  function change(hold: Hold): Hold {
+    const before = rewrite(paths.hold(hold.userId, hold.id), holdSchema.encode(hold));
+    const releasedIqd = heldIqdOf(holdSchema.parse(before.data())) - heldIqdOf(hold);
+    add(paths.wallet(hold.userId), 'heldIqd', -releasedIqd);
     return hold;
   }
 
+  if (changedBill) rewrite(paths.bill(changedBill.id), changedBill);
+  if (returnedEntry) {
+    for (const { purse } of postings) {
+      const path = paths.ledgerEntry(pursePath(purse), returnedEntry.refId);
+      if (purse.ownerId === actorId) rewrite(path, { isReturned: true });
+      else writes.update(db.doc(path), { isReturned: true });
+    }
+  }
   if (issuedIqd) {
     writes.create(db.doc(paths.issuance(refId)), {
       amountIqd: issuedIqd,
@@ -86,7 +111,7 @@ export function postPlan(
   const [receipt] = [
     ...postings.map(post),
     ...(opensHold ? [open(opensHold)] : []),
-    ...endsHolds.map(end),
+    ...changedHolds.map(change),
   ];
   invariant(receipt, 'A plan did nothing');
   return receipt;

@@ -1,8 +1,9 @@
 // Reads, without locks, all that one movement is judged and planned from.
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { collections, paths } from '@domain/paths';
+import { billSchema } from '@domain/wallet/bill';
 import { holdSchema } from '@domain/wallet/hold';
-import { floatSchema } from '@domain/wallet/ledger';
+import { floatSchema, ledgerEntrySchema } from '@domain/wallet/ledger';
 import type { ActorFunds, Movement } from '@domain/wallet/movement';
 import { operationSchema, type Operation } from '@domain/wallet/operation';
 import { walletSchema } from '@domain/wallet/wallet';
@@ -13,14 +14,15 @@ interface Books {
   /** What the key came to, if it has been used. */
   earlier: Operation | null;
   funds: ActorFunds;
-  holdSnapshots: DocumentSnapshot[];
+  /** The holds, bill or entry that a plan may rely on. */
+  seen: DocumentSnapshot[];
 }
 
-function namedHoldPaths(movement: Movement): string[] {
-  if (!('holdId' in movement)) return [];
-  return [
-    paths.hold('memberId' in movement ? movement.memberId : movement.actorId, movement.holdId),
-  ];
+function namedPaths(movement: Movement): string[] {
+  const ownerId = 'memberId' in movement ? movement.memberId : movement.actorId;
+  if ('holdId' in movement) return [paths.hold(ownerId, movement.holdId)];
+  if ('billId' in movement) return [paths.bill(movement.billId)];
+  return 'refId' in movement ? [paths.ledgerEntry(paths.wallet(ownerId), movement.refId)] : [];
 }
 
 export async function readBooks(
@@ -29,13 +31,13 @@ export async function readBooks(
   idempotencyKey: string,
 ): Promise<Books> {
   const { actorId } = movement;
-  const [guard, operation, walletSnapshot, float, ...named] = await readAll(
+  const [guard, operation, walletSnapshot, float, named] = await readAll(
     db,
     paths.guard(actorId),
     paths.operation(actorId, idempotencyKey),
     paths.wallet(actorId),
     paths.float(actorId),
-    ...namedHoldPaths(movement),
+    ...namedPaths(movement),
   );
   const wallet = walletSchema.parse(walletSnapshot.data());
   const pending = db.collection(collections.holds(actorId)).where('state', '==', 'pending');
@@ -44,12 +46,14 @@ export async function readBooks(
   return {
     guard,
     earlier: decode(operation, operationSchema),
-    holdSnapshots: [...named, ...open],
+    seen: named ? [named, ...open] : open,
     funds: {
       wallet,
       floatIqd: decode(float, floatSchema)?.floatIqd ?? 0,
       openHolds: open.map((snapshot) => holdSchema.parse(snapshot.data())),
-      namedHold: named[0] ? decode(named[0], holdSchema) : null,
+      namedHold: named && 'holdId' in movement ? decode(named, holdSchema) : null,
+      namedBill: named && 'billId' in movement ? decode(named, billSchema) : null,
+      namedEntry: named && 'refId' in movement ? decode(named, ledgerEntrySchema) : null,
     },
   };
 }

@@ -9,14 +9,15 @@ import {
 } from 'firebase-admin/firestore';
 import { collectionGroups, collections, paths } from '@domain/paths';
 import { baghdadDate } from '@domain/time';
+import { eidiyaSchema, unopenedIqd } from '@domain/wallet/eidiya';
 import { BALANCE_FIELD, type Purse } from '@domain/wallet/ledger';
 import type { Server } from '../platform/server';
 
 const PAGE_SIZE = 300;
 
 export interface Difference {
-  check: 'balance' | 'held' | 'issued';
-  /** The wallet or float that is wrong, or the collection of what was issued. */
+  check: 'balance' | 'held' | 'shares' | 'issued';
+  /** The wallet, float or hold that is wrong, or the collection of what was issued. */
   path: string;
   foundIqd: number;
   expectedIqd: number;
@@ -83,7 +84,10 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
   for await (const page of pagesOf(moment, openHolds)) {
     for (const hold of page) {
       const path = paths.wallet(String(hold.get('userId')));
-      heldByPath.set(path, (heldByPath.get(path) ?? 0) + Number(hold.get('amountIqd')));
+      const heldIqd = Number(hold.get('amountIqd'));
+      heldByPath.set(path, (heldByPath.get(path) ?? 0) + heldIqd);
+      const { data: eidiya } = eidiyaSchema.safeParse(hold.data());
+      if (eidiya) compare('shares', hold.ref.path, heldIqd, unopenedIqd(eidiya));
     }
   }
   const [walletsIqd, floatsIqd, issuedIqd] = await Promise.all([

@@ -1,12 +1,16 @@
 // Releases a pending withdrawal. Repeating it gives the same answer.
 import type { Result } from '@domain/result';
-import type { Hold } from '@domain/wallet/hold';
+import type { Withdrawal } from '@domain/wallet/hold';
 import { moveMoney } from '../ledger/moveMoney';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 
-export function cancelHold(server: Server, actorId: string, holdId: string): Promise<Result<Hold>> {
+export function cancelHold(
+  server: Server,
+  actorId: string,
+  holdId: string,
+): Promise<Result<Withdrawal>> {
   return moveMoney(server, {
     movement: { kind: 'holdCancellation', actorId, holdId },
     idempotencyKey: `cancel_${holdId}`,

@@ -1,4 +1,5 @@
 // Sends dinars to another member.
+import { postReceipt } from '../chatMoney/cards';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import type { Handler } from '../platform/handler';
@@ -6,11 +7,12 @@ import { perHour } from '../platform/rateLimit';
 
 export const transfer: Handler<'wallet.transfer'> = {
   allowance: perHour(200),
-  run: (server, { userId }, { idempotencyKey, pin, payeeId, amountIqd, note }) =>
+  run: (server, { userId }, { idempotencyKey, pin, payeeId, amountIqd, note, opensChat }) =>
     moveMoney(server, {
       movement: { kind: 'transfer', actorId: userId, payeeId, amountIqd, note },
       idempotencyKey,
       pin,
       checkParties: () => checkReach(server.db, userId, payeeId, 'whoCanPay'),
+      alsoWrite: (writes, receipt) => postReceipt(server, writes, receipt, { opensChat }),
     }),
 };

@@ -4,39 +4,48 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
-import type { Result } from '@domain/result';
+import { DONE, type Result } from '@domain/result';
 import { typedInput } from '@domain/validation';
 import { parseAmount, suggestThousands } from '@domain/wallet/amount';
 import { parseNote } from '@domain/wallet/note';
 import { TYPE_SCALE } from '@/config/typography';
+import type { RunningAction } from '@/hooks/useAction';
 import { useCanStartPayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { DiscardGuard } from '../DiscardGuard';
 import { FormField } from '../FormField';
 import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/ErrorLine';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-
-const formSchema = z.object({ amountIqd: typedInput(parseAmount), note: typedInput(parseNote) });
 
 interface Props {
   hint: string | undefined;
   hasNote?: boolean;
   autoFocus?: boolean;
-  foresee(amountIqd: number): Result<unknown>;
-  onSubmit(typed: z.infer<typeof formSchema>): void;
+  amountLabel?: string;
+  noteLabel?: string;
+  /** For a form that asks for money, which nothing about the member's own wallet can hinder. */
+  asking?: Pick<RunningAction<[]>, 'buttonLabel' | 'error' | 'isBusy'> & { label: string };
+  parse?(typed: string): Result<number>;
+  /** What the amount comes to, said in place of the hint. */
+  workOut?(amountIqd: number): string | undefined;
+  foresee?(amountIqd: number): Result<unknown>;
+  onSubmit(typed: { amountIqd: number; note: string }): void;
 }
 
-export function AmountForm({ hint, hasNote, autoFocus, foresee, onSubmit }: Props): ReactNode {
+export function AmountForm(props: Props): ReactNode {
+  const { hint, hasNote, autoFocus, amountLabel, noteLabel, asking } = props;
+  const { parse = parseAmount, workOut, foresee = () => DONE, onSubmit } = props;
   const { t, format, explain } = useLocale();
   const canStartPayment = useCanStartPayment();
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(z.object({ amountIqd: typedInput(parse), note: typedInput(parseNote) })),
     defaultValues: { amountIqd: '', note: '' },
   });
 
   const typedAmount = useWatch({ control, name: 'amountIqd' });
-  const amount = parseAmount(typedAmount);
+  const amount = parse(typedAmount);
   const foreseen = amount.ok ? foresee(amount.value) : null;
   const suggestedIqd = suggestThousands(typedAmount);
 
@@ -52,9 +61,9 @@ export function AmountForm({ hint, hasNote, autoFocus, foresee, onSubmit }: Prop
       <FormField
         control={control}
         name="amountIqd"
-        label={t('wallet.amount')}
+        label={amountLabel ?? t('wallet.amount')}
         error={foreseen?.ok === false ? explain(foreseen) : null}
-        hint={hint}
+        hint={(amount.ok && workOut?.(amount.value)) || hint}
         autoFocus={autoFocus}
         inputMode="numeric"
         after={<Text variant="title">{format.currency}</Text>}
@@ -68,10 +77,14 @@ export function AmountForm({ hint, hasNote, autoFocus, foresee, onSubmit }: Prop
           }
         />
       )}
-      {hasNote && <FormField control={control} name="note" label={t('wallet.noteOptional')} />}
+      {hasNote && (
+        <FormField control={control} name="note" label={noteLabel ?? t('wallet.noteOptional')} />
+      )}
+      <ErrorLine>{asking?.error}</ErrorLine>
       <Button
-        label={t('common.continue')}
-        disabled={!canStartPayment}
+        label={asking ? asking.buttonLabel(asking.label) : t('common.continue')}
+        isBusy={asking?.isBusy}
+        disabled={!asking && !canStartPayment}
         onPress={() => void submit()}
       />
     </>

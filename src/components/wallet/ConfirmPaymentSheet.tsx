@@ -2,27 +2,33 @@
 import { useState, type ReactNode } from 'react';
 import type { Person } from '@domain/account/profile';
 import type { Result } from '@domain/result';
+import { useCanStartPayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { PinPrompt } from '../account/PinPrompt';
 import { PersonRow } from '../people/PersonRow';
 import { Portrait } from '../people/Portrait';
 import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/ErrorLine';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { PaymentObstacles } from './PaymentObstacles';
 
 interface Props {
-  kind: 'transfer' | 'topUp' | 'cashOut';
+  kind: 'transfer' | 'return' | 'topUp' | 'cashOut';
   person: Person;
   amountIqd: number;
   note?: string;
+  /** The planner's verdict, where no form has already said what stands in the way. */
+  foreseen?: Result<unknown>;
   onPin(pin: string): Promise<Result>;
   onSent(): void;
   onClose(): void;
 }
 
 export function ConfirmPaymentSheet(props: Props): ReactNode {
-  const { kind, person, amountIqd, note, onPin, onSent, onClose } = props;
-  const { t, format } = useLocale();
+  const { kind, person, amountIqd, note, foreseen, onPin, onSent, onClose } = props;
+  const { t, format, explain } = useLocale();
+  const canStartPayment = useCanStartPayment();
   const [isConfirmed, setConfirmed] = useState(false);
   const amount = format.dinars(amountIqd);
 
@@ -52,7 +58,13 @@ export function ConfirmPaymentSheet(props: Props): ReactNode {
           <Text variant="subtitle" tone="secondary" align="center">
             {t(`wallet.confirm.${kind}.help`)}
           </Text>
-          <Button label={t('account.confirm')} onPress={() => setConfirmed(true)} />
+          <PaymentObstacles onLeave={onClose} />
+          {foreseen?.ok === false && <ErrorLine>{explain(foreseen)}</ErrorLine>}
+          <Button
+            label={t('account.confirm')}
+            disabled={!canStartPayment || foreseen?.ok === false}
+            onPress={() => setConfirmed(true)}
+          />
         </>
       )}
     </Sheet>

@@ -5,18 +5,18 @@ import type { MovementOf } from '@domain/wallet/movement';
 import { planMovement } from '@domain/wallet/planner';
 import { useMember } from '@/context/services';
 import { useNow } from '../useClock';
-import { useHolds } from './useHolds';
+import { useEidiyaHolds, useWithdrawals } from './useHolds';
 import { useWallet } from './useWallet';
 
 type Own<Made> = Made extends unknown ? Omit<Made, 'actorId'> : never;
 
 export function useForesight(): (
-  movement: Own<MovementOf<'transfer' | 'gift' | 'withdrawal' | 'topUp'>>,
+  movement: Own<MovementOf<'transfer' | 'gift' | 'eidiya' | 'withdrawal' | 'topUp'>>,
 ) => Result<unknown> {
   const { userId: actorId, agents } = useMember();
   const now = useNow();
   const wallet = useWallet();
-  const openHolds = useHolds().holds.filter(({ state }) => state === 'pending');
+  const openHolds = [...useWithdrawals().pending, ...useEidiyaHolds().pending];
   const floatIqd = useStore(agents.store, (state) => state.floatIqd) ?? Infinity;
   return (movement) =>
     wallet

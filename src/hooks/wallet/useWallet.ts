@@ -7,11 +7,11 @@ import type { Payment } from '@/stores/walletStore';
 import { usePinLock } from '../account/usePinLock';
 import { useSuspension } from '../account/useSuspension';
 import { useIsOffline } from '../useIsOffline';
-import { useHolds } from './useHolds';
+import { useEidiyaHolds, useWithdrawals } from './useHolds';
 
 export function useWallet(): Wallet | null {
   const wallet = useStore(useMember().wallet.store, (state) => state.wallet);
-  const { lapsed } = useHolds();
+  const lapsed = [...useWithdrawals().lapsed, ...useEidiyaHolds().lapsed];
   const released = wallet && afterReleasing(wallet, lapsed);
   // Holds from the cache can be older than the wallet, which has then released them already.
   return released && released.heldIqd >= 0 ? released : wallet;

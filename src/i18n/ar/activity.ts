@@ -15,6 +15,14 @@ export const activity: Translation<typeof source> = {
     title: 'وصلتك هدية',
     body: 'هدية بقيمة {{amount}} من {{name}}',
   },
+  returnIn: {
+    title: 'أُعيد إليك مبلغ',
+    body: '{{amount}} من {{name}}',
+  },
+  eidiyaOut: {
+    title: 'فُتحت عيديتك',
+    body: '{{amount}} إلى {{name}}',
+  },
   topup: {
     title: 'تمت تعبئة محفظتك',
     body: 'أُضيف {{amount}} عن طريق {{name}}',

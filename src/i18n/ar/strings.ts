@@ -4,12 +4,14 @@ import type { Translation } from '../translation';
 import { account } from './account';
 import { activity } from './activity';
 import { agents } from './agents';
+import { bills } from './bills';
 import { calendar } from './calendar';
 import { calls } from './calls';
 import { cases } from './cases';
 import { chats } from './chats';
 import { common } from './common';
 import { deletion } from './deletion';
+import { eidiya } from './eidiya';
 import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
@@ -32,12 +34,14 @@ export const ar: Translation<typeof en> = {
   account,
   activity,
   agents,
+  bills,
   calendar,
   calls,
   cases,
   chats,
   common,
   deletion,
+  eidiya,
   engagement,
   gifts,
   groups,
@@ -57,10 +61,12 @@ export const ar: Translation<typeof en> = {
   withdrawals,
   refusals: {
     ...account.refusals,
+    ...bills.refusals,
     ...calls.refusals,
     ...cases.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...eidiya.refusals,
     ...engagement.refusals,
     ...groups.refusals,
     ...media.refusals,

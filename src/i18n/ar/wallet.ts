@@ -48,7 +48,15 @@ export const wallet: Translation<typeof source> = {
   emptyFilterHelp: 'لا توجد معاملات من هذا النوع.',
   shareReceipt: 'مشاركة الوصل',
   sharedReceipt: 'وصل استكان: {{amount}}',
+  returnedPayment: 'مبلغ مُعاد',
+  wasReturned: 'أُعيد هذا المبلغ',
+  receiptOf: 'الوصل {{reference}}',
   confirm: {
+    return: {
+      check: 'تأكد قبل الإعادة',
+      help: 'يعود المبلغ كاملاً إلى مرسله.',
+      act: 'إعادة المبلغ',
+    },
     transfer: {
       check: 'تأكد قبل الإرسال',
       help: 'لا يمكن التراجع عن التحويل.',
@@ -66,6 +74,7 @@ export const wallet: Translation<typeof source> = {
     },
   },
   checkingHelp: {
+    eidiya: 'انقطع الاتصال أثناء إرسال عيدية بمبلغ {{amount}}. لا تُعد الإرسال، ستظهر النتيجة هنا.',
     transfer:
       'انقطع الاتصال أثناء إرسال {{amount}} إلى {{name}}. لا تُعد الإرسال، ستظهر النتيجة هنا.',
     withdrawal: 'انقطع الاتصال أثناء طلب سحب {{amount}}. ستظهر النتيجة هنا.',
@@ -81,10 +90,15 @@ export const wallet: Translation<typeof source> = {
     withdrawal: 'سحب نقدي',
     giftOut: 'هدية مُرسَلة',
     giftIn: 'هدية مُستلَمة',
+    returnIn: 'مبلغ أُعيد إليك',
+    returnOut: 'مبلغ أعدته',
+    eidiyaIn: 'عيدية مُستلَمة',
+    eidiyaOut: 'عيدية مُرسَلة',
     floatRedemption: 'استرداد رصيد الوكيل',
     balancePayout: 'صرف الرصيد',
   },
   refusals: {
+    'already-returned': 'أُعيد هذا المبلغ من قبل.',
     'amount-above-maximum': 'أقصى مبلغ في المرة الواحدة ١٬٠٠٠٬٠٠٠ د.ع.',
     'amount-ambiguous': 'قد يعني هذا مبلغين مختلفين. اكتبه بالأرقام فقط.',
     'amount-bad-grouping': 'الفواصل في غير مكانها. اكتب المبلغ بالأرقام فقط.',

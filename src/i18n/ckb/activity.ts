@@ -15,6 +15,14 @@ export const activity: Translation<typeof source> = {
     title: 'دیاریت پێ گەیشت',
     body: 'دیارییەک بە بڕی {{amount}} لە {{name}}',
   },
+  returnIn: {
+    title: 'پارەت بۆ گەڕێنرایەوە',
+    body: '{{amount}} لە {{name}}',
+  },
+  eidiyaOut: {
+    title: 'جەژنانەکەت کرایەوە',
+    body: '{{amount}} بۆ {{name}}',
+  },
   topup: {
     title: 'جزدانەکەت پڕ کرایەوە',
     body: '{{amount}} زیاد کرا لەلایەن {{name}}',

@@ -48,7 +48,15 @@ export const wallet: Translation<typeof source> = {
   emptyFilterHelp: 'هیچ مامەڵەیەک لەم جۆرە نییە.',
   shareReceipt: 'هاوبەشکردنی پسووڵە',
   sharedReceipt: 'پسووڵەی ئیستیکان: {{amount}}',
+  returnedPayment: 'پارەی گەڕێنراوە',
+  wasReturned: 'ئەم پارەیە گەڕێنرایەوە',
+  receiptOf: 'پسووڵە {{reference}}',
   confirm: {
+    return: {
+      check: 'پێش گەڕاندنەوە دڵنیا ببەوە',
+      help: 'هەموو بڕەکە بۆ نێرەرەکەی دەگەڕێتەوە.',
+      act: 'گەڕاندنەوەی پارە',
+    },
     transfer: {
       check: 'پێش ناردن دڵنیا ببەوە',
       help: 'پارەدان ناگەڕێنرێتەوە.',
@@ -66,6 +74,8 @@ export const wallet: Translation<typeof source> = {
     },
   },
   checkingHelp: {
+    eidiya:
+      'لە کاتی ناردنی جەژنانەی {{amount}} هێڵ پچڕا. دووبارە مەینێرەوە، وەڵامەکە لێرە دەردەکەوێت.',
     transfer:
       'لە کاتی ناردنی {{amount}} بۆ {{name}} هێڵ پچڕا. دووبارە مەینێرەوە، وەڵامەکە لێرە دەردەکەوێت.',
     withdrawal: 'لە کاتی داواکردنی ڕاکێشانی {{amount}} هێڵ پچڕا. وەڵامەکە لێرە دەردەکەوێت.',
@@ -81,10 +91,15 @@ export const wallet: Translation<typeof source> = {
     withdrawal: 'ڕاکێشانی کاش',
     giftOut: 'دیاریی نێردراو',
     giftIn: 'دیاریی وەرگیراو',
+    returnIn: 'بۆت گەڕێنرایەوە',
+    returnOut: 'گەڕاندتەوە',
+    eidiyaIn: 'جەژنانەی وەرگیراو',
+    eidiyaOut: 'جەژنانەی نێردراو',
     floatRedemption: 'وەرگرتنەوەی باڵانسی بریکار',
     balancePayout: 'دانەوەی باڵانس',
   },
   refusals: {
+    'already-returned': 'ئەم پارەیە پێشتر گەڕێنراوەتەوە.',
     'amount-above-maximum': 'زۆرترین بڕ بۆ یەک جار ١٬٠٠٠٬٠٠٠ دینارە.',
     'amount-ambiguous': 'ئەمە دەکرێت دوو بڕی جیاواز بێت. تەنها بە ژمارە بینووسە.',
     'amount-bad-grouping': 'فاریزەکان لە شوێنی خۆیان نین. تەنها بە ژمارە بینووسە.',

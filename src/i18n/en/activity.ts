@@ -12,6 +12,14 @@ export const activity = {
     title: 'Gift received',
     body: 'A gift of {{amount}} from {{name}}',
   },
+  returnIn: {
+    title: 'Payment returned',
+    body: '{{amount}} back from {{name}}',
+  },
+  eidiyaOut: {
+    title: 'Your Eidiya was opened',
+    body: '{{amount}} to {{name}}',
+  },
   topup: {
     title: 'Wallet topped up',
     body: '{{amount}} added by {{name}}',

@@ -2,12 +2,14 @@
 import { account } from './account';
 import { activity } from './activity';
 import { agents } from './agents';
+import { bills } from './bills';
 import { calendar } from './calendar';
 import { calls } from './calls';
 import { cases } from './cases';
 import { chats } from './chats';
 import { common } from './common';
 import { deletion } from './deletion';
+import { eidiya } from './eidiya';
 import { engagement } from './engagement';
 import { gifts } from './gifts';
 import { groups } from './groups';
@@ -30,12 +32,14 @@ export const en = {
   account,
   activity,
   agents,
+  bills,
   calendar,
   calls,
   cases,
   chats,
   common,
   deletion,
+  eidiya,
   engagement,
   gifts,
   groups,
@@ -55,10 +59,12 @@ export const en = {
   withdrawals,
   refusals: {
     ...account.refusals,
+    ...bills.refusals,
     ...calls.refusals,
     ...cases.refusals,
     ...chats.refusals,
     ...common.refusals,
+    ...eidiya.refusals,
     ...engagement.refusals,
     ...groups.refusals,
     ...media.refusals,

@@ -45,7 +45,15 @@ export const wallet = {
   emptyFilterHelp: 'There are none of this kind.',
   shareReceipt: 'Share receipt',
   sharedReceipt: 'Istikan receipt: {{amount}}',
+  returnedPayment: 'Returned payment',
+  wasReturned: 'This payment was returned',
+  receiptOf: 'Receipt {{reference}}',
   confirm: {
+    return: {
+      check: 'Check before you return it',
+      help: 'The whole amount goes back to them.',
+      act: 'Return payment',
+    },
     transfer: {
       check: 'Check before you send',
       help: 'A payment cannot be taken back.',
@@ -63,6 +71,8 @@ export const wallet = {
     },
   },
   checkingHelp: {
+    eidiya:
+      'The connection dropped while sending an Eidiya of {{amount}}. Do not send it again: the answer will show here.',
     transfer:
       'The connection dropped while sending {{amount}} to {{name}}. Do not send it again: the answer will show here.',
     withdrawal:
@@ -80,10 +90,15 @@ export const wallet = {
     withdrawal: 'Withdrawal',
     giftOut: 'Gift sent',
     giftIn: 'Gift received',
+    returnIn: 'Returned to you',
+    returnOut: 'Returned by you',
+    eidiyaIn: 'Eidiya received',
+    eidiyaOut: 'Eidiya given',
     floatRedemption: 'Float redemption',
     balancePayout: 'Balance paid out',
   },
   refusals: {
+    'already-returned': 'This payment has already been returned.',
     'amount-above-maximum': 'The most at one time is 1,000,000 IQD.',
     'amount-ambiguous': 'That could mean two amounts. Type it in digits only.',
     'amount-bad-grouping': 'The separators are in the wrong place. Type it in digits only.',

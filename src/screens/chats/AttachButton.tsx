@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { GiftSheet } from '@/components/wallet/GiftSheet';
 import { usePeerId } from '@/hooks/chats/useDirectChat';
 import { usePick } from '@/hooks/media/usePick';
+import { BILL_ICONS } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 import { AttachTile } from './AttachTile';
 
@@ -30,9 +31,15 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
     navigation.navigate('SendFiles', { chatId, picked });
   });
 
-  function pickPlace(): void {
+  const type = typeOfChat(chatId);
+  const leaveFor = (screen: 'PlacePicker' | 'Request' | 'Collect' | 'NewEidiya') => (): void => {
     onClose();
-    navigation.navigate('PlacePicker', { chatId });
+    navigation.navigate(screen, { chatId });
+  };
+
+  function pay(): void {
+    onClose();
+    navigation.navigate('SendMoney', { payeeId: peerId, isFromChat: true });
   }
 
   return (
@@ -42,9 +49,27 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
         {PICKERS.map(({ source, icon, label }) => (
           <AttachTile key={source} icon={icon} label={t(label)} onPress={() => pick.run(source)} />
         ))}
-        <AttachTile icon="location" label={t('media.location')} onPress={pickPlace} />
-        {typeOfChat(chatId) === 'direct' && (
-          <AttachTile icon="gift" label={t('gifts.gift')} onPress={() => setGifting(true)} />
+        <AttachTile icon="location" label={t('media.location')} onPress={leaveFor('PlacePicker')} />
+        {type === 'direct' && (
+          <>
+            <AttachTile icon="gift" label={t('gifts.gift')} onPress={() => setGifting(true)} />
+            <AttachTile icon="wallet" label={t('bills.pay')} onPress={pay} />
+            <AttachTile
+              icon={BILL_ICONS.request}
+              label={t('bills.request.tile')}
+              onPress={leaveFor('Request')}
+            />
+          </>
+        )}
+        {type === 'group' && (
+          <AttachTile
+            icon={BILL_ICONS.collection}
+            label={t('bills.collection.tile')}
+            onPress={leaveFor('Collect')}
+          />
+        )}
+        {type !== 'channel' && (
+          <AttachTile icon="moon" label={t('eidiya.name')} onPress={leaveFor('NewEidiya')} />
         )}
       </View>
       {isGifting && (

@@ -11,6 +11,7 @@ import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useSpotlight';
 import { useEdge } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { BillPrompt, type BillAnswer } from '../chatMoney/BillPrompt';
 import { ConversationContext, useConversationControls } from './conversationContext';
 import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
@@ -46,12 +47,13 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
   const { quotedId, jumpTo } = useJumpToQuoted();
   const [selectedId, select] = useState<string | null>(null);
   const selected = useHeldMessage(chatId, selectedId);
+  const [billAnswer, answerBill] = useState<BillAnswer | null>(null);
 
   const namesSenders = chat.type === 'group';
   const mayReply = chat.mayPost && !isBlocked;
   const mayReact = chat.ended === null && !isBlocked;
   const controls = useMemo(
-    () => ({ chatId, namesSenders, mayReply, mayReact, select, jumpTo }),
+    () => ({ chatId, namesSenders, mayReply, mayReact, select, jumpTo, answerBill }),
     [chatId, namesSenders, mayReply, mayReact, jumpTo],
   );
   const header =
@@ -76,6 +78,7 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
           <MessageToolbar key={selected.id} message={selected} onClose={() => select(null)} />
         )}
         <ConversationFoot chat={chat} isBlocked={isBlocked} />
+        {billAnswer && <BillPrompt {...billAnswer} onClose={() => answerBill(null)} />}
       </SubPage>
     </ConversationContext>
   );

@@ -1,7 +1,7 @@
 // One message. Holding it opens the toolbar, and pulling it replies.
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { isSaid } from '@domain/chats/content';
+import { isMoneyCard, isSaid } from '@domain/chats/content';
 import { ProfileLink } from '@/components/people/ProfileLink';
 import { Bubble } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,8 @@ import { useSetReplyingTo } from '@/hooks/chats/useQuote';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import type { IconName } from '@/types/icon';
+import { MoneyBubble } from '../chatMoney/MoneyBubble';
+import { MoneyContent } from '../chatMoney/MoneyContent';
 import { useConversationControls } from './conversationContext';
 import { FailureActions } from './FailureActions';
 import { MessageContent } from './MessageContent';
@@ -28,6 +30,17 @@ function Remark({ icon, text, tone }: { icon: IconName; text: string; tone: Tone
         {text}
       </Text>
     </View>
+  );
+}
+
+function Shape({
+  content,
+  ...bubble
+}: PropsWithChildren<Pick<MessageRow, 'content' | 'isMine'>>): ReactNode {
+  return isMoneyCard(content) ? (
+    <MoneyBubble kind={content.kind} {...bubble} />
+  ) : (
+    <Bubble {...bubble} />
   );
 }
 
@@ -48,7 +61,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
         onLongPress={hold}
         style={[styles.row, row.isWashed && styles.washed]}
       >
-        <Bubble isMine={isMine}>
+        <Shape content={content} isMine={isMine}>
           {namesSenders && !isMine && !row.joinsRun && (
             <ProfileLink userId={row.senderId} hitSlop={SPACE.snug} onLongPress={hold}>
               <Text variant="label" tone="onBlue" numberOfLines={1}>
@@ -65,13 +78,17 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
           {content.kind === 'deleted' && (
             <Remark icon="ban" text={t('messages.deleted')} tone={quiet} />
           )}
-          <MessageContent
-            chatId={chatId}
-            messageId={id}
-            content={content}
-            isMine={isMine}
-            onLongPress={hold}
-          />
+          {isMoneyCard(content) ? (
+            <MoneyContent card={content} row={row} />
+          ) : (
+            <MessageContent
+              chatId={chatId}
+              messageId={id}
+              content={content}
+              isMine={isMine}
+              onLongPress={hold}
+            />
+          )}
           <View style={styles.foot}>
             {timerSeconds && (
               <Icon
@@ -86,7 +103,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
             </Text>
             {state && <StateIcon state={state} />}
           </View>
-        </Bubble>
+        </Shape>
         {isSaid(content) && <ReactionChips {...row} />}
         {row.failure && <FailureActions messageId={id} failure={row.failure} />}
       </Pressable>

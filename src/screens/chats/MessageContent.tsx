@@ -1,6 +1,7 @@
 // What is inside a bubble, by the kind of message.
 import type { ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
+import type { MoneyCard } from '@domain/wallet/cards';
 import { GiftCard } from '@/components/wallet/GiftCard';
 import { CallBody } from '../calls/CallBody';
 import { DocumentBody } from '../media/DocumentBody';
@@ -13,7 +14,7 @@ import { LinkedText } from './LinkedText';
 interface Props {
   chatId: string;
   messageId: string;
-  content: Content;
+  content: Exclude<Content, MoneyCard>;
   isMine: boolean;
   /** Content that can be pressed passes a long press on to the bubble through this. */
   onLongPress?(): void;

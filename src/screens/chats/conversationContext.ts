@@ -1,6 +1,7 @@
 // What every row of an open conversation can ask of the screen around it.
 import { createContext, use } from 'react';
 import type { Message } from '@domain/chats/message';
+import type { BillAnswer } from '../chatMoney/BillPrompt';
 
 export interface ConversationControls {
   chatId: string;
@@ -9,6 +10,7 @@ export interface ConversationControls {
   mayReact: boolean;
   select(messageId: string): void;
   jumpTo(message: Message): void;
+  answerBill(answer: BillAnswer): void;
 }
 
 export const ConversationContext = createContext<ConversationControls | null>(null);

@@ -1,20 +1,27 @@
 // The copy of a reported message. A voice message, a document or a place keeps its bubble.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { contentSchema } from '@domain/chats/content';
+import { contentSchema, isMoneyCard } from '@domain/chats/content';
 import { Blue } from '@/components/ui/Blue';
 import { CORNER, SPACE } from '@/config/metrics';
+import { describeContent } from '@/i18n/describeContent';
+import { useLocale } from '@/i18n/locale';
 import { MessageContent } from '../chats/MessageContent';
 import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
 
 const PLAIN_KINDS = ['image', 'text', 'video'];
 
 export function MessageExhibit({ exhibit, place }: ExhibitProps): ReactNode {
+  const locale = useLocale();
   const { data: content } = contentSchema.safeParse(
     Object.assign({}, exhibit.detail, { mediaKey: exhibit.mediaKeys[0] }),
   );
   if (!content || PLAIN_KINDS.includes(content.kind)) {
     return <PlainExhibit exhibit={exhibit} place={place} />;
+  }
+  if (isMoneyCard(content)) {
+    const { text } = describeContent(content, locale);
+    return <PlainExhibit exhibit={{ ...exhibit, text }} place={place} />;
   }
   return (
     <Blue style={styles.bubble}>

@@ -1,7 +1,7 @@
 // One withdrawal request and its state. Pressing it opens the request.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { Hold } from '@domain/wallet/hold';
+import type { Withdrawal } from '@domain/wallet/hold';
 import { Disc } from '@/components/ui/Disc';
 import { RowCard } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { HOLD_LOOKS } from './holdLooks';
 
-export function HoldRow({ hold }: { hold: Hold }): ReactNode {
+export function HoldRow({ hold }: { hold: Withdrawal }): ReactNode {
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const today = useToday();

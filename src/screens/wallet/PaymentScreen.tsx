@@ -40,6 +40,9 @@ function PaymentOutcome({ intent, outcome }: Payment): ReactNode {
       {outcome.ok && 'refId' in outcome.value && (
         <ReceiptCard entry={outcome.value} isBrief={isAtCounter} />
       )}
+      {outcome.ok && kind === 'eidiya' && (
+        <EmptyState icon="moon-outline" title={t('eidiya.sentTitle')} help={t('eidiya.sentHelp')} />
+      )}
       {!outcome.ok && !isAtCounter && (
         <EmptyState
           icon="close-circle-outline"

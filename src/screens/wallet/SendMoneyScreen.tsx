@@ -17,8 +17,8 @@ import { useWalletActions } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 
-export function SendMoneyScreen({ route }: ScreenProps<'SendMoney'>): ReactNode {
-  const { payeeId } = route.params;
+export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>): ReactNode {
+  const { payeeId, isFromChat = false } = route.params;
   const { t } = useLocale();
   const payee = usePerson(payeeId);
   const { transfer } = useWalletActions();
@@ -37,7 +37,7 @@ export function SendMoneyScreen({ route }: ScreenProps<'SendMoney'>): ReactNode 
             autoFocus
             hint={useSpendableHint()}
             foresee={(amountIqd) => foresee({ kind: 'transfer', payeeId, amountIqd, note: '' })}
-            onSubmit={(typed) => setToConfirm({ payeeId, ...typed })}
+            onSubmit={(typed) => setToConfirm({ payeeId, opensChat: isFromChat, ...typed })}
           />
         </Card>
       </Scroller>
@@ -48,7 +48,7 @@ export function SendMoneyScreen({ route }: ScreenProps<'SendMoney'>): ReactNode 
           amountIqd={toConfirm.amountIqd}
           note={toConfirm.note}
           onPin={(pin) => transfer(toConfirm, pin)}
-          onSent={showOutcome}
+          onSent={isFromChat ? () => navigation.replace('Payment') : showOutcome}
           onClose={() => setToConfirm(null)}
         />
       )}

@@ -1,4 +1,4 @@
-// The Wallet tab: the balance, its actions, pending withdrawals, and the transactions by day.
+// The Wallet tab: the balance, its actions, what is pending, and the transactions by day.
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactNode } from 'react';
@@ -18,9 +18,10 @@ import { EntryRow } from '@/components/wallet/EntryRow';
 import { PaymentNotice } from '@/components/wallet/PaymentNotice';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
-import { useHolds } from '@/hooks/wallet/useHolds';
+import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useStatement } from '@/hooks/wallet/useStatement';
 import { useLocale } from '@/i18n/locale';
+import { ChatMoneyRows } from '../chatMoney/ChatMoneyRows';
 import { BalanceCard } from './BalanceCard';
 import { HoldRow } from './HoldRow';
 import { WalletActions } from './WalletActions';
@@ -36,7 +37,7 @@ function Overview({
   onFilter(filter: Filter): void;
 }): ReactNode {
   const { t } = useLocale();
-  const pending = useHolds().holds.filter(({ state }) => state === 'pending');
+  const { pending } = useWithdrawals();
   return (
     <View style={styles.overview}>
       <AgentConsoleRow />
@@ -47,6 +48,7 @@ function Overview({
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}
+      <ChatMoneyRows />
       <PillStrip
         isInGutter
         label={t('wallet.filter')}

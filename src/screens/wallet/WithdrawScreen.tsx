@@ -13,7 +13,7 @@ import { AmountForm } from '@/components/wallet/AmountForm';
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { SPACE } from '@/config/metrics';
 import { useForesight } from '@/hooks/wallet/useForesight';
-import { useHolds } from '@/hooks/wallet/useHolds';
+import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
 import { useWalletActions } from '@/hooks/wallet/useWallet';
@@ -22,7 +22,7 @@ import { HoldRow } from './HoldRow';
 
 export function WithdrawScreen(): ReactNode {
   const { t, format } = useLocale();
-  const { holds, hasOlder, loadOlder } = useHolds();
+  const { holds, hasOlder, loadOlder } = useWithdrawals();
   const { withdraw } = useWalletActions();
   const foresee = useForesight();
   const showOutcome = useShowOutcome('Wallet');

@@ -1,7 +1,7 @@
 // One withdrawal request: its codes and the agents while it is pending, then how it ended.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Hold } from '@domain/wallet/hold';
+import type { Withdrawal } from '@domain/wallet/hold';
 import { shortReference } from '@domain/wallet/ledger';
 import { AgentDirectory } from '@/components/agents/AgentDirectory';
 import { SubPage } from '@/components/SubPage';
@@ -16,7 +16,7 @@ import { Detail } from '@/components/wallet/Detail';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useHolds } from '@/hooks/wallet/useHolds';
+import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useWalletActions } from '@/hooks/wallet/useWallet';
 import { handleOf, leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -28,8 +28,8 @@ function PendingCard({
   hold,
   onCancelled,
 }: {
-  hold: Hold;
-  onCancelled(hold: Hold): void;
+  hold: Withdrawal;
+  onCancelled(hold: Withdrawal): void;
 }): ReactNode {
   const { t, format } = useLocale();
   const { cancelWithdrawal } = useWalletActions();
@@ -75,7 +75,7 @@ function PendingCard({
   );
 }
 
-function EndedCard({ hold }: { hold: Hold }): ReactNode {
+function EndedCard({ hold }: { hold: Withdrawal }): ReactNode {
   const { t, format } = useLocale();
   const agent = usePerson(hold.agentId);
   return (
@@ -106,7 +106,7 @@ function EndedCard({ hold }: { hold: Hold }): ReactNode {
 export function WithdrawalScreen({ navigation, route }: ScreenProps<'Withdrawal'>): ReactNode {
   const { t } = useLocale();
   const opened = route.params.hold;
-  const listed = useHolds().holds.find(({ id }) => id === opened.id);
+  const listed = useWithdrawals().holds.find(({ id }) => id === opened.id);
   const hold = opened.state === 'cancelled' ? opened : (listed ?? opened);
   return (
     <SubPage title={t('wallet.entries.withdrawal')}>

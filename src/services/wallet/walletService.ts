@@ -1,18 +1,25 @@
 // Puts the parts of the wallet together for one member.
 import { mapValues } from 'es-toolkit/object';
+import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import type { Person } from '@domain/account/profile';
 import { collections, paths } from '@domain/paths';
 import type { Result } from '@domain/result';
 import type { TransferDetails } from '@domain/wallet/contracts';
-import { holdSchema, type Hold } from '@domain/wallet/hold';
+import {
+  eidiyaHoldSchema,
+  withdrawalSchema,
+  type Hold,
+  type Withdrawal,
+} from '@domain/wallet/hold';
 import { TYPES_OF_FILTER, type EntryFilter } from '@domain/wallet/ledger';
 import { walletSchema } from '@domain/wallet/wallet';
 import { createWalletStore, type WalletStore } from '@/stores/walletStore';
-import { createLiveList, type LiveList } from '../core/liveList';
+import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import type { PeopleService } from '../people/peopleService';
 import { mirrorValue } from '../storage/mirror';
+import { createChatMoney, type ChatMoney } from './chatMoney';
 import { createGifts, type Gifts } from './gifts';
 import { ledgerSource } from './ledgerSource';
 import { createPayments, type Payments } from './payments';
@@ -21,13 +28,15 @@ export interface WalletService extends AreaService {
   store: WalletStore;
   payments: Payments;
   gifts: Gifts;
-  holds: LiveList;
+  chatMoney: ChatMoney;
+  withdrawalHolds: LiveList;
+  eidiyaHolds: LiveList;
   statement: LiveList;
   filtered: Record<EntryFilter, LiveList>;
   findMember(memberCode: string): Promise<Result<Person>>;
   transfer(details: TransferDetails, pin: string): Promise<Result>;
   withdraw(amountIqd: number, pin: string): Promise<Result>;
-  cancelWithdrawal(holdId: string): Promise<Result<Hold>>;
+  cancelWithdrawal(holdId: string): Promise<Result<Withdrawal>>;
 }
 
 export function createWalletService(context: MemberContext, people: PeopleService): WalletService {
@@ -36,17 +45,35 @@ export function createWalletService(context: MemberContext, people: PeopleServic
   const payments = createPayments(context, store);
   const gifts = createGifts(context, store, payments);
   const statement = createLiveList(context, store, 'statement', ledgerSource(context, 'wallet'));
-  const holds = createLiveList(context, store, 'holds', {
-    query: () => database.collection(collections.holds(userId)),
-    schema: holdSchema,
+  const chatMoney = createChatMoney(context, store, payments);
+  const holdsOf = <Held extends Hold>(
+    kind: Held['kind'],
+    schema: z.ZodType<Held>,
+  ): Source<Held> => ({
+    query: () => query(database.collection(collections.holds(userId)), where('kind', '==', kind)),
+    schema,
     idOf: ({ id }) => id,
   });
+  const withdrawalHolds = createLiveList(
+    context,
+    store,
+    'withdrawalHolds',
+    holdsOf('withdrawal', withdrawalSchema),
+  );
+  const eidiyaHolds = createLiveList(
+    context,
+    store,
+    'eidiyaHolds',
+    holdsOf('eidiya', eidiyaHoldSchema),
+  );
 
   return {
     store,
     payments,
     gifts,
-    holds,
+    chatMoney,
+    withdrawalHolds,
+    eidiyaHolds,
     statement,
     filtered: mapValues(TYPES_OF_FILTER, (types, filter) =>
       createLiveList(context, store, filter, ledgerSource(context, 'wallet', types)),
@@ -54,7 +81,9 @@ export function createWalletService(context: MemberContext, people: PeopleServic
     restore: () =>
       Promise.all([
         mirrorValue(cache, store, 'wallet', z.output(walletSchema).nullable()),
-        ...[payments, gifts, holds, statement].map((part) => part.restore()),
+        ...[payments, gifts, chatMoney.bills, withdrawalHolds, eidiyaHolds, statement].map((part) =>
+          part.restore(),
+        ),
       ]),
     connect() {
       database.watchDocument(paths.wallet(userId), walletSchema, {

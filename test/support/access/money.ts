@@ -1,12 +1,21 @@
 // Access to wallets and to agents' work.
 import { randomUUID } from 'node:crypto';
+import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
+import { must } from '../../../dev/samples/builders';
+import { CHAT } from '../chatData';
+import { billOf, newBill, newEidiya, paymentOf } from '../chatMoney';
+import { newGroup } from '../groups';
 import { cashOutOf, givingOf, memberCodeOf, newGift, newWithdrawal, signed } from '../money';
 import { OWNER_LISTS, OWNER_READS, ownerOnly, SERVER_ONLY } from './rows';
 
 const ownersWithdrawal = async ({ owner }) => ({
   hold: await newWithdrawal(owner, 250),
   memberCode: await memberCodeOf(owner),
+});
+
+const ownersBill = async ({ owner, friends }) => ({
+  bill: await newBill(owner, await newGroup(owner, friends), friends, 250),
 });
 
 export const actions = {
@@ -34,8 +43,57 @@ export const actions = {
     input: ({ hold }) => ({ holdId: hold.id }),
     suspended: 'withdrawal-code-wrong',
   },
+  'wallet.changeBill': {
+    ...ownerOnly('not-allowed'),
+    given: ownersBill,
+    input: ({ bill }) => ({ billId: bill.id, change: { kind: 'close' } }),
+    suspended: 'not-allowed',
+  },
   'wallet.findMember': {
     input: async ({ owner }) => ({ memberCode: await memberCodeOf(owner) }),
+  },
+  'wallet.openEidiya': {
+    given: async ({ owner, friends }) => ({
+      hold: await newEidiya(owner, await newGroup(owner, friends), 250, friends.length),
+    }),
+    input: ({ hold }) => ({ holdId: hold.id }),
+    owner: 'eidiya-not-yours',
+    stranger: 'eidiya-not-yours',
+    blocked: 'eidiya-out-of-reach',
+  },
+  'wallet.payBill': {
+    given: ownersBill,
+    input: ({ bill }) => paymentOf(bill),
+    stranger: 'not-allowed',
+    blocked: 'cannot-reach',
+  },
+  'wallet.returnPayment': {
+    async input({ owner, me, friends }) {
+      const transfer = signed({
+        payeeId: (me.isFriend ? me : friends[0]).id,
+        amountIqd: 250,
+        note: '',
+      });
+      const { refId } = must(await owner.act('wallet.transfer', transfer));
+      return signed({ refId, payeeId: owner.id });
+    },
+    stranger: 'not-allowed',
+    blocked: 'cannot-reach',
+  },
+  'wallet.sendBill': {
+    input: ({ owner, me }) => billOf(directChatId(owner.id, me.id), [owner], 250),
+    blocked: 'cannot-reach',
+  },
+  'wallet.sendEidiya': {
+    input: ({ owner, me, friends }) =>
+      signed({
+        chatId: directChatId(owner.id, (me.isFriend ? me : friends[0]).id),
+        shareIqd: 250,
+        shareCount: 1,
+        greeting: '',
+      }),
+    stranger: 'not-a-member',
+    blocked: 'cannot-reach',
   },
   'wallet.sendGift': {
     given: async () => ({ gift: await newGift(250) }),
@@ -52,8 +110,11 @@ export const actions = {
 
 export const documents = {
   agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
+  // Bills are listed by party, which gifts.test.ts covers.
+  bill: [['b1'], { owner: 'get', peer: 'get' }, { chatId: CHAT, partyIds: ['owner'] }],
   float: [['owner'], OWNER_READS],
   gift: [['tea'], { owner: 'list', peer: 'list', stranger: 'list' }],
+  guestList: [['hold'], SERVER_ONLY],
   hold: [['owner', 'hold'], { owner: 'list' }],
   issuance: [['ref'], SERVER_ONLY],
   ledgerEntry: [[paths.wallet('owner'), 'ref'], OWNER_LISTS],

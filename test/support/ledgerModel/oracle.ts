@@ -13,11 +13,15 @@ export class Oracle {
   issuedIqd = 0;
   holds = [];
   sent = [];
+  transfers = [];
+  bills = [];
 
   stateOf = ({ state, expiresAt }) =>
     state === 'pending' && this.now >= expiresAt ? 'expired' : state;
   pendingOf = (owner) =>
     this.holds.filter((hold) => hold.owner === owner && this.stateOf(hold) === 'pending');
+
+  withdrawalsOf = (owner) => this.pendingOf(owner).filter(({ kind }) => kind === 'withdrawal');
 
   wait({ until, offsetMs }) {
     const midnight = (dayInBaghdad(this.now) + 1) * DAY_MS - DAY_MS / 8;
@@ -26,7 +30,13 @@ export class Oracle {
   }
 
   /** The reason for refusing a request, or undefined if it should go through. */
-  judge({ kind, actor, other, amountIqd, hold }) {
+  judge({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
+    if (kind === 'eidiyaOpening')
+      return { completed: 'eidiya-empty', expired: 'eidiya-over' }[this.stateOf(hold)];
+    if (transfer?.isReturned) return 'already-returned';
+    if (bill?.paidBy.includes(actor)) return 'bill-paid';
+    if (bill?.isClosed) return 'bill-closed';
+    if (shareIqd < 250) return 'share-too-small';
     if (hold && this.stateOf(hold) !== 'pending') return `withdrawal-${this.stateOf(hold)}`;
     if (kind === 'holdCancellation' || kind === 'floatFunding') return undefined;
     const lacksFloat = this.floats[actor] < amountIqd ? 'insufficient-float' : undefined;
@@ -40,34 +50,50 @@ export class Oracle {
     if (this.balances[actor] - total(this.pendingOf(actor)) < amountIqd)
       return 'insufficient-balance';
     if (kind === 'withdrawal')
-      return this.pendingOf(actor).length >= 5 ? 'too-many-withdrawals' : undefined;
+      return this.withdrawalsOf(actor).length >= 5 ? 'too-many-withdrawals' : undefined;
     const today = this.sent.filter(
       (sent) => sent.actor === actor && sent.day === dayInBaghdad(this.now),
     );
     return total(today) + amountIqd > 3_000_000 ? 'daily-limit' : undefined;
   }
 
-  apply({ kind, actor, other, amountIqd, hold }, receipt) {
+  apply({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }, receipt) {
     const signedIqd = kind === 'cashOut' || kind === 'floatRedemption' ? -amountIqd : amountIqd;
-    if (kind === 'transfer' || kind === 'gift') {
+    const isSending = ['transfer', 'gift', 'return', 'billPayment'].includes(kind);
+    if (isSending) {
       this.balances[actor] -= amountIqd;
       this.balances[other] += amountIqd;
-      this.sent.push({ actor, amountIqd, day: dayInBaghdad(this.now) });
+    } else if (kind === 'eidiyaOpening') {
+      this.balances[other] -= amountIqd;
+      this.balances[actor] += amountIqd;
+      hold.amountIqd -= amountIqd;
+      hold.openedBy.push(actor);
     } else if (kind === 'topUp' || kind === 'cashOut') {
       this.floats[actor] -= signedIqd;
       this.balances[other] += signedIqd;
     } else if (kind === 'floatFunding' || kind === 'floatRedemption') {
       this.floats[actor] += signedIqd;
       this.issuedIqd += signedIqd;
-    } else if (kind === 'withdrawal') {
+    } else if (kind === 'withdrawal' || kind === 'eidiya') {
       this.holds.push({
         id: receipt.id,
+        kind,
         owner: actor,
+        shareIqd,
+        openedBy: [],
         amountIqd,
         state: 'pending',
         expiresAt: this.now + DAY_MS,
       });
     }
-    if (hold) hold.state = kind === 'cashOut' ? 'completed' : 'cancelled';
+
+    if (isSending || kind === 'eidiya')
+      this.sent.push({ actor, amountIqd, day: dayInBaghdad(this.now) });
+    if (kind === 'transfer')
+      this.transfers.push({ refId: receipt.refId, payer: actor, payee: other, amountIqd });
+    if (transfer) transfer.isReturned = true;
+    bill?.paidBy.push(actor);
+    if (kind === 'holdCancellation') hold.state = 'cancelled';
+    if (kind === 'cashOut' || hold?.amountIqd === 0) hold.state = 'completed';
   }
 }

@@ -1,6 +1,7 @@
 // Takes some books through a story beside the oracle, checking the invariants after every step.
 import { sum, sumBy } from 'es-toolkit';
 import { Oracle } from './oracle';
+import { PEOPLE } from './steps';
 
 const total = (items) => sumBy(items, ({ amountIqd }) => amountIqd);
 
@@ -23,12 +24,54 @@ async function expectBalancedBooks(books, oracle) {
   return wallets;
 }
 
-function requestOf(step, key, { holds }) {
-  if (step.kind !== 'cashOut' && step.kind !== 'holdCancellation') return { ...step, key };
-  const hold = holds.at(-1 - (step.earlier % holds.length));
-  return (
-    hold && { actor: hold.owner, ...step, key, hold, other: hold.owner, amountIqd: hold.amountIqd }
-  );
+const pick = (items, { earlier }) => items.at(-1 - (earlier % items.length));
+
+/** What a step takes from earlier in the story, or nothing if the step cannot be made. */
+function detailsOf(step, { holds, bills, transfers }) {
+  const holdOf = (wanted) =>
+    pick(
+      holds.filter(({ kind }) => kind === wanted),
+      step,
+    );
+  const guestOf = ({ owner }) => ({ actor: (owner + step.guest) % PEOPLE.length, other: owner });
+  // A second cancellation or opening is the same request again, which "repeat" covers.
+  switch (step.kind) {
+    case 'cashOut':
+    case 'holdCancellation': {
+      const hold = holdOf('withdrawal');
+      if (!hold || (step.kind === 'holdCancellation' && hold.state === 'cancelled')) return null;
+      return {
+        hold,
+        actor: step.actor ?? hold.owner,
+        other: hold.owner,
+        amountIqd: hold.amountIqd,
+      };
+    }
+    case 'eidiyaOpening': {
+      const hold = holdOf('eidiya');
+      if (!hold || hold.openedBy.includes(guestOf(hold).actor)) return null;
+      return { hold, ...guestOf(hold), amountIqd: hold.shareIqd };
+    }
+    case 'billPayment': {
+      const bill = pick(bills, step);
+      return bill && { bill, ...guestOf(bill), amountIqd: bill.amountIqd };
+    }
+    case 'return': {
+      const transfer = pick(transfers, step);
+      return (
+        transfer && {
+          transfer,
+          actor: transfer.payee,
+          other: transfer.payer,
+          amountIqd: transfer.amountIqd,
+        }
+      );
+    }
+    case 'eidiya':
+      return { amountIqd: step.shareIqd * step.shareCount };
+    default:
+      return {};
+  }
 }
 
 async function deliver(books, oracle, request) {
@@ -51,13 +94,19 @@ export async function runStory(books, steps) {
       oracle.wait(step);
     } else if (step.kind === 'sweep') {
       await books.sweep(oracle.now);
+    } else if (step.kind === 'bill') {
+      const id = await books.sendBill(step);
+      oracle.bills.push({ id, owner: step.actor, amountIqd: step.amountIqd, paidBy: [] });
+    } else if (step.kind === 'billClosing') {
+      const bill = pick(oracle.bills, step);
+      if (bill) await books.closeBill(Object.assign(bill, { isClosed: true }));
     } else if (step.kind === 'repeat') {
       const { request, outcome } = made.at(-1 - (step.earlier % made.length));
       expect(await books.submit(request, oracle.now)).toEqual(outcome);
     } else {
-      const request = requestOf(step, `key-${index}`, oracle);
-      // A second cancellation is the same request again, which "repeat" covers.
-      if (request && !(step.kind === 'holdCancellation' && request.hold.state === 'cancelled')) {
+      const details = detailsOf(step, oracle);
+      if (details) {
+        const request = { ...step, ...details, key: `key-${index}` };
         made.push({ request, outcome: await deliver(books, oracle, request) });
       }
     }

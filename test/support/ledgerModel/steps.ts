@@ -23,6 +23,8 @@ const delivery = fc.constantFrom(
 );
 /** Counted back from the latest. */
 const earlier = fc.nat(3);
+/** Counted on from whoever sent the bill or the Eidiya. */
+const guest = fc.integer({ min: 1, max: 3 });
 
 const step = (weight, kind, fields = {}) => ({
   weight,
@@ -37,6 +39,12 @@ const anyStep = fc.oneof(
     amountIqd: fc.constant(GIFT_PRICE_IQD),
     delivery,
   }),
+  step(4, 'return', { earlier, delivery }),
+  step(2, 'bill', { actor: person, amountIqd: fc.integer({ min: 250, max: 1_000_000 }) }),
+  step(5, 'billPayment', { earlier, guest, delivery }),
+  step(1, 'billClosing', { earlier }),
+  step(4, 'eidiya', { actor: person, shareIqd: amountIqd, shareCount: guest, delivery }),
+  step(7, 'eidiyaOpening', { earlier, guest }),
   step(6, 'topUp', { actor: agent, other: person, amountIqd, delivery }),
   step(7, 'withdrawal', { actor: person, amountIqd, delivery }),
   step(6, 'cashOut', { actor: agent, earlier, delivery }),

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { refuse, succeed } from '@domain/result';
+import { divide } from '@domain/wallet/bill';
+import { heldIqdOf } from '@domain/wallet/hold';
 import { planMovement } from '@domain/wallet/planner';
 import { EMPTY_WALLET } from '@domain/wallet/wallet';
 import { runStory } from '../../support/ledgerModel/runStory';
@@ -8,6 +10,7 @@ import { PEOPLE, stories } from '../../support/ledgerModel/steps';
 /** Books in memory, which do whatever the planner says and nothing else. */
 function plannedBooks() {
   const holds = [];
+  const bills = [];
   const outcomes = new Map();
   const purses = {
     wallet: PEOPLE.map(() => ({ ...EMPTY_WALLET, entries: [] })),
@@ -18,30 +21,39 @@ function plannedBooks() {
   let issuedIqd = 0;
 
   function move(movement, now) {
-    const { actorId, holdId } = movement;
+    const { actorId, holdId, billId, refId } = movement;
     const wallet = purses.wallet[actorId];
     const funds = {
       wallet,
       floatIqd: purses.float[actorId].balanceIqd,
       openHolds: openHoldsOf(actorId),
       namedHold: holds[holdId],
+      namedBill: bills[billId],
+      namedEntry: wallet.entries.find((entry) => entry.refId === refId),
     };
     const planned = planMovement(movement, funds, now);
     if (!planned.ok) return planned;
 
-    const { postings, opensHold, endsHolds = [], dailySentIqd } = planned.value;
-    for (const { purse, amountIqd } of postings) {
-      purses[purse.kind][purse.ownerId].balanceIqd += amountIqd;
-      purses[purse.kind][purse.ownerId].entries.push({ amountIqd });
+    const { changedBill, returnedEntry } = planned.value;
+    const postings = planned.value.postings.map((posting) => ({
+      ...posting,
+      refId: outcomes.size,
+    }));
+    const { opensHold, changedHolds = [], dailySentIqd } = planned.value;
+    for (const { purse, ...entry } of postings) {
+      purses[purse.kind][purse.ownerId].balanceIqd += entry.amountIqd;
+      purses[purse.kind][purse.ownerId].entries.push(entry);
     }
-    for (const hold of endsHolds) {
-      purses.wallet[hold.userId].heldIqd -= hold.amountIqd;
+    for (const hold of changedHolds) {
+      purses.wallet[hold.userId].heldIqd -= heldIqdOf(holds[hold.id]) - heldIqdOf(hold);
       holds[hold.id] = hold;
     }
     if (opensHold) {
       wallet.heldIqd += opensHold.amountIqd;
       holds.push({ ...opensHold, id: holds.length });
     }
+    if (changedBill) bills[changedBill.id] = changedBill;
+    if (returnedEntry) returnedEntry.isReturned = true;
     if (dailySentIqd) Object.assign(wallet, { dailySentIqd, lastSentAt: now });
     issuedIqd += planned.value.issuedIqd ?? 0;
     return succeed(opensHold ? holds.at(-1) : postings[0]);
@@ -49,13 +61,26 @@ function plannedBooks() {
 
   const onceFor = (key, decide) => outcomes.get(key) ?? outcomes.set(key, decide()).get(key);
   return {
-    submit: ({ key, kind, actor, other, amountIqd, hold }, now) =>
+    submit: ({ key, actor, other, hold, bill, transfer, ...rest }, now) =>
       onceFor(key, () =>
         move(
-          { kind, actorId: actor, payeeId: other, memberId: other, amountIqd, holdId: hold?.id },
+          {
+            ...rest,
+            actorId: actor,
+            payeeId: other,
+            memberId: other,
+            holdId: hold?.id,
+            billId: bill?.id,
+            refId: transfer?.refId,
+          },
           now,
         ),
       ),
+    sendBill({ actor, amountIqd }) {
+      const shares = divide({ userIds: PEOPLE, split: 'each', amountIqd }, actor).value;
+      return bills.push({ id: bills.length, organiserId: actor, shares }) - 1;
+    },
+    closeBill: ({ id }) => (bills[id].isClosed = true),
     settle: ({ key }) => onceFor(key, () => refuse('payment-abandoned')),
     sweep: (now) =>
       holds.forEach(({ id, userId }) =>
@@ -79,10 +104,18 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
   );
   // The stories prove little unless they reach these movements and refusals.
   expect([...seen].sort()).toEqual([
+    'already-returned',
     'amount-above-maximum',
     'amount-below-minimum',
+    'bill-closed',
+    'bill-paid',
+    'billPayment',
     'cashOut',
     'daily-limit',
+    'eidiya',
+    'eidiya-empty',
+    'eidiya-over',
+    'eidiyaOpening',
     'floatFunding',
     'floatRedemption',
     'gift',
@@ -90,6 +123,9 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
     'insufficient-balance',
     'insufficient-float',
     'payment-abandoned',
+    'return',
+    'share-too-small',
+    'too-many-withdrawals',
     'topUp',
     'transfer',
     'withdrawal',

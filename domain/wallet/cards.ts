@@ -1,0 +1,18 @@
+// The messages that show money in a chat. Only the server writes them. Each is a copy of a ledger
+// entry, a bill or a hold, which has the card's id and outlives it.
+import { z } from 'zod';
+import { billSchema } from './bill';
+import { eidiyaSchema } from './eidiya';
+
+export const moneyCardSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('payment'),
+    amountIqd: z.int(),
+    text: z.string(),
+    /** A `returned` payment went back, in a later one that is its `return`. */
+    state: z.enum(['paid', 'returned', 'return']),
+  }),
+  z.object({ kind: z.literal('bill'), bill: billSchema }),
+  eidiyaSchema.extend({ text: z.string() }),
+]);
+export type MoneyCard = z.infer<typeof moneyCardSchema>;

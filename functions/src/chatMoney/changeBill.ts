@@ -1,0 +1,35 @@
+// Declines, closes, or marks a share as paid in cash. No money moves.
+import type { Firestore } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import { DONE, refuse, type Result } from '@domain/result';
+import { applyChange, billSchema, type Bill } from '@domain/wallet/bill';
+import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
+import { decode, readAll } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { updateCard } from './cards';
+
+export async function rewriteBill(
+  db: Firestore,
+  writes: Writes,
+  billId: string,
+  change: (bill: Bill) => Result<Bill>,
+): Promise<Result> {
+  const [stored] = await readAll(db, paths.bill(billId));
+  const before = decode(stored, billSchema);
+  const changed = before ? change(before) : refuse('bill-closed');
+  if (!changed.ok) return changed;
+  const bill = changed.value;
+  writes.update(stored.ref, bill, unchangedSince(stored));
+  await updateCard(db, writes, bill, { kind: 'bill', bill });
+  return DONE;
+}
+
+export const changeBill: Handler<'wallet.changeBill'> = {
+  allowance: perHour(600),
+  allowsSuspended: true,
+  run: ({ db }, { userId }, { billId, change }) =>
+    commitOptimistically(db, (writes) =>
+      rewriteBill(db, writes, billId, (bill) => applyChange(bill, userId, change)),
+    ),
+};

@@ -1,0 +1,28 @@
+// Pays the member's share of a request or a collection.
+import { refuse } from '@domain/result';
+import { moveMoney } from '../ledger/moveMoney';
+import { checkReach } from '../people/checkReach';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { postReceipt, updateCard } from './cards';
+import { isFrozen } from './isFrozen';
+
+export const payBill: Handler<'wallet.payBill'> = {
+  allowance: perHour(200),
+  run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
+    moveMoney(server, {
+      movement: { kind: 'billPayment', actorId: userId, ...details },
+      idempotencyKey,
+      pin,
+      checkParties: async () =>
+        (await isFrozen(server, details.payeeId))
+          ? refuse('member-unavailable')
+          : checkReach(server.db, userId, details.payeeId, 'whoCanPay'),
+      async alsoWrite(writes, receipt, { changedBill: bill }) {
+        await Promise.all([
+          postReceipt(server, writes, receipt),
+          bill && updateCard(server.db, writes, bill, { kind: 'bill', bill }),
+        ]);
+      },
+    }),
+};

@@ -1,0 +1,60 @@
+// Asks one person, or chosen members of a group, for money.
+import type { Firestore } from 'firebase-admin/firestore';
+import { paths } from '@domain/paths';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
+import { billSchema, divide, storedBillSchema } from '@domain/wallet/bill';
+import { checkReach } from '../people/checkReach';
+import { commitOptimistically } from '../platform/commit';
+import { pepperedDigest } from '../platform/digest';
+import { readOne } from '../platform/documents';
+import type { Handler } from '../platform/handler';
+import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
+import { enterChat } from './venue';
+
+const IN_ONE_CHAT = perDay(10);
+
+async function checkPayer(db: Firestore, organiserId: string, userId: string): Promise<Result> {
+  const [asking, paying] = await Promise.all([
+    checkReach(db, organiserId, userId, 'whoCanPay'),
+    checkReach(db, userId, organiserId, 'whoCanPay'),
+  ]);
+  if (!asking.ok) return { ...asking, userId };
+  return paying.ok ? DONE : refuse('bill-unpayable', { userId });
+}
+
+export const sendBill: Handler<'wallet.sendBill'> = {
+  allowance: perHour(30),
+  async run(server, { userId: organiserId }, input) {
+    const { db, now, pepper } = server;
+    const { chatId, note, terms } = input;
+    const shares = divide(terms, organiserId);
+    if (!shares.ok) return shares;
+    const venue = await enterChat(server, organiserId, chatId);
+    if (!venue.ok) return venue;
+
+    const payerIds = shares.value
+      .filter(({ state }) => state === 'due')
+      .map(({ userId }) => userId);
+    const outsiderId = payerIds.find((userId) => !venue.value.otherIds.includes(userId));
+    if (outsiderId) return refuse('bill-outsider', { userId: outsiderId });
+    const verdicts = await Promise.all(payerIds.map((id) => checkPayer(db, organiserId, id)));
+    for (const verdict of verdicts) if (!verdict.ok) return verdict;
+
+    // Sending the same form again, after a lost reply, finds the first bill.
+    const id = pepperedDigest(pepper, `bill:${organiserId}:${JSON.stringify(input)}`);
+    return commitOptimistically(db, async (writes) => {
+      const earlier = await readOne(db, paths.bill(id), billSchema);
+      if (earlier) return succeed(earlier);
+      const allowed = await spendAllowance(server, `bills:${organiserId}:${chatId}`, IN_ONE_CHAT);
+      if (!allowed.ok) return allowed;
+
+      const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
+      writes.create(db.doc(paths.bill(id)), {
+        ...storedBillSchema.encode({ ...bill, createdAt: now() }),
+        partyIds: [organiserId, ...payerIds],
+      });
+      await venue.value.post(writes, id, { kind: 'bill', bill });
+      return succeed(bill);
+    });
+  },
+};

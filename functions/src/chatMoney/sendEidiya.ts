@@ -1,0 +1,35 @@
+// Holds an Eidiya's total for a day, and puts its envelope in the chat.
+import { invariant } from 'es-toolkit';
+import { paths } from '@domain/paths';
+import { checkShareCount, eidiyaSchema } from '@domain/wallet/eidiya';
+import { moveMoney } from '../ledger/moveMoney';
+import type { Handler } from '../platform/handler';
+import { perHour } from '../platform/rateLimit';
+import { guestListSchema } from './guestList';
+import { enterChat } from './venue';
+
+export const sendEidiya: Handler<'wallet.sendEidiya'> = {
+  allowance: perHour(200),
+  run(server, { userId: senderId }, { idempotencyKey, pin, greeting, ...details }) {
+    const entering = enterChat(server, senderId, details.chatId);
+    return moveMoney(server, {
+      movement: { kind: 'eidiya', actorId: senderId, ...details },
+      idempotencyKey,
+      pin,
+      async checkParties() {
+        const venue = await entering;
+        return venue.ok ? checkShareCount(details.shareCount, venue.value.otherIds.length) : venue;
+      },
+      async alsoWrite(writes, hold) {
+        const venue = await entering;
+        invariant(venue.ok, 'An Eidiya was held for a chat that refused it');
+        const { otherIds: guestIds, post } = venue.value;
+        writes.create(
+          server.db.doc(paths.guestList(hold.id)),
+          guestListSchema.encode({ senderId, guestIds, expiresAt: hold.expiresAt }),
+        );
+        await post(writes, hold.id, { ...eidiyaSchema.parse(hold), text: greeting });
+      },
+    });
+  },
+};

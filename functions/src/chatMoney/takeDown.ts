@@ -1,0 +1,45 @@
+// Ends bills and Eidiyas whose author has been deleted, or whose card a moderator has removed.
+import type { Message } from '@domain/chats/message';
+import { collections, paths } from '@domain/paths';
+import { applyChange } from '@domain/wallet/bill';
+import { moveMoney } from '../ledger/moveMoney';
+import { commitOptimistically } from '../platform/commit';
+import type { Server } from '../platform/server';
+import { drain } from '../platform/sweep';
+import { rewriteBill } from './changeBill';
+
+function recallEidiya(server: Server, actorId: string, holdId: string): Promise<unknown> {
+  return moveMoney(server, {
+    movement: { kind: 'eidiyaRecall', actorId, holdId },
+    idempotencyKey: `recall_${holdId}`,
+    pin: null,
+  });
+}
+
+export async function takeDownMoney(
+  server: Server,
+  { id, senderId, content }: Message,
+): Promise<void> {
+  if (content.kind === 'bill') await server.db.doc(paths.bill(id)).delete();
+  if (content.kind === 'eidiya') await recallEidiya(server, senderId, id);
+}
+
+export async function purgeChatMoney(server: Server, userId: string): Promise<void> {
+  const { db } = server;
+  const eidiyas = db
+    .collection(collections.holds(userId))
+    .where('kind', '==', 'eidiya')
+    .where('state', '==', 'pending');
+  await drain(eidiyas, ({ id }) => recallEidiya(server, userId, id));
+
+  const bills = db.collection(collections.bills).where('partyIds', 'array-contains', userId);
+  await drain(bills, (stored) =>
+    stored.get('organiserId') === userId
+      ? stored.ref.delete()
+      : commitOptimistically(db, (writes) =>
+          rewriteBill(db, writes, stored.id, (bill) =>
+            applyChange(bill, userId, { kind: 'decline' }),
+          ),
+        ),
+  );
+}

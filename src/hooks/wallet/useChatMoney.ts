@@ -1,0 +1,43 @@
+// Bills, receipts and Eidiyas, live while they are on show.
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Bill, BillChange, StoredBill } from '@domain/wallet/bill';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import { useMember } from '@/context/services';
+import type { ChatMoney, Watch } from '@/services/wallet/chatMoney';
+import type { Listing } from '@/stores/listing';
+import { useAction, type RunningAction } from '../useAction';
+import { useToaster } from '../useToasts';
+
+export function useChatMoney(): ChatMoney {
+  return useMember().wallet.chatMoney;
+}
+
+function useWatched<Value>(watch: Watch<Value>, id: string): Value | undefined {
+  const [latest, setLatest] = useState<{ id: string; value: Value }>();
+  useEffect(() => watch(id, (value) => setLatest({ id, value })), [watch, id]);
+  return latest?.id === id ? latest.value : undefined;
+}
+
+export function useLiveBill(opened: Bill): Bill {
+  return useWatched(useChatMoney().watchBill, opened.id) ?? opened;
+}
+
+/** One of the member's own entries. Undefined until the device has it. */
+export function useLiveEntry(refId: string): LedgerEntry | undefined {
+  const listed = useStore(useMember().wallet.store, ({ statement }) =>
+    statement?.entries.find((entry) => entry.refId === refId),
+  );
+  return useWatched(useChatMoney().watchEntry, refId) ?? listed;
+}
+
+export function useBills(): { bills: Listing<StoredBill> | undefined; loadOlder(): void } {
+  const { chatMoney, store } = useMember().wallet;
+  useEffect(() => chatMoney.bills.watch(), [chatMoney]);
+  return { bills: useStore(store, (state) => state.bills), loadOlder: chatMoney.bills.loadOlder };
+}
+
+export function useBillChange(billId: string, change: BillChange): RunningAction<[]> {
+  const { changeBill } = useChatMoney();
+  return useAction(() => changeBill({ billId, change }), { refusal: useToaster().explain });
+}

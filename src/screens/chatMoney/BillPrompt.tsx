@@ -1,0 +1,72 @@
+// Confirms paying, declining or closing a bill. It belongs to a screen and never to a list's row,
+// which can be recycled for another bill while the PIN is being typed.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { kindOfBill, shareOf, type Bill } from '@domain/wallet/bill';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
+import { useMe } from '@/hooks/account/useMe';
+import { usePerson } from '@/hooks/people/usePerson';
+import { useAction } from '@/hooks/useAction';
+import { useChatMoney } from '@/hooks/wallet/useChatMoney';
+import { useForesight } from '@/hooks/wallet/useForesight';
+import { useLocale } from '@/i18n/locale';
+
+export interface BillAnswer {
+  bill: Bill;
+  kind: 'pay' | 'decline' | 'close';
+}
+
+interface Props {
+  bill: Bill;
+  onClose(): void;
+}
+
+function PaySheet({ bill, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { payBill } = useChatMoney();
+  const foresee = useForesight();
+  const share = shareOf(bill, useMe().userId);
+  const organiser = usePerson(bill.organiserId);
+  if (!organiser || !share) return null;
+
+  const details = { payeeId: organiser.id, amountIqd: share.amountIqd };
+  return (
+    <ConfirmPaymentSheet
+      kind="transfer"
+      person={organiser}
+      amountIqd={share.amountIqd}
+      note={bill.note}
+      foreseen={foresee({ kind: 'transfer', note: '', ...details })}
+      onPin={(pin) => payBill({ billId: bill.id, ...details }, pin)}
+      onSent={() => navigation.navigate('Payment')}
+      onClose={onClose}
+    />
+  );
+}
+
+function EndDialog({ bill, kind, onClose }: Props & { kind: 'decline' | 'close' }): ReactNode {
+  const { t } = useLocale();
+  const { changeBill } = useChatMoney();
+  const ending = useAction(() => changeBill({ billId: bill.id, change: { kind } }), {
+    success: onClose,
+  });
+  const words = kind === 'decline' ? 'bills.decline' : (`bills.${kindOfBill(bill)}.close` as const);
+  return (
+    <Dialog
+      title={t(`${words}.title`)}
+      help={t(`${words}.help`)}
+      confirmLabel={ending.buttonLabel(t(`${words}.label`))}
+      isBusy={ending.isBusy}
+      onConfirm={ending.run}
+      onClose={onClose}
+    >
+      <ErrorLine>{ending.error}</ErrorLine>
+    </Dialog>
+  );
+}
+
+export function BillPrompt({ kind, ...props }: Props & BillAnswer): ReactNode {
+  return kind === 'pay' ? <PaySheet {...props} /> : <EndDialog kind={kind} {...props} />;
+}

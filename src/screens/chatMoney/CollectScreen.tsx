@@ -1,0 +1,143 @@
+// Starts a collection in a group: who pays, and an amount each or a total to split.
+import { useState, type ReactNode } from 'react';
+import type { Result } from '@domain/result';
+import { parseAmount, readDinars } from '@domain/wallet/amount';
+import {
+  divide,
+  MAX_BILL_SHARES,
+  SPLITS,
+  sumOfShares,
+  type Share,
+  type Split,
+} from '@domain/wallet/bill';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
+import { PagesFooter } from '@/components/PagesFooter';
+import { PersonRowById } from '@/components/people/PeopleSheet';
+import { SubPage } from '@/components/SubPage';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { PillChoice } from '@/components/ui/PillChoice';
+import { Scroller } from '@/components/ui/Scroller';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { AmountForm } from '@/components/wallet/AmountForm';
+import { useMe } from '@/hooks/account/useMe';
+import { useMatchingIds, useMemberIds } from '@/hooks/groups/useMemberIds';
+import { useSendBill } from '@/hooks/wallet/useSendBill';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+
+interface PayersProps {
+  memberIds: string[];
+  chosenIds: string[];
+  onChoose(userIds: string[]): void;
+}
+
+function PayersRow({ memberIds, chosenIds, onChoose }: PayersProps): ReactNode {
+  const { t } = useLocale();
+  const [query, setQuery] = useState<string | null>(null);
+  const matchingIds = useMatchingIds(memberIds, query ?? '');
+
+  function choose(userIds: string[]): void {
+    onChoose(userIds);
+    setQuery(null);
+  }
+
+  return (
+    <>
+      <SettingRow
+        icon="people-outline"
+        label={t('bills.whoPays')}
+        detail={t('bills.chosenCount', { done: chosenIds.length, all: memberIds.length })}
+        onPress={() => setQuery('')}
+      />
+      {query !== null && (
+        <ChoiceSheet
+          title={t('bills.whoPays')}
+          search={{ label: t('bills.searchMembers'), value: query, onChangeText: setQuery }}
+          ids={matchingIds}
+          chosenAtFirst={chosenIds}
+          limit={{ max: MAX_BILL_SHARES, help: t('refusals.bill-too-many') }}
+          renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
+          whenEmpty={<Notice icon="search-outline" text={t('people.nobodyFound')} />}
+          confirm={{ label: t('common.done'), run: choose }}
+          onClose={() => setQuery(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function CollectForm({
+  chatId,
+  memberIds,
+  onSent,
+}: {
+  chatId: string;
+  memberIds: string[];
+  onSent(): void;
+}): ReactNode {
+  const { t, format } = useLocale();
+  const sending = useSendBill(onSent);
+  const [userIds, setUserIds] = useState(memberIds.length > MAX_BILL_SHARES ? [] : memberIds);
+  const [split, setSplit] = useState<Split>('each');
+  const { userId } = useMe();
+  const sharesOf = (amountIqd: number): Result<Share[]> =>
+    divide({ userIds, split, amountIqd }, userId);
+
+  function workOut(amountIqd: number): string | undefined {
+    const shares = sharesOf(amountIqd);
+    if (!shares.ok) return undefined;
+    if (split === 'each')
+      return t('bills.inAll', { amount: format.dinars(sumOfShares(shares.value)) });
+    const amount = format.dinars(Math.floor(amountIqd / userIds.length));
+    return t(amountIqd % userIds.length === 0 ? 'bills.each' : 'bills.eachOrMore', { amount });
+  }
+
+  return (
+    <>
+      <PayersRow memberIds={memberIds} chosenIds={userIds} onChoose={setUserIds} />
+      <Card>
+        <PillChoice
+          fillsRow
+          label={t('bills.split')}
+          options={SPLITS}
+          chosen={split}
+          nameOf={(option) => t(`bills.splits.${option}`)}
+          onChoose={setSplit}
+        />
+        <AmountForm
+          hasNote
+          parse={split === 'total' ? readDinars : parseAmount}
+          hint={userIds.includes(userId) ? t('bills.ownShareHelp') : undefined}
+          workOut={workOut}
+          foresee={sharesOf}
+          asking={{ ...sending, label: t('bills.collection.send') }}
+          onSubmit={({ amountIqd, note }) =>
+            sending.run({ chatId, note, terms: { userIds, split, amountIqd } })
+          }
+        />
+      </Card>
+    </>
+  );
+}
+
+export function CollectScreen({ navigation, route }: ScreenProps<'Collect'>): ReactNode {
+  const { chatId } = route.params;
+  const { t } = useLocale();
+  const roster = useMemberIds(chatId);
+  return (
+    <SubPage title={t('bills.collection.title')}>
+      <Scroller layout="rows">
+        {roster.items ? (
+          <CollectForm
+            chatId={chatId}
+            memberIds={roster.items}
+            onSent={() => navigation.popTo('Conversation', { chatId })}
+          />
+        ) : (
+          <PagesFooter {...roster} />
+        )}
+      </Scroller>
+    </SubPage>
+  );
+}

@@ -1,0 +1,29 @@
+// How a bill and each state of a share are drawn and worded.
+import { isCovered, isOpen, kindOfBill, type Bill, type ShareState } from '@domain/wallet/bill';
+import type { Tone } from '@/config/palette';
+import type { Locale } from '@/i18n/locale';
+import type { IconName } from '@/types/icon';
+
+export const SHARE_LOOKS: Record<ShareState, { icon: IconName; tone: Tone }> = {
+  due: { icon: 'hourglass-outline', tone: 'warning' },
+  paid: { icon: 'checkmark-circle', tone: 'success' },
+  cash: { icon: 'cash-outline', tone: 'success' },
+  own: { icon: 'checkmark-circle', tone: 'success' },
+  declined: { icon: 'close-circle-outline', tone: 'danger' },
+  returned: { icon: 'arrow-undo', tone: 'secondary' },
+};
+
+export function standingOf(bill: Bill, { t }: Locale): { icon: IconName; text: string } {
+  const { shares, isClosed } = bill;
+  if (kindOfBill(bill) === 'request') {
+    const state = shares[0]?.state ?? 'due';
+    return isClosed && state === 'due'
+      ? { icon: 'ban', text: t('bills.cancelled') }
+      : { icon: SHARE_LOOKS[state].icon, text: t(`bills.states.${state}`) };
+  }
+  const counts = { done: shares.filter(isCovered).length, all: shares.length };
+  if (counts.done === counts.all) return { icon: 'checkmark-circle', text: t('bills.allPaid') };
+  return isOpen(bill)
+    ? { icon: 'hourglass-outline', text: t('bills.paidCount', counts) }
+    : { icon: 'lock-closed', text: t('bills.closedAt', counts) };
+}

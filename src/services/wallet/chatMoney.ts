@@ -1,0 +1,91 @@
+// Money in a conversation: returns, bills and Eidiyas. Their cards arrive as messages do.
+import { query, where } from 'firebase/firestore';
+import type { z } from 'zod';
+import type { ActionInput, ActionName } from '@domain/api';
+import { collections, paths } from '@domain/paths';
+import { succeed, type Result } from '@domain/result';
+import { billSchema, storedBillSchema, type Bill } from '@domain/wallet/bill';
+import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
+import type { WalletStore } from '@/stores/walletStore';
+import type { Action } from '../core/api';
+import { createLiveList, type LiveList } from '../core/liveList';
+import type { MemberContext } from '../core/memberContext';
+import { watchOnceOnline } from '../core/watchOnceOnline';
+import type { Payments } from './payments';
+
+export type Unsigned<Name extends ActionName> = Omit<ActionInput<Name>, 'idempotencyKey' | 'pin'>;
+export type Watch<Value> = (id: string, onValue: (value: Value) => void) => () => void;
+
+export interface ChatMoney {
+  /** Those that the member sent or has a share in, whatever became of their cards. */
+  bills: LiveList;
+  watchBill: Watch<Bill>;
+  watchEntry: Watch<LedgerEntry>;
+  sendBill: Action<'wallet.sendBill'>;
+  changeBill: Action<'wallet.changeBill'>;
+  openEidiya: Action<'wallet.openEidiya'>;
+  payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
+  returnPayment(
+    details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
+    pin: string,
+  ): Promise<Result>;
+  sendEidiya(
+    details: Unsigned<'wallet.sendEidiya'>,
+    pin: string,
+  ): Promise<Result<'sent' | 'checking'>>;
+}
+
+export function createChatMoney(
+  context: MemberContext,
+  store: WalletStore,
+  payments: Payments,
+): ChatMoney {
+  const { userId, call, database } = context;
+
+  function watching<Value>(pathOf: (id: string) => string, schema: z.ZodType<Value>): Watch<Value> {
+    return (id, onValue) =>
+      watchOnceOnline(context, () =>
+        database.watchDocument(pathOf(id), schema, {
+          mayBeDenied: true,
+          onValue: (value) => value && onValue(value),
+        }),
+      );
+  }
+
+  return {
+    bills: createLiveList(context, store, 'bills', {
+      query: () =>
+        query(database.collection(collections.bills), where('partyIds', 'array-contains', userId)),
+      schema: storedBillSchema,
+      idOf: ({ id }) => id,
+    }),
+    watchBill: watching(paths.bill, billSchema),
+    watchEntry: watching(
+      (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
+      ledgerEntrySchema,
+    ),
+    sendBill: (input) => call('wallet.sendBill', input),
+    changeBill: (input) => call('wallet.changeBill', input),
+    openEidiya: (input) => call('wallet.openEidiya', input),
+    payBill: (details, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
+        (idempotencyKey) => call('wallet.payBill', { ...details, pin, idempotencyKey }),
+      ),
+    returnPayment: ({ amountIqd, ...details }, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
+        (idempotencyKey) => call('wallet.returnPayment', { ...details, pin, idempotencyKey }),
+      ),
+    async sendEidiya(details, pin) {
+      const sent = await payments.pay(
+        { kind: 'eidiya', counterpartyId: null, amountIqd: details.shareIqd * details.shareCount },
+        (idempotencyKey) => call('wallet.sendEidiya', { ...details, pin, idempotencyKey }),
+      );
+      if (!sent.ok) return sent;
+      // Its envelope in the chat is all the receipt that it needs.
+      payments.acknowledge();
+      return succeed(store.getState().payment ? 'checking' : 'sent');
+    },
+  };
+}
