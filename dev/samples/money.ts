@@ -1,6 +1,8 @@
 // The sample people's money, which arrives through the ledger as real money would.
 import { randomUUID } from 'node:crypto';
 import type { CashPoint } from '@domain/agents/agent';
+import { directChatId } from '@domain/chats/conversation';
+import { groupIdOf } from '@domain/groups/group';
 import { fundFloat } from '@functions/admin/cash';
 import { stockGifts } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
@@ -58,4 +60,33 @@ export async function seedMoney(server: Server, ids: SampleIds): Promise<void> {
       target: { kind: 'chat', peerId: ids.zainab },
     }),
   );
+}
+
+export async function seedChatMoney(
+  server: Server,
+  { ali, rojan, sara, zainab }: SampleIds,
+): Promise<void> {
+  const chatId = groupIdOf('group', 'sample-picnic');
+  const made = await Promise.all([
+    act(server, ali, 'wallet.sendBill', {
+      idempotencyKey: 'coach',
+      chatId,
+      note: 'أجرة الكوستر',
+      terms: { userIds: [ali, rojan, sara, zainab], split: 'total', amountIqd: 100_000 },
+    }),
+    act(server, sara, 'wallet.sendBill', {
+      idempotencyKey: 'tickets',
+      chatId: directChatId(sara, zainab),
+      note: 'Book fair tickets',
+      terms: { userIds: [zainab], split: 'each', amountIqd: 10_000 },
+    }),
+    act(server, rojan, 'wallet.sendEidiya', {
+      ...signedBy('rojan'),
+      chatId,
+      shareIqd: 5000,
+      shareCount: 3,
+      greeting: 'جەژنتان پیرۆز، أيامكم سعيدة',
+    }),
+  ]);
+  for (const result of made) must<unknown>(result);
 }

@@ -8,7 +8,7 @@ import { seedChats } from './chats';
 import { seedGroups } from './groups';
 import { seedMedia } from './media';
 import { seedModeration } from './moderation';
-import { seedMoney } from './money';
+import { seedChatMoney, seedMoney } from './money';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
 import { seedPosts } from './posts';
 import { seedReels } from './reels/seedReels';
@@ -20,6 +20,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   groups: seedGroups,
   media: seedMedia,
   money: seedMoney,
+  chatMoney: seedChatMoney,
   calls: seedCalls,
   posts: seedPosts,
   statuses: seedStatuses,

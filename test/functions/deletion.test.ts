@@ -47,6 +47,8 @@ const KEEP_THE_ID = {
   reports: ['cases', 'cases/exhibits', 'cases/reports'],
   // The id of a direct chat is made of its two members' ids.
   othersChats: ['conversations', 'conversations/members'],
+  // A request that was sent to them, and a guest list, which goes within a day.
+  othersMoney: ['bills', 'guestLists'],
   endedTies: ['posts', 'users/edges', 'users/rings'],
   tombstones: ['conversations/messages', 'uploads'],
 };
@@ -135,7 +137,11 @@ describe('a purge that was cut off and resumed', () => {
   });
 
   test('hands their group on, and keeps what others wrote', () => {
-    const { groupId, messageId, friendsPostId, friend } = scene;
+    const { groupId, messageId, friendsBill, friendsPostId, friend } = scene;
+    expect(left[paths.bill(friendsBill.id)]).toMatchObject({
+      note: 'Mine stays',
+      shares: [{ state: 'declined' }],
+    });
     expect(left[paths.post(friendsPostId)]).toMatchObject({
       ownerIds: [friend.id],
       taggedUserIds: [],

@@ -8,6 +8,7 @@ import { postAs } from '../../dev/samples/posts';
 import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
+import { newBill, newEidiya } from './chatMoney';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
 import { newReel } from './reels';
@@ -29,7 +30,7 @@ async function fillProfile({ project, leaver }) {
   await project.auth.createUser({ uid: leaver.id });
 }
 
-async function payAndHold({ project, leaver, friend }) {
+async function payAndHold({ project, leaver, friend, chatId }) {
   await makeAgent(leaver, 3000, { name: MARK, address: MARK }, project);
   await makeAgent(friend, 0, {}, project);
   await cashIn(project, { agentId: friend.id, pin: PIN }, leaver.id, 10_000);
@@ -38,6 +39,9 @@ async function payAndHold({ project, leaver, friend }) {
   await pay(leaver, friend, 3000);
   await pay(friend, leaver, 1000);
   await newWithdrawal(leaver, 500, project);
+  await newEidiya(leaver, chatId, 750, 1, MARK);
+  await newBill(leaver, chatId, [friend], 250, { note: MARK });
+  return { friendsBill: await newBill(friend, chatId, [leaver], 250, { note: 'Mine stays' }) };
 }
 
 async function chat({ project, leaver, friend, chatId }) {

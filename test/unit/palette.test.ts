@@ -1,4 +1,4 @@
-import { BACKDROP_NAMES, INK, paletteFor } from '@/config/palette';
+import { BACKDROP_NAMES, GOLD, INK, MONEY_PALETTES, paletteFor } from '@/config/palette';
 import { GROUND_COLOURS } from '@/config/sceneColours';
 
 function channelsOf(colour) {
@@ -43,4 +43,13 @@ test('white reads on every fill', () => {
 test('white reads on every ground of a status', () => {
   const stops = Object.values(GROUND_COLOURS).flat();
   expect(stops.filter((stop) => contrast(INK.white, stop) < 4.5)).toEqual([]);
+});
+
+test('words read on every money card, and on its gold button', () => {
+  const ratios = Object.values(MONEY_PALETTES).flatMap(({ backdrop, tones }) =>
+    backdrop.flatMap((stop) =>
+      [tones.text, tones.secondary, tones.link].map((tone) => contrast(tone, stop)),
+    ),
+  );
+  expect(Math.min(...ratios, contrast(GOLD.ink, GOLD.bright))).toBeGreaterThanOrEqual(4.5);
 });
