@@ -5,6 +5,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/{rules,functions,services}/**/*.test.ts'],
   testTimeout: 240_000,
   maxWorkers: 2,
+  globals: { CHEAP_PIN_COST: 2 ** 6 },
   // The Firebase SDKs keep idle gRPC channels open.
   forceExit: true,
 };

@@ -5,9 +5,12 @@ import { hasPassed, MINUTE_MS, storedInstant, type Instant } from '../time';
 
 export const PIN_TRIES = 5;
 export const PIN_LOCK_MS = 30 * MINUTE_MS;
+export const PIN_COST = 2 ** 15;
 
 export const guardSchema = z.object({
   pinSalt: z.string(),
+  /** scrypt's N. Each guard keeps its own, so that new ones can be given a higher cost. */
+  pinCost: z.int().default(PIN_COST),
   pinHash: z.string().nullable(),
   wrongTries: z.int(),
   lockedUntil: storedInstant.nullable(),

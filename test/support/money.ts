@@ -7,17 +7,10 @@ import { setGift } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { createServer } from '@functions/platform/server';
-import { act, enrol, must, officeOf } from '../../dev/samples/builders';
-import {
-  CASH_POINT,
-  newMember,
-  newNumber,
-  newUsername,
-  PIN,
-  read,
-  server,
-  yearsAgo,
-} from './world';
+import { must, officeOf } from '../../dev/samples/builders';
+import { CASH_POINT, newMember, newMemberOf, PIN, read, server } from './world';
+
+export { newMemberOf };
 
 export const office = officeOf(server);
 export const signed = (input) => ({ pin: PIN, idempotencyKey: randomUUID(), ...input });
@@ -65,19 +58,6 @@ export const givingOf = ({ id: giftId, priceIqd }, { id: peerId }) =>
 export function newProject() {
   const projectId = `demo-books-${randomUUID().slice(0, 8)}`;
   return { ...officeOf(createServer(server, initializeApp({ projectId }, projectId))), projectId };
-}
-
-export async function newMemberOf(project, overrides = {}) {
-  const details = {
-    displayName: 'Test member',
-    username: newUsername(),
-    phone: newNumber(),
-    birthDate: yearsAgo(30),
-    pin: PIN,
-    ...overrides,
-  };
-  const id = await enrol(project, details);
-  return { ...details, id, act: (action, input, on = project) => act(on, id, action, input) };
 }
 
 /** Many funded members, made without the two slow PIN hashes that each would take. */

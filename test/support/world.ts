@@ -52,19 +52,30 @@ export async function fund(userId, amountIqd) {
   }
 }
 
-/** A member with money also gets `PIN`, unless `pin` says otherwise. */
-export async function newMember({ balanceIqd = 0, ...overrides } = {}) {
-  const details = {
+export async function newMemberOf(project, overrides = {}) {
+  const { pin, ...details } = {
     displayName: 'Test member',
     username: newUsername(),
     phone: newNumber(),
     birthDate: yearsAgo(30),
-    pin: balanceIqd > 0 ? PIN : undefined,
+    pin: PIN,
     ...overrides,
   };
-  const id = await enrol(server, details);
-  await fund(id, balanceIqd);
-  return { ...details, id, act: (action, input, on = server) => act(on, id, action, input) };
+  const id = await enrol(project, details);
+  if (pin) {
+    // Set by the server suite, whose PINs would otherwise take minutes to hash.
+    const pinCost = globalThis.CHEAP_PIN_COST;
+    if (pinCost) await project.db.doc(paths.guard(id)).update({ pinCost });
+    must(await act(project, id, 'account.createPin', { pin }));
+  }
+  return { ...details, pin, id, act: (action, input, on = project) => act(on, id, action, input) };
+}
+
+/** A member with money also gets `PIN`, unless `pin` says otherwise. */
+export async function newMember({ balanceIqd = 0, ...overrides } = {}) {
+  const member = await newMemberOf(server, { pin: balanceIqd > 0 ? PIN : undefined, ...overrides });
+  await fund(member.id, balanceIqd);
+  return member;
 }
 
 export const read = async (path) => (await db.doc(path).get()).data();

@@ -1,7 +1,7 @@
 // The one judge of PINs, for sign-in, settings and money.
 import { randomBytes, scrypt } from 'node:crypto';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { countPinTry, guardSchema, lockRefusal, type Guard } from '@domain/account/pin';
+import { countPinTry, guardSchema, lockRefusal, PIN_COST, type Guard } from '@domain/account/pin';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
@@ -9,13 +9,13 @@ import { isSameDigest, pepperedDigest } from '../platform/digest';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 
-// Stored hashes depend on these: changing one needs a migration.
-const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 1, maxmem: 64 * 1024 * 1024 };
 const HASH_BYTES = 32;
+const SCRYPT_MEMORY_BYTES = 64 * 1024 * 1024;
 
 export function newGuard(): Guard {
   return {
     pinSalt: randomBytes(16).toString('hex'),
+    pinCost: PIN_COST,
     pinHash: null,
     wrongTries: 0,
     lockedUntil: null,
@@ -23,9 +23,10 @@ export function newGuard(): Guard {
 }
 
 /** A million PINs fall to any hash, so the pepper keeps a stolen database from being tried. */
-export function hashPin(pepper: string, salt: string, pin: string): Promise<string> {
+export function hashPin(pepper: string, { pinSalt, pinCost }: Guard, pin: string): Promise<string> {
+  const options = { cost: pinCost, maxmem: SCRYPT_MEMORY_BYTES };
   return new Promise((resolve, reject) => {
-    scrypt(pepperedDigest(pepper, `pin:${pin}`), salt, HASH_BYTES, SCRYPT_COST, (error, hash) =>
+    scrypt(pepperedDigest(pepper, `pin:${pin}`), pinSalt, HASH_BYTES, options, (error, hash) =>
       error ? reject(error) : resolve(hash.toString('hex')),
     );
   });
@@ -34,7 +35,7 @@ export function hashPin(pepper: string, salt: string, pin: string): Promise<stri
 /** Slow by design: call it before a transaction, never inside one. */
 export async function hashPinOf(server: Server, userId: string, pin: string): Promise<string> {
   const [snapshot] = await readAll(server.db, paths.guard(userId));
-  return hashPin(server.pepper, guardSchema.parse(snapshot.data()).pinSalt, pin);
+  return hashPin(server.pepper, guardSchema.parse(snapshot.data()), pin);
 }
 
 /**
