@@ -10,8 +10,9 @@ export function createEmulatorBackend(
   ports: Ports,
   persistence: Persistence,
   appName?: string,
+  projectId = PROJECT_ID,
 ): Backend {
-  const options = { apiKey: PROJECT_ID, appId: PROJECT_ID, projectId: PROJECT_ID };
+  const options = { apiKey: PROJECT_ID, appId: PROJECT_ID, projectId };
   const backend = createBackend(options, persistence, appName);
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFunctionsEmulator(backend.functions, host, ports.functions);

@@ -1,3 +1,4 @@
+import { ok } from 'node:assert';
 import { setTimeout as wait } from 'node:timers/promises';
 
 /** Repeats an assertion until it holds. The limit only ends a test that would never pass. */
@@ -12,3 +13,6 @@ export async function eventually(assertion, limitMs = 90_000) {
     }
   }
 }
+
+export const until = (holds, limitMs?) =>
+  eventually(async () => ok(await holds(), String(holds)), limitMs);

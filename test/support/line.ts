@@ -15,6 +15,7 @@ export function createLine() {
   const listeners = [];
   const documents = { read: 0, written: 0 };
   const uplink = { sentBytes: 0, bytesPerMs: Infinity };
+  const grpc = { listenLagMs: 0, writeLagMs: 0, documentsRead: 0 };
   let state = 'up';
   let uplinkFreeAt = 0;
   let plannedCut = null;
@@ -74,6 +75,8 @@ export function createLine() {
       new Promise((resolve) => (plannedCut = { atBytes: uplink.sentBytes + bytes, resolve })),
     /** How many documents a browser has read and written, counted on Firestore's web channel. */
     documents,
+    /** Outside a browser: how long Firestore's replies are held back, and what it has read. */
+    grpc,
     /** Resolves to a port that leads to `port`. */
     forward: (port) => listen((near) => carry(near, port, true)),
     /** The same, for Firestore as it is spoken outside a browser. */
@@ -81,6 +84,7 @@ export function createLine() {
       const relay = createGrpcRelay(port, {
         passesRequests: () => state !== 'silent',
         passesReplies: () => state === 'up',
+        grpc,
       });
       return listen((near) => {
         if (state === 'down') return near.destroy();

@@ -1,0 +1,126 @@
+// The app's real services with no screens, against the emulators, on a line that can be broken.
+import { equal } from 'node:assert';
+import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
+import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { NO_MARKS } from '@domain/chats/receipts';
+import { createAppServices } from '@/services/appServices';
+import { messageRowsOf } from '@/services/chats/messageRows';
+import { createEmulatorBackend } from '../../dev/emulatorBackend';
+import { eventually } from './eventually';
+import { createLine } from './line';
+import { createMemoryDevice } from './memoryDevice';
+import { ports, server } from './world';
+
+// Outside a browser Firestore speaks through grpc-js 1.9, which spins for ever if a channel is closed
+// in the same tick as a call starts on it.
+const { Client } = createRequire(require.resolve('firebase/firestore'))('@grpc/grpc-js');
+const { close } = Client.prototype;
+Client.prototype.close = function () {
+  setImmediate(() => close.call(this));
+};
+
+/** A killed app neither writes nor hears what became of a write. */
+function whileAlive(storage, { signal }) {
+  const never = new Promise(() => {});
+  const guarded = (method) => async (argument) => {
+    if (signal.aborted) return never;
+    return storage[method](argument).finally(() => signal.aborted && never);
+  };
+  const methods = ['getAllKeys', 'multiGet', 'multiRemove', 'multiSet'];
+  return Object.fromEntries(methods.map((method) => [method, guarded(method)]));
+}
+
+export async function launchPhone(
+  owner,
+  device = createMemoryDevice(),
+  { projectId, functionsPort = ports.functions } = {},
+) {
+  const line = createLine();
+  const route = {
+    ...ports,
+    firestore: await line.forwardGrpc(ports.firestore),
+    functions: await line.forward(functionsPort),
+  };
+  let backend, disconnect, life;
+
+  const authenticate = async ({ id }) =>
+    signInWithCustomToken(backend.auth, await server.auth.createCustomToken(id));
+
+  const phone = {
+    line,
+    device,
+    app: undefined,
+    get member() {
+      return phone.app.session.store.getState().member;
+    },
+    get chats() {
+      return phone.member.chats.store.getState();
+    },
+    get wallet() {
+      return phone.member.wallet.store.getState();
+    },
+    get status() {
+      return phone.member.connection.store.getState().status;
+    },
+    kill() {
+      life.abort();
+      disconnect();
+      phone.member?.close();
+    },
+    async launch() {
+      life = new AbortController();
+      backend = createEmulatorBackend(
+        '127.0.0.1',
+        route,
+        inMemoryPersistence,
+        randomUUID(),
+        projectId,
+      );
+      // Stands for the session that a real phone keeps.
+      await authenticate(owner);
+      const storage = whileAlive(device.storage, life);
+      phone.app = createAppServices({ ...device, storage }, () => backend);
+      await phone.app.restore();
+      disconnect = phone.app.session.connect();
+    },
+    async restart() {
+      phone.kill();
+      await phone.launch();
+    },
+    async signInAs(member) {
+      owner = member;
+      await authenticate(member);
+      await phone.synced();
+    },
+    synced: () =>
+      eventually(() =>
+        equal(
+          [phone.member?.userId, phone.status, phone.chats.hasSynced].join(),
+          `${owner.id},online,true`,
+        ),
+      ),
+    goOffline() {
+      line.set('down');
+      device.network.announce(false);
+    },
+    goOnline() {
+      line.set('up');
+      device.network.announce(true);
+    },
+    send: (chatId, text) => phone.member.chats.outbox.send(chatId, { kind: 'text', text }),
+    /** The conversation as its screen would show it: "text" if received, else "text:state". */
+    shown(chatId) {
+      const { histories, outbox, summaries } = phone.chats;
+      return messageRowsOf({
+        myId: owner.id,
+        history: histories[chatId] ?? { messages: [] },
+        outgoing: outbox.filter(({ conversationId }) => conversationId === chatId),
+        peerMarks: summaries[chatId]?.peerMarks ?? NO_MARKS,
+      }).map(({ content, state }) => (state ? `${content.text}:${state}` : content.text));
+    },
+  };
+
+  await phone.launch();
+  return phone;
+}
