@@ -1,8 +1,15 @@
 import { directChatId } from '@domain/chats/conversation';
 import { must } from '../../dev/samples/builders';
-import { eventually } from '../support/eventually';
+import { eventually, until } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
-import { newChat, newMember, suspend, textsOnServer, yearsAgo } from '../support/world';
+import {
+  newChat,
+  newMember,
+  suspend,
+  textsOnServer,
+  writeNumbered,
+  yearsAgo,
+} from '../support/world';
 
 async function twoPhones() {
   const [sender, reader] = await Promise.all([newMember(), newMember()]);
@@ -132,4 +139,28 @@ test('signing out in mid-send leaves nothing behind, and nothing is sent as the 
   const onDevice = JSON.stringify([a.device.storage.rows, [...a.device.secrets], a.chats]);
   expect(onDevice).not.toMatch(new RegExp(`private|unsent|${sender.id}`));
   expect(await textsOnServer(chatId)).toEqual(['private']);
+});
+
+test('a phone whose clock is years slow sends at the first go', async () => {
+  const { chatId, a, b } = await twoPhones();
+  a.app.clock.correct(Date.UTC(2000, 0), Date.now());
+  await Promise.all(['1', '2'].map((text) => a.send(chatId, text)));
+  await b.shows(chatId, ['1', '2']);
+});
+
+test('a sent message that its feed will never bring still leaves the outbox', async () => {
+  const { sender, reader, chatId, a, b } = await twoPhones();
+  await a.send(chatId, 'first');
+  await a.shows(chatId, ['first:delivered']);
+  a.line.set('one-way');
+  await a.send(chatId, 'lost reply');
+  await b.shows(chatId, ['first', 'lost reply']);
+  // The cache goes with the session, so the feed starts again from its newest page.
+  a.app.session.expire();
+  await until(() => a.member === null);
+  await writeNumbered(chatId, reader, 60, { gapMs: 0 });
+
+  a.goOnline();
+  await a.signInAs(sender);
+  await eventually(() => expect(a.chats.outbox).toEqual([]));
 });

@@ -38,6 +38,7 @@ import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
+import { collectingStragglers } from './stragglers';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
 
@@ -80,7 +81,11 @@ export function createChatsService(
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, intake.prune);
   const queue = createOutboxQueue(context, store, attachments.close);
-  const courier = createCourier(context, store, { ...areas, refreshDetails, onMessages });
+  const courier = collectingStragglers(
+    context,
+    createCourier(context, store, { ...areas, refreshDetails, onMessages }),
+    { intake, queue },
+  );
   const outbox = createOutbox(context, queue, courier, attachments.deliver);
 
   async function reload(chatId: string): Promise<void> {

@@ -79,8 +79,8 @@ export function createCourier(
     if (stored && !isSaid(stored.content)) await helpers.onMessages([stored]);
     if (stored) return DONE;
 
-    // Or the timer was shortened, and this device has not heard yet.
-    await helpers.refreshDetails(conversationId);
+    // Or the timer was shortened and this device has not heard yet, or its clock is far out.
+    await Promise.all([helpers.refreshDetails(conversationId), call('chats.tellTime', {})]);
     const isShorter = (timerOf(parcel) ?? Infinity) < (timerSeconds ?? Infinity);
     return isShorter ? write(parcel) : explainDenial(parcel, true);
   }

@@ -14,20 +14,29 @@ function union(held: Message[], incoming: Message[]): Message[] {
   return news.length > 0 ? [...byId.values()].sort(compareMessages) : held;
 }
 
+function heldFromOf({ messages, reachedStart }: History): number {
+  return reachedStart ? 0 : (messages[0]?.createdAt ?? Infinity);
+}
+
 /** Takes new and changed messages from the feed. */
 export function withChanges(history: History, changes: Message[]): History {
-  const heldFrom = history.reachedStart ? 0 : (history.messages[0]?.createdAt ?? Infinity);
   const newAt = changes
     .filter(({ createdAt, updatedAt }) => createdAt === updatedAt && createdAt >= history.keptFrom)
     .map(({ createdAt }) => createdAt);
   // A change to a message far back in the chat would stand alone, with a hole after it. Once it is
   // left out, so must everything before it be.
-  const floor = Math.min(heldFrom, ...newAt);
+  const floor = Math.min(heldFromOf(history), ...newAt);
   const [fitting, strays] = partition(changes, ({ createdAt }) => createdAt >= floor);
   const keptFrom = Math.max(history.keptFrom, ...strays.map(({ createdAt }) => createdAt));
   const messages = union(history.messages, fitting);
   const isSame = messages === history.messages && keptFrom === history.keptFrom;
   return isSame ? history : { ...history, messages, keptFrom };
+}
+
+/** Takes a message that was fetched alone, unless it is from further back than the history goes. */
+export function withStraggler(history: History, fetched: Message[]): History {
+  const fitting = fetched.filter(({ createdAt }) => createdAt >= heldFromOf(history));
+  return { ...history, messages: union(history.messages, fitting) };
 }
 
 export function without(history: History, gone: Message[]): History {

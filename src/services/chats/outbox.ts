@@ -2,7 +2,7 @@
 import { hasFile, type Content } from '@domain/chats/content';
 import { SEND_ATTEMPTS } from '@domain/chats/message';
 import { refuse, type Result } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
+import { SECOND_MS, type Instant } from '@domain/time';
 import type { Outgoing } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
@@ -31,12 +31,28 @@ export function createOutbox(
   const inLane = takeTurns();
   // A deadline cancels nothing, so a later attempt waits on the write already under way.
   const underWay = new Map<string, Promise<Result>>();
+  // By the device's own clock, for the messages first tried in this run of the app.
+  const startedAt = new Map<string, Instant>();
+
+  async function stampAndCarry(entry: Outgoing): Promise<Result> {
+    const since = startedAt.get(entry.id) ?? Date.now();
+    startedAt.set(entry.id, since);
+    const firstTriedAt = clock.now() - (Date.now() - since);
+    await queue.update(entry.id, { firstTriedAt });
+    return courier({ ...entry, firstTriedAt });
+  }
 
   async function deliver(entry: Outgoing): Promise<Result> {
-    const firstTriedAt = entry.firstTriedAt ?? clock.now();
-    if (entry.firstTriedAt === null) await queue.update(entry.id, { firstTriedAt });
-    const delivered = await courier({ ...entry, firstTriedAt });
-    if (delivered.ok) queue.markSent(entry.id);
+    const { id, firstTriedAt } = entry;
+    let delivered = await (firstTriedAt === null
+      ? stampAndCarry(entry)
+      : courier({ ...entry, firstTriedAt }));
+    // It may only have looked old, by a clock that has been put right since.
+    if (!delivered.ok && delivered.reason === 'message-too-old' && startedAt.has(id))
+      delivered = await stampAndCarry(entry);
+    if (!delivered.ok) return delivered;
+    startedAt.delete(id);
+    queue.markSent(id);
     return delivered;
   }
 
