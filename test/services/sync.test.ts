@@ -117,3 +117,15 @@ test('a page asked for on a connection that has gone silent arrives after a redi
   phone.line.set('up');
   await phone.shows(chatId, numbered(1, 60));
 });
+
+test('a write that is confirmed before the listener hears of it has nothing read again', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  await writeNumbered(chatId, writer, 40, { gapMs: 1000, readBy: [reader] });
+  const phone = await startPhone(reader);
+  Object.assign(phone.line.grpc, { listenLagMs: 200, documentsRead: 0 });
+  for (const text of ['1', '2', '3']) {
+    await phone.send(chatId, text);
+    await eventually(() => expect(phone.chats.outbox).toEqual([]));
+  }
+  expect(phone.line.grpc.documentsRead).toBeLessThan(20);
+});

@@ -9,15 +9,20 @@ import { createMemoryDevice, createMemoryStorage } from '../support/memoryDevice
 const SAMPLES_DIR = path.join(__dirname, '../support/storage');
 const readSample = (name) => JSON.parse(readFileSync(path.join(SAMPLES_DIR, name), 'utf8'));
 
-async function openWithoutNetwork({ rows, secrets }) {
-  const device = createMemoryDevice(createMemoryStorage({ rows }));
+async function open(device, secrets) {
   for (const [key, value] of Object.entries(secrets)) device.secrets.set(key, value);
   const app = createAppServices(device, () => {
     throw new Error('Opening the device must not need Firebase');
   });
   await app.restore();
-  expect(device.errors).toEqual([]);
   return { app, member: app.session.store.getState().member };
+}
+
+async function openWithoutNetwork({ rows, secrets }) {
+  const device = createMemoryDevice(createMemoryStorage({ rows }));
+  const opened = await open(device, secrets);
+  expect(device.errors).toEqual([]);
+  return opened;
 }
 
 test.each(readdirSync(SAMPLES_DIR))('%s opens whole', async (name) => {
@@ -67,6 +72,23 @@ test('a damaged row costs only itself', async () => {
   expect(member.wallet.store.getState().wallet).toBeNull();
   expect(member.chats.store.getState().outbox).toHaveLength(1);
   member.close();
+});
+
+test('whichever row holds whatever rubbish, the app opens with the other chat and the outbox', async () => {
+  const { rows, secrets } = readSample('format-1.json');
+  for (const key of Object.keys(rows)) {
+    for (const rubbish of ['', '{"a":', 'null', '"text"', '[[7]]', '{"a":{"id":7}}']) {
+      const device = createMemoryDevice(createMemoryStorage({ rows: { ...rows, [key]: rubbish } }));
+      const { member } = await open(device, secrets);
+      const { summaries, outbox } = member.chats.store.getState();
+      member.close();
+      expect([key, Object.keys(summaries).length, outbox.length]).toEqual([
+        key,
+        key.includes('/summaries/') ? 1 : 2,
+        key.includes('/outbox/') ? 0 : 1,
+      ]);
+    }
+  }
 });
 
 test('migrations run once each, in order, from the stored format', async () => {

@@ -91,6 +91,8 @@ export function createTimeline(
     if (!summary || (summary.lastMessage && summary.unreadAt.length === 0)) return;
 
     let history = await histories.load(chatId);
+    // A summary that could not be read is made again from the history, which has its own row.
+    if (!summary.lastMessage) await intake.receive(history.messages);
     for (let pages = 0; pages < MAX_COUNTED_UNREAD / PAGE_SIZE; pages += 1) {
       const readUpTo = store.getState().summaries[chatId]?.myMarks.readUpTo ?? 0;
       const holdsAllUnread = (history.messages[0]?.createdAt ?? Infinity) <= readUpTo;

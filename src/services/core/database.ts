@@ -132,7 +132,14 @@ export function createDatabase(
     watchDocument: (path, schema, { onValue, ...rest }) =>
       watch<DocumentSnapshot>(
         (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),
-        { onValue: (snapshot) => onValue(decode([snapshot], schema)[0] ?? null), ...rest },
+        {
+          ...rest,
+          // A malformed document has not gone, so whatever was known of it stands.
+          onValue: (snapshot) =>
+            isConfirmed(snapshot)
+              ? decode([snapshot], schema).forEach((one) => onValue(one))
+              : onValue(null),
+        },
       ),
     watchQuery: (query, on) =>
       watch((onNext, onError) => onSnapshot(query, WITH_METADATA, onNext, onError), on),

@@ -36,7 +36,7 @@ export interface Feed<Item> {
   /** May be given an item twice, and in any order. */
   apply(items: Item[]): void | Promise<void>;
   onCaughtUp?(): void;
-  /** The device was away for so long that it may have missed deletions, and starts as if new. */
+  /** The device has lost its place, or was away for longer than tombstones last, and starts anew. */
   onLapsed?(): Promise<void>;
   mayBeDenied?: true;
 }
@@ -56,13 +56,16 @@ function changedSince(source: Query, floor: Instant): Query {
 
 /** Resolves to a function that stops following. */
 export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Promise<() => void> {
-  const { cache, clock, database, scope } = context;
+  const { cache, clock, connection, database, scope } = context;
   const key = `bookmarks/${feed.name}`;
   const mustResync = cache.isDamaged() && feed.onNewDevice === 'everything';
-  let bookmark = mustResync ? null : await cache.read(key, z.number());
+  // Saved, because the damaged row may be overwritten before the device is next online.
+  if (mustResync) cache.write(key, () => 0);
+  let bookmark = await cache.read(key, z.number());
   let owedOverlapMs = 0;
-  /** Null while the listener is not live. */
-  let inWindow: Set<string> | null = null;
+  let inWindow = new Set<string>();
+  // Not the listener's own staleness, which flickers whenever a write is confirmed ahead of it.
+  let hasDropped = (): boolean => true;
   const inTurn = takeTurns();
 
   async function apply(snapshots: DocumentSnapshot[]): Promise<void> {
@@ -73,7 +76,11 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
     const followedKey = `followedAt/${feed.name}`;
     const followedAt = await cache.read(followedKey, z.number());
     const now = clock.now();
-    if (followedAt !== null && hasPassed(followedAt + LAPSES_AFTER_MS, now)) {
+    // With no bookmark, the newest page might not join up with what the device holds.
+    if (
+      followedAt !== null &&
+      (bookmark === null || hasPassed(followedAt + LAPSES_AFTER_MS, now))
+    ) {
       await onLapsed();
       bookmark = null;
     }
@@ -122,14 +129,15 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
 
   function onValue(snapshot: QuerySnapshot): void {
     const confirmed = snapshot.docs.filter(isConfirmed);
-    const changed = confirmed.filter((document) => !inWindow?.has(versionOf(document)));
+    const changed = confirmed.filter((document) => !inWindow.has(versionOf(document)));
     const mayHaveOverflowed =
       changed.length > 0 &&
       snapshot.size === WINDOW_SIZE &&
       updatedAtOf(confirmed.at(-1)) > (bookmark ?? 0) - OVERLAP_WHILE_LIVE_MS;
-    if (!inWindow) owedOverlapMs = OVERLAP_ON_ATTACH_MS;
+    if (hasDropped()) owedOverlapMs = OVERLAP_ON_ATTACH_MS;
     else if (mayHaveOverflowed) owedOverlapMs = Math.max(owedOverlapMs, OVERLAP_WHILE_LIVE_MS);
     inWindow = new Set(confirmed.map(versionOf));
+    hasDropped = connection.watchForDrop();
 
     // Shown at once, even while a long catch-up is still paging.
     const applied = apply(changed);
@@ -140,6 +148,5 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
   return database.watchQuery(query(changedSince(feed.source, bookmark ?? 0), limit(WINDOW_SIZE)), {
     mayBeDenied: feed.mayBeDenied,
     onValue,
-    onStale: () => (inWindow = null),
   });
 }
