@@ -6,11 +6,15 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { logger } from 'firebase-functions';
 import { previewKeyOf } from '@domain/media/file';
+import { paths } from '@domain/paths';
 import { reelIdOf } from '@domain/reels/reel';
 import { renditionKeyOf } from '@domain/reels/renditions';
+import { MINUTE_MS } from '@domain/time';
 import { withdrawSound } from '@functions/admin/sounds';
+import { LEASE_MS } from '@functions/platform/lease';
 import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
+import { until } from '../support/eventually';
 import { hasLocation, looksOf, probed, taggedVideo, tone } from '../support/mediaFiles';
 import { office } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
@@ -135,4 +139,25 @@ test('a reel that failed is seen by nobody, and retries at once process it once'
   expect(must(await author.act('publishReel', order, withWrite(write)))).toBe('ready');
   expect(write).toHaveBeenCalledTimes(3);
   expect(must(await author.act('reels.listUnfinished', {}))).toEqual([]);
+});
+
+test('a call keeps its reel for as long as it works, and loses it soon after it dies', async () => {
+  const order = await orderOf({});
+  const busyUntil = async () =>
+    (await server.db.doc(paths.reel(reelIdOf(order.videoKey))).get()).get('busyUntil').toMillis();
+  const timers = jest.spyOn(global, 'setInterval');
+  let now = Date.now();
+  const later = { ...server, now: () => now };
+  const read = jest.fn(() => new Promise(() => {}));
+  void author.act('publishReel', order, { ...later, bucket: { ...server.bucket, read } });
+  await until(() => read.mock.calls.length > 0);
+  const [renew] = timers.mock.lastCall;
+  clearInterval(timers.mock.results.at(-1).value);
+
+  now += LEASE_MS;
+  renew();
+  await until(async () => (await busyUntil()) > now);
+  expect(must(await author.act('publishReel', order, later))).toBe('processing');
+  now += MINUTE_MS;
+  expect(must(await author.act('publishReel', order, later))).toBe('ready');
 });

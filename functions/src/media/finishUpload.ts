@@ -7,9 +7,10 @@ import { pipeline } from 'node:stream/promises';
 import { chunk, isSubset } from 'es-toolkit';
 import { CHUNK_BYTES, chunksOf, previewKeyOf, type StoredFile } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
-import { hasPassed, SECOND_MS } from '@domain/time';
+import { hasPassed } from '@domain/time';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Handler } from '../platform/handler';
+import { keepingLease, LEASE_MS } from '../platform/lease';
 import { perHour } from '../platform/rateLimit';
 import type { Bucket } from '../platform/s3Bucket';
 import type { Server } from '../platform/server';
@@ -69,8 +70,11 @@ function takeHold(
     if (!upload.ok || upload.value.file) return upload;
     const { busyUntil, snapshot } = upload.value;
     if (!hasPassed(busyUntil ?? 0, now())) return succeed(null);
-    const until = new Date(now() + FINISH_RESOURCES.timeoutSeconds * SECOND_MS);
-    writes.update(snapshot.ref, { busyUntil: until }, unchangedSince(snapshot));
+    writes.update(
+      snapshot.ref,
+      { busyUntil: new Date(now() + LEASE_MS) },
+      unchangedSince(snapshot),
+    );
     return upload;
   });
 }
@@ -102,7 +106,11 @@ export const finishUpload: Handler<'finishUpload'> = {
 
     const folder = await mkdtemp(path.join(tmpdir(), 'istikan-'));
     try {
-      const stored = await store(bucket, upload, folder);
+      const stored = await keepingLease(
+        server,
+        upload.snapshot.ref.path,
+        store(bucket, upload, folder),
+      );
       const ready = stored.ok ? await markReady(server, stored.value) : stored;
       await (ready.ok ? removeObjects(bucket, chunkPrefixOf(key)) : dropUpload(server, key));
       return ready;

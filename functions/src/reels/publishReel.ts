@@ -11,6 +11,7 @@ import { dropUpload } from '../media/release';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
+import { keepingLease, LEASE_MS } from '../platform/lease';
 import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { asReadyDocument, storedReelSchema } from './storedReel';
@@ -67,7 +68,7 @@ function takeHold(
   return commitOptimistically<Result<Reel | 'processing' | 'ready'>>(db, async (writes) => {
     const [stored] = await readAll(db, paths.reel(reelIdOf(order.videoKey)));
     const earlier = decode(stored, storedReelSchema);
-    const busyUntil = now() + PUBLISH_RESOURCES.timeoutSeconds * SECOND_MS;
+    const busyUntil = now() + LEASE_MS;
 
     if (!earlier) {
       const reel = await draftReel(server, writes, userId, order);
@@ -113,10 +114,12 @@ export const publishReel: Handler<'publishReel'> = {
 
     const allowed = await spendAllowance(server, `encodings:${userId}`, ENCODINGS);
     const renditions = allowed.ok
-      ? await storeRenditions(server, reel).catch((error: unknown) => {
-          logger.error('A reel could not be processed', error);
-          return refuse('reel-not-processed');
-        })
+      ? await keepingLease(server, paths.reel(reel.id), storeRenditions(server, reel)).catch(
+          (error: unknown) => {
+            logger.error('A reel could not be processed', error);
+            return refuse('reel-not-processed');
+          },
+        )
       : allowed;
 
     if (await letGo(server, reel, renditions)) return renditions.ok ? succeed('ready') : renditions;
