@@ -22,7 +22,7 @@ export interface Spot {
   y: number;
 }
 
-const strokeSchema = z.object({
+export const strokeSchema = z.object({
   ink: inkSchema,
   width: penWidthSchema,
   /** "x,y x,y …". Firestore sends a list of numbers at six times the size. */
@@ -37,7 +37,7 @@ export type Pen = Omit<Stroke, 'points'>;
 const sizeOf = (strokes: Stroke[]): number => sumBy(strokes, ({ points }) => points.length);
 
 export const drawingSchema = z
-  .array(strokeSchema)
+  .array(strokeSchema.strict())
   .max(MAX_STROKES, 'drawing-full')
   .refine((strokes) => sizeOf(strokes) <= MAX_DRAWING_CHARACTERS, 'drawing-full');
 

@@ -6,7 +6,7 @@ import { refuse, succeed, type Result } from '../result';
 import { characterCount, isBlank, isLongerThan, tidyParagraphs } from '../text';
 import { SECOND_MS } from '../time';
 import { typedInput } from '../validation';
-import { CANVAS, drawingSchema, inkSchema } from './drawing';
+import { CANVAS, drawingSchema, inkSchema, strokeSchema } from './drawing';
 
 export const MAX_STATUS_CHARACTERS = 500;
 export const MAX_STATUS_LINES = 12;
@@ -73,12 +73,20 @@ const sceneMediaSchema = z.object({
 });
 export type SceneMedia = z.infer<typeof sceneMediaSchema>;
 
+/** Unlike a new scene, a stored one may hold fields that only a later version knows. */
+export const storedSceneSchema = z.object({
+  ground: groundSchema,
+  media: sceneMediaSchema.nullable(),
+  strokes: z.array(strokeSchema),
+  lettering: letteringSchema,
+});
+
 export const sceneSchema = z
-  .object({
+  .strictObject({
     ground: groundSchema,
-    media: sceneMediaSchema.nullable(),
+    media: sceneMediaSchema.strict().nullable(),
     strokes: drawingSchema,
-    lettering: letteringSchema,
+    lettering: letteringSchema.strict(),
   })
   .refine((scene) => !isEmptyScene(scene), 'status-empty');
 export type Scene = z.infer<typeof sceneSchema>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { mayReach, type Approach } from '../people/reach';
 import { DAY_MS, storedInstant } from '../time';
 import { statusAudienceSchema, type StatusAudience } from './audience';
-import { sceneSchema } from './scene';
+import { storedSceneSchema } from './scene';
 
 export const STATUS_LIFE_MS = DAY_MS;
 
@@ -17,7 +17,7 @@ export const statusPointerSchema = z.object({
 });
 export type StatusPointer = z.infer<typeof statusPointerSchema>;
 
-export const statusSchema = statusPointerSchema.extend({ scene: sceneSchema });
+export const statusSchema = statusPointerSchema.extend({ scene: storedSceneSchema });
 export type Status = z.infer<typeof statusSchema>;
 
 /** One author's statuses, by id, as far as one viewer may see them. */

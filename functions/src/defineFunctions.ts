@@ -14,6 +14,9 @@ import type { Visitor } from './platform/handler';
 import type { Server } from './platform/server';
 import { PUBLISH_RESOURCES } from './reels/publishReel';
 
+// Three times the largest that the app sends, which is a status with a full drawing.
+const MAX_REQUEST_BYTES = 256 * 1024;
+
 const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
   finishUpload: FINISH_RESOURCES,
   publishReel: PUBLISH_RESOURCES,
@@ -40,7 +43,9 @@ export function defineFunctions(
 
   async function answer(callable: string, call: CallableRequest<unknown>): Promise<ActionReply> {
     const server = getServer();
-    const request = requestSchema.safeParse(call.data).data;
+    // Checked first, because a list's items are all parsed before its length is.
+    const isSmall = call.rawRequest.rawBody.length <= MAX_REQUEST_BYTES;
+    const request = isSmall && requestSchema.safeParse(call.data).data;
     const result =
       request && callableOf(request.action) === callable
         ? await passGate(server, handlers, visitorOf(call), request)
