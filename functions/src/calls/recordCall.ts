@@ -18,7 +18,7 @@ import { decode, readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { forEachPage } from '../platform/sweep';
+import { forEachDocument } from '../platform/sweep';
 
 /** Checked, or a caller could ring someone and leave no trace. */
 async function gaveWay({ db }: Server, call: CallRecord, caller: Side | null): Promise<boolean> {
@@ -80,7 +80,5 @@ export function sweepCalls(server: Server): Promise<void> {
     .collection(collections.calls)
     .where('state', 'in', LIVE_STATES)
     .where('createdAt', '<=', new Date(server.now() - RING_MS));
-  return forEachPage(due, (page) =>
-    Promise.all(page.map((call) => updateRecord(server, callRecordSchema.parse(call.data())))),
-  );
+  return forEachDocument(due, (call) => updateRecord(server, callRecordSchema.parse(call.data())));
 }

@@ -3,6 +3,7 @@ import { commentSchema } from '@domain/engagement/comment';
 import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { cutOffAmong } from '../people/isCutOff';
+import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -21,7 +22,7 @@ export const listComments: Handler<'engagement.listComments'> = {
     ]);
     if (!seen.ok) return seen;
 
-    const comments = items.map((comment) => commentSchema.parse(comment.data()));
+    const comments = items.flatMap((comment) => decodeItem(comment, commentSchema) ?? []);
     const cutOff = await cutOffAmong(
       db,
       userId,

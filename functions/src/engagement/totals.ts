@@ -4,6 +4,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { mapValues, sumBy, uniqBy } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import {
+  NO_TOTALS,
   pieceSchema,
   pieceTotalsSchema,
   type Piece,
@@ -12,6 +13,7 @@ import {
 import { collectionGroups, collections, paths } from '@domain/paths';
 import { SECOND_MS, storedInstant } from '@domain/time';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
+import { decodeItem } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
 import { KINDS } from './pieces';
@@ -20,7 +22,7 @@ const MAX_AT_ONCE = 400;
 const REST_MS = SECOND_MS;
 
 export function totalsOf(piece: DocumentSnapshot): PieceTotals {
-  return pieceTotalsSchema.parse(piece.get('totals') ?? {});
+  return decodeItem(piece, pieceTotalsSchema, piece.get('totals') ?? {}) ?? NO_TOTALS;
 }
 
 /** Call `settleTotals` once it has committed. */

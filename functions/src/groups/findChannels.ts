@@ -3,6 +3,7 @@ import { groupCardSchema } from '@domain/groups/group';
 import { termOf } from '@domain/groups/searchTerms';
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
+import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
@@ -20,6 +21,10 @@ export const findChannels: Handler<'groups.findChannels'> = {
       .orderBy('memberCount', 'desc')
       .limit(MAX_FOUND)
       .get();
-    return succeed(docs.map((found) => groupCardSchema.parse({ ...found.data(), id: found.id })));
+    return succeed(
+      docs.flatMap(
+        (found) => decodeItem(found, groupCardSchema, { ...found.data(), id: found.id }) ?? [],
+      ),
+    );
   },
 };

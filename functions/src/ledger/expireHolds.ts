@@ -2,7 +2,7 @@
 import { collectionGroups } from '@domain/paths';
 import { holdSchema } from '@domain/wallet/hold';
 import type { Server } from '../platform/server';
-import { forEachPage } from '../platform/sweep';
+import { forEachDocument } from '../platform/sweep';
 import { moveMoney } from './moveMoney';
 
 export function expireHolds(server: Server): Promise<void> {
@@ -10,16 +10,12 @@ export function expireHolds(server: Server): Promise<void> {
     .collectionGroup(collectionGroups.holds)
     .where('state', '==', 'pending')
     .where('expiresAt', '<=', new Date(server.now()));
-  return forEachPage(due, (page) =>
-    Promise.all(
-      page.map((snapshot) => {
-        const { id: holdId, userId: actorId } = holdSchema.parse(snapshot.data());
-        return moveMoney(server, {
-          movement: { kind: 'holdExpiry', actorId, holdId },
-          idempotencyKey: `expire_${holdId}`,
-          pin: null,
-        });
-      }),
-    ),
-  );
+  return forEachDocument(due, (snapshot) => {
+    const { id: holdId, userId: actorId } = holdSchema.parse(snapshot.data());
+    return moveMoney(server, {
+      movement: { kind: 'holdExpiry', actorId, holdId },
+      idempotencyKey: `expire_${holdId}`,
+      pin: null,
+    });
+  });
 }

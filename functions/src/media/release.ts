@@ -2,7 +2,7 @@
 import { collections } from '@domain/paths';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Server } from '../platform/server';
-import { forEachPage } from '../platform/sweep';
+import { forEachDocument } from '../platform/sweep';
 import { isShown } from './places';
 import {
   CHUNK_URL_LIFE_MS,
@@ -48,7 +48,7 @@ export function dropUpload(
 /** Call it after a document has lost its content. It is safe to repeat. */
 export async function releaseMedia(server: Server, documentPath: string): Promise<void> {
   const bound = server.db.collection(collections.uploads).where('shownIn', '==', documentPath);
-  await forEachPage(bound, (page) => Promise.all(page.map(({ id }) => dropUpload(server, id))));
+  await forEachDocument(bound, ({ id }) => dropUpload(server, id));
 }
 
 export async function sweepUploads(server: Server): Promise<void> {
@@ -65,5 +65,5 @@ export async function sweepUploads(server: Server): Promise<void> {
     await Promise.allSettled([snapshot.ref.update({ checkAt: null }, unchangedSince(snapshot))]);
   };
   const due = db.collection(collections.uploads).where('checkAt', '<=', new Date(now()));
-  await forEachPage(due, (page) => Promise.all(page.map(recordOf).map(check)));
+  await forEachDocument(due, (stored) => check(recordOf(stored)));
 }

@@ -3,6 +3,7 @@ import { accountSchema, isSuspended } from '@domain/account/account';
 import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { unchangedSince } from '../platform/commit';
+import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -19,10 +20,9 @@ export const listSuspended: Handler<'moderation.listSuspended'> = {
     const { items, next } = await newestPage([db.collection(collections.accounts)], paging);
     return succeed({
       items: items.flatMap((stored) => {
-        const account = accountSchema.parse(stored.data());
-        const { suspension } = account;
-        return suspension && isSuspended(account, now())
-          ? { ...suspension, userId: stored.id }
+        const account = decodeItem(stored, accountSchema);
+        return account?.suspension && isSuspended(account, now())
+          ? { ...account.suspension, userId: stored.id }
           : [];
       }),
       next,

@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { profileSchema, type Person } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { ownerSchema } from '../account/addresses';
-import { decode, readAll } from '../platform/documents';
+import { decodeItem, readAll } from '../platform/documents';
 
 /** The person behind each index document, in the same order. */
 export async function lookUpPeople(
@@ -11,12 +11,12 @@ export async function lookUpPeople(
   indexPaths: string[],
 ): Promise<(Person | undefined)[]> {
   const indexes = await readAll(db, ...indexPaths);
-  const userIds = indexes.map((index) => decode(index, ownerSchema)?.userId);
+  const userIds = indexes.map((index) => decodeItem(index, ownerSchema)?.userId);
   const profiles = await readAll(db, ...userIds.flatMap((id) => (id ? paths.profile(id) : [])));
 
   const people = new Map<string | undefined, Person>();
   for (const snapshot of profiles) {
-    const profile = decode(snapshot, profileSchema);
+    const profile = decodeItem(snapshot, profileSchema);
     if (profile) people.set(snapshot.id, { id: snapshot.id, ...profile });
   }
   return userIds.map((id) => people.get(id));

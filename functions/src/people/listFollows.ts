@@ -4,7 +4,7 @@ import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { storedInstant } from '@domain/time';
-import { decode, readAll } from '../platform/documents';
+import { decodeItem, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { newestAfter } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -36,7 +36,7 @@ export const listFollows: Handler<'people.listFollows'> = {
     const last = docs[PAGE_SIZE - 1];
     return succeed({
       items: profiles.flatMap((snapshot) => {
-        const profile = decode(snapshot, profileSchema);
+        const profile = decodeItem(snapshot, profileSchema);
         return profile && !cutOff.has(snapshot.id) ? { id: snapshot.id, ...profile } : [];
       }),
       next: last ? { at: storedInstant.parse(last.get('followedAt')), id: personOn(last) } : null,

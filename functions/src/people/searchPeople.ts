@@ -4,7 +4,7 @@ import { isMinor } from '@domain/account/birthDate';
 import { parseUsername, type Person } from '@domain/account/profile';
 import { termOf } from '@domain/groups/searchTerms';
 import { collections, paths } from '@domain/paths';
-import { decode, readAll } from '../platform/documents';
+import { decodeItem, readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { lookUpPeople } from './directory';
 import { cutOffAmong } from './isCutOff';
@@ -40,7 +40,7 @@ export async function searchPeople(
   ]);
 
   const adultIds = accounts.flatMap((account) => {
-    const birthDate = decode(account, accountSchema)?.birthDate;
+    const birthDate = decodeItem(account, accountSchema)?.birthDate;
     return birthDate && !isMinor(birthDate, now()) ? account.id : [];
   });
   return people.filter(

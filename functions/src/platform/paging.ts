@@ -25,7 +25,11 @@ export function newestAfter(
   after: PageCursor | null,
   pathOf: (id: string) => string,
 ): Query {
-  const ordered = source.orderBy(timeField, 'desc').orderBy(FieldPath.documentId(), 'desc');
+  const ordered = source
+    // This leaves out a document whose time is not a time.
+    .where(timeField, '>=', new Date(0))
+    .orderBy(timeField, 'desc')
+    .orderBy(FieldPath.documentId(), 'desc');
   if (!after) return ordered;
   const { seconds, nanoseconds } = toTimestampParts(after.at);
   return ordered.startAfter(

@@ -1,6 +1,7 @@
 // Paging for scheduled jobs, whose cost must follow what is due rather than what is stored.
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { unchangedSince } from './commit';
+import { runEach } from './runEach';
 import type { Server } from './server';
 
 const PAGE_SIZE = 300;
@@ -21,12 +22,30 @@ export async function forEachPage(
   }
 }
 
+/** One that fails holds back no other. The failures are thrown at the end. */
+export async function forEachDocument(
+  query: Query,
+  visit: (document: QueryDocumentSnapshot) => Promise<unknown>,
+  maxPages = MAX_PAGES,
+): Promise<void> {
+  const visits: Promise<void>[] = [];
+  await forEachPage(
+    query,
+    (page) => {
+      visits.push(runEach(page, async (one) => visit(one)));
+      return Promise.allSettled(visits.slice(-1));
+    },
+    maxPages,
+  );
+  await Promise.all(visits);
+}
+
 /** Visits every document, and leaves none for a next run. */
 export function drain(
   query: Query,
   visit: (document: QueryDocumentSnapshot) => Promise<unknown>,
 ): Promise<void> {
-  return forEachPage(query, (page) => Promise.all(page.map((one) => visit(one))), Infinity);
+  return forEachDocument(query, visit, Infinity);
 }
 
 export function deleteAll(query: Query): Promise<void> {

@@ -1,5 +1,6 @@
 // One post, or a page of them, as one member may see it. A query cannot honour blocks, so every
 // list comes through here.
+import { compact } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import { collections, paths } from '@domain/paths';
 import type { PostList } from '@domain/posts/contracts';
@@ -8,7 +9,7 @@ import { refuse, succeed } from '@domain/result';
 import { readEngagements } from '../engagement/readEngagements';
 import { followedIdsOf } from '../people/follows';
 import { cutOffAmong, isCutOff } from '../people/isCutOff';
-import { readAll } from '../platform/documents';
+import { decodeItem, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -21,15 +22,18 @@ async function show(
   viewerId: string,
   snapshots: DocumentSnapshot[],
 ): Promise<ShownPost[]> {
-  const posts = snapshots.map((snapshot) => postSchema.parse(snapshot.data()));
-  const namedIds = posts.flatMap(({ ownerIds, taggedUserIds }) => [...ownerIds, ...taggedUserIds]);
+  const posts = snapshots.map((snapshot) => decodeItem(snapshot, postSchema));
+  const namedIds = compact(posts).flatMap(({ ownerIds, taggedUserIds }) => [
+    ...ownerIds,
+    ...taggedUserIds,
+  ]);
   const [cutOff, engagements] = await Promise.all([
     cutOffAmong(server.db, viewerId, namedIds),
     readEngagements(server, viewerId, snapshots),
   ]);
   return posts.flatMap((post, position) => {
     const engagement = engagements[position];
-    if (!engagement || post.ownerIds.some((id) => cutOff.has(id))) return [];
+    if (!post || !engagement || post.ownerIds.some((id) => cutOff.has(id))) return [];
     const taggedUserIds = post.taggedUserIds.filter((id) => !cutOff.has(id));
     return { ...asSeenBy(viewerId, post), taggedUserIds, engagement };
   });

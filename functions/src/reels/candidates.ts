@@ -7,6 +7,7 @@ import { candidateSchema, engagementOf, type Candidate } from '@domain/reels/ran
 import { reelSchema } from '@domain/reels/reel';
 import { subjectsOf } from '@domain/reels/shelves';
 import { totalsOf } from '../engagement/totals';
+import { decodeItem } from '../platform/documents';
 
 /** How far one viewer has come through one ranked feed. */
 export const browsingSchema = z.object({
@@ -30,8 +31,9 @@ export function hasRunOut({ marks }: Browsing, source: Source): boolean {
   return marks[nameOf(source)] === null;
 }
 
-function candidateOf(stored: QueryDocumentSnapshot): Candidate {
-  const reel = reelSchema.parse(stored.data());
+function candidateOf(stored: QueryDocumentSnapshot): Candidate | null {
+  const reel = decodeItem(stored, reelSchema);
+  if (!reel) return null;
   const { id, authorId, createdAt } = reel;
   return {
     id,
@@ -62,7 +64,7 @@ export async function drawFrom(
         .get();
       const last = docs[source.count - 1];
       marks[nameOf(source)] = last ? [last.get(source.order), last.id] : null;
-      return docs.map(candidateOf);
+      return docs.flatMap((stored) => candidateOf(stored) ?? []);
     });
 
   const drawn = (await Promise.all(drawing)).flat();

@@ -1,5 +1,5 @@
 // A page of any feed, as it stands for the caller.
-import { zipWith } from 'es-toolkit';
+import { compact, zipWith } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/api';
 import type { ServedPage } from '@domain/page';
@@ -11,6 +11,7 @@ import { readPiece } from '../engagement/pieces';
 import { readEngagements } from '../engagement/readEngagements';
 import { followedIdsOf } from '../people/follows';
 import { cutOffAmong, isCutOff } from '../people/isCutOff';
+import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -64,12 +65,10 @@ export const listReels: Handler<'reels.list'> = {
   async run(server, { userId }, request) {
     const { items, next } = await pageOf(server, userId, request);
     const engagements = await readEngagements(server, userId, items);
-    return succeed({
-      items: zipWith(items, engagements, (reel, engagement) => ({
-        ...reelSchema.parse(reel.data()),
-        engagement,
-      })),
-      next,
+    const shown = zipWith(items, engagements, (stored, engagement) => {
+      const reel = decodeItem(stored, reelSchema);
+      return reel && { ...reel, engagement };
     });
+    return succeed({ items: compact(shown), next });
   },
 };

@@ -1,6 +1,7 @@
 // The caller's reels that are not ready, so that any of their devices can retry or discard them.
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
+import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { storedReelSchema } from './storedReel';
@@ -18,9 +19,9 @@ export const listUnfinished: Handler<'reels.listUnfinished'> = {
       .limit(MAX_LISTED)
       .get();
 
+    const reels = docs.flatMap((stored) => decodeItem(stored, storedReelSchema) ?? []);
     return succeed(
-      docs.map((stored) => {
-        const { videoKey, caption, topics, sound, state } = storedReelSchema.parse(stored.data());
+      reels.map(({ videoKey, caption, topics, sound, state }) => {
         const order = { videoKey, caption, topics, soundId: sound?.id ?? null };
         return { order, hasFailed: state === 'failed' };
       }),

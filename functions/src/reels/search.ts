@@ -33,7 +33,7 @@ async function searchHashtags(db: Firestore, searcherId: string, query: string):
   );
   const matching = docs
     .filter((reel) => !unwanted.has(reel.get('authorId')))
-    .flatMap((reel) => hashtagsOf(reel.get('caption')))
+    .flatMap((reel) => hashtagsOf(String(reel.get('caption'))))
     .filter((hashtag) => termsOf(hashtag).includes(term));
   return uniqBy(matching, hashtagKeyOf).slice(0, MAX_HASHTAGS);
 }
