@@ -10,6 +10,13 @@ import { demand } from '../dev/stack/prerequisites';
 import { supervise } from '../dev/stack/supervisor';
 import { checkIndexes } from './support/checkIndexes';
 
+const JEST = ['jest', '--config', 'test/jest.server.config.js'];
+const WITHOUT_BROWSER = {
+  server: JEST,
+  soak: [process.execPath, '--import', 'tsx', 'test/soak/soak.ts'],
+  crashes: [...JEST, '--testMatch', '**/soak/*.test.ts', '--runInBand'],
+};
+
 const [suite, ...extraArgs] = process.argv.slice(2);
 
 async function serveWebExport(supervisor, ports) {
@@ -31,7 +38,7 @@ supervise(async (supervisor) => {
     return supervisor.runToEnd('jest', ['--config', 'test/jest.unit.config.js', ...extraArgs]);
   }
 
-  const usesBrowser = suite !== 'server';
+  const usesBrowser = !(suite in WITHOUT_BROWSER);
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
   const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
   await Promise.all([
@@ -41,7 +48,9 @@ supervise(async (supervisor) => {
 
   const [command, ...args] = usesBrowser
     ? ['playwright', 'test', '--config', 'test/playwright.config.ts', `--project=${suite}`]
-    : ['jest', '--config', 'test/jest.server.config.js'];
-  await supervisor.runToEnd(command, [...args, ...extraArgs]);
-  await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
+    : WITHOUT_BROWSER[suite];
+  const env = { ...process.env, ISTIKAN_STACK_PID: String(process.pid) };
+  await supervisor.runToEnd(command, [...args, ...extraArgs], { env });
+  // The soak runs in projects of its own.
+  if (suite !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
 });

@@ -1,0 +1,126 @@
+// Holds what people were told against the server and against every phone. A finding is
+// { kind, ...where }, and a sound round has none.
+import { countBy, groupBy, isEqual, sumBy } from 'es-toolkit';
+import { wantsAttention } from '@domain/chats/content';
+import { collections, paths } from '@domain/paths';
+import { reconcile } from '@functions/ledger/reconcile';
+import { MAX_COUNTED_UNREAD } from '@/services/chats/summaries';
+import { until } from '../eventually';
+
+export const FINDING_KINDS = ['lost', 'doubled', 'reordered', 'misreported', 'unbalanced'];
+
+const isText = ({ content }) => content.kind === 'text';
+const labelOf = (message) => (isText(message) ? message.content.text : message.id);
+
+function compare(place, expected, found) {
+  const [wanted, seen] = [expected, found].map((items) => countBy(items, String));
+  return Object.keys({ ...wanted, ...seen })
+    .filter((item) => wanted[item] !== seen[item])
+    .map((item) => ({ kind: (seen[item] ?? 0) < wanted[item] ? 'lost' : 'doubled', place, item }));
+}
+
+function compareInOrder(place, expected, found) {
+  const findings = compare(place, expected, found);
+  const item = found.find((one, position) => one !== expected[position]);
+  return findings.length === 0 && item ? [{ kind: 'reordered', place, item }] : findings;
+}
+
+const unlessEqual = (kind, place, expected, found) =>
+  isEqual(expected, found) ? [] : [{ kind, place, expected, found }];
+
+function auditStoredMessages(people, chatId, stored) {
+  const bySender = groupBy(stored.filter(isText), ({ senderId }) => senderId);
+  return people.flatMap(({ id, sent, failures }) => {
+    const typed = sent.filter((message) => message.chatId === chatId).map(({ text }) => text);
+    const found = (bySender[id] ?? []).map(({ content }) => content.text);
+    // Retry sends a failed message anew, so it has no place to keep.
+    const [inTurn, retried] = [false, true].map(
+      (hasFailed) => (texts) => texts.filter((text) => failures.has(text) === hasFailed),
+    );
+    return [
+      ...compareInOrder('the server', inTurn(typed), inTurn(found)),
+      ...compare('the server', retried(typed), retried(found)),
+    ];
+  });
+}
+
+function auditScreen({ id, phone }, chatId, stored) {
+  phone.member.chats.timeline.loadOlder(chatId);
+  const labels = stored.map(labelOf);
+  const shown = phone.chats.histories[chatId]?.messages.map(labelOf);
+  const { unreadAt, lastMessage } = phone.chats.summaries[chatId];
+  const received = stored.filter(
+    ({ senderId, content }) => senderId !== id && wantsAttention(content),
+  );
+  return [
+    ...compareInOrder(`the phone of ${id}`, labels, shown ?? []),
+    ...unlessEqual(
+      'misreported',
+      `the row of ${chatId} for ${id}`,
+      [labels.at(-1), Math.min(received.length, MAX_COUNTED_UNREAD)],
+      [lastMessage && labelOf(lastMessage), unreadAt.length],
+    ),
+  ];
+}
+
+function auditRefusals({ id, phone, failures }) {
+  const refusals = [...failures].filter(([, reason]) => reason !== 'unreachable');
+  const errors = phone.device.errors.map(String);
+  return unlessEqual('misreported', `the errors of ${id}`, [], [...refusals, ...errors]);
+}
+
+function auditLeftovers({ id, phone }) {
+  const kept = Object.keys(phone.device.storage.rows).filter((key) => key.includes('/vault/'));
+  return unlessEqual('misreported', `the outbox of ${id}`, [], [...phone.chats.outbox, ...kept]);
+}
+
+/** Each transfer that the person made or received, as their ledger should hold it. */
+const entriesOwed = (people, { id, paid }) => [
+  ...paid.map(({ note, amountIqd }) => ({ note, amountIqd: -amountIqd })),
+  ...people.flatMap((payer) => payer.paid).filter(({ payeeId }) => payeeId === id),
+];
+
+async function auditLedger({ db }, people, person) {
+  const { docs } = await db.collection(collections.ledger(paths.wallet(person.id))).get();
+  const transfers = docs.map((entry) => entry.data()).filter(({ type }) => type !== 'topup');
+  const lines = (entries) => entries.map(({ note, amountIqd }) => `${note}: ${amountIqd}`);
+  return compare(
+    `the ledger of ${person.id}`,
+    lines(entriesOwed(people, person)),
+    lines(transfers),
+  );
+}
+
+export async function audit({ project, people, chats, openingIqd }) {
+  const stored = {};
+  for (const chatId of Object.keys(chats)) {
+    const messages = project.db.collection(collections.messages(chatId)).orderBy('createdAt');
+    const { docs } = await messages.get();
+    stored[chatId] = docs.map((one) => one.data());
+  }
+  const chatsOf = (person) => Object.keys(chats).filter((id) => chats[id].includes(person));
+  const auditPhone = (person) => [
+    ...chatsOf(person).flatMap((chatId) => auditScreen(person, chatId, stored[chatId])),
+    ...auditLeftovers(person),
+    ...unlessEqual(
+      'unbalanced',
+      `the wallet that ${person.id} sees`,
+      openingIqd + sumBy(entriesOwed(people, person), ({ amountIqd }) => amountIqd),
+      person.phone.wallet.wallet?.balanceIqd,
+    ),
+  ];
+
+  // The phones get time and are scrolled back, but are not reconnected, which would mend much.
+  for (const person of people) chatsOf(person).forEach(person.phone.member.chats.timeline.open);
+  await until(() => people.flatMap(auditPhone).length === 0).catch(() => {});
+
+  const ledgers = await Promise.all(people.map((person) => auditLedger(project, people, person)));
+  const { differences } = await reconcile(project);
+  return [
+    ...Object.keys(chats).flatMap((id) => auditStoredMessages(people, id, stored[id])),
+    ...people.flatMap(auditPhone),
+    ...people.flatMap(auditRefusals),
+    ...ledgers.flat(),
+    ...differences.map((difference) => ({ kind: 'unbalanced', ...difference })),
+  ];
+}

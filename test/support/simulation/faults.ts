@@ -1,0 +1,92 @@
+// What can befall someone while they run a few errands. Each fault is over when it resolves.
+import { setTimeout as wait } from 'node:timers/promises';
+import { DAY_MS } from '@domain/time';
+import { KILLS } from './kills';
+
+async function restartIf(isWanted, person, lineState) {
+  if (!isWanted) return;
+  person.kill();
+  person.phone.line.set(lineState);
+  await person.relaunch();
+}
+
+const brokenLine =
+  (state, { isLong = false } = {}) =>
+  async (person, { startsAfterMs, lastsMs, restarts, othersGoOn }) => {
+    const trying = person.tryErrands();
+    if (!isLong) await wait(startsAfterMs);
+    person.phone.line.set(state);
+    await wait(lastsMs);
+    if (isLong) await othersGoOn();
+    await restartIf(restarts, person, state);
+    person.phone.goOnline();
+    await trying;
+  };
+
+const fullStorage =
+  (roomOf) =>
+  async (person, { lastsMs, restarts }) => {
+    const { storage } = person.phone.device;
+    const { totalBytes } = storage;
+    storage.totalBytes = roomOf(storage);
+    await person.tryErrands();
+    await wait(lastsMs);
+    await restartIf(restarts, person, 'up');
+    storage.totalBytes = totalBytes;
+  };
+
+// Every reply from a function puts the clock right, so the messages go before any payment.
+const wrongClock = (byMs) => async (person) => {
+  const { host, phone } = person;
+  await phone.synced();
+  phone.app.clock.correct(Date.now() + byMs, Date.now());
+  host.carry = (deliver, action) =>
+    action === 'wallet.transfer' ? wait(1000).then(deliver) : deliver();
+  phone.goOnline();
+  await person.tryErrands();
+  host.mend();
+};
+
+export const FAULTS = {
+  async 'airplane mode'(person, { lastsMs, restarts }) {
+    person.phone.goOffline();
+    await person.tryErrands();
+    await wait(lastsMs);
+    await restartIf(restarts, person, 'down');
+    person.phone.goOnline();
+  },
+  'a cut': brokenLine('down'),
+  'a line that carries nothing': brokenLine('silent'),
+  'lost replies': brokenLine('one-way'),
+  'lost replies while the others talk on': brokenLine('one-way', { isLong: true }),
+
+  async 'each request arrives twice'(person) {
+    person.host.carry = async (deliver) => (await Promise.all([deliver(), deliver()]))[1];
+    await person.finishErrands();
+    person.host.mend();
+  },
+  async 'a request arrives again after its reply was lost'(person) {
+    person.host.carry = (deliver) => deliver().then(deliver);
+    await person.finishErrands();
+    person.host.mend();
+  },
+  async 'a payment arrives after it was given up'(person) {
+    let deliverLate;
+    person.host.carry = async (deliver, action) => {
+      if (deliverLate || action !== 'wallet.transfer') return deliver();
+      deliverLate = deliver;
+    };
+    await person.finishErrands();
+    await deliverLate();
+    person.host.mend();
+  },
+
+  'storage that has just filled': fullStorage((storage) => storage.usedBytes()),
+  'storage that takes nothing': fullStorage(() => 0),
+
+  'a clock two days slow': wrongClock(-2 * DAY_MS),
+  'a clock years slow': wrongClock(-9000 * DAY_MS),
+  'a clock weeks fast': wrongClock(45 * DAY_MS),
+
+  ...KILLS,
+};

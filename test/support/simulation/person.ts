@@ -1,0 +1,106 @@
+// Someone with a phone and errands to run. They believe only what the app tells them: they type a
+// message again if it was not taken, and pay again if it says that they have not paid.
+import { setTimeout as wait } from 'node:timers/promises';
+import { compact } from 'es-toolkit';
+import { eventually } from '../eventually';
+import { launchPhone } from '../launchPhone';
+import { createMemoryDevice } from '../memoryDevice';
+import { PIN } from '../world';
+import { startFunctionsHost } from './functionsHost';
+
+export async function startPerson(project, member) {
+  const host = await startFunctionsHost(project);
+  const phone = await launchPhone(member, createMemoryDevice(), {
+    projectId: project.projectId,
+    functionsPort: host.port,
+  });
+  await phone.synced();
+  const todo = { messages: [], payments: [] };
+  let announceDeath;
+  let death = new Promise((resolve) => (announceDeath = resolve));
+  const unlessKilled = (work) => Promise.race([work, death]);
+
+  function readReceipt() {
+    const outcome = phone.wallet.payment?.outcome;
+    if (outcome?.ok && outcome.value.note === todo.payments[0]?.note)
+      person.paid.push(todo.payments.shift());
+    phone.member.wallet.payments.acknowledge();
+  }
+
+  async function sendMessages() {
+    while (todo.messages.length > 0 && person.isAlive) {
+      const { chatId, text, pauseMs } = todo.messages[0];
+      if (!(await unlessKilled(phone.send(chatId, text)))?.ok) return;
+      person.sent.push(todo.messages.shift());
+      await wait(pauseMs);
+    }
+  }
+
+  async function makePayments() {
+    while (todo.payments.length > 0 && person.isAlive) {
+      if (!(await unlessKilled(phone.member.wallet.transfer(todo.payments[0], PIN)))?.ok) return;
+      readReceipt();
+    }
+  }
+
+  function retryFailed() {
+    for (const { id, content, failure } of phone.chats.outbox.filter((entry) => entry.failure)) {
+      person.failures.set(content.text, failure);
+      phone.member.chats.outbox.retry(id);
+    }
+  }
+
+  const waitingFor = () =>
+    compact([
+      ...phone.chats.outbox.filter(({ stage }) => stage !== 'sent'),
+      ...todo.messages,
+      ...todo.payments,
+      phone.wallet.payment,
+    ]);
+
+  const person = {
+    id: member.id,
+    phone,
+    host,
+    isAlive: true,
+    sent: [],
+    paid: [],
+    /** Why each message that showed as failed did, by its text. */
+    failures: new Map(),
+    takeOn({ messages, payments }) {
+      todo.messages.push(...messages);
+      todo.payments.push(...payments);
+    },
+    /** Goes as far as the app lets them for now. */
+    tryErrands: () => Promise.all([sendMessages(), makePayments()]),
+    /** Resolves early if the app is killed, and rejects once they have long got no further. */
+    async finishErrands() {
+      while (person.isAlive && waitingFor().length > 0) {
+        const before = waitingFor().length;
+        await eventually(async () => {
+          if (!person.isAlive) return;
+          readReceipt();
+          retryFailed();
+          await person.tryErrands();
+          if (waitingFor().length >= before)
+            throw new Error(`Still waiting for ${JSON.stringify(waitingFor()[0])}`);
+        });
+      }
+    },
+    kill() {
+      person.isAlive = false;
+      announceDeath();
+      phone.line.set('down');
+      phone.kill();
+    },
+    async relaunch() {
+      await phone.launch();
+      death = new Promise((resolve) => (announceDeath = resolve));
+      person.isAlive = true;
+      // Killed as they tapped Send, they look whether the message is there.
+      if (phone.chats.outbox.some(({ content }) => content.text === todo.messages[0]?.text))
+        person.sent.push(todo.messages.shift());
+    },
+  };
+  return person;
+}
