@@ -37,12 +37,11 @@ beforeAll(async () => {
 });
 
 async function failuresAmong(cases, ask, isRight) {
-  const failures = [];
-  for (const { damage, where, input } of cases) {
+  const failures = cases.map(async ({ damage, where, input }) => {
     const failure = await ask(input).then((answer) => !isRight(answer) && 'accepted', String);
-    if (failure) failures.push(`${damage} at ${where}: ${failure.slice(0, 200)}`);
-  }
-  return [...new Set(failures)];
+    return failure ? `${damage} at ${where}: ${failure.slice(0, 200)}` : [];
+  });
+  return [...new Set((await Promise.all(failures)).flat())];
 }
 
 test.each(ACTION_NAMES)(
