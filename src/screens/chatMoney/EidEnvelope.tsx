@@ -43,7 +43,7 @@ export function EidEnvelope({ progress, amountIqd }: Props): ReactNode {
   const rise = [0.26, 0.34, 0.42, 0.5];
   const note = {
     transform: [
-      { translateY: over(rise, [0, -78, -104, -88]) },
+      { translateY: over(rise, [0, -64, -88, -66]) },
       { scale: over(rise, [1, 1, 1.06, 1.02]) },
     ],
   };
@@ -103,8 +103,8 @@ const styles = StyleSheet.create({
   raisedFlap: { position: 'absolute', top: 1 - FLAP_HEIGHT, transformOrigin: 'bottom' },
   shutFlap: { position: 'absolute', top: 0, transformOrigin: 'top' },
   note: {
-    height: HEIGHT - 20,
-    marginTop: SPACE.betweenRows,
+    height: HEIGHT - 10,
+    marginTop: SPACE.tight,
     marginHorizontal: 16,
     padding: 5,
     borderRadius: CORNER.small,

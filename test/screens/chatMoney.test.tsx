@@ -1,0 +1,54 @@
+import { act, screen } from '@testing-library/react-native';
+import { succeed } from '@domain/result';
+import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
+
+/** Opens the saved chat, with a card from the other person at its end. */
+async function receiving(contentFor, answers) {
+  const app = await renderApp({ answers });
+  const { chats, userId } = app.member;
+  readyToPay(app.member);
+  await press(/Ali \(sample\)/);
+  await expectText('هلو زينب');
+  const [[chatId, history]] = Object.entries(chats.store.getState().histories);
+  const theirs = history.messages.findLast(({ senderId }) => senderId !== userId);
+  const content = contentFor({ chatId, userId, peerId: theirs.senderId });
+  const messages = [{ ...theirs, id: 'card', content, createdAt: Date.now() }];
+  act(() => chats.store.setState({ histories: { [chatId]: { ...history, messages } } }));
+  return app;
+}
+
+const requestOf = (amountIqd) => ({ chatId, userId, peerId }) => {
+  const shares = [{ userId, amountIqd, state: 'due' }];
+  return { kind: 'bill', bill: { id: 'card', chatId, organiserId: peerId, note: 'Lunch', shares, isClosed: false } };
+};
+
+test('a request whose payment gets no reply is checked, not paid again', async () => {
+  const { functions } = await receiving(requestOf(2000));
+  await press('Pay');
+  await press('Confirm');
+  await type('PIN', '٤٨٢٩١٣');
+  await expectText(/Do not send it again/);
+  const payments = functions.mock.calls.filter(([{ action }]) => action === 'wallet.payBill');
+  expect(payments).toMatchObject([[{ input: { billId: 'card', amountIqd: 2000, pin: '482913' } }]]);
+});
+
+test('a request that the wallet cannot cover says so before the PIN', async () => {
+  await receiving(requestOf(6000));
+  await press('Pay');
+  await expectText('Insufficient balance');
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('an Eidiya stays sealed until the server has paid it', async () => {
+  const answers = {};
+  const eidiya = { kind: 'eidiya', shareIqd: 5000, shareCount: 1, openerIds: [], text: '' };
+  const { errors } = await receiving(() => eidiya, answers);
+  await press('Open');
+  await press('Open the envelope');
+  expect(screen.queryByText(/is in your wallet/)).toBeNull();
+
+  answers['wallet.openEidiya'] = succeed({});
+  await press('Try again');
+  await expectText(/5,000\sIQD is in your wallet/);
+  expect(errors).toEqual([]);
+});
