@@ -217,7 +217,10 @@ describe('an Eidiya', () => {
       dailySentIqd: 10_000,
     });
 
-    expect(await outcomesAtOnce(100, (index) => open(guests[index], hold))).toEqual({
+    // Each instance queues its own guests, so it takes several to race.
+    const instances = Array.from({ length: 5 }, () => ({ ...project }));
+    const rush = (index) => open(guests[index], hold, instances[index % instances.length]);
+    expect(await outcomesAtOnce(100, rush)).toEqual({
       ok: 10,
       'eidiya-empty': 90,
     });

@@ -8,7 +8,7 @@ import type { ActorFunds, MovementOf, Plan } from '../movement';
 import { betweenWallets } from './sending';
 import { planDailySpending } from './spending';
 
-function checkOpen(hold: Hold | null, now: Instant): Result<EidiyaHold> {
+export function checkOpen(hold: Hold | null, now: Instant): Result<EidiyaHold> {
   if (hold?.kind !== 'eidiya') return refuse('eidiya-over');
   const state = stateOf(hold, now);
   if (state === 'pending') return succeed(hold);

@@ -1,4 +1,5 @@
 // Writes the cards that show money in a chat, in the commit of what they show.
+import { noop } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
@@ -28,26 +29,34 @@ export async function updateCard(
   );
 }
 
-/** Shows a payment in the chat of its two people, if they have one or the payer may open one. */
-export async function postReceipt(
+/**
+ * Shows a payment in the chat of its two people, if they have one or the payer may open one.
+ * The chat is looked up at once, while the PIN is being hashed.
+ */
+export function receiptPoster(
   server: Server,
-  writes: Writes,
-  { refId, walletUserId: payerId, counterpartyId: payeeId, type, amountIqd, note }: LedgerEntry,
+  payerId: string,
+  payeeId: string,
   { opensChat = false } = {},
-): Promise<void> {
+): (writes: Writes, receipt: LedgerEntry) => Promise<void> {
   const { db } = server;
-  if (!payeeId) return;
-  let chat = await findChat(db, directChatId(payerId, payeeId));
-  if (!chat && opensChat && (await checkReach(db, payerId, payeeId, 'whoCanMessage')).ok) {
-    chat = await openDirectChat(server, writes, payerId, payeeId);
-  }
-  if (!chat) return;
+  const finding = findChat(db, directChatId(payerId, payeeId));
+  // A payment that is refused never awaits it.
+  finding.catch(noop);
 
-  const state = type === 'returnOut' ? 'return' : 'paid';
-  postMessage(db, writes, chat, {
-    id: refId,
-    senderId: payerId,
-    content: { kind: 'payment', amountIqd: -amountIqd, text: note, state },
-  });
-  writes.set(db.doc(paths.activity(payeeId, refId)), { hasCard: true }, { merge: true });
+  return async (writes, { refId, type, amountIqd, note }) => {
+    let chat = await finding;
+    if (!chat && opensChat && (await checkReach(db, payerId, payeeId, 'whoCanMessage')).ok) {
+      chat = await openDirectChat(server, writes, payerId, payeeId);
+    }
+    if (!chat) return;
+
+    const state = type === 'returnOut' ? 'return' : 'paid';
+    postMessage(db, writes, chat, {
+      id: refId,
+      senderId: payerId,
+      content: { kind: 'payment', amountIqd: -amountIqd, text: note, state },
+    });
+    writes.set(db.doc(paths.activity(payeeId, refId)), { hasCard: true }, { merge: true });
+  };
 }

@@ -1,15 +1,44 @@
 // Gives a guest their share of an Eidiya. Repeating it gives the same receipt.
+import { memoize, Mutex } from 'es-toolkit';
 import { paths } from '@domain/paths';
-import { refuse } from '@domain/result';
+import { refuse, type Result } from '@domain/result';
 import { eidiyaSchema } from '@domain/wallet/eidiya';
+import { eidiyaHoldSchema } from '@domain/wallet/hold';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import type { MovementOf } from '@domain/wallet/movement';
+import { checkOpen } from '@domain/wallet/plans/eidiya';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
 import { updateCard } from './cards';
 import { guestListSchema } from './guestList';
 import { isFrozen } from './isFrozen';
+
+const queuesOf = memoize((_instance: Server) => memoize((_prefix: string) => new Mutex()));
+
+async function takeShare(
+  server: Server,
+  movement: MovementOf<'eidiyaOpening'>,
+): Promise<Result<LedgerEntry>> {
+  const { db, now } = server;
+  const { actorId, memberId, holdId } = movement;
+  // Those who come too late cost one read and no commit.
+  const before = await readOne(db, paths.hold(memberId, holdId), eidiyaHoldSchema);
+  const open = checkOpen(before, now());
+  if (!open.ok && !before?.openerIds.includes(actorId)) return open;
+
+  return moveMoney(server, {
+    movement,
+    idempotencyKey: `open_${holdId}`,
+    pin: null,
+    async alsoWrite(writes, _receipt, { changedHolds: [hold] = [] }) {
+      if (hold?.kind === 'eidiya') await updateCard(db, writes, hold, eidiyaSchema.parse(hold));
+    },
+  });
+}
 
 export const openEidiya: Handler<'wallet.openEidiya'> = {
   allowance: perHour(600),
@@ -26,13 +55,15 @@ export const openEidiya: Handler<'wallet.openEidiya'> = {
     ]);
     if (!reach.ok || isSenderFrozen) return refuse('eidiya-out-of-reach');
 
-    return moveMoney(server, {
-      movement: { kind: 'eidiyaOpening', actorId: userId, memberId: list.senderId, holdId },
-      idempotencyKey: `open_${holdId}`,
-      pin: null,
-      async alsoWrite(writes, _receipt, { changedHolds: [hold] = [] }) {
-        if (hold?.kind === 'eidiya') await updateCard(db, writes, hold, eidiyaSchema.parse(hold));
-      },
-    });
+    // A whole group taps at once, so each instance lets one guest at a time race for the hold.
+    // Holds share 256 queues, which are never freed.
+    const queue = queuesOf(server)(holdId.slice(0, 2));
+    await queue.acquire();
+    return takeShare(server, {
+      kind: 'eidiyaOpening',
+      actorId: userId,
+      memberId: list.senderId,
+      holdId,
+    }).finally(() => queue.release());
   },
 };

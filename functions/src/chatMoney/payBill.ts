@@ -4,13 +4,14 @@ import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { postReceipt, updateCard } from './cards';
+import { receiptPoster, updateCard } from './cards';
 import { isFrozen } from './isFrozen';
 
 export const payBill: Handler<'wallet.payBill'> = {
   allowance: perHour(200),
-  run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
-    moveMoney(server, {
+  run(server, { userId }, { idempotencyKey, pin, ...details }) {
+    const postReceipt = receiptPoster(server, userId, details.payeeId);
+    return moveMoney(server, {
       movement: { kind: 'billPayment', actorId: userId, ...details },
       idempotencyKey,
       pin,
@@ -20,9 +21,10 @@ export const payBill: Handler<'wallet.payBill'> = {
           : checkReach(server.db, userId, details.payeeId, 'whoCanPay'),
       async alsoWrite(writes, receipt, { changedBill: bill }) {
         await Promise.all([
-          postReceipt(server, writes, receipt),
+          postReceipt(writes, receipt),
           bill && updateCard(server.db, writes, bill, { kind: 'bill', bill }),
         ]);
       },
-    }),
+    });
+  },
 };

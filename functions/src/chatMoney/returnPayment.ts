@@ -7,13 +7,14 @@ import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { postReceipt, updateCard } from './cards';
+import { receiptPoster, updateCard } from './cards';
 import { rewriteBill } from './changeBill';
 
 export const returnPayment: Handler<'wallet.returnPayment'> = {
   allowance: perHour(200),
-  run: (server, { userId }, { idempotencyKey, pin, refId, payeeId }) =>
-    moveMoney(server, {
+  run(server, { userId }, { idempotencyKey, pin, refId, payeeId }) {
+    const postReceipt = receiptPoster(server, userId, payeeId);
+    return moveMoney(server, {
       movement: { kind: 'return', actorId: userId, refId, payeeId },
       idempotencyKey,
       pin,
@@ -23,7 +24,7 @@ export const returnPayment: Handler<'wallet.returnPayment'> = {
         const card = { chatId: directChatId(userId, payeeId), id: refId };
         const billId = returnedEntry?.billId;
         await Promise.all([
-          postReceipt(server, writes, receipt),
+          postReceipt(writes, receipt),
           updateCard(db, writes, card, { kind: 'payment', state: 'returned' }),
           billId &&
             rewriteBill(db, writes, billId, (bill) =>
@@ -31,5 +32,6 @@ export const returnPayment: Handler<'wallet.returnPayment'> = {
             ),
         ]);
       },
-    }),
+    });
+  },
 };

@@ -1,5 +1,5 @@
 // Sends dinars to another member.
-import { postReceipt } from '../chatMoney/cards';
+import { receiptPoster } from '../chatMoney/cards';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import type { Handler } from '../platform/handler';
@@ -13,6 +13,6 @@ export const transfer: Handler<'wallet.transfer'> = {
       idempotencyKey,
       pin,
       checkParties: () => checkReach(server.db, userId, payeeId, 'whoCanPay'),
-      alsoWrite: (writes, receipt) => postReceipt(server, writes, receipt, { opensChat }),
+      alsoWrite: receiptPoster(server, userId, payeeId, { opensChat }),
     }),
 };
