@@ -4,7 +4,7 @@ import { newBill } from '../support/chatMoney';
 import { newGroup } from '../support/groups';
 import { heldOf } from '../support/money';
 import { openChat, startChat } from '../support/steps/chats';
-import { checkbox, pressAndHold, radio } from '../support/steps/groups';
+import { checkbox, radio } from '../support/steps/groups';
 import { confirmWithPin, REFERENCE } from '../support/steps/wallet';
 import { balanceOf, newChat, newMember, PIN } from '../support/world';
 
@@ -40,12 +40,6 @@ async function payAndReturn({ ali, sara, t, format }) {
   await payAndLeaveReceipt(ali);
   await expect(cardOn(ali, 'Taxi')).toContainText(format.dinars(2000));
   await sara.seesToast('Taxi');
-
-  const toolbar = ali.page.getByRole('toolbar');
-  await pressAndHold(ali, cardOn(ali, 'Taxi'), toolbar);
-  await expect(ali.button(t('messages.reply'))).toBeVisible();
-  await expect(ali.button(t('messages.forward'))).toHaveCount(0);
-  await ali.tap(t('common.close'));
 
   const [reference] = (await cardOn(sara, 'Taxi').innerText()).match(REFERENCE);
   await cardOn(sara, 'Taxi').click();

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { succeed } from '@domain/result';
 import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 
@@ -17,10 +17,15 @@ async function receiving(contentFor, answers) {
   return app;
 }
 
-const requestOf = (amountIqd) => ({ chatId, userId, peerId }) => {
-  const shares = [{ userId, amountIqd, state: 'due' }];
-  return { kind: 'bill', bill: { id: 'card', chatId, organiserId: peerId, note: 'Lunch', shares, isClosed: false } };
-};
+const requestOf =
+  (amountIqd) =>
+  ({ chatId, userId, peerId }) => {
+    const shares = [{ userId, amountIqd, state: 'due' }];
+    return {
+      kind: 'bill',
+      bill: { id: 'card', chatId, organiserId: peerId, note: 'Lunch', shares, isClosed: false },
+    };
+  };
 
 test('a request whose payment gets no reply is checked, not paid again', async () => {
   const { functions } = await receiving(requestOf(2000));
@@ -37,6 +42,13 @@ test('a request that the wallet cannot cover says so before the PIN', async () =
   await press('Pay');
   await expectText('Insufficient balance');
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('a held card can be answered but not forwarded', async () => {
+  await receiving(() => ({ kind: 'payment', amountIqd: 2000, text: 'Taxi', state: 'paid' }));
+  fireEvent(await screen.findByText('Taxi'), 'longPress');
+  expect(await screen.findByRole('button', { name: 'Reply' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Forward' })).toBeNull();
 });
 
 test('an Eidiya stays sealed until the server has paid it', async () => {

@@ -2,7 +2,7 @@ import { must } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
 import { heldOf, newAgent, newGift, newWithdrawal, signed } from '../support/money';
-import { balanceOf, newMember, PIN } from '../support/world';
+import { balanceOf, newChat, newMember, PIN } from '../support/world';
 
 test('a gift tapped twice at once is paid once, and again when it is sent later', async () => {
   const [giver, friend, gift] = await Promise.all([
@@ -82,4 +82,24 @@ test('money that came while the app was closed is announced once, and older mone
       },
     ]),
   );
+});
+
+test('a payment in a chat is announced by its card alone', async () => {
+  const [payer, payee] = await Promise.all([newMember({ balanceIqd: 5000 }), newMember()]);
+  const phone = await startPhone(payee);
+  await phone.hasSaved('cache/activity');
+  phone.app.attention.setState({ isInForeground: false });
+  const pay = async () =>
+    must(
+      await payer.act('wallet.transfer', signed({ payeeId: payee.id, amountIqd: 250, note: '' })),
+    );
+  const placesTold = () => [...phone.device.tray.shown.values()].map(({ place }) => place.name);
+
+  await pay();
+  await eventually(() => expect(placesTold()).toEqual(['Receipt']));
+  await newChat(payer, payee);
+  await pay();
+  const { store } = phone.app.session.store.getState().member.activity;
+  await eventually(() => expect(store.getState().activity.entries).toHaveLength(2));
+  await eventually(() => expect(placesTold()).toEqual(['Receipt', 'Conversation']));
 });
