@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ActionInput } from '@domain/api';
 import type { StatusAudience } from '@domain/statuses/audience';
 import type { Stroke } from '@domain/statuses/drawing';
-import { BLANK_SCENE, type Ground, type Lettering } from '@domain/statuses/scene';
+import { BLANK_SCENE, sceneMediaOf, type Ground, type Lettering } from '@domain/statuses/scene';
 import type { Server } from '@functions/platform/server';
 import { act, must } from './builders';
 import type { SampleIds } from './people';
@@ -28,7 +28,8 @@ export async function shareStatusAs(
   authorId: string,
   { audience = 'contacts', ground = 'tigris', strokes = [], photo, ...lettering }: Sketch,
 ): Promise<ActionInput<'statuses.publish'>> {
-  const media = photo ? must(await uploadAs(server, authorId, 'image', photo)) : null;
+  const file = photo ? must(await uploadAs(server, authorId, 'image', photo)) : null;
+  const media = file && must(sceneMediaOf(file));
   const scene = { ground, strokes, media, lettering: { ...BLANK_SCENE.lettering, ...lettering } };
   const status = { statusId: randomUUID(), audience, scene };
   must(await act(server, authorId, 'statuses.publish', status));
