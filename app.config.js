@@ -1,9 +1,18 @@
 // Adds to app.json what comes from the operator's settings.
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+// expo-notifications always claims Apple's push service, which local notifications do not need.
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
 module.exports = ({ config }) => {
   const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
-  return {
+  return withoutPush({
     ...config,
     extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
     plugins: [...config.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
-  };
+  });
 };

@@ -2,9 +2,9 @@
 const withSettings = require('../app.config');
 const { expo } = require('../app.json');
 
-const release = JSON.parse(
-  JSON.stringify(withSettings({ config: expo })).replaceAll('"./assets/', '"../assets/'),
-);
+const release = withSettings({
+  config: JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/')),
+});
 
 module.exports = {
   ...release,
