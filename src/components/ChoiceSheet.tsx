@@ -24,7 +24,7 @@ interface Props {
   whenEmpty: ReactNode;
   confirm: { label: string; isBusy?: boolean; error?: string | null; run(ids: string[]): void };
   onClose(): void;
-  /** A dialog that opens over the sheet, which iOS presents only from inside it. */
+  /** A dialog that opens over the sheet. */
   children?: ReactNode;
 }
 
