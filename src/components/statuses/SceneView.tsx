@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { CANVAS, outlineOf, PEN_WIDTHS, type Stroke } from '@domain/statuses/drawing';
 import { hasVideo, type Scene, type SceneMedia } from '@domain/statuses/scene';
 import { GROUND_COLOURS, INK_COLOURS } from '@/config/sceneColours';
+import { useMayOpenVideo } from '@/hooks/media/useMayOpenVideo';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
 import type { MessagePlace } from '@/types/media';
 import { StoredImage } from '../media/StoredImage';
@@ -37,7 +38,9 @@ const StrokeLine = memo(function StrokeLine({ stroke }: { stroke: Stroke }): Rea
 
 function StoredVideo({ mediaKey, place, mode }: Props & { mediaKey: string }): ReactNode {
   const { uri } = useMediaFile({ key: mediaKey, place });
-  return uri && <SceneVideo key={uri} uri={uri} isPlaying={mode === 'playing'} />;
+  return (
+    useMayOpenVideo() && uri && <SceneVideo key={uri} uri={uri} isPlaying={mode === 'playing'} />
+  );
 }
 
 function fitted({ width, height }: SceneMedia, scale: number): { width: number; height: number } {

@@ -3,6 +3,7 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useMember } from '@/context/services';
 import { takeRecording, type Levels, type Take } from '@/services/media/takeRecording';
 import { useIsInForeground } from '../useIsInForeground';
 import { useSpeaker } from './useSpeaker';
@@ -29,6 +30,7 @@ export function useMicrophone(
   onEnd: (take: Take | null) => Promise<void>,
 ): Levels {
   const navigation = useNavigation();
+  const { speaker } = useMember().media;
   const recorder = useAudioRecorder(SPEECH);
   const [levels, setLevels] = useState<Levels>({ durationMs: 0, loudness: [] });
   const kept = useRef(Promise.resolve());
@@ -42,9 +44,10 @@ export function useMicrophone(
       .then(() => takeRecording(recorder, stopper.signal, setLevels))
       .catch(() => null)
       .then((take) => end(take))
-      .finally(() => setRecordingMode(false));
+      // Setting the mode under a call that has just begun would cut its microphone.
+      .finally(() => speaker.isReserved() || setRecordingMode(false));
     return () => stopper.abort();
-  }, [recorder, stopper]);
+  }, [recorder, speaker, stopper]);
   useEffect(() => {
     if (!isOnScreen) stopper.abort();
   }, [isOnScreen, stopper]);

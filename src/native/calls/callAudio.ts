@@ -1,38 +1,48 @@
 // A call's tones, and where its sound comes out.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { CallAudio } from '@/types/calls';
+import { takeTurns } from '@/utils/takeTurns';
 import { TONES } from './tones';
 
 const VIBRATION_PATTERN_MS = [0, 700, 1300];
+// A silenced phone only vibrates.
+const RINGING = { playsInSilentMode: false, interruptionMode: 'doNotMix' } as const;
+// On Android, a tone that asks for the audio focus is paused when the call takes it.
+const ON_AIR = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' } as const;
 
 export function createCallAudio(reportError: (error: unknown) => void): CallAudio {
+  // A mode takes a moment to set, and setting one undoes the call's routing.
+  const inTurn = takeTurns();
+  const queue = (step: () => unknown): void =>
+    void inTurn('audio', async () => step()).catch(reportError);
+
   return {
     play(tone) {
       if (tone === 'ring') {
-        // A silenced phone only vibrates.
-        setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'doNotMix' }).catch(
-          reportError,
-        );
+        queue(() => setAudioModeAsync(RINGING));
         Vibration.vibrate(VIBRATION_PATTERN_MS, true);
       }
       const { source, repeats } = TONES[tone];
       // Or stopping a tone that leads into the call would end the call's audio session on iOS.
       const player = createAudioPlayer(source, { keepAudioSessionActive: repeats });
       player.loop = repeats;
-      player.play();
+      queue(() => player.play());
       return () => {
         if (tone === 'ring') Vibration.cancel();
-        player.pause();
-        player.remove();
-        player.release();
+        queue(() => {
+          player.pause();
+          player.remove();
+          player.release();
+        });
       };
     },
     route(media) {
-      InCallManager.start({ media });
-      return () => InCallManager.stop();
+      if (Platform.OS === 'android') queue(() => setAudioModeAsync(ON_AIR));
+      queue(() => InCallManager.start({ media }));
+      return () => queue(() => InCallManager.stop());
     },
-    setLoudspeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+    setLoudspeaker: (isOn) => queue(() => InCallManager.setForceSpeakerphoneOn(isOn)),
   };
 }

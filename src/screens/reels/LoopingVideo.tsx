@@ -4,6 +4,7 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { READ_AHEAD_S } from '@domain/reels/players';
+import { useMayOpenVideo } from '@/hooks/media/useMayOpenVideo';
 import { useHeadStart } from './useHeadStart';
 
 export const PROGRESS_EVERY_S = 0.25;
@@ -36,8 +37,7 @@ function seek(player: VideoPlayer, toS: number): void {
   if (player.currentTime !== toS) player.currentTime = toS;
 }
 
-/** Give it a new `key` when `uri` or `isMuted` changes. */
-export function LoopingVideo(props: Props): ReactNode {
+function Player(props: Props): ReactNode {
   const { uri, startS, isPlaying, isMuted = false, fit, onProgress, onWaiting, onError } = props;
   // Without the cache, a phone downloads the video again for every loop.
   const player = useVideoPlayer({ uri, useCaching: uri.startsWith('http') }, (created) => {
@@ -77,6 +77,11 @@ export function LoopingVideo(props: Props): ReactNode {
       style={styles.video}
     />
   );
+}
+
+/** Give it a new `key` when `uri` or `isMuted` changes. */
+export function LoopingVideo(props: Props): ReactNode {
+  return useMayOpenVideo() && <Player {...props} />;
 }
 
 const styles = StyleSheet.create({
