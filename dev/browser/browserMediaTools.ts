@@ -36,4 +36,5 @@ export const browserMediaTools: MediaTools = {
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
   captureView,
   openSound,
+  forgetStreams: async () => undefined,
 };

@@ -1,4 +1,5 @@
 // What the phone does to photos, videos and sound. No library loads before its first use.
+import { clearVideoCacheAsync } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Video } from 'react-native-compressor';
 import { MAX_VIDEO_PIXELS } from '@domain/media/file';
@@ -25,4 +26,5 @@ export const phoneMediaTools: MediaTools = {
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   captureView,
   openSound,
+  forgetStreams: () => clearVideoCacheAsync(),
 };

@@ -50,6 +50,8 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
     await files.removeFolder(cacheFolder(member.userId));
     if (wipe === 'everything') await files.removeFolder(keptFolder(member.userId));
     await secureStore.removeItem(MEMBER_KEY);
+    // Last, when the member's screens have let their players go.
+    await device.mediaTools.forgetStreams().catch(device.reportError);
   }
 
   async function become(userId: string | undefined): Promise<void> {

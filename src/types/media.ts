@@ -100,4 +100,6 @@ export interface MediaTools {
   /** Resolves to a temporary JPEG of what the view shows. */
   captureView(view: View): Promise<string>;
   openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;
+  /** Empties the video player's own cache. No player may be open. */
+  forgetStreams(): Promise<void>;
 }

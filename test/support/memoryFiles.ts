@@ -37,5 +37,6 @@ export function createMemoryFiles() {
 export const createIdleMediaTools = () => ({
   shrinkPhoto: async (uri) => ({ uri, width: 1, height: 1 }),
   compressVideo: async (uri) => uri,
+  forgetStreams: async () => undefined,
   thumbnailOf: () => Promise.reject(new Error('No decoder')),
 });
