@@ -1,7 +1,7 @@
 // An icon to press, with how many have done so.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import type { Tone } from '@/config/palette';
 import { compactCount } from '@/i18n/compactCount';
 import { useLocale } from '@/i18n/locale';
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  column: {},
+  // A corner gives it a background on Android, without which a tap also reaches the reel beneath.
+  column: { borderRadius: CORNER.small },
   row: { flexDirection: 'row', gap: SPACE.tight, paddingHorizontal: SPACE.tight },
 });

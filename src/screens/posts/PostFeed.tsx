@@ -1,6 +1,7 @@
 // The posts of those whom the member follows, and their own, the newest first.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PagedList } from '@/components/PagedList';
 import { usePostList } from '@/hooks/posts/usePosts';
 import { useLocale } from '@/i18n/locale';
@@ -10,19 +11,22 @@ export function PostFeed(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   return (
-    <PagedList
-      pages={usePostList({ kind: 'feed' })}
-      keyOf={({ id }) => id}
-      renderItem={(post) => <PostCard key={post.id} isBrief post={post} />}
-      empty={{
-        icon: 'images-outline',
-        title: t('posts.empty.posts'),
-        help: t('posts.emptyHelp.feed'),
-        action: {
-          label: t('people.findFriends'),
-          onPress: () => navigation.navigate('ContactList', { toDo: 'visit' }),
-        },
-      }}
-    />
+    // Around the list, or on Android the list takes over a swipe through an album.
+    <GestureHandlerRootView>
+      <PagedList
+        pages={usePostList({ kind: 'feed' })}
+        keyOf={({ id }) => id}
+        renderItem={(post) => <PostCard key={post.id} isBrief post={post} />}
+        empty={{
+          icon: 'images-outline',
+          title: t('posts.empty.posts'),
+          help: t('posts.emptyHelp.feed'),
+          action: {
+            label: t('people.findFriends'),
+            onPress: () => navigation.navigate('ContactList', { toDo: 'visit' }),
+          },
+        }}
+      />
+    </GestureHandlerRootView>
   );
 }

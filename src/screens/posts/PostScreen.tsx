@@ -1,5 +1,6 @@
 // One post, opened from a grid, a chat or the Activity list.
 import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
@@ -36,9 +37,12 @@ function OnePost({ postId, onDeleted }: { postId: string; onDeleted(): void }): 
     );
   }
   return (
-    <Scroller layout="rows">
-      {post ? <PostCard post={post} /> : <SkeletonRows count={1} />}
-    </Scroller>
+    // Around the scroller, or on Android it takes over a swipe through the album.
+    <GestureHandlerRootView>
+      <Scroller layout="rows">
+        {post ? <PostCard post={post} /> : <SkeletonRows count={1} />}
+      </Scroller>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,6 +1,7 @@
 // Makes a post: its photos in order, a caption, tagged friends and a co-author.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MAX_TAGS, parsePostCaption } from '@domain/posts/post';
 import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -32,31 +33,34 @@ export function PostComposerScreen(): ReactNode {
         title={t('posts.discard')}
       />
       <SuspensionNotice isInset />
-      <Scroller layout="rows">
-        <View style={[styles.fields, share.isBusy && styles.frozen]}>
-          <PhotoTable draft={draft} />
-          <CaptionField
-            readOnly={share.isBusy}
-            value={caption}
-            onChangeText={(typed) => edit({ caption: typed })}
-          />
-          <NamedPeopleRow
-            icon="pricetag-outline"
-            label={t('posts.tagFriends')}
-            limit={{ max: MAX_TAGS, help: t('refusals.too-many-tags') }}
-            userIds={taggedUserIds}
-            onChange={(userIds) => edit({ taggedUserIds: userIds })}
-          />
-          <NamedPeopleRow
-            icon="people-outline"
-            label={t('posts.inviteCoAuthor')}
-            help={t('posts.coAuthorHelp')}
-            limit={{ max: 1, help: t('posts.oneCoAuthor') }}
-            userIds={coAuthorId ? [coAuthorId] : []}
-            onChange={([userId]) => edit({ coAuthorId: userId ?? null })}
-          />
-        </View>
-      </Scroller>
+      {/* Around the scroller, or on Android it takes over the drag of a photo. */}
+      <GestureHandlerRootView>
+        <Scroller layout="rows">
+          <View style={[styles.fields, share.isBusy && styles.frozen]}>
+            <PhotoTable draft={draft} />
+            <CaptionField
+              readOnly={share.isBusy}
+              value={caption}
+              onChangeText={(typed) => edit({ caption: typed })}
+            />
+            <NamedPeopleRow
+              icon="pricetag-outline"
+              label={t('posts.tagFriends')}
+              limit={{ max: MAX_TAGS, help: t('refusals.too-many-tags') }}
+              userIds={taggedUserIds}
+              onChange={(userIds) => edit({ taggedUserIds: userIds })}
+            />
+            <NamedPeopleRow
+              icon="people-outline"
+              label={t('posts.inviteCoAuthor')}
+              help={t('posts.coAuthorHelp')}
+              limit={{ max: 1, help: t('posts.oneCoAuthor') }}
+              userIds={coAuthorId ? [coAuthorId] : []}
+              onChange={([userId]) => edit({ coAuthorId: userId ?? null })}
+            />
+          </View>
+        </Scroller>
+      </GestureHandlerRootView>
       <View style={styles.foot}>
         <ErrorLine>
           {unreachable
