@@ -17,8 +17,9 @@ function usePrompt(): OwnerPrompt {
 export function useLockPhase(): 'open' | 'away' | 'locked' {
   const { appLock } = useAppServices();
   useEffect(() => {
+    // iOS shows a live picture of an inactive app in its switcher.
     const subscription = AppState.addEventListener('change', (state) =>
-      appLock.noteForeground(state !== 'background'),
+      appLock.noteForeground(state === 'active'),
     );
     return () => subscription.remove();
   }, [appLock]);
