@@ -27,9 +27,46 @@ jest.mock('react-native-maps', () => ({
   Marker: () => null,
 }));
 
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+// As on a phone: each view has its own player, which throws once it has been released.
 jest.mock('expo-video', () => {
-  const player = { play: jest.fn(), pause: jest.fn() };
-  return { useVideoPlayer: () => player, VideoView: () => null };
+  const { useEffect, useState } = jest.requireActual('react');
+  const live = new Set();
+
+  function create(source, setUp) {
+    const listeners = [];
+    const player = {
+      source,
+      status: 'readyToPlay',
+      currentTime: 0,
+      play: () => whileLive({ playing: true }),
+      pause: () => whileLive({ playing: false }),
+      replace: () => whileLive({ playing: false }),
+      addListener: (name, listener) => listeners.push({ name, listener }) && { remove() {} },
+      emit: (event, detail) =>
+        listeners.forEach(({ name, listener }) => name === event && listener(detail)),
+    };
+    function whileLive(change) {
+      if (!live.has(player)) throw new Error('The player was released');
+      Object.assign(player, change);
+    }
+    setUp?.(player);
+    live.add(player);
+    return player;
+  }
+
+  return {
+    live,
+    clearVideoCacheAsync: jest.fn(async () => undefined),
+    VideoView: () => null,
+    useVideoPlayer(source, setUp) {
+      const [player] = useState(() => create(source, setUp));
+      useEffect(() => () => live.delete(player), [player]);
+      return player;
+    },
+  };
 });
 
 jest.mock('expo-audio', () => {

@@ -12,6 +12,11 @@ configure({ asyncUtilTimeout: 60_000 });
 
 let services;
 
+// The app runs on real timers, which also fire between one `act` and the next.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   services?.session.store.getState().member?.close();
   await AsyncStorage.clear();

@@ -1,0 +1,94 @@
+// What each screen is opened with, for the member of the saved device.
+import { directChatId } from '@domain/chats/conversation';
+import { newHold } from '@domain/wallet/hold';
+import { DAY_MS } from '@domain/time';
+import savedDevice from './storage/format-1.json';
+
+const me = savedDevice.secrets.signedInUserId;
+const userId = 'e9f962c8-4107-4163-8f51-7e81225cda32';
+const chat = { chatId: directChatId(me, userId) };
+const group = { chatId: 'group-5b1c2f0e-7a41-4c55-9d0a-3e8f6b2a9c18' };
+const createdAt = Date.now();
+const expiresAt = createdAt + DAY_MS;
+const photo = { kind: 'image', width: 40, height: 30 };
+
+export const PARAMS = {
+  AddAddress: { kind: 'email' },
+  AddressBook: { toDo: 'chat' },
+  Bill: {
+    bill: {
+      id: 'bill',
+      ...group,
+      organiserId: userId,
+      note: 'Tea',
+      shares: [{ userId: me, amountIqd: 1000, state: 'due' }],
+      isClosed: false,
+    },
+  },
+  Case: {
+    opened: {
+      id: 'case',
+      target: { type: 'user', id: userId },
+      authorId: userId,
+      excerpt: '',
+      reasons: { spam: 1 },
+      involvesMinor: true,
+      state: 'open',
+      openedAt: createdAt,
+    },
+  },
+  Code: { address: { kind: 'phone', value: '+9647700000123' }, resendAt: 0 },
+  Collect: group,
+  ContactList: { toDo: 'chat' },
+  Conversation: chat,
+  EditCaption: { postId: 'post', caption: 'Tea' },
+  EditGroup: group,
+  Eidiya: {
+    id: 'eidiya',
+    ...group,
+    senderId: userId,
+    expiresAt,
+    eidiya: { kind: 'eidiya', text: '', shareIqd: 1000, shareCount: 2, openerIds: [] },
+  },
+  FollowList: { userId, side: 'followers' },
+  GroupInfo: group,
+  Hashtag: { hashtag: 'بغداد' },
+  Invite: { code: '0123456789abcdef01234567' },
+  MediaViewer: {
+    content: { ...photo, mediaKey: `${userId}_photo.jpg`, text: '' },
+    place: { conversationId: chat.chatId, messageId: 'message' },
+  },
+  NewEidiya: group,
+  NewGroup: { type: 'group' },
+  Person: { userId },
+  Place: { lat: 33.3, lng: 44.4 },
+  PlacePicker: chat,
+  Post: { postId: 'post' },
+  Receipt: { refId: 'b2080089-021a-488b-88e0-49785dd7b124' },
+  Reel: { reelId: 'reel' },
+  ReelComposer: {},
+  Request: chat,
+  SendFiles: {
+    ...chat,
+    picked: [{ ...photo, uri: 'content://gallery/1', name: '', durationMs: 0 }],
+  },
+  SendMoney: { payeeId: userId },
+  SharedMedia: chat,
+  Sound: { sound: { id: 'sound', title: 'Oud', artist: 'Sample' } },
+  StatusEditor: {},
+  StatusPlayer: {
+    playlist: [
+      { id: 'status', authorId: userId, audience: 'contacts', createdAt, expiresAt, isSeen: false },
+    ],
+    firstAuthorId: userId,
+  },
+  Withdrawal: {
+    hold: {
+      ...newHold(me, 5000, createdAt),
+      id: 'hold',
+      kind: 'withdrawal',
+      code: '482913',
+      agentId: null,
+    },
+  },
+};
