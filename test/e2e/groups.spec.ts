@@ -115,6 +115,8 @@ test('three people take a channel from creation to removal @groups', async ({ ne
     await hold(subscriber, 'First post');
     await expect(subscriber.button('Reply')).toBeHidden();
     await checkbox(subscriber, 'React with 🌹').click();
+    // A first reaction moves the post, which would slip from under the guest's finger.
+    await expect(checkbox(guest, /^🌹 \d/)).toBeVisible();
   }
   await expect(checkbox(finder, '🌹 2')).toBeChecked();
   await guest.tap(`More about ${title}`);
