@@ -8,6 +8,7 @@ import { portsFromEnvironment, QUIET_EXPO } from '../dev/stack/environment';
 import { stackDir } from '../dev/stack/folders';
 import { demand } from '../dev/stack/prerequisites';
 import { supervise } from '../dev/stack/supervisor';
+import { parseBenchArgs, runBench } from './bench/runBench';
 import { checkIndexes } from './support/checkIndexes';
 
 const JEST = ['jest', '--config', 'test/jest.server.config.js'];
@@ -38,6 +39,7 @@ supervise(async (supervisor) => {
     return supervisor.runToEnd('jest', ['--config', 'test/jest.unit.config.js', ...extraArgs]);
   }
 
+  const bench = suite === 'bench' && parseBenchArgs(extraArgs);
   const usesBrowser = !(suite in WITHOUT_BROWSER);
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
   const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
@@ -49,8 +51,9 @@ supervise(async (supervisor) => {
   const [command, ...args] = usesBrowser
     ? ['playwright', 'test', '--config', 'test/playwright.config.ts', `--project=${suite}`]
     : WITHOUT_BROWSER[suite];
-  const env = { ...process.env, ISTIKAN_STACK_PID: String(process.pid) };
-  await supervisor.runToEnd(command, [...args, ...extraArgs], { env });
+  process.env.ISTIKAN_STACK_PID = String(process.pid);
+  const run = (...more) => supervisor.runToEnd(command, [...args, ...more]);
+  await (bench ? runBench(bench, ports, run) : run(...extraArgs));
   // The soak runs in projects of its own.
   if (suite !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
 });
