@@ -111,7 +111,7 @@ async function giveEidiya({ ali, sara, noor, t, format }) {
 
   await ali.tap(t('common.back'));
   await ali.openTab('wallet');
-  await ali.sees(t('eidiya.holding', { amount: format.dinars(1000) }));
+  await ali.sees(t('eidiya.holding', { amount: format.dinars(2000) }));
   await ali.tap(t('bills.list'));
   await expect(ali.row('bill', '')).toHaveCount(4);
 }
@@ -134,6 +134,6 @@ for (const locale of ['en', 'ar']) {
     await collect(scene);
     await giveEidiya(scene);
     expect(await Promise.all(members.map(balanceOf))).toEqual([16_000, 3000, 1000]);
-    expect(await heldOf(ali.member)).toBe(1000);
+    expect(await heldOf(ali.member)).toBe(2000);
   });
 }
