@@ -234,6 +234,7 @@ describe('an Eidiya', () => {
 
   test('is opened once by each who was there, and the rest is released after a day', async () => {
     const groupId = await newGroup(ali, [sara, noor]);
+    await expect(newEidiya(ali, groupId, 1000, 3)).rejects.toThrow('eidiya-too-many-shares');
     const hold = await newEidiya(ali, groupId, 1000, 2);
     const [latecomer] = await copiesOf(project, model, 1);
     must(await sara.act('groups.leave', { groupId }));
@@ -281,24 +282,6 @@ describe('an Eidiya', () => {
       { check: 'shares', path, foundIqd: 1000, expectedIqd: 2000 },
     ]);
     await db.doc(path).update({ shareCount: 1 });
-  });
-
-  test('names what is wrong with its shares', async () => {
-    const chatId = await newGroup(ali, [sara, noor]);
-    const cases = [
-      [249, 2, 'share-too-small'],
-      [250.5, 2, 'amount-fraction'],
-      [250, 0, 'eidiya-share-count'],
-      [250, 3, 'eidiya-too-many-shares'],
-      [25_001, 2, 'insufficient-balance'],
-      [500_001, 2, 'amount-above-maximum'],
-    ];
-    const reasons = cases.map(([shareIqd, shareCount]) =>
-      reasonOf(
-        ali.act('wallet.sendEidiya', signed({ chatId, shareIqd, shareCount, greeting: '' })),
-      ),
-    );
-    expect(await Promise.all(reasons)).toEqual(cases.map((one) => one[2]));
   });
 });
 

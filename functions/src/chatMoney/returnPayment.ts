@@ -1,6 +1,5 @@
 // Sends a transfer back to whoever made it, once.
 import { directChatId } from '@domain/chats/conversation';
-import { paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { withShare } from '@domain/wallet/bill';
 import { moveMoney } from '../ledger/moveMoney';

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { divide, MAX_BILL_SHARES, sumOfShares } from '@domain/wallet/bill';
 import { parseShareCount } from '@domain/wallet/eidiya';
+import { planMovement } from '@domain/wallet/planner';
+import { EMPTY_WALLET } from '@domain/wallet/wallet';
 
 const split = (userIds, amountIqd) => divide({ userIds, split: 'total', amountIqd }, 'me');
 
@@ -44,4 +46,16 @@ test.each([
 ])('%j shares for 12 guests is %s', (typed, expected) => {
   const { value, reason } = parseShareCount(typed, 12);
   expect(value ?? reason).toBe(expected);
+});
+
+test.each([
+  [2, 25_000, undefined],
+  [2, 249, 'share-too-small'],
+  [2, 250.5, 'amount-fraction'],
+  [0, 250, 'eidiya-share-count'],
+  [2, 25_001, 'insufficient-balance'],
+  [2, 500_001, 'amount-above-maximum'],
+])('an Eidiya of %d shares of %d, from 50,000, meets %s', (shareCount, shareIqd, reason) => {
+  const funds = { wallet: { ...EMPTY_WALLET, balanceIqd: 50_000 }, openHolds: [] };
+  expect(planMovement({ kind: 'eidiya', shareIqd, shareCount }, funds, 0).reason).toBe(reason);
 });
