@@ -78,6 +78,18 @@ test('paging passes messages that share one timestamp', async () => {
   expect(phone.shown(chatId).sort()).toEqual(numbered(1, 120).sort());
 });
 
+test('messages of one moment each count as unread, once', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  const at = Date.now();
+  for (const count of [1, 2]) {
+    await writeHistory(server, chatId, [{ senderId: writer.id, text: 'twin', at }]);
+    await phone.shows(chatId, Array(count).fill('twin'));
+  }
+  await phone.member.chats.timeline.receive(phone.chats.histories[chatId].messages.slice(1));
+  expect(phone.chats.summaries[chatId].unreadAt).toHaveLength(2);
+});
+
 test('what was read offline clears the count on another device, even across a restart', async () => {
   const { reader, writer, chatId } = await readerAndWriter();
   const [phone, tablet] = await Promise.all([startPhone(reader), startPhone(reader)]);

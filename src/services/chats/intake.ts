@@ -1,6 +1,6 @@
 // Every change to what the device holds of a chat, so that history and summary always agree, and
 // what has vanished is gone from both.
-import { groupBy, partition } from 'es-toolkit/array';
+import { groupBy, partition, uniqBy } from 'es-toolkit/array';
 import { NO_SETTINGS } from '@domain/chats/chatSettings';
 import type { Message } from '@domain/chats/message';
 import { hasExpired } from '@domain/chats/timer';
@@ -28,6 +28,13 @@ export interface Intake {
 }
 
 type Merge = (history: History, kept: Message[]) => History;
+
+/** Adds the held messages that were sent at the very same moments. */
+function withTwins(messages: Message[], history: History): Message[] {
+  const moments = new Set(messages.map(({ createdAt }) => createdAt));
+  const twins = history.messages.filter(({ createdAt }) => moments.has(createdAt));
+  return uniqBy([...messages, ...twins], ({ id }) => id);
+}
 
 export function createIntake(
   { userId, clock }: MemberContext,
@@ -64,7 +71,7 @@ export function createIntake(
       (before) => {
         // An old message that changed must not pass for the newest of a chat not yet seen.
         const isStray = before.lastMessage === null && history.messages.length === 0;
-        const grown = withMessages(before, isStray ? [] : kept, userId);
+        const grown = withMessages(before, isStray ? [] : withTwins(kept, history), userId);
         const after = withoutGone(grown, { gone, history, keeps, now: clock.now() });
         return store.getState().readingChatId === chatId ? withAllRead(after) : after;
       },

@@ -1,6 +1,6 @@
 // Changes to chat summaries. The preview and the unread count are derived here, on the device,
 // so the server writes nothing per message but the message.
-import { partition, uniqBy } from 'es-toolkit/array';
+import { difference, partition, uniqBy } from 'es-toolkit/array';
 import { shortened, wantsAttention } from '@domain/chats/content';
 import { isEqual } from 'es-toolkit/predicate';
 import { typeOfChat, type Membership } from '@domain/chats/conversation';
@@ -60,6 +60,7 @@ function withMyMarks(summary: ChatSummary, marks: Marks): ChatSummary {
   };
 }
 
+/** `messages` holds every known message of each moment that it touches, so none is counted twice. */
 export function withMessages(summary: ChatSummary, messages: Message[], myId: string): ChatSummary {
   const known = summary.lastMessage ? [summary.lastMessage] : [];
   const newest = [...known, ...messages]
@@ -74,7 +75,7 @@ export function withMessages(summary: ChatSummary, messages: Message[], myId: st
   const deletedAt = messages
     .filter(({ content }) => content.kind === 'deleted')
     .map(({ createdAt }) => createdAt);
-  const unreadAt = [...new Set([...summary.unreadAt, ...receivedAt])]
+  const unreadAt = [...difference(summary.unreadAt, receivedAt), ...receivedAt]
     .filter((at) => !deletedAt.includes(at))
     .sort((one, other) => one - other)
     .slice(-MAX_COUNTED_UNREAD);
