@@ -1,9 +1,14 @@
 // Takes a message's content away. Its tombstone tells every phone to drop its copy too.
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
 import { collectionGroups } from '@domain/paths';
 import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
 import { deleteAll } from '../platform/sweep';
+
+// Another job may be emptying its closed group.
+function unlessGone(error: { code?: GrpcStatus }): void {
+  if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+}
 
 /** A deleted message keeps its place in the chat. An expired one leaves no trace. */
 export function entomb(
@@ -11,16 +16,18 @@ export function entomb(
   message: DocumentReference,
   kind: 'deleted' | 'expired',
 ): Promise<unknown> {
-  return message.update({
-    content: { kind },
-    // Dated to 1970, it is out of the way of readers who page back through the chat.
-    ...(kind === 'expired' && { createdAt: new Date(0), timerSeconds: FieldValue.delete() }),
-    isForwarded: FieldValue.delete(),
-    reactions: FieldValue.delete(),
-    replyToId: FieldValue.delete(),
-    sweepAt: new Date(now()),
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  return message
+    .update({
+      content: { kind },
+      // Dated to 1970, it is out of the way of readers who page back through the chat.
+      ...(kind === 'expired' && { createdAt: new Date(0), timerSeconds: FieldValue.delete() }),
+      isForwarded: FieldValue.delete(),
+      reactions: FieldValue.delete(),
+      replyToId: FieldValue.delete(),
+      sweepAt: new Date(now()),
+      updatedAt: FieldValue.serverTimestamp(),
+    })
+    .catch(unlessGone);
 }
 
 export async function removeBelongings(server: Server, message: DocumentReference): Promise<void> {
