@@ -90,14 +90,16 @@ test('news is told once, and never of the open chat, a muted one or a blocked pe
   phone.member.chats.timeline.startReading(openId);
   phone.member.chats.settings.mute(mutedId, MUTED_FOR_GOOD);
 
+  // It is never shown, so the member's own message after it tells that it has arrived.
+  await post(groupId, pest, 'hi');
   for (const [chatId, sender] of [
     [openId, open],
     [mutedId, muted],
-    [groupId, pest],
+    [groupId, me],
     [aliId, ali],
   ]) {
     await post(chatId, sender, 'hi');
-    await endsWith(phone, chatId, 'hi');
+    await endsWith(phone, chatId, sender === me ? 'hi:sent' : 'hi');
   }
   await eventually(() => expect(toasts).toMatchObject([{ title: 'Ali', body: 'hi' }]));
 
