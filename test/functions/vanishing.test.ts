@@ -61,6 +61,6 @@ test('either person sets the timer, even before a first message, unless blocked'
 
 test('a message that another job has just deleted stays deleted, and fails nothing', async () => {
   const gone = db.doc(paths.message('closed', 'gone'));
-  await entomb(serverAt(Date.now()), gone, 'expired');
+  await entomb(server, gone, 'expired');
   expect((await gone.get()).exists).toBe(false);
 });

@@ -57,6 +57,10 @@ export const reportablePost: Reportable<'post'> = {
 
 export async function purgePosts(server: Server, userId: string): Promise<void> {
   const own = server.db.collection(collections.posts).where('authorId', '==', userId);
-  await drain(own, ({ id }) => removePost(server, id));
+  await drain(own, async ({ id }) => {
+    // These go first, because a run that is resumed finds them only through the post.
+    await clearEngagement(server.db, { kind: 'post', id });
+    await removePost(server, id);
+  });
   await untieAll(server.db, userId);
 }

@@ -17,9 +17,12 @@ export async function removeReel(server: Server, id: string): Promise<void> {
 export async function purgeReels(server: Server, userId: string): Promise<void> {
   const { db } = server;
   await Promise.all([
-    drain(db.collection(collections.reels).where('authorId', '==', userId), ({ id }) =>
-      removeReel(server, id),
-    ),
+    drain(db.collection(collections.reels).where('authorId', '==', userId), async ({ id, ref }) => {
+      // These go first, because a run that is resumed finds them only through the reel.
+      await clearEngagement(db, { kind: 'reel', id });
+      await deleteAll(ref.collection(collectionGroups.watchers));
+      await removeReel(server, id);
+    }),
     deleteAll(db.collectionGroup(collectionGroups.watchers).where('userId', '==', userId)),
     deleteAll(db.collection(collections.reelFeeds).where('viewerId', '==', userId)),
     db.doc(paths.taste(userId)).delete(),
