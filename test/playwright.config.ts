@@ -26,6 +26,7 @@ export default defineConfig({
         '--disable-sync',
         '--disable-quic',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
       ],
     },

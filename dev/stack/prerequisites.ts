@@ -5,7 +5,14 @@ import { firebaseEnvironment } from './firebaseCli';
 
 export type Prerequisite = 'node' | 'firebase' | 'chromium' | 'ffmpeg';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The shell is first because it draws no browser window around each page.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 function majorVersion(command: string, flag: string, env = process.env): number | null {
   const { stdout, stderr, status } = spawnSync(command, [flag], { encoding: 'utf8', env });

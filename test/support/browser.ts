@@ -7,11 +7,25 @@ import { newMember, ports } from './world';
 
 const STAYS_HERE = /^(\w+:\/\/127\.0\.0\.1:|data:|blob:)/;
 
+// Runs in the page. The headless shell opens devices for every page or for none.
+function honourDevicePermissions() {
+  if (location.protocol === 'about:') return;
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (wanted) => {
+    const { state } = await navigator.permissions.query({
+      name: wanted.video ? 'camera' : 'microphone',
+    });
+    if (state !== 'granted') throw new DOMException('Permission denied', 'NotAllowedError');
+    return getUserMedia(wanted);
+  };
+}
+
 export { expect };
 
 export const test = base.extend({
   /** A phone with the app freshly installed. The options are those of a browser context. */
   async newPhone({ browser }, provide, testInfo) {
+    if (testInfo.project.name === 'e2e') globalThis.CHEAP_PIN_COST = 2 ** 6;
     const phones = [];
     const errors = [];
     const outward = [];
@@ -23,6 +37,7 @@ export const test = base.extend({
         bypass: '<-loopback>',
       };
       const context = await browser.newContext({ locale: 'en', proxy, ...options });
+      await context.addInitScript(honourDevicePermissions);
       context.on('weberror', (report) => errors.push(report.error().stack));
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');

@@ -63,7 +63,7 @@ export async function newMemberOf(project, overrides = {}) {
   };
   const id = await enrol(project, details);
   if (pin) {
-    // Set by the server suite, whose PINs would otherwise take minutes to hash.
+    // Set for tests, whose PINs would take minutes to hash, and never for the benchmark.
     const pinCost = globalThis.CHEAP_PIN_COST;
     if (pinCost) await project.db.doc(paths.guard(id)).update({ pinCost });
     must(await act(project, id, 'account.createPin', { pin }));
