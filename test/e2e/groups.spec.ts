@@ -14,13 +14,6 @@ async function manage(phone, { username }, ...choices) {
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 }
 
-// When a commit denies a listener, the emulator leaves that snapshot open until another change.
-const seesOnceOutside = (phone, member, words) =>
-  expect(async () => {
-    await member.act('account.markActivitySeen', { upTo: Date.now() });
-    await expect(phone.text(words).first()).toBeVisible({ timeout: 1000 });
-  }).toPass({ timeout: 30_000 });
-
 test('three people take a group from creation to removal @groups', async ({
   newPerson,
   newPhone,
@@ -73,12 +66,12 @@ test('three people take a group from creation to removal @groups', async ({
   await expect(rojan.button('More about Shaqlawa')).toContainText('3 members');
 
   await manage(ali, rojansAccount, 'Remove', 'Remove');
-  await seesOnceOutside(rojan, rojansAccount, 'An admin removed you from this group.');
+  await rojan.sees('An admin removed you from this group.');
   await expect(rojan.field('Message')).toBeHidden();
   for (const step of ['Reset link', 'Reset link']) await ali.tap(step);
   await expect.poll(() => linkOn(zainab)).not.toBe(link);
   for (const step of ['Leave group', 'Leave group']) await zainab.tap(step);
-  await seesOnceOutside(zainab, zainab.member, 'You left this group.');
+  await zainab.sees('You left this group.');
   await ali.tap('Back');
   await ali.sees('You are now the owner');
   await rojan.doesNotSee('is now the owner');

@@ -1,9 +1,9 @@
 // Groups and channels need listeners of their own, so only the most recent and those on screen have them.
-import { limit, orderBy, query } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { cursorSchema, furthestMarks, NO_MARKS, type Marks } from '@domain/chats/receipts';
-import { collections } from '@domain/paths';
+import { collectionGroups, collections } from '@domain/paths';
 import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
 import { follow } from '../core/feed';
 import type { MemberContext } from '../core/memberContext';
@@ -34,13 +34,19 @@ export function createGroupFeeds(
   const running = new Map<string, Promise<Stop>>();
   let hasStarted = false;
 
+  // The membership has ended. Firestore's emulator holds that news back until something is read.
+  function askAfterMembership(): void {
+    const mine = query(database.group(collectionGroups.members), where('userId', '==', userId));
+    scope.run(database.fetchPage(query(mine, orderBy('updatedAt', 'desc'), limit(1))));
+  }
+
   const followMessages = (chatId: string): Promise<Stop> =>
     follow(context, {
       name: `messages/${chatId}`,
       source: database.collection(collections.messages(chatId)),
       schema: messageSchema,
       onNewDevice: 'newest-page',
-      mayBeDenied: true,
+      onDenied: askAfterMembership,
       apply: onMessages,
       onLapsed: () => onLapsed(chatId),
     });

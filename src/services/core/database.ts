@@ -34,6 +34,7 @@ interface Watcher<Value> {
   onStale?(): void;
   /** For what the member can lose the right to read. A denial then ends the listener quietly. */
   mayBeDenied?: boolean;
+  onDenied?(): void;
 }
 
 export interface Database {
@@ -100,7 +101,7 @@ export function createDatabase(
       onNext: (snapshot: Snapshot) => void,
       onError: (error: FirestoreError) => void,
     ) => () => void,
-    { onValue, onStale, mayBeDenied }: Watcher<Snapshot>,
+    { onValue, onStale, mayBeDenied, onDenied }: Watcher<Snapshot>,
   ): () => void {
     return keepAttached((reattach) =>
       listen(
@@ -108,6 +109,7 @@ export function createDatabase(
         (error) => {
           onStale?.();
           if (!mayBeDenied || error.code !== 'permission-denied') reattach(error);
+          else onDenied?.();
         },
       ),
     );

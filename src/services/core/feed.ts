@@ -38,7 +38,8 @@ export interface Feed<Item> {
   onCaughtUp?(): void;
   /** The device has lost its place, or was away for longer than tombstones last, and starts anew. */
   onLapsed?(): Promise<void>;
-  mayBeDenied?: true;
+  /** For what the member can lose the right to read. */
+  onDenied?(): void;
 }
 
 function updatedAtOf(snapshot: DocumentSnapshot | undefined): Instant {
@@ -146,7 +147,8 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
   }
 
   return database.watchQuery(query(changedSince(feed.source, bookmark ?? 0), limit(WINDOW_SIZE)), {
-    mayBeDenied: feed.mayBeDenied,
+    mayBeDenied: feed.onDenied !== undefined,
+    onDenied: feed.onDenied,
     onValue,
   });
 }
