@@ -43,7 +43,9 @@ export function createLine() {
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
     far.on('data', (data) => (documents.read += occurrences(data, '"documentChange"')));
     near.on('data', (data) => meter(near, data));
-    far.on('error', () => near.destroy()).on('close', () => state === 'up' && near.end());
+    far
+      .on('error', () => near.destroy())
+      .on('close', () => (!isBreakable || state === 'up') && near.end());
     near.on('close', () => far.destroy());
     if (isBreakable) sockets.add(near);
   }
