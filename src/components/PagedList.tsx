@@ -7,7 +7,7 @@ import { EmptyState } from './ui/EmptyState';
 
 interface Props<Item> {
   header?: ReactElement;
-  pages: Pages<Item> & { refresh?(): void };
+  pages: Pages<Item>;
   columns?: number;
   keyOf(item: Item): string;
   renderItem(item: Item, position: number): ReactElement;

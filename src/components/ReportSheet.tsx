@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { REPORT_REASONS, type ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useEdge, usePerson } from '@/hooks/people/usePerson';
 import { useReport } from '@/hooks/useReport';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -23,6 +23,7 @@ interface Props {
 export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const author = usePerson(authorId);
+  const { isBlocked } = useEdge(authorId ?? '');
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [alsoBlock, setAlsoBlock] = useState(false);
   const report = useReport(onClose);
@@ -37,7 +38,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         nameOf={(option) => t(`moderation.reasons.${option}`)}
         onChoose={setReason}
       />
-      {author && (
+      {author && (alsoBlock || !isBlocked) && (
         <SettingRow
           icon="ban-outline"
           label={t('moderation.alsoBlock', { name: isolate(author.displayName) })}

@@ -1,13 +1,14 @@
 // A screen above the tabs: a way back, a title and a hairline.
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
 import { IconButton } from './ui/IconButton';
 import { Page } from './ui/Page';
 import { Text } from './ui/Text';
+import { TopBar } from './ui/TopBar';
 
 interface Props extends PropsWithChildren {
   /** Words are centred. Anything else fills the bar. */
@@ -21,7 +22,7 @@ export function SubPage({ title, button, children }: Props): ReactNode {
   const { t } = useLocale();
   return (
     <Page>
-      <View style={styles.bar}>
+      <TopBar style={styles.hairline}>
         <IconButton
           icon="chevron-back"
           label={t('common.back')}
@@ -41,21 +42,14 @@ export function SubPage({ title, button, children }: Props): ReactNode {
           title
         )}
         {button}
-      </View>
+      </TopBar>
       {children}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 58,
-    paddingHorizontal: SPACE.tight,
-    borderBottomWidth: 1,
-    borderBottomColor: INK.accentLine,
-  },
+  hairline: { borderBottomWidth: 1, borderBottomColor: INK.accentLine },
   title: { flex: 1 },
   alone: { marginEnd: MIN_TARGET },
 });

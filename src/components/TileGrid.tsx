@@ -9,7 +9,7 @@ import type { EmptyState } from './ui/EmptyState';
 
 interface Props<Item> {
   header?: ReactElement;
-  pages: Pages<Item> & { refresh?(): void };
+  pages: Pages<Item>;
   keyOf(item: Item): string;
   /** It should fill its parent. */
   renderTile(item: Item, position: number): ReactNode;

@@ -1,5 +1,6 @@
 // A list that is read from the server a page at a time.
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { refuse, type Refusal } from '@domain/result';
 import { useMember } from '@/context/services';
 import type { FetchPage, Page } from '@/services/core/pages';
@@ -12,6 +13,7 @@ export interface Pages<Item> {
   refusal: Refusal | null;
   /** Null at the end of the list. */
   more: RunningAction<[]> | null;
+  refresh(): void;
 }
 
 /** It starts again when `version` changes and, unless it keeps its place, when the connection returns. */
@@ -25,23 +27,24 @@ export function usePages<Item>(
   const [page, setPage] = useState<Page<Item> | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const fetchNow = useEffectEvent(fetchFirst);
-  const loaded = useRef<{ version: unknown } | null>(null);
+  const [refreshes, countRefresh] = useReducer((count: number) => count + 1, 0);
+  const loaded = useRef<unknown[] | null>(null);
 
   useEffect(() => {
-    if (keepsItsPlace && loaded.current && loaded.current.version === version) return undefined;
+    if (keepsItsPlace && isEqual(loaded.current, [version, refreshes])) return undefined;
     let isCurrent = true;
     void connection.whenOnline().then(async () => {
       const first = isCurrent && (await fetchNow());
       if (!first || !isCurrent) return;
       setRefusal(first.ok ? null : first);
       if (!first.ok) return;
-      loaded.current = { version };
+      loaded.current = [version, refreshes];
       setPage(first.value);
     });
     return () => {
       isCurrent = false;
     };
-  }, [connection, version, isOffline, keepsItsPlace]);
+  }, [connection, version, refreshes, isOffline, keepsItsPlace]);
 
   const more = useAction(page?.next ?? fetchFirst, {
     success: ({ items, next }) =>
@@ -54,5 +57,6 @@ export function usePages<Item>(
     items: page?.items ?? null,
     refusal: page ? more.refusal : firstRefusal,
     more: (page ? page.next : refusal) ? more : null,
+    refresh: () => countRefresh(),
   };
 }

@@ -75,7 +75,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={key}
             name={name as keyof TabRoutes}
             isCurrent={position === state.index}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
           />
         ))}
       </Glass>

@@ -3,14 +3,11 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Activity } from '@domain/activity/activity';
+import { LiveRows } from '@/components/LiveRows';
 import { SubPage } from '@/components/SubPage';
-import { CardList } from '@/components/ui/CardList';
 import { Disc } from '@/components/ui/Disc';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { MoreRows } from '@/components/ui/MoreRows';
 import { RowCard } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
-import { WaitingRows } from '@/components/WaitingRows';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useActivity } from '@/hooks/useActivity';
 import { useToday } from '@/hooks/useClock';
@@ -61,25 +58,16 @@ export function ActivityScreen(): ReactNode {
 
   return (
     <SubPage title={t('activity.title')}>
-      <CardList
-        data={listing?.entries ?? []}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ActivityRow activity={item} isNew={item.createdAt > seenBefore} />
-        )}
-        onEndReached={loadOlder}
-        ListEmptyComponent={
-          listing ? (
-            <EmptyState
-              icon="notifications-outline"
-              title={t('activity.emptyTitle')}
-              help={t('activity.emptyHelp')}
-            />
-          ) : (
-            WaitingRows
-          )
-        }
-        ListFooterComponent={listing?.hasOlder ? MoreRows : null}
+      <LiveRows
+        items={listing?.entries}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <ActivityRow activity={item} isNew={item.createdAt > seenBefore} />}
+        empty={{
+          icon: 'notifications-outline',
+          title: t('activity.emptyTitle'),
+          help: t('activity.emptyHelp'),
+        }}
+        loadOlder={listing?.hasOlder ? loadOlder : undefined}
       />
     </SubPage>
   );

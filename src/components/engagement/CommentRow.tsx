@@ -9,7 +9,7 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
-import { DeleteDialog } from '../DeleteDialog';
+import { ActionDialog } from '../ActionDialog';
 import { PersonAvatar } from '../people/PersonAvatar';
 import { PersonName } from '../people/PersonName';
 import { ProfileLink } from '../people/ProfileLink';
@@ -67,11 +67,12 @@ export function CommentRow({ comment, remove }: Props): ReactNode {
         <ReportSheet target={{ type: 'comment', id, piece }} authorId={authorId} onClose={close} />
       )}
       {open === 'delete' && (
-        <DeleteDialog
+        <ActionDialog
           title={t('engagement.deleteComment')}
           help={t('engagement.deleteCommentHelp')}
-          id={id}
-          deletion={removal}
+          confirmLabel={t('common.delete')}
+          action={removal}
+          onConfirm={() => removal.run(id)}
           onClose={close}
         />
       )}

@@ -4,22 +4,19 @@ import type { Person } from '@domain/account/profile';
 import { useSetBlocked } from '@/hooks/people/useEdgeActions';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
-import { Dialog } from '../ui/Dialog';
-import { ErrorLine } from '../ui/ErrorLine';
+import { ActionDialog } from '../ActionDialog';
 
 export function BlockDialog({ person, onClose }: { person: Person; onClose(): void }): ReactNode {
   const { t } = useLocale();
   const block = useSetBlocked(person.id, true, onClose);
   return (
-    <Dialog
+    <ActionDialog
       title={t('people.blockTitle', { name: isolate(person.displayName) })}
       help={t('people.blockHelp')}
-      confirmLabel={block.buttonLabel(t('people.block'))}
-      isBusy={block.isBusy}
+      confirmLabel={t('people.block')}
+      action={block}
       onConfirm={block.run}
       onClose={onClose}
-    >
-      <ErrorLine>{block.error}</ErrorLine>
-    </Dialog>
+    />
   );
 }

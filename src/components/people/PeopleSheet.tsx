@@ -3,23 +3,17 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { MAX_GROUP_MEMBERS } from '@domain/groups/group';
 import { isBlank } from '@domain/text';
 import { useContactSearch } from '@/hooks/people/useContactSearch';
-import { usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
-import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
+import { ChoiceSheet } from '../ChoiceSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/SkeletonRows';
-import { PersonRow } from './PersonRow';
+import { PersonRowById } from './PersonRowById';
 
 type ChoiceProps = ComponentProps<typeof ChoiceSheet>;
 
 interface Props extends Pick<ChoiceProps, 'title' | 'chosenAtFirst' | 'confirm' | 'onClose'> {
   /** Without one, as many as a group can hold. */
   limit?: ChoiceProps['limit'];
-}
-
-export function PersonRowById({ userId, ...row }: ChoiceRowProps & { userId: string }): ReactNode {
-  const person = usePerson(userId);
-  return person ? <PersonRow person={person} {...row} /> : <SkeletonRows count={1} />;
 }
 
 export function PeopleSheet(props: Props): ReactNode {

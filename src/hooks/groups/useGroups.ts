@@ -46,18 +46,14 @@ export function useLiveGroup(groupId: string): Chat {
   return useChat(groupId);
 }
 
-export function useRoster(groupId: string): Pages<Membership> & { refresh(): void } {
+export function useRoster(groupId: string): Pages<Membership> {
   const { chats, groups } = useMember();
-  const [ownChanges, setOwnChanges] = useState(0);
-  const othersChanges = useStore(chats.store, ({ summaries, histories }) => {
+  const changes = useStore(chats.store, ({ summaries, histories }) => {
     const { group, role } = summaries[groupId] ?? {};
     const notice = histories[groupId]?.messages.findLast(
       ({ content }) => content.kind === 'notice',
     );
     return [group?.memberCount, role, notice?.id].join();
   });
-  return {
-    ...usePages(() => groups.roster(groupId)(), `${ownChanges},${othersChanges}`),
-    refresh: () => setOwnChanges((count) => count + 1),
-  };
+  return usePages(() => groups.roster(groupId)(), changes);
 }

@@ -6,19 +6,14 @@ import { matchesPerson } from '@domain/people/search';
 import { succeed, type Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
+import { allPages } from '@/services/core/allPages';
 import type { FetchPage, Page } from '@/services/core/pages';
 import { usePages, type Pages } from '../usePages';
 
 async function asOnePage(fetchFirst: FetchPage<Membership>): Promise<Result<Page<string>>> {
-  const items: string[] = [];
-  let next: FetchPage<Membership> | null = fetchFirst;
-  while (next) {
-    const page: Result<Page<Membership>> = await next();
-    if (!page.ok) return page;
-    items.push(...page.value.items.map(({ userId }) => userId));
-    next = page.value.next;
-  }
-  return succeed({ items, next });
+  const members = await allPages(fetchFirst);
+  if (!members.ok) return members;
+  return succeed({ items: members.value.map(({ userId }) => userId), next: null });
 }
 
 export function useMemberIds(groupId: string): Pages<string> {

@@ -35,14 +35,12 @@ export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; place:
 }
 
 /** A list of one, or of none once the account has been deleted. */
-export function useRecord(userId: string): { pages: Pages<MemberRecord>; refresh(): void } {
+export function useRecord(userId: string): Pages<MemberRecord> {
   const { moderation } = useMember();
-  const [version, setVersion] = useState(0);
-  const pages = usePages<MemberRecord>(async () => {
+  return usePages<MemberRecord>(async () => {
     const record = await moderation.getRecord({ userId });
     return record.ok ? succeed({ items: record.value ? [record.value] : [], next: null }) : record;
-  }, version);
-  return { pages, refresh: () => setVersion(version + 1) };
+  }, userId);
 }
 
 export function useDecide(caseId: string, onDone: () => void): RunningAction<[Verdict]> {

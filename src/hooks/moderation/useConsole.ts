@@ -17,10 +17,8 @@ export function useQueue(): { cases: ModerationCase[] | null; hasMore: boolean }
   return { cases, hasMore: cases?.length === QUEUE_LENGTH };
 }
 
-export function useSuspendedMembers(): { pages: Pages<SuspendedMember>; refresh(): void } {
-  const [version, setVersion] = useState(0);
-  const pages = usePages(useMember().moderation.suspended, version);
-  return { pages, refresh: () => setVersion(version + 1) };
+export function useSuspendedMembers(): Pages<SuspendedMember> {
+  return usePages(useMember().moderation.suspended, null);
 }
 
 export function useLift(userId: string, onDone: () => void): RunningAction<[]> {

@@ -1,7 +1,7 @@
 // Posts as screens show them: a list, or one.
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import type { PostList } from '@domain/posts/contracts';
 import type { ShownPost } from '@domain/posts/post';
@@ -20,18 +20,18 @@ export function usePostActions(): Pick<
 }
 
 /** A tab stays mounted, so pressing it fetches its list again, as pulling the list down does. */
-export function usePostList(list: PostList): Pages<ShownPost> & { refresh(): void } {
+export function usePostList(list: PostList): Pages<ShownPost> {
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   const { people, posts: service } = useMember();
   const { posts, revision } = useStore(service.store);
-  const [refreshes, refresh] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => navigation.addListener('tabPress', () => refresh()), [navigation]);
   const followedCount = useStore(people.store, ({ edges }) =>
     list.kind === 'feed' ? Object.values(edges).filter(({ isFollowed }) => isFollowed).length : 0,
   );
 
-  const pages = usePages(service.pages(list), [revision, refreshes, followedCount].join());
-  return { ...pages, items: pages.items?.flatMap(({ id }) => posts[id] ?? []) ?? null, refresh };
+  const pages = usePages(service.pages(list), [revision, followedCount].join());
+  const refresh = useEffectEvent(pages.refresh);
+  useEffect(() => navigation.addListener('tabPress', () => refresh()), [navigation]);
+  return { ...pages, items: pages.items?.flatMap(({ id }) => posts[id] ?? []) ?? null };
 }
 
 /** Undefined until it has been fetched once, and null if it has gone. */

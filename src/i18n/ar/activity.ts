@@ -6,7 +6,7 @@ export const activity: Translation<typeof source> = {
   title: 'النشاط',
   unseen: 'جديد',
   emptyTitle: 'لا شيء بعد',
-  emptyHelp: 'تظهر هنا الأموال والهدايا التي تصلك.',
+  emptyHelp: 'تظهر هنا الأموال والهدايا والإعجابات والتعليقات والإشارات.',
   transferIn: {
     title: 'وصلك مبلغ',
     body: '{{amount}} من {{name}}',

@@ -72,6 +72,7 @@ export const groups: Translation<typeof source> = {
   removeHelp: 'لا يمكنه العودة إلا إذا أضافه أحد المشرفين.',
   writeTo: 'إرسال رسالة',
   leaveTitle: 'مغادرة «{{title}}»؟',
+  lastToLeave: 'أنت آخر من بقي هنا، لذا ستُحذف مع رسائلها.',
   handOver: 'يصبح أقدم المشرفين، وإلا فأقدم الأعضاء، هو المالك.',
   sharedMedia: 'الوسائط المشتركة',
   noMedia: 'لا توجد صور أو ملفات بعد',

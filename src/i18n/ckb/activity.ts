@@ -6,7 +6,7 @@ export const activity: Translation<typeof source> = {
   title: 'چالاکی',
   unseen: 'نوێ',
   emptyTitle: 'هێشتا هیچ نییە',
-  emptyHelp: 'ئەو پارە و دیارییانەی پێت دەگەن لێرە دەردەکەون.',
+  emptyHelp: 'پارە، دیاری، بەدڵبوون، لێدوان و تاگەکان لێرە دەردەکەون.',
   transferIn: {
     title: 'پارەت پێ گەیشت',
     body: '{{amount}} لە {{name}}',

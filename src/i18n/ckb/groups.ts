@@ -64,6 +64,7 @@ export const groups: Translation<typeof source> = {
   removeHelp: 'تەنها کاتێک دەگەڕێتەوە کە بەڕێوەبەرێک زیادی بکاتەوە.',
   writeTo: 'ناردنی نامە',
   leaveTitle: '«{{title}}» جێدەهێڵیت؟',
+  lastToLeave: 'تۆ دوا کەسیت لێرە، بۆیە لەگەڵ نامەکانیدا دەسڕدرێتەوە.',
   handOver: 'کۆنترین بەڕێوەبەر، ئەگەر نا کۆنترین ئەندام، دەبێتە خاوەن.',
   sharedMedia: 'میدیای هاوبەش',
   noMedia: 'هێشتا هیچ وێنە و فایلێک نییە',

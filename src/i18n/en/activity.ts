@@ -3,7 +3,7 @@ export const activity = {
   title: 'Activity',
   unseen: 'New',
   emptyTitle: 'Nothing yet',
-  emptyHelp: 'Money and gifts that reach you show here.',
+  emptyHelp: 'Money, gifts, likes, comments and tags show here.',
   transferIn: {
     title: 'Money received',
     body: '{{amount}} from {{name}}',

@@ -6,7 +6,7 @@ export const deletion = {
   facts: {
     identity: 'Your profile, number, e-mail address and username are erased.',
     content:
-      'Your messages, files, statuses, reels, posts and comments go from everyone’s chats and feeds.',
+      'Your messages, files, statuses, reels, posts and comments go from everyone’s chats and feeds. Copies that others forwarded stay, without your name.',
     groups: 'Your groups and channels pass to another member.',
     kept: 'Payments are kept without your name or their notes. Anything that was reported is kept until 90 days after its review.',
   },

@@ -61,6 +61,7 @@ export const groups = {
   removeHelp: 'They can come back only if an admin adds them.',
   writeTo: 'Send a message',
   leaveTitle: 'Leave “{{title}}”?',
+  lastToLeave: 'You are the last one here, so it will be deleted with its messages.',
   handOver: 'The longest-serving admin, or else member, becomes the owner.',
   sharedMedia: 'Shared media',
   noMedia: 'No photos or files yet',

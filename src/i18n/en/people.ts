@@ -16,7 +16,7 @@ export const people = {
   block: 'Block',
   blockTitle: 'Block {{name}}?',
   blockHelp:
-    'Neither of you will be able to message, call or pay the other, or see the other’s statuses, reels and posts. They are not told.',
+    'Neither of you will be able to message, call or pay the other, or see the other’s statuses, reels and posts. They are not told. In groups that you share, they still read what you write.',
   unblock: 'Unblock',
   agent: 'Authorized agent',
   addressBook: 'Find friends in your phone',

@@ -2,8 +2,7 @@
 import type { ReactNode } from 'react';
 import { DELETION_WAIT_MS } from '@domain/account/deletion';
 import { PinPrompt } from '@/components/account/PinPrompt';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ActionDialog } from '@/components/ActionDialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAccountActions, useMe } from '@/hooks/account/useMe';
@@ -26,15 +25,13 @@ export function ConfirmDeletion({ onClose }: { onClose(): void }): ReactNode {
       <PinPrompt onPin={(pin) => requestDeletion({ pin })} onDone={onClose} />
     </Sheet>
   ) : (
-    <Dialog
+    <ActionDialog
       title={title}
       help={help}
-      confirmLabel={request.buttonLabel(t('deletion.confirm'))}
-      isBusy={request.isBusy}
+      confirmLabel={t('deletion.confirm')}
+      action={request}
       onConfirm={request.run}
       onClose={onClose}
-    >
-      <ErrorLine>{request.error}</ErrorLine>
-    </Dialog>
+    />
   );
 }

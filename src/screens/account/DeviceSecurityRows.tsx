@@ -1,7 +1,6 @@
 // The app lock, and signing other devices out.
 import { useState, type ReactNode } from 'react';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ActionDialog } from '@/components/ActionDialog';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useLockSwitch } from '@/hooks/account/useAppLock';
 import { useAccountActions } from '@/hooks/account/useMe';
@@ -19,16 +18,14 @@ function OtherDevicesDialog({ onClose }: { onClose(): void }): ReactNode {
     },
   });
   return (
-    <Dialog
+    <ActionDialog
       title={t('privacy.otherDevicesTitle')}
       help={t('privacy.otherDevicesHelp')}
-      confirmLabel={ending.buttonLabel(t('privacy.otherDevices'))}
-      isBusy={ending.isBusy}
+      confirmLabel={t('privacy.otherDevices')}
+      action={ending}
       onConfirm={() => ending.run({})}
       onClose={onClose}
-    >
-      <ErrorLine>{ending.error}</ErrorLine>
-    </Dialog>
+    />
   );
 }
 

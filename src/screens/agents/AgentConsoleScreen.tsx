@@ -3,12 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
+import { LiveRows } from '@/components/LiveRows';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { WaitingRows } from '@/components/WaitingRows';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { EntryRow } from '@/components/wallet/EntryRow';
 import { PaymentNotice } from '@/components/wallet/PaymentNotice';
@@ -59,22 +57,16 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
 
   return (
     <SubPage title={t('agents.console')}>
-      <CardList
-        data={day?.entries ?? []}
-        keyExtractor={({ refId }) => refId}
-        renderItem={({ item }) => <EntryRow entry={item} />}
-        ListHeaderComponent={head}
-        ListEmptyComponent={
-          day ? (
-            <EmptyState
-              icon="receipt-outline"
-              title={t('agents.quietDayTitle')}
-              help={t('agents.quietDayHelp')}
-            />
-          ) : (
-            WaitingRows
-          )
-        }
+      <LiveRows
+        header={head}
+        items={day?.entries}
+        keyOf={({ refId }) => refId}
+        renderItem={(entry) => <EntryRow entry={entry} />}
+        empty={{
+          icon: 'receipt-outline',
+          title: t('agents.quietDayTitle'),
+          help: t('agents.quietDayHelp'),
+        }}
       />
     </SubPage>
   );

@@ -10,14 +10,11 @@ import {
   sumOfShares,
   type StoredBill,
 } from '@domain/wallet/bill';
+import { LiveRows } from '@/components/LiveRows';
 import { SubPage } from '@/components/SubPage';
-import { CardList } from '@/components/ui/CardList';
 import { Disc } from '@/components/ui/Disc';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { MoreRows } from '@/components/ui/MoreRows';
 import { RowCard } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
-import { WaitingRows } from '@/components/WaitingRows';
 import { useMe } from '@/hooks/account/useMe';
 import { useChat } from '@/hooks/chats/useChat';
 import { usePerson } from '@/hooks/people/usePerson';
@@ -74,18 +71,18 @@ function BillRow({ bill }: { bill: StoredBill }): ReactNode {
 export function BillListScreen(): ReactNode {
   const { t } = useLocale();
   const { bills, loadOlder } = useBills();
-  const noBills = (
-    <EmptyState icon="receipt-outline" title={t('bills.emptyTitle')} help={t('bills.emptyHelp')} />
-  );
   return (
     <SubPage title={t('bills.list')}>
-      <CardList
-        data={bills?.entries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <BillRow bill={item} />}
-        onEndReached={loadOlder}
-        ListEmptyComponent={bills ? noBills : WaitingRows}
-        ListFooterComponent={bills?.hasOlder ? MoreRows : null}
+      <LiveRows
+        items={bills?.entries}
+        keyOf={({ id }) => id}
+        renderItem={(bill) => <BillRow bill={bill} />}
+        empty={{
+          icon: 'receipt-outline',
+          title: t('bills.emptyTitle'),
+          help: t('bills.emptyHelp'),
+        }}
+        loadOlder={bills?.hasOlder ? loadOlder : undefined}
       />
     </SubPage>
   );

@@ -3,8 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { kindOfBill, shareOf, type Bill } from '@domain/wallet/bill';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ActionDialog } from '@/components/ActionDialog';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
@@ -54,16 +53,14 @@ function EndDialog({ bill, kind, onClose }: Props & { kind: 'decline' | 'close' 
   });
   const words = kind === 'decline' ? 'bills.decline' : (`bills.${kindOfBill(bill)}.close` as const);
   return (
-    <Dialog
+    <ActionDialog
       title={t(`${words}.title`)}
       help={t(`${words}.help`)}
-      confirmLabel={ending.buttonLabel(t(`${words}.label`))}
-      isBusy={ending.isBusy}
+      confirmLabel={t(`${words}.label`)}
+      action={ending}
       onConfirm={ending.run}
       onClose={onClose}
-    >
-      <ErrorLine>{ending.error}</ErrorLine>
-    </Dialog>
+    />
   );
 }
 

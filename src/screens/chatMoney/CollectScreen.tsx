@@ -12,7 +12,7 @@ import {
 } from '@domain/wallet/bill';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { PagesFooter } from '@/components/PagesFooter';
-import { PersonRowById } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';

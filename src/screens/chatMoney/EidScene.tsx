@@ -1,45 +1,17 @@
 // The opening of an Eidiya: the seal breaks, the note rises, lanterns swing and stars fall.
-// One value drives it all, on the phone's own thread.
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Easing, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { GiftIcon } from '@/components/wallet/GiftIcon';
 import { SPACE } from '@/config/metrics';
 import { GOLD } from '@/config/palette';
-import { useDevice } from '@/hooks/useDevice';
 import { EidEnvelope } from './EidEnvelope';
 import { Rays, Stars } from './Festivity';
 
-const OPENING_MS = 3200;
 const LANTERNS = [
   { place: { start: 14 }, cord: 34, size: 58, swing: 16 },
   { place: { end: 14 }, cord: 12, size: 50, swing: -20 },
 ];
-
-/** Plays when `isOpen` turns true. An envelope that was open already is shown at rest. */
-export function useOpening(isOpen: boolean): { progress: Animated.Value; replay(): void } {
-  const { vibrate } = useDevice();
-  const [wasOpen] = useState(isOpen);
-  const [progress] = useState(() => new Animated.Value(isOpen ? 1 : 0));
-
-  async function play(): Promise<void> {
-    vibrate('success');
-    const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : OPENING_MS;
-    progress.setValue(0);
-    Animated.timing(progress, {
-      toValue: 1,
-      duration,
-      easing: Easing.linear,
-      useNativeDriver: true,
-    }).start();
-  }
-
-  const onOpen = useEffectEvent(play);
-  useEffect(() => {
-    if (isOpen && !wasOpen) void onOpen();
-  }, [isOpen, wasOpen]);
-  return { progress, replay: () => void play() };
-}
 
 interface Props {
   progress: Animated.Value;

@@ -4,7 +4,7 @@ import { union } from 'es-toolkit/array';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PersonRowById } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -21,8 +21,9 @@ import { useEidiyaStanding } from '@/hooks/wallet/useEidiyaStanding';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { EidScene, useOpening } from './EidScene';
+import { EidScene } from './EidScene';
 import { GoldButton } from './GoldButton';
+import { useOpening } from './useOpening';
 
 export function EidiyaScreen({ route: { params } }: ScreenProps<'Eidiya'>): ReactNode {
   const { t, format } = useLocale();

@@ -4,7 +4,7 @@ import { DONE, type Result } from '@domain/result';
 import { MAX_EIDIYA_SHARES, parseShareCount } from '@domain/wallet/eidiya';
 import { PinPrompt } from '@/components/account/PinPrompt';
 import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
-import { PersonRowById } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';

@@ -1,6 +1,6 @@
 // Asks the other person in a chat for an amount.
 import type { ReactNode } from 'react';
-import { PersonRowById } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
 import { Scroller } from '@/components/ui/Scroller';

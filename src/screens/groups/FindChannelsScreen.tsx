@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useGroupActions } from '@/hooks/groups/useGroups';
 import { useAnswerAsTyped } from '@/hooks/useAnswerAsTyped';
 import { useLocale } from '@/i18n/locale';
-import { InvitePreview } from './InviteScreen';
+import { InvitePreview } from './InvitePreview';
 import { JoinCard } from './JoinCard';
 
 function Channels({ query }: { query: string }): ReactNode {

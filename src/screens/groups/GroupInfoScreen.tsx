@@ -2,10 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { typeOfGroup } from '@domain/groups/group';
+import { ActionDialog } from '@/components/ActionDialog';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SubPage } from '@/components/SubPage';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { SettingRow } from '@/components/ui/SettingRow';
@@ -29,7 +28,7 @@ function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactN
   const leave = useAction(useGroupActions().leave, {
     success: () => navigation.navigate('Home', { screen: 'Chats' }, { pop: true }),
   });
-  const handsOver = role === 'owner' && group?.memberCount !== 1;
+  const sequel = role === 'owner' ? 'groups.handOver' : (`groups.${type}.leaveHelp` as const);
 
   return (
     <>
@@ -49,16 +48,14 @@ function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactN
         <ReportSheet target={{ type: 'group', id: groupId }} authorId={null} onClose={close} />
       )}
       {open === 'leave' && (
-        <Dialog
+        <ActionDialog
           title={t('groups.leaveTitle', { title: isolate(group?.title ?? '') })}
-          help={t(handsOver ? 'groups.handOver' : `groups.${type}.leaveHelp`)}
-          confirmLabel={leave.buttonLabel(t(`groups.${type}.leave`))}
-          isBusy={leave.isBusy}
+          help={t(group?.memberCount === 1 ? 'groups.lastToLeave' : sequel)}
+          confirmLabel={t(`groups.${type}.leave`)}
+          action={leave}
           onConfirm={() => leave.run({ groupId })}
           onClose={close}
-        >
-          <ErrorLine>{leave.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </>
   );

@@ -1,8 +1,7 @@
 // The invite link: copy it, share it, and for admins reset it.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ActionDialog } from '@/components/ActionDialog';
 import { Glass } from '@/components/ui/Glass';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -49,16 +48,14 @@ export function InviteLinkCard({ groupId, title, inviteCode, mayReset }: Props):
         )}
       </View>
       {isConfirming && (
-        <Dialog
+        <ActionDialog
           title={t('groups.resetTitle')}
           help={t('groups.resetHelp')}
-          confirmLabel={reset.buttonLabel(t('groups.reset'))}
-          isBusy={reset.isBusy}
+          confirmLabel={t('groups.reset')}
+          action={reset}
           onConfirm={() => reset.run({ groupId })}
           onClose={() => setConfirming(false)}
-        >
-          <ErrorLine>{reset.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </Glass>
   );

@@ -2,8 +2,8 @@
 import { useState, type ReactNode } from 'react';
 import type { Membership } from '@domain/chats/conversation';
 import { changesAllowed, type MemberChange } from '@domain/groups/group';
+import { ActionDialog } from '@/components/ActionDialog';
 import { PersonSheet } from '@/components/people/PersonSheet';
-import { Dialog } from '@/components/ui/Dialog';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import type { Chat } from '@/hooks/chats/useChat';
@@ -68,16 +68,14 @@ export function MemberSheet({
         onPress={() => openChatWith(userId)}
       />
       {isConfirming && (
-        <Dialog
+        <ActionDialog
           title={t('groups.removeTitle', { name: isolate(person.displayName) })}
           help={t('groups.removeHelp')}
-          confirmLabel={apply.buttonLabel(t('groups.changes.remove'))}
-          isBusy={apply.isBusy}
+          confirmLabel={t('groups.changes.remove')}
+          action={apply}
           onConfirm={() => apply.run('remove')}
           onClose={() => setConfirming(false)}
-        >
-          <ErrorLine>{apply.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </PersonSheet>
   );

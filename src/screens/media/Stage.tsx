@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { DarkPage } from '@/components/ui/DarkPage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { TopBar } from '@/components/ui/TopBar';
+import { MIN_TARGET } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 
 interface Props extends PropsWithChildren {
@@ -18,25 +19,19 @@ export function Stage({ title, button, children }: Props): ReactNode {
   const { t } = useLocale();
   return (
     <DarkPage>
-      <View style={styles.bar}>
+      <TopBar>
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
         <Text variant="barTitle" role="heading" align="center" style={styles.title}>
           {title}
         </Text>
         <View style={styles.button}>{button}</View>
-      </View>
+      </TopBar>
       {children}
     </DarkPage>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 58,
-    paddingHorizontal: SPACE.tight,
-  },
   title: { flex: 1 },
   button: { minWidth: MIN_TARGET },
 });

@@ -43,7 +43,7 @@ export function AuthorRecord({ userId }: { userId: string }): ReactNode {
   const today = useToday();
   const person = usePerson(userId);
   const openProfile = useOpenProfile();
-  const { pages, refresh } = useRecord(userId);
+  const pages = useRecord(userId);
   const record = pages.items?.[0];
   return (
     <>
@@ -61,7 +61,7 @@ export function AuthorRecord({ userId }: { userId: string }): ReactNode {
           tone="danger"
           text={describeSuspension(record.suspension, locale)}
         >
-          <LiftPill userId={userId} onLifted={refresh} />
+          <LiftPill userId={userId} onLifted={pages.refresh} />
         </Notice>
       )}
       {record && (

@@ -3,15 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { reasonsByCount, reportCountOf, type ModerationCase } from '@domain/moderation/case';
+import { LiveRows } from '@/components/LiveRows';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { PersonName } from '@/components/people/PersonName';
-import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { RowCard } from '@/components/ui/RowCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { WaitingRows } from '@/components/WaitingRows';
 import { useQueue } from '@/hooks/moderation/useConsole';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useToday } from '@/hooks/useClock';
@@ -67,22 +65,16 @@ export function CaseQueue(): ReactNode {
       {useIsOffline() && cases && (
         <Notice isInset icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />
       )}
-      <CardList
-        data={cases}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CaseRow opened={item} />}
-        ListEmptyComponent={
-          cases ? (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title={t('cases.emptyQueue')}
-              help={t('cases.emptyQueueHelp')}
-            />
-          ) : (
-            WaitingRows
-          )
-        }
-        ListFooterComponent={hasMore ? <SectionLabel>{t('cases.moreWaiting')}</SectionLabel> : null}
+      <LiveRows
+        items={cases}
+        keyOf={({ id }) => id}
+        renderItem={(opened) => <CaseRow opened={opened} />}
+        empty={{
+          icon: 'checkmark-done-outline',
+          title: t('cases.emptyQueue'),
+          help: t('cases.emptyQueueHelp'),
+        }}
+        footer={hasMore ? <SectionLabel>{t('cases.moreWaiting')}</SectionLabel> : null}
       />
     </>
   );

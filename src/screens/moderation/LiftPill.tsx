@@ -1,7 +1,6 @@
 // Lifts a suspension, after asking.
 import { useState, type ReactNode } from 'react';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
+import { ActionDialog } from '@/components/ActionDialog';
 import { Pill } from '@/components/ui/Pill';
 import { useLift } from '@/hooks/moderation/useConsole';
 import { usePerson } from '@/hooks/people/usePerson';
@@ -20,16 +19,14 @@ export function LiftPill({ userId, onLifted }: { userId: string; onLifted(): voi
     <>
       <Pill label={t('cases.lift')} onPress={() => setAsking(true)} />
       {isAsking && (
-        <Dialog
+        <ActionDialog
           title={t('cases.liftTitle')}
           help={t('cases.liftHelp', { name })}
-          confirmLabel={lift.buttonLabel(t('cases.lift'))}
-          isBusy={lift.isBusy}
+          confirmLabel={t('cases.lift')}
+          action={lift}
           onConfirm={lift.run}
           onClose={() => setAsking(false)}
-        >
-          <ErrorLine>{lift.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </>
   );

@@ -1,20 +1,23 @@
-// A reported status as its audience saw it, with its text and drawing in place.
+// A reported status with its text and drawing in place, and then its whole photo or video.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sceneSchema } from '@domain/statuses/scene';
+import { storedSceneSchema } from '@domain/statuses/scene';
 import { SceneView } from '@/components/statuses/SceneView';
 import { CORNER } from '@/config/metrics';
-import type { ExhibitProps } from './PlainExhibit';
+import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
 
 export function StatusExhibit({ exhibit, place }: ExhibitProps): ReactNode {
-  const scene = sceneSchema.safeParse(exhibit.detail).data;
+  const scene = storedSceneSchema.safeParse(exhibit.detail).data;
   const [mediaKey] = exhibit.mediaKeys;
-  if (!scene) return null;
+  if (!scene) return <PlainExhibit exhibit={exhibit} place={place} />;
   const media = scene.media && mediaKey ? { ...scene.media, mediaKey } : null;
   return (
-    <View style={styles.frame}>
-      <SceneView mode="thumbnail" scene={{ ...scene, media }} width={200} place={place} />
-    </View>
+    <>
+      <View style={styles.frame}>
+        <SceneView mode="thumbnail" scene={{ ...scene, media }} width={200} place={place} />
+      </View>
+      {media && <PlainExhibit exhibit={{ ...exhibit, text: '' }} place={place} />}
+    </>
   );
 }
 

@@ -40,12 +40,12 @@ function SuspendedRow({
 
 export function SuspendedList(): ReactNode {
   const { t } = useLocale();
-  const { pages, refresh } = useSuspendedMembers();
+  const pages = useSuspendedMembers();
   return (
     <PagedList
       pages={pages}
       keyOf={({ userId }) => userId}
-      renderItem={(member) => <SuspendedRow member={member} onLifted={refresh} />}
+      renderItem={(member) => <SuspendedRow member={member} onLifted={pages.refresh} />}
       empty={{
         icon: 'happy-outline',
         title: t('cases.noneSuspended'),

@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModerationCase } from '@domain/moderation/case';
-import { Dialog } from '@/components/ui/Dialog';
+import { ActionDialog } from '@/components/ActionDialog';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -65,16 +65,14 @@ export function VerdictBar({ current, onDecided }: Props): ReactNode {
         )}
       </View>
       {step === 'remove' && (
-        <Dialog
+        <ActionDialog
           title={t('cases.removeTitle')}
           help={describeRemoval(current.target, locale)}
-          confirmLabel={decide.buttonLabel(t('cases.remove'))}
-          isBusy={decide.isBusy}
+          confirmLabel={t('cases.remove')}
+          action={decide}
           onConfirm={() => decide.run({ removesContent: true, sentence: null })}
           onClose={close}
-        >
-          <ErrorLine>{decide.error}</ErrorLine>
-        </Dialog>
+        />
       )}
       {step === 'suspend' && <SuspendSheet current={current} decide={decide} onClose={close} />}
     </View>

@@ -2,9 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { Post } from '@domain/posts/post';
+import { ActionDialog } from '@/components/ActionDialog';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Dialog } from '@/components/ui/Dialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMe } from '@/hooks/account/useMe';
@@ -65,16 +64,14 @@ export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): Re
         <ReportSheet target={{ type: 'post', id: postId }} authorId={authorId} onClose={onClose} />
       )}
       {step && step !== 'report' && (
-        <Dialog
+        <ActionDialog
           title={t(`posts.remove.${step}.label`)}
           help={t(`posts.remove.${step}.help`)}
-          confirmLabel={removing.buttonLabel(t(`posts.remove.${step}.label`))}
-          isBusy={removing.isBusy}
+          confirmLabel={t(`posts.remove.${step}.label`)}
+          action={removing}
           onConfirm={() => removing.run(step)}
           onClose={() => setStep(null)}
-        >
-          <ErrorLine>{removing.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </Sheet>
   );

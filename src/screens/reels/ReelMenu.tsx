@@ -1,7 +1,7 @@
 // A reel's menu: hide its author or report it, or delete it if it is the member's own.
 import { useState, type ReactNode } from 'react';
 import type { Reel } from '@domain/reels/reel';
-import { DeleteDialog } from '@/components/DeleteDialog';
+import { ActionDialog } from '@/components/ActionDialog';
 import { CountButton } from '@/components/engagement/CountButton';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
@@ -62,11 +62,12 @@ export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): Reac
         <ReportSheet target={{ type: 'reel', id }} authorId={authorId} onClose={close} />
       )}
       {open === 'delete' && (
-        <DeleteDialog
+        <ActionDialog
           title={t('reels.delete')}
           help={t('reels.deleteHelp')}
-          id={id}
-          deletion={deletion}
+          confirmLabel={t('common.delete')}
+          action={deletion}
+          onConfirm={() => deletion.run(id)}
           onClose={close}
         />
       )}

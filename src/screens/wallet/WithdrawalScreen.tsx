@@ -3,13 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Withdrawal } from '@domain/wallet/hold';
 import { shortReference } from '@domain/wallet/ledger';
+import { ActionDialog } from '@/components/ActionDialog';
 import { AgentDirectory } from '@/components/agents/AgentDirectory';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { Disc } from '@/components/ui/Disc';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { Detail } from '@/components/wallet/Detail';
@@ -60,16 +59,14 @@ function PendingCard({
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <Dialog
+        <ActionDialog
           title={t('withdrawals.cancelTitle')}
           help={t('withdrawals.cancelHelp')}
           confirmLabel={t('withdrawals.release')}
-          isBusy={cancelling.isBusy}
+          action={cancelling}
           onConfirm={cancelling.run}
           onClose={() => setAsking(false)}
-        >
-          <ErrorLine>{cancelling.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </Card>
   );

@@ -5,12 +5,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { agentSchema, type Agent } from '@domain/agents/agent';
 import type { GovernorateId } from '@domain/agents/governorates';
 import { collections } from '@domain/paths';
-import { succeed, type Result } from '@domain/result';
+import type { Result } from '@domain/result';
 import type { AgentsState } from '@/stores/agentsStore';
 import { takeTurns } from '@/utils/takeTurns';
+import { allPages } from '../core/allPages';
 import { insist } from '../core/insist';
 import type { MemberContext } from '../core/memberContext';
-import { pagesOf, type FetchPage, type Page } from '../core/pages';
+import { pagesOf } from '../core/pages';
 
 export interface Directory {
   load(governorate: GovernorateId): void;
@@ -27,24 +28,11 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
   }
 
   async function fetchAgents(governorate: GovernorateId): Promise<Result<Agent[]>> {
-    const agents: Agent[] = [];
     const source = query(
       database.collection(collections.agents),
       where('governorate', '==', governorate),
     );
-    let next: FetchPage<Agent> | null = pagesOf(
-      database,
-      source,
-      agentSchema,
-      ({ active }) => active,
-    );
-    while (next) {
-      const page: Result<Page<Agent>> = await next();
-      if (!page.ok) return page;
-      agents.push(...page.value.items);
-      next = page.value.next;
-    }
-    return succeed(agents);
+    return allPages(pagesOf(database, source, agentSchema, ({ active }) => active));
   }
 
   async function load(governorate: GovernorateId): Promise<void> {

@@ -3,9 +3,9 @@ import { useState, type ReactNode, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { hasVideo, isEmptyScene } from '@domain/statuses/scene';
 import type { Status } from '@domain/statuses/status';
+import { ActionDialog } from '@/components/ActionDialog';
 import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Dialog } from '@/components/ui/Dialog';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -57,16 +57,14 @@ export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
         />
       )}
       {step === 'delete' && (
-        <Dialog
+        <ActionDialog
           title={t('statuses.deleteTitle')}
           help={t('statuses.deleteHelp')}
-          confirmLabel={remove.buttonLabel(t('common.delete'))}
-          isBusy={remove.isBusy}
+          confirmLabel={t('common.delete')}
+          action={remove}
           onConfirm={() => remove.run(id)}
           onClose={() => setStep('menu')}
-        >
-          <ErrorLine>{remove.error}</ErrorLine>
-        </Dialog>
+        />
       )}
     </Sheet>
   );

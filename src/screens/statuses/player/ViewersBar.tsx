@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PagesFooter } from '@/components/PagesFooter';
-import { PersonRowById } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';

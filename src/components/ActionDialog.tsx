@@ -1,0 +1,17 @@
+// Asks before something that the server does, and shows why if it could not.
+import type { ComponentProps, ReactNode } from 'react';
+import type { RunningAction } from '@/hooks/useAction';
+import { Dialog } from './ui/Dialog';
+import { ErrorLine } from './ui/ErrorLine';
+
+interface Props extends Omit<ComponentProps<typeof Dialog>, 'children' | 'isBusy'> {
+  action: Pick<RunningAction<[]>, 'buttonLabel' | 'error' | 'isBusy'>;
+}
+
+export function ActionDialog({ action, confirmLabel, ...dialog }: Props): ReactNode {
+  return (
+    <Dialog {...dialog} confirmLabel={action.buttonLabel(confirmLabel)} isBusy={action.isBusy}>
+      <ErrorLine>{action.error}</ErrorLine>
+    </Dialog>
+  );
+}
