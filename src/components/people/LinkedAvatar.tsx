@@ -1,4 +1,4 @@
-// An avatar that opens its owner's profile, also inside a row that does something else.
+// An avatar that opens its owner's profile.
 import type { ComponentProps, ReactNode } from 'react';
 import { PersonAvatar } from './PersonAvatar';
 import { ProfileLink } from './ProfileLink';

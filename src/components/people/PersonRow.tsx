@@ -15,9 +15,15 @@ interface Props extends Omit<RowCardProps, 'leading'> {
 
 export function PersonRow({ person, detail, ...row }: Props): ReactNode {
   // Leaving for a profile would lose what has been ticked so far.
-  const Avatar = row.role === 'checkbox' ? PersonAvatar : LinkedAvatar;
+  const isLinked = row.role !== 'checkbox';
+  const Avatar = isLinked ? LinkedAvatar : PersonAvatar;
   return (
-    <RowCard {...row} leading={<Avatar userId={person.id} profile={person} size={44} />}>
+    <RowCard
+      testID="person"
+      {...row}
+      leadsWithLink={isLinked}
+      leading={<Avatar userId={person.id} profile={person} size={44} />}
+    >
       <PersonName person={person} />
       <Text variant="subtitle" tone="secondary" numberOfLines={1}>
         {handleOf(person.username)}

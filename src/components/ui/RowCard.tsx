@@ -7,6 +7,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowCardProps extends TouchableProps {
   leading: ReactNode;
+  /** `leading` is a control of its own. Inside the row's, a screen reader could not reach it. */
+  leadsWithLink?: boolean;
   /** Part of the row, such as a value or a chevron. */
   trailing?: ReactNode;
   /** A control of its own, beside the part that is pressed. */
@@ -15,26 +17,31 @@ export interface RowCardProps extends TouchableProps {
 
 export function RowCard({
   leading,
+  leadsWithLink,
   trailing,
   action,
   children,
   ...press
 }: RowCardProps): ReactNode {
+  const style = [styles.main, leadsWithLink && styles.afterLink];
   const content = (
     <>
-      {leading}
+      {!leadsWithLink && leading}
       <View style={styles.middle}>{children}</View>
       {trailing}
     </>
   );
   return (
     <Glass style={styles.card}>
+      {leadsWithLink && <View style={styles.link}>{leading}</View>}
       {press.onPress ? (
-        <Touchable {...press} style={styles.main}>
+        <Touchable {...press} style={style}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View testID={press.testID} style={style}>
+          {content}
+        </View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </Glass>
@@ -45,13 +52,17 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.besideAvatar,
     minHeight: 65,
-    paddingHorizontal: SPACE.listGutter,
+    paddingStart: SPACE.listGutter,
+    paddingEnd: SPACE.listGutter,
     paddingVertical: SPACE.betweenRows,
   },
+  link: { paddingStart: SPACE.listGutter, paddingVertical: SPACE.betweenRows },
+  afterLink: { paddingStart: SPACE.besideAvatar },
   middle: { flex: 1 },
   action: { paddingEnd: SPACE.betweenRows },
 });

@@ -32,6 +32,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
       <RowCard
         testID="transaction"
         onPress={() => navigation.navigate('Receipt', { entry })}
+        leadsWithLink={counterpartyId !== null}
         leading={
           counterpartyId ? (
             <LinkedAvatar userId={counterpartyId} profile={counterparty} size={44} />

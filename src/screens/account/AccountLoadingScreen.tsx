@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/hooks/account/useSignIn';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
+import { Mark } from './Mark';
 
 export function AccountLoadingScreen(): ReactNode {
   const { t } = useLocale();
@@ -16,6 +17,7 @@ export function AccountLoadingScreen(): ReactNode {
   return (
     <Page>
       <Scroller layout="centred">
+        <Mark />
         <Spinner />
         {isOffline && (
           <>

@@ -1,5 +1,4 @@
 // Covers the app while it is locked. A call that comes in opens above it, and can be answered.
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { Backdrop } from '@/components/ui/Backdrop';
@@ -10,7 +9,7 @@ import { OverEverything } from '@/components/ui/OverEverything';
 import { Scroller } from '@/components/ui/Scroller';
 import { useLockPhase, useUnlock } from '@/hooks/account/useAppLock';
 import { useLocale } from '@/i18n/locale';
-import mark from '../../../assets/mark.png';
+import { Mark } from './Mark';
 
 function UnlockCard(): ReactNode {
   const { t } = useLocale();
@@ -35,7 +34,7 @@ export function LockLayer(): ReactNode {
       <OverEverything label={t('privacy.locked')} onBack={() => BackHandler.exitApp()}>
         <Backdrop style={StyleSheet.absoluteFill}>
           <Scroller layout="centred">
-            <Image source={mark} accessibilityLabel="" style={styles.mark} />
+            <Mark />
             {phase === 'locked' && <UnlockCard />}
           </Scroller>
         </Backdrop>
@@ -43,5 +42,3 @@ export function LockLayer(): ReactNode {
     </Backdrop>
   );
 }
-
-const styles = StyleSheet.create({ mark: { alignSelf: 'center', width: 96, height: 96 } });

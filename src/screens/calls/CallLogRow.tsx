@@ -30,6 +30,7 @@ export function CallLogRow({ call, today }: { call: LoggedCall; today: Instant }
   return (
     <RowCard
       testID="logged-call"
+      leadsWithLink
       leading={<LinkedAvatar userId={peerId} profile={peer} size={50} />}
       action={
         <IconButton

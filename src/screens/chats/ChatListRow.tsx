@@ -78,6 +78,7 @@ export const ChatListRow = memo(function ChatListRow({ chatId, today, onHold }: 
   return (
     <RowCard
       testID="chat"
+      leadsWithLink={chat.peerId !== null}
       leading={<RowAvatar chat={chat} />}
       onPress={() => navigation.navigate('Conversation', { chatId })}
       onLongPress={() => onHold(chatId)}

@@ -34,6 +34,7 @@ function SharedItem({ id, conversationId, content }: Message): ReactNode {
   if (content.kind !== 'image' && content.kind !== 'video') return null;
   return (
     <Touchable
+      testID="shared-tile"
       aria-label={t(content.kind === 'video' ? 'media.video' : 'media.photo')}
       onPress={() => navigation.navigate('MediaViewer', { content, place })}
       style={styles.tile}

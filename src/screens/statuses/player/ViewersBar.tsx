@@ -62,7 +62,7 @@ export function ViewersBar({ status, onBusy }: FootProps): ReactNode {
 
   return (
     <>
-      <Touchable onPress={() => show(true)} style={styles.bar}>
+      <Touchable testID="viewer-count" onPress={() => show(true)} style={styles.bar}>
         <Icon name="eye-outline" tone="text" />
         <Text variant="title">
           {count === null ? t('statuses.viewers') : t('statuses.views', { count })}
