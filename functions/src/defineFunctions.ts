@@ -1,7 +1,9 @@
 // The deployed functions: a callable for each area, and the schedules. Both entries export these.
 import { once } from 'es-toolkit';
-import { onInit, type GlobalOptions } from 'firebase-functions';
+// The package's root would load every provider at each cold start.
+import { onInit } from 'firebase-functions/core';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
 import { refuse } from '@domain/result';

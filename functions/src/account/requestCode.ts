@@ -1,6 +1,6 @@
 // Sends a one-time code. It never looks for an account, so its reply cannot reveal one.
 import { once } from 'es-toolkit';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { Address } from '@domain/account/address';
 import { CODES_PER_ADDRESS_PER_HOUR, CODES_PER_IP_PER_HOUR } from '@domain/account/code';
 import { DONE, refuse, succeed, type Result } from '@domain/result';

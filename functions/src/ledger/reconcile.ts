@@ -1,5 +1,5 @@
 // Checks that the books balance. Every read is of one moment, so payments can go on meanwhile.
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import {
   AggregateField,
   type Firestore,

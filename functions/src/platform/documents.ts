@@ -1,6 +1,6 @@
 // Typed reads of documents.
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { z } from 'zod';
 
 type SnapshotsOf<Paths extends string[]> = { [Index in keyof Paths]: DocumentSnapshot };

@@ -1,6 +1,6 @@
 // Long work that one call does at a time. The call keeps its document's `busyUntil` just ahead, so
 // if it dies the next one takes over soon, however long the work is allowed to take.
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { SECOND_MS } from '@domain/time';
 import { commitOptimistically, unchangedSince } from './commit';
 import type { Server } from './server';

@@ -1,5 +1,5 @@
 // Makes a reel of an upload and processes it. Any number of calls make one reel, processed once.
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { paths } from '@domain/paths';
 import { checkReelLength, reelIdOf, type Reel, type ReelOrder } from '@domain/reels/reel';
 import type { Rendition } from '@domain/reels/renditions';

@@ -1,10 +1,10 @@
 // A document is stored as it came, unless it is a photo or a video that says where it was taken.
 import { readFile, writeFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { refuse, succeed, type Result } from '@domain/result';
 import { blankLocation } from './blankLocation';
 import type { Cleaned, Cleaner } from './cleaner';
 import { convert, probe, WITHOUT_TAGS } from './ffmpeg';
+import { loadSharp } from './loadSharp';
 import { sniff } from './sniff';
 
 const cleanPicture: Cleaner = async (filePath) => {
@@ -16,6 +16,7 @@ const cleanPicture: Cleaner = async (filePath) => {
 
 // PNG compresses and checksums its tags, so it is written anew, which loses no pixel.
 const cleanPng: Cleaner = async (received) => {
+  const sharp = loadSharp();
   const { exif, xmp, comments } = await sharp(received).metadata();
   if (!exif && !xmp && !comments) return succeed({ filePath: received });
   const filePath = `${received}.png`;

@@ -1,7 +1,7 @@
 // Runs ffprobe and ffmpeg on a file that a member sent.
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { refuse, succeed, type Result } from '@domain/result';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';

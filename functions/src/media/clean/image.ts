@@ -1,13 +1,15 @@
 // Turns a photo into an upright JPEG with no tags.
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 import { MAX_PHOTO_PIXELS } from '@domain/media/file';
 import { refuse, succeed } from '@domain/result';
 import type { Cleaner } from './cleaner';
+import { loadSharp } from './loadSharp';
 import { sniff } from './sniff';
 
 const PREVIEW_PIXELS = 560;
 
 function asJpeg(filePath: string, longestSide: number, quality: number): Sharp {
+  const sharp = loadSharp();
   return sharp(filePath, { failOn: 'error', autoOrient: true })
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
