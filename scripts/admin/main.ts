@@ -5,6 +5,7 @@ import { addGiftCommands } from './giftCommands';
 import { addTargetOptions } from './office';
 import { addReconcileCommand } from './reconcileCommand';
 import { addRoleCommands } from './roleCommands';
+import { addSettingsCommand } from './settingsCommand';
 import { addSoundCommands } from './soundCommands';
 
 program
@@ -18,6 +19,7 @@ program
 
 for (const add of [
   addTargetOptions,
+  addSettingsCommand,
   addRoleCommands,
   addCashCommands,
   addGiftCommands,

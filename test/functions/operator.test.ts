@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { paths } from '@domain/paths';
 import { baghdadDate } from '@domain/time';
 import { fundFloat, payOutBalance, redeemFloat } from '@functions/admin/cash';
@@ -193,4 +195,15 @@ test('the command appoints and funds an agent, books a voucher once, and names b
     },
     { action: 'float-funding', staffName: 'Huda' },
   ]);
+});
+
+test('check-settings takes the manual’s example, and says which services are unset', async () => {
+  const example = JSON.parse(/```json([^`]+)/.exec(await readFile('docs/deploying.md', 'utf8'))[1]);
+  const folder = await mkdtemp(`${tmpdir()}/istikan-`);
+  const file = `${folder}/settings.json`;
+  await writeFile(file, JSON.stringify({ ...example, pepper: 'p'.repeat(32), calls: undefined }));
+  expect(await admin('check-settings', file)).toMatch(
+    /^0: calls: not set.*\nmail: set\nmedia: set\nsms: set/,
+  );
+  await rm(folder, { recursive: true });
 });
