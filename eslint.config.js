@@ -41,7 +41,7 @@ const banning = (...patterns) => ({
 });
 
 module.exports = defineConfig(
-  globalIgnores(['local', 'dist', 'functions/lib', '**/.expo']),
+  globalIgnores(['local', 'dist', '**/.expo']),
   expo,
   {
     settings: {

@@ -1,4 +1,4 @@
-// The app's settings, checked at start.
+// The app's settings, checked by `npm run build` and again at start.
 import { z } from 'zod';
 
 const required = z.string('is not set').trim().min(1, 'is not set');
@@ -13,16 +13,17 @@ const settingsSchema = z.object({
     .optional(),
 });
 
-export type SettingName = keyof z.infer<typeof settingsSchema>;
-
 export interface Settings {
   firebase: { apiKey: string; appId: string; projectId: string };
   sentryDsn: string | null;
 }
 
-export function readSettings(values: Record<SettingName, string | undefined>): Settings {
+export function readSettings(values: Record<string, string | undefined>): Settings {
   const { data, error } = settingsSchema.safeParse(values);
-  if (error) throw new Error(`Check the settings in .env:\n${z.prettifyError(error)}`);
+  if (error)
+    throw new Error(
+      `Check the settings in .env, which .env.example explains:\n${z.prettifyError(error)}`,
+    );
   return {
     firebase: {
       apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { facilitiesFromSettings } from '@functions/platform/settings';
 import { readSettings } from '@/config/settings';
@@ -16,6 +17,20 @@ test('the app names each setting that is missing', () => {
   expect(() =>
     readSettings({ EXPO_PUBLIC_FIREBASE_API_KEY: 'key', EXPO_PUBLIC_FIREBASE_APP_ID: ' ' }),
   ).toThrow(/EXPO_PUBLIC_FIREBASE_APP_ID[\s\S]*EXPO_PUBLIC_FIREBASE_PROJECT_ID/);
+});
+
+test('the app’s build stops at a missing setting, and names it', () => {
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/build.ts', 'app'],
+    {
+      env: { EXPO_PUBLIC_FIREBASE_API_KEY: 'key', EXPO_PUBLIC_FIREBASE_APP_ID: '' },
+      encoding: 'utf8',
+    },
+  );
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/is not set\s+→ at EXPO_PUBLIC_FIREBASE_APP_ID/);
+  expect(stderr).not.toContain('API_KEY');
 });
 
 test('.env.example lists all that the app needs', () => {
