@@ -1,8 +1,8 @@
-// Runs one suite against its own throw-away stack, on the block of ports after development's.
+// Runs one suite, or all three, against a throw-away stack on the block of ports after development's.
 import { once } from 'node:events';
 import path from 'node:path';
 import express from 'express';
-import { BLOCK_SIZE, portsFrom } from '../dev/ports';
+import { BLOCK_SIZE, portsFrom, PROJECT_ID } from '../dev/ports';
 import { startBackEnd } from '../dev/stack/backEnd';
 import { portsFromEnvironment, QUIET_EXPO } from '../dev/stack/environment';
 import { stackDir } from '../dev/stack/folders';
@@ -11,6 +11,8 @@ import { supervise } from '../dev/stack/supervisor';
 import { parseBenchArgs, runBench } from './bench/runBench';
 import { checkIndexes } from './support/checkIndexes';
 
+const UNIT = ['--config', 'test/jest.unit.config.js'];
+const PLAYWRIGHT = ['playwright', 'test', '--config', 'test/playwright.config.ts'];
 const JEST = ['jest', '--config', 'test/jest.server.config.js'];
 const WITHOUT_BROWSER = {
   server: JEST,
@@ -33,27 +35,44 @@ async function serveWebExport(supervisor, ports) {
   await once(site.listen(ports.app, '127.0.0.1'), 'listening');
 }
 
+async function runSuite(supervisor, ports, name, bench?) {
+  const [command, ...args] = WITHOUT_BROWSER[name] ?? [...PLAYWRIGHT, `--project=${name}`];
+  const run = (...more) => supervisor.runToEnd(command, [...args, ...more]);
+  await (bench ? runBench(bench, ports, run) : run(...extraArgs));
+  // The soak runs in projects of its own.
+  if (name !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
+}
+
+async function emptyFirestore(ports) {
+  const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
+  const url = `http://127.0.0.1:${ports.firestore}/emulator/v1/${documents}`;
+  const reply = await fetch(url, { method: 'DELETE' });
+  if (!reply.ok) throw new Error(`Firestore was not emptied: ${await reply.text()}`);
+}
+
 supervise(async (supervisor) => {
   if (suite === 'unit') {
     demand(['node']);
-    return supervisor.runToEnd('jest', ['--config', 'test/jest.unit.config.js', ...extraArgs]);
+    return supervisor.runToEnd('jest', [...UNIT, ...extraArgs]);
+  }
+  if (suite === 'all' && extraArgs.length > 0) {
+    throw new Error('Give arguments to one suite: test:unit, test:server or test:e2e.');
   }
 
   const bench = suite === 'bench' && parseBenchArgs(extraArgs);
   const usesBrowser = !(suite in WITHOUT_BROWSER);
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
-  const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
-  await Promise.all([
-    startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' }),
-    usesBrowser && serveWebExport(supervisor, ports),
-  ]);
+  if (suite === 'all') await supervisor.runToEnd('jest', UNIT);
 
-  const [command, ...args] = usesBrowser
-    ? ['playwright', 'test', '--config', 'test/playwright.config.ts', `--project=${suite}`]
-    : WITHOUT_BROWSER[suite];
+  const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
+  const backEnd = startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' });
+  const site = usesBrowser && serveWebExport(supervisor, ports);
   process.env.ISTIKAN_STACK_PID = String(process.pid);
-  const run = (...more) => supervisor.runToEnd(command, [...args, ...more]);
-  await (bench ? runBench(bench, ports, run) : run(...extraArgs));
-  // The soak runs in projects of its own.
-  if (suite !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
+  await backEnd;
+  if (suite === 'all') {
+    await runSuite(supervisor, ports, 'server');
+    await emptyFirestore(ports);
+  }
+  await site;
+  await runSuite(supervisor, ports, suite === 'all' ? 'e2e' : suite, bench);
 });
