@@ -1,0 +1,137 @@
+// The release entry with no stand-in, on the SMTP server in ISTIKAN_TEST_MAIL and the Kannel in
+// ISTIKAN_TEST_SMS.
+import { execFileSync } from 'node:child_process';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import PostalMime from 'postal-mime';
+import { CALLABLE_NAMES } from '@domain/api';
+import { wordCode } from '@functions/account/codeWording';
+import { must } from '../../dev/samples/builders';
+import { eventually } from '../support/eventually';
+import { installRelease } from '../support/release';
+import { newNumber, newUsername, ports, yearsAgo } from '../support/world';
+
+const { ISTIKAN_TEST_MAIL, ISTIKAN_TEST_SMS } = process.env;
+const { inbox: mailFolder, ...mail } = JSON.parse(ISTIKAN_TEST_MAIL ?? '{}');
+const { inbox: carrierLog, ...sms } = JSON.parse(ISTIKAN_TEST_SMS ?? '{}');
+const pepper = randomBytes(32).toString('hex');
+
+const newPhone = () => ({ kind: 'phone', value: newNumber() });
+const newEmail = () => ({ kind: 'email', value: `${randomUUID()}@example.com` });
+
+// fakesmsc prints each SMS as its UCS-2 bytes, encoded as in a query.
+function smsTo(number) {
+  const line = readFileSync(carrierLog, 'latin1').split(`<${sms.from} ${number} ucs-2 `)[1];
+  const bytes = unescape(/^(.*)>\n/.exec(line)[1].replaceAll('+', ' '));
+  return { text: Buffer.from(bytes, 'latin1').swap16().toString('utf16le') };
+}
+
+async function mailTo(address) {
+  const raw = readdirSync(mailFolder)
+    .map((name) => readFileSync(path.join(mailFolder, name), 'utf8'))
+    .find((letter) => letter.includes(`To: ${address}`));
+  const { subject, text } = await PostalMime.parse(raw.trim());
+  return { subject, text: text.replaceAll('\r', '').trim() };
+}
+
+async function signIn({ call }, address, language) {
+  must(await call('requestCode', { address, language }));
+  const received = await eventually(() =>
+    (address.kind === 'phone' ? smsTo : mailTo)(address.value),
+  );
+  const [code] = /\d{6}/.exec(received.text);
+  const { token } = must(await call('verifyCode', { address, code }));
+  const reply = await fetch(
+    `http://127.0.0.1:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=any`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ token }),
+    },
+  );
+  const { idToken } = await reply.json();
+  const act = (action, input) => call(action, input, idToken);
+  const profile = { displayName: 'زينب', username: newUsername(), birthDate: yearsAgo(30) };
+  must(await act('account.createProfile', profile));
+  return { received, code, act };
+}
+
+(ISTIKAN_TEST_MAIL && ISTIKAN_TEST_SMS ? describe : describe.skip)('the built functions', () => {
+  let release, whole;
+  beforeAll(async () => {
+    release = await installRelease();
+    whole = await release.start({ pepper, mail, sms });
+  });
+  afterAll(() => release?.remove());
+
+  test('list every function for a deploy, each bound to the one secret', async () => {
+    const { endpoints, params } = await release.describe();
+    expect(params).toEqual([{ type: 'secret', name: 'ISTIKAN_SETTINGS', format: 'json' }]);
+    expect(Object.keys(endpoints)).toEqual([...CALLABLE_NAMES, 'sweep', 'reconcile']);
+    for (const { secretEnvironmentVariables } of Object.values(endpoints)) {
+      expect(secretEnvironmentVariables).toEqual([{ key: 'ISTIKAN_SETTINGS' }]);
+    }
+  });
+
+  test('start from their own folder alone, and have sharp but do not wait for it', () => {
+    const outside = whole.loadedFiles.filter((file) => !file.startsWith(release.folder));
+    expect(outside.map((file) => path.basename(file))).toEqual(['releaseHost.cjs']);
+    expect(whole.loadedFiles.filter((file) => file.includes('/sharp/'))).toEqual([]);
+    execFileSync(process.execPath, ['--eval', 'require("sharp")'], { cwd: release.folder });
+  });
+
+  test.each(['ar', 'ckb', 'en'])('sign a member in by SMS, worded in %s', async (language) => {
+    const { received, code } = await signIn(whole, newPhone(), language);
+    expect(received.text).toBe(wordCode(code, language).text);
+    expect(whole.log()).not.toContain(code);
+  });
+
+  test.each(['ar', 'ckb', 'en'])('sign a member in by mail, worded in %s', async (language) => {
+    const { received, code } = await signIn(whole, newEmail(), language);
+    expect(received).toEqual(wordCode(code, language));
+  });
+
+  test('say that a service left unset is unavailable, while the rest works', async () => {
+    const mailOnly = await release.start({ pepper, mail });
+    const { act } = await signIn(mailOnly, newEmail(), 'ar');
+    const replies = await Promise.all([
+      act('requestCode', { address: newPhone(), language: 'ar' }),
+      act('media.startUpload', { kind: 'image', sizeBytes: 1000 }),
+      act('calls.getIceServers', {}),
+    ]);
+    expect(replies.map(({ reason }) => reason)).toEqual([
+      'sms-unavailable',
+      'media-unavailable',
+      'calls-unavailable',
+    ]);
+  });
+
+  test('report a password that a server refuses as an undelivered code, and never log it', async () => {
+    const password = 'not-the-password';
+    const { call, log } = await release.start({
+      pepper,
+      mail: { ...mail, auth: { user: 'istikan', pass: password } },
+      sms: { ...sms, password },
+    });
+    for (const address of [newPhone(), newEmail()]) {
+      const reply = await call('requestCode', { address, language: 'ar' });
+      expect(reply.reason).toBe('code-undelivered');
+    }
+    await eventually(() => expect(log()).toMatch(/gateway answered 403[^]*Invalid login: 535/));
+    expect(log()).not.toContain(password);
+  });
+
+  test.each([
+    [undefined, /No value found for secret parameter \W+ISTIKAN_SETTINGS/],
+    [{ mail: { ...mail, host: undefined } }, /at pepper[^]*at mail\.host/],
+  ])(
+    'serve nothing while a required setting is missing, and name it (%#)',
+    async (settings, words) => {
+      const { call, log } = await release.start(settings);
+      const reply = await call('requestCode', { address: newEmail(), language: 'ar' });
+      expect(reply).toEqual({ status: 500 });
+      await eventually(() => expect(log()).toMatch(words));
+    },
+  );
+});
