@@ -4,7 +4,7 @@ import { refusalCodeSchema, type RefusalCode } from './refusals';
 import { refuse, succeed, type Result } from './result';
 
 // Well past any field's own limit, which padding and invisible marks do not count towards.
-const MAX_TYPED_LENGTH = 20_000;
+export const MAX_TYPED_LENGTH = 20_000;
 
 /** A schema for text that a person typed, whose issue message is the parser's refusal code. */
 export function typedInput<Value>(

@@ -7,9 +7,12 @@ import { idSchema } from '../ids';
 export const CARD_KINDS = [...PIECE_KINDS, 'status'] as const;
 export type CardKind = (typeof CARD_KINDS)[number];
 
+export const cardSubjectSchema = z.object({ kind: z.enum(CARD_KINDS), id: idSchema });
+export type CardSubject = z.infer<typeof cardSubjectSchema>;
+
 export const cardContentSchema = z.object({
   kind: z.literal('card'),
-  subject: z.object({ kind: z.enum(CARD_KINDS), id: idSchema }),
+  subject: cardSubjectSchema,
   /** What the sender says about it, if anything. */
   text: z.string(),
 });

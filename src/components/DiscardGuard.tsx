@@ -2,6 +2,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/locale';
+import { Button } from './ui/Button';
 import { Dialog } from './ui/Dialog';
 
 // A form that has finished leaves by naming where it goes, and is let through.
@@ -12,9 +13,11 @@ interface Props {
   /** Goes back, with no question. */
   isSaved?: boolean;
   title?: string;
+  /** For a screen that saves a draft, which can then also be left as it is. */
+  onDiscard?(): void;
 }
 
-export function DiscardGuard({ hasTyping, isSaved, title }: Props): ReactNode {
+export function DiscardGuard({ hasTyping, isSaved, title, onDiscard }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -30,11 +33,22 @@ export function DiscardGuard({ hasTyping, isSaved, title }: Props): ReactNode {
     leaving && (
       <Dialog
         title={title ?? t('common.discardTitle')}
-        help={t('common.discardHelp')}
+        help={t(onDiscard ? 'publishing.draftHelp' : 'common.discardHelp')}
         confirmLabel={t('common.discard')}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
         onClose={() => setLeaving(null)}
-      />
+      >
+        {onDiscard && (
+          <Button
+            look="secondary"
+            label={t('publishing.keepDraft')}
+            onPress={() => navigation.dispatch(leaving)}
+          />
+        )}
+      </Dialog>
     )
   );
 }

@@ -1,21 +1,27 @@
 // Likes, comments and shared cards, for reels and posts alike.
 import { mapValues, omit } from 'es-toolkit/object';
+import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { parseComment, type Comment } from '@domain/engagement/comment';
+import { engagementContracts } from '@domain/engagement/contracts';
 import type { Engagement, Piece } from '@domain/engagement/piece';
 import type { PageCursor } from '@domain/page';
 import { paths } from '@domain/paths';
-import { DONE, refuse, type Result } from '@domain/result';
+import { refuse, type Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
 import {
   createEngagementStore,
   latestEngagement,
   type EngagementState,
 } from '@/stores/engagementStore';
-import { takeTurns } from '@/utils/takeTurns';
 import { insist } from './core/insist';
 import type { MemberContext } from './core/memberContext';
 import { pagesFrom, type FetchPage } from './core/pages';
+import { createErrands } from './errands';
 import type { PeopleService } from './people/peopleService';
+
+// More than the corrected clock can be out by.
+const CLOCK_MARGIN_MS = 3 * SECOND_MS;
 
 /** A piece, with how it stood when its list was read. */
 export interface ListedPiece {
@@ -25,8 +31,8 @@ export interface ListedPiece {
 
 export interface EngagementService {
   store: StoreApi<EngagementState>;
-  /** Shows at once, waits out a lost connection, and is taken back if the server refuses. */
-  setLiked(listed: ListedPiece, isLiked: boolean): Promise<Result>;
+  /** Shows at once, outlasts the app, and is taken back if the server refuses. */
+  setLiked(piece: Piece, isLiked: boolean): Promise<Result>;
   comments(piece: Piece): FetchPage<Comment>;
   draftComment(piece: Piece, text: string): void;
   sendComment(listed: ListedPiece): Promise<Result<Comment>>;
@@ -38,9 +44,16 @@ export function createEngagementService(
   context: MemberContext,
   people: PeopleService,
 ): EngagementService {
-  const { call, clock, connection, device, scope } = context;
+  const { call, clock, connection, device, scope, vault } = context;
   const store = createEngagementStore();
-  const inTurn = takeTurns();
+  const likes = createErrands(
+    context,
+    vault.shelf(
+      'likes',
+      z.lazy(() => engagementContracts['engagement.setLiked'].input),
+    ),
+    (wish) => call('engagement.setLiked', wish),
+  );
   people.onCutOff((userId) =>
     store.setState(({ previews }) => ({
       previews: mapValues(previews, (preview) =>
@@ -57,36 +70,40 @@ export function createEngagementService(
     store.setState((state) => ({ [field]: { ...state[field], [paths.piece(piece)]: value } }));
   }
 
-  const latestOf = ({ piece, engagement }: ListedPiece): Engagement =>
-    latestEngagement(engagement, store.getState().changed[paths.piece(piece)]);
-
-  function count(listed: ListedPiece, name: 'commentCount' | 'likeCount', step: 1 | -1): void {
-    const { totals, isLiked, readAt } = latestOf(listed);
-    put('changed', listed.piece, {
-      totals: { ...totals, [name]: Math.max(0, totals[name] + step) },
-      isLiked: name === 'likeCount' ? step > 0 : isLiked,
-      readAt: Math.max(readAt, clock.now()),
+  function countComment({ piece, engagement }: ListedPiece, step: 1 | -1): void {
+    const commentCount = store.getState().commentCounts[paths.piece(piece)];
+    const { totals, readAt } = latestEngagement(engagement, { commentCount });
+    put('commentCounts', piece, {
+      value: Math.max(0, totals.commentCount + step),
+      until: Math.max(readAt, clock.now()),
     });
   }
 
-  function showLiked(listed: ListedPiece, isLiked: boolean): boolean {
-    const isChange = latestOf(listed).isLiked !== isLiked;
-    if (isChange) count(listed, 'likeCount', isLiked ? 1 : -1);
-    return isChange;
+  async function like(wish: { piece: Piece; isLiked: boolean }): Promise<Result> {
+    const { piece, isLiked } = wish;
+    const unanswered = { value: isLiked, until: Infinity };
+    put('likes', piece, unanswered);
+
+    const saved = await likes.send(paths.piece(piece), wish);
+    if (store.getState().likes[paths.piece(piece)] === unanswered) {
+      put('likes', piece, {
+        value: saved.ok ? isLiked : !isLiked,
+        until: clock.now() + CLOCK_MARGIN_MS,
+      });
+    }
+    return saved;
   }
+
+  async function resumeLikes(): Promise<void> {
+    await connection.whenOnline();
+    await Promise.all((await likes.leftOver()).map(like));
+  }
+  scope.run(resumeLikes());
 
   return {
     store,
 
-    async setLiked(listed, isLiked) {
-      const { piece } = listed;
-      if (!showLiked(listed, isLiked)) return DONE;
-      const saved = await inTurn(paths.piece(piece), () =>
-        insist(context, () => call('engagement.setLiked', { piece, isLiked })),
-      );
-      if (!saved.ok) showLiked(listed, !isLiked);
-      return saved;
-    },
+    setLiked: (piece, isLiked) => like({ piece, isLiked }),
 
     comments: (piece) =>
       pagesFrom((after: PageCursor | null) => call('engagement.listComments', { piece, after })),
@@ -110,13 +127,13 @@ export function createEngagementService(
       const { commentDrafts } = store.getState();
       if (commentDrafts[path] === draft)
         store.setState({ commentDrafts: omit(commentDrafts, [path]) });
-      count(listed, 'commentCount', 1);
+      countComment(listed, 1);
       return added;
     },
 
     async deleteComment(listed, commentId) {
       const deleted = await call('engagement.deleteComment', { piece: listed.piece, commentId });
-      if (deleted.ok) count(listed, 'commentCount', -1);
+      if (deleted.ok) countComment(listed, -1);
       return deleted;
     },
 

@@ -17,7 +17,6 @@ export interface PostsService {
   fetch(postId: string): Promise<Result<ShownPost>>;
   accept: Action<'posts.accept'>;
   editCaption: Action<'posts.editCaption'>;
-  publish: Action<'posts.publish'>;
   remove: Action<'posts.delete'>;
   untie: Action<'posts.untie'>;
 }
@@ -61,7 +60,6 @@ export function createPostsService({ call }: MemberContext, people: PeopleServic
       }),
     accept: (input) => thenFetch(input.postId, thenRelist(call('posts.accept', input))),
     editCaption: (input) => thenFetch(input.postId, call('posts.editCaption', input)),
-    publish: (input) => thenRelist(call('posts.publish', input)),
     untie: (input) => thenFetch(input.postId, thenRelist(call('posts.untie', input))),
     async remove(input) {
       const removed = await call('posts.delete', input);

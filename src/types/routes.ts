@@ -76,12 +76,12 @@ export type Routes = {
   Sound: { sound: SoundCredit };
 
   CloseFriends: undefined;
-  StatusEditor: { picked?: PickedFile };
+  StatusEditor: { picked?: PickedFile; draftId?: string };
   StatusPlayer: { playlist: ListedStatus[]; firstAuthorId: string };
 
   EditCaption: { postId: string; caption: string };
   Post: { postId: string };
-  PostComposer: undefined;
+  PostComposer: { draftId: string } | undefined;
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };

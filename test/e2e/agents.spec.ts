@@ -166,7 +166,9 @@ test('agents are listed nearest first and mapped, and stay there offline with th
   await retireAgent(office, agents[0].id);
   await phone.openTab('wallet');
   await phone.tap('Top up');
-  await phone.tap(/Find an agent/);
+  // Before any choice, the list is that of the nearest governorate.
+  await expect(phone.row('agent', 'Near street')).toBeVisible();
+  await phone.tap(/Agents in Halabja/);
   await expect(phone.page.getByRole('dialog').getByRole('radio')).toHaveCount(19);
   await choosePill(phone, 'Halabja');
   await expect

@@ -1,24 +1,28 @@
+import { paths } from '@domain/paths';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
 import { taggedVideo } from '../support/mediaFiles';
+import { newPost } from '../support/posts';
 import { wholeFeed } from '../support/reels';
-import { newMember } from '../support/world';
+import { newMember, read } from '../support/world';
 
 test('a reel that is published offline outlives a restart, and then goes out once', async () => {
   const author = await newMember();
   const phone = await startPhone(author);
-  const publications = () => Object.values(phone.member.reels.store.getState().publications);
+  const publications = () =>
+    Object.values(phone.member.media.publisher.store.getState().publications);
   phone.goOffline();
 
   const { uri } = phone.device.files.picked('video', await taggedVideo({ seconds: 3 }));
   const { value: key } = await phone.member.media.uploads.keep('video', uri);
-  await phone.member.reels.publisher.publish(key, {
-    caption: 'Later',
-    topics: ['art'],
-    soundId: null,
+  await phone.member.media.publisher.publish({
+    kind: 'reel',
+    id: key,
+    videoKey: key,
+    form: { caption: 'Later', topics: ['art'], soundId: null },
   });
   await phone.restart();
-  expect(publications()).toMatchObject([{ form: { caption: 'Later' }, refusal: null }]);
+  expect(publications()).toMatchObject([{ work: { form: { caption: 'Later' } }, refusal: null }]);
 
   phone.goOnline();
   await eventually(() => expect(publications()).toEqual([]));
@@ -28,4 +32,27 @@ test('a reel that is published offline outlives a restart, and then goes out onc
   await eventually(async () =>
     expect(await phone.device.files.list(`kept/${author.id}`)).toEqual([]),
   );
+});
+
+test('a like and a hidden account outlive a restart, and a like that was taken back stays so', async () => {
+  const [author, viewer] = await Promise.all([newMember(), newMember()]);
+  const posts = await Promise.all([newPost(author), newPost(author)]);
+  const [liked, unliked] = posts.map(({ postId }) => ({ kind: 'post', id: postId }));
+  const phone = await startPhone(viewer);
+
+  phone.goOffline();
+  const { engagement, reels } = phone.member;
+  void reels.setHidden(author.id, true);
+  void engagement.setLiked(liked, true);
+  for (const isLiked of [true, false]) void engagement.setLiked(unliked, isLiked);
+  await phone.hasSaved('isLiked\\":false');
+  await phone.restart();
+  phone.goOnline();
+
+  await eventually(() =>
+    expect(Object.keys(phone.device.storage.rows).join()).not.toContain('/vault/'),
+  );
+  expect(await read(paths.edge(viewer.id, author.id))).toMatchObject({ isHidden: true });
+  expect(await read(paths.like(liked, viewer.id))).toBeDefined();
+  expect(await read(paths.like(unliked, viewer.id))).toBeUndefined();
 });

@@ -10,6 +10,7 @@ import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
 import { hasLocation, taggedPhoto, taggedVideo } from '../support/mediaFiles';
 import { exhibitsOf, fileReport, newCase } from '../support/moderation';
+import { postIdsIn } from '../support/posts';
 import { newStatus, statusIdsFor } from '../support/statuses';
 import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/world';
 
@@ -130,4 +131,51 @@ test('the server measures a video for itself', async () => {
   expect(
     await author.act('statuses.publish', { statusId: randomUUID(), audience: 'contacts', scene }),
   ).toMatchObject({ reason: 'status-video-too-long' });
+});
+
+test('what is shared offline outlives a restart and goes out once, a draft waits, and what was cancelled never goes', async () => {
+  const [author, friend] = await twoContacts();
+  const phone = await startPhone(author);
+  const { publisher, uploads } = phone.member.media;
+  const keepPhoto = async () =>
+    must(await uploads.keep('image', phone.device.files.picked('image', await taggedPhoto()).uri));
+  const statusOf = (text, media = null) => ({
+    kind: 'status',
+    id: randomUUID(),
+    audience: 'contacts',
+    scene: { ...BLANK_SCENE, media, lettering: { ...BLANK_SCENE.lettering, text } },
+  });
+  const postOf = async (caption) => ({
+    kind: 'post',
+    id: randomUUID(),
+    photos: [{ mediaKey: await keepPhoto(), aspect: 1 }],
+    caption,
+    taggedUserIds: [friend.id],
+    coAuthorId: null,
+  });
+  const status = statusOf('Later', {
+    mediaKey: await keepPhoto(),
+    width: 1,
+    height: 1,
+    durationMs: 0,
+  });
+  const [cancelled, post, draft] = [statusOf('Never'), await postOf('Later'), await postOf('Half')];
+
+  phone.goOffline();
+  publisher.saveDraft(draft);
+  for (const work of [status, cancelled, post]) must(await publisher.publish(work));
+  publisher.discard(cancelled.id);
+  await eventually(() => expect(JSON.stringify(phone.device.storage.rows)).not.toContain('Never'));
+  await phone.restart();
+  phone.goOnline();
+
+  await eventually(() => {
+    const { publications } = phone.member.media.publisher.store.getState();
+    expect(Object.values(publications)).toMatchObject([{ work: draft, isDraft: true }]);
+    expect(phone.device.files.beneath('kept')).toEqual([
+      expect.stringContaining(draft.photos[0].mediaKey),
+    ]);
+  });
+  expect(await statusIdsFor(friend)).toEqual([status.id]);
+  expect(await postIdsIn(friend, 'tagged', friend)).toEqual([post.id]);
 });

@@ -90,17 +90,18 @@ describe('the functions are killed', () => {
       await phone.member.media.uploads.keep('video', phone.device.files.picked('video', video).uri),
     );
     must(
-      await phone.member.reels.publisher.publish(key, {
-        caption: 'Twice',
-        topics: [],
-        soundId: null,
+      await phone.member.media.publisher.publish({
+        kind: 'reel',
+        id: key,
+        videoKey: key,
+        form: { caption: 'Twice', topics: [], soundId: null },
       }),
     );
-    const draft = () => phone.member.reels.store.getState().publications[key];
+    const draft = () => phone.member.media.publisher.store.getState().publications[key];
     const isEncoding = () => workers().some(({ command }) => command.includes('libx264'));
 
     for (const isUploaded of [false, true]) {
-      await until(() => (draft().videoKey !== null) === isUploaded && isEncoding(), 3 * LEASE_MS);
+      await until(() => key in draft().uploadedKeys === isUploaded && isEncoding(), 3 * LEASE_MS);
       killAll(workers());
     }
     await eventually(() => expect(draft()).toBeUndefined(), 3 * LEASE_MS);

@@ -46,8 +46,8 @@ test.each(readdirSync(SAMPLES_DIR))('%s opens whole', async (name) => {
   });
   expect(Object.values(chats().settings)).toMatchObject([{ unsent: ['mutedUntil'] }]);
   expect(Object.values(chats().myReactions)).toMatchObject([{ emoji: '🌹', isUnsent: true }]);
-  expect(Object.values(member.reels.store.getState().publications)).toMatchObject([
-    { form: { caption: 'Still to publish' } },
+  expect(Object.values(member.media.publisher.store.getState().publications)).toMatchObject([
+    { work: { form: { caption: 'Still to publish' } } },
   ]);
   expect(chats().drafts).toEqual({ [chatId]: 'Half a thought' });
   expect(member.account.store.getState()).toMatchObject({

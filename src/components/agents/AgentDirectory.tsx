@@ -33,15 +33,11 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
       {children}
       <SettingRow
         icon="location-outline"
-        label={
-          governorate
-            ? t('agents.in', { governorate: GOVERNORATES[governorate].names[language] })
-            : t('agents.find')
-        }
-        detail={t(governorate ? 'agents.changeGovernorate' : 'agents.chooseGovernorate')}
+        label={t('agents.in', { governorate: GOVERNORATES[governorate].names[language] })}
+        detail={t('agents.changeGovernorate')}
         onPress={() => setChoosing(true)}
       />
-      {governorate && !agents && <WaitingRows />}
+      {!agents && <WaitingRows />}
       {agents?.length === 0 && (
         <EmptyState
           icon="storefront-outline"

@@ -6,7 +6,7 @@ import { PillChoice } from '../ui/PillChoice';
 import { Sheet } from '../ui/Sheet';
 
 interface Props {
-  chosen: GovernorateId | null;
+  chosen: GovernorateId;
   onChoose(governorate: GovernorateId): void;
   onClose(): void;
 }

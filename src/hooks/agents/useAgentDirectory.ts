@@ -1,9 +1,9 @@
 // The agents of the member's governorate, nearest first once their position is known.
-import { sortBy } from 'es-toolkit/array';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Agent } from '@domain/agents/agent';
-import type { GovernorateId } from '@domain/agents/governorates';
+import { GOVERNORATE_IDS, GOVERNORATES, type GovernorateId } from '@domain/agents/governorates';
 import type { Point } from '@domain/point';
 import { useMember } from '@/context/services';
 import { distanceKm } from '@/utils/distanceKm';
@@ -16,11 +16,18 @@ export interface NearbyAgent extends Agent {
 }
 
 interface AgentDirectory {
-  governorate: GovernorateId | null;
+  governorate: GovernorateId;
   choose(governorate: GovernorateId): void;
   agents: NearbyAgent[] | undefined;
   isLocated: boolean;
   locating: RunningAction<[]>;
+}
+
+/** Until the member chooses: the one whose capital is nearest, or else the most populous. */
+function likelyGovernorate(position: Point | null): GovernorateId {
+  const nearest =
+    position && minBy(GOVERNORATE_IDS, (id) => distanceKm(position, GOVERNORATES[id]));
+  return nearest ?? 'baghdad';
 }
 
 export function useAgentDirectory(): AgentDirectory {
@@ -29,16 +36,12 @@ export function useAgentDirectory(): AgentDirectory {
   const permissions = usePermissions();
   const [chosen, setChosen] = useState<GovernorateId | null>(null);
   const [position, setPosition] = useState<Point | null>(null);
-  const governorate = chosen ?? account?.governorate ?? null;
-  const listed = useStore(store, (state) =>
-    governorate ? state.directory[governorate] : undefined,
-  );
+  const governorate = chosen ?? account?.governorate ?? likelyGovernorate(position);
+  const listed = useStore(store, (state) => state.directory[governorate]);
   const locating = useAction(permissions.locate, { success: setPosition });
   const locate = useEffectEvent(() => locating.run());
 
-  useEffect(() => {
-    if (governorate) directory.load(governorate);
-  }, [directory, governorate]);
+  useEffect(() => directory.load(governorate), [directory, governorate]);
   useEffect(() => {
     void permissions.isGranted('location').then((isGranted) => isGranted && locate());
   }, [permissions]);

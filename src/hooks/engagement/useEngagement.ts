@@ -14,14 +14,16 @@ export function useEngagement(
   const { store, setLiked } = useMember().engagement;
   const { reportError } = useDevice();
   const toaster = useToaster();
-  const changed = useStore(store, (state) => state.changed[paths.piece(piece)]);
+  const path = paths.piece(piece);
+  const like = useStore(store, ({ likes }) => likes[path]);
+  const commentCount = useStore(store, ({ commentCounts }) => commentCounts[path]);
+  const latest = latestEngagement(engagement, { like, commentCount });
 
   return {
-    ...latestEngagement(engagement, changed),
-    setLiked: (isLiked) =>
-      void setLiked({ piece, engagement }, isLiked).then(
-        (saved) => saved.ok || toaster.explain(saved),
-        reportError,
-      ),
+    ...latest,
+    setLiked(isLiked) {
+      if (isLiked !== latest.isLiked)
+        setLiked(piece, isLiked).then((saved) => saved.ok || toaster.explain(saved), reportError);
+    },
   };
 }

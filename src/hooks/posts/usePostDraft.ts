@@ -1,76 +1,50 @@
-// The post in the composer. If it cannot be shared it stays as it is, to be tried again.
-import { useState } from 'react';
+// The post in the composer.
 import { albumAspectOf, MAX_POST_PHOTOS, parsePostCaption } from '@domain/posts/post';
 import { DONE, refuse, type Result } from '@domain/result';
-import { useAppServices, useMember } from '@/context/services';
+import type { WorkOf } from '@/stores/publicationsStore';
 import type { PickedFile } from '@/types/media';
-import { useDraftFiles, useUploadedShare } from '../media/useDraftFiles';
+import { useDraft, type Draft } from '../publishing/useDraft';
 import { useAction, type RunningAction } from '../useAction';
 
-export interface DraftPhoto {
-  mediaKey: string;
-  aspect: number;
-}
+type PostWork = WorkOf<'post'>;
+export type DraftPhoto = PostWork['photos'][number];
 
-interface Fields {
-  photos: DraftPhoto[];
-  caption: string;
-  taggedUserIds: string[];
-  coAuthorId: string | null;
-}
-
-export interface PostDraft extends Fields {
-  edit(change: Partial<Fields>): void;
+export interface PostDraft extends Draft<PostWork> {
+  edit(change: Partial<PostWork>): void;
   add: RunningAction<[PickedFile[]]>;
-  share: RunningAction<[]>;
-  progress: number;
-  isShared: boolean;
 }
 
-const EMPTY: Fields = { photos: [], caption: '', taggedUserIds: [], coAuthorId: null };
-
-export function usePostDraft(): PostDraft {
-  const { posts } = useMember();
-  const files = useDraftFiles();
-  const [postId] = useState(useAppServices().device.newId);
-  const [{ photos, ...words }, setFields] = useState(EMPTY);
-  const [isShared, setShared] = useState(false);
-  const localKeys = photos.map(({ mediaKey }) => mediaKey);
+export function usePostDraft(draftId: string | undefined): PostDraft {
+  const { change, addFile, ...draft } = useDraft<PostWork>(
+    draftId,
+    { kind: 'post', photos: [], caption: '', taggedUserIds: [], coAuthorId: null },
+    ({ caption }) => parsePostCaption(caption),
+  );
 
   /** One that cannot be read, or finds no room, does not keep the others out. */
   async function prepare(picked: PickedFile[]): Promise<Result> {
-    const room = MAX_POST_PHOTOS - photos.length;
+    const room = MAX_POST_PHOTOS - draft.work.photos.length;
     let outcome: Result = picked.length > room ? refuse('post-photo-count') : DONE;
+
     for (const one of picked.slice(0, room)) {
-      const file = one.kind === 'image' ? await files.add(one) : refuse('file-mislabelled');
+      const file = one.kind === 'image' ? await addFile(one) : refuse('file-mislabelled');
       if (!file.ok) outcome = file;
       else if (file.value.kind === 'image') {
         const photo = { mediaKey: file.value.mediaKey, aspect: albumAspectOf(file.value) };
-        setFields((before) => ({ ...before, photos: [...before.photos, photo] }));
+        change(({ photos }) => ({ photos: [...photos, photo] }));
       }
     }
     return outcome;
   }
 
-  async function publish(): Promise<Result> {
-    const caption = parsePostCaption(words.caption);
-    if (!caption.ok) return caption;
-    return files.publish(localKeys, (mediaKeys) => posts.publish({ ...words, postId, mediaKeys }));
-  }
-
   const add = useAction(prepare);
-  const share = useAction(publish, { success: () => setShared(true) });
+
   return {
-    ...words,
-    photos,
-    edit(change) {
+    ...draft,
+    edit(fields) {
       add.reset();
-      share.reset();
-      setFields((before) => ({ ...before, ...change }));
+      change(() => fields);
     },
     add,
-    share,
-    progress: useUploadedShare(localKeys),
-    isShared,
   };
 }

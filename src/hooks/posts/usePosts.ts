@@ -8,6 +8,7 @@ import type { ShownPost } from '@domain/posts/post';
 import { useMember } from '@/context/services';
 import type { PostsService } from '@/services/postsService';
 import type { TabRoutes } from '@/types/routes';
+import { usePublishedCount } from '../publishing/usePublications';
 import { useAction, type RunningAction } from '../useAction';
 import { useIsOffline } from '../useIsOffline';
 import { usePages, type Pages } from '../usePages';
@@ -28,7 +29,8 @@ export function usePostList(list: PostList): Pages<ShownPost> {
     list.kind === 'feed' ? Object.values(edges).filter(({ isFollowed }) => isFollowed).length : 0,
   );
 
-  const pages = usePages(service.pages(list), [revision, followedCount].join());
+  const version = [revision, followedCount, usePublishedCount('post')].join();
+  const pages = usePages(service.pages(list), version);
   const refresh = useEffectEvent(pages.refresh);
   useEffect(() => navigation.addListener('tabPress', () => refresh()), [navigation]);
   return { ...pages, items: pages.items?.flatMap(({ id }) => posts[id] ?? []) ?? null };

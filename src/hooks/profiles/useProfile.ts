@@ -5,6 +5,7 @@ import type { Person } from '@domain/account/profile';
 import type { FollowSide, ProfileCounts } from '@domain/profiles/contracts';
 import { useMember } from '@/context/services';
 import { useEdge, usePerson } from '../people/usePerson';
+import { usePublishedCount } from '../publishing/usePublications';
 import { useIsOffline } from '../useIsOffline';
 import { usePages, type Pages } from '../usePages';
 
@@ -14,6 +15,7 @@ export function useProfileCounts(userId: string): ProfileCounts | null {
   const { isBlocked, isFollowed } = useEdge(userId);
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  const publishedCount = usePublishedCount('post');
   const [counts, setCounts] = useState<ProfileCounts | null>(null);
 
   useEffect(() => {
@@ -25,7 +27,7 @@ export function useProfileCounts(userId: string): ProfileCounts | null {
     return () => {
       isCurrent = false;
     };
-  }, [people, userId, isBlocked, isFollowed, isFocused, isOffline]);
+  }, [people, userId, isBlocked, isFollowed, isFocused, isOffline, publishedCount]);
   return counts;
 }
 

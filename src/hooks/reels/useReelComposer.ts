@@ -19,7 +19,7 @@ interface ReelComposer {
 }
 
 export function useReelComposer(onHandedOver: () => void): ReelComposer {
-  const { media, reels } = useMember();
+  const { media } = useMember();
   const { removeTemporary } = useAppServices().device.files;
   const [picked, setPicked] = useState<PickedFile | null>(null);
   const [progress, onProgress] = useState(0);
@@ -48,7 +48,7 @@ export function useReelComposer(onHandedOver: () => void): ReelComposer {
       const { mediaKey } = kept.value;
       const saved = signal.aborted
         ? refuse('upload-cancelled')
-        : await reels.publisher.publish(mediaKey, form);
+        : await media.publisher.publish({ kind: 'reel', id: mediaKey, videoKey: mediaKey, form });
       if (!saved.ok) await media.uploads.release(mediaKey);
       return saved;
     },

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Feed } from '@domain/reels/contracts';
 import { useMember } from '@/context/services';
 import type { ListedReel } from '@/types/reels';
+import { usePublishedCount } from '../publishing/usePublications';
 import { usePages, type Pages } from '../usePages';
 import { useHiddenIds } from './useHidden';
 
@@ -15,7 +16,8 @@ export interface ReelPages extends Pages<ListedReel> {
 export function useReelPages(feed: Feed, known?: ListedReel[]): ReelPages {
   const { people, reels, userId } = useMember();
   const isOwnGrid = feed.kind === 'author' && feed.userId === userId && !known;
-  const version = useStore(reels.store, ({ publishedCount }) => (isOwnGrid ? publishedCount : 0));
+  const publishedCount = usePublishedCount('reel');
+  const version = isOwnGrid ? publishedCount : 0;
   const deletedIds = useStore(reels.store, (state) => state.deletedIds);
   const edges = useStore(people.store, (state) => state.edges);
   const hiddenIds = useHiddenIds();

@@ -3,7 +3,6 @@ import type { agents as source } from '../en/agents';
 import type { Translation } from '../translation';
 
 export const agents: Translation<typeof source> = {
-  find: 'ابحث عن وكيل',
   in: 'الوكلاء في {{governorate}}',
   governorate: 'المحافظة',
   chooseGovernorate: 'اختر محافظتك',

@@ -28,8 +28,6 @@ export const posts: Translation<typeof source> = {
   andMore: '{{name}} و{{number, grouped}} غيره',
   cannotTag: 'لا يمكن الإشارة إلى {{name}} أو دعوته. أزله وحاول مرة أخرى.',
   share: 'نشر',
-  uploading: 'جارٍ الرفع {{percent, grouped}}٪',
-  discard: 'هل تريد تجاهل هذا المنشور؟',
 
   and: 'و',
   invitation: 'دعوة من {{name}} لتكون شريكاً في هذا المنشور. سيظهر في الحسابين.',

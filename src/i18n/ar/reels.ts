@@ -72,15 +72,8 @@ export const reels: Translation<typeof source> = {
   captionHelp: 'اكتب شيئاً وأضف #وسوماً',
   publish: 'نشر',
   compressing: 'جارٍ الضغط… {{percent}}٪',
-  uploading: 'جارٍ رفع مقطعك… {{percent}}٪',
-  waiting: 'سيُنشر مقطعك حين يعود الاتصال.',
-  processing: 'جارٍ تجهيز مقطعك…',
-  failed: 'لم يُنشر مقطعك. {{why}}',
   ready: 'مقطعك جاهز',
   readyHelp: 'اضغط لمشاهدته.',
-  unsent: 'هناك مقطع لم يُرفع بعد وسيُفقد.',
-  discardTitle: 'هل تتخلى عن هذا المقطع؟',
-  discardHelp: 'لن يُنشر.',
 
   refusals: {
     'reel-caption-too-long': 'الحد الأقصى للوصف ٣٠٠ حرف.',

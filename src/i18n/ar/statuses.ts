@@ -69,7 +69,6 @@ export const statuses: Translation<typeof source> = {
     night: 'ليل',
   },
   share: 'نشر الحالة',
-  discard: 'هل تريد تجاهل هذه الحالة؟',
 
   whoSees: 'من يرى حالاتي',
   whoSeesThis: 'من يرى هذه الحالة',

@@ -3,7 +3,6 @@ import type { agents as source } from '../en/agents';
 import type { Translation } from '../translation';
 
 export const agents: Translation<typeof source> = {
-  find: 'بریکارێک بدۆزەوە',
   in: 'بریکارەکان لە {{governorate}}',
   governorate: 'پارێزگا',
   chooseGovernorate: 'پارێزگاکەت هەڵبژێرە',

@@ -28,8 +28,6 @@ export const posts: Translation<typeof source> = {
   andMore: '{{name}} و {{number, grouped}} کەسی تر',
   cannotTag: '{{name}} تاگ یان بانگهێشت ناکرێت. لایبە و دووبارە هەوڵ بدەوە.',
   share: 'بڵاوکردنەوە',
-  uploading: 'بارکردن {{percent, grouped}}٪',
-  discard: 'واز لەم پۆستە دەهێنیت؟',
 
   and: 'و',
   invitation: '{{name}} بانگهێشتی کردوویت ببیتە هاوبەشی ئەم پۆستە. لە هەردوو پرۆفایل دەردەکەوێت.',

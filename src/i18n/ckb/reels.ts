@@ -72,15 +72,8 @@ export const reels: Translation<typeof source> = {
   captionHelp: 'شتێک بنووسە و #هاشتاگ زیاد بکە',
   publish: 'بڵاوکردنەوە',
   compressing: 'بچووک دەکرێتەوە… {{percent}}٪',
-  uploading: 'ڕیڵەکەت بار دەکرێت… {{percent}}٪',
-  waiting: 'کە پەیوەندی گەڕایەوە ڕیڵەکەت بڵاو دەکرێتەوە.',
-  processing: 'ڕیڵەکەت ئامادە دەکرێت…',
-  failed: 'ڕیڵەکەت بڵاو نەکرایەوە. {{why}}',
   ready: 'ڕیڵەکەت ئامادەیە',
   readyHelp: 'بۆ بینینی دەستی لێ بدە.',
-  unsent: 'ڕیڵێک هێشتا بار نەکراوە و لەدەست دەچێت.',
-  discardTitle: 'واز لەم ڕیڵە دەهێنیت؟',
-  discardHelp: 'بڵاو ناکرێتەوە.',
 
   refusals: {
     'reel-caption-too-long': 'نووسینەکە دەتوانێت تا ٣٠٠ پیت بێت.',

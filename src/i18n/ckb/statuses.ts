@@ -57,7 +57,6 @@ export const statuses: Translation<typeof source> = {
     night: 'شەو',
   },
   share: 'بڵاوکردنەوە',
-  discard: 'واز لەم ستۆرییە دەهێنیت؟',
 
   whoSees: 'کێ ستۆرییەکانم دەبینێت',
   whoSeesThis: 'کێ ئەم ستۆرییە دەبینێت',

@@ -1,6 +1,5 @@
 // Finding agents, and the agent console, in English.
 export const agents = {
-  find: 'Find an agent',
   in: 'Agents in {{governorate}}',
   governorate: 'Governorate',
   chooseGovernorate: 'Choose your governorate',

@@ -23,6 +23,7 @@ export { pinReset } from './pinReset';
 export { posts } from './posts';
 export { privacy } from './privacy';
 export { profiles } from './profiles';
+export { publishing } from './publishing';
 export { reels } from './reels';
 export { statuses } from './statuses';
 export { wallet } from './wallet';

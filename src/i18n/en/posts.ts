@@ -25,8 +25,6 @@ export const posts = {
   andMore: '{{name}} and {{number, grouped}} more',
   cannotTag: '{{name}} cannot be tagged or invited. Take them off and try again.',
   share: 'Share post',
-  uploading: 'Uploading {{percent, grouped}}%',
-  discard: 'Discard this post?',
 
   and: 'and',
   invitation: '{{name}} invited you to co-author this post. It will show on both profiles.',

@@ -70,15 +70,8 @@ export const reels = {
   captionHelp: 'Say something, and add #hashtags',
   publish: 'Publish',
   compressing: 'Compressing… {{percent}}%',
-  uploading: 'Uploading your reel… {{percent}}%',
-  waiting: 'Your reel will be published when you are online.',
-  processing: 'Processing your reel…',
-  failed: 'Your reel was not published. {{why}}',
   ready: 'Your reel is ready',
   readyHelp: 'Tap to watch it.',
-  unsent: 'A reel that is not uploaded yet will be discarded.',
-  discardTitle: 'Discard this reel?',
-  discardHelp: 'It will not be published.',
 
   refusals: {
     'reel-caption-too-long': 'A caption can be up to 300 characters.',

@@ -54,7 +54,6 @@ export const statuses = {
     night: 'Night',
   },
   share: 'Share status',
-  discard: 'Discard this status?',
 
   whoSees: 'Who sees my statuses',
   whoSeesThis: 'Who sees this status',

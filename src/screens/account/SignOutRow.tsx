@@ -4,13 +4,13 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useSignOut } from '@/hooks/account/useSignIn';
-import { useHasUnsentReel } from '@/hooks/reels/usePublications';
+import { useHasUnpublished } from '@/hooks/publishing/usePublications';
 import { useLocale } from '@/i18n/locale';
 
 export function SignOutRow(): ReactNode {
   const { t } = useLocale();
   const { signOut, unsentCount, hasPaymentInDoubt } = useSignOut();
-  const hasUnsentReel = useHasUnsentReel();
+  const hasUnpublished = useHasUnpublished();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -35,8 +35,8 @@ export function SignOutRow(): ReactNode {
               text={t('account.unsent', { count: unsentCount })}
             />
           )}
-          {hasUnsentReel && (
-            <Notice icon="warning-outline" tone="danger" text={t('reels.unsent')} />
+          {hasUnpublished && (
+            <Notice icon="warning-outline" tone="danger" text={t('publishing.lostAtSignOut')} />
           )}
           {hasPaymentInDoubt && (
             <Notice icon="warning-outline" tone="warning" text={t('account.paymentInDoubt')} />

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { parsePostCaption } from '@domain/posts/post';
+import { MAX_TYPED_LENGTH } from '@domain/validation';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { useLocale } from '@/i18n/locale';
 
@@ -12,6 +13,7 @@ export function CaptionField(props: Omit<FieldProps, 'label'> & { value: string 
     <Field
       {...props}
       multiline
+      maxLength={MAX_TYPED_LENGTH}
       label={t('posts.caption')}
       error={caption.ok ? null : explain(caption)}
       style={styles.input}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PagedList } from '@/components/PagedList';
+import { Publications } from '@/components/Publications';
 import { usePostList } from '@/hooks/posts/usePosts';
 import { useLocale } from '@/i18n/locale';
 import { PostCard } from './PostCard';
@@ -14,6 +15,7 @@ export function PostFeed(): ReactNode {
     // Around the list, or on Android the list takes over a swipe through an album.
     <GestureHandlerRootView>
       <PagedList
+        header={<Publications kind="post" />}
         pages={usePostList({ kind: 'feed' })}
         keyOf={({ id }) => id}
         renderItem={(post) => <PostCard key={post.id} isBrief post={post} />}

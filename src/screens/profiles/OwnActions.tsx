@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
+import { Publications } from '@/components/Publications';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/i18n/locale';
 import { ModeratorConsoleRow } from '../moderation/ModeratorConsoleRow';
@@ -26,6 +27,7 @@ export function OwnActions(): ReactNode {
       </ButtonRow>
       <AgentConsoleRow />
       <ModeratorConsoleRow />
+      <Publications kind="post" />
     </>
   );
 }

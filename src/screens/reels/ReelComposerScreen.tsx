@@ -63,7 +63,10 @@ export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelCompo
         )
       }
     >
-      <DiscardGuard hasTyping={caption !== '' || video !== null} title={t('reels.discardTitle')} />
+      <DiscardGuard
+        hasTyping={caption !== '' || video !== null}
+        title={t('publishing.reel.discard')}
+      />
       <SuspensionNotice isInset />
       {video ? (
         <>

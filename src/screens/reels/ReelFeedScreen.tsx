@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { SECOND_MS } from '@domain/time';
+import { Publications } from '@/components/Publications';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PictureButton } from '@/components/ui/PictureButton';
 import { PillChoice } from '@/components/ui/PillChoice';
@@ -9,7 +10,6 @@ import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
 import { FeedPager } from './FeedPager';
-import { Publications } from './Publications';
 import { ReelStage } from './ReelStage';
 import { StageNotice } from './StageNotice';
 import { useHideWithUndo } from './useHideWithUndo';
@@ -86,7 +86,7 @@ export function ReelFeedScreen(): ReactNode {
           {isOffline && (
             <StageNotice icon="cloud-offline-outline" tone="warning" text={t('reels.offline')} />
           )}
-          <Publications />
+          <Publications kind="reel" Frame={StageNotice} />
           {undoNotice ||
             (isPopular && <StageNotice icon="flame-outline" text={t('reels.popular')} />)}
         </>

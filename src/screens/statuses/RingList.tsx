@@ -1,6 +1,7 @@
 // The member's own status, then those that are new, seen and muted.
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { Publications } from '@/components/Publications';
 import { StatusRing } from '@/components/statuses/StatusRing';
 import { PersonName } from '@/components/people/PersonName';
 import { CardList } from '@/components/ui/CardList';
@@ -27,6 +28,15 @@ function RingRow({ ring, onPress }: { ring: ListedRing; onPress(): void }): Reac
       <PersonName person={usePerson(authorId)} />
       <StatusAge at={latestAt} detail={t('statuses.count', { count: statuses.length })} />
     </RowCard>
+  );
+}
+
+function Head(): ReactNode {
+  return (
+    <>
+      <OwnStatusRow />
+      <Publications kind="status" />
+    </>
   );
 }
 
@@ -69,7 +79,7 @@ export function RingList(): ReactNode {
           <RingRow ring={item} onPress={() => open(item)} />
         )
       }
-      ListHeaderComponent={OwnStatusRow}
+      ListHeaderComponent={Head}
       ListEmptyComponent={groups ? nothing : WaitingRows}
     />
   );

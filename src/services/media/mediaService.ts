@@ -1,9 +1,9 @@
 // Puts the parts of media together for one member.
-import { noop } from 'es-toolkit/function';
 import { hasFile, type Content } from '@domain/chats/content';
 import { createMediaStateStore, type MediaStateStore } from '@/stores/mediaStore';
 import type { MediaStore } from '@/types/media';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { createPublisher, type Publisher } from '../publishing/publisher';
 import { createAttachments, type Attachments } from './attachments';
 import { createDownloads, type Downloads } from './downloads';
 import { createPrepareFile, type PrepareFile } from './prepareFile';
@@ -20,11 +20,12 @@ export interface MediaService extends AreaService {
   /** For what is streamed rather than kept. */
   getDownloadUrl: MediaStore['getDownloadUrl'];
   prepare: PrepareFile;
+  publisher: Publisher;
   recordings: Recordings;
   speaker: Speaker;
   uploads: Uploads;
   voicePlayer: VoicePlayer;
-  /** Removes the files that an earlier run left, unless a recording or one of these needs them. */
+  /** Removes the files that an earlier run left, unless a draft or one of these needs them. */
   tidy(unsent: Content[]): Promise<void>;
 }
 
@@ -35,6 +36,7 @@ export function createMediaService(context: MemberContext): MediaService {
   const uploads = createUploads(context, store, mediaStore);
   const downloads = createDownloads(context, store, mediaStore);
   const recordings = createRecordings(context, store, uploads);
+  const publisher = createPublisher(context, { downloads, uploads });
   const speaker = createSpeaker();
 
   return {
@@ -43,15 +45,17 @@ export function createMediaService(context: MemberContext): MediaService {
     downloads,
     getDownloadUrl: mediaStore.getDownloadUrl,
     prepare: createPrepareFile(device, uploads),
+    publisher,
     recordings,
     speaker,
     uploads,
     voicePlayer: createVoicePlayer(context, store, { downloads, speaker }),
-    restore: recordings.restore,
-    connect: noop,
+    restore: () => Promise.all([publisher.restore(), recordings.restore()]),
+    connect: publisher.connect,
     tidy(unsent) {
       const waiting = [...unsent, ...Object.values(store.getState().recordings)];
-      return uploads.tidy(waiting.filter(hasFile).map(({ mediaKey }) => mediaKey));
+      const keys = waiting.filter(hasFile).map(({ mediaKey }) => mediaKey);
+      return uploads.tidy([...keys, ...publisher.keysInUse()]);
     },
   };
 }

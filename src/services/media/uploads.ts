@@ -24,8 +24,6 @@ export interface Uploads {
   release(localKey: string): Promise<void>;
   /** Stops an upload, and removes what there is of it here and on the server. */
   cancel(localKey: string): Promise<void>;
-  /** Keeps `tidy` from the copies that an area's saved drafts need. */
-  spare(localKeys: string[]): void;
   /** Removes the copies that an earlier run left with nothing to send them. */
   tidy(keysInUse: string[]): Promise<void>;
 }
@@ -95,9 +93,6 @@ export function createUploads(
       const ticket = await savedTicket(key);
       await release(key);
       if (ticket) scope.run(mediaStore.discard(ticket));
-    },
-    spare(keys) {
-      for (const key of keys) keptInThisRun.add(key);
     },
 
     async tidy(keysInUse) {

@@ -1,30 +1,28 @@
 // Puts the parts of reels together for one member.
 import { once } from 'es-toolkit/function';
 import { omit } from 'es-toolkit/object';
+import { z } from 'zod';
 import type { PageCursor } from '@domain/page';
-import type { Feed } from '@domain/reels/contracts';
+import { reelContracts, type Feed } from '@domain/reels/contracts';
 import type { LibrarySound } from '@domain/reels/sound';
 import { succeed, type Result } from '@domain/result';
 import { createReelsStore, type ReelsStore } from '@/stores/reelsStore';
 import type { ListedReel } from '@/types/reels';
-import { takeTurns } from '@/utils/takeTurns';
 import { whenState } from '@/utils/whenState';
 import type { Action } from '../core/api';
-import { insist } from '../core/insist';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { pagesFrom, type FetchPage } from '../core/pages';
+import { createErrands } from '../errands';
 import type { MediaService } from '../media/mediaService';
 import type { PeopleService } from '../people/peopleService';
 import { createLinkMeter } from './linkMeter';
 import { createPlayback, type Playback, type PlaybackParts } from './playback';
-import { createPublisher, type Publisher } from './publisher';
 import { fetchOfferedSound, searchSounds } from './sounds';
 import { createStreamUrls } from './streamUrls';
 import { createWatchLog } from './watchLog';
 
 export interface ReelsService extends AreaService {
   store: ReelsStore;
-  publisher: Publisher;
   /** With `known`, those are the first page, and the feed goes on from them. */
   pages(feed: Feed, known?: ListedReel[]): FetchPage<ListedReel>;
   openPlayback(): Playback;
@@ -40,10 +38,16 @@ export function createReelsService(
   context: MemberContext,
   { media, people }: { media: MediaService; people: PeopleService },
 ): ReelsService {
-  const { call, database, device, scope } = context;
+  const { call, database, device, scope, vault } = context;
   const store = createReelsStore();
-  const publisher = createPublisher(context, store, media.uploads);
-  const inTurn = takeTurns();
+  const hidings = createErrands(
+    context,
+    vault.shelf(
+      'hidings',
+      z.lazy(() => reelContracts['reels.setHidden'].input),
+    ),
+    (wish) => call('reels.setHidden', wish),
+  );
 
   // Shared by every pager, and made when the first one opens.
   const getPlaybackParts = once((): PlaybackParts => {
@@ -54,11 +58,27 @@ export function createReelsService(
     return { meter, urls, scope, watchLog: createWatchLog(context) };
   });
 
+  async function hide(wish: { userId: string; isHidden: boolean }): Promise<Result> {
+    const { userId, isHidden } = wish;
+    const settle = (): void =>
+      store.setState(({ hiding }) => ({
+        hiding: hiding[userId] === wish ? omit(hiding, [userId]) : hiding,
+      }));
+
+    store.setState(({ hiding }) => ({ hiding: { ...hiding, [userId]: wish } }));
+    const saved = await hidings.send(userId, wish);
+    if (saved.ok)
+      scope.run(
+        whenState(people.store, ({ edges }) => edges[userId]?.isHidden === isHidden).then(settle),
+      );
+    else settle();
+    return saved;
+  }
+
   return {
     store,
-    publisher,
-    restore: publisher.restore,
-    connect: publisher.connect,
+    restore: async () => undefined,
+    connect: () => scope.run(hidings.leftOver().then((wishes) => Promise.all(wishes.map(hide)))),
 
     pages: (feed, known) =>
       pagesFrom(async (after: PageCursor | null) => {
@@ -71,24 +91,7 @@ export function createReelsService(
 
     openPlayback: () => createPlayback(getPlaybackParts()),
 
-    async setHidden(userId, isHidden) {
-      const wish = { isHidden };
-      const settle = (): void =>
-        store.setState(({ hiding }) => ({
-          hiding: hiding[userId] === wish ? omit(hiding, [userId]) : hiding,
-        }));
-      store.setState(({ hiding }) => ({ hiding: { ...hiding, [userId]: wish } }));
-
-      const saved = await inTurn(userId, () =>
-        insist(context, () => call('reels.setHidden', { userId, isHidden })),
-      );
-      if (saved.ok)
-        scope.run(
-          whenState(people.store, ({ edges }) => edges[userId]?.isHidden === isHidden).then(settle),
-        );
-      else settle();
-      return saved;
-    },
+    setHidden: (userId, isHidden) => hide({ userId, isHidden }),
 
     async remove(reelId) {
       const deleted = await call('reels.delete', { reelId });

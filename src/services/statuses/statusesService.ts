@@ -39,7 +39,6 @@ export interface StatusesService extends AreaService {
   viewings(statusId: string): FetchPage<Viewing>;
   remove(statusId: string): Promise<Result>;
   countViewers: Action<'statuses.countViewers'>;
-  publish: Action<'statuses.publish'>;
   setAudience: Action<'statuses.setAudience'>;
   setCloseFriend: Action<'statuses.setCloseFriend'>;
   setMuted: Action<'statuses.setMuted'>;
@@ -145,7 +144,6 @@ export function createStatusesService(
       return removed;
     },
     countViewers: (input) => call('statuses.countViewers', input),
-    publish: (input) => call('statuses.publish', input),
     setAudience: (input) => call('statuses.setAudience', input),
     setCloseFriend: (input) => call('statuses.setCloseFriend', input),
     setMuted: (input) => call('statuses.setMuted', input),

@@ -18,7 +18,8 @@ import { PhotoOrder } from './PhotoOrder';
 
 const PREVIEW_HEIGHT = 190;
 
-export function PhotoTable({ draft: { photos, edit, add } }: { draft: PostDraft }): ReactNode {
+export function PhotoTable({ draft: { work, edit, add } }: { draft: PostDraft }): ReactNode {
+  const { photos } = work;
   const { t } = useLocale();
   const pick = usePick(add.run);
   const [chosen, setChosen] = useState<DraftPhoto>();

@@ -9,68 +9,56 @@ import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
-import { OPACITY, SPACE } from '@/config/metrics';
-import { usePerson } from '@/hooks/people/usePerson';
+import { SPACE } from '@/config/metrics';
 import { usePostDraft } from '@/hooks/posts/usePostDraft';
-import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
 import { CaptionField } from '../CaptionField';
 import { NamedPeopleRow } from './NamedPeopleRow';
 import { PhotoTable } from './PhotoTable';
 
-export function PostComposerScreen(): ReactNode {
+export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): ReactNode {
   const { t } = useLocale();
-  const draft = usePostDraft();
-  const { photos, caption, taggedUserIds, coAuthorId, edit, add, share } = draft;
-  const unreachable = usePerson(share.refusal?.userId ?? null);
-  const percent = Math.round(draft.progress * 100);
+  const draft = usePostDraft(route.params?.draftId);
+  const { edit, add, share } = draft;
+  const { photos, caption, taggedUserIds, coAuthorId } = draft.work;
 
   return (
     <SubPage title={t('posts.new')}>
       <DiscardGuard
-        hasTyping={photos.length > 0 || caption !== ''}
+        hasTyping={!draft.isEmpty}
         isSaved={draft.isShared}
-        title={t('posts.discard')}
+        title={t('publishing.post.discard')}
+        onDiscard={draft.discard}
       />
       <SuspensionNotice isInset />
       {/* Around the scroller, or on Android it takes over the drag of a photo. */}
       <GestureHandlerRootView>
         <Scroller layout="rows">
-          <View style={[styles.fields, share.isBusy && styles.frozen]}>
-            <PhotoTable draft={draft} />
-            <CaptionField
-              readOnly={share.isBusy}
-              value={caption}
-              onChangeText={(typed) => edit({ caption: typed })}
-            />
-            <NamedPeopleRow
-              icon="pricetag-outline"
-              label={t('posts.tagFriends')}
-              limit={{ max: MAX_TAGS, help: t('refusals.too-many-tags') }}
-              userIds={taggedUserIds}
-              onChange={(userIds) => edit({ taggedUserIds: userIds })}
-            />
-            <NamedPeopleRow
-              icon="people-outline"
-              label={t('posts.inviteCoAuthor')}
-              help={t('posts.coAuthorHelp')}
-              limit={{ max: 1, help: t('posts.oneCoAuthor') }}
-              userIds={coAuthorId ? [coAuthorId] : []}
-              onChange={([userId]) => edit({ coAuthorId: userId ?? null })}
-            />
-          </View>
+          <PhotoTable draft={draft} />
+          <CaptionField value={caption} onChangeText={(typed) => edit({ caption: typed })} />
+          <NamedPeopleRow
+            icon="pricetag-outline"
+            label={t('posts.tagFriends')}
+            limit={{ max: MAX_TAGS, help: t('refusals.too-many-tags') }}
+            userIds={taggedUserIds}
+            onChange={(userIds) => edit({ taggedUserIds: userIds })}
+          />
+          <NamedPeopleRow
+            icon="people-outline"
+            label={t('posts.inviteCoAuthor')}
+            help={t('posts.coAuthorHelp')}
+            limit={{ max: 1, help: t('posts.oneCoAuthor') }}
+            userIds={coAuthorId ? [coAuthorId] : []}
+            onChange={([userId]) => edit({ coAuthorId: userId ?? null })}
+          />
         </Scroller>
       </GestureHandlerRootView>
       <View style={styles.foot}>
-        <ErrorLine>
-          {unreachable
-            ? t('posts.cannotTag', { name: isolate(unreachable.displayName) })
-            : share.error}
-        </ErrorLine>
+        <ErrorLine>{share.error}</ErrorLine>
         <Button
-          label={
-            share.isBusy ? t('posts.uploading', { percent }) : share.buttonLabel(t('posts.share'))
-          }
+          label={t('posts.share')}
+          isBusy={share.isBusy}
           disabled={photos.length === 0 || add.isBusy || !parsePostCaption(caption).ok}
           onPress={share.run}
         />
@@ -80,7 +68,5 @@ export function PostComposerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.betweenRows },
-  frozen: { pointerEvents: 'none', opacity: OPACITY.pressed },
   foot: { gap: SPACE.tight, paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
 });

@@ -2,7 +2,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DONE } from '@domain/result';
-import { isEmptyScene } from '@domain/statuses/scene';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +12,8 @@ import { useLocale } from '@/i18n/locale';
 import { AudienceSheet } from '../AudienceSheet';
 
 export function ShareBar({ draft }: { draft: StatusDraft }): ReactNode {
-  const { scene, audience, setAudience, attach, share } = draft;
+  const { setAudience, attach, share } = draft;
+  const { audience } = draft.work;
   const { t } = useLocale();
   const [isChoosing, setChoosing] = useState(false);
   return (
@@ -27,9 +27,9 @@ export function ShareBar({ draft }: { draft: StatusDraft }): ReactNode {
       </Touchable>
       <Pill
         isBlue
-        label={share.buttonLabel(t('statuses.share'))}
+        label={t('statuses.share')}
         isBusy={share.isBusy}
-        disabled={isEmptyScene(scene) || attach.isBusy}
+        disabled={draft.isEmpty || attach.isBusy}
         onPress={share.run}
       />
       {isChoosing && (

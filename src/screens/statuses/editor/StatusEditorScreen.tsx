@@ -24,14 +24,15 @@ import { ToolRail, type Tool } from './ToolRail';
 import { Tray } from './Tray';
 
 export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): ReactNode {
-  const { picked } = route.params;
+  const { picked, draftId } = route.params;
   const { t, explain } = useLocale();
   const isFocused = useIsFocused();
-  const draft = useStatusDraft();
-  const { scene, edit, attach, share, isShared } = draft;
+  const draft = useStatusDraft(draftId);
+  const { edit, attach, share } = draft;
+  const { scene } = draft.work;
   const [tool, setTool] = useState<Tool>('text');
   const [pen, setPen] = useState<Pen>({ ink: 'amber', width: 'medium' });
-  const [isTyping, setTyping] = useState(!picked);
+  const [isTyping, setTyping] = useState(!picked && !draftId);
 
   const attachPicked = useEffectEvent(() => picked && attach.run(picked));
   useEffect(() => attachPicked(), []);
@@ -49,9 +50,10 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
   return (
     <DarkPage>
       <DiscardGuard
-        hasTyping={!isEmptyScene(scene)}
-        isSaved={isShared}
-        title={t('statuses.discard')}
+        hasTyping={!draft.isEmpty}
+        isSaved={draft.isShared}
+        title={t('publishing.status.discard')}
+        onDiscard={draft.discard}
       />
       <SuspensionNotice isInset />
       <View style={styles.stage}>
@@ -77,7 +79,11 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
         </SceneStage>
         {isBusy && (
           <View style={styles.veil}>
-            <TransferRing icon="arrow-up" label={t('common.loading')} progress={draft.progress} />
+            <TransferRing
+              icon="hourglass-outline"
+              label={t('common.loading')}
+              progress={draft.progress}
+            />
           </View>
         )}
         {isTyping ? (

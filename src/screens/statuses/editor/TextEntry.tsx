@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import type { Scene } from '@domain/statuses/scene';
 import { directionOfText } from '@domain/text';
+import { MAX_TYPED_LENGTH } from '@domain/validation';
 import { Pill } from '@/components/ui/Pill';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
@@ -40,6 +41,7 @@ export function TextEntry({ scene, edit, onDone }: Props): ReactNode {
         placeholder={t('statuses.typeHere')}
         placeholderTextColor={`${INK_COLOURS[ink]}B3`}
         keyboardAppearance="dark"
+        maxLength={MAX_TYPED_LENGTH}
         value={text}
         onChangeText={(typed) =>
           edit(({ lettering }) => ({ lettering: { ...lettering, text: typed } }))

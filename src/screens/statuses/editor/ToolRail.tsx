@@ -23,7 +23,7 @@ interface Props {
   onChoose(tool: Tool): void;
 }
 
-export function ToolRail({ draft: { scene, edit, attach }, tool, onChoose }: Props): ReactNode {
+export function ToolRail({ draft: { work, edit, attach }, tool, onChoose }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const [isPicking, setPicking] = useState(false);
@@ -64,7 +64,7 @@ export function ToolRail({ draft: { scene, edit, attach }, tool, onChoose }: Pro
           }}
           onClose={() => setPicking(false)}
         >
-          {scene.media && (
+          {work.scene.media && (
             <SettingRow
               isDanger
               icon="trash-outline"

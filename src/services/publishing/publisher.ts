@@ -1,0 +1,189 @@
+// Takes a reel, a status or a post from its composer to the server. It waits in the vault, so it
+// outlasts a refusal, a lost connection and the app.
+import { difference } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
+import { z } from 'zod';
+import { cardSubjectSchema, type CardSubject } from '@domain/chats/card';
+import { kindOfKey } from '@domain/media/file';
+import { reelIdOf } from '@domain/reels/reel';
+import { refuse, succeed, type Refusal, type Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
+import {
+  createPublicationsStore,
+  savedPublicationSchema,
+  type Publication,
+  type PublicationsStore,
+  type SavedPublication,
+  type Work,
+  type WorkOf,
+} from '@/stores/publicationsStore';
+import { placeOfStatus } from '@/utils/placeOfStatus';
+import { insist } from '../core/insist';
+import type { AreaService, MemberContext } from '../core/memberContext';
+import { createErrands } from '../errands';
+import type { Downloads } from '../media/downloads';
+import { isLocalKey } from '../media/filePaths';
+import type { Uploads } from '../media/uploads';
+import { newsOfFailure, newsOfReadyReel } from './news';
+import { filesOf, isEmptyWork, publishedAs, recallWork, submitWork } from './works';
+
+const POLL_MS = 4 * SECOND_MS;
+const CANCELLED = refuse('upload-cancelled');
+
+export interface Publisher extends AreaService {
+  store: PublicationsStore;
+  /** An empty one is forgotten. */
+  saveDraft(work: WorkOf<'post' | 'status'>): void;
+  /** Resolves once it is safe on the device. It also retries one that has stopped. */
+  publish(work: Work): Promise<Result>;
+  discard(id: string): void;
+  /** Takes over the reels that another device, or an earlier sign-in, left unfinished. */
+  adoptUnfinishedReels(): void;
+  keysInUse(): string[];
+}
+
+export function createPublisher(
+  context: MemberContext,
+  { downloads, uploads }: { downloads: Downloads; uploads: Uploads },
+): Publisher {
+  const { call, device, notifier, scope, vault } = context;
+  const store = createPublicationsStore();
+  const shelf = vault.shelf('publications', savedPublicationSchema);
+  const recalls = createErrands(
+    context,
+    vault.shelf(
+      'recalls',
+      z.lazy(() => cardSubjectSchema),
+    ),
+    (subject) => recallWork(call, subject),
+  );
+  const runningIds = new Set<string>();
+  const recalledIds = new Set<string>();
+  const all = (): Publication[] => Object.values(store.getState().publications);
+  const find = (id: string): Publication | undefined => store.getState().publications[id];
+
+  function show(saved: SavedPublication, refusal: Refusal | null = null): void {
+    store.setState(({ publications }) => ({
+      publications: { ...publications, [saved.work.id]: { ...saved, refusal } },
+    }));
+  }
+
+  async function forget(work: Work, ending: 'cancel' | 'release'): Promise<void> {
+    store.setState(({ publications }) => ({ publications: omit(publications, [work.id]) }));
+    await shelf.remove(work.id);
+    await Promise.all(filesOf(work).map((key) => uploads[ending](key)));
+  }
+
+  function recall(subject: CardSubject): void {
+    recalledIds.add(subject.id);
+    scope.run(recalls.send(subject.id, subject));
+  }
+
+  async function deliver(start: SavedPublication): Promise<Result<SavedPublication>> {
+    const { work } = start;
+    const whileWanted = <Value>(request: () => Promise<Result<Value>>): Promise<Result<Value>> =>
+      insist(context, async () => (find(work.id) ? request() : CANCELLED));
+    let saved = start;
+
+    for (const key of filesOf(work).filter((one) => !(one in start.uploadedKeys))) {
+      const file = await whileWanted(() => uploads.send(key));
+      if (!file.ok) return file;
+      if (!find(work.id)) return CANCELLED;
+      saved = { ...saved, uploadedKeys: { ...saved.uploadedKeys, [key]: file.value.mediaKey } };
+      show(saved);
+      await shelf.put(work.id, saved);
+    }
+    for (; ; await scope.sleep(POLL_MS)) {
+      const state = await whileWanted(() => submitWork(call, saved));
+      if (!state.ok) return state;
+      if (state.value !== 'processing') return succeed(saved);
+    }
+  }
+
+  async function finish({ work, uploadedKeys }: SavedPublication, id: string): Promise<void> {
+    const place = work.kind === 'status' ? placeOfStatus(id) : undefined;
+    for (const [localKey, key] of Object.entries(uploadedKeys)) {
+      // A video is fetched again, since the server may have had to convert it.
+      if (kindOfKey(key) === 'image') await downloads.adopt(localKey, { key, place });
+    }
+    store.setState(({ publishedCounts: counts }) => ({
+      publishedCounts: { ...counts, [work.kind]: counts[work.kind] + 1 },
+    }));
+    if (work.kind === 'reel') notifier.raise(newsOfReadyReel(id));
+    await forget(work, 'release');
+  }
+
+  async function run({ work, uploadedKeys }: SavedPublication): Promise<void> {
+    if (runningIds.has(work.id)) return;
+    const saved = { work, isDraft: false, uploadedKeys };
+    runningIds.add(work.id);
+    show(saved);
+    const delivery = deliver(saved);
+    scope.run(delivery);
+    const delivered = await delivery.catch(() => refuse('unexpected'));
+    runningIds.delete(work.id);
+
+    const latest = find(work.id);
+    const subject = delivered.ok && publishedAs(delivered.value);
+    if (scope.isClosed()) return;
+    // It was given up while its request was on the way, and the first recall may have come too soon.
+    if (subject) return latest ? finish(latest, subject.id) : recall(subject);
+    if (!latest || delivered.ok) return;
+    show(latest, delivered);
+    notifier.raise(newsOfFailure(device.newId(), work, delivered));
+  }
+
+  return {
+    store,
+    async restore() {
+      for (const saved of (await shelf.readAll()).values()) show(saved);
+    },
+    connect() {
+      for (const saved of all()) if (!saved.isDraft) scope.run(run(saved));
+      scope.run(recalls.leftOver().then((subjects) => subjects.forEach(recall)));
+    },
+    saveDraft(work) {
+      const before = find(work.id)?.work;
+      if (isEmptyWork(work)) return before && scope.run(forget(before, 'cancel'));
+
+      const saved = { work, isDraft: true, uploadedKeys: {} };
+      const droppedKeys = before ? difference(filesOf(before), filesOf(work)) : [];
+      show(saved);
+      scope.run(
+        Promise.all([shelf.put(work.id, saved), ...droppedKeys.map((key) => uploads.cancel(key))]),
+      );
+    },
+    async publish(work) {
+      const { uploadedKeys = {}, refusal } = find(work.id) ?? {};
+      const wasSwept = refusal?.reason === 'upload-expired' && filesOf(work).every(isLocalKey);
+      const saved = { work, isDraft: false, uploadedKeys: wasSwept ? {} : uploadedKeys };
+      const kept = await shelf.put(work.id, saved);
+      if (kept.ok) scope.run(run(saved));
+      return kept;
+    },
+    discard(id) {
+      const found = find(id);
+      if (!found) return;
+      const subject = !found.isDraft && publishedAs(found);
+      if (subject) recall(subject);
+      scope.run(forget(found.work, 'cancel'));
+    },
+    adoptUnfinishedReels: () =>
+      scope.run(
+        insist(context, () => call('reels.listUnfinished', {})).then((unfinished) => {
+          const knownIds = [...recalledIds, ...all().map((one) => publishedAs(one)?.id)];
+          for (const {
+            order: { videoKey, ...form },
+            hasFailed,
+          } of unfinished.ok ? unfinished.value : []) {
+            const work = { kind: 'reel', id: reelIdOf(videoKey), videoKey, form } as const;
+            const saved = { work, isDraft: false, uploadedKeys: { [videoKey]: videoKey } };
+            if (knownIds.includes(work.id)) continue;
+            if (hasFailed) show(saved, refuse('reel-not-processed'));
+            else scope.run(run(saved));
+          }
+        }),
+      ),
+    keysInUse: () => all().flatMap(({ work }) => filesOf(work)),
+  };
+}

@@ -1,0 +1,64 @@
+// What differs between publishing a reel, a status and a post.
+import type { CardSubject } from '@domain/chats/card';
+import { reelIdOf } from '@domain/reels/reel';
+import type { Result } from '@domain/result';
+import { isEmptyScene } from '@domain/statuses/scene';
+import type { SavedPublication, Work, WorkOf } from '@/stores/publicationsStore';
+import type { Call } from '../core/api';
+
+export function filesOf(work: Work): string[] {
+  switch (work.kind) {
+    case 'reel':
+      return [work.videoKey];
+    case 'status':
+      return work.scene.media ? [work.scene.media.mediaKey] : [];
+    case 'post':
+      return work.photos.map(({ mediaKey }) => mediaKey);
+  }
+}
+
+export function isEmptyWork(work: WorkOf<'post' | 'status'>): boolean {
+  return work.kind === 'status'
+    ? isEmptyScene(work.scene)
+    : work.photos.length === 0 && work.caption === '';
+}
+
+/** What the server will know it as. Null until its files are there. */
+export function publishedAs({ work, uploadedKeys }: SavedPublication): CardSubject | null {
+  if (!filesOf(work).every((key) => key in uploadedKeys)) return null;
+  const id = work.kind === 'reel' ? reelIdOf(uploadedKeys[work.videoKey] ?? '') : work.id;
+  return { kind: work.kind, id };
+}
+
+/** Safe to repeat. A reel must be asked for until it is no longer being processed. */
+export function submitWork(
+  call: Call,
+  { work, uploadedKeys }: SavedPublication,
+): Promise<Result<'processing' | 'ready' | null>> {
+  const onServer = (key: string): string => uploadedKeys[key] ?? key;
+  switch (work.kind) {
+    case 'reel':
+      return call('publishReel', { ...work.form, videoKey: onServer(work.videoKey) });
+    case 'status': {
+      const { id: statusId, audience, scene } = work;
+      const media = scene.media && { ...scene.media, mediaKey: onServer(scene.media.mediaKey) };
+      return call('statuses.publish', { statusId, audience, scene: { ...scene, media } });
+    }
+    case 'post': {
+      const { id: postId, caption, taggedUserIds, coAuthorId } = work;
+      const mediaKeys = filesOf(work).map(onServer);
+      return call('posts.publish', { postId, caption, taggedUserIds, coAuthorId, mediaKeys });
+    }
+  }
+}
+
+export function recallWork(call: Call, { kind, id }: CardSubject): Promise<Result> {
+  switch (kind) {
+    case 'reel':
+      return call('reels.delete', { reelId: id });
+    case 'status':
+      return call('statuses.delete', { statusId: id });
+    case 'post':
+      return call('posts.delete', { postId: id });
+  }
+}
