@@ -22,11 +22,13 @@ function request(
   url: string,
   body: Blob | null,
   { onProgress, signal }: Transfer,
+  headers: Record<string, string> = {},
 ): Promise<XMLHttpRequest> {
   return new Promise((resolve, reject) => {
     signal.throwIfAborted();
     const xhr = new XMLHttpRequest();
     xhr.open(body ? 'PUT' : 'GET', url);
+    for (const [name, value] of Object.entries(headers)) xhr.setRequestHeader(name, value);
     xhr.responseType = 'blob';
     (body ? xhr.upload : xhr).onprogress = ({ loaded, total }) =>
       onProgress(total && loaded / total);
@@ -55,10 +57,19 @@ export const browserFiles: Files = {
   },
   sizeOf: async (uri) => (await blobOf(uri)).size,
   copyIn: async (uri, path) => save(path, await blobOf(uri)),
-  async download(url, path, transfer) {
-    const xhr = await request(url, null, transfer);
-    if (xhr.status !== 200) throw new Error(`The download was answered with ${xhr.status}`);
+  async download(url, path, transfer, headers) {
+    const xhr = await request(url, null, transfer, headers);
+    if (xhr.status >= 300) throw new Error(`The download was answered with ${xhr.status}`);
     await save(path, xhr.response as Blob);
+  },
+  async join(partPaths, path) {
+    const disk = await openDisk();
+    const parts = partPaths.map(async (part) => {
+      const saved = await disk.match(`/${part}`);
+      if (!saved) throw new Error('A part is missing');
+      return saved.blob();
+    });
+    await save(path, new Blob(await Promise.all(parts)));
   },
   async sendRange(uri, { start, length }, url, transfer) {
     const part = (await blobOf(uri)).slice(start, start + length, CHUNK_TYPE);

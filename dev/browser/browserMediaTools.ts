@@ -1,8 +1,8 @@
 // The phone's own pickers, photo scaling and sound, which also run in a browser. A browser has no
 // video compressor, so the server converts what it must.
 import { withTimeout } from 'es-toolkit/promise';
+import html2canvas from 'html2canvas';
 import { SECOND_MS } from '@domain/time';
-import { captureView } from '@/native/captureView';
 import { pick } from '@/native/pickers';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
 import { openSound } from '@/native/sound';
@@ -34,7 +34,14 @@ export const browserMediaTools: MediaTools = {
   compressVideo: async (uri) => uri,
   // A hidden tab draws no frames.
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
-  captureView,
+  // The phone's library paints a browser's picture on white.
+  async captureView(view, format) {
+    const canvas = await html2canvas(view as unknown as HTMLElement, {
+      backgroundColor: null,
+      logging: false,
+    });
+    return canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg');
+  },
   openSound,
   forgetStreams: async () => undefined,
 };

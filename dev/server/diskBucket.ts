@@ -84,7 +84,7 @@ export async function startDiskBucket(
     });
 
   const listener = express()
-    .use(cors())
+    .use(cors({ exposedHeaders: ['content-range'] }))
     .use(async (request, response, next) =>
       (await isSigned(request)) ? next() : response.sendStatus(403),
     )

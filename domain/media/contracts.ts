@@ -1,5 +1,6 @@
 // Server actions for files. The bytes themselves go straight to the operator's storage.
 import { z } from 'zod';
+import { chatIdSchema } from '../chats/conversation';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { mediaKeySchema, mediaKindSchema, storedFileSchema, variantKeySchema } from './file';
@@ -24,7 +25,7 @@ export const mediaContracts = {
   /** Returns the key for the message to hold: that of a copy, when the file is forwarded. */
   'media.attach': {
     input: keyInput.extend({
-      conversationId: z.string().regex(/^[A-Za-z0-9-]{1,64}(_[A-Za-z0-9-]{1,64})?$/),
+      conversationId: chatIdSchema,
       messageId: idSchema,
     }),
     output: mediaKeySchema,

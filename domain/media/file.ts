@@ -68,9 +68,16 @@ export interface ByteRange {
   length: number;
 }
 
-export function chunksOf(sizeBytes: number): ByteRange[] {
-  return Array.from({ length: Math.ceil(sizeBytes / CHUNK_BYTES) }, (_, index) => {
-    const start = index * CHUNK_BYTES;
-    return { start, length: Math.min(CHUNK_BYTES, sizeBytes - start) };
+export function chunksOf(sizeBytes: number, chunkBytes = CHUNK_BYTES): ByteRange[] {
+  return Array.from({ length: Math.ceil(sizeBytes / chunkBytes) }, (_, index) => {
+    const start = index * chunkBytes;
+    return { start, length: Math.min(chunkBytes, sizeBytes - start) };
   });
+}
+
+/** Stands for the uploader in the key of a file that is so far only on this device. */
+export const LOCAL_OWNER = 'local';
+
+export function isLocalKey(key: string): boolean {
+  return key.startsWith(`${LOCAL_OWNER}_`);
 }

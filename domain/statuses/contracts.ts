@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
+import { mediaKeySchema, variantKeySchema } from '../media/file';
 import { statusAudienceSchema } from './audience';
 import { sceneSchema } from './scene';
 
@@ -12,6 +13,11 @@ export const statusContracts = {
   'statuses.publish': {
     input: statusInput.extend({ audience: statusAudienceSchema, scene: sceneSchema }),
     output: z.null(),
+  },
+  /** Its own callable, with the memory and time for ffmpeg. Gives the key of the new video. */
+  flattenStatus: {
+    input: statusInput.extend({ overlayKey: mediaKeySchema }),
+    output: variantKeySchema,
   },
   'statuses.delete': { input: statusInput, output: z.null() },
   'statuses.countViewers': { input: statusInput, output: z.int() },

@@ -1,6 +1,5 @@
 // The deployed functions: a callable for each area, and the schedules. Both entries export these.
 import { once } from 'es-toolkit';
-// The package's root would load every provider at each cold start.
 import { onInit } from 'firebase-functions/core';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
@@ -21,6 +20,7 @@ const MAX_REQUEST_BYTES = 256 * 1024;
 
 const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
   finishUpload: FINISH_RESOURCES,
+  flattenStatus: PUBLISH_RESOURCES,
   publishReel: PUBLISH_RESOURCES,
 };
 

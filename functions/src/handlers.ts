@@ -64,10 +64,13 @@ import { setBlocked } from './people/setBlocked';
 import { setContact } from './people/setContact';
 import { setFollowed } from './people/setFollowed';
 import type { Handlers } from './platform/handler';
-import { acceptPost, editPostCaption, untiePost } from './posts/changePost';
+import { acceptPost } from './posts/acceptPost';
+import { deletePost } from './posts/deletePost';
+import { editPostCaption } from './posts/editPostCaption';
+import { getPost } from './posts/getPost';
+import { listPosts } from './posts/listPosts';
 import { publishPost } from './posts/publishPost';
-import { getPost, listPosts } from './posts/readPosts';
-import { deletePost } from './posts/removePost';
+import { untiePost } from './posts/untiePost';
 import { deleteReel } from './reels/deleteReel';
 import { listReels } from './reels/listReels';
 import { listUnfinished } from './reels/listUnfinished';
@@ -76,9 +79,12 @@ import { recordWatches } from './reels/recordWatches';
 import { search } from './reels/search';
 import { setHidden } from './reels/setHidden';
 import { countViewers } from './statuses/countViewers';
+import { deleteStatus } from './statuses/deleteStatus';
+import { flattenStatus } from './statuses/flattenStatus';
 import { publishStatus } from './statuses/publishStatus';
-import { deleteStatus } from './statuses/removeStatus';
-import { setCloseFriend, setStatusAudience, setStatusMuted } from './statuses/statusChoices';
+import { setCloseFriend } from './statuses/setCloseFriend';
+import { setStatusAudience } from './statuses/setStatusAudience';
+import { setStatusMuted } from './statuses/setStatusMuted';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
 import { findMember } from './wallet/findMember';
 import { sendGift } from './wallet/sendGift';
@@ -163,6 +169,7 @@ export const handlers: Handlers = {
   'posts.publish': publishPost,
   'posts.untie': untiePost,
 
+  flattenStatus,
   'statuses.countViewers': countViewers,
   'statuses.delete': deleteStatus,
   'statuses.publish': publishStatus,

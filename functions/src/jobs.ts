@@ -4,6 +4,7 @@ import { sweepCalls } from './calls/recordCall';
 import { countForgottenReactions } from './chats/countReactions';
 import { sweepMessages } from './chats/sweepMessages';
 import { purgeAccounts } from './deletion/purge';
+import { finishRemovals } from './engagement/removePiece';
 import { rollUpForgottenTallies } from './engagement/totals';
 import { sweepClosedGroups } from './groups/closeGroup';
 import { expireHolds } from './ledger/expireHolds';
@@ -25,6 +26,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   clearServedSuspensions,
   countForgottenReactions,
   expireHolds,
+  finishRemovals,
   purgeAccounts,
   rollUpForgottenTallies,
   sweepCalls,

@@ -2,8 +2,8 @@
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-export async function captureView(view: View): Promise<string> {
-  const place = await captureRef(view, { format: 'jpg', quality: 0.92 });
+export async function captureView(view: View, format: 'jpg' | 'png'): Promise<string> {
+  const place = await captureRef(view, { format, quality: 0.92 });
   // iOS gives a bare path.
   return place.startsWith('/') ? `file://${place}` : place;
 }

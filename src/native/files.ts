@@ -59,14 +59,21 @@ export const phoneFiles: Files = {
   },
   sizeOf: async (uri) => new File(uri).size,
   copyIn: (uri, path) => writeWhole(path, (scratch) => new File(uri).copy(scratch)),
-  download: (url, path, { onProgress, signal }) =>
+  download: (url, path, { onProgress, signal }, headers) =>
     writeWhole(path, (scratch) =>
       File.downloadFileAsync(url, scratch, {
+        headers,
         signal,
         onProgress: ({ bytesWritten, totalBytes }) =>
           onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
       }),
     ),
+  join: (partPaths, path) =>
+    writeWhole(path, async (scratch) => {
+      scratch.create();
+      for (const part of partPaths)
+        scratch.write(await new File(rootOf(part), part).bytes(), { append: true });
+    }),
   // Only an upload from a file reports its progress.
   sendRange: (uri, range, url, { onProgress, signal }) =>
     withScratchFile(async (scratch) => {

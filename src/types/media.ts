@@ -40,7 +40,14 @@ export interface Files {
   sizeOf(uri: string): Promise<number>;
   copyIn(uri: string, path: string): Promise<void>;
   /** Leaves no file unless all of it came. */
-  download(url: string, path: string, transfer: Transfer): Promise<void>;
+  download(
+    url: string,
+    path: string,
+    transfer: Transfer,
+    headers?: Record<string, string>,
+  ): Promise<void>;
+  /** Makes one file of several, holding no more than one of them in memory. */
+  join(partPaths: string[], path: string): Promise<void>;
   /** PUTs part of a file, holding no more than that in memory. Resolves to the HTTP status. */
   sendRange(uri: string, range: ByteRange, url: string, transfer: Transfer): Promise<number>;
   /** Every file beneath a folder. */
@@ -97,8 +104,8 @@ export interface MediaTools {
   shrinkPhoto(uri: string, longestSide: number): Promise<Picture>;
   compressVideo(uri: string, transfer: Transfer): Promise<string>;
   thumbnailOf(videoUri: string): Promise<Picture>;
-  /** Resolves to a temporary JPEG of what the view shows. */
-  captureView(view: View): Promise<string>;
+  /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */
+  captureView(view: View, format: 'jpg' | 'png'): Promise<string>;
   openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;
   /** Empties the video player's own cache. No player may be open. */
   forgetStreams(): Promise<void>;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collections, paths } from '@domain/paths';
+import { finishRemovals } from '@functions/engagement/removePiece';
 import { must } from '../../dev/samples/builders';
 import { newPost, postIdsIn } from '../support/posts';
 import { db, newMember, read, server, yearsAgo } from '../support/world';
@@ -153,4 +154,26 @@ test('the feed and both follow lists page through ties with nothing skipped or r
   for (const side of ['followers', 'following']) {
     expect(await everyPage(reader, 'people.listFollows', { userId: reader.id, side })).toEqual(ids);
   }
+});
+
+test('the sweep finishes a deletion that died after its first commit', async () => {
+  const [author, reader] = await newMembers(2);
+  const { postId, mediaKeys } = await newPost(author);
+  const piece = { kind: 'post', id: postId };
+  must(await reader.act('engagement.addComment', { piece, commentId: 'c1', text: 'Lovely' }));
+  const dying = Object.create(db);
+  dying.runTransaction = jest
+    .fn()
+    .mockImplementationOnce((...args) => db.runTransaction(...args))
+    .mockRejectedValue(new Error('Killed'));
+
+  await expect(author.act('posts.delete', { postId }, { ...server, db: dying })).rejects.toThrow(
+    'Killed',
+  );
+  expect(await read(paths.post(postId))).toBeUndefined();
+  await finishRemovals(server);
+
+  expect(await read(paths.comment(piece, 'c1'))).toBeUndefined();
+  expect(await read(paths.removal(piece))).toBeUndefined();
+  expect([await newsFor(author), await server.bucket.list(mediaKeys[0])]).toEqual([[], []]);
 });

@@ -158,3 +158,22 @@ test('the document-directory store serves its own phone, and no other', async ()
   expect([await opens(a, file), await opens(b, file)]).toEqual([true, 'media-gone']);
   expect(await server.bucket.list(sender.id)).toEqual([]);
 });
+
+test('a download that is cut goes on from its last part, also after a restart', async () => {
+  const { chatId, a, b } = await twoPhones();
+  await sendFile(a, chatId);
+  const [file] = await messagesOn(b, chatId, ['document']);
+  const { files } = b.device;
+  const { download } = files;
+
+  files.download = jest.fn().mockImplementationOnce(download).mockRejectedValue(new Error('Cut'));
+  expect(await opens(b, file)).toBe('unreachable');
+  files.download = jest.fn(download);
+  await b.restart();
+
+  expect(await opens(b, file)).toBe(true);
+  expect(files.download.mock.calls.map((call) => call[3])).toEqual([
+    { range: 'bytes=1048576-2097151' },
+  ]);
+  expect(files.beneath('cache')).toHaveLength(1);
+});

@@ -17,11 +17,13 @@ export function createMemoryFiles() {
     uriOf: async (path) => (disk.has(path) ? path : null),
     sizeOf: async (uri) => disk.get(uri).length,
     copyIn: async (uri, path) => void disk.set(path, disk.get(uri)),
-    async download(url, path, { signal }) {
-      const reply = await fetch(url, { signal });
+    async download(url, path, { signal }, headers) {
+      const reply = await fetch(url, { headers, signal });
       if (!reply.ok) throw new Error(`Answered with ${reply.status}`);
       disk.set(path, Buffer.from(await reply.arrayBuffer()));
     },
+    join: async (parts, path) =>
+      void disk.set(path, Buffer.concat(parts.map((part) => disk.get(part)))),
     async sendRange(uri, { start, length }, url, { signal }) {
       const body = disk.get(uri).subarray(start, start + length);
       const headers = { 'content-type': CHUNK_TYPE };

@@ -1,8 +1,8 @@
 // Who may take a username.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { isReservedUsername, type ProfileForm } from '@domain/account/profile';
-import { termsOf } from '@domain/groups/searchTerms';
 import { DONE, refuse, type Result } from '@domain/result';
+import { termsOf } from '@domain/searchTerms';
 import { decode } from '../platform/documents';
 import { ownerSchema } from './addresses';
 

@@ -1,10 +1,10 @@
 // Keeping the library of sounds.
 import { randomUUID } from 'node:crypto';
-import { termsOf } from '@domain/groups/searchTerms';
 import { mediaKeyOf } from '@domain/media/file';
 import { collections, paths } from '@domain/paths';
 import { librarySoundSchema, type LibrarySound, type SoundCredit } from '@domain/reels/sound';
 import { DONE, refuse, type Result } from '@domain/result';
+import { termsOf } from '@domain/searchTerms';
 import { recordFile } from '../media/recordFile';
 import { releaseMedia } from '../media/release';
 import { commitOptimistically } from '../platform/commit';

@@ -6,11 +6,9 @@ import { paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
 import { announce, changeGroup } from '../groups/groupChange';
 import { checkReach } from '../people/checkReach';
-import { writeEdge } from '../people/edges';
 import { commitOptimistically } from '../platform/commit';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { readMembership } from './membership';
 import { openDirectChat, postMessage } from './serverMessages';
 
 export const setTimer: Handler<'chats.setTimer'> = {
@@ -33,9 +31,6 @@ export const setTimer: Handler<'chats.setTimer'> = {
     if (!reach.ok) return reach;
     return commitOptimistically(db, async (writes) => {
       const chat = await openDirectChat(server, writes, userId, peerId);
-      if (!(await readMembership(db, chat.id, userId))) {
-        writeEdge(db, writes, { ownerId: userId, otherId: peerId, isContact: true });
-      }
       if (timerSeconds === chat.timerSeconds) return DONE;
 
       const memberPaths = [userId, peerId].map((memberId) => paths.member(chat.id, memberId));

@@ -4,6 +4,7 @@ import { purgeCalls } from '../calls/purgeCalls';
 import { purgeChatMoney } from '../chatMoney/takeDown';
 import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
+import { finishRemovals } from '../engagement/removePiece';
 import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
 import type { Server } from '../platform/server';
 import { purgePosts } from '../posts/removePost';
@@ -23,6 +24,7 @@ export const PURGE_STEPS: Record<string, PurgeStep> = {
   reels: purgeReels,
   reactions: purgeReactions,
   posts: purgePosts,
+  removals: finishRemovals,
   statuses: purgeStatuses,
   // Before the messages, which include the notices that leaving writes.
   memberships: purgeMemberships,

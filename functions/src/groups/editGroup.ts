@@ -1,8 +1,8 @@
 // Changes the name or the photo of a group or a channel.
 import { typeOfGroup } from '@domain/groups/group';
-import { termsOf } from '@domain/groups/searchTerms';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
+import { termsOf } from '@domain/searchTerms';
 import { replacePhoto } from '../media/photo';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';

@@ -1,8 +1,8 @@
 // Finds channels by name, the largest first.
 import { groupCardSchema } from '@domain/groups/group';
-import { termOf } from '@domain/groups/searchTerms';
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
+import { termOf } from '@domain/searchTerms';
 import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';

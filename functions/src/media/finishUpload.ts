@@ -1,7 +1,5 @@
 // Joins an upload's chunks, checks what the file really is, and stores its clean form.
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { chunk, isSubset } from 'es-toolkit';
@@ -23,6 +21,7 @@ import {
   removeObjects,
   type UploadRecord,
 } from './uploads';
+import { inWorkFolder } from './workFolder';
 
 /** Temporary files count as memory: each call may hold a 100 MB file three times over. */
 export const FINISH_RESOURCES = {
@@ -104,12 +103,11 @@ export const finishUpload: Handler<'finishUpload'> = {
     const upload = held.value;
     if (!upload || upload.file) return succeed(upload?.file ?? null);
 
-    const folder = await mkdtemp(path.join(tmpdir(), 'istikan-'));
     try {
       const stored = await keepingLease(
         server,
         upload.snapshot.ref.path,
-        store(bucket, upload, folder),
+        inWorkFolder((folder) => store(bucket, upload, folder)),
       );
       const ready = stored.ok ? await markReady(server, stored.value) : stored;
       await (ready.ok ? removeObjects(bucket, chunkPrefixOf(key)) : dropUpload(server, key));
@@ -117,8 +115,6 @@ export const finishUpload: Handler<'finishUpload'> = {
     } catch (error) {
       await upload.snapshot.ref.update({ busyUntil: null });
       throw error;
-    } finally {
-      await rm(folder, { recursive: true });
     }
   },
 };

@@ -4,7 +4,7 @@ import { reportableMessage } from '../chats/reportableMessage';
 import { reportableComment } from '../engagement/reportableComment';
 import { reportableGroup } from '../groups/reportableGroup';
 import { reportableUser } from '../people/reportableUser';
-import { reportablePost } from '../posts/removePost';
+import { reportablePost } from '../posts/reportablePost';
 import { reportableReel } from '../reels/reportableReel';
 import { reportableStatus } from '../statuses/reportableStatus';
 import type { Reportable } from './reportable';

@@ -3,9 +3,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
+import { usernameEntry } from '../account/usernames';
 import { releaseMedia } from '../media/release';
 import type { Reportable } from '../moderation/reportable';
-import { decode, readAll, readOne } from '../platform/documents';
+import { commitOptimistically, unchangedSince } from '../platform/commit';
+import { decode, readAll } from '../platform/documents';
 
 export const reportableUser: Reportable<'user'> = {
   async examine({ db }, _reporter, { id }) {
@@ -17,12 +19,16 @@ export const reportableUser: Reportable<'user'> = {
     return succeed({ authorId: id, exhibit: { text, mediaKeys } });
   },
   async remove(server, { id }) {
-    const path = paths.profile(id);
-    const profile = await readOne(server.db, path, profileSchema);
-    if (!profile) return;
-    await server.db
-      .doc(path)
-      .update({ displayName: profile.username, avatarKey: null, bio: FieldValue.delete() });
-    await releaseMedia(server, path);
+    const { db } = server;
+    await commitOptimistically(db, async (writes) => {
+      const [stored] = await readAll(db, paths.profile(id));
+      const username = decode(stored, profileSchema)?.username;
+      if (!username) return;
+      const cleared = { displayName: username, avatarKey: null, bio: FieldValue.delete() };
+      writes.update(stored.ref, cleared, unchangedSince(stored));
+      // Or Explore would still find them by the name that was removed.
+      writes.set(db.doc(paths.username(username)), usernameEntry(id, { ...cleared, username }));
+    });
+    await releaseMedia(server, paths.profile(id));
   },
 };

@@ -2,8 +2,8 @@
 import { accountSchema } from '@domain/account/account';
 import { isMinor } from '@domain/account/birthDate';
 import { parseUsername, type Person } from '@domain/account/profile';
-import { termOf } from '@domain/groups/searchTerms';
 import { collections, paths } from '@domain/paths';
+import { termOf } from '@domain/searchTerms';
 import { decodeItem, readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { lookUpPeople } from './directory';

@@ -7,7 +7,7 @@ import { clearEngagementOf } from '../engagement/clearEngagement';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { untieAll } from '../posts/changePost';
+import { untieAll } from '../posts/untiePost';
 import { trimRing } from '../statuses/rings';
 import { changeEdge, lockEdges, writeEdge } from './edges';
 

@@ -4,7 +4,7 @@ import { checkReelLength } from '@domain/reels/reel';
 import { RENDITION_SIZES, type Rendition, type RenditionSize } from '@domain/reels/renditions';
 import { succeed, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
-import { AS_MP4, convert, probe } from '../media/clean/ffmpeg';
+import { AS_H264, AS_MP4, convert, probe } from '../media/clean/ffmpeg';
 
 // The smallest fits within 70% of a 400 kbit/s link.
 const CAPS_KBITS_PER_S: Record<RenditionSize, { video: number; audio: number }> = {
@@ -25,7 +25,7 @@ function settingsFor(size: RenditionSize): string[] {
   const fit = `scale=${box}:force_original_aspect_ratio=decrease:force_divisible_by=2`;
   return [
     ...['-vf', `scale=iw*sar:ih,${fit},setsar=1`, '-fpsmax', '30', '-g', '60'],
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-profile:v', 'main', '-pix_fmt', 'yuv420p'],
+    ...AS_H264,
     // A buffer of one second keeps the first frame small, and leaves no burst for a link to fail on.
     ...['-crf', '26', '-maxrate', `${video}k`, '-bufsize', `${video}k`],
     ...['-c:a', 'aac', '-b:a', `${audio}k`, '-ar', '44100', '-ac', size === 360 ? '1' : '2'],

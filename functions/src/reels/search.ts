@@ -1,10 +1,10 @@
 // Explore's search: people, and the hashtags of the hottest reels that match.
 import { uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { termOf, termsOf } from '@domain/groups/searchTerms';
 import { collections } from '@domain/paths';
 import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { succeed } from '@domain/result';
+import { termOf, termsOf } from '@domain/searchTerms';
 import { foldTyped } from '@domain/text';
 import { cutOffAmong } from '../people/isCutOff';
 import { searchPeople } from '../people/searchPeople';

@@ -1,12 +1,10 @@
 // Turns a reel's upload into its stored sizes. Its poster is the upload's own first frame.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { paths } from '@domain/paths';
 import type { Reel } from '@domain/reels/reel';
 import { renditionKeyOf, type Rendition } from '@domain/reels/renditions';
 import { librarySoundSchema } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
+import { fetchInto, inWorkFolder } from '../media/workFolder';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { encodeRenditions } from './encodeRenditions';
@@ -19,14 +17,8 @@ export async function storeRenditions(
   const sound = reel.sound && (await readOne(db, paths.sound(reel.sound.id), librarySoundSchema));
   if (reel.sound && !sound) return refuse('sound-withdrawn');
 
-  const folder = await mkdtemp(path.join(tmpdir(), 'istikan-'));
-  const download = async (key: string): Promise<string> => {
-    const filePath = path.join(folder, key);
-    await writeFile(filePath, await bucket.read(key));
-    return filePath;
-  };
-
-  try {
+  return inWorkFolder(async (folder) => {
+    const download = (key: string): Promise<string> => fetchInto(folder, bucket, key);
     const sources = await Promise.all([download(reel.videoKey), sound && download(sound.audioKey)]);
     const encoded = await encodeRenditions(...sources);
     if (!encoded.ok) return encoded;
@@ -34,7 +26,5 @@ export async function storeRenditions(
     for (const { size, filePath } of encoded.value)
       await bucket.write(renditionKeyOf(reel.videoKey, size), filePath);
     return succeed(encoded.value.map(({ size, bitsPerS }) => ({ size, bitsPerS })));
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  });
 }

@@ -1,11 +1,11 @@
 // A reel's document: what viewers get, and what only the server needs.
 import { z } from 'zod';
 import { NO_TOTALS } from '@domain/engagement/piece';
-import { termsOf } from '@domain/groups/searchTerms';
 import { hashtagsOf } from '@domain/reels/hashtags';
 import { heatOf } from '@domain/reels/ranking';
 import { reelSchema, type Reel } from '@domain/reels/reel';
 import { shelvesOf } from '@domain/reels/shelves';
+import { termsOf } from '@domain/searchTerms';
 import { storedInstant } from '@domain/time';
 
 export const storedReelSchema = reelSchema.extend({

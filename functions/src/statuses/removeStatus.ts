@@ -1,12 +1,8 @@
 // Removes a status with its file, its viewers and its pointers: on request, at expiry, or in a purge.
 import { chunk } from 'es-toolkit';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { collectionGroups, collections, paths } from '@domain/paths';
-import { DONE, refuse } from '@domain/result';
+import { collectionGroups, collections } from '@domain/paths';
 import { releaseMedia } from '../media/release';
-import { readAll } from '../platform/documents';
-import type { Handler } from '../platform/handler';
-import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { deleteAll, drain, forEachPage } from '../platform/sweep';
 import { takeFromRings } from './rings';
@@ -26,17 +22,6 @@ export async function removeStatus(server: Server, status: DocumentSnapshot): Pr
   ]);
   await status.ref.delete();
 }
-
-export const deleteStatus: Handler<'statuses.delete'> = {
-  allowance: perHour(120),
-  allowsSuspended: true,
-  async run(server, { userId }, { statusId }) {
-    const [status] = await readAll(server.db, paths.status(statusId));
-    if (status.exists && status.get('authorId') !== userId) return refuse('not-allowed');
-    await removeStatus(server, status);
-    return DONE;
-  },
-};
 
 export function sweepStatuses(server: Server): Promise<void> {
   const statuses = server.db.collection(collections.statuses).select('authorId', 'expiresAt');

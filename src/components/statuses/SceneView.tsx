@@ -14,6 +14,7 @@ import { SceneLettering } from './SceneLettering';
 import { SceneVideo } from './SceneVideo';
 
 interface Props extends PropsWithChildren {
+  /** Of what a picture can be taken of: the whole canvas, or only what lies over a video. */
   ref?: Ref<View>;
   scene: Scene;
   width: number;
@@ -56,35 +57,47 @@ export function SceneView({ ref, children, ...props }: Props): ReactNode {
     place,
     mode,
   } = props;
+  const isVideo = hasVideo(props.scene);
   const scale = width / CANVAS.width;
   const size = { width, height: CANVAS.height * scale };
   return (
-    <View ref={ref} testID="scene" collapsable={false} style={[styles.canvas, size]}>
+    <View
+      ref={isVideo ? undefined : ref}
+      testID="scene"
+      collapsable={false}
+      style={[styles.canvas, size]}
+    >
       <View style={styles.picture}>
         <LinearGradient colors={GROUND_COLOURS[ground]} style={StyleSheet.absoluteFill} />
         {media && (
           <View style={fitted(media, scale)}>
             <StoredImage mediaKey={media.mediaKey} place={place} />
             {mode !== 'thumbnail' &&
-              (hasVideo(props.scene) ? (
+              (isVideo ? (
                 <StoredVideo {...props} mediaKey={media.mediaKey} />
               ) : (
                 <StoredImage isWhole mediaKey={media.mediaKey} place={place} />
               ))}
           </View>
         )}
-        {strokes.length > 0 && (
-          <View style={StyleSheet.absoluteFill}>
-            <Svg {...size} viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
-              {strokes.map((stroke, order) => (
-                <StrokeLine key={order} stroke={stroke} />
-              ))}
-            </Svg>
-          </View>
-        )}
-        {lettering.text !== '' && (
-          <SceneLettering lettering={lettering} scale={scale} isOverMedia={media !== null} />
-        )}
+        <View
+          ref={isVideo ? ref : undefined}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, styles.picture]}
+        >
+          {strokes.length > 0 && (
+            <View style={StyleSheet.absoluteFill}>
+              <Svg {...size} viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
+                {strokes.map((stroke, order) => (
+                  <StrokeLine key={order} stroke={stroke} />
+                ))}
+              </Svg>
+            </View>
+          )}
+          {lettering.text !== '' && (
+            <SceneLettering lettering={lettering} scale={scale} isOverMedia={media !== null} />
+          )}
+        </View>
       </View>
       {children}
     </View>

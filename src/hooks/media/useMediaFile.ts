@@ -34,11 +34,12 @@ export function useMediaFile(file: FileRef): FileState & { retry(): void } {
 
 /** Fetches a file if need be, and hands it to another app. */
 export function useHandOver(file: FileRef, name: string): RunningAction<['open' | 'share']> {
-  const { downloads } = useMember().media;
+  const { media, userId } = useMember();
   const { files } = useAppServices().device;
   return useAction(
     async (how) => {
-      const uri = await downloads.fetch(file);
+      const isCleaned = how === 'share' && file.key.startsWith(`${userId}_`);
+      const uri = await media.downloads.fetch({ ...file, isCleaned });
       return uri.ok ? files[how](uri.value, tidyFileName(name)).then(() => DONE) : uri;
     },
     { refusal: useToaster().explain },

@@ -1,7 +1,7 @@
 // The upload behind a message in the outbox.
 import { useStore } from 'zustand';
+import { isLocalKey } from '@domain/media/file';
 import { useMember } from '@/context/services';
-import { isLocalKey } from '@/services/media/filePaths';
 
 export interface RunningUpload {
   progress: number;

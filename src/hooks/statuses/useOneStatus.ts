@@ -1,16 +1,12 @@
 // One status, and what its author and its viewers can do with it.
-import { useEffect, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { directChatId } from '@domain/chats/conversation';
 import { parseMessageText } from '@domain/chats/message';
-import { DONE, refuse, type Result } from '@domain/result';
-import { hasVideo } from '@domain/statuses/scene';
+import type { Result } from '@domain/result';
 import type { Status, StatusPointer, Viewing } from '@domain/statuses/status';
-import { useAppServices, useMember } from '@/context/services';
-import { pathOf } from '@/services/media/filePaths';
+import { useMember } from '@/context/services';
 import type { StatusesService } from '@/services/statuses/statusesService';
-import { placeOfStatus } from '@/utils/placeOfStatus';
 import { usePages, type Pages } from '../usePages';
 
 /** Undefined while it is on its way, and null once it has gone. */
@@ -51,28 +47,5 @@ export function useReplyTo({ id, authorId }: StatusPointer): (typed: string) => 
     if (!text.ok) return text;
     const card = { kind: 'card', subject: { kind: 'status', id }, text: text.value } as const;
     return chats.outbox.send(directChatId(userId, authorId), card);
-  };
-}
-
-/** Hands another app a picture of the canvas, or a video's own file. */
-export function useShareOut(
-  { id, scene }: Status,
-  canvas: RefObject<View | null>,
-): () => Promise<Result> {
-  const { media, userId } = useMember();
-  const { files, mediaTools } = useAppServices().device;
-  return async () => {
-    const videoKey = hasVideo(scene) ? scene.media?.mediaKey : undefined;
-    const file = { key: videoKey ?? 'canvas.jpg', place: placeOfStatus(id) };
-    if (!videoKey) {
-      if (!canvas.current) return refuse('status-gone');
-      const picture = await mediaTools.captureView(canvas.current);
-      await files.copyIn(picture, pathOf(userId, file));
-      files.removeTemporary(picture);
-    }
-    const uri = await media.downloads.fetch(file);
-    if (!uri.ok) return uri;
-    await files.share(uri.value, `Istikan-${id.slice(0, 8)}.${videoKey ? 'mp4' : 'jpg'}`);
-    return DONE;
   };
 }

@@ -101,7 +101,6 @@ export const statuses: Translation<typeof source> = {
   sendToChat: 'إرسال إلى محادثة',
   sendToChatHelp: 'لا يفتحها إلا من نُشرت لهم',
   shareOut: 'مشاركة مع تطبيق آخر',
-  videoAlone: 'يُرسل الفيديو من دون النص والرسم',
   deleteTitle: 'هل تريد حذف هذه الحالة؟',
   deleteHelp: 'لن يتمكن أحد من رؤيتها بعد الآن.',
   mute: 'كتم حالات هذا الشخص',

@@ -81,7 +81,6 @@ export const statuses: Translation<typeof source> = {
   sendToChat: 'ناردن بۆ چات',
   sendToChatHelp: 'تەنها ئەوانە دەیکەنەوە کە بۆیان بڵاو کراوەتەوە',
   shareOut: 'ناردن بۆ بەرنامەیەکی تر',
-  videoAlone: 'ڤیدیۆکە بەبێ دەق و وێنەکێشان دەنێردرێت',
   deleteTitle: 'ئەم ستۆرییە دەسڕیتەوە؟',
   deleteHelp: 'ئیتر کەس ناتوانێت بیبینێت.',
   mute: 'بێدەنگکردنی ستۆرییەکانی',

@@ -78,7 +78,6 @@ export const statuses = {
   sendToChat: 'Send to a chat',
   sendToChatHelp: 'Only its audience can open it',
   shareOut: 'Share to another app',
-  videoAlone: 'The video goes without its text and drawing',
   deleteTitle: 'Delete this status?',
   deleteHelp: 'Nobody will be able to see it any more.',
   mute: 'Mute their statuses',

@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { typeOfGroup, type GroupCard } from '@domain/groups/group';
 import { MAX_PASTED_LENGTH, parseInvite } from '@domain/groups/invite';
-import { termOf } from '@domain/groups/searchTerms';
+import { termOf } from '@domain/searchTerms';
 import { GroupAvatar } from '@/components/chats/GroupAvatar';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,9 +1,11 @@
 // A document in a bubble: its name, type and size. It is fetched only when it is opened or shared.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isLocalKey } from '@domain/media/file';
 import { extensionOf, tidyFileName } from '@domain/media/fileName';
 import { TransferRing } from '@/components/media/TransferRing';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
@@ -25,6 +27,7 @@ export function DocumentBody({
   const upload = useUpload(place.messageId, content.mediaKey);
   const { progress } = useFileState(file);
   const handOver = useHandOver(file, name);
+  const tone = isMine ? 'link' : 'onBlue';
   const facts = [extensionOf(name).slice(1).toUpperCase(), format.fileSize(content.sizeBytes)];
 
   return (
@@ -54,10 +57,11 @@ export function DocumentBody({
       ) : (
         <Touchable
           aria-label={t('media.share')}
+          disabled={isLocalKey(file.key)}
           onPress={() => handOver.run('share')}
           style={styles.share}
         >
-          <Icon name="share-outline" tone={isMine ? 'link' : 'onBlue'} />
+          {handOver.isBusy ? <Spinner tone={tone} /> : <Icon name="share-outline" tone={tone} />}
         </Touchable>
       )}
     </View>

@@ -1,12 +1,14 @@
 // A message's photo or video on the whole screen, to zoom, play or share.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { isLocalKey } from '@domain/media/file';
 import { extensionOf } from '@domain/media/fileName';
 import { StoredImage } from '@/components/media/StoredImage';
 import { TransferRing } from '@/components/media/TransferRing';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useHandOver, useMediaFile } from '@/hooks/media/useMediaFile';
@@ -30,12 +32,17 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
     <Stage
       title={t(isVideo ? 'media.video' : 'media.photo')}
       button={
-        uri && (
-          <IconButton
-            icon="share-outline"
-            label={t('media.share')}
-            onPress={() => handOver.run('share')}
-          />
+        handOver.isBusy ? (
+          <Spinner />
+        ) : (
+          uri &&
+          !isLocalKey(file.key) && (
+            <IconButton
+              icon="share-outline"
+              label={t('media.share')}
+              onPress={() => handOver.run('share')}
+            />
+          )
         )
       }
     >

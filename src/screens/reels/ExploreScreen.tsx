@@ -1,7 +1,7 @@
 // Explore: reels ranked for the member, by topic, and a search for people and hashtags.
 import { useState, type ReactNode } from 'react';
-import { termOf } from '@domain/groups/searchTerms';
 import { TOPICS, type Topic } from '@domain/reels/reel';
+import { termOf } from '@domain/searchTerms';
 import { SubPage } from '@/components/SubPage';
 import { PillStrip } from '@/components/ui/PillStrip';
 import { SearchField } from '@/components/ui/SearchField';

@@ -1,10 +1,9 @@
 // What the outbox asks of media: a message's file on the server before the message is written.
 import { contentSchema, hasFile, type Content, type FileContent } from '@domain/chats/content';
-import { previewKeyOf } from '@domain/media/file';
+import { isLocalKey, previewKeyOf } from '@domain/media/file';
 import { succeed, type Result } from '@domain/result';
 import type { MediaStore, MessagePlace } from '@/types/media';
 import type { Downloads } from './downloads';
-import { isLocalKey } from './filePaths';
 import type { Uploads } from './uploads';
 
 export interface Attachments {

@@ -1,12 +1,14 @@
 // Files on their way in. Each is fetched once and kept by its key, so it opens offline afterwards.
 import { mapValues } from 'es-toolkit/object';
+import { isLocalKey, kindOfKey } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { FileState, MediaStateStore } from '@/stores/mediaStore';
 import type { MediaStore, Transfer } from '@/types/media';
 import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import { createCacheTrimmer } from './cacheTrimmer';
-import { cacheFolder, isLocalKey, pathOf, type FileRef } from './filePaths';
+import { downloadInParts } from './downloadInParts';
+import { cacheFolder, pathOf, type FileRef } from './filePaths';
 import { unlessStalled } from './unlessStalled';
 
 const GONE = refuse('media-gone');
@@ -47,11 +49,22 @@ export function createDownloads(
     await whenState(connection.store, ({ status }) => status !== 'connecting');
     const url = connection.isOffline() ? refuse('offline') : await mediaStore.getDownloadUrl(key);
     if (!url.ok) return url;
+    const mayBeLarge =
+      url.value.startsWith('http') && ['document', 'video'].includes(kindOfKey(key));
+    let hasAdvanced = false;
+    const onPart = (): void => void (hasAdvanced = true);
+
     return unlessStalled(scope, transfer, (watched) =>
-      files.download(url.value, path, watched),
+      mayBeLarge
+        ? downloadInParts(files, url.value, path, { ...watched, onPart })
+        : files.download(url.value, path, watched),
     ).then(
       () => noteSaved(path),
-      () => (transfer.signal.aborted ? GONE : refuse('unreachable')),
+      () => {
+        if (transfer.signal.aborted) return GONE;
+        // After any advance it is worth going on: the link only blinked, or the URL ran out.
+        return hasAdvanced ? obtain(key, path, transfer) : refuse('unreachable');
+      },
     );
   }
 

@@ -1,18 +1,13 @@
 // Where a member's files lie on the device.
-import { originalKeyOf } from '@domain/media/file';
+import { isLocalKey, originalKeyOf } from '@domain/media/file';
 import type { MessagePlace } from '@/types/media';
-
-/** Stands for the uploader in the key of a file that is so far only on this device. */
-export const LOCAL_OWNER = 'local';
 
 export interface FileRef {
   key: string;
   /** The message that shows it, with which it is forgotten. Profile and group photos have none. */
   place?: MessagePlace;
-}
-
-export function isLocalKey(key: string): boolean {
-  return key.startsWith(`${LOCAL_OWNER}_`);
+  /** The server's form, with no location. A sender's device otherwise holds the file as it was sent. */
+  isCleaned?: boolean;
 }
 
 export function keptFolder(userId: string, ...within: string[]): string {
@@ -23,11 +18,12 @@ export function cacheFolder(userId: string, ...within: string[]): string {
   return ['cache', userId, ...within].join('/');
 }
 
-export function pathOf(userId: string, { key, place }: FileRef): string {
+export function pathOf(userId: string, { key, place, isCleaned }: FileRef): string {
   if (isLocalKey(key)) return keptFolder(userId, originalKeyOf(key), key);
   return cacheFolder(
     userId,
     ...(place ? [place.conversationId, place.messageId] : ['photos', key]),
+    ...(isCleaned ? ['cleaned'] : []),
     key,
   );
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   checkFileSize,
   kindOfKey,
+  LOCAL_OWNER,
   mediaKeyOf,
   previewKeyOf,
   type MediaKind,
@@ -13,7 +14,7 @@ import { refuse, succeed, type Result } from '@domain/result';
 import type { MediaStateStore } from '@/stores/mediaStore';
 import type { MediaStore } from '@/types/media';
 import type { MemberContext } from '../core/memberContext';
-import { keptFolder, LOCAL_OWNER, pathOf } from './filePaths';
+import { keptFolder, pathOf } from './filePaths';
 
 export interface Uploads {
   /** Resolves to the local key of a durable copy. */

@@ -1,6 +1,7 @@
 // Measures the link's throughput, which the video player does not report.
 import { KILOBYTE } from '@domain/media/file';
 import { SECOND_MS } from '@domain/time';
+import { rangeHeader } from '../media/rangeHeader';
 
 const SAMPLE_BYTES = 64 * KILOBYTE;
 // A sample costs the member data too.
@@ -24,8 +25,7 @@ async function timeRange(
   signal: AbortSignal,
 ): Promise<{ bytes: number; elapsedMs: number }> {
   const startedAt = performance.now();
-  const headers = { range: `bytes=${start}-${start + length - 1}` };
-  const reply = await fetch(url, { headers, signal });
+  const reply = await fetch(url, { headers: rangeHeader({ start, length }), signal });
   if (reply.status !== 206) throw new Error('The range was refused');
   const { byteLength } = await reply.arrayBuffer();
   return { bytes: byteLength, elapsedMs: performance.now() - startedAt };

@@ -1,9 +1,9 @@
 // Reads the library of sounds.
 import { orderBy, query, where } from 'firebase/firestore';
-import { termOf } from '@domain/groups/searchTerms';
 import { collections, paths } from '@domain/paths';
 import { librarySoundSchema, type LibrarySound } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
+import { termOf } from '@domain/searchTerms';
 import type { Database } from '../core/database';
 import { pagesOf, type FetchPage } from '../core/pages';
 

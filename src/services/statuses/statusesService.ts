@@ -38,6 +38,8 @@ export interface StatusesService extends AreaService {
   markSeen(statusId: string): void;
   viewings(statusId: string): FetchPage<Viewing>;
   remove(statusId: string): Promise<Result>;
+  /** Resolves to the key of its video with a picture laid over it. */
+  flatten(statusId: string, overlayUri: string): Promise<Result<string>>;
   countViewers: Action<'statuses.countViewers'>;
   setAudience: Action<'statuses.setAudience'>;
   setCloseFriend: Action<'statuses.setCloseFriend'>;
@@ -46,7 +48,7 @@ export interface StatusesService extends AreaService {
 
 export function createStatusesService(
   context: MemberContext,
-  { media: { downloads }, people }: { media: MediaService; people: PeopleService },
+  { media: { downloads, uploads }, people }: { media: MediaService; people: PeopleService },
 ): StatusesService {
   const { userId, attention, cache, call, clock, database, scope } = context;
   const store = createStatusesStore();
@@ -142,6 +144,17 @@ export function createStatusesService(
       const removed = await call('statuses.delete', { statusId });
       if (removed.ok) keeper.drop([statusId]);
       return removed;
+    },
+    async flatten(statusId, overlayUri) {
+      // As a document, it stays see-through.
+      const kept = await uploads.keep('document', overlayUri);
+      if (!kept.ok) return kept;
+      const sent = await uploads.send(kept.value);
+      const flat = sent.ok
+        ? await call('flattenStatus', { statusId, overlayKey: sent.value.mediaKey })
+        : sent;
+      await uploads.cancel(kept.value);
+      return flat;
     },
     countViewers: (input) => call('statuses.countViewers', input),
     setAudience: (input) => call('statuses.setAudience', input),

@@ -73,6 +73,7 @@ export const documents = {
   like: [[PIECE, 'owner'], SERVER_ONLY, OWNERS],
   piece: [[PIECE], SERVER_ONLY, OWNERS],
   reel: [['r1'], SERVER_ONLY, { ...OWNERS, totals: { likeCount: 9, giftTotalIqd: 9000 } }],
+  removal: [[{ kind: 'reel', id: 'r1' }], SERVER_ONLY],
   reelFeed: [['f1'], SERVER_ONLY, { viewerId: 'owner' }],
   sound: [['s1'], ANY_MEMBER],
   taste: [['owner'], SERVER_ONLY],

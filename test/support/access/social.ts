@@ -86,6 +86,12 @@ export const actions = {
     suspended: 'not-allowed',
   },
 
+  flattenStatus: {
+    ...OWNERS_STATUS,
+    // It has no video.
+    owner: 'media-gone',
+    input: ({ owner, statusId }) => ({ statusId, overlayKey: `${owner.id}_overlay.bin` }),
+  },
   'statuses.countViewers': OWNERS_STATUS,
   'statuses.delete': OWNERS_STATUS,
   'statuses.publish': {

@@ -1,5 +1,5 @@
 import { parseInvite } from '@domain/groups/invite';
-import { termOf, termsOf } from '@domain/groups/searchTerms';
+import { termOf, termsOf } from '@domain/searchTerms';
 import { splitLinks } from '@/utils/splitLinks';
 
 const CODE = '0123456789abcdef01234567';

@@ -16,6 +16,17 @@ const CUT_SHORT = /partial file|ended prematurely|corrupt input packet|Packet co
 export const WITHOUT_TAGS = ['-map_metadata', '-1', '-map_chapters', '-1'];
 export const AS_MP4 = [...WITHOUT_TAGS, '-movflags', '+faststart', '-f', 'mp4'];
 
+export const AS_H264 = [
+  '-c:v',
+  'libx264',
+  '-preset',
+  'veryfast',
+  '-profile:v',
+  'main',
+  '-pix_fmt',
+  'yuv420p',
+];
+
 const tagsSchema = z.record(z.string(), z.string()).default({});
 const probeSchema = z.object({
   format: z.object({ duration: z.coerce.number().default(0), tags: tagsSchema }),

@@ -3,12 +3,12 @@ import { existsSync } from 'node:fs';
 import { MAX_VIDEO_PIXELS } from '@domain/media/file';
 import { refuse, succeed } from '@domain/result';
 import type { Cleaner } from './cleaner';
-import { AS_MP4, asAac, convert, probe } from './ffmpeg';
+import { AS_H264, AS_MP4, asAac, convert, probe } from './ffmpeg';
 import { cleanImage } from './image';
 
 const FIT = `scale='min(iw,${MAX_VIDEO_PIXELS})':'min(ih,${MAX_VIDEO_PIXELS})':force_original_aspect_ratio=decrease:force_divisible_by=2`;
 const ENCODE = [
-  ...['-c:v', 'libx264', '-preset', 'veryfast', '-profile:v', 'main', '-pix_fmt', 'yuv420p'],
+  ...AS_H264,
   ...['-crf', '26', '-maxrate', '2M', '-bufsize', '4M', '-vf', FIT],
   // A browser's recording claims 1,000 frames a second, which a constant rate would fill in.
   ...['-vsync', 'vfr'],

@@ -1,7 +1,6 @@
 // What can be done with a status: one's own, and someone else's.
 import { useState, type ReactNode, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { hasVideo, isEmptyScene } from '@domain/statuses/scene';
 import type { Status } from '@domain/statuses/status';
 import { ActionDialog } from '@/components/ActionDialog';
 import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
@@ -10,7 +9,8 @@ import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEdge } from '@/hooks/people/usePerson';
-import { useShareOut, useStatusActions } from '@/hooks/statuses/useOneStatus';
+import { useStatusActions } from '@/hooks/statuses/useOneStatus';
+import { useShareOut } from '@/hooks/statuses/useShareOut';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 
@@ -21,12 +21,11 @@ interface Props {
 }
 
 export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
-  const { id, scene } = status;
+  const { id } = status;
   const { t } = useLocale();
   const [step, setStep] = useState<'menu' | 'send' | 'delete'>('menu');
   const shareOut = useAction(useShareOut(status, canvas), { success: onClose });
   const remove = useAction(useStatusActions().remove);
-  const losesOverlay = hasVideo(scene) && !isEmptyScene({ ...scene, media: null });
 
   return (
     <Sheet title={t('statuses.mine')} onClose={onClose}>
@@ -40,7 +39,6 @@ export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
       <SettingRow
         icon="share-outline"
         label={t('statuses.shareOut')}
-        detail={losesOverlay ? t('statuses.videoAlone') : undefined}
         isBusy={shareOut.isBusy}
         onPress={shareOut.run}
       />

@@ -1,6 +1,6 @@
-// Finding a channel by the start of any word in its name, which Firestore cannot do by itself.
-import { foldForSearch } from '../people/search';
-import { firstCharacters } from '../text';
+// Finding something by the start of any word in its name, which Firestore cannot do by itself.
+import { foldForSearch } from './people/search';
+import { firstCharacters } from './text';
 
 const MIN_TERM_CHARACTERS = 2;
 const MAX_TERM_CHARACTERS = 16;

@@ -1,0 +1,64 @@
+// Burns a status's text and drawing into a copy of its video, for sharing with another app. The
+// phone draws them, so they look as they did there.
+import sharp from 'sharp';
+import { paths } from '@domain/paths';
+import { refuse, succeed, type Result } from '@domain/result';
+import { CANVAS } from '@domain/statuses/drawing';
+import { hasVideo } from '@domain/statuses/scene';
+import { AS_H264, AS_MP4, convert } from '../media/clean/ffmpeg';
+import { sniff } from '../media/clean/sniff';
+import { readOwnUpload } from '../media/uploads';
+import { fetchInto, inWorkFolder } from '../media/workFolder';
+import type { Handler } from '../platform/handler';
+import { perDay } from '../platform/rateLimit';
+import { liveStatusOf } from './viewStatus';
+
+const SIZE = `${CANVAS.width}:${CANVAS.height}`;
+const FITTED = `scale=${SIZE}:force_original_aspect_ratio=decrease:force_divisible_by=2`;
+const LAYERS = `[0:V:0]${FITTED},pad=${SIZE}:-1:-1,setsar=1[video];[video][1:v]overlay[flat]`;
+
+/** Resolves to the path of the new video. */
+async function layOver(videoPath: string, overlayPath: string): Promise<Result<string>> {
+  if ((await sniff(overlayPath)) !== 'png') return refuse('file-mislabelled');
+  const [fittedPath, flatPath] = [`${overlayPath}.png`, `${videoPath}-flat.mp4`];
+  const fitted = await sharp(overlayPath)
+    .resize({ ...CANVAS, fit: 'fill' })
+    .toFile(fittedPath)
+    .catch(() => null);
+  if (!fitted) return refuse('file-damaged');
+
+  const converted = await convert(videoPath, [
+    ...['-f', 'png_pipe', '-i', fittedPath, '-filter_complex', LAYERS, '-map', '[flat]'],
+    ...[...AS_H264, '-crf', '24', '-vsync', 'vfr', '-map', '0:a:0?', '-c:a', 'copy'],
+    ...[...AS_MP4, flatPath],
+  ]);
+  return converted.ok ? succeed(flatPath) : converted;
+}
+
+export const flattenStatus: Handler<'flattenStatus'> = {
+  allowance: perDay(60),
+  async run({ bucket, db, now }, { userId }, { statusId, overlayKey }) {
+    if (!bucket) return refuse('media-unavailable');
+    const status = liveStatusOf(await db.doc(paths.status(statusId)).get(), now());
+    if (status?.authorId !== userId) return refuse('not-allowed');
+    const videoKey = hasVideo(status.scene) && status.scene.media?.mediaKey;
+    if (!videoKey) return refuse('media-gone');
+    const overlay = await readOwnUpload(db, overlayKey, userId);
+    if (!overlay.ok || !overlay.value.file) return refuse('upload-expired');
+
+    // Named after the video, so that it is served and deleted with it.
+    const flatKey = `${videoKey}-${CANVAS.width}p.mp4`;
+    if ((await bucket.list(flatKey)).length > 0) return succeed(flatKey);
+
+    return inWorkFolder(async (folder) => {
+      const sources = await Promise.all([
+        fetchInto(folder, bucket, videoKey),
+        fetchInto(folder, bucket, overlayKey),
+      ]);
+      const flat = await layOver(...sources);
+      if (!flat.ok) return flat;
+      await bucket.write(flatKey, flat.value);
+      return succeed(flatKey);
+    });
+  },
+};
