@@ -1,18 +1,9 @@
-// Adds to app.json what comes from the operator's settings.
-const { withEntitlementsPlist } = require('expo/config-plugins');
+// The release app's config: app.json, and what comes from the operator's settings.
+const { createRunOncePlugin } = require('expo/config-plugins');
+const { withSettings } = require('./scripts/withSettings');
 
-// expo-notifications always claims Apple's push service, which local notifications do not need.
-const withoutPush = (config) =>
-  withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults['aps-environment'];
-    return entitlements;
-  });
+// Expo applies the development client's plugin wherever it finds it installed, unless it has run.
+// It would give the release a second URL scheme and a search of the local network.
+const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
 
-module.exports = ({ config }) => {
-  const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
-  return withoutPush({
-    ...config,
-    extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
-    plugins: [...config.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
-  });
-};
+module.exports = ({ config }) => withoutDevClient(withSettings(config));

@@ -1,10 +1,10 @@
 // The release app's config, under its own name and id, plus the browser.
-const withSettings = require('../app.config');
 const { expo } = require('../app.json');
+const { withSettings } = require('../scripts/withSettings');
 
-const release = withSettings({
-  config: JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/')),
-});
+const release = withSettings(
+  JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/')),
+);
 
 module.exports = {
   ...release,
