@@ -42,6 +42,8 @@ export interface CallMedia {
 
 /** What starts something returns a function that stops it. */
 export interface CallAudio {
+  /** For a platform where headsets need a permission. The call goes ahead whatever the answer. */
+  askForHeadsets?(): Promise<void>;
   /** The ring also vibrates. */
   play(tone: CallTone): () => void;
   /** A voice call starts at the ear, and a video call on the loudspeaker. */

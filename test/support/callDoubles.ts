@@ -2,12 +2,21 @@
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
+  chooseAudioRoute: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
 }));
 
 jest.mock('react-native-webrtc', () => {
   const captured = [];
-  const streamOf = (tracks) => ({ getTracks: () => tracks, toURL: () => 'stream', release() {} });
+  const streamOf = (tracks) => ({
+    getTracks: () => tracks,
+    toURL: () => 'stream',
+    // As on Android, where it ends the app.
+    release() {
+      if (tracks.some((track) => track.release.mock.calls.length > 0))
+        throw new Error('MediaStreamTrack has been disposed');
+    },
+  });
   return {
     captured,
     MediaStream: jest.fn(streamOf),

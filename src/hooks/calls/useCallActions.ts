@@ -25,6 +25,7 @@ export function useCallActions(): CallActions {
 
   async function askFor(name: 'camera' | 'microphone'): Promise<Result> {
     const isAllowed = !device.calls.media.needsPermissions() || (await ask(name)).ok;
+    if (isAllowed && name === 'microphone') await device.calls.audio.askForHeadsets?.();
     return isAllowed ? DONE : refuse(`call-${name}-denied`);
   }
 

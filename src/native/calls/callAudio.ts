@@ -1,16 +1,34 @@
 // A call's tones, and where its sound comes out.
+import { once } from 'es-toolkit/function';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Platform, Vibration } from 'react-native';
+import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { CallAudio } from '@/types/calls';
 import { takeTurns } from '@/utils/takeTurns';
 import { TONES } from './tones';
 
+const ANDROID_12 = 31;
 const VIBRATION_PATTERN_MS = [0, 700, 1300];
 // A silenced phone only vibrates.
 const RINGING = { playsInSilentMode: false, interruptionMode: 'doNotMix' } as const;
 // On Android, a tone that asks for the audio focus is paused when the call takes it.
 const ON_AIR = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' } as const;
+
+// From Android 12 a call finds a Bluetooth headset only with this permission. A refusal leaves the
+// earpiece and the loudspeaker.
+async function askForHeadsets(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12) {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
+}
+
+async function setLoudspeaker(isOn: boolean): Promise<void> {
+  InCallManager.setForceSpeakerphoneOn(isOn);
+  if (isOn || Platform.OS !== 'android') return;
+  // There, "off" forces the earpiece. A route that is not connected is passed over.
+  await InCallManager.chooseAudioRoute('WIRED_HEADSET');
+  await InCallManager.chooseAudioRoute('BLUETOOTH');
+}
 
 export function createCallAudio(reportError: (error: unknown) => void): CallAudio {
   // A mode takes a moment to set, and setting one undoes the call's routing.
@@ -19,6 +37,8 @@ export function createCallAudio(reportError: (error: unknown) => void): CallAudi
     void inTurn('audio', async () => step()).catch(reportError);
 
   return {
+    // Once a launch, since even a question that the phone answers itself pauses the app.
+    askForHeadsets: once(askForHeadsets),
     play(tone) {
       if (tone === 'ring') {
         queue(() => setAudioModeAsync(RINGING));
@@ -43,6 +63,6 @@ export function createCallAudio(reportError: (error: unknown) => void): CallAudi
       queue(() => InCallManager.start({ media }));
       return () => queue(() => InCallManager.stop());
     },
-    setLoudspeaker: (isOn) => queue(() => InCallManager.setForceSpeakerphoneOn(isOn)),
+    setLoudspeaker: (isOn) => queue(() => setLoudspeaker(isOn)),
   };
 }

@@ -1,8 +1,9 @@
 // Calls on a phone, through react-native-webrtc.
-import { mediaDevices, RTCPeerConnection, type MediaStreamTrack } from 'react-native-webrtc';
+import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { CallTools } from '@/types/calls';
 import { createCallAudio } from './callAudio';
 import { PhoneTrackView } from './PhoneTrackView';
+import { releaseTrack } from './trackStreams';
 import type { WebRtc } from './webRtc';
 import { createWebRtcMedia } from './webRtcMedia';
 
@@ -14,11 +15,7 @@ const phoneWebRtc: WebRtc = {
     stream.release(false);
     return tracks;
   },
-  // `stop` alone only disables a track here.
-  release(track: MediaStreamTrack) {
-    track.stop();
-    track.release();
-  },
+  release: releaseTrack,
 };
 
 export function createPhoneCallTools(reportError: (error: unknown) => void): CallTools {

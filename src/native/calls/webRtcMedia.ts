@@ -13,6 +13,7 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
     let lastStep: Promise<unknown> | undefined;
     let isClosed = false;
     let isMuted = false;
+    let peerVideo: Track | undefined;
     let stopSound: (() => void) | undefined;
 
     // One step at a time. The first starts at once, and works while the screen is being drawn.
@@ -58,7 +59,10 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
       if (isClosed) return;
       if (track.kind === 'audio') stopSound ??= webRtc.sound?.(track);
       // Someone who accepted a voice call is shown nothing, whatever is sent.
-      else if (media === 'video') events.onPeerVideo(track);
+      else if (media === 'video') {
+        peerVideo = track;
+        events.onPeerVideo(track);
+      }
     };
     connection.onconnectionstatechange = () => {
       const state = connection.connectionState;
@@ -85,6 +89,7 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
       close() {
         isClosed = true;
         stopSound?.();
+        if (peerVideo) webRtc.release(peerVideo);
         connection.close();
         microphone.set(null);
         camera.set(null);
