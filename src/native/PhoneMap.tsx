@@ -1,7 +1,7 @@
 // The platform's own map.
 import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { usePalette } from '@/config/paletteContext';
 import type { MapProps } from '@/types/map';
@@ -13,34 +13,39 @@ export function canShowMap(): boolean {
 
 export function PhoneMap(props: MapProps): ReactNode {
   const { centre, spanDegrees, markers = [], isStill = false, onMove, onMarkerPress } = props;
+  // Settling on the first region is reported as a move too.
+  const wasTouched = useRef(false);
   return (
-    <MapView
-      initialRegion={{
-        latitude: centre.lat,
-        longitude: centre.lng,
-        latitudeDelta: spanDegrees,
-        longitudeDelta: spanDegrees,
-      }}
-      liteMode={isStill}
-      scrollEnabled={!isStill}
-      zoomEnabled={!isStill}
-      pitchEnabled={false}
-      rotateEnabled={false}
-      toolbarEnabled={false}
-      userInterfaceStyle={usePalette().scheme}
-      onRegionChangeComplete={({ latitude, longitude }) =>
-        onMove?.({ lat: latitude, lng: longitude })
-      }
-      style={StyleSheet.absoluteFill}
-    >
-      {markers.map(({ id, label, lat, lng }) => (
-        <Marker
-          key={id}
-          title={label}
-          coordinate={{ latitude: lat, longitude: lng }}
-          onPress={() => onMarkerPress?.(id)}
-        />
-      ))}
-    </MapView>
+    <View style={StyleSheet.absoluteFill} onTouchStart={() => (wasTouched.current = true)}>
+      <MapView
+        initialRegion={{
+          latitude: centre.lat,
+          longitude: centre.lng,
+          latitudeDelta: spanDegrees,
+          longitudeDelta: spanDegrees,
+        }}
+        // Android ignores the dark style whenever this is given, even as false.
+        liteMode={isStill || undefined}
+        scrollEnabled={!isStill}
+        zoomEnabled={!isStill}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        toolbarEnabled={false}
+        userInterfaceStyle={usePalette().scheme}
+        onRegionChangeComplete={({ latitude, longitude }) =>
+          wasTouched.current && onMove?.({ lat: latitude, lng: longitude })
+        }
+        style={StyleSheet.absoluteFill}
+      >
+        {markers.map(({ id, label, lat, lng }) => (
+          <Marker
+            key={id}
+            title={label}
+            coordinate={{ latitude: lat, longitude: lng }}
+            onPress={() => onMarkerPress?.(id)}
+          />
+        ))}
+      </MapView>
+    </View>
   );
 }

@@ -52,6 +52,13 @@ function listBeneath(folder: string): Listing {
   });
 }
 
+/** For a file that a library wrote to a folder of its own, where `removeTemporary` would leave it. */
+export async function moveIntoCache(uri: string): Promise<string> {
+  const file = new File(uri);
+  if (!uri.startsWith(Paths.cache.uri)) await file.move(Paths.cache);
+  return file.uri;
+}
+
 export const phoneFiles: Files = {
   async uriOf(path) {
     const file = new File(rootOf(path), path);

@@ -5,6 +5,7 @@ import { Video } from 'react-native-compressor';
 import { MAX_VIDEO_PIXELS } from '@domain/media/file';
 import type { MediaTools } from '@/types/media';
 import { captureView } from './captureView';
+import { moveIntoCache } from './files';
 import { pick } from './pickers';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
@@ -22,7 +23,7 @@ export const phoneMediaTools: MediaTools = {
           signal.addEventListener('abort', () => Video.cancelCompression(id)),
       },
       onProgress,
-    ),
+    ).then(moveIntoCache),
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   captureView,
   openSound,

@@ -12,7 +12,8 @@ async function copyNamed(uri: string, name: string): Promise<File> {
   const original = new File(uri);
   const folder = new Directory(original.parentDirectory, 'named');
   folder.create({ idempotent: true });
-  const copy = new File(folder, name);
+  // The library leaves these unescaped in the file's URI, which Android then cannot parse.
+  const copy = new File(folder, name.replace(/[[\]^]/g, '_'));
   await original.copy(copy, { overwrite: true });
   return copy;
 }

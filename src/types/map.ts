@@ -14,6 +14,7 @@ export interface MapProps {
   markers?: MapMarker[];
   /** A picture of a map, which takes no gestures. */
   isStill?: boolean;
+  /** Only once the member has touched the map. */
   onMove?(centre: Point): void;
   onMarkerPress?(id: string): void;
 }

@@ -1,16 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { File, Paths } from 'expo-file-system';
 import { getCameraPermissionsAsync } from 'expo-image-picker';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { shareAsync } from 'expo-sharing';
 import { clearVideoCacheAsync } from 'expo-video';
-import { AppState, Platform, Vibration } from 'react-native';
+import { AppState, PermissionsAndroid, Platform, Vibration } from 'react-native';
+import { Video } from 'react-native-compressor';
 import InCallManager from 'react-native-incall-manager';
+import MapView from 'react-native-maps';
 import { IDLE } from '@domain/calls/machine';
 import { DONE, succeed } from '@domain/result';
 import { readAddressBook } from '@/native/addressBook';
+import { phoneFiles } from '@/native/files';
+import { phoneMediaTools } from '@/native/mediaTools';
 import { createNetwork } from '@/native/network';
+import { PhoneMap } from '@/native/PhoneMap';
 import { createSecureStore } from '@/native/secureStore';
 import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 
@@ -23,6 +30,8 @@ describe('calls', () => {
       answers: { 'calls.getIceServers': succeed(iceServers) },
     });
     readyToPay(member);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+    const askAndroid = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
     await press(/Ali \(sample\)/);
     await press('Video call');
     await expectText(/needs the camera so that you can be seen/);
@@ -42,6 +51,8 @@ describe('calls', () => {
         InCallManager.start.mock.invocationCallOrder.at(-1),
       );
     }
+    const onAndroid = (calls) => (Platform.OS === 'android' ? calls : []);
+    expect(askAndroid.mock.calls).toEqual(onAndroid([['android.permission.BLUETOOTH_CONNECT']]));
     expect(RTCView.mock.lastCall[0].mirror).toBe(true);
     expect(await member.media.voicePlayer.play({})).toMatchObject({ reason: 'in-call' });
 
@@ -49,6 +60,9 @@ describe('calls', () => {
     await press('Speaker', 'switch');
     await press('Switch camera');
     expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(false);
+    expect(InCallManager.chooseAudioRoute.mock.calls).toEqual(
+      onAndroid([['WIRED_HEADSET'], ['BLUETOOTH']]),
+    );
     expect(captured).toMatchObject([
       { kind: 'audio', enabled: false },
       { facingMode: 'user' },
@@ -180,6 +194,34 @@ describe('safety', () => {
 });
 
 describe('adapters', () => {
+  test('a map reports a move only once it has been touched', () => {
+    const onMove = jest.fn();
+    render(<PhoneMap centre={{ lat: 33, lng: 44 }} spanDegrees={10} onMove={onMove} />);
+    const [{ liteMode, onRegionChangeComplete }] = MapView.mock.lastCall;
+    onRegionChangeComplete({ latitude: 33, longitude: 44 });
+    fireEvent(screen.root, 'touchStart');
+    onRegionChangeComplete({ latitude: 30.5, longitude: 47.8 });
+    expect(onMove.mock.calls).toEqual([[{ lat: 30.5, lng: 47.8 }]]);
+    expect(liteMode).toBeUndefined();
+  });
+
+  test('a video that the compressor wrote outside the cache can still be removed', async () => {
+    const written = new File(Paths.document, 'compressed.mp4');
+    written.write('small');
+    Video.compress.mockResolvedValueOnce(written.uri);
+    const uri = await phoneMediaTools.compressVideo('file:///clip.mov', {});
+    expect(await new File(uri).text()).toBe('small');
+    phoneFiles.removeTemporary(uri);
+    expect([written.exists, new File(uri).exists]).toEqual([false, false]);
+  });
+
+  test('a file goes to another app under a name that Android can parse', async () => {
+    const file = new File(Paths.cache, 'received');
+    file.write('a page');
+    await phoneFiles.share(file.uri, 'report[1]^.pdf');
+    expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/report_1__\.pdf$/));
+  });
+
   const keychain = jest.requireMock('expo-secure-store');
   const FIREBASE_KEY = 'firebase:authUser:key:[DEFAULT]';
 
