@@ -36,6 +36,14 @@ const DATA_LAYERS = {
   allowTypeImports: true,
   message: 'A screen reaches data and actions through a hook.',
 };
+const NOT_ON_PHONES = [
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  { object: 'crypto' },
+  { property: 'toSorted' },
+].map((name) => ({ ...name, message: 'Hermes cannot be counted on for this.' }));
 const banning = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });
@@ -76,6 +84,11 @@ module.exports = defineConfig(
   {
     files: ['App.tsx', 'index.ts', '{src,domain,functions}/**/*.{ts,tsx}'],
     rules: { 'no-console': 'error' },
+  },
+  {
+    // Node and browsers have all of these, so no test would notice one.
+    files: ['{src,domain}/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
   },
   {
     files: ['domain/**/*.ts'],
