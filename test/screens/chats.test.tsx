@@ -14,7 +14,7 @@ import MapView from 'react-native-maps';
 import { succeed } from '@domain/result';
 import { phoneFiles } from '@/native/files';
 import { tray } from '@/native/tray';
-import { expectText, press, renderApp, type } from '../support/renderApp';
+import { expectText, press, pressBack, renderApp, type } from '../support/renderApp';
 
 describe('messages and groups', () => {
   async function hold(text) {
@@ -40,6 +40,23 @@ describe('messages and groups', () => {
     await press('Delete for me');
     expect(screen.queryByText('هلو زينب')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    test('the back button closes a toolbar, then the chat, then the search beneath it', async () => {
+      await renderApp();
+      await press('Search chats');
+      await press(/Ali \(sample\)/);
+      await hold('هلو زينب');
+      await pressBack();
+      expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
+      expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+      await pressBack();
+      expect(screen.queryByLabelText('Message')).toBeNull();
+      expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+      await pressBack();
+      expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    });
+  }
 
   test('a link that starts the app opens its preview', async () => {
     const invite = '0123456789abcdef01234567';

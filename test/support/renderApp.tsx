@@ -1,6 +1,7 @@
 // The whole app on the phone's own adapters, with a scripted server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { refuse } from '@domain/result';
 import { createPhoneDevice } from '@/native/phoneDevice';
 import { createAppServices } from '@/services/appServices';
@@ -12,7 +13,9 @@ configure({ asyncUtilTimeout: 60_000 });
 
 let services;
 
-// The app runs on real timers, which also fire between one `act` and the next.
+// Services live outside React and fill their stores from real timers and storage, as on a phone, so
+// no `act` could hold their updates. React then draws those by itself, and tests wait for the result,
+// as inside Testing Library's own `waitFor`. Each `act` and `fireEvent` still turns this on for itself.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
@@ -56,6 +59,9 @@ export async function press(name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => fireEvent.press(control));
 }
+
+/** Android's back button, as the screen beneath any sheet hears it. */
+export const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,5 +1,5 @@
 // Takes a code or a PIN and submits it on the sixth digit.
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { parseSixDigits, SECRET_LENGTH } from '@domain/account/sixDigits';
 import type { Refusal, Result } from '@domain/result';
 import { usePinLock } from '@/hooks/account/usePinLock';
@@ -8,6 +8,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { Button } from '../ui/Button';
 import { DigitBoxes } from '../ui/DigitBoxes';
 import { ErrorLine } from '../ui/ErrorLine';
+import { HoldSheetContext } from '../ui/overlayContext';
 import { PinLockNotice } from './PinLockNotice';
 
 interface Props {
@@ -36,6 +37,13 @@ export function SecretEntry({ kind, label, submitLabel, onSubmit, onDone }: Prop
     },
     { success: onDone, refusal: onRefusal },
   );
+
+  // Closing the sheet would not call back a payment that has left, but would look as if it had.
+  const holdSheet = use(HoldSheetContext);
+  useEffect(() => {
+    holdSheet(submit.isBusy);
+    return () => holdSheet(false);
+  }, [holdSheet, submit.isBusy]);
 
   function onChange(typed: string): void {
     if (submit.isBusy || typed === digits) return;

@@ -23,7 +23,7 @@ export function Dialog(props: Props): ReactNode {
   return (
     <Overlay label={title} placement="center" onClose={onClose}>
       <Backdrop style={styles.dialog}>
-        <ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">
           <Card title={title} help={help}>
             {children}
             <Button look="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />

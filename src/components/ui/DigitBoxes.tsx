@@ -1,10 +1,11 @@
 // Six boxes for a code or a PIN. One real input lies over them, so paste and autofill work.
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { digitsTypedSoFar, SECRET_LENGTH } from '@domain/account/sixDigits';
 import { CORNER, RIM_WIDTH } from '@/config/metrics';
 import { INK, SHADOWS } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
+import { HasAppearedContext } from './overlayContext';
 import { Text } from './Text';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function DigitBoxes({ label, digits, onChange, isSecret }: Props): ReactNode {
   const { direction, format } = useLocale();
   const [isFocused, setFocused] = useState(false);
+  const hasAppeared = use(HasAppearedContext);
   const shown = isSecret ? '•'.repeat(digits.length) : format.digits(digits);
 
   return (
@@ -35,12 +37,13 @@ export function DigitBoxes({ label, digits, onChange, isSecret }: Props): ReactN
         })}
       </View>
       <TextInput
+        key={String(hasAppeared)}
         aria-label={label}
         value={digits}
         onChangeText={(typed) => onChange(digitsTypedSoFar(typed))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus
+        autoFocus={hasAppeared}
         caretHidden
         inputMode="numeric"
         secureTextEntry={isSecret}

@@ -1,4 +1,4 @@
-// A toolbar that fades in at the foot of a screen. A flick down closes it.
+// A toolbar that fades in at the foot of a screen. A flick down, or Android's back button, closes it.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -10,6 +10,7 @@ import {
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { CORNER, SPACE } from '@/config/metrics';
 import { Glass } from './Glass';
+import { useBackButton } from './useBackButton';
 
 const FADE_MS = 120;
 
@@ -18,6 +19,7 @@ export function Dock({
   onClose,
   children,
 }: PropsWithChildren<{ label: string; onClose(): void }>): ReactNode {
+  useBackButton(onClose);
   const flickDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
   return (
     <GestureHandlerRootView style={styles.frame}>

@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { KeyboardAvoider } from './KeyboardAvoider';
-import { CloseOverlaysContext } from './overlayContext';
+import { CloseOverlaysContext, HasAppearedContext } from './overlayContext';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -27,7 +27,13 @@ function useFollowsAnother(): boolean {
 }
 
 export function Overlay({ label, placement, onClose, children }: Props): ReactNode {
-  const paddingTop = useSafeAreaInsets().top + SPACE.formGutter;
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet reaches the screen's foot, and keeps its own contents clear of it.
+  const clearance = {
+    paddingTop: top + SPACE.formGutter,
+    paddingBottom: placement === 'center' ? bottom : 0,
+  };
+  const [hasAppeared, setAppeared] = useState(Platform.OS !== 'android');
   const closeBeneath = use(CloseOverlaysContext);
   const followsAnother = useFollowsAnother();
 
@@ -38,9 +44,11 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
 
   const stage = (
     <KeyboardAvoider>
-      <View style={[styles.stage, { justifyContent: placement, paddingTop }]}>
+      <View style={[styles.stage, clearance, { justifyContent: placement }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <CloseOverlaysContext value={closeAll}>{children}</CloseOverlaysContext>
+        <CloseOverlaysContext value={closeAll}>
+          <HasAppearedContext value={hasAppeared}>{children}</HasAppearedContext>
+        </CloseOverlaysContext>
       </View>
     </KeyboardAvoider>
   );
@@ -55,6 +63,7 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => setAppeared(true)}
       onRequestClose={onClose}
     >
       {stage}

@@ -2,6 +2,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/config/metrics';
+import { useFieldInView } from './useFieldInView';
 
 interface Props extends PropsWithChildren {
   layout: 'rows' | 'form' | 'centred';
@@ -9,7 +10,11 @@ interface Props extends PropsWithChildren {
 
 export function Scroller({ layout, children }: Props): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+    <ScrollView
+      {...useFieldInView()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles[layout]}
+    >
       {children}
     </ScrollView>
   );

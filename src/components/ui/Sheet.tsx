@@ -1,5 +1,6 @@
 // A sheet at the foot of the screen. It is open for as long as it is mounted.
-import type { PropsWithChildren, ReactNode } from 'react';
+import { noop } from 'es-toolkit/function';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SPACE } from '@/config/metrics';
@@ -8,6 +9,7 @@ import { useLocale } from '@/i18n/locale';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { HoldSheetContext } from './overlayContext';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
@@ -30,18 +32,21 @@ export function Sheet({
 }: Props): ReactNode {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const [isHeld, setHeld] = useState(false);
   return (
-    <Overlay label={title} placement="flex-end" onClose={onClose}>
+    <Overlay label={title} placement="flex-end" onClose={isHeld ? noop : onClose}>
       <Backdrop style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.handle} />
         <View style={styles.header}>
           <Text variant="barTitle" role="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} disabled={isHeld} onPress={onClose} />
         </View>
         {header}
-        <Scroller layout={layout}>{children}</Scroller>
+        <Scroller layout={layout}>
+          <HoldSheetContext value={setHeld}>{children}</HoldSheetContext>
+        </Scroller>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Backdrop>
     </Overlay>

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { SPACE } from '@/config/metrics';
 import { useChatIds, type ChatFilter } from '@/hooks/chats/useChatList';
 import { useToday } from '@/hooks/useClock';
@@ -84,6 +85,7 @@ export function ChatListScreen(): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [heldId, setHeldId] = useState<string | null>(null);
   const isSearching = query !== null;
+  useBackButton(() => setQuery(null), isSearching);
 
   return (
     <TabPage

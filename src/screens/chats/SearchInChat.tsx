@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { SPACE } from '@/config/metrics';
 import { useHasOlder } from '@/hooks/chats/useConversation';
 import type { ChatSearch } from '@/hooks/chats/useSpotlight';
@@ -14,6 +15,7 @@ import { useConversationControls } from './conversationContext';
 
 export function SearchHeader({ query, setQuery }: ChatSearch): ReactNode {
   const { t } = useLocale();
+  useBackButton(() => setQuery(null));
   return (
     <>
       <View style={styles.field}>

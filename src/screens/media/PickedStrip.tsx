@@ -38,7 +38,12 @@ interface Props {
 export function PickedStrip({ files, shown, onChoose }: Props): ReactNode {
   const { t } = useLocale();
   return (
-    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.row}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      horizontal
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
       {files.map((file, index) => (
         <Thumbnail
           key={file.uri}

@@ -6,6 +6,7 @@ import type { Scene } from '@domain/statuses/scene';
 import { directionOfText } from '@domain/text';
 import { MAX_TYPED_LENGTH } from '@domain/validation';
 import { Pill } from '@/components/ui/Pill';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { GROUND_COLOURS, INK_COLOURS, plateFor } from '@/config/sceneColours';
@@ -22,6 +23,7 @@ interface Props {
 export function TextEntry({ scene, edit, onDone }: Props): ReactNode {
   const { text, font, ink } = scene.lettering;
   const { t, direction } = useLocale();
+  useBackButton(onDone, text !== '' || Boolean(scene.media));
   const look = {
     fontFamily: SCENE_FONTS[font],
     color: INK_COLOURS[ink],
