@@ -1,0 +1,136 @@
+// Signing in, Settings, the app lock and toasts.
+import { paths } from '@domain/paths';
+import { post } from '../../groups';
+import { anotherCode, codesSentTo, db, newNumber } from '../../world';
+import { REMARKS } from '../cast';
+import { BACK, scrollTo, tab, type } from '../moves';
+import { ALERT, css, heading, PERSON, PIN_FIELD } from '../signs';
+import { dialog, inTab, passage, screen, sheet, state } from '../stop';
+
+const DATABASE = '**/google.firestore.v1.Firestore/**';
+const toSettings = [tab('account'), 'account.settings'];
+const enterCode = (change) =>
+  type('account.code', async ({ sara }) => change((await codesSentTo(sara.phone))[0]));
+const confirmOwner = ({ page }) => void page.once('dialog', (question) => question.accept());
+
+const signingIn = [
+  state('welcome', [], 'account.tagline', { route: 'Welcome', isMain: true }),
+  {
+    name: 'welcome-by-mail',
+    tap: 'account.email.use',
+    shows: 'account.email.help',
+    back: ['account.phone.use'],
+  },
+  state('wrong-number', [type('account.phone.label', '0770 12'), 'account.sendCode'], ALERT),
+  state('code', [(phone, { sara }) => phone.askForCode(sara.phone)], 'account.codeTitle', {
+    route: 'Code',
+    isMain: true,
+    back: [BACK],
+    onward: [
+      state('wrong-code', [enterCode(anotherCode)], ALERT),
+      state('two-factor-pin', [enterCode(String)], PIN_FIELD),
+    ],
+  }),
+  passage(
+    [
+      ({ page }) => page.route(DATABASE, (route) => route.abort()),
+      (phone) => phone.passCode(newNumber()),
+    ],
+    [],
+    [
+      state('loading', [], css('body:not(:has(input)) [role=progressbar]'), {
+        route: 'AccountLoading',
+      }),
+      state('profile-setup', [({ page }) => page.unroute(DATABASE)], 'account.setupTitle', {
+        route: 'ProfileSetup',
+        isMain: true,
+        onward: [state('profile-refused', ['common.continue'], ALERT)],
+      }),
+    ],
+  ),
+];
+
+const inSettings = [
+  screen('AddAddress', 'account.email.add', 'account.email.help'),
+  screen('Privacy', 'privacy.title', 'privacy.settings.whoCanCall', {
+    isMain: true,
+    empty: 'privacy.underAge',
+    offline: 'privacy.reachSection',
+    onward: [
+      sheet('who-can-call', 'privacy.settings.whoCanCall', 'privacy.audienceHelp'),
+      state('privacy-foot', [scrollTo('statuses.editCloseFriends')], 'statuses.whoSees'),
+      screen('CloseFriends', 'statuses.editCloseFriends', PERSON, { empty: 'people.emptyTitle' }),
+    ],
+  }),
+  screen('BlockedList', 'privacy.blocked', PERSON, { empty: 'privacy.noneBlocked' }),
+  state('settings-middle', [scrollTo('privacy.appLock')], 'privacy.appLock'),
+  sheet('two-factor', 'account.twoFactor', 'account.currentPinHelp', {
+    empty: 'account.newPinHelp',
+  }),
+  screen('NewPin', 'account.changePin', 'account.newPinHelp'),
+  screen('ForgotPin', 'pinReset.forgot', 'pinReset.help'),
+  dialog('other-devices', 'privacy.otherDevices', 'privacy.otherDevicesHelp'),
+  screen('HiddenAccounts', 'reels.hiddenAccounts', PERSON, { empty: 'reels.noHidden' }),
+  state('settings-foot', [scrollTo('account.signOut')], 'account.signOut'),
+  sheet('language', 'account.language', heading('account.language')),
+  screen('Look', 'account.appearance', 'account.previewSent'),
+  screen('Deletion', 'deletion.request', 'deletion.help', {
+    onward: [sheet('confirm-deletion', 'deletion.confirm', 'deletion.confirmTitle')],
+  }),
+  dialog('sign-out', 'account.signOut', 'account.signOutHelp'),
+];
+
+const setSuspension =
+  (suspension) =>
+  (_, { newcomer }) =>
+    db.doc(paths.account(newcomer.id)).update({ suspension });
+const asNewcomer =
+  (action) =>
+  (_, { newcomer }) =>
+    newcomer.act(action, {});
+const writeInGroup = (_, { picnicId, uncle }) => post(picnicId, uncle, REMARKS[3]);
+
+/** By where it lies, since it may have left by itself. */
+async function swipeToastAway({ page: { mouse } }) {
+  await mouse.move(180, 50);
+  await mouse.down();
+  await mouse.move(180, 10, { steps: 2 });
+  await mouse.up();
+}
+
+export const account = {
+  visitor: signingIn,
+  member: [
+    inTab('account', [
+      screen('SettingsMenu', 'account.settings', 'privacy.help', {
+        isMain: true,
+        onward: inSettings,
+      }),
+    ]),
+    state('toast', [writeInGroup], css('[role=status]'), { back: [swipeToastAway] }),
+    state(
+      'app-lock',
+      [
+        ...toSettings,
+        confirmOwner,
+        'privacy.appLock',
+        (phone) => phone.hasStored('locksApp').then(phone.restart),
+      ],
+      'privacy.lockedHelp',
+      {
+        back: [confirmOwner, 'privacy.unlock'],
+      },
+    ),
+  ],
+  newcomer: [
+    state('being-deleted', [asNewcomer('account.requestDeletion')], 'deletion.review', {
+      back: [asNewcomer('account.cancelDeletion')],
+      onward: [
+        state('deletion-requested', ['deletion.review'], 'deletion.cancel', { back: [BACK] }),
+      ],
+    }),
+    state('suspended', [setSuspension({ reason: 'spam', until: null })], 'cases.limits', {
+      back: [setSuspension(null)],
+    }),
+  ],
+};

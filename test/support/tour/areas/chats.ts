@@ -1,0 +1,90 @@
+// The chats list, a conversation, and what can be done with a message.
+import { NAMES, REMARKS, WORDS } from '../cast';
+import { BACK, CLOSE, hold, row, saying, tab, type } from '../moves';
+import { css, item, labelled, PERSON, REPORT_FORM } from '../signs';
+import { dialog, inNewChat, screen, sheet, state, tabScreen } from '../stop';
+
+const holdMessage = hold(row('message', WORDS.newest), 'toolbar');
+const fromMenu = { before: ['messages.menu'] };
+const fromToolbar = { before: [holdMessage] };
+
+const inConversation = [
+  sheet('menu', 'messages.menu', 'messages.clear.label', {
+    onward: [
+      dialog('clear', 'messages.clear.label', 'messages.clear.help'),
+      dialog('delete', 'messages.remove.label', 'messages.remove.help'),
+    ],
+  }),
+  sheet('timer', 'messages.timer', 'messages.timerHelp', fromMenu),
+  sheet('mute', 'messages.mute', 'messages.muteFor.week', fromMenu),
+  state('toolbar', [holdMessage], css('[role=toolbar]'), { back: [CLOSE], isMain: true }),
+  sheet('forward', 'messages.forward', css('[role=checkbox]'), fromToolbar),
+  sheet('report', 'moderation.report', REPORT_FORM, fromToolbar),
+  dialog('delete-message', 'common.delete', 'messages.deleteHelp', fromToolbar),
+  state('reply', [holdMessage, 'messages.reply'], labelled('messages.cancelReply'), {
+    back: ['messages.cancelReply'],
+  }),
+  state('reactions', [hold(saying('❤️'), 'dialog')], PERSON, { back: [CLOSE] }),
+  state(
+    'search-in-chat',
+    ['messages.menu', 'messages.search', type('messages.search', 'المتنبي')],
+    labelled('messages.olderMatch'),
+    { back: [CLOSE] },
+  ),
+];
+
+const inList = [
+  sheet('new', 'chats.new', PERSON, { empty: 'chats.newChat' }),
+  state('row-menu', [hold(row('chat', NAMES.sara), 'dialog')], 'messages.pin', { back: [CLOSE] }),
+  screen('Conversation', row('chat', WORDS.newest), item('message', WORDS.question), {
+    isMain: true,
+    offline: 'chats.offlineHelp',
+    onward: inConversation,
+  }),
+  {
+    name: 'search',
+    tap: 'chats.search',
+    shows: css('[role=searchbox]'),
+    back: [CLOSE],
+    onward: [
+      state('no-matches', [type('chats.search', 'zzz')], 'chats.noMatches'),
+      state(
+        'stranger',
+        [type('chats.search', NAMES.stranger), row('chat', NAMES.stranger)],
+        'people.block',
+        { back: [BACK] },
+      ),
+      state(
+        'blocked',
+        [
+          type('chats.search', ({ outcasts }) => outcasts[0].username),
+          (phone, { outcasts }) => phone.row('chat', outcasts[0].displayName),
+        ],
+        'refusals.you-blocked',
+        { back: [BACK] },
+      ),
+    ],
+  },
+];
+
+export const chats = {
+  member: [
+    tabScreen('Chats', 'chats', item('chat', WORDS.newest), {
+      before: [tab('wallet')],
+      empty: 'chats.emptyTitle',
+      offline: 'chats.offlineHelp',
+      onward: inList,
+    }),
+  ],
+  newcomer: [
+    inNewChat([
+      state('conversation-empty', [], 'chats.sayHello'),
+      state(
+        'queued',
+        [(phone) => phone.setAirplaneMode(true), type('chats.message', REMARKS[0]), 'chats.send'],
+        labelled('chats.states.queued'),
+        { back: [(phone) => phone.setAirplaneMode(false)] },
+      ),
+    ]),
+  ],
+};

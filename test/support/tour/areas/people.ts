@@ -1,0 +1,55 @@
+// Contacts, profiles and followers.
+import { NAMES } from '../cast';
+import { control, profileOf, type } from '../moves';
+import { item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
+import { dialog, pill, screen, sheet, state, tabScreen } from '../stop';
+
+const POSTS = 'profiles.sections.posts';
+
+const inOwnProfile = [
+  pill('own-reels', [POSTS, 'profiles.sections.reels'], pictureIn('reel-tile'), {
+    empty: 'reels.emptyTitle',
+  }),
+  pill('tagged', [POSTS, 'profiles.sections.tagged'], pictureIn('post-tile'), {
+    empty: 'posts.empty.tagged',
+  }),
+  screen('FollowList', 'profiles.counts.followers', PERSON, {
+    ...SERVED,
+    empty: 'profiles.nobodyYet',
+    onward: [pill('following', ['profiles.counts.followers', 'profiles.counts.following'], PERSON)],
+  }),
+  screen('EditProfile', 'account.editProfile', 'account.usernameHelp', {
+    onward: [sheet('photo', 'media.changePhoto', 'media.removePhoto')],
+  }),
+  screen('Activity', 'activity.title', item('activity'), {
+    isMain: true,
+    empty: 'activity.emptyTitle',
+  }),
+  screen('ContactList', 'people.contacts', PERSON, {
+    empty: 'people.emptyTitle',
+    onward: [
+      screen('AddressBook', 'people.addressBook', 'people.addressBookHelp', {
+        onward: [{ name: 'address-book', before: ['people.findFriends'], error: UNREACHABLE }],
+      }),
+      state('nobody-found', [type('people.search', 'no_such_name')], 'refusals.person-not-found', {
+        error: UNREACHABLE,
+      }),
+      sheet('contact', control('people.moreAbout', { name: NAMES.uncle }), 'wallet.sendMoney', {
+        before: [type('people.search', NAMES.uncle)],
+        onward: [dialog('block', 'people.block', 'people.blockHelp')],
+      }),
+    ],
+  }),
+];
+
+export const people = {
+  member: [
+    tabScreen('Profile', 'account', pictureIn('post-tile'), {
+      ...SERVED,
+      empty: 'posts.empty.posts',
+      onward: inOwnProfile,
+    }),
+    screen('Person', profileOf(NAMES.sara), pictureIn('post-tile'), { ...SERVED, isMain: true }),
+    screen('Person', profileOf(NAMES.uncle), 'posts.empty.posts', { name: 'long-name' }),
+  ],
+};

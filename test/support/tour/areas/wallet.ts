@@ -1,0 +1,116 @@
+// The wallet: sending, topping up, withdrawing and receipts.
+import { kebabCase } from 'es-toolkit';
+import { loseRepliesOf } from '../../steps/wallet';
+import { NAMES } from '../cast';
+import { BACK, CLOSE, DISCARD, enterPin, row, scrollTo, type } from '../moves';
+import { ALERT, css, heading, item, labelled, PIN_FIELD, WHEN_ONLINE } from '../signs';
+import { dialog, pill, screen, sheet, state, tabScreen } from '../stop';
+
+const ENTRY = item('transaction');
+const toAmount = ['wallet.send', type('people.search', NAMES.uncle)];
+const payee = row('person', NAMES.uncle);
+const toConfirmation = [
+  ...toAmount,
+  payee,
+  type('wallet.amount', '25000'),
+  type('wallet.noteOptional', 'اشتراك المولدة'),
+  'common.continue',
+];
+const filter = (name, more = {}) =>
+  pill(kebabCase(name), ['wallet.filters.all', `wallet.filters.${name}`], ENTRY, more);
+const received = (phone) => phone.row('transaction', NAMES.sara).first();
+
+const inTopUp = [
+  sheet('governorates', 'agents.changeGovernorate', css('[role=radio]')),
+  state('agents', [scrollTo(row('agent'))], item('agent')),
+  sheet('agent', row('agent'), labelled('media.map')),
+  pill('agents-map', ['agents.views.list', 'agents.views.map'], labelled('media.map')),
+];
+
+const sending = [
+  screen('SendMoney', payee, labelled('wallet.amount'), {
+    before: toAmount,
+    back: [BACK, BACK],
+    isMain: true,
+  }),
+  state('insufficient', [...toAmount, payee, type('wallet.amount', '999000')], ALERT, {
+    back: [BACK, DISCARD, BACK],
+  }),
+  state('confirm', toConfirmation, 'wallet.confirm.transfer.help', {
+    isMain: true,
+    back: [CLOSE, BACK, DISCARD, BACK],
+    onward: [
+      state('pin', ['account.confirm'], PIN_FIELD),
+      state('wrong-pin', [type('account.pin', '000000')], ALERT),
+    ],
+  }),
+  state(
+    'checking',
+    [...toConfirmation, 'account.confirm', (phone) => loseRepliesOf(phone, 'wallet'), enterPin],
+    heading('wallet.checking'),
+    {
+      back: ['common.done'],
+      onward: [
+        state('paid', [({ page }) => page.unroute('**/wallet')], 'wallet.shareReceipt', {
+          route: 'Payment',
+        }),
+      ],
+    },
+  ),
+];
+
+export const wallet = {
+  member: [
+    tabScreen('Wallet', 'wallet', ENTRY, {
+      empty: 'wallet.emptyTitle',
+      offline: 'common.offline',
+      onward: [
+        screen('TopUp', 'wallet.topUp', item('agent'), {
+          isMain: true,
+          empty: 'agents.find',
+          offline: WHEN_ONLINE,
+          onward: inTopUp,
+        }),
+        screen('Withdraw', 'wallet.withdraw', 'withdrawals.requests', {
+          empty: 'withdrawals.help',
+        }),
+        state(
+          'withdraw-pin',
+          ['wallet.withdraw', type('wallet.amount', '5000'), 'common.continue'],
+          PIN_FIELD,
+          { back: [CLOSE, BACK, DISCARD] },
+        ),
+        state(
+          'withdrawal-ended',
+          ['wallet.withdraw', 'withdrawals.states.completed'],
+          'withdrawals.explained.completed',
+          { back: [BACK, BACK] },
+        ),
+        screen('Scan', 'wallet.payByQr', 'wallet.memberCodeHint', {
+          onward: [pill('my-code', ['wallet.scan', 'wallet.myCode'], item('member-code'))],
+        }),
+        screen('Withdrawal', row('withdrawal'), item('withdrawal-code'), {
+          isMain: true,
+          onward: [dialog('cancel-withdrawal', 'withdrawals.cancel', 'withdrawals.cancelHelp')],
+        }),
+        state('transactions', [scrollTo(row('transaction'))], ENTRY, { isMain: true }),
+        filter('transfers', {
+          onward: [
+            screen('Receipt', received, item('detail'), {
+              isMain: true,
+              onward: [
+                sheet(
+                  'return',
+                  'wallet.confirm.return.act',
+                  heading('wallet.confirm.return.check'),
+                ),
+              ],
+            }),
+          ],
+        }),
+        ...['gifts', 'topUps', 'withdrawals'].map((name) => filter(name)),
+        ...sending,
+      ],
+    }),
+  ],
+};

@@ -1,0 +1,82 @@
+// Statuses, posts, reels and sounds, with their viewers, likes and comments.
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { paths } from '@domain/paths';
+import { HOUR_MS } from '@domain/time';
+import { drawPicture } from '../../../../dev/samples/pictures';
+import { postAs } from '../../../../dev/samples/posts';
+import { RENDERED, SAMPLE_REELS, SAMPLE_SOUNDS } from '../../../../dev/samples/reels/catalog';
+import { plantReel, reelOf } from '../../../../dev/samples/reels/plantReel';
+import { newComment, newSound } from '../../reels';
+import { newStatus } from '../../statuses';
+import { db, server } from '../../world';
+import { REMARKS, WORDS } from '../cast';
+import { does, each, nth, nthPicture } from './people';
+
+const hoursAgo = (hours) => Date.now() - hours * HOUR_MS;
+
+const applaud = (piece, fans) =>
+  each(fans, async (fan, index) => {
+    await does(fan, 'engagement.setLiked', { piece, isLiked: true });
+    await newComment(fan, piece, nth(REMARKS, index));
+  });
+
+export async function furnishStatuses({ member, ali, rojan, uncle, crowd }, scale) {
+  const photo = await drawPicture('palms', 540, 960);
+  const viewers = [uncle, ...crowd.slice(0, 6 * scale)];
+  const own = each(['saffron', 'tigris', 'palm'], async (ground) => {
+    const sketch = { text: 'الچاي جاهز، منو يجي؟', font: 'kufi', ground };
+    const { statusId } = await newStatus(member, sketch);
+    const batch = db.batch();
+    for (const { id: viewerId } of viewers) {
+      const viewing = { statusId, viewerId, viewedAt: new Date() };
+      batch.set(db.doc(paths.viewing(statusId, viewerId)), viewing);
+    }
+    await batch.commit();
+  });
+  const others = each([rojan, ...crowd.slice(0, 5 * scale - 2)], (author, index) =>
+    newStatus(author, { text: nth(REMARKS, index + 1), font: 'naskh', ground: 'dusk' }),
+  );
+  await Promise.all([own, others]);
+  await newStatus(ali, { photo, text: 'أبو الخصيب', font: 'ruqaa', y: 820 });
+}
+
+export async function furnishPosts({ member, ali, sara, uncle, stranger, crowd }, scale) {
+  async function publish({ id }, pictures, ageHours, fields) {
+    const photos = await each(pictures, nthPicture);
+    const { postId } = await postAs(server, id, photos, fields);
+    await db.doc(paths.post(postId)).update({ createdAt: new Date(hoursAgo(ageHours)) });
+    return { kind: 'post', id: postId };
+  }
+  const taggedUserIds = [member.id, uncle.id];
+  const [[ownPost], spam] = await Promise.all([
+    each(4 * scale, (index) => publish(member, [index], 3 + index, { caption: WORDS.ownPost })),
+    publish(stranger, [5], 1, { caption: WORDS.spam }),
+    each(2 * scale, (index) =>
+      publish(ali, index ? [index + 1] : [1, 3], 1 + 9 * index, {
+        caption: 'يوم بالأهوار',
+        taggedUserIds,
+      }),
+    ),
+    publish(sara, [4], 2, { caption: WORDS.invitation, coAuthorId: member.id }),
+  ]);
+  await applaud(ownPost, crowd.slice(0, 3 * scale));
+  return { ownPost, spam: { type: 'post', id: spam.id } };
+}
+
+export async function furnishReels(people, scale) {
+  const { member, uncle, crowd } = people;
+  const authors = { ...people, zainab: member, agent: uncle };
+  const tunes = Object.keys(SAMPLE_SOUNDS);
+  const sounds = await each(tunes.length * scale, (index) =>
+    newSound(SAMPLE_SOUNDS[nth(tunes, index)], path.join(RENDERED, `${nth(tunes, index)}.m4a`)),
+  );
+  const scenes = Object.entries(SAMPLE_REELS);
+  const [{ id }] = await each(scenes.length * scale, (index) => {
+    const [scene, [author, tune, topics, caption]] = nth(scenes, index);
+    const sound = sounds[tunes.indexOf(tune)];
+    const details = { caption, topics, sound, createdAt: hoursAgo(1 + index) };
+    return plantReel(server, reelOf(authors[author].id, details), scene);
+  });
+  await applaud({ kind: 'reel', id }, [...crowd.slice(0, 5 * scale), uncle]);
+}

@@ -1,0 +1,33 @@
+// How the tour knows that a stop is drawn: a CSS selector, and text inside what it selects.
+
+/** A string is the key of words that show anywhere. */
+export type Sign = string | ((phone) => string[]);
+
+const TEXT = '[dir=auto]';
+
+export const signOf = (sign: Sign, phone) =>
+  typeof sign === 'string' ? [TEXT, phone.t(sign)] : sign(phone);
+
+export const css =
+  (selector, text = '') =>
+  () => [selector, text];
+
+export const written = (text) => css(TEXT, text);
+
+export const item = (testId, text = '') => css(`[data-testid=${testId}]`, text);
+
+export const pictureIn = (testId) => css(`[data-testid=${testId}] img`);
+
+export const heading = (key) => (phone) => ['[role=heading]', phone.t(key)];
+
+export const labelled = (key) => (phone) => [`[aria-label="${phone.t(key)}"]`, ''];
+
+export const ALERT = css('[role=alert]');
+export const PERSON = item('person');
+export const PIN_FIELD = labelled('account.pin');
+export const REPORT_FORM = 'moderation.help';
+export const UNREACHABLE = 'refusals.unreachable';
+export const WHEN_ONLINE = 'common.showsWhenOnline';
+
+/** For a list that only the functions can read. */
+export const SERVED = { error: UNREACHABLE, offline: 'refusals.offline' };

@@ -1,0 +1,79 @@
+// What a stop of the tour is, and a short way to write each kind.
+import { kebabCase } from 'es-toolkit';
+import { startChat } from '../steps/chats';
+import { BACK, CLOSE, tab, type Control, type Move } from './moves';
+import { signOf, type Sign } from './signs';
+
+export interface Stop {
+  /** A passage, which only leads to other stops, has none. */
+  name?: string;
+  route?: string;
+  /** From the stop above to just before this one. */
+  before?: Move[];
+  /** Only a stop that one tap opens, as often as wanted, has it. The benchmark times these. */
+  tap?: Control;
+  shows?: Sign;
+  /** Keeps it from moving on by itself. */
+  stay?: Move[];
+  /** From this stop to the one above. The tour begins and ends on the Chats tab. */
+  back?: Move[];
+  onward?: Stop[];
+  /** What it shows to a newcomer, when the functions fail, and with no network. */
+  empty?: Sign;
+  error?: Sign;
+  offline?: Sign;
+  /** Also pictured in Sorani and on a large phone. */
+  isMain?: boolean;
+}
+
+const within = (outer, sign) => (phone) => {
+  const [selector, text] = signOf(sign, phone);
+  return [`${outer(phone)} ${selector}`, text];
+};
+
+const overlay =
+  (closer) =>
+  (name, tap, shows, more: Stop = {}): Stop => ({
+    name,
+    tap,
+    shows: within(() => '[aria-modal]', shows),
+    back: [closer],
+    ...more,
+  });
+
+export const sheet = overlay(CLOSE);
+export const dialog = overlay('common.cancel');
+
+export const screen = (route, tap, shows, more: Stop = {}): Stop => ({
+  name: kebabCase(route),
+  route,
+  tap,
+  shows,
+  back: [BACK],
+  ...more,
+});
+
+export const tabScreen = (route, area, shows, more: Stop = {}) =>
+  screen(route, tab(area), shows, { name: 'tab', back: [tab('chats')], isMain: true, ...more });
+
+/** `first` is the pill that is chosen until then. */
+export function pill(name, [first, chosen], shows, more: Stop = {}): Stop {
+  const onceChosen = ({ t }) => `body:has([aria-checked=true][aria-label="${t(chosen)}"])`;
+  return { name, tap: chosen, shows: within(onceChosen, shows), back: [first], ...more };
+}
+
+/** What no single tap opens, or what cannot be repeated. */
+export const state = (name, before, shows, more: Stop = {}): Stop => ({
+  name,
+  before,
+  shows,
+  ...more,
+});
+
+export const passage = (before, back, onward): Stop => ({ before, back, onward });
+
+export const inTab = (area, onward) => passage([tab(area)], [tab('chats')], onward);
+
+/** For the newcomer, who has to find someone first. */
+export const inNewChat = (onward) =>
+  passage([(phone, { ali }) => startChat(phone, ali)], [BACK], onward);
