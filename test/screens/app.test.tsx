@@ -101,6 +101,8 @@ describe('the main paths', () => {
     await press(/Send/);
     await press(/@sample_ali/);
     await type('Amount', '2k');
+    // The preset's ScrollView has no inner view.
+    screen.UNSAFE_getAllByType(ScrollView).at(-1).props.innerViewRef.current = {};
     const field = { measureLayout: (_, found) => found(0, 140) };
     const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
     act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 280 } }));
