@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { addressKey } from '@functions/account/addresses';
 import { requestCode } from '@functions/account/requestCode';
 import { runJobs } from '@functions/jobs';
-import { perHour, spendAllowance } from '@functions/platform/rateLimit';
+import { perDay, perHour, spendAllowance } from '@functions/platform/rateLimit';
 import { act, must } from '../../dev/samples/builders';
 import { outcomesAtOnce } from '../support/outcomes';
 import {
@@ -111,6 +111,16 @@ describe('asking for codes', () => {
       retryAt: start + HOUR_MS,
     });
     expect(await codesSentTo(address.value)).toHaveLength(7);
+  });
+
+  test('sends twenty a day to an address', async () => {
+    const [address, start] = [phone(), nextHour()];
+    await spendAllowance(serverAt(start), `daily-codes-to:${addressKey(address)}`, perDay(20), 19);
+    must(await request(address, serverAt(start)));
+    expect(await request(address, serverAt(start + MINUTE_MS))).toMatchObject({
+      reason: 'too-many-requests',
+      retryAt: (Math.floor(start / DAY_MS) + 1) * DAY_MS,
+    });
   });
 
   test('is capped for one IP address', async () => {

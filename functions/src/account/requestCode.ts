@@ -2,7 +2,11 @@
 import { once } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 import type { Address } from '@domain/account/address';
-import { CODES_PER_ADDRESS_PER_HOUR, CODES_PER_IP_PER_HOUR } from '@domain/account/code';
+import {
+  CODES_PER_ADDRESS_PER_DAY,
+  CODES_PER_ADDRESS_PER_HOUR,
+  CODES_PER_IP_PER_HOUR,
+} from '@domain/account/code';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import type { PublicHandler } from '../platform/handler';
 import { perDay, perHour, spendAllowance, type Allowance } from '../platform/rateLimit';
@@ -16,6 +20,7 @@ async function spendAllowances(server: Server, address: Address, ip: string): Pr
   const allowances: [string, Allowance][] = [
     [`codes-from:${ip}`, perHour(CODES_PER_IP_PER_HOUR)],
     [`codes-to:${addressKey(address)}`, perHour(CODES_PER_ADDRESS_PER_HOUR)],
+    [`daily-codes-to:${addressKey(address)}`, perDay(CODES_PER_ADDRESS_PER_DAY)],
   ];
   if (address.kind === 'phone' && server.sms) allowances.push(['sms', perDay(server.sms.dailyCap)]);
 
