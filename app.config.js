@@ -6,4 +6,10 @@ const { withSettings } = require('./scripts/withSettings');
 // It would give the release a second URL scheme and a search of the local network.
 const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
 
-module.exports = ({ config }) => withoutDevClient(withSettings(config));
+// Sentry's plugin uploads source maps, and fails a build that has no account to upload them to.
+const withSentry = (config) =>
+  process.env.EXPO_PUBLIC_SENTRY_DSN
+    ? { ...config, plugins: [...config.plugins, '@sentry/react-native/expo'] }
+    : config;
+
+module.exports = ({ config }) => withoutDevClient(withSentry(withSettings(config)));

@@ -13,5 +13,4 @@ module.exports = {
   ios: { ...release.ios, bundleIdentifier: `${release.ios.bundleIdentifier}.dev` },
   android: { ...release.android, package: `${release.android.package}.dev` },
   web: { favicon: '../assets/favicon.png' },
-  plugins: release.plugins.filter((plugin) => plugin !== '@sentry/react-native/expo'),
 };

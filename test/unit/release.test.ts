@@ -15,20 +15,31 @@ test('a release with a file from dev/ or test/ fails the build', () => {
 });
 
 describe('the release app’s config, once every plugin has run', () => {
-  let infoPlist, manifest;
+  let infoPlist, manifest, pluginNames;
   beforeAll(() => {
     const json = execFileSync(
       process.execPath,
       [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-      { env: { ...process.env, ...QUIET_EXPO }, encoding: 'utf8', stdio: 'pipe' },
+      {
+        env: { ...process.env, ...QUIET_EXPO, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SENTRY_DSN: '' },
+        encoding: 'utf8',
+        stdio: 'pipe',
+      },
     );
-    const { ios, android } = JSON.parse(json)._internal.modResults;
-    [infoPlist, manifest] = [ios.infoPlist, android.manifest.manifest];
+    const { modResults, pluginHistory } = JSON.parse(json)._internal;
+    infoPlist = modResults.ios.infoPlist;
+    manifest = modResults.android.manifest.manifest;
+    pluginNames = Object.keys(pluginHistory);
   });
 
   test('holds nothing of the development client, and allows no plain HTTP', () => {
     expect(JSON.stringify([infoPlist, manifest])).not.toMatch(/exp\+|_expo\._tcp|Cleartext/);
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+
+  test('needs no Sentry account while Sentry is unset', () => {
+    expect(pluginNames).toContain('expo-audio');
+    expect(pluginNames).not.toContain('@sentry/react-native');
   });
 
   test('gives each iOS permission a reason of our own, in three languages', () => {
