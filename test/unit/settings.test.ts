@@ -1,5 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { REGION } from '@domain/api';
+import { convert } from '@functions/media/clean/ffmpeg';
 import { facilitiesFromSettings } from '@functions/platform/settings';
 import { readSettings } from '@/config/settings';
 import { scrubEvent } from '@/utils/scrubEvent';
@@ -51,6 +54,20 @@ test('the functions refuse settings that are unsafe or leave no way to sign in',
     mail: null,
     sms: { dailyCap: 9 },
   });
+});
+
+test('a first deploy makes the database beside the functions', () => {
+  expect(JSON.parse(readFileSync('firebase.json', 'utf8')).firestore.location).toBe(REGION);
+});
+
+test('ffmpeg is not handed the secret', async () => {
+  const folder = mkdtempSync(`${tmpdir()}/istikan-`);
+  writeFileSync(`${folder}/ffmpeg`, '#!/bin/sh\necho "$ISTIKAN_SETTINGS/$OTHER"', { mode: 0o755 });
+  const environment = { PATH: folder, ISTIKAN_SETTINGS: pepper, OTHER: 'kept' };
+  const replaced = jest.replaceProperty(process, 'env', environment);
+  const printed = await convert('clip.mp4', []).finally(() => replaced.restore());
+  rmSync(folder, { recursive: true });
+  expect(printed).toEqual({ ok: true, value: '/kept\n' });
 });
 
 test('a crash report says where, and holds no number, code, PIN or message text', () => {

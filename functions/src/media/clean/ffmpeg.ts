@@ -56,6 +56,8 @@ function run(
   args: string[],
 ): Promise<Result<string>> {
   return promisify(execFile)(program, ['-v', 'warning', ...CONFINED, '-i', input, ...args], {
+    // A program that parses members' files is not handed the operator's secret.
+    env: { ...process.env, ISTIKAN_SETTINGS: undefined },
     timeout: TIMEOUT_MS,
     killSignal: 'SIGKILL',
     maxBuffer: 2 ** 24,
