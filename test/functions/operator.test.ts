@@ -198,10 +198,11 @@ test('the command appoints and funds an agent, books a voucher once, and names b
 });
 
 test('check-settings takes the manual’s example, and says which services are unset', async () => {
-  const example = JSON.parse(/```json([^`]+)/.exec(await readFile('docs/deploying.md', 'utf8'))[1]);
+  const [, json] = /```json([^`]+)/.exec(await readFile('docs/deploying.md', 'utf8'));
+  const example = JSON.parse(json.replaceAll('…', 's'.repeat(32)));
   const folder = await mkdtemp(`${tmpdir()}/istikan-`);
   const file = `${folder}/settings.json`;
-  await writeFile(file, JSON.stringify({ ...example, pepper: 'p'.repeat(32), calls: undefined }));
+  await writeFile(file, JSON.stringify({ ...example, calls: undefined }));
   expect(await admin('check-settings', file)).toMatch(
     /^0: calls: not set.*\nmail: set\nmedia: set\nsms: set/,
   );
