@@ -44,8 +44,8 @@ export async function newCrowd(size) {
 }
 
 /** As the app writes it, before it asks for the count. */
-export const writeReaction = (conversationId, messageId, { id: userId }, emoji) =>
-  db
+export const writeReaction = (conversationId, messageId, { id: userId }, emoji, on = server) =>
+  on.db
     .doc(paths.reaction(conversationId, messageId, userId))
     .set(
       { conversationId, messageId, userId, emoji, isCounted: false, updatedAt: new Date() },

@@ -3,6 +3,7 @@ import { TOUR } from '../support/tour/tour';
 
 // The stops are only read here, so they need neither a browser nor a server.
 jest.mock('@playwright/test', () => ({}));
+jest.mock('../../dev/samples/builders', () => ({}));
 jest.mock('../support/groups', () => ({}));
 jest.mock('../support/world', () => ({}));
 

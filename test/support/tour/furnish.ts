@@ -1,27 +1,53 @@
 // A new world for the tour, with a usual amount of everything that a screen lists.
-import { paths } from '@domain/paths';
+import { chunk } from 'es-toolkit';
+import { collections, paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
+import { PROJECT_ID } from '../../../dev/ports';
 import { must } from '../../../dev/samples/builders';
 import { fileReport, makeModerator } from '../moderation';
-import { db } from '../world';
+import { newProject } from '../money';
+import { ports } from '../world';
 import { furnishChats } from './furniture/chats';
 import { furnishMoney } from './furniture/money';
 import { each, furnishPeople } from './furniture/people';
 import { furnishPosts, furnishReels, furnishStatuses } from './furniture/pieces';
 
-async function furnishCases({ member, moderator, newcomer, crowd, outcasts, fraud, spam }) {
+async function furnishCases(world) {
+  const { project, member, moderator, newcomer, crowd, outcasts, fraud, spam } = world;
   const suspension = {
     reason: 'spam',
     since: new Date(),
     until: new Date(Date.now() + 7 * DAY_MS),
   };
-  await makeModerator(moderator);
+  await makeModerator(moderator, project);
   must(await fileReport(member, fraud, { reason: 'fraud' }));
   must(await fileReport(newcomer, spam, { reason: 'spam' }));
   await each(outcasts, async ({ id }, index) => {
     must(await fileReport(crowd[index], { type: 'user', id }));
-    await db.doc(paths.account(id)).update({ suspension });
+    await project.db.doc(paths.account(id)).update({ suspension });
   });
+}
+
+async function askEmulator(projectId, method, request) {
+  const documents = `projects/${projectId}/databases/(default)/documents`;
+  const reply = await fetch(`http://127.0.0.1:${ports.firestore}/v1/${documents}:${method}`, {
+    method: 'POST',
+    headers: { authorization: 'Bearer owner' },
+    body: JSON.stringify(request),
+  });
+  if (!reply.ok) throw new Error(`The emulator refused ${method}: ${await reply.text()}`);
+  return reply.json();
+}
+
+/** Copies a project into the one that the phones use. */
+async function moveIn({ projectId }) {
+  const structuredQuery = { from: [{ allDescendants: true }] };
+  const writes = (await askEmulator(projectId, 'runQuery', { structuredQuery }))
+    .filter(({ document }) => !document.name.includes(`/${collections.rateLimits}/`))
+    .map(({ document: { name, fields } }) => ({
+      update: { name: name.replace(projectId, PROJECT_ID), fields },
+    }));
+  for (const some of chunk(writes, 500)) await askEmulator(PROJECT_ID, 'commit', { writes: some });
 }
 
 /**
@@ -29,12 +55,15 @@ async function furnishCases({ member, moderator, newcomer, crowd, outcasts, frau
  * everyone, so they also hold what other worlds in the database have added.
  */
 export async function furnish({ scale = 1 } = {}) {
-  const world = await furnishPeople(scale);
+  // Apart, because the emulator runs each listener of a project again at every commit to it.
+  const project = newProject();
+  const world = await furnishPeople(project, scale);
   for (const parts of [
     [furnishChats, furnishPosts, furnishReels, furnishStatuses],
     [furnishMoney, furnishCases],
   ]) {
     Object.assign(world, ...(await each(parts, (part) => part(world, scale))));
   }
+  await moveIn(project);
   return world;
 }

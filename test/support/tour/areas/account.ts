@@ -1,7 +1,8 @@
 // Signing in, Settings, the app lock and toasts.
 import { paths } from '@domain/paths';
+import { act } from '../../../../dev/samples/builders';
 import { post } from '../../groups';
-import { anotherCode, codesSentTo, db, newNumber } from '../../world';
+import { anotherCode, codesSentTo, db, newNumber, server } from '../../world';
 import { REMARKS } from '../cast';
 import { BACK, scrollTo, tab, type } from '../moves';
 import { ALERT, css, heading, PERSON, PIN_FIELD } from '../signs';
@@ -87,7 +88,7 @@ const setSuspension =
 const asNewcomer =
   (action) =>
   (_, { newcomer }) =>
-    newcomer.act(action, {});
+    act(server, newcomer.id, action, {});
 const writeInGroup = (_, { picnicId, uncle }) => post(picnicId, uncle, REMARKS[3]);
 
 /** By where it lies, since it may have left by itself. */

@@ -19,7 +19,7 @@ const inOwnProfile = [
     onward: [pill('following', ['profiles.counts.followers', 'profiles.counts.following'], PERSON)],
   }),
   screen('EditProfile', 'account.editProfile', 'account.usernameHelp', {
-    onward: [sheet('photo', 'media.changePhoto', 'media.removePhoto')],
+    onward: [sheet('photo', 'media.changePhoto', 'media.camera')],
   }),
   screen('Activity', 'activity.title', item('activity'), {
     isMain: true,

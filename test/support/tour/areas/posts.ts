@@ -2,7 +2,7 @@
 import { photoFile } from '../../steps/social';
 import { NAMES } from '../cast';
 import { BACK, CLOSE, counted, DISCARD, pick, profileOf, row } from '../moves';
-import { item, labelled, PERSON, pictureIn, SERVED } from '../signs';
+import { heading, item, labelled, PERSON, pictureIn, SERVED } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state } from '../stop';
 
 const ALBUM = pictureIn('album-photo');
@@ -45,7 +45,7 @@ export const posts = {
         screen('Post', row('post-tile'), 'posts.accept', {
           name: 'invitation',
           onward: [
-            sheet('menu', 'posts.options', 'moderation.report'),
+            sheet('menu', 'posts.options', heading('posts.options')),
             state('comments-empty', [counted('engagement.comments')], 'engagement.noComments', {
               back: [CLOSE],
             }),

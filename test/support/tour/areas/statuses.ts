@@ -5,6 +5,13 @@ import { dialog, screen, sheet, state, tabScreen } from '../stop';
 
 const player = { stay: ['statuses.pause'], back: [CLOSE] };
 
+const write = [
+  'statuses.add',
+  'statuses.tools.text',
+  type('statuses.typeHere', 'صباح الخير يا بغداد'),
+  'common.done',
+];
+
 const inOwnStatus = [
   sheet('viewers', row('viewer-count'), item('viewer')),
   sheet('own-menu', 'profiles.more', 'statuses.sendToChat', {
@@ -17,7 +24,7 @@ const inEditor = [
   state('grounds', ['statuses.tools.ground'], labelled('statuses.gradient')),
   sheet('editor-media', 'statuses.media', 'statuses.takePhoto'),
   sheet('audience', 'statuses.audiences.contacts', 'statuses.audienceHelp'),
-  dialog('discard', CLOSE, 'statuses.discard'),
+  dialog('discard', CLOSE, 'publishing.status.discard'),
 ];
 
 export const statuses = {
@@ -36,26 +43,22 @@ export const statuses = {
           isMain: true,
           onward: [sheet('menu', 'profiles.more', 'statuses.mute')],
         }),
+        {
+          name: 'sharing',
+          before: [...write, 'statuses.share'],
+          offline: 'publishing.status.waiting',
+          back: ['common.cancel', DISCARD],
+        },
         sheet('add', 'statuses.add', 'statuses.takePhoto'),
         screen('StatusEditor', 'statuses.tools.text', labelled('statuses.typeHere'), {
           before: ['statuses.add'],
           back: ['common.done', CLOSE],
         }),
-        state(
-          'written',
-          [
-            'statuses.add',
-            'statuses.tools.text',
-            type('statuses.typeHere', 'صباح الخير يا بغداد'),
-            'common.done',
-          ],
-          item('lettering'),
-          {
-            isMain: true,
-            back: [CLOSE, DISCARD],
-            onward: inEditor,
-          },
-        ),
+        state('written', write, item('lettering'), {
+          isMain: true,
+          back: [CLOSE, DISCARD],
+          onward: inEditor,
+        }),
       ],
     }),
   ],

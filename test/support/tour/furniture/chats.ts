@@ -11,22 +11,30 @@ import { RENDERED } from '../../../../dev/samples/reels/catalog';
 import { sendAs } from '../../../../dev/samples/uploadAs';
 import { age } from '../../../../dev/server/passTime';
 import { callData } from '../../callData';
-import { groupOf, newGroup, post, WEEK_SECONDS, writeReaction } from '../../groups';
-import { db, server } from '../../world';
+import { newGroup, WEEK_SECONDS, writeReaction } from '../../groups';
+import { db } from '../../world';
 import { REMARKS, TITLES, WORDS } from '../cast';
 import { does, each, nth, nthPicture, picture, upload } from './people';
 
 const WAVEFORM = '259cfb74368dea64237bfd9536aec85247b96421';
 
 const rendered = (name) => readFile(path.join(RENDERED, name));
-const send = (from, to, content) => sendAs(server, [from.id, to.id], content);
+const send = (from, to, content) => sendAs(from.project, [from.id, to.id], content);
 const minutesAgo = (minutes) => ({ at: Date.now() - minutes * MINUTE_MS });
 
-export const ageChat = (chatId, byMs) => age(db.doc(paths.conversation(chatId)), byMs);
+export const ageChat = ({ db }, chatId, byMs) => age(db.doc(paths.conversation(chatId)), byMs);
+
+export const readChat = ({ id, project }, chatId) => writeReadMark(project, chatId, id, Date.now());
+
+async function say(chatId, { id: senderId, project }, text, more) {
+  const id = randomUUID();
+  await writeHistory(project, chatId, [{ id, senderId, text, ...more }]);
+  return id;
+}
 
 const writeTalk = (chatId, speakers, count, agoMs, firstRemark = 0) =>
   writeHistory(
-    server,
+    speakers[0].project,
     chatId,
     range(count).map((index) => ({
       senderId: nth(speakers, index).id,
@@ -44,14 +52,14 @@ async function chatInWords({ member, ali }, scale) {
   const chatId = await startChat(ali, member);
   const voice = await upload(ali, 'voice', rendered('sample-hijaz.m4a'));
   await send(ali, member, { ...voice, kind: 'voice', waveform: WAVEFORM });
-  await ageChat(chatId, 9 * MINUTE_MS);
+  await ageChat(member.project, chatId, 9 * MINUTE_MS);
   await writeTalk(chatId, [member, ali], 30 * scale, DAY_MS);
-  const replyToId = await post(chatId, ali, WORDS.question, minutesAgo(8));
-  await post(chatId, member, 'أكيد! الساعة عشرة', { ...minutesAgo(3), replyToId });
-  const messageId = await post(chatId, ali, WORDS.newest, minutesAgo(2));
-  await writeReaction(chatId, messageId, member, '❤️');
+  const replyToId = await say(chatId, ali, WORDS.question, minutesAgo(8));
+  await say(chatId, member, 'أكيد! الساعة عشرة', { ...minutesAgo(3), replyToId });
+  const messageId = await say(chatId, ali, WORDS.newest, minutesAgo(2));
+  await writeReaction(chatId, messageId, member, '❤️', member.project);
   await does(member, 'chats.countReactions', { chatId, messageId });
-  await each([member, ali], ({ id }) => writeReadMark(server, chatId, id, Date.now()));
+  await each([member, ali], (reader) => readChat(reader, chatId));
 }
 
 async function chatInPictures({ member, rojan }, scale) {
@@ -61,8 +69,8 @@ async function chatInPictures({ member, rojan }, scale) {
   await each(3 * scale, (index) => share('image', nthPicture(index + 3)));
   await share('video', rendered('snow-360p.mp4'));
   await share('image', picture('snow'), WORDS.photo);
-  await writeReadMark(server, chatId, member.id, Date.now());
-  await ageChat(chatId, 20 * MINUTE_MS);
+  await readChat(member, chatId);
+  await ageChat(member.project, chatId, 20 * MINUTE_MS);
 }
 
 async function chatInOtherKinds({ member, uncle }) {
@@ -73,25 +81,25 @@ async function chatInOtherKinds({ member, uncle }) {
   await does(uncle, 'chats.setTimer', { chatId, timerSeconds: WEEK_SECONDS });
   await send(member, uncle, { ...paper, kind: 'document', name: 'عقد الإيجار 2027.txt' });
   await send(uncle, member, { kind: 'location', lat: 33.3406, lng: 44.3892 });
-  await writeReadMark(server, chatId, member.id, Date.now());
-  await ageChat(chatId, HOUR_MS);
+  await readChat(member, chatId);
+  await ageChat(member.project, chatId, HOUR_MS);
 }
 
 async function chatWithOthers({ member, stranger, crowd, outcasts }, scale) {
   const blocked = await send(outcasts[0], member, { kind: 'text', text: REMARKS[0] });
-  await ageChat(blocked.conversationId, 9 * DAY_MS);
+  await ageChat(member.project, blocked.conversationId, 9 * DAY_MS);
   await each(crowd.slice(0, 6 * scale), async (other, index) =>
     writeTalk(await startChat(other, member), [other], 2, (index + 1) * 9 * HOUR_MS, index),
   );
   const conversationId = await startChat(stranger, member);
-  const id = await post(conversationId, stranger, WORDS.fraud, minutesAgo(70));
+  const id = await say(conversationId, stranger, WORDS.fraud, minutesAgo(70));
   return { fraud: { type: 'message', conversationId, id } };
 }
 
 async function gather({ member, ali, rojan, sara, uncle, crowd }, scale) {
   async function found(type, title, [owner, ...others], agoMs) {
     const groupId = await newGroup(owner, others, { type, title });
-    await ageChat(groupId, agoMs + DAY_MS);
+    await ageChat(member.project, groupId, agoMs + DAY_MS);
     await writeTalk(groupId, type === 'group' ? [uncle, rojan] : [owner], 2, agoMs, 3);
     return groupId;
   }
@@ -105,7 +113,8 @@ async function gather({ member, ali, rojan, sara, uncle, crowd }, scale) {
       found(index % 3 ? 'group' : 'channel', `صف ${index + 1}`, [crowd[index], ...kin], DAY_MS),
     ),
   ]);
-  return { picnicId, familyId, inviteCode: (await groupOf(unjoinedId)).inviteCode };
+  const unjoined = await member.project.db.doc(paths.conversation(unjoinedId)).get();
+  return { picnicId, familyId, inviteCode: unjoined.get('inviteCode') };
 }
 
 function logCalls({ member, ali, uncle, crowd }, scale) {
@@ -120,7 +129,7 @@ function logCalls({ member, ali, uncle, crowd }, scale) {
         ? { state: 'missed', ending: 'unanswered' }
         : { state: 'ended', ending: 'hung-up', startedAt: createdAt }),
     });
-    return db.doc(paths.call(call.id)).set(call);
+    return member.project.db.doc(paths.call(call.id)).set(call);
   });
 }
 

@@ -1,14 +1,13 @@
 // Agents, the member's ledger and withdrawals, and the money cards in their chats.
 import { range } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
+import { paths } from '@domain/paths';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { stockGifts } from '@functions/admin/gifts';
-import { officeOf, writeReadMark } from '../../../../dev/samples/builders';
 import { newBill, newEidiya, paymentOf } from '../../chatMoney';
-import { cashOutOf, makeAgent, memberCodeOf, newWithdrawal, office, signed } from '../../money';
-import { server, serverAt } from '../../world';
+import { cashOutOf, makeAgent, newWithdrawal, signed } from '../../money';
 import { NAMES, WORDS } from '../cast';
-import { ageChat } from './chats';
+import { ageChat, readChat } from './chats';
 import { does, each, nth } from './people';
 
 const GOVERNORATE = 'karbala';
@@ -24,16 +23,16 @@ const cashPointOf = (name, index) => ({
   lng: 44.02 + 0.03 * Math.cos(2 * index),
 });
 
-const daysAgo = (days) => serverAt(Date.now() - days * DAY_MS);
+const daysAgo = (project, days) => ({ ...project, now: () => Date.now() - days * DAY_MS });
 
-const topUp = (agent, { id: memberId }, amountIqd, on = server) =>
+const topUp = (agent, { id: memberId }, amountIqd, on = agent.project) =>
   does(agent, 'agents.topUp', signed({ memberId, amountIqd }), on);
 
 /** Oldest first. Those who are paid have no chat with the member, so no card is posted. */
 async function fillLedger({ member, ali, agent, crowd, ownPost }, scale) {
-  await topUp(agent, member, 750_000, daysAgo(scale + 1));
+  await topUp(agent, member, 750_000, daysAgo(member.project, scale + 1));
   for (const round of range(scale)) {
-    const then = daysAgo(scale - round);
+    const then = daysAgo(member.project, scale - round);
     const hold = await newWithdrawal(member, 10_000, then);
     await does(agent, 'agents.cashOut', cashOutOf(hold), then);
     for (const [index, note] of NOTES.entries()) {
@@ -53,11 +52,11 @@ async function postCards({ member, ali, rojan, sara, uncle, crowd, picnicId, fam
   await does(sara, 'wallet.transfer', signed(payment));
   await each(crowd.slice(0, 3 * scale - 2), async (asker) => {
     const bill = await newBill(asker, directChatId(asker.id, member.id), [member], 5000);
-    await ageChat(bill.chatId, 5 * HOUR_MS);
+    await ageChat(member.project, bill.chatId, 5 * HOUR_MS);
   });
   await newBill(sara, chatId, [member], 10_000, { note: WORDS.request });
-  await writeReadMark(server, chatId, member.id, Date.now());
-  await ageChat(chatId, 5 * MINUTE_MS);
+  await readChat(member, chatId);
+  await ageChat(member.project, chatId, 5 * MINUTE_MS);
 
   const payers = [member, ali, uncle, ...crowd.slice(3 - 5 * scale)];
   const collection = await newBill(member, picnicId, payers, 20_000, { note: WORDS.collection });
@@ -67,19 +66,20 @@ async function postCards({ member, ali, rojan, sara, uncle, crowd, picnicId, fam
 }
 
 export async function furnishMoney(world, scale) {
-  const { member, ali, sara, agent, crowd } = world;
+  const { project, member, ali, sara, agent, crowd } = world;
   await Promise.all([
-    stockGifts(office),
-    makeAgent(agent, 5_000_000, cashPointOf(NAMES.agent, -1), officeOf(daysAgo(scale + 2))),
+    stockGifts(project),
+    makeAgent(agent, 5_000_000, cashPointOf(NAMES.agent, -1), daysAgo(member.project, scale + 2)),
     each(crowd.slice(6 * scale, 9 * scale), (keeper, index) =>
-      makeAgent(keeper, 0, cashPointOf(nth(SHOPS, index), index)),
+      makeAgent(keeper, 0, cashPointOf(nth(SHOPS, index), index), project),
     ),
     does(member, 'account.setGovernorate', { governorate: GOVERNORATE }),
   ]);
   for (const customer of [ali, sara, ...crowd.slice(2 - 3 * scale)])
     await topUp(agent, customer, 100_000);
   await Promise.all([fillLedger(world, scale), postCards(world, scale)]);
-  await newWithdrawal(member, 50_000);
-  const { code } = await newWithdrawal(sara, 25_000);
-  return { customer: { memberCode: await memberCodeOf(sara), withdrawalCode: code } };
+  await newWithdrawal(member, 50_000, project);
+  const { code } = await newWithdrawal(sara, 25_000, project);
+  const account = await project.db.doc(paths.account(sara.id)).get();
+  return { customer: { memberCode: account.get('memberCode'), withdrawalCode: code } };
 }

@@ -6,7 +6,7 @@ import { writeEdge } from '@functions/people/edges';
 import { must } from '../../../../dev/samples/builders';
 import { drawPicture } from '../../../../dev/samples/pictures';
 import { uploadAs } from '../../../../dev/samples/uploadAs';
-import { db, newMember, PIN, server, yearsAgo } from '../../world';
+import { db, newMemberOf, PIN, yearsAgo } from '../../world';
 import { FAMILY_NAMES, FIRST_NAMES, NAMES } from '../cast';
 
 const AT_ONCE = 12;
@@ -18,8 +18,8 @@ export const picture = memoize((name) => drawPicture(name, 720, 720));
 
 export const nthPicture = (index) => picture(nth(PICTURES, index));
 
-export const upload = async ({ id }, kind, bytes) =>
-  must(await uploadAs(server, id, kind, await bytes));
+export const upload = async ({ id, project }, kind, bytes) =>
+  must(await uploadAs(project, id, kind, await bytes));
 
 /** Like `person.act`, but a refusal throws. */
 export const does = async (person, ...action) => must(await person.act(...action));
@@ -32,17 +32,22 @@ export async function each(items, make) {
   return made;
 }
 
-const newPerson = (displayName, handle, more = {}) =>
-  newMember({ displayName, username: `${handle}_${randomInt(36 ** 5).toString(36)}`, ...more });
+async function newPerson(project, displayName, handle, more = {}) {
+  const username = `${handle}_${randomInt(36 ** 5).toString(36)}`;
+  return {
+    project,
+    ...(await newMemberOf(project, { displayName, username, pin: null, ...more })),
+  };
+}
 
-function newPasserby(index) {
+function newPasserby(project, index) {
   const [name, handle] = nth(FIRST_NAMES, index);
   const family = nth(FAMILY_NAMES, index + 3 * Math.floor(index / FIRST_NAMES.length));
-  return newPerson(`${name} ${family}`, handle);
+  return newPerson(project, `${name} ${family}`, handle);
 }
 
 async function givePin(person) {
-  await db.doc(paths.guard(person.id)).update({ pinCost: 2 ** 6 });
+  await person.project.db.doc(paths.guard(person.id)).update({ pinCost: 2 ** 6 });
   await does(person, 'account.createPin', { pin: PIN });
 }
 
@@ -52,7 +57,10 @@ async function portray(person, pictureName, bio) {
   await does(person, 'account.updateProfile', { displayName, username, avatarKey, bio });
 }
 
-async function acquaint({ member, ali, rojan, sara, uncle, crowd, outcasts }, scale) {
+async function acquaint(
+  { project: { db }, member, ali, rojan, sara, uncle, crowd, outcasts },
+  scale,
+) {
   const batch = db.batch();
   const mark = (owner, other, marks) =>
     writeEdge(db, batch, { ownerId: owner.id, otherId: other.id, ...marks });
@@ -66,15 +74,21 @@ async function acquaint({ member, ali, rojan, sara, uncle, crowd, outcasts }, sc
   await batch.commit();
 }
 
-export async function furnishPeople(scale) {
+export async function furnishPeople(project, scale) {
   const [named, passersby] = await Promise.all([
     each(Object.entries(NAMES), async ([role, name]) => [
       role,
-      await newPerson(name, 'sample', role === 'newcomer' ? { birthDate: yearsAgo(16) } : {}),
+      await newPerson(
+        project,
+        name,
+        'sample',
+        role === 'newcomer' ? { birthDate: yearsAgo(16) } : {},
+      ),
     ]),
-    each(14 * scale, newPasserby),
+    each(14 * scale, (index) => newPasserby(project, index)),
   ]);
   const people = {
+    project,
     ...Object.fromEntries(named),
     /** Contacts, who also follow the member. */
     crowd: passersby.slice(2 * scale),

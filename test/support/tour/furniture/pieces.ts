@@ -1,15 +1,21 @@
 // Statuses, posts, reels and sounds, with their viewers, likes and comments.
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { paths } from '@domain/paths';
 import { HOUR_MS } from '@domain/time';
+import { addSound } from '@functions/admin/sounds';
+import { must } from '../../../../dev/samples/builders';
 import { drawPicture } from '../../../../dev/samples/pictures';
 import { postAs } from '../../../../dev/samples/posts';
-import { RENDERED, SAMPLE_REELS, SAMPLE_SOUNDS } from '../../../../dev/samples/reels/catalog';
+import {
+  CLIP_S,
+  RENDERED,
+  SAMPLE_REELS,
+  SAMPLE_SOUNDS,
+} from '../../../../dev/samples/reels/catalog';
 import { plantReel, reelOf } from '../../../../dev/samples/reels/plantReel';
-import { newComment, newSound } from '../../reels';
-import { newStatus } from '../../statuses';
-import { db, server } from '../../world';
+import { shareStatusAs } from '../../../../dev/samples/statuses';
+import { newComment } from '../../reels';
 import { REMARKS, WORDS } from '../cast';
 import { does, each, nth, nthPicture } from './people';
 
@@ -21,31 +27,35 @@ const applaud = (piece, fans) =>
     await newComment(fan, piece, nth(REMARKS, index));
   });
 
-export async function furnishStatuses({ member, ali, rojan, uncle, crowd }, scale) {
+export async function furnishStatuses({ project, member, ali, rojan, uncle, crowd }, scale) {
   const photo = await drawPicture('palms', 540, 960);
   const viewers = [uncle, ...crowd.slice(0, 6 * scale)];
   const own = each(['saffron', 'tigris', 'palm'], async (ground) => {
     const sketch = { text: 'الچاي جاهز، منو يجي؟', font: 'kufi', ground };
-    const { statusId } = await newStatus(member, sketch);
-    const batch = db.batch();
+    const { statusId } = await shareStatusAs(project, member.id, sketch);
+    const batch = project.db.batch();
     for (const { id: viewerId } of viewers) {
       const viewing = { statusId, viewerId, viewedAt: new Date() };
-      batch.set(db.doc(paths.viewing(statusId, viewerId)), viewing);
+      batch.set(project.db.doc(paths.viewing(statusId, viewerId)), viewing);
     }
     await batch.commit();
   });
   const others = each([rojan, ...crowd.slice(0, 5 * scale - 2)], (author, index) =>
-    newStatus(author, { text: nth(REMARKS, index + 1), font: 'naskh', ground: 'dusk' }),
+    shareStatusAs(project, author.id, {
+      text: nth(REMARKS, index + 1),
+      font: 'naskh',
+      ground: 'dusk',
+    }),
   );
   await Promise.all([own, others]);
-  await newStatus(ali, { photo, text: 'أبو الخصيب', font: 'ruqaa', y: 820 });
+  await shareStatusAs(project, ali.id, { photo, text: 'أبو الخصيب', font: 'ruqaa', y: 820 });
 }
 
-export async function furnishPosts({ member, ali, sara, uncle, stranger, crowd }, scale) {
+export async function furnishPosts({ project, member, ali, sara, uncle, stranger, crowd }, scale) {
   async function publish({ id }, pictures, ageHours, fields) {
     const photos = await each(pictures, nthPicture);
-    const { postId } = await postAs(server, id, photos, fields);
-    await db.doc(paths.post(postId)).update({ createdAt: new Date(hoursAgo(ageHours)) });
+    const { postId } = await postAs(project, id, photos, fields);
+    await project.db.doc(paths.post(postId)).update({ createdAt: new Date(hoursAgo(ageHours)) });
     return { kind: 'post', id: postId };
   }
   const taggedUserIds = [member.id, uncle.id];
@@ -65,18 +75,22 @@ export async function furnishPosts({ member, ali, sara, uncle, stranger, crowd }
 }
 
 export async function furnishReels(people, scale) {
-  const { member, uncle, crowd } = people;
+  const { project, member, uncle, crowd } = people;
   const authors = { ...people, zainab: member, agent: uncle };
   const tunes = Object.keys(SAMPLE_SOUNDS);
-  const sounds = await each(tunes.length * scale, (index) =>
-    newSound(SAMPLE_SOUNDS[nth(tunes, index)], path.join(RENDERED, `${nth(tunes, index)}.m4a`)),
-  );
+  const sounds = await each(tunes.length * scale, async (index) => {
+    const tune = nth(tunes, index);
+    const credit = { id: randomUUID(), title: SAMPLE_SOUNDS[tune], artist: 'Istikan (sample)' };
+    const file = { filePath: path.join(RENDERED, `${tune}.m4a`), durationS: CLIP_S };
+    must(await addSound(project, credit, file));
+    return credit;
+  });
   const scenes = Object.entries(SAMPLE_REELS);
   const [{ id }] = await each(scenes.length * scale, (index) => {
     const [scene, [author, tune, topics, caption]] = nth(scenes, index);
     const sound = sounds[tunes.indexOf(tune)];
-    const details = { caption, topics, sound, createdAt: hoursAgo(1 + index) };
-    return plantReel(server, reelOf(authors[author].id, details), scene);
+    const details = { caption, topics, sound, createdAt: hoursAgo(index ? randomInt(2, 48) : 1) };
+    return plantReel(project, reelOf(authors[author].id, details), scene);
   });
   await applaud({ kind: 'reel', id }, [...crowd.slice(0, 5 * scale), uncle]);
 }
