@@ -1,5 +1,14 @@
 // The scrim behind a sheet or a dialog. Pressing it, or Android's back button, closes them.
-import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { noop } from 'es-toolkit/function';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -14,6 +23,8 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
+const CoverContext = createContext<(isCovered: boolean) => void>(noop);
+
 let openCount = 0;
 
 /** Whether it opened over another overlay, or in its place. */
@@ -26,6 +37,16 @@ function useFollowsAnother(): boolean {
   return followsAnother;
 }
 
+function useCoversTheOneBeneath(): void {
+  const setCovered = use(CoverContext);
+  useLayoutEffect(() => {
+    // A phone's screen reader leaves a covered window out by itself.
+    if (Platform.OS !== 'web') return undefined;
+    setCovered(true);
+    return () => setCovered(false);
+  }, [setCovered]);
+}
+
 export function Overlay({ label, placement, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   // A sheet reaches the screen's foot, and keeps its own contents clear of it.
@@ -36,6 +57,8 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
   const [hasAppeared, setAppeared] = useState(Platform.OS !== 'android');
   const closeBeneath = use(CloseOverlaysContext);
   const followsAnother = useFollowsAnother();
+  const [isCovered, setCovered] = useState(false);
+  useCoversTheOneBeneath();
 
   function closeAll(): void {
     onClose();
@@ -47,7 +70,9 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
       <View style={[styles.stage, clearance, { justifyContent: placement }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <CloseOverlaysContext value={closeAll}>
-          <HasAppearedContext value={hasAppeared}>{children}</HasAppearedContext>
+          <HasAppearedContext value={hasAppeared}>
+            <CoverContext value={setCovered}>{children}</CoverContext>
+          </HasAppearedContext>
         </CloseOverlaysContext>
       </View>
     </KeyboardAvoider>
@@ -59,6 +84,7 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
   return (
     <Modal
       aria-label={label}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

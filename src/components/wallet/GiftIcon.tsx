@@ -28,7 +28,7 @@ export function GiftIcon({ iconKey, size }: { iconKey: string; size: number }): 
   return (
     <Image
       source={DRAWINGS[iconKey] ?? box}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       style={{ width: size, height: size }}
     />
