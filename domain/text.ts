@@ -4,7 +4,7 @@ export type Direction = 'ltr' | 'rtl';
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ZERO_WIDTH = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{M}\u2800]/u;
 // With the u flag this matches only half of a pair, which Firestore cannot store.
 const LONE_SURROGATE = /\p{Cs}/gu;
@@ -52,9 +52,9 @@ export function firstCharacters(text: string, count: number): string {
     .join('');
 }
 
-/** The direction of the first letter, or null when there is no letter. */
+/** The direction of the first letter or direction mark, or null when there is none. */
 export function directionOfText(text: string): Direction | null {
-  const firstLetter = /\p{L}/u.exec(text)?.[0];
+  const firstLetter = /[\p{L}\u200e\u200f]/u.exec(text)?.[0];
   if (!firstLetter) return null;
   return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
 }

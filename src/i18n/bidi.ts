@@ -1,5 +1,11 @@
 // Keeps a name, handle or number from reordering the sentence around it, or being reordered by it.
-import { firstCharacters, isLongerThan, stripDirectionMarks, type Direction } from '@domain/text';
+import {
+  directionOfText,
+  firstCharacters,
+  isLongerThan,
+  stripDirectionMarks,
+  type Direction,
+} from '@domain/text';
 
 const MAX_SPEAKER_CHARACTERS = 14;
 
@@ -26,5 +32,6 @@ export function anchored(sentence: string, direction: Direction): string {
 /** "Name: words", in the direction of the words, and with room left for them. */
 export function attributed(name: string, words: string): string {
   const cut = isLongerThan(name, MAX_SPEAKER_CHARACTERS) ? '…' : '';
-  return `${isolate(firstCharacters(name, MAX_SPEAKER_CHARACTERS) + cut)}: ${words}`;
+  const speaker = isolate(firstCharacters(name, MAX_SPEAKER_CHARACTERS) + cut);
+  return anchored(`${speaker}: ${words}`, directionOfText(words + name) ?? 'ltr');
 }

@@ -7,7 +7,8 @@ import { usePalette } from '@/config/paletteContext';
 import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
 
-const POINTS_ALONG_LINE = /^(chevron|arrow)-(back|forward|undo|redo)|^(send|log-out)/;
+const POINTS_ALONG_LINE =
+  /^(chevron|arrow)-(back|forward|undo|redo)|^(exit|log-out|paper-plane|send)/;
 
 interface Props {
   name: IconName;

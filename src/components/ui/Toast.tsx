@@ -2,13 +2,14 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, SPACE } from '@/config/metrics';
-import { SHADOWS } from '@/config/palette';
+import { CORNER, RIM_WIDTH, SPACE } from '@/config/metrics';
+import { INK, SHADOWS } from '@/config/palette';
 import type { IconName } from '@/types/icon';
 import { Backdrop } from './Backdrop';
 import { Disc } from './Disc';
 import { Glass } from './Glass';
 import { Text } from './Text';
+import { WrittenText } from './WrittenText';
 
 const SHOWN_FOR_MS = 4000;
 const SWIPE_DISTANCE = 16;
@@ -55,9 +56,7 @@ export function Toast({ icon, title, body, onPress, onDismiss }: Props): ReactNo
               {title}
             </Text>
             {body !== undefined && (
-              <Text variant="subtitle" tone="secondary" numberOfLines={2}>
-                {body}
-              </Text>
+              <WrittenText text={body} variant="subtitle" tone="secondary" numberOfLines={2} />
             )}
           </View>
         </Glass>
@@ -68,12 +67,18 @@ export function Toast({ icon, title, body, onPress, onDismiss }: Props): ReactNo
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', start: SPACE.listGutter, end: SPACE.listGutter },
-  backdrop: { borderRadius: CORNER.card, boxShadow: SHADOWS.glow },
+  backdrop: {
+    borderWidth: RIM_WIDTH,
+    borderColor: INK.accent,
+    borderRadius: CORNER.card,
+    boxShadow: SHADOWS.glow,
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.besideAvatar,
     padding: SPACE.besideAvatar,
+    borderWidth: 0,
     borderRadius: CORNER.card,
   },
   words: { flex: 1 },

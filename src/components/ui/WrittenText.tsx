@@ -19,7 +19,7 @@ export function WrittenText({
     <Text
       {...rest}
       align={direction === layout ? 'start' : 'end'}
-      style={[styles[direction], style]}
+      style={[styles.block, styles[direction], style]}
     >
       {children}
     </Text>
@@ -27,6 +27,8 @@ export function WrittenText({
 }
 
 const styles = StyleSheet.create({
+  // A short line stays beside what it belongs to, and not across the screen from it.
+  block: { alignSelf: 'flex-start', maxWidth: '100%' },
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
 });

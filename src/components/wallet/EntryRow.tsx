@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import { SPACE } from '@/config/metrics';
 import { usePerson } from '@/hooks/people/usePerson';
-import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { LinkedAvatar } from '../people/LinkedAvatar';
 import { PersonName } from '../people/PersonName';
@@ -56,15 +55,23 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
         ) : (
           <Text variant="title">{t('common.appName')}</Text>
         )}
-        <Text variant="subtitle" tone="secondary" numberOfLines={1}>
-          {t(`wallet.entries.${entry.type}`)}
-          {entry.note ? ` · ${isolate(entry.note)}` : null}
-        </Text>
+        {/* Apart, so that a note in the other direction loses its end and not its beginning. */}
+        <View style={styles.line}>
+          <Text variant="subtitle" tone="secondary" numberOfLines={1}>
+            {t(`wallet.entries.${entry.type}`)}
+            {entry.note ? ':' : null}
+          </Text>
+          <Text variant="subtitle" tone="secondary" numberOfLines={1} style={styles.note}>
+            {entry.note}
+          </Text>
+        </View>
       </RowCard>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: SPACE.tight },
+  note: { flex: 1 },
   group: { gap: SPACE.snug },
 });

@@ -28,7 +28,7 @@ export const engagement: Translation<typeof source> = {
   commented: { post: 'تعليق جديد على منشورك', reel: 'تعليق جديد على مقطعك' },
   gifted: { post: 'هدية على منشورك', reel: 'هدية على مقطعك' },
   from: 'من {{name}}',
-  said: '{{name}}: {{text}}',
+  said: '{{name}}:\n{{text}}',
 
   refusals: {
     'comment-empty': 'اكتب تعليقاً أولاً.',

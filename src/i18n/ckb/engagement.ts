@@ -28,7 +28,7 @@ export const engagement: Translation<typeof source> = {
   commented: { post: 'لێدوانی نوێ لەسەر پۆستەکەت', reel: 'لێدوانی نوێ لەسەر ڕیڵەکەت' },
   gifted: { post: 'دیاری بۆ پۆستەکەت', reel: 'دیاری بۆ ڕیڵەکەت' },
   from: 'لە {{name}}',
-  said: '{{name}}: {{text}}',
+  said: '{{name}}:\n{{text}}',
 
   refusals: {
     'comment-empty': 'سەرەتا لێدوانێک بنووسە.',

@@ -26,7 +26,7 @@ export const engagement = {
   commented: { post: 'New comment on your post', reel: 'New comment on your reel' },
   gifted: { post: 'Gift on your post', reel: 'Gift on your reel' },
   from: 'From {{name}}',
-  said: '{{name}}: {{text}}',
+  said: '{{name}}:\n{{text}}',
 
   refusals: {
     'comment-empty': 'Write a comment first.',

@@ -11,7 +11,7 @@ export function LinkedText({ text, isOnBlue }: { text: string; isOnBlue: boolean
   const spans = useMemo(() => splitLinks(text), [text]);
 
   return (
-    <WrittenText text={text} tone={isOnBlue ? 'onBlue' : 'text'}>
+    <WrittenText text={text} tone={isOnBlue ? 'onBlue' : 'text'} style={styles.text}>
       {spans.map(({ text: words, url }, position) =>
         url === undefined ? (
           words
@@ -32,5 +32,6 @@ export function LinkedText({ text, isOnBlue }: { text: string; isOnBlue: boolean
 }
 
 const styles = StyleSheet.create({
+  text: { alignSelf: 'stretch' },
   link: { textDecorationLine: 'underline' },
 });

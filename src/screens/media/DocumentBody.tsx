@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useFileState, useHandOver } from '@/hooks/media/useMediaFile';
 import { useUpload } from '@/hooks/media/useUpload';
+import { leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { BODY_WIDTH, type BodyProps } from './bubbleProps';
 import { CancelUploadButton } from './CancelUploadButton';
@@ -41,7 +42,7 @@ export function DocumentBody({
         <TransferRing icon="document-text" label={t('media.downloading')} progress={progress} />
         <View style={styles.words}>
           <Text variant="label" tone={isMine ? 'text' : 'onBlue'} numberOfLines={2}>
-            {name}
+            {leftToRight(name)}
           </Text>
           <View style={styles.facts}>
             {facts.filter(Boolean).map((fact) => (

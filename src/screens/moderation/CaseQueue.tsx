@@ -14,6 +14,7 @@ import { useQueue } from '@/hooks/moderation/useConsole';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useToday } from '@/hooks/useClock';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { leftToRight } from '@/i18n/bidi';
 import { describeTarget } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
 
@@ -50,7 +51,7 @@ function CaseRow({ opened }: { opened: ModerationCase }): ReactNode {
       </Text>
       {opened.excerpt !== '' && (
         <Text variant="subtitle" tone="secondary" numberOfLines={1}>
-          {opened.excerpt}
+          {opened.excerpt.replace(/@\w+/g, leftToRight)}
         </Text>
       )}
     </RowCard>
