@@ -2,15 +2,17 @@
 import type { ReactNode } from 'react';
 import type { Pages } from '@/hooks/usePages';
 import { useLocale } from '@/i18n/locale';
+import { NotLoaded } from './NotLoaded';
 import { Button } from './ui/Button';
 import { Notice } from './ui/Notice';
 import { SkeletonRows } from './ui/SkeletonRows';
 
 export function PagesFooter({ items, refusal, more }: Pages<unknown>): ReactNode {
   const { t, explain } = useLocale();
+  if (!items)
+    return refusal ? <NotLoaded refusal={refusal} retry={more} /> : <SkeletonRows count={2} />;
   return (
     <>
-      {!items && !refusal && <SkeletonRows count={2} />}
       {refusal && <Notice icon="cloud-offline-outline" tone="warning" text={explain(refusal)} />}
       {more && (
         <Button

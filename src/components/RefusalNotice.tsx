@@ -7,13 +7,25 @@ import { ErrorLine } from './ui/ErrorLine';
 import { Notice } from './ui/Notice';
 import { Pill } from './ui/Pill';
 
-export function RefusalNotice({ refusal }: { refusal: Refusal | null }): ReactNode {
+interface Props {
+  refusal: Refusal | null;
+  /** It is all that its sheet holds, so a line of red would look lost. */
+  isAlone?: boolean;
+}
+
+export function RefusalNotice({ refusal, isAlone }: Props): ReactNode {
   const { t, explain } = useLocale();
   const { openSettings } = useDevice();
   if (!refusal) return null;
-  if (!refusal.reason.endsWith('-denied')) return <ErrorLine>{explain(refusal)}</ErrorLine>;
+  const text = explain(refusal);
+  if (!refusal.reason.endsWith('-denied'))
+    return isAlone ? (
+      <Notice icon="alert-circle-outline" text={text} />
+    ) : (
+      <ErrorLine>{text}</ErrorLine>
+    );
   return (
-    <Notice icon="lock-closed-outline" text={explain(refusal)}>
+    <Notice icon="lock-closed-outline" text={text}>
       <Pill label={t('common.openSettings')} onPress={() => void openSettings()} />
     </Notice>
   );

@@ -5,8 +5,7 @@ import { isBlank } from '@domain/text';
 import { useContactSearch } from '@/hooks/people/useContactSearch';
 import { useLocale } from '@/i18n/locale';
 import { ChoiceSheet } from '../ChoiceSheet';
-import { EmptyState } from '../ui/EmptyState';
-import { SkeletonRows } from '../ui/SkeletonRows';
+import { NobodyFound } from './NobodyFound';
 import { PersonRowById } from './PersonRowById';
 
 type ChoiceProps = ComponentProps<typeof ChoiceSheet>;
@@ -17,19 +16,12 @@ interface Props extends Pick<ChoiceProps, 'title' | 'chosenAtFirst' | 'confirm' 
 }
 
 export function PeopleSheet(props: Props): ReactNode {
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const [query, setQuery] = useState('');
   const { contacts, lookup, isLookingUp } = useContactSearch(query);
   const foundIds = [...contacts, ...(lookup?.ok ? [lookup.value] : [])].map(({ id }) => id);
   const earlierIds = isBlank(query) ? (props.chosenAtFirst ?? []) : [];
 
-  const nobody = (
-    <EmptyState
-      icon="people-outline"
-      title={t(isBlank(query) ? 'people.emptyTitle' : 'people.nobodyFound')}
-      help={lookup?.ok === false ? explain(lookup) : t('people.emptyHelp')}
-    />
-  );
   return (
     <ChoiceSheet
       {...props}
@@ -37,7 +29,7 @@ export function PeopleSheet(props: Props): ReactNode {
       ids={[...new Set([...earlierIds, ...foundIds])]}
       limit={props.limit ?? { max: MAX_GROUP_MEMBERS - 1, help: t('refusals.group-full') }}
       renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
-      whenEmpty={isLookingUp ? <SkeletonRows count={1} /> : nobody}
+      whenEmpty={<NobodyFound query={query} lookup={lookup} isLookingUp={isLookingUp} />}
     />
   );
 }

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.snug,
-    padding: 32,
+    paddingHorizontal: 32,
+    paddingVertical: SPACE.betweenRows,
   },
 });

@@ -21,8 +21,8 @@ export function Scroller({ layout, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rows: { padding: SPACE.listGutter, gap: SPACE.betweenRows },
-  form: { padding: SPACE.formGutter, gap: SPACE.listGutter },
+  rows: { flexGrow: 1, padding: SPACE.listGutter, gap: SPACE.betweenRows },
+  form: { flexGrow: 1, padding: SPACE.formGutter, gap: SPACE.listGutter },
   centred: {
     flexGrow: 1,
     justifyContent: 'center',

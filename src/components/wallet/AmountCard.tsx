@@ -35,11 +35,11 @@ export function AmountCard({ testID, label, amountIqd, remark }: Props): ReactNo
           </View>
         )}
       </View>
-      {amountIqd === null ? (
+      {amountIqd === null && !isOffline ? (
         <Spinner tone="onBlue" />
       ) : (
         <Text testID={testID} variant="amount" tone="onBlue" maxFontSizeMultiplier={1.2}>
-          {format.dinars(amountIqd)}
+          {amountIqd === null ? '–' : format.dinars(amountIqd)}
         </Text>
       )}
       {remark !== undefined && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Gift } from '@domain/wallet/gift';
 import { SPACE } from '@/config/metrics';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useCanStartPayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { EmptyState } from '../ui/EmptyState';
@@ -20,7 +21,8 @@ interface Props {
 export function GiftGrid({ catalog, onPick }: Props): ReactNode {
   const { t, format, language } = useLocale();
   const canStartPayment = useCanStartPayment();
-  if (!catalog) return <SkeletonRows count={3} />;
+  const isOffline = useIsOffline();
+  if (!catalog) return !isOffline && <SkeletonRows count={3} />;
   if (catalog.length === 0) {
     return (
       <EmptyState icon="gift-outline" title={t('gifts.emptyTitle')} help={t('gifts.emptyHelp')} />

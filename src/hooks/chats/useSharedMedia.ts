@@ -12,7 +12,13 @@ export function useSharedMedia(chatId: string): Pages<Message> {
   const messages = useStore(store, ({ histories }) => histories[chatId]?.messages);
   const held = (messages ?? []).filter(({ content }) => SHARED_KINDS.includes(content.kind));
   const pages = usePages(() => sharedMedia(chatId)(), held.length);
-  const items = pages.items ?? (held.length > 0 ? held.reverse() : null);
+  // A chat that has not begun, or a group that was left, has only what the device holds.
+  const isClosed = pages.refusal?.reason === 'not-allowed';
+  const items = pages.items ?? (isClosed || held.length > 0 ? held.reverse() : null);
   const now = useLastPassed((items ?? []).map(expiryOf));
-  return { ...pages, items: items?.filter((message) => !hasExpired(message, now)) ?? null };
+  return {
+    ...pages,
+    ...(isClosed && { refusal: null, more: null }),
+    items: items?.filter((message) => !hasExpired(message, now)) ?? null,
+  };
 }

@@ -20,6 +20,8 @@ export const common: Translation<typeof source> = {
   discardTitle: 'هل تريد تجاهل ما كتبته؟',
   discardHelp: 'لم يُحفظ بعد.',
   discard: 'تجاهل',
+  noConnection: 'لا يوجد اتصال',
+  notLoaded: 'تعذّر التحميل',
   crashTitle: 'حدث خطأ ما',
   crashHelp: 'رسائلك وأموالك بأمان.',
   triesLeft_zero: 'لم تبقَ أي محاولة.',

@@ -20,6 +20,8 @@ export const common: Translation<typeof source> = {
   discardTitle: 'واز لەوە دەهێنیت کە نووسیوتە؟',
   discardHelp: 'هێشتا پاشەکەوت نەکراوە.',
   discard: 'وازهێنان',
+  noConnection: 'پەیوەندی نییە',
+  notLoaded: 'بار نەکرا',
   crashTitle: 'هەڵەیەک ڕووی دا',
   crashHelp: 'نامەکانت و پارەکەت پارێزراون.',
   triesLeft_one: 'یەک هەوڵت ماوە.',

@@ -17,6 +17,8 @@ export const common = {
   discardTitle: 'Discard what you typed?',
   discardHelp: 'It has not been saved.',
   discard: 'Discard',
+  noConnection: 'No connection',
+  notLoaded: 'This could not be loaded',
   crashTitle: 'Something went wrong',
   crashHelp: 'Your messages and your money are safe.',
   triesLeft_one: '1 try left.',

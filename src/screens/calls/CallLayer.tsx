@@ -17,7 +17,7 @@ function RefusalSheet({ refusal }: { refusal: Refusal }): ReactNode {
   const { dismissRefusal } = useCallActions();
   return (
     <Sheet title={t('calls.cannotCall')} layout="form" onClose={dismissRefusal}>
-      <RefusalNotice refusal={refusal} />
+      <RefusalNotice isAlone refusal={refusal} />
     </Sheet>
   );
 }

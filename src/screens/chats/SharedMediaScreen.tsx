@@ -10,6 +10,7 @@ import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Glass } from '@/components/ui/Glass';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
@@ -39,6 +40,7 @@ function SharedItem({ id, conversationId, content }: Message): ReactNode {
       onPress={() => navigation.navigate('MediaViewer', { content, place })}
       style={styles.tile}
     >
+      {content.kind === 'image' && <Icon name="image-outline" size={32} tone="onBlue" />}
       <StoredImage mediaKey={content.mediaKey} place={place} />
       {content.kind === 'video' && <TransferRing icon="play" />}
     </Touchable>

@@ -4,6 +4,7 @@ import { typeOfGroup, type GroupCard } from '@domain/groups/group';
 import { MAX_PASTED_LENGTH, parseInvite } from '@domain/groups/invite';
 import { termOf } from '@domain/searchTerms';
 import { GroupAvatar } from '@/components/chats/GroupAvatar';
+import { NotLoaded } from '@/components/NotLoaded';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowCard } from '@/components/ui/RowCard';
@@ -19,7 +20,7 @@ import { InvitePreview } from './InvitePreview';
 import { JoinCard } from './JoinCard';
 
 function Channels({ query }: { query: string }): ReactNode {
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const { findChannels } = useGroupActions();
   const isAsked = termOf(query) !== null;
   const found = useAnswerAsTyped(isAsked ? query : null, () => findChannels({ query }));
@@ -29,15 +30,10 @@ function Channels({ query }: { query: string }): ReactNode {
     return (
       <EmptyState icon="megaphone-outline" title={t('groups.find')} help={t('groups.findHelp')} />
     );
-  if (found && (!found.ok || found.value.length === 0)) {
+  if (found?.ok === false) return <NotLoaded refusal={found} />;
+  if (found?.value.length === 0) {
     const hint = query.includes('://') ? t('refusals.invite-invalid') : t('groups.findHelp');
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('groups.nothingFound')}
-        help={found.ok ? hint : explain(found)}
-      />
-    );
+    return <EmptyState icon="search-outline" title={t('groups.nothingFound')} help={hint} />;
   }
   return (
     <Scroller layout="rows">

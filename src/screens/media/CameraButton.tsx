@@ -20,7 +20,7 @@ export function CameraButton({ chatId }: { chatId: string }): ReactNode {
       />
       {pick.refusal && (
         <Sheet title={t('media.camera')} onClose={pick.reset}>
-          <RefusalNotice refusal={pick.refusal} />
+          <RefusalNotice isAlone refusal={pick.refusal} />
         </Sheet>
       )}
     </>

@@ -5,6 +5,7 @@ import { isLocalKey } from '@domain/media/file';
 import { extensionOf } from '@domain/media/fileName';
 import { StoredImage } from '@/components/media/StoredImage';
 import { TransferRing } from '@/components/media/TransferRing';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -49,6 +50,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
       {uri && (isVideo ? <VideoPane uri={uri} startsItself /> : <ZoomablePhoto uri={uri} />)}
       {!uri && (
         <View style={styles.waiting}>
+          {refusal && <Icon name={isVideo ? 'videocam-outline' : 'image-outline'} size={48} />}
           {!isGone && <StoredImage mediaKey={content.mediaKey} place={place} fit="contain" />}
           {progress !== undefined && (
             <TransferRing icon="arrow-down" label={t('media.downloading')} progress={progress} />

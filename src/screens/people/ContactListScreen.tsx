@@ -3,12 +3,11 @@ import { uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isBlank } from '@domain/text';
+import { NobodyFound } from '@/components/people/NobodyFound';
 import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { SPACE } from '@/config/metrics';
 
 import { useContactSearch } from '@/hooks/people/useContactSearch';
@@ -19,21 +18,12 @@ import { ContactRow } from './ContactRow';
 
 export function ContactListScreen({ navigation, route }: ScreenProps<'ContactList'>): ReactNode {
   const { toDo } = route.params;
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const [query, setQuery] = useState('');
   const { contacts, lookup, isLookingUp } = useContactSearch(query);
   const pick = usePickPerson(toDo);
   const people = lookup?.ok ? uniqBy([...contacts, lookup.value], ({ id }) => id) : contacts;
 
-  const nobody = isLookingUp ? (
-    <SkeletonRows count={1} />
-  ) : (
-    <EmptyState
-      icon={isBlank(query) ? 'people-outline' : 'search-outline'}
-      title={t(isBlank(query) ? 'people.emptyTitle' : 'people.nobodyFound')}
-      help={lookup?.ok === false ? explain(lookup) : t('people.emptyHelp')}
-    />
-  );
   const addressBook = (
     <SettingRow
       icon="phone-portrait-outline"
@@ -51,7 +41,7 @@ export function ContactListScreen({ navigation, route }: ScreenProps<'ContactLis
         renderItem={({ item }) => <ContactRow person={item} onPick={pick} />}
         ListHeaderComponent={isBlank(query) ? addressBook : null}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={nobody}
+        ListEmptyComponent={<NobodyFound query={query} lookup={lookup} isLookingUp={isLookingUp} />}
       />
     </SubPage>
   );

@@ -1,6 +1,7 @@
 // One post, opened from a grid, a chat or the Activity list.
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NotLoaded } from '@/components/NotLoaded';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
@@ -26,16 +27,7 @@ function OnePost({ postId, onDeleted }: { postId: string; onDeleted(): void }): 
       <EmptyState icon="eye-off-outline" title={t('posts.goneTitle')} help={t('posts.goneHelp')} />
     );
   }
-  if (!post && load.error) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('common.crashTitle')}
-        help={load.error}
-        action={{ label: t('common.tryAgain'), onPress: load.run }}
-      />
-    );
-  }
+  if (!post && load.refusal) return <NotLoaded refusal={load.refusal} retry={load} />;
   return (
     // Around the scroller, or on Android it takes over a swipe through the album.
     <GestureHandlerRootView>

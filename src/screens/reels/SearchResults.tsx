@@ -1,9 +1,9 @@
 // The people and hashtags that match what was typed in Explore.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { NotLoaded } from '@/components/NotLoaded';
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingRow } from '@/components/ui/SettingRow';
@@ -15,7 +15,7 @@ import { useLocale } from '@/i18n/locale';
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const navigation = useNavigation();
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const openProfile = useOpenProfile();
   const found = useExploreSearch(query);
   const { people = [], hashtags = [] } = found?.ok ? found.value : {};
@@ -23,9 +23,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
   return (
     <Scroller layout="rows">
       {!found && <WaitingRows />}
-      {found?.ok === false && (
-        <Notice icon="cloud-offline-outline" tone="warning" text={explain(found)} />
-      )}
+      {found?.ok === false && <NotLoaded refusal={found} />}
       {found?.ok && people.length + hashtags.length === 0 && (
         <EmptyState
           icon="search-outline"

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransferRing } from '@/components/media/TransferRing';
+import { NotLoaded } from '@/components/NotLoaded';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -27,12 +28,12 @@ function FileProgress({ file }: { file: FileRef }): ReactNode {
 }
 
 function DocumentProgress(): ReactNode {
-  const { t } = useLocale();
-  if (!useIsOffline()) return <Spinner />;
-  return (
-    <View style={styles.notice}>
-      <Notice icon="cloud-offline-outline" tone="warning" text={t('common.showsWhenOnline')} />
+  return useIsOffline() ? (
+    <View>
+      <NotLoaded />
     </View>
+  ) : (
+    <Spinner />
   );
 }
 
