@@ -36,7 +36,7 @@ export default function OutlineMap(props: MapProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
   const [centre, setCentre] = useState(props.centre);
   const [span, setSpan] = useState(
-    Math.max(props.spanDegrees, markers.length > 0 ? 0 : BARE_SPAN_DEGREES),
+    Math.max(props.spanDegrees, markers.length > 1 ? 0 : BARE_SPAN_DEGREES),
   );
   const drag = useRef<((event: PointerEvent) => void) | null>(null);
 

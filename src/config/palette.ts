@@ -26,6 +26,7 @@ export const INK = {
   accent: '#1E9CF0',
   accentWash: 'rgba(30,156,240,0.06)',
   accentLine: 'rgba(30,156,240,0.18)',
+  fieldLine: 'rgba(30,156,240,0.45)',
   blue: ['#0D7BC5', '#085A9B'],
   unread: '#188842',
   tabBadge: '#EB1616',
@@ -50,6 +51,8 @@ export const REEL_TRACK = 'rgba(255,255,255,0.3)';
 export const SHADOWS = {
   bubble: '2px 4px 10px rgba(14,110,168,0.18)',
   button: '0px 4px 12px rgba(30,156,240,0.4)',
+  /** Or a dark sheet would have no edge against the scrim. */
+  edge: '0px -1px 0px rgba(255,255,255,0.35)',
   glow: '0px 0px 20px rgba(30,156,240,0.45)',
 } as const;
 

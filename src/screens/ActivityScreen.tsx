@@ -1,9 +1,10 @@
 // What other people have done that concerns the member, newest first.
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Activity } from '@domain/activity/activity';
 import { LiveRows } from '@/components/LiveRows';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { SubPage } from '@/components/SubPage';
 import { Disc } from '@/components/ui/Disc';
 import { RowCard } from '@/components/ui/RowCard';
@@ -18,13 +19,21 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
   const navigation = useNavigation();
   const locale = useLocale();
   const today = useToday();
-  const { icon, place, word } = describeActivity(activity, usePerson(activity.actorId));
+  const actor = usePerson(activity.actorId);
+  const { icon, place, word } = describeActivity(activity, actor);
   const { title, body } = word(locale);
   return (
     <RowCard
       testID="activity"
       onPress={() => navigation.dispatch(CommonActions.navigate(place.name, place.params))}
-      leading={<Disc icon={icon} size={44} isBlue={isNew} />}
+      leading={
+        <View>
+          <PersonAvatar userId={activity.actorId} profile={actor} size={44} />
+          <View style={styles.kind}>
+            <Disc icon={icon} size={24} isBlue />
+          </View>
+        </View>
+      }
       trailing={
         <View>
           <Text variant="caption" tone="secondary" align="end">
@@ -72,3 +81,7 @@ export function ActivityScreen(): ReactNode {
     </SubPage>
   );
 }
+
+const styles = StyleSheet.create({
+  kind: { position: 'absolute', bottom: -6, end: -6 },
+});

@@ -17,6 +17,7 @@ export function GovernorateSheet({ chosen, onChoose, onClose }: Props): ReactNod
   return (
     <Sheet title={t('agents.chooseGovernorate')} layout="form" onClose={onClose}>
       <PillChoice
+        fillsRow
         label={t('agents.governorate')}
         options={[...GOVERNORATE_IDS].sort((one, other) =>
           nameOf(one).localeCompare(nameOf(other)),

@@ -1,14 +1,11 @@
 // An avatar with its photo, which shows initials until the photo is on the device.
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '@/config/metrics';
 import { Avatar } from '../ui/Avatar';
 import { StoredImage } from './StoredImage';
 
-interface Props {
-  id: string;
-  name: string | undefined;
-  size: number;
+interface Props extends ComponentProps<typeof Avatar> {
   photoKey: string | null | undefined;
 }
 

@@ -5,6 +5,7 @@ import { usePick } from '@/hooks/media/usePick';
 import type { PhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
+import type { IconName } from '@/types/icon';
 import { RefusalNotice } from '../RefusalNotice';
 import { Disc } from '../ui/Disc';
 import { SettingRow } from '../ui/SettingRow';
@@ -48,9 +49,10 @@ interface Props {
   photo: PhotoChoice;
   id: string;
   name: string;
+  icon?: IconName;
 }
 
-export function PhotoField({ photo, id, name }: Props): ReactNode {
+export function PhotoField({ photo, ...avatar }: Props): ReactNode {
   const { t } = useLocale();
   const [isChoosing, setChoosing] = useState(false);
   return (
@@ -60,7 +62,7 @@ export function PhotoField({ photo, id, name }: Props): ReactNode {
         onPress={() => setChoosing(true)}
         style={styles.field}
       >
-        <PhotoAvatar id={id} name={name} size={110} photoKey={photo.photoKey} />
+        <PhotoAvatar {...avatar} size={110} photoKey={photo.photoKey} />
         <View style={styles.badge}>
           <Disc icon="camera" size={36} isBlue />
         </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '@/config/metrics';
 import { INK } from '@/config/palette';
+import type { IconName } from '@/types/icon';
 import { bucketOf } from '@/utils/bucketOf';
 import { initialsOf } from '@/utils/initialsOf';
 import { Icon } from './Icon';
@@ -12,9 +13,11 @@ interface Props {
   id: string;
   name: string | undefined;
   size: number;
+  /** Shown while there are no initials. */
+  icon?: IconName;
 }
 
-export function Avatar({ id, name = '', size }: Props): ReactNode {
+export function Avatar({ id, name = '', size, icon = 'person' }: Props): ReactNode {
   const backgroundColor = INK.avatars[bucketOf(id, INK.avatars.length)];
   const initials = initialsOf(name);
   return (
@@ -30,7 +33,7 @@ export function Avatar({ id, name = '', size }: Props): ReactNode {
           {initials}
         </Text>
       ) : (
-        <Icon name="person" size={size / 2} tone="onBlue" />
+        <Icon name={icon} size={size / 2} tone="onBlue" />
       )}
     </View>
   );

@@ -14,7 +14,7 @@ export function Card({ title, help, children }: Props): ReactNode {
   return (
     <Glass style={styles.card}>
       {title !== undefined && (
-        <View>
+        <View style={styles.head}>
           <Text variant="cardTitle" role="heading">
             {title}
           </Text>
@@ -27,5 +27,6 @@ export function Card({ title, help, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  head: { gap: SPACE.tight },
   card: { borderRadius: CORNER.card, padding: SPACE.insideCard, gap: SPACE.listGutter },
 });

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: RIM_WIDTH,
     borderRadius: CORNER.field,
-    borderColor: INK.accentLine,
+    borderColor: INK.fieldLine,
     backgroundColor: INK.accentWash,
   },
   lit: { borderColor: INK.accent },

@@ -24,7 +24,7 @@ export function Input(props: InputProps): ReactNode {
   const layout = useLocale().direction;
   const [isFocused, setFocused] = useState(false);
   const direction = isLatin ? 'ltr' : (directionOfText(rest.value ?? '') ?? layout);
-  const idleBorder = isFocused ? INK.accent : INK.accentLine;
+  const idleBorder = isFocused ? INK.accent : INK.fieldLine;
 
   return (
     <View

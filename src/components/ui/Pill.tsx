@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 35,
     minWidth: 64,
-    paddingHorizontal: 18,
+    paddingHorizontal: SPACE.listGutter,
     borderRadius: CORNER.round,
     justifyContent: 'center',
   },

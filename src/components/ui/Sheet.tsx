@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SPACE } from '@/config/metrics';
-import { INK } from '@/config/palette';
+import { INK, SHADOWS } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
@@ -54,7 +54,12 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER.card,
+    borderTopRightRadius: CORNER.card,
+    boxShadow: SHADOWS.edge,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,6 +1,5 @@
 // Picks the app's language.
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { LANGUAGES } from '@domain/language';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { usePreferences } from '@/hooks/account/usePreferences';
@@ -11,16 +10,12 @@ export function LanguageChoice(): ReactNode {
   const { choose } = usePreferences();
   return (
     <PillChoice
+      fillsRow
       label={t('account.language')}
       options={LANGUAGES}
       chosen={language}
       nameOf={(option) => LANGUAGE_NAMES[option]}
       onChoose={(option) => choose({ language: option })}
-      style={styles.centred}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { justifyContent: 'center' },
-});

@@ -64,6 +64,7 @@ export function LookScreen(): ReactNode {
         </Card>
         <SectionLabel>{t('account.theme')}</SectionLabel>
         <PillChoice
+          fillsRow
           label={t('account.theme')}
           options={THEME_CHOICES}
           chosen={theme}

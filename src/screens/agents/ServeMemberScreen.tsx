@@ -1,6 +1,5 @@
 // The member at an agent's counter: who they are, then a top-up or a withdrawal.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Portrait } from '@/components/people/Portrait';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
@@ -26,12 +25,12 @@ export function ServeMemberScreen(): ReactNode {
           <Card>
             <Portrait person={member.person} size={84} />
             <PillChoice
+              fillsRow
               label={t('agents.service')}
               options={SERVICES}
               chosen={service}
               nameOf={(option) => t(`wallet.entries.${option}`)}
               onChoose={setService}
-              style={styles.services}
             />
             {service === 'topup' ? <TopUpForm {...member} /> : <CashOutForm {...member} />}
           </Card>
@@ -42,7 +41,3 @@ export function ServeMemberScreen(): ReactNode {
     </SubPage>
   );
 }
-
-const styles = StyleSheet.create({
-  services: { justifyContent: 'center' },
-});

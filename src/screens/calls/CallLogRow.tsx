@@ -27,6 +27,7 @@ export function CallLogRow({ call, today }: { call: LoggedCall; today: Instant }
   const facts = { ...call, durationMs: durationOf(call) };
   const { icon, detail, isMissed } = describeCall(facts, isMine, locale);
 
+  const way = t(isMine ? 'calls.outgoing' : 'calls.incoming');
   return (
     <RowCard
       testID="logged-call"
@@ -48,7 +49,7 @@ export function CallLogRow({ call, today }: { call: LoggedCall; today: Instant }
           name={isMine ? 'arrow-up' : 'arrow-down'}
           size={15}
           tone={isMissed ? 'danger' : 'success'}
-          label={t(isMine ? 'calls.outgoing' : 'calls.incoming')}
+          label={way}
         />
         <Text
           variant="subtitle"
@@ -56,7 +57,8 @@ export function CallLogRow({ call, today }: { call: LoggedCall; today: Instant }
           numberOfLines={1}
           style={styles.detail}
         >
-          {detail}
+          {/* A length by itself would pass for the time of day. */}
+          {facts.durationMs === null ? detail : `${way} (${detail})`}
         </Text>
         <Text variant="caption" tone="secondary">
           {format.brief(call.createdAt, today)}

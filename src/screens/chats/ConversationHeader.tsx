@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
   },
   // The name may run into the empty margin of the button beside it.
-  names: { flex: 1, marginEnd: -SPACE.snug },
+  names: { flex: 1, marginEnd: -SPACE.tight },
   timer: { position: 'absolute', bottom: -2, end: -4, padding: 2, borderRadius: CORNER.round },
 });

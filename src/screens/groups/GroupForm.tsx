@@ -50,7 +50,12 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
     <Scroller layout="form">
       <DiscardGuard hasTyping={(title !== initial.title || photo.isChanged) && !isSaved} />
       <Card>
-        <PhotoField photo={photo} id={groupId} name={title} />
+        <PhotoField
+          photo={photo}
+          id={groupId}
+          name={title}
+          icon={type === 'channel' ? 'megaphone' : 'people'}
+        />
         <Field
           label={t(`groups.${type}.name`)}
           hint={t(`groups.${type}.help`)}

@@ -20,6 +20,7 @@ export function ModeratorConsoleScreen(): ReactNode {
       {useIsModerator() ? (
         <>
           <PillChoice
+            fillsRow
             label={t('cases.console')}
             options={LISTS}
             chosen={shown}

@@ -17,6 +17,7 @@ export function StatusListScreen(): ReactNode {
   return (
     <TabPage title={t(`${view}.tab`)} buttons={view === 'posts' && <NewPostButton />}>
       <PillChoice
+        fillsRow
         label={t('profiles.show')}
         options={VIEWS}
         chosen={view}

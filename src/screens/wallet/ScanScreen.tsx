@@ -22,6 +22,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
     <SubPage title={t('wallet.payByQr')}>
       <Scroller layout="rows">
         <PillChoice
+          fillsRow
           label={t('wallet.payByQr')}
           options={SIDES}
           chosen={side}

@@ -82,7 +82,11 @@ function Tile({
 export function PhotoOrder(props: Props): ReactNode {
   const { t } = useLocale();
   return (
-    <GestureHandlerRootView role="radiogroup" aria-label={t('posts.photos')} style={styles.grid}>
+    <GestureHandlerRootView
+      role="radiogroup"
+      aria-label={t('posts.photos')}
+      style={[styles.grid, props.photos.length < COLUMNS && styles.centred]}
+    >
       {props.photos.map((photo) => (
         <Tile key={photo.mediaKey} photo={photo} {...props} />
       ))}
@@ -92,6 +96,7 @@ export function PhotoOrder(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  centred: { justifyContent: 'center' },
   cell: { width: `${100 / COLUMNS}%`, aspectRatio: 1, padding: 3 },
   tile: { flex: 1, overflow: 'hidden', borderRadius: CORNER.small, backgroundColor: INK.shade },
   chosen: { borderWidth: 3, borderColor: INK.accent },

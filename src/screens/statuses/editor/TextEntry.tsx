@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import type { Scene } from '@domain/statuses/scene';
 import { directionOfText } from '@domain/text';
 import { MAX_TYPED_LENGTH } from '@domain/validation';
-import { Pill } from '@/components/ui/Pill';
+import { PictureButton } from '@/components/ui/PictureButton';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
@@ -51,7 +51,7 @@ export function TextEntry({ scene, edit, onDone }: Props): ReactNode {
         style={[styles.input, look]}
       />
       <View style={styles.done}>
-        <Pill isBlue label={t('common.done')} onPress={onDone} />
+        <PictureButton icon="checkmark" label={t('common.done')} onPress={onDone} />
       </View>
     </View>
   );

@@ -45,7 +45,8 @@ export function SlideHeader({ status, segments, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { position: 'absolute', top: 0, start: 0, end: 0 },
+  // On a short phone the canvas is narrower than the screen, and the header stays inside it.
+  header: { position: 'absolute', top: 0, start: 0, end: 0, paddingHorizontal: SPACE.snug },
   fade: { ...StyleSheet.absoluteFill, bottom: -36, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
