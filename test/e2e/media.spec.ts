@@ -38,6 +38,9 @@ test('a photo and a video arrive upright with no location, and open offline afte
   await ali.tap('Close');
   await ali.tap('Video');
   expect(await hasLocation((await saved(ali, 'Share')).bytes)).toBe(false);
+  // The sender's device holds the file as it was picked.
+  await zainab.tap('Video');
+  expect(await hasLocation((await saved(zainab, 'Share')).bytes)).toBe(false);
 
   await ali.hasStored('.mp4');
   ali.line.set('down');

@@ -46,6 +46,10 @@ test('check 12: a post of ten photos shows on both profiles once accepted, takes
   await zainab.field('Caption').fill('Tea in ten glasses');
   await name(zainab, /^Tag friends/, sara);
   await name(zainab, /^Invite a co-author/, ali.member);
+  await zainab.hasStored(`coAuthorId\\":\\"${ali.member.id}`);
+  await zainab.restart();
+  await zainab.openTab('account');
+  await zainab.tap('Continue');
   await zainab.tap('Share post');
   await expect(shown(zainab, 'post-tile')).toHaveCount(1);
 
@@ -122,6 +126,9 @@ test('following someone fills the feed, and names lead from profile to profile @
   await ali.sees('من البصرة');
   for (let screens = 0; screens < 4; screens += 1) await ali.tap('Back');
   await expect(shown(ali, 'post')).toContainText('The Malwiya');
+  await newPost(sara, { caption: 'The marshes' });
+  await ali.openTab('statuses');
+  await ali.sees('The marshes');
 
   await newPost(sara, { caption: 'With Ali', tagged: [ali.member], coAuthor: ali.member });
   await ali.seesToast('Sara');

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { paths } from '@domain/paths';
+import { BLANK_SCENE } from '@domain/statuses/scene';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { sweepStatuses } from '@functions/statuses/removeStatus';
 import { age } from '../../dev/server/passTime';
@@ -17,7 +19,7 @@ import {
   photoFile,
   shown,
 } from '../support/steps/social';
-import { db, newChat, server } from '../support/world';
+import { db, newChat, newMember, server } from '../support/world';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 const dotOn = ({ page }) => page.getByRole('tab').getByRole('img', { name: 'New statuses' });
@@ -195,4 +197,40 @@ test('a drawing on a photo looks the same to a contact on a small mirrored scree
   for (const step of ['More options', 'Delete', 'Delete']) await zainab.tap(step);
   await expectPosition(zainab, '1 of 1');
   await expect.poll(() => statusIdsFor(ali.member)).toHaveLength(1);
+});
+
+test('in a wide window, a tap steps through statuses and a swipe through their authors @statuses', async ({
+  newPerson,
+}) => {
+  const [ali, ...authors] = await Promise.all([
+    newPerson({}, { viewport: { width: 1400, height: 860 } }),
+    newMember({ displayName: 'Sara' }),
+    newMember({ displayName: 'Zainab' }),
+  ]);
+  // Long enough to read that none ends by itself.
+  const scene = {
+    ...BLANK_SCENE,
+    lettering: { ...BLANK_SCENE.lettering, text: 'tea '.repeat(120) },
+  };
+  for (const author of authors) {
+    await newChat(author, ali.member);
+    for (const statusId of [randomUUID(), randomUUID()])
+      await author.act('statuses.publish', { statusId, audience: 'contacts', scene });
+  }
+  const swipe = (from, to) =>
+    dragOver(shown(ali, 'scene'), [
+      [from, 0.5],
+      [to, 0.5],
+    ]);
+
+  await ali.openTab('statuses');
+  await expect(ali.row('ring', '2 statuses')).toHaveCount(2);
+  await ali.row('ring', 'Zainab').click();
+  await ali.tap('Pause');
+  await swipe(0.8, 0.2);
+  await expect(link(ali, 'Profile of Sara')).toBeVisible();
+  await swipe(0.2, 0.8);
+  await expect(link(ali, 'Profile of Zainab')).toBeVisible();
+  await shown(ali, 'scene').click();
+  await expectPosition(ali, '2 of 2');
 });

@@ -224,6 +224,7 @@ describe('a verdict', () => {
     expect(opened.excerpt).toBe(`Rude\n@${username}\nRuder`);
     must(await decide(moderator, opened, { removesContent: true }));
     expect(JSON.stringify(await read(paths.profile(author.id)))).not.toMatch(/rude|jpg/i);
+    expect(JSON.stringify(await read(paths.username(username)))).not.toMatch(/rude/i);
     expect(await server.bucket.list(avatarKey)).toEqual([]);
   });
 

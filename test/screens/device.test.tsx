@@ -168,6 +168,25 @@ describe('safety', () => {
     expect(services.appLock.store.getState()).toEqual({ isOn: false, phase: 'open' });
   });
 
+  test('a call stays on the whole screen over the lock, where it can be ended', async () => {
+    await createSecureStore().setItem('locksApp', 'on');
+    phoneAnswers(false);
+    const { member } = await renderApp({ opensOn: LOCKED });
+    member.people.profiles.refresh = () => undefined;
+    const call = { id: 'c1', peerId: 'ali', role: 'callee', media: 'audio' };
+    act(() =>
+      member.calls.store.setState({
+        phase: { name: 'ringing', call, ringsForMs: 45_000 },
+        isShrunk: true,
+      }),
+    );
+
+    await expectText('Decline');
+    expect(
+      screen.queryByLabelText('Return to the call', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
   test('a suspension shows until it runs out, and does not stop a request for deletion', async () => {
     const { functions, member } = await renderApp({ answers: { 'account.requestDeletion': DONE } });
     const suspendUntil = (until) =>

@@ -1,4 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { collections, paths } from '@domain/paths';
 import { BLANK_SCENE } from '@domain/statuses/scene';
 import { DAY_MS } from '@domain/time';
@@ -178,4 +180,39 @@ test('what is shared offline outlives a restart and goes out once, a draft waits
   });
   expect(await statusIdsFor(friend)).toEqual([status.id]);
   expect(await postIdsIn(friend, 'tagged', friend)).toEqual([post.id]);
+});
+
+test('a video is flattened under what was drawn on it, and the copy goes with the status', async () => {
+  const author = await newMember();
+  const upload = async (kind, bytes) =>
+    must(await uploadAs(server, author.id, kind, bytes)).mediaKey;
+  const [statusId, mediaKey] = [randomUUID(), await upload('video', await taggedVideo())];
+  must(
+    await author.act('statuses.publish', {
+      statusId,
+      audience: 'contacts',
+      scene: { ...BLANK_SCENE, media: { mediaKey } },
+    }),
+  );
+  const flatten = async (bytes) =>
+    author.act('flattenStatus', { statusId, overlayKey: await upload('document', bytes) });
+  const whiteTop = await sharp({
+    create: { width: 9, height: 4, channels: 4, background: 'white' },
+  })
+    .extend({ bottom: 12, background: 'transparent' })
+    .png()
+    .toBuffer();
+
+  expect(await flatten(Buffer.from('<svg/>'))).toMatchObject({ reason: 'file-mislabelled' });
+  const input = await server.bucket.read(must(await flatten(whiteTop)));
+  const [top, , middle] = execFileSync(
+    'ffmpeg',
+    '-v error -i - -s 2x4 -sws_flags neighbor -pix_fmt gray -f rawvideo -'.split(' '),
+    { input },
+  ).filter((_, at) => at % 2 === 0);
+  expect(top).toBeGreaterThan(245);
+  expect(middle).toBeLessThan(245);
+
+  must(await author.act('statuses.delete', { statusId }));
+  expect(await server.bucket.list(mediaKey)).toEqual([]);
 });

@@ -14,6 +14,7 @@ import { useLocale } from '@/i18n/locale';
 import { PinPrompt } from '../account/PinPrompt';
 import { PersonRow } from '../people/PersonRow';
 import { RefusalNotice } from '../RefusalNotice';
+import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { GiftGrid } from './GiftGrid';
@@ -69,13 +70,22 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
     return DONE;
   }
 
+  function topUp(): void {
+    onClose();
+    navigation.navigate('TopUp');
+  }
+
+  const setback = refusal && (
+    <>
+      <RefusalNotice refusal={refusal} />
+      {refusal.reason === 'insufficient-balance' && (
+        <Button look="secondary" label={t('wallet.topUp')} onPress={topUp} />
+      )}
+    </>
+  );
+
   return (
-    <Sheet
-      title={t('gifts.send')}
-      layout="form"
-      footer={!picked && refusal && <RefusalNotice refusal={refusal} />}
-      onClose={onClose}
-    >
+    <Sheet title={t('gifts.send')} layout="form" footer={!picked && setback} onClose={onClose}>
       {picked && recipient ? (
         <>
           <View style={styles.picked}>

@@ -26,6 +26,10 @@ export function useLockPhase(): 'open' | 'away' | 'locked' {
   return useStore(appLock.store, ({ phase }) => phase);
 }
 
+export function useIsLocked(): boolean {
+  return useStore(useAppServices().appLock.store, ({ phase }) => phase === 'locked');
+}
+
 export function useUnlock(): RunningAction<[]> {
   const { appLock } = useAppServices();
   const prompt = usePrompt();

@@ -54,5 +54,12 @@ export function useCallLog(query: string): CallLog {
       const peer = searched?.[peerId];
       return peer ? matchesPerson(query, peer) : !searched;
     });
+
+  // With no match there is nothing to scroll, so a search goes further back by itself.
+  const hasNoMatch = entries?.length === 0;
+  useEffect(() => {
+    if (hasNoMatch) calls.log.loadOlder();
+  }, [calls, hasNoMatch, listing]);
+
   return { entries, hasOlder: listing?.hasOlder ?? false, loadOlder: calls.log.loadOlder };
 }

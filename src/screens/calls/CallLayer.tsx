@@ -5,6 +5,7 @@ import { RefusalNotice } from '@/components/RefusalNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { STAGE_PALETTE } from '@/config/palette';
 import { PaletteContext } from '@/config/paletteContext';
+import { useIsLocked } from '@/hooks/account/useAppLock';
 import { useStage } from '@/hooks/account/useStage';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCallActions } from '@/hooks/calls/useCallActions';
@@ -24,10 +25,16 @@ function RefusalSheet({ refusal }: { refusal: Refusal }): ReactNode {
 
 function MembersCall(): ReactNode {
   const { phase, isShrunk, refusal } = useCall('phase', 'isShrunk', 'refusal');
+  // A tile would lie under the app lock, with the microphone open. So the stage opens anew above it.
+  const isLocked = useIsLocked();
   if (phase.name === 'idle') return refusal && <RefusalSheet refusal={refusal} />;
   return (
     <PaletteContext value={STAGE_PALETTE}>
-      {isShrunk ? <CallTile call={phase.call} /> : <CallStage call={phase.call} />}
+      {isShrunk && !isLocked ? (
+        <CallTile call={phase.call} />
+      ) : (
+        <CallStage key={String(isLocked)} call={phase.call} isOverLock={isLocked} />
+      )}
     </PaletteContext>
   );
 }

@@ -23,7 +23,13 @@ import { CallProgress } from './CallProgress';
 import { PeerNotes } from './PeerNotes';
 import { PulsingAvatar } from './PulsingAvatar';
 
-export function CallStage({ call }: { call: LiveCall }): ReactNode {
+export function CallStage({
+  call,
+  isOverLock,
+}: {
+  call: LiveCall;
+  isOverLock: boolean;
+}): ReactNode {
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const { phase, refusal } = useCall('phase', 'refusal');
@@ -32,8 +38,8 @@ export function CallStage({ call }: { call: LiveCall }): ReactNode {
   const peer = usePerson(call.peerId);
   const [isSwapped, setSwapped] = useState(false);
   const [large, small] = isSwapped && mine && theirs ? [mine, theirs] : [theirs, mine];
-  const isOnAir = callOnAir(phase) !== null;
-  const shrink = (): void => setShrunk(isOnAir);
+  const mayShrink = callOnAir(phase) !== null && !isOverLock;
+  const shrink = (): void => setShrunk(mayShrink);
 
   return (
     <OverEverything label={t(`calls.${call.media}.name`)} onBack={shrink}>
@@ -41,7 +47,9 @@ export function CallStage({ call }: { call: LiveCall }): ReactNode {
       <Backdrop testID="call" style={styles.fill}>
         {large && <TrackView {...large} isInset={false} />}
         <View style={[styles.bar, large && styles.shaded, { paddingTop: top + SPACE.tight }]}>
-          {isOnAir && <IconButton icon="chevron-down" label={t('calls.shrink')} onPress={shrink} />}
+          {mayShrink && (
+            <IconButton icon="chevron-down" label={t('calls.shrink')} onPress={shrink} />
+          )}
           {large && (
             <View style={styles.fill}>
               <Text variant="barTitle" role="heading" numberOfLines={1}>

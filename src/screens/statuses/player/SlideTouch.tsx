@@ -1,5 +1,5 @@
 // Tap a side to step, hold to pause, swipe sideways for another person, and down to close.
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,7 +20,8 @@ interface Props extends PropsWithChildren {
 }
 
 export function SlideTouch({ isEnabled, onStep, onHold, onClose, children }: Props): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  // It may be narrower than the window.
+  const [{ width, height }, setSize] = useState(useSafeAreaFrame());
   const isMirrored = useLocale().direction === 'rtl';
   const drop = useSharedValue(0);
 
@@ -52,7 +53,10 @@ export function SlideTouch({ isEnabled, onStep, onHold, onClose, children }: Pro
   }));
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      style={styles.fill}
+    >
       <GestureDetector gesture={Gesture.Race(swipe, tap)}>
         <Animated.View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, dropped]}>{children}</Animated.View>
