@@ -12,6 +12,8 @@ interface Props extends PropsWithChildren {
   title: string;
   help: string;
   confirmLabel: string;
+  /** The question is whether to cancel something, so "Cancel" could be taken for yes. */
+  isCancellation?: boolean;
   isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;
@@ -27,7 +29,11 @@ export function Dialog(props: Props): ReactNode {
           <Card title={title} help={help}>
             {children}
             <Button look="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-            <Button look="secondary" label={t('common.cancel')} onPress={onClose} />
+            <Button
+              look="secondary"
+              label={t(props.isCancellation ? 'common.keep' : 'common.cancel')}
+              onPress={onClose}
+            />
           </Card>
         </ScrollView>
       </Backdrop>

@@ -11,6 +11,7 @@ export const common: Translation<typeof source> = {
   continue: 'متابعة',
   delete: 'حذف',
   done: 'تم',
+  keep: 'أبقِه',
   save: 'حفظ',
   loading: 'جارٍ التحميل',
   tryAgain: 'حاول مرة أخرى',

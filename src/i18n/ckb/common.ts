@@ -11,6 +11,7 @@ export const common: Translation<typeof source> = {
   continue: 'بەردەوامبوون',
   delete: 'سڕینەوە',
   done: 'تەواو',
+  keep: 'بیهێڵەرەوە',
   save: 'پاشەکەوتکردن',
   loading: 'بار دەکرێت',
   tryAgain: 'دووبارە هەوڵ بدەوە',

@@ -8,6 +8,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
+  keep: 'Keep it',
   save: 'Save',
   loading: 'Loading',
   tryAgain: 'Try again',

@@ -54,6 +54,7 @@ function EndDialog({ bill, kind, onClose }: Props & { kind: 'decline' | 'close' 
   const words = kind === 'decline' ? 'bills.decline' : (`bills.${kindOfBill(bill)}.close` as const);
   return (
     <ActionDialog
+      isCancellation={words === 'bills.request.close'}
       title={t(`${words}.title`)}
       help={t(`${words}.help`)}
       confirmLabel={t(`${words}.label`)}

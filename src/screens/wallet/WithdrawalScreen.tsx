@@ -60,6 +60,7 @@ function PendingCard({
       />
       {isAsking && (
         <ActionDialog
+          isCancellation
           title={t('withdrawals.cancelTitle')}
           help={t('withdrawals.cancelHelp')}
           confirmLabel={t('withdrawals.release')}
