@@ -9,6 +9,7 @@ import { stackDir } from '../dev/stack/folders';
 import { demand } from '../dev/stack/prerequisites';
 import { supervise } from '../dev/stack/supervisor';
 import { parseBenchArgs, runBench } from './bench/runBench';
+import { planScreenshots } from './screenshots/runScreenshots';
 import { checkIndexes } from './support/checkIndexes';
 
 const UNIT = ['--config', 'test/jest.unit.config.js'];
@@ -35,10 +36,18 @@ async function serveWebExport(supervisor, ports) {
   await once(site.listen(ports.app, '127.0.0.1'), 'listening');
 }
 
-async function runSuite(supervisor, ports, name, bench?) {
+/** For a suite with arguments of its own, which are checked before anything starts. */
+function conductorOf(name) {
+  if (name === 'screenshots') return planScreenshots(extraArgs);
+  if (name !== 'bench') return undefined;
+  const bench = parseBenchArgs(extraArgs);
+  return (run, ports) => runBench(bench, ports, run);
+}
+
+async function runSuite(supervisor, ports, name, conduct = (run) => run(...extraArgs)) {
   const [command, ...args] = WITHOUT_BROWSER[name] ?? [...PLAYWRIGHT, `--project=${name}`];
   const run = (...more) => supervisor.runToEnd(command, [...args, ...more]);
-  await (bench ? runBench(bench, ports, run) : run(...extraArgs));
+  await conduct(run, ports);
   // The soak runs in projects of its own.
   if (name !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
 }
@@ -59,7 +68,7 @@ supervise(async (supervisor) => {
     throw new Error('Give arguments to one suite: test:unit, test:server or test:e2e.');
   }
 
-  const bench = suite === 'bench' && parseBenchArgs(extraArgs);
+  const conduct = conductorOf(suite);
   const usesBrowser = !(suite in WITHOUT_BROWSER);
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
   if (suite === 'all') await supervisor.runToEnd('jest', UNIT);
@@ -74,5 +83,5 @@ supervise(async (supervisor) => {
     await emptyFirestore(ports);
   }
   await site;
-  await runSuite(supervisor, ports, suite === 'all' ? 'e2e' : suite, bench);
+  await runSuite(supervisor, ports, suite === 'all' ? 'e2e' : suite, conduct);
 });

@@ -59,7 +59,8 @@ export async function furnish({ scale = 1 } = {}) {
   const project = newProject();
   const world = await furnishPeople(project, scale);
   for (const parts of [
-    [furnishChats, furnishPosts, furnishReels, furnishStatuses],
+    [furnishPosts, furnishReels, furnishStatuses],
+    [furnishChats],
     [furnishMoney, furnishCases],
   ]) {
     Object.assign(world, ...(await each(parts, (part) => part(world, scale))));

@@ -11,6 +11,8 @@ export type Move = Control;
 const CONTROLS =
   ':is([role=button], [role=link], [role=radio], [role=switch], [role=checkbox]):not([inert] *)';
 
+export const PERMISSIONS = ['camera', 'microphone', 'geolocation'];
+
 export const BACK = 'common.back';
 export const CLOSE = 'common.close';
 export const DISCARD = 'common.discard';

@@ -26,7 +26,7 @@ export const ALERT = css('[role=alert]');
 export const PERSON = item('person');
 export const PIN_FIELD = labelled('account.pin');
 export const REPORT_FORM = 'moderation.help';
-export const UNREACHABLE = 'refusals.unreachable';
+export const UNREACHABLE = heading('common.noConnection');
 export const WHEN_ONLINE = 'common.showsWhenOnline';
 
 /** For a list that only the functions can read. */

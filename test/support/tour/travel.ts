@@ -1,7 +1,7 @@
 // Walks the tour, and hands each stop over while it is on the screen.
 import { escapeRegExp, noop } from 'es-toolkit';
 import { REGION } from '@domain/api';
-import { locate, perform } from './moves';
+import { locate, perform, PERMISSIONS } from './moves';
 import { signOf } from './signs';
 import type { Stop } from './stop';
 import { TOUR } from './tour';
@@ -9,7 +9,7 @@ import { TOUR } from './tour';
 const TRAVELLERS = ['visitor', 'newcomer', 'member', 'agent', 'moderator'];
 const FUNCTIONS = `**/${REGION}/*`;
 const DEVICE = {
-  permissions: ['camera', 'microphone', 'geolocation'],
+  permissions: PERMISSIONS,
   geolocation: { latitude: 32.61, longitude: 44.03 },
 };
 

@@ -81,10 +81,10 @@ const inSettings = [
   dialog('sign-out', 'account.signOut', 'account.signOutHelp'),
 ];
 
-const setSuspension =
-  (suspension) =>
+const setAccount =
+  (fields) =>
   (_, { newcomer }) =>
-    db.doc(paths.account(newcomer.id)).update({ suspension });
+    db.doc(paths.account(newcomer.id)).update(fields);
 const asNewcomer =
   (action) =>
   (_, { newcomer }) =>
@@ -130,8 +130,13 @@ export const account = {
         state('deletion-requested', ['deletion.review'], 'deletion.cancel', { back: [BACK] }),
       ],
     }),
-    state('suspended', [setSuspension({ reason: 'spam', until: null })], 'cases.limits', {
-      back: [setSuspension(null)],
-    }),
+    state(
+      'suspended',
+      [setAccount({ suspension: { reason: 'spam', until: null } })],
+      'cases.limits',
+      {
+        back: [setAccount({ suspension: null })],
+      },
+    ),
   ],
 };

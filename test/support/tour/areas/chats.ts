@@ -52,7 +52,14 @@ const inList = [
         'stranger',
         [type('chats.search', NAMES.stranger), row('chat', NAMES.stranger)],
         'people.block',
-        { back: [BACK] },
+        {
+          back: [BACK],
+          onward: [
+            state('failed', [type('chats.message', 'منو حضرتك؟'), 'chats.send'], 'chats.retry', {
+              back: ['common.delete'],
+            }),
+          ],
+        },
       ),
       state(
         'blocked',
@@ -79,6 +86,9 @@ export const chats = {
   newcomer: [
     inNewChat([
       state('conversation-empty', [], 'chats.sayHello'),
+      state('shared-media-empty', ['messages.menu', 'groups.sharedMedia'], 'groups.noMedia', {
+        back: [BACK],
+      }),
       state(
         'queued',
         [(phone) => phone.setAirplaneMode(true), type('chats.message', REMARKS[0]), 'chats.send'],

@@ -3,7 +3,7 @@ import { record } from '../../steps/media';
 import { photoFile } from '../../steps/social';
 import { NAMES, WORDS } from '../cast';
 import { BACK, CLOSE, pick, row, scrollTo } from '../moves';
-import { css, heading, item, labelled, pictureIn, UNREACHABLE } from '../signs';
+import { css, heading, item, labelled, pictureIn } from '../signs';
 import { dialog, inNewChat, passage, screen, sheet, state } from '../stop';
 
 const fromAttach = { before: ['media.attach'] };
@@ -22,7 +22,7 @@ export const media = {
           'MediaViewer',
           newestPhoto,
           (phone) => [`img[alt="${phone.t('media.photo')}"]`, ''],
-          { ...closed, error: UNREACHABLE },
+          { ...closed, error: 'refusals.unreachable' },
         ),
         screen('SharedMedia', 'groups.sharedMedia', pictureIn('shared-tile'), {
           before: ['messages.menu'],
@@ -48,7 +48,7 @@ export const media = {
       name: 'other-kinds',
       onward: [
         screen('Place', 'media.location', heading('media.location')),
-        state('earlier-kinds', [scrollTo('calls.audio.missed')], 'messages.deleted'),
+        state('earlier-kinds', [scrollTo('engagement.cards.reel')], 'messages.forwarded'),
       ],
     }),
   ],

@@ -29,7 +29,9 @@ const inOwnProfile = [
     empty: 'people.emptyTitle',
     onward: [
       screen('AddressBook', 'people.addressBook', 'people.addressBookHelp', {
-        onward: [{ name: 'address-book', before: ['people.findFriends'], error: UNREACHABLE }],
+        onward: [
+          { name: 'address-book', before: ['people.findFriends'], error: 'refusals.unreachable' },
+        ],
       }),
       state('nobody-found', [type('people.search', 'no_such_name')], 'refusals.person-not-found', {
         error: UNREACHABLE,

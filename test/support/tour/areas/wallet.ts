@@ -91,7 +91,11 @@ export const wallet = {
         }),
         screen('Withdrawal', row('withdrawal'), item('withdrawal-code'), {
           isMain: true,
-          onward: [dialog('cancel-withdrawal', 'withdrawals.cancel', 'withdrawals.cancelHelp')],
+          onward: [
+            dialog('cancel-withdrawal', 'withdrawals.cancel', 'withdrawals.cancelHelp', {
+              back: ['common.keep'],
+            }),
+          ],
         }),
         state('transactions', [scrollTo(row('transaction'))], ENTRY, { isMain: true }),
         filter('transfers', {

@@ -73,9 +73,11 @@ async function chatInPictures({ member, rojan }, scale) {
   await ageChat(member.project, chatId, 20 * MINUTE_MS);
 }
 
-async function chatInOtherKinds({ member, uncle }) {
+async function chatInOtherKinds({ member, uncle, newestReel }) {
   const chatId = await startChat(uncle, member);
   const paper = await upload(member, 'document', Buffer.from('Sample'));
+  await say(chatId, member, REMARKS[3], { ...minutesAgo(1), isForwarded: true });
+  await send(uncle, member, { kind: 'card', subject: newestReel, text: '' });
   await send(uncle, member, { kind: 'deleted' });
   await send(uncle, member, { kind: 'call', media: 'audio', state: 'missed', durationMs: null });
   await does(uncle, 'chats.setTimer', { chatId, timerSeconds: WEEK_SECONDS });
@@ -93,6 +95,7 @@ async function chatWithOthers({ member, stranger, crowd, outcasts }, scale) {
   );
   const conversationId = await startChat(stranger, member);
   const id = await say(conversationId, stranger, WORDS.fraud, minutesAgo(70));
+  await member.project.db.doc(paths.settings(stranger.id)).update({ whoCanMessage: 'nobody' });
   return { fraud: { type: 'message', conversationId, id } };
 }
 

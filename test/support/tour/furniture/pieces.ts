@@ -92,5 +92,7 @@ export async function furnishReels(people, scale) {
     const details = { caption, topics, sound, createdAt: hoursAgo(index ? randomInt(2, 48) : 1) };
     return plantReel(project, reelOf(authors[author].id, details), scene);
   });
-  await applaud({ kind: 'reel', id }, [...crowd.slice(0, 5 * scale), uncle]);
+  const newestReel = { kind: 'reel', id };
+  await applaud(newestReel, [...crowd.slice(0, 5 * scale), uncle]);
+  return { newestReel };
 }
