@@ -88,6 +88,7 @@ export const actions = {
 
   flattenStatus: {
     ...OWNERS_STATUS,
+    suspended: 'suspended',
     // It has no video.
     owner: 'media-gone',
     input: ({ owner, statusId }) => ({ statusId, overlayKey: `${owner.id}_overlay.bin` }),
