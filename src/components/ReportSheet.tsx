@@ -32,6 +32,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
     <Sheet title={t('moderation.report')} layout="form" onClose={onClose}>
       <Text tone="secondary">{t('moderation.help')}</Text>
       <PillChoice
+        fillsRow
         label={t('moderation.reason')}
         options={REPORT_REASONS}
         chosen={reason}

@@ -40,7 +40,12 @@ export function CountButton({
     >
       <Icon name={icon} size={layout === 'column' ? 30 : 24} tone={tone} />
       {number && (
-        <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={count === 0 && styles.none}
+        >
           {number}
         </Text>
       )}
@@ -57,5 +62,7 @@ const styles = StyleSheet.create({
   },
   // A corner gives it a background on Android, without which a tap also reaches the reel beneath.
   column: { borderRadius: CORNER.small },
+  // An Arabic zero would pass for a speck. Its room is kept, so the first like moves nothing.
+  none: { opacity: 0 },
   row: { flexDirection: 'row', gap: SPACE.tight, paddingHorizontal: SPACE.tight },
 });

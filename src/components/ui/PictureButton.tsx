@@ -1,7 +1,7 @@
 // An icon button that stays legible over any picture.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, MIN_TARGET } from '@/config/metrics';
+import { CORNER, MIN_TARGET, RIM_WIDTH } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import type { IconName } from '@/types/icon';
 import { Blue } from './Blue';
@@ -18,7 +18,7 @@ export function PictureButton({ icon, label, isBlue, style, ...rest }: Props): R
   const Surface = isBlue ? Blue : View;
   return (
     <Touchable {...rest} aria-label={label} style={[styles.target, style]}>
-      <Surface style={styles.disc}>
+      <Surface style={[styles.disc, isBlue && styles.rimmed]}>
         <Icon name={icon} tone="onBlue" />
       </Surface>
     </Touchable>
@@ -27,6 +27,8 @@ export function PictureButton({ icon, label, isBlue, style, ...rest }: Props): R
 
 const styles = StyleSheet.create({
   target: { width: MIN_TARGET, height: MIN_TARGET, padding: 3 },
+  // The picture may be blue too.
+  rimmed: { borderWidth: RIM_WIDTH, borderColor: INK.white },
   disc: {
     flex: 1,
     alignItems: 'center',

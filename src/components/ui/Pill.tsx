@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET, justifyContent: 'center' },
   pill: {
     minHeight: 35,
-    minWidth: 64,
+    minWidth: 48,
     paddingHorizontal: SPACE.listGutter,
     borderRadius: CORNER.round,
     justifyContent: 'center',

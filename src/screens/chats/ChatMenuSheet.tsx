@@ -8,6 +8,7 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChat } from '@/hooks/chats/useChat';
 import { useChatSettings } from '@/hooks/chats/useChatSettings';
+import { usePerson } from '@/hooks/people/usePerson';
 import { useNow } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 
@@ -29,7 +30,8 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
   const navigation = useNavigation();
   const { t } = useLocale();
   const now = useNow();
-  const { type, ended, timerSeconds } = useChat(chatId);
+  const { type, ended, timerSeconds, group, peerId } = useChat(chatId);
+  const name = usePerson(peerId)?.displayName ?? group?.title;
   const settings = useChatSettings(chatId);
   const [step, setStep] = useState<'menu' | 'mute' | 'clear' | 'remove'>('menu');
 
@@ -60,7 +62,7 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
     );
   }
   return (
-    <Sheet title={t('messages.menu')} onClose={onClose}>
+    <Sheet title={name ?? t('messages.menu')} onClose={onClose}>
       {onTimer && (
         <SettingRow
           icon="timer-outline"

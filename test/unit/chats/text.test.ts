@@ -1,5 +1,6 @@
 import { parseMessageText } from '@domain/chats/message';
 import { directionOfText } from '@domain/text';
+import { attributed } from '@/i18n/bidi';
 import { splitLinks } from '@/utils/splitLinks';
 
 test('a message holds 4,000 characters, an emoji counting as one', () => {
@@ -30,4 +31,12 @@ test.each([
   const spans = splitLinks(text);
   expect(spans.flatMap(({ url }) => url ?? [])).toEqual(urls);
   expect(spans.map((span) => span.text).join('')).toBe(text);
+});
+
+test.each([
+  ['علي', 'See you at 10', 'ltr'],
+  ['Sara', 'هلو', 'rtl'],
+  ['علي', '👍', 'rtl'],
+])('"%s: %s" runs as its words do, or else as the name does', (name, words, direction) => {
+  expect(directionOfText(attributed(name, words))).toBe(direction);
 });

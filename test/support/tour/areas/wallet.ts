@@ -1,8 +1,9 @@
 // The wallet: sending, topping up, withdrawing and receipts.
 import { kebabCase } from 'es-toolkit';
+import { GOVERNORATES } from '@domain/agents/governorates';
 import { loseRepliesOf } from '../../steps/wallet';
 import { NAMES } from '../cast';
-import { BACK, CLOSE, DISCARD, enterPin, row, scrollTo, type } from '../moves';
+import { BACK, CLOSE, DISCARD, enterPin, row, saying, scrollTo, type } from '../moves';
 import { ALERT, css, heading, item, labelled, PIN_FIELD, WHEN_ONLINE } from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../stop';
 
@@ -20,11 +21,16 @@ const filter = (name, more = {}) =>
   pill(kebabCase(name), ['wallet.filters.all', `wallet.filters.${name}`], ENTRY, more);
 const received = (phone) => phone.row('transaction', NAMES.sara).first();
 
+const governorate = (id) => saying(new RegExp(Object.values(GOVERNORATES[id].names).join('|')));
+
 const inTopUp = [
   sheet('governorates', 'agents.changeGovernorate', css('[role=radio]')),
   state('agents', [scrollTo(row('agent'))], item('agent')),
   sheet('agent', row('agent'), labelled('media.map')),
   pill('agents-map', ['agents.views.list', 'agents.views.map'], labelled('media.map')),
+  state('no-agents', ['agents.changeGovernorate', governorate('halabja')], 'agents.emptyTitle', {
+    back: ['agents.changeGovernorate', governorate('karbala')],
+  }),
 ];
 
 const sending = [
@@ -67,7 +73,7 @@ export const wallet = {
       onward: [
         screen('TopUp', 'wallet.topUp', item('agent'), {
           isMain: true,
-          empty: 'agents.find',
+
           offline: WHEN_ONLINE,
           onward: inTopUp,
         }),
