@@ -1,4 +1,4 @@
-// Stands in for a push service, with a Firestore listener on the member's newest direct messages.
+// Stands in for a push service, with a Firestore listener on the member's newest direct message.
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { collectionGroups } from '@domain/paths';
@@ -14,7 +14,7 @@ export const openListenerPushChannel: OpenPushChannel = ({ userId, clock, databa
         where('participantIds', 'array-contains', userId),
         where('updatedAt', '>', toTimestamp(clock.now())),
         orderBy('updatedAt', 'desc'),
-        limit(5),
+        limit(1),
       );
       database.watchQuery(arriving, {
         mayBeDenied: true,

@@ -18,7 +18,8 @@ import { isConfirmed, toTimestamp } from './database';
 import { insist } from './insist';
 import type { MemberContext } from './memberContext';
 
-const WINDOW_SIZE = 20;
+// Small, because the whole window is sent and billed again after a long disconnection.
+const WINDOW_SIZE = 4;
 const PAGE_SIZE = 300;
 const FIRST_PAGE_SIZE = 50;
 // Server timestamps are not in commit order, so catching up starts a little before the bookmark.
