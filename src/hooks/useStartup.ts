@@ -1,7 +1,7 @@
 // Loads the fonts and what the device holds, and only then turns to the network.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { FONT_FILES } from '@/config/typography';
 import { useAppServices } from '@/context/services';
@@ -17,7 +17,9 @@ export function useStartup(): { isReady: boolean } {
     services.restore().then(() => setRestored(true), showBoundary);
   }, [services, showBoundary]);
 
-  useEffect(() => (isReady ? services.session.connect() : undefined), [services, isReady]);
+  // Deferred, so that the first screen is drawn before Firebase's code loads.
+  const isDrawn = useDeferredValue(isReady);
+  useEffect(() => (isDrawn ? services.session.connect() : undefined), [services, isDrawn]);
 
   return { isReady };
 }

@@ -21,7 +21,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
 };
 
-export const STRINGS = { ar, ckb, en };
+// Functions, so that with Metro's inline requires only the language in use is loaded.
+export const STRINGS = { ar: () => ar, ckb: () => ckb, en: () => en };
 
 export interface Locale {
   language: Language;
@@ -41,7 +42,7 @@ export function createLocale(language: Language): Locale {
   });
   void i18n.init({
     lng: language,
-    resources: { [language]: { translation: STRINGS[language] } },
+    resources: { [language]: { translation: STRINGS[language]() } },
     initAsync: false,
     postProcess: 'anchor',
     // React Native draws text, never markup.

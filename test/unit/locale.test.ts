@@ -9,15 +9,15 @@ const [ar, ckb, en] = LANGUAGES.map(createLocale);
 const NOON = Date.parse('2027-03-10T12:05:00+03:00');
 
 test.each(LANGUAGES)('%s words every refusal', (language) => {
-  expect(Object.keys(STRINGS[language].refusals).sort()).toEqual(
+  expect(Object.keys(STRINGS[language]().refusals).sort()).toEqual(
     [...refusalCodeSchema.options].sort(),
   );
 });
 
 test.each(['ar', 'ckb'])('%s is translated, with the placeholders of the English', (language) => {
   const placeholders = (text) => (text.match(/{{(?!count).*?}}/g) ?? []).sort();
-  const translated = flattenObject(STRINGS[language]);
-  for (const [key, english] of Object.entries(flattenObject(STRINGS.en))) {
+  const translated = flattenObject(STRINGS[language]());
+  for (const [key, english] of Object.entries(flattenObject(STRINGS.en()))) {
     expect([key, translated[key]]).toEqual([
       key,
       expect.stringMatching(/[\u0600-\u06ff]|^({{.*?}}|\W)+$/),
@@ -27,7 +27,7 @@ test.each(['ar', 'ckb'])('%s is translated, with the placeholders of the English
 });
 
 test('Arabic has all six forms of every plural, and picks among them', () => {
-  const keys = Object.keys(flattenObject(STRINGS.ar));
+  const keys = Object.keys(flattenObject(STRINGS.ar()));
   const needed = keys
     .filter((key) => key.endsWith('_other'))
     .flatMap((key) =>
