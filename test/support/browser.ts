@@ -2,6 +2,7 @@
 // A page error, or a request that would leave this machine, fails the test.
 import { test as base, expect } from '@playwright/test';
 import { createLine } from './line';
+import { hangUpWhenGone } from './listenChannels';
 import { Phone } from './phone';
 import { newMember, ports } from './world';
 
@@ -42,6 +43,7 @@ export const test = base.extend({
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
       phones.push(phone);
+      hangUpWhenGone(phone.page);
       await phone.page.goto('/');
       return phone;
     });
