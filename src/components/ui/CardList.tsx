@@ -7,6 +7,9 @@ import { SPACE } from '@/config/metrics';
 // New rows arrive at the top, where they should be seen rather than scrolled past.
 const FOLLOW_THE_TOP = { disabled: true };
 
+/** Left alone, FlashList fills its first screen two rows at a time, measuring after each. */
+export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
+
 function Gap(): ReactNode {
   return <View style={styles.gap} />;
 }
@@ -18,6 +21,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
+      overrideProps={SCREENFUL_AT_ONCE}
       {...props}
     />
   );

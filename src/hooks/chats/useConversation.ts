@@ -1,12 +1,10 @@
 // An open conversation: its rows, and reading it.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { typeOfChat } from '@domain/chats/conversation';
-import { NO_MARKS } from '@domain/chats/receipts';
 import { useMember } from '@/context/services';
-import { messageRowsOf, type MessageRow } from '@/services/chats/messageRows';
+import { createRowsSelector, type MessageRow } from '@/services/chats/messageRows';
 import type { Outbox } from '@/services/chats/outbox';
 import { useIsInForeground } from '../useIsInForeground';
 
@@ -27,15 +25,13 @@ export function useHasOlder(chatId: string): boolean {
 export function useConversation(chatId: string): Conversation {
   const { chats, userId: myId } = useMember();
   const { store, groupFeeds, refreshDetails, timeline } = chats;
-  const history = useStore(store, ({ histories }) => histories[chatId]);
-  const peerMarks = useStore(store, ({ summaries }) => summaries[chatId]?.peerMarks ?? NO_MARKS);
   const hasOlder = useHasOlder(chatId);
-  const outgoing = useStore(
-    store,
-    useShallow(({ outbox }) => outbox.filter(({ conversationId }) => conversationId === chatId)),
-  );
-  // The divider stays where it was on opening, though the messages below it are now read.
-  const [firstUnreadAt] = useState(() => store.getState().summaries[chatId]?.unreadAt[0]);
+  const selectRows = useMemo(() => {
+    // The divider stays where it was on opening, though the messages below it are now read.
+    const firstUnreadAt = store.getState().summaries[chatId]?.unreadAt[0];
+    return createRowsSelector(chatId, { myId, firstUnreadAt });
+  }, [store, chatId, myId]);
+  const rows = useStore(store, selectRows);
 
   const isFocused = useIsFocused();
   const isOnScreen = useIsInForeground() && isFocused;
@@ -51,15 +47,11 @@ export function useConversation(chatId: string): Conversation {
   }, [groupFeeds, refreshDetails, chatId]);
 
   // When messages vanish, too few may be left to scroll back with.
-  const heldCount = history?.messages.length;
+  const heldCount = useStore(store, ({ histories }) => histories[chatId]?.messages.length);
   useEffect(() => {
     if (hasOlder) timeline.fillScreen(chatId);
   }, [timeline, chatId, hasOlder, heldCount]);
 
-  const rows = useMemo(
-    () => (history ? messageRowsOf({ myId, history, outgoing, peerMarks, firstUnreadAt }) : null),
-    [myId, history, outgoing, peerMarks, firstUnreadAt],
-  );
   return { rows, hasOlder, loadOlder: () => timeline.loadOlder(chatId) };
 }
 

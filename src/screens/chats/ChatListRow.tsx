@@ -37,7 +37,7 @@ function Attributed(props: { chatId: string; senderId: string; text: string }): 
   return attributed(useAuthorName(props.chatId, props.senderId), props.text);
 }
 
-function RowAvatar({ chat }: { chat: Chat }): ReactNode {
+const RowAvatar = memo(function RowAvatar({ chat }: { chat: Chat }): ReactNode {
   const avatar = <ChatAvatar chat={chat} size={AVATAR_SIZE} />;
   if (chat.peerId === null) return avatar;
   return (
@@ -45,7 +45,7 @@ function RowAvatar({ chat }: { chat: Chat }): ReactNode {
       <ProfileLink userId={chat.peerId}>{avatar}</ProfileLink>
     </RingedAvatar>
   );
-}
+});
 
 function previewOf(
   { id, type, ended, peerId }: Chat,

@@ -1,7 +1,8 @@
 // The scrolling messages of a chat. It opens at the first unread, else at the newest.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
@@ -32,6 +33,10 @@ interface Props extends Emphasis {
   onNearOldest(): void;
 }
 
+const idOf = ({ id }: MessageRow): string => id;
+const typeOf = ({ content, state }: MessageRow): string =>
+  `${state === null ? 'received' : 'my'} ${content.kind}`;
+
 function OpenedList(props: Props): ReactNode {
   const { rows, hasOlder, selectedId, spotlitId, isSomeoneTyping, onNearOldest } = props;
   const { t } = useLocale();
@@ -59,6 +64,21 @@ function OpenedList(props: Props): ReactNode {
     if (isAtEnd.current && !spotlitId) list.current?.scrollToEnd({ animated: false });
   }
 
+  // FlashList follows a new message too, but only after a frame has been drawn without it.
+  const laidOutId = useRef(newest?.id);
+  function showArrival(): void {
+    if (isAtEnd.current && !spotlitId && laidOutId.current !== newest?.id)
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    laidOutId.current = newest?.id;
+  }
+
+  const renderRow = useCallback(
+    ({ item }: { item: MessageRow }) => (
+      <ConversationRow {...item} today={today} isWashed={item.id === washedId} />
+    ),
+    [today, washedId],
+  );
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -75,14 +95,11 @@ function OpenedList(props: Props): ReactNode {
         tabIndex={0}
         data={settledRows}
         onLoad={onLoad}
-        extraData={`${today} ${washedId}`}
-        keyExtractor={({ id }) => id}
-        getItemType={({ content, state }) =>
-          `${state === null ? 'received' : 'my'} ${content.kind}`
-        }
-        renderItem={({ item }) => (
-          <ConversationRow {...item} today={today} isWashed={item.id === washedId} />
-        )}
+        keyExtractor={idOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        overrideProps={SCREENFUL_AT_ONCE}
+        onCommitLayoutEffect={showArrival}
         initialScrollIndex={opensAt < 0 ? undefined : opensAt}
         maintainVisibleContentPosition={STAY_AT_NEWEST}
         onScroll={onScroll}

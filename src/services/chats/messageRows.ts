@@ -1,12 +1,15 @@
 // Derives the rows of a conversation from its history and the outbox.
 import { isSameDay } from 'date-fns/isSameDay';
+import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { shallow } from 'zustand/vanilla/shallow';
 import { isSaid, type Content } from '@domain/chats/content';
 import type { Envelope, Message, MessageState } from '@domain/chats/message';
 import type { Totals } from '@domain/chats/reactions';
-import { stateOfSent, type Marks } from '@domain/chats/receipts';
+import { NO_MARKS, stateOfSent, type Marks } from '@domain/chats/receipts';
 import type { RefusalCode } from '@domain/refusals';
 import { MINUTE_MS, type Instant } from '@domain/time';
-import type { History, Outgoing } from '@/stores/chatsStore';
+import type { ChatsState, History, Outgoing } from '@/stores/chatsStore';
 
 const RUN_GAP_MS = 5 * MINUTE_MS;
 
@@ -50,7 +53,7 @@ function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
     return { ...message, isMine, at: message.createdAt, state, failure: null };
   };
   const fromOutgoing = (entry: Outgoing): Bubble => ({
-    ...entry,
+    ...omit(entry, ['attempts', 'firstTriedAt', 'stage']),
     senderId: myId,
     isMine: true,
     at: entry.typedAt,
@@ -79,4 +82,33 @@ export function messageRowsOf(sources: Sources): MessageRow[] {
     const joinsRun = followsSameSender && bubble.at - above.at < RUN_GAP_MS;
     return { ...bubble, startsDay, startsUnread, joinsRun };
   });
+}
+
+function reusing(drawn: MessageRow[], rows: MessageRow[]): MessageRow[] {
+  const drawnById = new Map(drawn.map((row) => [row.id, row]));
+  const reused = rows.map((row) => {
+    const before = drawnById.get(row.id);
+    return before && isEqual(before, row) ? before : row;
+  });
+  return shallow(reused, drawn) ? drawn : reused;
+}
+
+/** A row keeps its identity while it looks the same, so that only what changed is drawn again. */
+export function createRowsSelector(
+  chatId: string,
+  reader: Pick<Sources, 'myId' | 'firstUnreadAt'>,
+): (chats: ChatsState) => MessageRow[] | null {
+  let derivedFrom: unknown[] = [];
+  let rows: MessageRow[] = [];
+  return ({ histories, outbox, summaries }) => {
+    const history = histories[chatId];
+    if (!history) return null;
+    const peerMarks = summaries[chatId]?.peerMarks ?? NO_MARKS;
+    const outgoing = outbox.filter(({ conversationId }) => conversationId === chatId);
+    const sources = [history, peerMarks, ...outgoing];
+    if (!shallow(sources, derivedFrom))
+      rows = reusing(rows, messageRowsOf({ ...reader, history, outgoing, peerMarks }));
+    derivedFrom = sources;
+    return rows;
+  };
 }
