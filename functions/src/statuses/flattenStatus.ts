@@ -1,11 +1,11 @@
 // Burns a status's text and drawing into a copy of its video, for sharing with another app. The
 // phone draws them, so they look as they did there.
-import sharp from 'sharp';
 import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import { CANVAS } from '@domain/statuses/drawing';
 import { hasVideo } from '@domain/statuses/scene';
 import { AS_H264, AS_MP4, convert } from '../media/clean/ffmpeg';
+import { loadSharp } from '../media/clean/loadSharp';
 import { sniff } from '../media/clean/sniff';
 import { readOwnUpload } from '../media/uploads';
 import { fetchInto, inWorkFolder } from '../media/workFolder';
@@ -21,6 +21,7 @@ const LAYERS = `[0:V:0]${FITTED},pad=${SIZE}:-1:-1,setsar=1[video];[video][1:v]o
 async function layOver(videoPath: string, overlayPath: string): Promise<Result<string>> {
   if ((await sniff(overlayPath)) !== 'png') return refuse('file-mislabelled');
   const [fittedPath, flatPath] = [`${overlayPath}.png`, `${videoPath}-flat.mp4`];
+  const sharp = loadSharp();
   const fitted = await sharp(overlayPath)
     .resize({ ...CANVAS, fit: 'fill' })
     .toFile(fittedPath)
