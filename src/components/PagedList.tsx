@@ -4,6 +4,7 @@ import type { Pages } from '@/hooks/usePages';
 import { PagesFooter } from './PagesFooter';
 import { CardList } from './ui/CardList';
 import { EmptyState } from './ui/EmptyState';
+import { GridCell } from './ui/GridCell';
 
 interface Props<Item> {
   header?: ReactElement;
@@ -22,7 +23,11 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
-      {...(columns && { numColumns: columns, ItemSeparatorComponent: undefined })}
+      {...(columns && {
+        numColumns: columns,
+        CellRendererComponent: GridCell,
+        ItemSeparatorComponent: undefined,
+      })}
       onEndReached={refusal ? undefined : () => more?.run()}
       refreshing={false}
       onRefresh={pages.refresh}

@@ -15,11 +15,14 @@ function Gap(): ReactNode {
 }
 
 export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
+  // What stands in for the rows gets the room that they leave.
+  const fill = !props.data?.length && styles.fill;
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, fill]}
+      ListFooterComponentStyle={fill}
       ItemSeparatorComponent={Gap}
       overrideProps={SCREENFUL_AT_ONCE}
       {...props}
@@ -29,5 +32,6 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
+  fill: { flexGrow: 1 },
   gap: { height: SPACE.betweenRows },
 });

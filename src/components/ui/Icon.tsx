@@ -8,7 +8,7 @@ import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
 
 const POINTS_ALONG_LINE =
-  /^(chevron|arrow)-(back|forward|undo|redo)|^(exit|log-out|paper-plane|send)/;
+  /^(chevron|arrow)-(back|forward|undo|redo)|^(exit|log-out|megaphone|paper-plane|send)/;
 
 interface Props {
   name: IconName;

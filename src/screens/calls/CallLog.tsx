@@ -56,5 +56,5 @@ export function CallLog({ query, foot }: { query: string; foot: ReactNode }): Re
 }
 
 const styles = StyleSheet.create({
-  waiting: { paddingHorizontal: SPACE.listGutter, paddingTop: SPACE.snug },
+  waiting: { flex: 1, paddingHorizontal: SPACE.listGutter, paddingTop: SPACE.snug },
 });

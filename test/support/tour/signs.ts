@@ -30,4 +30,4 @@ export const UNREACHABLE = heading('common.noConnection');
 export const WHEN_ONLINE = 'common.showsWhenOnline';
 
 /** For a list that only the functions can read. */
-export const SERVED = { error: UNREACHABLE, offline: 'refusals.offline' };
+export const SERVED = { error: UNREACHABLE, offline: WHEN_ONLINE };

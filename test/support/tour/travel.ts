@@ -17,7 +17,9 @@ const DEVICE = {
 const CONDITIONS = {
   empty: noop,
   error: ({ page }, isOn) =>
-    isOn ? page.route(FUNCTIONS, (route) => route.abort()) : page.unroute(FUNCTIONS),
+    isOn
+      ? page.route(FUNCTIONS, (route) => route.abort())
+      : page.unrouteAll({ behavior: 'ignoreErrors' }),
   offline: (phone, isOn) => phone.setAirplaneMode(isOn),
   shows: noop,
 };

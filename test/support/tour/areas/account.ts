@@ -42,11 +42,16 @@ const signingIn = [
       state('loading', [], css('body:not(:has(input)) [role=progressbar]'), {
         route: 'AccountLoading',
       }),
-      state('profile-setup', [({ page }) => page.unroute(DATABASE)], 'account.setupTitle', {
-        route: 'ProfileSetup',
-        isMain: true,
-        onward: [state('profile-refused', ['common.continue'], ALERT)],
-      }),
+      state(
+        'profile-setup',
+        [({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' })],
+        'account.setupTitle',
+        {
+          route: 'ProfileSetup',
+          isMain: true,
+          onward: [state('profile-refused', ['common.continue'], ALERT)],
+        },
+      ),
     ],
   ),
 ];

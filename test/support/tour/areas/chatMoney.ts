@@ -1,7 +1,7 @@
 // Gifts, requests, collections and Eidiyas.
 import { TITLES, WORDS } from '../cast';
 import { BACK, CLOSE, DISCARD, row, saying, scrollTo, type } from '../moves';
-import { css, heading, item, labelled, PERSON, PIN_FIELD } from '../signs';
+import { css, heading, item, labelled, PERSON, PIN_FIELD, WHEN_ONLINE } from '../signs';
 import { dialog, inTab, screen, sheet, state } from '../stop';
 
 const AMOUNT = labelled('wallet.amount');
@@ -40,7 +40,7 @@ export const chatMoney = {
       }),
       screen('Collect', 'bills.collection.tile', AMOUNT, {
         ...fromAttach,
-        offline: 'refusals.offline',
+        offline: WHEN_ONLINE,
         onward: [sheet('who-pays', 'bills.whoPays', PERSON)],
       }),
     ]),

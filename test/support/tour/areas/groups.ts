@@ -2,7 +2,7 @@
 import { INVITE_PARAMETER } from '@domain/groups/invite';
 import { NAMES, TITLES } from '../cast';
 import { BACK, control, row, scrollTo, type } from '../moves';
-import { ALERT, item, PERSON, UNREACHABLE, written } from '../signs';
+import { ALERT, item, PERSON, UNREACHABLE, WHEN_ONLINE, written } from '../signs';
 import { dialog, pill, screen, sheet, state } from '../stop';
 
 const ALL = 'groups.filters.all';
@@ -33,7 +33,7 @@ export const groups = {
           onward: [
             screen('GroupInfo', infoOf(TITLES.picnic), PERSON, {
               isMain: true,
-              offline: 'refusals.offline',
+              offline: WHEN_ONLINE,
               onward: inInfo,
             }),
           ],

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { RENDERED } from '../../../../dev/samples/reels/catalog';
 import { WORDS } from '../cast';
 import { BACK, counted, DISCARD, pick, row, saying, scrollTo, type } from '../moves';
-import { css, item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
+import { css, item, PERSON, pictureIn, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state, tabScreen } from '../stop';
 
 const REEL = pictureIn('reel');
@@ -39,7 +39,7 @@ export const reels = {
         screen('ReelComposer', 'reels.new', 'reels.addVideo', {
           onward: [
             sheet('sounds', 'reels.sound', css('[role=radio]', '·'), {
-              offline: 'refusals.offline',
+              offline: WHEN_ONLINE,
             }),
           ],
         }),

@@ -28,7 +28,7 @@ const inTopUp = [
   state('agents', [scrollTo(row('agent'))], item('agent')),
   sheet('agent', row('agent'), labelled('media.map')),
   pill('agents-map', ['agents.views.list', 'agents.views.map'], labelled('media.map')),
-  state('no-agents', ['agents.changeGovernorate', governorate('halabja')], 'agents.emptyTitle', {
+  state('no-agents', ['agents.changeGovernorate', governorate('muthanna')], 'agents.emptyTitle', {
     back: ['agents.changeGovernorate', governorate('karbala')],
   }),
 ];
@@ -57,9 +57,14 @@ const sending = [
     {
       back: ['common.done'],
       onward: [
-        state('paid', [({ page }) => page.unroute('**/wallet')], 'wallet.shareReceipt', {
-          route: 'Payment',
-        }),
+        state(
+          'paid',
+          [({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' })],
+          'wallet.shareReceipt',
+          {
+            route: 'Payment',
+          },
+        ),
       ],
     },
   ),
