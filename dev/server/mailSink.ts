@@ -11,6 +11,11 @@ export interface Delivery {
   subject?: string;
 }
 
+export async function readMail(raw: Buffer): Promise<Omit<Delivery, 'to'>> {
+  const { subject, text = '' } = await PostalMime.parse(raw);
+  return { subject, text };
+}
+
 export async function startMailSink(
   port: number,
   onMail: (mail: Delivery) => void,
@@ -20,9 +25,9 @@ export async function startMailSink(
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
       buffer(stream)
-        .then((raw) => PostalMime.parse(raw))
-        .then(({ subject, text = '' }) => {
-          for (const { address } of envelope.rcptTo) onMail({ to: address, subject, text });
+        .then(readMail)
+        .then((mail) => {
+          for (const { address } of envelope.rcptTo) onMail({ to: address, ...mail });
           done();
         }, done);
     },

@@ -4,17 +4,16 @@ import { execFileSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import PostalMime from 'postal-mime';
 import { CALLABLE_NAMES } from '@domain/api';
 import { wordCode } from '@functions/account/codeWording';
 import { must } from '../../dev/samples/builders';
+import { readMail } from '../../dev/server/mailSink';
 import { eventually } from '../support/eventually';
 import { installRelease } from '../support/release';
 import { newNumber, newUsername, ports, yearsAgo } from '../support/world';
 
-const { ISTIKAN_TEST_MAIL, ISTIKAN_TEST_SMS } = process.env;
-const { inbox: mailFolder, ...mail } = JSON.parse(ISTIKAN_TEST_MAIL ?? '{}');
-const { inbox: carrierLog, ...sms } = JSON.parse(ISTIKAN_TEST_SMS ?? '{}');
+const { inbox: mailFolder, ...mail } = JSON.parse(process.env.ISTIKAN_TEST_MAIL ?? '{}');
+const { inbox: carrierLog, ...sms } = JSON.parse(process.env.ISTIKAN_TEST_SMS ?? '{}');
 const pepper = randomBytes(32).toString('hex');
 
 const newPhone = () => ({ kind: 'phone', value: newNumber() });
@@ -31,7 +30,7 @@ async function mailTo(address) {
   const raw = readdirSync(mailFolder)
     .map((name) => readFileSync(path.join(mailFolder, name), 'utf8'))
     .find((letter) => letter.includes(`To: ${address}`));
-  const { subject, text } = await PostalMime.parse(raw.trim());
+  const { subject, text } = await readMail(Buffer.from(raw));
   return { subject, text: text.replaceAll('\r', '').trim() };
 }
 
@@ -57,7 +56,7 @@ async function signIn({ call }, address, language) {
   return { received, code, act };
 }
 
-(ISTIKAN_TEST_MAIL && ISTIKAN_TEST_SMS ? describe : describe.skip)('the built functions', () => {
+(mailFolder && carrierLog ? describe : describe.skip)('the built functions', () => {
   let release, whole;
   beforeAll(async () => {
     release = await installRelease();

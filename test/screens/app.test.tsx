@@ -1,15 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
-import {
-  DeviceEventEmitter,
-  Linking,
-  Modal,
-  Platform,
-  ScrollView,
-  Share,
-  TextInput,
-} from 'react-native';
+import { Linking, Modal, Platform, Share } from 'react-native';
 import MapView from 'react-native-maps';
 import { refuse, succeed } from '@domain/result';
 import { qrTextOf } from '@domain/wallet/memberCode';
@@ -92,47 +84,6 @@ describe('the main paths', () => {
     await type('PIN', '000000');
     expect(await screen.findAllByText(/locked for \d\d:\d\d/)).not.toHaveLength(0);
     expect(await services.device.secureStore.getItem('pinLockedUntil')).toBe(String(retryAt));
-  });
-
-  test('a payment’s field rises above the keyboard, and its sheet stays while it is in flight', async () => {
-    const { functions, member } = await renderApp();
-    readyToPay(member);
-    await press(/Wallet/, 'tab');
-    await press(/Send/);
-    await press(/@sample_ali/);
-    await type('Amount', '2k');
-    // The preset's ScrollView has no inner view.
-    screen.UNSAFE_getAllByType(ScrollView).at(-1).props.innerViewRef.current = {};
-    const field = { measureLayout: (_, found) => found(0, 140) };
-    const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 280 } }));
-    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
-    focused.mockRestore();
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 100 });
-
-    await press('Continue');
-    await press('Confirm');
-    const sheet = screen.UNSAFE_getByType(Modal);
-    expect(screen.getByLabelText('PIN')).toHaveProp('autoFocus', Platform.OS === 'ios');
-    fireEvent(sheet, 'show');
-    expect(screen.getByLabelText('PIN')).toHaveProp('autoFocus', true);
-
-    let reply;
-    const otherwise = functions.getMockImplementation();
-    functions.mockImplementation((request) =>
-      request.action === 'wallet.transfer'
-        ? new Promise((resolve) => (reply = resolve))
-        : otherwise(request),
-    );
-    await type('PIN', '000000');
-    await waitFor(() => expect(reply).toBeDefined());
-    fireEvent(sheet, 'requestClose');
-    expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
-    const result = refuse('pin-wrong', { triesLeft: 4 });
-    await act(async () => reply({ data: { result, serverNow: Date.now() } }));
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Close' })).toBeEnabled());
-    fireEvent(sheet, 'requestClose');
-    expect(screen.queryByLabelText('PIN')).toBeNull();
   });
 
   test('each settings screen opens, and signing out wipes the member from the phone', async () => {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { succeed } from '@domain/result';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { refuse, succeed } from '@domain/result';
 import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 
 /** Opens the saved chat, with a card from the other person at its end. */
@@ -63,4 +64,45 @@ test('an Eidiya stays sealed until the server has paid it', async () => {
   await press('Try again');
   await expectText(/5,000\sIQD is in your wallet/);
   expect(errors).toEqual([]);
+});
+
+test('a payment’s field rises above the keyboard, and its sheet stays while it is in flight', async () => {
+  const { functions, member } = await renderApp();
+  readyToPay(member);
+  await press(/Wallet/, 'tab');
+  await press(/Send/);
+  await press(/@sample_ali/);
+  await type('Amount', '2k');
+  // The preset's ScrollView has no inner view.
+  screen.UNSAFE_getAllByType(ScrollView).at(-1).props.innerViewRef.current = {};
+  const field = { measureLayout: (_, found) => found(0, 140) };
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 280 } }));
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  focused.mockRestore();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 100 });
+
+  await press('Continue');
+  await press('Confirm');
+  const sheet = screen.UNSAFE_getByType(Modal);
+  expect(screen.getByLabelText('PIN')).toHaveProp('autoFocus', Platform.OS === 'ios');
+  fireEvent(sheet, 'show');
+  expect(screen.getByLabelText('PIN')).toHaveProp('autoFocus', true);
+
+  let reply;
+  const otherwise = functions.getMockImplementation();
+  functions.mockImplementation((request) =>
+    request.action === 'wallet.transfer'
+      ? new Promise((resolve) => (reply = resolve))
+      : otherwise(request),
+  );
+  await type('PIN', '000000');
+  await waitFor(() => expect(reply).toBeDefined());
+  fireEvent(sheet, 'requestClose');
+  expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+  const result = refuse('pin-wrong', { triesLeft: 4 });
+  await act(async () => reply({ data: { result, serverNow: Date.now() } }));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Close' })).toBeEnabled());
+  fireEvent(sheet, 'requestClose');
+  expect(screen.queryByLabelText('PIN')).toBeNull();
 });
