@@ -159,6 +159,7 @@ export function createPlayback({ meter, urls, watchLog, scope }: PlaybackParts):
     },
 
     rest() {
+      watchLog.send();
       shown = null;
       stopSampling();
       slots.clear();

@@ -4,7 +4,7 @@ import type { Reel } from '@domain/reels/reel';
 import { SECOND_MS } from '@domain/time';
 import type { MemberContext } from '../core/memberContext';
 
-const GATHER_MS = 4 * SECOND_MS;
+const GATHER_MS = 30 * SECOND_MS;
 const VIEW_AFTER_S = 2;
 // Positions come four times a second, so the very end may never be reported.
 const END_WITHIN_S = 0.6;
@@ -18,6 +18,7 @@ export interface Viewing {
 
 export interface WatchLog {
   begin(reel: Pick<Reel, 'durationS' | 'id'>): Viewing;
+  send(): void;
 }
 
 export function createWatchLog({ call, scope }: Pick<MemberContext, 'call' | 'scope'>): WatchLog {
@@ -25,11 +26,13 @@ export function createWatchLog({ call, scope }: Pick<MemberContext, 'call' | 'sc
 
   // Sent once: a lost batch costs a little learning, and a repeat would teach it twice.
   function send(): void {
+    if (unsent.length === 0) return;
     scope.run(call('reels.recordWatches', { watches: unsent.slice(0, MAX_WATCHES_AT_ONCE) }));
     unsent = [];
   }
 
   return {
+    send,
     begin({ id: reelId, durationS }) {
       let furthestS = 0;
 
