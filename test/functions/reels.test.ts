@@ -1,19 +1,12 @@
 import { collections, paths } from '@domain/paths';
 import { rollUpForgottenTallies } from '@functions/engagement/totals';
 import { must } from '../../dev/samples/builders';
+import { chargeOf } from '../support/charges';
 import { probed } from '../support/mediaFiles';
 import { decide, exhibitsOf, newCase, newModerator } from '../support/moderation';
 import { newGift, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
-import {
-  fillShelves,
-  listReels,
-  newComment,
-  newReel,
-  oneReel,
-  readsOf,
-  wholeFeed,
-} from '../support/reels';
+import { fillShelves, listReels, newComment, newReel, oneReel, wholeFeed } from '../support/reels';
 import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/world';
 
 const FOR_YOU = { kind: 'forYou' };
@@ -81,7 +74,7 @@ describe('feeds', () => {
         peopleOf(project, 1),
         fillShelves(project, count, (index) => `author-${index}`),
       ]);
-      reads.push(await readsOf(() => listReels(viewer, EXPLORE)));
+      reads.push((await chargeOf(() => listReels(viewer, EXPLORE))).reads);
     }
     expect(reads[0]).toBeGreaterThan(18);
     expect(reads[1]).toBe(reads[0]);

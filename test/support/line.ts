@@ -2,12 +2,14 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { createGrpcRelay } from './grpcRelay';
+import { createSlowWay } from './slowLink';
 
 const TIMER_SLACK_MS = 10;
 const HTTP2_PREFACE = 'PRI * HTTP/2';
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
+const atOnce = (_bytes, deliver) => deliver();
 const occurrences = (data, marker) => String(data).split(marker).length - 1;
 
 export function createLine() {
@@ -19,6 +21,7 @@ export function createLine() {
   let state = 'up';
   let uplinkFreeAt = 0;
   let plannedCut = null;
+  let slowWays = null;
 
   // All connections share the one uplink.
   function meter(near, { length }) {
@@ -38,14 +41,20 @@ export function createLine() {
   function carry(near, port, isBreakable) {
     if (isBreakable && state === 'down') return near.destroy();
     const far = connect({ port, host: '127.0.0.1', noDelay: true });
-    near.on('data', (data) => (!isBreakable || state !== 'silent') && far.write(data));
-    far.on('data', (data) => (!isBreakable || state === 'up') && near.write(data));
+    const pass = (way, bytes, deliver) =>
+      ((isBreakable && slowWays?.[way]) || atOnce)(bytes, deliver);
+    near.on('data', (data) => {
+      if (!isBreakable || state !== 'silent') pass('up', data.length, () => far.write(data));
+    });
+    far.on('data', (data) => {
+      if (!isBreakable || state === 'up') pass('down', data.length, () => near.write(data));
+    });
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
     far.on('data', (data) => (documents.read += occurrences(data, '"documentChange"')));
     near.on('data', (data) => meter(near, data));
     far
       .on('error', () => near.destroy())
-      .on('close', () => (!isBreakable || state === 'up') && near.end());
+      .on('close', () => (!isBreakable || state === 'up') && pass('down', 0, () => near.end()));
     near.on('close', () => far.destroy());
     if (isBreakable) sockets.add(near);
   }
@@ -72,6 +81,8 @@ export function createLine() {
     set,
     /** Set `bytesPerMs` to slow it down. */
     uplink,
+    /** Slows it both ways, for good. */
+    slowTo: (link) => (slowWays ??= { up: createSlowWay(link), down: createSlowWay(link) }),
     /** Goes down, and resolves, once this much more has been sent. */
     cutAfter: (bytes) =>
       new Promise((resolve) => (plannedCut = { atBytes: uplink.sentBytes + bytes, resolve })),

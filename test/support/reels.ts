@@ -5,7 +5,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chunk } from 'es-toolkit';
-import { Firestore, Query } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { TOPICS } from '@domain/reels/reel';
 import { MINUTE_MS } from '@domain/time';
@@ -84,24 +83,3 @@ export async function wholeFeed(viewer, feed, after = null) {
 
 export const newComment = async (author, piece, text = 'Nice') =>
   must(await author.act('engagement.addComment', { piece, commentId: randomUUID(), text }));
-
-/** How many documents the server reads for `work`, as Firestore would bill them. */
-export async function readsOf(work) {
-  const [{ get }, { getAll }] = [Query.prototype, Firestore.prototype];
-  let reads = 0;
-  Query.prototype.get = async function () {
-    const found = await get.call(this);
-    reads += Math.max(found.size, 1);
-    return found;
-  };
-  // A single document's `get` comes through here too.
-  Firestore.prototype.getAll = function (...documents) {
-    reads += documents.length;
-    return getAll.apply(this, documents);
-  };
-  await work().finally(() => {
-    Query.prototype.get = get;
-    Firestore.prototype.getAll = getAll;
-  });
-  return reads;
-}

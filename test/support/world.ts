@@ -52,6 +52,13 @@ export async function fund(userId, amountIqd) {
   }
 }
 
+export async function givePin(project, userId, pin = PIN) {
+  // Set for tests, whose PINs would take minutes to hash, and never for the benchmark.
+  const pinCost = globalThis.CHEAP_PIN_COST;
+  if (pinCost) await project.db.doc(paths.guard(userId)).update({ pinCost });
+  must(await act(project, userId, 'account.createPin', { pin }));
+}
+
 export async function newMemberOf(project, overrides = {}) {
   const { pin, ...details } = {
     displayName: 'Test member',
@@ -62,12 +69,7 @@ export async function newMemberOf(project, overrides = {}) {
     ...overrides,
   };
   const id = await enrol(project, details);
-  if (pin) {
-    // Set for tests, whose PINs would take minutes to hash, and never for the benchmark.
-    const pinCost = globalThis.CHEAP_PIN_COST;
-    if (pinCost) await project.db.doc(paths.guard(id)).update({ pinCost });
-    must(await act(project, id, 'account.createPin', { pin }));
-  }
+  if (pin) await givePin(project, id, pin);
   return { ...details, pin, id, act: (action, input, on = project) => act(on, id, action, input) };
 }
 

@@ -1,12 +1,11 @@
 // The people of the tour, and what the member has decided about each.
 import { randomInt } from 'node:crypto';
 import { chunk, memoize, range } from 'es-toolkit';
-import { paths } from '@domain/paths';
 import { writeEdge } from '@functions/people/edges';
 import { must } from '../../../../dev/samples/builders';
 import { drawPicture } from '../../../../dev/samples/pictures';
 import { uploadAs } from '../../../../dev/samples/uploadAs';
-import { db, newMemberOf, PIN, yearsAgo } from '../../world';
+import { db, givePin, newMemberOf, PIN, yearsAgo } from '../../world';
 import { FAMILY_NAMES, FIRST_NAMES, NAMES } from '../cast';
 
 const AT_ONCE = 12;
@@ -44,11 +43,6 @@ function newPasserby(project, index) {
   const [name, handle] = nth(FIRST_NAMES, index);
   const family = nth(FAMILY_NAMES, index + 3 * Math.floor(index / FIRST_NAMES.length));
   return newPerson(project, `${name} ${family}`, handle);
-}
-
-async function givePin(person) {
-  await person.project.db.doc(paths.guard(person.id)).update({ pinCost: 2 ** 6 });
-  await does(person, 'account.createPin', { pin: PIN });
 }
 
 async function portray(person, pictureName, bio) {
@@ -98,7 +92,7 @@ export async function furnishPeople(project, scale) {
   const { member, ali, rojan, sara, agent, crowd } = people;
   await Promise.all([
     acquaint(people, scale),
-    each([member, ali, sara, agent, crowd.at(-1)], givePin),
+    each([member, ali, sara, agent, crowd.at(-1)], ({ id }) => givePin(project, id)),
     portray(member, 'palms', 'بغدادية. أحب الچاي والتصوير.'),
     portray(ali, 'marsh', 'من البصرة، وأسافر كل ما أگدر.'),
     portray(rojan, 'dusk', 'شاخەوان لە هەولێرەوە.'),
