@@ -244,7 +244,7 @@ service cloud.firestore {
         function isNewMessage(data) {
           return data.keys().hasOnly([
               'id', 'conversationId', 'participantIds', 'senderId', 'content',
-              'timerSeconds', 'replyToId', 'isForwarded', 'firstTriedAt', 'createdAt', 'updatedAt'
+              'timerSeconds', 'replyToId', 'isForwarded', 'shard', 'firstTriedAt', 'createdAt', 'updatedAt'
             ])
             && data.id == messageId
             && isId(messageId)
@@ -254,6 +254,8 @@ service cloud.firestore {
             && isId(data.get('replyToId', messageId))
             && data.get('isForwarded', true) == true
             && keepsTheTimer(data)
+            // As in domain/shards.ts. The sweep would miss a message in any other.
+            && isCount(data.shard) && data.shard < 16
             && isSayable(data.content)
             && data.firstTriedAt > request.time - duration.value(30, 'd')
             && data.createdAt == request.time
@@ -394,14 +396,11 @@ service cloud.firestore {
 
         function isSide(data, call) {
           return hasExactly(data, [
-              'callId', 'userId', 'deviceId', 'participantIds', 'media', 'signal', 'isMuted', 'isCameraOn',
+              'deviceId', 'participantIds', 'signal', 'isMuted', 'isCameraOn',
               'talkedMs', 'ending', 'mergedInto', 'updatedAt'
-            ].concat(userId == call.callerId ? ['calledAt'] : []))
-            && data.callId == callId
-            && data.userId == userId
+            ])
             && isId(data.deviceId)
             && data.participantIds == call.participantIds
-            && data.media == call.media
             && (data.signal == null || isSignal(data.signal))
             && data.isMuted is bool
             && data.isCameraOn is bool
@@ -411,8 +410,7 @@ service cloud.firestore {
         }
 
         function isCallersSide(data, call) {
-          return data.calledAt == call.createdAt
-            && data.ending in [null, 'cancelled', 'dropped', 'failed', 'hung-up', 'merged', 'unanswered']
+          return data.ending in [null, 'cancelled', 'dropped', 'failed', 'hung-up', 'merged', 'unanswered']
             // No address until the callee has accepted.
             && (data.signal.candidates == [] && !data.signal.sdp.matches('(?s).*a=candidate.*')
               || get(/databases/$(database)/documents/calls/$(callId)/sides/$(call.calleeId)).data.signal != null);
@@ -436,6 +434,8 @@ service cloud.firestore {
             && (data.ending != null || mayGoOn(call));
         }
 
+        // A phone waits on a side that has not been written yet.
+        allow get: if isSignedIn() && (resource == null || request.auth.uid in resource.data.participantIds);
         allow create: if isMySide(request.resource.data, theCall())
           && request.time < theCall().createdAt + duration.value(45, 's');
         // The first of a member's devices to answer keeps the call.
@@ -443,10 +443,6 @@ service cloud.firestore {
           && request.resource.data.deviceId == resource.data.deviceId
           && resource.data.ending == null;
       }
-    }
-
-    match /{parent=**}/sides/{userId} {
-      allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
     }
 
     // Statuses

@@ -60,7 +60,6 @@ export const collectionGroups = {
   messages: 'messages',
   reactions: 'reactions',
   rings: 'rings',
-  sides: 'sides',
   viewings: 'viewings',
   tallies: 'tallies',
   watchers: 'watchers',

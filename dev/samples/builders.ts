@@ -6,6 +6,7 @@ import { participantsOf, typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, type Envelope } from '@domain/chats/message';
 import { paths } from '@domain/paths';
 import type { Result } from '@domain/result';
+import { anyShard } from '@domain/shards';
 import { SECOND_MS, type Instant } from '@domain/time';
 import { findOrOpenAccount } from '@functions/account/openAccount';
 import type { Office } from '@functions/admin/audit';
@@ -91,6 +92,7 @@ export async function writeHistory(
           updatedAt: at,
         }),
         ...readers,
+        shard: anyShard(),
         firstTriedAt: new Date(at),
       });
     }

@@ -23,28 +23,28 @@ export async function writeCall({ db, now }: Server, sketch: Sketch): Promise<st
   const { callerId, calleeId, media = 'audio', agoMs = 0, caller, callee } = sketch;
   const id = randomUUID();
   const createdAt = new Date(now() - agoMs);
-  const shared = { participantIds: [callerId, calleeId], media };
+  const participantIds = [callerId, calleeId];
   const unsettled = { state: 'ringing', ending: null, startedAt: null, endedAt: null };
   const side = {
     ...BLANK_REPORT,
-    ...shared,
-    callId: id,
+    participantIds,
     deviceId: 'sample',
     updatedAt: new Date(now()),
   };
 
   const batch = db.batch();
-  const writeSide = (userId: string, fields: object): unknown =>
-    batch.create(db.doc(paths.callSide(id, userId)), { ...side, userId, ...fields });
+  const writeSide = (userId: string, fields?: Partial<SideReport>): unknown =>
+    batch.create(db.doc(paths.callSide(id, userId)), { ...side, ...fields });
   batch.create(db.doc(paths.call(id)), {
-    ...shared,
     ...unsettled,
     id,
     callerId,
     calleeId,
+    participantIds,
+    media,
     createdAt,
   });
-  writeSide(callerId, { ...caller, calledAt: createdAt });
+  writeSide(callerId, caller);
   if (callee) writeSide(calleeId, callee);
   await batch.commit();
   return id;

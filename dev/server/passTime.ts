@@ -7,6 +7,8 @@ import { runJobs } from '@functions/jobs';
 import { reconcileDaily } from '@functions/ledger/reconcile';
 import { commitOptimistically, unchangedSince } from '@functions/platform/commit';
 import type { Server } from '@functions/platform/server';
+import { deleteExpired } from '@functions/platform/sweep';
+import { fieldOverrides } from '../../firestore.indexes.json';
 
 const CLOCK_PATH = 'dev/clock';
 
@@ -39,6 +41,10 @@ async function ageBeneath(
 
 export async function passADay(server: Server): Promise<void> {
   await ageBeneath(server.db, DAY_MS);
+  // The emulator ignores time-to-live policies.
+  for (const { collectionGroup, ttl } of fieldOverrides) {
+    if (ttl) await deleteExpired(server, collectionGroup);
+  }
   await runJobs(server);
   await reconcileDaily(server);
   await server.db.doc(CLOCK_PATH).set({ daysPassed: FieldValue.increment(1) }, { merge: true });

@@ -1,7 +1,7 @@
 // What one party tells the other during a call. The server deletes it afterwards.
 import { z } from 'zod';
 import { MINUTE_MS, storedInstant } from '../time';
-import { callKindSchema, endingSchema } from './call';
+import { endingSchema } from './call';
 
 /** firestore.rules holds the same limit. */
 export const MAX_CANDIDATES = 60;
@@ -33,12 +33,7 @@ export const BLANK_REPORT: SideReport = {
 };
 
 export const sideSchema = reportSchema.extend({
-  callId: z.string(),
-  userId: z.string(),
   deviceId: z.string(),
-  media: callKindSchema,
-  /** Only on the caller's side, which is all that a phone needs in order to ring. */
-  calledAt: storedInstant.optional(),
   updatedAt: storedInstant,
 });
 export type Side = z.infer<typeof sideSchema>;

@@ -21,8 +21,6 @@ export const JOB_INTERVAL_MINUTES = 5;
 const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.codes),
   (server) => deleteExpired(server, collections.guestLists),
-  (server) => deleteExpired(server, collections.rateLimits),
-  (server) => deleteExpired(server, collections.reelFeeds),
   clearServedSuspensions,
   countForgottenReactions,
   expireHolds,

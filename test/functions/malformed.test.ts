@@ -90,7 +90,7 @@ test('the jobs go on past a malformed hold, call and upload, and then fail aloud
   const first = new Date(0);
   await db.doc(paths.hold(agent.id, randomUUID())).set({ state: 'pending', expiresAt: first });
   await db.doc(paths.call(randomUUID())).set({ state: 'ringing', createdAt: first });
-  await db.doc(paths.upload(randomUUID())).set({ checkAt: first });
+  await db.doc(paths.upload(randomUUID())).set({ shard: 0, checkAt: first });
   await expect(runJobs({ ...project, now: () => Date.now() + 2 * DAY_MS })).rejects.toThrow();
 
   const fieldOf = async (path, field) => (await db.doc(path).get()).get(field);

@@ -1,6 +1,7 @@
 import { collectionGroup, getDocs, limit, query, where } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
+import { SHARDS } from '@domain/shards';
 import { DAY_MS } from '@domain/time';
 import { REACH_CASES } from '../support/reachCases';
 import { CHAT, cursorData, messageData } from '../support/chatData';
@@ -37,6 +38,7 @@ describe('a message', () => {
     ['the id of another chat', { conversationId: 'peer_stranger' }],
     ['the phone’s own time', { createdAt: inDays(-2) }],
     ['a change time that would move readers’ bookmarks', { updatedAt: inDays(2) }],
+    ['a shard that the sweep never reads', { shard: SHARDS.length }],
     ['a first try 31 days ago', { firstTriedAt: inDays(-31) }],
   ])('may not have %s', async (_name, overrides) => {
     expect(await maySend(overrides)).toBe(false);

@@ -17,15 +17,11 @@ export const callData = (callerId, calleeId, overrides = {}) => ({
   ...overrides,
 });
 
-export const sideData = (call, userId, overrides = {}) => ({
+export const sideData = ({ participantIds }, overrides = {}) => ({
   ...BLANK_REPORT,
-  callId: call.id,
-  userId,
   deviceId: 'phone',
-  participantIds: call.participantIds,
-  media: call.media,
+  participantIds,
   signal: { round: 1, sdp: 'v=0', candidates: [] },
-  ...(userId === call.callerId && { calledAt: call.createdAt }),
   updatedAt: serverTimestamp(),
   ...overrides,
 });

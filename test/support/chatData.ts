@@ -1,6 +1,7 @@
 // The documents of the chat of `owner` and `peer`, as a phone writes them.
 import { randomUUID } from 'node:crypto';
 import { serverTimestamp } from 'firebase/firestore';
+import { SHARDS } from '@domain/shards';
 
 export const CHAT = 'owner_peer';
 const inChat = { conversationId: CHAT, participantIds: ['owner', 'peer'] };
@@ -10,6 +11,7 @@ export const messageData = (overrides = {}) => ({
   id: randomUUID(),
   senderId: 'owner',
   content: { kind: 'text', text: 'هلو' },
+  shard: SHARDS.at(-1),
   firstTriedAt: new Date(),
   createdAt: serverTimestamp(),
   updatedAt: serverTimestamp(),

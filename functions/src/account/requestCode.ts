@@ -1,5 +1,5 @@
 // Sends a one-time code. It never looks for an account, so its reply cannot reveal one.
-import { once } from 'es-toolkit';
+import { once, randomInt } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 import type { Address } from '@domain/account/address';
 import {
@@ -15,6 +15,14 @@ import { addressKey } from './addresses';
 import { issueCode, withdrawCode } from './codes';
 import { wordCode } from './codeWording';
 
+// About one write a second at the busiest hour, which is what one document should take.
+const SMS_PER_COUNTER = 25_000;
+
+function shareOfSms(dailyCap: number): [string, Allowance] {
+  const counters = Math.max(1, Math.ceil(dailyCap / SMS_PER_COUNTER));
+  return [`sms:${randomInt(counters)}`, perDay(Math.floor(dailyCap / counters))];
+}
+
 // In order, so that one noisy caller cannot use up the day's SMS for everyone.
 async function spendAllowances(server: Server, address: Address, ip: string): Promise<Result> {
   const allowances: [string, Allowance][] = [
@@ -22,7 +30,7 @@ async function spendAllowances(server: Server, address: Address, ip: string): Pr
     [`codes-to:${addressKey(address)}`, perHour(CODES_PER_ADDRESS_PER_HOUR)],
     [`daily-codes-to:${addressKey(address)}`, perDay(CODES_PER_ADDRESS_PER_DAY)],
   ];
-  if (address.kind === 'phone' && server.sms) allowances.push(['sms', perDay(server.sms.dailyCap)]);
+  if (address.kind === 'phone' && server.sms) allowances.push(shareOfSms(server.sms.dailyCap));
 
   for (const [subject, allowance] of allowances) {
     const spent = await spendAllowance(server, subject, allowance);

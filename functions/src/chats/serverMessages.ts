@@ -10,6 +10,7 @@ import {
 import type { Content } from '@domain/chats/content';
 import type { TimerSeconds } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
+import { anyShard } from '@domain/shards';
 import { writeEdge } from '../people/edges';
 import type { Writes } from '../platform/commit';
 import { readOne } from '../platform/documents';
@@ -67,6 +68,7 @@ export function postMessage(
     senderId,
     content,
     ...(timerSeconds && { timerSeconds }),
+    shard: anyShard(),
     createdAt: FieldValue.serverTimestamp(),
     updatedAt: FieldValue.serverTimestamp(),
   });

@@ -4,6 +4,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { TOMBSTONE_LIFE_MS } from '@domain/chats/message';
 import { TIMERS_SECONDS } from '@domain/chats/timer';
 import { collectionGroups } from '@domain/paths';
+import { SHARDS } from '@domain/shards';
 import { hasPassed, SECOND_MS, storedInstant } from '@domain/time';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
@@ -19,7 +20,9 @@ async function tend(server: Server, tombstone: QueryDocumentSnapshot): Promise<u
 }
 
 export async function sweepMessages(server: Server): Promise<void> {
-  const messages = server.db.collectionGroup(collectionGroups.messages);
+  const messages = server.db
+    .collectionGroup(collectionGroups.messages)
+    .where('shard', 'in', SHARDS);
   for (const seconds of TIMERS_SECONDS) {
     const due = messages
       .where('timerSeconds', '==', seconds)

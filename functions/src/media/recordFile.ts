@@ -1,6 +1,7 @@
 // Records a file that the server stores itself, so that it is served and swept like an upload.
 import { kindOfKey, type StoredFile } from '@domain/media/file';
 import { paths } from '@domain/paths';
+import { anyShard } from '@domain/shards';
 import type { Server } from '../platform/server';
 import { ABANDONED_AFTER_MS, uploadSchema } from './uploads';
 
@@ -16,6 +17,7 @@ export async function recordFile(
       declaredBytes: file.sizeBytes,
       state: 'ready',
       file,
+      shard: anyShard(),
       checkAt: now() + ABANDONED_AFTER_MS,
       busyUntil: null,
     }),

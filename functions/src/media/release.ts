@@ -1,5 +1,6 @@
 // Deletes files that nothing shows: abandoned, cancelled, replaced, deleted or expired.
 import { collections } from '@domain/paths';
+import { SHARDS } from '@domain/shards';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Server } from '../platform/server';
 import { forEachDocument } from '../platform/sweep';
@@ -64,6 +65,9 @@ export async function sweepUploads(server: Server): Promise<void> {
     // One that was used meanwhile fails its precondition, and rightly keeps its new time.
     await Promise.allSettled([snapshot.ref.update({ checkAt: null }, unchangedSince(snapshot))]);
   };
-  const due = db.collection(collections.uploads).where('checkAt', '<=', new Date(now()));
+  const due = db
+    .collection(collections.uploads)
+    .where('shard', 'in', SHARDS)
+    .where('checkAt', '<=', new Date(now()));
   await forEachDocument(due, (stored) => check(recordOf(stored)));
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { checkFileSize, mediaKeyOf } from '@domain/media/file';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
+import { anyShard } from '@domain/shards';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { planUpload } from './uploadPlan';
@@ -29,6 +30,7 @@ export const startUpload: Handler<'media.startUpload'> = {
         state: 'open',
         file: null,
         shownIn: null,
+        shard: anyShard(),
         checkAt: now() + ABANDONED_AFTER_MS,
         busyUntil: null,
       }),

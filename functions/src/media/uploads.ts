@@ -28,6 +28,7 @@ export const uploadSchema = z.object({
   file: storedFileSchema.nullable(),
   /** The path of the one document that shows it. That decides who may download it. */
   shownIn: z.string().nullable(),
+  shard: z.int(),
   /** When the sweep next asks whether that document does show it. Null once it has seen so. */
   checkAt: storedInstant.nullable(),
   /** A call is checking the file, and no other starts before this. */

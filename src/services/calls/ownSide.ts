@@ -43,8 +43,7 @@ export function openOwnSide(
         endedAt: null,
       });
     }
-    const header = { callId: id, userId, deviceId, participantIds, media, updatedAt: now };
-    batch.set(side, { ...header, ...report, ...(isPlacing && { calledAt: now }) }, { merge: true });
+    batch.set(side, { deviceId, participantIds, updatedAt: now, ...report });
     return batch.commit();
   }
 

@@ -1,18 +1,15 @@
-// One listener on the sides of all the member's live calls, turned into events for the machine.
-import { difference, uniq } from 'es-toolkit/array';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+// Turns what is known of the member's live calls into events for the machine.
 import { callRecordSchema, RING_MS } from '@domain/calls/call';
 import { isEngaged, type LiveCall } from '@domain/calls/machine';
-import { sideSchema, type Side } from '@domain/calls/side';
-import { collectionGroups, paths } from '@domain/paths';
+import { paths } from '@domain/paths';
 import { SECOND_MS, type Instant } from '@domain/time';
 import type { CallsStore } from '@/stores/callsStore';
 import { insist } from '../core/insist';
 import type { MemberContext } from '../core/memberContext';
 import type { CallRunner } from './callRunner';
 import type { GetIceServers } from './iceServers';
+import { followLiveCalls, type FollowedCall } from './liveCalls';
 
-const MAX_SIDES = 20;
 // More than the corrected clock can be out by.
 const CLOCK_MARGIN_MS = 3 * SECOND_MS;
 
@@ -36,17 +33,12 @@ export function createSwitchboard(
 ): Switchboard {
   const { userId, clock, database, scope } = context;
   const incoming = new Map<string, 'preparing' | 'ready' | 'handled'>();
-  let sides: Side[] = [];
-  let liveIds: string[] = [];
+  const calls = new Map<string, FollowedCall>();
 
-  const sideOf = (callId: string, ownerId: string): Side | undefined =>
-    sides.find((side) => side.callId === callId && side.userId === ownerId);
-
-  function followCall({ id: callId, peerId }: LiveCall): void {
-    const mine = sideOf(callId, userId);
-    const theirs = sideOf(callId, peerId);
-    if (mine && mine.deviceId !== deviceId) {
-      runner.dispatch({ type: 'ended', callId, farewell: mine.ending ?? 'elsewhere' });
+  function followCall({ id: callId }: LiveCall): void {
+    const { answer, theirs } = calls.get(callId) ?? {};
+    if (answer && answer.deviceId !== deviceId) {
+      runner.dispatch({ type: 'ended', callId, farewell: answer.ending ?? 'elsewhere' });
     } else if (theirs?.ending) {
       runner.dispatch({ type: 'ended', callId, farewell: theirs.ending });
     } else if (theirs?.signal) {
@@ -63,14 +55,15 @@ export function createSwitchboard(
     review();
     // A caller whose app has died cannot report that nobody answered.
     await scope.sleep(Math.max(0, calledAt + RING_MS + CLOCK_MARGIN_MS - clock.now()));
-    if (liveIds.includes(callId) && !sideOf(callId, userId)) record(callId);
+    if (calls.get(callId)?.answer === null) record(callId);
   }
 
-  function offer({ callId: id, userId: peerId, media, calledAt, ending }: Side): void {
-    if (calledAt === undefined || peerId === userId || ending || sideOf(id, userId)) return;
-    if (!incoming.has(id)) scope.run(prepare(id, calledAt));
-    const ringsForMs = Math.min(RING_MS, calledAt + RING_MS - clock.now());
-    if (incoming.get(id) !== 'ready' || ringsForMs <= 0) return;
+  function offer({ id, callerId: peerId, media, createdAt, answer, theirs }: FollowedCall): void {
+    if (peerId === userId || theirs?.ending || answer) return;
+    if (!incoming.has(id)) scope.run(prepare(id, createdAt));
+    const isReady = incoming.get(id) === 'ready' && theirs !== undefined && answer === null;
+    const ringsForMs = Math.min(RING_MS, createdAt + RING_MS - clock.now());
+    if (!isReady || ringsForMs <= 0) return;
     const call: LiveCall = { id, peerId, role: 'callee', media, startsWithCamera: false };
     if (runner.dispatch({ type: 'incoming', call, ringsForMs })) incoming.set(id, 'handled');
   }
@@ -78,7 +71,7 @@ export function createSwitchboard(
   function review(): void {
     const { phase } = store.getState();
     if (isEngaged(phase)) followCall(phase.call);
-    sides.forEach(offer);
+    calls.forEach(offer);
   }
 
   async function checkOn(callId: string): Promise<void> {
@@ -97,23 +90,11 @@ export function createSwitchboard(
 
   return {
     checkOn,
-    connect() {
-      const live = query(
-        database.group(collectionGroups.sides),
-        where('participantIds', 'array-contains', userId),
-        orderBy('updatedAt', 'desc'),
-        limit(MAX_SIDES),
-      );
-      database.watchQuery(live, {
-        onValue({ docs }) {
-          const formerIds = liveIds;
-          liveIds = docs.map((side) => String(side.get('callId')));
-          sides = database.decode(docs, sideSchema).reverse();
-          review();
-          // The server may have swept a call before this phone saw how it ended.
-          for (const goneId of difference(uniq(formerIds), liveIds)) scope.run(checkOn(goneId));
-        },
-      });
-    },
+    connect: () =>
+      followLiveCalls(context, calls, {
+        onChange: review,
+        // The server may have swept a call before this phone saw how it ended.
+        onGone: (callId) => scope.run(checkOn(callId)),
+      }),
   };
 }

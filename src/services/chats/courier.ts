@@ -7,6 +7,7 @@ import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/mes
 import { shortestTimer, type TimerSeconds } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Refusal, type Result } from '@domain/result';
+import { anyShard } from '@domain/shards';
 import { hasPassed, type Instant } from '@domain/time';
 import type { ChatsStore, Outgoing } from '@/stores/chatsStore';
 import type { AccountService } from '../account/accountService';
@@ -65,6 +66,7 @@ export function createCourier(
       ...(timerSeconds && { timerSeconds }),
       ...(replyToId && { replyToId }),
       ...(isForwarded && { isForwarded }),
+      shard: anyShard(),
       firstTriedAt: toTimestamp(parcel.firstTriedAt),
       createdAt: serverTimestamp(),
       updatedAt: serverTimestamp(),

@@ -83,7 +83,7 @@ export const actions = {
 };
 
 export const documents = {
-  // Calls and sides are listed by participant, which calls.test.ts covers.
+  // Calls are listed by participant, which calls.test.ts covers.
   call: [
     ['c1'],
     { owner: 'get create', peer: 'get', blocked: 'get', suspended: 'get' },
@@ -91,8 +91,8 @@ export const documents = {
   ],
   callSide: [
     ['c0', 'owner'],
-    { owner: 'create update' },
-    sideData(RINGING, 'owner'),
+    { owner: 'get create update', peer: 'get', blocked: 'get', suspended: 'get' },
+    sideData(RINGING),
     { [paths.call('c0')]: RINGING },
   ],
   chatSettings: [

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { collectionGroups, collections } from '@domain/paths';
+import { collections } from '@domain/paths';
 import { db, newChat, writeNumbered } from '../world';
 import { openChat } from './chats';
 
@@ -125,16 +125,21 @@ export const expectReleased = (...phones) =>
     }),
   );
 
-async function documentsOf({ member }, source, newestBy) {
-  const mine = source.where('participantIds', 'array-contains', member.id);
-  return (await mine.orderBy(newestBy, 'desc').get()).docs.map((found) => found.data());
+async function callsOf({ member }) {
+  const mine = db
+    .collection(collections.calls)
+    .where('participantIds', 'array-contains', member.id);
+  return (await mine.orderBy('createdAt', 'desc').get()).docs;
 }
-export const sidesOf = (phone) =>
-  documentsOf(phone, db.collectionGroup(collectionGroups.sides), 'updatedAt');
+
+export async function sidesOf(phone) {
+  const found = (await callsOf(phone)).map(({ ref }) => ref.collection('sides').get());
+  return (await Promise.all(found)).flatMap(({ docs }) => docs.map((side) => side.data()));
+}
 
 /** Oldest first, once all their signalling has been swept. */
 export async function endingsOf(phone) {
   await expect.poll(() => sidesOf(phone)).toEqual([]);
-  const calls = await documentsOf(phone, db.collection(collections.calls), 'createdAt');
+  const calls = (await callsOf(phone)).map((call) => call.data());
   return calls.map(({ state, ending }) => `${state}: ${ending}`).reverse();
 }
