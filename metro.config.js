@@ -2,4 +2,10 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withInlineRequires } = require('./scripts/withInlineRequires');
 
-module.exports = withInlineRequires(getSentryExpoConfig(__dirname));
+// Settings are compiled into the code, and Metro's cache would go on serving the first that it saw.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+
+module.exports = {
+  ...withInlineRequires(getSentryExpoConfig(__dirname)),
+  cacheVersion: JSON.stringify(settings.sort()),
+};

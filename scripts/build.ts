@@ -42,7 +42,7 @@ function buildFunctions(): void {
 
 function buildApp(): void {
   if (existsSync('.env')) process.loadEnvFile();
-  readSettings(process.env);
+  const { projectId } = readSettings(process.env).firebase;
 
   const flags = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps'];
   // Hermes has no compiler for Linux on Arm.
@@ -56,6 +56,9 @@ function buildApp(): void {
     const folder = `${APP_DIR}/_expo/static/js/${platform}`;
     const map = readdirSync(folder).find((file) => file.endsWith('.map'));
     checkSourceMap(platform, `${folder}/${map}`, (source) => source.replace(/^\//, ''));
+    if (!readFileSync(`${folder}/${map?.replace(/\.map$/, '')}`).includes(projectId)) {
+      throw new Error(`The ${platform} release was built with other settings`);
+    }
   }
 }
 
