@@ -38,6 +38,8 @@ export const savedPublicationSchema = z.lazy(() =>
     ]),
     /** Its author has not shared it yet. */
     isDraft: z.boolean(),
+    /** Higher for one that was shared later. */
+    turn: z.number().optional(),
     /** The server's key for each of its files that is wholly there, by the key that the work holds. */
     uploadedKeys: z.record(z.string(), z.string()),
   }),

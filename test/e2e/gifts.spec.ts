@@ -20,6 +20,7 @@ test('a gift reaches the chat, the wallet and Activity, and its receipt can be s
   await ali.tap('Gift');
   await ali.tap(/^Palm/);
   await ali.sees('Insufficient balance');
+  await expect(ali.button('Top up')).toBeVisible();
 
   await ali.tap(new RegExp(changing.id));
   await setGift(office, { ...changing, priceIqd: 3000 });

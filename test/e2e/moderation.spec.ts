@@ -14,7 +14,7 @@ import { newReel } from '../support/reels';
 import { newStatus } from '../support/statuses';
 import { WITH_DEVICES } from '../support/steps/calls';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
-import { hold, radio, seesSentence } from '../support/steps/groups';
+import { checkbox, hold, radio, seesSentence } from '../support/steps/groups';
 import { db, newChat, PIN, server, textsOnServer, yearsAgo } from '../support/world';
 
 const TEENAGER = { displayName: 'Yousif', birthDate: yearsAgo(15) };
@@ -133,6 +133,7 @@ test('a stranger cannot reach a teenager, who is told who will see a location @m
   await stranger.tap('Close');
   await say(stranger, 'Where do you live?');
   await expectState(stranger, 'Where do you live?', 'failed');
+  await expect(stranger.button('Copy')).toBeVisible();
   const group = { groupId: `group-${randomUUID()}`, title: 'Trap', userIds: [teenager.member.id] };
   expect(must(await stranger.member.act('groups.create', group)).leftOutIds).toEqual(group.userIds);
   await teenager.sees('Start a chat');
@@ -153,6 +154,11 @@ test('a stranger cannot reach a teenager, who is told who will see a location @m
   );
   await teenager.tap('Send this location');
   await stranger.sees('33.3, 44.4');
+
+  await hold(teenager, /33.3, 44.4/, 'Forward');
+  await checkbox(teenager, 'Stranger').click();
+  await teenager.tap('Forward');
+  await teenager.sees('Who will see this place');
 });
 
 test('other devices are signed out, and a deletion is cancelled, requested again and purged @moderation', async ({

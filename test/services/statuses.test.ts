@@ -135,7 +135,7 @@ test('the server measures a video for itself', async () => {
   ).toMatchObject({ reason: 'status-video-too-long' });
 });
 
-test('what is shared offline outlives a restart and goes out once, a draft waits, and what was cancelled never goes', async () => {
+test('what is shared offline outlives a restart and goes out once and in order, a draft waits, and what was cancelled never goes', async () => {
   const [author, friend] = await twoContacts();
   const phone = await startPhone(author);
   const { publisher, uploads } = phone.member.media;
@@ -161,11 +161,12 @@ test('what is shared offline outlives a restart and goes out once, a draft waits
     height: 1,
     durationMs: 0,
   });
-  const [cancelled, post, draft] = [statusOf('Never'), await postOf('Later'), await postOf('Half')];
+  const [cancelled, next] = [statusOf('Never'), statusOf('And then')];
+  const [post, draft] = [await postOf('Later'), await postOf('Half')];
 
   phone.goOffline();
   publisher.saveDraft(draft);
-  for (const work of [status, cancelled, post]) must(await publisher.publish(work));
+  for (const work of [status, cancelled, next, post]) must(await publisher.publish(work));
   publisher.discard(cancelled.id);
   await eventually(() => expect(JSON.stringify(phone.device.storage.rows)).not.toContain('Never'));
   await phone.restart();
@@ -178,7 +179,11 @@ test('what is shared offline outlives a restart and goes out once, a draft waits
       expect.stringContaining(draft.photos[0].mediaKey),
     ]);
   });
-  expect(await statusIdsFor(friend)).toEqual([status.id]);
+  expect(await statusIdsFor(friend)).toEqual([status.id, next.id].sort());
+  const [first, second] = await db.getAll(
+    ...[status, next].map(({ id }) => db.doc(paths.status(id))),
+  );
+  expect(first.createTime.toMillis()).toBeLessThan(second.createTime.toMillis());
   expect(await postIdsIn(friend, 'tagged', friend)).toEqual([post.id]);
 });
 

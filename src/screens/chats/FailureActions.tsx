@@ -6,16 +6,19 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useOutboxActions } from '@/hooks/chats/useConversation';
+import { useCopy } from '@/hooks/useCopy';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
   messageId: string;
   failure: RefusalCode;
+  words: string;
 }
 
-export function FailureActions({ messageId, failure }: Props): ReactNode {
+export function FailureActions({ messageId, failure, words }: Props): ReactNode {
   const { t, explain } = useLocale();
   const { retry, discard } = useOutboxActions();
+  const copy = useCopy();
   // An unanswered write may still land, so only a refused message can honestly be deleted.
   const wasRefused = failure !== 'unreachable';
   return (
@@ -27,6 +30,7 @@ export function FailureActions({ messageId, failure }: Props): ReactNode {
         {wasRefused && (
           <Pill label={t('common.delete')} tone="danger" onPress={() => discard(messageId)} />
         )}
+        {words !== '' && <Pill label={t('messages.copy')} onPress={() => copy(words)} />}
         <Pill isBlue label={t('chats.retry')} onPress={() => retry(messageId)} />
       </View>
     </View>
@@ -35,5 +39,5 @@ export function FailureActions({ messageId, failure }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   failure: { marginTop: SPACE.tight },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.snug },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.snug },
 });

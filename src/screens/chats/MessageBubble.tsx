@@ -1,7 +1,7 @@
 // One message. Holding it opens the toolbar, and pulling it replies.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { isMoneyCard, isSaid } from '@domain/chats/content';
+import { isMoneyCard, isSaid, wordsOf } from '@domain/chats/content';
 import { ProfileLink } from '@/components/people/ProfileLink';
 import { Bubble } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
@@ -105,7 +105,9 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
           </View>
         </Shape>
         {isSaid(content) && <ReactionChips {...row} />}
-        {row.failure && <FailureActions messageId={id} failure={row.failure} />}
+        {row.failure && (
+          <FailureActions messageId={id} failure={row.failure} words={wordsOf(content)} />
+        )}
       </Pressable>
     </SwipeToReply>
   );

@@ -1,6 +1,6 @@
 // Takes a reel, a status or a post from its composer to the server. It waits in the vault, so it
 // outlasts a refusal, a lost connection and the app.
-import { difference } from 'es-toolkit/array';
+import { difference, sortBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { cardSubjectSchema, type CardSubject } from '@domain/chats/card';
@@ -18,6 +18,7 @@ import {
   type WorkOf,
 } from '@/stores/publicationsStore';
 import { placeOfStatus } from '@/utils/placeOfStatus';
+import { takeTurns } from '@/utils/takeTurns';
 import { insist } from '../core/insist';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { createErrands } from '../errands';
@@ -56,6 +57,7 @@ export function createPublisher(
     ),
     (subject) => recallWork(call, subject),
   );
+  const takeTurn = takeTurns();
   const runningIds = new Set<string>();
   const recalledIds = new Set<string>();
   const all = (): Publication[] => Object.values(store.getState().publications);
@@ -112,12 +114,13 @@ export function createPublisher(
     await forget(work, 'release');
   }
 
-  async function run({ work, uploadedKeys }: SavedPublication): Promise<void> {
+  async function run({ work, turn, uploadedKeys }: SavedPublication): Promise<void> {
     if (runningIds.has(work.id)) return;
-    const saved = { work, isDraft: false, uploadedKeys };
+    const saved = { work, isDraft: false, turn, uploadedKeys };
     runningIds.add(work.id);
     show(saved);
-    const delivery = deliver(saved);
+    // Statuses tell a story, so a text must not overtake the photo that was shared before it.
+    const delivery = takeTurn(work.kind === 'status' ? work.kind : work.id, () => deliver(saved));
     scope.run(delivery);
     const delivered = await delivery.catch(() => refuse('unexpected'));
     runningIds.delete(work.id);
@@ -138,7 +141,7 @@ export function createPublisher(
       for (const saved of (await shelf.readAll()).values()) show(saved);
     },
     connect() {
-      for (const saved of all()) if (!saved.isDraft) scope.run(run(saved));
+      for (const saved of sortBy(all(), ['turn'])) if (!saved.isDraft) scope.run(run(saved));
       scope.run(recalls.leftOver().then((subjects) => subjects.forEach(recall)));
     },
     saveDraft(work) {
@@ -155,7 +158,8 @@ export function createPublisher(
     async publish(work) {
       const { uploadedKeys = {}, refusal } = find(work.id) ?? {};
       const wasSwept = refusal?.reason === 'upload-expired' && filesOf(work).every(isLocalKey);
-      const saved = { work, isDraft: false, uploadedKeys: wasSwept ? {} : uploadedKeys };
+      const turn = 1 + Math.max(0, ...all().map((one) => one.turn ?? 0));
+      const saved = { work, isDraft: false, turn, uploadedKeys: wasSwept ? {} : uploadedKeys };
       const kept = await shelf.put(work.id, saved);
       if (kept.ok) scope.run(run(saved));
       return kept;
