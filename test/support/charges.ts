@@ -1,5 +1,6 @@
 // Counts what Firestore would bill the server for. A delete counts as a write.
-import { AggregateQuery, Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
+import { Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
+import { db } from './world';
 
 const ENTRIES_PER_READ = 1000;
 
@@ -19,7 +20,7 @@ export async function chargeOf(work) {
 
   const read = (count) => (charge.reads += Math.max(1, Math.ceil(count)));
   meter(Query, 'get', ({ size }) => read(size));
-  meter(AggregateQuery, 'get', (found) => read(found.data().count / ENTRIES_PER_READ));
+  meter(db.collection('any').count().constructor, 'get', (found) => read(found.data().count / ENTRIES_PER_READ));
   // A single document's own methods come through these too.
   meter(Firestore, 'getAll', ({ length }) => read(length));
   for (const method of ['create', 'delete', 'set', 'update'])
