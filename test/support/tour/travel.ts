@@ -1,6 +1,7 @@
 // Walks the tour, and hands each stop over while it is on the screen.
 import { escapeRegExp, noop } from 'es-toolkit';
 import { REGION } from '@domain/api';
+import { NAMES, TITLES, WORDS } from './cast';
 import { locate, perform, PERMISSIONS } from './moves';
 import { signOf } from './signs';
 import type { Stop } from './stop';
@@ -8,6 +9,7 @@ import { TOUR } from './tour';
 
 const TRAVELLERS = ['visitor', 'newcomer', 'member', 'agent', 'moderator'];
 const FUNCTIONS = `**/${REGION}/*`;
+const OPENED_OFFLINE = [NAMES.sara, TITLES.picnic, WORDS.newest, WORDS.photo, WORDS.request];
 const DEVICE = {
   permissions: PERMISSIONS,
   geolocation: { latitude: 32.61, longitude: 44.03 },
@@ -96,6 +98,8 @@ export async function* travel(newPhone, furnished, options = {}) {
     if (who === 'visitor') return phone;
     await phone.signIn(furnished[who]);
     await phone.hasStored('cache/hasSynced');
+    if (who === 'member' && conditions.includes('offline'))
+      await Promise.all([...OPENED_OFFLINE, furnished.ownStatusId].map(phone.hasStored));
     return phone;
   }
   const world = { ...furnished, phoneOf };

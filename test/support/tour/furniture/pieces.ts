@@ -39,6 +39,7 @@ export async function furnishStatuses({ project, member, ali, rojan, uncle, crow
       batch.set(project.db.doc(paths.viewing(statusId, viewerId)), viewing);
     }
     await batch.commit();
+    return statusId;
   });
   const others = each([rojan, ...crowd.slice(0, 5 * scale - 2)], (author, index) =>
     shareStatusAs(project, author.id, {
@@ -47,8 +48,9 @@ export async function furnishStatuses({ project, member, ali, rojan, uncle, crow
       ground: 'dusk',
     }),
   );
-  await Promise.all([own, others]);
+  const [[ownStatusId]] = await Promise.all([own, others]);
   await shareStatusAs(project, ali.id, { photo, text: 'أبو الخصيب', font: 'ruqaa', y: 820 });
+  return { ownStatusId };
 }
 
 export async function furnishPosts({ project, member, ali, sara, uncle, stranger, crowd }, scale) {
