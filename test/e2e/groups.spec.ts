@@ -125,4 +125,6 @@ test('three people take a channel from creation to removal @groups', async ({ ne
   await finder.sees('An admin removed you from this channel.');
   for (const step of ['Leave channel', 'Leave channel']) await guest.tap(step);
   await owner.sees('1 subscriber');
+  await owner.tap('Leave channel');
+  await owner.sees(owner.t('groups.lastToLeave'));
 });

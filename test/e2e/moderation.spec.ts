@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { paths } from '@domain/paths';
+import { BLANK_SCENE } from '@domain/statuses/scene';
 import { DAY_MS } from '@domain/time';
 import { findWalletOwner } from '@functions/admin/findWalletOwner';
 import { purgeAccounts } from '@functions/deletion/purge';
@@ -9,16 +10,22 @@ import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { post } from '../support/groups';
 import { taggedVideo } from '../support/mediaFiles';
-import { makeModerator } from '../support/moderation';
+import { makeModerator, newCase } from '../support/moderation';
 import { newReel } from '../support/reels';
 import { newStatus } from '../support/statuses';
 import { WITH_DEVICES } from '../support/steps/calls';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
 import { checkbox, hold, radio, seesSentence } from '../support/steps/groups';
-import { db, newChat, PIN, server, textsOnServer, yearsAgo } from '../support/world';
+import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/world';
 
 const TEENAGER = { displayName: 'Yousif', birthDate: yearsAgo(15) };
 const UNREACHABLE = 'This person cannot be reached right now.';
+
+async function expectPlayable({ page }) {
+  const preview = page.locator('video');
+  await preview.evaluate((element) => element.play());
+  await expect.poll(() => preview.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
+}
 
 test('a report leads to removal and a suspension, which is then lifted @moderation', async ({
   newPerson,
@@ -46,9 +53,7 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
     /Bully.*Message · Abuse.*1 report.*Under 18/,
   );
   await moderator.row('case', text).click();
-  const preview = moderator.page.locator('video');
-  await preview.evaluate((element) => element.play());
-  await expect.poll(() => preview.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
+  await expectPlayable(moderator);
   await moderator.sees('No earlier decisions.');
   await moderator.tap('Suspend');
   await radio(moderator, '7 days').click();
@@ -74,6 +79,22 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
     .click();
   await moderator.page.getByRole('dialog').getByRole('button', { name: 'Lift' }).click();
   await expect(bully.field('Message')).toBeVisible();
+});
+
+test('a moderator can play a reported video status @moderation', async ({ newPerson }) => {
+  const [moderator, author, viewer] = await Promise.all([newPerson(), newMember(), newMember()]);
+  await Promise.all([makeModerator(moderator.member), newChat(author, viewer)]);
+  const { mediaKey } = must(await uploadAs(server, author.id, 'video', await taggedVideo()));
+  const statusId = randomUUID();
+  const lettering = { ...BLANK_SCENE.lettering, text: statusId };
+  const scene = { ...BLANK_SCENE, lettering, media: { mediaKey } };
+  must(await author.act('statuses.publish', { statusId, audience: 'contacts', scene }));
+  await newCase(viewer, { type: 'status', id: statusId });
+
+  await moderator.openTab('account');
+  await moderator.tap('Moderator console');
+  await moderator.row('case', statusId).click();
+  await expectPlayable(moderator);
 });
 
 test('check 4: after a block, a call fails, statuses go and a shared reel is empty @moderation', async ({
