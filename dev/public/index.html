@@ -28,9 +28,8 @@
         scrollbar-width: none;
       }
       /* A covered screen keeps its layout, as on a phone, or its list would lose its place. */
-      [aria-hidden='true'][style*='display: none'] {
+      #root [style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
         content-visibility: hidden;
       }
       /* The body becomes the phone: its transform keeps sheets and dialogs inside it too. */
