@@ -12,7 +12,6 @@ import { sendAs } from '../../../../dev/samples/uploadAs';
 import { age } from '../../../../dev/server/passTime';
 import { callData } from '../../callData';
 import { newGroup, WEEK_SECONDS, writeReaction } from '../../groups';
-import { db } from '../../world';
 import { REMARKS, TITLES, WORDS } from '../cast';
 import { does, each, nth, nthPicture, picture, upload } from './people';
 

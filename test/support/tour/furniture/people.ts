@@ -5,7 +5,7 @@ import { writeEdge } from '@functions/people/edges';
 import { must } from '../../../../dev/samples/builders';
 import { drawPicture } from '../../../../dev/samples/pictures';
 import { uploadAs } from '../../../../dev/samples/uploadAs';
-import { db, givePin, newMemberOf, PIN, yearsAgo } from '../../world';
+import { givePin, newMemberOf, PIN, yearsAgo } from '../../world';
 import { FAMILY_NAMES, FIRST_NAMES, NAMES } from '../cast';
 
 const AT_ONCE = 12;
