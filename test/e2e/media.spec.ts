@@ -181,7 +181,7 @@ test('a place is pinned and opened, a denial links to Settings, and a profile ph
   await zainab.tap('Save');
   await zainab.seesToast(zainab.t('account.profileSaved'));
   await ali.restart();
-  await expectDrawn(ali.row('chat', 'Zainab'));
+  await expectDrawn(ali.page.getByRole('link', { name: 'Profile of Zainab' }));
 });
 
 test('a new member picks a photo while setting up their profile @media', async ({ newPhone }) => {

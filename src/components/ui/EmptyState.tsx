@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.snug,
-    paddingHorizontal: 32,
+    paddingHorizontal: SPACE.formGutter,
     paddingVertical: SPACE.betweenRows,
   },
 });
