@@ -5,7 +5,7 @@ import type { PageCursor, ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
 import type { Database } from './database';
 
-const PAGE_SIZE = 48;
+const PAGE_SIZE = 24;
 
 export interface Page<Item> {
   items: Item[];
