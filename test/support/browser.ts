@@ -42,16 +42,16 @@ export const test = base.extend({
       context.on('weberror', (report) => errors.push(report.error().stack));
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
-      phones.push(phone);
-      hangUpWhenGone(phone.page);
+      phones.push({ ...phone, hangUp: hangUpWhenGone(phone.page) });
       await phone.page.goto('/');
       return phone;
     });
 
-    for (const [index, { page, line }] of phones.entries()) {
+    for (const [index, { page, line, hangUp }] of phones.entries()) {
       if (testInfo.status !== 'passed')
         await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
       await page.context().close();
+      await hangUp();
       line.close();
     }
     expect(errors).toEqual([]);

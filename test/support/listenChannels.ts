@@ -1,15 +1,16 @@
 // The emulator keeps the listeners of a page that has gone, and reruns them at every write. This
 // hangs up for such a page, as the SDK does when it is given the time.
-import { noop } from 'es-toolkit';
 
+/** Returns a function to call once the page has been closed. */
 export function hangUpWhenGone(page) {
   const farewells = new Set();
-  const hangUp = () => {
-    for (const url of farewells) fetch(url).catch(noop);
+  function hangUp() {
+    const sending = [...farewells].map((url) => fetch(url));
     farewells.clear();
-  };
+    return Promise.allSettled(sending);
+  }
 
-  page.on('close', hangUp).on('domcontentloaded', hangUp);
+  page.on('domcontentloaded', hangUp);
   page.on('request', (request) => {
     const { origin, pathname, searchParams } = new URL(request.url());
     const SID = searchParams.get('SID');
@@ -18,4 +19,5 @@ export function hangUpWhenGone(page) {
         `${origin}${pathname}?${new URLSearchParams({ VER: '8', SID, RID: '0', TYPE: 'terminate' })}`,
       );
   });
+  return hangUp;
 }

@@ -115,6 +115,8 @@ async function gather({ member, ali, rojan, sara, uncle, crowd }, scale) {
       found(index % 3 ? 'group' : 'channel', `صف ${index + 1}`, [crowd[index], ...kin], DAY_MS),
     ),
   ]);
+  // On the roster's first page, however large the crowd.
+  await member.project.db.doc(paths.member(picnicId, uncle.id)).update({ rankedAt: new Date(0) });
   const unjoined = await member.project.db.doc(paths.conversation(unjoinedId)).get();
   return { picnicId, familyId, inviteCode: unjoined.get('inviteCode') };
 }
