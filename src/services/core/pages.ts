@@ -11,7 +11,8 @@ export interface Page<Item> {
   items: Item[];
   next: FetchPage<Item> | null;
 }
-export type FetchPage<Item> = () => Promise<Result<Page<Item>>>;
+/** A server action decides its own size. */
+export type FetchPage<Item> = (size?: number) => Promise<Result<Page<Item>>>;
 
 export function pagesOf<Item>(
   database: Database,
@@ -21,14 +22,14 @@ export function pagesOf<Item>(
 ): FetchPage<Item> {
   const after =
     (last?: DocumentSnapshot): FetchPage<Item> =>
-    async () => {
+    async (size = PAGE_SIZE) => {
       const fetched = await database.fetchPage(
-        query(source, ...(last ? [startAfter(last)] : []), limit(PAGE_SIZE)),
+        query(source, ...(last ? [startAfter(last)] : []), limit(size)),
       );
       if (!fetched.ok) return fetched;
       return succeed({
         items: database.decode(fetched.value, schema).filter(keeps),
-        next: fetched.value.length < PAGE_SIZE ? null : after(fetched.value.at(-1)),
+        next: fetched.value.length < size ? null : after(fetched.value.at(-1)),
       });
     };
   return after();
