@@ -35,6 +35,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', fullyParallel: true },
     { name: 'screenshots', testDir: 'screenshots', fullyParallel: true, timeout: 1_800_000 },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
   ],
 });
