@@ -27,6 +27,13 @@
       * {
         scrollbar-width: none;
       }
+      :where(:focus-visible) {
+        outline: 2px solid #1e9cf0;
+        outline-offset: 2px;
+      }
+      button:focus-visible {
+        border-radius: 14px;
+      }
       /* A covered screen keeps its layout, as on a phone, or its list would lose its place. */
       #root [style*='display: none'] {
         display: flex !important;

@@ -28,6 +28,14 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
   const [openedId, setOpenedId] = useState<string | null>(null);
   const opened = agents?.find(({ userId }) => userId === openedId);
 
+  const noAgents =
+    agents?.length === 0 ? (
+      <EmptyState
+        icon="storefront-outline"
+        title={t('agents.emptyTitle')}
+        help={t('agents.emptyHelp')}
+      />
+    ) : null;
   const head = (
     <View style={styles.head}>
       {children}
@@ -37,14 +45,6 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
         detail={t('agents.changeGovernorate')}
         onPress={() => setChoosing(true)}
       />
-      {!agents && <WaitingRows />}
-      {agents?.length === 0 && (
-        <EmptyState
-          icon="storefront-outline"
-          title={t('agents.emptyTitle')}
-          help={t('agents.emptyHelp')}
-        />
-      )}
       {agents && agents.length > 0 && (
         <>
           <View style={styles.controls}>
@@ -80,6 +80,7 @@ export function AgentDirectory({ children }: PropsWithChildren): ReactNode {
           <AgentRow agent={item} onPress={() => setOpenedId(item.userId)} />
         )}
         ListHeaderComponent={head}
+        ListEmptyComponent={agents ? noAgents : WaitingRows}
       />
       {isChoosing && (
         <GovernorateSheet

@@ -60,6 +60,7 @@ export function SuspendSheet({ current, decide, onClose }: Props): ReactNode {
       />
       <SectionLabel>{t('cases.reason')}</SectionLabel>
       <PillChoice
+        fillsRow
         label={t('cases.reason')}
         options={REPORT_REASONS}
         chosen={reason}
