@@ -46,7 +46,7 @@ export function usePages<Item>(
     };
   }, [connection, version, refreshes, isOffline, keepsItsPlace]);
 
-  const more = useAction(page?.next ?? fetchFirst, {
+  const more = useAction(() => (page?.next ?? fetchFirst)(), {
     success: ({ items, next }) =>
       setPage((latest) =>
         latest === page ? { items: [...(page?.items ?? []), ...items], next } : latest,
