@@ -19,6 +19,8 @@ const toConfirmation = [
 ];
 const filter = (name, more = {}) =>
   pill(kebabCase(name), ['wallet.filters.all', `wallet.filters.${name}`], ENTRY, more);
+// By its whole name: in Sorani, a top-up's row holds the same word.
+const topUp = (phone) => phone.button(phone.t('wallet.topUp'));
 const received = (phone) => phone.row('transaction', NAMES.sara).first();
 
 const governorate = (id) => saying(new RegExp(Object.values(GOVERNORATES[id].names).join('|')));
@@ -76,7 +78,7 @@ export const wallet = {
       empty: 'wallet.emptyTitle',
       offline: 'common.offline',
       onward: [
-        screen('TopUp', 'wallet.topUp', item('agent'), {
+        screen('TopUp', topUp, item('agent'), {
           isMain: true,
 
           offline: WHEN_ONLINE,
