@@ -1,14 +1,21 @@
 // Follows the member's live calls. A phone listens to the other side alone, so nothing that it
 // writes during a call comes back to it.
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { difference } from 'es-toolkit/array';
+import { limit, orderBy, query, where, type QuerySnapshot } from 'firebase/firestore';
 import { callRecordSchema, LIVE_STATES, type CallRecord } from '@domain/calls/call';
+import { isEngaged } from '@domain/calls/machine';
 import { sideSchema, type Side } from '@domain/calls/side';
 import { collections, paths } from '@domain/paths';
+import type { CallsStore } from '@/stores/callsStore';
+import { whileState } from '@/utils/whileState';
 import type { MemberContext } from '../core/memberContext';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 
 const MAX_CALLS = 10;
 
-export interface FollowedCall extends CallRecord {
+type Placed = Pick<CallRecord, 'calleeId' | 'callerId' | 'createdAt' | 'id' | 'media'>;
+
+export interface FollowedCall extends Placed {
   theirs?: Side;
   /** How one of the member's devices took the call. Null once it is known that none has. */
   answer?: Side | null;
@@ -20,14 +27,19 @@ interface Listeners {
   onGone(callId: string): void;
 }
 
-/** Keeps `calls` up to date, oldest first. */
+/** Keeps `calls` up to date, oldest first. Returns a function that starts listening for calls. */
 export function followLiveCalls(
-  { userId, database }: MemberContext,
+  context: MemberContext,
+  store: CallsStore,
   calls: Map<string, FollowedCall>,
   { onChange, onGone }: Listeners,
-): void {
-  function follow(record: CallRecord): FollowedCall {
+): () => void {
+  const { userId, clock, database } = context;
+  let listedIds: string[] = [];
+
+  function follow(record: Placed): void {
     const { id, callerId, calleeId } = record;
+    if (calls.has(id)) return;
     const watchSide = (ownerId: string, take: (side: Side | null) => void): (() => void) =>
       database.watchDocument(paths.callSide(id, ownerId), sideSchema, {
         onValue(side) {
@@ -54,28 +66,44 @@ export function followLiveCalls(
         stopAnswer?.();
       },
     };
-    return call;
+    calls.set(id, call);
   }
 
-  const live = query(
-    database.collection(collections.calls),
-    where('participantIds', 'array-contains', userId),
-    where('state', 'in', LIVE_STATES),
-    orderBy('createdAt', 'desc'),
-    limit(MAX_CALLS),
+  function forget(callId: string): void {
+    calls.get(callId)?.stop();
+    calls.delete(callId);
+  }
+
+  function onListed({ docs }: QuerySnapshot): void {
+    const formerIds = listedIds;
+    listedIds = docs.map(({ id }) => id);
+    for (const goneId of difference(formerIds, listedIds)) {
+      forget(goneId);
+      onGone(goneId);
+    }
+    database.decode(docs, callRecordSchema).reverse().forEach(follow);
+    onChange();
+  }
+
+  // The caller listens before the call is placed, so that the answer waits on nothing.
+  whileState(
+    store,
+    ({ phase }) => isEngaged(phase) && phase.call.role === 'caller' && phase.call,
+    ({ id, peerId, media }) =>
+      watchOnceOnline(context, () => {
+        follow({ id, media, callerId: userId, calleeId: peerId, createdAt: clock.now() });
+        return () => listedIds.includes(id) || forget(id);
+      }),
   );
-  database.watchQuery(live, {
-    onValue({ docs }) {
-      for (const [id, call] of calls) {
-        if (docs.some((stored) => stored.id === id)) continue;
-        call.stop();
-        calls.delete(id);
-        onGone(id);
-      }
-      for (const record of database.decode(docs, callRecordSchema).reverse()) {
-        if (!calls.has(record.id)) calls.set(record.id, follow(record));
-      }
-      onChange();
-    },
-  });
+
+  return () => {
+    const live = query(
+      database.collection(collections.calls),
+      where('participantIds', 'array-contains', userId),
+      where('state', 'in', LIVE_STATES),
+      orderBy('createdAt', 'desc'),
+      limit(MAX_CALLS),
+    );
+    database.watchQuery(live, { onValue: onListed });
+  };
 }

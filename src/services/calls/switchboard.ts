@@ -90,11 +90,10 @@ export function createSwitchboard(
 
   return {
     checkOn,
-    connect: () =>
-      followLiveCalls(context, calls, {
-        onChange: review,
-        // The server may have swept a call before this phone saw how it ended.
-        onGone: (callId) => scope.run(checkOn(callId)),
-      }),
+    connect: followLiveCalls(context, store, calls, {
+      onChange: review,
+      // The server may have swept a call before this phone saw how it ended.
+      onGone: (callId) => scope.run(checkOn(callId)),
+    }),
   };
 }
