@@ -204,7 +204,8 @@ describe('playback', () => {
       await show(id);
       for (const positionS of positionsS) await report(id, positionS, 30);
     }
-    await passing(5000);
+    expect(signals()).toEqual([]);
+    await passing(30_000);
     expect(signals()).toEqual(['1 skipped', '3 watched', '4 watched', '4 finished']);
   });
 });
