@@ -18,7 +18,7 @@ const { root } = parse(`
 
 export const Request = root.lookupType('Request');
 export const Response = root.lookupType('Response');
-export const TARGET_CHANGES = { remove: 2, reset: 4 };
+export const TARGET_CHANGES = { add: 1, remove: 2, reset: 4 };
 
 export function frameOf(type, message) {
   const body = type.encode(message).finish();

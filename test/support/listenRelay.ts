@@ -12,6 +12,7 @@ const CLOSE_AFTER_MS = 10_000;
 /** Returns a function from each whole answer for a target to the frames that say what changed. */
 function differencesFor(id, grpc) {
   let documents = new Map();
+  let addCount = 0;
   return (answer) => {
     const isReset = ({ target }) => target?.type === TARGET_CHANGES.reset;
     const before = documents;
@@ -20,8 +21,12 @@ function differencesFor(id, grpc) {
 
     const isKnown = ({ change, frame }) => before.get(change?.document.name)?.equals(frame);
     const gone = [...before.keys()].filter((name) => !documents.has(name));
+    // A garbled stream is opened again, and the SDK throws if it hears twice that a target was added.
+    const isAddedAgain = ({ target }) => target?.type === TARGET_CHANGES.add && ++addCount > 1;
     // A first reset stands, since the app may hold documents from before it reconnected.
-    const news = answer.filter((one) => !isKnown(one) && !(isReset(one) && before.size > 0));
+    const news = answer.filter(
+      (one) => !isKnown(one) && !isAddedAgain(one) && !(isReset(one) && before.size > 0),
+    );
     grpc.documentsRead += news.filter(({ change }) => change).length;
     return [
       ...gone.map((name) => frameOf(Response, { removal: { name, targetIds: [id] } })),
