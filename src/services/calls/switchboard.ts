@@ -55,7 +55,7 @@ export function createSwitchboard(
     review();
     // A caller whose app has died cannot report that nobody answered.
     await scope.sleep(Math.max(0, calledAt + RING_MS + CLOCK_MARGIN_MS - clock.now()));
-    if (calls.get(callId)?.answer === null) record(callId);
+    if (calls.has(callId) && !calls.get(callId)?.answer) record(callId);
   }
 
   function offer({ id, callerId: peerId, media, createdAt, answer, theirs }: FollowedCall): void {
