@@ -113,7 +113,7 @@ test('the list puts the latest chat first, and its search forgives spelling @cha
   newPerson,
 }) => {
   const phone = await newPerson();
-  const names = async () => (await phone.rowsFromTop('chat')).map((row) => row.split('\n')[1]);
+  const names = async () => (await phone.rowsFromTop('chat')).map((row) => row.split('\n')[0]);
   const writers = [];
   for (const displayName of ['فاطمة', 'ڕۆژان']) {
     const friend = await newMember({ displayName });
