@@ -20,7 +20,9 @@ export async function chargeOf(work) {
 
   const read = (count) => (charge.reads += Math.max(1, Math.ceil(count)));
   meter(Query, 'get', ({ size }) => read(size));
-  meter(db.collection('any').count().constructor, 'get', (found) => read(found.data().count / ENTRIES_PER_READ));
+  meter(db.collection('any').count().constructor, 'get', (found) =>
+    read(found.data().count / ENTRIES_PER_READ),
+  );
   // A single document's own methods come through these too.
   meter(Firestore, 'getAll', ({ length }) => read(length));
   for (const method of ['create', 'delete', 'set', 'update'])

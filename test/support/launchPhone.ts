@@ -44,8 +44,11 @@ export async function launchPhone(
   };
   let backend, disconnect, life;
 
-  const authenticate = async ({ id }) =>
-    signInWithCustomToken(backend.auth, await server.auth.createCustomToken(id));
+  // The emulator may be closing an idle socket just as this takes it.
+  const authenticate = ({ id }) =>
+    eventually(async () =>
+      signInWithCustomToken(backend.auth, await server.auth.createCustomToken(id)),
+    );
 
   const phone = {
     line,

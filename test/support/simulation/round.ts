@@ -14,7 +14,7 @@ import { startPerson } from './person';
 import { PEOPLE, planRound } from './plan';
 
 const OPENING_IQD = 1_000_000;
-// Enough that a listener's window of 20 overflows.
+// Enough that a listener's window overflows.
 const MISSED_IN_AN_ABSENCE = 60;
 
 async function setScene() {
