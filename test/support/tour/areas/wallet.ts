@@ -1,7 +1,10 @@
 // The wallet: sending, topping up, withdrawing and receipts.
 import { kebabCase } from 'es-toolkit';
 import { GOVERNORATES } from '@domain/agents/governorates';
+import { collections } from '@domain/paths';
+import { deleteAll } from '@functions/platform/sweep';
 import { loseRepliesOf } from '../../steps/wallet';
+import { db } from '../../world';
 import { NAMES } from '../cast';
 import { BACK, CLOSE, DISCARD, enterPin, row, saying, scrollTo, type } from '../moves';
 import { ALERT, css, heading, item, labelled, PIN_FIELD, WHEN_ONLINE } from '../signs';
@@ -25,14 +28,23 @@ const received = (phone) => phone.row('transaction', NAMES.sara).first();
 
 const governorate = (id) => saying(new RegExp(Object.values(GOVERNORATES[id].names).join('|')));
 
+// The sample data, which another test may have added, has an agent in every governorate.
+const emptyMuthanna = () =>
+  deleteAll(db.collection(collections.agents).where('governorate', '==', 'muthanna'));
+
 const inTopUp = [
   sheet('governorates', 'agents.changeGovernorate', css('[role=radio]')),
   state('agents', [scrollTo(row('agent'))], item('agent')),
   sheet('agent', row('agent'), labelled('media.map')),
   pill('agents-map', ['agents.views.list', 'agents.views.map'], labelled('media.map')),
-  state('no-agents', ['agents.changeGovernorate', governorate('muthanna')], 'agents.emptyTitle', {
-    back: ['agents.changeGovernorate', governorate('karbala')],
-  }),
+  state(
+    'no-agents',
+    [emptyMuthanna, 'agents.changeGovernorate', governorate('muthanna')],
+    'agents.emptyTitle',
+    {
+      back: ['agents.changeGovernorate', governorate('karbala')],
+    },
+  ),
 ];
 
 const sending = [
