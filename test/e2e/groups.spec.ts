@@ -45,8 +45,12 @@ test('three people take a group from creation to removal @groups', async ({
   await attach(ali, 'gallery', photo);
   await ali.tap('Send');
 
+  for (const step of ['More about Picnic', 'Add members']) await zainab.tap(step);
+  await expect(checkbox(zainab, 'Ali')).toContainText('Already added');
+  await expect(checkbox(zainab, 'Ali')).toBeDisabled();
+  await zainab.tap('Close');
+
   // A link opens the app cold, and outlasts signing in.
-  await zainab.tap('More about Picnic');
   const link = await linkOn(zainab);
   await rojan.page.goto(link);
   await rojan.passCode(rojansAccount.phone);

@@ -13,6 +13,7 @@ type ChoiceProps = ComponentProps<typeof ChoiceSheet>;
 interface Props extends Pick<ChoiceProps, 'title' | 'chosenAtFirst' | 'confirm' | 'onClose'> {
   /** Without one, as many as a group can hold. */
   limit?: ChoiceProps['limit'];
+  renderRow?: ChoiceProps['renderRow'];
 }
 
 export function PeopleSheet(props: Props): ReactNode {
@@ -24,11 +25,11 @@ export function PeopleSheet(props: Props): ReactNode {
 
   return (
     <ChoiceSheet
+      renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
       {...props}
       search={{ label: t('people.search'), value: query, onChangeText: setQuery }}
       ids={[...new Set([...earlierIds, ...foundIds])]}
       limit={props.limit ?? { max: MAX_GROUP_MEMBERS - 1, help: t('refusals.group-full') }}
-      renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
       whenEmpty={<NobodyFound query={query} lookup={lookup} isLookingUp={isLookingUp} />}
     />
   );

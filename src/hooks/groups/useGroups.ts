@@ -46,6 +46,16 @@ export function useLiveGroup(groupId: string): Chat {
   return useChat(groupId);
 }
 
+/** False until the server has said otherwise. */
+export function useIsInGroup(groupId: string, userId: string): boolean {
+  const { groups } = useMember();
+  const [isIn, setIn] = useState(false);
+  useEffect(() => {
+    void groups.hasMember(groupId, userId).then((answer) => setIn(answer.ok && answer.value));
+  }, [groups, groupId, userId]);
+  return isIn;
+}
+
 export function useRoster(groupId: string): Pages<Membership> {
   const { chats, groups } = useMember();
   const changes = useStore(chats.store, ({ summaries, histories }) => {

@@ -53,6 +53,7 @@ export const groups: Translation<typeof source> = {
     size_many: '{{count, grouped}} مشتركاً',
     size_other: '{{count, grouped}} مشترك',
   },
+  alreadyIn: 'مُضاف مسبقاً',
   chosen: 'المحددون: {{number, grouped}}',
   leftOut: 'تعذّرت إضافة: {{names}}',
   leftOutHelp: 'لا يمكن الوصول إليهم الآن.',

@@ -45,6 +45,7 @@ export const groups: Translation<typeof source> = {
     size_one: 'یەک بەشداربوو',
     size_other: '{{count, grouped}} بەشداربوو',
   },
+  alreadyIn: 'پێشتر زیاد کراوە',
   chosen: 'هەڵبژێردراو: {{number, grouped}}',
   leftOut: 'زیاد نەکران: {{names}}',
   leftOutHelp: 'ئێستا ناتوانرێت پەیوەندییان پێوە بکرێت.',

@@ -42,6 +42,7 @@ export const groups = {
     size_one: '1 subscriber',
     size_other: '{{count, grouped}} subscribers',
   },
+  alreadyIn: 'Already added',
   chosen: 'Chosen: {{number, grouped}}',
   leftOut: 'Not added: {{names}}',
   leftOutHelp: 'They cannot be reached right now.',

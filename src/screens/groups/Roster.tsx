@@ -3,43 +3,15 @@ import { useState, type ReactNode } from 'react';
 import type { Membership } from '@domain/chats/conversation';
 import { typeOfGroup } from '@domain/groups/group';
 import { PagesFooter } from '@/components/PagesFooter';
-import { PeopleSheet } from '@/components/people/PeopleSheet';
 import { PersonRowById } from '@/components/people/PersonRowById';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SettingRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/account/useMe';
 import type { Chat } from '@/hooks/chats/useChat';
-import { useGroupActions, useRoster, useTellLeftOut } from '@/hooks/groups/useGroups';
-import { useAction } from '@/hooks/useAction';
+import { useRoster } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/locale';
+import { AddMembersRow } from './AddMembersRow';
 import { MemberSheet } from './MemberSheet';
-
-function AddRow({ groupId }: { groupId: string }): ReactNode {
-  const { t } = useLocale();
-  const groups = useGroupActions();
-  const tellLeftOut = useTellLeftOut();
-  const [isChoosing, setChoosing] = useState(false);
-  const add = useAction((userIds: string[]) => groups.add({ groupId, userIds }), {
-    success({ leftOutIds }) {
-      tellLeftOut(leftOutIds);
-      setChoosing(false);
-    },
-  });
-  const title = t(`groups.${typeOfGroup(groupId)}.add`);
-  return (
-    <>
-      <SettingRow icon="person-add-outline" label={title} onPress={() => setChoosing(true)} />
-      {isChoosing && (
-        <PeopleSheet
-          title={title}
-          confirm={{ ...add, label: add.buttonLabel(t('people.add')) }}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function Roster({ chat }: { chat: Chat }): ReactNode {
   const { t } = useLocale();
@@ -50,7 +22,7 @@ export function Roster({ chat }: { chat: Chat }): ReactNode {
   return (
     <>
       <SectionLabel>{t(`groups.${typeOfGroup(chat.id)}.roster`)}</SectionLabel>
-      {chat.isAdmin && <AddRow groupId={chat.id} />}
+      {chat.isAdmin && <AddMembersRow groupId={chat.id} />}
       {roster.items?.map((member) => (
         <PersonRowById
           key={member.userId}

@@ -3,7 +3,7 @@ import { orderBy, query } from 'firebase/firestore';
 import { z } from 'zod';
 import { membershipSchema, type Membership } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
-import type { Result } from '@domain/result';
+import { succeed, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { whenState } from '@/utils/whenState';
 import type { ChatsService } from '../chats/chatsService';
@@ -24,6 +24,7 @@ export interface GroupsService {
   leave: Action<'groups.leave'>;
   previewInvite: Action<'groups.previewInvite'>;
   resetInvite: Action<'groups.resetInvite'>;
+  hasMember(groupId: string, userId: string): Promise<Result<boolean>>;
   /** The owner, then admins, then the rest. */
   roster(groupId: string): FetchPage<Membership>;
   /** Keeps even the size current, which in a channel changes with no notice. */
@@ -65,6 +66,10 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
           onValue: () => scope.run(chats.refreshDetails(groupId)),
         }),
       ),
+    async hasMember(groupId, userId) {
+      const member = await database.fetchDocument(paths.member(groupId, userId));
+      return member.ok ? succeed(member.value.get('ended') === null) : member;
+    },
     roster(groupId) {
       const members = database.collection(collections.members(groupId));
       return pagesOf(

@@ -1,0 +1,56 @@
+// Lets an admin add people to a group or a channel.
+import { useState, type ReactNode } from 'react';
+import { typeOfGroup } from '@domain/groups/group';
+import type { ChoiceRowProps } from '@/components/ChoiceSheet';
+import { PeopleSheet } from '@/components/people/PeopleSheet';
+import { PersonRowById } from '@/components/people/PersonRowById';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Text } from '@/components/ui/Text';
+import { useGroupActions, useIsInGroup, useTellLeftOut } from '@/hooks/groups/useGroups';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/i18n/locale';
+
+interface CandidateProps extends ChoiceRowProps {
+  groupId: string;
+  userId: string;
+}
+
+function Candidate({ groupId, userId, ...row }: CandidateProps): ReactNode {
+  const { t } = useLocale();
+  const isIn = useIsInGroup(groupId, userId);
+  // One ticked before the answer came can still be unticked.
+  if (!isIn || row['aria-checked']) return <PersonRowById userId={userId} {...row} />;
+  const label = (
+    <Text variant="label" tone="secondary">
+      {t('groups.alreadyIn')}
+    </Text>
+  );
+  return <PersonRowById userId={userId} {...row} disabled trailing={label} />;
+}
+
+export function AddMembersRow({ groupId }: { groupId: string }): ReactNode {
+  const { t } = useLocale();
+  const groups = useGroupActions();
+  const tellLeftOut = useTellLeftOut();
+  const [isChoosing, setChoosing] = useState(false);
+  const add = useAction((userIds: string[]) => groups.add({ groupId, userIds }), {
+    success({ leftOutIds }) {
+      tellLeftOut(leftOutIds);
+      setChoosing(false);
+    },
+  });
+  const title = t(`groups.${typeOfGroup(groupId)}.add`);
+  return (
+    <>
+      <SettingRow icon="person-add-outline" label={title} onPress={() => setChoosing(true)} />
+      {isChoosing && (
+        <PeopleSheet
+          title={title}
+          renderRow={(userId, row) => <Candidate groupId={groupId} userId={userId} {...row} />}
+          confirm={{ ...add, label: add.buttonLabel(t('people.add')) }}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
