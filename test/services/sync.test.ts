@@ -50,6 +50,16 @@ test('a message stamped before the bookmark but committed after it still arrives
   await phone.shows(chatId, ['earlier', 'later']);
 });
 
+test('a message that commits after newer ones have filled the window still arrives', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  const stampedAt = Date.now() - 3000;
+  await writeNumbered(chatId, writer, 8);
+  await phone.shows(chatId, numbered(1, 8));
+  await writeHistory(server, chatId, [{ senderId: writer.id, text: 'm0', at: stampedAt }]);
+  await phone.shows(chatId, numbered(0, 8));
+});
+
 test('a new device reads one page, fills an older row when shown, and can page to the start', async () => {
   const { reader, writer, chatId: busyId } = await readerAndWriter();
   const oldFriend = await newMember();

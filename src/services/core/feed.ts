@@ -17,6 +17,7 @@ import { takeTurns } from '@/utils/takeTurns';
 import { isConfirmed, toTimestamp } from './database';
 import { insist } from './insist';
 import type { MemberContext } from './memberContext';
+import { createSecondLook } from './secondLook';
 
 // Small, because the whole window is sent and billed again after a long disconnection.
 const WINDOW_SIZE = 4;
@@ -64,6 +65,8 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
   // Saved, because the damaged row may be overwritten before the device is next online.
   if (mustResync) cache.write(key, () => 0);
   let bookmark = await cache.read(key, z.number());
+  const listensFrom = bookmark ?? 0;
+  let heardUpTo = listensFrom;
   let owedOverlapMs = 0;
   let inWindow = new Set<string>();
   // Not the listener's own staleness, which flickers whenever a write is confirmed ahead of it.
@@ -89,10 +92,8 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
     cache.write(followedKey, () => now);
   }
 
-  async function catchUp(overlapMs: number): Promise<Result<Instant>> {
-    if (feed.onLapsed) await startOverIfLapsed(feed.onLapsed);
-    const isOnePage = bookmark === null && feed.onNewDevice === 'newest-page';
-    const changes = changedSince(feed.source, (bookmark ?? 0) - overlapMs);
+  /** Resolves to the time of the newest change. */
+  async function pageThrough(changes: Query, isOnePage = false): Promise<Result<Instant>> {
     let next = query(changes, limit(isOnePage ? FIRST_PAGE_SIZE : PAGE_SIZE));
     let newest = 0;
     for (;;) {
@@ -105,6 +106,17 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
       next = query(changes, startAfter(confirmed.at(-1)), limit(PAGE_SIZE));
     }
   }
+
+  async function catchUp(overlapMs: number): Promise<Result<Instant>> {
+    if (feed.onLapsed) await startOverIfLapsed(feed.onLapsed);
+    const isOnePage = bookmark === null && feed.onNewDevice === 'newest-page';
+    return pageThrough(changedSince(feed.source, (bookmark ?? 0) - overlapMs), isOnePage);
+  }
+
+  const lookAgain = createSecondLook(scope, ({ from, to }) => {
+    const older = query(feed.source, where('updatedAt', '<=', toTimestamp(to)));
+    return inTurn(key, () => pageThrough(changedSince(older, from)));
+  });
 
   function advanceTo(at: Instant): void {
     if (bookmark !== null && at <= bookmark) return;
@@ -132,22 +144,26 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
   function onValue(snapshot: QuerySnapshot): void {
     const confirmed = snapshot.docs.filter(isConfirmed);
     const changed = confirmed.filter((document) => !inWindow.has(versionOf(document)));
-    const mayHaveOverflowed =
-      changed.length > 0 &&
-      snapshot.size === WINDOW_SIZE &&
-      updatedAtOf(confirmed.at(-1)) > (bookmark ?? 0) - OVERLAP_WHILE_LIVE_MS;
-    if (hasDropped()) owedOverlapMs = OVERLAP_ON_ATTACH_MS;
-    else if (mayHaveOverflowed) owedOverlapMs = Math.max(owedOverlapMs, OVERLAP_WHILE_LIVE_MS);
+    const newest = updatedAtOf(confirmed[0]);
+    const isFull = snapshot.size === WINDOW_SIZE;
+    const seesBackTo = isFull ? updatedAtOf(confirmed.at(-1)) : listensFrom;
+    if (hasDropped()) {
+      owedOverlapMs = OVERLAP_ON_ATTACH_MS;
+      lookAgain(Math.max(heardUpTo, newest, clock.now()), seesBackTo);
+    } else if (isFull && changed.length > 0) {
+      if (seesBackTo >= heardUpTo) owedOverlapMs = Math.max(owedOverlapMs, OVERLAP_WHILE_LIVE_MS);
+      lookAgain(heardUpTo, seesBackTo);
+    }
+    heardUpTo = Math.max(heardUpTo, newest);
     inWindow = new Set(confirmed.map(versionOf));
     hasDropped = connection.watchForDrop();
 
     // Shown at once, even while a long catch-up is still paging.
     const applied = apply(changed);
-    const newest = updatedAtOf(confirmed[0]);
     scope.run(inTurn(key, () => applied.then(() => closeGapsThenAdvanceTo(newest))));
   }
 
-  return database.watchQuery(query(changedSince(feed.source, bookmark ?? 0), limit(WINDOW_SIZE)), {
+  return database.watchQuery(query(changedSince(feed.source, listensFrom), limit(WINDOW_SIZE)), {
     mayBeDenied: feed.onDenied !== undefined,
     onDenied: feed.onDenied,
     onValue,

@@ -53,7 +53,10 @@ function auditScreen({ id, phone }, chatId, stored) {
     ({ senderId, content }) => senderId !== id && wantsAttention(content),
   );
   return [
-    ...compareInOrder(`the phone of ${id}`, labels, shown ?? []),
+    ...compareInOrder(`the phone of ${id}`, labels, shown ?? []).map((finding) => {
+      const { senderId, commitDelayMs } = stored[labels.indexOf(finding.item)] ?? {};
+      return { ...finding, chatId, senderId, commitDelayMs };
+    }),
     ...unlessEqual(
       'misreported',
       `the row of ${chatId} for ${id}`,
@@ -96,7 +99,10 @@ export async function audit({ project, people, chats, openingIqd }) {
   for (const chatId of Object.keys(chats)) {
     const messages = project.db.collection(collections.messages(chatId)).orderBy('createdAt');
     const { docs } = await messages.get();
-    stored[chatId] = docs.map((one) => one.data());
+    stored[chatId] = docs.map((one) => ({
+      ...one.data(),
+      commitDelayMs: one.createTime.toMillis() - one.get('createdAt').toMillis(),
+    }));
   }
   const chatsOf = (person) => Object.keys(chats).filter((id) => chats[id].includes(person));
   const auditPhone = (person) => [
