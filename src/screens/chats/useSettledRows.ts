@@ -11,8 +11,7 @@ export function useSettledRows(rows: MessageRow[]): { settledRows: MessageRow[];
     const addedAbove = rows.findIndex(({ id }) => id === topIdOnOpening);
     return addedAbove > 0 ? rows.slice(addedAbove) : rows;
   }, [rows, topIdOnOpening]);
-  return {
-    settledRows,
-    onLoad: () => setTimeout(() => setTopIdOnOpening(undefined), FIRST_SCROLL_MS),
-  };
+  // On a busy phone, FlashList may still have a scroll to the old rows waiting on a timer.
+  const releaseNext = (): unknown => setTimeout(() => setTopIdOnOpening(undefined));
+  return { settledRows, onLoad: () => setTimeout(releaseNext, FIRST_SCROLL_MS) };
 }
