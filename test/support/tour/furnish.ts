@@ -12,6 +12,8 @@ import { furnishMoney } from './furniture/money';
 import { each, furnishPeople } from './furniture/people';
 import { furnishPosts, furnishReels, furnishStatuses } from './furniture/pieces';
 
+const ABORTED = 409;
+
 async function furnishCases(world) {
   const { project, member, moderator, newcomer, crowd, outcasts, fraud, spam } = world;
   const suspension = {
@@ -35,6 +37,8 @@ async function askEmulator(projectId, method, request) {
     headers: { authorization: 'Bearer owner' },
     body: JSON.stringify(request),
   });
+  // Another world is moving in. The SDKs try such a commit again too.
+  if (reply.status === ABORTED) return askEmulator(projectId, method, request);
   if (!reply.ok) throw new Error(`The emulator refused ${method}: ${await reply.text()}`);
   return reply.json();
 }
