@@ -5,6 +5,24 @@ import { stackDir } from '../dev/stack/folders';
 import { findChromium } from '../dev/stack/prerequisites';
 
 const ports = portsFromEnvironment();
+const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+  ],
+};
+// These pages live for seconds, so optimising their code costs more processor time than it saves.
+const WITHOUT_OPTIMISERS =
+  '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=16';
+const untimed = {
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, WITHOUT_OPTIMISERS] },
+};
 
 export default defineConfig({
   outputDir: path.join(stackDir(ports), 'results'),
@@ -19,22 +37,17 @@ export default defineConfig({
     timezoneId: 'Asia/Baghdad',
     actionTimeout: 30_000,
     navigationTimeout: 60_000,
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-      ],
-    },
+    launchOptions,
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', fullyParallel: true },
-    { name: 'screenshots', testDir: 'screenshots', fullyParallel: true, timeout: 1_800_000 },
+    { name: 'e2e', testDir: 'e2e', fullyParallel: true, use: untimed },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      fullyParallel: true,
+      timeout: 1_800_000,
+      use: untimed,
+    },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
   ],
 });
