@@ -29,7 +29,7 @@ jest.mock('react-native-webrtc', () => {
       },
     },
     RTCPeerConnection: jest.fn(() => ({
-      addTransceiver() {},
+      addTransceiver: () => ({ receiver: { track: null } }),
       getTransceivers: () => [],
       // With no offer, nothing is written to Firestore.
       createOffer: () => new Promise(() => {}),

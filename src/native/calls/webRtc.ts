@@ -22,7 +22,7 @@ export interface PeerConnection {
   onconnectionstatechange: Listener<unknown>;
   onicecandidate: Listener<{ candidate: { candidate: string } | null }>;
   ontrack: Listener<{ track: Track }>;
-  addTransceiver(kind: CallKind, init: { direction: 'sendrecv' }): unknown;
+  addTransceiver(kind: CallKind, init: { direction: 'sendrecv' }): Transceiver;
   getTransceivers(): Transceiver[];
   createOffer(options: { iceRestart: boolean }): Promise<Partial<Description>>;
   createAnswer(): Promise<Partial<Description>>;

@@ -71,7 +71,9 @@ export function createWebRtcMedia(webRtc: WebRtc): CallMedia {
     };
 
     if (role === 'caller') {
-      connection.addTransceiver('audio', { direction: 'sendrecv' });
+      const { receiver } = connection.addTransceiver('audio', { direction: 'sendrecv' });
+      // The player starts while the call rings, so that the first words do not wait for it.
+      if (receiver.track) stopSound = webRtc.sound?.(receiver.track);
       if (media === 'video') connection.addTransceiver('video', { direction: 'sendrecv' });
       run(negotiation.offer);
     }
