@@ -1,5 +1,6 @@
 // Carries Firestore's gRPC calls stream by stream, so that a cut line ends none of them abruptly.
 import { connect, createServer } from 'node:http2';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { once } from 'es-toolkit';
 import { createListenRelay } from './listenRelay';
 
@@ -28,17 +29,18 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
       near.write(data);
     });
 
+    // The lag may shorten meanwhile, and a stream's replies must not overtake each other.
+    let lastReply = Promise.resolve();
+    function afterLag(deliver) {
+      lastReply = Promise.all([lastReply, sleep(grpc.writeLagMs)]).then(deliver);
+    }
+
     function openStream() {
       const stream = reachEmulator().request(headers);
       return stream
         .on('response', toNear(respond))
         .on('trailers', (received) => (trailers = received))
-        .on('end', () =>
-          setTimeout(
-            toNear(() => near.end()),
-            grpc.writeLagMs,
-          ),
-        )
+        .on('end', () => afterLag(toNear(() => near.end())))
         .on(
           'close',
           toNear(() => stream.rstCode && near.close(stream.rstCode)),
@@ -48,7 +50,7 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
 
     const far = headers[':path'].endsWith('/Listen')
       ? createListenRelay(openStream, reply, grpc)
-      : openStream().on('data', (data) => setTimeout(reply, grpc.writeLagMs, data));
+      : openStream().on('data', (data) => afterLag(() => reply(data)));
     const hangUp = once(() => far.end());
     near
       .on('data', (data) => passesRequests() && far.write(data))
