@@ -1,0 +1,27 @@
+// The emulator may close a snapshot before it has told of an earlier commit, which Firestore never
+// does. The SDK then holds a document to be missing as of that snapshot, and ignores its creation.
+
+/** Runs in the page. Dates each document on a listen channel after the last snapshot. */
+export function dateNewsAfterSnapshots() {
+  const TIME = /("(readTime|updateTime)":\s*")([^"]+\.)(\d{6})Z/g;
+  const { fetch } = globalThis;
+  let earliest = '';
+
+  // The channel has said how long each message is, so a time keeps its length.
+  function redate(whole, opening, field, seconds, micros) {
+    if (field === 'updateTime')
+      return seconds + micros < earliest ? `${opening}${earliest}Z` : whole;
+    earliest = seconds + String(Math.min(Number(micros) + 1, 999_999)).padStart(6, '0');
+    return whole;
+  }
+
+  globalThis.fetch = async (...request) => {
+    const reply = await fetch(...request);
+    if (!reply.url.includes('/Listen/channel')) return reply;
+    const redating = new TransformStream({
+      transform: (text, stream) => stream.enqueue(text.replace(TIME, redate)),
+    });
+    const text = reply.body.pipeThrough(new TextDecoderStream()).pipeThrough(redating);
+    return new Response(text.pipeThrough(new TextEncoderStream()), reply);
+  };
+}
