@@ -46,7 +46,9 @@ export function usePages<Item>(
     };
   }, [connection, version, refreshes, isOffline, keepsItsPlace]);
 
-  const more = useAction(() => (page?.next ?? fetchFirst)(), {
+  const fetchNext: FetchPage<Item> = async () =>
+    isOffline ? refuse('offline') : (page?.next ?? fetchFirst)();
+  const more = useAction(fetchNext, {
     success: ({ items, next }) =>
       setPage((latest) =>
         latest === page ? { items: [...(page?.items ?? []), ...items], next } : latest,

@@ -58,7 +58,7 @@ export function createModerationService(context: MemberContext): ModerationServi
       ),
     exhibits: (caseId) =>
       pagesOf(
-        database,
+        context,
         query(database.collection(collections.exhibits(caseId)), orderBy('createdAt', 'desc')),
         keptExhibitSchema,
       ),

@@ -151,3 +151,31 @@ test('a write that is confirmed before the listener hears of it has nothing read
   }
   expect(phone.line.grpc.documentsRead).toBeLessThan(20);
 });
+
+test('a sent message that a fresh start of its feed skipped is fetched again', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  await writeNumbered(chatId, writer, 1);
+  const phone = await startPhone(reader);
+  const { store } = phone.member.chats;
+  const { histories } = phone.chats;
+  const skipped = new Promise((resolve) => {
+    const stop = store.subscribe(({ outbox }, before) => {
+      if (outbox.length >= before.outbox.length) return;
+      stop();
+      resolve(store.setState({ histories }));
+    });
+  });
+  await phone.send(chatId, 'mine');
+  await skipped;
+  await phone.shows(chatId, ['m1', 'mine:sent']);
+});
+
+test('a list asked for on a connection that has gone silent arrives after a redial', async () => {
+  const { reader, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  phone.line.set('silent');
+  const page = phone.member.chats.sharedMedia(chatId)();
+  await eventually(() => expect(phone.status).not.toBe('online'));
+  phone.line.set('up');
+  expect(await page).toEqual({ ok: true, value: { items: [], next: null } });
+});

@@ -32,14 +32,14 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
       database.collection(collections.agents),
       where('governorate', '==', governorate),
     );
-    return allPages(pagesOf(database, source, agentSchema, ({ active }) => active));
+    return allPages(pagesOf(context, source, agentSchema, ({ active }) => active));
   }
 
   async function load(governorate: GovernorateId): Promise<void> {
     const key = `agents/${governorate}`;
     const saved = await cache.read(key, z.array(agentSchema));
     if (saved) show(governorate, saved);
-    const fetched = await insist(context, () => fetchAgents(governorate));
+    const fetched = await fetchAgents(governorate);
     if (!fetched.ok) return;
     show(governorate, fetched.value);
     cache.write(key, () => fetched.value, { isEvictable: true });

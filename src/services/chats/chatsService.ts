@@ -63,7 +63,7 @@ export function createChatsService(
   context: MemberContext,
   areas: { account: AccountService; media: MediaService; people: PeopleService },
 ): ChatsService {
-  const { userId, cache, call, database, scope } = context;
+  const { userId, cache, call, scope } = context;
   const { attachments, downloads } = areas.media;
   const store = createChatsStore();
   const histories = createHistories(context, store);
@@ -84,7 +84,7 @@ export function createChatsService(
   const courier = collectingStragglers(
     context,
     createCourier(context, store, { ...areas, refreshDetails, onMessages }),
-    { intake, queue },
+    { histories, intake, queue },
   );
   const outbox = createOutbox(context, queue, courier, attachments.deliver);
 
@@ -145,7 +145,7 @@ export function createChatsService(
     typing: createTyping(context),
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
     setTimer: (chatId, timerSeconds) => call('chats.setTimer', { chatId, timerSeconds }),
-    sharedMedia: (chatId) => sharedMediaOf(database, chatId, intake.keeps),
+    sharedMedia: (chatId) => sharedMediaOf(context, chatId, intake.keeps),
     restore: () =>
       Promise.all([
         mirrorValue(cache, store, 'hasSynced', z.boolean()),

@@ -24,10 +24,8 @@ export interface Reactions {
 const keyOf = ({ conversationId, messageId }: Reaction): string =>
   keyOfMessage(conversationId, messageId);
 
-export function createReactions(
-  { userId, call, clock, connection, database, scope }: MemberContext,
-  store: ChatsStore,
-): Reactions {
+export function createReactions(context: MemberContext, store: ChatsStore): Reactions {
+  const { userId, call, clock, connection, database, scope } = context;
   const inTurn = takeTurns();
   const heldAt = (key: string): HeldReaction | undefined => store.getState().myReactions[key];
 
@@ -101,7 +99,7 @@ export function createReactions(
     },
     list(chatId, messageId) {
       const source = database.collection(collections.reactions(chatId, messageId));
-      return pagesOf(database, query(source, where('emoji', '!=', null)), reactionSchema);
+      return pagesOf(context, query(source, where('emoji', '!=', null)), reactionSchema);
     },
   };
 }

@@ -2,20 +2,20 @@
 import { orderBy, query, where } from 'firebase/firestore';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { collections } from '@domain/paths';
-import type { Database } from '../core/database';
+import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 
 export const SHARED_KINDS = ['image', 'video', 'document'];
 
 export function sharedMediaOf(
-  database: Database,
+  context: MemberContext,
   chatId: string,
   keeps: (message: Message) => boolean,
 ): FetchPage<Message> {
   const source = query(
-    database.collection(collections.messages(chatId)),
+    context.database.collection(collections.messages(chatId)),
     where('content.kind', 'in', SHARED_KINDS),
     orderBy('createdAt', 'desc'),
   );
-  return pagesOf(database, source, messageSchema, keeps);
+  return pagesOf(context, source, messageSchema, keeps);
 }

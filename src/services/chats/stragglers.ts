@@ -7,6 +7,7 @@ import type { Outgoing } from '@/stores/chatsStore';
 import { insist } from '../core/insist';
 import type { MemberContext } from '../core/memberContext';
 import type { Courier } from './courier';
+import type { Histories } from './histories';
 import { withStraggler } from './historyMerge';
 import type { Intake } from './intake';
 import type { OutboxQueue } from './outboxQueue';
@@ -17,12 +18,14 @@ const OVERDUE_AFTER_MS = 3 * SECOND_MS;
 export function collectingStragglers(
   context: MemberContext,
   courier: Courier,
-  { intake, queue }: { intake: Intake; queue: OutboxQueue },
+  { histories, intake, queue }: { histories: Histories; intake: Intake; queue: OutboxQueue },
 ): Courier {
   const { database, scope } = context;
 
   async function collect({ id, conversationId: chatId }: Outgoing): Promise<void> {
-    if (!queue.find(id)) return;
+    // It can have left the outbox and still be missing, if its feed started anew during a resend.
+    const { messages } = await histories.load(chatId);
+    if (!queue.find(id) && messages.some((message) => message.id === id)) return;
     const fetched = await insist(context, () => database.fetchDocument(paths.message(chatId, id)));
     const stored = fetched.ok ? database.decode([fetched.value], messageSchema) : [];
     await intake.receivePage(chatId, stored, withStraggler);

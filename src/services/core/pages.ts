@@ -3,7 +3,8 @@ import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'fir
 import type { z } from 'zod';
 import type { PageCursor, ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
-import type { Database } from './database';
+import { insist } from './insist';
+import type { MemberContext } from './memberContext';
 
 const PAGE_SIZE = 24;
 
@@ -15,17 +16,17 @@ export interface Page<Item> {
 export type FetchPage<Item> = (size?: number) => Promise<Result<Page<Item>>>;
 
 export function pagesOf<Item>(
-  database: Database,
+  context: MemberContext,
   source: Query,
   schema: z.ZodType<Item>,
   keeps: (item: Item) => boolean = () => true,
 ): FetchPage<Item> {
+  const { database } = context;
   const after =
     (last?: DocumentSnapshot): FetchPage<Item> =>
     async (size = PAGE_SIZE) => {
-      const fetched = await database.fetchPage(
-        query(source, ...(last ? [startAfter(last)] : []), limit(size)),
-      );
+      const page = query(source, ...(last ? [startAfter(last)] : []), limit(size));
+      const fetched = await insist(context, () => database.fetchPage(page));
       if (!fetched.ok) return fetched;
       return succeed({
         items: database.decode(fetched.value, schema).filter(keeps),

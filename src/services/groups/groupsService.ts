@@ -73,7 +73,7 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
     roster(groupId) {
       const members = database.collection(collections.members(groupId));
       return pagesOf(
-        database,
+        context,
         query(members, orderBy('rank'), orderBy('rankedAt')),
         membershipSchema,
       );

@@ -100,7 +100,7 @@ export function createReelsService(
     },
 
     search: (input) => call('reels.search', input),
-    searchSounds: (typed) => () => searchSounds(database, typed)(),
+    searchSounds: (typed) => () => searchSounds(context, typed)(),
     fetchSound: (id) => fetchOfferedSound(database, id),
   };
 }

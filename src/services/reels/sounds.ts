@@ -5,19 +5,20 @@ import { librarySoundSchema, type LibrarySound } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
 import { termOf } from '@domain/searchTerms';
 import type { Database } from '../core/database';
+import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 
 /** All that are offered, until enough has been typed to search by. */
-export function searchSounds(database: Database, typed: string): FetchPage<LibrarySound> {
+export function searchSounds(context: MemberContext, typed: string): FetchPage<LibrarySound> {
   const term = termOf(typed);
   const matching = term === null ? [] : [where('searchTerms', 'array-contains', term)];
   const offered = query(
-    database.collection(collections.sounds),
+    context.database.collection(collections.sounds),
     where('isOffered', '==', true),
     ...matching,
     orderBy('title'),
   );
-  return pagesOf(database, offered, librarySoundSchema);
+  return pagesOf(context, offered, librarySoundSchema);
 }
 
 export async function fetchOfferedSound(

@@ -136,7 +136,7 @@ export function createStatusesService(
     },
     viewings: (statusId) => () =>
       pagesOf(
-        database,
+        context,
         query(database.collection(collections.viewings(statusId)), orderBy('viewedAt', 'desc')),
         viewingSchema,
       )(),
