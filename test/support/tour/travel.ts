@@ -70,7 +70,7 @@ async function* walk(trip, stops: Stop[], above: Stop[] = []) {
       await leave();
     } catch (error) {
       // One broken stop should not hide the state of the rest.
-      console.error(`${name}: ${error.message}`);
+      console.error(`${name}: ${error.message}`, await phone.page.locator('body').ariaSnapshot());
       missed.push(name);
       if (condition === 'offline') await phone.setAirplaneMode(false);
       await phone.restart();
