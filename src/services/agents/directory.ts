@@ -20,7 +20,7 @@ export interface Directory {
 }
 
 export function createDirectory(context: MemberContext, store: StoreApi<AgentsState>): Directory {
-  const { cache, call, database, scope } = context;
+  const { cache, call, connection, database, scope } = context;
   const inTurn = takeTurns();
 
   function show(governorate: GovernorateId, agents: Agent[]): void {
@@ -39,6 +39,7 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
     const key = `agents/${governorate}`;
     const saved = await cache.read(key, z.array(agentSchema));
     if (saved) show(governorate, saved);
+    await connection.whenOnline();
     const fetched = await fetchAgents(governorate);
     if (!fetched.ok) return;
     show(governorate, fetched.value);
