@@ -1,11 +1,13 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { stackDir } from '../../../dev/stack/folders';
 import config from '../../playwright.config';
 import { PIN, ports } from '../world';
 
-const CAMERA_FILE = path.join(stackDir(ports), 'results', `camera-${process.pid}.mjpeg`);
+const CAMERA_FILE = path.join(stackDir(ports), 'results', `camera-${process.pid}.y4m`);
+const SIDE = 320;
 const { launchOptions } = config.use;
 
 /** For `test.use`: a browser whose camera sees whatever `holdQrToCamera` last held up. */
@@ -19,9 +21,16 @@ export const WITH_CAMERA_FILE = {
 /** A photograph of the phone's screen, around its QR. */
 export async function holdQrToCamera({ page, t }) {
   const { y } = await page.getByRole('img', { name: t('wallet.myCode') }).boundingBox();
-  const clip = { x: 35, y: Math.max(0, Math.round(y) - 40), width: 320, height: 320 };
+  const clip = { x: 35, y: Math.max(0, Math.round(y) - 40), width: SIDE, height: SIDE };
+  // Not a JPEG: Chromium's fake camera garbles some sharp blocks of one, and then the QR is unreadable.
+  const header = Buffer.from(`YUV4MPEG2 W${SIDE} H${SIDE} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+  const brightness = await sharp(await page.screenshot({ clip }))
+    .extractChannel('green')
+    .raw()
+    .toBuffer();
+  const noColour = Buffer.alloc(brightness.length / 2, 128);
   mkdirSync(path.dirname(CAMERA_FILE), { recursive: true });
-  writeFileSync(CAMERA_FILE, await page.screenshot({ type: 'jpeg', clip }));
+  writeFileSync(CAMERA_FILE, Buffer.concat([header, brightness, noColour]));
 }
 
 export const choosePill = (phone, name) =>
