@@ -3,15 +3,18 @@
 
 /** Runs in the page. Dates each document on a listen channel after the last snapshot. */
 export function dateNewsAfterSnapshots() {
-  const TIME = /("(readTime|updateTime)":\s*")([^"]+\.)(\d{6})Z/g;
+  const TIME = /("(readTime|updateTime)":\s*")([^"]+\.)(\d+)Z/g;
   const { fetch } = globalThis;
   let earliest = '';
 
   // The channel has said how long each message is, so a time keeps its length.
-  function redate(whole, opening, field, seconds, micros) {
+  function redate(whole, opening, field, seconds, fraction) {
+    const time = seconds + fraction;
     if (field === 'updateTime')
-      return seconds + micros < earliest ? `${opening}${earliest}Z` : whole;
-    earliest = seconds + String(Math.min(Number(micros) + 1, 999_999)).padStart(6, '0');
+      return time < earliest && time.length === earliest.length ? `${opening}${earliest}Z` : whole;
+    const micros = Math.min(Number(fraction.padEnd(6, '0')) + 1, 999_999);
+    const justAfter = seconds + String(micros).padStart(6, '0');
+    if (justAfter > earliest) earliest = justAfter;
     return whole;
   }
 
