@@ -103,6 +103,9 @@ test('a deletion reaches a phone that was offline, and a resend does not revive 
   reader.app.attention.setState({ isInForeground: false });
   await sender.send(chatId, 'first');
   await holds(sender, chatId, ['first']);
+  await eventually(() =>
+    expect(Object.keys(sender.device.storage.rows).join()).not.toContain('outbox/'),
+  );
   sender.line.set('one-way');
   await sender.send(chatId, 'regret');
   await reader.hasSaved('regret');
@@ -135,6 +138,20 @@ test('a phone away for longer than tombstones last drops what it held', async ()
   phone.goOnline();
   await holds(phone, chatId, ['lasting']);
   await hasForgotten(phone, 'regret');
+});
+
+test('a deletion that comes while a feed starts anew leaves the chat whole', async () => {
+  const { one, other, chatId } = await pair();
+  await post(chatId, other, 'first');
+  const id = await post(chatId, other, 'regret');
+  const [phone, theirs] = await Promise.all([startPhone(one), startPhone(other)]);
+  phone.goOffline();
+  moveClock(phone, 33 * DAY_MS);
+  phone.line.grpc.listenLagMs = 1000;
+  phone.goOnline();
+  await holds(phone, chatId, []);
+  await theirs.member.chats.deleteForAll(chatId, id);
+  await holds(phone, chatId, ['first', 'deleted']);
 });
 
 test('deleting for me, clearing and deleting a chat work offline, and reach my other devices only', async () => {

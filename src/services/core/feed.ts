@@ -86,8 +86,8 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
       followedAt !== null &&
       (bookmark === null || hasPassed(followedAt + LAPSES_AFTER_MS, now))
     ) {
-      await onLapsed();
       bookmark = null;
+      await onLapsed();
     }
     cache.write(followedKey, () => now);
   }
@@ -158,8 +158,9 @@ export async function follow<Item>(context: MemberContext, feed: Feed<Item>): Pr
     inWindow = new Set(confirmed.map(versionOf));
     hasDropped = connection.watchForDrop();
 
-    // Shown at once, even while a long catch-up is still paging.
-    const applied = apply(changed);
+    // Shown at once, even while a long catch-up is still paging. But a fresh start's page goes
+    // first, since a change to an older item needs that page to join up with.
+    const applied = bookmark === null ? inTurn(key, () => apply(changed)) : apply(changed);
     scope.run(inTurn(key, () => applied.then(() => closeGapsThenAdvanceTo(newest))));
   }
 
