@@ -7,6 +7,7 @@ import type { Device } from '@/types/device';
 import { App } from '../App';
 import { createEmulatorBackend } from './emulatorBackend';
 import { openListenerPushChannel } from './listenerPushChannel';
+import { mendWebChannels } from './listening/mendWebChannels';
 import { withLoopback } from './loopbackCalls';
 import { createDeskClient } from './panel/deskClient';
 import { DevPanel } from './panel/DevPanel';
@@ -26,7 +27,10 @@ export function runApp({
   const ports = portsFrom(Number(port));
   const services = createAppServices(
     { ...device, calls: withLoopback(device.calls) },
-    () => createEmulatorBackend(hostname, ports, getPersistence()),
+    () => {
+      mendWebChannels();
+      return createEmulatorBackend(hostname, ports, getPersistence());
+    },
     openListenerPushChannel,
   );
   const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services);

@@ -4,7 +4,6 @@ import { test as base, expect } from '@playwright/test';
 import { createLine } from './line';
 import { hangUpWhenGone } from './listenChannels';
 import { Phone } from './phone';
-import { dateNewsAfterSnapshots } from './snapshotTimes';
 import { newMember, ports } from './world';
 
 const STAYS_HERE = /^(\w+:\/\/127\.0\.0\.1:|data:|blob:)/;
@@ -40,7 +39,6 @@ export const test = base.extend({
       };
       const context = await browser.newContext({ locale: 'en', proxy, ...options });
       await context.addInitScript(honourDevicePermissions);
-      if (testInfo.project.name !== 'bench') await context.addInitScript(dateNewsAfterSnapshots);
       context.on('weberror', (report) => errors.push(report.error().stack));
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
@@ -67,7 +65,6 @@ export const test = base.extend({
     await provide(async (details = {}, options = {}) => {
       const [member, phone] = await Promise.all([newMember(details), newPhone(options)]);
       await phone.signIn(member);
-      // The emulator can lose a write that races a listener's attach.
       await phone.hasStored('cache/hasSynced');
       return phone;
     });

@@ -9,6 +9,9 @@ const HTTP2_PREFACE = 'PRI * HTTP/2';
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
+// A document for one of mendListening's twins, which Firestore would not need.
+const SENT_TO_TWIN = /\},\s*"targetIds":\s*\[\s*\d{7}/;
+
 const atOnce = (_bytes, deliver) => deliver();
 const occurrences = (data, marker) => String(data).split(marker).length - 1;
 
@@ -50,7 +53,9 @@ export function createLine() {
       if (!isBreakable || state === 'up') pass('down', data.length, () => near.write(data));
     });
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
-    far.on('data', (data) => (documents.read += occurrences(data, '"documentChange"')));
+    far.on('data', (data) => {
+      documents.read += occurrences(data, '"documentChange"') - occurrences(data, SENT_TO_TWIN);
+    });
     near.on('data', (data) => meter(near, data));
     far
       .on('error', () => near.destroy())

@@ -4,33 +4,39 @@
 // - fails anyone's commit that meets a stream as it closes;
 // - sends all of a query's documents again at each change.
 import { attempt } from 'es-toolkit';
-import { toInstant } from '@domain/time';
-import { frameOf, frameReader, Request, Response, TARGET_CHANGES } from './listenFrames';
+import { FIRST_TWIN_ID, mendListening } from '../../dev/listening/mendListening';
+import { frameOf, frameReader, Request, Response } from './listenFrames';
 
 const CLOSE_AFTER_MS = 10_000;
+const ANSWER_WITHIN_MS = 10_000;
 
-/** Returns a function from each whole answer for a target to the frames that say what changed. */
+const typeOf = ({ targetChange }) => targetChange?.targetChangeType;
+const nameOf = ({ documentChange }) => documentChange?.document.name;
+const isSnapshot = ({ targetChange }) => targetChange && !targetChange.targetIds;
+const isAfter = (one, other) => (one.seconds - other.seconds || one.nanos - other.nanos) > 0;
+
+/** Returns a function from each whole answer for a target to the responses that say what changed. */
 function differencesFor(id, grpc) {
   let documents = new Map();
   let addCount = 0;
   return (answer) => {
-    const isReset = ({ target }) => target?.type === TARGET_CHANGES.reset;
+    const isReset = (one) => typeOf(one) === 'RESET';
     const before = documents;
     documents = new Map(answer.some(isReset) ? [] : before);
-    for (const { change, frame } of answer) if (change) documents.set(change.document.name, frame);
+    for (const one of answer.filter(nameOf)) documents.set(nameOf(one), one.frame);
 
-    const isKnown = ({ change, frame }) => before.get(change?.document.name)?.equals(frame);
+    const isKnown = (one) => before.get(nameOf(one))?.equals(one.frame);
     const gone = [...before.keys()].filter((name) => !documents.has(name));
     // A garbled stream is opened again, and the SDK throws if it hears twice that a target was added.
-    const isAddedAgain = ({ target }) => target?.type === TARGET_CHANGES.add && ++addCount > 1;
+    const isAddedAgain = (one) => typeOf(one) === 'ADD' && ++addCount > 1;
     // A first reset stands, since the app may hold documents from before it reconnected.
     const news = answer.filter(
       (one) => !isKnown(one) && !isAddedAgain(one) && !(isReset(one) && before.size > 0),
     );
-    grpc.documentsRead += news.filter(({ change }) => change).length;
+    if (id < FIRST_TWIN_ID) grpc.documentsRead += news.filter(nameOf).length;
     return [
-      ...gone.map((name) => frameOf(Response, { removal: { name, targetIds: [id] } })),
-      ...news.map(({ frame }) => frame),
+      ...gone.map((document) => ({ documentRemove: { document, removedTargetIds: [id] } })),
+      ...news,
     ];
   };
 }
@@ -38,63 +44,89 @@ function differencesFor(id, grpc) {
 export function createListenRelay(openStream, reply, grpc) {
   const readRequests = frameReader(Request);
   const retirers = new Map();
-  let newest = { at: 0, frames: [] };
+  const listening = mendListening(
+    (request) => (request.addTarget ? add(request) : remove(request.removeTarget)),
+    (response) => reply(frameOf(Response, response)),
+  );
+  let snapshot = null;
   let waiting = null;
 
-  // Whatever comes within the lag makes one snapshot. The SDK would skip one older than its last.
-  function send(frames) {
-    if (waiting) return waiting.push(...frames);
-    waiting = frames;
+  // The SDK would skip a snapshot older than its last.
+  function advanceTo({ readTime, resumeToken }) {
+    const last = snapshot?.readTime ?? { seconds: 0, nanos: 0 };
+    const at = { nanos: 0, ...readTime };
+    snapshot = {
+      resumeToken,
+      readTime: isAfter(at, last) ? at : { ...last, nanos: last.nanos + 1 },
+    };
+  }
+
+  // Whatever comes within the lag makes one snapshot.
+  function send(responses) {
+    if (waiting) return waiting.push(...responses);
+    waiting = responses;
     setTimeout(() => {
-      reply(Buffer.concat([...waiting, ...newest.frames]));
+      const batch = snapshot ? [...waiting, { targetChange: snapshot }] : waiting;
       waiting = null;
+      batch.forEach(listening.hear);
     }, grpc.listenLagMs);
   }
 
-  function add(request, differences = differencesFor(request.add.id, grpc)) {
-    const { id } = request.add;
+  function add(request, differences = differencesFor(request.addTarget.targetId, grpc)) {
+    const id = request.addTarget.targetId;
     const readResponses = frameReader(Response);
     const answer = [];
     const stream = openStream();
+    let patience;
+
+    // A garbled stream may also just stop.
+    function awaitRestOfAnswer() {
+      clearTimeout(patience);
+      patience = setTimeout(reopen, ANSWER_WITHIN_MS).unref();
+    }
 
     function hear(response) {
-      const { target } = response;
-      const isSnapshot = target?.targetIds.length === 0;
-      if (!isSnapshot && target?.type !== TARGET_CHANGES.remove) return answer.push(response);
-      const at = isSnapshot ? toInstant(target.readTime) : 0;
-      if (at > newest.at) newest = { at, frames: [response.frame] };
-      send([...differences(answer.splice(0)), ...(isSnapshot ? [] : [response.frame])]);
+      awaitRestOfAnswer();
+      if (!isSnapshot(response) && typeOf(response) !== 'REMOVE') return answer.push(response);
+      clearTimeout(patience);
+      if (isSnapshot(response)) advanceTo(response.targetChange);
+      send([...differences(answer.splice(0)), ...(isSnapshot(response) ? [] : [response])]);
+    }
+
+    function reopen() {
+      retire();
+      add(request, differences);
     }
 
     function retire() {
+      clearTimeout(patience);
       retirers.delete(id);
       for (const event of ['data', 'end', 'close']) stream.removeAllListeners(event);
-      stream.write(frameOf(Request, { database: request.database, remove: id }));
+      stream.write(frameOf(Request, { database: request.database, removeTarget: id }));
       setTimeout(() => stream.destroy(), CLOSE_AFTER_MS).unref();
     }
 
     retirers.set(id, retire);
-    stream.write(request.frame);
+    stream.write(frameOf(Request, request));
+    awaitRestOfAnswer();
     stream.on('data', (bytes) => {
+      awaitRestOfAnswer();
       const [garbled, responses] = attempt(() => readResponses(bytes));
-      if (!garbled) return responses.forEach(hear);
-      retire();
-      add(request, differences);
+      if (garbled) reopen();
+      else responses.forEach(hear);
     });
   }
 
   function remove(id) {
     retirers.get(id)?.();
-    send([frameOf(Response, { target: { type: TARGET_CHANGES.remove, targetIds: [id] } })]);
+    send([{ targetChange: { targetChangeType: 'REMOVE', targetIds: [id] } }]);
   }
 
   return {
-    write(bytes) {
-      for (const request of readRequests(bytes)) {
-        if (request.add) add(request);
-        else remove(request.remove);
-      }
+    write: (bytes) => readRequests(bytes).forEach(listening.send),
+    end() {
+      listening.close();
+      retirers.forEach((retire) => retire());
     },
-    end: () => retirers.forEach((retire) => retire()),
   };
 }
