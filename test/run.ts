@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import express from 'express';
-import { BLOCK_SIZE, portsFrom, PROJECT_ID } from '../dev/ports';
+import { BLOCK_SIZE, portsFrom } from '../dev/ports';
 import { startBackEnd } from '../dev/stack/backEnd';
 import { portsFromEnvironment, QUIET_EXPO } from '../dev/stack/environment';
 import { stackDir } from '../dev/stack/folders';
@@ -11,7 +11,9 @@ import { supervise } from '../dev/stack/supervisor';
 import { parseBenchArgs, runBench } from './bench/runBench';
 import { planScreenshots } from './screenshots/runScreenshots';
 import { checkIndexes } from './support/checkIndexes';
+import { emptyFirestore } from './support/emptyFirestore';
 
+const BROWSER_SHARDS = 4;
 const UNIT = ['--config', 'test/jest.unit.config.js'];
 const PLAYWRIGHT = ['playwright', 'test', '--config', 'test/playwright.config.ts'];
 const JEST = ['jest', '--config', 'test/jest.server.config.js'];
@@ -52,11 +54,11 @@ async function runSuite(supervisor, ports, name, conduct = (run) => run(...extra
   if (name !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
 }
 
-async function emptyFirestore(ports) {
-  const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  const url = `http://127.0.0.1:${ports.firestore}/emulator/v1/${documents}`;
-  const reply = await fetch(url, { method: 'DELETE' });
-  if (!reply.ok) throw new Error(`Firestore was not emptied: ${await reply.text()}`);
+async function runAllBrowserTests(supervisor, ports) {
+  for (let shard = 1; shard <= BROWSER_SHARDS; shard += 1) {
+    await emptyFirestore(ports);
+    await runSuite(supervisor, ports, 'e2e', (run) => run(`--shard=${shard}/${BROWSER_SHARDS}`));
+  }
 }
 
 supervise(async (supervisor) => {
@@ -78,10 +80,9 @@ supervise(async (supervisor) => {
   const site = usesBrowser && serveWebExport(supervisor, ports);
   process.env.ISTIKAN_STACK_PID = String(process.pid);
   await backEnd;
-  if (suite === 'all') {
-    await runSuite(supervisor, ports, 'server');
-    await emptyFirestore(ports);
-  }
+  if (suite === 'all') await runSuite(supervisor, ports, 'server');
   await site;
-  await runSuite(supervisor, ports, suite === 'all' ? 'e2e' : suite, conduct);
+  if (['all', 'e2e'].includes(suite) && extraArgs.length === 0)
+    await runAllBrowserTests(supervisor, ports);
+  else await runSuite(supervisor, ports, suite, conduct);
 });
