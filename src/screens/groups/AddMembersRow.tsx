@@ -25,7 +25,8 @@ function Candidate({ groupId, userId, ...row }: CandidateProps): ReactNode {
       {t('groups.alreadyIn')}
     </Text>
   );
-  return <PersonRowById userId={userId} {...row} disabled trailing={label} />;
+  // Still takes the focus, or a keyboard could not scroll past a screenful of them.
+  return <PersonRowById userId={userId} {...row} disabled tabIndex={0} trailing={label} />;
 }
 
 export function AddMembersRow({ groupId }: { groupId: string }): ReactNode {
