@@ -1,4 +1,5 @@
 // Starts the app against the development stack that served it, with the panel beside it.
+import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import type { Persistence } from 'firebase/auth';
 import { StyleSheet, View } from 'react-native';
@@ -25,15 +26,16 @@ export function runApp({
   getPersistence,
 }: Surroundings): void {
   const ports = portsFrom(Number(port));
+  const getBackend = once(() => {
+    mendWebChannels();
+    return createEmulatorBackend(hostname, ports, getPersistence());
+  });
   const services = createAppServices(
     { ...device, calls: withLoopback(device.calls) },
-    () => {
-      mendWebChannels();
-      return createEmulatorBackend(hostname, ports, getPersistence());
-    },
+    getBackend,
     openListenerPushChannel,
   );
-  const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services);
+  const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services, getBackend);
 
   registerRootComponent(() => (
     <View style={styles.root}>

@@ -1,7 +1,8 @@
 // The panel's side of the desk.
 import { reloadAppAsync } from 'expo';
-import { getAuth, signInWithCustomToken } from 'firebase/auth';
+import { signInWithCustomToken } from 'firebase/auth';
 import type { AppServices } from '@/services/appServices';
+import type { Backend } from '@/services/core/backend';
 import type { DeskState } from '../deskState';
 
 const DAYS_KEY = 'dev/daysPassed';
@@ -12,7 +13,11 @@ export interface DeskClient {
   passADay(): Promise<void>;
 }
 
-export function createDeskClient(deskUrl: string, { device, session }: AppServices): DeskClient {
+export function createDeskClient(
+  deskUrl: string,
+  { device, session }: AppServices,
+  getBackend: () => Backend,
+): DeskClient {
   const { storage } = device;
   let daysSeen: string | null | undefined;
 
@@ -45,7 +50,7 @@ export function createDeskClient(deskUrl: string, { device, session }: AppServic
         'POST',
         `/sign-in/${encodeURIComponent(phone)}`,
       );
-      await signInWithCustomToken(getAuth(), token);
+      await signInWithCustomToken(getBackend().auth, token);
     },
     passADay: () => ask('POST', '/pass-a-day'),
   };
