@@ -1,6 +1,7 @@
 // One person's line to the back end, which a test can break in the ways that real networks do.
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { FIRST_TWIN_ID } from '../../dev/listening/mendListening';
 import { createGrpcRelay } from './grpcRelay';
 import { createSlowWay } from './slowLink';
 
@@ -8,12 +9,13 @@ const TIMER_SLACK_MS = 10;
 const HTTP2_PREFACE = 'PRI * HTTP/2';
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
-
-// A document for one of mendListening's twins, which Firestore would not need.
-const SENT_TO_TWIN = /\},\s*"targetIds":\s*\[\s*\d{7}/;
+const TARGET_OF_DOCUMENT = /\},\s*"targetIds":\s*\[\s*(\d+)/g;
 
 const atOnce = (_bytes, deliver) => deliver();
 const occurrences = (data, marker) => String(data).split(marker).length - 1;
+// Firestore would not need mendListening's twins, so what they are sent is not a read.
+const sentToTwins = (data) =>
+  [...String(data).matchAll(TARGET_OF_DOCUMENT)].filter(([, id]) => id >= FIRST_TWIN_ID).length;
 
 export function createLine() {
   const sockets = new Set();
@@ -54,7 +56,7 @@ export function createLine() {
     });
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
     far.on('data', (data) => {
-      documents.read += occurrences(data, '"documentChange"') - occurrences(data, SENT_TO_TWIN);
+      documents.read += occurrences(data, '"documentChange"') - sentToTwins(data);
     });
     near.on('data', (data) => meter(near, data));
     far
