@@ -12,11 +12,9 @@ import { reconcileDaily } from './ledger/reconcile';
 import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
 import type { Visitor } from './platform/handler';
+import { screenRequests } from './platform/screenRequests';
 import type { Server } from './platform/server';
 import { PUBLISH_RESOURCES } from './reels/publishReel';
-
-// Three times the largest that the app sends, which is a status with a full drawing.
-const MAX_REQUEST_BYTES = 256 * 1024;
 
 const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
   finishUpload: FINISH_RESOURCES,
@@ -45,9 +43,7 @@ export function defineFunctions(
 
   async function answer(callable: string, call: CallableRequest<unknown>): Promise<ActionReply> {
     const server = getServer();
-    // Checked first, because a list's items are all parsed before its length is.
-    const isSmall = call.rawRequest.rawBody.length <= MAX_REQUEST_BYTES;
-    const request = isSmall && requestSchema.safeParse(call.data).data;
+    const request = requestSchema.safeParse(call.data).data;
     const result =
       request && callableOf(request.action) === callable
         ? await passGate(server, handlers, visitorOf(call), request)
@@ -55,13 +51,10 @@ export function defineFunctions(
     return { result, serverNow: server.now() };
   }
 
-  const callables = CALLABLE_NAMES.map(
-    (name) =>
-      [
-        name,
-        onCall({ ...options, ...EXTRA_RESOURCES[name] }, (call) => answer(name, call)),
-      ] as const,
-  );
+  const callables = CALLABLE_NAMES.map((name) => {
+    const callable = onCall({ ...options, ...EXTRA_RESOURCES[name] }, (call) => answer(name, call));
+    return [name, screenRequests(callable)] as const;
+  });
   const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;
   return {
     ...Object.fromEntries(callables),

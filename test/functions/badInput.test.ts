@@ -5,14 +5,7 @@ import { paths } from '@domain/paths';
 import { callableUrl } from '../../dev/ports';
 import { act } from '../../dev/samples/builders';
 import { ACTIONS } from '../support/access/table';
-import {
-  branchesOf,
-  NAMES_AN_ID,
-  nested,
-  oddButAccepted,
-  shapeOf,
-  spoiled,
-} from '../support/badInput';
+import { branchesOf, NAMES_AN_ID, oddButAccepted, shapeOf, spoiled } from '../support/badInput';
 import { makeAgent } from '../support/money';
 import { db, newChat, newMember, newNumber, ports, server } from '../support/world';
 import { rememberScrypt } from '../support/rememberedScrypt';
@@ -92,13 +85,16 @@ test('no contract has an open object, an unbounded list or text, or an id of any
 });
 
 const groupId = `group-${randomUUID()}`;
+// Deeper than JSON.stringify can go.
+const NESTED = '['.repeat(50_000) + ']'.repeat(50_000);
 
 test.each([
   ['no request', null],
   ['an unknown action', { action: 'groups.constructor', input: {} }],
   ['another callable’s action', { action: 'chats.tellTime', input: {} }],
   ['an extra field', { action: 'groups.leave', input: { groupId }, userId: 'a' }],
-  ['deep nesting', { action: 'groups.leave', input: { groupId: nested(1000) } }],
+  ['deep nesting', { action: 'groups.leave', input: { groupId: 'NESTED' } }],
+  ['an unknown @type', { action: 'groups.leave', input: { groupId: { '@type': 'date' } } }],
   [
     'a list of megabytes',
     { action: 'groups.add', input: { groupId, userIds: Array(1e6).fill('a') } },
@@ -107,7 +103,7 @@ test.each([
   const reply = await fetch(callableUrl(ports, 'groups'), {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ data }),
+    body: JSON.stringify({ data }).replace('"NESTED"', NESTED),
   });
   expect((await reply.json()).result.result).toEqual({ ok: false, reason: 'invalid-request' });
 });

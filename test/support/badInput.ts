@@ -26,7 +26,7 @@ export const shapeOf = (action) =>
 
 export const branchesOf = (shape) => (shape.anyOf ?? shape.oneOf)?.flatMap(branchesOf) ?? [shape];
 
-export function nested(depth, wrap = (inner) => [inner]) {
+function nested(depth, wrap = (inner) => [inner]) {
   let value = [];
   for (let level = 0; level < depth; level += 1) value = wrap(value);
   return value;
