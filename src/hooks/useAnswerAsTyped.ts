@@ -1,4 +1,4 @@
-// Asks the server about what is being typed, once the typing pauses.
+// Asks the server about what is being typed, once the typing pauses, until it answers.
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Result } from '@domain/result';
 import { useIsOffline } from './useIsOffline';
@@ -18,9 +18,17 @@ export function useAnswerAsTyped<Value>(
   useEffect(() => {
     if (question === null) return undefined;
     let isCurrent = true;
-    const timer = setTimeout(() => {
-      void askNow(question).then((answer) => isCurrent && setLatest({ question, answer }));
-    }, PAUSE_MS);
+    let timer: ReturnType<typeof setTimeout>;
+    const askAfter = (pauseMs: number): void => {
+      timer = setTimeout(() => {
+        void askNow(question).then((answer) => {
+          if (!isCurrent) return;
+          setLatest({ question, answer });
+          if (!answer.ok && answer.reason === 'unreachable') askAfter(2 * pauseMs);
+        });
+      }, pauseMs);
+    };
+    askAfter(PAUSE_MS);
     return () => {
       isCurrent = false;
       clearTimeout(timer);

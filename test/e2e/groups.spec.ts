@@ -100,6 +100,8 @@ test('three people take a channel from creation to removal @groups', async ({ ne
 
   await radio(finder, 'Channels').click();
   await finder.tap('Find and join');
+  // A search that is lost on the way is asked again, with no more typing.
+  await finder.page.route('**/groups', (route) => route.abort(), { times: 2 });
   await finder.field('Channel name or invite link').fill(`بصره ${mark}`);
   await finder.row('channel', '1 subscriber').click();
   await finder.tap('Subscribe');
