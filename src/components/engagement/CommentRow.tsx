@@ -68,7 +68,7 @@ export function CommentRow({ comment, remove }: Props): ReactNode {
       )}
       {open === 'delete' && (
         <ActionDialog
-          title={t('engagement.deleteComment')}
+          title={t('engagement.deleteCommentTitle')}
           help={t('engagement.deleteCommentHelp')}
           confirmLabel={t('common.delete')}
           action={removal}

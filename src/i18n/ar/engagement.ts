@@ -18,6 +18,7 @@ export const engagement: Translation<typeof source> = {
   noCommentsHelp: 'كن أول من يعلّق.',
   reportComment: 'الإبلاغ عن التعليق',
   deleteComment: 'حذف التعليق',
+  deleteCommentTitle: 'هل تريد حذف هذا التعليق؟',
   deleteCommentHelp: 'سيُحذف عند الجميع.',
 
   share: 'مشاركة في محادثة',

@@ -29,6 +29,7 @@ export const reels: Translation<typeof source> = {
   dataSaver: 'توفير البيانات',
   dataSaverHelp: 'تشغيل الريلز دائماً بدقة ٣٦٠',
   delete: 'حذف المقطع',
+  deleteTitle: 'هل تريد حذف هذا المقطع؟',
   deleteHelp: 'تُحذف معه إعجاباته وتعليقاته. تبقى الهدايا في محفظتك.',
   deleted: 'حُذف المقطع',
 

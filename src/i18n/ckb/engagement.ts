@@ -18,6 +18,7 @@ export const engagement: Translation<typeof source> = {
   noCommentsHelp: 'یەکەم کەس بە کە شتێک دەڵێت.',
   reportComment: 'سکاڵا لە لێدوان',
   deleteComment: 'سڕینەوەی لێدوان',
+  deleteCommentTitle: 'ئەم لێدوانە دەسڕیتەوە؟',
   deleteCommentHelp: 'بۆ هەمووان دەسڕدرێتەوە.',
 
   share: 'ناردن بۆ گفتوگۆ',

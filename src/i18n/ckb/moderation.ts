@@ -15,7 +15,7 @@ export const moderation: Translation<typeof source> = {
   },
   targets: {
     channel: 'کەناڵ',
-    comment: 'کۆمێنت',
+    comment: 'لێدوان',
     group: 'گرووپ',
     message: 'نامە',
     post: 'پۆست',

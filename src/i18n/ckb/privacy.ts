@@ -12,7 +12,7 @@ export const privacy: Translation<typeof source> = {
     whoCanMessage: 'کێ دەتوانێت نامە بنێرێت',
     whoCanCall: 'کێ دەتوانێت پەیوەندی بکات',
     whoCanAddToGroups: 'کێ دەتوانێت بمخاتە گرووپەوە',
-    whoCanComment: 'کێ دەتوانێت کۆمێنت بنووسێت',
+    whoCanComment: 'کێ دەتوانێت لێدوان بنووسێت',
     whoCanTag: 'کێ دەتوانێت تاگم بکات',
     whoCanPay: 'کێ دەتوانێت پارە و دیاری بنێرێت',
     whoCanFindByNumber: 'کێ بە ژمارەکەم دەمدۆزێتەوە',

@@ -29,6 +29,7 @@ export const reels: Translation<typeof source> = {
   dataSaver: 'پاشەکەوتی داتا',
   dataSaverHelp: 'هەمیشە ڕیڵەکان بە کوالێتی ٣٦٠ لێ بدە',
   delete: 'سڕینەوەی ڕیڵ',
+  deleteTitle: 'ئەم ڕیڵە دەسڕیتەوە؟',
   deleteHelp: 'بەدڵبوون و لێدوانەکانیشی دەسڕدرێنەوە. دیارییەکان لە جزدانەکەت دەمێننەوە.',
   deleted: 'ڕیڵەکە سڕایەوە',
 

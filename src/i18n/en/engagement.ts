@@ -16,6 +16,7 @@ export const engagement = {
   noCommentsHelp: 'Be the first to say something.',
   reportComment: 'Report comment',
   deleteComment: 'Delete comment',
+  deleteCommentTitle: 'Delete this comment?',
   deleteCommentHelp: 'It will be removed for everyone.',
 
   share: 'Share to chat',

@@ -36,13 +36,19 @@ export const posts = {
   remove: {
     coAuthor: {
       label: 'Leave this post',
+      title: 'Leave this post?',
       help: 'It will no longer show your name, or on your profile.',
     },
     post: {
       label: 'Delete post',
+      title: 'Delete this post?',
       help: 'Its photos, likes and comments go with it. You keep its gifts.',
     },
-    tag: { label: 'Remove my tag', help: 'You will no longer be tagged in this post.' },
+    tag: {
+      label: 'Remove my tag',
+      title: 'Remove your tag?',
+      help: 'You will no longer be tagged in this post.',
+    },
   },
   news: {
     coAuthorAccepted: { title: 'Invitation accepted', body: '{{name}} now shares your post' },

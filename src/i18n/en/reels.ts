@@ -27,6 +27,7 @@ export const reels = {
   dataSaver: 'Data saver',
   dataSaverHelp: 'Always play reels at 360p',
   delete: 'Delete reel',
+  deleteTitle: 'Delete this reel?',
   deleteHelp: 'Its likes and comments go with it. Gifts stay in your wallet.',
   deleted: 'Reel deleted',
 

@@ -65,7 +65,7 @@ export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): Re
       )}
       {step && step !== 'report' && (
         <ActionDialog
-          title={t(`posts.remove.${step}.label`)}
+          title={t(`posts.remove.${step}.title`)}
           help={t(`posts.remove.${step}.help`)}
           confirmLabel={t(`posts.remove.${step}.label`)}
           action={removing}

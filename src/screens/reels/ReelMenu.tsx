@@ -63,7 +63,7 @@ export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): Reac
       )}
       {open === 'delete' && (
         <ActionDialog
-          title={t('reels.delete')}
+          title={t('reels.deleteTitle')}
           help={t('reels.deleteHelp')}
           confirmLabel={t('common.delete')}
           action={deletion}
