@@ -1,11 +1,11 @@
 // A member's avatar, before and after their profile is known.
 import type { ReactNode } from 'react';
-import type { Profile } from '@domain/account/profile';
+import type { Person, Profile } from '@domain/account/profile';
 import { PhotoAvatar } from '../media/PhotoAvatar';
 
 interface Props {
   userId: string;
-  profile: Profile | undefined;
+  profile: (Profile & Pick<Person, 'isDeleted'>) | undefined;
   size: number;
 }
 
@@ -14,7 +14,7 @@ export function PersonAvatar({ userId, profile, size }: Props): ReactNode {
     <PhotoAvatar
       photoKey={profile?.avatarKey}
       id={userId}
-      name={profile?.displayName}
+      name={profile?.isDeleted ? undefined : profile?.displayName}
       size={size}
     />
   );

@@ -56,7 +56,7 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
     <>
       <Touchable
         aria-label={t('people.moreAbout', { name: peer?.displayName ?? chat.group?.title ?? '' })}
-        onPress={peer?.isDeleted ? undefined : showDetails}
+        onPress={showDetails}
         style={styles.header}
       >
         <View>

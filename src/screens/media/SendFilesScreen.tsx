@@ -12,6 +12,7 @@ import { NoteInput } from '@/components/ui/NoteInput';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/config/metrics';
 import { useSendFiles } from '@/hooks/media/useSendFiles';
+import { leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { PickedFile } from '@/types/media';
 import type { ScreenProps } from '@/types/routes';
@@ -26,7 +27,7 @@ function Preview({ kind, uri, name }: PickedFile): ReactNode {
       return (
         <EmptyState
           icon="document-text-outline"
-          title={tidyFileName(name)}
+          title={leftToRight(tidyFileName(name))}
           help={t('media.document')}
         />
       );
