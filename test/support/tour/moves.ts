@@ -1,7 +1,8 @@
 // What the tour does on a phone, in any language.
+import { paths } from '@domain/paths';
 import { pressAndHold } from '../steps/groups';
 import { choose } from '../steps/media';
-import { PIN } from '../world';
+import { db, PIN } from '../world';
 
 /** A string is the key of a control's label. */
 export type Control = string | ((phone, world) => unknown);
@@ -12,6 +13,9 @@ const CONTROLS =
   ':is([role=button], [role=link], [role=radio], [role=switch], [role=checkbox]):not([inert] *)';
 
 export const PERMISSIONS = ['camera', 'microphone', 'geolocation'];
+
+export const denyDevices = ({ page }) => page.context().clearPermissions();
+export const grantDevices = ({ page }) => page.context().grantPermissions(PERMISSIONS);
 
 export const BACK = 'common.back';
 export const CLOSE = 'common.close';
@@ -70,3 +74,7 @@ export const scrollTo = (target) => (phone, world) =>
 export const pick = (key, filesOf) => async (phone) => choose(phone, phone.t(key), await filesOf());
 
 export const profileOf = (name) => control('profiles.open', { name });
+
+/** `fieldsOf` is called at the stop, so that a time in it is counted from then. */
+export const setAccount = (who, fieldsOf) => (_, world) =>
+  db.doc(paths.account(world[who].id)).update(fieldsOf());

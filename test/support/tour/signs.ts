@@ -22,9 +22,13 @@ export const heading = (key) => (phone) => ['[role=heading]', phone.t(key)];
 
 export const labelled = (key) => (phone) => [`[aria-label="${phone.t(key)}"]`, ''];
 
+/** For words that end in a time. */
+export const beforeTime = (key) => (phone) => [TEXT, phone.t(key, { time: '\0' }).split('\0')[0]];
+
 export const ALERT = css('[role=alert]');
 export const PERSON = item('person');
 export const PIN_FIELD = labelled('account.pin');
+export const PIN_LOCKED = beforeTime('account.locked');
 export const REPORT_FORM = 'moderation.help';
 export const UNREACHABLE = heading('common.noConnection');
 export const WHEN_ONLINE = 'common.showsWhenOnline';

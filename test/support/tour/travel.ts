@@ -3,6 +3,7 @@ import { escapeRegExp, noop } from 'es-toolkit';
 import { REGION } from '@domain/api';
 import { NAMES, TITLES, WORDS } from './cast';
 import { locate, perform, PERMISSIONS } from './moves';
+import { stopPretending } from './pretend';
 import { signOf } from './signs';
 import type { Stop } from './stop';
 import { TOUR } from './tour';
@@ -18,10 +19,8 @@ const DEVICE = {
 /** Failures come first, while the device has nothing cached to hide them. */
 const CONDITIONS = {
   empty: noop,
-  error: ({ page }, isOn) =>
-    isOn
-      ? page.route(FUNCTIONS, (route) => route.abort())
-      : page.unrouteAll({ behavior: 'ignoreErrors' }),
+  error: (phone, isOn) =>
+    isOn ? phone.page.route(FUNCTIONS, (route) => route.abort()) : stopPretending(phone),
   offline: (phone, isOn) => phone.setAirplaneMode(isOn),
   shows: noop,
 };

@@ -1,11 +1,14 @@
-// Signing in, Settings, the app lock and toasts.
-import { paths } from '@domain/paths';
+// Signing in, Settings, the app lock, toasts and the crash screen.
+import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
+import { refuse } from '@domain/result';
+import { MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
 import { post } from '../../groups';
-import { anotherCode, codesSentTo, db, newNumber, server } from '../../world';
+import { anotherCode, codesSentTo, newNumber, server } from '../../world';
 import { REMARKS } from '../cast';
-import { BACK, scrollTo, tab, type } from '../moves';
-import { ALERT, css, heading, PERSON, PIN_FIELD } from '../signs';
+import { BACK, enterPin, scrollTo, setAccount, tab, type } from '../moves';
+import { answer, pretended, stopPretending } from '../pretend';
+import { ALERT, beforeTime, css, heading, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
 import { dialog, inTab, passage, screen, sheet, state } from '../stop';
 
 const DATABASE = '**/google.firestore.v1.Firestore/**';
@@ -13,6 +16,9 @@ const toSettings = [tab('account'), 'account.settings'];
 const enterCode = (change) =>
   type('account.code', async ({ sara }) => change((await codesSentTo(sara.phone))[0]));
 const confirmOwner = ({ page }) => void page.once('dialog', (question) => question.accept());
+const lockOut = answer('verifyCode', () =>
+  refuse('pin-locked', { retryAt: Date.now() + 15 * MINUTE_MS }),
+);
 
 const signingIn = [
   state('welcome', [], 'account.tagline', { route: 'Welcome', isMain: true }),
@@ -30,6 +36,7 @@ const signingIn = [
     onward: [
       state('wrong-code', [enterCode(anotherCode)], ALERT),
       state('two-factor-pin', [enterCode(String)], PIN_FIELD),
+      pretended('sign-in-locked', [lockOut, enterPin], PIN_LOCKED),
     ],
   }),
   passage(
@@ -42,16 +49,11 @@ const signingIn = [
       state('loading', [], css('body:not(:has(input)) [role=progressbar]'), {
         route: 'AccountLoading',
       }),
-      state(
-        'profile-setup',
-        [({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' })],
-        'account.setupTitle',
-        {
-          route: 'ProfileSetup',
-          isMain: true,
-          onward: [state('profile-refused', ['common.continue'], ALERT)],
-        },
-      ),
+      state('profile-setup', [stopPretending], 'account.setupTitle', {
+        route: 'ProfileSetup',
+        isMain: true,
+        onward: [state('profile-refused', ['common.continue'], ALERT)],
+      }),
     ],
   ),
 ];
@@ -86,10 +88,15 @@ const inSettings = [
   dialog('sign-out', 'account.signOut', 'account.signOutHelp'),
 ];
 
-const setAccount =
-  (fields) =>
-  (_, { newcomer }) =>
-    db.doc(paths.account(newcomer.id)).update(fields);
+const suspend = (suspension) => setAccount('newcomer', () => ({ suspension }));
+const resetPin = setAccount('newcomer', () => ({
+  pinReset: { addressKind: 'phone', readyAt: new Date(Date.now() + PIN_RESET_WAIT_MS) },
+}));
+// Storage that a newer release wrote stops the start.
+const storeFormat =
+  (version) =>
+  ({ page }) =>
+    page.evaluate((stored) => localStorage.setItem('device/format', stored), version);
 const asNewcomer =
   (action) =>
   (_, { newcomer }) =>
@@ -135,13 +142,14 @@ export const account = {
         state('deletion-requested', ['deletion.review'], 'deletion.cancel', { back: [BACK] }),
       ],
     }),
-    state(
-      'suspended',
-      [setAccount({ suspension: { reason: 'spam', until: null } })],
-      'cases.limits',
-      {
-        back: [setAccount({ suspension: null })],
-      },
-    ),
+    state('suspended', [suspend({ reason: 'spam', until: null })], 'cases.limits', {
+      back: [suspend(null)],
+    }),
+    state('pin-being-reset', [resetPin], beforeTime('pinReset.pendingNotice'), {
+      back: [setAccount('newcomer', () => ({ pinReset: null }))],
+    }),
+    state('crashed', [storeFormat('999'), (phone) => phone.restart()], 'common.crashHelp', {
+      back: [storeFormat('1'), 'common.tryAgain', (phone) => phone.isHome()],
+    }),
   ],
 };

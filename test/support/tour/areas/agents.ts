@@ -33,6 +33,11 @@ export const agents = {
               tap: 'agents.dayBefore',
               shows: heading('calendar.yesterday'),
               back: ['agents.dayAfter'],
+              onward: [
+                state('quiet-day', Array(3).fill('agents.dayBefore'), 'agents.quietDayTitle', {
+                  back: Array(3).fill('agents.dayAfter'),
+                }),
+              ],
             },
             screen('ServeMember', 'agents.serve', 'wallet.memberCodeHint', { onward: atCounter }),
           ],

@@ -1,7 +1,7 @@
 // The call log, and a call from ringing to its end.
 import { stageOn, withProbe } from '../../steps/calls';
 import { NAMES } from '../cast';
-import { BACK, CLOSE, control, perform, PERMISSIONS, row } from '../moves';
+import { BACK, CLOSE, control, denyDevices, grantDevices, perform, row } from '../moves';
 import { css, item, labelled } from '../signs';
 import { passage, pill, state } from '../stop';
 
@@ -49,12 +49,9 @@ export const calls = {
               offline: 'calls.cannotCall',
               back: [CLOSE],
             },
-            state(
-              'denied',
-              [({ page }) => page.context().clearPermissions(), 'calls.video.name'],
-              'common.openSettings',
-              { back: [CLOSE, ({ page }) => page.context().grantPermissions(PERMISSIONS)] },
-            ),
+            state('denied', [denyDevices, 'calls.video.name'], 'common.openSettings', {
+              back: [CLOSE, grantDevices],
+            }),
             state('calling', ['calls.audio.name'], 'calls.phases.calling', {
               back: ['calls.end', closeCall],
             }),

@@ -1,6 +1,7 @@
 // Gifts, requests, collections and Eidiyas.
 import { TITLES, WORDS } from '../cast';
 import { BACK, CLOSE, DISCARD, row, saying, scrollTo, type } from '../moves';
+import { noDocuments, pretended } from '../pretend';
 import { css, heading, item, labelled, PERSON, PIN_FIELD, WHEN_ONLINE } from '../signs';
 import { dialog, inTab, screen, sheet, state } from '../stop';
 
@@ -17,6 +18,12 @@ export const chatMoney = {
       dialog('decline', 'bills.decline.label', 'bills.decline.help'),
       screen('Bill', saying(WORDS.request), item('share')),
       screen('Request', 'bills.request.tile', AMOUNT, fromAttach),
+      pretended(
+        'no-gifts',
+        [noDocuments('gifts'), 'media.attach', 'gifts.gift'],
+        'gifts.emptyTitle',
+        { back: [CLOSE] },
+      ),
       sheet('gifts', 'gifts.gift', css('[role=button] img'), {
         ...fromAttach,
         isMain: true,

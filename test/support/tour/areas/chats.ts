@@ -1,4 +1,6 @@
 // The chats list, a conversation, and what can be done with a message.
+import { purgeEdges, purgeOwnTrees } from '@functions/deletion/commonSteps';
+import { server } from '../../world';
 import { NAMES, REMARKS, WORDS } from '../cast';
 import { BACK, CLOSE, hold, row, saying, tab, type } from '../moves';
 import { css, item, labelled, PERSON, REPORT_FORM } from '../signs';
@@ -7,6 +9,12 @@ import { dialog, inNewChat, screen, sheet, state, tabScreen } from '../stop';
 const holdMessage = hold(row('message', WORDS.newest), 'toolbar');
 const fromMenu = { before: ['messages.menu'] };
 const fromToolbar = { before: [holdMessage] };
+const openChatWith = (personOf) => [
+  type('chats.search', (world) => personOf(world).username),
+  (phone, world) => phone.row('chat', personOf(world).displayName),
+];
+const leaverOf = ({ crowd }) => crowd[5];
+const deletedName = (phone) => saying(phone.t('deletion.deletedAccount'))(phone);
 
 const inConversation = [
   sheet('menu', 'messages.menu', 'messages.clear.label', {
@@ -18,7 +26,10 @@ const inConversation = [
   sheet('timer', 'messages.timer', 'messages.timerHelp', fromMenu),
   sheet('mute', 'messages.mute', 'messages.muteFor.week', fromMenu),
   state('toolbar', [holdMessage], css('[role=toolbar]'), { back: [CLOSE], isMain: true }),
-  sheet('forward', 'messages.forward', css('[role=checkbox]'), fromToolbar),
+  sheet('forward', 'messages.forward', css('[role=checkbox]'), {
+    ...fromToolbar,
+    onward: [state('forward-no-matches', [type('chats.search', 'zzz')], 'chats.noMatches')],
+  }),
   sheet('report', 'moderation.report', REPORT_FORM, fromToolbar),
   dialog('delete-message', 'common.delete', 'messages.deleteHelp', fromToolbar),
   state('reply', [holdMessage, 'messages.reply'], labelled('messages.cancelReply'), {
@@ -63,12 +74,24 @@ const inList = [
       ),
       state(
         'blocked',
-        [
-          type('chats.search', ({ outcasts }) => outcasts[0].username),
-          (phone, { outcasts }) => phone.row('chat', outcasts[0].displayName),
-        ],
+        openChatWith(({ outcasts }) => outcasts[0]),
         'refusals.you-blocked',
         { back: [BACK] },
+      ),
+      state(
+        'with-deleted',
+        [
+          ...openChatWith(leaverOf),
+          (_, world) => purgeOwnTrees(server, leaverOf(world).id),
+          (_, world) => purgeEdges(server, leaverOf(world).id),
+        ],
+        'refusals.account-deleted',
+        {
+          back: [BACK],
+          onward: [
+            state('deleted-profile', [deletedName], 'refusals.piece-gone', { back: [BACK] }),
+          ],
+        },
       ),
     ],
   },

@@ -66,6 +66,7 @@ export const groups = {
           error: UNREACHABLE,
           onward: [sheet('channel-preview', row('channel'), written(TITLES.unjoined))],
         }),
+        state('none-found', [find('zzzz')], 'groups.nothingFound'),
         state('dead-link', [find(linkTo('0'.repeat(24)))], 'groups.cannotJoin'),
       ],
     }),

@@ -3,12 +3,18 @@ import { record } from '../../steps/media';
 import { photoFile } from '../../steps/social';
 import { NAMES, WORDS } from '../cast';
 import { BACK, CLOSE, pick, row, scrollTo } from '../moves';
-import { css, heading, item, labelled, pictureIn } from '../signs';
+import { noItems, pretended } from '../pretend';
+import { css, heading, item, labelled, pictureIn, written } from '../signs';
 import { dialog, inNewChat, passage, screen, sheet, state } from '../stop';
 
 const fromAttach = { before: ['media.attach'] };
 const closed = { back: [CLOSE] };
 const photos = () => Promise.all(['marsh', 'tea', 'dusk'].map((name) => photoFile(name, 480, 640)));
+const PAPER = {
+  name: 'وصل المولدة 2027.txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('Sample'),
+};
 const newestPhoto = (phone) => phone.row('message', WORDS.photo).getByRole('button');
 const recordHandsFree = (phone) => record(phone, { until: /[1-9١-٩]/, slide: [0, -90] });
 
@@ -38,6 +44,12 @@ export const media = {
           labelled('media.caption'),
           { ...closed, route: 'SendFiles' },
         ),
+        state(
+          'send-document',
+          ['media.attach', pick('media.document', () => PAPER)],
+          written(PAPER.name),
+          closed,
+        ),
         screen('PlacePicker', 'media.location', labelled('media.map'), fromAttach),
         state('recording', [recordHandsFree], labelled('media.stopRecording'), {
           back: ['media.deleteRecording'],
@@ -49,6 +61,9 @@ export const media = {
       onward: [
         screen('Place', 'media.location', heading('media.location')),
         state('earlier-kinds', [scrollTo('engagement.cards.reel')], 'messages.forwarded'),
+        pretended('reel-gone', [noItems('reels.list'), 'engagement.cards.reel'], 'reels.goneHelp', {
+          back: [BACK],
+        }),
       ],
     }),
   ],

@@ -1,6 +1,7 @@
 // The moderator console.
 import { WORDS } from '../cast';
-import { counted, row, scrollTo, tab } from '../moves';
+import { BACK, counted, row, scrollTo, tab } from '../moves';
+import { noDocuments, noItems, pretended } from '../pretend';
 import { css, item, PERSON, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
 import { dialog, pill, screen, sheet, state } from '../stop';
 
@@ -18,6 +19,12 @@ const inConsole = [
     ...SERVED,
     onward: [dialog('lift', counted('cases.lift'), 'cases.liftTitle')],
   }),
+  pretended(
+    'none-suspended',
+    [noItems('moderation.listSuspended'), 'cases.lists.suspended'],
+    'cases.noneSuspended',
+    { back: ['cases.lists.queue'] },
+  ),
 ];
 
 export const moderation = {
@@ -25,6 +32,9 @@ export const moderation = {
     state('profile', [tab('account')], 'cases.console', {
       back: [tab('chats')],
       onward: [
+        pretended('empty-queue', [noDocuments('cases'), 'cases.console'], 'cases.emptyQueue', {
+          back: [BACK],
+        }),
         screen('ModeratorConsole', 'cases.console', item('case'), {
           isMain: true,
           offline: WHEN_ONLINE,

@@ -1,10 +1,20 @@
 // Contacts, profiles and followers.
+import { succeed } from '@domain/result';
 import { NAMES } from '../cast';
 import { control, profileOf, type } from '../moves';
+import { answer, pretended } from '../pretend';
 import { item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../stop';
 
 const POSTS = 'profiles.sections.posts';
+
+// The browser's address book holds the sample people's numbers, which the tour's people lack.
+const inAddressBook = (...roles) =>
+  answer('people.matchNumbers', async ({ numbers }, world) => {
+    const theirs = roles.map((role) => world[role].phone);
+    const { value } = await world.member.act('people.matchNumbers', { numbers: theirs });
+    return succeed(value.map(({ person }, index) => ({ person, number: numbers[index] })));
+  });
 
 const inOwnProfile = [
   pill('own-reels', [POSTS, 'profiles.sections.reels'], pictureIn('reel-tile'), {
@@ -31,6 +41,16 @@ const inOwnProfile = [
       screen('AddressBook', 'people.addressBook', 'people.addressBookHelp', {
         onward: [
           { name: 'address-book', before: ['people.findFriends'], error: 'refusals.unreachable' },
+          pretended(
+            'address-book-empty',
+            [answer('people.matchNumbers', () => succeed([])), 'people.findFriends'],
+            'people.addressBookEmpty',
+          ),
+          pretended(
+            'address-book-matches',
+            [inAddressBook('uncle', 'agent', 'rojan'), 'common.tryAgain'],
+            PERSON,
+          ),
         ],
       }),
       state('nobody-found', [type('people.search', 'no_such_name')], 'refusals.person-not-found', {

@@ -1,7 +1,9 @@
 // The feed, a post and the composer.
+import { refuse } from '@domain/result';
 import { photoFile } from '../../steps/social';
 import { NAMES } from '../cast';
 import { BACK, CLOSE, counted, DISCARD, pick, profileOf, row } from '../moves';
+import { answer, pretended } from '../pretend';
 import { heading, item, labelled, PERSON, pictureIn, SERVED } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state } from '../stop';
 
@@ -51,6 +53,12 @@ export const posts = {
             }),
           ],
         }),
+        pretended(
+          'gone',
+          [answer('posts.get', () => refuse('piece-gone')), row('post-tile')],
+          'posts.goneHelp',
+          { back: [BACK] },
+        ),
       ],
     ),
   ],

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { RENDERED } from '../../../../dev/samples/reels/catalog';
 import { WORDS } from '../cast';
 import { BACK, counted, DISCARD, pick, row, saying, scrollTo, type } from '../moves';
+import { noItems, pretended } from '../pretend';
 import { css, item, PERSON, pictureIn, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state, tabScreen } from '../stop';
 
@@ -35,11 +36,15 @@ export const reels = {
           empty: 'reels.popular',
           onward: overReel,
         }),
+        pretended('no-reels', [noItems('reels.list'), 'reels.forYou'], 'reels.emptyHelp', {
+          back: ['reels.forYou'],
+        }),
         screen('Explore', 'reels.explore', GRID, { ...SERVED, isMain: true, onward: inExplore }),
         screen('ReelComposer', 'reels.new', 'reels.addVideo', {
           onward: [
             sheet('sounds', 'reels.sound', css('[role=radio]', '·'), {
               offline: WHEN_ONLINE,
+              onward: [state('no-sounds', [type('reels.searchSounds', 'zzzz')], 'reels.noSounds')],
             }),
           ],
         }),

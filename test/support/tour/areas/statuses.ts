@@ -1,5 +1,6 @@
 // The rings, the player and the editor.
 import { CLOSE, DISCARD, row, type } from '../moves';
+import { noDocuments, pretended } from '../pretend';
 import { item, labelled, pictureIn, WHEN_ONLINE } from '../signs';
 import { dialog, screen, sheet, state, tabScreen } from '../stop';
 
@@ -14,6 +15,12 @@ const write = [
 
 const inOwnStatus = [
   sheet('viewers', row('viewer-count'), item('viewer')),
+  pretended(
+    'no-viewers',
+    [noDocuments('viewings'), row('viewer-count')],
+    'statuses.noViewersHelp',
+    { back: [CLOSE] },
+  ),
   sheet('own-menu', 'profiles.more', 'statuses.sendToChat', {
     onward: [dialog('delete', 'common.delete', 'statuses.deleteHelp')],
   }),

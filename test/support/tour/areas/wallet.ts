@@ -2,12 +2,26 @@
 import { kebabCase } from 'es-toolkit';
 import { GOVERNORATES } from '@domain/agents/governorates';
 import { collections } from '@domain/paths';
+import { MINUTE_MS } from '@domain/time';
 import { deleteAll } from '@functions/platform/sweep';
 import { loseRepliesOf } from '../../steps/wallet';
 import { db } from '../../world';
 import { NAMES } from '../cast';
-import { BACK, CLOSE, DISCARD, enterPin, row, saying, scrollTo, type } from '../moves';
-import { ALERT, css, heading, item, labelled, PIN_FIELD, WHEN_ONLINE } from '../signs';
+import {
+  BACK,
+  CLOSE,
+  denyDevices,
+  DISCARD,
+  enterPin,
+  grantDevices,
+  row,
+  saying,
+  scrollTo,
+  setAccount,
+  type,
+} from '../moves';
+import { stopPretending } from '../pretend';
+import { ALERT, css, heading, item, labelled, PIN_FIELD, PIN_LOCKED, WHEN_ONLINE } from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../stop';
 
 const ENTRY = item('transaction');
@@ -47,6 +61,13 @@ const inTopUp = [
   ),
 ];
 
+const lockPin = setAccount('member', () => ({
+  pinLockedUntil: new Date(Date.now() + 15 * MINUTE_MS),
+}));
+const unlockPin = setAccount('member', () => ({ pinLockedUntil: null }));
+const loseRequests = ({ page }) => page.route('**/wallet', (route) => route.abort());
+const isChecking = (phone) => phone.sees(phone.t('wallet.checking'));
+
 const sending = [
   screen('SendMoney', payee, labelled('wallet.amount'), {
     before: toAmount,
@@ -62,6 +83,7 @@ const sending = [
     onward: [
       state('pin', ['account.confirm'], PIN_FIELD),
       state('wrong-pin', [type('account.pin', '000000')], ALERT),
+      state('pin-locked', [lockPin], PIN_LOCKED, { back: [unlockPin] }),
     ],
   }),
   state(
@@ -70,18 +92,16 @@ const sending = [
     heading('wallet.checking'),
     {
       back: ['common.done'],
-      onward: [
-        state(
-          'paid',
-          [({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' })],
-          'wallet.shareReceipt',
-          {
-            route: 'Payment',
-          },
-        ),
-      ],
+      onward: [state('paid', [stopPretending], 'wallet.shareReceipt', { route: 'Payment' })],
     },
   ),
+  state(
+    'not-sent',
+    [...toConfirmation, 'account.confirm', loseRequests, enterPin, isChecking, stopPretending],
+    heading('wallet.notSent'),
+    { back: ['common.done'] },
+  ),
+  state('locked', [lockPin], PIN_LOCKED, { back: [unlockPin] }),
 ];
 
 export const wallet = {
@@ -92,7 +112,6 @@ export const wallet = {
       onward: [
         screen('TopUp', topUp, item('agent'), {
           isMain: true,
-
           offline: WHEN_ONLINE,
           onward: inTopUp,
         }),
@@ -113,6 +132,9 @@ export const wallet = {
         ),
         screen('Scan', 'wallet.payByQr', 'wallet.memberCodeHint', {
           onward: [pill('my-code', ['wallet.scan', 'wallet.myCode'], item('member-code'))],
+        }),
+        state('scan-denied', [denyDevices, 'wallet.payByQr'], 'common.openSettings', {
+          back: [BACK, grantDevices],
         }),
         screen('Withdrawal', row('withdrawal'), item('withdrawal-code'), {
           isMain: true,
