@@ -9,6 +9,7 @@ import type { RowCardProps } from './ui/RowCard';
 import { SearchField } from './ui/SearchField';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
+import { useScreenfulFirst } from './ui/useScreenfulFirst';
 
 const ROWS_AT_ONCE = 30;
 
@@ -33,6 +34,7 @@ export function ChoiceSheet(props: Props): ReactNode {
   const { t } = useLocale();
   const [chosenIds, setChosenIds] = useState(chosenAtFirst);
   const [shownCount, setShownCount] = useState(ROWS_AT_ONCE);
+  const shownIds = useScreenfulFirst(ids.slice(0, shownCount));
   const isTooMany = chosenIds.length > limit.max;
 
   const footer = (
@@ -53,7 +55,7 @@ export function ChoiceSheet(props: Props): ReactNode {
   return (
     <Sheet title={title} header={<SearchField {...search} />} footer={footer} onClose={onClose}>
       {ids.length === 0 && props.whenEmpty}
-      {ids.slice(0, shownCount).map((id) => (
+      {shownIds.map((id) => (
         <Fragment key={id}>
           {renderRow(id, {
             role: 'checkbox',

@@ -13,6 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { NoteInput } from '../ui/NoteInput';
 import { Sheet } from '../ui/Sheet';
 import { CommentRow } from './CommentRow';
+import { useScreenfulFirst } from '../ui/useScreenfulFirst';
 
 export function CommentsSheet({
   onClose,
@@ -20,6 +21,7 @@ export function CommentsSheet({
 }: ListedPiece & { onClose(): void }): ReactNode {
   const { t } = useLocale();
   const { pages, draft, write, send, remove } = useComments(listed);
+  const comments = useScreenfulFirst(pages.items);
 
   const composer = (
     <>
@@ -45,7 +47,7 @@ export function CommentsSheet({
 
   return (
     <Sheet title={t('engagement.comments')} footer={composer} onClose={onClose}>
-      {pages.items?.map((comment) => (
+      {comments.map((comment) => (
         <CommentRow key={comment.id} comment={comment} remove={remove} />
       ))}
       {pages.items?.length === 0 && !pages.more && (

@@ -10,6 +10,9 @@ const FOLLOW_THE_TOP = { disabled: true };
 /** Left alone, FlashList fills its first screen two rows at a time, measuring after each. */
 export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
+/** How far past the screen rows are drawn. Left alone, a browser draws twice as far as a phone. */
+export const DRAW_DISTANCE = 250;
+
 function Gap(): ReactNode {
   return <View style={styles.gap} />;
 }
@@ -25,6 +28,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
       ListFooterComponentStyle={fill}
       ItemSeparatorComponent={Gap}
       overrideProps={SCREENFUL_AT_ONCE}
+      drawDistance={DRAW_DISTANCE}
       {...props}
     />
   );

@@ -2,7 +2,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
+import { DRAW_DISTANCE, SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
@@ -45,7 +45,7 @@ function OpenedList(props: Props): ReactNode {
   const isAtEnd = useRef(false);
   const washedId = selectedId ?? spotlitId;
   const [isAway, setAway] = useState(false);
-  const { settledRows, onLoad } = useSettledRows(rows);
+  const { settledRows, isOpening, onLoad } = useSettledRows(rows);
   const [opensAt] = useState(() =>
     rows.findIndex((row) => (spotlitId ? row.id === spotlitId : row.startsUnread)),
   );
@@ -95,6 +95,7 @@ function OpenedList(props: Props): ReactNode {
         tabIndex={0}
         data={settledRows}
         onLoad={onLoad}
+        drawDistance={isOpening ? 0 : DRAW_DISTANCE}
         keyExtractor={idOf}
         getItemType={typeOf}
         renderItem={renderRow}

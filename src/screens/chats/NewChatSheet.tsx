@@ -12,6 +12,7 @@ import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSortedContacts } from '@/hooks/people/useContactSearch';
 import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 const MAX_CONTACTS_SHOWN = 20;
 
@@ -19,7 +20,7 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
   const { navigate } = useNavigation();
   const { t } = useLocale();
   const openChatWith = useOpenChatWith();
-  const contacts = useSortedContacts().slice(0, MAX_CONTACTS_SHOWN);
+  const contacts = useScreenfulFirst(useSortedContacts().slice(0, MAX_CONTACTS_SHOWN));
 
   const closeAnd = (go: () => void) => (): void => {
     onClose();

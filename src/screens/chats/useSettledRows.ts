@@ -5,7 +5,11 @@ import type { MessageRow } from '@/services/chats/messageRows';
 
 const FIRST_SCROLL_MS = 200;
 
-export function useSettledRows(rows: MessageRow[]): { settledRows: MessageRow[]; onLoad(): void } {
+export function useSettledRows(rows: MessageRow[]): {
+  settledRows: MessageRow[];
+  isOpening: boolean;
+  onLoad(): void;
+} {
   const [topIdOnOpening, setTopIdOnOpening] = useState(rows[0]?.id);
   const settledRows = useMemo(() => {
     const addedAbove = rows.findIndex(({ id }) => id === topIdOnOpening);
@@ -13,5 +17,9 @@ export function useSettledRows(rows: MessageRow[]): { settledRows: MessageRow[];
   }, [rows, topIdOnOpening]);
   // On a busy phone, FlashList may still have a scroll to the old rows waiting on a timer.
   const releaseNext = (): unknown => setTimeout(() => setTopIdOnOpening(undefined));
-  return { settledRows, onLoad: () => setTimeout(releaseNext, FIRST_SCROLL_MS) };
+  return {
+    settledRows,
+    isOpening: topIdOnOpening !== undefined,
+    onLoad: () => setTimeout(releaseNext, FIRST_SCROLL_MS),
+  };
 }

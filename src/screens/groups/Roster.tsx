@@ -12,18 +12,20 @@ import { useRoster } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/locale';
 import { AddMembersRow } from './AddMembersRow';
 import { MemberSheet } from './MemberSheet';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 export function Roster({ chat }: { chat: Chat }): ReactNode {
   const { t } = useLocale();
   const myId = useMe().userId;
   const roster = useRoster(chat.id);
+  const members = useScreenfulFirst(roster.items);
   const [chosen, setChosen] = useState<Membership | null>(null);
 
   return (
     <>
       <SectionLabel>{t(`groups.${typeOfGroup(chat.id)}.roster`)}</SectionLabel>
       {chat.isAdmin && <AddMembersRow groupId={chat.id} />}
-      {roster.items?.map((member) => (
+      {members.map((member) => (
         <PersonRowById
           key={member.userId}
           userId={member.userId}

@@ -13,6 +13,7 @@ import { useSoundSearch } from '@/hooks/reels/useSounds';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { ListenButton } from './ListenButton';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 interface Props {
   chosen: LibrarySound | null;
@@ -24,6 +25,7 @@ export function SoundSheet({ chosen, onChoose, onClose }: Props): ReactNode {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
   const pages = useSoundSearch(query);
+  const sounds = useScreenfulFirst(pages.items);
 
   return (
     <Sheet
@@ -31,7 +33,7 @@ export function SoundSheet({ chosen, onChoose, onClose }: Props): ReactNode {
       header={<SearchField label={t('reels.searchSounds')} value={query} onChangeText={setQuery} />}
       onClose={onClose}
     >
-      {[null, ...(pages.items ?? [])].map((sound) => (
+      {[null, ...sounds].map((sound) => (
         <RowCard
           key={sound?.id ?? ''}
           role="radio"

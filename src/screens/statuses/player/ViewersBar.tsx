@@ -14,12 +14,14 @@ import { useViewerCount, useViewings } from '@/hooks/statuses/useOneStatus';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { FOOT_HEIGHT, type FootProps } from './foot';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 function ViewersSheet({ statusId, onClose }: { statusId: string; onClose(): void }): ReactNode {
   const { t, format } = useLocale();
   const today = useToday();
   const openProfile = useOpenProfile();
   const viewings = useViewings(statusId);
+  const shown = useScreenfulFirst(viewings.items);
   return (
     <Sheet title={t('statuses.viewers')} onClose={onClose}>
       {viewings.items?.length === 0 && (
@@ -29,7 +31,7 @@ function ViewersSheet({ statusId, onClose }: { statusId: string; onClose(): void
           help={t('statuses.noViewersHelp')}
         />
       )}
-      {viewings.items?.map(({ viewerId, viewedAt }) => (
+      {shown.map(({ viewerId, viewedAt }) => (
         <PersonRowById
           key={viewerId}
           testID="viewer"
