@@ -1,12 +1,12 @@
 // The phone's own pickers, photo scaling and sound, which also run in a browser. A browser has no
 // video compressor, so the server converts what it must.
 import { withTimeout } from 'es-toolkit/promise';
-import html2canvas from 'html2canvas';
 import { SECOND_MS } from '@domain/time';
 import { pick } from '@/native/pickers';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
 import { openSound } from '@/native/sound';
 import type { MediaTools, Picture } from '@/types/media';
+import { browserCapture } from './browserCapture';
 
 async function thumbnailOf(src: string): Promise<Picture> {
   const video = Object.assign(document.createElement('video'), { src, preload: 'auto' });
@@ -34,14 +34,8 @@ export const browserMediaTools: MediaTools = {
   compressVideo: async (uri) => uri,
   // A hidden tab draws no frames.
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
-  // The phone's library paints a browser's picture on white.
-  async captureView(view, format) {
-    const canvas = await html2canvas(view as unknown as HTMLElement, {
-      backgroundColor: null,
-      logging: false,
-    });
-    return canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg');
-  },
+  // Called, not passed, so that its library does not load before the first screen.
+  captureView: (view, format) => browserCapture(view, format),
   openSound,
   forgetStreams: async () => undefined,
 };
