@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking, Modal, Platform, Share } from 'react-native';
 import MapView from 'react-native-maps';
 import { refuse, succeed } from '@domain/result';
 import { qrTextOf } from '@domain/wallet/memberCode';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 import { PARAMS } from '../support/routeParams';
 
@@ -253,4 +254,14 @@ describe('agents and gifts', () => {
       { action: 'wallet.sendGift', input: { giftId: 'tea', priceIqd: 250 } },
     ]);
   });
+});
+
+test('a sheet draws a screenful of new rows before the rest, and never takes one back', () => {
+  const drawn = [];
+  const { rerender } = renderHook(
+    (count) => drawn.push(useScreenfulFirst(Array(count).fill('row')).length),
+    { initialProps: 30 },
+  );
+  rerender(60);
+  expect(drawn).toEqual([12, 30, 42, 60]);
 });
