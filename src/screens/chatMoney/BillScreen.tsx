@@ -1,5 +1,5 @@
 // One request or collection in full: every share, and what the member can do about it.
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   applyChange,
@@ -32,7 +32,7 @@ import { BillProgress } from './BillProgress';
 import { BillPrompt, type BillAnswer } from './BillPrompt';
 import { CardLine } from './CardFace';
 
-function ShareRow({
+const ShareRow = memo(function ShareRow({
   bill,
   share: { userId, amountIqd, state },
 }: {
@@ -68,7 +68,7 @@ function ShareRow({
       </RowCard>
     </View>
   );
-}
+});
 
 export function BillScreen({ route }: ScreenProps<'Bill'>): ReactNode {
   const locale = useLocale();

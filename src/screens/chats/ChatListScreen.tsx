@@ -1,6 +1,6 @@
 // The Chats tab, drawn from the device's cache.
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank } from '@domain/text';
 import { TabPage } from '@/components/TabPage';
@@ -30,7 +30,7 @@ interface ChatsProps {
   onHold(chatId: string): void;
 }
 
-function Chats({ query, filter, onHold }: ChatsProps): ReactNode {
+const Chats = memo(function Chats({ query, filter, onHold }: ChatsProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useToday();
@@ -76,7 +76,7 @@ function Chats({ query, filter, onHold }: ChatsProps): ReactNode {
       }}
     />
   );
-}
+});
 
 export function ChatListScreen(): ReactNode {
   const { t } = useLocale();
