@@ -28,7 +28,6 @@ export const test = base.extend({
   async newPhone({ browser }, provide, testInfo) {
     if (testInfo.project.name === 'e2e') globalThis.CHEAP_PIN_COST = 2 ** 6;
     const phones = [];
-    const errors = [];
     const outward = [];
 
     await provide(async (options = {}) => {
@@ -39,9 +38,9 @@ export const test = base.extend({
       };
       const context = await browser.newContext({ locale: 'en', proxy, ...options });
       await context.addInitScript(honourDevicePermissions);
-      context.on('weberror', (report) => errors.push(report.error().stack));
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
+      context.on('weberror', (report) => phone.errors.push(report.error().stack));
       phones.push({ ...phone, hangUp: hangUpWhenGone(phone.page) });
       await phone.page.goto('/');
       return phone;
@@ -54,7 +53,7 @@ export const test = base.extend({
       await hangUp();
       line.close();
     }
-    expect(errors).toEqual([]);
+    expect(phones.flatMap(({ errors }) => errors)).toEqual([]);
     // What the page's own security policy refused was never sent.
     const sent = outward.filter((request) => request.failure()?.errorText !== 'csp');
     expect(sent.map((request) => request.url())).toEqual([]);

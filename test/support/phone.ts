@@ -6,6 +6,8 @@ import { codesSentTo } from './world';
 
 export class Phone {
   member;
+  /** What the page threw or reported. Any that are left at the end fail the test. */
+  errors = [];
 
   constructor(
     readonly page,

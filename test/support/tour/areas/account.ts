@@ -1,4 +1,5 @@
 // Signing in, Settings, the app lock, toasts and the crash screen.
+import { expect } from '@playwright/test';
 import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
 import { refuse } from '@domain/result';
 import { MINUTE_MS } from '@domain/time';
@@ -97,6 +98,10 @@ const storeFormat =
   (version) =>
   ({ page }) =>
     page.evaluate((stored) => localStorage.setItem('device/format', stored), version);
+async function takeCrashReport({ errors }) {
+  await expect.poll(() => errors).toEqual([expect.stringContaining('a newer Istikan')]);
+  errors.pop();
+}
 const asNewcomer =
   (action) =>
   (_, { newcomer }) =>
@@ -149,7 +154,7 @@ export const account = {
       back: [setAccount('newcomer', () => ({ pinReset: null }))],
     }),
     state('crashed', [storeFormat('999'), (phone) => phone.restart()], 'common.crashHelp', {
-      back: [storeFormat('1'), 'common.tryAgain', (phone) => phone.isHome()],
+      back: [takeCrashReport, storeFormat('1'), 'common.tryAgain', (phone) => phone.isHome()],
     }),
   ],
 };
