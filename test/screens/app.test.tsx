@@ -163,6 +163,14 @@ describe('routes', () => {
     }
     expect(errors).toEqual([]);
   });
+
+  test('a collection can be typed before its group is read, but not sent', async () => {
+    readyToPay((await renderApp()).member);
+    await act(async () => stack().navigate('Collect', PARAMS.Collect));
+    await type('Amount', '5000');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start collecting' })).toBeDisabled();
+  });
 });
 
 describe('agents and gifts', () => {

@@ -27,6 +27,8 @@ interface Props {
   noteLabel?: string;
   /** For a form that asks for money, which nothing about the member's own wallet can hinder. */
   asking?: Pick<RunningAction<[]>, 'buttonLabel' | 'error' | 'isBusy'> & { label: string };
+  /** It can be filled in, but not yet sent. */
+  isWaiting?: boolean;
   parse?(typed: string): Result<number>;
   /** What the amount comes to, said in place of the hint. */
   workOut?(amountIqd: number): string | undefined;
@@ -35,7 +37,7 @@ interface Props {
 }
 
 export function AmountForm(props: Props): ReactNode {
-  const { hint, hasNote, autoFocus, amountLabel, noteLabel, asking } = props;
+  const { hint, hasNote, autoFocus, amountLabel, noteLabel, asking, isWaiting = false } = props;
   const { parse = parseAmount, workOut, foresee = () => DONE, onSubmit } = props;
   const { t, format, explain } = useLocale();
   const canStartPayment = useCanStartPayment();
@@ -84,7 +86,7 @@ export function AmountForm(props: Props): ReactNode {
       <Button
         label={asking ? asking.buttonLabel(asking.label) : t('common.continue')}
         isBusy={asking?.isBusy}
-        disabled={!asking && !canStartPayment}
+        disabled={isWaiting || (!asking && !canStartPayment)}
         onPress={() => void submit()}
       />
     </>

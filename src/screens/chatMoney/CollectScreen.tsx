@@ -19,6 +19,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { Scroller } from '@/components/ui/Scroller';
 import { SettingRow } from '@/components/ui/SettingRow';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { AmountForm } from '@/components/wallet/AmountForm';
 import { useMe } from '@/hooks/account/useMe';
 import { useMatchingIds, useMemberIds } from '@/hooks/groups/useMemberIds';
@@ -67,18 +68,14 @@ function PayersRow({ memberIds, chosenIds, onChoose }: PayersProps): ReactNode {
   );
 }
 
-function CollectForm({
-  chatId,
-  memberIds,
-  onSent,
-}: {
-  chatId: string;
-  memberIds: string[];
-  onSent(): void;
-}): ReactNode {
+// A large group takes seconds to read on a slow link, so the amount can be typed meanwhile.
+function CollectForm({ chatId, onSent }: { chatId: string; onSent(): void }): ReactNode {
   const { t, format } = useLocale();
   const sending = useSendBill(onSent);
-  const [userIds, setUserIds] = useState(memberIds.length > MAX_BILL_SHARES ? [] : memberIds);
+  const roster = useMemberIds(chatId);
+  const memberIds = roster.items ?? [];
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const userIds = chosenIds ?? (memberIds.length > MAX_BILL_SHARES ? [] : memberIds);
   const [split, setSplit] = useState<Split>('each');
   const { userId } = useMe();
   const sharesOf = (amountIqd: number): Result<Share[]> =>
@@ -95,7 +92,10 @@ function CollectForm({
 
   return (
     <>
-      <PayersRow memberIds={memberIds} chosenIds={userIds} onChoose={setUserIds} />
+      {roster.items && (
+        <PayersRow memberIds={memberIds} chosenIds={userIds} onChoose={setChosenIds} />
+      )}
+      {!roster.items && (roster.refusal ? <PagesFooter {...roster} /> : <SkeletonRows count={1} />)}
       <Card>
         <PillChoice
           fillsRow
@@ -110,7 +110,8 @@ function CollectForm({
           parse={split === 'total' ? readDinars : parseAmount}
           hint={userIds.includes(userId) ? t('bills.ownShareHelp') : undefined}
           workOut={workOut}
-          foresee={sharesOf}
+          foresee={roster.items ? sharesOf : undefined}
+          isWaiting={!roster.items}
           asking={{ ...sending, label: t('bills.collection.send') }}
           onSubmit={({ amountIqd, note }) =>
             sending.run({ chatId, note, terms: { userIds, split, amountIqd } })
@@ -124,19 +125,10 @@ function CollectForm({
 export function CollectScreen({ navigation, route }: ScreenProps<'Collect'>): ReactNode {
   const { chatId } = route.params;
   const { t } = useLocale();
-  const roster = useMemberIds(chatId);
   return (
     <SubPage title={t('bills.collection.title')}>
       <Scroller layout="rows">
-        {roster.items ? (
-          <CollectForm
-            chatId={chatId}
-            memberIds={roster.items}
-            onSent={() => navigation.popTo('Conversation', { chatId })}
-          />
-        ) : (
-          <PagesFooter {...roster} />
-        )}
+        <CollectForm chatId={chatId} onSent={() => navigation.popTo('Conversation', { chatId })} />
       </Scroller>
     </SubPage>
   );
