@@ -12,8 +12,8 @@ import { ErrorLine } from '../ui/ErrorLine';
 import { IconButton } from '../ui/IconButton';
 import { NoteInput } from '../ui/NoteInput';
 import { Sheet } from '../ui/Sheet';
-import { CommentRow } from './CommentRow';
 import { useScreenfulFirst } from '../ui/useScreenfulFirst';
+import { CommentRow } from './CommentRow';
 
 export function CommentsSheet({
   onClose,

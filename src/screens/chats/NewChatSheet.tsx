@@ -8,11 +8,11 @@ import { RowCard } from '@/components/ui/RowCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSortedContacts } from '@/hooks/people/useContactSearch';
 import { useLocale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
-import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 const MAX_CONTACTS_SHOWN = 20;
 

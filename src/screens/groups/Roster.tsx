@@ -6,13 +6,13 @@ import { PagesFooter } from '@/components/PagesFooter';
 import { PersonRowById } from '@/components/people/PersonRowById';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { useMe } from '@/hooks/account/useMe';
 import type { Chat } from '@/hooks/chats/useChat';
 import { useRoster } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/locale';
 import { AddMembersRow } from './AddMembersRow';
 import { MemberSheet } from './MemberSheet';
-import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 export function Roster({ chat }: { chat: Chat }): ReactNode {
   const { t } = useLocale();

@@ -9,11 +9,11 @@ import { RowCard } from '@/components/ui/RowCard';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { useSoundSearch } from '@/hooks/reels/useSounds';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { ListenButton } from './ListenButton';
-import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 interface Props {
   chosen: LibrarySound | null;

@@ -8,13 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { SPACE } from '@/config/metrics';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { useViewerCount, useViewings } from '@/hooks/statuses/useOneStatus';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { FOOT_HEIGHT, type FootProps } from './foot';
-import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 
 function ViewersSheet({ statusId, onClose }: { statusId: string; onClose(): void }): ReactNode {
   const { t, format } = useLocale();
