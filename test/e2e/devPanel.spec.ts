@@ -3,13 +3,20 @@ import { expect, test } from '../support/browser';
 import { expectBalance } from '../support/steps/wallet';
 import { newNumber, server } from '../support/world';
 
+const WIDE = { viewport: { width: 1100, height: 860 } };
+
+/** The app does not turn to Firebase until its fonts have come. */
+async function signInBeforeFonts(phone) {
+  const signedIn = phone.page.waitForResponse(/accounts:lookup/);
+  await phone.page.route('**/*.ttf', (route) => signedIn.then(() => route.fallback()));
+  await phone.page.reload({ waitUntil: 'commit' });
+  await phone.tap(/@sample_zainab/);
+}
+
 test('the panel shows a code just sent, and signs a funded sample person in @dev', async ({
   newPhone,
 }) => {
-  const [phone] = await Promise.all([
-    newPhone({ viewport: { width: 1100, height: 860 } }),
-    seedSamples(server),
-  ]);
+  const [phone] = await Promise.all([newPhone(WIDE), seedSamples(server)]);
   const number = newNumber();
   await phone.sees(`${await phone.askForCode(number)} for ${number}`);
 
@@ -17,4 +24,9 @@ test('the panel shows a code just sent, and signs a funded sample person in @dev
   await expect(phone.row('chat', 'علي (تجريبي)')).toBeVisible();
   await phone.openTab('wallet');
   await expectBalance(phone, /\d{3},\d{3}\sIQD/);
+
+  const hasty = await newPhone(WIDE);
+  await hasty.sees('Send code');
+  await signInBeforeFonts(hasty);
+  await hasty.isHome();
 });
