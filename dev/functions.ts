@@ -1,7 +1,7 @@
 // Development entry of the functions: the same handlers, with stand-ins for SMS and mail.
 import { defineFunctions } from '@functions/defineFunctions';
 import { createServer } from '@functions/platform/server';
-import { devFacilities } from './server/devFacilities';
+import { devAdapters } from './server/devAdapters';
 import { portsFromEnvironment } from './stack/environment';
 
-module.exports = defineFunctions(() => createServer(devFacilities(portsFromEnvironment())));
+module.exports = defineFunctions(() => createServer(devAdapters(portsFromEnvironment())));

@@ -3,7 +3,7 @@ import { REGION } from '@domain/api';
 
 const NAMES = [
   'app',
-  'desk',
+  'devServer',
   'auth',
   'firestore',
   'firestoreWebsocket',

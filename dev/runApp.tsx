@@ -8,9 +8,9 @@ import type { Device } from '@/types/device';
 import { App } from '../App';
 import { createEmulatorBackend } from './emulatorBackend';
 import { openListenerPushChannel } from './listenerPushChannel';
-import { mendWebChannels } from './listening/mendWebChannels';
+import { patchWebChannels } from './listening/patchWebChannels';
 import { withLoopback } from './loopbackCalls';
-import { createDeskClient } from './panel/deskClient';
+import { createDevServerClient } from './panel/devServerClient';
 import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
 
@@ -27,7 +27,7 @@ export function runApp({
 }: Surroundings): void {
   const ports = portsFrom(Number(port));
   const getBackend = once(() => {
-    mendWebChannels();
+    patchWebChannels();
     return createEmulatorBackend(hostname, ports, getPersistence());
   });
   const services = createAppServices(
@@ -35,12 +35,16 @@ export function runApp({
     getBackend,
     openListenerPushChannel,
   );
-  const desk = createDeskClient(`http://${hostname}:${ports.desk}`, services, getBackend);
+  const devServer = createDevServerClient(
+    `http://${hostname}:${ports.devServer}`,
+    services,
+    getBackend,
+  );
 
   registerRootComponent(() => (
     <View style={styles.root}>
       <App services={services} />
-      <DevPanel desk={desk} />
+      <DevPanel devServer={devServer} />
     </View>
   ));
 }

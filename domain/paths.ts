@@ -46,7 +46,7 @@ export const collections = {
   tallies: (piece: Piece) => `${piecePath(piece)}/tallies`,
 
   holds: (userId: string) => `wallets/${userId}/holds`,
-  ledger: (pursePath: string) => `${pursePath}/ledger`,
+  ledger: (ledgerAccountPath: string) => `${ledgerAccountPath}/ledger`,
 } as const;
 
 export const collectionGroups = {
@@ -69,7 +69,7 @@ export const paths = {
   account: (userId: string) => `accounts/${userId}`,
   address: (addressKey: string) => `addresses/${addressKey}`,
   code: (addressKey: string) => `${collections.codes}/${addressKey}`,
-  guard: (userId: string) => `secrets/${userId}`,
+  pinRecord: (userId: string) => `secrets/${userId}`,
   memberCode: (memberCode: string) => `memberCodes/${memberCode}`,
   presence: (userId: string) => `presence/${userId}`,
   profile: (userId: string) => `users/${userId}`,
@@ -120,7 +120,7 @@ export const paths = {
   wallet: (userId: string) => `wallets/${userId}`,
   hold: (userId: string, holdId: string) => `${collections.holds(userId)}/${holdId}`,
   issuance: (refId: string) => `${collections.issuance}/${refId}`,
-  ledgerEntry: (pursePath: string, refId: string) => `${pursePath}/ledger/${refId}`,
+  ledgerEntry: (ledgerAccountPath: string, refId: string) => `${ledgerAccountPath}/ledger/${refId}`,
   operation: (actorId: string, idempotencyKey: string) =>
     `${collections.operations(actorId)}/${idempotencyKey}`,
 

@@ -1,6 +1,6 @@
 // Files in a browser: blobs in its cache storage, which outlives the tab.
 import { CHUNK_TYPE } from '@domain/media/file';
-import type { Files, Transfer } from '@/types/media';
+import type { Files, ProgressOptions } from '@/types/media';
 
 const uris = new Map<string, string>();
 const blobs = new Map<string, Blob>();
@@ -21,7 +21,7 @@ async function pathsBeneath(folder: string): Promise<string[]> {
 function request(
   url: string,
   body: Blob | null,
-  { onProgress, signal }: Transfer,
+  { onProgress, signal }: ProgressOptions,
   headers: Record<string, string> = {},
 ): Promise<XMLHttpRequest> {
   return new Promise((resolve, reject) => {
@@ -57,8 +57,8 @@ export const browserFiles: Files = {
   },
   sizeOf: async (uri) => (await blobOf(uri)).size,
   copyIn: async (uri, path) => save(path, await blobOf(uri)),
-  async download(url, path, transfer, headers) {
-    const xhr = await request(url, null, transfer, headers);
+  async download(url, path, progress, headers) {
+    const xhr = await request(url, null, progress, headers);
     if (xhr.status >= 300) throw new Error(`The download was answered with ${xhr.status}`);
     await save(path, xhr.response as Blob);
   },
@@ -71,9 +71,9 @@ export const browserFiles: Files = {
     });
     await save(path, new Blob(await Promise.all(parts)));
   },
-  async sendRange(uri, { start, length }, url, transfer) {
+  async sendRange(uri, { start, length }, url, progress) {
     const part = (await blobOf(uri)).slice(start, start + length, CHUNK_TYPE);
-    return (await request(url, part, transfer)).status;
+    return (await request(url, part, progress)).status;
   },
   async list(folder) {
     const disk = await openDisk();

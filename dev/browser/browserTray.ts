@@ -1,9 +1,9 @@
 // The browser's notifications, standing in for a phone's tray while the tab is hidden.
-import type { Place, Tray } from '@/types/notifications';
+import type { Route, Tray } from '@/types/notifications';
 
 export function createBrowserTray(): Tray {
   const shown = new Map<string, Notification>();
-  const listeners = new Set<(place: Place) => void>();
+  const listeners = new Set<(route: Route) => void>();
 
   async function dismiss(id: string): Promise<void> {
     shown.get(id)?.close();
@@ -13,11 +13,11 @@ export function createBrowserTray(): Tray {
   return {
     askPermission: () => Notification.requestPermission(),
     isAllowed: async () => Notification.permission === 'granted',
-    async show({ id, title, body, place }) {
+    async show({ id, title, body, route }) {
       const notification = new Notification(title, { body, tag: id });
       notification.onclick = () => {
         focus();
-        for (const listener of listeners) listener(place);
+        for (const listener of listeners) listener(route);
       };
       shown.set(id, notification);
     },

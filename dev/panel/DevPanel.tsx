@@ -1,7 +1,7 @@
 // Places the panel: beside the app on a wide window, behind a small handle on a narrow one.
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import type { DeskClient } from './deskClient';
+import type { DevServerClient } from './devServerClient';
 import { PanelButton } from './PanelButton';
 import { PanelContents } from './PanelContents';
 
@@ -9,7 +9,7 @@ import { PanelContents } from './PanelContents';
 const WIDE_FROM = 820;
 const LEFT_TO_RIGHT = { dir: 'ltr' };
 
-export function DevPanel({ desk }: { desk: DeskClient }): ReactNode {
+export function DevPanel({ devServer }: { devServer: DevServerClient }): ReactNode {
   const isWide = useWindowDimensions().width >= WIDE_FROM && Platform.OS === 'web';
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -33,7 +33,7 @@ export function DevPanel({ desk }: { desk: DeskClient }): ReactNode {
       role="complementary"
       style={[styles.panel, isWide ? styles.beside : styles.over]}
     >
-      <PanelContents desk={desk} onSignedIn={close} />
+      <PanelContents devServer={devServer} onSignedIn={close} />
       {!isWide && <PanelButton title="Close the panel" onPress={close} />}
     </View>
   );

@@ -3,23 +3,23 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useStore } from 'zustand';
 import { isolate } from '@/i18n/bidi';
-import type { DeskState } from '../deskState';
+import type { DevServerState } from '../devServerState';
 import { loopbackSwitch } from '../loopbackCalls';
 import { SAMPLE_PEOPLE } from '../samples/people';
-import type { DeskClient } from './deskClient';
+import type { DevServerClient } from './devServerClient';
 import { PanelButton } from './PanelButton';
 
 const POLL_MS = 1000;
 const CODES_SHOWN = 4;
 
 export function PanelContents({
-  desk,
+  devServer,
   onSignedIn,
 }: {
-  desk: DeskClient;
+  devServer: DevServerClient;
   onSignedIn(): void;
 }): ReactNode {
-  const [state, setState] = useState<DeskState>({ codes: [], daysPassed: 0 });
+  const [state, setState] = useState<DevServerState>({ codes: [], daysPassed: 0 });
   const [problem, setProblem] = useState('');
   const { isOn: isLoopback } = useStore(loopbackSwitch);
   const attempt = (work: Promise<void>): void =>
@@ -29,11 +29,11 @@ export function PanelContents({
     );
 
   useEffect(() => {
-    const poll = (): void => void desk.readState().then(setState, () => undefined);
+    const poll = (): void => void devServer.readState().then(setState, () => undefined);
     poll();
     const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
-  }, [desk]);
+  }, [devServer]);
 
   return (
     <ScrollView contentContainerStyle={styles.contents}>
@@ -56,7 +56,7 @@ export function PanelContents({
           key={username}
           title={`@${username} · ${isolate(displayName)}`}
           detail={`PIN ${pin} · ${about}`}
-          onPress={() => attempt(desk.signInAs(phone).then(onSignedIn))}
+          onPress={() => attempt(devServer.signInAs(phone).then(onSignedIn))}
         />
       ))}
 
@@ -64,7 +64,7 @@ export function PanelContents({
       <PanelButton
         title="Pass 24 h"
         detail={`Ages all data and runs the jobs. Days passed: ${state.daysPassed}`}
-        onPress={() => attempt(desk.passADay())}
+        onPress={() => attempt(devServer.passADay())}
       />
 
       <Text style={styles.heading}>Calls</Text>

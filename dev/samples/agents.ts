@@ -4,7 +4,7 @@ import { GOVERNORATE_IDS, GOVERNORATES } from '@domain/agents/governorates';
 import type { Hours } from '@domain/agents/hours';
 import { appointAgent } from '@functions/admin/roles';
 import type { Server } from '@functions/platform/server';
-import { enrol, must, officeOf } from './builders';
+import { enrol, must, adminContextOf } from './builders';
 
 const SHOP_HOURS: Hours = { opensMinute: 9 * 60, closesMinute: 21 * 60, closedWeekdays: [5] };
 const LATE_HOURS: Hours = { opensMinute: 10 * 60, closesMinute: 60, closedWeekdays: [] };
@@ -42,7 +42,7 @@ export async function seedAgents(server: Server): Promise<void> {
         phone: `+9647900000${100 + index}`,
         birthDate: '1980-01-01',
       });
-      must(await appointAgent(officeOf(server), userId, cashPoint));
+      must(await appointAgent(adminContextOf(server), userId, cashPoint));
     }),
   );
 }

@@ -9,7 +9,7 @@ import type { Result } from '@domain/result';
 import { anyShard } from '@domain/shards';
 import { SECOND_MS, type Instant } from '@domain/time';
 import { findOrOpenAccount } from '@functions/account/openAccount';
-import type { Office } from '@functions/admin/audit';
+import type { AdminContext } from '@functions/admin/audit';
 import { fundFloat } from '@functions/admin/cash';
 import { handlers } from '@functions/handlers';
 import { passGate } from '@functions/platform/gate';
@@ -29,13 +29,13 @@ export function act<Name extends ActionName>(
   action: Name,
   input: ActionInput<Name>,
 ): Promise<Result<ActionOutput<Name>>> {
-  const visitor = { userId, ip: randomUUID(), authTime: Math.floor(server.now() / SECOND_MS) };
-  return passGate(server, handlers, visitor, { action, input }) as Promise<
+  const context = { userId, ip: randomUUID(), authTime: Math.floor(server.now() / SECOND_MS) };
+  return passGate(server, handlers, context, { action, input }) as Promise<
     Result<ActionOutput<Name>>
   >;
 }
 
-export function officeOf(server: Server): Office {
+export function adminContextOf(server: Server): AdminContext {
   return { ...server, staffName: 'samples' };
 }
 
@@ -56,7 +56,7 @@ export async function cashIn(
   memberId: string,
   amountIqd: number,
 ): Promise<void> {
-  must(await fundFloat(officeOf(server), { agentId, amountIqd, voucher: randomUUID() }));
+  must(await fundFloat(adminContextOf(server), { agentId, amountIqd, voucher: randomUUID() }));
   const topUp = { memberId, amountIqd, pin, idempotencyKey: randomUUID() };
   must(await act(server, agentId, 'agents.topUp', topUp));
 }

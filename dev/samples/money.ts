@@ -7,7 +7,7 @@ import { fundFloat } from '@functions/admin/cash';
 import { stockGifts } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
 import type { Server } from '@functions/platform/server';
-import { act, cashIn, must, officeOf } from './builders';
+import { act, cashIn, must, adminContextOf } from './builders';
 import { SAMPLE_PEOPLE, type SampleIds, type SampleName } from './people';
 
 const STANDING_FLOAT_IQD = 5_000_000;
@@ -38,11 +38,11 @@ function signedBy(name: SampleName): { pin: string; idempotencyKey: string } {
 }
 
 export async function seedMoney(server: Server, ids: SampleIds): Promise<void> {
-  const office = officeOf(server);
+  const admin = adminContextOf(server);
   const agentId = ids.agent;
-  await stockGifts(office);
-  must(await appointAgent(office, agentId, KARRADA));
-  must(await fundFloat(office, { agentId, amountIqd: STANDING_FLOAT_IQD, voucher: 'opening' }));
+  await stockGifts(admin);
+  must(await appointAgent(admin, agentId, KARRADA));
+  must(await fundFloat(admin, { agentId, amountIqd: STANDING_FLOAT_IQD, voucher: 'opening' }));
 
   for (const [member, amountIqd] of TOP_UPS) {
     await cashIn(server, { agentId, pin: SAMPLE_PEOPLE.agent.pin }, ids[member], amountIqd);

@@ -32,13 +32,13 @@ export async function sendAs(
   [senderId, readerId]: [string, string],
   fields: Partial<StoredFile> & Record<string, unknown>,
 ): Promise<{ conversationId: string; messageId: string }> {
-  const place = { conversationId: directChatId(senderId, readerId), messageId: randomUUID() };
+  const messageRef = { conversationId: directChatId(senderId, readerId), messageId: randomUUID() };
   if (fields.mediaKey)
-    must(await act(server, senderId, 'media.attach', { key: fields.mediaKey, ...place }));
+    must(await act(server, senderId, 'media.attach', { key: fields.mediaKey, ...messageRef }));
   await commitOptimistically(server.db, async (writes) => {
     const chat = await openDirectChat(server, writes, senderId, readerId);
     const content = contentSchema.parse(fields);
-    postMessage(server.db, writes, chat, { id: place.messageId, senderId, content });
+    postMessage(server.db, writes, chat, { id: messageRef.messageId, senderId, content });
   });
-  return place;
+  return messageRef;
 }

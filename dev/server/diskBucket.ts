@@ -11,7 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 import express, { type Request } from 'express';
 import { MEGABYTE } from '@domain/media/file';
 import { hasPassed, SECOND_MS } from '@domain/time';
-import { DEV_BUCKET } from './devFacilities';
+import { DEV_BUCKET } from './devAdapters';
 
 const LARGE_BUFFERS = { highWaterMark: MEGABYTE };
 const signingKeys = new Map<string, ArrayBuffer>();

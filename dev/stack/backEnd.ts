@@ -1,14 +1,14 @@
-// Starts everything behind the app: the emulators, the desk, the mail sink and the bucket.
+// Starts everything behind the app: the emulators, the dev server, the mail sink and the bucket.
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { createServer as createListener } from 'node:net';
 import path from 'node:path';
 import { CALLABLE_NAMES } from '@domain/api';
 import { createServer, type Server } from '@functions/platform/server';
-import type { SentCode } from '../deskState';
+import type { SentCode } from '../devServerState';
 import { callableUrl, type Ports } from '../ports';
-import { startDesk } from '../server/desk';
-import { devFacilities } from '../server/devFacilities';
+import { startDevServer } from '../server/devServer';
+import { devAdapters } from '../server/devAdapters';
 import { startDiskBucket } from '../server/diskBucket';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { emulatorEnvironment } from './environment';
@@ -50,8 +50,8 @@ export async function startBackEnd(
   if (options.data !== 'kept') await rm(mediaDir, { recursive: true, force: true });
   supervisor.onStop(await startDiskBucket(mediaDir, options.host, ports.media));
 
-  const server = createServer(devFacilities(ports));
-  supervisor.onStop(await startDesk(server, options));
+  const server = createServer(devAdapters(ports));
+  supervisor.onStop(await startDevServer(server, options));
   await Promise.all(CALLABLE_NAMES.map((callable) => warmUp(ports, callable)));
   return server;
 }

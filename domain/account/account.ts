@@ -24,7 +24,7 @@ export const accountSchema = z.object({
   statusAudience: statusAudienceSchema.optional(),
   hasPin: z.boolean(),
   twoFactorEnabled: z.boolean(),
-  /** A copy of the guard's lock, so that every device can count it down. */
+  /** A copy of the PIN record's lock, so that every device can count it down. */
   pinLockedUntil: storedInstant.nullable(),
   pinReset: pinResetSchema.nullable(),
   endedSessions: endedSessionsSchema.nullable(),

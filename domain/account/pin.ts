@@ -7,16 +7,16 @@ export const PIN_TRIES = 5;
 export const PIN_LOCK_MS = 30 * MINUTE_MS;
 export const PIN_COST = 2 ** 15;
 
-export const guardSchema = z.object({
+export const pinRecordSchema = z.object({
   pinSalt: z.string(),
-  /** scrypt's N. Each guard keeps its own, so that new ones can be given a higher cost. */
+  /** scrypt's N. Each PIN record keeps its own, so that new ones can be given a higher cost. */
   pinCost: z.int().default(PIN_COST),
   pinHash: z.string().nullable(),
   wrongTries: z.int(),
   lockedUntil: storedInstant.nullable(),
 });
-export type Guard = z.infer<typeof guardSchema>;
-export type PinTally = Pick<Guard, 'wrongTries' | 'lockedUntil'>;
+export type PinRecord = z.infer<typeof pinRecordSchema>;
+export type PinTally = Pick<PinRecord, 'wrongTries' | 'lockedUntil'>;
 
 export function lockRefusal(lockedUntil: Instant | null, now: Instant): Refusal | null {
   if (lockedUntil === null || hasPassed(lockedUntil, now)) return null;

@@ -6,8 +6,8 @@ import { ledgerEntrySchema } from '../wallet/ledger';
 
 const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
 
-const postNewsKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
-export type PostNewsKind = z.infer<typeof postNewsKindSchema>;
+const postActivityKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
+export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
 
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
@@ -20,6 +20,6 @@ export const activitySchema = z.discriminatedUnion('kind', [
   }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
-  happeningSchema.extend({ kind: postNewsKindSchema, postId: z.string() }),
+  happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;

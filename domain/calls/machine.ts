@@ -16,7 +16,7 @@ export interface LiveCall {
   startsWithCamera: boolean;
 }
 
-export type Farewell = Ending | 'elsewhere';
+export type EndReason = Ending | 'elsewhere';
 
 /**
  *     idle ─ dial ───→ calling ─ answered ─┐
@@ -29,7 +29,7 @@ export type Phase =
   | { name: 'calling' | 'connecting' | 'talking'; call: LiveCall }
   | { name: 'ringing'; call: LiveCall; ringsForMs: number }
   | { name: 'reconnecting'; call: LiveCall; triesLeft: number }
-  | { name: 'over'; call: LiveCall; farewell: Farewell };
+  | { name: 'over'; call: LiveCall; endReason: EndReason };
 type Engaged = Exclude<Phase, { name: 'idle' | 'over' }>;
 
 export type CallEvent =
@@ -38,7 +38,7 @@ export type CallEvent =
   | { type: 'hang-up' | 'timeout' }
   | { type: 'accept'; callId: string; withCamera: boolean }
   | { type: 'answered' | 'refused' | 'linked' | 'unlinked' | 'broken'; callId: string }
-  | { type: 'ended'; callId: string; farewell: Farewell };
+  | { type: 'ended'; callId: string; endReason: EndReason };
 
 export type Effect =
   { type: 'end'; call: LiveCall; ending: Ending; mergedInto?: string } | { type: 'restart-ice' };
@@ -76,7 +76,7 @@ export function timeLimitMs(phase: Phase): number | null {
 
 function giveUp(call: LiveCall, ending: Ending): Step {
   return [
-    { name: 'over', call, farewell: ending },
+    { name: 'over', call, endReason: ending },
     { type: 'end', call, ending },
   ];
 }
@@ -154,9 +154,9 @@ function whileEngaged(phase: Engaged, event: CallEvent): Step {
       return [IDLE, { type: 'end', call, ending }];
     }
     case 'ended': {
-      const { farewell } = event;
-      const needsNoWord = name === 'ringing' && farewell !== 'elsewhere';
-      return [needsNoWord ? IDLE : { name: 'over', call, farewell }];
+      const { endReason } = event;
+      const endsSilently = name === 'ringing' && endReason !== 'elsewhere';
+      return [endsSilently ? IDLE : { name: 'over', call, endReason }];
     }
     case 'timeout':
       return onTimeout(phase);

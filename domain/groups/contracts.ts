@@ -5,7 +5,7 @@ import { idSchema } from '../ids';
 import { mediaKeySchema } from '../media/file';
 import { typedInput } from '../validation';
 import {
-  groupCardSchema,
+  groupPreviewSchema,
   groupIdSchema as groupId,
   MAX_GROUP_MEMBERS,
   memberChangeSchema,
@@ -33,7 +33,7 @@ export const groupContracts = {
   },
   'groups.leave': { input: z.strictObject({ groupId }), output: z.null() },
   'groups.resetInvite': { input: z.strictObject({ groupId }), output: z.null() },
-  'groups.previewInvite': { input: z.strictObject({ invite }), output: groupCardSchema },
+  'groups.previewInvite': { input: z.strictObject({ invite }), output: groupPreviewSchema },
   'groups.join': {
     /** A channel needs no invite. A callable turns undefined into null. */
     input: z.strictObject({ groupId, invite: invite.nullish() }),
@@ -41,6 +41,6 @@ export const groupContracts = {
   },
   'groups.findChannels': {
     input: z.strictObject({ query: z.string().max(MAX_PASTED_LENGTH) }),
-    output: z.array(groupCardSchema),
+    output: z.array(groupPreviewSchema),
   },
 } satisfies Contracts;

@@ -37,10 +37,10 @@ export const groupSchema = conversationSchema.extend({
 export type Group = z.infer<typeof groupSchema>;
 
 /** All that is shown before joining. */
-export const groupCardSchema = groupSchema
+export const groupPreviewSchema = groupSchema
   .pick({ title: true, photoKey: true, memberCount: true })
   .extend({ id: z.string() });
-export type GroupCard = z.infer<typeof groupCardSchema>;
+export type GroupPreview = z.infer<typeof groupPreviewSchema>;
 
 export function plainRoleIn(groupId: string): ChatRole {
   return typeOfGroup(groupId) === 'channel' ? 'subscriber' : 'member';

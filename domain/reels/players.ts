@@ -40,8 +40,8 @@ export function planPlayers<Item extends { id: string }>(
   const hasRoom =
     !link.isBusy && playing !== undefined && canShareLink(playing, link.throughputBitsPerS);
   const needsNoLink = ({ id }: Item): boolean => {
-    const held = open.get(id);
-    return held !== undefined && isWhole(held);
+    const retained = open.get(id);
+    return retained !== undefined && isWhole(retained);
   };
   const isUnderWay = ({ id }: Item): boolean =>
     open.has(id) && !link.isBusy && playing !== undefined;

@@ -4,12 +4,12 @@ import { paths } from '../paths';
 import { storedInstant } from '../time';
 
 /** Something that holds dinars: a member's wallet or an agent's float. */
-export interface Purse {
+export interface LedgerAccount {
   kind: 'wallet' | 'float';
   ownerId: string;
 }
 
-export function pursePath({ kind, ownerId }: Purse): string {
+export function ledgerAccountPath({ kind, ownerId }: LedgerAccount): string {
   return paths[kind](ownerId);
 }
 

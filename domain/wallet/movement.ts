@@ -2,7 +2,7 @@
 import type { Bill } from './bill';
 import type { GiftTarget } from './gift';
 import type { EidiyaHold, Hold, PlannedHold, Withdrawal } from './hold';
-import type { LedgerEntry, Purse } from './ledger';
+import type { LedgerEntry, LedgerAccount } from './ledger';
 import type { Wallet } from './wallet';
 
 /** `actorId` makes the movement: its key is theirs, and the plan reads their wallet and float. */
@@ -54,7 +54,7 @@ export interface Posting extends Pick<
   LedgerEntry,
   'type' | 'amountIqd' | 'counterpartyId' | 'note' | 'billId'
 > {
-  purse: Purse;
+  ledgerAccount: LedgerAccount;
 }
 
 export interface Plan {

@@ -11,7 +11,7 @@ import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
 import { reconcileDaily } from './ledger/reconcile';
 import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
-import type { Visitor } from './platform/handler';
+import type { RequestContext } from './platform/handler';
 import { screenRequests } from './platform/screenRequests';
 import type { Server } from './platform/server';
 import { PUBLISH_RESOURCES } from './reels/publishReel';
@@ -22,7 +22,7 @@ const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
   publishReel: PUBLISH_RESOURCES,
 };
 
-function visitorOf({ auth, rawRequest }: CallableRequest<unknown>): Visitor {
+function requestContextOf({ auth, rawRequest }: CallableRequest<unknown>): RequestContext {
   // A client can forge the start of this header. Google's front end appends the true address.
   const forwardedFor = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
@@ -41,18 +41,23 @@ export function defineFunctions(
   onInit(getServer);
   const options = { region: REGION, memory: '512MiB', secrets } satisfies GlobalOptions;
 
-  async function answer(callable: string, call: CallableRequest<unknown>): Promise<ActionReply> {
+  async function answer(
+    callable: string,
+    incoming: CallableRequest<unknown>,
+  ): Promise<ActionReply> {
     const server = getServer();
-    const request = requestSchema.safeParse(call.data).data;
+    const request = requestSchema.safeParse(incoming.data).data;
     const result =
       request && callableOf(request.action) === callable
-        ? await passGate(server, handlers, visitorOf(call), request)
+        ? await passGate(server, handlers, requestContextOf(incoming), request)
         : refuse('invalid-request');
     return { result, serverNow: server.now() };
   }
 
   const callables = CALLABLE_NAMES.map((name) => {
-    const callable = onCall({ ...options, ...EXTRA_RESOURCES[name] }, (call) => answer(name, call));
+    const callable = onCall({ ...options, ...EXTRA_RESOURCES[name] }, (incoming) =>
+      answer(name, incoming),
+    );
     return [name, screenRequests(callable)] as const;
   });
   const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;

@@ -2,11 +2,11 @@
 import { defineJsonSecret } from 'firebase-functions/params';
 import { defineFunctions } from './defineFunctions';
 import { createServer } from './platform/server';
-import { facilitiesFromSettings } from './platform/settings';
+import { adaptersFromSettings } from './platform/settings';
 
 const settings = defineJsonSecret<unknown>('ISTIKAN_SETTINGS');
 
 module.exports = defineFunctions(
-  () => createServer(facilitiesFromSettings(settings.value())),
+  () => createServer(adaptersFromSettings(settings.value())),
   [settings],
 );

@@ -3,9 +3,9 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { shortReference, type LedgerEntry } from '@domain/wallet/ledger';
-import type { Office } from '@functions/admin/audit';
+import type { AdminContext } from '@functions/admin/audit';
 import { fundFloat, payOutBalance, redeemFloat } from '@functions/admin/cash';
-import { findMember, openOffice } from './office';
+import { findMember, openAdminContext } from './adminContext';
 import { dinars, dinarsArgument, orFail } from './wording';
 
 const VOUCHER = new Option(
@@ -21,12 +21,12 @@ const VOUCHER = new Option(
 async function book(
   typed: string,
   whyNotAllowed: string,
-  move: (office: Office, userId: string) => Promise<Result<LedgerEntry>>,
+  move: (admin: AdminContext, userId: string) => Promise<Result<LedgerEntry>>,
 ): Promise<void> {
-  const office = await openOffice();
+  const admin = await openAdminContext();
   const { userId, name } = await findMember(typed);
-  const startedAt = office.now();
-  const { amountIqd, createdAt, refId } = orFail(await move(office, userId), {
+  const startedAt = admin.now();
+  const { amountIqd, createdAt, refId } = orFail(await move(admin, userId), {
     'not-allowed': `${name} ${whyNotAllowed}`,
     'key-reused': `That voucher was already used for ${name}, with other details.`,
     'insufficient-float': `The float of ${name} was too low. Use a new voucher to try again.`,
@@ -53,8 +53,8 @@ export function addCashCommands(program: Command): void {
       .argument('<amount>', 'in dinars', dinarsArgument)
       .addOption(VOUCHER)
       .action((member: string, amountIqd: number, { voucher }: { voucher: string }) =>
-        book(member, whyNotAllowed, (office, agentId) =>
-          change(office, { agentId, amountIqd, voucher }),
+        book(member, whyNotAllowed, (admin, agentId) =>
+          change(admin, { agentId, amountIqd, voucher }),
         ),
       );
   }
@@ -63,8 +63,8 @@ export function addCashCommands(program: Command): void {
     .description('empty a banned or deleted member’s wallet, for cash paid')
     .addOption(VOUCHER)
     .action((member: string, { voucher }: { voucher: string }) =>
-      book(member, 'is neither banned for good nor being deleted.', (office, userId) =>
-        payOutBalance(office, userId, voucher),
+      book(member, 'is neither banned for good nor being deleted.', (admin, userId) =>
+        payOutBalance(admin, userId, voucher),
       ),
     );
 }

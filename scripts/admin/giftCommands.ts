@@ -4,11 +4,11 @@ import { idSchema } from '@domain/ids';
 import { tidyLine } from '@domain/text';
 import { GIFT_ICON_KEYS, giftSchema } from '@domain/wallet/gift';
 import { listGifts, removeGift, setGift, stockGifts } from '@functions/admin/gifts';
-import { openOffice } from './office';
+import { openAdminContext } from './adminContext';
 import { checked, dinars, dinarsArgument } from './wording';
 
 async function printCatalog(): Promise<void> {
-  const gifts = await listGifts(await openOffice());
+  const gifts = await listGifts(await openAdminContext());
   if (gifts.length === 0) console.log('The catalog is empty. stock-gifts adds the standard gifts.');
   for (const { id, priceIqd, iconKey, names } of gifts) {
     const columns = [
@@ -29,7 +29,7 @@ export function addGiftCommands(program: Command): void {
     .command('stock-gifts')
     .description('add the standard gifts that the catalog lacks')
     .action(async () => {
-      await stockGifts(await openOffice());
+      await stockGifts(await openAdminContext());
       await printCatalog();
     });
   program
@@ -42,14 +42,14 @@ export function addGiftCommands(program: Command): void {
     .requiredOption('--en <name>', 'its name in English', tidyLine)
     .action(async (id: string, { price, icon, ...names }: Record<string, unknown>) => {
       const gift = checked(giftSchema, { id, priceIqd: price, iconKey: icon, names });
-      await setGift(await openOffice(), gift);
+      await setGift(await openAdminContext(), gift);
       await printCatalog();
     });
   program
     .command('remove-gift <id>')
     .description('stop offering a gift')
     .action(async (id: string) => {
-      const wasListed = await removeGift(await openOffice(), checked(idSchema, id));
+      const wasListed = await removeGift(await openAdminContext(), checked(idSchema, id));
       console.log(wasListed ? `Removed ${id}.` : `The catalog has no ${id}.`);
     });
 }

@@ -2,7 +2,7 @@
 import { program } from 'commander';
 import { addCashCommands } from './cashCommands';
 import { addGiftCommands } from './giftCommands';
-import { addTargetOptions } from './office';
+import { addTargetOptions } from './adminContext';
 import { addReconcileCommand } from './reconcileCommand';
 import { addRoleCommands } from './roleCommands';
 import { addSettingsCommand } from './settingsCommand';

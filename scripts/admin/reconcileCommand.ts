@@ -1,7 +1,7 @@
 // The command that checks the books.
 import type { Command } from 'commander';
 import { reconcile, type Difference } from '@functions/ledger/reconcile';
-import { openOffice } from './office';
+import { openAdminContext } from './adminContext';
 import { dinars } from './wording';
 
 function describe({ check, path, foundIqd, expectedIqd }: Difference): string {
@@ -23,7 +23,9 @@ export function addReconcileCommand(program: Command): void {
     .command('reconcile')
     .description('check that the books balance, and exit with 1 if they do not')
     .action(async () => {
-      const { walletsIqd, floatsIqd, issuedIqd, differences } = await reconcile(await openOffice());
+      const { walletsIqd, floatsIqd, issuedIqd, differences } = await reconcile(
+        await openAdminContext(),
+      );
       console.log(
         `Wallets ${dinars(walletsIqd)}, floats ${dinars(floatsIqd)}, issued ${dinars(issuedIqd)}.`,
       );

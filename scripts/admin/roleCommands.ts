@@ -9,7 +9,7 @@ import {
   retireAgent,
   retireModerator,
 } from '@functions/admin/roles';
-import { findMember, openOffice } from './office';
+import { findMember, openAdminContext } from './adminContext';
 import { checked, orFail } from './wording';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
@@ -29,7 +29,7 @@ async function changeRole(
   outcome: string,
 ): Promise<void> {
   const { userId, name } = await findMember(typed);
-  orFail(await change(await openOffice(), userId), {
+  orFail(await change(await openAdminContext(), userId), {
     'not-allowed': `${name} has the other role. A member has one role at a time.`,
     'person-not-found': `${name} has no profile.`,
   });
@@ -55,7 +55,7 @@ export function addRoleCommands(program: Command): void {
       });
       return changeRole(
         member,
-        (office, userId) => appointAgent(office, userId, details),
+        (admin, userId) => appointAgent(admin, userId, details),
         'is an agent.',
       );
     });

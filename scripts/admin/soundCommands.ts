@@ -14,10 +14,10 @@ import { SECOND_MS } from '@domain/time';
 import { addSound, listSounds, withdrawSound } from '@functions/admin/sounds';
 import { AS_MP4, probe } from '@functions/media/clean/ffmpeg';
 import { createS3Bucket, s3SettingsSchema, type Bucket } from '@functions/platform/s3Bucket';
-import { devFacilities } from '../../dev/server/devFacilities';
+import { devAdapters } from '../../dev/server/devAdapters';
 import { portsFromEnvironment } from '../../dev/stack/environment';
 import { demand } from '../../dev/stack/prerequisites';
-import { openOffice } from './office';
+import { openAdminContext } from './adminContext';
 import { checked, orFail } from './wording';
 
 interface AddOptions {
@@ -28,7 +28,7 @@ interface AddOptions {
 }
 
 async function openBucket({ dev, settings }: AddOptions): Promise<Bucket | null> {
-  if (dev) return devFacilities(portsFromEnvironment()).bucket;
+  if (dev) return devAdapters(portsFromEnvironment()).bucket;
   if (!settings) throw new Error('Say where files are stored: --settings <file>.');
   const json: unknown = JSON.parse(await readFile(settings, 'utf8'));
   return createS3Bucket(checked(z.object({ media: s3SettingsSchema }), json).media);
@@ -61,12 +61,12 @@ async function encodeSound(source: string, filePath: string): Promise<number> {
 
 async function add(id: string, source: string, options: AddOptions): Promise<void> {
   const credit = checked(soundCreditSchema, { ...options, id });
-  const office = { ...(await openOffice()), bucket: await openBucket(options) };
+  const admin = { ...(await openAdminContext()), bucket: await openBucket(options) };
   const folder = await mkdtemp(path.join(tmpdir(), 'istikan-'));
   try {
     const filePath = path.join(folder, 'sound.m4a');
     const durationS = await encodeSound(source, filePath);
-    orFail(await addSound(office, credit, { filePath, durationS }));
+    orFail(await addSound(admin, credit, { filePath, durationS }));
     console.log(`Added ${id}, ${Math.round(durationS)} s.`);
   } finally {
     await rm(folder, { recursive: true });
@@ -78,7 +78,7 @@ export function addSoundCommands(program: Command): void {
     .command('list-sounds')
     .description('show the library of sounds')
     .action(async () => {
-      const sounds = await listSounds(await openOffice());
+      const sounds = await listSounds(await openAdminContext());
       if (sounds.length === 0) console.log('The library is empty. add-sound adds to it.');
       for (const { id, durationS, isOffered, title, artist } of sounds) {
         const state = isOffered ? 'offered' : 'withdrawn';
@@ -104,7 +104,7 @@ export function addSoundCommands(program: Command): void {
     .command('withdraw-sound <id>')
     .description('stop offering a sound; reels that have it keep it')
     .action(async (id: string) => {
-      const isKnown = await withdrawSound(await openOffice(), checked(idSchema, id));
+      const isKnown = await withdrawSound(await openAdminContext(), checked(idSchema, id));
       if (!isKnown) throw new Error(`The library has no ${id}.`);
       console.log(`Withdrew ${id}.`);
     });

@@ -10,13 +10,13 @@ interface Props {
   retry?: { run(): void; isBusy?: boolean } | null;
 }
 
-export function isCutOff({ reason }: Refusal): boolean {
+export function isOfflineRefusal({ reason }: Refusal): boolean {
   return reason === 'offline' || reason === 'unreachable';
 }
 
 export function NotLoaded({ refusal, retry }: Props): ReactNode {
   const { t, explain } = useLocale();
-  const needsConnection = !refusal || isCutOff(refusal);
+  const needsConnection = !refusal || isOfflineRefusal(refusal);
   return (
     <EmptyState
       icon={needsConnection ? 'cloud-offline-outline' : 'alert-circle-outline'}

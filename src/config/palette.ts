@@ -105,7 +105,7 @@ const SCHEMES: Record<Scheme, Omit<Palette, 'scheme' | 'backdrop'>> = {
 };
 
 /** Behind a full-screen photo, video or call, whatever the theme. */
-export const STAGE_PALETTE: Palette = {
+export const FULL_SCREEN_PALETTE: Palette = {
   scheme: 'dark',
   backdrop: ['#0A1A30', '#0A1A30'],
   ...SCHEMES.dark,
@@ -122,8 +122,12 @@ export const ENVELOPE = {
 } as const;
 
 function gilded(backdrop: Gradient): Palette {
-  const tones = { ...STAGE_PALETTE.tones, link: GOLD.bright, secondary: 'rgba(255,255,255,0.85)' };
-  return { ...STAGE_PALETTE, backdrop, tones };
+  const tones = {
+    ...FULL_SCREEN_PALETTE.tones,
+    link: GOLD.bright,
+    secondary: 'rgba(255,255,255,0.85)',
+  };
+  return { ...FULL_SCREEN_PALETTE, backdrop, tones };
 }
 
 /** Inside each kind of money card, whatever the theme. */

@@ -3,16 +3,16 @@ import type { Profile } from '@domain/account/profile';
 import type { Activity } from '@domain/activity/activity';
 import type { EntryType } from '@domain/wallet/ledger';
 import type { IconName } from '@/types/icon';
-import type { Place } from '@/types/notifications';
-import { placeOfPiece } from '@/utils/placeOfPiece';
+import type { Route } from '@/types/notifications';
+import { routeOfPiece } from '@/utils/routeOfPiece';
 import { isolate } from './bidi';
 import { nameAndHandle } from './describePerson';
 import type { Locale } from './locale';
 
 interface Description {
   icon: IconName;
-  place: Place;
-  word(locale: Locale): { title: string; body: string };
+  route: Route;
+  describe(locale: Locale): { title: string; body: string };
 }
 
 const MONEY_ICONS = {
@@ -35,8 +35,8 @@ function describeMoney(
   const type = isWorded(entry.type) ? entry.type : 'transferIn';
   return {
     icon: MONEY_ICONS[type],
-    place: piece ? placeOfPiece(piece) : { name: 'Receipt', params: { entry } },
-    word: ({ t, format }) => ({
+    route: piece ? routeOfPiece(piece) : { name: 'Receipt', params: { entry } },
+    describe: ({ t, format }) => ({
       title: t(piece ? `engagement.gifted.${piece.kind}` : `activity.${type}.title`),
       body: t(`activity.${type}.body`, { name, amount: format.dinars(Math.abs(entry.amountIqd)) }),
     }),
@@ -54,8 +54,8 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
     case 'tag':
       return {
         icon: activity.kind === 'tag' ? 'pricetag' : 'people',
-        place: placeOfPiece({ kind: 'post', id: activity.postId }),
-        word: ({ t }) => ({
+        route: routeOfPiece({ kind: 'post', id: activity.postId }),
+        describe: ({ t }) => ({
           title: t(`posts.news.${activity.kind}.title`),
           body: t(`posts.news.${activity.kind}.body`, { name }),
         }),
@@ -63,8 +63,8 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
     case 'like':
       return {
         icon: 'heart',
-        place: placeOfPiece(activity.piece),
-        word: ({ t }) => ({
+        route: routeOfPiece(activity.piece),
+        describe: ({ t }) => ({
           title: t(`engagement.liked.${activity.piece.kind}`),
           body: t('engagement.from', { name }),
         }),
@@ -72,8 +72,8 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
     case 'comment':
       return {
         icon: 'chatbubble',
-        place: placeOfPiece(activity.piece),
-        word: ({ t }) => ({
+        route: routeOfPiece(activity.piece),
+        describe: ({ t }) => ({
           title: t(`engagement.commented.${activity.piece.kind}`),
           body: t('engagement.said', { name, text: isolate(activity.text) }),
         }),

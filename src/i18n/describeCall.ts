@@ -20,12 +20,12 @@ function detailOf({ state, durationMs }: Facts, isMine: boolean, { t, format }: 
     case 'active':
       return t('calls.ongoing');
     case 'declined':
-      return t('calls.farewells.declined');
+      return t('calls.endReasons.declined');
     case 'missed':
-      return t(isMine ? 'calls.farewells.unanswered' : 'calls.missed');
+      return t(isMine ? 'calls.endReasons.unanswered' : 'calls.missed');
     case 'ended':
       return durationMs === null
-        ? t('calls.farewells.failed')
+        ? t('calls.endReasons.failed')
         : format.minutesAndSeconds(durationMs);
   }
 }

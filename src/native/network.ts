@@ -12,11 +12,11 @@ export function createNetwork(): Network {
       let known: { type: string; isConnected: boolean } | undefined;
       const stopNetInfo = NetInfo.addEventListener((state) => {
         const isConnected = state.isConnected !== false;
-        const isNews = known
+        const isNew = known
           ? known.type !== state.type || known.isConnected !== isConnected
           : !isConnected;
         known = { type: state.type, isConnected };
-        if (isNews) listener(isConnected);
+        if (isNew) listener(isConnected);
       });
 
       let wasInBackground = false;

@@ -1,7 +1,7 @@
 // Local notifications. No push token is ever asked for.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Place, Tray } from '@/types/notifications';
+import type { Route, Tray } from '@/types/notifications';
 
 const CHANNEL_ID = 'news';
 
@@ -18,10 +18,10 @@ export const tray: Tray = {
     if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
-  async show({ id, title, body, place }) {
+  async show({ id, title, body, route }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { place } },
+      content: { title, body, sound: true, data: { place: route } },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
     });
   },
@@ -29,10 +29,10 @@ export const tray: Tray = {
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     function open(response: Notifications.NotificationResponse | null): void {
-      const place = response?.notification.request.content.data?.place;
-      if (!place) return;
+      const route = response?.notification.request.content.data?.place;
+      if (!route) return;
       Notifications.clearLastNotificationResponse();
-      listener(place as Place);
+      listener(route as Route);
     }
     open(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(open);

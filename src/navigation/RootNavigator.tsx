@@ -4,7 +4,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { usePalette } from '@/config/paletteContext';
-import { useStage, type Stage } from '@/hooks/account/useStage';
+import { useAuthState, type AuthState } from '@/hooks/account/useAuthState';
 import { useLocale } from '@/i18n/locale';
 import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
 import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
@@ -74,7 +74,7 @@ const OVER_THE_CHAT = { presentation: 'containedTransparentModal', animation: 'f
 // A stroke or a swipe there must not be taken for iOS's swipe back.
 const OWNS_EVERY_TOUCH = { animation: 'fade', gestureEnabled: false } as const;
 
-const SCREENS: Record<Stage, ReactNode> = {
+const SCREENS: Record<AuthState, ReactNode> = {
   'signed-out': (
     <>
       <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
@@ -162,7 +162,7 @@ const SCREENS: Record<Stage, ReactNode> = {
 };
 
 export function RootNavigator(): ReactNode {
-  const { stage, userId } = useStage();
+  const { authState, userId } = useAuthState();
   const { direction } = useLocale();
   const { scheme } = usePalette();
   return (
@@ -173,7 +173,7 @@ export function RootNavigator(): ReactNode {
       theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[stage]}</Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[authState]}</Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
-import { SHADOWS, STAGE_PALETTE } from '@/config/palette';
+import { SHADOWS, FULL_SCREEN_PALETTE } from '@/config/palette';
 import { PaletteContext, usePalette } from '@/config/paletteContext';
 import { useUnreadChatCount } from '@/hooks/chats/useChatList';
 import { useLocale } from '@/i18n/locale';
@@ -68,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const isOverReels = state.routes[state.index]?.name === 'Reels';
 
   return (
-    <PaletteContext value={isOverReels ? STAGE_PALETTE : palette}>
+    <PaletteContext value={isOverReels ? FULL_SCREEN_PALETTE : palette}>
       <Glass role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.snug }]}>
         {state.routes.map(({ key, name }, position) => (
           <Tab

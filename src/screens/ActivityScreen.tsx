@@ -20,12 +20,12 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
   const locale = useLocale();
   const today = useToday();
   const actor = usePerson(activity.actorId);
-  const { icon, place, word } = describeActivity(activity, actor);
-  const { title, body } = word(locale);
+  const { icon, route, describe } = describeActivity(activity, actor);
+  const { title, body } = describe(locale);
   return (
     <RowCard
       testID="activity"
-      onPress={() => navigation.dispatch(CommonActions.navigate(place.name, place.params))}
+      onPress={() => navigation.dispatch(CommonActions.navigate(route.name, route.params))}
       leading={
         <View>
           <PersonAvatar userId={activity.actorId} profile={actor} size={44} />

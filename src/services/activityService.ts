@@ -9,7 +9,7 @@ import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
 import type { ChatsService } from './chats/chatsService';
-import { insist } from './core/insist';
+import { withRetry } from './core/retry';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
 import type { PeopleService } from './people/peopleService';
@@ -29,7 +29,7 @@ export function createActivityService(
   context: MemberContext,
   { chats, people }: { chats: ChatsService; people: PeopleService },
 ): ActivityService {
-  const { userId, call, clock, database, device, notifier, scope } = context;
+  const { userId, request, clock, database, device, notifier, scope } = context;
   const store = createActivityStore();
   const list = createLiveList(context, store, 'activity', {
     query: () => database.collection(collections.activity(userId)),
@@ -48,7 +48,7 @@ export function createActivityService(
 
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
-    notifier.raise({ id, ...describeActivity(activity, people.store.getState().people[actorId]) });
+    notifier.notify({ id, ...describeActivity(activity, people.store.getState().people[actorId]) });
   }
 
   return {
@@ -58,17 +58,17 @@ export function createActivityService(
       const connectedAt = clock.now();
       store.subscribe(({ activity }, { activity: known }) => {
         const knownIds = new Set(known?.entries.map(({ id }) => id));
-        // Neither a new device's first page nor an older page is news.
+        // Neither a new device's first page nor an older page raises a notification.
         const since = known ? (known.entries.at(-1)?.createdAt ?? 0) : connectedAt;
-        const news = activity?.entries.filter(
+        const arrivals = activity?.entries.filter(
           ({ id, createdAt }) => createdAt > since && !knownIds.has(id),
         );
-        for (const item of news?.reverse() ?? []) scope.run(announce(item));
+        for (const item of arrivals?.reverse() ?? []) scope.run(announce(item));
       });
       list.watch();
     },
     loadOlder: list.loadOlder,
     markSeen: (upTo) =>
-      scope.run(insist(context, () => call('account.markActivitySeen', { upTo }))),
+      scope.run(withRetry(context, () => request('account.markActivitySeen', { upTo }))),
   };
 }

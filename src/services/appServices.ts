@@ -7,7 +7,7 @@ import { createAppLock, type AppLock } from './account/appLock';
 import { createPinLock, type PinLock } from './account/pinLock';
 import { createPreferences, type PreferencesService } from './account/preferences';
 import { createSignIn, type SignIn } from './account/signIn';
-import { createCall } from './core/api';
+import { createRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { createClock, type Clock } from './core/clock';
 import type { OpenPushChannel } from './core/memberContext';
@@ -41,7 +41,7 @@ export function createAppServices(
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
-  const call = createCall(getBackend, clock, (refusal): void => {
+  const request = createRequest(getBackend, clock, (refusal): void => {
     pinLock.noteRefusal(refusal);
     if (refusal.reason === 'session-ended') session.expire();
     if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
@@ -56,7 +56,7 @@ export function createAppServices(
     openMember: (userId) =>
       openMember(userId, {
         attention,
-        call,
+        request,
         clock,
         device,
         getBackend,
@@ -79,7 +79,7 @@ export function createAppServices(
     pinLock,
     preferences,
     session,
-    signIn: createSignIn(call, getBackend, preferences),
+    signIn: createSignIn(request, getBackend, preferences),
     toasts,
     async restore() {
       await upgradeStorage(device.storage);

@@ -14,10 +14,10 @@ import {
   latestEngagement,
   type EngagementState,
 } from '@/stores/engagementStore';
-import { insist } from './core/insist';
+import { withRetry } from './core/retry';
 import type { MemberContext } from './core/memberContext';
 import { pagesFrom, type FetchPage } from './core/pages';
-import { createErrands } from './errands';
+import { createMutationQueue } from './core/mutationQueue';
 import type { PeopleService } from './people/peopleService';
 
 // More than the corrected clock can be out by.
@@ -44,17 +44,17 @@ export function createEngagementService(
   context: MemberContext,
   people: PeopleService,
 ): EngagementService {
-  const { call, clock, connection, device, scope, vault } = context;
+  const { request, clock, connection, device, scope, durableStore } = context;
   const store = createEngagementStore();
-  const likes = createErrands(
+  const likes = createMutationQueue(
     context,
-    vault.shelf(
+    durableStore.table(
       'likes',
       z.lazy(() => engagementContracts['engagement.setLiked'].input),
     ),
-    (wish) => call('engagement.setLiked', wish),
+    (mutation) => request('engagement.setLiked', mutation),
   );
-  people.onCutOff((userId) =>
+  people.onBlockedOrDeleted((userId) =>
     store.setState(({ previews }) => ({
       previews: mapValues(previews, (preview) =>
         preview.ok && preview.value.authorId === userId ? refuse('piece-gone') : preview,
@@ -79,12 +79,12 @@ export function createEngagementService(
     });
   }
 
-  async function like(wish: { piece: Piece; isLiked: boolean }): Promise<Result> {
-    const { piece, isLiked } = wish;
+  async function like(mutation: { piece: Piece; isLiked: boolean }): Promise<Result> {
+    const { piece, isLiked } = mutation;
     const unanswered = { value: isLiked, until: Infinity };
     put('likes', piece, unanswered);
 
-    const saved = await likes.send(paths.piece(piece), wish);
+    const saved = await likes.send(paths.piece(piece), mutation);
     if (store.getState().likes[paths.piece(piece)] === unanswered) {
       put('likes', piece, {
         value: saved.ok ? isLiked : !isLiked,
@@ -106,7 +106,7 @@ export function createEngagementService(
     setLiked: (piece, isLiked) => like({ piece, isLiked }),
 
     comments: (piece) =>
-      pagesFrom((after: PageCursor | null) => call('engagement.listComments', { piece, after })),
+      pagesFrom((after: PageCursor | null) => request('engagement.listComments', { piece, after })),
 
     draftComment: (piece, text) => put('commentDrafts', piece, { id: device.newId(), text }),
 
@@ -118,7 +118,7 @@ export function createEngagementService(
       const text = connection.isOffline() ? refuse('offline') : parseComment(draft.text);
       if (!text.ok) return text;
 
-      const added = await call('engagement.addComment', {
+      const added = await request('engagement.addComment', {
         piece,
         commentId: draft.id,
         text: text.value,
@@ -132,14 +132,14 @@ export function createEngagementService(
     },
 
     async deleteComment(listed, commentId) {
-      const deleted = await call('engagement.deleteComment', { piece: listed.piece, commentId });
+      const deleted = await request('engagement.deleteComment', { piece: listed.piece, commentId });
       if (deleted.ok) countComment(listed, -1);
       return deleted;
     },
 
     refreshPreview: (piece) =>
       scope.run(
-        insist(context, () => call('engagement.preview', { piece })).then((preview) =>
+        withRetry(context, () => request('engagement.preview', { piece })).then((preview) =>
           put('previews', piece, preview),
         ),
       ),

@@ -24,7 +24,7 @@ import { createStatusesService, type StatusesService } from './statuses/statuses
 import { createCache } from './storage/cache';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
-import { createVault } from './storage/vault';
+import { createDurableStore } from './storage/durableStore';
 import { createWalletService, type WalletService } from './wallet/walletService';
 
 interface Areas {
@@ -54,31 +54,32 @@ export interface MemberServices extends Areas {
 
 interface Shared extends Pick<
   MemberContext,
-  'attention' | 'call' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
+  'attention' | 'request' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
 > {
   getBackend(): Backend;
   pinLock: PinLock;
 }
 
 function createContext(userId: string, shared: Shared): MemberContext {
-  const { attention, call, clock, device, getBackend, notifier, openPushChannel } = shared;
+  const { attention, request, clock, device, getBackend, notifier, openPushChannel } = shared;
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
   const database = createDatabase(getBackend, scope, reportError, async () => {
-    const session = await call('account.checkSession', {});
+    const session = await request('account.checkSession', {});
     return !session.ok && ['account-deleted', 'session-ended'].includes(session.reason);
   });
   const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
-  const vaultRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
-    reportError(new Error('A row of the vault could not be read')),
+  const durableRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
+    reportError(new Error('A row of the durable store could not be read')),
   );
   return {
     userId,
     attention,
     cache,
     // After sign-out the token may be the next member's.
-    call: async (action, input) => (scope.isClosed() ? refuse('signed-out') : call(action, input)),
+    request: async (action, input) =>
+      scope.isClosed() ? refuse('signed-out') : request(action, input),
     clock,
     connection: createConnection(userId, { database, scope, network }),
     database,
@@ -86,7 +87,7 @@ function createContext(userId: string, shared: Shared): MemberContext {
     notifier,
     openPushChannel,
     scope,
-    vault: createVault(vaultRows, cache, scope),
+    durableStore: createDurableStore(durableRows, cache, scope),
   };
 }
 
@@ -95,14 +96,16 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const account = createAccountService(context, shared.pinLock);
   const media = createMediaService(context);
   const people = createPeopleService(context);
-  people.onCutOff((otherId) => context.scope.run(media.downloads.forgetUploadsOf(otherId)));
+  people.onBlockedOrDeleted((otherId) =>
+    context.scope.run(media.downloads.forgetUploadsOf(otherId)),
+  );
   const chats = createChatsService(context, { account, media, people });
   const wallet = createWalletService(context, people);
   const areas = {
     account,
     activity: createActivityService(context, { chats, people }),
     agents: createAgentsService(context, wallet.payments),
-    calls: createCallsService(context, { account, people, speaker: media.speaker }),
+    calls: createCallsService(context, { account, people, audioFocus: media.audioFocus }),
     chats,
     media,
     people,

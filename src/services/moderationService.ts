@@ -30,12 +30,12 @@ export interface ModerationService {
 }
 
 export function createModerationService(context: MemberContext): ModerationService {
-  const { call, database } = context;
+  const { request, database } = context;
   return {
-    report: (input) => call('moderation.report', input),
-    decide: (input) => call('moderation.decide', input),
-    getRecord: (input) => call('moderation.getRecord', input),
-    lift: (input) => call('moderation.lift', input),
+    report: (input) => request('moderation.report', input),
+    decide: (input) => request('moderation.decide', input),
+    getRecord: (input) => request('moderation.getRecord', input),
+    lift: (input) => request('moderation.lift', input),
     watchQueue: (onCases) =>
       watchOnceOnline(context, () =>
         database.watchQuery(
@@ -62,6 +62,6 @@ export function createModerationService(context: MemberContext): ModerationServi
         query(database.collection(collections.exhibits(caseId)), orderBy('createdAt', 'desc')),
         keptExhibitSchema,
       ),
-    suspended: pagesFrom((after) => call('moderation.listSuspended', { after })),
+    suspended: pagesFrom((after) => request('moderation.listSuspended', { after })),
   };
 }

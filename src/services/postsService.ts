@@ -21,19 +21,22 @@ export interface PostsService {
   untie: Action<'posts.untie'>;
 }
 
-export function createPostsService({ call }: MemberContext, people: PeopleService): PostsService {
+export function createPostsService(
+  { request }: MemberContext,
+  people: PeopleService,
+): PostsService {
   const store = createPostsStore();
-  const hold = (changed: PostsState['posts']): void =>
+  const set = (changed: PostsState['posts']): void =>
     store.setState(({ posts }) => ({ posts: { ...posts, ...changed } }));
-  people.onCutOff((userId) =>
-    hold(
+  people.onBlockedOrDeleted((userId) =>
+    set(
       mapValues(store.getState().posts, (post) => (post?.ownerIds.includes(userId) ? null : post)),
     ),
   );
 
   async function fetch(postId: string): Promise<Result<ShownPost>> {
-    const post = await call('posts.get', { postId });
-    if (post.ok || post.reason === 'piece-gone') hold({ [postId]: post.ok ? post.value : null });
+    const post = await request('posts.get', { postId });
+    if (post.ok || post.reason === 'piece-gone') set({ [postId]: post.ok ? post.value : null });
     return post;
   }
 
@@ -54,16 +57,16 @@ export function createPostsService({ call }: MemberContext, people: PeopleServic
     fetch,
     pages: (list) =>
       pagesFrom(async (after) => {
-        const page = await call('posts.list', { list, after });
-        if (page.ok) hold(keyBy(page.value.items, ({ id }) => id));
+        const page = await request('posts.list', { list, after });
+        if (page.ok) set(keyBy(page.value.items, ({ id }) => id));
         return page;
       }),
-    accept: (input) => thenFetch(input.postId, thenRelist(call('posts.accept', input))),
-    editCaption: (input) => thenFetch(input.postId, call('posts.editCaption', input)),
-    untie: (input) => thenFetch(input.postId, thenRelist(call('posts.untie', input))),
+    accept: (input) => thenFetch(input.postId, thenRelist(request('posts.accept', input))),
+    editCaption: (input) => thenFetch(input.postId, request('posts.editCaption', input)),
+    untie: (input) => thenFetch(input.postId, thenRelist(request('posts.untie', input))),
     async remove(input) {
-      const removed = await call('posts.delete', input);
-      if (removed.ok) hold({ [input.postId]: null });
+      const removed = await request('posts.delete', input);
+      if (removed.ok) set({ [input.postId]: null });
       return removed;
     },
   };

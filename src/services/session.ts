@@ -20,7 +20,7 @@ export interface SessionState {
 export interface Session {
   store: StoreApi<SessionState>;
   restore(): Promise<void>;
-  /** Follows Firebase's view of who is signed in, until the returned function is called. */
+  /** Watches Firebase's view of who is signed in, until the returned function is called. */
   connect(): () => void;
   /** Removes everything of the member's from the device, unsent messages included. */
   signOut(): Promise<void>;

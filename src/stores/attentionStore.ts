@@ -1,14 +1,14 @@
 // Whether the member is looking at the app, and where a tap or a link has asked to take them.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Place } from '@/types/notifications';
+import type { Route } from '@/types/notifications';
 
 interface AttentionState {
   isInForeground: boolean;
   /** It waits here through start-up and sign-in. */
-  wantedPlace: Place | null;
+  wantedRoute: Route | null;
 }
 export type AttentionStore = StoreApi<AttentionState>;
 
 export function createAttentionStore(): AttentionStore {
-  return createStore<AttentionState>(() => ({ isInForeground: true, wantedPlace: null }));
+  return createStore<AttentionState>(() => ({ isInForeground: true, wantedRoute: null }));
 }

@@ -10,8 +10,8 @@ import { marksSchema } from '@domain/chats/receipts';
 import { groupSchema } from '@domain/groups/group';
 import { refusalCodeSchema } from '@domain/refusals';
 
-const heldMessageSchema = z.output(messageSchema);
-const heldMarksSchema = z.output(marksSchema);
+const cachedMessageSchema = z.output(messageSchema);
+const cachedMarksSchema = z.output(marksSchema);
 
 /** All that the chats list needs of a chat, so that starting the app loads no history. */
 export const chatSummarySchema = z.object({
@@ -27,7 +27,7 @@ export const chatSummarySchema = z.object({
   /** When the next message that the device holds will expire. */
   nextExpiryAt: z.number().nullable().default(null),
   /** Null until a message has been seen. Its text is cut to a preview. */
-  lastMessage: heldMessageSchema.nullable(),
+  lastMessage: cachedMessageSchema.nullable(),
   /** The server has confirmed that there are no messages. */
   isEmpty: z.boolean(),
   /** When each of the newest unread messages was sent. */
@@ -36,29 +36,29 @@ export const chatSummarySchema = z.object({
   timedUnread: z
     .array(z.object({ id: z.string(), at: z.number(), expiresAt: z.number() }))
     .default([]),
-  myMarks: heldMarksSchema,
+  myMarks: cachedMarksSchema,
   /** How much of `myMarks` the server knows. */
-  reportedMarks: heldMarksSchema,
-  peerMarks: heldMarksSchema,
+  reportedMarks: cachedMarksSchema,
+  peerMarks: cachedMarksSchema,
 });
 export type ChatSummary = z.infer<typeof chatSummarySchema>;
 
 /** The newest messages of a chat, oldest first. */
 export const historySchema = z.object({
-  messages: z.array(heldMessageSchema),
+  messages: z.array(cachedMessageSchema),
   /** Earlier messages were dropped from the device. Only paging back may bring them in again. */
   keptFrom: z.number(),
   reachedStart: z.boolean(),
 });
 export type History = z.infer<typeof historySchema>;
 
-export const heldSettingsSchema = z.output(
+export const cachedSettingsSchema = z.output(
   chatSettingsSchema.extend({ unsent: z.array(chatSettingsSchema.keyof()) }),
 );
-export type HeldSettings = z.infer<typeof heldSettingsSchema>;
+export type CachedSettings = z.infer<typeof cachedSettingsSchema>;
 
-export const heldReactionSchema = z.output(reactionSchema.extend({ isUnsent: z.boolean() }));
-export type HeldReaction = z.infer<typeof heldReactionSchema>;
+export const cachedReactionSchema = z.output(reactionSchema.extend({ isUnsent: z.boolean() }));
+export type CachedReaction = z.infer<typeof cachedReactionSchema>;
 
 /** A sender picks a message's id, so it is unique only within its chat. */
 export function keyOfMessage(chatId: string, messageId: string): string {
@@ -94,9 +94,9 @@ export interface ChatsState {
   drafts: Record<string, string>;
   /** By chat: what the next message sent there will quote. */
   replyingTo: Record<string, string | undefined>;
-  settings: Record<string, HeldSettings>;
+  settings: Record<string, CachedSettings>;
   /** The member's newest, by `keyOfMessage`. */
-  myReactions: Record<string, HeldReaction>;
+  myReactions: Record<string, CachedReaction>;
   /** Quoted messages from before the history, by `keyOfMessage`. Null when one has gone. */
   quoted: Record<string, Message | null>;
   sharesPresence: boolean;

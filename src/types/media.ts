@@ -6,12 +6,12 @@ import type { Result } from '@domain/result';
 /** From 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
-export interface Transfer {
+export interface ProgressOptions {
   onProgress: OnProgress;
   signal: AbortSignal;
 }
 
-export interface MessagePlace {
+export interface MessageRef {
   conversationId: string;
   messageId: string;
 }
@@ -27,7 +27,7 @@ export interface MediaStore {
   ): Promise<Result<StoredFile>>;
   getDownloadUrl(key: string): Promise<Result<string>>;
   /** Resolves to the key that the message must hold. */
-  attach(key: string, place: MessagePlace): Promise<Result<string>>;
+  attach(key: string, messageRef: MessageRef): Promise<Result<string>>;
   discard(url: string): Promise<Result>;
 }
 
@@ -43,13 +43,13 @@ export interface Files {
   download(
     url: string,
     path: string,
-    transfer: Transfer,
+    progress: ProgressOptions,
     headers?: Record<string, string>,
   ): Promise<void>;
   /** Makes one file of several, holding no more than one of them in memory. */
   join(partPaths: string[], path: string): Promise<void>;
   /** PUTs part of a file, holding no more than that in memory. Resolves to the HTTP status. */
-  sendRange(uri: string, range: ByteRange, url: string, transfer: Transfer): Promise<number>;
+  sendRange(uri: string, range: ByteRange, url: string, progress: ProgressOptions): Promise<number>;
   /** Every file beneath a folder. */
   list(folder: string): Promise<{ path: string; sizeBytes: number; savedAt: number }[]>;
   removeFolder(folder: string): Promise<void>;
@@ -102,7 +102,7 @@ export interface MediaTools {
   pick(source: PickSource): Promise<PickedFile[]>;
   /** To an upright JPEG, from any format that the device reads, HEIC included. */
   shrinkPhoto(uri: string, longestSide: number): Promise<Picture>;
-  compressVideo(uri: string, transfer: Transfer): Promise<string>;
+  compressVideo(uri: string, progress: ProgressOptions): Promise<string>;
   thumbnailOf(videoUri: string): Promise<Picture>;
   /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */
   captureView(view: View, format: 'jpg' | 'png'): Promise<string>;

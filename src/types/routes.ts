@@ -14,7 +14,7 @@ import type { Instant } from '@domain/time';
 import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
-import type { MessagePlace, PickedFile } from './media';
+import type { MessageRef, PickedFile } from './media';
 import type { ListedReel } from './reels';
 
 export interface SentCode {
@@ -63,7 +63,7 @@ export type Routes = {
   Invite: { code: string };
   NewGroup: { type: GroupType };
 
-  MediaViewer: { content: ContentOf<'image' | 'video'>; place: MessagePlace };
+  MediaViewer: { content: ContentOf<'image' | 'video'>; messageRef: MessageRef };
   Place: Point;
   PlacePicker: { chatId: string };
   SendFiles: { chatId: string; picked: PickedFile[] };

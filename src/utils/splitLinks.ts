@@ -9,7 +9,7 @@ export interface Span {
 }
 
 // Building the link scanner is slow on a cheap phone, and most messages never need it.
-const MAY_HOLD_LINK = /\S\.\p{L}{2}|:\/\//u;
+const MAY_CONTAIN_LINK = /\S\.\p{L}{2}|:\/\//u;
 // The scanner knows only Latin punctuation as the end of a link.
 const ARABIC_PUNCTUATION = /[،؛؟]/g;
 const OPENABLE = /^(https?:|istikan:.*[?&]invite=)/i;
@@ -17,7 +17,7 @@ const OPENABLE = /^(https?:|istikan:.*[?&]invite=)/i;
 const learnOwnScheme = once(() => registerCustomProtocol('istikan'));
 
 export function splitLinks(written: string): Span[] {
-  if (!MAY_HOLD_LINK.test(written)) return [{ text: written }];
+  if (!MAY_CONTAIN_LINK.test(written)) return [{ text: written }];
   // An override could make a link read as another address than the one it opens.
   const text = stripDirectionMarks(written);
   learnOwnScheme();

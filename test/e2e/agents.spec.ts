@@ -6,17 +6,17 @@ import { runJobs } from '@functions/jobs';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
-import { floatOf, heldOf, makeAgent, memberCodeOf, newAgent, office } from '../support/money';
+import { floatOf, heldOf, makeAgent, memberCodeOf, newAgent, admin } from '../support/money';
 import {
   choosePill,
   expectFloat,
-  holdQrToCamera,
+  showQrToCamera,
   openConsole,
   WITH_CAMERA_FILE,
   withdraw,
 } from '../support/steps/agents';
 import { confirmWithPin, expectBalance, loseRepliesOf, REFERENCE } from '../support/steps/wallet';
-import { balanceOf, db, PIN, read, server } from '../support/world';
+import { balanceOf, db, PIN, read, server } from '../support/fixtures';
 
 test.use(WITH_CAMERA_FILE);
 
@@ -31,7 +31,7 @@ test('check 9: an agent scans a member’s QR and credits 10,000, and is then pa
   await makeAgent(agent.member, 50_000);
   await zainab.openTab('wallet');
   await zainab.tap('Top up');
-  await holdQrToCamera(zainab);
+  await showQrToCamera(zainab);
 
   await openConsole(agent);
   await agent.tap('Serve a member');
@@ -64,7 +64,7 @@ test('check 9: an agent scans a member’s QR and credits 10,000, and is then pa
   await agent.page.context().clearPermissions();
   await agent.tap('Pay by QR');
   await choosePill(agent, 'My code');
-  await holdQrToCamera(agent);
+  await showQrToCamera(agent);
   await zainab.tap('Pay by QR');
   await zainab.field('Amount').fill('1500');
   await zainab.tap('Continue');
@@ -132,7 +132,7 @@ test('an agent reads "Not completed" with too little float, and "Pay now" after 
   );
   await agent.tap('Done');
 
-  await fundFloat(office, { agentId: agent.member.id, amountIqd: 1, voucher: 'one more' });
+  await fundFloat(admin, { agentId: agent.member.id, amountIqd: 1, voucher: 'one more' });
   await serve();
   await loseRepliesOf(agent, '{agents,wallet}');
   await confirmWithPin(agent);
@@ -163,7 +163,7 @@ test('agents are listed nearest first and mapped, and stay there offline with th
     inHalabja('Far', 35.27),
     inHalabja('Near', 35.184),
   ]);
-  await retireAgent(office, agents[0].id);
+  await retireAgent(admin, agents[0].id);
   await phone.openTab('wallet');
   await phone.tap('Top up');
   // Before any choice, the list is that of the nearest governorate.
@@ -185,11 +185,11 @@ test('agents are listed nearest first and mapped, and stay there offline with th
     .toMatchObject({ governorate: 'halabja' });
 
   await phone.hasStored('halabja\\",\\"activitySeenAt');
-  phone.line.set('down');
+  phone.proxy.set('down');
   await phone.restart();
   await phone.openTab('wallet');
   await phone.tap('Top up');
   await phone.sees((await memberCodeOf(phone.member)).replace(/\d{4}(?!$)/g, '$& '));
   await phone.sees('Near street');
-  for (const { id } of agents) await retireAgent(office, id);
+  for (const { id } of agents) await retireAgent(admin, id);
 });

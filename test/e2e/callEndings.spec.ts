@@ -8,17 +8,17 @@ import {
   endingsOf,
   expectMore,
   expectReleased,
-  expectStage,
+  expectCallView,
   expectTalking,
   setRoute,
   skipWait,
-  stageOn,
+  callViewOn,
   twoCallers,
   WITH_DEVICES,
   withProbe,
 } from '../support/steps/calls';
 import { startChat } from '../support/steps/chats';
-import { server } from '../support/world';
+import { server } from '../support/fixtures';
 
 test('declined, cancelled, missed and unconnected calls end, and an old one never rings @calls', async ({
   newPerson,
@@ -27,11 +27,11 @@ test('declined, cancelled, missed and unconnected calls end, and an old one neve
   await zainab.tap('Back');
   async function ring() {
     await ali.tap('Voice call');
-    await expectStage(zainab, 'Incoming voice call');
+    await expectCallView(zainab, 'Incoming voice call');
   }
 
   await ring();
-  await Promise.all([expectStage(ali, 'Declined'), zainab.tap('Decline')]);
+  await Promise.all([expectCallView(ali, 'Declined'), zainab.tap('Decline')]);
   await expectReleased(ali, zainab);
 
   await ring();
@@ -41,7 +41,7 @@ test('declined, cancelled, missed and unconnected calls end, and an old one neve
 
   await ring();
   await skipWait(ali, RING_MS);
-  await expectStage(ali, 'No answer');
+  await expectCallView(ali, 'No answer');
   await expectReleased(ali, zainab);
   await expect(zainab.row('message', 'Missed voice call')).toHaveCount(2);
 
@@ -51,9 +51,9 @@ test('declined, cancelled, missed and unconnected calls end, and an old one neve
   await setRoute(zainab, { iceTransportPolicy: 'relay', iceServers: [] });
   await zainab.tap('Call back');
   await ali.tap('Accept');
-  await expectStage(zainab, 'Connecting…');
+  await expectCallView(zainab, 'Connecting…');
   await skipWait(zainab, CONNECT_MS);
-  await Promise.all([ali, zainab].map((phone) => expectStage(phone, 'Could not connect')));
+  await Promise.all([ali, zainab].map((phone) => expectCallView(phone, 'Could not connect')));
   await expectReleased(ali, zainab);
 
   await zainab.page.goto('about:blank');
@@ -75,7 +75,7 @@ test('declined, cancelled, missed and unconnected calls end, and an old one neve
     'missed: unanswered',
     'ended: failed',
   ]);
-  expect([tones, await stageOn(zainab).count()]).toEqual([[], 0]);
+  expect([tones, await callViewOn(zainab).count()]).toEqual([[], 0]);
 });
 
 test('calling at once, busy, answered on another device, and the other app killed @calls', async ({
@@ -104,20 +104,20 @@ test('calling at once, busy, answered on another device, and the other app kille
     tablet.signIn(zainab.member),
   ]);
 
-  await Promise.all([expectStage(rojan, 'On another call'), rojan.tap('Voice call')]);
+  await Promise.all([expectCallView(rojan, 'On another call'), rojan.tap('Voice call')]);
   await expectTalking(ali, zainab);
   await ali.tap('End');
   await expectReleased(ali, zainab, rojan);
 
   await ali.button('Voice call').dispatchEvent('click');
-  await expectStage(tablet, 'Incoming voice call');
-  await Promise.all([expectStage(tablet, 'Answered on another device'), zainab.tap('Accept')]);
+  await expectCallView(tablet, 'Incoming voice call');
+  await Promise.all([expectCallView(tablet, 'Answered on another device'), zainab.tap('Accept')]);
   await expectTalking(ali, zainab);
 
   await zainab.restart();
-  await expectStage(ali, 'Reconnecting…');
+  await expectCallView(ali, 'Reconnecting…');
   for (let tries = 0; tries < RECONNECT_TRIES; tries += 1) await skipWait(ali, RECONNECT_TRY_MS);
-  await expectStage(ali, 'Connection lost');
+  await expectCallView(ali, 'Connection lost');
   await expectReleased(ali);
   expect(await endingsOf(ali)).toEqual(['ended: hung-up', 'missed: busy', 'ended: dropped']);
 });

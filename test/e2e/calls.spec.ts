@@ -4,24 +4,24 @@ import {
   endingsOf,
   expectMore,
   expectReleased,
-  expectStage,
+  expectCallView,
   expectTalking,
   flip,
   received,
   setRoute,
   sidesOf,
-  stageOn,
+  callViewOn,
   twoCallers,
 } from '../support/steps/calls';
 import { say } from '../support/steps/chats';
-import { openUdpLine } from '../support/udpLine';
+import { openUdpProxy } from '../support/udpProxy';
 
 test('two people see and hear each other, and go on in a tile @calls', async ({ newPerson }) => {
   const [ali, zainab] = await twoCallers(newPerson);
   await zainab.tap(zainab.t('messages.menu'));
   await ali.tap('Video call');
-  await expectStage(ali, 'Ringing…');
-  await expectStage(zainab, 'Incoming video call');
+  await expectCallView(ali, 'Ringing…');
+  await expectCallView(zainab, 'Incoming video call');
   await zainab.page.waitForFunction(() => probe.connections[0]?.iceGatheringState === 'complete');
   expect(await zainab.page.evaluate(() => probe.tracks)).toEqual([]);
   const [{ signal }, ...others] = await sidesOf(ali);
@@ -34,7 +34,7 @@ test('two people see and hear each other, and go on in a tile @calls', async ({ 
 
   await flip(ali, 'Mute');
   await flip(ali, 'Camera');
-  await expectStage(zainab, /Their microphone is off.*Their camera is off/);
+  await expectCallView(zainab, /Their microphone is off.*Their camera is off/);
   // The browser's microphone beeps twice a second.
   await expect(async () => {
     const before = await received(zainab);
@@ -58,7 +58,7 @@ test('two people see and hear each other, and go on in a tile @calls', async ({ 
   await say(ali, 'still here');
   await Promise.all([ali, zainab].map((phone) => expectMore(phone, 'frames', 'energy')));
   await ali.tap('Return to the call');
-  await Promise.all([expectStage(zainab, 'Call ended'), ali.tap('End')]);
+  await Promise.all([expectCallView(zainab, 'Call ended'), ali.tap('End')]);
   await expectReleased(ali, zainab);
   await expect(ali.row('message', 'Video call')).toContainText(/Video call\d:\d\d/);
   expect(await endingsOf(ali)).toEqual(['ended: hung-up']);
@@ -69,7 +69,7 @@ test('a relay-only call passes through TURN, and restarts ICE after a drop @call
 }) => {
   test.skip(!process.env.ISTIKAN_TEST_CALLS, 'ISTIKAN_TEST_CALLS names no TURN server');
   const [url] = JSON.parse(process.env.ISTIKAN_TEST_CALLS).turn.urls;
-  const line = await openUdpLine(Number(url.match(/^turn:127\.0\.0\.1:(\d+)/)[1]));
+  const line = await openUdpProxy(Number(url.match(/^turn:127\.0\.0\.1:(\d+)/)[1]));
   const phones = await twoCallers(newPerson);
   const [ali, zainab] = phones;
   const route = { iceTransportPolicy: 'relay', turnUrl: `turn:127.0.0.1:${line.port}` };
@@ -81,7 +81,7 @@ test('a relay-only call passes through TURN, and restarts ICE after a drop @call
   expect(before).toMatchObject([{ road: 'relay' }, { road: 'relay' }]);
 
   line.setUp(false);
-  await Promise.all(phones.map((phone) => expectStage(phone, 'Reconnecting…')));
+  await Promise.all(phones.map((phone) => expectCallView(phone, 'Reconnecting…')));
   line.setUp(true);
   await expectTalking(ali, zainab);
   for (const [index, phone] of phones.entries()) {
@@ -125,6 +125,6 @@ test('check 4: a block or "Who can call" stops a call; so does a denied micropho
   await choosePill(zainab, 'Nobody');
   await expect(zainab.page.getByRole('dialog')).toHaveCount(0);
   await aliIsTold('This person cannot be reached right now.');
-  await expect(stageOn(zainab)).toHaveCount(0);
+  await expect(callViewOn(zainab)).toHaveCount(0);
   expect(await endingsOf(ali)).toEqual(['ended: hung-up']);
 });

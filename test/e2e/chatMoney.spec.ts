@@ -6,7 +6,7 @@ import { heldOf } from '../support/money';
 import { openChat, startChat } from '../support/steps/chats';
 import { checkbox, radio } from '../support/steps/groups';
 import { confirmWithPin, REFERENCE } from '../support/steps/wallet';
-import { balanceOf, newChat, newMember, PIN } from '../support/world';
+import { balanceOf, newChat, newMember, PIN } from '../support/fixtures';
 
 const cardOn = (phone, words) => phone.row('money-card', words);
 

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@domain/time';
 import { writeReadMark } from '../../dev/samples/builders';
 import { expect, test } from '../support/browser';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
-import { newChat, newMember, server, writeNumbered } from '../support/world';
+import { newChat, newMember, server, writeNumbered } from '../support/fixtures';
 
 async function longChat(newPhone, { count, unread }) {
   const [member, friend, phone] = await Promise.all([

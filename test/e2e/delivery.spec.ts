@@ -1,7 +1,7 @@
 import { directChatId } from '@domain/chats/conversation';
 import { expect, test } from '../support/browser';
 import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
-import { newMember, textsOnServer } from '../support/world';
+import { newMember, textsOnServer } from '../support/fixtures';
 
 /** Ali has the chat open. Zainab is on her chats list. */
 async function aliAndZainab(newPerson) {
@@ -44,17 +44,17 @@ test('with no network the app reopens on its chats, and its queue goes in order 
 }) => {
   const { ali, zainab } = await aliAndZainab(newPerson);
   await ali.hasStored('/history/');
-  ali.line.set('down');
+  ali.proxy.set('down');
   for (const text of ['1', '2', '3']) await say(ali, text);
 
-  ali.line.set('silent');
+  ali.proxy.set('silent');
   await ali.restart();
   await expect(ali.row('chat', 'Zainab').getByRole('img', { name: 'Queued' })).toBeVisible();
   await ali.sees('You are offline');
   await openChat(ali, zainab.member);
   await expectMessages(ali, ['هلو', '1', '2', '3']);
 
-  ali.line.set('up');
+  ali.proxy.set('up');
   await say(ali, '4');
   await openChat(zainab, ali.member);
   await expectState(ali, '4', 'read');
@@ -65,13 +65,13 @@ test('a server that stops answering shows as offline, and the composer still wor
   newPerson,
 }) => {
   const { ali, onServer } = await aliAndZainab(newPerson);
-  ali.line.set('silent');
+  ali.proxy.set('silent');
   await say(ali, 'one');
   await ali.sees('You are offline');
   await say(ali, 'two');
   await expectState(ali, 'two', 'queued');
 
-  ali.line.set('up');
+  ali.proxy.set('up');
   await expectState(ali, 'two', 'delivered');
   expect(await onServer()).toEqual(['هلو', 'one', 'two']);
 });
@@ -100,7 +100,7 @@ test('signing out warns of an unsent message and leaves nothing for the next per
 }) => {
   const { ali, onServer } = await aliAndZainab(newPerson);
   const aliId = ali.member.id;
-  ali.line.set('silent');
+  ali.proxy.set('silent');
   await say(ali, 'never sent');
   await ali.tap('Back');
   await ali.openSettings();
@@ -109,7 +109,7 @@ test('signing out warns of an unsent message and leaves nothing for the next per
   await ali.tap('Cancel');
   await ali.signOut();
 
-  ali.line.set('up');
+  ali.proxy.set('up');
   await ali.signIn(await newMember());
   await ali.sees('Start a chat');
   expect(await ali.stored()).not.toMatch(new RegExp(`${aliId}|never sent|هلو|Zainab`));

@@ -1,7 +1,7 @@
 import { seedSamples } from '../../dev/samples/seed';
 import { expect, test } from '../support/browser';
 import { expectBalance } from '../support/steps/wallet';
-import { newNumber, server } from '../support/world';
+import { newNumber, server } from '../support/fixtures';
 
 const WIDE = { viewport: { width: 1100, height: 860 } };
 

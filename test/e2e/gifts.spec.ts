@@ -1,10 +1,10 @@
 import { setGift, stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
-import { newGift, office } from '../support/money';
+import { newGift, admin } from '../support/money';
 import { choosePill } from '../support/steps/agents';
 import { startChat } from '../support/steps/chats';
 import { REFERENCE } from '../support/steps/wallet';
-import { balanceOf, PIN } from '../support/world';
+import { balanceOf, PIN } from '../support/fixtures';
 
 test('a gift reaches the chat, the wallet and Activity, and its receipt can be shared @wallet', async ({
   newPerson,
@@ -13,7 +13,7 @@ test('a gift reaches the chat, the wallet and Activity, and its receipt can be s
     newPerson({ displayName: 'Ali', balanceIqd: 5000 }),
     newPerson({ displayName: 'Zainab', balanceIqd: 250 }),
     newGift(300),
-    stockGifts(office),
+    stockGifts(admin),
   ]);
   await startChat(ali, zainab.member);
   await ali.tap(ali.t('media.attach'));
@@ -23,7 +23,7 @@ test('a gift reaches the chat, the wallet and Activity, and its receipt can be s
   await expect(ali.button('Top up')).toBeVisible();
 
   await ali.tap(new RegExp(changing.id));
-  await setGift(office, { ...changing, priceIqd: 3000 });
+  await setGift(admin, { ...changing, priceIqd: 3000 });
   await ali.field('PIN').fill(PIN);
   await ali.sees('That gift now costs 3,000 IQD. Nothing was paid.');
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
 import { taggedPhoto } from '../support/mediaFiles';
 import { expectState, messageOn, say } from '../support/steps/chats';
-import { checkbox, fromMenu, hold, radio, seesSentence } from '../support/steps/groups';
+import { checkbox, fromMenu, longPressOn, radio, seesSentence } from '../support/steps/groups';
 import { attach, choose, expectDrawn } from '../support/steps/media';
-import { newChat, newMember } from '../support/world';
+import { newChat, newMember } from '../support/fixtures';
 
 const linkOn = async (phone) =>
   (await phone.page.getByTestId('invite-link').innerText()).replace(/\p{Cf}/gu, '');
@@ -111,7 +111,7 @@ test('three people take a channel from creation to removal @groups', async ({ ne
 
   for (const subscriber of [finder, guest]) {
     await subscriber.sees('Only admins post here.');
-    await hold(subscriber, 'First post');
+    await longPressOn(subscriber, 'First post');
     await expect(subscriber.button('Reply')).toBeHidden();
     await checkbox(subscriber, 'React with 🌹').click();
     // A first reaction moves the post, which would slip from under the guest's finger.

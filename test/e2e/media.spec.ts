@@ -5,7 +5,7 @@ import { expect, test } from '../support/browser';
 import { hasLocation, looksOf, taggedPhoto, taggedVideo, UPRIGHT } from '../support/mediaFiles';
 import { openChat } from '../support/steps/chats';
 import { attach, choose, expectDrawn, record, saved, twoInAChat } from '../support/steps/media';
-import { newNumber, newUsername } from '../support/world';
+import { newNumber, newUsername } from '../support/fixtures';
 
 const file = (name, mimeType, buffer) => ({ name, mimeType, buffer });
 const photoFile = async () => file('garden.jpg', 'image/jpeg', await taggedPhoto());
@@ -43,7 +43,7 @@ test('a photo and a video arrive upright with no location, and open offline afte
   expect(await hasLocation((await saved(zainab, 'Share')).bytes)).toBe(false);
 
   await ali.hasStored('.mp4');
-  ali.line.set('down');
+  ali.proxy.set('down');
   await ali.restart();
   await openChat(ali, zainab.member);
   await expectDrawn(ali.button('Photo'));
@@ -116,7 +116,7 @@ test('a 100 MB document cut in the middle resumes after a restart and arrives wh
   const path = testInfo.outputPath('عقد الإيجار.pdf');
   await writeFile(path, bytes);
 
-  const cut = zainab.line.cutAfter(MAX_FILE_BYTES / 2);
+  const cut = zainab.proxy.cutAfter(MAX_FILE_BYTES / 2);
   await attach(zainab, 'document', path);
   await zainab.tap('Send');
   await cut;
@@ -133,7 +133,7 @@ test('a 100 MB document cut in the middle resumes after a restart and arrives wh
   await expect(ali.row('message', 'عقد الإيجار.pdf')).toContainText(/PDF\s*100 MB/, {
     timeout: 120_000,
   });
-  expect(zainab.line.uplink.sentBytes).toBeLessThan(MAX_FILE_BYTES + 3 * MEGABYTE);
+  expect(zainab.proxy.uplink.sentBytes).toBeLessThan(MAX_FILE_BYTES + 3 * MEGABYTE);
   const opened = await saved(ali, 'Open عقد الإيجار.pdf');
   expect(opened.bytes.equals(bytes)).toBe(true);
 });

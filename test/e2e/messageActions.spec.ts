@@ -5,9 +5,16 @@ import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { newGroup, post } from '../support/groups';
 import { expectState, messageOn, openChat, say } from '../support/steps/chats';
-import { bubbleOn, checkbox, fromMenu, hold, pressAndHold, radio } from '../support/steps/groups';
+import {
+  bubbleOn,
+  checkbox,
+  fromMenu,
+  longPressOn,
+  longPress,
+  radio,
+} from '../support/steps/groups';
 import { twoInAChat } from '../support/steps/media';
-import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/world';
+import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/fixtures';
 
 const quoteIn = (phone, text) => messageOn(phone, text).getByTestId('quote');
 
@@ -40,14 +47,14 @@ test('check 3: after 24 hours a timed message has gone from both devices, online
   await fromMenu(reader, /^Disappearing messages/);
   await radio(reader, 'Off').click();
   await reader.sees('You turned off disappearing messages');
-  await hold(reader, 'fleeting', 'Reply');
+  await longPressOn(reader, 'fleeting', 'Reply');
   await say(reader, 'lasting');
   await expect(quoteIn(sender, 'lasting')).toContainText('fleeting');
   await expectState(reader, 'lasting', 'read');
   await reader.hasStored('fleeting');
 
   // One device has only its own clock, and the other only the server's sweep.
-  reader.line.set('down');
+  reader.proxy.set('down');
   await reader.page.clock.setSystemTime(Date.now() + DAY_MS + MINUTE_MS);
   await reader.restart();
   await openChat(reader, sender.member);
@@ -85,30 +92,30 @@ test('a message is answered by a swipe, reacted to, copied, forwarded, deleted a
   await say(zainab, 'always');
   await expect(quoteIn(ali, 'always')).toContainText('tea?');
 
-  await hold(zainab, 'tea?');
+  await longPressOn(zainab, 'tea?');
   await checkbox(zainab, 'React with 👍').click();
-  await pressAndHold(ali, checkbox(ali, '👍 1'), ali.page.getByRole('dialog').getByText('Zainab'));
+  await longPress(ali, checkbox(ali, '👍 1'), ali.page.getByRole('dialog').getByText('Zainab'));
   await ali.tap('Close');
-  await hold(zainab, 'tea?', 'Copy');
+  await longPressOn(zainab, 'tea?', 'Copy');
   await zainab.seesToast('Copied');
   expect(await zainab.page.evaluate(() => navigator.clipboard.readText())).toBe('tea?');
 
-  await hold(zainab, 'tea?', 'Forward');
+  await longPressOn(zainab, 'tea?', 'Forward');
   for (const name of ['Picnic', 'Sara']) await checkbox(zainab, name).click();
   await zainab.tap('Forward');
   for (const chatId of elsewhere) await expect.poll(() => textsOnServer(chatId)).toContain('tea?');
 
-  await hold(ali, 'tea?', 'Delete');
+  await longPressOn(ali, 'tea?', 'Delete');
   await ali.tap('Delete for all');
   await expect(quoteIn(zainab, 'always')).toContainText('This message was deleted');
   await zainab.doesNotSee('tea?');
-  await hold(ali, 'm1', 'Delete');
+  await longPressOn(ali, 'm1', 'Delete');
   await expect(ali.button('Delete for all')).toBeHidden();
   await ali.tap('Delete for me');
   await expect(messageOn(ali, 'm1')).toBeHidden();
   await expect(messageOn(zainab, 'm1')).toBeVisible();
 
-  await hold(ali, 'always', 'Report');
+  await longPressOn(ali, 'always', 'Report');
   await radio(ali, 'Spam').click();
   await ali.page.getByRole('switch').click();
   await ali.tap('Send report');
@@ -147,7 +154,7 @@ test('a quote and a search reach far back, and a chat is pinned and cleared @gro
   await phone.sees('No messages yet');
   await phone.tap('Back');
 
-  await pressAndHold(phone, phone.row('chat', 'Friend'), phone.button('Pin to top'));
+  await longPress(phone, phone.row('chat', 'Friend'), phone.button('Pin to top'));
   await phone.tap('Pin to top');
   await expect
     .poll(async () => (await phone.rowsFromTop('chat'))[0])

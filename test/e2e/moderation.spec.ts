@@ -15,8 +15,8 @@ import { newReel } from '../support/reels';
 import { newStatus } from '../support/statuses';
 import { WITH_DEVICES } from '../support/steps/calls';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
-import { checkbox, hold, radio, seesSentence } from '../support/steps/groups';
-import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/world';
+import { checkbox, longPressOn, radio, seesSentence } from '../support/steps/groups';
+import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/fixtures';
 
 const TEENAGER = { displayName: 'Yousif', birthDate: yearsAgo(15) };
 const UNREACHABLE = 'This person cannot be reached right now.';
@@ -41,7 +41,7 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
   await sendAs(server, [bully.member.id, teenager.member.id], { ...video, kind: 'video', text });
   await Promise.all([openChat(teenager, bully.member), openChat(bully, teenager.member)]);
 
-  await hold(teenager, text, 'Report');
+  await longPressOn(teenager, text, 'Report');
   await radio(teenager, 'Abuse').click();
   await teenager.page.getByRole('switch').click();
   await teenager.tap('Send report');
@@ -176,7 +176,7 @@ test('a stranger cannot reach a teenager, who is told who will see a location @m
   await teenager.tap('Send this location');
   await stranger.sees('33.3, 44.4');
 
-  await hold(teenager, /33.3, 44.4/, 'Forward');
+  await longPressOn(teenager, /33.3, 44.4/, 'Forward');
   await checkbox(teenager, 'Stranger').click();
   await teenager.tap('Forward');
   await teenager.sees('Who will see this place');
@@ -186,7 +186,7 @@ test('other devices are signed out, and a deletion is cancelled, requested again
   newPerson,
   newPhone,
 }) => {
-  const [lost, friend, leaver] = await Promise.all([
+  const [lost, friend, deletedUser] = await Promise.all([
     newPerson({ displayName: 'Abu Sami', balanceIqd: 7500 }),
     newPerson(),
     newPhone(),
@@ -199,31 +199,31 @@ test('other devices are signed out, and a deletion is cancelled, requested again
   await expect(messageOn(friend, 'Goodbye')).toBeVisible();
 
   // Sessions are told apart by the second in which they began.
-  await leaver.page.waitForTimeout(1000);
-  await leaver.signIn(member);
-  await leaver.openSettings();
-  await leaver.tap('Sign out other devices');
-  await leaver.page
+  await deletedUser.page.waitForTimeout(1000);
+  await deletedUser.signIn(member);
+  await deletedUser.openSettings();
+  await deletedUser.tap('Sign out other devices');
+  await deletedUser.page
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out other devices' })
     .click();
-  await leaver.seesToast('Your other devices are signed out');
+  await deletedUser.seesToast('Your other devices are signed out');
   await expect(lost.button('Send code')).toBeVisible();
 
   async function request() {
-    await leaver.tap('Delete in 30 days');
-    await leaver.field('PIN').fill(PIN);
-    return leaver.page.getByTestId('claim-reference').textContent();
+    await deletedUser.tap('Delete in 30 days');
+    await deletedUser.field('PIN').fill(PIN);
+    return deletedUser.page.getByTestId('claim-reference').textContent();
   }
-  await leaver.tap('Request data deletion');
-  await leaver.sees(/7,500\sIQD/);
+  await deletedUser.tap('Request data deletion');
+  await deletedUser.sees(/7,500\sIQD/);
   await request();
-  await leaver.tap('Keep my account');
+  await deletedUser.tap('Keep my account');
   const claimReference = await request();
 
   await age(db.doc(paths.account(member.id)), 30 * DAY_MS);
   await purgeAccounts(server);
-  await expect(leaver.button('Send code')).toBeVisible();
+  await expect(deletedUser.button('Send code')).toBeVisible();
   await friend.sees('This account has been deleted.');
   await friend.doesNotSee(/Goodbye|Abu Sami/);
   expect((await textsOnServer(chatId)).filter(Boolean)).toEqual(['Are you leaving?']);

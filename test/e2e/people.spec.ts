@@ -2,7 +2,7 @@ import { enrol } from '../../dev/samples/builders';
 import { SAMPLE_PEOPLE } from '../../dev/samples/people';
 import { expect, test } from '../support/browser';
 import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
-import { newMember, server, yearsAgo } from '../support/world';
+import { newMember, server, yearsAgo } from '../support/fixtures';
 
 test('contacts are found by number or username, searched, and removed @people', async ({
   newPerson,

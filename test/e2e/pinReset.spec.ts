@@ -2,7 +2,7 @@ import { paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
-import { codesSentTo, db, PIN } from '../support/world';
+import { codesSentTo, db, PIN } from '../support/fixtures';
 
 test('a forgotten PIN waits 7 days, can be stopped, and signs other devices out @wallet @account', async ({
   newPerson,

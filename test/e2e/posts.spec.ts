@@ -1,11 +1,11 @@
 import { collections, paths } from '@domain/paths';
 import { stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
-import { office } from '../support/money';
+import { admin } from '../support/money';
 import { newPost, postIdsIn } from '../support/posts';
 import { choose, expectDrawn } from '../support/steps/media';
 import { choice, dragOver, expectPosition, link, photoFile, shown } from '../support/steps/social';
-import { balanceOf, db, newChat, newMember, PIN, read } from '../support/world';
+import { balanceOf, db, newChat, newMember, PIN, read } from '../support/fixtures';
 
 async function name(phone, row, { displayName }) {
   await phone.tap(row);
@@ -20,7 +20,7 @@ test('check 12: a post of ten photos shows on both profiles once accepted, takes
     newPerson({ displayName: 'Zainab' }),
     newPerson({ displayName: 'Ali', balanceIqd: 5000 }),
     newMember({ displayName: 'Sara' }),
-    stockGifts(office),
+    stockGifts(admin),
   ]);
   await Promise.all([ali.member, sara].map((friend) => newChat(zainab.member, friend)));
   // Each is known by its width.
@@ -41,7 +41,7 @@ test('check 12: a post of ten photos shows on both profiles once accepted, takes
       [0.5, 0.5],
       [-0.5, -0.5],
     ],
-    { holdMs: 500 },
+    { pressMs: 500 },
   );
   await zainab.field('Caption').fill('Tea in ten glasses');
   await name(zainab, /^Tag friends/, sara);

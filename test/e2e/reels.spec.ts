@@ -3,7 +3,7 @@ import { paths } from '@domain/paths';
 import { stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
 import { taggedVideo } from '../support/mediaFiles';
-import { office } from '../support/money';
+import { admin } from '../support/money';
 import { newGrainyReels, newReel, newSound } from '../support/reels';
 import { openChat } from '../support/steps/chats';
 import { choose, expectDrawn } from '../support/steps/media';
@@ -18,7 +18,7 @@ import {
   shownReel,
   swipeUp,
 } from '../support/steps/reels';
-import { db, newChat, newMember, PIN, read, writeNumbered } from '../support/world';
+import { db, newChat, newMember, PIN, read, writeNumbered } from '../support/fixtures';
 
 const newHashtag = () => `#t${randomUUID().slice(0, 8)}`;
 const follow = ({ member }, { id }) =>
@@ -37,7 +37,7 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
     newPerson({ displayName: 'Zainab' }),
     newPerson({ displayName: 'Ali', balanceIqd: 5000 }),
     newSound(),
-    stockGifts(office),
+    stockGifts(admin),
   ]);
   await newChat(ali.member, zainab.member);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
-import { newUsername, PIN } from '../support/world';
+import { newUsername, PIN } from '../support/fixtures';
 
 test('two-factor asks for the PIN at sign-in, and the PIN can be changed @account', async ({
   newPerson,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
 import { Phone } from '../support/phone';
-import { anotherCode, newMember, newNumber, newUsername } from '../support/world';
+import { anotherCode, newMember, newNumber, newUsername } from '../support/fixtures';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
@@ -55,12 +55,12 @@ test('a bad number, an unreachable server and a wrong code each say so, and lose
   await phone.tap('Send code');
   await phone.sees('That number is missing digits.');
 
-  phone.line.set('down');
+  phone.proxy.set('down');
   await phone.field('Mobile number').fill(typed);
   await phone.tap('Send code');
   await phone.sees('could not be reached');
   await expect(phone.field('Mobile number')).toHaveValue(typed);
-  phone.line.set('up');
+  phone.proxy.set('up');
   await phone.tap('Try again');
   await phone.sees(/new code in (0:\d\d|1:0\d)/);
 
@@ -109,7 +109,7 @@ test('Arabic mirrors the screen, and a number and a code keep their order @accou
 
 test('two tabs of one browser are two people @account', async ({ newPerson }) => {
   const first = await newPerson({ displayName: 'First tab' });
-  const second = new Phone(await first.page.context().newPage(), first.line, 'en');
+  const second = new Phone(await first.page.context().newPage(), first.proxy, 'en');
   await second.page.goto('/');
   await second.signIn(await newMember({ displayName: 'Second tab' }));
   for (const phone of [first, second]) {

@@ -19,7 +19,7 @@ import {
   photoFile,
   shown,
 } from '../support/steps/social';
-import { db, newChat, newMember, server } from '../support/world';
+import { db, newChat, newMember, server } from '../support/fixtures';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 const dotOn = ({ page }) => page.getByRole('tab').getByRole('img', { name: 'New statuses' });
@@ -94,7 +94,7 @@ test('check 5: contacts see a text status in its font, and it is gone after 24 h
   await expect(link(ali, 'Status from Zainab')).toBeVisible();
   const [statusId] = await statusIdsFor(ali.member);
   await ali.hasStored('pointers');
-  ali.line.set('down');
+  ali.proxy.set('down');
   await ali.page.clock.setSystemTime(Date.now() + DAY_MS + MINUTE_MS);
   await ali.restart();
   await ali.openTab('statuses');
@@ -168,11 +168,11 @@ test('a drawing on a photo looks the same to a contact on a small mirrored scree
   });
 
   // The next one is fetched meanwhile, so it plays with no network.
-  const heldFiles = async () => (await (await caches.open('files')).keys()).map(({ url }) => url);
+  const cachedFiles = async () => (await (await caches.open('files')).keys()).map(({ url }) => url);
   await expect
-    .poll(() => ali.page.evaluate(heldFiles))
+    .poll(() => ali.page.evaluate(cachedFiles))
     .toContainEqual(expect.stringMatching(/mp4$/));
-  ali.line.set('silent');
+  ali.proxy.set('silent');
   await shown(ali, 'scene').click({ position: { x: 30, y: 300 } });
   await ali.tap(ali.t('statuses.resume'));
   const video = (property) =>

@@ -10,7 +10,7 @@ import {
   loseRepliesOf,
   REFERENCE,
 } from '../support/steps/wallet';
-import { balanceOf, db, ledgerOf, newMember, PIN } from '../support/world';
+import { balanceOf, db, ledgerOf, newMember, PIN } from '../support/fixtures';
 
 test('check 7: sending 6,000 from 5,000 shows "Insufficient balance" @wallet', async ({
   newPerson,
@@ -95,16 +95,16 @@ test('check 11: five wrong PINs lock the wallet and sign-in for 30 minutes @wall
   await other.passCode(phone.member.phone);
   await other.sees(countdown);
 
-  phone.line.set('down');
+  phone.proxy.set('down');
   await phone.restart();
   await phone.openTab('wallet');
   await phone.sees(countdown);
-  phone.line.set('up');
+  phone.proxy.set('up');
   await phone.restart();
   await phone.openTab('wallet');
   await expect(phone.button('Send')).toBeDisabled();
 
-  for (const path of [paths.guard, paths.account])
+  for (const path of [paths.pinRecord, paths.account])
     await age(db.doc(path(phone.member.id)), 30 * MINUTE_MS);
   await phone.restart();
   await fillTransfer(phone, payee, '1000');
@@ -162,7 +162,7 @@ test('offline, the wallet shows its cached balance and is read-only @wallet', as
   const phone = await newPerson({ balanceIqd: 5000 });
   await phone.hasStored('cache/statement');
   await phone.hasStored('cache/wallet');
-  phone.line.set('down');
+  phone.proxy.set('down');
   await phone.restart();
   await phone.openTab('wallet');
   await phone.sees(/^offline$/);

@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/browser';
-import { furnish } from '../support/tour/furnish';
-import { TOUR } from '../support/tour/tour';
-import { travel } from '../support/tour/travel';
+import { seedFixtures } from '../support/catalog/seed';
+import { SCREEN_CATALOG } from '../support/catalog/catalog';
+import { visitEntries } from '../support/catalog/visit';
 
 // Nobody looks at these pixels, and painting them is much of the time.
 const PHONE = {
@@ -33,7 +33,7 @@ async function seriousFaultsOn({ page }) {
     .setLegacyMode()
     .options({ reporter: 'no-passes', rules: RULES })
     .exclude('[aria-label="Dev panel"]');
-  // What lies beneath is a stop of its own.
+  // What lies beneath is an entry of its own.
   if (hasOverlay) builder.include(OVERLAY);
   return (await builder.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -41,11 +41,16 @@ async function seriousFaultsOn({ page }) {
 }
 
 for (const [turn, look] of LOOKS.entries()) {
-  const areas = Object.keys(TOUR).filter((_, position) => position % LOOKS.length === turn);
+  const areas = Object.keys(SCREEN_CATALOG).filter(
+    (_, position) => position % LOOKS.length === turn,
+  );
 
   test(`axe finds nothing serious in ${areas.join(', ')} @a11y`, async ({ newPhone }) => {
     test.setTimeout(900_000);
-    for await (const { name, phone } of travel(newPhone, await furnish(), { areas, look }))
+    for await (const { name, phone } of visitEntries(newPhone, await seedFixtures(), {
+      areas,
+      look,
+    }))
       expect.soft(await seriousFaultsOn(phone), name).toEqual([]);
   });
 }

@@ -4,8 +4,8 @@ import { paths } from '@domain/paths';
 import { retireAgent } from '@functions/admin/roles';
 import { act, must } from '../../dev/samples/builders';
 import { ACTIONS } from '../support/access/table';
-import { makeAgent, office } from '../support/money';
-import { db, newChat, newMember, server, suspend } from '../support/world';
+import { makeAgent, admin } from '../support/money';
+import { db, newChat, newMember, server, suspend } from '../support/fixtures';
 
 const IS_FRIEND = {
   friend: true,
@@ -37,7 +37,7 @@ beforeAll(async () => {
   cast = await forEachOf(IS_FRIEND, async (isFriend) => {
     // Each keeps a float, for the rows in which they are agents.
     const member = await makeAgent(await newMember({ balanceIqd: 50_000 }), 5000);
-    must(await retireAgent(office, member.id));
+    must(await retireAgent(admin, member.id));
     if (isFriend) await newChat(owner, member);
     return { ...member, isFriend };
   });

@@ -15,7 +15,7 @@ import {
   serverAt,
   suspend,
   yearsAgo,
-} from '../support/world';
+} from '../support/fixtures';
 
 const openAccount = () => findOrOpenAccount(server, { kind: 'phone', value: newNumber() });
 const createProfile = (userId, overrides) =>
@@ -97,7 +97,7 @@ describe('the PIN', () => {
 
   test('hashes differently for two members who chose the same one', async () => {
     const members = await Promise.all([newMember({ pin: PIN }), newMember({ pin: PIN })]);
-    const [one, other] = await Promise.all(members.map(({ id }) => read(paths.guard(id))));
+    const [one, other] = await Promise.all(members.map(({ id }) => read(paths.pinRecord(id))));
     expect(one.pinHash).not.toBe(other.pinHash);
   });
 });

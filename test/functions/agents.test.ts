@@ -11,7 +11,7 @@ import {
   memberCodeOf,
   newAgent,
   newWithdrawal,
-  office,
+  admin,
   signed,
 } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
@@ -26,7 +26,7 @@ import {
   server,
   serverAt,
   suspend,
-} from '../support/world';
+} from '../support/fixtures';
 
 async function counterWith(floatIqd, balanceIqd = 0) {
   const [agent, member] = await Promise.all([newAgent(floatIqd), newMember({ balanceIqd })]);
@@ -68,7 +68,7 @@ test('a top-up needs an active agent, their PIN, enough float and a member who c
 
   await suspend(member);
   expect((await topUp(1000)).reason).toBe('member-unavailable');
-  must(await retireAgent(office, agent.id));
+  must(await retireAgent(admin, agent.id));
   expect((await topUp(1000)).reason).toBe('not-allowed');
   expect(await funds()).toEqual({ float: 6000, balance: 4000, held: 0 });
 });

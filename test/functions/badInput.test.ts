@@ -7,7 +7,7 @@ import { act } from '../../dev/samples/builders';
 import { ACTIONS } from '../support/access/table';
 import { branchesOf, NAMES_AN_ID, oddButAccepted, shapeOf, spoiled } from '../support/badInput';
 import { makeAgent } from '../support/money';
-import { db, newChat, newMember, newNumber, ports, server } from '../support/world';
+import { db, newChat, newMember, newNumber, ports, server } from '../support/fixtures';
 import { rememberScrypt } from '../support/rememberedScrypt';
 
 afterAll(rememberScrypt());

@@ -4,10 +4,10 @@ import { ABANDONED_AFTER_MS } from '@domain/calls/outcome';
 import { directChatId } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
 import { sweepCalls } from '@functions/calls/recordCall';
-import { facilitiesFromSettings } from '@functions/platform/settings';
+import { adaptersFromSettings } from '@functions/platform/settings';
 import { writeCall } from '../../dev/samples/calls';
 import { age } from '../../dev/server/passTime';
-import { db, newMember, ports, read, server, serverAt } from '../support/world';
+import { db, newMember, ports, read, server, serverAt } from '../support/fixtures';
 
 let ali, zainab;
 beforeEach(async () => ([ali, zainab] = await Promise.all([newMember(), newMember()])));
@@ -71,7 +71,7 @@ test('TURN credentials name the member and expire, and calls need the operatorâ€
     ali.act(
       'calls.getIceServers',
       {},
-      { ...serverAt(2e12), ...facilitiesFromSettings({ ...base, calls }) },
+      { ...serverAt(2e12), ...adaptersFromSettings({ ...base, calls }) },
     );
   const turn = { urls: ['turn:turn.example.com'], secret: 's'.repeat(16) };
   const username = `${2e9 + 3 * 3600}:${ali.id}`;

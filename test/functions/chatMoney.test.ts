@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
-import { entomb } from '@functions/chats/tombstones';
+import { replaceWithTombstone } from '@functions/chats/tombstones';
 import { reportableMessage } from '@functions/chats/reportableMessage';
 import { closeDown } from '@functions/groups/closeGroup';
 import { expireHolds } from '@functions/ledger/expireHolds';
@@ -12,7 +12,7 @@ import { billOf, copiesOf, newBill, newEidiya, paymentOf } from '../support/chat
 import { DAY_SECONDS, newGroup } from '../support/groups';
 import { cashOutOf, makeAgent, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
-import { newChat } from '../support/world';
+import { newChat } from '../support/fixtures';
 
 const project = newProject();
 const { db } = project;
@@ -81,7 +81,7 @@ describe('a payment', () => {
   test('is returned once, by its recipient alone, with or without its card', async () => {
     const chatId = await newChat(ali, sara);
     const [shown, gone] = [await transfer(ali, sara), await transfer(ali, sara)];
-    await entomb(project, db.doc(paths.message(chatId, gone.refId)), 'expired');
+    await replaceWithTombstone(project, db.doc(paths.message(chatId, gone.refId)), 'expired');
     expect(await reasonOf(giveBack(ali, { ...shown, walletUserId: sara.id }))).toBe('not-allowed');
     expect(await reasonOf(giveBack(sara, { ...shown, walletUserId: noor.id }))).toBe('not-allowed');
 

@@ -9,10 +9,10 @@ import { runJobs } from '@functions/jobs';
 import { reconcile } from '@functions/ledger/reconcile';
 import { must } from '../../dev/samples/builders';
 import { age } from '../../dev/server/passTime';
-import { everythingIn, MARK, newLeaver } from '../support/leaver';
+import { everythingIn, MARK, newDeletedUser } from '../support/deletedUser';
 import { exhibitsOf, newCase } from '../support/moderation';
 import { newMemberOf, newProject } from '../support/money';
-import { PIN } from '../support/world';
+import { PIN } from '../support/fixtures';
 
 const wait = ({ db }, { id }, days) => age(db.doc(paths.account(id)), days * DAY_MS);
 const accountOf = async ({ db }, { id }) => (await db.doc(paths.account(id)).get()).data();
@@ -32,7 +32,7 @@ const kindsHolding = (documents, pattern) =>
   ).sort();
 
 const KEEP_THE_ID = {
-  books: [
+  ledgerState: [
     'audit',
     'claims',
     'floats',
@@ -80,22 +80,22 @@ describe('a purge that was cut off and resumed', () => {
   let scene, claimReference, reported, midway, left;
 
   beforeAll(async () => {
-    scene = await newLeaver();
-    const { project, leaver, friend, chatId, photoId } = scene;
+    scene = await newDeletedUser();
+    const { project, deletedUser, friend, chatId, photoId } = scene;
     reported = await newCase(
       friend,
       { type: 'message', conversationId: chatId, id: photoId },
       {},
       project,
     );
-    must(await leaver.act('account.requestDeletion', { pin: PIN }));
-    ({ claimReference } = await accountOf(project, leaver));
-    await wait(project, leaver, 30);
+    must(await deletedUser.act('account.requestDeletion', { pin: PIN }));
+    ({ claimReference } = await accountOf(project, deletedUser));
+    await wait(project, deletedUser, 30);
 
     const earlyStep = jest.spyOn(project.auth, 'deleteUsers');
     const bucket = { ...project.bucket, remove: () => Promise.reject(new Error('Cut off')) };
     await expect(purgeAccounts({ ...project, bucket })).rejects.toThrow('Cut off');
-    midway = { earlyStep, cancelling: await leaver.act('account.cancelDeletion', {}) };
+    midway = { earlyStep, cancelling: await deletedUser.act('account.cancelDeletion', {}) };
     await purgeAccounts(project);
     await runJobs(project);
     left = await everythingIn(project.db);
@@ -107,9 +107,9 @@ describe('a purge that was cut off and resumed', () => {
   });
 
   test('leaves their name, number, e-mail, text and media only in a retained report', async () => {
-    const { project, leaver } = scene;
+    const { project, deletedUser } = scene;
     const traces = new RegExp(
-      `${MARK.slice(0, 4)}|${leaver.phone.slice(4)}|${leaver.birthDate}`,
+      `${MARK.slice(0, 4)}|${deletedUser.phone.slice(4)}|${deletedUser.birthDate}`,
       'i',
     );
     expect(kindsHolding(left, traces)).toEqual(['cases', 'cases/exhibits']);
@@ -119,19 +119,19 @@ describe('a purge that was cut off and resumed', () => {
       .filter((path) => kindOf(path) === 'uploads')
       .map((path) => path.split('/')[1]);
     const stored = (
-      await Promise.all([`${leaver.id}_`, ...keys].map((key) => project.bucket.list(key)))
+      await Promise.all([`${deletedUser.id}_`, ...keys].map((key) => project.bucket.list(key)))
     ).flat();
     expect(stored.filter((name) => !name.startsWith(scene.friend.id))).toEqual([
       mediaKeys[0],
       `${mediaKeys[0]}-preview.jpg`,
     ]);
-    await expect(project.auth.getUser(leaver.id)).rejects.toMatchObject({
+    await expect(project.auth.getUser(deletedUser.id)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
   });
 
   test('leaves their bare id only in the books, in tombstones and in what is someone else’s', () => {
-    expect(kindsHolding(left, new RegExp(scene.leaver.id))).toEqual(
+    expect(kindsHolding(left, new RegExp(scene.deletedUser.id))).toEqual(
       Object.values(KEEP_THE_ID).flat().sort(),
     );
   });
@@ -154,14 +154,14 @@ describe('a purge that was cut off and resumed', () => {
   });
 
   test('keeps the books balanced, and every dinar claimable', async () => {
-    const { project, leaver } = scene;
+    const { project, deletedUser } = scene;
     expect(await reconcile(project)).toEqual({
       walletsIqd: 10_000,
       floatsIqd: 3000,
       issuedIqd: 13_000,
       differences: [],
     });
-    expect(left[paths.wallet(leaver.id)]).toMatchObject({ balanceIqd: 8000, heldIqd: 0 });
+    expect(left[paths.wallet(deletedUser.id)]).toMatchObject({ balanceIqd: 8000, heldIqd: 0 });
 
     const ownerId = must(await findWalletOwner(project, claimReference.replace(/\d{4}/g, '$& ')));
     expect(must(await payOutBalance(project, ownerId, 'claim 1')).amountIqd).toBe(-8000);
@@ -170,9 +170,9 @@ describe('a purge that was cut off and resumed', () => {
   });
 
   test('frees their number and username for a new account', async () => {
-    const { project, leaver } = scene;
-    expect(await findOrOpenAccount(project, { kind: 'phone', value: leaver.phone })).not.toBe(
-      leaver.id,
+    const { project, deletedUser } = scene;
+    expect(await findOrOpenAccount(project, { kind: 'phone', value: deletedUser.phone })).not.toBe(
+      deletedUser.id,
     );
     await expect(newMemberOf(project, { username: MARK })).resolves.toBeDefined();
   });

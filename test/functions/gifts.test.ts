@@ -10,10 +10,10 @@ import {
   newGift,
   newMemberOf,
   newProject,
-  office,
+  admin,
 } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
-import { balanceOf, db, ledgerOf, newMember, read, yearsAgo } from '../support/world';
+import { balanceOf, db, ledgerOf, newMember, read, yearsAgo } from '../support/fixtures';
 
 test('a gift passes its whole price on, with its message and activity, once for a key', async () => {
   const [giver, friend, gift] = await Promise.all([
@@ -23,7 +23,7 @@ test('a gift passes its whole price on, with its message and activity, once for 
   ]);
   const giving = givingOf(gift, friend);
   const { refId } = must(await giver.act('wallet.sendGift', giving));
-  await removeGift(office, gift.id);
+  await removeGift(admin, gift.id);
   expect(must(await giver.act('wallet.sendGift', giving)).refId).toBe(refId);
 
   expect(await ledgerOf(friend)).toMatchObject([{ refId, type: 'giftIn', amountIqd: 1000 }]);
@@ -50,12 +50,12 @@ test('a refused gift moves nothing and says nothing', async () => {
   expect((await give(1000)).reason).toBe('cannot-reach');
 
   must(await teen.act('people.setContact', { userId: giver.id, isContact: true }));
-  await setGift(office, { ...gift, priceIqd: 1250 });
+  await setGift(admin, { ...gift, priceIqd: 1250 });
   expect(await give(1000)).toEqual({ ok: false, reason: 'gift-price-changed', amountIqd: 1250 });
   expect((await give(1250)).reason).toBe('insufficient-balance');
   must(await teen.act('people.setBlocked', { userId: giver.id, isBlocked: true }));
   expect((await give(1250)).reason).toBe('cannot-reach');
-  await removeGift(office, gift.id);
+  await removeGift(admin, gift.id);
   expect((await give(1250)).reason).toBe('gift-unavailable');
 
   expect(await ledgerOf(teen)).toEqual([]);

@@ -5,7 +5,7 @@ import { countForgottenReactions } from '@functions/chats/countReactions';
 import { sweepClosedGroups } from '@functions/groups/closeGroup';
 import { must } from '../../dev/samples/builders';
 import { groupOf, newCrowd, newGroup, noticesIn, post, writeReaction } from '../support/groups';
-import { db, newMember, read, server, textsOnServer, yearsAgo } from '../support/world';
+import { db, newMember, read, server, textsOnServer, yearsAgo } from '../support/fixtures';
 
 const CHANNEL = { type: 'channel' };
 const members = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
@@ -77,9 +77,9 @@ test('the longest-serving admin, else member, takes over, and the last to leave 
     await joiner.act('groups.join', { groupId, invite });
   for (const admin of [firstAdmin, secondAdmin]) await change(owner, groupId, admin, 'promote');
 
-  for (const leaver of [owner, firstAdmin, secondAdmin, early, late]) {
-    expect(await standingOf(groupId, leaver)).toBe('owner');
-    await leaver.act('groups.leave', { groupId });
+  for (const deletedUser of [owner, firstAdmin, secondAdmin, early, late]) {
+    expect(await standingOf(groupId, deletedUser)).toBe('owner');
+    await deletedUser.act('groups.leave', { groupId });
   }
   expect(await reasonOf(owner.act('groups.join', { groupId, invite }))).toBe('invite-invalid');
 });

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import { fieldOverrides } from '../../firestore.indexes.json';
-import { everythingIn, newLeaver } from '../support/leaver';
+import { everythingIn, newDeletedUser } from '../support/deletedUser';
 
 // Each takes under 500 writes a second with ten million members: see docs/performance.md.
 const SELDOM_WRITTEN = [
@@ -12,7 +12,7 @@ const SELDOM_WRITTEN = [
 ];
 
 test('no busy collection has an index that is ordered by time alone', async () => {
-  const { project } = await newLeaver();
+  const { project } = await newDeletedUser();
   const sequential = Object.entries(await everythingIn(project.db)).flatMap(([path, data]) => {
     const segments = path.split('/');
     const group = segments.at(-2);

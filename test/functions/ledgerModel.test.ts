@@ -11,7 +11,7 @@ import { runStory } from '../support/ledgerModel/runStory';
 import { AGENTS, GIFT_PRICE_IQD, PEOPLE, stories } from '../support/ledgerModel/steps';
 import { givingOf, makeAgent, newGift, newMemberOf, newProject, signed } from '../support/money';
 
-async function realBooks(project) {
+async function realLedger(project) {
   const people = await Promise.all(PEOPLE.map(() => newMemberOf(project)));
   await Promise.all(AGENTS.map((agent) => makeAgent(people[agent], 0, {}, project)));
   const gift = await newGift(GIFT_PRICE_IQD, project);
@@ -57,7 +57,7 @@ async function realBooks(project) {
       ).flatMap(({ docs }) => docs);
       const under = (prefix) =>
         stored.filter(({ ref }) => ref.path.startsWith(prefix)).map((doc) => doc.data());
-      function purseAt(path) {
+      function ledgerAccountAt(path) {
         const {
           balanceIqd,
           floatIqd = 0,
@@ -72,8 +72,8 @@ async function realBooks(project) {
         };
       }
       return {
-        wallets: people.map(({ id }) => purseAt(paths.wallet(id))),
-        floats: people.map(({ id }) => purseAt(paths.float(id))),
+        wallets: people.map(({ id }) => ledgerAccountAt(paths.wallet(id))),
+        floats: people.map(({ id }) => ledgerAccountAt(paths.float(id))),
         issuedIqd: sumBy(under('issuance/'), ({ amountIqd }) => amountIqd),
       };
     },
@@ -84,7 +84,7 @@ test('the real functions keep the books balanced through 70 mixed operations', a
   const project = newProject();
   // A seed whose short story reaches everything below.
   const [steps] = fc.sample(stories(60), { seed: 7222, numRuns: 1 });
-  expect(await runStory(await realBooks(project), steps)).toEqual(
+  expect(await runStory(await realLedger(project), steps)).toEqual(
     expect.arrayContaining([
       'billPayment',
       'cashOut',

@@ -10,7 +10,7 @@ import { callData } from '../support/callData';
 import { newGroup } from '../support/groups';
 import { makeAgent, newMemberOf, newProject, newWithdrawal } from '../support/money';
 import { newComment, newReel } from '../support/reels';
-import { PIN } from '../support/world';
+import { PIN } from '../support/fixtures';
 
 const logged = jest.spyOn(jest.requireActual('firebase-functions').logger, 'error');
 logged.mockImplementation(() => {});
@@ -66,8 +66,8 @@ test('posts', async () => {
 test('people and channels', async () => {
   const [good, bad] = await two(() => newPerson({ displayName: 'Twin' }));
   const { id: userId } = viewer;
-  for (const twin of [good, bad])
-    must(await twin.act('people.setFollowed', { userId, isFollowed: true }));
+  for (const probe of [good, bad])
+    must(await probe.act('people.setFollowed', { userId, isFollowed: true }));
   await spoil(paths.profile(bad.id), { displayName: 7 });
   await expectOnly(good, 'people.listFollows', { userId, side: 'followers', after: null });
   await expectOnly(good, 'reels.search', { query: 'twin' }, ({ people }) => people);

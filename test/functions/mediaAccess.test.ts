@@ -8,7 +8,7 @@ import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { age } from '../../dev/server/passTime';
 import { taggedPhoto } from '../support/mediaFiles';
 import { outcomesAtOnce } from '../support/outcomes';
-import { db, newMember, read, server, serverAt } from '../support/world';
+import { db, newMember, read, server, serverAt } from '../support/fixtures';
 
 let sender, reader, outsider;
 beforeAll(async () => {
@@ -25,10 +25,14 @@ const somewhere = () => ({
 
 async function sentPhoto() {
   const photo = await newPhoto(sender);
-  const place = await sendAs(server, [sender.id, reader.id], { ...photo, kind: 'image', text: '' });
+  const messageRef = await sendAs(server, [sender.id, reader.id], {
+    ...photo,
+    kind: 'image',
+    text: '',
+  });
   return {
     key: photo.mediaKey,
-    message: db.doc(paths.message(place.conversationId, place.messageId)),
+    message: db.doc(paths.message(messageRef.conversationId, messageRef.messageId)),
   };
 }
 

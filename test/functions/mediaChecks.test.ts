@@ -10,7 +10,7 @@ import {
   tone,
   UPRIGHT,
 } from '../support/mediaFiles';
-import { newMember, server } from '../support/world';
+import { newMember, server } from '../support/fixtures';
 
 let member;
 beforeAll(async () => (member = await newMember()));

@@ -1,7 +1,7 @@
 import { collections, paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
 import { sweepMessages } from '@functions/chats/sweepMessages';
-import { entomb } from '@functions/chats/tombstones';
+import { replaceWithTombstone } from '@functions/chats/tombstones';
 import { sweepClosedGroups } from '@functions/groups/closeGroup';
 import { sweepUploads } from '@functions/media/release';
 import { clearServedSuspensions } from '@functions/moderation/listSuspended';
@@ -25,7 +25,7 @@ import {
   serverAt,
   textsOnServer,
   yearsAgo,
-} from '../support/world';
+} from '../support/fixtures';
 
 const members = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
 const profileOf = ({ id }) => ({ type: 'user', id });
@@ -64,7 +64,7 @@ describe('a report', () => {
     expect([opened.authorId, text]).toEqual([sender.id, 'look']);
     expect(await read(paths.edge(reader.id, sender.id))).toMatchObject({ isBlocked: true });
 
-    await entomb(server, db.doc(path), 'deleted');
+    await replaceWithTombstone(server, db.doc(path), 'deleted');
     await age(db.doc(paths.conversation(chatId)), DAY_MS);
     await age(db.doc(paths.upload(keys[0])), 60 * DAY_MS);
     await age(db.doc(paths.case(opened.id)), 200 * DAY_MS);

@@ -114,7 +114,7 @@ test.each([
   [
     'deleted',
     (account) =>
-      Promise.all([account.delete(), account.firestore.doc(paths.guard(account.id)).delete()]),
+      Promise.all([account.delete(), account.firestore.doc(paths.pinRecord(account.id)).delete()]),
   ],
 ])('a %s member is paid everything once, held money included', async (_, remove) => {
   const { project, member, read, audit } = await smallEconomy();

@@ -2,7 +2,7 @@ import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { must } from '../../dev/samples/builders';
 import { outcomesAtOnce } from '../support/outcomes';
-import { newMember, newNumber, read, yearsAgo } from '../support/world';
+import { newMember, newNumber, read, yearsAgo } from '../support/fixtures';
 
 const two = () => Promise.all([newMember(), newMember()]);
 const publicSide = ({ id, displayName, username }) => ({

@@ -12,7 +12,7 @@ import {
   read,
   server,
   serverAt,
-} from '../support/world';
+} from '../support/fixtures';
 
 const NEW_PIN = '135790';
 const START = Date.now();

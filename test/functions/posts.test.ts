@@ -3,7 +3,7 @@ import { collections, paths } from '@domain/paths';
 import { finishRemovals } from '@functions/engagement/removePiece';
 import { must } from '../../dev/samples/builders';
 import { newPost, postIdsIn } from '../support/posts';
-import { db, newMember, read, server, yearsAgo } from '../support/world';
+import { db, newMember, read, server, yearsAgo } from '../support/fixtures';
 
 const newMembers = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
 const follow = (member, { id }, isFollowed = true) =>
@@ -11,7 +11,7 @@ const follow = (member, { id }, isFollowed = true) =>
 const block = (member, { id }, isBlocked = true) =>
   member.act('people.setBlocked', { userId: id, isBlocked });
 const countsOf = async (member) => must(await member.act('people.count', { userId: member.id }));
-const newsFor = async ({ id }) =>
+const activityFor = async ({ id }) =>
   (await db.collection(collections.activity(id)).get()).docs.map((item) => item.get('kind')).sort();
 
 async function everyPage(member, action, input) {
@@ -38,12 +38,15 @@ test('a post is on the invitee’s profile, and in their followers’ feeds, onl
   const UNSHARED = { profile: [], feed: [], count: 0, named: null };
 
   expect(await seen()).toEqual(UNSHARED);
-  expect(await newsFor(invitee)).toEqual(['coAuthorInvite']);
+  expect(await activityFor(invitee)).toEqual(['coAuthorInvite']);
   expect(await author.act('posts.accept', { postId })).toMatchObject({ reason: 'not-allowed' });
 
   must(await invitee.act('posts.accept', { postId }));
   expect(await seen()).toEqual({ profile: [postId], feed: [postId], count: 1, named: invitee.id });
-  expect([await newsFor(author), await newsFor(invitee)]).toEqual([['coAuthorAccepted'], []]);
+  expect([await activityFor(author), await activityFor(invitee)]).toEqual([
+    ['coAuthorAccepted'],
+    [],
+  ]);
   expect(await invitee.act('posts.delete', { postId })).toMatchObject({ reason: 'not-allowed' });
 
   must(await invitee.act('posts.untie', { postId, tie: 'coAuthor' }));
@@ -94,8 +97,8 @@ test('a post is refused with its cause, a repeat is one post, and deleting leave
   must(await author.act('posts.delete', { postId }));
   expect([
     await server.bucket.list(key),
-    await newsFor(friend),
-    await newsFor(author),
+    await activityFor(friend),
+    await activityFor(author),
     await postIdsIn(friend, 'tagged', friend),
   ]).toEqual([[], [], [], []]);
 });
@@ -175,5 +178,5 @@ test('the sweep finishes a deletion that died after its first commit', async () 
 
   expect(await read(paths.comment(piece, 'c1'))).toBeUndefined();
   expect(await read(paths.removal(piece))).toBeUndefined();
-  expect([await newsFor(author), await server.bucket.list(mediaKeys[0])]).toEqual([[], []]);
+  expect([await activityFor(author), await server.bucket.list(mediaKeys[0])]).toEqual([[], []]);
 });

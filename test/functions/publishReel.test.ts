@@ -16,10 +16,10 @@ import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
 import { until } from '../support/eventually';
 import { hasLocation, looksOf, probed, taggedVideo, tone } from '../support/mediaFiles';
-import { office } from '../support/money';
+import { admin } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
 import { newSound, oneReel } from '../support/reels';
-import { newMember, server } from '../support/world';
+import { newMember, server } from '../support/fixtures';
 
 const soundId = randomUUID();
 let author, folder;
@@ -101,7 +101,7 @@ test.each([
 
 test('the length, the caption and the sound are checked again', async () => {
   const withdrawn = await newSound();
-  await withdrawSound(office, withdrawn.id);
+  await withdrawSound(admin, withdrawn.id);
   const good = await orderOf({});
   const orders = [
     await orderOf({ seconds: 2 }),

@@ -17,7 +17,7 @@ import {
   server,
   textsOnServer,
   yearsAgo,
-} from '../support/world';
+} from '../support/fixtures';
 
 const funded = (details) => newMember({ balanceIqd: 1000, ...details });
 const heardBy = async ({ id }, actor) =>

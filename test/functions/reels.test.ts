@@ -7,7 +7,7 @@ import { decide, exhibitsOf, newCase, newModerator } from '../support/moderation
 import { newGift, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
 import { fillShelves, listReels, newComment, newReel, oneReel, wholeFeed } from '../support/reels';
-import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/world';
+import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/fixtures';
 
 const FOR_YOU = { kind: 'forYou' };
 const EXPLORE = { kind: 'explore', topic: null };

@@ -5,12 +5,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CALLABLE_NAMES } from '@domain/api';
-import { wordCode } from '@functions/account/codeWording';
+import { describeCode } from '@functions/account/codeWording';
 import { must } from '../../dev/samples/builders';
 import { readMail } from '../../dev/server/mailSink';
 import { eventually } from '../support/eventually';
 import { installRelease } from '../support/release';
-import { newNumber, newUsername, ports, yearsAgo } from '../support/world';
+import { newNumber, newUsername, ports, yearsAgo } from '../support/fixtures';
 
 const { inbox: mailFolder, ...mail } = JSON.parse(process.env.ISTIKAN_TEST_MAIL ?? '{}');
 const { inbox: carrierLog, ...sms } = JSON.parse(process.env.ISTIKAN_TEST_SMS ?? '{}');
@@ -34,13 +34,13 @@ async function mailTo(address) {
   return { subject, text: text.replaceAll('\r', '').trim() };
 }
 
-async function signIn({ call }, address, language) {
-  must(await call('requestCode', { address, language }));
+async function signIn({ request }, address, language) {
+  must(await request('requestCode', { address, language }));
   const received = await eventually(() =>
     (address.kind === 'phone' ? smsTo : mailTo)(address.value),
   );
   const [code] = /\d{6}/.exec(received.text);
-  const { token } = must(await call('verifyCode', { address, code }));
+  const { token } = must(await request('verifyCode', { address, code }));
   const reply = await fetch(
     `http://127.0.0.1:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=any`,
     {
@@ -50,7 +50,7 @@ async function signIn({ call }, address, language) {
     },
   );
   const { idToken } = await reply.json();
-  const act = (action, input) => call(action, input, idToken);
+  const act = (action, input) => request(action, input, idToken);
   const profile = { displayName: 'زينب', username: newUsername(), birthDate: yearsAgo(30) };
   must(await act('account.createProfile', profile));
   return { received, code, act };
@@ -82,13 +82,13 @@ async function signIn({ call }, address, language) {
 
   test.each(['ar', 'ckb', 'en'])('sign a member in by SMS, worded in %s', async (language) => {
     const { received, code } = await signIn(whole, newPhone(), language);
-    expect(received.text).toBe(wordCode(code, language).text);
+    expect(received.text).toBe(describeCode(code, language).text);
     expect(whole.log()).not.toContain(code);
   });
 
   test.each(['ar', 'ckb', 'en'])('sign a member in by mail, worded in %s', async (language) => {
     const { received, code } = await signIn(whole, newEmail(), language);
-    expect(received).toEqual(wordCode(code, language));
+    expect(received).toEqual(describeCode(code, language));
   });
 
   test('say that a service left unset is unavailable, while the rest works', async () => {
@@ -108,13 +108,13 @@ async function signIn({ call }, address, language) {
 
   test('report a password that a server refuses as an undelivered code, and never log it', async () => {
     const password = 'not-the-password';
-    const { call, log } = await release.start({
+    const { request, log } = await release.start({
       pepper,
       mail: { ...mail, auth: { user: 'istikan', pass: password } },
       sms: { ...sms, password },
     });
     for (const address of [newPhone(), newEmail()]) {
-      const reply = await call('requestCode', { address, language: 'ar' });
+      const reply = await request('requestCode', { address, language: 'ar' });
       expect(reply.reason).toBe('code-undelivered');
     }
     await eventually(() => expect(log()).toMatch(/gateway answered 403[^]*Invalid login: 535/));
@@ -127,8 +127,8 @@ async function signIn({ call }, address, language) {
   ])(
     'serve nothing while a required setting is missing, and name it (%#)',
     async (settings, words) => {
-      const { call, log } = await release.start(settings);
-      const reply = await call('requestCode', { address: newEmail(), language: 'ar' });
+      const { request, log } = await release.start(settings);
+      const reply = await request('requestCode', { address: newEmail(), language: 'ar' });
       expect(reply).toEqual({ status: 500 });
       await eventually(() => expect(log()).toMatch(words));
     },

@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { addressKey } from '@functions/account/addresses';
 import { requestCode } from '@functions/account/requestCode';
 import { runJobs } from '@functions/jobs';
-import { perDay, perHour, spendAllowance } from '@functions/platform/rateLimit';
+import { perDay, perHour, consumeRateLimit } from '@functions/platform/rateLimit';
 import { act, must } from '../../dev/samples/builders';
 import { outcomesAtOnce } from '../support/outcomes';
 import {
@@ -17,7 +17,7 @@ import {
   read,
   server,
   serverAt,
-} from '../support/world';
+} from '../support/fixtures';
 
 const phone = (value = newNumber()) => ({ kind: 'phone', value });
 const email = () => ({ kind: 'email', value: `${randomUUID()}@example.com` });
@@ -115,7 +115,12 @@ describe('asking for codes', () => {
 
   test('sends twenty a day to an address', async () => {
     const [address, start] = [phone(), nextHour()];
-    await spendAllowance(serverAt(start), `daily-codes-to:${addressKey(address)}`, perDay(20), 19);
+    await consumeRateLimit(
+      serverAt(start),
+      `daily-codes-to:${addressKey(address)}`,
+      perDay(20),
+      19,
+    );
     must(await request(address, serverAt(start)));
     expect(await request(address, serverAt(start + MINUTE_MS))).toMatchObject({
       reason: 'too-many-requests',
@@ -126,7 +131,7 @@ describe('asking for codes', () => {
   test('is capped for one IP address', async () => {
     const [on, ip] = [serverAt(nextHour()), randomUUID()];
     const ask = () => requestCode.run(on, { ip }, { address: phone(), language: 'en' });
-    await spendAllowance(on, `codes-from:${ip}`, perHour(600), 599);
+    await consumeRateLimit(on, `codes-from:${ip}`, perHour(600), 599);
     expect([(await ask()).ok, (await ask()).reason]).toEqual([true, 'too-many-requests']);
   });
 
@@ -177,7 +182,7 @@ describe('two-factor', () => {
     await outcomesAtOnce(6, () =>
       verify({ ...proof, code: anotherCode(proof.code), pin: '000000' }),
     );
-    expect(await read(paths.guard(id))).toMatchObject({ wrongTries: 0, lockedUntil: null });
+    expect(await read(paths.pinRecord(id))).toMatchObject({ wrongTries: 0, lockedUntil: null });
   });
 
   test('locks sign-in for 30 minutes after five wrong PINs', async () => {

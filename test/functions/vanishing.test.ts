@@ -2,10 +2,10 @@ import { directChatId } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import { sweepMessages } from '@functions/chats/sweepMessages';
-import { entomb } from '@functions/chats/tombstones';
+import { replaceWithTombstone } from '@functions/chats/tombstones';
 import { age } from '../../dev/server/passTime';
 import { DAY_SECONDS, noticesIn, post, WEEK_SECONDS, writeReaction } from '../support/groups';
-import { db, newChat, newMember, read, server } from '../support/world';
+import { db, newChat, newMember, read, server } from '../support/fixtures';
 
 async function pair() {
   const [sender, reader] = await Promise.all([newMember(), newMember()]);
@@ -61,6 +61,6 @@ test('either person sets the timer, even before a first message, unless blocked'
 
 test('a message that another job has just deleted stays deleted, and fails nothing', async () => {
   const gone = db.doc(paths.message('closed', 'gone'));
-  await entomb(server, gone, 'expired');
+  await replaceWithTombstone(server, gone, 'expired');
   expect((await gone.get()).exists).toBe(false);
 });

@@ -16,7 +16,7 @@ import {
   serverAt,
   suspend,
   yearsAgo,
-} from '../support/world';
+} from '../support/fixtures';
 
 async function payerWith(balanceIqd, payeeDetails = {}) {
   const [payer, payee] = await Promise.all([newMember({ balanceIqd }), newMember(payeeDetails)]);
@@ -124,7 +124,7 @@ describe('at once', () => {
     const lockedAt = Date.now();
     const guess = (index) => pay(1000, { pin: String(100_000 + index) }, serverAt(lockedAt));
     expect(await outcomesAtOnce(50, guess)).toEqual({ 'pin-wrong': 4, 'pin-locked': 46 });
-    expect((await read(paths.guard(payer.id))).revision).toBe(5);
+    expect((await read(paths.pinRecord(payer.id))).revision).toBe(5);
 
     expect((await pay(1000, {}, serverAt(lockedAt + 30 * MINUTE_MS - 1))).reason).toBe(
       'pin-locked',

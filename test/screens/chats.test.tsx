@@ -17,25 +17,25 @@ import { tray } from '@/native/tray';
 import { expectText, press, pressBack, renderApp, type } from '../support/renderApp';
 
 describe('messages and groups', () => {
-  async function hold(text) {
+  async function longPressOn(text) {
     fireEvent(await screen.findByText(text), 'longPress');
   }
 
   test('a held message is copied, answered and deleted with no network', async () => {
     const { member, services } = await renderApp();
     await press(/Ali \(sample\)/);
-    await hold('هلو زينب');
+    await longPressOn('هلو زينب');
     await press('Copy');
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('هلو زينب');
     act(() => services.toasts.setState({ toast: null }));
 
-    await hold('چۆنیت؟');
+    await longPressOn('چۆنیت؟');
     await press('Reply');
     await press('Send');
     const { outbox, summaries } = member.chats.store.getState();
     expect(outbox.at(-1).replyToId).toBe(Object.values(summaries)[0].lastMessage.id);
 
-    await hold('هلو زينب');
+    await longPressOn('هلو زينب');
     await press('Delete');
     await press('Delete for me');
     expect(screen.queryByText('هلو زينب')).toBeNull();
@@ -46,7 +46,7 @@ describe('messages and groups', () => {
       await renderApp();
       await press('Search chats');
       await press(/Ali \(sample\)/);
-      await hold('هلو زينب');
+      await longPressOn('هلو زينب');
       await pressBack();
       expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
       expect(screen.getByLabelText('Message')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('messages and groups', () => {
     await tray.show({
       id: 'news',
       title: 'Ali',
-      place: { name: 'Conversation', params: { chatId } },
+      route: { name: 'Conversation', params: { chatId } },
     });
     const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
     const channelId = Notifications.setNotificationChannelAsync.mock.lastCall?.[0];
@@ -224,7 +224,7 @@ describe('media', () => {
     await press(/Ali \(sample\)/);
     await type('Message', '');
     await recordSevenSeconds();
-    await act(async () => member.media.speaker.reserve());
+    await act(async () => member.media.audioFocus.reserve());
     await screen.findByRole('button', { name: 'Play' });
     await press('Send voice message');
     expect(setAudioModeAsync.mock.lastCall).toMatchObject([{ allowsRecording: true }]);

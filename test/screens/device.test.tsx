@@ -82,7 +82,7 @@ describe('calls', () => {
   test('an incoming call silences other sound, and rings and vibrates until it stops', async () => {
     const { member } = await renderApp();
     const silence = jest.fn();
-    member.media.speaker.take(silence);
+    member.media.audioFocus.acquire(silence);
     const call = { id: 'c1', peerId: 'ali', role: 'callee', media: 'audio' };
     act(() =>
       member.calls.store.setState({ phase: { name: 'ringing', call, ringsForMs: 45_000 } }),

@@ -21,7 +21,7 @@ import { expectText, press, readyToPay, renderApp, type } from '../support/rende
 
 describe('statuses and posts', () => {
   /** At half of the canvas's own size. */
-  const layOutTheStage = async () =>
+  const layOutTheView = async () =>
     fireEvent(await screen.findByTestId('scene-stage'), 'layout', {
       nativeEvent: { layout: { width: 390, height: 480 } },
     });
@@ -45,7 +45,7 @@ describe('statuses and posts', () => {
     await press('Take a photo');
     await screen.findByRole('button', { name: 'Open Settings' });
     await press('Text');
-    await layOutTheStage();
+    await layOutTheView();
     await type('Type a status', 'هلو');
     await press('Naskh', 'radio');
     await press('Done');
@@ -106,7 +106,7 @@ describe('statuses and posts', () => {
     await press('Statuses', 'tab');
     await press(/My status/);
     await press('Pause');
-    await layOutTheStage();
+    await layOutTheView();
     await expectText('هلو');
     await press('More options');
     await press('Share to another app');

@@ -1,4 +1,4 @@
-// The phones on which the tour is pictured, and where the pictures go.
+// The phones on which the screen catalog is pictured, and where the pictures go.
 import path from 'node:path';
 import { LOCAL_DIR } from '../../dev/stack/folders';
 

@@ -1,4 +1,4 @@
-// Pictures the tour and, when no area was left out, joins a few pictures into the README's strip.
+// Pictures the screen catalog and, when no area was left out, joins a few pictures into the README's strip.
 import { readdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -35,7 +35,7 @@ async function joinStrip() {
 }
 
 function parseAreas(args) {
-  const known = readdirSync('test/support/tour/areas').map((file) => path.parse(file).name);
+  const known = readdirSync('test/support/catalog/areas').map((file) => path.parse(file).name);
   return new Command('npm run screenshots --')
     .addArgument(new Argument('[areas...]', 'picture only these').choices(known))
     .parse(args, { from: 'user' }).args;

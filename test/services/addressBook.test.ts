@@ -1,7 +1,7 @@
 import { refuse, succeed } from '@domain/result';
 import { must } from '../../dev/samples/builders';
 import { startPhone } from '../support/headlessPhone';
-import { newMember } from '../support/world';
+import { newMember } from '../support/fixtures';
 
 test('a large, untidy address book finds its one member, and a denial is passed on', async () => {
   const [member, friend] = await Promise.all([newMember(), newMember()]);

@@ -2,7 +2,7 @@ import { must } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
 import { heldOf, newAgent, newGift, newWithdrawal, signed } from '../support/money';
-import { balanceOf, newChat, newMember, PIN } from '../support/world';
+import { balanceOf, newChat, newMember, PIN } from '../support/fixtures';
 
 test('a gift tapped twice at once is paid once, and again when it is sent later', async () => {
   const [giver, friend, gift] = await Promise.all([
@@ -24,14 +24,14 @@ test('a gift tapped twice at once is paid once, and again when it is sent later'
   must(await give());
   expect(await balanceOf(friend)).toBe(2000);
 
-  phone.line.set('down');
+  phone.proxy.set('down');
   expect(must(await give())).toBe('checking');
 });
 
 test('a withdrawal whose reply was lost gives its code after a restart, and is held once', async () => {
   const member = await newMember({ balanceIqd: 5000 });
   const phone = await startPhone(member);
-  phone.line.set('one-way');
+  phone.proxy.set('one-way');
   void phone.member.wallet.withdraw(2000, PIN);
   await eventually(async () => expect(await heldOf(member)).toBe(2000));
 
@@ -45,7 +45,7 @@ test('a withdrawal whose reply was lost gives its code after a restart, and is h
 test('an agent whose request never arrived learns that the withdrawal was not completed', async () => {
   const [agent, member] = await Promise.all([newAgent(5000), newMember({ balanceIqd: 5000 })]);
   const [phone, hold] = await Promise.all([startPhone(agent), newWithdrawal(member, 2000)]);
-  phone.line.set('down');
+  phone.proxy.set('down');
   must(
     await phone.member.agents.cashOut(
       { memberId: member.id, holdId: hold.id, amountIqd: 2000 },
@@ -78,7 +78,7 @@ test('money that came while the app was closed is announced once, and older mone
       {
         title: 'Money received',
         body: `2,000\u00a0IQD from \u2068علي\u2069 (\u2066@${payer.username}\u2069)`,
-        place: { name: 'Receipt', params: { entry: { refId } } },
+        route: { name: 'Receipt', params: { entry: { refId } } },
       },
     ]),
   );
@@ -93,7 +93,7 @@ test('a payment in a chat is announced by its card alone', async () => {
     must(
       await payer.act('wallet.transfer', signed({ payeeId: payee.id, amountIqd: 250, note: '' })),
     );
-  const placesTold = () => [...phone.device.tray.shown.values()].map(({ place }) => place.name);
+  const placesTold = () => [...phone.device.tray.shown.values()].map(({ route }) => route.name);
 
   await pay();
   await eventually(() => expect(placesTold()).toEqual(['Receipt']));

@@ -5,7 +5,7 @@ import { writeHistory } from '../../dev/samples/builders';
 import { age } from '../../dev/server/passTime';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
-import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/world';
+import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/fixtures';
 
 async function phoneWithAChat() {
   const [owner, friend] = await Promise.all([newMember(), newMember()]);
@@ -41,15 +41,16 @@ test('an unreadable row of the chats list comes back whole, even if it is overwr
   const { owner, chatId, phone } = await phoneWithAChat();
   const newer = await newMember();
   await writeNumbered(await newChat(owner, newer), newer, 1);
-  const bookmark = () => phone.device.storage.rows[`members/${owner.id}/cache/bookmarks/messages`];
-  await eventually(() => expect(Number(bookmark())).toBeGreaterThan(Date.now() - HOUR_MS / 2));
+  const syncCursor = () =>
+    phone.device.storage.rows[`members/${owner.id}/cache/bookmarks/messages`];
+  await eventually(() => expect(Number(syncCursor())).toBeGreaterThan(Date.now() - HOUR_MS / 2));
 
   spoil(phone, /summaries\//, '[]');
-  phone.line.set('down');
+  phone.proxy.set('down');
   await phone.launch();
   await phone.hasSaved('bookmarks/memberships":"0"');
   spoil(phone, /summaries\//, '{}');
-  phone.line.set('up');
+  phone.proxy.set('up');
   await phone.launch();
 
   await eventually(() => expect(phone.chats.summaries[chatId]).toBeDefined());
@@ -67,12 +68,14 @@ test('an unreadable or unsendable entry holds back no other in the outbox', asyn
   const [unreadable, unsendable] = phone.chats.outbox;
   spoil(phone, new RegExp(unreadable.id), '{"id":');
   spoil(phone, new RegExp(unsendable.id), JSON.stringify({ ...unsendable, firstTriedAt: 1e300 }));
-  phone.line.set('up');
+  phone.proxy.set('up');
   await phone.launch();
 
   await eventually(async () => expect(await textsOnServer(chatId)).toEqual(['old', 'sound']));
   expect(phone.shown(chatId)).toContain('unsendable:failed');
-  expect(phone.device.errors.splice(0)[0].message).toBe('A row of the vault could not be read');
+  expect(phone.device.errors.splice(0)[0].message).toBe(
+    'A row of the durable store could not be read',
+  );
 });
 
 test('a malformed account, profile or wallet leaves the device’s copy on show', async () => {

@@ -1,7 +1,7 @@
 import { must } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
-import { newChat, newMember, textsOnServer, writeNumbered } from '../support/world';
+import { newChat, newMember, textsOnServer, writeNumbered } from '../support/fixtures';
 
 const CHATS = 100;
 const MESSAGES_EACH = 200;

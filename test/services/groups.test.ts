@@ -2,7 +2,7 @@ import { MUTED_FOR_GOOD } from '@domain/chats/chatSettings';
 import { eventually } from '../support/eventually';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { newChat, newMember } from '../support/world';
+import { newChat, newMember } from '../support/fixtures';
 
 const named = (...names) => Promise.all(names.map((displayName) => newMember({ displayName })));
 const endsWith = (phone, chatId, row) =>

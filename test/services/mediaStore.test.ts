@@ -8,7 +8,7 @@ import { createSignedUrlStore } from '@/services/media/signedUrlStore';
 import { must } from '../../dev/samples/builders';
 import { sendAs } from '../../dev/samples/uploadAs';
 import { createMemoryDevice } from '../support/memoryDevice';
-import { newMember, server as devServer } from '../support/world';
+import { newMember, server as devServer } from '../support/fixtures';
 
 const realSettings = process.env.ISTIKAN_TEST_MEDIA;
 const BUCKETS = [['the stand-in', devServer.bucket]];
@@ -37,7 +37,7 @@ describe.each(BUCKETS)('on %s', (_name, bucket) => {
     createSignedUrlStore({
       device,
       scope: createScope(device.reportError),
-      call: (action, input) => member.act(action, input, on),
+      request: (action, input) => member.act(action, input, on),
     });
 
   async function sentKey() {
@@ -128,8 +128,8 @@ describe.each(BUCKETS)('on %s', (_name, bucket) => {
   });
 
   test('forwarding makes a whole copy', async () => {
-    const place = { conversationId: 'elsewhere', messageId: randomUUID() };
-    const copyKey = must(await storeOf(reader).attach(await sentKey(), place));
+    const messageRef = { conversationId: 'elsewhere', messageId: randomUUID() };
+    const copyKey = must(await storeOf(reader).attach(await sentKey(), messageRef));
     expect(page.equals(await bucket.read(copyKey))).toBe(true);
   });
 });

@@ -9,7 +9,7 @@ import {
   textsOnServer,
   writeNumbered,
   yearsAgo,
-} from '../support/world';
+} from '../support/fixtures';
 
 async function twoPhones() {
   const [sender, reader] = await Promise.all([newMember(), newMember()]);
@@ -54,7 +54,7 @@ test.each(['reconnecting', 'a restart'])(
     await a.send(chatId, 'first');
     await a.shows(chatId, ['first:read']);
 
-    a.line.set('one-way');
+    a.proxy.set('one-way');
     await a.send(chatId, 'lost reply');
     await b.shows(chatId, ['first', 'lost reply']);
     expect(a.shown(chatId).at(-1)).toBe('lost reply:queued');
@@ -69,13 +69,13 @@ test.each(['reconnecting', 'a restart'])(
 
 test('a network that carries nothing shows as offline, and loses nothing', async () => {
   const { chatId, a, b } = await twoPhones();
-  a.line.set('silent');
+  a.proxy.set('silent');
   await a.send(chatId, '1');
   await eventually(() => expect(a.status).toBe('offline'));
   must(await a.send(chatId, '2'));
   expect(a.shown(chatId)).toEqual(['1:queued', '2:queued']);
 
-  a.line.set('up');
+  a.proxy.set('up');
   await b.shows(chatId, ['1', '2']);
 });
 
@@ -124,7 +124,7 @@ test('signing out in mid-send leaves nothing behind, and nothing is sent as the 
   const { sender, chatId, a } = await twoPhones();
   await a.send(chatId, 'private');
   await a.shows(chatId, ['private:delivered']);
-  a.line.set('silent');
+  a.proxy.set('silent');
   await a.send(chatId, 'unsent');
   await eventually(() => expect(a.chats.outbox.at(-1).firstTriedAt).not.toBeNull());
 
@@ -152,7 +152,7 @@ test('a sent message that its feed will never bring still leaves the outbox', as
   const { sender, reader, chatId, a, b } = await twoPhones();
   await a.send(chatId, 'first');
   await a.shows(chatId, ['first:delivered']);
-  a.line.set('one-way');
+  a.proxy.set('one-way');
   await a.send(chatId, 'lost reply');
   await b.shows(chatId, ['first', 'lost reply']);
   // The cache goes with the session, so the feed starts again from its newest page.

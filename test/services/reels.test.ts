@@ -4,7 +4,7 @@ import { startPhone } from '../support/headlessPhone';
 import { taggedVideo } from '../support/mediaFiles';
 import { newPost } from '../support/posts';
 import { wholeFeed } from '../support/reels';
-import { newMember, read } from '../support/world';
+import { newMember, read } from '../support/fixtures';
 
 test('a reel that is published offline outlives a restart, and then goes out once', async () => {
   const author = await newMember();

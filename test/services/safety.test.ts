@@ -8,7 +8,7 @@ import { eventually } from '../support/eventually';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
 import { decide, newCase, newModerator } from '../support/moderation';
-import { db, newChat, newMember, server } from '../support/world';
+import { db, newChat, newMember, server } from '../support/fixtures';
 
 /** The reader's phone holds the sender's name, a file from them, and their words in a group. */
 async function phoneThatKnowsSomeone() {
@@ -18,14 +18,14 @@ async function phoneThatKnowsSomeone() {
   await post(groupId, reader, 'my own words');
   await post(groupId, sender, 'said in the group');
   const file = must(await uploadAs(server, sender.id, 'document', Buffer.from('list')));
-  const place = await sendAs(server, [sender.id, reader.id], {
+  const messageRef = await sendAs(server, [sender.id, reader.id], {
     ...file,
     kind: 'document',
     name: 'sent-directly.txt',
   });
 
   const phone = await startPhone(reader);
-  const fetchFile = () => phone.member.media.downloads.fetch({ key: file.mediaKey, place });
+  const fetchFile = () => phone.member.media.downloads.fetch({ key: file.mediaKey, messageRef });
   must(await fetchFile());
   for (const words of ['Abu Sami', 'said in the group', 'sent-directly'])
     await phone.hasSaved(words);

@@ -14,7 +14,7 @@ import { hasLocation, taggedPhoto, taggedVideo } from '../support/mediaFiles';
 import { exhibitsOf, fileReport, newCase } from '../support/moderation';
 import { postIdsIn } from '../support/posts';
 import { newStatus, statusIdsFor } from '../support/statuses';
-import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/world';
+import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/fixtures';
 
 async function twoContacts() {
   const pair = await Promise.all([newMember(), newMember()]);
@@ -81,11 +81,11 @@ test('a view reaches the author and a new device, and the sweep leaves only a re
   const { statusId, scene } = status;
   const viewings = db.collection(collections.viewings(statusId));
   const phone = await startPhone(friend);
-  const heldFiles = () => phone.device.files.list(`cache/${friend.id}`);
+  const cachedFiles = () => phone.device.files.list(`cache/${friend.id}`);
   phone.member.statuses.preload(statusId);
   phone.member.statuses.markSeen(statusId);
   await eventually(async () =>
-    expect([(await viewings.get()).size, (await heldFiles()).length]).toEqual([1, 1]),
+    expect([(await viewings.get()).size, (await cachedFiles()).length]).toEqual([1, 1]),
   );
   const { member: onNewDevice } = await startPhone(friend);
   await eventually(() =>
@@ -103,7 +103,7 @@ test('a view reaches the author and a new device, and the sweep leaves only a re
     ownRing: await statusIdsFor(author),
   }).toEqual({ status: undefined, views: 0, files: [], ownRing: [] });
   await expectRings(phone, []);
-  await eventually(async () => expect(await heldFiles()).toEqual([]));
+  await eventually(async () => expect(await cachedFiles()).toEqual([]));
   const [{ mediaKeys, detail }] = await exhibitsOf(reported);
   expect(await server.bucket.list(mediaKeys[0])).toContain(mediaKeys[0]);
   expect(detail.lettering).toEqual(scene.lettering);

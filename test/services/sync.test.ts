@@ -3,7 +3,7 @@ import { HOUR_MS } from '@domain/time';
 import { writeHistory } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
-import { db, newChat, newMember, server, writeNumbered } from '../support/world';
+import { db, newChat, newMember, server, writeNumbered } from '../support/fixtures';
 
 const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `m${from + index}`);
@@ -133,10 +133,10 @@ test('a page asked for on a connection that has gone silent arrives after a redi
   await writeNumbered(chatId, writer, 60, { gapMs: HOUR_MS, readBy: [reader] });
   const phone = await startPhone(reader);
   phone.member.chats.timeline.open(chatId);
-  phone.line.set('silent');
+  phone.proxy.set('silent');
   phone.member.chats.timeline.loadOlder(chatId);
   await eventually(() => expect(phone.status).not.toBe('online'));
-  phone.line.set('up');
+  phone.proxy.set('up');
   await phone.shows(chatId, numbered(1, 60));
 });
 
@@ -144,12 +144,12 @@ test('a write that is confirmed before the listener hears of it has nothing read
   const { reader, writer, chatId } = await readerAndWriter();
   await writeNumbered(chatId, writer, 40, { gapMs: 1000, readBy: [reader] });
   const phone = await startPhone(reader);
-  Object.assign(phone.line.grpc, { listenLagMs: 200, documentsRead: 0 });
+  Object.assign(phone.proxy.grpc, { listenLagMs: 200, documentsRead: 0 });
   for (const text of ['1', '2', '3']) {
     await phone.send(chatId, text);
     await eventually(() => expect(phone.chats.outbox).toEqual([]));
   }
-  expect(phone.line.grpc.documentsRead).toBeLessThan(20);
+  expect(phone.proxy.grpc.documentsRead).toBeLessThan(20);
 });
 
 test('a sent message that a fresh start of its feed skipped is fetched again', async () => {
@@ -173,9 +173,9 @@ test('a sent message that a fresh start of its feed skipped is fetched again', a
 test('a list asked for on a connection that has gone silent arrives after a redial', async () => {
   const { reader, chatId } = await readerAndWriter();
   const phone = await startPhone(reader);
-  phone.line.set('silent');
+  phone.proxy.set('silent');
   const page = phone.member.chats.sharedMedia(chatId)();
   await eventually(() => expect(phone.status).not.toBe('online'));
-  phone.line.set('up');
+  phone.proxy.set('up');
   expect(await page).toEqual({ ok: true, value: { items: [], next: null } });
 });

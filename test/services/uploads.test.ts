@@ -9,7 +9,7 @@ import { age } from '../../dev/server/passTime';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
 import { createMemoryDevice } from '../support/memoryDevice';
-import { db, newChat, newMember, server } from '../support/world';
+import { db, newChat, newMember, server } from '../support/fixtures';
 
 const BYTES = Buffer.concat([Buffer.from('%PDF-1.7'), randomBytes(4 * CHUNK_BYTES - 8)]);
 
@@ -32,10 +32,10 @@ function interfere({ device: { files } }, answer) {
   const { sendRange } = files;
   return new Promise((resolve) => {
     let answered = 0;
-    files.sendRange = (uri, range, url, transfer) => {
-      if (range.start < 2 * CHUNK_BYTES) return sendRange(uri, range, url, transfer);
+    files.sendRange = (uri, range, url, progress) => {
+      if (range.start < 2 * CHUNK_BYTES) return sendRange(uri, range, url, progress);
       if (++answered === 2) resolve(() => (files.sendRange = jest.fn(sendRange)));
-      return answer(transfer.signal);
+      return answer(progress.signal);
     };
   });
 }
@@ -51,7 +51,7 @@ const messagesOn = (phone, chatId, kinds) =>
 async function opens({ member, device }, { id, conversationId, content }) {
   const uri = await member.media.downloads.fetch({
     key: content.mediaKey,
-    place: { conversationId, messageId: id },
+    messageRef: { conversationId, messageId: id },
   });
   return uri.ok ? device.files.disk.get(uri.value).equals(BYTES) : uri.reason;
 }
@@ -65,13 +65,13 @@ test('an upload keeps its place in its chat, holds back no other, and resumes af
   const stalled = interfere(a, hang);
   await sendFile(a, chatId);
   await a.send(chatId, 'after');
-  const mend = await stalled;
+  const repair = await stalled;
   await a.send(otherChatId, 'elsewhere');
   await a.shows(otherChatId, ['elsewhere:sent']);
   expect(a.shown(chatId).at(-1)).toBe('after:queued');
   expect(Object.values(a.member.media.store.getState().uploaded)).toEqual([0.5]);
 
-  const sending = mend();
+  const sending = repair();
   await a.restart();
   const [file] = await messagesOn(b, chatId, ['document', 'text']);
   expect(sending).toHaveBeenCalledTimes(2);

@@ -4,7 +4,7 @@ import { orderedChatIds } from '@/services/chats/chatRows';
 import { eventually } from '../support/eventually';
 import { DAY_SECONDS, post, WEEK_SECONDS } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { db, newChat, newMember, read } from '../support/world';
+import { db, newChat, newMember, read } from '../support/fixtures';
 
 async function pair() {
   const [one, other] = await Promise.all([newMember(), newMember()]);
@@ -106,7 +106,7 @@ test('a deletion reaches a phone that was offline, and a resend does not revive 
   await eventually(() =>
     expect(Object.keys(sender.device.storage.rows).join()).not.toContain('outbox/'),
   );
-  sender.line.set('one-way');
+  sender.proxy.set('one-way');
   await sender.send(chatId, 'regret');
   await reader.hasSaved('regret');
   reader.goOffline();
@@ -147,7 +147,7 @@ test('a deletion that comes while a feed starts anew leaves the chat whole', asy
   const [phone, theirs] = await Promise.all([startPhone(one), startPhone(other)]);
   phone.goOffline();
   moveClock(phone, 33 * DAY_MS);
-  phone.line.grpc.listenLagMs = 1000;
+  phone.proxy.grpc.listenLagMs = 1000;
   phone.goOnline();
   await holds(phone, chatId, []);
   await theirs.member.chats.deleteForAll(chatId, id);

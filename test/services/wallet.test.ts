@@ -1,7 +1,7 @@
 import { must } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { startPhone } from '../support/headlessPhone';
-import { balanceOf, fund, newMember, PIN } from '../support/world';
+import { balanceOf, fund, newMember, PIN } from '../support/fixtures';
 
 async function payersPhone() {
   const [payer, payee] = await Promise.all([newMember({ balanceIqd: 5000 }), newMember()]);
@@ -13,7 +13,7 @@ async function payersPhone() {
 
 test('a lost reply, a restart and a retry give one debit and the first receipt', async () => {
   const { payer, payee, phone, pay } = await payersPhone();
-  phone.line.set('one-way');
+  phone.proxy.set('one-way');
   void pay();
   await eventually(async () => expect(await balanceOf(payee)).toBe(3000));
   expect(JSON.stringify([phone.device.storage.rows, [...phone.device.secrets]])).not.toContain(
@@ -33,7 +33,7 @@ test('a lost reply, a restart and a retry give one debit and the first receipt',
 
 test('a request that never arrived is "Checking", then not paid, and can be made anew', async () => {
   const { payee, phone, pay } = await payersPhone();
-  phone.line.set('down');
+  phone.proxy.set('down');
   must(await pay());
   phone.member.wallet.payments.acknowledge();
   expect(phone.wallet.payment.outcome).toBeNull();

@@ -15,8 +15,8 @@ import { stackDir } from '../../dev/stack/folders';
 import { eventually, until } from '../support/eventually';
 import { newGroup } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { everythingIn, MARK, newLeaver } from '../support/leaver';
-import { createLine } from '../support/line';
+import { everythingIn, MARK, newDeletedUser } from '../support/deletedUser';
+import { createNetworkProxy } from '../support/networkProxy';
 import { taggedVideo } from '../support/mediaFiles';
 import { wholeFeed } from '../support/reels';
 import { killAll, stackProcesses } from '../support/stackProcesses';
@@ -29,7 +29,7 @@ import {
   ports,
   server,
   textsOnServer,
-} from '../support/world';
+} from '../support/fixtures';
 
 const workers = () => stackProcesses('functionsEmulatorRuntime');
 const pay = (phone, { id: payeeId }) =>
@@ -71,12 +71,12 @@ describe('the functions are killed', () => {
   test('after a payment commits: the member gets its receipt', async () => {
     const [payer, payee] = await Promise.all([newMember({ balanceIqd: 9000 }), newMember()]);
     const phone = await startPhone(payer);
-    // The reply follows the commit too closely for a signal, so the line holds it back.
-    phone.line.set('one-way');
+    // The reply follows the commit too closely for a signal, so the proxy holds it back.
+    phone.proxy.set('one-way');
     void pay(phone, payee);
     await until(() => balanceOf(payee));
     killAll(workers());
-    phone.line.set('up');
+    phone.proxy.set('up');
 
     expect(await outcomeOn(phone)).toBe('paid');
     expect([await balanceOf(payer), await balanceOf(payee)]).toEqual([6000, 3000]);
@@ -111,12 +111,12 @@ describe('the functions are killed', () => {
   });
 
   test('again and again in a purge: it ends as one that was left alone does', async () => {
-    const [killed, spared] = await Promise.all([newLeaver(), newLeaver()]);
-    for (const { project, leaver } of [killed, spared]) {
-      must(await leaver.act('account.requestDeletion', { pin: PIN }));
-      await age(project.db.doc(paths.account(leaver.id)), 30 * DAY_MS);
+    const [killed, spared] = await Promise.all([newDeletedUser(), newDeletedUser()]);
+    for (const { project, deletedUser } of [killed, spared]) {
+      must(await deletedUser.act('account.requestDeletion', { pin: PIN }));
+      await age(project.db.doc(paths.account(deletedUser.id)), 30 * DAY_MS);
     }
-    const progress = killed.project.db.doc(paths.purge(killed.leaver.id));
+    const progress = killed.project.db.doc(paths.purge(killed.deletedUser.id));
     const cutAt = new Set();
     for (let bytes = 10_000; await sweepIsKilledAfter(bytes, killed.project); bytes += 1000)
       cutAt.add((await progress.get()).get('doneSteps')?.length);
@@ -130,35 +130,35 @@ describe('the functions are killed', () => {
 
 /** Runs the deployed bundle's schedule in a process, until it has sent Firestore so many bytes. */
 async function sweepIsKilledAfter(bytes, { projectId }) {
-  const line = createLine();
+  const proxy = createNetworkProxy();
   const env = {
     ...process.env,
     GCLOUD_PROJECT: projectId,
-    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${await line.forward(ports.firestore)}`,
+    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${await proxy.forward(ports.firestore)}`,
   };
   const sweep = spawn(process.execPath, ['-e', 'require(".").sweep.run().then(process.exit)'], {
     cwd: path.join(stackDir(ports), 'functions'),
     env,
     stdio: 'inherit',
   });
-  void line.cutAfter(bytes).then(() => sweep.kill('SIGKILL'));
+  void proxy.cutAfter(bytes).then(() => sweep.kill('SIGKILL'));
   const [exitCode, signal] = await once(sweep, 'exit');
-  line.close();
+  proxy.close();
   expect(exitCode ?? 0).toBe(0);
   return signal !== null;
 }
 
-async function remainsOf({ project, leaver, friend, groupId, messageId, friendsPostId }) {
+async function remainsOf({ project, deletedUser, friend, groupId, messageId, friendsPostId }) {
   const left = await everythingIn(project.db);
   return {
     documents: countBy(Object.keys(left), (key) => key.split('/').at(-2)),
     traces: Object.keys(left).filter((key) => JSON.stringify([key, left[key]]).includes(MARK)),
-    files: await project.bucket.list(`${leaver.id}_`),
+    files: await project.bucket.list(`${deletedUser.id}_`),
     heir: left[paths.member(groupId, friend.id)].role,
     memberCount: left[paths.conversation(groupId)].memberCount,
     reactions: left[paths.message(groupId, messageId)].reactions,
     totals: left[paths.post(friendsPostId)].totals,
-    books: await reconcile(project),
+    ledgerState: await reconcile(project),
   };
 }
 

@@ -1,10 +1,10 @@
 // Playwright's `test`, with people who each hold their own phone.
 // A page error, or a request that would leave this machine, fails the test.
 import { test as base, expect } from '@playwright/test';
-import { createLine } from './line';
+import { createNetworkProxy } from './networkProxy';
 import { hangUpWhenGone } from './listenChannels';
 import { Phone } from './phone';
-import { newMember, ports } from './world';
+import { newMember, ports } from './fixtures';
 
 const STAYS_HERE = /^(\w+:\/\/127\.0\.0\.1:|data:|blob:)/;
 
@@ -31,27 +31,27 @@ export const test = base.extend({
     const outward = [];
 
     await provide(async (options = {}) => {
-      const line = createLine();
-      const proxy = {
-        server: `socks5://127.0.0.1:${await line.proxy(ports)}`,
+      const proxy = createNetworkProxy();
+      const socks = {
+        server: `socks5://127.0.0.1:${await proxy.listenAsSocks(ports)}`,
         bypass: '<-loopback>',
       };
-      const context = await browser.newContext({ locale: 'en', proxy, ...options });
+      const context = await browser.newContext({ locale: 'en', proxy: socks, ...options });
       await context.addInitScript(honourDevicePermissions);
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
-      const phone = new Phone(await context.newPage(), line, options.locale ?? 'en');
+      const phone = new Phone(await context.newPage(), proxy, options.locale ?? 'en');
       context.on('weberror', (report) => phone.errors.push(report.error().stack));
       phones.push({ ...phone, hangUp: hangUpWhenGone(phone.page) });
       await phone.page.goto('/');
       return phone;
     });
 
-    for (const [index, { page, line, hangUp }] of phones.entries()) {
+    for (const [index, { page, proxy, hangUp }] of phones.entries()) {
       if (testInfo.status !== 'passed')
         await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
       await page.context().close();
       await hangUp();
-      line.close();
+      proxy.close();
     }
     expect(phones.flatMap(({ errors }) => errors)).toEqual([]);
     // What the page's own security policy refused was never sent.

@@ -1,6 +1,6 @@
 // Counts what Firestore would bill the server for. A delete counts as a write.
 import { Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
-import { db } from './world';
+import { db } from './fixtures';
 
 const ENTRIES_PER_READ = 1000;
 

@@ -23,7 +23,7 @@ export const newEidiya = async (sender, chatId, shareIqd, shareCount, greeting =
 /** Copies of a member whose wallet is empty, with the same PIN: far quicker than signing each up. */
 export async function copiesOf(project, model, count) {
   const { db } = project;
-  const kinds = [paths.account, paths.guard, paths.profile, paths.settings, paths.wallet];
+  const kinds = [paths.account, paths.pinRecord, paths.profile, paths.settings, paths.wallet];
   const originals = await db.getAll(...kinds.map((pathOf) => db.doc(pathOf(model.id))));
   const ids = Array.from({ length: count }, () => randomUUID());
   const batch = db.batch();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import { collections, paths } from '@domain/paths';
 import { act, must, writeHistory } from '../../dev/samples/builders';
-import { db, newMember, read, server } from './world';
+import { db, newMember, read, server } from './fixtures';
 
 export const DAY_SECONDS = 86_400;
 export const WEEK_SECONDS = 604_800;

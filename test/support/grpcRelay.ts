@@ -1,4 +1,4 @@
-// Carries Firestore's gRPC calls stream by stream, so that a cut line ends none of them abruptly.
+// Carries Firestore's gRPC calls stream by stream, so that a cut link ends none of them abruptly.
 import { connect, createServer } from 'node:http2';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { once } from 'es-toolkit';

@@ -8,7 +8,7 @@ afterEach(() => {
   const phones = running.splice(0);
   for (const phone of phones) {
     phone.kill();
-    phone.line.close();
+    phone.proxy.close();
   }
   expect(phones.flatMap(({ device }) => device.errors)).toEqual([]);
 });

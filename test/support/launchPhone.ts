@@ -1,4 +1,4 @@
-// The app's real services with no screens, against the emulators, on a line that can be broken.
+// The app's real services with no screens, against the emulators, on a network that can be broken.
 import { equal } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
@@ -8,9 +8,9 @@ import { createAppServices } from '@/services/appServices';
 import { messageRowsOf } from '@/services/chats/messageRows';
 import { createEmulatorBackend } from '../../dev/emulatorBackend';
 import { eventually } from './eventually';
-import { createLine } from './line';
+import { createNetworkProxy } from './networkProxy';
 import { createMemoryDevice } from './memoryDevice';
-import { ports, server } from './world';
+import { ports, server } from './fixtures';
 
 // Outside a browser Firestore speaks through grpc-js 1.9, which spins for ever if a channel is closed
 // in the same tick as a call starts on it.
@@ -36,11 +36,11 @@ export async function launchPhone(
   device = createMemoryDevice(),
   { projectId, functionsPort = ports.functions } = {},
 ) {
-  const line = createLine();
+  const proxy = createNetworkProxy();
   const route = {
     ...ports,
-    firestore: await line.forwardGrpc(ports.firestore),
-    functions: await line.forward(functionsPort),
+    firestore: await proxy.forwardGrpc(ports.firestore),
+    functions: await proxy.forward(functionsPort),
   };
   let backend, disconnect, life;
 
@@ -51,7 +51,7 @@ export async function launchPhone(
     );
 
   const phone = {
-    line,
+    proxy,
     device,
     app: undefined,
     get member() {
@@ -104,11 +104,11 @@ export async function launchPhone(
         ),
       ),
     goOffline() {
-      line.set('down');
+      proxy.set('down');
       device.network.announce(false);
     },
     goOnline() {
-      line.set('up');
+      proxy.set('up');
       device.network.announce(true);
     },
     send: (chatId, text) => phone.member.chats.outbox.send(chatId, { kind: 'text', text }),

@@ -3,10 +3,10 @@
 
 /** Returns a function to call once the page has been closed. */
 export function hangUpWhenGone(page) {
-  const farewells = new Set();
+  const endReasons = new Set();
   function hangUp() {
-    const sending = [...farewells].map((url) => fetch(url));
-    farewells.clear();
+    const sending = [...endReasons].map((url) => fetch(url));
+    endReasons.clear();
     return Promise.allSettled(sending);
   }
 
@@ -15,7 +15,7 @@ export function hangUpWhenGone(page) {
     const { origin, pathname, searchParams } = new URL(request.url());
     const SID = searchParams.get('SID');
     if (SID && pathname.endsWith('/Listen/channel'))
-      farewells.add(
+      endReasons.add(
         `${origin}${pathname}?${new URLSearchParams({ VER: '8', SID, RID: '0', TYPE: 'terminate' })}`,
       );
   });

@@ -1,10 +1,10 @@
 // Gives the app one listen stream as Firestore would, made of one stream to the emulator for each
 // target. Left alone, the emulator:
-// - garbles a stream when a commit's news meets its answer to a new target, so that a read hangs;
+// - garbles a stream when a commit's changes meets its answer to a new target, so that a read hangs;
 // - fails anyone's commit that meets a stream as it closes;
 // - sends all of a query's documents again at each change.
 import { attempt } from 'es-toolkit';
-import { FIRST_TWIN_ID, mendListening } from '../../dev/listening/mendListening';
+import { FIRST_PROBE_ID, createListenWorkaround } from '../../dev/listening/listenWorkaround';
 import { frameOf, frameReader, Request, Response } from './listenFrames';
 
 const CLOSE_AFTER_MS = 10_000;
@@ -33,7 +33,7 @@ function differencesFor(id, grpc) {
     const news = answer.filter(
       (one) => !isKnown(one) && !isAddedAgain(one) && !(isReset(one) && before.size > 0),
     );
-    if (id < FIRST_TWIN_ID) grpc.documentsRead += news.filter(nameOf).length;
+    if (id < FIRST_PROBE_ID) grpc.documentsRead += news.filter(nameOf).length;
     return [
       ...gone.map((document) => ({ documentRemove: { document, removedTargetIds: [id] } })),
       ...news,
@@ -44,7 +44,7 @@ function differencesFor(id, grpc) {
 export function createListenRelay(openStream, reply, grpc) {
   const readRequests = frameReader(Request);
   const retirers = new Map();
-  const listening = mendListening(
+  const listening = createListenWorkaround(
     (request) => (request.addTarget ? add(request) : remove(request.removeTarget)),
     (response) => reply(frameOf(Response, response)),
   );

@@ -1,11 +1,11 @@
 // Moderators and cases, on the server side of a test.
 import { collections } from '@domain/paths';
 import { appointModerator } from '@functions/admin/roles';
-import { must, officeOf } from '../../dev/samples/builders';
-import { newMember, server } from './world';
+import { must, adminContextOf } from '../../dev/samples/builders';
+import { newMember, server } from './fixtures';
 
 export async function makeModerator(member, on = server) {
-  must(await appointModerator(officeOf(on), member.id));
+  must(await appointModerator(adminContextOf(on), member.id));
   return member;
 }
 

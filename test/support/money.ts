@@ -7,19 +7,19 @@ import { setGift } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { createServer } from '@functions/platform/server';
-import { must, officeOf } from '../../dev/samples/builders';
-import { CASH_POINT, newMember, newMemberOf, PIN, read, server } from './world';
+import { must, adminContextOf } from '../../dev/samples/builders';
+import { CASH_POINT, newMember, newMemberOf, PIN, read, server } from './fixtures';
 
 export { newMemberOf };
 
-export const office = officeOf(server);
+export const admin = adminContextOf(server);
 export const signed = (input) => ({ pin: PIN, idempotencyKey: randomUUID(), ...input });
 
 export const floatOf = async ({ id }) => (await read(paths.float(id))).floatIqd;
 export const heldOf = async ({ id }) => (await read(paths.wallet(id))).heldIqd;
 export const memberCodeOf = async ({ id }) => (await read(paths.account(id))).memberCode;
 
-export async function makeAgent(member, floatIqd, cashPoint = {}, on = office) {
+export async function makeAgent(member, floatIqd, cashPoint = {}, on = admin) {
   must(await appointAgent(on, member.id, { ...CASH_POINT, ...cashPoint }));
   if (floatIqd)
     must(await fundFloat(on, { agentId: member.id, amountIqd: floatIqd, voucher: 'opening' }));
@@ -39,7 +39,7 @@ export const newWithdrawal = async (member, amountIqd, on = server) =>
 export const cashOutOf = ({ id, userId, amountIqd }) =>
   signed({ memberId: userId, holdId: id, amountIqd });
 
-export async function newGift(priceIqd, on = office) {
+export async function newGift(priceIqd, on = admin) {
   const id = randomUUID().slice(0, 8);
   const gift = {
     id,
@@ -57,13 +57,16 @@ export const givingOf = ({ id: giftId, priceIqd }, { id: peerId }) =>
 /** A project of its own in the emulator, whose books no other test touches. */
 export function newProject() {
   const projectId = `demo-books-${randomUUID().slice(0, 8)}`;
-  return { ...officeOf(createServer(server, initializeApp({ projectId }, projectId))), projectId };
+  return {
+    ...adminContextOf(createServer(server, initializeApp({ projectId }, projectId))),
+    projectId,
+  };
 }
 
 /** Many funded members, made without the two slow PIN hashes that each would take. */
 export async function newCrowd(project, count, amountIqd) {
   const first = await newMemberOf(project);
-  const guard = (await project.db.doc(paths.guard(first.id)).get()).data();
+  const pinRecord = (await project.db.doc(paths.pinRecord(first.id)).get()).data();
   const lanes = Array.from({ length: 10 }, async () => {
     const agent = await makeAgent(
       await newMemberOf(project, { pin: undefined }),
@@ -74,7 +77,7 @@ export async function newCrowd(project, count, amountIqd) {
     const members = [];
     while (members.length < count / 10) {
       const member = await newMemberOf(project, { pin: undefined });
-      await project.db.doc(paths.guard(member.id)).set(guard);
+      await project.db.doc(paths.pinRecord(member.id)).set(pinRecord);
       const movement = { kind: 'topUp', actorId: agent.id, memberId: member.id, amountIqd };
       must(await moveMoney(project, { movement, idempotencyKey: member.id, pin: null }));
       members.push(member);

@@ -2,7 +2,7 @@
 import { expect } from '@playwright/test';
 import { sortBy } from 'es-toolkit';
 import { createLocale } from '@/i18n/locale';
-import { codesSentTo } from './world';
+import { codesSentTo } from './fixtures';
 
 export class Phone {
   member;
@@ -11,7 +11,7 @@ export class Phone {
 
   constructor(
     readonly page,
-    readonly line,
+    readonly proxy,
     language,
     readonly t = createLocale(language).t,
   ) {}
@@ -44,7 +44,7 @@ export class Phone {
   }
 
   async setAirplaneMode(isOn) {
-    this.line.set(isOn ? 'down' : 'up');
+    this.proxy.set(isOn ? 'down' : 'up');
     await this.page.context().setOffline(isOn);
   }
 

@@ -2,7 +2,7 @@
 import { must } from '../../dev/samples/builders';
 import { drawPicture } from '../../dev/samples/pictures';
 import { postAs } from '../../dev/samples/posts';
-import { server } from './world';
+import { server } from './fixtures';
 
 /** Resolves to what was published, with its `postId` and `mediaKeys`. */
 export const newPost = async (author, { tagged = [], coAuthor, ...fields } = {}) =>

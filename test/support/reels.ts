@@ -11,10 +11,10 @@ import { MINUTE_MS } from '@domain/time';
 import { addSound } from '@functions/admin/sounds';
 import { encodeRenditions } from '@functions/reels/encodeRenditions';
 import { asReadyDocument } from '@functions/reels/storedReel';
-import { must, officeOf } from '../../dev/samples/builders';
+import { must, adminContextOf } from '../../dev/samples/builders';
 import { RENDERED } from '../../dev/samples/reels/catalog';
 import { plantReel, reelOf } from '../../dev/samples/reels/plantReel';
-import { server } from './world';
+import { server } from './fixtures';
 
 const withPiece = (reel) => ({ ...reel, piece: { kind: 'reel', id: reel.id } });
 
@@ -66,7 +66,7 @@ export async function newSound(
   filePath = path.join(RENDERED, 'sample-hijaz.m4a'),
 ) {
   const credit = { id: randomUUID(), title, artist: 'Test band' };
-  must(await addSound(officeOf(server), credit, { filePath, durationS: 6 }));
+  must(await addSound(adminContextOf(server), credit, { filePath, durationS: 6 }));
   return credit;
 }
 

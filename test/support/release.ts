@@ -7,7 +7,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { callableOf } from '@domain/api';
 import { emulatorEnvironment } from '../../dev/stack/environment';
-import { ports } from './world';
+import { ports } from './fixtures';
 
 const run = promisify(execFile);
 
@@ -23,7 +23,7 @@ async function startInstance(folder, settings) {
   const [started] = await Promise.race([once(child, 'message'), once(child, 'close')]);
   if (!started?.port) throw new Error(`The release did not load:\n${log}`);
 
-  async function call(action, input, idToken?) {
+  async function request(action, input, idToken?) {
     const reply = await fetch(`http://127.0.0.1:${started.port}/${callableOf(action)}`, {
       method: 'POST',
       headers: {
@@ -34,7 +34,7 @@ async function startInstance(folder, settings) {
     });
     return reply.ok ? (await reply.json()).result.result : { status: reply.status };
   }
-  return { call, loadedFiles: started.loadedFiles, log: () => log, stop: () => child.kill() };
+  return { request, loadedFiles: started.loadedFiles, log: () => log, stop: () => child.kill() };
 }
 
 export async function installRelease() {

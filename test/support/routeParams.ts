@@ -56,7 +56,7 @@ export const PARAMS = {
   Invite: { code: '0123456789abcdef01234567' },
   MediaViewer: {
     content: { ...photo, mediaKey: `${userId}_photo.jpg`, text: '' },
-    place: { conversationId: chat.chatId, messageId: 'message' },
+    messageRef: { conversationId: chat.chatId, messageId: 'message' },
   },
   NewEidiya: group,
   NewGroup: { type: 'group' },

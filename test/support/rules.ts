@@ -7,10 +7,10 @@ import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { portsFromEnvironment } from '../../dev/stack/environment';
 import { CHAT } from './chatData';
-import { createLine } from './line';
+import { createNetworkProxy } from './networkProxy';
 
 // Reads are listen streams too, which must not close under another test's commit.
-const line = createLine();
+const line = createNetworkProxy();
 let environment;
 
 /** `null` is a signed-out client. */

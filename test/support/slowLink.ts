@@ -1,4 +1,4 @@
-// One direction of a slow network, which all of a line's connections share.
+// One direction of a slow network, which all of a proxy's connections share.
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Returns a function that delivers in order, once the bytes would have arrived. */

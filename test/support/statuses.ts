@@ -1,7 +1,7 @@
 // Statuses for tests, and what is in someone's rings.
 import { collections } from '@domain/paths';
 import { shareStatusAs } from '../../dev/samples/statuses';
-import { db, server } from './world';
+import { db, server } from './fixtures';
 
 /** Resolves to what was published, with its `statusId`. */
 export const newStatus = (author, sketch = {}) =>

@@ -56,8 +56,8 @@ test('a creation that the emulator never told of arrives, dated after it was hel
   const { streams, heard } = listen();
   streams[0].say(firstAnswer(2, missing(2), 5));
   jest.advanceTimersByTime(4000);
-  const twin = streams[1];
-  twin.say(firstAnswer(twin.id, found(twin.id, 4), 9));
+  const probe = streams[1];
+  probe.say(firstAnswer(probe.id, found(probe.id, 4), 9));
 
   expect(heard('documentChange')).toMatchObject([found(2, 9).documentChange]);
 });
@@ -67,8 +67,8 @@ test('a listener that has had news since takes nothing from its twin', () => {
   streams[0].say(firstAnswer(2, found(2, 1), 5));
   jest.advanceTimersByTime(4000);
   streams[0].say([found(2, 8), snapshot(8)]);
-  const twin = streams[1];
-  twin.say(firstAnswer(twin.id, found(twin.id, 1), 9));
+  const probe = streams[1];
+  probe.say(firstAnswer(probe.id, found(probe.id, 1), 9));
 
   expect(heard('documentChange').map(({ document }) => document.updateTime.seconds)).toEqual([
     1, 8,

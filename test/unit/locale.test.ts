@@ -1,7 +1,7 @@
 import { flattenObject } from 'es-toolkit';
 import { LANGUAGES } from '@domain/language';
 import { refusalCodeSchema } from '@domain/refusals';
-import { wordCode } from '@functions/account/codeWording';
+import { describeCode } from '@functions/account/codeWording';
 import { isolate } from '@/i18n/bidi';
 import { createLocale, STRINGS } from '@/i18n/locale';
 
@@ -64,5 +64,5 @@ test('a name stays text, and cannot turn the sentence around it', () => {
 });
 
 test.each(LANGUAGES)('the code in %s fits one SMS', (language) => {
-  expect(wordCode('123456', language).text.length).toBeLessThanOrEqual(70);
+  expect(describeCode('123456', language).text.length).toBeLessThanOrEqual(70);
 });

@@ -99,13 +99,13 @@ describe('playback', () => {
     const scope = createScope((error) => {
       throw error;
     });
-    const call = jest.fn(async () => null);
+    const request = jest.fn(async () => null);
     const urls = { get: async (key) => succeed(key), forget() {} };
     const playback = createPlayback({
       meter: createLinkMeter(),
       urls,
       scope,
-      watchLog: createWatchLog({ call, scope }),
+      watchLog: createWatchLog({ request, scope }),
     });
     const reel = (id) => ({ id: String(id), videoKey: `v${id}`, durationS: 30, renditions });
     const passing = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
@@ -115,7 +115,7 @@ describe('playback', () => {
       fetched,
       passing,
       signals: () =>
-        call.mock.calls.flatMap(([, { watches }]) =>
+        request.mock.calls.flatMap(([, { watches }]) =>
           watches.map(({ reelId, signal }) => `${reelId} ${signal}`),
         ),
       sources: () => Object.values(playback.store.getState().sources).map(({ uri }) => uri),

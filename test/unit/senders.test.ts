@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { wordCode } from '@functions/account/codeWording';
+import { describeCode } from '@functions/account/codeWording';
 import { createKannelSmsSender } from '@functions/platform/kannelSmsSender';
 import { createSmtpMailSender } from '@functions/platform/smtpMailSender';
 import { startMailSink } from '../../dev/server/mailSink';
 
-const { subject, text } = wordCode('048291', 'ar');
+const { subject, text } = describeCode('048291', 'ar');
 
 async function sendThroughGateway(status) {
   let query;

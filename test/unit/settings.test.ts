@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { REGION } from '@domain/api';
 import { convert } from '@functions/media/clean/ffmpeg';
-import { facilitiesFromSettings } from '@functions/platform/settings';
+import { adaptersFromSettings } from '@functions/platform/settings';
 import { readSettings } from '@/config/settings';
 import { scrubEvent } from '@/utils/scrubEvent';
 
@@ -45,12 +45,12 @@ test('.env.example lists all that the app needs', () => {
 });
 
 test('the functions refuse settings that are unsafe or leave no way to sign in', () => {
-  expect(() => facilitiesFromSettings({ pepper })).toThrow('Sign-in needs');
-  expect(() => facilitiesFromSettings({ pepper: 'short', sms })).toThrow('pepper');
+  expect(() => adaptersFromSettings({ pepper })).toThrow('Sign-in needs');
+  expect(() => adaptersFromSettings({ pepper: 'short', sms })).toThrow('pepper');
   expect(() =>
-    facilitiesFromSettings({ pepper, sms: { ...sms, url: 'http://sms.example.com' } }),
+    adaptersFromSettings({ pepper, sms: { ...sms, url: 'http://sms.example.com' } }),
   ).toThrow('https');
-  expect(facilitiesFromSettings({ pepper, sms })).toMatchObject({
+  expect(adaptersFromSettings({ pepper, sms })).toMatchObject({
     mail: null,
     sms: { dailyCap: 9 },
   });

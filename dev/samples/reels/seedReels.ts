@@ -6,7 +6,7 @@ import type { SoundCredit } from '@domain/reels/sound';
 import { HOUR_MS } from '@domain/time';
 import { addSound } from '@functions/admin/sounds';
 import type { Server } from '@functions/platform/server';
-import { act, must, officeOf } from '../builders';
+import { act, must, adminContextOf } from '../builders';
 import type { SampleIds, SampleName } from '../people';
 import {
   CLIP_S,
@@ -72,7 +72,7 @@ export async function seedReels(server: Server, ids: SampleIds): Promise<void> {
   await Promise.all([
     ...(Object.keys(SAMPLE_SOUNDS) as SampleSoundId[]).map(async (id) => {
       const file = { filePath: path.join(RENDERED, `${id}.m4a`), durationS: CLIP_S };
-      must(await addSound(officeOf(server), creditOf(id), file));
+      must(await addSound(adminContextOf(server), creditOf(id), file));
     }),
     ...(Object.keys(SAMPLE_REELS) as SceneName[]).map((scene, age) =>
       seedReel(server, ids, scene, age),

@@ -20,14 +20,14 @@ function planExchange(
   return succeed({
     postings: [
       {
-        purse: { kind: 'float', ownerId: actorId },
+        ledgerAccount: { kind: 'float', ownerId: actorId },
         type,
         amountIqd: -toMemberIqd,
         counterpartyId: memberId,
         note: '',
       },
       {
-        purse: { kind: 'wallet', ownerId: memberId },
+        ledgerAccount: { kind: 'wallet', ownerId: memberId },
         type,
         amountIqd: toMemberIqd,
         counterpartyId: actorId,

@@ -2,14 +2,14 @@
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { hasLapsed } from '../hold';
-import type { EntryType, Purse } from '../ledger';
+import type { EntryType, LedgerAccount } from '../ledger';
 import type { ActorFunds, MovementOf, Plan } from '../movement';
 import { afterReleasing, spendableIqd } from '../wallet';
 
-function issue(purse: Purse, type: EntryType, amountIqd: number): Plan {
+function issue(ledgerAccount: LedgerAccount, type: EntryType, amountIqd: number): Plan {
   return {
     issuedIqd: amountIqd,
-    postings: [{ purse, type, amountIqd, counterpartyId: null, note: '' }],
+    postings: [{ ledgerAccount, type, amountIqd, counterpartyId: null, note: '' }],
   };
 }
 

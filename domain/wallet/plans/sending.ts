@@ -23,14 +23,14 @@ export function betweenWallets(
 ): [debit: Posting, credit: Posting] {
   return [
     {
-      purse: { kind: 'wallet', ownerId: payerId },
+      ledgerAccount: { kind: 'wallet', ownerId: payerId },
       type: `${kind}Out`,
       amountIqd: -amountIqd,
       counterpartyId: payeeId,
       note,
     },
     {
-      purse: { kind: 'wallet', ownerId: payeeId },
+      ledgerAccount: { kind: 'wallet', ownerId: payeeId },
       type: `${kind}In`,
       amountIqd,
       counterpartyId: payerId,

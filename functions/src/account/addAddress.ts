@@ -8,10 +8,10 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { addressPath } from './addresses';
 import { redeemCode } from './codes';
-import { requirePin } from './guard';
+import { requirePin } from './pinRecord';
 
 export const addAddress: Handler<'account.addAddress'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   async run(server, { userId, account }, proof) {
     const { kind, value } = proof.address;
     if (account[kind] === value) return DONE;

@@ -5,7 +5,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const cancelPinReset: Handler<'account.cancelPinReset'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   allowsSuspended: true,
   async run({ db }, { userId }) {
     await db.doc(paths.account(userId)).update({ pinReset: null });

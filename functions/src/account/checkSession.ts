@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const checkSession: Handler<'account.checkSession'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   allowsNoProfile: true,
   allowsSuspended: true,
   run: async () => DONE,

@@ -6,7 +6,7 @@ import { perHour } from '../platform/rateLimit';
 import { mayTakeUsername } from './usernames';
 
 export const checkUsername: Handler<'account.checkUsername'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsNoProfile: true,
   async run({ db }, { userId }, { username }) {
     const [index] = await readAll(db, paths.username(username));

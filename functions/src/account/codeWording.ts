@@ -8,7 +8,7 @@ const WORDING: Record<Language, { subject: string; warning: string }> = {
   en: { subject: 'Your Istikan code', warning: 'Never share it with anyone.' },
 };
 
-export function wordCode(code: string, language: Language): { subject: string; text: string } {
+export function describeCode(code: string, language: Language): { subject: string; text: string } {
   const { subject, warning } = WORDING[language];
   return { subject, text: `${subject}: ${code}\n${warning}` };
 }

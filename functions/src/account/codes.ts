@@ -30,7 +30,7 @@ export function randomSixDigits(): string {
   return String(randomInt(10 ** SECRET_LENGTH)).padStart(SECRET_LENGTH, '0');
 }
 
-/** `mayIssue` is asked only once the wait is over, so impatient taps spend no allowance. */
+/** `mayIssue` is asked only once the wait is over, so impatient taps use none of the rate limit. */
 export function issueCode(
   server: Server,
   address: Address,
@@ -65,7 +65,7 @@ export async function withdrawCode({ db }: Server, address: Address): Promise<vo
 }
 
 // Right or wrong, the verdict waits for a committed write, so guesses sent at once still count.
-function judgeCode(
+function checkCode(
   server: Server,
   address: Address,
   code: string,
@@ -99,8 +99,8 @@ export async function redeemCode(
   { address, code }: { address: Address; code: string },
   secondFactor: () => Promise<Result>,
 ): Promise<Result> {
-  const first = await judgeCode(server, address, code, 'keep');
+  const first = await checkCode(server, address, code, 'keep');
   if (!first.ok) return first;
   const second = await secondFactor();
-  return second.ok ? judgeCode(server, address, code, 'use-up') : second;
+  return second.ok ? checkCode(server, address, code, 'use-up') : second;
 }

@@ -12,7 +12,7 @@ import { perHour } from '../platform/rateLimit';
 import { mayTakeUsername, usernameEntry } from './usernames';
 
 export const createProfile: Handler<'account.createProfile'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   allowsNoProfile: true,
   async run({ db, now }, { userId }, { displayName, username, birthDate, avatarKey = null }) {
     const age = checkAge(birthDate, now());

@@ -6,7 +6,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const endOtherSessions: Handler<'account.endOtherSessions'> = {
-  allowance: perHour(20),
+  rateLimit: perHour(20),
   allowsSuspended: true,
   async run({ db, now }, { userId, authTime }) {
     await db.doc(paths.account(userId)).update({ endedSessions: sessionsEndedAt(now(), authTime) });

@@ -2,7 +2,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { accountSchema } from '@domain/account/account';
 import type { Address } from '@domain/account/address';
-import { guardSchema } from '@domain/account/pin';
+import { pinRecordSchema } from '@domain/account/pin';
 import { paths } from '@domain/paths';
 import { MEMBER_CODE_LENGTH, withCheckDigit } from '@domain/wallet/memberCode';
 import { EMPTY_WALLET, walletSchema } from '@domain/wallet/wallet';
@@ -10,7 +10,7 @@ import { commitOptimistically } from '../platform/commit';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { addressPath, ownerSchema } from './addresses';
-import { newGuard } from './guard';
+import { newPinRecord } from './pinRecord';
 
 function randomMemberCode(): string {
   const least = 10 ** (MEMBER_CODE_LENGTH - 2);
@@ -47,7 +47,7 @@ export function findOrOpenAccount({ db, now }: Server, address: Address): Promis
     // A code that is taken fails the commit, and the next attempt draws another.
     writes.create(db.doc(paths.memberCode(memberCode)), { userId });
     writes.create(db.doc(paths.account(userId)), account);
-    writes.create(db.doc(paths.guard(userId)), guardSchema.encode(newGuard()));
+    writes.create(db.doc(paths.pinRecord(userId)), pinRecordSchema.encode(newPinRecord()));
     writes.create(db.doc(paths.wallet(userId)), walletSchema.encode(EMPTY_WALLET));
     return userId;
   });

@@ -14,7 +14,7 @@ import type { PublicHandler } from '../platform/handler';
 import type { Server } from '../platform/server';
 import { addressPath, ownerSchema } from './addresses';
 import { redeemCode } from './codes';
-import { hashPinOf } from './guard';
+import { hashPinOf } from './pinRecord';
 
 interface Progress {
   account: DocumentSnapshot;
@@ -55,7 +55,7 @@ function replacePin(
     if (!progress.ok || !progress.value.isReady) return refuse('pin-reset-cancelled');
     const { account } = progress.value;
     const endedSessions = sessionsEndedAt(server.now(), keptAuthTime);
-    writes.update(server.db.doc(paths.guard(account.id)), {
+    writes.update(server.db.doc(paths.pinRecord(account.id)), {
       pinHash,
       wrongTries: 0,
       lockedUntil: null,
@@ -71,7 +71,7 @@ function replacePin(
 
 export const resetPin: PublicHandler<'account.resetPin'> = {
   isPublic: true,
-  async run(server, visitor, { address, code, newPin }) {
+  async run(server, context, { address, code, newPin }) {
     const progress = await readProgress(server, address);
     // Nothing about the account is told before the code has passed.
     const redeemed = await redeemCode(server, { address, code }, async () =>
@@ -84,13 +84,13 @@ export const resetPin: PublicHandler<'account.resetPin'> = {
     if (!newPin)
       return succeed({ readyAt: readyAt ?? (await beginWait(server, address, account)) });
 
-    const isSignedIn = visitor.userId === account.id;
+    const isSignedIn = context.userId === account.id;
     const pinHash = await hashPinOf(server, account.id, newPin);
     const replaced = await replacePin(
       server,
       address,
       pinHash,
-      isSignedIn ? visitor.authTime : null,
+      isSignedIn ? context.authTime : null,
     );
     if (!replaced.ok) return replaced;
     return succeed({ token: isSignedIn ? null : await server.auth.createCustomToken(account.id) });

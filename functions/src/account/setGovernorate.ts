@@ -5,7 +5,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const setGovernorate: Handler<'account.setGovernorate'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   allowsSuspended: true,
   async run({ db }, { userId }, { governorate }) {
     await db.doc(paths.account(userId)).update({ governorate });

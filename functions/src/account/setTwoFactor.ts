@@ -2,10 +2,10 @@
 import { paths } from '@domain/paths';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { requirePin } from './guard';
+import { requirePin } from './pinRecord';
 
 export const setTwoFactor: Handler<'account.setTwoFactor'> = {
-  allowance: perHour(20),
+  rateLimit: perHour(20),
   allowsSuspended: true,
   run: (server, { userId }, { pin, enabled }) =>
     requirePin(server, userId, pin, (writes) => {

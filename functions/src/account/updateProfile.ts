@@ -10,7 +10,7 @@ import { perHour } from '../platform/rateLimit';
 import { mayTakeUsername, usernameEntry } from './usernames';
 
 export const updateProfile: Handler<'account.updateProfile'> = {
-  allowance: perHour(20),
+  rateLimit: perHour(20),
   run: ({ db, now }, { userId }, { displayName, username, avatarKey, bio }) =>
     commitOptimistically(db, async (writes) => {
       const [profile, index] = await readAll(db, paths.profile(userId), paths.username(username));

@@ -9,7 +9,7 @@ import type { PublicHandler } from '../platform/handler';
 import type { Server } from '../platform/server';
 import { addressPath, ownerSchema } from './addresses';
 import { redeemCode } from './codes';
-import { requirePin } from './guard';
+import { requirePin } from './pinRecord';
 import { findOrOpenAccount } from './openAccount';
 
 async function passSecondFactor(
@@ -26,7 +26,7 @@ async function passSecondFactor(
 
 export const verifyCode: PublicHandler<'verifyCode'> = {
   isPublic: true,
-  async run(server, _visitor, proof) {
+  async run(server, _context, proof) {
     const redeemed = await redeemCode(server, proof, () => passSecondFactor(server, proof));
     if (!redeemed.ok) return redeemed;
     const userId = await findOrOpenAccount(server, proof.address);

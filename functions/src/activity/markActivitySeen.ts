@@ -5,7 +5,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const markActivitySeen: Handler<'account.markActivitySeen'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run({ db, now }, { userId, account }, { upTo }) {
     const seenAt = Math.min(upTo, now());

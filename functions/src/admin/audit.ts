@@ -5,12 +5,12 @@ import type { Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
 
 /** The server, as one of the operator's staff uses it. */
-export interface Office extends Server {
+export interface AdminContext extends Server {
   staffName: string;
 }
 
 export function writeAudit(
-  { db, now, staffName }: Office,
+  { db, now, staffName }: AdminContext,
   writes: Writes,
   action: string,
   details: object,

@@ -10,7 +10,7 @@ import type { MovementOf } from '@domain/wallet/movement';
 import { moveMoney } from '../ledger/moveMoney';
 import { digest } from '../platform/digest';
 import { readOne } from '../platform/documents';
-import { writeAudit, type Office } from './audit';
+import { writeAudit, type AdminContext } from './audit';
 
 export interface FloatChange {
   agentId: string;
@@ -20,46 +20,46 @@ export interface FloatChange {
 }
 
 function book(
-  office: Office,
+  admin: AdminContext,
   movement: MovementOf<'floatFunding' | 'floatRedemption' | 'balancePayout'>,
   voucher: string,
 ): Promise<Result<LedgerEntry>> {
-  return moveMoney(office, {
+  return moveMoney(admin, {
     movement,
     idempotencyKey: `voucher_${digest(foldTyped(voucher).toUpperCase())}`,
     pin: null,
     alsoWrite: (writes, { walletUserId: userId, amountIqd, refId }) =>
-      writeAudit(office, writes, kebabCase(movement.kind), { userId, amountIqd, refId, voucher }),
+      writeAudit(admin, writes, kebabCase(movement.kind), { userId, amountIqd, refId, voucher }),
   });
 }
 
 export async function fundFloat(
-  office: Office,
+  admin: AdminContext,
   { agentId, amountIqd, voucher }: FloatChange,
 ): Promise<Result<LedgerEntry>> {
-  const agent = await readOne(office.db, paths.agent(agentId), agentSchema);
+  const agent = await readOne(admin.db, paths.agent(agentId), agentSchema);
   if (!agent?.active) return refuse('not-allowed');
-  return book(office, { kind: 'floatFunding', actorId: agentId, amountIqd }, voucher);
+  return book(admin, { kind: 'floatFunding', actorId: agentId, amountIqd }, voucher);
 }
 
 /** Also for an agent who has been retired or deleted. */
 export async function redeemFloat(
-  office: Office,
+  admin: AdminContext,
   { agentId, amountIqd, voucher }: FloatChange,
 ): Promise<Result<LedgerEntry>> {
-  if (!(await readOne(office.db, paths.float(agentId), floatSchema))) return refuse('not-allowed');
-  return book(office, { kind: 'floatRedemption', actorId: agentId, amountIqd }, voucher);
+  if (!(await readOne(admin.db, paths.float(agentId), floatSchema))) return refuse('not-allowed');
+  return book(admin, { kind: 'floatRedemption', actorId: agentId, amountIqd }, voucher);
 }
 
 /** Only for someone who is banned for good, is being deleted, or has left nothing but a wallet. */
 export async function payOutBalance(
-  office: Office,
+  admin: AdminContext,
   userId: string,
   voucher: string,
 ): Promise<Result<LedgerEntry>> {
-  const account = await readOne(office.db, paths.account(userId), accountSchema);
+  const account = await readOne(admin.db, paths.account(userId), accountSchema);
   const isGone =
     !account || account.deletionRequestedAt !== null || account.suspension?.until === null;
   if (!isGone) return refuse('not-allowed');
-  return book(office, { kind: 'balancePayout', actorId: userId }, voucher);
+  return book(admin, { kind: 'balancePayout', actorId: userId }, voucher);
 }

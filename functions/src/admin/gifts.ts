@@ -3,7 +3,7 @@ import { collections, paths } from '@domain/paths';
 import { giftSchema, type Gift, type GiftIconKey } from '@domain/wallet/gift';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
-import { writeAudit, type Office } from './audit';
+import { writeAudit, type AdminContext } from './audit';
 
 const STANDARD_GIFTS: [GiftIconKey, priceIqd: number, Gift['names']][] = [
   ['tea', 250, { en: 'Tea', ar: 'استكان چاي', ckb: 'پیاڵە چا' }],
@@ -17,34 +17,34 @@ const STANDARD_GIFTS: [GiftIconKey, priceIqd: number, Gift['names']][] = [
   ['box', 100_000, { en: 'Big gift', ar: 'هدية كبيرة', ckb: 'دیاریی گەورە' }],
 ];
 
-export async function listGifts({ db }: Office): Promise<Gift[]> {
+export async function listGifts({ db }: AdminContext): Promise<Gift[]> {
   const { docs } = await db.collection(collections.gifts).orderBy('priceIqd').get();
   return docs.map((snapshot) => giftSchema.parse(snapshot.data()));
 }
 
-export function setGift(office: Office, gift: Gift): Promise<void> {
-  return commitOptimistically(office.db, async (writes) => {
-    writes.set(office.db.doc(paths.gift(gift.id)), gift);
-    writeAudit(office, writes, 'set-gift', gift);
+export function setGift(admin: AdminContext, gift: Gift): Promise<void> {
+  return commitOptimistically(admin.db, async (writes) => {
+    writes.set(admin.db.doc(paths.gift(gift.id)), gift);
+    writeAudit(admin, writes, 'set-gift', gift);
   });
 }
 
 /** Resolves to whether it was in the catalog. */
-export function removeGift(office: Office, giftId: string): Promise<boolean> {
-  return commitOptimistically(office.db, async (writes) => {
-    const [gift] = await readAll(office.db, paths.gift(giftId));
+export function removeGift(admin: AdminContext, giftId: string): Promise<boolean> {
+  return commitOptimistically(admin.db, async (writes) => {
+    const [gift] = await readAll(admin.db, paths.gift(giftId));
     if (!gift.exists) return false;
     writes.delete(gift.ref);
-    writeAudit(office, writes, 'remove-gift', { id: giftId });
+    writeAudit(admin, writes, 'remove-gift', { id: giftId });
     return true;
   });
 }
 
 /** Adds the standard gifts that are missing, and leaves the others as they are. */
-export async function stockGifts(office: Office): Promise<void> {
-  const stocked = new Set((await listGifts(office)).map(({ id }) => id));
+export async function stockGifts(admin: AdminContext): Promise<void> {
+  const stocked = new Set((await listGifts(admin)).map(({ id }) => id));
   const missing = STANDARD_GIFTS.filter(([id]) => !stocked.has(id));
   await Promise.all(
-    missing.map(([id, priceIqd, names]) => setGift(office, { id, iconKey: id, priceIqd, names })),
+    missing.map(([id, priceIqd, names]) => setGift(admin, { id, iconKey: id, priceIqd, names })),
   );
 }

@@ -6,7 +6,7 @@ import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
-import { writeAudit, type Office } from './audit';
+import { writeAudit, type AdminContext } from './audit';
 
 interface RoleChange {
   verb: 'appoint' | 'retire';
@@ -16,11 +16,11 @@ interface RoleChange {
 }
 
 function changeRole(
-  office: Office,
+  admin: AdminContext,
   userId: string,
   { verb, role, details, alsoWrite }: RoleChange,
 ): Promise<Result> {
-  const { db } = office;
+  const { db } = admin;
   return commitOptimistically(db, async (writes) => {
     const [snapshot] = await readAll(db, paths.account(userId));
     const account = decode(snapshot, accountSchema);
@@ -32,15 +32,19 @@ function changeRole(
     writes.update(snapshot.ref, { role: newRole }, unchangedSince(snapshot));
     writes.update(db.doc(paths.profile(userId)), { isAgent: newRole === 'agent' });
     alsoWrite?.(writes);
-    writeAudit(office, writes, `${verb}-${role}`, { userId, ...details });
+    writeAudit(admin, writes, `${verb}-${role}`, { userId, ...details });
     return DONE;
   });
 }
 
 /** Repeating it updates the agent's details. */
-export function appointAgent(office: Office, userId: string, details: CashPoint): Promise<Result> {
-  const { db } = office;
-  return changeRole(office, userId, {
+export function appointAgent(
+  admin: AdminContext,
+  userId: string,
+  details: CashPoint,
+): Promise<Result> {
+  const { db } = admin;
+  return changeRole(admin, userId, {
     verb: 'appoint',
     role: 'agent',
     details,
@@ -57,18 +61,18 @@ export function appointAgent(office: Office, userId: string, details: CashPoint)
 }
 
 /** The float stays, until it is redeemed. */
-export function retireAgent(office: Office, userId: string): Promise<Result> {
-  return changeRole(office, userId, {
+export function retireAgent(admin: AdminContext, userId: string): Promise<Result> {
+  return changeRole(admin, userId, {
     verb: 'retire',
     role: 'agent',
-    alsoWrite: (writes) => writes.update(office.db.doc(paths.agent(userId)), { active: false }),
+    alsoWrite: (writes) => writes.update(admin.db.doc(paths.agent(userId)), { active: false }),
   });
 }
 
-export function appointModerator(office: Office, userId: string): Promise<Result> {
-  return changeRole(office, userId, { verb: 'appoint', role: 'moderator' });
+export function appointModerator(admin: AdminContext, userId: string): Promise<Result> {
+  return changeRole(admin, userId, { verb: 'appoint', role: 'moderator' });
 }
 
-export function retireModerator(office: Office, userId: string): Promise<Result> {
-  return changeRole(office, userId, { verb: 'retire', role: 'moderator' });
+export function retireModerator(admin: AdminContext, userId: string): Promise<Result> {
+  return changeRole(admin, userId, { verb: 'retire', role: 'moderator' });
 }

@@ -9,25 +9,25 @@ import { recordFile } from '../media/recordFile';
 import { releaseMedia } from '../media/release';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
-import { writeAudit, type Office } from './audit';
+import { writeAudit, type AdminContext } from './audit';
 
-export async function listSounds({ db }: Office): Promise<LibrarySound[]> {
+export async function listSounds({ db }: AdminContext): Promise<LibrarySound[]> {
   const { docs } = await db.collection(collections.sounds).get();
   return docs.map((sound) => librarySoundSchema.parse(sound.data()));
 }
 
 /** Takes AAC in MP4. It replaces a sound with the same id, and offers a withdrawn one again. */
 export async function addSound(
-  office: Office,
+  admin: AdminContext,
   credit: SoundCredit,
   { filePath, durationS }: { filePath: string; durationS: number },
 ): Promise<Result> {
-  const { bucket, db } = office;
+  const { bucket, db } = admin;
   if (!bucket) return refuse('media-unavailable');
   const place = { ownerId: collections.sounds, shownIn: paths.sound(credit.id) };
   const audioKey = mediaKeyOf(place.ownerId, randomUUID(), 'voice');
   await recordFile(
-    office,
+    admin,
     { mediaKey: audioKey, sizeBytes: await bucket.write(audioKey, filePath) },
     place,
   );
@@ -41,19 +41,19 @@ export async function addSound(
   const searchTerms = [...new Set([credit.title, credit.artist].flatMap(termsOf))];
   await commitOptimistically(db, async (writes) => {
     writes.set(db.doc(place.shownIn), { ...sound, searchTerms });
-    writeAudit(office, writes, 'add-sound', credit);
+    writeAudit(admin, writes, 'add-sound', credit);
   });
-  await releaseMedia(office, place.shownIn);
+  await releaseMedia(admin, place.shownIn);
   return DONE;
 }
 
 /** Resolves to whether the library has it. */
-export function withdrawSound(office: Office, id: string): Promise<boolean> {
-  return commitOptimistically(office.db, async (writes) => {
-    const [sound] = await readAll(office.db, paths.sound(id));
+export function withdrawSound(admin: AdminContext, id: string): Promise<boolean> {
+  return commitOptimistically(admin.db, async (writes) => {
+    const [sound] = await readAll(admin.db, paths.sound(id));
     if (sound.get('isOffered') === true) {
       writes.update(sound.ref, { isOffered: false });
-      writeAudit(office, writes, 'withdraw-sound', { id });
+      writeAudit(admin, writes, 'withdraw-sound', { id });
     }
     return sound.exists;
   });

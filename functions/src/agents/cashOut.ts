@@ -6,7 +6,7 @@ import { perHour } from '../platform/rateLimit';
 import { checkCustomer } from './checkCustomer';
 
 export const cashOut: Handler<'agents.cashOut'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   role: 'agent',
   run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
     moveMoney(server, {

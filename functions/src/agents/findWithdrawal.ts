@@ -6,13 +6,13 @@ import { checkPending } from '@domain/wallet/plans/holds';
 import { ownerSchema } from '../account/addresses';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
-import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
+import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
 
 // For each agent and member, so that one agent's guesses do not shut the member out of the others.
 const WRONG_CODES = perDay(5);
 
 export const findWithdrawal: Handler<'agents.findWithdrawal'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   role: 'agent',
   async run(server, { userId: agentId }, { memberCode, code }) {
     const { db } = server;
@@ -21,13 +21,13 @@ export const findWithdrawal: Handler<'agents.findWithdrawal'> = {
 
     // A try is spent first and given back if it was right, so guesses sent at once all count.
     const pair = `withdrawal-codes:${agentId}:${owner.userId}`;
-    if (!(await spendAllowance(server, pair, WRONG_CODES)).ok)
+    if (!(await consumeRateLimit(server, pair, WRONG_CODES)).ok)
       return refuse('withdrawal-tries-spent');
     const { docs } = await db
       .collection(collections.holds(owner.userId))
       .where('code', '==', code)
       .get();
-    if (docs.length > 0) await spendAllowance(server, pair, WRONG_CODES, -1);
+    if (docs.length > 0) await consumeRateLimit(server, pair, WRONG_CODES, -1);
 
     const matches = docs.map((snapshot) => holdSchema.parse(snapshot.data()));
     const hold = checkPending(

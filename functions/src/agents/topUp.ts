@@ -1,13 +1,13 @@
 // Credits a member's wallet from an agent's float, for cash that the agent received.
 import { refuse } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
-import { isCutOff } from '../people/isCutOff';
+import { isBlockedEitherWay } from '../people/blocks';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { checkCustomer } from './checkCustomer';
 
 export const topUp: Handler<'agents.topUp'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   role: 'agent',
   run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
     moveMoney(server, {
@@ -16,7 +16,7 @@ export const topUp: Handler<'agents.topUp'> = {
       pin,
       // It needs nothing from the member, so it would be a way round a block.
       checkParties: async () =>
-        (await isCutOff(server.db, userId, details.memberId))
+        (await isBlockedEitherWay(server.db, userId, details.memberId))
           ? refuse('member-unavailable')
           : checkCustomer(server, details.memberId, 'topUp'),
     }),

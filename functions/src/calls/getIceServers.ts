@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const getIceServers: Handler<'calls.getIceServers'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   run: async ({ issueIceServers, now }, { userId }) =>
     issueIceServers ? succeed(issueIceServers(userId, now())) : refuse('calls-unavailable'),
 };

@@ -64,7 +64,7 @@ function updateRecord(server: Server, { id, callerId, calleeId }: CallRecord): P
 }
 
 export const recordCall: Handler<'calls.record'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run(server, { userId }, { callId }) {
     const call = await readOne(server.db, paths.call(callId), callRecordSchema);

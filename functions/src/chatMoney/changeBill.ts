@@ -26,7 +26,7 @@ export async function rewriteBill(
 }
 
 export const changeBill: Handler<'wallet.changeBill'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   run: ({ db }, { userId }, { billId, change }) =>
     commitOptimistically(db, (writes) =>

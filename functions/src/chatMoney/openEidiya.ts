@@ -41,7 +41,7 @@ async function takeShare(
 }
 
 export const openEidiya: Handler<'wallet.openEidiya'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   async run(server, { userId }, { holdId }) {
     const { db } = server;
     const list = await readOne(db, paths.guestList(holdId), guestListSchema);

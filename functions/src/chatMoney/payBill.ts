@@ -8,7 +8,7 @@ import { receiptPoster, updateCard } from './cards';
 import { isFrozen } from './isFrozen';
 
 export const payBill: Handler<'wallet.payBill'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   run(server, { userId }, { idempotencyKey, pin, ...details }) {
     const postReceipt = receiptPoster(server, userId, details.payeeId);
     return moveMoney(server, {

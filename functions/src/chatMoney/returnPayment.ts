@@ -10,7 +10,7 @@ import { receiptPoster, updateCard } from './cards';
 import { rewriteBill } from './changeBill';
 
 export const returnPayment: Handler<'wallet.returnPayment'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   run(server, { userId }, { idempotencyKey, pin, refId, payeeId }) {
     const postReceipt = receiptPoster(server, userId, payeeId);
     return moveMoney(server, {

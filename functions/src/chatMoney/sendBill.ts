@@ -8,8 +8,8 @@ import { commitOptimistically } from '../platform/commit';
 import { pepperedDigest } from '../platform/digest';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
-import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
-import { enterChat } from './venue';
+import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
+import { enterChat } from './cardChat';
 
 const IN_ONE_CHAT = perDay(10);
 
@@ -23,19 +23,19 @@ async function checkPayer(db: Firestore, organiserId: string, userId: string): P
 }
 
 export const sendBill: Handler<'wallet.sendBill'> = {
-  allowance: perHour(30),
+  rateLimit: perHour(30),
   async run(server, { userId: organiserId }, input) {
     const { db, now, pepper } = server;
     const { chatId, note, terms } = input;
     const shares = divide(terms, organiserId);
     if (!shares.ok) return shares;
-    const venue = await enterChat(server, organiserId, chatId);
-    if (!venue.ok) return venue;
+    const cardChat = await enterChat(server, organiserId, chatId);
+    if (!cardChat.ok) return cardChat;
 
     const payerIds = shares.value
       .filter(({ state }) => state === 'due')
       .map(({ userId }) => userId);
-    const outsiderId = payerIds.find((userId) => !venue.value.otherIds.includes(userId));
+    const outsiderId = payerIds.find((userId) => !cardChat.value.otherIds.includes(userId));
     if (outsiderId) return refuse('bill-outsider', { userId: outsiderId });
     const verdicts = await Promise.all(payerIds.map((id) => checkPayer(db, organiserId, id)));
     for (const verdict of verdicts) if (!verdict.ok) return verdict;
@@ -45,7 +45,7 @@ export const sendBill: Handler<'wallet.sendBill'> = {
     return commitOptimistically(db, async (writes) => {
       const earlier = await readOne(db, paths.bill(id), billSchema);
       if (earlier) return succeed(earlier);
-      const allowed = await spendAllowance(server, `bills:${organiserId}:${chatId}`, IN_ONE_CHAT);
+      const allowed = await consumeRateLimit(server, `bills:${organiserId}:${chatId}`, IN_ONE_CHAT);
       if (!allowed.ok) return allowed;
 
       const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
@@ -53,7 +53,7 @@ export const sendBill: Handler<'wallet.sendBill'> = {
         ...storedBillSchema.encode({ ...bill, createdAt: now() }),
         partyIds: [organiserId, ...payerIds],
       });
-      await venue.value.post(writes, id, { kind: 'bill', bill });
+      await cardChat.value.post(writes, id, { kind: 'bill', bill });
       return succeed(bill);
     });
   },

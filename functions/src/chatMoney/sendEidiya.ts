@@ -6,10 +6,10 @@ import { moveMoney } from '../ledger/moveMoney';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { guestListSchema } from './guestList';
-import { enterChat } from './venue';
+import { enterChat } from './cardChat';
 
 export const sendEidiya: Handler<'wallet.sendEidiya'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   run(server, { userId: senderId }, { idempotencyKey, pin, greeting, ...details }) {
     const entering = enterChat(server, senderId, details.chatId);
     return moveMoney(server, {
@@ -17,13 +17,15 @@ export const sendEidiya: Handler<'wallet.sendEidiya'> = {
       idempotencyKey,
       pin,
       async checkParties() {
-        const venue = await entering;
-        return venue.ok ? checkShareCount(details.shareCount, venue.value.otherIds.length) : venue;
+        const cardChat = await entering;
+        return cardChat.ok
+          ? checkShareCount(details.shareCount, cardChat.value.otherIds.length)
+          : cardChat;
       },
       async alsoWrite(writes, hold) {
-        const venue = await entering;
-        invariant(venue.ok, 'An Eidiya was held for a chat that refused it');
-        const { otherIds: guestIds, post } = venue.value;
+        const cardChat = await entering;
+        invariant(cardChat.ok, 'An Eidiya was held for a chat that refused it');
+        const { otherIds: guestIds, post } = cardChat.value;
         writes.create(
           server.db.doc(paths.guestList(hold.id)),
           guestListSchema.encode({ senderId, guestIds, expiresAt: hold.expiresAt }),

@@ -54,7 +54,7 @@ export async function countReaction(db: Firestore, reactionPath: string): Promis
 }
 
 export const countReactions: Handler<'chats.countReactions'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   async run({ db }, { userId }, { chatId, messageId }) {
     const own = db.doc(paths.reaction(chatId, messageId, userId));
     const waiting = own.parent.where('isCounted', '==', false).limit(1);

@@ -6,7 +6,7 @@ import { leave } from '../groups/leaveGroup';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
 import { countReaction } from './countReactions';
-import { entomb } from './tombstones';
+import { replaceWithTombstone } from './tombstones';
 
 function ownedBy({ db }: Server, group: string, userId: string): Query {
   return db.collectionGroup(group).where('userId', '==', userId).orderBy('updatedAt', 'desc');
@@ -37,5 +37,5 @@ export function purgeMessages(server: Server, userId: string): Promise<void> {
     .collectionGroup(collectionGroups.messages)
     .where('senderId', '==', userId)
     .where('createdAt', '>', new Date(0));
-  return drain(sent, ({ ref }) => entomb(server, ref, 'expired'));
+  return drain(sent, ({ ref }) => replaceWithTombstone(server, ref, 'expired'));
 }

@@ -8,7 +8,7 @@ import { takeDownMoney } from '../chatMoney/takeDown';
 import type { Reportable } from '../moderation/reportable';
 import { readOne } from '../platform/documents';
 import { readMembership } from './membership';
-import { entomb, removeBelongings } from './tombstones';
+import { replaceWithTombstone, removeAttachments } from './tombstones';
 
 export const reportableMessage: Reportable<'message'> = {
   async examine({ db, now }, { userId }, { conversationId, id }) {
@@ -25,7 +25,8 @@ export const reportableMessage: Reportable<'message'> = {
     const path = paths.message(conversationId, id);
     const message = await readOne(server.db, path, messageSchema);
     if (message) await takeDownMoney(server, message);
-    if (message && isSaid(message.content)) await entomb(server, server.db.doc(path), 'deleted');
-    await removeBelongings(server, server.db.doc(path));
+    if (message && isSaid(message.content))
+      await replaceWithTombstone(server, server.db.doc(path), 'deleted');
+    await removeAttachments(server, server.db.doc(path));
   },
 };

@@ -12,7 +12,7 @@ import { perHour } from '../platform/rateLimit';
 import { openDirectChat, postMessage } from './serverMessages';
 
 export const setTimer: Handler<'chats.setTimer'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   async run(server, { userId }, { chatId, timerSeconds }) {
     const { db } = server;
     const content: ChatNotice = { kind: 'notice', event: 'timerSet', timerSeconds };

@@ -8,7 +8,7 @@ import { perHour } from '../platform/rateLimit';
 import { openDirectChat } from './serverMessages';
 
 export const startDirect: Handler<'chats.startDirect'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   async run(server, caller, { userId: peerId }) {
     const { db } = server;
     const reach = await checkReach(db, caller.userId, peerId, 'whoCanMessage');

@@ -8,11 +8,11 @@ import { SHARDS } from '@domain/shards';
 import { hasPassed, SECOND_MS, storedInstant } from '@domain/time';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
-import { entomb, removeBelongings } from './tombstones';
+import { replaceWithTombstone, removeAttachments } from './tombstones';
 
 // A tombstone is visited twice: when it is new, and when it has served its time.
 async function tend(server: Server, tombstone: QueryDocumentSnapshot): Promise<unknown> {
-  await removeBelongings(server, tombstone.ref);
+  await removeAttachments(server, tombstone.ref);
   const endsAt = storedInstant.parse(tombstone.get('updatedAt')) + TOMBSTONE_LIFE_MS;
   return hasPassed(endsAt, server.now())
     ? tombstone.ref.delete()
@@ -28,7 +28,7 @@ export async function sweepMessages(server: Server): Promise<void> {
       .where('timerSeconds', '==', seconds)
       .where('createdAt', '<=', new Date(server.now() - seconds * SECOND_MS));
     await forEachPage(due, (page) =>
-      Promise.all(page.map(({ ref }) => entomb(server, ref, 'expired'))),
+      Promise.all(page.map(({ ref }) => replaceWithTombstone(server, ref, 'expired'))),
     );
   }
   await forEachPage(messages.where('sweepAt', '<=', new Date(server.now())), (page) =>

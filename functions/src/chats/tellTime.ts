@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const tellTime: Handler<'chats.tellTime'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   allowsSuspended: true,
   run: async () => DONE,
 };

@@ -11,7 +11,7 @@ function unlessGone(error: { code?: GrpcStatus }): void {
 }
 
 /** A deleted message keeps its place in the chat. An expired one leaves no trace. */
-export function entomb(
+export function replaceWithTombstone(
   { now }: Server,
   message: DocumentReference,
   kind: 'deleted' | 'expired',
@@ -30,7 +30,7 @@ export function entomb(
     .catch(unlessGone);
 }
 
-export async function removeBelongings(server: Server, message: DocumentReference): Promise<void> {
+export async function removeAttachments(server: Server, message: DocumentReference): Promise<void> {
   await releaseMedia(server, message.path);
   await deleteAll(message.collection(collectionGroups.reactions));
 }

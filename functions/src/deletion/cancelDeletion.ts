@@ -9,7 +9,7 @@ import { perHour } from '../platform/rateLimit';
 import { claimPath } from './claims';
 
 export const cancelDeletion: Handler<'account.cancelDeletion'> = {
-  allowance: perHour(20),
+  rateLimit: perHour(20),
   allowsSuspended: true,
   run: ({ db }, { userId }) =>
     commitOptimistically(db, async (writes) => {

@@ -18,14 +18,16 @@ export function closeAccount({ db, now }: Server, userId: string): Promise<void>
 
     const { phone, email, memberCode } = account;
     const profile = decode(storedProfile, profileSchema);
-    const belongings = [
+    const ownedDocuments = [
       phone && addressPath({ kind: 'phone', value: phone }),
       email && addressPath({ kind: 'email', value: email }),
       profile && paths.username(profile.username),
       paths.memberCode(memberCode),
-      ...[paths.agent, paths.guard, paths.presence, paths.settings].map((pathOf) => pathOf(userId)),
+      ...[paths.agent, paths.pinRecord, paths.presence, paths.settings].map((pathOf) =>
+        pathOf(userId),
+      ),
     ];
-    for (const path of belongings) if (path) writes.delete(db.doc(path));
+    for (const path of ownedDocuments) if (path) writes.delete(db.doc(path));
     if (profile) writes.delete(storedProfile.ref, unchangedSince(storedProfile));
     writes.delete(stored.ref, unchangedSince(stored));
     writes.create(db.doc(paths.purge(userId)), { doneSteps: [] });

@@ -1,7 +1,7 @@
 // Begins the 30 days after which an account is purged. Repeating it changes nothing.
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
-import { requirePin } from '../account/guard';
+import { requirePin } from '../account/pinRecord';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -9,7 +9,7 @@ import { perHour } from '../platform/rateLimit';
 import { claimPath, drawClaimReference } from './claims';
 
 export const requestDeletion: Handler<'account.requestDeletion'> = {
-  allowance: perHour(20),
+  rateLimit: perHour(20),
   allowsSuspended: true,
   async run(server, { userId, account: { hasPin } }, { pin }) {
     const { db, now } = server;

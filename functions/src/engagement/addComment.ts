@@ -12,7 +12,7 @@ import { followUp } from './followUp';
 import { readPiece } from './pieces';
 
 export const addComment: Handler<'engagement.addComment'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   async run(server, { userId: authorId }, { piece, commentId: id, text }) {
     const { db, now } = server;
     const seen = await readPiece(db, authorId, piece);

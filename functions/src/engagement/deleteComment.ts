@@ -6,10 +6,10 @@ import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { removeComment } from './comments';
-import { settleTotals } from './totals';
+import { rollUpTotals } from './totals';
 
 export const deleteComment: Handler<'engagement.deleteComment'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, { userId }, { piece, commentId }) {
     const comment = await readOne(db, paths.comment(piece, commentId), commentSchema);
@@ -17,7 +17,7 @@ export const deleteComment: Handler<'engagement.deleteComment'> = {
     if (!mayDeleteComment(comment, userId)) return refuse('not-allowed');
 
     await removeComment(db, piece, commentId);
-    await settleTotals(db, piece);
+    await rollUpTotals(db, piece);
     return DONE;
   },
 };

@@ -2,7 +2,7 @@
 import type { Signal } from '@domain/reels/interests';
 import type { Server } from '../platform/server';
 import { KINDS, type SeenPiece } from './pieces';
-import { settleTotals } from './totals';
+import { rollUpTotals } from './totals';
 
 export async function followUp(
   server: Server,
@@ -11,7 +11,7 @@ export async function followUp(
   signal: Signal,
 ): Promise<void> {
   await Promise.all([
-    settleTotals(server.db, piece),
+    rollUpTotals(server.db, piece),
     KINDS[piece.kind].onEngaged?.(server, userId, snapshot, signal),
   ]);
 }

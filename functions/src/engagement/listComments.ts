@@ -2,7 +2,7 @@
 import { commentSchema } from '@domain/engagement/comment';
 import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
-import { cutOffAmong } from '../people/isCutOff';
+import { blockedAmong } from '../people/blocks';
 import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { newestPage } from '../platform/paging';
@@ -12,7 +12,7 @@ import { readPiece } from './pieces';
 const PAGE_SIZE = 20;
 
 export const listComments: Handler<'engagement.listComments'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run({ db }, { userId }, { piece, after }) {
     const all = db.collection(collections.comments(piece));
@@ -23,11 +23,11 @@ export const listComments: Handler<'engagement.listComments'> = {
     if (!seen.ok) return seen;
 
     const comments = items.flatMap((comment) => decodeItem(comment, commentSchema) ?? []);
-    const cutOff = await cutOffAmong(
+    const blockedIds = await blockedAmong(
       db,
       userId,
       comments.map(({ authorId }) => authorId),
     );
-    return succeed({ items: comments.filter(({ authorId }) => !cutOff.has(authorId)), next });
+    return succeed({ items: comments.filter(({ authorId }) => !blockedIds.has(authorId)), next });
   },
 };

@@ -6,7 +6,7 @@ import type { Signal } from '@domain/reels/interests';
 import { heatOf } from '@domain/reels/ranking';
 import { refuse, succeed, type Result } from '@domain/result';
 import { storedInstant } from '@domain/time';
-import { cutOffAmong } from '../people/isCutOff';
+import { blockedAmong } from '../people/blocks';
 import type { Server } from '../platform/server';
 import { learn } from '../reels/taste';
 
@@ -57,7 +57,7 @@ export async function readPiece(
   const { isPublished, namedIds } = KINDS[piece.kind];
   const snapshot = await db.doc(paths.piece(piece)).get();
   const isVisible =
-    isPublished(snapshot) && (await cutOffAmong(db, viewerId, namedIds(snapshot))).size === 0;
+    isPublished(snapshot) && (await blockedAmong(db, viewerId, namedIds(snapshot))).size === 0;
   return isVisible
     ? succeed({ piece, authorId: String(snapshot.get('authorId')), snapshot })
     : refuse('piece-gone');

@@ -5,7 +5,7 @@ import { perHour } from '../platform/rateLimit';
 import { KINDS, readPiece } from './pieces';
 
 export const previewPiece: Handler<'engagement.preview'> = {
-  allowance: perHour(3000),
+  rateLimit: perHour(3000),
   allowsSuspended: true,
   async run({ db }, { userId }, { piece }) {
     const seen = await readPiece(db, userId, piece);

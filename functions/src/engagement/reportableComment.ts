@@ -3,22 +3,23 @@ import { commentSchema } from '@domain/engagement/comment';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
 import type { Reportable } from '../moderation/reportable';
-import { isCutOff } from '../people/isCutOff';
+import { isBlockedEitherWay } from '../people/blocks';
 import { readOne } from '../platform/documents';
 import { removeComment } from './comments';
 import { readPiece } from './pieces';
-import { settleTotals } from './totals';
+import { rollUpTotals } from './totals';
 
 export const reportableComment: Reportable<'comment'> = {
   async examine({ db }, { userId }, { piece, id }) {
     const seen = await readPiece(db, userId, piece);
     const comment = seen.ok && (await readOne(db, paths.comment(piece, id), commentSchema));
-    if (!comment || (await isCutOff(db, userId, comment.authorId))) return refuse('piece-gone');
+    if (!comment || (await isBlockedEitherWay(db, userId, comment.authorId)))
+      return refuse('piece-gone');
     return succeed({ authorId: comment.authorId, exhibit: { text: comment.text, mediaKeys: [] } });
   },
 
   async remove({ db }, { piece, id }) {
     await removeComment(db, piece, id);
-    await settleTotals(db, piece);
+    await rollUpTotals(db, piece);
   },
 };

@@ -5,14 +5,14 @@ import { perHour } from '../platform/rateLimit';
 import { followUp } from './followUp';
 import { addLike, removeLike } from './likes';
 import { readPiece } from './pieces';
-import { settleTotals } from './totals';
+import { rollUpTotals } from './totals';
 
 export const setLiked: Handler<'engagement.setLiked'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   async run(server, { userId }, { piece, isLiked }) {
     const { db } = server;
     if (!isLiked) {
-      if (await removeLike(db, piece, userId)) await settleTotals(db, piece);
+      if (await removeLike(db, piece, userId)) await rollUpTotals(db, piece);
       return DONE;
     }
 

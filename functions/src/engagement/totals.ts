@@ -74,7 +74,7 @@ function bookRollUp(db: Firestore, piece: Piece): Promise<number | null> {
   });
 }
 
-export async function settleTotals(db: Firestore, piece: Piece): Promise<void> {
+export async function rollUpTotals(db: Firestore, piece: Piece): Promise<void> {
   const waitMs = await bookRollUp(db, piece);
   if (waitMs === null) return;
   await wait(waitMs);

@@ -6,10 +6,10 @@ import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { announce, changeGroup } from './groupChange';
-import { admit, hasRoom, sortByReach } from './roster';
+import { addToRoster, hasRoom, sortByReach } from './roster';
 
 export const addMembers: Handler<'groups.add'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   run: ({ db, now }, { userId }, { groupId, userIds }) =>
     changeGroup(db, { groupId, userId }, 'admins', async (change) => {
       const members = await readAll(db, ...userIds.map((id) => paths.member(groupId, id)));
@@ -20,7 +20,7 @@ export const addMembers: Handler<'groups.add'> = {
       if (!hasRoom(change.group, count)) return refuse('group-full');
 
       change.updateGroup({ memberCount: change.group.memberCount + count });
-      for (const memberId of welcomeIds) admit(change, memberId, now());
+      for (const memberId of welcomeIds) addToRoster(change, memberId, now());
       const named = welcomeIds.slice(0, MAX_NAMED_IN_NOTICE);
       announce(change, userId, { kind: 'notice', event: 'added', userIds: named, count });
       return succeed({ leftOutIds });

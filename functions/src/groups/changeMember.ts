@@ -11,7 +11,7 @@ import { dismiss } from './roster';
 const EVENTS = { promote: 'promoted', demote: 'demoted', remove: 'removed' } as const;
 
 export const changeMember: Handler<'groups.changeMember'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   run: ({ db }, caller, { groupId, userId, change: wanted }) =>
     changeGroup(db, { groupId, userId: caller.userId }, 'admins', async (change) => {
       if (userId === caller.userId) return refuse('yourself');

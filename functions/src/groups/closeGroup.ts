@@ -5,7 +5,7 @@ import { membershipSchema } from '@domain/chats/conversation';
 import { TOMBSTONE_LIFE_MS } from '@domain/chats/message';
 import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
-import { removeBelongings } from '../chats/tombstones';
+import { removeAttachments } from '../chats/tombstones';
 import { releaseMedia } from '../media/release';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
@@ -32,7 +32,7 @@ async function empty(server: Server, id: string): Promise<void> {
   );
   await drain(db.collection(collections.messages(id)), async ({ ref }) => {
     await ref.update({ content: { kind: 'expired' } });
-    await removeBelongings(server, ref);
+    await removeAttachments(server, ref);
     await ref.delete();
   });
   await group.update({ isEmptied: true, sweepAt: new Date(now() + TOMBSTONE_LIFE_MS) });

@@ -11,10 +11,10 @@ import { perDay } from '../platform/rateLimit';
 import { titleFields } from './editGroup';
 import { announce } from './groupChange';
 import { issueInvite } from './invites';
-import { admit, sortByReach } from './roster';
+import { addToRoster, sortByReach } from './roster';
 
 export const createGroup: Handler<'groups.create'> = {
-  allowance: perDay(50),
+  rateLimit: perDay(50),
   async run(server, { userId }, { groupId, title, photoKey, userIds }) {
     const { db, now } = server;
     const [welcomeIds, leftOutIds] = await sortByReach(db, userId, userIds);
@@ -48,8 +48,8 @@ export const createGroup: Handler<'groups.create'> = {
         createdBy: userId,
         updatedAt: FieldValue.serverTimestamp(),
       });
-      admit(to, userId, now(), 'owner');
-      for (const memberId of welcomeIds) admit(to, memberId, now());
+      addToRoster(to, userId, now(), 'owner');
+      for (const memberId of welcomeIds) addToRoster(to, memberId, now());
       announce(to, userId, { kind: 'notice', event: 'created', title });
       return succeed({ leftOutIds });
     });

@@ -17,7 +17,7 @@ export function titleFields(
 }
 
 export const editGroup: Handler<'groups.edit'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   run: (server, { userId }, { groupId, title, photoKey }) =>
     changeGroup(server.db, { groupId, userId }, 'admins', async (change) => {
       const { group, writes } = change;

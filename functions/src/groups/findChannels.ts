@@ -1,5 +1,5 @@
 // Finds channels by name, the largest first.
-import { groupCardSchema } from '@domain/groups/group';
+import { groupPreviewSchema } from '@domain/groups/group';
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { termOf } from '@domain/searchTerms';
@@ -10,7 +10,7 @@ import { perHour } from '../platform/rateLimit';
 const MAX_FOUND = 30;
 
 export const findChannels: Handler<'groups.findChannels'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, _caller, { query }) {
     const term = termOf(query);
@@ -23,7 +23,7 @@ export const findChannels: Handler<'groups.findChannels'> = {
       .get();
     return succeed(
       docs.flatMap(
-        (found) => decodeItem(found, groupCardSchema, { ...found.data(), id: found.id }) ?? [],
+        (found) => decodeItem(found, groupPreviewSchema, { ...found.data(), id: found.id }) ?? [],
       ),
     );
   },

@@ -4,19 +4,23 @@ import { membershipSchema } from '@domain/chats/conversation';
 import { groupSchema, typeOfGroup } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
-import { isCutOff } from '../people/isCutOff';
+import { isBlockedEitherWay } from '../people/blocks';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { announce } from './groupChange';
-import { admit, findOwnerId, hasRoom } from './roster';
+import { addToRoster, findOwnerId, hasRoom } from './roster';
 
 export const joinGroup: Handler<'groups.join'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   async run({ db, now }, { userId }, { groupId, invite }) {
     // A link is no way round a block between its holder and the group's owner.
-    const isShutOut = await isCutOff(db, userId, (await findOwnerId(db, groupId)) ?? userId);
+    const isShutOut = await isBlockedEitherWay(
+      db,
+      userId,
+      (await findOwnerId(db, groupId)) ?? userId,
+    );
     return commitOptimistically(db, async (writes) => {
       const [stored, member] = await readAll(
         db,
@@ -41,7 +45,7 @@ export const joinGroup: Handler<'groups.join'> = {
       writes.update(stored.ref, { memberCount: FieldValue.increment(1) }, guard);
       if (member.exists) writes.delete(member.ref, unchangedSince(member));
       else writes.create(member.ref, {});
-      admit(to, userId, now());
+      addToRoster(to, userId, now());
       announce(to, userId, { kind: 'notice', event: 'joined' });
       return DONE;
     });

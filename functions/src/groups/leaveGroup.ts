@@ -33,7 +33,7 @@ export function leave({ db, now }: Server, groupId: string, userId: string): Pro
 }
 
 export const leaveGroup: Handler<'groups.leave'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   run: (server, { userId }, { groupId }) => leave(server, groupId, userId),
 };

@@ -1,5 +1,5 @@
 // Shows what an invite link leads to.
-import { groupCardSchema, groupSchema } from '@domain/groups/group';
+import { groupPreviewSchema, groupSchema } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
 import { readOne } from '../platform/documents';
@@ -8,13 +8,13 @@ import { perHour } from '../platform/rateLimit';
 import { inviteSchema } from './invites';
 
 export const previewInvite: Handler<'groups.previewInvite'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   allowsSuspended: true,
   async run({ db }, _caller, { invite }) {
     const id = (await readOne(db, paths.invite(invite), inviteSchema))?.groupId;
     const group = id && (await readOne(db, paths.conversation(id), groupSchema));
     if (!group) return refuse('invite-invalid');
     if (group.inviteCode !== invite) return refuse('invite-reset');
-    return succeed(groupCardSchema.parse({ ...group, id }));
+    return succeed(groupPreviewSchema.parse({ ...group, id }));
   },
 };

@@ -6,7 +6,7 @@ import { announce, changeGroup } from './groupChange';
 import { issueInvite } from './invites';
 
 export const resetInvite: Handler<'groups.resetInvite'> = {
-  allowance: perHour(30),
+  rateLimit: perHour(30),
   run: ({ db }, { userId }, { groupId }) =>
     changeGroup(db, { groupId, userId }, 'admins', (change) => {
       change.updateGroup({ inviteCode: issueInvite(change) });

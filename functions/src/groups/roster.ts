@@ -32,7 +32,7 @@ export async function sortByReach(
   return partition(otherIds, (_, position) => verdicts[position]?.ok === true);
 }
 
-export function admit(
+export function addToRoster(
   { db, writes, group }: GroupWrites,
   userId: string,
   joinedAt: Instant,

@@ -5,12 +5,12 @@ import { DONE, refuse, succeed, type Result } from '@domain/result';
 import type { Movement, MovementKind, Plan, ReceiptOf } from '@domain/wallet/movement';
 import { operationSchema, type Operation, type Receipt } from '@domain/wallet/operation';
 import { planMovement } from '@domain/wallet/planner';
-import { hashPinOf, judgePin, touchGuard } from '../account/guard';
+import { hashPinOf, verifyPin, takeDebitLock } from '../account/pinRecord';
 import { commitOptimistically, type Writes } from '../platform/commit';
 import { digest } from '../platform/digest';
 import type { Server } from '../platform/server';
 import { postPlan } from './post';
-import { readBooks } from './readBooks';
+import { readLedgerState } from './readLedgerState';
 
 type NeedsNoPin = Extract<
   MovementKind,
@@ -58,12 +58,14 @@ export async function moveMoney<Made extends Movement>(
 
   // Refusals are returned, not thrown, or the count of wrong PINs would roll back with them.
   async function attempt(writes: Writes): Promise<Result<Receipt>> {
-    const { guard, earlier, funds, seen } = await readBooks(db, movement, idempotencyKey);
+    const { pinRecord, earlier, funds, seen } = await readLedgerState(db, movement, idempotencyKey);
     if (earlier) return replay(earlier, fingerprint);
 
-    // Either way the guard is written, which keeps two debits from sharing a balance.
+    // Either way the PIN record is written, which keeps two debits from sharing a balance.
     const verdict =
-      pinHash === null ? touchGuard(writes, guard) : judgePin(server, writes, guard, pinHash);
+      pinHash === null
+        ? takeDebitLock(writes, pinRecord)
+        : verifyPin(server, writes, pinRecord, pinHash);
     // A wrong PIN is not an outcome: the key stays usable.
     if (!verdict.ok) return verdict;
 

@@ -13,7 +13,7 @@ import { heldIqdOf, holdSchema, type Hold, type PlannedHold } from '@domain/wall
 import {
   BALANCE_FIELD,
   ledgerEntrySchema,
-  pursePath,
+  ledgerAccountPath,
   type LedgerEntry,
 } from '@domain/wallet/ledger';
 import type { Plan, Posting } from '@domain/wallet/movement';
@@ -22,7 +22,7 @@ import { randomSixDigits } from '../account/codes';
 import { writeActivity } from '../activity/writeActivity';
 import { unchangedSince, type Writes } from '../platform/commit';
 
-interface Occasion {
+interface PostingContext {
   actorId: string;
   /** The holds, bill or entry as the plan saw them. */
   seen: DocumentSnapshot[];
@@ -34,13 +34,13 @@ export function postPlan(
   db: Firestore,
   writes: Writes,
   plan: Plan,
-  { actorId, seen, idempotencyKey, now }: Occasion,
+  { actorId, seen, idempotencyKey, now }: PostingContext,
 ): Receipt {
   const { postings, refId = randomUUID(), dailySentIqd, issuedIqd } = plan;
   const { opensHold, changedHolds = [], changedBill, returnedEntry } = plan;
   const tally = dailySentIqd ? { dailySentIqd, lastSentAt: new Date(now) } : {};
 
-  // An increment needs no read, so credits to one purse never conflict with each other.
+  // An increment needs no read, so credits to one ledger account never conflict with each other.
   function add(path: string, field: string, amountIqd: number, alsoSet: object = {}): void {
     const updatedAt = FieldValue.serverTimestamp();
     writes.update(db.doc(path), {
@@ -50,12 +50,12 @@ export function postPlan(
     });
   }
 
-  function post({ purse, ...posting }: Posting): LedgerEntry {
-    const path = pursePath(purse);
-    const walletUserId = purse.ownerId;
+  function post({ ledgerAccount, ...posting }: Posting): LedgerEntry {
+    const path = ledgerAccountPath(ledgerAccount);
+    const walletUserId = ledgerAccount.ownerId;
     const isOwn = walletUserId === actorId;
     const entry = { ...posting, refId, walletUserId, idempotencyKey, createdAt: now };
-    add(path, BALANCE_FIELD[purse.kind], posting.amountIqd, isOwn ? tally : {});
+    add(path, BALANCE_FIELD[ledgerAccount.kind], posting.amountIqd, isOwn ? tally : {});
     writes.create(db.doc(paths.ledgerEntry(path, refId)), ledgerEntrySchema.encode(entry));
     if (!isOwn) {
       writeActivity(db, writes, walletUserId, {
@@ -96,9 +96,9 @@ export function postPlan(
 
   if (changedBill) rewrite(paths.bill(changedBill.id), changedBill);
   if (returnedEntry) {
-    for (const { purse } of postings) {
-      const path = paths.ledgerEntry(pursePath(purse), returnedEntry.refId);
-      if (purse.ownerId === actorId) rewrite(path, { isReturned: true });
+    for (const { ledgerAccount } of postings) {
+      const path = paths.ledgerEntry(ledgerAccountPath(ledgerAccount), returnedEntry.refId);
+      if (ledgerAccount.ownerId === actorId) rewrite(path, { isReturned: true });
       else writes.update(db.doc(path), { isReturned: true });
     }
   }

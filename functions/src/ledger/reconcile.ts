@@ -10,7 +10,7 @@ import {
 import { collectionGroups, collections, paths } from '@domain/paths';
 import { baghdadDate } from '@domain/time';
 import { eidiyaSchema, unopenedIqd } from '@domain/wallet/eidiya';
-import { BALANCE_FIELD, type Purse } from '@domain/wallet/ledger';
+import { BALANCE_FIELD, type LedgerAccount } from '@domain/wallet/ledger';
 import type { Server } from '../platform/server';
 
 const PAGE_SIZE = 300;
@@ -43,7 +43,7 @@ async function* pagesOf(
   }
 }
 
-async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconciliation> {
+async function checkLedger(db: Firestore, moment: Transaction): Promise<Reconciliation> {
   const differences: Difference[] = [];
   const heldByPath = new Map<string, number>();
 
@@ -61,15 +61,20 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
     return (await moment.get(sum)).data().totalIqd;
   }
 
-  async function checkPurses(kind: Purse['kind']): Promise<number> {
+  async function checkLedgerAccounts(kind: LedgerAccount['kind']): Promise<number> {
     let totalIqd = 0;
     for await (const page of pagesOf(moment, db.collection(collections[`${kind}s`]))) {
       await Promise.all(
-        page.map(async (purse) => {
-          const { path } = purse.ref;
-          const balanceIqd = Number(purse.get(BALANCE_FIELD[kind]));
+        page.map(async (ledgerAccount) => {
+          const { path } = ledgerAccount.ref;
+          const balanceIqd = Number(ledgerAccount.get(BALANCE_FIELD[kind]));
           totalIqd += balanceIqd;
-          compare('held', path, Number(purse.get('heldIqd') ?? 0), heldByPath.get(path) ?? 0);
+          compare(
+            'held',
+            path,
+            Number(ledgerAccount.get('heldIqd') ?? 0),
+            heldByPath.get(path) ?? 0,
+          );
           compare('balance', path, balanceIqd, await sumOf(collections.ledger(path)));
         }),
       );
@@ -91,8 +96,8 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
     }
   }
   const [walletsIqd, floatsIqd, issuedIqd] = await Promise.all([
-    checkPurses('wallet'),
-    checkPurses('float'),
+    checkLedgerAccounts('wallet'),
+    checkLedgerAccounts('float'),
     sumOf(collections.issuance),
   ]);
   compare('issued', collections.issuance, walletsIqd + floatsIqd, issuedIqd);
@@ -102,7 +107,7 @@ async function checkBooks(db: Firestore, moment: Transaction): Promise<Reconcili
 export async function reconcile({ db }: Server): Promise<Reconciliation> {
   // The database's own time, as this machine's may be ahead. A moment stays readable for an hour.
   const { readTime } = await db.collection(collections.issuance).limit(1).get();
-  return db.runTransaction((moment) => checkBooks(db, moment), { readOnly: true, readTime });
+  return db.runTransaction((moment) => checkLedger(db, moment), { readOnly: true, readTime });
 }
 
 /** Keeps the day's result, and logs an error for the operator's alerts if anything differs. */

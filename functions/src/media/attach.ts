@@ -6,7 +6,7 @@ import type { Caller, Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { copyMedia } from './copy';
-import { maySee } from './places';
+import { maySee } from './accessPolicies';
 import { AWAIT_DOCUMENT_MS, readUpload, spendBytes, type UploadRecord } from './uploads';
 
 async function forward(
@@ -21,7 +21,7 @@ async function forward(
 }
 
 export const attach: Handler<'media.attach'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   run: (server, caller, { key, conversationId, messageId }) =>
     commitOptimistically(server.db, async (writes) => {
       const shownIn = paths.message(conversationId, messageId);

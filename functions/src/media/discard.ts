@@ -6,7 +6,7 @@ import { dropUpload } from './release';
 import { readOwnUpload } from './uploads';
 
 export const discard: Handler<'media.discard'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsNoProfile: true,
   allowsSuspended: true,
   async run(server, { userId }, { key }) {

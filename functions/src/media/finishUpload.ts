@@ -59,7 +59,7 @@ async function store(
 }
 
 /** Null while another call holds the upload. */
-function takeHold(
+function takeLease(
   { db, now }: Server,
   key: string,
   userId: string,
@@ -93,14 +93,14 @@ function markReady({ db }: Server, file: StoredFile): Promise<Result<StoredFile>
 }
 
 export const finishUpload: Handler<'finishUpload'> = {
-  allowance: perHour(3000),
+  rateLimit: perHour(3000),
   allowsNoProfile: true,
   async run(server, { userId }, { key }) {
     const { bucket } = server;
     if (!bucket) return refuse('media-unavailable');
-    const held = await takeHold(server, key, userId);
-    if (!held.ok) return held;
-    const upload = held.value;
+    const leased = await takeLease(server, key, userId);
+    if (!leased.ok) return leased;
+    const upload = leased.value;
     if (!upload || upload.file) return succeed(upload?.file ?? null);
 
     try {

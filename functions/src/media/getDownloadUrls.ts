@@ -5,7 +5,7 @@ import { refuse, succeed } from '@domain/result';
 import { MINUTE_MS } from '@domain/time';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { maySee } from './places';
+import { maySee } from './accessPolicies';
 import { readUpload } from './uploads';
 
 const URL_LIFE_MS = 10 * MINUTE_MS;
@@ -17,7 +17,7 @@ const TYPES: Record<string, string> = {
 };
 
 export const getDownloadUrls: Handler<'media.getDownloadUrls'> = {
-  allowance: perHour(3000),
+  rateLimit: perHour(3000),
   allowsSuspended: true,
   async run(server, caller, { keys }) {
     const { bucket, db, now } = server;

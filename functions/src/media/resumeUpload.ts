@@ -6,7 +6,7 @@ import { planUpload } from './uploadPlan';
 import { ABANDONED_AFTER_MS, chunkPrefixOf, readOwnUpload } from './uploads';
 
 export const resumeUpload: Handler<'media.resumeUpload'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsNoProfile: true,
   async run({ bucket, db, now }, { userId }, { key }) {
     if (!bucket) return refuse('media-unavailable');

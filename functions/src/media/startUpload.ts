@@ -1,4 +1,4 @@
-// Opens an upload of a stated kind and size, within the member's daily allowance.
+// Opens an upload of a stated kind and size, within the member's daily limit.
 import { randomUUID } from 'node:crypto';
 import { checkFileSize, mediaKeyOf } from '@domain/media/file';
 import { paths } from '@domain/paths';
@@ -10,7 +10,7 @@ import { planUpload } from './uploadPlan';
 import { ABANDONED_AFTER_MS, spendBytes, uploadSchema } from './uploads';
 
 export const startUpload: Handler<'media.startUpload'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   // A profile's photo is uploaded before the profile is made.
   allowsNoProfile: true,
   async run(server, { userId }, { kind, sizeBytes: declaredBytes }) {

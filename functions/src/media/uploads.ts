@@ -8,7 +8,7 @@ import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import { DAY_MS, HOUR_MS, storedInstant } from '@domain/time';
 import { decode } from '../platform/documents';
-import { perDay, spendAllowance } from '../platform/rateLimit';
+import { perDay, consumeRateLimit } from '../platform/rateLimit';
 import type { Bucket } from '../platform/s3Bucket';
 import type { Server } from '../platform/server';
 
@@ -64,10 +64,10 @@ export async function readOwnUpload(
 
 export async function spendBytes(server: Server, userId: string, bytes: number): Promise<Result> {
   const subject = `bytes:${userId}`;
-  const spent = await spendAllowance(server, subject, DAILY_BYTES, bytes);
+  const spent = await consumeRateLimit(server, subject, DAILY_BYTES, bytes);
   if (spent.ok) return spent;
   // A refused video must leave room for a voice message.
-  await spendAllowance(server, subject, DAILY_BYTES, -bytes);
+  await consumeRateLimit(server, subject, DAILY_BYTES, -bytes);
   return refuse('upload-allowance', { retryAt: spent.retryAt });
 }
 

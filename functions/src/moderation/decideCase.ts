@@ -66,7 +66,7 @@ function close(
 }
 
 export const decideCase: Handler<'moderation.decide'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   role: 'moderator',
   async run(server, { userId }, { caseId, ...verdict }) {
     const closed = await close(server, userId, caseId, verdict);

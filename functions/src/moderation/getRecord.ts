@@ -12,7 +12,7 @@ import { perHour } from '../platform/rateLimit';
 const MAX_ENTRIES = 20;
 
 export const getRecord: Handler<'moderation.getRecord'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   role: 'moderator',
   async run({ db, now }, _caller, { userId }) {
     const cases = db.collection(collections.cases).where('authorId', '==', userId);

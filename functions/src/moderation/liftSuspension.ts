@@ -8,7 +8,7 @@ import { perHour } from '../platform/rateLimit';
 import { auditModerator } from './auditModerator';
 
 export const liftSuspension: Handler<'moderation.lift'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   role: 'moderator',
   run: (server, caller, { userId }) =>
     commitOptimistically(server.db, async (writes) => {

@@ -13,7 +13,7 @@ import { forEachPage } from '../platform/sweep';
 const PAGE_SIZE = 30;
 
 export const listSuspended: Handler<'moderation.listSuspended'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   role: 'moderator',
   async run({ db, now }, _caller, { after }) {
     const paging = { after, size: PAGE_SIZE, pathOf: paths.account, timeField: 'suspension.since' };

@@ -98,7 +98,7 @@ function file(
 }
 
 export const report: Handler<'moderation.report'> = {
-  allowance: perHour(30),
+  rateLimit: perHour(30),
   allowsSuspended: true,
   async run(server, reporter, { target, reason, alsoBlock }) {
     const evidence = await reportableOf(target.type).examine(server, reporter, target);

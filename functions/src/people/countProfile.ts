@@ -5,14 +5,14 @@ import type { Handler } from '../platform/handler';
 import { countOf } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import { followsOf } from './follows';
-import { isCutOff } from './isCutOff';
+import { isBlockedEitherWay } from './blocks';
 
 export const countProfile: Handler<'people.count'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run({ db }, caller, { userId }) {
     const [isHidden, posts, followers, following] = await Promise.all([
-      isCutOff(db, caller.userId, userId),
+      isBlockedEitherWay(db, caller.userId, userId),
       countOf(db.collection(collections.posts).where('ownerIds', 'array-contains', userId)),
       countOf(followsOf(db, userId, 'followers')),
       countOf(followsOf(db, userId, 'following')),

@@ -8,7 +8,7 @@ import { lookUpPeople } from './directory';
 import { isFoundByNumber } from './isFoundByNumber';
 
 export const find: Handler<'people.find'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   async run({ db }, { userId }, { query: { by, value } }) {
     const index = by === 'phone' ? addressPath({ kind: 'phone', value }) : paths.username(value);

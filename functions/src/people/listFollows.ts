@@ -9,12 +9,12 @@ import type { Handler } from '../platform/handler';
 import { newestAfter } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import { followsOf } from './follows';
-import { cutOffAmong } from './isCutOff';
+import { blockedAmong } from './blocks';
 
 const PAGE_SIZE = 30;
 
 export const listFollows: Handler<'people.listFollows'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, caller, { userId, side, after }) {
     const isOwnEdge = side === 'following';
@@ -27,17 +27,17 @@ export const listFollows: Handler<'people.listFollows'> = {
       .limit(PAGE_SIZE)
       .get();
     const ids = docs.map(personOn);
-    const [cutOff, profiles] = await Promise.all([
-      cutOffAmong(db, caller.userId, [userId, ...ids]),
+    const [blockedIds, profiles] = await Promise.all([
+      blockedAmong(db, caller.userId, [userId, ...ids]),
       readAll(db, ...ids.map(paths.profile)),
     ]);
-    if (cutOff.has(userId)) return succeed({ items: [], next: null });
+    if (blockedIds.has(userId)) return succeed({ items: [], next: null });
 
     const last = docs[PAGE_SIZE - 1];
     return succeed({
       items: profiles.flatMap((snapshot) => {
         const profile = decodeItem(snapshot, profileSchema);
-        return profile && !cutOff.has(snapshot.id) ? { id: snapshot.id, ...profile } : [];
+        return profile && !blockedIds.has(snapshot.id) ? { id: snapshot.id, ...profile } : [];
       }),
       next: last ? { at: storedInstant.parse(last.get('followedAt')), id: personOn(last) } : null,
     });

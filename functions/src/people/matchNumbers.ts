@@ -2,7 +2,7 @@
 import { succeed } from '@domain/result';
 import { addressPath } from '../account/addresses';
 import type { Handler } from '../platform/handler';
-import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
+import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
 import { lookUpPeople } from './directory';
 import { isFoundByNumber } from './isFoundByNumber';
 
@@ -10,10 +10,10 @@ import { isFoundByNumber } from './isFoundByNumber';
 const NUMBERS_PER_DAY = 10_000;
 
 export const matchNumbers: Handler<'people.matchNumbers'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   async run(server, { userId }, { numbers }) {
     const subject = `matched-numbers:${userId}`;
-    const spent = await spendAllowance(server, subject, perDay(NUMBERS_PER_DAY), numbers.length);
+    const spent = await consumeRateLimit(server, subject, perDay(NUMBERS_PER_DAY), numbers.length);
     if (!spent.ok) return spent;
 
     const indexes = numbers.map((value) => addressPath({ kind: 'phone', value }));

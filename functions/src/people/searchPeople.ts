@@ -7,7 +7,7 @@ import { termOf } from '@domain/searchTerms';
 import { decodeItem, readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { lookUpPeople } from './directory';
-import { cutOffAmong } from './isCutOff';
+import { blockedAmong } from './blocks';
 
 const MAX_FOUND = 20;
 
@@ -34,8 +34,8 @@ export async function searchPeople(
   ]);
   const people = (await lookUpPeople(db, [...indexes])).filter((person) => person !== undefined);
   const ids = people.map(({ id }) => id);
-  const [cutOff, accounts] = await Promise.all([
-    cutOffAmong(db, searcherId, ids),
+  const [blockedIds, accounts] = await Promise.all([
+    blockedAmong(db, searcherId, ids),
     readAll(db, ...ids.map(paths.account)),
   ]);
 
@@ -45,6 +45,6 @@ export async function searchPeople(
   });
   return people.filter(
     (person) =>
-      !cutOff.has(person.id) && (adultIds.includes(person.id) || person.username === username),
+      !blockedIds.has(person.id) && (adultIds.includes(person.id) || person.username === username),
   );
 }

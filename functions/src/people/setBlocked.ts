@@ -36,7 +36,7 @@ async function block(db: Firestore, ownerId: string, otherId: string): Promise<R
 }
 
 export const setBlocked: Handler<'people.setBlocked'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   run: ({ db }, caller, { userId, isBlocked }) =>
     isBlocked

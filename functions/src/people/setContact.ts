@@ -5,7 +5,7 @@ import { trimRing } from '../statuses/rings';
 import { changeEdge } from './edges';
 
 export const setContact: Handler<'people.setContact'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, { userId: ownerId }, { userId: otherId, isContact }) {
     if (isContact) return changeEdge(db, { ownerId, otherId, isContact });

@@ -11,7 +11,7 @@ import { lockEdges, writeEdge } from './edges';
 import { followsOf } from './follows';
 
 export const setFollowed: Handler<'people.setFollowed'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   async run({ db, now }, { userId: ownerId }, { userId: otherId, isFollowed }) {
     if (ownerId === otherId) return refuse('yourself');
     if (isFollowed) {

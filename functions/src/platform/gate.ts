@@ -7,22 +7,22 @@ import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';
 import { readAll, readOne } from './documents';
-import type { Caller, Handler, Handlers, Visitor } from './handler';
-import { spendAllowance } from './rateLimit';
+import type { Caller, Handler, Handlers, RequestContext } from './handler';
+import { consumeRateLimit } from './rateLimit';
 import type { Server } from './server';
 
 export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), input: z.unknown() });
 
-async function admit(
+async function authorize(
   server: Server,
-  { userId, authTime }: Visitor,
+  { userId, authTime }: RequestContext,
   action: ActionName,
   needs: Omit<Handler<ActionName>, 'run'>,
 ): Promise<Result<Caller>> {
   if (!userId) return refuse('signed-out');
-  const [account, allowance] = await Promise.all([
+  const [account, rateLimit] = await Promise.all([
     readOne(server.db, paths.account(userId), accountSchema),
-    spendAllowance(server, `${action}:${userId}`, needs.allowance),
+    consumeRateLimit(server, `${action}:${userId}`, needs.rateLimit),
   ]);
   if (!account) {
     // A wallet is all that a purge leaves.
@@ -30,7 +30,7 @@ async function admit(
     return refuse(wallet.exists ? 'account-deleted' : 'signed-out');
   }
   if (hasSessionEnded(account.endedSessions, authTime)) return refuse('session-ended');
-  if (!allowance.ok) return allowance;
+  if (!rateLimit.ok) return rateLimit;
   if (!needs.allowsNoProfile && !hasProfile(account)) return refuse('profile-required');
   if (!needs.allowsSuspended && isSuspended(account, server.now())) return refuse('suspended');
   if (needs.role && account.role !== needs.role) return refuse('not-allowed');
@@ -40,14 +40,14 @@ async function admit(
 export async function passGate<Name extends ActionName>(
   server: Server,
   handlers: Handlers,
-  visitor: Visitor,
+  context: RequestContext,
   { action, input }: { action: Name; input: unknown },
 ): Promise<Result<unknown>> {
   const parsed = validate<unknown>(contracts[action].input, input) as Result<ParsedInput<Name>>;
   if (!parsed.ok) return parsed;
 
   const handler: Handlers[Name] = handlers[action];
-  if (handler.isPublic) return handler.run(server, visitor, parsed.value);
-  const caller = await admit(server, visitor, action, handler);
+  if (handler.isPublic) return handler.run(server, context, parsed.value);
+  const caller = await authorize(server, context, action, handler);
   return caller.ok ? handler.run(server, caller.value, parsed.value) : caller;
 }

@@ -2,17 +2,17 @@
 import type { Account, Role } from '@domain/account/account';
 import type { ActionName, ActionOutput, ParsedInput } from '@domain/api';
 import type { Result } from '@domain/result';
-import type { Allowance } from './rateLimit';
+import type { RateLimit } from './rateLimit';
 import type { Server } from './server';
 
-export interface Visitor {
+export interface RequestContext {
   ip: string;
   userId: string | null;
   /** When they signed in, in seconds. */
   authTime: number;
 }
 
-export interface Caller extends Pick<Visitor, 'authTime'> {
+export interface Caller extends Pick<RequestContext, 'authTime'> {
   userId: string;
   account: Account;
 }
@@ -26,13 +26,13 @@ type Run<Name extends ActionName, Who> = (
 /** Open to anyone, so it keeps its own limits. */
 export interface PublicHandler<Name extends ActionName> {
   isPublic: true;
-  run: Run<Name, Visitor>;
+  run: Run<Name, RequestContext>;
 }
 
 /** By default: signed in, with a profile, and not suspended. */
 export interface Handler<Name extends ActionName> {
   isPublic?: false;
-  allowance: Allowance;
+  rateLimit: RateLimit;
   role?: Role;
   allowsSuspended?: true;
   allowsNoProfile?: true;

@@ -10,9 +10,9 @@ const RENEW_AFTER_MS = LEASE_MS / 4;
 
 function renew({ db, now }: Server, path: string): Promise<void> {
   return commitOptimistically(db, async (writes) => {
-    const held = await db.doc(path).get();
-    if (held.get('busyUntil'))
-      writes.update(held.ref, { busyUntil: new Date(now() + LEASE_MS) }, unchangedSince(held));
+    const leased = await db.doc(path).get();
+    if (leased.get('busyUntil'))
+      writes.update(leased.ref, { busyUntil: new Date(now() + LEASE_MS) }, unchangedSince(leased));
   });
 }
 

@@ -1,4 +1,4 @@
-// Fixed-window allowances.
+// Fixed-window rate limits.
 import { FieldValue } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
@@ -6,24 +6,24 @@ import { DAY_MS, HOUR_MS } from '@domain/time';
 import { digest } from './digest';
 import type { Server } from './server';
 
-export interface Allowance {
+export interface RateLimit {
   max: number;
   windowMs: number;
 }
 
-export function perHour(max: number): Allowance {
+export function perHour(max: number): RateLimit {
   return { max, windowMs: HOUR_MS };
 }
 
-export function perDay(max: number): Allowance {
+export function perDay(max: number): RateLimit {
   return { max, windowMs: DAY_MS };
 }
 
 /** Counts before it reads, so a burst can be refused early but never slips past. */
-export async function spendAllowance(
+export async function consumeRateLimit(
   { db, now }: Server,
   subject: string,
-  { max, windowMs }: Allowance,
+  { max, windowMs }: RateLimit,
   cost = 1,
 ): Promise<Result> {
   const windowEndsAt = (Math.floor(now() / windowMs) + 1) * windowMs;

@@ -15,7 +15,7 @@ export interface MailSender {
 }
 
 /** What the operator's settings decide. A null service is reported as unavailable. */
-export interface Facilities {
+export interface Adapters {
   pepper: string;
   bucket: Bucket | null;
   issueIceServers: IssueIceServers | null;
@@ -23,12 +23,12 @@ export interface Facilities {
   sms: { sender: SmsSender; dailyCap: number } | null;
 }
 
-export interface Server extends Facilities {
+export interface Server extends Adapters {
   auth: Auth;
   db: Firestore;
   now(): Instant;
 }
 
-export function createServer(facilities: Facilities, app: App = initializeApp()): Server {
-  return { ...facilities, auth: getAuth(app), db: getFirestore(app), now: Date.now };
+export function createServer(adapters: Adapters, app: App = initializeApp()): Server {
+  return { ...adapters, auth: getAuth(app), db: getFirestore(app), now: Date.now };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createIceIssuer, iceSettingsSchema } from './iceServers';
 import { createKannelSmsSender, kannelSettingsSchema } from './kannelSmsSender';
 import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
-import type { Facilities } from './server';
+import type { Adapters } from './server';
 import { createSmtpMailSender, smtpSettingsSchema } from './smtpMailSender';
 
 const settingsSchema = z
@@ -16,7 +16,7 @@ const settingsSchema = z
   })
   .refine(({ mail, sms }) => mail ?? sms, 'Sign-in needs a "mail" or an "sms" section');
 
-export function facilitiesFromSettings(raw: unknown): Facilities {
+export function adaptersFromSettings(raw: unknown): Adapters {
   const parsed = settingsSchema.safeParse(raw);
   if (!parsed.success) {
     throw new Error(`ISTIKAN_SETTINGS is not valid:\n${z.prettifyError(parsed.error)}`);

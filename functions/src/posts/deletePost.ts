@@ -7,7 +7,7 @@ import { perHour } from '../platform/rateLimit';
 import { removePost } from './removePost';
 
 export const deletePost: Handler<'posts.delete'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   async run(server, { userId }, { postId }) {
     const [post] = await readAll(server.db, paths.post(postId));

@@ -4,7 +4,7 @@ import { perHour } from '../platform/rateLimit';
 import { changePost } from './changePost';
 
 export const editPostCaption: Handler<'posts.editCaption'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   run: ({ db }, { userId }, { postId, caption }) =>
     changePost(db, postId, async ({ authorId }) => (authorId === userId ? { caption } : null)),
 };

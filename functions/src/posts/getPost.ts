@@ -7,7 +7,7 @@ import { perHour } from '../platform/rateLimit';
 import { showPosts } from './showPosts';
 
 export const getPost: Handler<'posts.get'> = {
-  allowance: perHour(3000),
+  rateLimit: perHour(3000),
   allowsSuspended: true,
   async run(server, { userId }, { postId }) {
     const stored = await readAll(server.db, paths.post(postId));

@@ -4,7 +4,7 @@ import { collections, paths } from '@domain/paths';
 import type { PostList } from '@domain/posts/contracts';
 import { succeed } from '@domain/result';
 import { followedIdsOf } from '../people/follows';
-import { isCutOff } from '../people/isCutOff';
+import { isBlockedEitherWay } from '../people/blocks';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
@@ -18,7 +18,7 @@ async function sourcesOf(db: Firestore, viewerId: string, list: PostList): Promi
     const ids = [viewerId, ...(await followedIdsOf(db, viewerId))];
     return containingAny(posts, 'ownerIds', ids);
   }
-  if (await isCutOff(db, viewerId, list.userId)) return [];
+  if (await isBlockedEitherWay(db, viewerId, list.userId)) return [];
   return [
     posts.where(
       list.kind === 'posts' ? 'ownerIds' : 'taggedUserIds',
@@ -29,7 +29,7 @@ async function sourcesOf(db: Firestore, viewerId: string, list: PostList): Promi
 }
 
 export const listPosts: Handler<'posts.list'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run(server, { userId }, { list, after }) {
     const paging = { after, size: PAGE_SIZES[list.kind], pathOf: paths.post };

@@ -9,7 +9,7 @@ import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perDay } from '../platform/rateLimit';
-import { tell } from './postNews';
+import { tell } from './postActivity';
 
 async function checkNamed(db: Firestore, authorId: string, userIds: string[]): Promise<Result> {
   const reaches = await Promise.all(userIds.map((id) => checkReach(db, authorId, id, 'whoCanTag')));
@@ -18,7 +18,7 @@ async function checkNamed(db: Firestore, authorId: string, userIds: string[]): P
 }
 
 export const publishPost: Handler<'posts.publish'> = {
-  allowance: perDay(100),
+  rateLimit: perDay(100),
   run: (server, { userId: authorId }, { postId, ...draft }) =>
     commitOptimistically(server.db, async (writes) => {
       const { db, now } = server;
@@ -50,9 +50,10 @@ export const publishPost: Handler<'posts.publish'> = {
         createdAt: now(),
       });
       writes.create(earlier.ref, post);
-      const news = { postId, actorId: authorId };
-      for (const userId of taggedUserIds) tell(server, writes, userId, { ...news, kind: 'tag' });
-      if (coAuthorId) tell(server, writes, coAuthorId, { ...news, kind: 'coAuthorInvite' });
+      const activity = { postId, actorId: authorId };
+      for (const userId of taggedUserIds)
+        tell(server, writes, userId, { ...activity, kind: 'tag' });
+      if (coAuthorId) tell(server, writes, coAuthorId, { ...activity, kind: 'coAuthorInvite' });
       return DONE;
     }),
 };

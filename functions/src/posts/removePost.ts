@@ -4,7 +4,7 @@ import { postSchema } from '@domain/posts/post';
 import { removePiece } from '../engagement/removePiece';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
-import { takeBack } from './postNews';
+import { takeBack } from './postActivity';
 import { untieAll } from './untiePost';
 
 export function removePost(server: Server, postId: string): Promise<void> {

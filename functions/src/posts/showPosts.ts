@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { asSeenBy, postSchema, type ShownPost } from '@domain/posts/post';
 import { readEngagements } from '../engagement/readEngagements';
-import { cutOffAmong } from '../people/isCutOff';
+import { blockedAmong } from '../people/blocks';
 import { decodeItem } from '../platform/documents';
 import type { Server } from '../platform/server';
 
@@ -17,14 +17,14 @@ export async function showPosts(
     ...ownerIds,
     ...taggedUserIds,
   ]);
-  const [cutOff, engagements] = await Promise.all([
-    cutOffAmong(server.db, viewerId, namedIds),
+  const [blockedIds, engagements] = await Promise.all([
+    blockedAmong(server.db, viewerId, namedIds),
     readEngagements(server, viewerId, snapshots),
   ]);
   return posts.flatMap((post, position) => {
     const engagement = engagements[position];
-    if (!post || !engagement || post.ownerIds.some((id) => cutOff.has(id))) return [];
-    const taggedUserIds = post.taggedUserIds.filter((id) => !cutOff.has(id));
+    if (!post || !engagement || post.ownerIds.some((id) => blockedIds.has(id))) return [];
+    const taggedUserIds = post.taggedUserIds.filter((id) => !blockedIds.has(id));
     return { ...asSeenBy(viewerId, post), taggedUserIds, engagement };
   });
 }

@@ -8,7 +8,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { drain } from '../platform/sweep';
 import { changePost } from './changePost';
-import { takeBack } from './postNews';
+import { takeBack } from './postActivity';
 
 function untie(db: Firestore, postId: string, userId: string, tie: PostTie): Promise<Result> {
   return changePost(db, postId, async ({ authorId, coAuthorId, taggedUserIds }, writes) => {
@@ -24,7 +24,7 @@ function untie(db: Firestore, postId: string, userId: string, tie: PostTie): Pro
 }
 
 export const untiePost: Handler<'posts.untie'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   run: ({ db }, { userId }, { postId, tie }) => untie(db, postId, userId, tie),
 };

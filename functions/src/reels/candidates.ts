@@ -10,14 +10,14 @@ import { totalsOf } from '../engagement/totals';
 import { decodeItem } from '../platform/documents';
 
 /** How far one viewer has come through one ranked feed. */
-export const browsingSchema = z.object({
+export const feedSessionSchema = z.object({
   /** The sort value and id of the last reel drawn from each source. Null once it has run out. */
   marks: z.record(z.string(), z.tuple([z.unknown(), z.string()]).nullable()),
   /** Drawn and not yet shown. */
   waiting: z.array(candidateSchema),
   shownIds: z.array(z.string()),
 });
-export type Browsing = z.infer<typeof browsingSchema>;
+export type FeedSession = z.infer<typeof feedSessionSchema>;
 
 export interface Source {
   shelf: string;
@@ -27,7 +27,7 @@ export interface Source {
 
 const nameOf = ({ order, shelf }: Source): string => `${order} ${shelf}`;
 
-export function hasRunOut({ marks }: Browsing, source: Source): boolean {
+export function hasRunOut({ marks }: FeedSession, source: Source): boolean {
   return marks[nameOf(source)] === null;
 }
 
@@ -47,11 +47,11 @@ function candidateOf(stored: QueryDocumentSnapshot): Candidate | null {
 export async function drawFrom(
   db: Firestore,
   sources: Source[],
-  browsing: Browsing,
-): Promise<Browsing> {
-  const marks = { ...browsing.marks };
+  feedSession: FeedSession,
+): Promise<FeedSession> {
+  const marks = { ...feedSession.marks };
   const drawing = sources
-    .filter((source) => !hasRunOut(browsing, source))
+    .filter((source) => !hasRunOut(feedSession, source))
     .map(async (source) => {
       const mark = marks[nameOf(source)];
       const ordered = db
@@ -68,9 +68,9 @@ export async function drawFrom(
     });
 
   const drawn = (await Promise.all(drawing)).flat();
-  const shown = new Set(browsing.shownIds);
-  const waiting = uniqBy([...drawn, ...browsing.waiting], ({ id }) => id).filter(
+  const shown = new Set(feedSession.shownIds);
+  const waiting = uniqBy([...drawn, ...feedSession.waiting], ({ id }) => id).filter(
     ({ id }) => !shown.has(id),
   );
-  return { ...browsing, marks, waiting };
+  return { ...feedSession, marks, waiting };
 }

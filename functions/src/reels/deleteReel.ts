@@ -6,7 +6,7 @@ import { perHour } from '../platform/rateLimit';
 import { removeReel } from './removeReel';
 
 export const deleteReel: Handler<'reels.delete'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   async run(server, { userId }, { reelId }) {
     const reel = await server.db.doc(paths.reel(reelId)).get();

@@ -10,7 +10,7 @@ import { succeed } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
 import { readEngagements } from '../engagement/readEngagements';
 import { followedIdsOf } from '../people/follows';
-import { cutOffAmong, isCutOff } from '../people/isCutOff';
+import { blockedAmong, isBlockedEitherWay } from '../people/blocks';
 import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
@@ -45,11 +45,11 @@ async function pageOf(
     case 'following': {
       const { items, next } = await newestBy(await followedIdsOf(db, viewerId), PAGER_SIZE);
       const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
-      const unwanted = await cutOffAmong(db, viewerId, items.map(authorOf), 'isHidden');
+      const unwanted = await blockedAmong(db, viewerId, items.map(authorOf), 'isHidden');
       return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
     }
     case 'author': {
-      const authorIds = (await isCutOff(db, viewerId, feed.userId)) ? [] : [feed.userId];
+      const authorIds = (await isBlockedEitherWay(db, viewerId, feed.userId)) ? [] : [feed.userId];
       return newestBy(authorIds, GRID_SIZE);
     }
     case 'one': {
@@ -60,7 +60,7 @@ async function pageOf(
 }
 
 export const listReels: Handler<'reels.list'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run(server, { userId }, request) {
     const { items, next } = await pageOf(server, userId, request);

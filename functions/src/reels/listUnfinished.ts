@@ -9,7 +9,7 @@ import { storedReelSchema } from './storedReel';
 const MAX_LISTED = 10;
 
 export const listUnfinished: Handler<'reels.listUnfinished'> = {
-  allowance: perHour(300),
+  rateLimit: perHour(300),
   allowsSuspended: true,
   async run({ db }, { userId }) {
     const { docs } = await db

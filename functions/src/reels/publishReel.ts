@@ -12,7 +12,7 @@ import { commitOptimistically, unchangedSince, type Writes } from '../platform/c
 import { decode, readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { keepingLease, LEASE_MS } from '../platform/lease';
-import { perDay, perHour, spendAllowance } from '../platform/rateLimit';
+import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { asReadyDocument, storedReelSchema } from './storedReel';
 import { storeRenditions } from './storeRenditions';
@@ -59,7 +59,7 @@ async function draftReel(
 }
 
 /** The reel if this call is to process it, else its state. */
-function takeHold(
+function takeLease(
   server: Server,
   userId: string,
   order: ReelOrder,
@@ -105,14 +105,14 @@ function letGo({ db, now }: Server, reel: Reel, renditions: Result<Rendition[]>)
 }
 
 export const publishReel: Handler<'publishReel'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   async run(server, { userId }, order) {
-    const held = await takeHold(server, userId, order);
-    if (!held.ok) return held;
-    const reel = held.value;
+    const leased = await takeLease(server, userId, order);
+    if (!leased.ok) return leased;
+    const reel = leased.value;
     if (typeof reel === 'string') return succeed(reel);
 
-    const allowed = await spendAllowance(server, `encodings:${userId}`, ENCODINGS);
+    const allowed = await consumeRateLimit(server, `encodings:${userId}`, ENCODINGS);
     const renditions = allowed.ok
       ? await keepingLease(server, paths.reel(reel.id), storeRenditions(server, reel)).catch(
           (error: unknown) => {

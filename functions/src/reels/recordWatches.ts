@@ -4,7 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
-import { settleTotals, writeTally } from '../engagement/totals';
+import { rollUpTotals, writeTally } from '../engagement/totals';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -20,11 +20,11 @@ async function countView(db: Firestore, id: string, userId: string): Promise<voi
     writeTally(db, writes, piece, { viewCount: 1 });
     return true;
   });
-  if (isNew) await settleTotals(db, piece);
+  if (isNew) await rollUpTotals(db, piece);
 }
 
 export const recordWatches: Handler<'reels.recordWatches'> = {
-  allowance: perHour(1800),
+  rateLimit: perHour(1800),
   allowsSuspended: true,
   async run(server, { userId }, { watches }) {
     const { db } = server;

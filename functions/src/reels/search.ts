@@ -6,7 +6,7 @@ import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { succeed } from '@domain/result';
 import { termOf, termsOf } from '@domain/searchTerms';
 import { foldTyped } from '@domain/text';
-import { cutOffAmong } from '../people/isCutOff';
+import { blockedAmong } from '../people/blocks';
 import { searchPeople } from '../people/searchPeople';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
@@ -25,7 +25,7 @@ async function searchHashtags(db: Firestore, searcherId: string, query: string):
     .limit(REELS_READ)
     .get();
 
-  const unwanted = await cutOffAmong(
+  const unwanted = await blockedAmong(
     db,
     searcherId,
     docs.map((reel) => reel.get('authorId')),
@@ -39,7 +39,7 @@ async function searchHashtags(db: Firestore, searcherId: string, query: string):
 }
 
 export const search: Handler<'reels.search'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run(server, { userId }, { query }) {
     const [sign] = foldTyped(query);

@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const setHidden: Handler<'reels.setHidden'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   run: ({ db }, caller, { userId, isHidden }) =>
     changeEdge(db, { ownerId: caller.userId, otherId: userId, isHidden }),

@@ -7,7 +7,7 @@ import { countOf } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 
 export const countViewers: Handler<'statuses.countViewers'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   async run({ db }, { userId }, { statusId }) {
     const [status] = await readAll(db, paths.status(statusId));

@@ -7,7 +7,7 @@ import { perHour } from '../platform/rateLimit';
 import { removeStatus } from './removeStatus';
 
 export const deleteStatus: Handler<'statuses.delete'> = {
-  allowance: perHour(120),
+  rateLimit: perHour(120),
   allowsSuspended: true,
   async run(server, { userId }, { statusId }) {
     const [status] = await readAll(server.db, paths.status(statusId));

@@ -37,7 +37,7 @@ async function layOver(videoPath: string, overlayPath: string): Promise<Result<s
 }
 
 export const flattenStatus: Handler<'flattenStatus'> = {
-  allowance: perDay(60),
+  rateLimit: perDay(60),
   async run({ bucket, db, now }, { userId }, { statusId, overlayKey }) {
     if (!bucket) return refuse('media-unavailable');
     const status = liveStatusOf(await db.doc(paths.status(statusId)).get(), now());

@@ -12,7 +12,7 @@ import { addToRings, takeFromRings } from './rings';
 import { liveStatusOf } from './viewStatus';
 
 export const publishStatus: Handler<'statuses.publish'> = {
-  allowance: perDay(60),
+  rateLimit: perDay(60),
   async run({ db, now }, { userId: authorId }, { statusId: id, audience, scene }) {
     const shownIn = paths.status(id);
     const stored = await commitOptimistically<Result<StatusPointer>>(db, async (writes) => {

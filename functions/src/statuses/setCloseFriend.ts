@@ -5,7 +5,7 @@ import { perHour } from '../platform/rateLimit';
 import { trimRing } from './rings';
 
 export const setCloseFriend: Handler<'statuses.setCloseFriend'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, { userId: ownerId }, { userId: otherId, isCloseFriend }) {
     const changed = await changeEdge(db, { ownerId, otherId, isCloseFriend });

@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const setStatusMuted: Handler<'statuses.setMuted'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   allowsSuspended: true,
   run: ({ db }, { userId: ownerId }, { userId: otherId, isStatusMuted }) =>
     changeEdge(db, { ownerId, otherId, isStatusMuted }),

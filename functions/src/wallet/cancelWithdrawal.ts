@@ -19,7 +19,7 @@ export function cancelHold(
 }
 
 export const cancelWithdrawal: Handler<'wallet.cancelWithdrawal'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   allowsSuspended: true,
   run: (server, { userId }, { holdId }) => cancelHold(server, userId, holdId),
 };

@@ -6,7 +6,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const findMember: Handler<'wallet.findMember'> = {
-  allowance: perHour(600),
+  rateLimit: perHour(600),
   async run({ db }, { userId }, { memberCode }) {
     const [person] = await lookUpPeople(db, [paths.memberCode(memberCode)]);
     if (!person) return refuse('member-code-unknown');

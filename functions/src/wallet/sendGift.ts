@@ -7,12 +7,12 @@ import { checkReach } from '../people/checkReach';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { venueOf } from './giftVenues';
+import { destinationOf } from './giftTargets';
 
 export const sendGift: Handler<'wallet.sendGift'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   async run(server, { userId }, { idempotencyKey, pin, giftId, priceIqd, target }) {
-    const { payeeId, check, show, afterwards } = venueOf(server, userId, target);
+    const { payeeId, check, show, afterwards } = destinationOf(server, userId, target);
     const listing = readOne(server.db, paths.gift(giftId), giftSchema);
 
     const sent = await moveMoney(server, {

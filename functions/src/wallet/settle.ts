@@ -11,7 +11,7 @@ import { perHour } from '../platform/rateLimit';
 const ABANDONED: Operation = { fingerprint: null, outcome: refuse('payment-abandoned') };
 
 export const settle: Handler<'wallet.settle'> = {
-  allowance: perHour(1200),
+  rateLimit: perHour(1200),
   allowsSuspended: true,
   run: ({ db }, { userId }, { idempotencyKey }) =>
     commitOptimistically(db, async (writes) => {

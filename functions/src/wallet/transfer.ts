@@ -6,7 +6,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const transfer: Handler<'wallet.transfer'> = {
-  allowance: perHour(200),
+  rateLimit: perHour(200),
   run: (server, { userId }, { idempotencyKey, pin, payeeId, amountIqd, note, opensChat }) =>
     moveMoney(server, {
       movement: { kind: 'transfer', actorId: userId, payeeId, amountIqd, note },

@@ -4,7 +4,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 
 export const withdraw: Handler<'wallet.withdraw'> = {
-  allowance: perHour(60),
+  rateLimit: perHour(60),
   run: (server, { userId }, { idempotencyKey, pin, amountIqd }) =>
     moveMoney(server, {
       movement: { kind: 'withdrawal', actorId: userId, amountIqd },

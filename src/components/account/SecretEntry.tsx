@@ -8,7 +8,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { Button } from '../ui/Button';
 import { DigitBoxes } from '../ui/DigitBoxes';
 import { ErrorLine } from '../ui/ErrorLine';
-import { HoldSheetContext } from '../ui/overlayContext';
+import { LockSheetContext } from '../ui/overlayContext';
 import { PinLockNotice } from './PinLockNotice';
 
 interface Props {
@@ -39,11 +39,11 @@ export function SecretEntry({ kind, label, submitLabel, onSubmit, onDone }: Prop
   );
 
   // Closing the sheet would not call back a payment that has left, but would look as if it had.
-  const holdSheet = use(HoldSheetContext);
+  const lockSheet = use(LockSheetContext);
   useEffect(() => {
-    holdSheet(submit.isBusy);
-    return () => holdSheet(false);
-  }, [holdSheet, submit.isBusy]);
+    lockSheet(submit.isBusy);
+    return () => lockSheet(false);
+  }, [lockSheet, submit.isBusy]);
 
   function onChange(typed: string): void {
     if (submit.isBusy || typed === digits) return;

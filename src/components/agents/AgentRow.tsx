@@ -8,7 +8,7 @@ import { Disc } from '../ui/Disc';
 import { RowCard } from '../ui/RowCard';
 import { Text } from '../ui/Text';
 
-function wordHours(
+function describeHours(
   { opensMinute, closesMinute, closedWeekdays }: Hours,
   { t, format }: Locale,
 ): string {
@@ -24,7 +24,7 @@ function wordHours(
   });
 }
 
-function wordDistance(awayKm: number, { t, format }: Locale): string {
+function describeDistance(awayKm: number, { t, format }: Locale): string {
   const metres = Math.max(Math.round(awayKm * 20) * 50, 50);
   return metres < 1000
     ? t('agents.metres', { number: format.digits(metres) })
@@ -46,12 +46,12 @@ export function AgentRow({ agent, onPress }: { agent: NearbyAgent; onPress?(): v
         {agent.address}
       </Text>
       <Text variant="subtitle" tone="secondary">
-        {wordHours(agent.hours, locale)}
+        {describeHours(agent.hours, locale)}
       </Text>
       <Text variant="label" tone={isOpenNow ? 'success' : 'danger'}>
         {locale.t(isOpenNow ? 'agents.openNow' : 'agents.closedNow')}
         {agent.awayKm !== null && (
-          <Text variant="label">{` – ${wordDistance(agent.awayKm, locale)}`}</Text>
+          <Text variant="label">{` – ${describeDistance(agent.awayKm, locale)}`}</Text>
         )}
       </Text>
     </RowCard>

@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { previewKeyOf } from '@domain/media/file';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 
 interface Props {
   /** Of a photo or a video, whose small picture is shown. */
   mediaKey: string;
   /** Shows the photo itself instead. */
   isWhole?: boolean;
-  place?: MessagePlace;
+  messageRef?: MessageRef;
   fit?: 'cover' | 'contain';
 }
 
-export function StoredImage({ mediaKey, isWhole, place, fit = 'cover' }: Props): ReactNode {
-  const { uri } = useMediaFile({ key: isWhole ? mediaKey : previewKeyOf(mediaKey), place });
+export function StoredImage({ mediaKey, isWhole, messageRef, fit = 'cover' }: Props): ReactNode {
+  const { uri } = useMediaFile({ key: isWhole ? mediaKey : previewKeyOf(mediaKey), messageRef });
   if (!uri) return null;
   // The library's own disk cache would keep a copy of a message that has disappeared.
   return (
@@ -25,7 +25,7 @@ export function StoredImage({ mediaKey, isWhole, place, fit = 'cover' }: Props):
       accessibilityLabel=""
       cachePolicy="memory"
       contentFit={fit}
-      recyclingKey={place?.messageId ?? mediaKey}
+      recyclingKey={messageRef?.messageId ?? mediaKey}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -8,7 +8,7 @@ import { hasVideo, type Scene, type SceneMedia } from '@domain/statuses/scene';
 import { GROUND_COLOURS, INK_COLOURS } from '@/config/sceneColours';
 import { useMayOpenVideo } from '@/hooks/media/useMayOpenVideo';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 import { StoredImage } from '../media/StoredImage';
 import { SceneLettering } from './SceneLettering';
 import { SceneVideo } from './SceneVideo';
@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
   ref?: Ref<View>;
   scene: Scene;
   width: number;
-  place?: MessagePlace;
+  messageRef?: MessageRef;
   /** A thumbnail fetches only the small picture of its photo or video. */
   mode: 'thumbnail' | 'playing' | 'paused';
 }
@@ -37,8 +37,8 @@ const StrokeLine = memo(function StrokeLine({ stroke }: { stroke: Stroke }): Rea
   );
 });
 
-function StoredVideo({ mediaKey, place, mode }: Props & { mediaKey: string }): ReactNode {
-  const { uri } = useMediaFile({ key: mediaKey, place });
+function StoredVideo({ mediaKey, messageRef, mode }: Props & { mediaKey: string }): ReactNode {
+  const { uri } = useMediaFile({ key: mediaKey, messageRef });
   return (
     useMayOpenVideo() && uri && <SceneVideo key={uri} uri={uri} isPlaying={mode === 'playing'} />
   );
@@ -54,7 +54,7 @@ export function SceneView({ ref, children, ...props }: Props): ReactNode {
   const {
     scene: { ground, media, strokes, lettering },
     width,
-    place,
+    messageRef,
     mode,
   } = props;
   const isVideo = hasVideo(props.scene);
@@ -71,12 +71,12 @@ export function SceneView({ ref, children, ...props }: Props): ReactNode {
         <LinearGradient colors={GROUND_COLOURS[ground]} style={StyleSheet.absoluteFill} />
         {media && (
           <View style={fitted(media, scale)}>
-            <StoredImage mediaKey={media.mediaKey} place={place} />
+            <StoredImage mediaKey={media.mediaKey} messageRef={messageRef} />
             {mode !== 'thumbnail' &&
               (isVideo ? (
                 <StoredVideo {...props} mediaKey={media.mediaKey} />
               ) : (
-                <StoredImage isWhole mediaKey={media.mediaKey} place={place} />
+                <StoredImage isWhole mediaKey={media.mediaKey} messageRef={messageRef} />
               ))}
           </View>
         )}

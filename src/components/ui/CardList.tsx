@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
 
 // New rows arrive at the top, where they should be seen rather than scrolled past.
-const FOLLOW_THE_TOP = { disabled: true };
+const STAY_AT_TOP = { disabled: true };
 
 /** Left alone, FlashList fills its first screen two rows at a time, measuring after each. */
 export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
@@ -23,7 +23,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      maintainVisibleContentPosition={STAY_AT_TOP}
       contentContainerStyle={[styles.content, fill]}
       ListFooterComponentStyle={fill}
       ItemSeparatorComponent={Gap}

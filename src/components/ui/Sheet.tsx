@@ -9,7 +9,7 @@ import { useLocale } from '@/i18n/locale';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { HoldSheetContext } from './overlayContext';
+import { LockSheetContext } from './overlayContext';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
@@ -32,20 +32,25 @@ export function Sheet({
 }: Props): ReactNode {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
-  const [isHeld, setHeld] = useState(false);
+  const [isLocked, setLocked] = useState(false);
   return (
-    <Overlay label={title} placement="flex-end" onClose={isHeld ? noop : onClose}>
+    <Overlay label={title} placement="flex-end" onClose={isLocked ? noop : onClose}>
       <Backdrop style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.handle} />
         <View style={styles.header}>
           <Text variant="barTitle" role="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} disabled={isHeld} onPress={onClose} />
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            disabled={isLocked}
+            onPress={onClose}
+          />
         </View>
         {header}
         <Scroller layout={layout}>
-          <HoldSheetContext value={setHeld}>{children}</HoldSheetContext>
+          <LockSheetContext value={setLocked}>{children}</LockSheetContext>
         </Scroller>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Backdrop>

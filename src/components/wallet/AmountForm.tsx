@@ -32,13 +32,13 @@ interface Props {
   parse?(typed: string): Result<number>;
   /** What the amount comes to, said in place of the hint. */
   workOut?(amountIqd: number): string | undefined;
-  foresee?(amountIqd: number): Result<unknown>;
+  precheck?(amountIqd: number): Result<unknown>;
   onSubmit(typed: { amountIqd: number; note: string }): void;
 }
 
 export function AmountForm(props: Props): ReactNode {
   const { hint, hasNote, autoFocus, amountLabel, noteLabel, asking, isWaiting = false } = props;
-  const { parse = parseAmount, workOut, foresee = () => DONE, onSubmit } = props;
+  const { parse = parseAmount, workOut, precheck = () => DONE, onSubmit } = props;
   const { t, format, explain } = useLocale();
   const canStartPayment = useCanStartPayment();
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -48,7 +48,7 @@ export function AmountForm(props: Props): ReactNode {
 
   const typedAmount = useWatch({ control, name: 'amountIqd' });
   const amount = parse(typedAmount);
-  const foreseen = amount.ok ? foresee(amount.value) : null;
+  const foreseen = amount.ok ? precheck(amount.value) : null;
   const suggestedIqd = suggestThousands(typedAmount);
 
   const submit = handleSubmit((typed) => {

@@ -7,7 +7,7 @@ import type { Gift, GiftTarget } from '@domain/wallet/gift';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useDevice } from '@/hooks/useDevice';
 import { useToaster } from '@/hooks/useToasts';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useGifts } from '@/hooks/wallet/useGifts';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
 import { useLocale } from '@/i18n/locale';
@@ -33,7 +33,7 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
   const { vibrate } = useDevice();
   const toaster = useToaster();
   const { catalog, give } = useGifts();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const spendableHint = useSpendableHint();
   const recipient = usePerson(recipientId);
   // A copy, so that the price shown is the price sent even if the catalog changes meanwhile.
@@ -41,7 +41,7 @@ export function GiftSheet({ recipientId, target, onClose }: Props): ReactNode {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   function pick(gift: Gift): void {
-    const foreseen = foresee({
+    const foreseen = precheck({
       kind: 'gift',
       payeeId: recipientId,
       amountIqd: gift.priceIqd,

@@ -59,7 +59,7 @@ export function useChatRow(chatId: string): ChatRow {
   // A preview that vanishes gives way to the message before it.
   const hasPreview = row.content !== undefined;
   useEffect(() => chats.timeline.fillSummary(chatId), [chats, chatId, hasPreview]);
-  useEffect(() => chats.groupFeeds.show(chatId), [chats, chatId]);
+  useEffect(() => chats.groupSync.show(chatId), [chats, chatId]);
   return row;
 }
 

@@ -20,7 +20,7 @@ interface ChatControls {
 export function useChatSettings(chatId: string): ChatControls {
   const { store, drafts, outbox, settings, setTimer } = useMember().chats;
   const now = useNow();
-  const held = useStore(store, (state) => state.settings[chatId] ?? NO_SETTINGS);
+  const cached = useStore(store, (state) => state.settings[chatId] ?? NO_SETTINGS);
 
   function clear(options?: { andDelete: true }): void {
     for (const { id, conversationId, stage } of store.getState().outbox) {
@@ -30,8 +30,8 @@ export function useChatSettings(chatId: string): ChatControls {
   }
 
   return {
-    isMuted: isMuted(held, now()),
-    isPinned: held.pinnedAt > 0,
+    isMuted: isMuted(cached, now()),
+    isPinned: cached.pinnedAt > 0,
     muteUntil: (until) => settings.mute(chatId, until),
     pin: (isPinned) => settings.pin(chatId, isPinned),
     clear: () => clear(),

@@ -24,7 +24,7 @@ export function useHasOlder(chatId: string): boolean {
 
 export function useConversation(chatId: string): Conversation {
   const { chats, userId: myId } = useMember();
-  const { store, groupFeeds, refreshDetails, timeline } = chats;
+  const { store, groupSync, refreshDetails, timeline } = chats;
   const hasOlder = useHasOlder(chatId);
   const selectRows = useMemo(() => {
     // The divider stays where it was on opening, though the messages below it are now read.
@@ -43,14 +43,14 @@ export function useConversation(chatId: string): Conversation {
   useEffect(() => {
     // A channel's size changes without a notice.
     if (typeOfChat(chatId) === 'channel') void refreshDetails(chatId);
-    return groupFeeds.show(chatId);
-  }, [groupFeeds, refreshDetails, chatId]);
+    return groupSync.show(chatId);
+  }, [groupSync, refreshDetails, chatId]);
 
   // When messages vanish, too few may be left to scroll back with.
-  const heldCount = useStore(store, ({ histories }) => histories[chatId]?.messages.length);
+  const cachedCount = useStore(store, ({ histories }) => histories[chatId]?.messages.length);
   useEffect(() => {
     if (hasOlder) timeline.fillScreen(chatId);
-  }, [timeline, chatId, hasOlder, heldCount]);
+  }, [timeline, chatId, hasOlder, cachedCount]);
 
   return { rows, hasOlder, loadOlder: () => timeline.loadOlder(chatId) };
 }

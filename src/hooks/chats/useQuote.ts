@@ -5,7 +5,7 @@ import type { Message } from '@domain/chats/message';
 import { useMember } from '@/context/services';
 import { keyOfMessage } from '@/stores/chatsStore';
 
-export function useHeldMessage(chatId: string, messageId: string | null): Message | undefined {
+export function useCachedMessage(chatId: string, messageId: string | null): Message | undefined {
   return useStore(useMember().chats.store, ({ histories }) =>
     messageId === null ? undefined : histories[chatId]?.messages.find(({ id }) => id === messageId),
   );
@@ -14,11 +14,11 @@ export function useHeldMessage(chatId: string, messageId: string | null): Messag
 /** Undefined until it has been fetched, and null if it has gone. */
 export function useQuoted(chatId: string, messageId: string): Message | null | undefined {
   const { store, quotes } = useMember().chats;
-  const held = useHeldMessage(chatId, messageId);
+  const cached = useCachedMessage(chatId, messageId);
   const fetched = useStore(store, ({ histories, quoted }) =>
     histories[chatId]?.reachedStart ? null : quoted[keyOfMessage(chatId, messageId)],
   );
-  const quoted = held ?? fetched;
+  const quoted = cached ?? fetched;
   useEffect(() => {
     if (quoted === undefined) quotes.fetch(chatId, messageId);
   }, [quotes, chatId, messageId, quoted]);

@@ -10,11 +10,11 @@ import { usePages, type Pages } from '../usePages';
 export function useSharedMedia(chatId: string): Pages<Message> {
   const { store, sharedMedia } = useMember().chats;
   const messages = useStore(store, ({ histories }) => histories[chatId]?.messages);
-  const held = (messages ?? []).filter(({ content }) => SHARED_KINDS.includes(content.kind));
-  const pages = usePages(() => sharedMedia(chatId)(), held.length);
+  const cached = (messages ?? []).filter(({ content }) => SHARED_KINDS.includes(content.kind));
+  const pages = usePages(() => sharedMedia(chatId)(), cached.length);
   // A chat that has not begun, or a group that was left, has only what the device holds.
   const isClosed = pages.refusal?.reason === 'not-allowed';
-  const items = pages.items ?? (isClosed || held.length > 0 ? held.reverse() : null);
+  const items = pages.items ?? (isClosed || cached.length > 0 ? cached.reverse() : null);
   const now = useLastPassed((items ?? []).map(expiryOf));
   return {
     ...pages,

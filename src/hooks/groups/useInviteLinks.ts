@@ -11,10 +11,10 @@ export function inviteLinkOf(code: string): string {
 }
 
 /** False when it is some other link. */
-function followInvite(attention: AttentionStore, url: string | null): boolean {
+function openInviteLink(attention: AttentionStore, url: string | null): boolean {
   const code = parseInvite(url ?? '');
   if (code.ok)
-    attention.setState({ wantedPlace: { name: 'Invite', params: { code: code.value } } });
+    attention.setState({ wantedRoute: { name: 'Invite', params: { code: code.value } } });
   return code.ok;
 }
 
@@ -22,8 +22,8 @@ function followInvite(attention: AttentionStore, url: string | null): boolean {
 export function useInviteLinks(): void {
   const { attention, device } = useAppServices();
   useEffect(() => {
-    getInitialURL().then((url) => followInvite(attention, url), device.reportError);
-    const subscription = addEventListener('url', ({ url }) => followInvite(attention, url));
+    getInitialURL().then((url) => openInviteLink(attention, url), device.reportError);
+    const subscription = addEventListener('url', ({ url }) => openInviteLink(attention, url));
     return () => subscription.remove();
   }, [attention, device]);
 }
@@ -32,6 +32,6 @@ export function useInviteLinks(): void {
 export function useOpenLink(): (url: string) => void {
   const { attention, device } = useAppServices();
   return (url) => {
-    if (!followInvite(attention, url)) Linking.openURL(url).catch(device.reportError);
+    if (!openInviteLink(attention, url)) Linking.openURL(url).catch(device.reportError);
   };
 }

@@ -7,10 +7,10 @@ import { useIsInForeground } from '../useIsInForeground';
 
 /**
  * Only on the focused screen, with the app in front and no call. While it may, it holds the
- * speaker, and `onSilenced` says that something else has taken it.
+ * audio focus, and `onSilenced` says that something else has taken it.
  */
 export function useMaySound(isWanted: boolean, onSilenced: () => void): boolean {
-  const { speaker } = useMember().media;
+  const { audioFocus } = useMember().media;
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isInCall = useIsInCall();
@@ -20,8 +20,8 @@ export function useMaySound(isWanted: boolean, onSilenced: () => void): boolean 
   useEffect(() => {
     if (!maySound) return undefined;
     // A call only holds it up: it goes on afterwards.
-    return speaker.take(() => speaker.isReserved() || silence());
-  }, [maySound, speaker]);
+    return audioFocus.acquire(() => audioFocus.isReserved() || silence());
+  }, [maySound, audioFocus]);
 
   return maySound;
 }

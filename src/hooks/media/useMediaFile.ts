@@ -24,10 +24,10 @@ export function useMediaFile(file: FileRef): FileState & { retry(): void } {
   const { downloads } = useMember().media;
   const { reportError } = useAppServices().device;
   const isOffline = useIsOffline();
-  const { key, place: { conversationId, messageId } = {} } = file;
+  const { key, messageRef: { conversationId, messageId } = {} } = file;
   useEffect(() => {
-    const place = conversationId && messageId ? { conversationId, messageId } : undefined;
-    downloads.fetch({ key, place }).catch(reportError);
+    const messageRef = conversationId && messageId ? { conversationId, messageId } : undefined;
+    downloads.fetch({ key, messageRef }).catch(reportError);
   }, [downloads, reportError, key, conversationId, messageId, isOffline]);
   return { ...useFileState(file), retry: () => void downloads.fetch(file).catch(reportError) };
 }

@@ -4,9 +4,9 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMember } from '@/context/services';
-import { takeRecording, type Levels, type Take } from '@/services/media/takeRecording';
+import { runRecording, type Levels, type Recording } from '@/services/media/runRecording';
 import { useIsInForeground } from '../useIsInForeground';
-import { useSpeaker } from './useSpeaker';
+import { useAudioFocus } from './useAudioFocus';
 
 const SPEECH = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -27,10 +27,10 @@ function setRecordingMode(allowsRecording: boolean): Promise<void> {
 /** `onEnd` gets null if the microphone failed. */
 export function useMicrophone(
   stopper: AbortController,
-  onEnd: (take: Take | null) => Promise<void>,
+  onEnd: (recorded: Recording | null) => Promise<void>,
 ): Levels {
   const navigation = useNavigation();
-  const { speaker } = useMember().media;
+  const { audioFocus } = useMember().media;
   const recorder = useAudioRecorder(SPEECH);
   const [levels, setLevels] = useState<Levels>({ durationMs: 0, loudness: [] });
   const kept = useRef(Promise.resolve());
@@ -38,16 +38,16 @@ export function useMicrophone(
   const isFocused = useIsFocused();
   const isOnScreen = useIsInForeground() && isFocused;
 
-  useSpeaker(() => stopper.abort());
+  useAudioFocus(() => stopper.abort());
   useEffect(() => {
     kept.current = setRecordingMode(true)
-      .then(() => takeRecording(recorder, stopper.signal, setLevels))
+      .then(() => runRecording(recorder, stopper.signal, setLevels))
       .catch(() => null)
-      .then((take) => end(take))
+      .then((recorded) => end(recorded))
       // Setting the mode under a call that has just begun would cut its microphone.
-      .finally(() => speaker.isReserved() || setRecordingMode(false));
+      .finally(() => audioFocus.isReserved() || setRecordingMode(false));
     return () => stopper.abort();
-  }, [recorder, speaker, stopper]);
+  }, [recorder, audioFocus, stopper]);
   useEffect(() => {
     if (!isOnScreen) stopper.abort();
   }, [isOnScreen, stopper]);

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { ContentOf } from '@domain/chats/content';
 import { DONE, refuse, type Refusal, type Result } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
-import type { Take } from '@/services/media/takeRecording';
+import type { Recording } from '@/services/media/runRecording';
 import { usePermissions } from '../usePermissions';
 import { useSendContent } from './useSendContent';
 
@@ -29,11 +29,11 @@ export interface VoiceNote {
   stop(): void;
   send(): void;
   discard(): void;
-  onTake(take: Take | null): Promise<void>;
+  onRecorded(recorded: Recording | null): Promise<void>;
 }
 
 export function useVoiceNote(chatId: string): VoiceNote {
-  const { store, recordings, speaker, voicePlayer } = useMember().media;
+  const { store, recordings, audioFocus, voicePlayer } = useMember().media;
   const { files } = useAppServices().device;
   const sendContent = useSendContent(chatId);
   const { ask } = usePermissions();
@@ -42,7 +42,7 @@ export function useVoiceNote(chatId: string): VoiceNote {
   const press = useRef<Press | null>(null);
   const show = (outcome: Result): void => setRefusal(outcome.ok ? null : outcome);
 
-  function settle(outcome: Result): void {
+  function finishWith(outcome: Result): void {
     press.current = null;
     setRecording(null);
     show(outcome);
@@ -50,13 +50,13 @@ export function useVoiceNote(chatId: string): VoiceNote {
 
   async function start(isLocked: boolean): Promise<void> {
     if (press.current) return;
-    if (speaker.isReserved()) return show(refuse('in-call'));
+    if (audioFocus.isReserved()) return show(refuse('in-call'));
     const { stopper } = (press.current = { stopper: new AbortController(), startedAt: Date.now() });
     setRefusal(null);
     const allowed = await ask('microphone');
     // The finger lifts to answer the phone's question.
     if (allowed.ok && !stopper.signal.aborted) setRecording({ stopper, isLocked });
-    else settle(allowed.ok ? refuse('voice-too-short') : allowed);
+    else finishWith(allowed.ok ? refuse('voice-too-short') : allowed);
   }
 
   function end(ending: Press['ending']): void {
@@ -66,10 +66,10 @@ export function useVoiceNote(chatId: string): VoiceNote {
     press.current.stopper.abort();
   }
 
-  async function conclude(take: Take | null, ending: Press['ending']): Promise<Result> {
+  async function conclude(recorded: Recording | null, ending: Press['ending']): Promise<Result> {
     if (ending === 'cancel') return DONE;
-    if (ending === 'tap' || take?.durationMs === 0) return refuse('voice-too-short');
-    const kept = take ? await recordings.keep(chatId, take) : refuse('microphone-busy');
+    if (ending === 'tap' || recorded?.durationMs === 0) return refuse('voice-too-short');
+    const kept = recorded ? await recordings.keep(chatId, recorded) : refuse('microphone-busy');
     return kept.ok && ending === 'send' ? recordings.handOver(chatId, sendContent) : kept;
   }
 
@@ -89,9 +89,9 @@ export function useVoiceNote(chatId: string): VoiceNote {
     stop: () => end(undefined),
     send: () => endOr('send', () => recordings.handOver(chatId, sendContent)),
     discard: () => endOr('cancel', () => recordings.discard(chatId)),
-    async onTake(take) {
-      settle(await conclude(take, press.current?.ending));
-      if (take?.uri) files.removeTemporary(take.uri);
+    async onRecorded(recorded) {
+      finishWith(await conclude(recorded, press.current?.ending));
+      if (recorded?.uri) files.removeTemporary(recorded.uri);
     },
   };
 }

@@ -5,7 +5,7 @@ import type { MemberRecord } from '@domain/moderation/record';
 import { succeed } from '@domain/result';
 import { useMember } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 import { useAction, type RunningAction } from '../useAction';
 import { useDevice } from '../useDevice';
 import { usePages, type Pages } from '../usePages';
@@ -21,7 +21,7 @@ export function useLiveCase(opened: ModerationCase): ModerationCase {
 }
 
 /** Their files are filed under `place`, and leave the device when the case is put down. */
-export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; place: MessagePlace } {
+export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; messageRef: MessageRef } {
   const { media, moderation } = useMember();
   const { reportError } = useDevice();
   useEffect(
@@ -30,7 +30,7 @@ export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; place:
   );
   return {
     pages: usePages(() => moderation.exhibits(caseId)(), caseId),
-    place: { conversationId: CASES_FOLDER, messageId: caseId },
+    messageRef: { conversationId: CASES_FOLDER, messageId: caseId },
   };
 }
 

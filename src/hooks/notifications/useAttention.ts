@@ -11,7 +11,7 @@ export function useAttention(): void {
   const navigation = useNavigation();
   const { appLock, attention, device } = useAppServices();
   const trayName = useLocale().t('notifications.title');
-  const wantedPlace = useStore(attention, (state) => state.wantedPlace);
+  const wantedRoute = useStore(attention, (state) => state.wantedRoute);
 
   useEffect(() => {
     const note = (): void => attention.setState({ isInForeground: isInFront(appLock) });
@@ -21,20 +21,20 @@ export function useAttention(): void {
 
   useEffect(() => {
     device.tray.askPermission(trayName).catch(device.reportError);
-    return device.tray.onTap((place) => attention.setState({ wantedPlace: place }));
+    return device.tray.onTap((route) => attention.setState({ wantedRoute: route }));
   }, [attention, device, trayName]);
 
   useEffect(() => {
-    if (!wantedPlace) return undefined;
+    if (!wantedRoute) return undefined;
     // The navigator above takes actions only once its own effects have run.
     const timer = setTimeout(() => {
-      attention.setState({ wantedPlace: null });
+      attention.setState({ wantedRoute: null });
       navigation.dispatch(
-        CommonActions.navigate(wantedPlace.name, wantedPlace.params, {
-          pop: wantedPlace.name === 'Home',
+        CommonActions.navigate(wantedRoute.name, wantedRoute.params, {
+          pop: wantedRoute.name === 'Home',
         }),
       );
     });
     return () => clearTimeout(timer);
-  }, [attention, navigation, wantedPlace]);
+  }, [attention, navigation, wantedRoute]);
 }

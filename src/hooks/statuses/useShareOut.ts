@@ -6,7 +6,7 @@ import { hasVideo, isEmptyScene } from '@domain/statuses/scene';
 import type { Status } from '@domain/statuses/status';
 import { useAppServices, useMember } from '@/context/services';
 import { pathOf } from '@/services/media/filePaths';
-import { placeOfStatus } from '@/utils/placeOfStatus';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 
 export function useShareOut(
   { id, scene }: Status,
@@ -14,12 +14,12 @@ export function useShareOut(
 ): () => Promise<Result> {
   const { media, statuses, userId } = useMember();
   const { files, mediaTools } = useAppServices().device;
-  const place = placeOfStatus(id);
+  const messageRef = messageRefOfStatus(id);
   const isVideo = hasVideo(scene);
 
   async function keep(picture: string): Promise<Result<string>> {
     const key = 'canvas.jpg';
-    await files.copyIn(picture, pathOf(userId, { key, place }));
+    await files.copyIn(picture, pathOf(userId, { key, messageRef }));
     return succeed(key);
   }
 
@@ -36,7 +36,7 @@ export function useShareOut(
 
   return async () => {
     const key = await keyToShare();
-    const uri = key.ok ? await media.downloads.fetch({ key: key.value, place }) : key;
+    const uri = key.ok ? await media.downloads.fetch({ key: key.value, messageRef }) : key;
     if (!uri.ok) return uri;
     await files.share(uri.value, `Istikan-${id.slice(0, 8)}.${isVideo ? 'mp4' : 'jpg'}`);
     return DONE;

@@ -19,7 +19,7 @@ export const calls: Translation<typeof source> = {
     connecting: 'جارٍ الاتصال…',
     reconnecting: 'جارٍ إعادة الاتصال…',
   },
-  farewells: {
+  endReasons: {
     busy: 'في مكالمة أخرى',
     declined: 'مرفوضة',
     dropped: 'انقطع الاتصال',

@@ -19,7 +19,7 @@ export const calls: Translation<typeof source> = {
     connecting: 'پەیوەست دەبێت…',
     reconnecting: 'دووبارە پەیوەست دەبێتەوە…',
   },
-  farewells: {
+  endReasons: {
     busy: 'لە پەیوەندییەکی تردایە',
     declined: 'ڕەت کرایەوە',
     dropped: 'پەیوەندییەکە پچڕا',

@@ -16,7 +16,7 @@ export const calls = {
     connecting: 'Connecting…',
     reconnecting: 'Reconnecting…',
   },
-  farewells: {
+  endReasons: {
     busy: 'On another call',
     declined: 'Declined',
     dropped: 'Connection lost',

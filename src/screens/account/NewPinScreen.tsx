@@ -24,7 +24,7 @@ export function NewPinScreen({ navigation }: ScreenProps<'NewPin'>): ReactNode {
   }
 
   // The current PIN is asked for last, so that mistyping it does not undo the other two steps.
-  function holdNewPin(pin: string): Result {
+  function keepNewPin(pin: string): Result {
     setNewPin(pin);
     return DONE;
   }
@@ -34,7 +34,7 @@ export function NewPinScreen({ navigation }: ScreenProps<'NewPin'>): ReactNode {
       <Scroller layout="form">
         <Card>
           {!isChange && <NewPinEntry onChosen={(pin) => createPin({ pin })} onDone={finish} />}
-          {isChange && newPin === null && <NewPinEntry onChosen={holdNewPin} />}
+          {isChange && newPin === null && <NewPinEntry onChosen={keepNewPin} />}
           {newPin !== null && (
             <PinPrompt
               help={t('account.oldPinHelp')}

@@ -8,7 +8,7 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { WaitingRows } from '@/components/WaitingRows';
 import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
 import { usePrivacy } from '@/hooks/account/usePrivacy';
-import { usePresenceSharing } from '@/hooks/chats/useLiveness';
+import { usePresenceSharing } from '@/hooks/chats/usePeerPresence';
 import { useLocale } from '@/i18n/locale';
 import { StatusPrivacyRows } from '../statuses/StatusPrivacyRows';
 import { AudienceRow } from './AudienceRow';

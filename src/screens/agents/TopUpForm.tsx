@@ -5,7 +5,7 @@ import { AmountForm } from '@/components/wallet/AmountForm';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import type { FoundMember } from '@/components/wallet/MemberFinder';
 import { useCounterActions, useFloatIqd } from '@/hooks/agents/useCounter';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useLocale } from '@/i18n/locale';
 
@@ -14,7 +14,7 @@ export function TopUpForm({ person }: FoundMember): ReactNode {
   const { t, format } = useLocale();
   const { topUp } = useCounterActions();
   const floatIqd = useFloatIqd();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const showOutcome = useShowOutcome('AgentConsole');
   const [toConfirm, setToConfirm] = useState<TopUpDetails | null>(null);
   return (
@@ -24,7 +24,7 @@ export function TopUpForm({ person }: FoundMember): ReactNode {
         hint={
           floatIqd === null ? undefined : t('agents.floatIs', { amount: format.dinars(floatIqd) })
         }
-        foresee={(amountIqd) => foresee({ kind: 'topUp', memberId, amountIqd })}
+        precheck={(amountIqd) => precheck({ kind: 'topUp', memberId, amountIqd })}
         onSubmit={({ amountIqd }) => setToConfirm({ memberId, amountIqd })}
       />
       {toConfirm && (

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import type { Refusal } from '@domain/result';
 import { RefusalNotice } from '@/components/RefusalNotice';
 import { Sheet } from '@/components/ui/Sheet';
-import { STAGE_PALETTE } from '@/config/palette';
+import { FULL_SCREEN_PALETTE } from '@/config/palette';
 import { PaletteContext } from '@/config/paletteContext';
 import { useIsLocked } from '@/hooks/account/useAppLock';
-import { useStage } from '@/hooks/account/useStage';
+import { useAuthState } from '@/hooks/account/useAuthState';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCallActions } from '@/hooks/calls/useCallActions';
 import { useLocale } from '@/i18n/locale';
-import { CallStage } from './CallStage';
+import { CallView } from './CallView';
 import { CallTile } from './CallTile';
 
 function RefusalSheet({ refusal }: { refusal: Refusal }): ReactNode {
@@ -25,20 +25,20 @@ function RefusalSheet({ refusal }: { refusal: Refusal }): ReactNode {
 
 function MembersCall(): ReactNode {
   const { phase, isShrunk, refusal } = useCall('phase', 'isShrunk', 'refusal');
-  // A tile would lie under the app lock, with the microphone open. So the stage opens anew above it.
+  // A tile would lie under the app lock, with the microphone open. So the full view opens anew above it.
   const isLocked = useIsLocked();
   if (phase.name === 'idle') return refusal && <RefusalSheet refusal={refusal} />;
   return (
-    <PaletteContext value={STAGE_PALETTE}>
+    <PaletteContext value={FULL_SCREEN_PALETTE}>
       {isShrunk && !isLocked ? (
         <CallTile call={phase.call} />
       ) : (
-        <CallStage key={String(isLocked)} call={phase.call} isOverLock={isLocked} />
+        <CallView key={String(isLocked)} call={phase.call} isOverLock={isLocked} />
       )}
     </PaletteContext>
   );
 }
 
 export function CallLayer(): ReactNode {
-  return useStage().stage === 'member' && <MembersCall />;
+  return useAuthState().authState === 'member' && <MembersCall />;
 }

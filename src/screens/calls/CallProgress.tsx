@@ -1,17 +1,17 @@
 // How a call stands: its phase in words, or the time talked.
 import type { ComponentProps, ReactNode } from 'react';
-import type { Farewell, Phase } from '@domain/calls/machine';
+import type { EndReason, Phase } from '@domain/calls/machine';
 import { Text } from '@/components/ui/Text';
 import { useCall } from '@/hooks/calls/useCall';
 import { useElapsedMs } from '@/hooks/useClock';
 import { useLocale, type Locale } from '@/i18n/locale';
 
-function wordFarewell(farewell: Farewell, { t }: Locale): string {
-  const isPlain = farewell === 'hung-up' || farewell === 'cancelled' || farewell === 'merged';
-  return t(`calls.farewells.${isPlain ? 'ended' : farewell}`);
+function describeEndReason(endReason: EndReason, { t }: Locale): string {
+  const isPlain = endReason === 'hung-up' || endReason === 'cancelled' || endReason === 'merged';
+  return t(`calls.endReasons.${isPlain ? 'ended' : endReason}`);
 }
 
-function wordPhase(phase: Phase, talkedMs: number, locale: Locale): string {
+function describePhase(phase: Phase, talkedMs: number, locale: Locale): string {
   switch (phase.name) {
     case 'idle':
       return '';
@@ -24,7 +24,7 @@ function wordPhase(phase: Phase, talkedMs: number, locale: Locale): string {
     case 'talking':
       return locale.format.minutesAndSeconds(talkedMs);
     case 'over':
-      return wordFarewell(phase.farewell, locale);
+      return describeEndReason(phase.endReason, locale);
   }
 }
 
@@ -35,7 +35,7 @@ export function CallProgress(look: ComponentProps<typeof Text>): ReactNode {
   const isTalking = phase.name === 'talking';
   return (
     <Text {...look} role={isTalking ? 'timer' : undefined} aria-live={isTalking ? 'off' : 'polite'}>
-      {wordPhase(phase, talkedMs, locale)}
+      {describePhase(phase, talkedMs, locale)}
     </Text>
   );
 }

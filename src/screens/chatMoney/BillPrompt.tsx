@@ -9,7 +9,7 @@ import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useChatMoney } from '@/hooks/wallet/useChatMoney';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useLocale } from '@/i18n/locale';
 
 export interface BillAnswer {
@@ -25,7 +25,7 @@ interface Props {
 function PaySheet({ bill, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const { payBill } = useChatMoney();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const share = shareOf(bill, useMe().userId);
   const organiser = usePerson(bill.organiserId);
   if (!organiser || !share) return null;
@@ -37,7 +37,7 @@ function PaySheet({ bill, onClose }: Props): ReactNode {
       person={organiser}
       amountIqd={share.amountIqd}
       note={bill.note}
-      foreseen={foresee({ kind: 'transfer', note: '', ...details })}
+      foreseen={precheck({ kind: 'transfer', note: '', ...details })}
       onPin={(pin) => payBill({ billId: bill.id, ...details }, pin)}
       onSent={() => navigation.navigate('Payment')}
       onClose={onClose}

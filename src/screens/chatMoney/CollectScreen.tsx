@@ -110,7 +110,7 @@ function CollectForm({ chatId, onSent }: { chatId: string; onSent(): void }): Re
           parse={split === 'total' ? readDinars : parseAmount}
           hint={userIds.includes(userId) ? t('bills.ownShareHelp') : undefined}
           workOut={workOut}
-          foresee={roster.items ? sharesOf : undefined}
+          precheck={roster.items ? sharesOf : undefined}
           isWaiting={!roster.items}
           asking={{ ...sending, label: t('bills.collection.send') }}
           onSubmit={({ amountIqd, note }) =>

@@ -17,7 +17,7 @@ import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { useChat, type Chat } from '@/hooks/chats/useChat';
 import { useDevice } from '@/hooks/useDevice';
 import { useChatMoney } from '@/hooks/wallet/useChatMoney';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
 import { useLocale } from '@/i18n/locale';
 import type { Unsigned } from '@/services/wallet/chatMoney';
@@ -39,7 +39,7 @@ export function NewEidiyaScreen({ navigation, route }: ScreenProps<'NewEidiya'>)
   const { t, format, explain } = useLocale();
   const { sendEidiya } = useChatMoney();
   const { vibrate } = useDevice();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const chat = useChat(chatId);
   const guestCount = chat.group ? chat.group.memberCount - 1 : 1;
   const [typedCount = format.digits(Math.min(guestCount, MAX_EIDIYA_SHARES)), setTypedCount] =
@@ -83,7 +83,7 @@ export function NewEidiyaScreen({ navigation, route }: ScreenProps<'NewEidiya'>)
                 ? t('bills.inAll', { amount: format.dinars(shareIqd * shareCount) })
                 : undefined
             }
-            foresee={(shareIqd) => foresee({ kind: 'eidiya', chatId, shareIqd, shareCount })}
+            precheck={(shareIqd) => precheck({ kind: 'eidiya', chatId, shareIqd, shareCount })}
             onSubmit={({ amountIqd: shareIqd, note: greeting }) =>
               count.ok && setDraft({ chatId, shareIqd, shareCount, greeting })
             }

@@ -30,7 +30,7 @@ const AVATAR_SIZE = 50;
 interface Props {
   chatId: string;
   today: Instant;
-  onHold(chatId: string): void;
+  onLongPress(chatId: string): void;
 }
 
 function Attributed(props: { chatId: string; senderId: string; text: string }): ReactNode {
@@ -63,7 +63,11 @@ function previewOf(
   };
 }
 
-export const ChatListRow = memo(function ChatListRow({ chatId, today, onHold }: Props): ReactNode {
+export const ChatListRow = memo(function ChatListRow({
+  chatId,
+  today,
+  onLongPress,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const locale = useLocale();
   const { t, format } = locale;
@@ -81,7 +85,7 @@ export const ChatListRow = memo(function ChatListRow({ chatId, today, onHold }: 
       leadsWithLink={chat.peerId !== null}
       leading={<RowAvatar chat={chat} />}
       onPress={() => navigation.navigate('Conversation', { chatId })}
-      onLongPress={() => onHold(chatId)}
+      onLongPress={() => onLongPress(chatId)}
     >
       <View style={styles.line}>
         <ChatName chat={chat} />

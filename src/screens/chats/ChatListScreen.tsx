@@ -27,10 +27,10 @@ const FILTERS = ['all', 'group', 'channel', 'calls'] as const;
 interface ChatsProps {
   query: string;
   filter: ChatFilter;
-  onHold(chatId: string): void;
+  onLongPress(chatId: string): void;
 }
 
-const Chats = memo(function Chats({ query, filter, onHold }: ChatsProps): ReactNode {
+const Chats = memo(function Chats({ query, filter, onLongPress }: ChatsProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useToday();
@@ -42,7 +42,9 @@ const Chats = memo(function Chats({ query, filter, onHold }: ChatsProps): ReactN
         data={chatIds}
         extraData={today}
         keyExtractor={(chatId) => chatId}
-        renderItem={({ item }) => <ChatListRow chatId={item} today={today} onHold={onHold} />}
+        renderItem={({ item }) => (
+          <ChatListRow chatId={item} today={today} onLongPress={onLongPress} />
+        )}
         ListFooterComponent={<View style={styles.clearOfPlus} />}
       />
     );
@@ -83,7 +85,7 @@ export function ChatListScreen(): ReactNode {
   const [query, setQuery] = useState<string | null>(null);
   const [isStarting, setStarting] = useState(false);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const [heldId, setHeldId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const isSearching = query !== null;
   useBackButton(() => setQuery(null), isSearching);
 
@@ -117,7 +119,7 @@ export function ChatListScreen(): ReactNode {
         {filter === 'calls' ? (
           <CallLog query={query ?? ''} foot={<View style={styles.clearOfPlus} />} />
         ) : (
-          <Chats query={query ?? ''} filter={filter} onHold={setHeldId} />
+          <Chats query={query ?? ''} filter={filter} onLongPress={setSelectedId} />
         )}
         <IconButton
           look="floating"
@@ -129,7 +131,9 @@ export function ChatListScreen(): ReactNode {
         />
       </View>
       {isStarting && <NewChatSheet onClose={() => setStarting(false)} />}
-      {heldId !== null && <ChatMenuSheet chatId={heldId} onClose={() => setHeldId(null)} />}
+      {selectedId !== null && (
+        <ChatMenuSheet chatId={selectedId} onClose={() => setSelectedId(null)} />
+      )}
     </TabPage>
   );
 }

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import type { Chat } from '@/hooks/chats/useChat';
-import { usePresenceLine } from '@/hooks/chats/useLiveness';
+import { usePresenceLine } from '@/hooks/chats/usePeerPresence';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { handleOf, isolate } from '@/i18n/bidi';

@@ -5,9 +5,9 @@ import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useChat } from '@/hooks/chats/useChat';
 import { useConversation, useHasReceived } from '@/hooks/chats/useConversation';
-import { useTypistId } from '@/hooks/chats/useLiveness';
-import { useHeldMessage } from '@/hooks/chats/useQuote';
-import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useSpotlight';
+import { useTypistId } from '@/hooks/chats/usePeerPresence';
+import { useCachedMessage } from '@/hooks/chats/useQuote';
+import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useHighlight';
 import { useEdge } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
@@ -46,7 +46,7 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
   const search = useChatSearch(chatId);
   const { quotedId, jumpTo } = useJumpToQuoted();
   const [selectedId, select] = useState<string | null>(null);
-  const selected = useHeldMessage(chatId, selectedId);
+  const selected = useCachedMessage(chatId, selectedId);
   const [billAnswer, answerBill] = useState<BillAnswer | null>(null);
 
   const namesSenders = chat.type === 'group';

@@ -51,19 +51,19 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
   const { id, content, isMine, state, timerSeconds } = row;
   const quiet = isMine ? 'secondary' : 'onBlue';
   const canBeAnswered = mayReply && isSaid(content) && state !== 'queued' && state !== 'failed';
-  const hold = (): void => select(id);
+  const onLongPress = (): void => select(id);
 
   return (
     <SwipeToReply onReply={canBeAnswered ? () => replyTo(id) : undefined}>
       <Pressable
         testID="message"
         accessible={false}
-        onLongPress={hold}
+        onLongPress={onLongPress}
         style={[styles.row, row.isWashed && styles.washed]}
       >
         <Shape content={content} isMine={isMine}>
           {namesSenders && !isMine && !row.joinsRun && (
-            <ProfileLink userId={row.senderId} hitSlop={SPACE.snug} onLongPress={hold}>
+            <ProfileLink userId={row.senderId} hitSlop={SPACE.snug} onLongPress={onLongPress}>
               <Text variant="label" tone="onBlue" numberOfLines={1}>
                 <AuthorName senderId={row.senderId} />
               </Text>
@@ -73,7 +73,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
             <Remark icon="arrow-redo" text={t('messages.forwarded')} tone={quiet} />
           )}
           {row.replyToId !== undefined && (
-            <Quote messageId={row.replyToId} isOnBlue={!isMine} onLongPress={hold} />
+            <Quote messageId={row.replyToId} isOnBlue={!isMine} onLongPress={onLongPress} />
           )}
           {content.kind === 'deleted' && (
             <Remark icon="ban" text={t('messages.deleted')} tone={quiet} />
@@ -86,7 +86,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
               messageId={id}
               content={content}
               isMine={isMine}
-              onLongPress={hold}
+              onLongPress={onLongPress}
             />
           )}
           <View style={styles.foot}>

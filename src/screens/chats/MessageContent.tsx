@@ -27,7 +27,7 @@ export function MessageContent({
   isMine,
   onLongPress,
 }: Props): ReactNode {
-  const body = { place: { conversationId: chatId, messageId }, isMine, onLongPress };
+  const body = { messageRef: { conversationId: chatId, messageId }, isMine, onLongPress };
   switch (content.kind) {
     case 'deleted':
     case 'expired':

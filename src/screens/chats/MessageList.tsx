@@ -11,7 +11,7 @@ import type { MessageRow } from '@/services/chats/messageRows';
 import { ConversationRow } from './ConversationRow';
 import { OlderMessagesHint } from './OlderMessagesHint';
 import { TypingBubble } from './TypingBubble';
-import { useSettledRows } from './useSettledRows';
+import { useStableRows } from './useStableRows';
 
 const AWAY_FROM_END = 240;
 const STAY_AT_NEWEST = {
@@ -45,7 +45,7 @@ function OpenedList(props: Props): ReactNode {
   const isAtEnd = useRef(false);
   const washedId = selectedId ?? spotlitId;
   const [isAway, setAway] = useState(false);
-  const { settledRows, isOpening, onLoad } = useSettledRows(rows);
+  const { stableRows, isOpening, onLoad } = useStableRows(rows);
   const [opensAt] = useState(() =>
     rows.findIndex((row) => (spotlitId ? row.id === spotlitId : row.startsUnread)),
   );
@@ -93,7 +93,7 @@ function OpenedList(props: Props): ReactNode {
       <FlashList
         ref={list}
         tabIndex={0}
-        data={settledRows}
+        data={stableRows}
         onLoad={onLoad}
         drawDistance={isOpening ? 0 : DRAW_DISTANCE}
         keyExtractor={idOf}

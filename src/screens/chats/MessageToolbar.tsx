@@ -1,4 +1,4 @@
-// What can be done with the message that is being held. It docks above the composer.
+// What can be done with the selected message. It docks above the composer.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSaid, isWrittenByPhones, wordsOf } from '@domain/chats/content';

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import type { Piece } from '@domain/engagement/piece';
 import { StoredImage } from '@/components/media/StoredImage';
 import { usePiecePreview } from '@/hooks/engagement/usePiecePreview';
-import { placeOfPiece } from '@/utils/placeOfPiece';
+import { routeOfPiece } from '@/utils/routeOfPiece';
 import { CardFrame } from './CardFrame';
 
 export function PieceCard({ onLongPress, ...piece }: Piece & { onLongPress?(): void }): ReactNode {
   const navigation = useNavigation();
   const preview = usePiecePreview(piece);
-  const { name, params } = placeOfPiece(piece);
+  const { name, params } = routeOfPiece(piece);
 
   return (
     <CardFrame

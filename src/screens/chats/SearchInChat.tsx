@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { SPACE } from '@/config/metrics';
 import { useHasOlder } from '@/hooks/chats/useConversation';
-import type { ChatSearch } from '@/hooks/chats/useSpotlight';
+import type { ChatSearch } from '@/hooks/chats/useHighlight';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
 import { useConversationControls } from './conversationContext';

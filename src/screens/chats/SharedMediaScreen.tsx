@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/chats/message';
 import { StoredImage } from '@/components/media/StoredImage';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { PagesFooter } from '@/components/PagesFooter';
 import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
@@ -25,11 +25,11 @@ const COLUMNS = 3;
 function SharedItem({ id, conversationId, content }: Message): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const place = { conversationId, messageId: id };
+  const messageRef = { conversationId, messageId: id };
   if (content.kind === 'document') {
     return (
       <Glass style={styles.document}>
-        <DocumentBody isMine content={content} place={place} />
+        <DocumentBody isMine content={content} messageRef={messageRef} />
       </Glass>
     );
   }
@@ -38,12 +38,12 @@ function SharedItem({ id, conversationId, content }: Message): ReactNode {
     <Touchable
       testID="shared-tile"
       aria-label={t(content.kind === 'video' ? 'media.video' : 'media.photo')}
-      onPress={() => navigation.navigate('MediaViewer', { content, place })}
+      onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
       style={styles.tile}
     >
       {content.kind === 'image' && <Icon name="image-outline" size={32} tone="onBlue" />}
-      <StoredImage mediaKey={content.mediaKey} place={place} />
-      {content.kind === 'video' && <TransferRing icon="play" />}
+      <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
+      {content.kind === 'video' && <ProgressCircle icon="play" />}
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { refuse } from '@domain/result';
 import { SceneView } from '@/components/statuses/SceneView';
 import { useOneStatus } from '@/hooks/statuses/useOneStatus';
 import { usePlayStatuses } from '@/hooks/statuses/usePlayStatuses';
-import { placeOfStatus } from '@/utils/placeOfStatus';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { CARD_WIDTH, CardFrame } from './CardFrame';
 
 export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): void }): ReactNode {
@@ -27,7 +27,7 @@ export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): vo
             mode="thumbnail"
             scene={status.scene}
             width={CARD_WIDTH}
-            place={placeOfStatus(id)}
+            messageRef={messageRefOfStatus(id)}
           />
         </View>
       )}

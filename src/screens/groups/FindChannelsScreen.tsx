@@ -1,6 +1,6 @@
 // Finds a channel by name, or follows a pasted invite link.
 import { useState, type ReactNode } from 'react';
-import { typeOfGroup, type GroupCard } from '@domain/groups/group';
+import { typeOfGroup, type GroupPreview } from '@domain/groups/group';
 import { MAX_PASTED_LENGTH, parseInvite } from '@domain/groups/invite';
 import { termOf } from '@domain/searchTerms';
 import { GroupAvatar } from '@/components/chats/GroupAvatar';
@@ -24,7 +24,7 @@ function Channels({ query }: { query: string }): ReactNode {
   const { findChannels } = useGroupActions();
   const isAsked = termOf(query) !== null;
   const found = useAnswerAsTyped(isAsked ? query : null, () => findChannels({ query }));
-  const [chosen, setChosen] = useState<GroupCard | null>(null);
+  const [chosen, setChosen] = useState<GroupPreview | null>(null);
 
   if (!isAsked)
     return (

@@ -40,7 +40,7 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
   );
   const isAboutTitle = save.refusal?.reason.startsWith('title-');
 
-  // Leaves one render later, once the guard knows that nothing is unsaved.
+  // Leaves one render later, once the PIN record knows that nothing is unsaved.
   const leave = useEffectEvent(on.onSaved);
   useEffect(() => {
     if (isSaved) leave();

@@ -1,13 +1,13 @@
 // A group or a channel shown large: its picture, name and size.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { typeOfGroup, type GroupCard } from '@domain/groups/group';
+import { typeOfGroup, type GroupPreview } from '@domain/groups/group';
 import { GroupAvatar } from '@/components/chats/GroupAvatar';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 
-export function GroupPortrait({ card }: { card: GroupCard }): ReactNode {
+export function GroupPortrait({ card }: { card: GroupPreview }): ReactNode {
   const { t } = useLocale();
   return (
     <View>

@@ -1,6 +1,6 @@
 // What an invite leads to, or why it leads nowhere.
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import type { GroupCard } from '@domain/groups/group';
+import type { GroupPreview } from '@domain/groups/group';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
@@ -14,7 +14,7 @@ import { JoinCard } from './JoinCard';
 export function InvitePreview({ code }: { code: string }): ReactNode {
   const { t } = useLocale();
   const { previewInvite } = useGroupActions();
-  const [card, setCard] = useState<GroupCard | null>(null);
+  const [card, setCard] = useState<GroupPreview | null>(null);
   const preview = useAction(() => previewInvite({ invite: code }), { success: setCard });
   const start = useEffectEvent(preview.run);
   useEffect(() => start(), []);

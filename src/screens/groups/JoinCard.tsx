@@ -1,6 +1,6 @@
 // The preview of a group or a channel, with the way in.
 import { useState, type ReactNode } from 'react';
-import { typeOfGroup, type GroupCard } from '@domain/groups/group';
+import { typeOfGroup, type GroupPreview } from '@domain/groups/group';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 import { GroupPortrait } from './GroupPortrait';
 
-export function JoinCard({ card, invite }: { card: GroupCard; invite?: string }): ReactNode {
+export function JoinCard({ card, invite }: { card: GroupPreview; invite?: string }): ReactNode {
   const { t } = useLocale();
   const openChat = useOpenChat();
   const isMember = useIsMemberOf(card.id);

@@ -1,6 +1,6 @@
 // An upload's progress. Pressing it gives the message up.
 import type { ReactNode } from 'react';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RunningUpload } from '@/hooks/media/useUpload';
 import { useLocale } from '@/i18n/locale';
@@ -9,7 +9,7 @@ export function CancelUploadButton({ progress, cancel }: RunningUpload): ReactNo
   const { t } = useLocale();
   return (
     <Touchable aria-label={t('media.cancelUpload')} onPress={cancel}>
-      <TransferRing icon="close" label={t('media.uploading')} progress={progress} />
+      <ProgressCircle icon="close" label={t('media.uploading')} progress={progress} />
     </Touchable>
   );
 }

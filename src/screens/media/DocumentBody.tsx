@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isLocalKey } from '@domain/media/file';
 import { extensionOf, tidyFileName } from '@domain/media/fileName';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -18,14 +18,14 @@ import { CancelUploadButton } from './CancelUploadButton';
 
 export function DocumentBody({
   content,
-  place,
+  messageRef,
   isMine,
   onLongPress,
 }: BodyProps<'document'>): ReactNode {
   const { t, format } = useLocale();
-  const file = { key: content.mediaKey, place };
+  const file = { key: content.mediaKey, messageRef };
   const name = tidyFileName(content.name);
-  const upload = useUpload(place.messageId, content.mediaKey);
+  const upload = useUpload(messageRef.messageId, content.mediaKey);
   const { progress } = useFileState(file);
   const handOver = useHandOver(file, name);
   const tone = isMine ? 'link' : 'onBlue';
@@ -39,7 +39,7 @@ export function DocumentBody({
         onLongPress={onLongPress}
         style={styles.file}
       >
-        <TransferRing icon="document-text" label={t('media.downloading')} progress={progress} />
+        <ProgressCircle icon="document-text" label={t('media.downloading')} progress={progress} />
         <View style={styles.words}>
           <Text variant="label" tone={isMine ? 'text' : 'onBlue'} numberOfLines={2}>
             {leftToRight(name)}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { isLocalKey } from '@domain/media/file';
 import { extensionOf } from '@domain/media/fileName';
 import { StoredImage } from '@/components/media/StoredImage';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -15,22 +15,22 @@ import { SPACE } from '@/config/metrics';
 import { useHandOver, useMediaFile } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { Stage } from './Stage';
+import { MediaFrame } from './MediaFrame';
 import { VideoPane } from './VideoPane';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactNode {
-  const { content, place } = route.params;
+  const { content, messageRef } = route.params;
   const { t, explain } = useLocale();
-  const file = { key: content.mediaKey, place };
+  const file = { key: content.mediaKey, messageRef };
   const { uri, progress, refusal, retry } = useMediaFile(file);
-  const name = `Istikan-${place.messageId.slice(0, 8)}${extensionOf(content.mediaKey)}`;
+  const name = `Istikan-${messageRef.messageId.slice(0, 8)}${extensionOf(content.mediaKey)}`;
   const handOver = useHandOver(file, name);
   const isVideo = content.kind === 'video';
   const isGone = refusal?.reason === 'media-gone';
 
   return (
-    <Stage
+    <MediaFrame
       title={t(isVideo ? 'media.video' : 'media.photo')}
       button={
         handOver.isBusy ? (
@@ -51,9 +51,11 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
       {!uri && (
         <View style={styles.waiting}>
           {refusal && <Icon name={isVideo ? 'videocam-outline' : 'image-outline'} size={48} />}
-          {!isGone && <StoredImage mediaKey={content.mediaKey} place={place} fit="contain" />}
+          {!isGone && (
+            <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} fit="contain" />
+          )}
           {progress !== undefined && (
-            <TransferRing icon="arrow-down" label={t('media.downloading')} progress={progress} />
+            <ProgressCircle icon="arrow-down" label={t('media.downloading')} progress={progress} />
           )}
         </View>
       )}
@@ -67,7 +69,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
           <Text align="center">{content.text}</Text>
         </ScrollView>
       )}
-    </Stage>
+    </MediaFrame>
   );
 }
 

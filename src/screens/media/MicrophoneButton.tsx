@@ -17,12 +17,12 @@ export function MicrophoneButton({ voice }: { voice: VoiceNote }): ReactNode {
   const { t, direction } = useLocale();
   const origin = useRef<{ pageX: number; pageY: number } | null>(null);
 
-  function hold({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+  function onLongPress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     origin.current = { pageX, pageY };
     voice.start(false);
   }
 
-  function endHold(outcome: () => void): void {
+  function endLongPress(outcome: () => void): void {
     if (origin.current) outcome();
     origin.current = null;
   }
@@ -30,8 +30,9 @@ export function MicrophoneButton({ voice }: { voice: VoiceNote }): ReactNode {
   function slide({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     if (!origin.current) return;
     const towardsStart = (origin.current.pageX - pageX) * (direction === 'rtl' ? -1 : 1);
-    if (towardsStart > CANCEL_DISTANCE) endHold(voice.discard);
-    else if (voice.recording && origin.current.pageY - pageY > LOCK_DISTANCE) endHold(voice.lock);
+    if (towardsStart > CANCEL_DISTANCE) endLongPress(voice.discard);
+    else if (voice.recording && origin.current.pageY - pageY > LOCK_DISTANCE)
+      endLongPress(voice.lock);
   }
 
   return (
@@ -43,10 +44,10 @@ export function MicrophoneButton({ voice }: { voice: VoiceNote }): ReactNode {
       onAccessibilityAction={() => voice.start(true)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={hold}
+      onResponderGrant={onLongPress}
       onResponderMove={slide}
-      onResponderRelease={() => endHold(voice.send)}
-      onResponderTerminate={() => endHold(voice.stop)}
+      onResponderRelease={() => endLongPress(voice.send)}
+      onResponderTerminate={() => endLongPress(voice.stop)}
       style={styles.target}
     >
       {voice.recording && (

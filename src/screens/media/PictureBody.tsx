@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit/math';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,10 +17,10 @@ import { CancelUploadButton } from './CancelUploadButton';
 
 /** The children are its caption. */
 export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'>>): ReactNode {
-  const { content, place, onLongPress, children } = props;
+  const { content, messageRef, onLongPress, children } = props;
   const navigation = useNavigation();
   const { t, format } = useLocale();
-  const upload = useUpload(place.messageId, content.mediaKey);
+  const upload = useUpload(messageRef.messageId, content.mediaKey);
   const isVideo = content.kind === 'video';
   const aspectRatio = clamp(content.width / content.height || 1, 0.7, 2);
 
@@ -29,13 +29,13 @@ export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'
       <View style={[styles.frame, { aspectRatio }]}>
         <Touchable
           aria-label={t(isVideo ? 'media.video' : 'media.photo')}
-          onPress={() => navigation.navigate('MediaViewer', { content, place })}
+          onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
           onLongPress={onLongPress}
           style={[StyleSheet.absoluteFill, styles.picture]}
         >
           {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
-          <StoredImage mediaKey={content.mediaKey} place={place} />
-          {isVideo && !upload && <TransferRing icon="play" />}
+          <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
+          {isVideo && !upload && <ProgressCircle icon="play" />}
           {isVideo && (
             <View style={styles.facts}>
               {[

@@ -17,7 +17,7 @@ type Props = NonNullable<VoiceNote['recording']> & { voice: VoiceNote };
 
 export function RecordingStrip({ voice, stopper, isLocked }: Props): ReactNode {
   const { t, format } = useLocale();
-  const { durationMs, loudness } = useMicrophone(stopper, voice.onTake);
+  const { durationMs, loudness } = useMicrophone(stopper, voice.onRecorded);
   const recent = [...SILENCE, ...loudness.slice(-SILENCE.length)].slice(-SILENCE.length);
 
   return (

@@ -17,7 +17,7 @@ import { useLocale } from '@/i18n/locale';
 import type { PickedFile } from '@/types/media';
 import type { ScreenProps } from '@/types/routes';
 import { PickedStrip } from './PickedStrip';
-import { Stage } from './Stage';
+import { MediaFrame } from './MediaFrame';
 import { VideoPane } from './VideoPane';
 
 function Preview({ kind, uri, name }: PickedFile): ReactNode {
@@ -55,7 +55,7 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
   useEffect(() => {
     if (!shown) navigation.goBack();
   }, [shown, navigation]);
-  if (!shown) return <Stage title={t('media.preview')} button={null} />;
+  if (!shown) return <MediaFrame title={t('media.preview')} button={null} />;
 
   // Files leave from the front, so the one on show is the one being prepared, or the one refused.
   function sendAll(): void {
@@ -66,7 +66,7 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
   const position = { position: files.indexOf(shown) + 1, total: files.length };
   const percent = t('media.percent', { percent: format.digits(Math.round(progress * 100)) });
   return (
-    <Stage
+    <MediaFrame
       title={files.length > 1 ? t('media.position', position) : t('media.preview')}
       button={
         <IconButton
@@ -110,7 +110,7 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
           />
         </View>
       </View>
-    </Stage>
+    </MediaFrame>
   );
 }
 

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useIsInCall } from '@/hooks/calls/useCall';
-import { useSpeaker } from '@/hooks/media/useSpeaker';
+import { useAudioFocus } from '@/hooks/media/useAudioFocus';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 function Player({ uri, startsItself }: Props): ReactNode {
   const player = useVideoPlayer(uri);
   const isFocused = useIsFocused();
-  useSpeaker(() => player.pause());
+  useAudioFocus(() => player.pause());
   // After mounting, because a browser's player has nothing to play in before that.
   useEffect(() => {
     if (startsItself) player.play();

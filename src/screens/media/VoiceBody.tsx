@@ -12,15 +12,25 @@ import { BODY_WIDTH, type BodyProps } from './bubbleProps';
 import { CancelUploadButton } from './CancelUploadButton';
 import { VoiceTrack } from './VoiceTrack';
 
-export function VoiceBody({ content, place, isMine, onLongPress }: BodyProps<'voice'>): ReactNode {
+export function VoiceBody({
+  content,
+  messageRef,
+  isMine,
+  onLongPress,
+}: BodyProps<'voice'>): ReactNode {
   const { t, format } = useLocale();
-  const { listening, speed, nextSpeed } = useListening({ key: content.mediaKey, place });
-  const upload = useUpload(place.messageId, content.mediaKey);
+  const { listening, speed, nextSpeed } = useListening({ key: content.mediaKey, messageRef });
+  const upload = useUpload(messageRef.messageId, content.mediaKey);
   const times = `${format.decimal(speed)}×`;
 
   return (
     <View style={styles.body}>
-      <VoiceTrack content={content} place={place} isOnBlue={!isMine} onLongPress={onLongPress} />
+      <VoiceTrack
+        content={content}
+        messageRef={messageRef}
+        isOnBlue={!isMine}
+        onLongPress={onLongPress}
+      />
       <View style={styles.foot}>
         <Text
           variant="caption"

@@ -4,14 +4,14 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ContentOf } from '@domain/chats/content';
 import { decodeWaveform } from '@domain/media/waveform';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Disc } from '@/components/ui/Disc';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useListening } from '@/hooks/media/useListening';
 import { useFileState } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 import { Bars } from './Bars';
 
 const STEPS: Record<string, number> = { increment: 0.1, decrement: -0.1 };
@@ -19,14 +19,14 @@ const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 
 interface Props {
   content: ContentOf<'voice'>;
-  place?: MessagePlace;
+  messageRef?: MessageRef;
   isOnBlue?: boolean;
   onLongPress?(): void;
 }
 
-export function VoiceTrack({ content, place, isOnBlue, onLongPress }: Props): ReactNode {
+export function VoiceTrack({ content, messageRef, isOnBlue, onLongPress }: Props): ReactNode {
   const { t, direction } = useLocale();
-  const file = { key: content.mediaKey, place };
+  const file = { key: content.mediaKey, messageRef };
   const { listening, play, pause } = useListening(file);
   const { progress } = useFileState(file);
   const [width, setWidth] = useState(1);
@@ -44,9 +44,9 @@ export function VoiceTrack({ content, place, isOnBlue, onLongPress }: Props): Re
         style={styles.button}
       >
         {isOnBlue || progress !== undefined ? (
-          <TransferRing icon={action} label={t('media.downloading')} progress={progress} />
+          <ProgressCircle icon={action} label={t('media.downloading')} progress={progress} />
         ) : (
-          <Disc icon={action} size={place ? 42 : 32} isBlue />
+          <Disc icon={action} size={messageRef ? 42 : 32} isBlue />
         )}
       </Touchable>
       <Touchable

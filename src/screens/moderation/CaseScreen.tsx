@@ -19,7 +19,7 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
   const locale = useLocale();
   const { t, format } = locale;
   const current = useLiveCase(route.params.opened);
-  const { pages, place } = useExhibits(current.id);
+  const { pages, messageRef } = useExhibits(current.id);
   const ExhibitView = EXHIBIT_VIEWS[current.target.type] ?? PlainExhibit;
 
   return (
@@ -31,7 +31,7 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
         <Notice icon="flag-outline" text={describeReports(current, locale)} />
         {pages.items?.map((exhibit) => (
           <Card key={exhibit.createdAt}>
-            <ExhibitView exhibit={exhibit} place={place} />
+            <ExhibitView exhibit={exhibit} messageRef={messageRef} />
             <Text variant="caption" tone="secondary">
               {t('cases.copied', { time: format.dateAndTime(exhibit.createdAt) })}
             </Text>

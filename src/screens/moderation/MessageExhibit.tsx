@@ -11,23 +11,23 @@ import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
 
 const PLAIN_KINDS = ['image', 'text', 'video'];
 
-export function MessageExhibit({ exhibit, place }: ExhibitProps): ReactNode {
+export function MessageExhibit({ exhibit, messageRef }: ExhibitProps): ReactNode {
   const locale = useLocale();
   const { data: content } = contentSchema.safeParse(
     Object.assign({}, exhibit.detail, { mediaKey: exhibit.mediaKeys[0] }),
   );
   if (!content || PLAIN_KINDS.includes(content.kind)) {
-    return <PlainExhibit exhibit={exhibit} place={place} />;
+    return <PlainExhibit exhibit={exhibit} messageRef={messageRef} />;
   }
   if (isMoneyCard(content)) {
     const { text } = describeContent(content, locale);
-    return <PlainExhibit exhibit={{ ...exhibit, text }} place={place} />;
+    return <PlainExhibit exhibit={{ ...exhibit, text }} messageRef={messageRef} />;
   }
   return (
     <Blue style={styles.bubble}>
       <MessageContent
-        chatId={place.conversationId}
-        messageId={place.messageId}
+        chatId={messageRef.conversationId}
+        messageId={messageRef.messageId}
         content={content}
         isMine={false}
       />

@@ -4,27 +4,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kindOfKey } from '@domain/media/file';
 import type { Exhibit } from '@domain/moderation/case';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { WrittenText } from '@/components/ui/WrittenText';
 import { CORNER } from '@/config/metrics';
-import { STAGE_PALETTE } from '@/config/palette';
+import { FULL_SCREEN_PALETTE } from '@/config/palette';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 import { VideoPane } from '../media/VideoPane';
 
 export interface ExhibitProps {
   exhibit: Exhibit;
   /** Fetch its files with this, so that they leave the device with the case. */
-  place: MessagePlace;
+  messageRef: MessageRef;
 }
 
-function Picture({ mediaKey, place }: { mediaKey: string; place: MessagePlace }): ReactNode {
+function Picture({
+  mediaKey,
+  messageRef,
+}: {
+  mediaKey: string;
+  messageRef: MessageRef;
+}): ReactNode {
   const { t, explain } = useLocale();
-  const { uri, progress, refusal, retry } = useMediaFile({ key: mediaKey, place });
+  const { uri, progress, refusal, retry } = useMediaFile({ key: mediaKey, messageRef });
   const isVideo = kindOfKey(mediaKey) === 'video';
   if (refusal) {
     return (
@@ -36,7 +42,7 @@ function Picture({ mediaKey, place }: { mediaKey: string; place: MessagePlace })
   return (
     <View style={styles.frame}>
       {!uri && (
-        <TransferRing icon="arrow-down" label={t('media.downloading')} progress={progress} />
+        <ProgressCircle icon="arrow-down" label={t('media.downloading')} progress={progress} />
       )}
       {uri && isVideo && <VideoPane uri={uri} />}
       {uri && !isVideo && (
@@ -52,12 +58,15 @@ function Picture({ mediaKey, place }: { mediaKey: string; place: MessagePlace })
   );
 }
 
-export function PlainExhibit({ exhibit: { text, mediaKeys }, place }: ExhibitProps): ReactNode {
+export function PlainExhibit({
+  exhibit: { text, mediaKeys },
+  messageRef,
+}: ExhibitProps): ReactNode {
   const { t } = useLocale();
   return (
     <>
       {mediaKeys.map((mediaKey) => (
-        <Picture key={mediaKey} mediaKey={mediaKey} place={place} />
+        <Picture key={mediaKey} mediaKey={mediaKey} messageRef={messageRef} />
       ))}
       {text !== '' && <WrittenText selectable text={text} />}
       {text === '' && mediaKeys.length === 0 && (
@@ -74,6 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: CORNER.field,
-    backgroundColor: STAGE_PALETTE.backdrop[0],
+    backgroundColor: FULL_SCREEN_PALETTE.backdrop[0],
   },
 });

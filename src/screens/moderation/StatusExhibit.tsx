@@ -6,17 +6,22 @@ import { SceneView } from '@/components/statuses/SceneView';
 import { CORNER } from '@/config/metrics';
 import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
 
-export function StatusExhibit({ exhibit, place }: ExhibitProps): ReactNode {
+export function StatusExhibit({ exhibit, messageRef }: ExhibitProps): ReactNode {
   const scene = storedSceneSchema.safeParse(exhibit.detail).data;
   const [mediaKey] = exhibit.mediaKeys;
-  if (!scene) return <PlainExhibit exhibit={exhibit} place={place} />;
+  if (!scene) return <PlainExhibit exhibit={exhibit} messageRef={messageRef} />;
   const media = scene.media && mediaKey ? { ...scene.media, mediaKey } : null;
   return (
     <>
       <View style={styles.frame}>
-        <SceneView mode="thumbnail" scene={{ ...scene, media }} width={200} place={place} />
+        <SceneView
+          mode="thumbnail"
+          scene={{ ...scene, media }}
+          width={200}
+          messageRef={messageRef}
+        />
       </View>
-      {media && <PlainExhibit exhibit={{ ...exhibit, text: '' }} place={place} />}
+      {media && <PlainExhibit exhibit={{ ...exhibit, text: '' }} messageRef={messageRef} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
 // The composer's video as it will be seen and heard. Give it a new `key` when the sound changes.
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER } from '@/config/metrics';
-import { STAGE_PALETTE } from '@/config/palette';
+import { FULL_SCREEN_PALETTE } from '@/config/palette';
 import { useMaySound } from '@/hooks/media/useMaySound';
 import { useLocale } from '@/i18n/locale';
 import { LoopingVideo } from './LoopingVideo';
@@ -21,7 +21,7 @@ export function ClipPreview({ uri, audioKey }: { uri: string; audioKey?: string 
   const reachedS = useRef(0);
 
   // The sound starts again with the video, as it will in the reel.
-  function follow({ positionS }: { positionS: number }): void {
+  function subscription({ positionS }: { positionS: number }): void {
     if (positionS < reachedS.current) setLap(lap + 1);
     reachedS.current = positionS;
   }
@@ -38,9 +38,9 @@ export function ClipPreview({ uri, audioKey }: { uri: string; audioKey?: string 
         isPlaying={isPlaying}
         isMuted={audioKey !== undefined}
         fit="contain"
-        onProgress={follow}
+        onProgress={subscription}
       />
-      {!isPlaying && <TransferRing icon="play" />}
+      {!isPlaying && <ProgressCircle icon="play" />}
       {isPlaying && audioKey !== undefined && <SoundLoop key={lap} audioKey={audioKey} />}
     </Touchable>
   );
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: CORNER.row,
-    backgroundColor: STAGE_PALETTE.backdrop[0],
+    backgroundColor: FULL_SCREEN_PALETTE.backdrop[0],
   },
 });

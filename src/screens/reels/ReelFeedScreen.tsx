@@ -10,8 +10,8 @@ import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
 import { FeedPager } from './FeedPager';
-import { ReelStage } from './ReelStage';
-import { StageNotice } from './StageNotice';
+import { ReelView } from './ReelView';
+import { ReelNotice } from './ReelNotice';
 import { useHideWithUndo } from './useHideWithUndo';
 
 const FEEDS = ['forYou', 'following'] as const;
@@ -60,7 +60,7 @@ export function ReelFeedScreen(): ReactNode {
   );
 
   return (
-    <ReelStage
+    <ReelView
       bar={
         <>
           <PictureButton icon="camera-outline" label={t('reels.new')} onPress={compose} />
@@ -84,11 +84,11 @@ export function ReelFeedScreen(): ReactNode {
       notices={
         <>
           {isOffline && (
-            <StageNotice icon="cloud-offline-outline" tone="warning" text={t('reels.offline')} />
+            <ReelNotice icon="cloud-offline-outline" tone="warning" text={t('reels.offline')} />
           )}
-          <Publications kind="reel" Frame={StageNotice} />
+          <Publications kind="reel" Frame={ReelNotice} />
           {undoNotice ||
-            (isPopular && <StageNotice icon="flame-outline" text={t('reels.popular')} />)}
+            (isPopular && <ReelNotice icon="flame-outline" text={t('reels.popular')} />)}
         </>
       }
     >
@@ -98,6 +98,6 @@ export function ReelFeedScreen(): ReactNode {
         feed={{ kind }}
         whenEmpty={kind === 'following' ? popular : noReels}
       />
-    </ReelStage>
+    </ReelView>
   );
 }

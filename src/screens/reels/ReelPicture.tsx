@@ -22,7 +22,7 @@ import { useLocale } from '@/i18n/locale';
 import type { Playback } from '@/services/reels/playback';
 import type { Step } from '@/types/device';
 import { LoopingVideo } from './LoopingVideo';
-import { StageNotice } from './StageNotice';
+import { ReelNotice } from './ReelNotice';
 
 // Anything wider would lose too much if it filled an upright screen.
 const WIDEST_FILLING_ASPECT = 0.65;
@@ -112,9 +112,9 @@ export function ReelPicture(props: Props): ReactNode {
         </View>
       </GestureDetector>
       {refusal && (
-        <StageNotice icon="alert-circle-outline" text={explain(refusal)}>
+        <ReelNotice icon="alert-circle-outline" text={explain(refusal)}>
           <Pill isBlue label={t('common.tryAgain')} onPress={playback.retry} />
-        </StageNotice>
+        </ReelNotice>
       )}
     </View>
   );

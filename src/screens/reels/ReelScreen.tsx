@@ -6,7 +6,7 @@ import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { FeedPager } from './FeedPager';
-import { ReelStage } from './ReelStage';
+import { ReelView } from './ReelView';
 import { useHideWithUndo } from './useHideWithUndo';
 
 export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNode {
@@ -15,7 +15,7 @@ export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNod
   const { hide, undoNotice } = useHideWithUndo();
 
   return (
-    <ReelStage
+    <ReelView
       bar={
         <PictureButton
           icon="chevron-back"
@@ -35,6 +35,6 @@ export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNod
           <EmptyState icon="eye-off-outline" title={t('reels.gone')} help={t('reels.goneHelp')} />
         }
       />
-    </ReelStage>
+    </ReelView>
   );
 }

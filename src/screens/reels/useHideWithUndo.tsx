@@ -6,7 +6,7 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { useSetHidden } from '@/hooks/reels/useHidden';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
-import { StageNotice } from './StageNotice';
+import { ReelNotice } from './ReelNotice';
 
 const OFFERED_FOR_MS = 8 * SECOND_MS;
 
@@ -30,9 +30,9 @@ export function useHideWithUndo(): { hide(authorId: string): void; undoNotice: R
   return {
     hide: (authorId) => change(authorId, true),
     undoNotice: hiddenId && (
-      <StageNotice icon="eye-off-outline" text={t('reels.hidden', { name })}>
+      <ReelNotice icon="eye-off-outline" text={t('reels.hidden', { name })}>
         <Pill isBlue label={t('reels.undo')} onPress={() => change(hiddenId, false)} />
-      </StageNotice>
+      </ReelNotice>
     ),
   };
 }

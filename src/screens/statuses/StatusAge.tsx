@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useRoughNow } from '@/hooks/useClock';
 import { useLocale, type Locale } from '@/i18n/locale';
 
-function wordAge(ageMs: number, t: Locale['t']): string {
+function describeAge(ageMs: number, t: Locale['t']): string {
   if (ageMs < MINUTE_MS) return t('statuses.justNow');
   return ageMs < HOUR_MS
     ? t('statuses.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) })
@@ -14,7 +14,7 @@ function wordAge(ageMs: number, t: Locale['t']): string {
 
 export function StatusAge({ at, detail }: { at: Instant; detail?: string }): ReactNode {
   const { t } = useLocale();
-  const age = wordAge(useRoughNow() - at, t);
+  const age = describeAge(useRoughNow() - at, t);
   return (
     <Text variant="subtitle" tone="secondary" numberOfLines={1}>
       {detail ? t('statuses.ageAnd', { age, detail }) : age}

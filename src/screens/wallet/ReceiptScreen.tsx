@@ -10,7 +10,7 @@ import { WaitingRows } from '@/components/WaitingRows';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useChatMoney, useLiveEntry } from '@/hooks/wallet/useChatMoney';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { ReceiptCard } from './ReceiptCard';
@@ -19,7 +19,7 @@ function ReturnButton({ entry }: { entry: LedgerEntry }): ReactNode {
   const navigation = useNavigation<ScreenProps<'Receipt'>['navigation']>();
   const { t } = useLocale();
   const { returnPayment } = useChatMoney();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const payer = usePerson(entry.counterpartyId);
   const [isConfirming, setConfirming] = useState(false);
   if (!payer || payer.isDeleted) return null;
@@ -39,7 +39,7 @@ function ReturnButton({ entry }: { entry: LedgerEntry }): ReactNode {
           kind="return"
           person={payer}
           amountIqd={entry.amountIqd}
-          foreseen={foresee({ kind: 'transfer', note: '', ...details })}
+          foreseen={precheck({ kind: 'transfer', note: '', ...details })}
           onPin={(pin) => returnPayment({ refId: entry.refId, ...details }, pin)}
           onSent={() => navigation.replace('Payment')}
           onClose={() => setConfirming(false)}

@@ -10,7 +10,7 @@ import { AmountForm } from '@/components/wallet/AmountForm';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { usePerson } from '@/hooks/people/usePerson';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
 import { useWalletActions } from '@/hooks/wallet/useWallet';
@@ -22,7 +22,7 @@ export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>)
   const { t } = useLocale();
   const payee = usePerson(payeeId);
   const { transfer } = useWalletActions();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const showOutcome = useShowOutcome('Wallet');
   const [toConfirm, setToConfirm] = useState<TransferDetails | null>(null);
 
@@ -36,7 +36,7 @@ export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>)
             hasNote
             autoFocus
             hint={useSpendableHint()}
-            foresee={(amountIqd) => foresee({ kind: 'transfer', payeeId, amountIqd, note: '' })}
+            precheck={(amountIqd) => precheck({ kind: 'transfer', payeeId, amountIqd, note: '' })}
             onSubmit={(typed) => setToConfirm({ payeeId, opensChat: isFromChat, ...typed })}
           />
         </Card>

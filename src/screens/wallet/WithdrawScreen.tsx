@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { AmountForm } from '@/components/wallet/AmountForm';
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { SPACE } from '@/config/metrics';
-import { useForesight } from '@/hooks/wallet/useForesight';
+import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
@@ -24,7 +24,7 @@ export function WithdrawScreen(): ReactNode {
   const { t, format } = useLocale();
   const { holds, hasOlder, loadOlder } = useWithdrawals();
   const { withdraw } = useWalletActions();
-  const foresee = useForesight();
+  const precheck = usePrecheck();
   const showOutcome = useShowOutcome('Wallet');
   const [toConfirmIqd, setToConfirmIqd] = useState<number | null>(null);
 
@@ -40,7 +40,7 @@ export function WithdrawScreen(): ReactNode {
         <Text tone="secondary">{t('withdrawals.help')}</Text>
         <AmountForm
           hint={useSpendableHint()}
-          foresee={(amountIqd) => foresee({ kind: 'withdrawal', amountIqd })}
+          precheck={(amountIqd) => precheck({ kind: 'withdrawal', amountIqd })}
           onSubmit={({ amountIqd }) => setToConfirmIqd(amountIqd)}
         />
       </Card>

@@ -26,7 +26,7 @@ export interface AccountService extends AreaService {
 }
 
 export function createAccountService(
-  { userId, cache, call, database }: MemberContext,
+  { userId, cache, request, database }: MemberContext,
   pinLock: PinLock,
 ): AccountService {
   const store = createAccountStore();
@@ -41,7 +41,7 @@ export function createAccountService(
       database.watchDocument(paths.account(userId), accountSchema, {
         onValue(account) {
           // If it has been purged, the refusal signs this device out.
-          if (!account) void call('account.checkSession', {});
+          if (!account) void request('account.checkSession', {});
           store.setState({ account });
           pinLock.set(account?.pinLockedUntil ?? null);
         },
@@ -50,16 +50,16 @@ export function createAccountService(
         onValue: (profile) => store.setState({ profile }),
       });
     },
-    addAddress: (input) => call('account.addAddress', input),
-    cancelDeletion: (input) => call('account.cancelDeletion', input),
-    cancelPinReset: (input) => call('account.cancelPinReset', input),
-    changePin: (input) => call('account.changePin', input),
-    checkUsername: (input) => call('account.checkUsername', input),
-    createPin: (input) => call('account.createPin', input),
-    createProfile: (input) => call('account.createProfile', input),
-    endOtherSessions: (input) => call('account.endOtherSessions', input),
-    requestDeletion: (input) => call('account.requestDeletion', input),
-    setTwoFactor: (input) => call('account.setTwoFactor', input),
-    updateProfile: (input) => call('account.updateProfile', input),
+    addAddress: (input) => request('account.addAddress', input),
+    cancelDeletion: (input) => request('account.cancelDeletion', input),
+    cancelPinReset: (input) => request('account.cancelPinReset', input),
+    changePin: (input) => request('account.changePin', input),
+    checkUsername: (input) => request('account.checkUsername', input),
+    createPin: (input) => request('account.createPin', input),
+    createProfile: (input) => request('account.createProfile', input),
+    endOtherSessions: (input) => request('account.endOtherSessions', input),
+    requestDeletion: (input) => request('account.requestDeletion', input),
+    setTwoFactor: (input) => request('account.setTwoFactor', input),
+    updateProfile: (input) => request('account.updateProfile', input),
   };
 }

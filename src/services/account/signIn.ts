@@ -4,7 +4,7 @@ import type { Address } from '@domain/account/address';
 import type { ActionInput } from '@domain/api';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import type { Instant } from '@domain/time';
-import type { Call } from '../core/api';
+import type { SendRequest } from '../core/api';
 import type { Backend } from '../core/backend';
 import type { PreferencesService } from './preferences';
 
@@ -16,7 +16,7 @@ export interface SignIn {
 }
 
 export function createSignIn(
-  call: Call,
+  request: SendRequest,
   getBackend: () => Backend,
   preferences: PreferencesService,
 ): SignIn {
@@ -25,7 +25,7 @@ export function createSignIn(
 
   return {
     async requestCode(address) {
-      const sent = await call('requestCode', { address, language: preferences.language() });
+      const sent = await request('requestCode', { address, language: preferences.language() });
       // The code sent a moment ago is still good, so carry on to where it is typed.
       const wasJustSent = !sent.ok && sent.reason === 'code-too-soon';
       return wasJustSent && sent.retryAt ? succeed({ resendAt: sent.retryAt }) : sent;
@@ -33,7 +33,7 @@ export function createSignIn(
     async verifyCode(input) {
       const proof = JSON.stringify(input);
       if (unused?.proof !== proof) {
-        const verified = await call('verifyCode', input);
+        const verified = await request('verifyCode', input);
         if (!verified.ok) return verified;
         unused = { proof, token: verified.value.token };
       }
@@ -46,7 +46,7 @@ export function createSignIn(
       return DONE;
     },
     async resetPin(input) {
-      const reset = await call('account.resetPin', input);
+      const reset = await request('account.resetPin', input);
       if (!reset.ok) return reset;
       if ('readyAt' in reset.value) return succeed(reset.value);
       const { token } = reset.value;

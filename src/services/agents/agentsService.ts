@@ -29,7 +29,7 @@ export interface AgentsService extends AreaService {
 }
 
 export function createAgentsService(context: MemberContext, payments: Payments): AgentsService {
-  const { userId, cache, call, database } = context;
+  const { userId, cache, request, database } = context;
   const store = createAgentsStore();
   const floatStatement = createLiveList(context, store, 'floatStatement', {
     ...ledgerSource(context, 'float'),
@@ -56,13 +56,13 @@ export function createAgentsService(context: MemberContext, payments: Payments):
     topUp: (details, pin) =>
       payments.pay(
         { kind: 'topUp', counterpartyId: details.memberId, amountIqd: details.amountIqd },
-        (idempotencyKey) => call('agents.topUp', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('agents.topUp', { ...details, pin, idempotencyKey }),
       ),
-    findWithdrawal: (input) => call('agents.findWithdrawal', input),
+    findWithdrawal: (input) => request('agents.findWithdrawal', input),
     cashOut: (details, pin) =>
       payments.pay(
         { kind: 'cashOut', counterpartyId: details.memberId, amountIqd: details.amountIqd },
-        (idempotencyKey) => call('agents.cashOut', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('agents.cashOut', { ...details, pin, idempotencyKey }),
       ),
   };
 }

@@ -9,7 +9,7 @@ import type { Result } from '@domain/result';
 import type { AgentsState } from '@/stores/agentsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import { allPages } from '../core/allPages';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 import { pagesOf } from '../core/pages';
 
@@ -20,7 +20,7 @@ export interface Directory {
 }
 
 export function createDirectory(context: MemberContext, store: StoreApi<AgentsState>): Directory {
-  const { cache, call, connection, database, scope } = context;
+  const { cache, request, connection, database, scope } = context;
   const inTurn = takeTurns();
 
   function show(governorate: GovernorateId, agents: Agent[]): void {
@@ -51,7 +51,7 @@ export function createDirectory(context: MemberContext, store: StoreApi<AgentsSt
     choose: (governorate) =>
       scope.run(
         inTurn('choice', () =>
-          insist(context, () => call('account.setGovernorate', { governorate })),
+          withRetry(context, () => request('account.setGovernorate', { governorate })),
         ),
       ),
   };

@@ -67,9 +67,9 @@ export function openSession(
   function tellIfChanged(): void {
     if (isClosed || !isOnAir) return;
     const latest = report();
-    const news = { ...latest, talkedMs: null };
-    if (!isEqual(news, lastTold)) tellPeer(latest);
-    lastTold = news;
+    const update = { ...latest, talkedMs: null };
+    if (!isEqual(update, lastTold)) tellPeer(latest);
+    lastTold = update;
   }
 
   const sayGoodbye: CallSession['sayGoodbye'] = (ending, mergedInto) =>
@@ -110,7 +110,7 @@ export function openSession(
     if (isOnAir) openDevices();
   });
 
-  function followPhase(): void {
+  function watchPhase(): void {
     if (isOnAir || callOnAir(store.getState().phase)?.id !== callId) return;
     isOnAir = true;
     tellIfChanged();
@@ -124,13 +124,13 @@ export function openSession(
   }
 
   const unsubscribe = store.subscribe((state, before) => {
-    if (!isOnAir) return followPhase();
+    if (!isOnAir) return watchPhase();
     if (state.isMuted !== before.isMuted) link?.setMuted(state.isMuted);
     if (cameraOf(state) !== cameraOf(before)) link?.setCamera(cameraOf(state));
     if (state.startedAt !== null) stopHeartbeat ??= scope.after(FIRST_BEAT_MS, beat);
     tellIfChanged();
   });
-  followPhase();
+  watchPhase();
   // The answer to a contact is made ready while it rings. A stranger's offer stays unread until
   // the member accepts, so that it cannot reach a fault in the media library unasked.
   if (isContact(call.peerId)) scope.run(openLink());

@@ -4,7 +4,7 @@ import type { CallsStore } from '@/stores/callsStore';
 import type { CallAudio, CallTone } from '@/types/calls';
 import { whileState } from '@/utils/whileState';
 import type { Scope } from '../core/scope';
-import type { Speaker } from '../media/speaker';
+import type { AudioFocus } from '../media/audioFocus';
 
 const TONE_OF: Partial<Record<Phase['name'], CallTone>> = {
   calling: 'ringback',
@@ -16,9 +16,9 @@ export function soundCalls(
   scope: Scope,
   store: CallsStore,
   audio: CallAudio,
-  speaker: Speaker,
+  audioFocus: AudioFocus,
 ): void {
-  scope.onClose(whileState(store, ({ phase }) => isEngaged(phase), speaker.reserve));
+  scope.onClose(whileState(store, ({ phase }) => isEngaged(phase), audioFocus.reserve));
   scope.onClose(
     whileState(
       store,

@@ -7,17 +7,17 @@ import { collections } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { createCallsStore, type CallsStore } from '@/stores/callsStore';
 import type { AccountService } from '../account/accountService';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import { createLiveList, type LiveList } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
-import type { Speaker } from '../media/speaker';
+import type { AudioFocus } from '../media/audioFocus';
 import type { PeopleService } from '../people/peopleService';
 import { createCallRunner } from './callRunner';
 import { soundCalls } from './callSounds';
 import { createIceServers } from './iceServers';
 import { openOwnSide } from './ownSide';
 import { alertToRings } from './ringAlerts';
-import { createSwitchboard } from './switchboard';
+import { createCallDispatcher } from './callDispatcher';
 
 export interface CallsService extends AreaService {
   store: CallsStore;
@@ -36,8 +36,8 @@ export function createCallsService(
   {
     account,
     people,
-    speaker,
-  }: { account: AccountService; people: PeopleService; speaker: Speaker },
+    audioFocus,
+  }: { account: AccountService; people: PeopleService; audioFocus: AudioFocus },
 ): CallsService {
   const { userId, clock, connection, database, device, scope } = context;
   const store = createCallsStore();
@@ -46,7 +46,7 @@ export function createCallsService(
   const hasBlocked = (peerId: string): boolean =>
     Boolean(people.store.getState().edges[peerId]?.isBlocked);
   const record = (callId: string): void =>
-    scope.run(insist(context, () => context.call('calls.record', { callId })));
+    scope.run(withRetry(context, () => context.request('calls.record', { callId })));
 
   function mayDial(peerId: string): Result {
     const mine = account.store.getState().account;
@@ -57,7 +57,7 @@ export function createCallsService(
 
   async function onDenied({ id: callId, peerId }: LiveCall, wasPlacing: boolean): Promise<void> {
     if (!wasPlacing) {
-      await switchboard.checkOn(callId);
+      await dispatcher.checkOn(callId);
       runner.dispatch({ type: 'broken', callId });
     } else if (runner.dispatch({ type: 'refused', callId })) {
       // The rules give no reason, so it is worked out from what the caller is allowed to know.
@@ -79,7 +79,7 @@ export function createCallsService(
         onMilestone: () => record(call.id),
       }),
   });
-  const switchboard = createSwitchboard(context, {
+  const dispatcher = createCallDispatcher(context, {
     deviceId,
     store,
     runner,
@@ -97,7 +97,7 @@ export function createCallsService(
   });
   const hangUp = (): void => void runner.dispatch({ type: 'hang-up' });
 
-  soundCalls(scope, store, device.calls.audio, speaker);
+  soundCalls(scope, store, device.calls.audio, audioFocus);
   alertToRings(context, store, people);
   people.store.subscribe(() => {
     const { phase } = store.getState();
@@ -108,7 +108,7 @@ export function createCallsService(
     store,
     log,
     restore: log.restore,
-    connect: switchboard.connect,
+    connect: dispatcher.connect,
     mayDial,
     dial(peerId, media) {
       const startsWithCamera = media === 'video';

@@ -8,11 +8,11 @@ const KEEP_MS = 10 * MINUTE_MS;
 
 export type GetIceServers = () => Promise<Result<IceServer[]>>;
 
-export function createIceServers({ call }: MemberContext): GetIceServers {
+export function createIceServers({ request }: MemberContext): GetIceServers {
   let kept: { askedAt: number; answer: ReturnType<GetIceServers> } | null = null;
 
   async function ask(): ReturnType<GetIceServers> {
-    const answer = await call('calls.getIceServers', {});
+    const answer = await request('calls.getIceServers', {});
     if (!answer.ok) kept = null;
     return answer;
   }

@@ -1,4 +1,4 @@
-// Follows the member's live calls. A phone listens to the other side alone, so nothing that it
+// Watches the member's live calls. A phone listens to the other side alone, so nothing that it
 // writes during a call comes back to it.
 import { difference } from 'es-toolkit/array';
 import { limit, orderBy, query, where, type QuerySnapshot } from 'firebase/firestore';
@@ -28,7 +28,7 @@ interface Listeners {
 }
 
 /** Keeps `calls` up to date, oldest first. Returns a function that starts listening for calls. */
-export function followLiveCalls(
+export function watchLiveCalls(
   context: MemberContext,
   store: CallsStore,
   calls: Map<string, FollowedCall>,
@@ -37,7 +37,7 @@ export function followLiveCalls(
   const { userId, clock, database } = context;
   let listedIds: string[] = [];
 
-  function follow(record: Placed): void {
+  function watch(record: Placed): void {
     const { id, callerId, calleeId } = record;
     if (calls.has(id)) return;
     const watchSide = (ownerId: string, take: (side: Side | null) => void): (() => void) =>
@@ -81,7 +81,7 @@ export function followLiveCalls(
       forget(goneId);
       onGone(goneId);
     }
-    database.decode(docs, callRecordSchema).reverse().forEach(follow);
+    database.decode(docs, callRecordSchema).reverse().forEach(watch);
     onChange();
   }
 
@@ -91,7 +91,7 @@ export function followLiveCalls(
     ({ phase }) => isEngaged(phase) && phase.call.role === 'caller' && phase.call,
     ({ id, peerId, media }) =>
       watchOnceOnline(context, () => {
-        follow({ id, media, callerId: userId, calleeId: peerId, createdAt: clock.now() });
+        watch({ id, media, callerId: userId, calleeId: peerId, createdAt: clock.now() });
         return () => listedIds.includes(id) || forget(id);
       }),
   );

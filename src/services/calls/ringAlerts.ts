@@ -15,11 +15,11 @@ export function alertToRings(
     ({ phase }) => phase.name === 'ringing' && phase.call,
     ({ id, peerId, media }) => {
       if (attention.getState().isInForeground) return undefined;
-      notifier.raise({
+      notifier.notify({
         id,
         icon: 'call',
-        place: { name: 'Conversation', params: { chatId: directChatId(userId, peerId) } },
-        word: ({ t }) => ({
+        route: { name: 'Conversation', params: { chatId: directChatId(userId, peerId) } },
+        describe: ({ t }) => ({
           title: t(`calls.${media}.incoming`),
           body: people.store.getState().people[peerId]?.displayName,
         }),

@@ -6,17 +6,17 @@ import { z } from 'zod';
 import { chatSettingsSchema, NO_SETTINGS, type ChatSettings } from '@domain/chats/chatSettings';
 import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
-import type { ChatsStore, HeldSettings } from '@/stores/chatsStore';
+import type { ChatsStore, CachedSettings } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import { refusalOf, toTimestamp } from '../core/database';
-import type { Feed } from '../core/feed';
+import type { SyncSource } from '../core/sync';
 import type { MemberContext } from '../core/memberContext';
 import { changeSummaries, newestKnownAt, withAllRead } from './summaries';
 
 const documentSchema = chatSettingsSchema.extend({ conversationId: z.string() });
 
 export interface ChatSettingsService {
-  feed(): Feed<z.infer<typeof documentSchema>>;
+  syncSource(): SyncSource<z.infer<typeof documentSchema>>;
   resume(): void;
   mute(chatId: string, until: Instant): void;
   pin(chatId: string, isPinned: boolean): void;
@@ -30,11 +30,11 @@ export function createChatSettings(
   prune: (chatId: string) => Promise<void>,
 ): ChatSettingsService {
   const inTurn = takeTurns();
-  const heldFor = (chatId: string): HeldSettings =>
+  const cachedFor = (chatId: string): CachedSettings =>
     store.getState().settings[chatId] ?? { ...NO_SETTINGS, unsent: [] };
 
-  function hold(chatId: string, after: HeldSettings): void {
-    const before = heldFor(chatId);
+  function set(chatId: string, after: CachedSettings): void {
+    const before = cachedFor(chatId);
     store.setState(({ settings }) => ({ settings: { ...settings, [chatId]: after } }));
     const hidesMore =
       after.clearedAt > before.clearedAt || after.hiddenIds.length > before.hiddenIds.length;
@@ -44,52 +44,53 @@ export function createChatSettings(
   // Only the changed fields are written, so that two devices do not undo each other.
   async function send(chatId: string): Promise<void> {
     await connection.whenOnline();
-    const held = heldFor(chatId);
-    if (held.unsent.length === 0) return;
-    const fields = held.unsent.map((field): [string, unknown] => [
+    const cached = cachedFor(chatId);
+    if (cached.unsent.length === 0) return;
+    const fields = cached.unsent.map((field): [string, unknown] => [
       field,
-      field === 'hiddenIds' ? arrayUnion(...held.hiddenIds) : toTimestamp(held[field]),
+      field === 'hiddenIds' ? arrayUnion(...cached.hiddenIds) : toTimestamp(cached[field]),
     ]);
     await setDoc(
       database.doc(paths.chatSettings(userId, chatId)),
       { ...Object.fromEntries(fields), conversationId: chatId, updatedAt: serverTimestamp() },
       { merge: true },
     ).catch(refusalOf);
-    if (heldFor(chatId).unsent === held.unsent) hold(chatId, { ...heldFor(chatId), unsent: [] });
+    if (cachedFor(chatId).unsent === cached.unsent)
+      set(chatId, { ...cachedFor(chatId), unsent: [] });
   }
 
   const sendSoon = (chatId: string): void => scope.run(inTurn(chatId, () => send(chatId)));
 
   function change(chatId: string, fields: Partial<ChatSettings>): void {
-    const held = heldFor(chatId);
-    const unsent = union(held.unsent, Object.keys(fields) as (keyof ChatSettings)[]);
-    hold(chatId, { ...held, ...fields, unsent });
+    const cached = cachedFor(chatId);
+    const unsent = union(cached.unsent, Object.keys(fields) as (keyof ChatSettings)[]);
+    set(chatId, { ...cached, ...fields, unsent });
     sendSoon(chatId);
   }
 
   return {
-    feed: () => ({
+    syncSource: () => ({
       name: 'chatSettings',
       source: database.collection(collections.chatSettings(userId)),
       schema: documentSchema,
       onNewDevice: 'everything',
       apply(documents) {
         for (const { conversationId, ...stored } of documents) {
-          const held = heldFor(conversationId);
-          const hiddenIds = union(stored.hiddenIds, held.hiddenIds);
-          hold(conversationId, { ...held, ...stored, ...pick(held, held.unsent), hiddenIds });
+          const cached = cachedFor(conversationId);
+          const hiddenIds = union(stored.hiddenIds, cached.hiddenIds);
+          set(conversationId, { ...cached, ...stored, ...pick(cached, cached.unsent), hiddenIds });
         }
       },
     }),
     resume: () => Object.keys(store.getState().settings).forEach(sendSoon),
     mute: (chatId, mutedUntil) => change(chatId, { mutedUntil }),
     pin: (chatId, isPinned) => change(chatId, { pinnedAt: isPinned ? clock.now() : 0 }),
-    hide: (chatId, id) => change(chatId, { hiddenIds: union(heldFor(chatId).hiddenIds, [id]) }),
+    hide: (chatId, id) => change(chatId, { hiddenIds: union(cachedFor(chatId).hiddenIds, [id]) }),
     clear(chatId, options) {
       const summary = store.getState().summaries[chatId];
       if (!summary) return;
       // Not "now": a message that is still on its way must survive.
-      const clearedAt = Math.max(newestKnownAt(summary), heldFor(chatId).clearedAt);
+      const clearedAt = Math.max(newestKnownAt(summary), cachedFor(chatId).clearedAt);
       const deletedAt = Math.max(clearedAt, summary.joinedAt);
       changeSummaries(store, [[chatId, withAllRead]]);
       change(chatId, { clearedAt, ...(options?.andDelete && { deletedAt, pinnedAt: 0 }) });

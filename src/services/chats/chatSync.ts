@@ -1,11 +1,11 @@
-// The feeds that each serve all of a member's chats at once, in the order that a new device needs.
+// The sync sources that each serve all of a member's chats at once, in the order that a new device needs.
 import { query, where, type Query } from 'firebase/firestore';
 import { membershipSchema, type Membership } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { cursorSchema } from '@domain/chats/receipts';
 import { collectionGroups } from '@domain/paths';
 import type { ChatsStore } from '@/stores/chatsStore';
-import { follow, type Feed } from '../core/feed';
+import { startSync, type SyncSource } from '../core/sync';
 import type { MemberContext } from '../core/memberContext';
 import { changeSummaries, withCursor, withMembership } from './summaries';
 
@@ -18,7 +18,7 @@ interface Listeners {
 export async function syncChats<Settings, Reaction>(
   context: MemberContext,
   store: ChatsStore,
-  feeds: { settings: Feed<Settings>; reactions: Feed<Reaction> },
+  sources: { settings: SyncSource<Settings>; reactions: SyncSource<Reaction> },
   { onMembership, onMessages, onLapsed }: Listeners,
 ): Promise<void> {
   const { userId, database, scope } = context;
@@ -26,8 +26,8 @@ export async function syncChats<Settings, Reaction>(
   const inMyDirectChats = (group: string): Query =>
     query(database.group(group), where('participantIds', 'array-contains', userId));
 
-  const catchUpWith = <Item>(feed: Feed<Item>): Promise<void> =>
-    new Promise((onCaughtUp) => scope.run(follow(context, { ...feed, onCaughtUp })));
+  const catchUpWith = <Item>(syncSource: SyncSource<Item>): Promise<void> =>
+    new Promise((onCaughtUp) => scope.run(startSync(context, { ...syncSource, onCaughtUp })));
 
   const memberships = catchUpWith({
     name: 'memberships',
@@ -58,8 +58,8 @@ export async function syncChats<Settings, Reaction>(
       ),
   });
 
-  const settings = catchUpWith(feeds.settings);
-  scope.run(catchUpWith(feeds.reactions));
+  const settings = catchUpWith(sources.settings);
+  scope.run(catchUpWith(sources.reactions));
 
   // A new device learns what has been read first, or every old message would count as unread.
   if (!store.getState().hasSynced) await Promise.all([memberships, cursors, settings]);

@@ -7,8 +7,8 @@ import type { Result } from '@domain/result';
 import {
   chatSummarySchema,
   createChatsStore,
-  heldReactionSchema,
-  heldSettingsSchema,
+  cachedReactionSchema,
+  cachedSettingsSchema,
   type ChatsStore,
 } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
@@ -20,16 +20,16 @@ import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
 import { createChatSettings, type ChatSettingsService } from './chatSettings';
 import { syncChats } from './chatSync';
-import { createCourier } from './courier';
+import { createMessageWriter } from './messageWriter';
 import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
 import { forgetClearedFiles } from './forgetClearedFiles';
-import { createGroupFeeds, type GroupFeeds } from './groupFeeds';
-import { followBlocks, isHiddenByBlock } from './hideBlocked';
+import { createGroupSync, type GroupSync } from './groupSync';
+import { watchBlocks, isHiddenByBlock } from './hideBlocked';
 import { createHistories } from './histories';
-import { createIntake } from './intake';
+import { createLocalMessages } from './localMessages';
 import { createMessageAlerts } from './messageAlerts';
 import { createOutbox, type Outbox } from './outbox';
 import { createOutboxQueue } from './outboxQueue';
@@ -38,14 +38,14 @@ import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
-import { collectingStragglers } from './stragglers';
+import { withConfirmation } from './confirmAfterSend';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
 
 export interface ChatsService extends AreaService {
   store: ChatsStore;
   drafts: Drafts;
-  groupFeeds: GroupFeeds;
+  groupSync: GroupSync;
   outbox: Outbox;
   presence: PresenceService;
   quotes: Quotes;
@@ -63,33 +63,33 @@ export function createChatsService(
   context: MemberContext,
   areas: { account: AccountService; media: MediaService; people: PeopleService },
 ): ChatsService {
-  const { userId, cache, call, scope } = context;
+  const { userId, cache, request, scope } = context;
   const { attachments, downloads } = areas.media;
   const store = createChatsStore();
   const histories = createHistories(context, store);
-  const intake = createIntake(context, store, histories, onVanished, (message) =>
+  const localMessages = createLocalMessages(context, store, histories, onVanished, (message) =>
     isHiddenByBlock(areas.people, message),
   );
-  const timeline = createTimeline(context, store, { histories, intake });
+  const timeline = createTimeline(context, store, { histories, localMessages });
   const alerts = createMessageAlerts(context, store, areas.people);
   const drafts = createDrafts(context, store);
-  const expiry = createExpiry(context, store, { prune: intake.prune, reload });
-  const groupFeeds = createGroupFeeds(context, store, { onMessages, onLapsed: intake.reset });
+  const expiry = createExpiry(context, store, { prune: localMessages.prune, reload });
+  const groupSync = createGroupSync(context, store, { onMessages, onLapsed: localMessages.reset });
   const presence = createPresence(context, store);
-  const quotes = createQuotes(context, store, intake.keeps);
+  const quotes = createQuotes(context, store, localMessages.keeps);
   const reactions = createReactions(context, store);
   const refreshDetails = createDetails(context, store);
-  const settings = createChatSettings(context, store, intake.prune);
+  const settings = createChatSettings(context, store, localMessages.prune);
   const queue = createOutboxQueue(context, store, attachments.close);
-  const courier = collectingStragglers(
+  const writeMessage = withConfirmation(
     context,
-    createCourier(context, store, { ...areas, refreshDetails, onMessages }),
-    { histories, intake, queue },
+    createMessageWriter(context, store, { ...areas, refreshDetails, onMessages }),
+    { histories, localMessages, queue },
   );
-  const outbox = createOutbox(context, queue, courier, attachments.deliver);
+  const outbox = createOutbox(context, queue, writeMessage, attachments.deliver);
 
   async function reload(chatId: string): Promise<void> {
-    await intake.reset(chatId);
+    await localMessages.reset(chatId);
     timeline.loadOlder(chatId);
   }
 
@@ -104,11 +104,11 @@ export function createChatsService(
     if (typeOfChat(chatId) === 'direct') areas.people.profiles.ensure([peerOf(chatId, userId)]);
     else if (ended === null) scope.run(refreshDetails(chatId));
     else if (ended === 'closed')
-      scope.run(Promise.all([intake.reset(chatId), downloads.forget(chatId)]));
+      scope.run(Promise.all([localMessages.reset(chatId), downloads.forget(chatId)]));
   }
 
   async function onMessages(messages: Message[]): Promise<void> {
-    alerts.consider(messages.filter(intake.keeps));
+    alerts.consider(messages.filter(localMessages.keeps));
     await timeline.receive(messages);
     scope.run(queue.release(messages.map(({ id }) => id)));
     const notices = messages.filter(({ content }) => content.kind === 'notice');
@@ -119,22 +119,24 @@ export function createChatsService(
 
   async function onLapsed(): Promise<void> {
     const chatIds = Object.keys(store.getState().summaries);
-    await Promise.all(chatIds.filter((id) => typeOfChat(id) === 'direct').map(intake.reset));
+    await Promise.all(chatIds.filter((id) => typeOfChat(id) === 'direct').map(localMessages.reset));
   }
 
   async function connectOnceSynced(): Promise<void> {
     await whenState(store, ({ hasSynced }) => hasSynced);
-    groupFeeds.start();
+    groupSync.start();
     const push = context.openPushChannel?.(context);
     if (!push) return;
-    scope.onClose(push.onMessage((message) => alerts.consider([message].filter(intake.keeps))));
+    scope.onClose(
+      push.onMessage((message) => alerts.consider([message].filter(localMessages.keeps))),
+    );
     await push.register();
   }
 
   return {
     store,
     drafts,
-    groupFeeds,
+    groupSync,
     outbox,
     presence,
     quotes,
@@ -144,25 +146,25 @@ export function createChatsService(
     timeline,
     typing: createTyping(context),
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
-    setTimer: (chatId, timerSeconds) => call('chats.setTimer', { chatId, timerSeconds }),
-    sharedMedia: (chatId) => sharedMediaOf(context, chatId, intake.keeps),
+    setTimer: (chatId, timerSeconds) => request('chats.setTimer', { chatId, timerSeconds }),
+    sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),
     restore: () =>
       Promise.all([
         mirrorValue(cache, store, 'hasSynced', z.boolean()),
         mirrorValue(cache, store, 'sharesPresence', z.boolean()),
-        mirrorTable(cache, store, 'myReactions', heldReactionSchema),
-        mirrorTable(cache, store, 'settings', heldSettingsSchema),
+        mirrorTable(cache, store, 'myReactions', cachedReactionSchema),
+        mirrorTable(cache, store, 'settings', cachedSettingsSchema),
         mirrorTable(cache, store, 'summaries', chatSummarySchema),
         drafts.restore(),
         queue.restore(),
       ]).then(expiry.start),
     connect() {
-      const feeds = { settings: settings.feed(), reactions: reactions.feed() };
-      scope.run(syncChats(context, store, feeds, { onMembership, onMessages, onLapsed }));
+      const sources = { settings: settings.syncSource(), reactions: reactions.syncSource() };
+      scope.run(syncChats(context, store, sources, { onMembership, onMessages, onLapsed }));
       scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
-      followBlocks(scope, store, areas.people, { prune: intake.prune, reload });
+      watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       for (const sender of [outbox, reactions, settings]) sender.resume();

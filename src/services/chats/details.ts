@@ -4,7 +4,7 @@ import { groupSchema } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 import { changeSummaries } from './summaries';
 
@@ -21,7 +21,7 @@ export function createDetails(context: MemberContext, store: ChatsStore): Refres
 
   return (chatId) =>
     inTurn(chatId, async () => {
-      const fetched = await insist(context, () =>
+      const fetched = await withRetry(context, () =>
         database.fetchDocument(paths.conversation(chatId)),
       );
       const schema = typeOfChat(chatId) === 'direct' ? conversationSchema : groupDetailsSchema;

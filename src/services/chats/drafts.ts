@@ -10,18 +10,18 @@ export interface Drafts {
   save(chatId: string, text: string): void;
 }
 
-export function createDrafts({ scope, vault }: MemberContext, store: ChatsStore): Drafts {
-  const shelf = vault.shelf('drafts', z.string());
+export function createDrafts({ scope, durableStore }: MemberContext, store: ChatsStore): Drafts {
+  const table = durableStore.table('drafts', z.string());
   return {
     async restore() {
-      store.setState({ drafts: Object.fromEntries(await shelf.readAll()) });
+      store.setState({ drafts: Object.fromEntries(await table.readAll()) });
     },
     save(chatId, typed) {
       const { drafts } = store.getState();
       const text = isBlank(typed) ? undefined : typed;
       if (text === drafts[chatId]) return;
       store.setState({ drafts: text ? { ...drafts, [chatId]: text } : omit(drafts, [chatId]) });
-      scope.run(text ? shelf.put(chatId, text) : shelf.remove(chatId));
+      scope.run(text ? table.put(chatId, text) : table.remove(chatId));
     },
   };
 }

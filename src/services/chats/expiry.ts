@@ -3,7 +3,7 @@ import type { Message } from '@domain/chats/message';
 import { hasExpired } from '@domain/chats/timer';
 import { hasPassed, MINUTE_MS } from '@domain/time';
 import type { ChatsStore } from '@/stores/chatsStore';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 
 // A timer knows nothing of a sleeping phone or a corrected clock, so none is set for long.
@@ -22,7 +22,7 @@ export function createExpiry(
   store: ChatsStore,
   chats: { prune(chatId: string): Promise<void>; reload(chatId: string): Promise<void> },
 ): Expiry {
-  const { attention, call, clock, scope } = context;
+  const { attention, request, clock, scope } = context;
   let armedFor = Infinity;
   let disarm: (() => void) | undefined;
   let clockCheck: { at: number; done: Promise<unknown> } | undefined;
@@ -58,7 +58,10 @@ export function createExpiry(
       const expired = vanished.filter((message) => hasExpired(message, clock.now()));
       if (expired.length === 0) return;
       if (!clockCheck || Math.abs(Date.now() - clockCheck.at) > TRUST_CLOCK_FOR_MS) {
-        clockCheck = { at: Date.now(), done: insist(context, () => call('chats.tellTime', {})) };
+        clockCheck = {
+          at: Date.now(),
+          done: withRetry(context, () => request('chats.tellTime', {})),
+        };
       }
       await clockCheck.done;
       if (expired.some((message) => !hasExpired(message, clock.now()))) await chats.reload(chatId);

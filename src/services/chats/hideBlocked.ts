@@ -1,10 +1,10 @@
-// A group has one feed for all its members, so it is the blocker's device that leaves out what a
+// A group has one query for all its members, so it is the blocker's device that leaves out what a
 // blocked person sends there.
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
 import type { ChatsStore } from '@/stores/chatsStore';
 import type { Scope } from '../core/scope';
-import { watchUnblocks } from '../people/cutOffs';
+import { watchUnblocks } from '../people/blockChanges';
 import type { PeopleService } from '../people/peopleService';
 
 type ChangeChat = (chatId: string) => Promise<void>;
@@ -18,7 +18,7 @@ export function isHiddenByBlock(people: PeopleService, message: Message): boolea
   );
 }
 
-export function followBlocks(
+export function watchBlocks(
   scope: Scope,
   store: ChatsStore,
   people: PeopleService,
@@ -30,6 +30,6 @@ export function followBlocks(
       if (typeOfChat(id) !== 'direct' && ended === null) scope.run(change(id));
     }
   };
-  people.onCutOff(inEachGroup(prune));
+  people.onBlockedOrDeleted(inEachGroup(prune));
   watchUnblocks(people.store, inEachGroup(reload));
 }

@@ -11,11 +11,11 @@ export interface Histories {
   load(chatId: string): Promise<History>;
   change(chatId: string, change: (history: History) => History): Promise<History>;
   /** Keeps a history in memory, however long it grows, until the returned function is called. */
-  hold(chatId: string): () => void;
+  retain(chatId: string): () => void;
 }
 
 export function createHistories({ cache }: MemberContext, store: ChatsStore): Histories {
-  const held: string[] = [];
+  const cached: string[] = [];
   const inTurn = takeTurns();
   const keyOf = (chatId: string): string => `history/${chatId}`;
 
@@ -34,10 +34,10 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
 
   // The most recently used goes last, and the closed ones at the front make way.
   function remember(chatId: string, history: History): void {
-    const kept = held.includes(chatId) ? history : trimmed(history);
+    const kept = cached.includes(chatId) ? history : trimmed(history);
     const others = omit(store.getState().histories, [chatId]);
     const histories: Record<string, History> = { ...others, [chatId]: kept };
-    const closedIds = Object.keys(histories).filter((id) => !held.includes(id));
+    const closedIds = Object.keys(histories).filter((id) => !cached.includes(id));
     store.setState({ histories: omit(histories, closedIds.slice(0, -MAX_CLOSED_IN_MEMORY)) });
   }
 
@@ -53,10 +53,10 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
   return {
     load: (chatId) => change(chatId, (history) => history),
     change,
-    hold(chatId) {
-      held.push(chatId);
+    retain(chatId) {
+      cached.push(chatId);
       return () => {
-        held.splice(held.indexOf(chatId), 1);
+        cached.splice(cached.indexOf(chatId), 1);
         const history = store.getState().histories[chatId];
         if (history) remember(chatId, history);
       };

@@ -7,25 +7,27 @@ import type { History } from '@/stores/chatsStore';
 const MAX_KEPT_MESSAGES = 200;
 const MAX_KEPT_CHARACTERS = 150_000;
 
-function union(held: Message[], incoming: Message[]): Message[] {
-  const byId = new Map(held.map((message) => [message.id, message]));
-  const news = incoming.filter(({ id, updatedAt }) => updatedAt > (byId.get(id)?.updatedAt ?? 0));
-  for (const message of news) byId.set(message.id, message);
-  return news.length > 0 ? [...byId.values()].sort(compareMessages) : held;
+function union(cached: Message[], incoming: Message[]): Message[] {
+  const byId = new Map(cached.map((message) => [message.id, message]));
+  const arrivals = incoming.filter(
+    ({ id, updatedAt }) => updatedAt > (byId.get(id)?.updatedAt ?? 0),
+  );
+  for (const message of arrivals) byId.set(message.id, message);
+  return arrivals.length > 0 ? [...byId.values()].sort(compareMessages) : cached;
 }
 
-function heldFromOf({ messages, reachedStart }: History): number {
+function cachedFromOf({ messages, reachedStart }: History): number {
   return reachedStart ? 0 : (messages[0]?.createdAt ?? Infinity);
 }
 
-/** Takes new and changed messages from the feed. */
+/** Takes new and changed messages from sync. */
 export function withChanges(history: History, changes: Message[]): History {
   const newAt = changes
     .filter(({ createdAt, updatedAt }) => createdAt === updatedAt && createdAt >= history.keptFrom)
     .map(({ createdAt }) => createdAt);
   // A change to a message far back in the chat would stand alone, with a hole after it. Once it is
   // left out, so must everything before it be.
-  const floor = Math.min(heldFromOf(history), ...newAt);
+  const floor = Math.min(cachedFromOf(history), ...newAt);
   const [fitting, strays] = partition(changes, ({ createdAt }) => createdAt >= floor);
   const keptFrom = Math.max(history.keptFrom, ...strays.map(({ createdAt }) => createdAt));
   const messages = union(history.messages, fitting);
@@ -34,8 +36,8 @@ export function withChanges(history: History, changes: Message[]): History {
 }
 
 /** Takes a message that was fetched alone, unless it is from further back than the history goes. */
-export function withStraggler(history: History, fetched: Message[]): History {
-  const fitting = fetched.filter(({ createdAt }) => createdAt >= heldFromOf(history));
+export function withConfirmed(history: History, fetched: Message[]): History {
+  const fitting = fetched.filter(({ createdAt }) => createdAt >= cachedFromOf(history));
   return { ...history, messages: union(history.messages, fitting) };
 }
 

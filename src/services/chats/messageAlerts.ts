@@ -1,4 +1,4 @@
-// Decides which messages are news, and takes the news back once they are read or gone.
+// Decides which messages raise a notification, and withdraws it once they are read or gone.
 import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
 import { shortened, wantsAttention } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
@@ -46,7 +46,7 @@ export function createMessageAlerts(
     return isOpen || createdAt <= (summaries[conversationId]?.myMarks.readUpTo ?? 0);
   }
 
-  function isNews(message: Message): boolean {
+  function isNew(message: Message): boolean {
     const { conversationId, senderId, content, createdAt } = message;
     const { settings, summaries } = store.getState();
     // What came while the app was closed is shown by the counts alone.
@@ -63,7 +63,7 @@ export function createMessageAlerts(
     );
   }
 
-  function word(
+  function describe(
     { conversationId, senderId, content }: Message,
     locale: Locale,
   ): { title: string; body: string } {
@@ -80,7 +80,7 @@ export function createMessageAlerts(
     };
   }
 
-  async function raise(message: Message): Promise<void> {
+  async function notify(message: Message): Promise<void> {
     const { conversationId: chatId, senderId } = message;
     const type = typeOfChat(chatId);
     people.profiles.ensure([senderId]);
@@ -90,11 +90,11 @@ export function createMessageAlerts(
     ]);
     await Promise.race([names, scope.sleep(WAIT_FOR_NAMES_MS)]);
     if (!shown.includes(message) || scope.isClosed()) return;
-    notifier.raise({
+    notifier.notify({
       id: idOf(message),
       icon: ICONS[type],
-      place: { name: 'Conversation', params: { chatId } },
-      word: (locale) => word(message, locale),
+      route: { name: 'Conversation', params: { chatId } },
+      describe: (locale) => describe(message, locale),
     });
   }
 
@@ -108,11 +108,11 @@ export function createMessageAlerts(
 
   return {
     consider(messages) {
-      for (const message of messages.filter(isNews).sort((a, b) => a.createdAt - b.createdAt)) {
+      for (const message of messages.filter(isNew).sort((a, b) => a.createdAt - b.createdAt)) {
         shown.push(message);
         const inChat = shown.filter((one) => one.conversationId === message.conversationId);
         withdraw(inChat.slice(0, -MAX_SHOWN_PER_CHAT));
-        scope.run(raise(message));
+        scope.run(notify(message));
       }
     },
     withdraw,

@@ -63,9 +63,9 @@ function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
   const storedIds = new Set(history.messages.map(({ id }) => id));
   const unsent = outgoing.filter(({ id }) => !storedIds.has(id)).map(fromOutgoing);
   // A failed message stays where it was typed. One on its way will land last, so it waits there.
-  const settled = [...history.messages.map(fromStored), ...unsent.filter((one) => one.failure)];
+  const placed = [...history.messages.map(fromStored), ...unsent.filter((one) => one.failure)];
   return [
-    ...settled.sort((one, other) => one.at - other.at),
+    ...placed.sort((one, other) => one.at - other.at),
     ...unsent.filter((one) => !one.failure),
   ];
 }

@@ -7,7 +7,7 @@ import type { Outgoing } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
 import type { Attachments } from '../media/attachments';
-import type { Courier } from './courier';
+import type { MessageWriter } from './messageWriter';
 import type { OutboxQueue } from './outboxQueue';
 
 // Both grow with each attempt.
@@ -25,7 +25,7 @@ export interface Outbox {
 export function createOutbox(
   { clock, connection, scope }: MemberContext,
   queue: OutboxQueue,
-  courier: Courier,
+  writeMessage: MessageWriter,
   deliverFile: Attachments['deliver'],
 ): Outbox {
   const inLane = takeTurns();
@@ -34,22 +34,22 @@ export function createOutbox(
   // By the device's own clock, for the messages first tried in this run of the app.
   const startedAt = new Map<string, Instant>();
 
-  async function stampAndCarry(entry: Outgoing): Promise<Result> {
+  async function stampAndWrite(entry: Outgoing): Promise<Result> {
     const since = startedAt.get(entry.id) ?? Date.now();
     startedAt.set(entry.id, since);
     const firstTriedAt = clock.now() - (Date.now() - since);
     await queue.update(entry.id, { firstTriedAt });
-    return courier({ ...entry, firstTriedAt });
+    return writeMessage({ ...entry, firstTriedAt });
   }
 
   async function deliver(entry: Outgoing): Promise<Result> {
     const { id, firstTriedAt } = entry;
     let delivered = await (firstTriedAt === null
-      ? stampAndCarry(entry)
-      : courier({ ...entry, firstTriedAt }));
+      ? stampAndWrite(entry)
+      : writeMessage({ ...entry, firstTriedAt }));
     // It may only have looked old, by a clock that has been put right since.
     if (!delivered.ok && delivered.reason === 'message-too-old' && startedAt.has(id))
-      delivered = await stampAndCarry(entry);
+      delivered = await stampAndWrite(entry);
     if (!delivered.ok) return delivered;
     startedAt.delete(id);
     queue.markSent(id);
@@ -89,7 +89,7 @@ export function createOutbox(
     if (hasDropped()) return;
 
     const attempts = entry.attempts + 1;
-    if (answer === 'silence') connection.redial();
+    if (answer === 'silence') connection.reconnect();
     if (attempts >= SEND_ATTEMPTS) return queue.update(entry.id, { stage: 'failed', failure });
     await queue.update(entry.id, { attempts });
     await scope.sleep(attempts * PAUSE_STEP_MS);

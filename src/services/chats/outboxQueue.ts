@@ -1,4 +1,4 @@
-// The outbox's entries, kept alike in the store and in the vault.
+// The outbox's entries, kept alike in the store and in the durable store.
 import type { Content } from '@domain/chats/content';
 import type { Result } from '@domain/result';
 import { outgoingSchema, type ChatsStore, type Outgoing } from '@/stores/chatsStore';
@@ -20,11 +20,11 @@ export interface OutboxQueue {
 }
 
 export function createOutboxQueue(
-  { cache, clock, device, vault }: MemberContext,
+  { cache, clock, device, durableStore }: MemberContext,
   store: ChatsStore,
   closeFile: Attachments['close'],
 ): OutboxQueue {
-  const shelf = vault.shelf('outbox', outgoingSchema);
+  const table = durableStore.table('outbox', outgoingSchema);
   const entries = (): Outgoing[] => store.getState().outbox;
   const find = (id: string): Outgoing | undefined => entries().find((entry) => entry.id === id);
   let lastSequence = 0;
@@ -40,13 +40,13 @@ export function createOutboxQueue(
   }
 
   async function remove({ id, content }: Outgoing, ending: 'release' | 'cancel'): Promise<void> {
-    await shelf.remove(id);
+    await table.remove(id);
     await closeFile(content, ending);
   }
 
   return {
     async restore() {
-      const outbox = [...(await shelf.readAll()).values()].sort((a, b) => a.sequence - b.sequence);
+      const outbox = [...(await table.readAll()).values()].sort((a, b) => a.sequence - b.sequence);
       lastSequence = outbox.at(-1)?.sequence ?? 0;
       store.setState({ outbox });
     },
@@ -71,7 +71,7 @@ export function createOutboxQueue(
         ...extras,
       };
       store.setState({ outbox: [...entries(), { ...entry, stage: 'saving' }] });
-      const saved = await shelf.put(entry.id, entry);
+      const saved = await table.put(entry.id, entry);
       if (saved.ok) show(entry.id, entry);
       else hide([entry.id]);
       return saved;
@@ -80,7 +80,7 @@ export function createOutboxQueue(
       const entry = find(id);
       if (!entry || entry.stage === 'sent') return;
       show(id, change);
-      await shelf.put(id, { ...entry, ...change });
+      await table.put(id, { ...entry, ...change });
     },
     markSent: (id) => show(id, { stage: 'sent', failure: null }),
     async release(ids) {

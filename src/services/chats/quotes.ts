@@ -4,7 +4,7 @@ import { messageSchema, type Message } from '@domain/chats/message';
 import { expiryOf } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
 import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 
 export interface Quotes {
@@ -33,7 +33,7 @@ export function createQuotes(
     const key = keyOfMessage(chatId, messageId);
     if (askedKeys.has(key)) return;
     askedKeys.add(key);
-    const fetched = await insist(context, () =>
+    const fetched = await withRetry(context, () =>
       database.fetchDocument(paths.message(chatId, messageId)),
     );
     const message = database.decode(fetched.ok ? [fetched.value] : [], messageSchema).find(keeps);

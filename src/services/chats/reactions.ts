@@ -3,17 +3,17 @@ import { query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { reactionSchema, type Emoji, type Reaction } from '@domain/chats/reactions';
 import { collectionGroups, collections, paths } from '@domain/paths';
 import { DONE, type Result } from '@domain/result';
-import { keyOfMessage, type ChatsStore, type HeldReaction } from '@/stores/chatsStore';
+import { keyOfMessage, type ChatsStore, type CachedReaction } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import { refusalOf } from '../core/database';
-import type { Feed } from '../core/feed';
+import type { SyncSource } from '../core/sync';
 import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 
 const MAX_REMEMBERED = 500;
 
 export interface Reactions {
-  feed(): Feed<Reaction>;
+  syncSource(): SyncSource<Reaction>;
   resume(): void;
   /** Null takes the reaction back. */
   react(chatId: string, messageId: string, emoji: Emoji | null): Promise<Result>;
@@ -25,11 +25,11 @@ const keyOf = ({ conversationId, messageId }: Reaction): string =>
   keyOfMessage(conversationId, messageId);
 
 export function createReactions(context: MemberContext, store: ChatsStore): Reactions {
-  const { userId, call, clock, connection, database, scope } = context;
+  const { userId, request, clock, connection, database, scope } = context;
   const inTurn = takeTurns();
-  const heldAt = (key: string): HeldReaction | undefined => store.getState().myReactions[key];
+  const cachedAt = (key: string): CachedReaction | undefined => store.getState().myReactions[key];
 
-  function hold(reactions: HeldReaction[]): void {
+  function set(reactions: CachedReaction[]): void {
     const all = { ...store.getState().myReactions };
     for (const reaction of reactions) all[keyOf(reaction)] = reaction;
     const newest = Object.entries(all).sort(
@@ -40,38 +40,39 @@ export function createReactions(context: MemberContext, store: ChatsStore): Reac
 
   async function send(key: string): Promise<Result> {
     await connection.whenOnline();
-    const held = heldAt(key);
-    if (!held?.isUnsent) return DONE;
-    const { conversationId, messageId, emoji } = held;
+    const cached = cachedAt(key);
+    if (!cached?.isUnsent) return DONE;
+    const { conversationId, messageId, emoji } = cached;
     const written = await setDoc(
       database.doc(paths.reaction(conversationId, messageId, userId)),
       { conversationId, messageId, userId, emoji, isCounted: false, updatedAt: serverTimestamp() },
       { merge: true },
     ).then(() => DONE, refusalOf);
 
-    const latest = heldAt(key);
+    const latest = cachedAt(key);
     if (latest?.emoji === emoji) {
-      hold([{ ...latest, emoji: written.ok ? emoji : latest.counted, isUnsent: false }]);
+      set([{ ...latest, emoji: written.ok ? emoji : latest.counted, isUnsent: false }]);
     }
     // If this call is lost, the scheduled job does the counting.
-    if (written.ok) scope.run(call('chats.countReactions', { chatId: conversationId, messageId }));
+    if (written.ok)
+      scope.run(request('chats.countReactions', { chatId: conversationId, messageId }));
     return written;
   }
 
   const sendInTurn = (key: string): Promise<Result> => inTurn(key, () => send(key));
 
   return {
-    feed: () => ({
+    syncSource: () => ({
       name: 'reactions',
       source: query(database.group(collectionGroups.reactions), where('userId', '==', userId)),
       schema: reactionSchema,
       onNewDevice: 'newest-page',
       apply: (reactions) =>
-        hold(
+        set(
           reactions.map((stored) => {
-            const held = heldAt(keyOf(stored));
-            return held?.isUnsent
-              ? { ...held, counted: stored.counted }
+            const cached = cachedAt(keyOf(stored));
+            return cached?.isUnsent
+              ? { ...cached, counted: stored.counted }
               : { ...stored, isUnsent: false };
           }),
         ),
@@ -83,8 +84,8 @@ export function createReactions(context: MemberContext, store: ChatsStore): Reac
     },
     react(conversationId, messageId, emoji) {
       const key = keyOfMessage(conversationId, messageId);
-      const counted = heldAt(key)?.counted ?? null;
-      hold([
+      const counted = cachedAt(key)?.counted ?? null;
+      set([
         {
           conversationId,
           messageId,

@@ -18,7 +18,7 @@ export function reportReceipts(
   const tried = new Map<string, Marks>();
   let isDue = false;
 
-  // The feed confirms a write. A denial means that another device is ahead, which it brings too.
+  // Sync confirms a write. A denial means that another device is ahead, which it brings too.
   function report(conversationId: string, marks: Marks): Promise<unknown> {
     tried.set(conversationId, marks);
     return setDoc(database.doc(paths.cursor(conversationId, userId)), {
@@ -39,10 +39,10 @@ export function reportReceipts(
     await connection.whenOnline();
     isDue = false;
     for (const { id, ended, myMarks, reportedMarks } of Object.values(store.getState().summaries)) {
-      const isNews = isAhead(myMarks, reportedMarks) && isAhead(myMarks, tried.get(id) ?? NO_MARKS);
+      const isNew = isAhead(myMarks, reportedMarks) && isAhead(myMarks, tried.get(id) ?? NO_MARKS);
       // A channel shows no ticks, so only the member's other devices care, and only about reading.
       const matters = typeOfChat(id) !== 'channel' || myMarks.readUpTo > reportedMarks.readUpTo;
-      if (isNews && matters && ended === null) scope.run(report(id, myMarks));
+      if (isNew && matters && ended === null) scope.run(report(id, myMarks));
     }
   }
 

@@ -5,24 +5,24 @@ import { collections } from '@domain/paths';
 import type { ChatsStore, History } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
 import { toTimestamp } from '../core/database';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 import { newestFirst } from '../core/paging';
 import type { Histories } from './histories';
 import { withOlderPage } from './historyMerge';
-import type { Intake } from './intake';
+import type { LocalMessages } from './localMessages';
 import { changeSummaries, MAX_COUNTED_UNREAD, withAllRead } from './summaries';
 
 const PAGE_SIZE = 40;
 const LONG_PAGE_SIZE = 300;
 const SCREENFUL = PAGE_SIZE / 2;
 
-export interface Timeline extends Pick<Intake, 'receive'> {
+export interface Timeline extends Pick<LocalMessages, 'receive'> {
   /** Shows what the device holds and tops it up. Call the returned function on leaving. */
   open(chatId: string): () => void;
   /** Marks the chat read, now and as messages arrive, until the returned function is called. */
   startReading(chatId: string): () => void;
-  /** Loads a page if too few messages are held to scroll back with. */
+  /** Loads a page if too few messages are cached to scroll back with. */
   fillScreen(chatId: string): void;
   loadOlder(chatId: string): void;
   /** For a search, which wants many at once. */
@@ -36,7 +36,7 @@ export interface Timeline extends Pick<Intake, 'receive'> {
 export function createTimeline(
   context: MemberContext,
   store: ChatsStore,
-  { histories, intake }: { histories: Histories; intake: Intake },
+  { histories, localMessages }: { histories: Histories; localMessages: LocalMessages },
 ): Timeline {
   const { connection, database, scope } = context;
   const paging = new Map<string, Promise<History>>();
@@ -50,15 +50,15 @@ export function createTimeline(
     const page: Message[] = [];
     let reachedStart = false;
     // A whole page may have vanished, which would leave nothing to page on from.
-    while (!reachedStart && !page.some(intake.keeps)) {
+    while (!reachedStart && !page.some(localMessages.keeps)) {
       const next = newestFirst(source, size, page.at(-1) ?? oldest);
-      const fetched = await insist(context, () => database.fetchPage(next));
+      const fetched = await withRetry(context, () => database.fetchPage(next));
       if (!fetched.ok) return;
       const messages = database.decode(fetched.value, messageSchema);
       page.push(...messages);
       reachedStart = fetched.value.length < size || messages.length === 0;
     }
-    await intake.receivePage(chatId, page, (history, kept) =>
+    await localMessages.receivePage(chatId, page, (history, kept) =>
       // Trimmed in the meantime, it would no longer join up with this page.
       history.keptFrom > (oldest?.createdAt ?? Infinity)
         ? history
@@ -92,7 +92,7 @@ export function createTimeline(
 
     let history = await histories.load(chatId);
     // A summary that could not be read is made again from the history, which has its own row.
-    if (!summary.lastMessage) await intake.receive(history.messages);
+    if (!summary.lastMessage) await localMessages.receive(history.messages);
     for (let pages = 0; pages < MAX_COUNTED_UNREAD / PAGE_SIZE; pages += 1) {
       const readUpTo = store.getState().summaries[chatId]?.myMarks.readUpTo ?? 0;
       const holdsAllUnread = (history.messages[0]?.createdAt ?? Infinity) <= readUpTo;
@@ -104,16 +104,16 @@ export function createTimeline(
 
   async function fillScreen(chatId: string): Promise<void> {
     await histories.load(chatId);
-    // On a new device, the feed's first page may bring all that is needed.
+    // On a new device, sync's first page may bring all that is needed.
     await whenState(store, ({ hasSynced }) => hasSynced);
     const { messages } = await histories.load(chatId);
     if (messages.length < SCREENFUL) await loadOlder(chatId);
   }
 
   return {
-    receive: intake.receive,
+    receive: localMessages.receive,
     open(chatId) {
-      const release = histories.hold(chatId);
+      const release = histories.retain(chatId);
       scope.run(fillScreen(chatId));
       return release;
     },

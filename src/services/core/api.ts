@@ -19,16 +19,16 @@ export type Action<Name extends ActionName> = (
   input: ActionInput<Name>,
 ) => Promise<Result<ActionOutput<Name>>>;
 
-export type Call = <Name extends ActionName>(
+export type SendRequest = <Name extends ActionName>(
   action: Name,
   input: ActionInput<Name>,
 ) => Promise<Result<ActionOutput<Name>>>;
 
-export function createCall(
+export function createRequest(
   getBackend: () => Backend,
   clock: Clock,
   onRefusal: (refusal: Refusal) => void,
-): Call {
+): SendRequest {
   return async <Name extends ActionName>(action: Name, input: ActionInput<Name>) => {
     const callable = httpsCallable<ActionRequest, ActionReply<ActionOutput<Name>>>(
       getBackend().functions,

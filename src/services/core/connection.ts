@@ -11,8 +11,8 @@ import type { Database } from './database';
 import type { Scope } from './scope';
 
 const GRACE_MS = 3 * SECOND_MS;
-const FIRST_REDIAL_MS = 15 * SECOND_MS;
-const MAX_REDIAL_MS = MINUTE_MS;
+const FIRST_RECONNECT_MS = 15 * SECOND_MS;
+const MAX_RECONNECT_MS = MINUTE_MS;
 
 export interface Connection {
   store: StoreApi<ConnectionState>;
@@ -22,7 +22,7 @@ export interface Connection {
   /** Returns a check of whether the connection has dropped since this call. */
   watchForDrop(): () => boolean;
   /** Drops a connection that has gone silent and opens a new one. */
-  redial(): void;
+  reconnect(): void;
 }
 
 export function createConnection(
@@ -45,18 +45,20 @@ export function createConnection(
   }
 
   // The wait doubles, so that a very slow link still gets long enough to connect.
-  function awaitAnswer(redialAfterMs: number): void {
+  function awaitAnswer(reconnectAfterMs: number): void {
     stopWaiting();
     drops += 1;
     if (isOnline(store.getState())) setStatus('connecting');
     cancelTimers = [
       scope.after(GRACE_MS, () => setStatus('offline')),
-      scope.after(redialAfterMs, () => redial(Math.min(2 * redialAfterMs, MAX_REDIAL_MS))),
+      scope.after(reconnectAfterMs, () =>
+        reconnect(Math.min(2 * reconnectAfterMs, MAX_RECONNECT_MS)),
+      ),
     ];
   }
 
   // Left alone, the SDK backs off for up to a minute before it tries again.
-  function redial(againAfterMs = FIRST_REDIAL_MS): void {
+  function reconnect(againAfterMs = FIRST_RECONNECT_MS): void {
     awaitAnswer(againAfterMs);
     scope.run(database.restartNetwork());
   }
@@ -64,19 +66,19 @@ export function createConnection(
   return {
     store,
     connect() {
-      awaitAnswer(FIRST_REDIAL_MS);
+      awaitAnswer(FIRST_RECONNECT_MS);
       database.watchDocument(paths.account(userId), z.unknown(), {
         onValue() {
           stopWaiting();
           setStatus('online');
         },
         onStale() {
-          if (isOnline(store.getState())) awaitAnswer(FIRST_REDIAL_MS);
+          if (isOnline(store.getState())) awaitAnswer(FIRST_RECONNECT_MS);
         },
       });
       scope.onClose(
         network.onChange((isConnected) => {
-          redial();
+          reconnect();
           if (!isConnected) setStatus('offline');
         }),
       );
@@ -87,6 +89,6 @@ export function createConnection(
       const dropsSoFar = drops;
       return () => drops !== dropsSoFar;
     },
-    redial: () => redial(),
+    reconnect: () => reconnect(),
   };
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '@domain/time';
 import type { Listing } from '@/stores/listing';
-import { insist } from './insist';
+import { withRetry } from './retry';
 import type { MemberContext } from './memberContext';
 import { newestFirst } from './paging';
 import { watchOnceOnline } from './watchOnceOnline';
@@ -38,8 +38,8 @@ export function createLiveList<
   { query, schema, idOf, olderPageSize = PAGE_SIZE }: Source<Item>,
 ): LiveList {
   const { cache, database, scope } = context;
-  const held = (): Listing<Item> | undefined => store.getState()[field];
-  const hold = (listing: Listing<Item>): void =>
+  const cached = (): Listing<Item> | undefined => store.getState()[field];
+  const set = (listing: Listing<Item>): void =>
     store.setState((state) => ({ ...state, [field]: listing }));
   const lastIdOf = (items: Item[] = []): string | undefined => items.slice(-1).map(idOf)[0];
   let isLoadingOlder = false;
@@ -51,7 +51,7 @@ export function createLiveList<
 
   /** Older items stay only if they join up with the newest page. */
   function withOlder(newest: Listing<Item>): Listing<Item> {
-    const older = held();
+    const older = cached();
     const joinId = lastIdOf(newest.entries);
     if (!newest.hasOlder || !older?.entries.some((item) => idOf(item) === joinId)) return newest;
     return {
@@ -61,16 +61,18 @@ export function createLiveList<
   }
 
   async function loadOlder(): Promise<void> {
-    const before = held();
+    const before = cached();
     if (isLoadingOlder || !before?.hasOlder) return;
     isLoadingOlder = true;
-    const page = await insist(context, () => database.fetchPage(pageAfter(before.entries.at(-1))));
+    const page = await withRetry(context, () =>
+      database.fetchPage(pageAfter(before.entries.at(-1))),
+    );
     isLoadingOlder = false;
     if (!page.ok) return;
 
-    const entries = held()?.entries ?? [];
+    const entries = cached()?.entries ?? [];
     if (lastIdOf(entries) !== lastIdOf(before.entries)) return loadOlder();
-    hold({
+    set({
       entries: [...entries, ...database.decode(page.value, schema)],
       hasOlder: page.value.length === olderPageSize,
     });
@@ -80,7 +82,7 @@ export function createLiveList<
     async restore() {
       const savedSchema = z.object({ entries: z.array(z.output(schema)), hasOlder: z.boolean() });
       const saved = await cache.read(field, savedSchema);
-      if (saved) hold(saved);
+      if (saved) set(saved);
     },
     watch: () =>
       watchOnceOnline(context, () =>
@@ -90,7 +92,7 @@ export function createLiveList<
               entries: database.decode(docs, schema),
               hasOlder: docs.length === PAGE_SIZE,
             };
-            hold(withOlder(newest));
+            set(withOlder(newest));
             cache.write(field, () => newest);
           },
         }),

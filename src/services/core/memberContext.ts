@@ -4,8 +4,8 @@ import type { Device } from '@/types/device';
 import type { PushChannel } from '@/types/notifications';
 import type { Notifier } from '../notifications/notifier';
 import type { Cache } from '../storage/cache';
-import type { Vault } from '../storage/vault';
-import type { Call } from './api';
+import type { DurableStore } from '../storage/durableStore';
+import type { SendRequest } from './api';
 import type { Clock } from './clock';
 import type { Connection } from './connection';
 import type { Database } from './database';
@@ -17,7 +17,7 @@ export interface MemberContext {
   userId: string;
   attention: AttentionStore;
   cache: Cache;
-  call: Call;
+  request: SendRequest;
   clock: Clock;
   connection: Connection;
   database: Database;
@@ -25,7 +25,7 @@ export interface MemberContext {
   notifier: Notifier;
   openPushChannel?: OpenPushChannel;
   scope: Scope;
-  vault: Vault;
+  durableStore: DurableStore;
 }
 
 export interface AreaService {

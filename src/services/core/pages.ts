@@ -3,7 +3,7 @@ import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'fir
 import type { z } from 'zod';
 import type { PageCursor, ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
-import { insist } from './insist';
+import { withRetry } from './retry';
 import type { MemberContext } from './memberContext';
 
 const PAGE_SIZE = 24;
@@ -26,7 +26,7 @@ export function pagesOf<Item>(
     (last?: DocumentSnapshot): FetchPage<Item> =>
     async (size = PAGE_SIZE) => {
       const page = query(source, ...(last ? [startAfter(last)] : []), limit(size));
-      const fetched = await insist(context, () => database.fetchPage(page));
+      const fetched = await withRetry(context, () => database.fetchPage(page));
       if (!fetched.ok) return fetched;
       return succeed({
         items: database.decode(fetched.value, schema).filter(keeps),

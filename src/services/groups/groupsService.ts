@@ -32,7 +32,7 @@ export interface GroupsService {
 }
 
 export function createGroupsService(context: MemberContext, chats: ChatsService): GroupsService {
-  const { call, database, scope } = context;
+  const { request, database, scope } = context;
 
   async function catchUp(groupId: string): Promise<void> {
     await whenState(chats.store, ({ summaries }) => summaries[groupId]?.ended === null);
@@ -50,15 +50,15 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
   }
 
   return {
-    add: (input) => shown(input.groupId, call('groups.add', input)),
-    changeMember: (input) => shown(input.groupId, call('groups.changeMember', input)),
-    create: (input) => shown(input.groupId, call('groups.create', input)),
-    edit: (input) => shown(input.groupId, call('groups.edit', input)),
-    findChannels: (input) => call('groups.findChannels', input),
-    join: (input) => shown(input.groupId, call('groups.join', input)),
-    leave: (input) => call('groups.leave', input),
-    previewInvite: (input) => call('groups.previewInvite', input),
-    resetInvite: (input) => shown(input.groupId, call('groups.resetInvite', input)),
+    add: (input) => shown(input.groupId, request('groups.add', input)),
+    changeMember: (input) => shown(input.groupId, request('groups.changeMember', input)),
+    create: (input) => shown(input.groupId, request('groups.create', input)),
+    edit: (input) => shown(input.groupId, request('groups.edit', input)),
+    findChannels: (input) => request('groups.findChannels', input),
+    join: (input) => shown(input.groupId, request('groups.join', input)),
+    leave: (input) => request('groups.leave', input),
+    previewInvite: (input) => request('groups.previewInvite', input),
+    resetInvite: (input) => shown(input.groupId, request('groups.resetInvite', input)),
     watch: (groupId) =>
       watchOnceOnline(context, () =>
         database.watchDocument(paths.conversation(groupId), z.unknown(), {

@@ -2,13 +2,13 @@
 import { contentSchema, hasFile, type Content, type FileContent } from '@domain/chats/content';
 import { isLocalKey, previewKeyOf } from '@domain/media/file';
 import { succeed, type Result } from '@domain/result';
-import type { MediaStore, MessagePlace } from '@/types/media';
+import type { MediaStore, MessageRef } from '@/types/media';
 import type { Downloads } from './downloads';
 import type { Uploads } from './uploads';
 
 export interface Attachments {
   /** Uploads a new file or copies a forwarded one, and resolves to the content to write. */
-  deliver(content: FileContent, place: MessagePlace): Promise<Result<Content>>;
+  deliver(content: FileContent, messageRef: MessageRef): Promise<Result<Content>>;
   /** For a message that has left the outbox. */
   close(content: Content, ending: 'release' | 'cancel'): Promise<void>;
 }
@@ -19,19 +19,20 @@ export function createAttachments(
   downloads: Downloads,
 ): Attachments {
   return {
-    async deliver(content, place) {
+    async deliver(content, messageRef) {
       const localKey = isLocalKey(content.mediaKey) ? content.mediaKey : null;
       const file = localKey ? await uploads.send(localKey) : succeed(content);
       if (!file.ok) return file;
-      const attached = await mediaStore.attach(file.value.mediaKey, place);
+      const attached = await mediaStore.attach(file.value.mediaKey, messageRef);
       if (!attached.ok) return attached;
 
       const key = attached.value;
       if (localKey) {
-        const preview = { key: previewKeyOf(key), place };
+        const preview = { key: previewKeyOf(key), messageRef };
         const hasPreview = await downloads.adopt(previewKeyOf(localKey), preview);
         // A video that gave no thumbnail will not play here either, but its converted form will.
-        if (hasPreview || content.kind !== 'video') await downloads.adopt(localKey, { key, place });
+        if (hasPreview || content.kind !== 'video')
+          await downloads.adopt(localKey, { key, messageRef });
       }
       // The server's measures replace the device's guesses.
       return succeed(contentSchema.parse({ ...content, ...file.value, mediaKey: key }));

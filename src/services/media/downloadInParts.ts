@@ -1,6 +1,6 @@
 // Fetches a large file a part at a time and keeps each, so that a cut or a restart costs one part.
 import { chunksOf, MEGABYTE } from '@domain/media/file';
-import type { Files, Transfer } from '@/types/media';
+import type { Files, ProgressOptions } from '@/types/media';
 import { rangeHeader } from './rangeHeader';
 
 const PART_BYTES = MEGABYTE;
@@ -17,7 +17,7 @@ export async function downloadInParts(
   files: Files,
   url: string,
   path: string,
-  { onPart, onProgress, signal }: Transfer & { onPart(): void },
+  { onPart, onProgress, signal }: ProgressOptions & { onPart(): void },
 ): Promise<void> {
   const sizeBytes = await sizeAt(url, signal);
   if (sizeBytes <= PART_BYTES) return files.download(url, path, { onProgress, signal });

@@ -3,17 +3,17 @@ import { delay } from 'es-toolkit/promise';
 import { MAX_KEYS_AT_ONCE } from '@domain/media/contracts';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { MediaStore } from '@/types/media';
-import type { Call } from '../core/api';
+import type { SendRequest } from '../core/api';
 
 const GATHER_MS = 20;
 
-export function batchDownloadUrls(call: Call): MediaStore['getDownloadUrl'] {
+export function batchDownloadUrls(request: SendRequest): MediaStore['getDownloadUrl'] {
   let gathering: { keys: string[]; urls: Promise<Result<Record<string, string>>> } | null = null;
 
   async function ask(keys: string[]): Promise<Result<Record<string, string>>> {
     await delay(GATHER_MS);
     if (gathering?.keys === keys) gathering = null;
-    return call('media.getDownloadUrls', { keys });
+    return request('media.getDownloadUrls', { keys });
   }
 
   return async (key) => {

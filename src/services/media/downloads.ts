@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 import { isLocalKey, kindOfKey } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { FileState, MediaStateStore } from '@/stores/mediaStore';
-import type { MediaStore, Transfer } from '@/types/media';
+import type { MediaStore, ProgressOptions } from '@/types/media';
 import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import { createCacheTrimmer } from './cacheTrimmer';
@@ -40,12 +40,16 @@ export function createDownloads(
     return succeed(uri);
   }
 
-  async function obtain(key: string, path: string, transfer: Transfer): Promise<Result<string>> {
-    const held = await files.uriOf(path);
-    if (held) return succeed(held);
+  async function obtain(
+    key: string,
+    path: string,
+    progress: ProgressOptions,
+  ): Promise<Result<string>> {
+    const cached = await files.uriOf(path);
+    if (cached) return succeed(cached);
     if (isLocalKey(key)) return refuse('file-missing');
 
-    transfer.onProgress(0);
+    progress.onProgress(0);
     await whenState(connection.store, ({ status }) => status !== 'connecting');
     const url = connection.isOffline() ? refuse('offline') : await mediaStore.getDownloadUrl(key);
     if (!url.ok) return url;
@@ -54,16 +58,16 @@ export function createDownloads(
     let hasAdvanced = false;
     const onPart = (): void => void (hasAdvanced = true);
 
-    return unlessStalled(scope, transfer, (watched) =>
+    return unlessStalled(scope, progress, (watched) =>
       mayBeLarge
         ? downloadInParts(files, url.value, path, { ...watched, onPart })
         : files.download(url.value, path, watched),
     ).then(
       () => noteSaved(path),
       () => {
-        if (transfer.signal.aborted) return GONE;
+        if (progress.signal.aborted) return GONE;
         // After any advance it is worth going on: the link only blinked, or the URL ran out.
-        return hasAdvanced ? obtain(key, path, transfer) : refuse('unreachable');
+        return hasAdvanced ? obtain(key, path, progress) : refuse('unreachable');
       },
     );
   }
@@ -121,8 +125,8 @@ export function createDownloads(
     forget: (conversationId, messageId) =>
       forgetFolder(cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []))),
     async forgetUploadsOf(uploaderId) {
-      const held = await files.list(cacheFolder(userId));
-      const folders = [...held.map(({ path }) => path), ...running.keys()]
+      const cached = await files.list(cacheFolder(userId));
+      const folders = [...cached.map(({ path }) => path), ...running.keys()]
         .map((path) => path.split('/'))
         .filter((parts) => parts.at(-1)?.startsWith(`${uploaderId}_`))
         .map((parts) => parts.slice(0, -1).join('/'));

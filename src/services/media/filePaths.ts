@@ -1,11 +1,11 @@
 // Where a member's files lie on the device.
 import { isLocalKey, originalKeyOf } from '@domain/media/file';
-import type { MessagePlace } from '@/types/media';
+import type { MessageRef } from '@/types/media';
 
 export interface FileRef {
   key: string;
   /** The message that shows it, with which it is forgotten. Profile and group photos have none. */
-  place?: MessagePlace;
+  messageRef?: MessageRef;
   /** The server's form, with no location. A sender's device otherwise holds the file as it was sent. */
   isCleaned?: boolean;
 }
@@ -18,11 +18,11 @@ export function cacheFolder(userId: string, ...within: string[]): string {
   return ['cache', userId, ...within].join('/');
 }
 
-export function pathOf(userId: string, { key, place, isCleaned }: FileRef): string {
+export function pathOf(userId: string, { key, messageRef, isCleaned }: FileRef): string {
   if (isLocalKey(key)) return keptFolder(userId, originalKeyOf(key), key);
   return cacheFolder(
     userId,
-    ...(place ? [place.conversationId, place.messageId] : ['photos', key]),
+    ...(messageRef ? [messageRef.conversationId, messageRef.messageId] : ['photos', key]),
     ...(isCleaned ? ['cleaned'] : []),
     key,
   );

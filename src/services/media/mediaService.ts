@@ -9,7 +9,7 @@ import { createDownloads, type Downloads } from './downloads';
 import { createPrepareFile, type PrepareFile } from './prepareFile';
 import { createRecordings, type Recordings } from './recordings';
 import { createSignedUrlStore } from './signedUrlStore';
-import { createSpeaker, type Speaker } from './speaker';
+import { createAudioFocus, type AudioFocus } from './audioFocus';
 import { createUploads, type Uploads } from './uploads';
 import { createVoicePlayer, type VoicePlayer } from './voicePlayer';
 
@@ -22,7 +22,7 @@ export interface MediaService extends AreaService {
   prepare: PrepareFile;
   publisher: Publisher;
   recordings: Recordings;
-  speaker: Speaker;
+  audioFocus: AudioFocus;
   uploads: Uploads;
   voicePlayer: VoicePlayer;
   /** Removes the files that an earlier run left, unless a draft or one of these needs them. */
@@ -37,7 +37,7 @@ export function createMediaService(context: MemberContext): MediaService {
   const downloads = createDownloads(context, store, mediaStore);
   const recordings = createRecordings(context, store, uploads);
   const publisher = createPublisher(context, { downloads, uploads });
-  const speaker = createSpeaker();
+  const audioFocus = createAudioFocus();
 
   return {
     store,
@@ -47,9 +47,9 @@ export function createMediaService(context: MemberContext): MediaService {
     prepare: createPrepareFile(device, uploads),
     publisher,
     recordings,
-    speaker,
+    audioFocus,
     uploads,
-    voicePlayer: createVoicePlayer(context, store, { downloads, speaker }),
+    voicePlayer: createVoicePlayer(context, store, { downloads, audioFocus }),
     restore: () => Promise.all([publisher.restore(), recordings.restore()]),
     connect: publisher.connect,
     tidy(unsent) {

@@ -5,7 +5,7 @@ import { KILOBYTE, MAX_PHOTO_PIXELS } from '@domain/media/file';
 import { tidyFileName } from '@domain/media/fileName';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { Device } from '@/types/device';
-import type { PickedFile, Transfer } from '@/types/media';
+import type { PickedFile, ProgressOptions } from '@/types/media';
 import type { Uploads } from './uploads';
 
 // A phone turns see-through parts black in a JPEG. The server lays them on white.
@@ -14,7 +14,7 @@ const SMALL_PICTURE_BYTES = 500 * KILOBYTE;
 
 export type PrepareFile = (
   picked: PickedFile,
-  options?: Partial<Transfer> & { caption?: string; longestSide?: number },
+  options?: Partial<ProgressOptions> & { caption?: string; longestSide?: number },
 ) => Promise<Result<FileContent>>;
 
 export function createPrepareFile({ files, mediaTools }: Device, uploads: Uploads): PrepareFile {

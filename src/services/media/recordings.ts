@@ -7,23 +7,23 @@ import { DONE, refuse, type Result } from '@domain/result';
 import type { MediaStateStore } from '@/stores/mediaStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
-import type { Take } from './takeRecording';
+import type { Recording } from './runRecording';
 import type { Uploads } from './uploads';
 
 export interface Recordings {
   restore(): Promise<void>;
-  keep(chatId: string, take: Take): Promise<Result>;
+  keep(chatId: string, recorded: Recording): Promise<Result>;
   /** It stays unless `send` succeeds. */
   handOver(chatId: string, send: (content: FileContent) => Promise<Result>): Promise<Result>;
   discard(chatId: string): Promise<Result>;
 }
 
 export function createRecordings(
-  { vault }: MemberContext,
+  { durableStore }: MemberContext,
   store: MediaStateStore,
   uploads: Uploads,
 ): Recordings {
-  const shelf = vault.shelf('recordings', voiceContentSchema);
+  const table = durableStore.table('recordings', voiceContentSchema);
   const inTurn = takeTurns();
 
   const handOver: Recordings['handOver'] = (chatId, send) =>
@@ -32,13 +32,13 @@ export function createRecordings(
       const sent = content ? await send(content) : DONE;
       if (!sent.ok) return sent;
       store.setState({ recordings: omit(store.getState().recordings, [chatId]) });
-      await shelf.remove(chatId);
+      await table.remove(chatId);
       return DONE;
     });
 
   return {
     async restore() {
-      store.setState({ recordings: Object.fromEntries(await shelf.readAll()) });
+      store.setState({ recordings: Object.fromEntries(await table.readAll()) });
     },
     async keep(chatId, { uri, durationMs, loudness }) {
       const kept = uri ? await uploads.keep('voice', uri) : refuse('file-missing');
@@ -46,7 +46,7 @@ export function createRecordings(
       const waveform = encodeWaveform(loudness);
       const content = { kind: 'voice', mediaKey: kept.value, durationMs, waveform } as const;
       store.setState({ recordings: { ...store.getState().recordings, [chatId]: content } });
-      return shelf.put(chatId, content);
+      return table.put(chatId, content);
     },
     handOver,
     discard: (chatId) =>

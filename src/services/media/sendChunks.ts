@@ -2,7 +2,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { UploadPlan } from '@domain/media/contracts';
 import { DONE, refuse, type Result } from '@domain/result';
-import type { Transfer } from '@/types/media';
+import type { ProgressOptions } from '@/types/media';
 import type { MemberContext } from '../core/memberContext';
 import { unlessStalled } from './unlessStalled';
 
@@ -13,7 +13,7 @@ export async function sendChunks(
   { device: { files }, scope }: Pick<MemberContext, 'device' | 'scope'>,
   uri: string,
   missing: UploadPlan['missing'],
-  { onProgress, signal }: Transfer,
+  { onProgress, signal }: ProgressOptions,
 ): Promise<{ outcome: Result; hasAdvanced: boolean }> {
   const sizeBytes = await files.sizeOf(uri);
   const waiting = [...missing];
@@ -28,8 +28,8 @@ export async function sendChunks(
       countedBytes = Math.round(fraction * range.length);
       onProgress(doneBytes / sizeBytes);
     };
-    const status = await unlessStalled(scope, { onProgress: count, signal }, (transfer) =>
-      files.sendRange(uri, range, url, transfer),
+    const status = await unlessStalled(scope, { onProgress: count, signal }, (progress) =>
+      files.sendRange(uri, range, url, progress),
     ).catch(() => null);
     if (status === 200) {
       hasAdvanced = true;

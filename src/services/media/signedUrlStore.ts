@@ -12,9 +12,9 @@ const TICKET = 'upload:';
 const POLL_MS = 3 * SECOND_MS;
 
 export function createSignedUrlStore(
-  context: Pick<MemberContext, 'call' | 'device' | 'scope'>,
+  context: Pick<MemberContext, 'request' | 'device' | 'scope'>,
 ): MediaStore {
-  const { call, scope } = context;
+  const { request, scope } = context;
   const keyOf = (url: string): string => url.slice(TICKET.length);
   // The URLs that come with a new ticket spare its first upload a round trip.
   const unusedPlans = new Map<string, UploadPlan>();
@@ -22,12 +22,12 @@ export function createSignedUrlStore(
   async function planFor(key: string): Promise<Result<UploadPlan>> {
     const unused = unusedPlans.get(key);
     unusedPlans.delete(key);
-    return unused ? succeed(unused) : call('media.resumeUpload', { key });
+    return unused ? succeed(unused) : request('media.resumeUpload', { key });
   }
 
   async function finish(key: string, signal: AbortSignal): Promise<Result<StoredFile>> {
     while (!signal.aborted) {
-      const finished = await call('finishUpload', { key });
+      const finished = await request('finishUpload', { key });
       if (!finished.ok) return finished;
       if (finished.value) return succeed(finished.value);
       await scope.sleep(POLL_MS);
@@ -37,7 +37,7 @@ export function createSignedUrlStore(
 
   return {
     async getUploadUrl(kind, sizeBytes) {
-      const plan = await call('media.startUpload', { kind, sizeBytes });
+      const plan = await request('media.startUpload', { kind, sizeBytes });
       if (!plan.ok) return plan;
       unusedPlans.set(plan.value.key, plan.value);
       return succeed(TICKET + plan.value.key);
@@ -52,8 +52,8 @@ export function createSignedUrlStore(
         if (!sent.hasAdvanced) return sent.outcome;
       }
     },
-    getDownloadUrl: batchDownloadUrls(call),
-    attach: (key, place) => call('media.attach', { key, ...place }),
-    discard: (url) => call('media.discard', { key: keyOf(url) }),
+    getDownloadUrl: batchDownloadUrls(request),
+    attach: (key, messageRef) => request('media.attach', { key, ...messageRef }),
+    discard: (url) => request('media.discard', { key: keyOf(url) }),
   };
 }

@@ -1,14 +1,14 @@
 // Gives up a transfer that has stopped moving. A fixed deadline would fail a slow link that works.
 import { SECOND_MS } from '@domain/time';
-import type { Transfer } from '@/types/media';
+import type { ProgressOptions } from '@/types/media';
 import type { Scope } from '../core/scope';
 
 const STALL_MS = 60 * SECOND_MS;
 
 export function unlessStalled<Value>(
   scope: Scope,
-  { onProgress, signal }: Transfer,
-  run: (transfer: Transfer) => Promise<Value>,
+  { onProgress, signal }: ProgressOptions,
+  run: (progress: ProgressOptions) => Promise<Value>,
 ): Promise<Value> {
   const stopper = new AbortController();
   const stop = scope.onClose(() => stopper.abort());

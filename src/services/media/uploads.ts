@@ -30,12 +30,12 @@ export interface Uploads {
 }
 
 export function createUploads(
-  { userId, device, scope, vault }: MemberContext,
+  { userId, device, scope, durableStore }: MemberContext,
   store: MediaStateStore,
   mediaStore: MediaStore,
 ): Uploads {
   const { files } = device;
-  const tickets = vault.shelf('uploads', z.string());
+  const tickets = durableStore.table('uploads', z.string());
   const running = new Map<string, AbortController>();
   const keptInThisRun = new Set<string>();
   const savedTicket = async (key: string): Promise<string | undefined> =>

@@ -5,7 +5,7 @@ import type { Sound, SoundStatus } from '@/types/media';
 import type { MemberContext } from '../core/memberContext';
 import type { Downloads } from './downloads';
 import { pathOf, type FileRef } from './filePaths';
-import type { Speaker } from './speaker';
+import type { AudioFocus } from './audioFocus';
 
 const SPEEDS = [1, 1.5, 2] as const;
 
@@ -20,7 +20,7 @@ export interface VoicePlayer {
 export function createVoicePlayer(
   { userId, device, scope }: Pick<MemberContext, 'userId' | 'device' | 'scope'>,
   store: MediaStateStore,
-  { downloads, speaker }: { downloads: Downloads; speaker: Speaker },
+  { downloads, audioFocus }: { downloads: Downloads; audioFocus: AudioFocus },
 ): VoicePlayer {
   let current: { path: string; sound?: Sound } | null = null;
 
@@ -66,9 +66,9 @@ export function createVoicePlayer(
 
   return {
     async play(file, fromMs) {
-      if (speaker.isReserved()) return refuse('in-call');
+      if (audioFocus.isReserved()) return refuse('in-call');
       const path = pathOf(userId, file);
-      speaker.take(pause);
+      audioFocus.acquire(pause);
       show({ isPlaying: true });
       const loaded = current?.path === path ? DONE : await load(file, path);
       const sound = current?.path === path ? current.sound : undefined;

@@ -1,4 +1,4 @@
-// The one way to tell the member of news: a toast in the app, the phone's tray outside it.
+// The one way to notify the member: a toast in the app, the phone's tray outside it.
 import { memoize } from 'es-toolkit/function';
 import type { Language } from '@domain/language';
 import { createLocale, type Locale } from '@/i18n/locale';
@@ -6,24 +6,24 @@ import type { AttentionStore } from '@/stores/attentionStore';
 import type { ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
 import type { IconName } from '@/types/icon';
-import type { Place } from '@/types/notifications';
+import type { Route } from '@/types/notifications';
 import type { PreferencesService } from '../account/preferences';
 
 const MAX_REMEMBERED = 500;
 
-export interface News {
-  /** News that arrives twice, by whatever road, is told once. */
+export interface LocalNotification {
+  /** A notification that arrives twice is shown once. */
   id: string;
   icon: IconName;
   /** Where a tap leads. */
-  place: Place;
+  route: Route;
   /** The body is left out when previews are off, so whatever is private belongs there. */
-  word(locale: Locale): { title: string; body?: string };
+  describe(locale: Locale): { title: string; body?: string };
 }
 
 export interface Notifier {
-  raise(news: News): void;
-  /** Takes back news that has been read, or is no longer true. */
+  notify(notification: LocalNotification): void;
+  /** Withdraws a notification that has been read, or is no longer true. */
   withdraw(ids: string[]): void;
   withdrawAll(): void;
 }
@@ -40,19 +40,19 @@ export function createNotifier({ attention, device, preferences, toasts }: Parts
   let toldIds: string[] = [];
 
   return {
-    raise({ id, icon, place, word }) {
+    notify({ id, icon, route, describe }) {
       if (toldIds.includes(id)) return;
       toldIds = [...toldIds, id].slice(-MAX_REMEMBERED);
 
       const locale = localeOf(preferences.language());
-      const { title, body: preview } = word(locale);
+      const { title, body: preview } = describe(locale);
       const { showsPreviews } = preferences.store.getState();
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
       if (attention.getState().isInForeground) {
-        const onPress = (): void => attention.setState({ wantedPlace: place });
+        const onPress = (): void => attention.setState({ wantedRoute: route });
         toasts.setState({ toast: { id, icon, title, body, onPress } });
       } else {
-        device.tray.show({ id, title, body, place }).catch(device.reportError);
+        device.tray.show({ id, title, body, route }).catch(device.reportError);
       }
     },
     withdraw(ids) {

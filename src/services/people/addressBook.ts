@@ -12,7 +12,7 @@ export interface AddressBookMatch {
 }
 
 export async function matchAddressBook({
-  call,
+  request,
   device,
 }: MemberContext): Promise<Result<AddressBookMatch[]>> {
   const entries = await device.readAddressBook();
@@ -27,7 +27,7 @@ export async function matchAddressBook({
 
   const matches: AddressBookMatch[] = [];
   for (const numbers of chunk([...namesByNumber.keys()], MAX_NUMBERS_PER_MATCH)) {
-    const found = await call('people.matchNumbers', { numbers });
+    const found = await request('people.matchNumbers', { numbers });
     if (!found.ok) return found;
     for (const { number, person } of found.value) {
       matches.push({ person, savedAs: namesByNumber.get(number) ?? '' });

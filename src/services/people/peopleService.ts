@@ -8,12 +8,12 @@ import type { FollowSide } from '@domain/profiles/contracts';
 import type { Result } from '@domain/result';
 import { createPeopleStore, type PeopleState } from '@/stores/peopleStore';
 import type { Action } from '../core/api';
-import { follow } from '../core/feed';
+import { startSync } from '../core/sync';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { pagesFrom, type FetchPage } from '../core/pages';
 import { mirrorTable } from '../storage/mirror';
 import { matchAddressBook, type AddressBookMatch } from './addressBook';
-import { watchCutOffs } from './cutOffs';
+import { watchBlockedOrDeleted } from './blockChanges';
 import { createProfiles, type Profiles } from './profiles';
 
 const edgeDocumentSchema = edgeSchema.extend({
@@ -32,11 +32,11 @@ export interface PeopleService extends AreaService {
   count: Action<'people.count'>;
   follows(userId: string, side: FollowSide): FetchPage<Person>;
   /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
-  onCutOff(drop: (userId: string) => void): void;
+  onBlockedOrDeleted(drop: (userId: string) => void): void;
 }
 
 export function createPeopleService(context: MemberContext): PeopleService {
-  const { cache, call, database, scope } = context;
+  const { cache, request, database, scope } = context;
   const store = createPeopleStore();
   const profiles = createProfiles(context, store);
   const droppers: ((userId: string) => void)[] = [];
@@ -60,11 +60,11 @@ export function createPeopleService(context: MemberContext): PeopleService {
         mirrorTable(cache, store, 'edges', edgeSchema),
       ]);
       // Only now, or every old block would count as new at each start.
-      watchCutOffs(store, (userId) => droppers.forEach((drop) => drop(userId)));
+      watchBlockedOrDeleted(store, (userId) => droppers.forEach((drop) => drop(userId)));
     },
     connect: () =>
       scope.run(
-        follow(context, {
+        startSync(context, {
           name: 'edges',
           source: database.collection(collections.edges(context.userId)),
           schema: edgeDocumentSchema,
@@ -73,7 +73,7 @@ export function createPeopleService(context: MemberContext): PeopleService {
         }),
       ),
     async find(query) {
-      const found = await call('people.find', { query });
+      const found = await request('people.find', { query });
       if (found.ok) profiles.remember([found.value]);
       return found;
     },
@@ -83,21 +83,21 @@ export function createPeopleService(context: MemberContext): PeopleService {
       return matches;
     },
     async setContact(userId, isContact) {
-      const changed = await call('people.setContact', { userId, isContact });
+      const changed = await request('people.setContact', { userId, isContact });
       if (changed.ok) applyEdges([{ otherId: userId, isContact }]);
       return changed;
     },
-    onCutOff: (drop) => void droppers.push(drop),
+    onBlockedOrDeleted: (drop) => void droppers.push(drop),
     async setFollowed(userId, isFollowed) {
-      const changed = await call('people.setFollowed', { userId, isFollowed });
+      const changed = await request('people.setFollowed', { userId, isFollowed });
       if (changed.ok) applyEdges([{ otherId: userId, isFollowed }]);
       return changed;
     },
-    count: (input) => call('people.count', input),
+    count: (input) => request('people.count', input),
     follows: (userId, side) =>
-      pagesFrom((after) => call('people.listFollows', { userId, side, after })),
+      pagesFrom((after) => request('people.listFollows', { userId, side, after })),
     async setBlocked(userId, isBlocked) {
-      const changed = await call('people.setBlocked', { userId, isBlocked });
+      const changed = await request('people.setBlocked', { userId, isBlocked });
       if (changed.ok) applyEdges([{ otherId: userId, isBlocked }]);
       return changed;
     },

@@ -7,7 +7,7 @@ import { profileSchema, type Person } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { hasPassed, MINUTE_MS, type Instant } from '@domain/time';
 import type { PeopleState } from '@/stores/peopleStore';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 
 const FRESH_FOR_MS = 10 * MINUTE_MS;
@@ -43,7 +43,7 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
   async function fetchIfStale(id: string): Promise<void> {
     if (!hasPassed(freshUntil.get(id) ?? 0, clock.now())) return;
     freshUntil.set(id, Infinity);
-    const fetched = await insist(context, () => database.fetchDocument(paths.profile(id)));
+    const fetched = await withRetry(context, () => database.fetchDocument(paths.profile(id)));
     freshUntil.set(id, clock.now() + FRESH_FOR_MS);
     const [profile] = fetched.ok ? database.decode([fetched.value], profileSchema) : [];
     if (profile) remember([{ id, ...profile }]);

@@ -1,4 +1,4 @@
-// Takes a reel, a status or a post from its composer to the server. It waits in the vault, so it
+// Takes a reel, a status or a post from its composer to the server. It waits in the durable store, so it
 // outlasts a refusal, a lost connection and the app.
 import { difference, sortBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
@@ -17,14 +17,14 @@ import {
   type Work,
   type WorkOf,
 } from '@/stores/publicationsStore';
-import { placeOfStatus } from '@/utils/placeOfStatus';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
-import { createErrands } from '../errands';
+import { createMutationQueue } from '../core/mutationQueue';
 import type { Downloads } from '../media/downloads';
 import type { Uploads } from '../media/uploads';
-import { newsOfFailure, newsOfReadyReel } from './news';
+import { failureNotification, readyReelNotification } from './notifications';
 import { filesOf, isEmptyWork, publishedAs, recallWork, submitWork } from './works';
 
 const POLL_MS = 4 * SECOND_MS;
@@ -46,16 +46,16 @@ export function createPublisher(
   context: MemberContext,
   { downloads, uploads }: { downloads: Downloads; uploads: Uploads },
 ): Publisher {
-  const { call, device, notifier, scope, vault } = context;
+  const { request, device, notifier, scope, durableStore } = context;
   const store = createPublicationsStore();
-  const shelf = vault.shelf('publications', savedPublicationSchema);
-  const recalls = createErrands(
+  const table = durableStore.table('publications', savedPublicationSchema);
+  const recalls = createMutationQueue(
     context,
-    vault.shelf(
+    durableStore.table(
       'recalls',
       z.lazy(() => cardSubjectSchema),
     ),
-    (subject) => recallWork(call, subject),
+    (subject) => recallWork(request, subject),
   );
   const takeTurn = takeTurns();
   const runningIds = new Set<string>();
@@ -71,7 +71,7 @@ export function createPublisher(
 
   async function forget(work: Work, ending: 'cancel' | 'release'): Promise<void> {
     store.setState(({ publications }) => ({ publications: omit(publications, [work.id]) }));
-    await shelf.remove(work.id);
+    await table.remove(work.id);
     await Promise.all(filesOf(work).map((key) => uploads[ending](key)));
   }
 
@@ -82,8 +82,8 @@ export function createPublisher(
 
   async function deliver(start: SavedPublication): Promise<Result<SavedPublication>> {
     const { work } = start;
-    const whileWanted = <Value>(request: () => Promise<Result<Value>>): Promise<Result<Value>> =>
-      insist(context, async () => (find(work.id) ? request() : CANCELLED));
+    const whileWanted = <Value>(send: () => Promise<Result<Value>>): Promise<Result<Value>> =>
+      withRetry(context, async () => (find(work.id) ? send() : CANCELLED));
     let saved = start;
 
     for (const key of filesOf(work).filter((one) => !(one in start.uploadedKeys))) {
@@ -92,25 +92,25 @@ export function createPublisher(
       if (!find(work.id)) return CANCELLED;
       saved = { ...saved, uploadedKeys: { ...saved.uploadedKeys, [key]: file.value.mediaKey } };
       show(saved);
-      await shelf.put(work.id, saved);
+      await table.put(work.id, saved);
     }
     for (; ; await scope.sleep(POLL_MS)) {
-      const state = await whileWanted(() => submitWork(call, saved));
+      const state = await whileWanted(() => submitWork(request, saved));
       if (!state.ok) return state;
       if (state.value !== 'processing') return succeed(saved);
     }
   }
 
   async function finish({ work, uploadedKeys }: SavedPublication, id: string): Promise<void> {
-    const place = work.kind === 'status' ? placeOfStatus(id) : undefined;
+    const messageRef = work.kind === 'status' ? messageRefOfStatus(id) : undefined;
     for (const [localKey, key] of Object.entries(uploadedKeys)) {
       // A video is fetched again, since the server may have had to convert it.
-      if (kindOfKey(key) === 'image') await downloads.adopt(localKey, { key, place });
+      if (kindOfKey(key) === 'image') await downloads.adopt(localKey, { key, messageRef });
     }
     store.setState(({ publishedCounts: counts }) => ({
       publishedCounts: { ...counts, [work.kind]: counts[work.kind] + 1 },
     }));
-    if (work.kind === 'reel') notifier.raise(newsOfReadyReel(id));
+    if (work.kind === 'reel') notifier.notify(readyReelNotification(id));
     await forget(work, 'release');
   }
 
@@ -132,13 +132,13 @@ export function createPublisher(
     if (subject) return latest ? finish(latest, subject.id) : recall(subject);
     if (!latest || delivered.ok) return;
     show(latest, delivered);
-    notifier.raise(newsOfFailure(device.newId(), work, delivered));
+    notifier.notify(failureNotification(device.newId(), work, delivered));
   }
 
   return {
     store,
     async restore() {
-      for (const saved of (await shelf.readAll()).values()) show(saved);
+      for (const saved of (await table.readAll()).values()) show(saved);
     },
     connect() {
       for (const saved of sortBy(all(), ['turn'])) if (!saved.isDraft) scope.run(run(saved));
@@ -152,7 +152,7 @@ export function createPublisher(
       const droppedKeys = before ? difference(filesOf(before), filesOf(work)) : [];
       show(saved);
       scope.run(
-        Promise.all([shelf.put(work.id, saved), ...droppedKeys.map((key) => uploads.cancel(key))]),
+        Promise.all([table.put(work.id, saved), ...droppedKeys.map((key) => uploads.cancel(key))]),
       );
     },
     async publish(work) {
@@ -160,7 +160,7 @@ export function createPublisher(
       const wasSwept = refusal?.reason === 'upload-expired' && filesOf(work).every(isLocalKey);
       const turn = 1 + Math.max(0, ...all().map((one) => one.turn ?? 0));
       const saved = { work, isDraft: false, turn, uploadedKeys: wasSwept ? {} : uploadedKeys };
-      const kept = await shelf.put(work.id, saved);
+      const kept = await table.put(work.id, saved);
       if (kept.ok) scope.run(run(saved));
       return kept;
     },
@@ -173,7 +173,7 @@ export function createPublisher(
     },
     adoptUnfinishedReels: () =>
       scope.run(
-        insist(context, () => call('reels.listUnfinished', {})).then((unfinished) => {
+        withRetry(context, () => request('reels.listUnfinished', {})).then((unfinished) => {
           const knownIds = [...recalledIds, ...all().map((one) => publishedAs(one)?.id)];
           for (const {
             order: { videoKey, ...form },

@@ -4,7 +4,7 @@ import { reelIdOf } from '@domain/reels/reel';
 import type { Result } from '@domain/result';
 import { isEmptyScene } from '@domain/statuses/scene';
 import type { SavedPublication, Work, WorkOf } from '@/stores/publicationsStore';
-import type { Call } from '../core/api';
+import type { SendRequest } from '../core/api';
 
 export function filesOf(work: Work): string[] {
   switch (work.kind) {
@@ -32,33 +32,33 @@ export function publishedAs({ work, uploadedKeys }: SavedPublication): CardSubje
 
 /** Safe to repeat. A reel must be asked for until it is no longer being processed. */
 export function submitWork(
-  call: Call,
+  request: SendRequest,
   { work, uploadedKeys }: SavedPublication,
 ): Promise<Result<'processing' | 'ready' | null>> {
   const onServer = (key: string): string => uploadedKeys[key] ?? key;
   switch (work.kind) {
     case 'reel':
-      return call('publishReel', { ...work.form, videoKey: onServer(work.videoKey) });
+      return request('publishReel', { ...work.form, videoKey: onServer(work.videoKey) });
     case 'status': {
       const { id: statusId, audience, scene } = work;
       const media = scene.media && { ...scene.media, mediaKey: onServer(scene.media.mediaKey) };
-      return call('statuses.publish', { statusId, audience, scene: { ...scene, media } });
+      return request('statuses.publish', { statusId, audience, scene: { ...scene, media } });
     }
     case 'post': {
       const { id: postId, caption, taggedUserIds, coAuthorId } = work;
       const mediaKeys = filesOf(work).map(onServer);
-      return call('posts.publish', { postId, caption, taggedUserIds, coAuthorId, mediaKeys });
+      return request('posts.publish', { postId, caption, taggedUserIds, coAuthorId, mediaKeys });
     }
   }
 }
 
-export function recallWork(call: Call, { kind, id }: CardSubject): Promise<Result> {
+export function recallWork(request: SendRequest, { kind, id }: CardSubject): Promise<Result> {
   switch (kind) {
     case 'reel':
-      return call('reels.delete', { reelId: id });
+      return request('reels.delete', { reelId: id });
     case 'status':
-      return call('statuses.delete', { statusId: id });
+      return request('statuses.delete', { statusId: id });
     case 'post':
-      return call('posts.delete', { postId: id });
+      return request('posts.delete', { postId: id });
   }
 }

@@ -12,7 +12,7 @@ import { whenState } from '@/utils/whenState';
 import type { Action } from '../core/api';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { pagesFrom, type FetchPage } from '../core/pages';
-import { createErrands } from '../errands';
+import { createMutationQueue } from '../core/mutationQueue';
 import type { MediaService } from '../media/mediaService';
 import type { PeopleService } from '../people/peopleService';
 import { createLinkMeter } from './linkMeter';
@@ -38,15 +38,15 @@ export function createReelsService(
   context: MemberContext,
   { media, people }: { media: MediaService; people: PeopleService },
 ): ReelsService {
-  const { call, database, device, scope, vault } = context;
+  const { request, database, device, scope, durableStore } = context;
   const store = createReelsStore();
-  const hidings = createErrands(
+  const hidings = createMutationQueue(
     context,
-    vault.shelf(
+    durableStore.table(
       'hidings',
       z.lazy(() => reelContracts['reels.setHidden'].input),
     ),
-    (wish) => call('reels.setHidden', wish),
+    (mutation) => request('reels.setHidden', mutation),
   );
 
   // Shared by every pager, and made when the first one opens.
@@ -54,36 +54,37 @@ export function createReelsService(
     const meter = createLinkMeter();
     const urls = createStreamUrls(context, media.getDownloadUrl);
     scope.onClose(device.network.onChange(meter.forget));
-    people.onCutOff(urls.forgetAll);
+    people.onBlockedOrDeleted(urls.forgetAll);
     return { meter, urls, scope, watchLog: createWatchLog(context) };
   });
 
-  async function hide(wish: { userId: string; isHidden: boolean }): Promise<Result> {
-    const { userId, isHidden } = wish;
-    const settle = (): void =>
+  async function hide(mutation: { userId: string; isHidden: boolean }): Promise<Result> {
+    const { userId, isHidden } = mutation;
+    const clear = (): void =>
       store.setState(({ hiding }) => ({
-        hiding: hiding[userId] === wish ? omit(hiding, [userId]) : hiding,
+        hiding: hiding[userId] === mutation ? omit(hiding, [userId]) : hiding,
       }));
 
-    store.setState(({ hiding }) => ({ hiding: { ...hiding, [userId]: wish } }));
-    const saved = await hidings.send(userId, wish);
+    store.setState(({ hiding }) => ({ hiding: { ...hiding, [userId]: mutation } }));
+    const saved = await hidings.send(userId, mutation);
     if (saved.ok)
       scope.run(
-        whenState(people.store, ({ edges }) => edges[userId]?.isHidden === isHidden).then(settle),
+        whenState(people.store, ({ edges }) => edges[userId]?.isHidden === isHidden).then(clear),
       );
-    else settle();
+    else clear();
     return saved;
   }
 
   return {
     store,
     restore: async () => undefined,
-    connect: () => scope.run(hidings.leftOver().then((wishes) => Promise.all(wishes.map(hide)))),
+    connect: () =>
+      scope.run(hidings.leftOver().then((mutations) => Promise.all(mutations.map(hide)))),
 
     pages: (feed, known) =>
       pagesFrom(async (after: PageCursor | null) => {
         if (known && !after) return succeed({ items: known, next: known.at(-1)?.next ?? null });
-        const page = await call('reels.list', { feed, after });
+        const page = await request('reels.list', { feed, after });
         if (!page.ok) return page;
         const { items, next } = page.value;
         return succeed({ items: items.map((reel) => ({ ...reel, next })), next });
@@ -94,12 +95,12 @@ export function createReelsService(
     setHidden: (userId, isHidden) => hide({ userId, isHidden }),
 
     async remove(reelId) {
-      const deleted = await call('reels.delete', { reelId });
+      const deleted = await request('reels.delete', { reelId });
       if (deleted.ok) store.setState(({ deletedIds }) => ({ deletedIds: [...deletedIds, reelId] }));
       return deleted;
     },
 
-    search: (input) => call('reels.search', input),
+    search: (input) => request('reels.search', input),
     searchSounds: (typed) => () => searchSounds(context, typed)(),
     fetchSound: (id) => fetchOfferedSound(database, id),
   };

@@ -2,7 +2,7 @@
 import type { Result } from '@domain/result';
 import { MINUTE_MS } from '@domain/time';
 import type { MediaStore } from '@/types/media';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 
 // Half of a URL's life, which leaves the other half to watch in.
@@ -18,19 +18,20 @@ export function createStreamUrls(
   context: MemberContext,
   getDownloadUrl: MediaStore['getDownloadUrl'],
 ): StreamUrls {
-  const held = new Map<string, { url: Result<string>; at: number }>();
+  const cached = new Map<string, { url: Result<string>; at: number }>();
 
   return {
     async get(key) {
-      for (const [oldKey, { at }] of held) if (Date.now() - at > REUSE_FOR_MS) held.delete(oldKey);
-      const earlier = held.get(key);
+      for (const [oldKey, { at }] of cached)
+        if (Date.now() - at > REUSE_FOR_MS) cached.delete(oldKey);
+      const earlier = cached.get(key);
       if (earlier) return earlier.url;
 
-      const url = await insist(context, () => getDownloadUrl(key));
-      if (url.ok) held.set(key, { url, at: Date.now() });
+      const url = await withRetry(context, () => getDownloadUrl(key));
+      if (url.ok) cached.set(key, { url, at: Date.now() });
       return url;
     },
-    forget: (key) => held.delete(key),
-    forgetAll: () => held.clear(),
+    forget: (key) => cached.delete(key),
+    forgetAll: () => cached.clear(),
   };
 }

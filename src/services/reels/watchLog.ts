@@ -21,13 +21,16 @@ export interface WatchLog {
   send(): void;
 }
 
-export function createWatchLog({ call, scope }: Pick<MemberContext, 'call' | 'scope'>): WatchLog {
+export function createWatchLog({
+  request,
+  scope,
+}: Pick<MemberContext, 'request' | 'scope'>): WatchLog {
   let unsent: Watch[] = [];
 
   // Sent once: a lost batch costs a little learning, and a repeat would teach it twice.
   function send(): void {
     if (unsent.length === 0) return;
-    scope.run(call('reels.recordWatches', { watches: unsent.slice(0, MAX_WATCHES_AT_ONCE) }));
+    scope.run(request('reels.recordWatches', { watches: unsent.slice(0, MAX_WATCHES_AT_ONCE) }));
     unsent = [];
   }
 

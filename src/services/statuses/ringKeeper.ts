@@ -3,7 +3,7 @@ import { mapValues, omit } from 'es-toolkit/object';
 import type { Ring, StatusPointer } from '@domain/statuses/status';
 import { hasPassed, MINUTE_MS } from '@domain/time';
 import type { StatusesStore } from '@/stores/statusesStore';
-import { placeOfStatus } from '@/utils/placeOfStatus';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import type { MemberContext } from '../core/memberContext';
 import type { Downloads } from '../media/downloads';
 
@@ -25,7 +25,7 @@ export function createRingKeeper(
 ): RingKeeper {
   let disarm: (() => void) | undefined;
 
-  function held(): StatusPointer[] {
+  function cached(): StatusPointer[] {
     const { rings, statuses } = store.getState();
     return [
       ...Object.values(rings).flatMap(({ pointers }) => Object.values(pointers)),
@@ -43,14 +43,14 @@ export function createRingKeeper(
       }),
       statuses: { ...statuses, ...gone },
     }));
-    for (const { conversationId, messageId } of ids.map(placeOfStatus)) {
+    for (const { conversationId, messageId } of ids.map(messageRefOfStatus)) {
       scope.run(downloads.forget(conversationId, messageId));
     }
   }
 
   const dropWhere = (isGone: (status: StatusPointer) => boolean): void =>
     drop(
-      held()
+      cached()
         .filter(isGone)
         .map(({ id }) => id),
     );
@@ -59,7 +59,7 @@ export function createRingKeeper(
     const now = clock.now();
     dropWhere(({ expiresAt }) => hasPassed(expiresAt, now));
     disarm?.();
-    const nearest = held().reduce((at, { expiresAt }) => Math.min(at, expiresAt), Infinity);
+    const nearest = cached().reduce((at, { expiresAt }) => Math.min(at, expiresAt), Infinity);
     if (nearest < Infinity) disarm = scope.after(Math.min(nearest - now, MAX_WAIT_MS), expire);
   }
 

@@ -15,11 +15,11 @@ import {
 } from '@domain/statuses/status';
 import { hasPassed, type Instant } from '@domain/time';
 import { createStatusesStore, type StatusesStore } from '@/stores/statusesStore';
-import { placeOfStatus } from '@/utils/placeOfStatus';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
 import type { Action } from '../core/api';
-import { follow } from '../core/feed';
-import { insist } from '../core/insist';
+import { startSync } from '../core/sync';
+import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 import type { MediaService } from '../media/mediaService';
@@ -50,14 +50,14 @@ export function createStatusesService(
   context: MemberContext,
   { media: { downloads, uploads }, people }: { media: MediaService; people: PeopleService },
 ): StatusesService {
-  const { userId, attention, cache, call, clock, database, scope } = context;
+  const { userId, attention, cache, request, clock, database, scope } = context;
   const store = createStatusesStore();
   const keeper = createRingKeeper(context, store, downloads);
   const inTurn = takeTurns();
 
   async function fetchOnce(id: string): Promise<void> {
     if (id in store.getState().statuses) return;
-    const fetched = await insist(context, () => database.fetchDocument(paths.status(id)));
+    const fetched = await withRetry(context, () => database.fetchDocument(paths.status(id)));
     const [status] = fetched.ok ? database.decode([fetched.value], statusSchema) : [];
     if (!status) return keeper.drop([id]);
     // One that was withdrawn meanwhile stays gone.
@@ -69,7 +69,7 @@ export function createStatusesService(
   async function preload(id: string): Promise<void> {
     await load(id);
     const key = store.getState().statuses[id]?.scene.media?.mediaKey;
-    if (key) await downloads.fetch({ key, place: placeOfStatus(id) });
+    if (key) await downloads.fetch({ key, messageRef: messageRefOfStatus(id) });
   }
 
   function noteSeen(seen: Record<string, Instant>): void {
@@ -82,7 +82,7 @@ export function createStatusesService(
     const pointers = rings.flatMap((ring) => Object.values(ring.pointers));
     // Any reply corrects a fast clock, which would otherwise drop a status that is still live.
     if (pointers.some(({ expiresAt }) => hasPassed(expiresAt, clock.now()))) {
-      await insist(context, () => call('chats.tellTime', {}));
+      await withRetry(context, () => request('chats.tellTime', {}));
     }
     keeper.apply(rings);
   }
@@ -96,7 +96,7 @@ export function createStatusesService(
         where('viewerId', '==', userId),
         limit(VIEWINGS_RECALLED),
       );
-      const page = await insist(context, () => database.fetchPage(own));
+      const page = await withRetry(context, () => database.fetchPage(own));
       const viewings = page.ok ? database.decode(page.value, viewingSchema) : [];
       noteSeen(Object.fromEntries(viewings.map(({ statusId, viewedAt }) => [statusId, viewedAt])));
     }
@@ -112,10 +112,10 @@ export function createStatusesService(
         mirrorTable(cache, store, 'rings', z.output(ringSchema)),
       ]).then(keeper.expire),
     connect() {
-      people.onCutOff(keeper.dropAuthor);
+      people.onBlockedOrDeleted(keeper.dropAuthor);
       scope.onClose(attention.subscribe(keeper.expire));
       scope.run(
-        follow(context, {
+        startSync(context, {
           name: 'rings',
           source: database.collection(collections.rings(userId)),
           schema: ringSchema,
@@ -141,7 +141,7 @@ export function createStatusesService(
         viewingSchema,
       )(),
     async remove(statusId) {
-      const removed = await call('statuses.delete', { statusId });
+      const removed = await request('statuses.delete', { statusId });
       if (removed.ok) keeper.drop([statusId]);
       return removed;
     },
@@ -151,14 +151,14 @@ export function createStatusesService(
       if (!kept.ok) return kept;
       const sent = await uploads.send(kept.value);
       const flat = sent.ok
-        ? await call('flattenStatus', { statusId, overlayKey: sent.value.mediaKey })
+        ? await request('flattenStatus', { statusId, overlayKey: sent.value.mediaKey })
         : sent;
       await uploads.cancel(kept.value);
       return flat;
     },
-    countViewers: (input) => call('statuses.countViewers', input),
-    setAudience: (input) => call('statuses.setAudience', input),
-    setCloseFriend: (input) => call('statuses.setCloseFriend', input),
-    setMuted: (input) => call('statuses.setMuted', input),
+    countViewers: (input) => request('statuses.countViewers', input),
+    setAudience: (input) => request('statuses.setAudience', input),
+    setCloseFriend: (input) => request('statuses.setCloseFriend', input),
+    setMuted: (input) => request('statuses.setMuted', input),
   };
 }

@@ -20,7 +20,7 @@ export interface Cache extends Pick<Rows, 'read' | 'readMany'> {
   saved(): Promise<void>;
   /** Evicts some history. False when there was none left. */
   makeRoom(): Promise<boolean>;
-  /** A row could not be read, so the bookmarks overstate what the device holds. */
+  /** A row could not be read, so the sync cursors overstate what the device holds. */
   isDamaged(): boolean;
   reportDamage(): void;
 }
@@ -41,7 +41,7 @@ export function createCache(storage: KeyValueStorage, prefix: string, scope: Sco
       isEvictable,
       json: JSON.stringify(getValue()),
     }));
-    await evictor.admit(serialised.filter((row) => row.isEvictable));
+    await evictor.track(serialised.filter((row) => row.isEvictable));
     do {
       if (scope.isClosed()) return false;
       const kept = serialised.filter(({ key, isEvictable }) => !isEvictable || evictor.keeps(key));

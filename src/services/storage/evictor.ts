@@ -12,7 +12,7 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 export interface Evictor {
   /** Counts rows that are about to be written, and evicts down to the budget. */
-  admit(incoming: { key: string; json: string }[]): Promise<void>;
+  track(incoming: { key: string; json: string }[]): Promise<void>;
   keeps(key: string): boolean;
   /** False when there was nothing left to evict. */
   evictHalf(): Promise<boolean>;
@@ -40,7 +40,7 @@ export function createEvictor(rows: Rows): Evictor {
   }
 
   return {
-    async admit(incoming) {
+    async track(incoming) {
       await loadIndex();
       for (const { key, json } of incoming) {
         bytesByKey.delete(key);

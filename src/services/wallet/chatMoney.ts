@@ -40,7 +40,7 @@ export function createChatMoney(
   store: WalletStore,
   payments: Payments,
 ): ChatMoney {
-  const { userId, call, database } = context;
+  const { userId, request, database } = context;
 
   function watching<Value>(pathOf: (id: string) => string, schema: z.ZodType<Value>): Watch<Value> {
     return (id, onValue) =>
@@ -64,23 +64,23 @@ export function createChatMoney(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
       ledgerEntrySchema,
     ),
-    sendBill: (input) => call('wallet.sendBill', input),
-    changeBill: (input) => call('wallet.changeBill', input),
-    openEidiya: (input) => call('wallet.openEidiya', input),
+    sendBill: (input) => request('wallet.sendBill', input),
+    changeBill: (input) => request('wallet.changeBill', input),
+    openEidiya: (input) => request('wallet.openEidiya', input),
     payBill: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
-        (idempotencyKey) => call('wallet.payBill', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('wallet.payBill', { ...details, pin, idempotencyKey }),
       ),
     returnPayment: ({ amountIqd, ...details }, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
-        (idempotencyKey) => call('wallet.returnPayment', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('wallet.returnPayment', { ...details, pin, idempotencyKey }),
       ),
     async sendEidiya(details, pin) {
       const sent = await payments.pay(
         { kind: 'eidiya', counterpartyId: null, amountIqd: details.shareIqd * details.shareCount },
-        (idempotencyKey) => call('wallet.sendEidiya', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('wallet.sendEidiya', { ...details, pin, idempotencyKey }),
       );
       if (!sent.ok) return sent;
       // Its envelope in the chat is all the receipt that it needs.

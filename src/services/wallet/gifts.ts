@@ -25,7 +25,7 @@ export interface Gifts {
 }
 
 export function createGifts(context: MemberContext, store: WalletStore, payments: Payments): Gifts {
-  const { cache, call, database } = context;
+  const { cache, request, database } = context;
   return {
     restore: () => mirrorValue(cache, store, 'giftCatalog', z.array(giftSchema).nullable()),
     watchCatalog: () =>
@@ -46,7 +46,7 @@ export function createGifts(context: MemberContext, store: WalletStore, payments
       const sent = await payments.pay(
         { kind: 'gift', counterpartyId: recipientId, amountIqd: priceIqd },
         (idempotencyKey) =>
-          call('wallet.sendGift', { giftId, priceIqd, target, pin, idempotencyKey }),
+          request('wallet.sendGift', { giftId, priceIqd, target, pin, idempotencyKey }),
       );
       if (!sent.ok) return sent;
       // The gift shows where it was given, which is all the receipt that it needs.

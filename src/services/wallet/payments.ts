@@ -2,7 +2,7 @@
 import { DONE, refuse, type Refusal, type Result } from '@domain/result';
 import type { Receipt } from '@domain/wallet/operation';
 import { paymentIntentSchema, type PaymentIntent, type WalletStore } from '@/stores/walletStore';
-import { insist } from '../core/insist';
+import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
 
 type Submit = (idempotencyKey: string) => Promise<Result<Receipt>>;
@@ -20,14 +20,14 @@ function needsWholeScreen({ kind }: PaymentIntent, { reason }: Refusal): boolean
 }
 
 export function createPayments(context: MemberContext, store: WalletStore): Payments {
-  const { call, connection, device, scope, vault } = context;
-  const shelf = vault.shelf('payments', paymentIntentSchema);
+  const { request, connection, device, scope, durableStore } = context;
+  const table = durableStore.table('payments', paymentIntentSchema);
   let isSending = false;
 
   // The PIN is gone, so the request cannot be repeated. The server is asked to decide its key.
   async function settle(intent: PaymentIntent): Promise<void> {
-    const settled = await insist(context, async () => {
-      const answer = await call('wallet.settle', { idempotencyKey: intent.idempotencyKey });
+    const settled = await withRetry(context, async () => {
+      const answer = await request('wallet.settle', { idempotencyKey: intent.idempotencyKey });
       // A refusal to settle says nothing about the payment, so it counts as no answer.
       return answer.ok ? answer : refuse('unreachable');
     });
@@ -35,13 +35,13 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
   }
 
   async function send(intent: PaymentIntent, submit: Submit): Promise<Result> {
-    const saved = await shelf.put(intent.idempotencyKey, intent);
+    const saved = await table.put(intent.idempotencyKey, intent);
     if (!saved.ok) return saved;
 
     const answer = await submit(intent.idempotencyKey);
     const isInDoubt = !answer.ok && answer.reason === 'unreachable';
     if (!answer.ok && !isInDoubt && !needsWholeScreen(intent, answer)) {
-      await shelf.remove(intent.idempotencyKey);
+      await table.remove(intent.idempotencyKey);
       return answer;
     }
     store.setState({ payment: { intent, outcome: isInDoubt ? null : answer } });
@@ -51,7 +51,7 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
 
   return {
     async restore() {
-      const [intent] = (await shelf.readAll()).values();
+      const [intent] = (await table.readAll()).values();
       if (intent) store.setState({ payment: { intent, outcome: null } });
     },
     connect() {
@@ -69,7 +69,7 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
       const { payment } = store.getState();
       if (!payment?.outcome) return;
       store.setState({ payment: null });
-      scope.run(shelf.remove(payment.intent.idempotencyKey));
+      scope.run(table.remove(payment.intent.idempotencyKey));
     },
   };
 }

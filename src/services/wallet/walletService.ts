@@ -40,7 +40,7 @@ export interface WalletService extends AreaService {
 }
 
 export function createWalletService(context: MemberContext, people: PeopleService): WalletService {
-  const { userId, cache, call, database } = context;
+  const { userId, cache, request, database } = context;
   const store = createWalletStore();
   const payments = createPayments(context, store);
   const gifts = createGifts(context, store, payments);
@@ -93,19 +93,19 @@ export function createWalletService(context: MemberContext, people: PeopleServic
       statement.watch();
     },
     async findMember(memberCode) {
-      const found = await call('wallet.findMember', { memberCode });
+      const found = await request('wallet.findMember', { memberCode });
       if (found.ok) people.profiles.remember([found.value]);
       return found;
     },
     transfer: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
-        (idempotencyKey) => call('wallet.transfer', { ...details, pin, idempotencyKey }),
+        (idempotencyKey) => request('wallet.transfer', { ...details, pin, idempotencyKey }),
       ),
     withdraw: (amountIqd, pin) =>
       payments.pay({ kind: 'withdrawal', counterpartyId: null, amountIqd }, (idempotencyKey) =>
-        call('wallet.withdraw', { amountIqd, pin, idempotencyKey }),
+        request('wallet.withdraw', { amountIqd, pin, idempotencyKey }),
       ),
-    cancelWithdrawal: (holdId) => call('wallet.cancelWithdrawal', { holdId }),
+    cancelWithdrawal: (holdId) => request('wallet.cancelWithdrawal', { holdId }),
   };
 }

@@ -4,7 +4,7 @@ import { defaultPrivacy } from '@domain/people/reach';
 import { DONE } from '@domain/result';
 import { issueCode } from '@functions/account/codes';
 import { must } from '../../../dev/samples/builders';
-import { newNumber, newUsername, PIN, server, yearsAgo } from '../world';
+import { newNumber, newUsername, PIN, server, yearsAgo } from '../fixtures';
 import { NO_INPUT, ownAffair, OWNER_LISTS, OWNER_READS, SERVER_ONLY } from './rows';
 
 const PUBLIC = { signedOut: 'ok', suspended: 'ok' };
@@ -72,7 +72,7 @@ export const documents = {
   claim: [['key'], SERVER_ONLY],
   code: [['key'], SERVER_ONLY],
   edge: [['owner', 'peer'], OWNER_LISTS],
-  guard: [['owner'], SERVER_ONLY],
+  pinRecord: [['owner'], SERVER_ONLY],
   presence: [
     ['owner'],
     ownAffair('get create update'),

@@ -6,7 +6,7 @@ import { paths } from '@domain/paths';
 import { callData, sideData } from '../callData';
 import { CHAT, cursorData, messageData } from '../chatData';
 import { groupOf, newGroup } from '../groups';
-import { db } from '../world';
+import { db } from '../fixtures';
 import { NO_INPUT, ownAffair, ownerOnly, SERVER_ONLY } from './rows';
 
 const RINGING = callData('peer', 'owner', { id: 'c0' });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { directChatId } from '@domain/chats/conversation';
 import { must } from '../../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../../dev/samples/uploadAs';
-import { server } from '../world';
+import { server } from '../fixtures';
 import { ownerOnly, SERVER_ONLY } from './rows';
 
 const uploadOf = async ({ id }) =>

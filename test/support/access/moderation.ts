@@ -1,6 +1,6 @@
 // Access to reports and to what moderators do.
 import { newCase } from '../moderation';
-import { newMember } from '../world';
+import { newMember } from '../fixtures';
 import { SERVER_ONLY } from './rows';
 
 const ABOUT_THE_OWNER = { role: 'moderator', input: ({ owner }) => ({ userId: owner.id }) };

@@ -9,7 +9,7 @@ import { drawPicture } from '../../../dev/samples/pictures';
 import { uploadAs } from '../../../dev/samples/uploadAs';
 import { newPost } from '../posts';
 import { newStatus } from '../statuses';
-import { server } from '../world';
+import { server } from '../fixtures';
 import { ownerOnly, SERVER_ONLY } from './rows';
 
 const hasNoItems = ({ items }) => items.length === 0;

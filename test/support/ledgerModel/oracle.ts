@@ -30,7 +30,7 @@ export class Oracle {
   }
 
   /** The reason for refusing a request, or undefined if it should go through. */
-  judge({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
+  verify({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
     if (kind === 'eidiyaOpening')
       return { completed: 'eidiya-empty', expired: 'eidiya-over' }[this.stateOf(hold)];
     if (transfer?.isReturned) return 'already-returned';

@@ -5,11 +5,11 @@ import { PEOPLE } from './steps';
 
 const total = (items) => sumBy(items, ({ amountIqd }) => amountIqd);
 
-async function expectBalancedBooks(books, oracle) {
-  const { wallets, floats, issuedIqd } = await books.read();
-  const purses = [...wallets, ...floats];
-  const balances = purses.map(({ balanceIqd }) => balanceIqd);
-  expect(balances).toEqual(purses.map(({ entries }) => total(entries)));
+async function expectBalancedLedger(ledgerState, oracle) {
+  const { wallets, floats, issuedIqd } = await ledgerState.read();
+  const ledgerAccounts = [...wallets, ...floats];
+  const balances = ledgerAccounts.map(({ balanceIqd }) => balanceIqd);
+  expect(balances).toEqual(ledgerAccounts.map(({ entries }) => total(entries)));
   expect(wallets.map(({ heldIqd }) => heldIqd)).toEqual(
     wallets.map(({ openHolds }) => total(openHolds)),
   );
@@ -74,44 +74,44 @@ function detailsOf(step, { holds, bills, transfers }) {
   }
 }
 
-async function deliver(books, oracle, request) {
+async function deliver(ledgerState, oracle, request) {
   const isLate = request.delivery === 'request late';
-  const expected = isLate ? 'payment-abandoned' : oracle.judge(request);
-  if (isLate) expect((await books.settle(request)).reason).toBe(expected);
-  const outcome = await books.submit(request, oracle.now);
+  const expected = isLate ? 'payment-abandoned' : oracle.verify(request);
+  if (isLate) expect((await ledgerState.settle(request)).reason).toBe(expected);
+  const outcome = await ledgerState.submit(request, oracle.now);
   expect(outcome.reason).toBe(expected);
-  if (request.delivery === 'reply lost') expect(await books.settle(request)).toEqual(outcome);
+  if (request.delivery === 'reply lost') expect(await ledgerState.settle(request)).toEqual(outcome);
   if (outcome.ok) oracle.apply(request, outcome.value);
   return outcome;
 }
 
 /** Resolves to what became of each request: its kind if it went through, else its refusal. */
-export async function runStory(books, steps) {
+export async function runStory(ledgerState, steps) {
   const oracle = new Oracle();
   const made = [];
   for (const [index, step] of steps.entries()) {
     if (step.kind === 'wait') {
       oracle.wait(step);
     } else if (step.kind === 'sweep') {
-      await books.sweep(oracle.now);
+      await ledgerState.sweep(oracle.now);
     } else if (step.kind === 'bill') {
-      const id = await books.sendBill(step);
+      const id = await ledgerState.sendBill(step);
       oracle.bills.push({ id, owner: step.actor, amountIqd: step.amountIqd, paidBy: [] });
     } else if (step.kind === 'billClosing') {
       const bill = pick(oracle.bills, step);
-      if (bill) await books.closeBill(Object.assign(bill, { isClosed: true }));
+      if (bill) await ledgerState.closeBill(Object.assign(bill, { isClosed: true }));
     } else if (step.kind === 'repeat') {
       const { request, outcome } = made.at(-1 - (step.earlier % made.length));
-      expect(await books.submit(request, oracle.now)).toEqual(outcome);
+      expect(await ledgerState.submit(request, oracle.now)).toEqual(outcome);
     } else {
       const details = detailsOf(step, oracle);
       if (details) {
         const request = { ...step, ...details, key: `key-${index}` };
-        made.push({ request, outcome: await deliver(books, oracle, request) });
+        made.push({ request, outcome: await deliver(ledgerState, oracle, request) });
       }
     }
 
-    const wallets = await expectBalancedBooks(books, oracle);
+    const wallets = await expectBalancedLedger(ledgerState, oracle);
     if (step.kind === 'sweep') {
       expect(wallets.map(({ heldIqd }) => heldIqd)).toEqual(
         wallets.map((_, owner) => total(oracle.pendingOf(owner))),

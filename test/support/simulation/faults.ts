@@ -1,21 +1,21 @@
-// What can befall someone while they run a few errands. Each fault is over when it resolves.
+// What can befall someone while they send and pay. Each fault is over when it resolves.
 import { setTimeout as wait } from 'node:timers/promises';
 import { DAY_MS } from '@domain/time';
 import { KILLS } from './kills';
 
-async function restartIf(isWanted, person, lineState) {
+async function restartIf(isWanted, person, proxyState) {
   if (!isWanted) return;
   person.kill();
-  person.phone.line.set(lineState);
+  person.phone.proxy.set(proxyState);
   await person.relaunch();
 }
 
-const brokenLine =
+const brokenProxy =
   (state, { isLong = false } = {}) =>
   async (person, { startsAfterMs, lastsMs, restarts, othersGoOn }) => {
-    const trying = person.tryErrands();
+    const trying = person.tryTasks();
     if (!isLong) await wait(startsAfterMs);
-    person.phone.line.set(state);
+    person.phone.proxy.set(state);
     await wait(lastsMs);
     if (isLong) await othersGoOn();
     await restartIf(restarts, person, state);
@@ -29,7 +29,7 @@ const fullStorage =
     const { storage } = person.phone.device;
     const { totalBytes } = storage;
     storage.totalBytes = roomOf(storage);
-    await person.tryErrands();
+    await person.tryTasks();
     await wait(lastsMs);
     await restartIf(restarts, person, 'up');
     storage.totalBytes = totalBytes;
@@ -43,32 +43,32 @@ const wrongClock = (byMs) => async (person) => {
   host.carry = (deliver, action) =>
     action === 'wallet.transfer' ? wait(1000).then(deliver) : deliver();
   phone.goOnline();
-  await person.tryErrands();
-  host.mend();
+  await person.tryTasks();
+  host.repair();
 };
 
 export const FAULTS = {
   async 'airplane mode'(person, { lastsMs, restarts }) {
     person.phone.goOffline();
-    await person.tryErrands();
+    await person.tryTasks();
     await wait(lastsMs);
     await restartIf(restarts, person, 'down');
     person.phone.goOnline();
   },
-  'a cut': brokenLine('down'),
-  'a line that carries nothing': brokenLine('silent'),
-  'lost replies': brokenLine('one-way'),
-  'lost replies while the others talk on': brokenLine('one-way', { isLong: true }),
+  'a cut': brokenProxy('down'),
+  'a line that carries nothing': brokenProxy('silent'),
+  'lost replies': brokenProxy('one-way'),
+  'lost replies while the others talk on': brokenProxy('one-way', { isLong: true }),
 
   async 'each request arrives twice'(person) {
     person.host.carry = async (deliver) => (await Promise.all([deliver(), deliver()]))[1];
-    await person.finishErrands();
-    person.host.mend();
+    await person.finishTasks();
+    person.host.repair();
   },
   async 'a request arrives again after its reply was lost'(person) {
     person.host.carry = (deliver) => deliver().then(deliver);
-    await person.finishErrands();
-    person.host.mend();
+    await person.finishTasks();
+    person.host.repair();
   },
   async 'a payment arrives after it was given up'(person) {
     let deliverLate;
@@ -76,9 +76,9 @@ export const FAULTS = {
       if (deliverLate || action !== 'wallet.transfer') return deliver();
       deliverLate = deliver;
     };
-    await person.finishErrands();
+    await person.finishTasks();
     await deliverLate();
-    person.host.mend();
+    person.host.repair();
   },
 
   'storage that has just filled': fullStorage((storage) => storage.usedBytes()),

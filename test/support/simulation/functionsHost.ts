@@ -37,9 +37,9 @@ export async function startFunctionsHost(project) {
     port: listener.address().port,
     /** Replace it to delay, repeat or drop requests. Resolving to nothing loses the reply. */
     carry: undefined,
-    mend: () => (host.carry = (deliver) => deliver()),
+    repair: () => (host.carry = (deliver) => deliver()),
     close: () => listener.close().closeAllConnections(),
   };
-  host.mend();
+  host.repair();
   return host;
 }

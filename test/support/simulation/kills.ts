@@ -34,7 +34,7 @@ function onUnheardCommit(person, spring, { db }) {
     'after',
   )(person, () => {
     remove();
-    phone.line.set('one-way');
+    phone.proxy.set('one-way');
     const tried = phone.chats.outbox.filter(({ firstTriedAt }) => firstTriedAt !== null);
     const { conversationId, id } = tried.at(-1);
     const message = db.doc(paths.message(conversationId, id));
@@ -47,7 +47,7 @@ function onUnheardCommit(person, spring, { db }) {
 const onTransfer = (carry) => (person, spring) => {
   person.host.carry = (deliver, action) =>
     action === 'wallet.transfer' ? carry(deliver, spring) : deliver();
-  return person.host.mend;
+  return person.host.repair;
 };
 
 const countUnsent = (outbox) => outbox.filter(({ stage }) => stage !== 'sent').length;
@@ -59,24 +59,24 @@ const TRAPS = {
   'as its write is confirmed': onOutbox((now, before) => countUnsent(now) < countUnsent(before)),
   ...around('the history is saved', 'multiSet', /cache\/history\//),
   ...around('a bookmark is saved', 'multiSet', /cache\/bookmarks\/messages/),
-  ...around('a message leaves the vault', 'multiRemove', /vault\/outbox\//),
+  ...around('a message leaves the durable store', 'multiRemove', /vault\/outbox\//),
   ...around('a payment is saved', 'multiSet', /vault\/payments\//),
   'as a payment reaches the server': onTransfer((deliver, spring) => {
     spring();
     return deliver();
   }),
   'as a payment commits': onTransfer((deliver, spring) => deliver().finally(spring)),
-  ...around('a payment leaves the vault', 'multiRemove', /vault\/payments\//),
+  ...around('a payment leaves the durable store', 'multiRemove', /vault\/payments\//),
 };
 
 const killedBy =
   (trap) =>
   async (person, { project }) => {
     const remove = trap(person, person.kill, project);
-    await person.finishErrands();
+    await person.finishTasks();
     await until(() => !person.isAlive);
     remove();
-    person.phone.line.set('up');
+    person.phone.proxy.set('up');
     await person.relaunch();
   };
 

@@ -1,11 +1,11 @@
-// Someone with a phone and errands to run. They believe only what the app tells them: they type a
+// Someone with a phone, messages to send and payments to make. They believe only what the app tells them: they type a
 // message again if it was not taken, and pay again if it says that they have not paid.
 import { setTimeout as wait } from 'node:timers/promises';
 import { compact } from 'es-toolkit';
 import { eventually } from '../eventually';
 import { launchPhone } from '../launchPhone';
 import { createMemoryDevice } from '../memoryDevice';
-import { PIN } from '../world';
+import { PIN } from '../fixtures';
 import { startFunctionsHost } from './functionsHost';
 
 export async function startPerson(project, member) {
@@ -72,16 +72,16 @@ export async function startPerson(project, member) {
       todo.payments.push(...payments);
     },
     /** Goes as far as the app lets them for now. */
-    tryErrands: () => Promise.all([sendMessages(), makePayments()]),
+    tryTasks: () => Promise.all([sendMessages(), makePayments()]),
     /** Resolves early if the app is killed, and rejects once they have long got no further. */
-    async finishErrands() {
+    async finishTasks() {
       while (person.isAlive && waitingFor().length > 0) {
         const before = waitingFor().length;
         await eventually(async () => {
           if (!person.isAlive) return;
           readReceipt();
           retryFailed();
-          await person.tryErrands();
+          await person.tryTasks();
           if (waitingFor().length >= before)
             throw new Error(`Still waiting for ${JSON.stringify(waitingFor()[0])}`);
         });
@@ -90,7 +90,7 @@ export async function startPerson(project, member) {
     kill() {
       person.isAlive = false;
       announceDeath();
-      phone.line.set('down');
+      phone.proxy.set('down');
       phone.kill();
     },
     async relaunch() {

@@ -7,7 +7,7 @@ import { must } from '../../../dev/samples/builders';
 import { until } from '../eventually';
 import { newGroup } from '../groups';
 import { makeAgent, newMemberOf, newProject } from '../money';
-import { newChat, ports } from '../world';
+import { newChat, ports } from '../fixtures';
 import { audit } from './audit';
 import { FAULTS } from './faults';
 import { startPerson } from './person';
@@ -36,7 +36,7 @@ async function setScene() {
   return { project, people, chats, groupId, openingIqd: OPENING_IQD };
 }
 
-function errandsOf({ people, groupId }, { who, fault, messages, payments }) {
+function tasksOf({ people, groupId }, { who, fault, messages, payments }) {
   const idOf = (offset) => people[(who + offset) % PEOPLE].id;
   return {
     messages: messages.map(({ to, pauseMs }, number) => ({
@@ -64,11 +64,11 @@ async function play(scene, episodes) {
 
   async function live(person, who) {
     for (const episode of episodes.filter((one) => one.who === who)) {
-      person.takeOn(errandsOf(scene, episode));
-      Object.assign(person.phone.line.grpc, episode.lags);
+      person.takeOn(tasksOf(scene, episode));
+      Object.assign(person.phone.proxy.grpc, episode.lags);
       try {
         await FAULTS[episode.fault](person, { ...scene, ...episode, othersGoOn });
-        await person.finishErrands();
+        await person.finishTasks();
       } catch (cause) {
         throw new Error(`Stuck, and ${person.phone.status}, after "${episode.fault}"`, { cause });
       }
@@ -81,7 +81,7 @@ async function play(scene, episodes) {
 async function clear({ project, people }) {
   for (const { phone, host } of people) {
     phone.kill();
-    phone.line.close();
+    phone.proxy.close();
     host.close();
   }
   const database = `projects/${project.projectId}/databases/(default)`;

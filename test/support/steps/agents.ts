@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { stackDir } from '../../../dev/stack/folders';
 import config from '../../playwright.config';
-import { PIN, ports } from '../world';
+import { PIN, ports } from '../fixtures';
 
 const CAMERA_FILE = path.join(stackDir(ports), 'results', `camera-${process.pid}.y4m`);
 const SIDE = 320;
@@ -19,7 +19,7 @@ export const WITH_CAMERA_FILE = {
 };
 
 /** A photograph of the phone's screen, around its QR. */
-export async function holdQrToCamera({ page, t }) {
+export async function showQrToCamera({ page, t }) {
   const { y } = await page.getByRole('img', { name: t('wallet.myCode') }).boundingBox();
   const clip = { x: 35, y: Math.max(0, Math.round(y) - 40), width: SIDE, height: SIDE };
   // Not a JPEG: Chromium's fake camera garbles some sharp blocks of one, and then the QR is unreadable.

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { collections } from '@domain/paths';
-import { db, newChat, writeNumbered } from '../world';
+import { db, newChat, writeNumbered } from '../fixtures';
 import { openChat } from './chats';
 
 export const WITH_DEVICES = { permissions: ['camera', 'microphone'] };
@@ -80,8 +80,8 @@ export async function twoCallers(newPerson, options = {}) {
   return [ali, zainab];
 }
 
-export const stageOn = ({ page }) => page.getByTestId('call');
-export const expectStage = (phone, words) => expect(stageOn(phone)).toContainText(words);
+export const callViewOn = ({ page }) => page.getByTestId('call');
+export const expectCallView = (phone, words) => expect(callViewOn(phone)).toContainText(words);
 export const expectTalking = (...phones) =>
   Promise.all(phones.map(({ page }) => expect(page.getByRole('timer')).toBeVisible()));
 export const flip = ({ page }, name) => page.getByRole('switch', { name, exact: true }).click();
@@ -118,10 +118,10 @@ export const expectReleased = (...phones) =>
         probe.connections.filter(({ signalingState }) => signalingState !== 'closed').length;
       await expect.poll(() => phone.page.evaluate(countOpen)).toBe(0);
       // The last words close by themselves, maybe before this does.
-      await stageOn(phone)
+      await callViewOn(phone)
         .getByRole('button', { name: 'Close' })
         .evaluateAll((found) => found[0]?.click());
-      await expect(stageOn(phone)).toHaveCount(0);
+      await expect(callViewOn(phone)).toHaveCount(0);
     }),
   );
 

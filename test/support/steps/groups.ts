@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { messageOn } from './chats';
 
 /** A list that scrolls under the finger cancels the press, so it is made again, as a person would. */
-export const pressAndHold = (phone, target, until) =>
+export const longPress = (phone, target, until) =>
   expect(async () => {
     if (await until.isVisible()) return;
     await target.hover({ timeout: 3000 });
@@ -16,11 +16,11 @@ export const bubbleOn = (phone, text) =>
   });
 
 /** Holds a message, and picks from its toolbar. */
-export async function hold(phone, text, tool) {
+export async function longPressOn(phone, text, tool) {
   const toolbar = phone.page.getByRole('toolbar');
   // The last message's toolbar stays until the server has answered its action.
   await expect(toolbar).toBeHidden();
-  await pressAndHold(phone, bubbleOn(phone, text), toolbar);
+  await longPress(phone, bubbleOn(phone, text), toolbar);
   if (tool) await phone.tap(tool);
 }
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { newChat, writeNumbered } from '../world';
+import { newChat, writeNumbered } from '../fixtures';
 import { openChat } from './chats';
 
 /** Two people, each with their chat open. The options are the sender's browser's. */

@@ -16,14 +16,14 @@ export const expectPosition = ({ page }, position) =>
   expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', position);
 
 /** Drags through points that are given as shares of an element's width and height. */
-export async function dragOver(element, points, { holdMs = 0 } = {}) {
+export async function dragOver(element, points, { pressMs = 0 } = {}) {
   const { mouse } = element.page();
   await element.hover();
   const { x, y, width, height } = await element.boundingBox();
   const [start, ...rest] = points.map(([across, down]) => [x + across * width, y + down * height]);
   await mouse.move(...start);
   await mouse.down();
-  await element.page().waitForTimeout(holdMs);
+  await element.page().waitForTimeout(pressMs);
   for (const point of rest) await mouse.move(...point, { steps: 5 });
   await mouse.up();
 }

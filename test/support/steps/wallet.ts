@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PIN } from '../world';
+import { PIN } from '../fixtures';
 import { pickPerson } from './chats';
 
 export const REFERENCE = /[0-9A-F]{8}-[0-9A-F]{4}/;

@@ -1,4 +1,4 @@
-// The state machine inside its real runner, under any order of taps, news and time.
+// The state machine inside its real runner, under any order of taps, events and time.
 import fc from 'fast-check';
 import { RING_MS } from '@domain/calls/call';
 import { callOnAir, step } from '@domain/calls/machine';
@@ -6,7 +6,7 @@ import { refuse, succeed } from '@domain/result';
 import { createCallRunner } from '@/services/calls/callRunner';
 import { soundCalls } from '@/services/calls/callSounds';
 import { createScope } from '@/services/core/scope';
-import { createSpeaker } from '@/services/media/speaker';
+import { createAudioFocus } from '@/services/media/audioFocus';
 import { createCallsStore } from '@/stores/callsStore';
 import { createMemoryCallTools } from '../../support/memoryCalls';
 
@@ -36,7 +36,11 @@ async function pass(durationMs) {
 }
 
 function startPhone(hasServers) {
-  const [store, speaker, tools] = [createCallsStore(), createSpeaker(), createMemoryCallTools()];
+  const [store, audioFocus, tools] = [
+    createCallsStore(),
+    createAudioFocus(),
+    createMemoryCallTools(),
+  ];
   const faults = [];
   const scope = createScope((error) => faults.push(error));
   // Calls in which this phone has spoken, and that nobody has ended.
@@ -58,7 +62,7 @@ function startPhone(hasServers) {
         else open.add(id);
       },
   });
-  soundCalls(scope, store, tools.audio, speaker);
+  soundCalls(scope, store, tools.audio, audioFocus);
   const consented = new Set();
 
   async function make({ type, peerId, media, rank, isStale, waitMs }, index) {
@@ -80,14 +84,14 @@ function startPhone(hasServers) {
       [...tools.links][0]?.events.onDeviceFailed(type);
     else if (type === 'dial' || type === 'incoming')
       runner.dispatch({ type, call, ringsForMs: RING_MS });
-    else runner.dispatch({ type, callId, withCamera: true, farewell: 'hung-up' });
+    else runner.dispatch({ type, callId, withCamera: true, endReason: 'hung-up' });
     if (type === 'incoming') runner.hear(call.id, OFFER);
   }
 
   const held = () => [
     ...tools.links,
     ...tools.sounding,
-    ...(speaker.isReserved() ? ['speaker'] : []),
+    ...(audioFocus.isReserved() ? ['speaker'] : []),
   ];
   return {
     make,

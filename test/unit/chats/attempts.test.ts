@@ -1,11 +1,11 @@
-// The outbox's counting of attempts, with a scripted courier and a fake clock.
+// The outbox's counting of attempts, with a scripted message writer and a fake clock.
 import { DONE, refuse } from '@domain/result';
 import { createOutbox } from '@/services/chats/outbox';
 import { createOutboxQueue } from '@/services/chats/outboxQueue';
 import { createScope } from '@/services/core/scope';
 import { createCache } from '@/services/storage/cache';
 import { openRows } from '@/services/storage/rows';
-import { createVault } from '@/services/storage/vault';
+import { createDurableStore } from '@/services/storage/durableStore';
 import { createChatsStore } from '@/stores/chatsStore';
 import { createMemoryDevice } from '../../support/memoryDevice';
 
@@ -13,7 +13,7 @@ jest.useFakeTimers();
 
 const passMinutes = (minutes) => jest.advanceTimersByTimeAsync(minutes * 60_000);
 
-function outboxWith(courier, { keepsDropping = false } = {}) {
+function outboxWith(writeMessage, { keepsDropping = false } = {}) {
   const device = createMemoryDevice();
   const scope = createScope(device.reportError);
   const cache = createCache(device.storage, 'cache/', scope);
@@ -22,39 +22,39 @@ function outboxWith(courier, { keepsDropping = false } = {}) {
     device,
     scope,
     clock: Date,
-    vault: createVault(openRows(device.storage, 'vault/'), cache, scope),
+    durableStore: createDurableStore(openRows(device.storage, 'vault/'), cache, scope),
     connection: {
       whenOnline: async () => {},
       watchForDrop: () => () => keepsDropping,
-      redial() {},
+      reconnect() {},
     },
   };
   const queue = createOutboxQueue(context, createChatsStore());
-  const outbox = createOutbox(context, queue, courier);
+  const outbox = createOutbox(context, queue, writeMessage);
   const send = () => outbox.send('chat', { kind: 'text', text: 'hi' });
   return { device, outbox, send, entry: () => queue.entries()[0] };
 }
 
 test('three failed attempts make a message failed, and a retry starts again', async () => {
-  const courier = jest.fn(async () => refuse('unreachable'));
-  const { outbox, send, entry } = outboxWith(courier);
+  const writeMessage = jest.fn(async () => refuse('unreachable'));
+  const { outbox, send, entry } = outboxWith(writeMessage);
   await send();
   await passMinutes(5);
-  expect([courier.mock.calls.length, entry().stage]).toEqual([3, 'failed']);
+  expect([writeMessage.mock.calls.length, entry().stage]).toEqual([3, 'failed']);
 
-  courier.mockResolvedValueOnce(refuse('unreachable')).mockResolvedValueOnce(DONE);
+  writeMessage.mockResolvedValueOnce(refuse('unreachable')).mockResolvedValueOnce(DONE);
   outbox.retry(entry().id);
   await passMinutes(5);
-  expect([courier.mock.calls.length, entry().stage]).toEqual([5, 'sent']);
+  expect([writeMessage.mock.calls.length, entry().stage]).toEqual([5, 'sent']);
 });
 
 test('an unanswered write is not repeated, and landing late repairs "failed"', async () => {
   let land;
-  const courier = jest.fn(() => new Promise((resolve) => (land = resolve)));
-  const { send, entry } = outboxWith(courier);
+  const writeMessage = jest.fn(() => new Promise((resolve) => (land = resolve)));
+  const { send, entry } = outboxWith(writeMessage);
   await send();
   await passMinutes(5);
-  expect([courier.mock.calls.length, entry().stage]).toEqual([1, 'failed']);
+  expect([writeMessage.mock.calls.length, entry().stage]).toEqual([1, 'failed']);
   land(DONE);
   await passMinutes(0);
   expect(entry()).toMatchObject({ stage: 'sent', failure: null });
@@ -68,10 +68,10 @@ test('an attempt during which the connection dropped is not counted', async () =
 });
 
 test('a message that the device cannot save is handed back, not sent', async () => {
-  const courier = jest.fn();
-  const { device, send, entry } = outboxWith(courier);
+  const writeMessage = jest.fn();
+  const { device, send, entry } = outboxWith(writeMessage);
   device.storage.totalBytes = 0;
   expect((await send()).reason).toBe('storage-full');
   await passMinutes(1);
-  expect([entry(), courier.mock.calls]).toEqual([undefined, []]);
+  expect([entry(), writeMessage.mock.calls]).toEqual([undefined, []]);
 });

@@ -18,7 +18,10 @@ test('pages that arrive in any order, some twice, leave the newest messages with
     fc.property(
       fc.shuffledSubarray([...pages, pages[0], pages[3]], { minLength: 8 }),
       (arrivals) => {
-        const history = arrivals.reduce((held, page) => trimmed(withChanges(held, page)), EMPTY);
+        const history = arrivals.reduce(
+          (cached, page) => trimmed(withChanges(cached, page)),
+          EMPTY,
+        );
         expect(history.messages).toEqual(range(341, 540));
       },
     ),
@@ -26,9 +29,9 @@ test('pages that arrive in any order, some twice, leave the newest messages with
 });
 
 test('after trimming, only paging back brings older messages in', () => {
-  const held = trimmed(withChanges(EMPTY, range(1, 300)));
-  expect(withChanges(held, range(10, 20))).toBe(held);
-  expect(withOlderPage(held, range(61, 100), false).messages).toEqual(range(61, 300));
+  const cached = trimmed(withChanges(EMPTY, range(1, 300)));
+  expect(withChanges(cached, range(10, 20))).toBe(cached);
+  expect(withOlderPage(cached, range(61, 100), false).messages).toEqual(range(61, 300));
 });
 
 test('a change replaces a held message, and one from far back is left out', () => {

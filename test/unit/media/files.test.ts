@@ -68,20 +68,20 @@ test('blanking a motion photo changes its coordinates and leaves its picture alo
 
 test('a slow transfer goes on, and one that stands still for a minute is given up', async () => {
   jest.useFakeTimers();
-  let transfer;
+  let progress;
   const outer = { onProgress: jest.fn(), signal: new AbortController().signal };
   void unlessStalled(
     createScope(jest.fn()),
     outer,
-    (given) => new Promise(() => (transfer = given)),
+    (given) => new Promise(() => (progress = given)),
   );
   for (let step = 0; step < 10; step += 1) {
     jest.advanceTimersByTime(59_000);
-    transfer.onProgress(step / 10);
+    progress.onProgress(step / 10);
   }
-  expect(transfer.signal.aborted).toBe(false);
+  expect(progress.signal.aborted).toBe(false);
   jest.advanceTimersByTime(60_000);
-  expect(transfer.signal.aborted).toBe(true);
+  expect(progress.signal.aborted).toBe(true);
 });
 
 test('the cache keeps the newest gigabyte', async () => {
@@ -94,12 +94,12 @@ test('the cache keeps the newest gigabyte', async () => {
 });
 
 test('40 photos on a screen cost two calls', async () => {
-  const call = jest.fn(async (_action, { keys }) => ({
+  const request = jest.fn(async (_action, { keys }) => ({
     ok: true,
     value: Object.fromEntries(keys.map((key) => [key, `url of ${key}`])),
   }));
-  const getUrl = batchDownloadUrls(call);
+  const getUrl = batchDownloadUrls(request);
   const urls = await Promise.all(Array.from({ length: 40 }, (_, index) => getUrl(`${index}`)));
   expect(urls.map(({ value }) => value)).toEqual(urls.map((_, index) => `url of ${index}`));
-  expect(call).toHaveBeenCalledTimes(2);
+  expect(request).toHaveBeenCalledTimes(2);
 });

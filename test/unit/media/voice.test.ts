@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { decodeWaveform, encodeWaveform, loudnessOf } from '@domain/media/waveform';
 import { succeed } from '@domain/result';
 import { createScope } from '@/services/core/scope';
-import { createSpeaker } from '@/services/media/speaker';
-import { takeRecording } from '@/services/media/takeRecording';
+import { createAudioFocus } from '@/services/media/audioFocus';
+import { runRecording } from '@/services/media/runRecording';
 import { createVoicePlayer } from '@/services/media/voicePlayer';
 import { createMediaStateStore } from '@/stores/mediaStore';
 
@@ -43,7 +43,7 @@ test.each([
         : { isRecording: false, durationMillis: 0 },
     stop: async () => (recorder.uri = 'take.m4a'),
   };
-  const taking = takeRecording(recorder, new AbortController().signal, () => undefined);
+  const taking = runRecording(recorder, new AbortController().signal, () => undefined);
   await jest.advanceTimersByTimeAsync(301_000);
   expect(await taking).toMatchObject({ uri: 'take.m4a', durationMs });
 });
@@ -56,15 +56,15 @@ test('only the last chosen voice message plays, and it gives way to other sound'
     close: () => playing.delete(uri),
     setSpeed: jest.fn(),
   });
-  const speaker = createSpeaker();
+  const audioFocus = createAudioFocus();
   const player = createVoicePlayer(
     { userId: 'me', device: { mediaTools: { openSound } }, scope: createScope(jest.fn()) },
     createMediaStateStore(),
-    { speaker, downloads: { fetch: async ({ key }) => succeed(key) } },
+    { audioFocus, downloads: { fetch: async ({ key }) => succeed(key) } },
   );
   await player.play({ key: 'first' });
   await Promise.all([player.play({ key: 'second' }), player.play({ key: 'third' })]);
   expect([...playing]).toEqual(['third']);
-  speaker.take(jest.fn());
+  audioFocus.acquire(jest.fn());
   expect([...playing]).toEqual([]);
 });

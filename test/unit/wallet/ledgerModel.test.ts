@@ -8,11 +8,11 @@ import { runStory } from '../../support/ledgerModel/runStory';
 import { PEOPLE, stories } from '../../support/ledgerModel/steps';
 
 /** Books in memory, which do whatever the planner says and nothing else. */
-function plannedBooks() {
+function plannedLedger() {
   const holds = [];
   const bills = [];
   const outcomes = new Map();
-  const purses = {
+  const ledgerAccounts = {
     wallet: PEOPLE.map(() => ({ ...EMPTY_WALLET, entries: [] })),
     float: PEOPLE.map(() => ({ balanceIqd: 0, entries: [] })),
   };
@@ -22,10 +22,10 @@ function plannedBooks() {
 
   function move(movement, now) {
     const { actorId, holdId, billId, refId } = movement;
-    const wallet = purses.wallet[actorId];
+    const wallet = ledgerAccounts.wallet[actorId];
     const funds = {
       wallet,
-      floatIqd: purses.float[actorId].balanceIqd,
+      floatIqd: ledgerAccounts.float[actorId].balanceIqd,
       openHolds: openHoldsOf(actorId),
       namedHold: holds[holdId],
       namedBill: bills[billId],
@@ -40,12 +40,12 @@ function plannedBooks() {
       refId: outcomes.size,
     }));
     const { opensHold, changedHolds = [], dailySentIqd } = planned.value;
-    for (const { purse, ...entry } of postings) {
-      purses[purse.kind][purse.ownerId].balanceIqd += entry.amountIqd;
-      purses[purse.kind][purse.ownerId].entries.push(entry);
+    for (const { ledgerAccount, ...entry } of postings) {
+      ledgerAccounts[ledgerAccount.kind][ledgerAccount.ownerId].balanceIqd += entry.amountIqd;
+      ledgerAccounts[ledgerAccount.kind][ledgerAccount.ownerId].entries.push(entry);
     }
     for (const hold of changedHolds) {
-      purses.wallet[hold.userId].heldIqd -= heldIqdOf(holds[hold.id]) - heldIqdOf(hold);
+      ledgerAccounts.wallet[hold.userId].heldIqd -= heldIqdOf(holds[hold.id]) - heldIqdOf(hold);
       holds[hold.id] = hold;
     }
     if (opensHold) {
@@ -87,8 +87,11 @@ function plannedBooks() {
         move({ kind: 'holdExpiry', actorId: userId, holdId: id }, now),
       ),
     read: () => ({
-      wallets: purses.wallet.map((wallet, owner) => ({ ...wallet, openHolds: openHoldsOf(owner) })),
-      floats: purses.float,
+      wallets: ledgerAccounts.wallet.map((wallet, owner) => ({
+        ...wallet,
+        openHolds: openHoldsOf(owner),
+      })),
+      floats: ledgerAccounts.float,
       issuedIqd,
     }),
   };
@@ -98,7 +101,7 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(stories(200), async (steps) => {
-      for (const outcome of await runStory(plannedBooks(), steps)) seen.add(outcome);
+      for (const outcome of await runStory(plannedLedger(), steps)) seen.add(outcome);
     }),
     { seed: 964, numRuns: 30 },
   );
@@ -140,7 +143,7 @@ test('a sixth withdrawal waits until one of the five has expired', async () => {
   const withdrawal = { kind: 'withdrawal', actor: 2, amountIqd: 250 };
   const [opening] = fc.sample(stories(0), 1);
   const expiry = { kind: 'wait', until: 'expiry', offsetMs: 0 };
-  const outcomes = await runStory(plannedBooks(), [
+  const outcomes = await runStory(plannedLedger(), [
     ...opening,
     ...Array(6).fill(withdrawal),
     expiry,

@@ -47,7 +47,7 @@ test('a top-up needs float, and an agent cannot serve themselves', () => {
   expect(topUp('member', 999).reason).toBe('insufficient-float');
   expect(topUp('agent', 1000).reason).toBe('yourself');
   expect(topUp('member', 1000).value.postings).toMatchObject([
-    { purse: { kind: 'float', ownerId: 'agent' }, amountIqd: -1000 },
-    { purse: { kind: 'wallet', ownerId: 'member' }, amountIqd: 1000 },
+    { ledgerAccount: { kind: 'float', ownerId: 'agent' }, amountIqd: -1000 },
+    { ledgerAccount: { kind: 'wallet', ownerId: 'member' }, amountIqd: 1000 },
   ]);
 });

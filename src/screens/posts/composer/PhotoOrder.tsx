@@ -13,7 +13,7 @@ import type { DraftPhoto } from '@/hooks/posts/usePostDraft';
 import { useLocale } from '@/i18n/locale';
 
 const COLUMNS = 5;
-const HOLD_MS = 200;
+const LONG_PRESS_MS = 200;
 
 interface Props {
   photos: DraftPhoto[];
@@ -36,7 +36,7 @@ function Tile({
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .activateAfterLongPress(HOLD_MS)
+    .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => lift.set({ x: 0, y: 0 }))
     .onUpdate(({ translationX, translationY }) => lift.set({ x: translationX, y: translationY }))
     .onEnd(({ translationX, translationY }) => {

@@ -7,7 +7,7 @@ import { isDrawingFull, type Pen } from '@domain/statuses/drawing';
 import { isEmptyScene, parseStatusText } from '@domain/statuses/scene';
 import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { SceneView } from '@/components/statuses/SceneView';
 import { DarkPage } from '@/components/ui/DarkPage';
 import { Notice } from '@/components/ui/Notice';
@@ -16,12 +16,12 @@ import { INK } from '@/config/palette';
 import { useStatusDraft } from '@/hooks/statuses/useStatusDraft';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { SceneStage } from '../SceneStage';
+import { SceneFrame } from '../SceneFrame';
 import { CanvasTouch } from './CanvasTouch';
 import { ShareBar } from './ShareBar';
 import { TextEntry } from './TextEntry';
 import { ToolRail, type Tool } from './ToolRail';
-import { Tray } from './Tray';
+import { SwatchPanel } from './SwatchPanel';
 
 export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): ReactNode {
   const { picked, draftId } = route.params;
@@ -57,7 +57,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
       />
       <SuspensionNotice isInset />
       <View style={styles.stage}>
-        <SceneStage>
+        <SceneFrame>
           {(width) => (
             <SceneView
               scene={isTyping ? { ...scene, lettering: { ...scene.lettering, text: '' } } : scene}
@@ -76,10 +76,10 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
               />
             </SceneView>
           )}
-        </SceneStage>
+        </SceneFrame>
         {isBusy && (
           <View style={styles.veil}>
-            <TransferRing
+            <ProgressCircle
               icon="hourglass-outline"
               label={t('common.loading')}
               progress={draft.progress}
@@ -96,7 +96,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
         <Notice isInset icon="alert-circle-outline" tone="danger" text={explain(refusal)} />
       )}
       <View style={isBusy && styles.frozen}>
-        <Tray tool={tool} scene={scene} edit={edit} pen={pen} onPen={setPen} />
+        <SwatchPanel tool={tool} scene={scene} edit={edit} pen={pen} onPen={setPen} />
       </View>
       {!isTyping && <ShareBar draft={draft} />}
     </DarkPage>

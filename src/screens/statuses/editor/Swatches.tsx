@@ -4,9 +4,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, MIN_TARGET } from '@/config/metrics';
-import { INK, STAGE_PALETTE, type Gradient } from '@/config/palette';
+import { INK, FULL_SCREEN_PALETTE, type Gradient } from '@/config/palette';
 
-const UNCOLOURED: Gradient = [STAGE_PALETTE.ownBubble, STAGE_PALETTE.ownBubble];
+const UNCOLOURED: Gradient = [FULL_SCREEN_PALETTE.ownBubble, FULL_SCREEN_PALETTE.ownBubble];
 
 interface Props<Option> extends PropsWithChildren {
   label: string;
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.round,
     outlineWidth: 1,
     outlineStyle: 'solid',
-    outlineColor: STAGE_PALETTE.glass.borderBottomColor,
+    outlineColor: FULL_SCREEN_PALETTE.glass.borderBottomColor,
   },
 });

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Step } from '@domain/statuses/playlist';
 import { CORNER, SPACE } from '@/config/metrics';
-import { INK, STAGE_PALETTE } from '@/config/palette';
+import { INK, FULL_SCREEN_PALETTE } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
 
 const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     height: 3,
     overflow: 'hidden',
     borderRadius: CORNER.round,
-    backgroundColor: STAGE_PALETTE.glass.borderEndColor,
+    backgroundColor: FULL_SCREEN_PALETTE.glass.borderEndColor,
   },
   fill: { flex: 1, backgroundColor: INK.white },
 });

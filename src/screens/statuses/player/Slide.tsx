@@ -10,8 +10,8 @@ import { useIsInView } from '@/hooks/statuses/useIsInView';
 import { useOneStatus, useStatusActions } from '@/hooks/statuses/useOneStatus';
 import type { Playing } from '@/hooks/statuses/usePlaylist';
 import { useLocale } from '@/i18n/locale';
-import { placeOfStatus } from '@/utils/placeOfStatus';
-import { SceneStage } from '../SceneStage';
+import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
+import { SceneFrame } from '../SceneFrame';
 import { OthersMenu, OwnMenu } from './Menus';
 import { ReplyBar } from './ReplyBar';
 import { Segments } from './Segments';
@@ -30,16 +30,16 @@ export function Slide({ playing, onClose }: { playing: Playing; onClose(): void 
 
   const status = useOneStatus(id);
   const media = status?.scene.media;
-  const file = { key: media?.mediaKey ?? '', place: placeOfStatus(id) };
+  const file = { key: media?.mediaKey ?? '', messageRef: messageRefOfStatus(id) };
   const isReady = useFileState(file).uri !== undefined || media === null;
 
   const [isStopped, setStopped] = useState(false);
-  const [isHeld, setHeld] = useState(false);
+  const [isPressed, setPressed] = useState(false);
   // These name the status, so that neither outlasts one that goes.
   const [menuFor, setMenuFor] = useState<string | null>(null);
   const [footBusyFor, setFootBusyFor] = useState<string | null>(null);
   const isWatched = useIsInView() && isReady;
-  const isRunning = isWatched && !isStopped && !isHeld && menuFor !== id && footBusyFor !== id;
+  const isRunning = isWatched && !isStopped && !isPressed && menuFor !== id && footBusyFor !== id;
 
   useEffect(() => {
     if (isWatched && !isMine) markSeen(id);
@@ -52,8 +52,13 @@ export function Slide({ playing, onClose }: { playing: Playing; onClose(): void 
   return (
     <>
       <View style={styles.stage}>
-        <SlideTouch isEnabled={footBusyFor !== id} onStep={step} onHold={setHeld} onClose={onClose}>
-          <SceneStage>
+        <SlideTouch
+          isEnabled={footBusyFor !== id}
+          onStep={step}
+          onPressChange={setPressed}
+          onClose={onClose}
+        >
+          <SceneFrame>
             {(width) =>
               status && (
                 <SceneView
@@ -61,12 +66,12 @@ export function Slide({ playing, onClose }: { playing: Playing; onClose(): void 
                   ref={canvas}
                   scene={status.scene}
                   width={width}
-                  place={file.place}
+                  messageRef={file.messageRef}
                   mode={isRunning ? 'playing' : 'paused'}
                 />
               )
             }
-          </SceneStage>
+          </SceneFrame>
         </SlideTouch>
         {!isReady && <SlideWaiting file={media ? file : null} />}
         <SlideHeader

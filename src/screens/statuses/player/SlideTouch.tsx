@@ -15,11 +15,17 @@ interface Props extends PropsWithChildren {
   /** While a reply is being written, a tap only puts the keyboard away. */
   isEnabled: boolean;
   onStep(step: Step): void;
-  onHold(isHeld: boolean): void;
+  onPressChange(isPressed: boolean): void;
   onClose(): void;
 }
 
-export function SlideTouch({ isEnabled, onStep, onHold, onClose, children }: Props): ReactNode {
+export function SlideTouch({
+  isEnabled,
+  onStep,
+  onPressChange,
+  onClose,
+  children,
+}: Props): ReactNode {
   // It may be narrower than the window.
   const [{ width, height }, setSize] = useState(useSafeAreaFrame());
   const isMirrored = useLocale().direction === 'rtl';
@@ -36,7 +42,7 @@ export function SlideTouch({ isEnabled, onStep, onHold, onClose, children }: Pro
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .enabled(isEnabled)
-    .onBegin(() => onHold(true))
+    .onBegin(() => onPressChange(true))
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
     .onEnd(({ translationX, translationY }) => {
       const along = isMirrored ? -translationX : translationX;
@@ -46,7 +52,7 @@ export function SlideTouch({ isEnabled, onStep, onHold, onClose, children }: Pro
     })
     .onFinalize(() => {
       drop.set(withTiming(0));
-      onHold(false);
+      onPressChange(false);
     });
   const dropped = useAnimatedStyle(() => ({
     transform: [{ translateY: drop.get() }, { scale: 1 - drop.get() / height / 3 }],

@@ -1,7 +1,7 @@
 // Over a status that is not here yet: how far it has come, or why it cannot.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TransferRing } from '@/components/media/TransferRing';
+import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +17,7 @@ function FileProgress({ file }: { file: FileRef }): ReactNode {
   const { t, explain } = useLocale();
   const { progress = 0, refusal, retry } = useMediaFile(file);
   if (!refusal)
-    return <TransferRing icon="arrow-down" label={t('media.downloading')} progress={progress} />;
+    return <ProgressCircle icon="arrow-down" label={t('media.downloading')} progress={progress} />;
   return (
     <Backdrop style={styles.notice}>
       <Notice icon="alert-circle-outline" text={explain(refusal)}>

@@ -1,0 +1,48 @@
+// The agent console, and a member at the counter.
+import { enterPin, tab, type } from '../moves';
+import { ALERT, heading, item, labelled, WHEN_ONLINE } from '../signs';
+import { screen, state } from '../entry';
+
+const atCounter = [
+  state('unknown-code', [type('wallet.memberCode', '1234'), 'wallet.findMember'], ALERT),
+  state(
+    'top-up',
+    [type('wallet.memberCode', ({ customer }) => customer.memberCode), 'wallet.findMember'],
+    labelled('wallet.amount'),
+  ),
+  state('cash-out', ['wallet.entries.withdrawal'], 'agents.askForCode'),
+  state(
+    'confirm',
+    [type('agents.withdrawalCode', ({ customer }) => customer.withdrawalCode)],
+    'wallet.confirm.cashOut.help',
+  ),
+  state('verdict', ['account.confirm', enterPin], 'agents.cashOut.doneHelp'),
+];
+
+export const agents = {
+  agent: [
+    state('wallet', [tab('wallet')], 'agents.console', {
+      back: [tab('chats')],
+      onward: [
+        screen('AgentConsole', 'agents.console', item('detail'), {
+          isMain: true,
+          offline: WHEN_ONLINE,
+          onward: [
+            {
+              name: 'day-before',
+              tap: 'agents.dayBefore',
+              shows: heading('calendar.yesterday'),
+              back: ['agents.dayAfter'],
+              onward: [
+                state('quiet-day', Array(3).fill('agents.dayBefore'), 'agents.quietDayTitle', {
+                  back: Array(3).fill('agents.dayAfter'),
+                }),
+              ],
+            },
+            screen('ServeMember', 'agents.serve', 'wallet.memberCodeHint', { onward: atCounter }),
+          ],
+        }),
+      ],
+    }),
+  ],
+};

@@ -1,0 +1,77 @@
+// Contacts, profiles and followers.
+import { succeed } from '@domain/result';
+import { NAMES } from '../cast';
+import { control, profileOf, type } from '../moves';
+import { answer, stubbed } from '../stubs';
+import { item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
+import { dialog, pill, screen, sheet, state, tabScreen } from '../entry';
+
+const POSTS = 'profiles.sections.posts';
+
+// The browser's address book holds the sample people's numbers, which the screen catalog's people lack.
+const inAddressBook = (...roles) =>
+  answer('people.matchNumbers', async ({ numbers }, fixtures) => {
+    const theirs = roles.map((role) => fixtures[role].phone);
+    const { value } = await fixtures.member.act('people.matchNumbers', { numbers: theirs });
+    return succeed(value.map(({ person }, index) => ({ person, number: numbers[index] })));
+  });
+
+const inOwnProfile = [
+  pill('own-reels', [POSTS, 'profiles.sections.reels'], pictureIn('reel-tile'), {
+    empty: 'reels.emptyTitle',
+  }),
+  pill('tagged', [POSTS, 'profiles.sections.tagged'], pictureIn('post-tile'), {
+    empty: 'posts.empty.tagged',
+  }),
+  screen('FollowList', 'profiles.counts.followers', PERSON, {
+    ...SERVED,
+    empty: 'profiles.nobodyYet',
+    onward: [pill('following', ['profiles.counts.followers', 'profiles.counts.following'], PERSON)],
+  }),
+  screen('EditProfile', 'account.editProfile', 'account.usernameHelp', {
+    onward: [sheet('photo', 'media.changePhoto', 'media.camera')],
+  }),
+  screen('Activity', 'activity.title', item('activity'), {
+    isMain: true,
+    empty: 'activity.emptyTitle',
+  }),
+  screen('ContactList', 'people.contacts', PERSON, {
+    empty: 'people.emptyTitle',
+    onward: [
+      screen('AddressBook', 'people.addressBook', 'people.addressBookHelp', {
+        onward: [
+          { name: 'address-book', before: ['people.findFriends'], error: 'refusals.unreachable' },
+          stubbed(
+            'address-book-empty',
+            [answer('people.matchNumbers', () => succeed([])), 'people.findFriends'],
+            'people.addressBookEmpty',
+          ),
+          stubbed(
+            'address-book-matches',
+            [inAddressBook('uncle', 'agent', 'rojan'), 'common.tryAgain'],
+            PERSON,
+          ),
+        ],
+      }),
+      state('nobody-found', [type('people.search', 'no_such_name')], 'refusals.person-not-found', {
+        error: UNREACHABLE,
+      }),
+      sheet('contact', control('people.moreAbout', { name: NAMES.uncle }), 'wallet.sendMoney', {
+        before: [type('people.search', NAMES.uncle)],
+        onward: [dialog('block', 'people.block', 'people.blockHelp')],
+      }),
+    ],
+  }),
+];
+
+export const people = {
+  member: [
+    tabScreen('Profile', 'account', pictureIn('post-tile'), {
+      ...SERVED,
+      empty: 'posts.empty.posts',
+      onward: inOwnProfile,
+    }),
+    screen('Person', profileOf(NAMES.sara), pictureIn('post-tile'), { ...SERVED, isMain: true }),
+    screen('Person', profileOf(NAMES.uncle), 'posts.empty.posts', { name: 'long-name' }),
+  ],
+};
