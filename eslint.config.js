@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
@@ -16,10 +17,39 @@ const LAYERS = [
   ['src/types', 'src/config', 'src/i18n', 'src/utils'],
   ['domain'],
 ];
+// So may each of the server's areas. Those on one line may not import each other.
+const SERVER_AREAS = [
+  ['moderation'],
+  ['admin'],
+  ['deletion', 'migrations'],
+  ['contacts'],
+  ['mediaAccess', 'posts', 'reels', 'wallet'],
+  ['agents', 'calls', 'chatMoney', 'engagement', 'groups', 'statuses'],
+  ['chats', 'ledger'],
+  ['people'],
+  ['account'],
+  ['activity', 'media'],
+  ['platform'],
+];
 const APP = ['App.tsx', 'index.ts', 'src'];
 const GROUND = ['./types', './config', './i18n', './utils'];
 
+// A folder that is not listed may import no other area, so a new one must be given its place.
+function zoneOfServerArea({ name }) {
+  const level = SERVER_AREAS.findIndex((areas) => areas.includes(name));
+  const allowed = [name, ...(level < 0 ? [] : SERVER_AREAS.slice(level + 1).flat())];
+  return {
+    target: `functions/src/${name}`,
+    from: 'functions/src',
+    except: allowed.map((area) => `./${area}`),
+    message: 'Server areas import one way: see SERVER_AREAS.',
+  };
+}
+
 const zones = [
+  ...readdirSync(`${__dirname}/functions/src`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(zoneOfServerArea),
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
   { target: LAYERS.slice(1).flat(), from: 'src/native', message: 'An entry hands these in.' },
   { target: 'src/native', from: 'src', except: ['./native', ...GROUND] },

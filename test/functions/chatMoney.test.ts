@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { replaceWithTombstone } from '@functions/chats/tombstones';
-import { reportableMessage } from '@functions/chats/reportableMessage';
+import { reportableMessage } from '@functions/moderation/reportables/message';
 import { closeDown } from '@functions/groups/closeGroup';
 import { expireHolds } from '@functions/ledger/expireHolds';
 import { moveMoney } from '@functions/ledger/moveMoney';

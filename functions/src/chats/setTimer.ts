@@ -4,7 +4,7 @@ import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import type { ChatNotice } from '@domain/chats/notice';
 import { paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
-import { announce, changeGroup } from '../groups/groupChange';
+import { announce, changeGroup } from './groupChange';
 import { checkReach } from '../people/checkReach';
 import { commitOptimistically } from '../platform/commit';
 import type { Handler } from '../platform/handler';

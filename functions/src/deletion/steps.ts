@@ -1,11 +1,11 @@
 // What a purge removes, area by area and in this order. purge.ts adds what is common to them all.
-import { purgeAudit } from '../admin/purgeAudit';
+import { purgeAudit } from './purgeAudit';
 import { purgeCalls } from '../calls/purgeCalls';
 import { purgeChatMoney } from '../chatMoney/takeDown';
-import { purgeMemberships, purgeMessages, purgeReactions } from '../chats/purgeChats';
+import { purgeMemberships, purgeMessages, purgeReactions } from './purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
 import { finishRemovals } from '../engagement/removePiece';
-import { purgeHolds, purgeNotes } from '../ledger/purgeLedger';
+import { purgeHolds, purgeNotes } from './purgeLedger';
 import type { Server } from '../platform/server';
 import { purgePosts } from '../posts/removePost';
 import { purgeReels } from '../reels/removeReel';

@@ -8,7 +8,7 @@ import { refuse, succeed, type Result } from '@domain/result';
 import { storedInstant } from '@domain/time';
 import { blockedAmong } from '../people/blocks';
 import type { Server } from '../platform/server';
-import { learn } from '../reels/taste';
+import { learn } from './taste';
 
 interface Kind {
   isPublished(piece: DocumentSnapshot): boolean;

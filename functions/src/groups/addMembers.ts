@@ -5,7 +5,7 @@ import { refuse, succeed } from '@domain/result';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { announce, changeGroup } from './groupChange';
+import { announce, changeGroup } from '../chats/groupChange';
 import { addToRoster, hasRoom, sortByReach } from './roster';
 
 export const addMembers: Handler<'groups.add'> = {

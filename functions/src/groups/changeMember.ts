@@ -5,7 +5,7 @@ import { DONE, refuse } from '@domain/result';
 import { membershipDocument, readMembership } from '../chats/membership';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { announce, changeGroup } from './groupChange';
+import { announce, changeGroup } from '../chats/groupChange';
 import { dismiss } from './roster';
 
 const EVENTS = { promote: 'promoted', demote: 'demoted', remove: 'removed' } as const;

@@ -11,7 +11,7 @@ import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { deleteAll, drain } from '../platform/sweep';
-import type { GroupWrites } from './groupChange';
+import type { GroupWrites } from '../chats/groupChange';
 import { issueInvite } from './invites';
 import { dismiss } from './roster';
 

@@ -9,7 +9,7 @@ import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perDay } from '../platform/rateLimit';
 import { titleFields } from './editGroup';
-import { announce } from './groupChange';
+import { announce } from '../chats/groupChange';
 import { issueInvite } from './invites';
 import { addToRoster, sortByReach } from './roster';
 

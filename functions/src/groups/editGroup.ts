@@ -6,7 +6,7 @@ import { termsOf } from '@domain/searchTerms';
 import { replacePhoto } from '../media/photo';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { announce, changeGroup } from './groupChange';
+import { announce, changeGroup } from '../chats/groupChange';
 
 /** Only a channel can be found by name. */
 export function titleFields(

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { INVITE_CODE_BYTES } from '@domain/groups/invite';
 import { paths } from '@domain/paths';
-import type { GroupWrites } from './groupChange';
+import type { GroupWrites } from '../chats/groupChange';
 
 export const inviteSchema = z.object({ groupId: z.string() });
 

@@ -9,7 +9,7 @@ import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { announce } from './groupChange';
+import { announce } from '../chats/groupChange';
 import { addToRoster, findOwnerId, hasRoom } from './roster';
 
 export const joinGroup: Handler<'groups.join'> = {

@@ -7,7 +7,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { closingFields } from './closeGroup';
-import { announce, changeGroup, type GroupChange } from './groupChange';
+import { announce, changeGroup, type GroupChange } from '../chats/groupChange';
 import { dismiss } from './roster';
 
 async function handOver(change: GroupChange): Promise<void> {

@@ -2,7 +2,7 @@
 import { DONE } from '@domain/result';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { announce, changeGroup } from './groupChange';
+import { announce, changeGroup } from '../chats/groupChange';
 import { issueInvite } from './invites';
 
 export const resetInvite: Handler<'groups.resetInvite'> = {

@@ -8,7 +8,7 @@ import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { membershipDocument } from '../chats/membership';
 import { checkReach } from '../people/checkReach';
-import type { GroupWrites } from './groupChange';
+import type { GroupWrites } from '../chats/groupChange';
 
 export function hasRoom(group: { id: string; memberCount: number }, newcomers: number): boolean {
   return typeOfGroup(group.id) === 'channel' || group.memberCount + newcomers <= MAX_GROUP_MEMBERS;

@@ -4,7 +4,7 @@ import { SHARDS } from '@domain/shards';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Server } from '../platform/server';
 import { forEachDocument } from '../platform/sweep';
-import { isShown } from './accessPolicies';
+import { isShown } from './shownIn';
 import {
   CHUNK_URL_LIFE_MS,
   chunkPrefixOf,

@@ -8,7 +8,7 @@ import { collections, paths } from '@domain/paths';
 import { DONE, refuse } from '@domain/result';
 import { firstCharacters } from '@domain/text';
 import { copyMedia } from '../media/copy';
-import { setBlocked } from '../people/setBlocked';
+import { setBlocked } from '../contacts/setBlocked';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { digest } from '../platform/digest';
 import { decode, readAll } from '../platform/documents';
@@ -16,7 +16,7 @@ import type { Caller, Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import type { Evidence } from './reportable';
-import { reportableOf } from './reportables';
+import { reportableOf } from './reportableOf';
 
 const EXCERPT_CHARACTERS = 120;
 

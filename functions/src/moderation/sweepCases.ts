@@ -5,7 +5,7 @@ import { collections } from '@domain/paths';
 import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
-import { reportableOf } from './reportables';
+import { reportableOf } from './reportableOf';
 
 export async function carryOut(server: Server, closed: DocumentSnapshot): Promise<void> {
   if (closed.get('isCarriedOut')) return;

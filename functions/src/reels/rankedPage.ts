@@ -8,7 +8,7 @@ import type { Server } from '../platform/server';
 import { openFeedSession, saveFeedSession } from './feedSessions';
 import { drawFrom, hasRunOut } from './candidates';
 import { strategyFor, type RankedFeed } from './strategies';
-import { readTaste } from './taste';
+import { readTaste } from '../engagement/taste';
 
 // These bound a page's reads, and a feed session's size.
 const MAX_DRAWS = 5;

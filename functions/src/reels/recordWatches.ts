@@ -9,7 +9,7 @@ import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { learn } from './taste';
+import { learn } from '../engagement/taste';
 
 async function countView(db: Firestore, id: string, userId: string): Promise<void> {
   const piece = { kind: 'reel', id } as const;

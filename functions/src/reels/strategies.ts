@@ -6,7 +6,7 @@ import { ranked, type Candidate } from '@domain/reels/ranking';
 import { shelf } from '@domain/reels/shelves';
 import type { Instant } from '@domain/time';
 import type { Source } from './candidates';
-import type { Taste } from './taste';
+import type { Taste } from '../engagement/taste';
 
 export type RankedFeed = Exclude<Feed, { kind: 'author' | 'following' | 'one' }>;
 

@@ -1,9 +1,9 @@
 // A status, as it is reported and removed.
 import { paths } from '@domain/paths';
 import { succeed } from '@domain/result';
-import type { Reportable } from '../moderation/reportable';
-import { removeStatus } from './removeStatus';
-import { viewStatus } from './viewStatus';
+import type { Reportable } from '../reportable';
+import { removeStatus } from '../../statuses/removeStatus';
+import { viewStatus } from '../../statuses/viewStatus';
 
 export const reportableStatus: Reportable<'status'> = {
   async examine(server, { userId }, { id }) {

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@domain/time';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { maySee } from './accessPolicies';
-import { readUpload } from './uploads';
+import { readUpload } from '../media/uploads';
 
 const URL_LIFE_MS = 10 * MINUTE_MS;
 // Only what the server itself has encoded gets a type. A document is bare bytes, never a page.

@@ -3,11 +3,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import { usernameEntry } from '../account/usernames';
-import { releaseMedia } from '../media/release';
-import type { Reportable } from '../moderation/reportable';
-import { commitOptimistically, unchangedSince } from '../platform/commit';
-import { decode, readAll } from '../platform/documents';
+import { usernameEntry } from '../../account/usernames';
+import { releaseMedia } from '../../media/release';
+import type { Reportable } from '../reportable';
+import { commitOptimistically, unchangedSince } from '../../platform/commit';
+import { decode, readAll } from '../../platform/documents';
 
 export const reportableUser: Reportable<'user'> = {
   async examine({ db }, _reporter, { id }) {

@@ -2,12 +2,12 @@
 import { commentSchema } from '@domain/engagement/comment';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import type { Reportable } from '../moderation/reportable';
-import { isBlockedEitherWay } from '../people/blocks';
-import { readOne } from '../platform/documents';
-import { removeComment } from './comments';
-import { readPiece } from './pieces';
-import { rollUpTotals } from './totals';
+import type { Reportable } from '../reportable';
+import { isBlockedEitherWay } from '../../people/blocks';
+import { readOne } from '../../platform/documents';
+import { removeComment } from '../../engagement/comments';
+import { readPiece } from '../../engagement/pieces';
+import { rollUpTotals } from '../../engagement/totals';
 
 export const reportableComment: Reportable<'comment'> = {
   async examine({ db }, { userId }, { piece, id }) {

@@ -1,9 +1,9 @@
 // A post, as reports and moderators treat it.
 import { postSchema } from '@domain/posts/post';
 import { succeed } from '@domain/result';
-import { readPiece } from '../engagement/pieces';
-import type { Reportable } from '../moderation/reportable';
-import { removePost } from './removePost';
+import { readPiece } from '../../engagement/pieces';
+import type { Reportable } from '../reportable';
+import { removePost } from '../../posts/removePost';
 
 export const reportablePost: Reportable<'post'> = {
   async examine({ db }, { userId }, { id }) {

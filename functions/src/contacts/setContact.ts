@@ -2,7 +2,7 @@
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { trimRing } from '../statuses/rings';
-import { changeEdge } from './edges';
+import { changeEdge } from '../people/edges';
 
 export const setContact: Handler<'people.setContact'> = {
   rateLimit: perHour(600),

@@ -5,8 +5,8 @@ import { collectionGroups, paths } from '@domain/paths';
 import { leave } from '../groups/leaveGroup';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
-import { countReaction } from './countReactions';
-import { replaceWithTombstone } from './tombstones';
+import { countReaction } from '../chats/countReactions';
+import { replaceWithTombstone } from '../chats/tombstones';
 
 function ownedBy({ db }: Server, group: string, userId: string): Query {
   return db.collectionGroup(group).where('userId', '==', userId).orderBy('updatedAt', 'desc');

@@ -2,11 +2,11 @@
 import { groupSchema, typeOfGroup } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import { readMembership } from '../chats/membership';
-import type { Reportable } from '../moderation/reportable';
-import { readOne } from '../platform/documents';
-import { closeDown } from './closeGroup';
-import { findOwnerId } from './roster';
+import { readMembership } from '../../chats/membership';
+import type { Reportable } from '../reportable';
+import { readOne } from '../../platform/documents';
+import { closeDown } from '../../groups/closeGroup';
+import { findOwnerId } from '../../groups/roster';
 
 export const reportableGroup: Reportable<'group'> = {
   async examine({ db }, { userId }, { id }) {

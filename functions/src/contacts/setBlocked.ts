@@ -9,7 +9,7 @@ import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { untieAll } from '../posts/untiePost';
 import { trimRing } from '../statuses/rings';
-import { changeEdge, lockEdges, writeEdge } from './edges';
+import { changeEdge, lockEdges, writeEdge } from '../people/edges';
 
 const BLOCKED = { isBlocked: true, isContact: false, isCloseFriend: false, isFollowed: false };
 

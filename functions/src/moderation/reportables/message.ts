@@ -4,11 +4,11 @@ import { messageSchema } from '@domain/chats/message';
 import { hasExpired } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import { takeDownMoney } from '../chatMoney/takeDown';
-import type { Reportable } from '../moderation/reportable';
-import { readOne } from '../platform/documents';
-import { readMembership } from './membership';
-import { replaceWithTombstone, removeAttachments } from './tombstones';
+import { takeDownMoney } from '../../chatMoney/takeDown';
+import type { Reportable } from '../reportable';
+import { readOne } from '../../platform/documents';
+import { readMembership } from '../../chats/membership';
+import { replaceWithTombstone, removeAttachments } from '../../chats/tombstones';
 
 export const reportableMessage: Reportable<'message'> = {
   async examine({ db, now }, { userId }, { conversationId, id }) {

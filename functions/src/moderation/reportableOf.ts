@@ -1,12 +1,12 @@
 // Everything that can be reported. The type fails when a kind of target has no row.
 import type { TargetType } from '@domain/moderation/report';
-import { reportableMessage } from '../chats/reportableMessage';
-import { reportableComment } from '../engagement/reportableComment';
-import { reportableGroup } from '../groups/reportableGroup';
-import { reportableUser } from '../people/reportableUser';
-import { reportablePost } from '../posts/reportablePost';
-import { reportableReel } from '../reels/reportableReel';
-import { reportableStatus } from '../statuses/reportableStatus';
+import { reportableMessage } from './reportables/message';
+import { reportableComment } from './reportables/comment';
+import { reportableGroup } from './reportables/group';
+import { reportableUser } from './reportables/user';
+import { reportablePost } from './reportables/post';
+import { reportableReel } from './reportables/reel';
+import { reportableStatus } from './reportables/status';
 import type { Reportable } from './reportable';
 
 const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {

@@ -1,9 +1,9 @@
 // A reel, as reports and moderators treat it.
 import { reelSchema } from '@domain/reels/reel';
 import { succeed } from '@domain/result';
-import { readPiece } from '../engagement/pieces';
-import type { Reportable } from '../moderation/reportable';
-import { removeReel } from './removeReel';
+import { readPiece } from '../../engagement/pieces';
+import type { Reportable } from '../reportable';
+import { removeReel } from '../../reels/removeReel';
 
 export const reportableReel: Reportable<'reel'> = {
   async examine({ db }, { userId }, { id }) {

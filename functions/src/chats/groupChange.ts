@@ -5,7 +5,7 @@ import type { ChatNotice } from '@domain/chats/notice';
 import { groupSchema, typeOfGroup, type Group } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { refuse, type Result } from '@domain/result';
-import { postMessage } from '../chats/serverMessages';
+import { postMessage } from './serverMessages';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 

@@ -5,9 +5,9 @@ import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Caller, Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { copyMedia } from './copy';
+import { copyMedia } from '../media/copy';
 import { maySee } from './accessPolicies';
-import { AWAIT_DOCUMENT_MS, readUpload, spendBytes, type UploadRecord } from './uploads';
+import { AWAIT_DOCUMENT_MS, readUpload, spendBytes, type UploadRecord } from '../media/uploads';
 
 async function forward(
   server: Server,
