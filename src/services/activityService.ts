@@ -48,7 +48,11 @@ export function createActivityService(
 
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
-    notifier.notify({ id, ...describeActivity(activity, people.store.getState().people[actorId]) });
+    notifier.notify({
+      id,
+      channel: activity.kind === 'money' ? 'money' : 'other',
+      ...describeActivity(activity, people.store.getState().people[actorId]),
+    });
   }
 
   return {

@@ -17,6 +17,7 @@ export function alertToRings(
       if (attention.getState().isInForeground) return undefined;
       notifier.notify({
         id,
+        channel: 'calls',
         icon: 'call',
         route: { name: 'Conversation', params: { chatId: directChatId(userId, peerId) } },
         describe: ({ t }) => ({

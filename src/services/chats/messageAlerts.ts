@@ -92,6 +92,7 @@ export function createMessageAlerts(
     if (!shown.includes(message) || scope.isClosed()) return;
     notifier.notify({
       id: idOf(message),
+      channel: 'messages',
       icon: ICONS[type],
       route: { name: 'Conversation', params: { chatId } },
       describe: (locale) => describe(message, locale),

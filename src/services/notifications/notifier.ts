@@ -14,6 +14,7 @@ const MAX_REMEMBERED = 500;
 export interface LocalNotification {
   /** A notification that arrives twice is shown once. */
   id: string;
+  channel: 'messages' | 'calls' | 'money' | 'other';
   icon: IconName;
   /** Where a tap leads. */
   route: Route;

@@ -9,6 +9,7 @@ const TAB_OF = { reel: 'Reels', status: 'Statuses', post: 'Profile' } as const;
 export function readyReelNotification(id: string): LocalNotification {
   return {
     id,
+    channel: 'other',
     icon: 'play-circle',
     route: routeOfPiece({ kind: 'reel', id }),
     describe: ({ t }) => ({ title: t('reels.ready'), body: t('reels.readyHelp') }),
@@ -22,6 +23,7 @@ export function failureNotification(
 ): LocalNotification {
   return {
     id,
+    channel: 'other',
     icon: 'alert',
     route: { name: 'Home', params: { screen: TAB_OF[kind] } },
     describe: ({ t, explain }) => ({
