@@ -13,10 +13,12 @@ service cloud.firestore {
 
     // As in domain/account/sessions.ts
     function hasSessionEnded() {
-      let ended = myAccount().get('endedSessions', null);
-      return ended != null
-        && request.auth.token.auth_time < ended.before
-        && request.auth.token.auth_time != ended.except;
+      let account = myAccount();
+      let token = request.auth.token;
+      let ended = account.get('endedSessions', null);
+      return !(token.get('sessionId', string(token.auth_time)) in account.get('sessions', {}))
+        && ('sessionId' in token
+          || (ended != null && token.auth_time < ended.before && token.auth_time != ended.except));
     }
 
     function isSignedIn() {
@@ -489,7 +491,8 @@ service cloud.firestore {
     // Nobody reads a case's reports, so a moderator never learns who made one.
     match /cases/{caseId} {
       function isModerator() {
-        return isSignedIn() && myAccount().role == 'moderator' && !isSuspended();
+        return isSignedIn() && myAccount().role == 'moderator' && myAccount().twoFactorEnabled
+          && !isSuspended();
       }
 
       allow get: if isModerator();
@@ -535,6 +538,7 @@ service cloud.firestore {
 
       allow get: if isParty() || isMember(resource.data.chatId);
       allow list: if isParty() && isPaged();
+      allow list: if isSignedIn() && request.auth.uid in resource.data.dueIds && isPaged();
     }
 
     match /gifts/{giftId} {

@@ -1,4 +1,4 @@
-// Makes the sounds of a call with ffmpeg: notes that ring out like a spoon on a tea glass.
+// Makes the sounds of calls and of money with ffmpeg: notes that ring out like a spoon on a tea glass.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import type { CallTone } from '@/types/calls';
@@ -11,11 +11,13 @@ interface Tune {
 }
 
 const FOLDER = 'assets/tones';
-const TUNES: Record<CallTone, Tune> = {
+const TUNES: Record<CallTone | 'money', Tune> = {
   // Up and down the first notes of maqam Hijaz on D.
   ring: { notesHz: [587, 622, 740, 784, 880, 784, 740, 880], gapS: 0.17, lengthS: 3, volume: 0.4 },
   ringback: { notesHz: [440, 587], gapS: 0.3, lengthS: 3, volume: 0.2 },
   ended: { notesHz: [587, 440, 294], gapS: 0.16, lengthS: 1.2, volume: 0.2 },
+  // Coins dropped on a saucer.
+  money: { notesHz: [988, 1319, 1175, 1319], gapS: 0.08, lengthS: 1, volume: 0.3 },
 };
 
 function strike(pitchHz: number, atS: number): string {

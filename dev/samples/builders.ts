@@ -29,7 +29,7 @@ export function act<Name extends ActionName>(
   action: Name,
   input: ActionInput<Name>,
 ): Promise<Result<ActionOutput<Name>>> {
-  const context = { userId, ip: randomUUID(), authTime: Math.floor(server.now() / SECOND_MS) };
+  const context = { userId, ip: randomUUID(), authTime: Math.ceil(server.now() / SECOND_MS) };
   return passGate(server, handlers, context, { action, input }) as Promise<
     Result<ActionOutput<Name>>
   >;
@@ -47,6 +47,11 @@ export async function enrol(server: Server, member: NewMember): Promise<string> 
   must(await act(server, userId, 'account.createProfile', { displayName, username, birthDate }));
   if (pin) must(await act(server, userId, 'account.createPin', { pin }));
   return userId;
+}
+
+/** Without the PIN that the member would give, whose hash is slow. */
+export async function turnOnTwoFactor({ db }: Server, userId: string): Promise<void> {
+  await db.doc(paths.account(userId)).update({ twoFactorEnabled: true });
 }
 
 /** The operator funds the agent's float, and the agent tops the member up. */

@@ -4,7 +4,7 @@ import type { ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
 import { appointModerator } from '@functions/admin/roles';
 import type { Server } from '@functions/platform/server';
-import { act, must, adminContextOf, writeHistory } from './builders';
+import { act, adminContextOf, must, turnOnTwoFactor, writeHistory } from './builders';
 import type { SampleIds } from './people';
 
 export async function seedModeration(server: Server, ids: SampleIds): Promise<void> {
@@ -17,6 +17,7 @@ export async function seedModeration(server: Server, ids: SampleIds): Promise<vo
     must(await act(server, userId, 'moderation.report', { target, reason, alsoBlock: false }));
 
   must(await appointModerator(adminContextOf(server), moderator));
+  await turnOnTwoFactor(server, moderator);
   must(await act(server, teenager, 'people.setContact', { userId: ali, isContact: true }));
   await report(ali, { type: 'user', id: spammer }, 'spam');
 

@@ -7,7 +7,7 @@ import { fundFloat } from '@functions/admin/cash';
 import { stockGifts } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
 import type { Server } from '@functions/platform/server';
-import { act, cashIn, must, adminContextOf } from './builders';
+import { act, adminContextOf, cashIn, must, turnOnTwoFactor } from './builders';
 import { SAMPLE_PEOPLE, type SampleIds, type SampleName } from './people';
 
 const STANDING_FLOAT_IQD = 5_000_000;
@@ -42,6 +42,7 @@ export async function seedMoney(server: Server, ids: SampleIds): Promise<void> {
   const agentId = ids.agent;
   await stockGifts(admin);
   must(await appointAgent(admin, agentId, KARRADA));
+  await turnOnTwoFactor(server, agentId);
   must(await fundFloat(admin, { agentId, amountIqd: STANDING_FLOAT_IQD, voucher: 'opening' }));
 
   for (const [member, amountIqd] of TOP_UPS) {

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import cors from 'cors';
 import express from 'express';
 import { findOrOpenAccount } from '@functions/account/openAccount';
+import { startSession } from '@functions/account/startSession';
 import type { Server } from '@functions/platform/server';
 import type { DevServerState, SentCode } from '../devServerState';
 import type { Ports } from '../ports';
@@ -44,7 +45,7 @@ export async function startDevServer(
         return response.sendStatus(404);
       }
       const userId = await findOrOpenAccount(server, { kind: 'phone', value: phone });
-      return response.json({ token: await server.auth.createCustomToken(userId) });
+      return response.json({ token: await startSession(server, userId, { gavePin: true }) });
     })
     .post('/pass-a-day', async (_request, response) => {
       await passADay(server);

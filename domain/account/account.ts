@@ -1,12 +1,15 @@
 // The private, server-written side of a member.
 import { z } from 'zod';
 import { governorateSchema } from '../agents/governorates';
+import { languageSchema } from '../language';
 import { suspensionSchema } from '../moderation/suspension';
+import { DONE, refuse, type Result } from '../result';
 import { statusAudienceSchema } from '../statuses/audience';
 import { hasPassed, storedInstant, type Instant } from '../time';
+import type { Address, AddressKind } from './address';
 import { isMinor } from './birthDate';
 import { pinResetSchema } from './pinReset';
-import { endedSessionsSchema } from './sessions';
+import { sessionFields, sessionSchema } from './sessions';
 
 export const roleSchema = z.enum(['member', 'agent', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
@@ -27,7 +30,14 @@ export const accountSchema = z.object({
   /** A copy of the PIN record's lock, so that every device can count it down. */
   pinLockedUntil: storedInstant.nullable(),
   pinReset: pinResetSchema.nullable(),
-  endedSessions: endedSessionsSchema.nullable(),
+  /** A first PIN from a new device, with the time at which that device signed in. */
+  pinProbation: z.object({ signedInAt: storedInstant, until: storedInstant }).nullable().default(null),
+  ...sessionFields,
+  /** It outlives its session, so that signing out again does not hide a sign-in. */
+  lastSignIn: sessionSchema.nullable().default(null),
+  lastSignInWithoutPinAt: storedInstant.nullable().default(null),
+  lastUsedAt: storedInstant.nullable().default(null),
+  language: languageSchema.default('ar'),
   suspension: suspensionSchema.nullable(),
   deletionRequestedAt: storedInstant.nullable(),
   /** Set with the request. It leads the operator to the wallet after the purge. */
@@ -38,6 +48,18 @@ export type Account = z.infer<typeof accountSchema>;
 
 export function hasProfile(account: Account): boolean {
   return account.birthDate !== null;
+}
+
+export function addressesOf(account: Pick<Account, AddressKind>): Address[] {
+  return (['phone', 'email'] as const).flatMap((kind) =>
+    account[kind] ? [{ kind, value: account[kind] }] : [],
+  );
+}
+
+/** Staff hold other people's money and reports, so a code alone must not open their console. */
+export function checkRole(account: Account, role: Role): Result {
+  if (account.role !== role) return refuse('not-allowed');
+  return account.twoFactorEnabled ? DONE : refuse('two-factor-required');
 }
 
 export function isUnderAge({ birthDate }: Account, now: Instant): boolean {

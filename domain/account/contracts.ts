@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { governorateSchema } from '../agents/governorates';
 import type { Contracts } from '../contract';
+import { idSchema } from '../ids';
 import { languageSchema } from '../language';
 import { mediaKeySchema } from '../media/file';
 import { parseBio } from '../profiles/bio';
@@ -9,6 +10,7 @@ import { typedInput } from '../validation';
 import { addressSchema } from './address';
 import { parseBirthDate } from './birthDate';
 import { profileFormSchema } from './profile';
+import { deviceDetailsSchema } from './sessions';
 import { sixDigitsSchema } from './sixDigits';
 
 const proofOfAddressSchema = z.strictObject({
@@ -17,13 +19,17 @@ const proofOfAddressSchema = z.strictObject({
   pin: sixDigitsSchema.nullish(),
 });
 
+const signInSchema = proofOfAddressSchema.extend({ device: deviceDetailsSchema.optional() });
+const pinSchema = z.strictObject({ pin: sixDigitsSchema });
+const pinIfAnySchema = z.strictObject({ pin: sixDigitsSchema.nullish() });
+
 export const accountContracts = {
   requestCode: {
     input: z.strictObject({ address: addressSchema, language: languageSchema }),
     output: z.object({ resendAt: z.number() }),
   },
   verifyCode: {
-    input: proofOfAddressSchema,
+    input: signInSchema,
     output: z.object({ token: z.string() }),
   },
   'account.checkUsername': {
@@ -49,10 +55,13 @@ export const accountContracts = {
     input: proofOfAddressSchema,
     output: z.null(),
   },
-  'account.createPin': {
-    input: z.strictObject({ pin: sixDigitsSchema }),
+  'account.changeAddress': { input: proofOfAddressSchema, output: z.null() },
+  'account.removeAddress': {
+    input: pinSchema.extend({ kind: z.enum(['phone', 'email']) }),
     output: z.null(),
   },
+  'account.createPin': { input: pinSchema, output: z.null() },
+  'account.undoPin': { input: z.strictObject({ newPin: sixDigitsSchema }), output: z.null() },
   'account.changePin': {
     input: z.strictObject({ pin: sixDigitsSchema, newPin: sixDigitsSchema }),
     output: z.null(),
@@ -62,7 +71,7 @@ export const accountContracts = {
     output: z.null(),
   },
   'account.resetPin': {
-    input: proofOfAddressSchema.omit({ pin: true }).extend({ newPin: sixDigitsSchema.nullish() }),
+    input: signInSchema.omit({ pin: true }).extend({ newPin: sixDigitsSchema.nullish() }),
     /** When the wait ends; or, once the PIN is new, a token for a device that was signed out. */
     output: z.union([
       z.object({ readyAt: z.number() }),
@@ -71,11 +80,12 @@ export const accountContracts = {
   },
   'account.cancelPinReset': { input: z.strictObject({}), output: z.null() },
   'account.checkSession': { input: z.strictObject({}), output: z.null() },
-  'account.endOtherSessions': { input: z.strictObject({}), output: z.null() },
-  'account.requestDeletion': {
-    input: z.strictObject({ pin: sixDigitsSchema.nullish() }),
-    output: z.null(),
-  },
+  'account.recordUse': { input: z.strictObject({ device: deviceDetailsSchema }), output: z.null() },
+  'account.signOut': { input: z.strictObject({}), output: z.null() },
+  'account.endSession': { input: pinIfAnySchema.extend({ sessionId: idSchema }), output: z.null() },
+  'account.endOtherSessions': { input: pinIfAnySchema, output: z.null() },
+  'account.rejectSignIn': { input: pinSchema, output: z.null() },
+  'account.requestDeletion': { input: pinIfAnySchema, output: z.null() },
   'account.cancelDeletion': { input: z.strictObject({}), output: z.null() },
   'account.setGovernorate': {
     input: z.strictObject({ governorate: governorateSchema }),

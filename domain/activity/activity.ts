@@ -18,8 +18,21 @@ export const activitySchema = z.discriminatedUnion('kind', [
     /** A card in their chat tells of it too. */
     hasCard: z.literal(true).optional(),
   }),
+  happeningSchema.extend({
+    kind: z.enum(['returnAsked', 'returnDeclined']),
+    refId: z.string(),
+    amountIqd: z.int(),
+  }),
+  happeningSchema.extend({
+    kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
+    amountIqd: z.int(),
+  }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;
+
+export function isAboutMoney(activity: Activity): boolean {
+  return activity.kind === 'money' || 'amountIqd' in activity;
+}

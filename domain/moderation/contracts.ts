@@ -3,10 +3,11 @@ import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
+import { typedInput } from '../validation';
 import { verdictSchema } from './case';
 import { reportReasonSchema } from './reason';
 import { memberRecordSchema } from './record';
-import { reportTargetSchema } from './report';
+import { parseReportWords, reportTargetSchema } from './report';
 import { suspensionSchema } from './suspension';
 
 const memberInput = z.strictObject({ userId: idSchema });
@@ -20,6 +21,8 @@ export const moderationContracts = {
       target: reportTargetSchema,
       reason: reportReasonSchema,
       alsoBlock: z.boolean(),
+      /** For a payment, which cannot be judged from its entry alone. */
+      words: typedInput(parseReportWords).optional(),
     }),
     output: z.null(),
   },

@@ -1,2 +1,6 @@
 // Why a moderator's action is refused.
-export const MODERATION_REFUSALS = ['case-closed', 'own-case'] as const;
+export const MODERATION_REFUSALS = [
+  'case-closed',
+  'own-case',
+  'report-too-long',
+] as const;

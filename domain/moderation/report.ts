@@ -4,6 +4,10 @@ import { chatIdSchema } from '../chats/conversation';
 import { pieceSchema } from '../engagement/piece';
 import { groupIdSchema } from '../groups/group';
 import { idSchema } from '../ids';
+import { refuse, succeed, type Result } from '../result';
+import { isLongerThan } from '../text';
+
+const MAX_REPORT_CHARACTERS = 1000;
 
 export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('user'), id: idSchema }),
@@ -12,8 +16,15 @@ export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('reel'), id: idSchema }),
   z.strictObject({ type: z.literal('post'), id: idSchema }),
   z.strictObject({ type: z.literal('status'), id: idSchema }),
+  z.strictObject({ type: z.literal('payment'), id: idSchema }),
   z.strictObject({ type: z.literal('comment'), id: idSchema, piece: pieceSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export type TargetType = ReportTarget['type'];
 export type TargetOf<Type extends TargetType> = ReportTarget & { type: Type };
+
+/** The reporter's own account of what happened. */
+export function parseReportWords(typed: string): Result<string> {
+  const words = typed.trim();
+  return isLongerThan(words, MAX_REPORT_CHARACTERS) ? refuse('report-too-long') : succeed(words);
+}

@@ -14,6 +14,8 @@ const shareSchema = z.object({
   amountIqd: z.int(),
   /** `own` is the organiser's part, which nobody has to send. */
   state: z.enum(['due', 'paid', 'cash', 'own', 'declined', 'returned']),
+  /** What undoing a `cash` mark goes back to, if not to `due`. */
+  stateBeforeCash: z.enum(['declined', 'returned']).optional(),
 });
 export type Share = z.infer<typeof shareSchema>;
 export type ShareState = Share['state'];
@@ -82,8 +84,25 @@ export function sumOfShares(shares: Share[]): number {
   return sumBy(shares, ({ amountIqd }) => amountIqd);
 }
 
-export function isOpen({ isClosed, shares }: Bill): boolean {
-  return !isClosed && shares.some(({ state }) => state === 'due');
+/** Without the organiser's own. */
+export function askedShares({ shares }: Bill): Share[] {
+  return shares.filter(({ state }) => state !== 'own');
+}
+
+/** Who can still pay. A collection is short of a share that went back; a request is over. */
+function dueIdsOf(bill: Bill): string[] {
+  const isDue = ({ state }: Share): boolean =>
+    state === 'due' || (state === 'returned' && kindOfBill(bill) === 'collection');
+  return bill.isClosed ? [] : bill.shares.filter(isDue).map(({ userId }) => userId);
+}
+
+/** As it is written, with the field by which a member finds all that waits for them. */
+export function withDueIds<Fields extends Bill>(bill: Fields): Fields & { dueIds: string[] } {
+  return { ...bill, dueIds: dueIdsOf(bill) };
+}
+
+export function isOpen(bill: Bill): boolean {
+  return dueIdsOf(bill).length > 0;
 }
 
 export function shareOf({ shares }: Bill, userId: string): Share | undefined {
@@ -95,13 +114,16 @@ export function checkDue(bill: Bill, userId: string): Result<Share> {
   const share = shareOf(bill, userId);
   if (!share) return refuse('not-allowed');
   if (isCovered(share)) return refuse('bill-paid');
-  return share.state === 'due' && !bill.isClosed ? succeed(share) : refuse('bill-closed');
+  return dueIdsOf(bill).includes(userId) ? succeed(share) : refuse('bill-closed');
 }
 
 export function withShare(bill: Bill, userId: string, state: ShareState): Bill {
-  const shares = bill.shares.map((share) =>
-    share.userId === userId ? { ...share, state } : share,
-  );
+  const shares = bill.shares.map((share): Share => {
+    if (share.userId !== userId) return share;
+    const { amountIqd, state: before } = share;
+    const isRemembered = state === 'cash' && (before === 'declined' || before === 'returned');
+    return { userId, amountIqd, state, ...(isRemembered && { stateBeforeCash: before }) };
+  });
   return { ...bill, shares };
 }
 
@@ -112,12 +134,12 @@ function decline(bill: Bill, userId: string): Result<Bill> {
 }
 
 function markCash(bill: Bill, userId: string, isPaid: boolean): Result<Bill> {
-  const state = shareOf(bill, userId)?.state;
+  const { state, stateBeforeCash = 'due' } = shareOf(bill, userId) ?? {};
   if (!state) return refuse('not-allowed');
   if (state === 'paid' || state === 'own') return refuse('bill-paid');
   if (isPaid === (state === 'cash')) return succeed(bill);
   if (bill.isClosed) return refuse('bill-closed');
-  return succeed(withShare(bill, userId, isPaid ? 'cash' : 'due'));
+  return succeed(withShare(bill, userId, isPaid ? 'cash' : stateBeforeCash));
 }
 
 /** None of these moves money, and each can be repeated. */

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { billSchema } from './bill';
 import { eidiyaSchema } from './eidiya';
+import { returnRequestSchema } from './ledger';
 
 export const moneyCardSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -11,6 +12,7 @@ export const moneyCardSchema = z.discriminatedUnion('kind', [
     text: z.string(),
     /** A `returned` payment went back, in a later one that is its `return`. */
     state: z.enum(['paid', 'returned', 'return']),
+    returnRequest: returnRequestSchema.optional(),
   }),
   z.object({ kind: z.literal('bill'), bill: billSchema }),
   eidiyaSchema.extend({ text: z.string() }),

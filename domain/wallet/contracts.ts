@@ -38,6 +38,14 @@ export const walletContracts = {
     input: authorisationSchema.extend({ refId: idSchema, payeeId: idSchema }),
     output: ledgerEntrySchema,
   },
+  'wallet.askForReturn': { input: z.strictObject({ refId: idSchema }), output: z.null() },
+  'wallet.declineReturn': { input: z.strictObject({ refId: idSchema }), output: z.null() },
+  'wallet.checkPayee': {
+    input: z.strictObject({ payeeId: idSchema }),
+    output: z.object({ isFirstPayment: z.boolean(), isNewMember: z.boolean() }),
+  },
+  'wallet.freeze': { input: z.strictObject({}), output: z.null() },
+  'wallet.unfreeze': { input: authorisationSchema.pick({ pin: true }), output: z.null() },
   'wallet.sendBill': {
     input: z.strictObject({
       idempotencyKey: idSchema,

@@ -44,6 +44,9 @@ export const TYPES_OF_FILTER: Record<EntryFilter, EntryType[]> = {
   withdrawals: ['withdrawal', 'balancePayout'],
 };
 
+/** The payer asked for a transfer back, and the payee may have said no. */
+export const returnRequestSchema = z.enum(['asked', 'declined']);
+
 export const ledgerEntrySchema = z.object({
   /** Shared by all the entries of one movement, and the id of each. */
   refId: z.string(),
@@ -57,6 +60,7 @@ export const ledgerEntrySchema = z.object({
   /** The request or collection that a transfer paid. */
   billId: z.string().optional(),
   isReturned: z.literal(true).optional(),
+  returnRequest: returnRequestSchema.optional(),
   idempotencyKey: z.string(),
   createdAt: storedInstant,
 });
@@ -64,6 +68,10 @@ export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 export function isReturnable({ type, isReturned }: LedgerEntry): boolean {
   return type === 'transferIn' && !isReturned;
+}
+
+export function isPaidToMember({ amountIqd, counterpartyId }: LedgerEntry): boolean {
+  return amountIqd < 0 && counterpartyId !== null;
 }
 
 /** The part of a reference that people read out to each other. */

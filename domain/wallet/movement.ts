@@ -70,6 +70,8 @@ export interface Plan {
   returnedEntry?: LedgerEntry;
   /** The actor's new total for today, when the movement counts towards the daily limit. */
   dailySentIqd?: number;
+  /** What the movement leaves of the actor's cap, if they have one. */
+  capLeftIqd?: number;
   /** Money that the operator puts into circulation, or takes out if negative. */
   issuedIqd?: number;
 }

@@ -6,9 +6,10 @@ import { planCashOut, planTopUp } from './plans/counter';
 import { planEidiya, planEidiyaOpening, planEidiyaRecall } from './plans/eidiya';
 import { planHoldCancellation, planHoldExpiry, planWithdrawal } from './plans/holds';
 import { planBalancePayout, planFloatChange } from './plans/operator';
+import { applySafeguards } from './plans/safeguards';
 import { planBillPayment, planReturn, planSending } from './plans/sending';
 
-export function planMovement(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
+function planByKind(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
   switch (movement.kind) {
     case 'transfer':
     case 'gift':
@@ -39,4 +40,9 @@ export function planMovement(movement: Movement, funds: ActorFunds, now: Instant
     case 'balancePayout':
       return planBalancePayout(movement, funds, now);
   }
+}
+
+export function planMovement(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
+  const plan = planByKind(movement, funds, now);
+  return plan.ok ? applySafeguards(plan.value, funds.wallet, now) : plan;
 }

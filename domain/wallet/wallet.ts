@@ -1,7 +1,7 @@
 // A member's wallet, and what may be spent from it.
 import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
-import { baghdadDate, storedInstant, type Instant } from '../time';
+import { baghdadDate, hasPassed, storedInstant, type Instant } from '../time';
 import type { Hold } from './hold';
 
 export const walletSchema = z.object({
@@ -10,6 +10,10 @@ export const walletSchema = z.object({
   /** Sent on the Baghdad day of `lastSentAt`. No job resets it. */
   dailySentIqd: z.int(),
   lastSentAt: storedInstant.nullable(),
+  /** Set while the member has frozen it, with the time at which that device signed in. */
+  freeze: z.object({ signedInAt: storedInstant }).nullable().default(null),
+  /** What may still leave while a first PIN is on probation. */
+  cap: z.object({ leftIqd: z.int(), until: storedInstant }).nullable().default(null),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
@@ -18,10 +22,16 @@ export const EMPTY_WALLET: Wallet = {
   heldIqd: 0,
   dailySentIqd: 0,
   lastSentAt: null,
+  freeze: null,
+  cap: null,
 };
 
 export function spendableIqd({ balanceIqd, heldIqd }: Wallet): number {
   return balanceIqd - heldIqd;
+}
+
+export function activeCap({ cap }: Wallet, now: Instant): Wallet['cap'] {
+  return cap && !hasPassed(cap.until, now) ? cap : null;
 }
 
 export function afterReleasing(wallet: Wallet, holds: Hold[]): Wallet {

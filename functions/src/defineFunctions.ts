@@ -4,6 +4,7 @@ import { onInit } from 'firebase-functions/core';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { claimsOf } from '@domain/account/sessions';
 import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
 import { refuse } from '@domain/result';
 import { handlers } from './handlers';
@@ -27,7 +28,7 @@ function requestContextOf({ auth, rawRequest }: CallableRequest<unknown>): Reque
   const forwardedFor = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
     userId: auth?.uid ?? null,
-    authTime: auth?.token.auth_time ?? 0,
+    ...claimsOf(auth?.token),
     ip: forwardedFor ?? 'direct',
   };
 }

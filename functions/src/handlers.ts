@@ -1,5 +1,4 @@
 // Every action's handler. The type fails when a contract has none.
-import { addAddress } from './account/addAddress';
 import { cancelPinReset } from './account/cancelPinReset';
 import { changePin } from './account/changePin';
 import { checkSession } from './account/checkSession';
@@ -7,10 +6,17 @@ import { checkUsername } from './account/checkUsername';
 import { createPin } from './account/createPin';
 import { createProfile } from './account/createProfile';
 import { endOtherSessions } from './account/endOtherSessions';
+import { endSession } from './account/endSession';
+import { recordUse } from './account/recordUse';
+import { rejectSignIn } from './account/rejectSignIn';
+import { removeAddress } from './account/removeAddress';
 import { requestCode } from './account/requestCode';
 import { resetPin } from './account/resetPin';
+import { addAddress, changeAddress } from './account/setAddress';
 import { setGovernorate } from './account/setGovernorate';
 import { setTwoFactor } from './account/setTwoFactor';
+import { signOut } from './account/signOut';
+import { undoPin } from './account/undoPin';
 import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
 import { markActivitySeen } from './activity/markActivitySeen';
@@ -23,6 +29,7 @@ import { changeBill } from './chatMoney/changeBill';
 import { openEidiya } from './chatMoney/openEidiya';
 import { payBill } from './chatMoney/payBill';
 import { returnPayment } from './chatMoney/returnPayment';
+import { askForReturn, declineReturn } from './chatMoney/returnRequests';
 import { sendBill } from './chatMoney/sendBill';
 import { sendEidiya } from './chatMoney/sendEidiya';
 import { countReactions } from './chats/countReactions';
@@ -86,7 +93,9 @@ import { setCloseFriend } from './statuses/setCloseFriend';
 import { setStatusAudience } from './statuses/setStatusAudience';
 import { setStatusMuted } from './statuses/setStatusMuted';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
+import { checkPayee } from './wallet/checkPayee';
 import { findMember } from './wallet/findMember';
+import { freezeWallet, unfreezeWallet } from './wallet/freeze';
 import { sendGift } from './wallet/sendGift';
 import { settle } from './wallet/settle';
 import { transfer } from './wallet/transfer';
@@ -99,17 +108,24 @@ export const handlers: Handlers = {
   'account.addAddress': addAddress,
   'account.cancelDeletion': cancelDeletion,
   'account.cancelPinReset': cancelPinReset,
+  'account.changeAddress': changeAddress,
   'account.changePin': changePin,
   'account.checkSession': checkSession,
   'account.checkUsername': checkUsername,
   'account.createPin': createPin,
   'account.createProfile': createProfile,
   'account.endOtherSessions': endOtherSessions,
+  'account.endSession': endSession,
   'account.markActivitySeen': markActivitySeen,
+  'account.recordUse': recordUse,
+  'account.rejectSignIn': rejectSignIn,
+  'account.removeAddress': removeAddress,
   'account.requestDeletion': requestDeletion,
   'account.resetPin': resetPin,
   'account.setGovernorate': setGovernorate,
   'account.setTwoFactor': setTwoFactor,
+  'account.signOut': signOut,
+  'account.undoPin': undoPin,
   'account.updateProfile': updateProfile,
 
   'agents.cashOut': cashOut,
@@ -185,9 +201,13 @@ export const handlers: Handlers = {
   'reels.search': search,
   'reels.setHidden': setHidden,
 
+  'wallet.askForReturn': askForReturn,
   'wallet.cancelWithdrawal': cancelWithdrawal,
   'wallet.changeBill': changeBill,
+  'wallet.checkPayee': checkPayee,
+  'wallet.declineReturn': declineReturn,
   'wallet.findMember': findMember,
+  'wallet.freeze': freezeWallet,
   'wallet.openEidiya': openEidiya,
   'wallet.payBill': payBill,
   'wallet.returnPayment': returnPayment,
@@ -196,5 +216,6 @@ export const handlers: Handlers = {
   'wallet.sendGift': sendGift,
   'wallet.settle': settle,
   'wallet.transfer': transfer,
+  'wallet.unfreeze': unfreezeWallet,
   'wallet.withdraw': withdraw,
 };

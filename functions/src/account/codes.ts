@@ -65,7 +65,7 @@ export async function withdrawCode({ db }: Server, address: Address): Promise<vo
 }
 
 // Right or wrong, the verdict waits for a committed write, so guesses sent at once still count.
-function checkCode(
+export function checkCode(
   server: Server,
   address: Address,
   code: string,
@@ -94,13 +94,15 @@ function checkCode(
  * Uses the code up once it and `secondFactor` both pass. The second factor is tried only after
  * a right code, so a stranger cannot spend someone's PIN tries.
  */
-export async function redeemCode(
+export async function redeemCode<Value>(
   server: Server,
   { address, code }: { address: Address; code: string },
-  secondFactor: () => Promise<Result>,
-): Promise<Result> {
+  secondFactor: () => Promise<Result<Value>>,
+): Promise<Result<Value>> {
   const first = await checkCode(server, address, code, 'keep');
   if (!first.ok) return first;
   const second = await secondFactor();
-  return second.ok ? checkCode(server, address, code, 'use-up') : second;
+  if (!second.ok) return second;
+  const usedUp = await checkCode(server, address, code, 'use-up');
+  return usedUp.ok ? second : usedUp;
 }

@@ -1,15 +1,17 @@
 // Signs every other device out, at once and whatever token it holds.
-import { sessionsEndedAt } from '@domain/account/sessions';
-import { paths } from '@domain/paths';
-import { DONE } from '@domain/result';
+import { checkEstablished } from '@domain/account/newDevice';
+import { withOnlySession } from '@domain/account/sessions';
+import { succeed } from '@domain/result';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { changeAccountWithPinIfAny } from './changeAccount';
 
 export const endOtherSessions: Handler<'account.endOtherSessions'> = {
   rateLimit: perHour(20),
   allowsSuspended: true,
-  async run({ db, now }, { userId, authTime }) {
-    await db.doc(paths.account(userId)).update({ endedSessions: sessionsEndedAt(now(), authTime) });
-    return DONE;
-  },
+  run: (server, caller, { pin }) =>
+    changeAccountWithPinIfAny(server, caller, pin, (account) => {
+      const allowed = checkEstablished(account, caller.session, server.now());
+      return allowed.ok ? succeed(withOnlySession(account, caller.session, server.now())) : allowed;
+    }),
 };

@@ -3,16 +3,16 @@
 import { moveMoney } from '../ledger/moveMoney';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { checkCustomer } from './checkCustomer';
+import { checkCashOut } from './checkCustomer';
 
 export const cashOut: Handler<'agents.cashOut'> = {
   rateLimit: perHour(600),
   role: 'agent',
-  run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
+  run: (server, caller, { idempotencyKey, pin, ...details }) =>
     moveMoney(server, {
-      movement: { kind: 'cashOut', actorId: userId, ...details },
+      movement: { kind: 'cashOut', actorId: caller.userId, ...details },
       idempotencyKey,
-      pin,
-      checkParties: () => checkCustomer(server, details.memberId, 'cashOut'),
+      pin: { digits: pin, from: caller },
+      checkParties: () => checkCashOut(server, details),
     }),
 };

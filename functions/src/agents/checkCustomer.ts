@@ -1,18 +1,39 @@
 // Whether an agent may serve a member.
-import { accountSchema, hasProfile, isSuspended } from '@domain/account/account';
+import { accountSchema, hasProfile, isSuspended, type Account } from '@domain/account/account';
+import { isCodeExposed } from '@domain/account/newDevice';
+import type { CashOutDetails } from '@domain/agents/contracts';
 import { paths } from '@domain/paths';
-import { DONE, refuse, type Result } from '@domain/result';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
+import { holdSchema } from '@domain/wallet/hold';
+import { walletSchema } from '@domain/wallet/wallet';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 
-export async function checkCustomer(
-  { db, now }: Server,
-  memberId: string,
-  service: 'topUp' | 'cashOut',
-): Promise<Result> {
+async function readCustomer({ db, now }: Server, memberId: string): Promise<Result<Account>> {
   const account = await readOne(db, paths.account(memberId), accountSchema);
   if (!account || !hasProfile(account)) return refuse('person-not-found');
-  // An account that is being deleted can be emptied, but takes no new money.
-  const isLeaving = service === 'topUp' && account.deletionRequestedAt !== null;
-  return isLeaving || isSuspended(account, now()) ? refuse('member-unavailable') : DONE;
+  return isSuspended(account, now()) ? refuse('member-unavailable') : succeed(account);
+}
+
+/** An account that is being deleted can be emptied, but takes no new money. */
+export async function checkTopUp(server: Server, memberId: string): Promise<Result> {
+  const customer = await readCustomer(server, memberId);
+  if (!customer.ok) return customer;
+  return customer.value.deletionRequestedAt === null ? DONE : refuse('member-unavailable');
+}
+
+export async function checkCashOut(
+  server: Server,
+  { memberId, holdId }: CashOutDetails,
+): Promise<Result> {
+  const [customer, wallet, hold] = await Promise.all([
+    readCustomer(server, memberId),
+    readOne(server.db, paths.wallet(memberId), walletSchema),
+    readOne(server.db, paths.hold(memberId, holdId), holdSchema),
+  ]);
+  if (!customer.ok) return customer;
+  // The planner says what is wrong with any other.
+  if (hold?.state !== 'pending') return DONE;
+  if (wallet?.freeze) return refuse('member-unavailable');
+  return isCodeExposed(customer.value, hold) ? refuse('withdrawal-exposed') : DONE;
 }

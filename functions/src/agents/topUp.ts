@@ -4,20 +4,20 @@ import { moveMoney } from '../ledger/moveMoney';
 import { isBlockedEitherWay } from '../people/blocks';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { checkCustomer } from './checkCustomer';
+import { checkTopUp } from './checkCustomer';
 
 export const topUp: Handler<'agents.topUp'> = {
   rateLimit: perHour(600),
   role: 'agent',
-  run: (server, { userId }, { idempotencyKey, pin, ...details }) =>
+  run: (server, caller, { idempotencyKey, pin, ...details }) =>
     moveMoney(server, {
-      movement: { kind: 'topUp', actorId: userId, ...details },
+      movement: { kind: 'topUp', actorId: caller.userId, ...details },
       idempotencyKey,
-      pin,
+      pin: { digits: pin, from: caller },
       // It needs nothing from the member, so it would be a way round a block.
       checkParties: async () =>
-        (await isBlockedEitherWay(server.db, userId, details.memberId))
+        (await isBlockedEitherWay(server.db, caller.userId, details.memberId))
           ? refuse('member-unavailable')
-          : checkCustomer(server, details.memberId, 'topUp'),
+          : checkTopUp(server, details.memberId),
     }),
 };

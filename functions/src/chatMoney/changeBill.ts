@@ -2,7 +2,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
-import { applyChange, billSchema, type Bill } from '@domain/wallet/bill';
+import { applyChange, billSchema, withDueIds, type Bill } from '@domain/wallet/bill';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -20,7 +20,7 @@ export async function rewriteBill(
   const changed = before ? change(before) : refuse('bill-closed');
   if (!changed.ok) return changed;
   const bill = changed.value;
-  writes.update(stored.ref, bill, unchangedSince(stored));
+  writes.update(stored.ref, withDueIds(bill), unchangedSince(stored));
   await updateCard(db, writes, bill, { kind: 'bill', bill });
   return DONE;
 }

@@ -7,6 +7,8 @@ import { eidiyaHoldSchema } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { MovementOf } from '@domain/wallet/movement';
 import { checkOpen } from '@domain/wallet/plans/eidiya';
+import { walletSchema } from '@domain/wallet/wallet';
+import { readMembership } from '../chats/membership';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
 import { readOne } from '../platform/documents';
@@ -15,7 +17,7 @@ import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { updateCard } from './cards';
 import { guestListSchema } from './guestList';
-import { isFrozen } from './isFrozen';
+import { isUnavailable } from './isUnavailable';
 
 const queuesOf = memoize((_instance: Server) => memoize((_prefix: string) => new Mutex()));
 
@@ -28,7 +30,11 @@ async function takeShare(
   // Those who come too late cost one read and no commit.
   const before = await readOne(db, paths.hold(memberId, holdId), eidiyaHoldSchema);
   const open = checkOpen(before, now());
-  if (!open.ok && !before?.openerIds.includes(actorId)) return open;
+  if (!before?.openerIds.includes(actorId)) {
+    if (!open.ok) return open;
+    const isInChat = await readMembership(db, open.value.chatId, actorId);
+    if (!isInChat) return refuse('eidiya-not-yours');
+  }
 
   return moveMoney(server, {
     movement,
@@ -49,11 +55,13 @@ export const openEidiya: Handler<'wallet.openEidiya'> = {
     if (!list.guestIds.includes(userId)) return refuse('eidiya-not-yours');
 
     // These can change within the day, so they must not become the outcome of the guest's one key.
-    const [reach, isSenderFrozen] = await Promise.all([
+    const [reach, isSenderUnavailable, wallet] = await Promise.all([
       checkReach(db, list.senderId, userId, 'whoCanPay'),
-      isFrozen(server, list.senderId),
+      isUnavailable(server, list.senderId),
+      readOne(db, paths.wallet(list.senderId), walletSchema),
     ]);
-    if (!reach.ok || isSenderFrozen) return refuse('eidiya-out-of-reach');
+    if (!reach.ok || isSenderUnavailable) return refuse('eidiya-out-of-reach');
+    if (wallet?.freeze) return refuse('member-unavailable');
 
     // A whole group taps at once, so each instance lets one guest at a time race for the hold.
     // Holds share 256 queues, which are never freed.

@@ -5,18 +5,19 @@ import { checkReach } from '../people/checkReach';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { receiptPoster, updateCard } from './cards';
-import { isFrozen } from './isFrozen';
+import { isUnavailable } from './isUnavailable';
 
 export const payBill: Handler<'wallet.payBill'> = {
   rateLimit: perHour(200),
-  run(server, { userId }, { idempotencyKey, pin, ...details }) {
+  run(server, caller, { idempotencyKey, pin, ...details }) {
+    const { userId } = caller;
     const postReceipt = receiptPoster(server, userId, details.payeeId);
     return moveMoney(server, {
       movement: { kind: 'billPayment', actorId: userId, ...details },
       idempotencyKey,
-      pin,
+      pin: { digits: pin, from: caller },
       checkParties: async () =>
-        (await isFrozen(server, details.payeeId))
+        (await isUnavailable(server, details.payeeId))
           ? refuse('member-unavailable')
           : checkReach(server.db, userId, details.payeeId, 'whoCanPay'),
       async alsoWrite(writes, receipt, { changedBill: bill }) {

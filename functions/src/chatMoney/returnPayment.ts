@@ -1,29 +1,42 @@
 // Sends a transfer back to whoever made it, once.
+import { accountSchema } from '@domain/account/account';
 import { directChatId } from '@domain/chats/conversation';
-import { succeed } from '@domain/result';
+import { paths } from '@domain/paths';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { withShare } from '@domain/wallet/bill';
 import { moveMoney } from '../ledger/moveMoney';
-import { checkReach } from '../people/checkReach';
+import { isBlockedEitherWay } from '../people/blocks';
+import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
 import { receiptPoster, updateCard } from './cards';
 import { rewriteBill } from './changeBill';
 
+// Neither privacy nor a block keeps people from their own money.
+async function checkPayer({ db }: Server, payerId: string): Promise<Result> {
+  const account = await readOne(db, paths.account(payerId), accountSchema);
+  if (!account) return refuse('person-not-found');
+  return account.suspension?.until === null ? refuse('member-unavailable') : DONE;
+}
+
 export const returnPayment: Handler<'wallet.returnPayment'> = {
   rateLimit: perHour(200),
-  run(server, { userId }, { idempotencyKey, pin, refId, payeeId }) {
+  run(server, caller, { idempotencyKey, pin, refId, payeeId }) {
+    const { userId } = caller;
     const postReceipt = receiptPoster(server, userId, payeeId);
     return moveMoney(server, {
       movement: { kind: 'return', actorId: userId, refId, payeeId },
       idempotencyKey,
-      pin,
-      checkParties: () => checkReach(server.db, userId, payeeId, 'whoCanPay'),
+      pin: { digits: pin, from: caller },
+      checkParties: () => checkPayer(server, payeeId),
       async alsoWrite(writes, receipt, { returnedEntry }) {
         const { db } = server;
         const card = { chatId: directChatId(userId, payeeId), id: refId };
         const billId = returnedEntry?.billId;
+        const isBlocked = await isBlockedEitherWay(db, userId, payeeId);
         await Promise.all([
-          postReceipt(writes, receipt),
+          !isBlocked && postReceipt(writes, receipt),
           updateCard(db, writes, card, { kind: 'payment', state: 'returned' }),
           billId &&
             rewriteBill(db, writes, billId, (bill) =>

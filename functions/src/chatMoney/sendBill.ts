@@ -2,7 +2,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
-import { billSchema, divide, storedBillSchema } from '@domain/wallet/bill';
+import { billSchema, divide, storedBillSchema, withDueIds } from '@domain/wallet/bill';
 import { checkReach } from '../people/checkReach';
 import { commitOptimistically } from '../platform/commit';
 import { pepperedDigest } from '../platform/digest';
@@ -50,7 +50,7 @@ export const sendBill: Handler<'wallet.sendBill'> = {
 
       const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
       writes.create(db.doc(paths.bill(id)), {
-        ...storedBillSchema.encode({ ...bill, createdAt: now() }),
+        ...withDueIds(storedBillSchema.encode({ ...bill, createdAt: now() })),
         partyIds: [organiserId, ...payerIds],
       });
       await cardChat.value.post(writes, id, { kind: 'bill', bill });

@@ -10,12 +10,13 @@ import { enterChat } from './cardChat';
 
 export const sendEidiya: Handler<'wallet.sendEidiya'> = {
   rateLimit: perHour(200),
-  run(server, { userId: senderId }, { idempotencyKey, pin, greeting, ...details }) {
+  run(server, caller, { idempotencyKey, pin, greeting, ...details }) {
+    const { userId: senderId } = caller;
     const entering = enterChat(server, senderId, details.chatId);
     return moveMoney(server, {
       movement: { kind: 'eidiya', actorId: senderId, ...details },
       idempotencyKey,
-      pin,
+      pin: { digits: pin, from: caller },
       async checkParties() {
         const cardChat = await entering;
         return cardChat.ok

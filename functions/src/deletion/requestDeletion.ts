@@ -11,9 +11,10 @@ import { claimPath, drawClaimReference } from './claims';
 export const requestDeletion: Handler<'account.requestDeletion'> = {
   rateLimit: perHour(20),
   allowsSuspended: true,
-  async run(server, { userId, account: { hasPin } }, { pin }) {
+  async run(server, caller, { pin }) {
     const { db, now } = server;
-    const verdict = hasPin ? await requirePin(server, userId, pin) : DONE;
+    const { userId } = caller;
+    const verdict = caller.account.hasPin ? await requirePin(server, caller, pin) : DONE;
     if (!verdict.ok) return verdict;
 
     return commitOptimistically(db, async (writes) => {

@@ -8,6 +8,7 @@ import { planMovement } from '@domain/wallet/planner';
 import { hashPinOf, verifyPin, takeDebitLock } from '../account/pinRecord';
 import { commitOptimistically, type Writes } from '../platform/commit';
 import { digest } from '../platform/digest';
+import type { Caller } from '../platform/handler';
 import type { Server } from '../platform/server';
 import { postPlan } from './post';
 import { readLedgerState } from './readLedgerState';
@@ -27,7 +28,7 @@ export interface Order<Made extends Movement> {
   movement: Made;
   /** The server's own keys hold an underscore, which an app's cannot. */
   idempotencyKey: string;
-  pin: Made['kind'] extends NeedsNoPin ? null : string;
+  pin: Made['kind'] extends NeedsNoPin ? null : { digits: string; from: Caller };
   /** Checks that do not depend on funds, such as whether the payee can be reached. */
   checkParties?(): Promise<Result<unknown>>;
   /** Further writes that must commit with the money or not at all. */
@@ -51,8 +52,8 @@ export async function moveMoney<Made extends Movement>(
   const { movement, idempotencyKey, pin } = order;
   const { actorId } = movement;
   const fingerprint = fingerprintOf(movement);
-  const [pinHash, parties] = await Promise.all([
-    pin === null ? null : hashPinOf(server, actorId, pin),
+  const [pinTry, parties] = await Promise.all([
+    pin && hashPinOf(server, actorId, pin.digits).then((pinHash) => ({ ...pin.from, pinHash })),
     order.checkParties?.() ?? DONE,
   ]);
 
@@ -63,9 +64,7 @@ export async function moveMoney<Made extends Movement>(
 
     // Either way the PIN record is written, which keeps two debits from sharing a balance.
     const verdict =
-      pinHash === null
-        ? takeDebitLock(writes, pinRecord)
-        : verifyPin(server, writes, pinRecord, pinHash);
+pinTry ? verifyPin(server, writes, pinRecord, pinTry) : takeDebitLock(writes, pinRecord);
     // A wrong PIN is not an outcome: the key stays usable.
     if (!verdict.ok) return verdict;
 

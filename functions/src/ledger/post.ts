@@ -9,6 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
+import { withDueIds } from '@domain/wallet/bill';
 import { heldIqdOf, holdSchema, type Hold, type PlannedHold } from '@domain/wallet/hold';
 import {
   BALANCE_FIELD,
@@ -36,7 +37,7 @@ export function postPlan(
   plan: Plan,
   { actorId, seen, idempotencyKey, now }: PostingContext,
 ): Receipt {
-  const { postings, refId = randomUUID(), dailySentIqd, issuedIqd } = plan;
+  const { postings, refId = randomUUID(), capLeftIqd, dailySentIqd, issuedIqd } = plan;
   const { opensHold, changedHolds = [], changedBill, returnedEntry } = plan;
   const tally = dailySentIqd ? { dailySentIqd, lastSentAt: new Date(now) } : {};
 
@@ -91,10 +92,22 @@ export function postPlan(
     const before = rewrite(paths.hold(hold.userId, hold.id), holdSchema.encode(hold));
     const releasedIqd = heldIqdOf(holdSchema.parse(before.data())) - heldIqdOf(hold);
     add(paths.wallet(hold.userId), 'heldIqd', -releasedIqd);
+    if (hold.state === 'expired') {
+      writeActivity(db, writes, hold.userId, {
+        kind: `${hold.kind}Expired`,
+        id: hold.id,
+        actorId: hold.userId,
+        amountIqd: releasedIqd,
+        createdAt: now,
+      });
+    }
     return hold;
   }
 
-  if (changedBill) rewrite(paths.bill(changedBill.id), changedBill);
+  if (changedBill) rewrite(paths.bill(changedBill.id), withDueIds(changedBill));
+  if (capLeftIqd !== undefined) {
+    writes.update(db.doc(paths.wallet(actorId)), { 'cap.leftIqd': capLeftIqd });
+  }
   if (returnedEntry) {
     for (const { ledgerAccount } of postings) {
       const path = paths.ledgerEntry(ledgerAccountPath(ledgerAccount), returnedEntry.refId);

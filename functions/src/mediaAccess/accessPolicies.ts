@@ -1,6 +1,6 @@
 // Who may see a file, which depends on the document that shows it.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { isSuspended } from '@domain/account/account';
+import { checkRole, isSuspended } from '@domain/account/account';
 import { hasExpired, timerSchema } from '@domain/chats/timer';
 import { storedInstant } from '@domain/time';
 import { readMembership } from '../chats/membership';
@@ -22,7 +22,7 @@ const ACCESS_POLICIES: Record<ShowingCollection, AccessPolicy> = {
   conversations: { isCommon: true, allows: () => true },
   exhibits: {
     isCommon: true,
-    allows: ({ now }, { account }) => account.role === 'moderator' && !isSuspended(account, now()),
+    allows: ({ now }, { account }) => checkRole(account, 'moderator').ok && !isSuspended(account, now()),
   },
   messages: {
     async allows({ db, now }, { userId }, message) {

@@ -100,8 +100,8 @@ function file(
 export const report: Handler<'moderation.report'> = {
   rateLimit: perHour(30),
   allowsSuspended: true,
-  async run(server, reporter, { target, reason, alsoBlock }) {
-    const evidence = await reportableOf(target.type).examine(server, reporter, target);
+  async run(server, reporter, { target, reason, alsoBlock, words }) {
+    const evidence = await reportableOf(target.type).examine(server, reporter, target, words);
     if (!evidence.ok) return evidence;
     const { authorId } = evidence.value;
     if (authorId === reporter.userId) return refuse('yourself');

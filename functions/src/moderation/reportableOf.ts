@@ -4,6 +4,7 @@ import { reportableMessage } from './reportables/message';
 import { reportableComment } from './reportables/comment';
 import { reportableGroup } from './reportables/group';
 import { reportableUser } from './reportables/user';
+import { reportablePayment } from './reportables/payment';
 import { reportablePost } from './reportables/post';
 import { reportableReel } from './reportables/reel';
 import { reportableStatus } from './reportables/status';
@@ -13,6 +14,7 @@ const REPORTABLES: { [Type in TargetType]: Reportable<Type> } = {
   comment: reportableComment,
   group: reportableGroup,
   message: reportableMessage,
+  payment: reportablePayment,
   post: reportablePost,
   status: reportableStatus,
   reel: reportableReel,

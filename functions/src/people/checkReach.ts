@@ -23,8 +23,10 @@ export async function checkReach(
   const privacy = decode(settings, privacySchema);
   if (!privacy) return refuse('person-not-found');
 
-  // Money sent to an account that is being deleted would be stranded.
-  const isLeaving = accountSchema.parse(account.data()).deletionRequestedAt !== null;
+  // Money sent to an account that is being deleted, or is suspended for good, would be stranded.
+  const { deletionRequestedAt, suspension } = accountSchema.parse(account.data());
+  if (setting === 'whoCanPay' && suspension?.until === null) return refuse('member-unavailable');
+  const isLeaving = deletionRequestedAt !== null;
   return mayReach({
     sendersEdge: decode(sendersEdge, edgeSchema) ?? NO_EDGE,
     recipientsEdge: decode(recipientsEdge, edgeSchema) ?? NO_EDGE,

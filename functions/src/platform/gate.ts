@@ -1,10 +1,10 @@
 // The one door to every action: parse, authenticate, limit, check standing, then run.
 import { z } from 'zod';
-import { accountSchema, hasProfile, isSuspended } from '@domain/account/account';
-import { hasSessionEnded } from '@domain/account/sessions';
-import { ACTION_NAMES, contracts, type ActionName, type ParsedInput } from '@domain/api';
+import { accountSchema, checkRole, hasProfile, isSuspended } from '@domain/account/account';
+import { findSession } from '@domain/account/sessions';
+import { ACTION_NAMES, callableOf, contracts, type ActionName, type ParsedInput } from '@domain/api';
 import { paths } from '@domain/paths';
-import { refuse, succeed, type Result } from '@domain/result';
+import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';
 import { readAll, readOne } from './documents';
 import type { Caller, Handler, Handlers, RequestContext } from './handler';
@@ -13,28 +13,38 @@ import type { Server } from './server';
 
 export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), input: z.unknown() });
 
+// Or an intruder's device could use up the requests with which the owner stops it.
+const LIMITED_BY_DEVICE = ['account', 'wallet'];
+
 async function authorize(
   server: Server,
-  { userId, authTime }: RequestContext,
+  { userId, ...claims }: RequestContext,
   action: ActionName,
   needs: Omit<Handler<ActionName>, 'run'>,
 ): Promise<Result<Caller>> {
   if (!userId) return refuse('signed-out');
+  const deviceId = LIMITED_BY_DEVICE.includes(callableOf(action)) && claims.sessionId;
+  const subject = `${action}:${deviceId || userId}`;
   const [account, rateLimit] = await Promise.all([
     readOne(server.db, paths.account(userId), accountSchema),
-    consumeRateLimit(server, `${action}:${userId}`, needs.rateLimit),
+    consumeRateLimit(server, subject, needs.rateLimit),
   ]);
   if (!account) {
     // A wallet is all that a purge leaves.
     const [wallet] = await readAll(server.db, paths.wallet(userId));
     return refuse(wallet.exists ? 'account-deleted' : 'signed-out');
   }
-  if (hasSessionEnded(account.endedSessions, authTime)) return refuse('session-ended');
+  const session = findSession(account, claims);
+  if (!session) {
+    // A device that was signed out must not spend the member's requests.
+    await consumeRateLimit(server, subject, needs.rateLimit, -1);
+    return refuse('session-ended');
+  }
   if (!rateLimit.ok) return rateLimit;
   if (!needs.allowsNoProfile && !hasProfile(account)) return refuse('profile-required');
   if (!needs.allowsSuspended && isSuspended(account, server.now())) return refuse('suspended');
-  if (needs.role && account.role !== needs.role) return refuse('not-allowed');
-  return succeed({ userId, authTime, account });
+  const role = needs.role ? checkRole(account, needs.role) : DONE;
+  return role.ok ? succeed({ userId, account, session }) : role;
 }
 
 export async function passGate<Name extends ActionName>(

@@ -1,20 +1,20 @@
 // What an action's handler declares, and what it is given.
 import type { Account, Role } from '@domain/account/account';
+import type { SessionClaims, SessionRef } from '@domain/account/sessions';
 import type { ActionName, ActionOutput, ParsedInput } from '@domain/api';
 import type { Result } from '@domain/result';
 import type { RateLimit } from './rateLimit';
 import type { Server } from './server';
 
-export interface RequestContext {
+export interface RequestContext extends SessionClaims {
   ip: string;
   userId: string | null;
-  /** When they signed in, in seconds. */
-  authTime: number;
 }
 
-export interface Caller extends Pick<RequestContext, 'authTime'> {
+export interface Caller {
   userId: string;
   account: Account;
+  session: SessionRef;
 }
 
 type Run<Name extends ActionName, Who> = (

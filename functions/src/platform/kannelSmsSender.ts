@@ -17,7 +17,7 @@ export const kannelSettingsSchema = z.strictObject({
 export function createKannelSmsSender(settings: z.infer<typeof kannelSettingsSchema>): SmsSender {
   const { username, password, from } = settings;
   return {
-    async send({ to, text }) {
+    async send({ to, text, validMinutes = CODE_LIFETIME_MINUTES }) {
       const url = new URL(settings.url);
       const query = {
         username,
@@ -29,7 +29,7 @@ export function createKannelSmsSender(settings: z.infer<typeof kannelSettingsSch
         coding: '2',
         charset: 'UTF-8',
         // The gateway accepts even while its carrier link is down, and a late code is useless.
-        validity: String(CODE_LIFETIME_MINUTES),
+        validity: String(validMinutes),
       };
       for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
 

@@ -7,7 +7,8 @@ import type { IssueIceServers } from './iceServers';
 import type { Bucket } from './s3Bucket';
 
 export interface SmsSender {
-  send(sms: { to: string; text: string }): Promise<void>;
+  /** One that cannot be delivered within `validMinutes`, a code's life by default, is dropped. */
+  send(sms: { to: string; text: string; validMinutes?: number }): Promise<void>;
 }
 
 export interface MailSender {

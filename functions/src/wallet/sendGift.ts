@@ -11,14 +11,15 @@ import { destinationOf } from './giftTargets';
 
 export const sendGift: Handler<'wallet.sendGift'> = {
   rateLimit: perHour(200),
-  async run(server, { userId }, { idempotencyKey, pin, giftId, priceIqd, target }) {
+  async run(server, caller, { idempotencyKey, pin, giftId, priceIqd, target }) {
+    const { userId } = caller;
     const { payeeId, check, show, afterwards } = destinationOf(server, userId, target);
     const listing = readOne(server.db, paths.gift(giftId), giftSchema);
 
     const sent = await moveMoney(server, {
       movement: { kind: 'gift', actorId: userId, payeeId, amountIqd: priceIqd, giftId, target },
       idempotencyKey,
-      pin,
+      pin: { digits: pin, from: caller },
       async checkParties() {
         const [gift, ...reach] = await Promise.all([
           listing,

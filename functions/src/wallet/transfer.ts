@@ -7,12 +7,12 @@ import { perHour } from '../platform/rateLimit';
 
 export const transfer: Handler<'wallet.transfer'> = {
   rateLimit: perHour(200),
-  run: (server, { userId }, { idempotencyKey, pin, payeeId, amountIqd, note, opensChat }) =>
+  run: (server, caller, { idempotencyKey, pin, payeeId, amountIqd, note, opensChat }) =>
     moveMoney(server, {
-      movement: { kind: 'transfer', actorId: userId, payeeId, amountIqd, note },
+      movement: { kind: 'transfer', actorId: caller.userId, payeeId, amountIqd, note },
       idempotencyKey,
-      pin,
-      checkParties: () => checkReach(server.db, userId, payeeId, 'whoCanPay'),
-      alsoWrite: receiptPoster(server, userId, payeeId, { opensChat }),
+      pin: { digits: pin, from: caller },
+      checkParties: () => checkReach(server.db, caller.userId, payeeId, 'whoCanPay'),
+      alsoWrite: receiptPoster(server, caller.userId, payeeId, { opensChat }),
     }),
 };

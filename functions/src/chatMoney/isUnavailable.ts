@@ -4,7 +4,7 @@ import { paths } from '@domain/paths';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 
-export async function isFrozen({ db, now }: Server, userId: string): Promise<boolean> {
+export async function isUnavailable({ db, now }: Server, userId: string): Promise<boolean> {
   const account = await readOne(db, paths.account(userId), accountSchema);
   return !account || isSuspended(account, now());
 }
