@@ -14,6 +14,12 @@ import { createDevServerClient } from './panel/devServerClient';
 import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
 
+const SAMPLE_SUPPORT = {
+  contact: 'mailto:support@istikan.example',
+  terms: 'https://istikan.example/terms',
+  privacy: 'https://istikan.example/privacy',
+};
+
 interface Surroundings {
   device: Device;
   servedFrom: URL;
@@ -31,7 +37,7 @@ export function runApp({
     return createEmulatorBackend(hostname, ports, getPersistence());
   });
   const services = createAppServices(
-    { ...device, calls: withLoopback(device.calls) },
+    { ...device, calls: withLoopback(device.calls), support: SAMPLE_SUPPORT },
     getBackend,
     openListenerPushChannel,
   );

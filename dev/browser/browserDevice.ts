@@ -1,6 +1,7 @@
 // A browser tab standing in for a phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DONE, refuse, succeed } from '@domain/result';
+import { playMoneyTone } from '@/native/moneyTone';
 import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
@@ -31,6 +32,7 @@ const network: Network = {
 
 export function createBrowserDevice(): Device {
   return {
+    name: 'Browser',
     storage: AsyncStorage,
     secureStore: tabStore,
     calls: createBrowserCallTools(),
@@ -52,6 +54,8 @@ export function createBrowserDevice(): Device {
     openSettings: async () => alert('Permissions are under the icon beside the address bar.'),
     shareText: async (text) => prompt('A phone would open its share sheet with:', text),
     vibrate: () => undefined,
+    // A page that has not been touched may not make a sound.
+    playMoneyTone: () => navigator.userActivation.hasBeenActive && playMoneyTone(),
     // As an uncaught error, which fails a browser test.
     reportError: (error) => reportError(error),
     switchDirection: async () => undefined,

@@ -9,6 +9,7 @@ import type { Result } from '@domain/result';
 import { anyShard } from '@domain/shards';
 import { SECOND_MS, type Instant } from '@domain/time';
 import { findOrOpenAccount } from '@functions/account/openAccount';
+import { hashPinOf } from '@functions/account/pinRecord';
 import type { AdminContext } from '@functions/admin/audit';
 import { fundFloat } from '@functions/admin/cash';
 import { handlers } from '@functions/handlers';
@@ -45,7 +46,11 @@ export async function enrol(server: Server, member: NewMember): Promise<string> 
   const userId = await findOrOpenAccount(server, { kind: 'phone', value: phone });
   if ((await server.db.doc(paths.profile(userId)).get()).exists) return userId;
   must(await act(server, userId, 'account.createProfile', { displayName, username, birthDate }));
-  if (pin) must(await act(server, userId, 'account.createPin', { pin }));
+  if (!pin) return userId;
+  // A sample's PIN is easy to type, which is why `createPin` would refuse it.
+  const pinHash = await hashPinOf(server, userId, pin);
+  await server.db.doc(paths.pinRecord(userId)).update({ pinHash });
+  await server.db.doc(paths.account(userId)).update({ hasPin: true });
   return userId;
 }
 

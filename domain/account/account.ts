@@ -31,7 +31,10 @@ export const accountSchema = z.object({
   pinLockedUntil: storedInstant.nullable(),
   pinReset: pinResetSchema.nullable(),
   /** A first PIN from a new device, with the time at which that device signed in. */
-  pinProbation: z.object({ signedInAt: storedInstant, until: storedInstant }).nullable().default(null),
+  pinProbation: z
+    .object({ signedInAt: storedInstant, until: storedInstant })
+    .nullable()
+    .default(null),
   ...sessionFields,
   /** It outlives its session, so that signing out again does not hide a sign-in. */
   lastSignIn: sessionSchema.nullable().default(null),

@@ -1,8 +1,9 @@
 // What a device must wait for, since a code proves only that someone holds the SIM or the mailbox.
+import { minBy } from 'es-toolkit/array';
 import { DONE, refuse, type Result } from '../result';
 import { DAY_MS, hasPassed, HOUR_MS, type Instant } from '../time';
 import type { Account } from './account';
-import { hasOlderSession, isOlder, type SessionRef } from './sessions';
+import { hasOlderSession, isOlder, type DeviceSession, type SessionRef } from './sessions';
 
 export const PROBATION_MS = 72 * HOUR_MS;
 export const PROBATION_CAP_IQD = 25_000;
@@ -28,6 +29,18 @@ export function checkEstablished(account: Account, session: SessionRef, now: Ins
   const retryAt = session.signedInAt + NEW_DEVICE_MS;
   const mustWait = !account.hasPin && hasOlderSession(account, session) && !hasPassed(retryAt, now);
   return mustWait ? refuse('device-too-new', { retryAt }) : DONE;
+}
+
+/** The first sign-in after `since`, though its device may have signed out again. */
+export function signInAfter(
+  { sessions, lastSignIn }: Account,
+  since: Instant,
+): DeviceSession | undefined {
+  const all = [...Object.values(sessions), ...(lastSignIn ? [lastSignIn] : [])];
+  return minBy(
+    all.filter(({ signedInAt }) => signedInAt > since),
+    ({ signedInAt }) => signedInAt,
+  );
 }
 
 /** Carriers give an unused number to someone else, so a dormant account asks too. */

@@ -15,8 +15,6 @@ export const activitySchema = z.discriminatedUnion('kind', [
     entry: ledgerEntrySchema,
     /** What a gift was given on. */
     piece: pieceSchema.optional(),
-    /** A card in their chat tells of it too. */
-    hasCard: z.literal(true).optional(),
   }),
   happeningSchema.extend({
     kind: z.enum(['returnAsked', 'returnDeclined']),

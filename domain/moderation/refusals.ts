@@ -1,6 +1,2 @@
 // Why a moderator's action is refused.
-export const MODERATION_REFUSALS = [
-  'case-closed',
-  'own-case',
-  'report-too-long',
-] as const;
+export const MODERATION_REFUSALS = ['case-closed', 'own-case', 'report-too-long'] as const;

@@ -5,7 +5,7 @@ import { pieceSchema } from '../engagement/piece';
 import { groupIdSchema } from '../groups/group';
 import { idSchema } from '../ids';
 import { refuse, succeed, type Result } from '../result';
-import { isLongerThan } from '../text';
+import { isLongerThan, tidyParagraphs } from '../text';
 
 const MAX_REPORT_CHARACTERS = 1000;
 
@@ -25,6 +25,11 @@ export type TargetOf<Type extends TargetType> = ReportTarget & { type: Type };
 
 /** The reporter's own account of what happened. */
 export function parseReportWords(typed: string): Result<string> {
-  const words = typed.trim();
+  const words = tidyParagraphs(typed);
   return isLongerThan(words, MAX_REPORT_CHARACTERS) ? refuse('report-too-long') : succeed(words);
+}
+
+/** The ledger is never changed. */
+export function isRemovable({ type }: ReportTarget): boolean {
+  return type !== 'payment';
 }

@@ -73,3 +73,24 @@ export function suggestThousands(typed: string): number | null {
   const isShorthand = dinars.ok && dinars.value > 0 && dinars.value < MIN_AMOUNT_IQD;
   return isShorthand ? dinars.value * THOUSAND : null;
 }
+
+/**
+ * Groups an amount as it is typed. A separator that the member typed or pasted is left for
+ * `readDinars` to judge, so that "1,5" never turns into 15.
+ */
+export function groupAsTyped(
+  typed: string,
+  before: string,
+  group: (value: number) => string,
+): string {
+  const digitsOf = (text: string): string => foldTyped(text).replace(/\D/g, '');
+  const [digits, earlier] = [digitsOf(typed), digitsOf(before)];
+  const added = digits.length - earlier.length;
+  const isOneKey =
+    before === group(Number(earlier)) &&
+    Math.abs(added) === 1 &&
+    typed.length - before.length === added &&
+    foldTyped(typed).replace(/\d/g, '') === foldTyped(before).replace(/\d/g, '');
+  const isGroupable = (digits === foldTyped(typed) || isOneKey) && /^[1-9]\d{0,11}$/.test(digits);
+  return isGroupable && !/\p{No}/u.test(typed) ? group(Number(digits)) : typed;
+}

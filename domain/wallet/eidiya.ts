@@ -1,7 +1,9 @@
 // An Eidiya: an envelope of equal shares, of which each guest may take one.
 import { z } from 'zod';
+import { typeOfChat } from '../chats/conversation';
 import { refuse, succeed, type Result } from '../result';
 import { foldTyped } from '../text';
+import type { Instant } from '../time';
 
 export const MAX_EIDIYA_SHARES = 100;
 export const MAX_OPEN_EIDIYAS = 30;
@@ -17,6 +19,14 @@ export type Eidiya = z.infer<typeof eidiyaSchema>;
 
 export function unopenedIqd({ shareIqd, shareCount, openerIds }: Eidiya): number {
   return shareIqd * (shareCount - openerIds.length);
+}
+
+/** A direct chat can be opened by the Eidiya itself. */
+export function joinedAfter(
+  { joinedAt }: { joinedAt: Instant },
+  { chatId, createdAt }: { chatId: string; createdAt: Instant },
+): boolean {
+  return typeOfChat(chatId) === 'group' && joinedAt > createdAt;
 }
 
 export function checkShareCount(count: number, guestCount = Infinity): Result<number> {

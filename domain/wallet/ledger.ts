@@ -70,8 +70,9 @@ export function isReturnable({ type, isReturned }: LedgerEntry): boolean {
   return type === 'transferIn' && !isReturned;
 }
 
-export function isPaidToMember({ amountIqd, counterpartyId }: LedgerEntry): boolean {
-  return amountIqd < 0 && counterpartyId !== null;
+/** From a wallet, to another member or an agent. A negative top-up is from a float. */
+export function isPaidToMember({ type, amountIqd, counterpartyId }: LedgerEntry): boolean {
+  return amountIqd < 0 && type !== 'topup' && counterpartyId !== null;
 }
 
 /** The part of a reference that people read out to each other. */

@@ -8,6 +8,7 @@ import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { Button } from './ui/Button';
 import { ErrorLine } from './ui/ErrorLine';
+import { Field } from './ui/Field';
 import { PillChoice } from './ui/PillChoice';
 import { SettingRow } from './ui/SettingRow';
 import { Sheet } from './ui/Sheet';
@@ -26,11 +27,13 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
   const { isBlocked } = useEdge(authorId ?? '');
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [alsoBlock, setAlsoBlock] = useState(false);
+  const [words, setWords] = useState('');
+  const isPayment = target.type === 'payment';
   const report = useReport(onClose);
 
   return (
     <Sheet title={t('moderation.report')} layout="form" onClose={onClose}>
-      <Text tone="secondary">{t('moderation.help')}</Text>
+      <Text tone="secondary">{t(isPayment ? 'recourse.reportHelp' : 'moderation.help')}</Text>
       <PillChoice
         fillsRow
         label={t('moderation.reason')}
@@ -39,6 +42,15 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         nameOf={(option) => t(`moderation.reasons.${option}`)}
         onChoose={setReason}
       />
+      {isPayment && (
+        <Field
+          multiline
+          numberOfLines={3}
+          label={t('recourse.whatHappened')}
+          value={words}
+          onChangeText={setWords}
+        />
+      )}
       {author && (alsoBlock || !isBlocked) && (
         <SettingRow
           icon="ban-outline"
@@ -53,7 +65,9 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         label={report.buttonLabel(t('moderation.send'))}
         isBusy={report.isBusy}
         disabled={reason === null}
-        onPress={() => reason && report.run({ target, reason, alsoBlock })}
+        onPress={() =>
+          reason && report.run({ target, reason, alsoBlock, ...(isPayment && { words }) })
+        }
       />
     </Sheet>
   );

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
 import { DeletionNotice } from './account/DeletionNotice';
 import { PinResetNotice } from './account/PinResetNotice';
+import { SecurityNotice } from './account/SecurityNotice';
 import { SuspensionNotice } from './account/SuspensionNotice';
 import { Page } from './ui/Page';
 import { Text } from './ui/Text';
+import { PaymentNotice } from './wallet/PaymentNotice';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -26,6 +28,8 @@ export function TabPage({ title, isWordmark, buttons, children }: Props): ReactN
       <SuspensionNotice isInset />
       <DeletionNotice />
       <PinResetNotice />
+      <SecurityNotice />
+      <PaymentNotice isInset />
       {children}
     </Page>
   );

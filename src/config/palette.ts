@@ -31,6 +31,7 @@ export const INK = {
   unread: '#188842',
   tabBadge: '#EB1616',
   destructive: '#D21F1F',
+  caution: '#8A5A06',
   accept: '#24883D',
   hangUp: '#E52828',
   white: '#FFFFFF',

@@ -14,13 +14,13 @@ export function Providers({
   children,
 }: PropsWithChildren<{ services: AppServices }>): ReactNode {
   const { device, preferences, session } = services;
-  const { theme, backdrop } = useStore(preferences.store);
+  const { theme, backdrop, digits } = useStore(preferences.store);
   const language = useStore(preferences.store, preferences.language);
   const { member } = useStore(session.store);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const palette = useMemo(() => paletteFor(scheme, backdrop), [scheme, backdrop]);
-  const locale = useMemo(() => createLocale(language), [language]);
+  const locale = useMemo(() => createLocale(language, digits), [language, digits]);
 
   return (
     <AppServicesContext value={services}>

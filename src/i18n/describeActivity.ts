@@ -49,6 +49,22 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
   switch (activity.kind) {
     case 'money':
       return describeMoney(activity, name);
+    case 'returnAsked':
+    case 'returnDeclined':
+    case 'eidiyaExpired':
+    case 'withdrawalExpired':
+      return {
+        ...('refId' in activity
+          ? { icon: 'arrow-undo', route: { name: 'Receipt', params: { refId: activity.refId } } }
+          : { icon: 'lock-open', route: { name: 'Home', params: { screen: 'Wallet' } } }),
+        describe: ({ t, format }) => ({
+          title: t(`activity.${activity.kind}.title`),
+          body: t(`activity.${activity.kind}.body`, {
+            name,
+            amount: format.dinars(activity.amountIqd),
+          }),
+        }),
+      };
     case 'coAuthorAccepted':
     case 'coAuthorInvite':
     case 'tag':

@@ -1,7 +1,7 @@
 // A message in one line, for previews, quotes and notifications.
 import type { CardKind } from '@domain/chats/card';
 import type { Content } from '@domain/chats/content';
-import { kindOfBill, sumOfShares } from '@domain/wallet/bill';
+import { askedShares, kindOfBill, sumOfShares } from '@domain/wallet/bill';
 import type { IconName } from '@/types/icon';
 import { isolate } from './bidi';
 import { describeCall } from './describeCall';
@@ -52,7 +52,8 @@ export function describeContent(content: Content, locale: Locale, isMine = false
       return { icon: 'wallet', text: moneyLine(name, content.amountIqd, content.text, locale) };
     }
     case 'bill': {
-      const { shares, note } = content.bill;
+      const { note } = content.bill;
+      const shares = askedShares(content.bill);
       const kind = kindOfBill(content.bill);
       return {
         icon: BILL_ICONS[kind],

@@ -5,14 +5,14 @@ import { createInstance, type TFunction } from 'i18next';
 import { createContext, use } from 'react';
 import { directionOfLanguage, type Language } from '@domain/language';
 import type { Refusal } from '@domain/result';
-import type { Direction } from '@domain/text';
+import { foldTyped, type Direction } from '@domain/text';
 import { ar } from './ar/strings';
 import { anchored } from './bidi';
 import { ckb } from './ckb/strings';
 import { createDateFormats, type DateFormats } from './dates';
 import { en } from './en/strings';
 import { createFileSizeFormat } from './fileSize';
-import { createNumberFormats, type NumberFormats } from './numbers';
+import { createNumberFormats, type DigitStyle, type NumberFormats } from './numbers';
 
 /** Each in its own script, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -32,8 +32,17 @@ export interface Locale {
   explain(refusal: Omit<Refusal, 'ok'>): string;
 }
 
-export function createLocale(language: Language): Locale {
-  const numbers = createNumberFormats(language);
+/** For the figures that are written into the sentences themselves. */
+function withLatinDigits(strings: object): object {
+  const text = JSON.stringify(strings).replace(/[٠-٩٬]+/g, (figure) =>
+    foldTyped(figure).replaceAll('٬', ','),
+  );
+  return JSON.parse(text) as object;
+}
+
+export function createLocale(language: Language, digits: DigitStyle = 'arabic'): Locale {
+  const numbers = createNumberFormats(language, digits);
+  const strings = STRINGS[language]();
   const direction = directionOfLanguage(language);
   const i18n = createInstance().use({
     type: 'postProcessor',
@@ -42,7 +51,9 @@ export function createLocale(language: Language): Locale {
   });
   void i18n.init({
     lng: language,
-    resources: { [language]: { translation: STRINGS[language]() } },
+    resources: {
+      [language]: { translation: digits === 'latin' ? withLatinDigits(strings) : strings },
+    },
     initAsync: false,
     postProcess: 'anchor',
     // React Native draws text, never markup.
@@ -65,6 +76,7 @@ export function createLocale(language: Language): Locale {
       t(`refusals.${reason}`, {
         triesLeft: t('common.triesLeft', { count: triesLeft }),
         time: retryAt && format.time(retryAt),
+        date: retryAt && format.dateAndTime(retryAt),
         amount: format.dinars(amountIqd),
       }),
   };

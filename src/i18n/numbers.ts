@@ -11,6 +11,9 @@ const NO_BREAK_SPACE = '\u00a0';
 const ARABIC_INDIC_ZERO = 0x660;
 const CURRENCY: Record<Language, string> = { ar: 'د.ع', ckb: 'د.ع', en: 'IQD' };
 
+export const DIGIT_STYLES = ['latin', 'arabic'] as const;
+export type DigitStyle = (typeof DIGIT_STYLES)[number];
+
 export interface NumberFormats {
   currency: string;
   digits(value: number | string): string;
@@ -26,8 +29,13 @@ export interface NumberFormats {
   minutesAndSeconds(durationMs: number): string;
 }
 
-export function createNumberFormats(language: Language): NumberFormats {
-  const isLatin = language === 'en';
+export function createNumberFormats(
+  language: Language,
+  style: DigitStyle = 'arabic',
+): NumberFormats {
+  const isLatin = language === 'en' || style === 'latin';
+  // An Arabic-Indic digit that touches its sign reads as part of it.
+  const afterSign = isLatin ? '' : NO_BREAK_SPACE;
   const currency = CURRENCY[language];
 
   function digits(value: number | string): string {
@@ -50,7 +58,8 @@ export function createNumberFormats(language: Language): NumberFormats {
     decimal: (value) => digits(String(value).replace('.', isLatin ? '.' : '٫')),
     point: ({ lat, lng }) => leftToRight(`${lat}, ${lng}`),
     dinars,
-    signedDinars: (amountIqd) => (amountIqd < 0 ? '−' : '+') + dinars(Math.abs(amountIqd)),
+    signedDinars: (amountIqd) =>
+      (amountIqd < 0 ? '−' : '+') + afterSign + dinars(Math.abs(amountIqd)),
     // Groups of Arabic-Indic digits swap places around a plain space, even inside an isolate.
     address: ({ kind, value }) =>
       leftToRight(kind === 'phone' ? digits(groupsOfNumber(value).join(NO_BREAK_SPACE)) : value),

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { createPhoneCallTools } from './calls/phoneCallTools';
@@ -11,6 +11,7 @@ import { confirmOwner } from './confirmOwner';
 import { phoneFiles } from './files';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
 import { phoneMediaTools } from './mediaTools';
+import { playMoneyTone } from './moneyTone';
 import { createNetwork } from './network';
 import { openInMaps } from './otherApps';
 import { phonePermissions } from './permissions';
@@ -19,8 +20,14 @@ import { readPosition } from './position';
 import { createSecureStore } from './secureStore';
 import { tray } from './tray';
 
+function nameOfPhone(): string {
+  if (Platform.OS === 'android') return `${Platform.constants.Brand} ${Platform.constants.Model}`;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
 export function createPhoneDevice(reportError: Device['reportError']): Device {
   return {
+    name: nameOfPhone(),
     storage: AsyncStorage,
     secureStore: createSecureStore(),
     calls: createPhoneCallTools(reportError),
@@ -41,6 +48,7 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
       const { Success, Error: Failure } = NotificationFeedbackType;
       notificationAsync(feeling === 'success' ? Success : Failure).catch(reportError);
     },
+    playMoneyTone,
     reportError,
     switchDirection,
     Frame: PhoneFrame,

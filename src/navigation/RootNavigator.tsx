@@ -7,15 +7,18 @@ import { usePalette } from '@/config/paletteContext';
 import { useAuthState, type AuthState } from '@/hooks/account/useAuthState';
 import { useLocale } from '@/i18n/locale';
 import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
-import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
+import { AddressScreen } from '@/screens/account/AddressScreen';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { DeletionScreen } from '@/screens/account/DeletionScreen';
+import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ForgotPinScreen } from '@/screens/account/ForgotPinScreen';
+import { HelpScreen } from '@/screens/account/HelpScreen';
 import { LookScreen } from '@/screens/account/LookScreen';
 import { NewPinScreen } from '@/screens/account/NewPinScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
+import { SecureAccountScreen } from '@/screens/account/SecureAccountScreen';
 import { SettingsMenuScreen } from '@/screens/account/SettingsMenuScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { ActivityScreen } from '@/screens/ActivityScreen';
@@ -87,13 +90,16 @@ const SCREENS: Record<AuthState, ReactNode> = {
     <>
       <Stack.Screen name="Home" getComponent={() => HomeTabs} />
 
-      <Stack.Screen name="AddAddress" getComponent={() => AddAddressScreen} />
+      <Stack.Screen name="Address" getComponent={() => AddressScreen} />
       <Stack.Screen name="Deletion" getComponent={() => DeletionScreen} />
+      <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
       <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
       <Stack.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />
+      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
       <Stack.Screen name="Look" getComponent={() => LookScreen} />
       <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="SecureAccount" getComponent={() => SecureAccountScreen} />
       <Stack.Screen name="SettingsMenu" getComponent={() => SettingsMenuScreen} />
 
       <Stack.Screen name="AddressBook" getComponent={() => AddressBookScreen} />

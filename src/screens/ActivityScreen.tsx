@@ -1,19 +1,27 @@
-// What other people have done that concerns the member, newest first.
+// What other people have done that concerns the member, newest first. Money is listed apart.
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Activity } from '@domain/activity/activity';
+import { isAboutMoney, type Activity } from '@domain/activity/activity';
 import { LiveRows } from '@/components/LiveRows';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { SubPage } from '@/components/SubPage';
 import { Disc } from '@/components/ui/Disc';
+import { MoneySeal } from '@/components/ui/MoneySeal';
+import { PillChoice } from '@/components/ui/PillChoice';
 import { RowCard } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/config/metrics';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useActivity } from '@/hooks/useActivity';
 import { useToday } from '@/hooks/useClock';
 import { describeActivity } from '@/i18n/describeActivity';
 import { useLocale } from '@/i18n/locale';
+
+const LISTS = ['money', 'social'] as const;
+type List = (typeof LISTS)[number];
+
+const listOf = (activity: Activity): List => (isAboutMoney(activity) ? 'money' : 'social');
 
 function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -30,7 +38,11 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
         <View>
           <PersonAvatar userId={activity.actorId} profile={actor} size={44} />
           <View style={styles.kind}>
-            <Disc icon={icon} size={24} isBlue />
+            {activity.kind === 'money' ? (
+              <MoneySeal size={24} />
+            ) : (
+              <Disc icon={icon} size={24} isBlue />
+            )}
           </View>
         </View>
       }
@@ -56,7 +68,7 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
 }
 
 export function ActivityScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { listing, seenAt, loadOlder, markSeen } = useActivity();
   // What was new on opening stays marked until the screen is left.
   const [seenBefore] = useState(seenAt);
@@ -65,16 +77,44 @@ export function ActivityScreen(): ReactNode {
     if (newestAt > seenBefore) markSeen(newestAt);
   }, [markSeen, newestAt, seenBefore]);
 
+  const [chosen, setChosen] = useState<List | null>(null);
+  const newest = listing?.entries[0];
+  if (!chosen && newest) setChosen(listOf(newest));
+  const shown = chosen ?? 'money';
+  const itemsOf = (list: List): Activity[] =>
+    listing?.entries.filter((item) => listOf(item) === list) ?? [];
+  const items = itemsOf(shown);
+  // The two lists share their pages, so one can be empty while its items are further back.
+  const isSearching = items.length === 0 && listing?.hasOlder === true;
+  useEffect(() => {
+    if (isSearching) loadOlder();
+  }, [isSearching, listing, loadOlder]);
+
+  function nameOf(list: List): string {
+    const unseen = itemsOf(list).filter(({ createdAt }) => createdAt > seenBefore).length;
+    const name = t(`activity.lists.${list}`);
+    return unseen > 0 && list !== shown ? `${name} (${format.grouped(unseen)})` : name;
+  }
+
   return (
     <SubPage title={t('activity.title')}>
+      <PillChoice
+        fillsRow
+        label={t('activity.title')}
+        options={LISTS}
+        chosen={shown}
+        nameOf={nameOf}
+        onChoose={setChosen}
+        style={styles.lists}
+      />
       <LiveRows
-        items={listing?.entries}
+        items={listing && !isSearching ? items : undefined}
         keyOf={({ id }) => id}
         renderItem={(item) => <ActivityRow activity={item} isNew={item.createdAt > seenBefore} />}
         empty={{
           icon: 'notifications-outline',
           title: t('activity.emptyTitle'),
-          help: t('activity.emptyHelp'),
+          help: t(`activity.emptyHelp.${shown}`),
         }}
         loadOlder={listing?.hasOlder ? loadOlder : undefined}
       />
@@ -83,5 +123,6 @@ export function ActivityScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  lists: { paddingHorizontal: SPACE.listGutter, paddingTop: SPACE.snug },
   kind: { position: 'absolute', bottom: -6, end: -6 },
 });

@@ -2,13 +2,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { activitySchema, type Activity } from '@domain/activity/activity';
 
-import { directChatId } from '@domain/chats/conversation';
 import { collections } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
-import type { ChatsService } from './chats/chatsService';
 import { withRetry } from './core/retry';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
@@ -20,16 +18,11 @@ export interface ActivityService extends AreaService {
   markSeen(upTo: Instant): void;
 }
 
-function isShownInChat(activity: Activity): boolean {
-  if (activity.kind !== 'money') return false;
-  return activity.hasCard ?? (activity.entry.type === 'giftIn' && !activity.piece);
-}
-
 export function createActivityService(
   context: MemberContext,
-  { chats, people }: { chats: ChatsService; people: PeopleService },
+  people: PeopleService,
 ): ActivityService {
-  const { userId, request, clock, database, device, notifier, scope } = context;
+  const { userId, request, clock, database, notifier, scope } = context;
   const store = createActivityStore();
   const list = createLiveList(context, store, 'activity', {
     query: () => database.collection(collections.activity(userId)),
@@ -39,13 +32,6 @@ export function createActivityService(
 
   async function announce(activity: Activity): Promise<void> {
     const { id, actorId } = activity;
-    // Money in a chat is announced by its message, and felt if the chat is open.
-    if (isShownInChat(activity)) {
-      if (chats.store.getState().readingChatId === directChatId(userId, actorId))
-        device.vibrate('success');
-      return;
-    }
-
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
     notifier.notify({

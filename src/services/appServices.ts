@@ -1,5 +1,6 @@
 // The services that outlive any one member. An entry builds them and hands them to `App`.
 import { once } from 'es-toolkit/function';
+import type { DeviceDetails } from '@domain/account/sessions';
 import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
@@ -43,8 +44,11 @@ export function createAppServices(
   const preferences = createPreferences(rows, device);
   const request = createRequest(getBackend, clock, (refusal): void => {
     pinLock.noteRefusal(refusal);
-    if (refusal.reason === 'session-ended') session.expire();
-    if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+    session.noteRefusal(refusal);
+  });
+  const describeDevice = (): DeviceDetails => ({
+    name: device.name,
+    language: preferences.language(),
   });
   const attention = createAttentionStore();
   const toasts = createToastStore();
@@ -53,11 +57,13 @@ export function createAppServices(
     device,
     getBackend,
     pinLock,
+    request,
     openMember: (userId) =>
       openMember(userId, {
         attention,
         request,
         clock,
+        describeDevice,
         device,
         getBackend,
         notifier,
@@ -79,7 +85,7 @@ export function createAppServices(
     pinLock,
     preferences,
     session,
-    signIn: createSignIn(request, getBackend, preferences),
+    signIn: createSignIn(request, getBackend, { describeDevice, pinLock }),
     toasts,
     async restore() {
       await upgradeStorage(device.storage);

@@ -1,5 +1,6 @@
 // The services of one signed-in member. They are closed at sign-out, so nothing carries over.
 import { once } from 'es-toolkit/function';
+import type { DeviceDetails } from '@domain/account/sessions';
 import { refuse } from '@domain/result';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
@@ -8,6 +9,7 @@ import { createActivityService, type ActivityService } from './activityService';
 import { createAgentsService, type AgentsService } from './agents/agentsService';
 import { createCallsService, type CallsService } from './calls/callsService';
 import { createChatsService, type ChatsService } from './chats/chatsService';
+import type { SendRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { createConnection, type Connection } from './core/connection';
 import { createDatabase } from './core/database';
@@ -48,6 +50,7 @@ export interface MemberServices extends Areas {
   posts: PostsService;
   moderation: ModerationService;
   privacy: PrivacyService;
+  request: SendRequest;
   connect(): void;
   close(): void;
 }
@@ -56,6 +59,7 @@ interface Shared extends Pick<
   MemberContext,
   'attention' | 'request' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
 > {
+  describeDevice(): DeviceDetails;
   getBackend(): Backend;
   pinLock: PinLock;
 }
@@ -93,7 +97,7 @@ function createContext(userId: string, shared: Shared): MemberContext {
 
 export async function openMember(userId: string, shared: Shared): Promise<MemberServices> {
   const context = createContext(userId, shared);
-  const account = createAccountService(context, shared.pinLock);
+  const account = createAccountService(context, shared);
   const media = createMediaService(context);
   const people = createPeopleService(context);
   people.onBlockedOrDeleted((otherId) =>
@@ -103,7 +107,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const wallet = createWalletService(context, people);
   const areas = {
     account,
-    activity: createActivityService(context, { chats, people }),
+    activity: createActivityService(context, people),
     agents: createAgentsService(context, wallet.payments),
     calls: createCallsService(context, { account, people, audioFocus: media.audioFocus }),
     chats,
@@ -128,6 +132,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     posts: createPostsService(context, people),
     moderation: createModerationService(context),
     privacy: createPrivacyService(context),
+    request: context.request,
     connect: once(() => {
       context.connection.connect();
       for (const area of Object.values(areas)) area.connect();

@@ -2,12 +2,14 @@
 // because Firebase waits on the network before it answers.
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Refusal } from '@domain/result';
 import type { Device } from '@/types/device';
 import { takeTurns } from '@/utils/takeTurns';
 import type { PinLock } from './account/pinLock';
+import type { SendRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { cacheFolder, keptFolder } from './media/filePaths';
-import type { MemberServices } from './memberServices';
+import { openMember, type MemberServices } from './memberServices';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
 
@@ -15,6 +17,8 @@ const MEMBER_KEY = 'signedInUserId';
 
 export interface SessionState {
   member: MemberServices | null;
+  /** Why the last member was signed out, if they did not choose to be. */
+  endedBy: Refusal | null;
 }
 
 export interface Session {
@@ -24,20 +28,27 @@ export interface Session {
   connect(): () => void;
   /** Removes everything of the member's from the device, unsent messages included. */
   signOut(): Promise<void>;
-  /** Leaves a session that was ended from another device. */
-  expire(): void;
+  /** Leaves a session that the server says is over. */
+  noteRefusal(refusal: Refusal): void;
 }
 
 interface Parts {
   device: Device;
   pinLock: PinLock;
+  request: SendRequest;
   getBackend(): Backend;
   openMember(userId: string): Promise<MemberServices>;
 }
 
-export function createSession({ device, pinLock, getBackend, openMember }: Parts): Session {
+export function createSession({
+  device,
+  pinLock,
+  request,
+  getBackend,
+  openMember,
+}: Parts): Session {
   const { files, secureStore, storage } = device;
-  const store = createStore<SessionState>(() => ({ member: null }));
+  const store = createStore<SessionState>(() => ({ member: null, endedBy: null }));
   const inTurn = takeTurns();
 
   async function leave(wipe: 'everything' | 'cache'): Promise<void> {
@@ -59,11 +70,19 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
       // They did not choose to go, so their unsent messages wait for their return.
       await leave('cache');
       if (!userId) return;
+      pinLock.set(null);
       await secureStore.setItem(MEMBER_KEY, userId);
-      store.setState({ member: await openMember(userId) });
+      store.setState({ member: await openMember(userId), endedBy: null });
     }
     store.getState().member?.connect();
   }
+
+  const signOutAndWipe = (): Promise<void> =>
+    inTurn(MEMBER_KEY, async () => {
+      // Not awaited, so that signing out works offline. The device then stays on the list.
+      if (store.getState().member) void request('account.signOut', {});
+      await leave('everything').finally(() => signOut(getBackend().auth));
+    });
 
   return {
     store,
@@ -77,10 +96,14 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
       onAuthStateChanged(getBackend().auth, (user) => {
         inTurn(MEMBER_KEY, () => become(user?.uid)).catch(device.reportError);
       }),
-    expire: () => void signOut(getBackend().auth).catch(device.reportError),
-    signOut: () =>
-      inTurn(MEMBER_KEY, async () => {
-        await Promise.all([leave('everything'), signOut(getBackend().auth)]);
-      }),
+    noteRefusal(refusal) {
+      const { reason } = refusal;
+      if (!store.getState().member) return;
+      if (reason !== 'session-ended' && reason !== 'account-deleted') return;
+      store.setState({ endedBy: refusal });
+      const leaving = reason === 'account-deleted' ? signOutAndWipe() : signOut(getBackend().auth);
+      leaving.catch(device.reportError);
+    },
+    signOut: signOutAndWipe,
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { languageSchema } from '@domain/language';
 import { BACKDROP_NAMES, THEME_CHOICES } from '@/config/palette';
+import { DIGIT_STYLES } from '@/i18n/numbers';
 
 export const preferencesSchema = z.object({
   /** Null follows the device. */
@@ -11,6 +12,10 @@ export const preferencesSchema = z.object({
   backdrop: z.enum(BACKDROP_NAMES).catch('sky'),
   showsPreviews: z.boolean().default(true),
   savesData: z.boolean().default(false),
+  /** In Arabic and Sorani. */
+  digits: z.enum(DIGIT_STYLES).catch('arabic'),
+  hidesBalance: z.boolean().default(false),
+  hidesMailAdvice: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -21,5 +26,8 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     backdrop: 'sky',
     showsPreviews: true,
     savesData: false,
+    digits: 'arabic',
+    hidesBalance: false,
+    hidesMailAdvice: false,
   }));
 }

@@ -7,6 +7,7 @@ export interface ToastContent {
   icon: IconName;
   title: string;
   body?: string;
+  isMoney?: boolean;
   onPress?(): void;
 }
 

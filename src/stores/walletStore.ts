@@ -15,6 +15,9 @@ export const paymentIntentSchema = z.object({
   idempotencyKey: z.string(),
   counterpartyId: z.string().nullable(),
   amountIqd: z.int(),
+  startedAt: z.number().optional(),
+  /** Set if its outcome was on the screen before the app last started. */
+  shownAt: z.number().optional(),
 });
 export type PaymentIntent = z.infer<typeof paymentIntentSchema>;
 
@@ -32,6 +35,7 @@ export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerE
   withdrawalHolds?: Listing<Withdrawal>;
   eidiyaHolds?: Listing<EidiyaHold>;
   bills?: Listing<StoredBill>;
+  dueBills?: Listing<StoredBill>;
   /** Cheapest first. */
   giftCatalog: Gift[] | null;
   payment: Payment | null;

@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
+import { KeyboardAvoider } from '@/components/ui/KeyboardAvoider';
 import type { CallTools } from './calls';
 import type { MapProps } from './map';
 import type { Files, MediaStore, MediaTools } from './media';
@@ -43,7 +44,13 @@ export interface OwnerPrompt {
 /** To the next item, or the one before. */
 export type Step = 1 | -1;
 
+/** The operator's addresses, from the release's settings. */
+export type SupportLinks = Partial<Record<'contact' | 'terms' | 'privacy', string>>;
+
 export interface Device {
+  /** Its make and model, as the list of devices shows it. */
+  name: string;
+  support?: SupportLinks;
   storage: KeyValueStorage;
   secureStore: SecureStore;
   calls: CallTools;
@@ -69,6 +76,8 @@ export interface Device {
   /** Opens the phone's share sheet. */
   shareText(text: string): Promise<unknown>;
   vibrate(feeling: 'success' | 'error'): void;
+  /** The sound that only money makes. */
+  playMoneyTone(): void;
   reportError(error: unknown): void;
   /** Called after the member picks a language. A phone restarts the app to change direction. */
   switchDirection(direction: Direction): Promise<void>;

@@ -2,19 +2,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
+import type { Person, Profile } from '@domain/account/profile';
+import type { Activity } from '@domain/activity/activity';
 import type { ContentOf } from '@domain/chats/content';
 import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
+import type { Privacy } from '@domain/people/reach';
 import type { Point } from '@domain/point';
+import type { Post } from '@domain/posts/post';
 import type { FollowSide } from '@domain/profiles/contracts';
 import type { Feed } from '@domain/reels/contracts';
+import type { Reel } from '@domain/reels/reel';
 import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
 import type { Instant } from '@domain/time';
 import type { Bill } from '@domain/wallet/bill';
+import type { Eidiya } from '@domain/wallet/eidiya';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
-import type { MessageRef, PickedFile } from './media';
+import type { Receipt } from '@domain/wallet/operation';
+import type { Wallet } from '@domain/wallet/wallet';
+import type { Payment } from '@/stores/walletStore';
+import type { MessageRef, PickedFile, Sound } from './media';
 import type { ListedReel } from './reels';
 
 export interface SentCode {
@@ -39,13 +48,16 @@ export type Routes = {
   ProfileSetup: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
-  AddAddress: { kind: AddressKind };
+  Address: { kind: AddressKind };
   Deletion: undefined;
+  Devices: undefined;
   EditProfile: undefined;
   ForgotPin: undefined;
+  Help: undefined;
   Look: undefined;
   NewPin: undefined;
   Privacy: undefined;
+  SecureAccount: undefined;
   SettingsMenu: undefined;
 
   AddressBook: { toDo: PickPurpose };
@@ -85,7 +97,7 @@ export type Routes = {
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };
-  Scan: undefined;
+  Scan: { side: 'scan' | 'myCode' };
   SendMoney: { payeeId: string; isFromChat?: boolean };
   TopUp: undefined;
   Withdraw: undefined;

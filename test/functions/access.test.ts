@@ -46,7 +46,14 @@ beforeAll(async () => {
 
 afterEach(async () => {
   await Promise.all([
-    changeAccounts(() => ({ role: 'member', suspension: null, deletionRequestedAt: null })),
+    changeAccounts(() => ({
+      role: 'member',
+      suspension: null,
+      deletionRequestedAt: null,
+      twoFactorEnabled: false,
+      sessions: {},
+      endedSessions: null,
+    })),
     setBlocked(false),
   ]);
   must(await owner.act('people.setContact', { userId: cast.blocked.id, isContact: true }));
@@ -57,7 +64,10 @@ test.each(Object.keys(ACTIONS))('%s', async (action) => {
   const scene = { owner, friends, ...(await given?.({ owner, friends })) };
   const inputs = await forEachOf(cast, (me) => input({ ...scene, me }));
   const otherRole = role === 'moderator' ? 'agent' : 'moderator';
-  await changeAccounts((name) => ({ role: name === 'wrongRole' ? otherRole : (role ?? 'member') }));
+  await changeAccounts((name) => ({
+    role: name === 'wrongRole' ? otherRole : (role ?? 'member'),
+    twoFactorEnabled: Boolean(role),
+  }));
   await Promise.all([setBlocked(true), suspend(cast.suspended)]);
 
   async function answerTo(userId, sent) {

@@ -84,15 +84,15 @@ describe('the PIN', () => {
     const member = await newMember({ pin: PIN });
     const works = async (pin) =>
       (await member.act('account.setTwoFactor', { pin, enabled: false })).ok;
-    expect((await member.act('account.createPin', { pin: '999888' })).reason).toBe(
+    expect((await member.act('account.createPin', { pin: '905817' })).reason).toBe(
       'pin-already-set',
     );
     expect(
-      (await member.act('account.changePin', { pin: '000000', newPin: '999888' })).reason,
+      (await member.act('account.changePin', { pin: '000000', newPin: '905817' })).reason,
     ).toBe('pin-wrong');
-    expect(await works('999888')).toBe(false);
-    must(await member.act('account.changePin', { pin: PIN, newPin: '999888' }));
-    expect([await works(PIN), await works('999888')]).toEqual([false, true]);
+    expect(await works('905817')).toBe(false);
+    must(await member.act('account.changePin', { pin: PIN, newPin: '905817' }));
+    expect([await works(PIN), await works('905817')]).toEqual([false, true]);
   });
 
   test('hashes differently for two members who chose the same one', async () => {

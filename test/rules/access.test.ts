@@ -46,7 +46,10 @@ async function abilitiesOf(userIds, path, data) {
 test.each(Object.keys(DOCUMENTS))('%s', async (name) => {
   const [args, expected, data = { userId: 'owner' }, others] = DOCUMENTS[name];
   const path = paths[name.split(' ')[0]](...args);
-  await seed({ [paths.account('moderator')]: { role: 'moderator', suspension: null }, ...others });
+  await seed({
+    [paths.account('moderator')]: { role: 'moderator', twoFactorEnabled: true, suspension: null },
+    ...others,
+  });
   const found = await abilitiesOf(CAST, path, data);
   if (/create|update|delete/.test(found.owner)) {
     await seed({ [paths.account('owner')]: { role: 'member', suspension: { until: null } } });
@@ -69,7 +72,13 @@ test('a collection that the rules do not name is closed', async () => {
 });
 
 test('a suspended moderator cannot read cases', async () => {
-  await seed({ [paths.account('stranger')]: { role: 'moderator', suspension: { until: null } } });
+  await seed({
+    [paths.account('stranger')]: {
+      role: 'moderator',
+      twoFactorEnabled: true,
+      suspension: { until: null },
+    },
+  });
   expect(
     await abilitiesOf({ suspended: 'stranger' }, paths.case('case'), { state: 'open' }),
   ).toEqual({});

@@ -61,16 +61,19 @@ test.each([
   expect(await mayWrite('owner', path, { ...posted, firstTriedAt, ...deletion })).toBe(true);
 });
 
-test('a member lists only the bills that they are party to', async () => {
-  const listsOwners = (userId) =>
-    isAllowed(
-      getDocs(
-        query(
-          collection(clientOf(userId), 'bills'),
-          where('partyIds', 'array-contains', 'owner'),
-          limit(30),
+test.each(['partyIds', 'dueIds'])(
+  'a member lists only the bills whose %s name them',
+  async (field) => {
+    const listsOwners = (userId) =>
+      isAllowed(
+        getDocs(
+          query(
+            collection(clientOf(userId), 'bills'),
+            where(field, 'array-contains', 'owner'),
+            limit(30),
+          ),
         ),
-      ),
-    );
-  expect([await listsOwners('owner'), await listsOwners('peer')]).toEqual([true, false]);
-});
+      );
+    expect([await listsOwners('owner'), await listsOwners('peer')]).toEqual([true, false]);
+  },
+);

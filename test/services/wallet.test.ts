@@ -1,7 +1,9 @@
 import { must } from '../../dev/samples/builders';
+import { newBill } from '../support/chatMoney';
 import { eventually } from '../support/eventually';
+import { post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { balanceOf, fund, newMember, PIN } from '../support/fixtures';
+import { balanceOf, fund, newChat, newMember, PIN } from '../support/fixtures';
 
 async function payersPhone() {
   const [payer, payee] = await Promise.all([newMember({ balanceIqd: 5000 }), newMember()]);
@@ -71,4 +73,32 @@ test('transactions page back with none missed while new ones arrive', async () =
       false,
     ]);
   });
+});
+
+test('only real money raises the money banner and its sound', async () => {
+  const { payer, payee, pay } = await payersPhone();
+  const chatId = await newChat(payer, payee);
+  const shop = await startPhone(payee);
+  const toast = () => shop.app.toasts.getState().toast;
+  await post(chatId, payer, 'Payment: 3,000 IQD');
+  await eventually(() => expect(toast().body).toBe('Payment: 3,000 IQD'));
+  expect([Boolean(toast().isMoney), shop.device.moneyTones]).toEqual([false, 0]);
+
+  must(await pay());
+  await eventually(() =>
+    expect(shop.chats.summaries[chatId].lastMessage.content.kind).toBe('payment'),
+  );
+  await eventually(() => expect(toast()).toMatchObject({ title: 'Money received', isMoney: true }));
+  expect(shop.device.moneyTones).toBe(1);
+});
+
+test('bills that wait for a member are found behind 30 newer ones', async () => {
+  const [member, ...friends] = await Promise.all([1, 2, 3, 4].map(() => newMember()));
+  const chatIds = await Promise.all(friends.map((friend) => newChat(member, friend)));
+  await Promise.all(friends.map((friend, at) => newBill(friend, chatIds[at], [member], 500)));
+  for (let round = 0; round < 10; round += 1)
+    await Promise.all(friends.map((friend, at) => newBill(member, chatIds[at], [friend], 250)));
+  const phone = await startPhone(member);
+  phone.member.wallet.chatMoney.dueBills.watch();
+  await eventually(() => expect(phone.wallet.dueBills.entries).toHaveLength(3));
 });

@@ -7,10 +7,11 @@ import { appointAgent } from '@functions/admin/roles';
 import { createServer } from '@functions/platform/server';
 import {
   act,
+  adminContextOf,
   cashIn,
   enrol,
   must,
-  adminContextOf,
+  turnOnTwoFactor,
   writeHistory,
   writeReadMark,
 } from '../../dev/samples/builders';
@@ -43,6 +44,7 @@ export const CASH_POINT = {
 const getAgent = once(async () => {
   const { id, pin } = await newMember({ displayName: 'Test agent', pin: PIN });
   must(await appointAgent(adminContextOf(server), id, CASH_POINT));
+  await turnOnTwoFactor(server, id);
   return { agentId: id, pin };
 });
 
@@ -125,7 +127,10 @@ export async function textsOnServer(chatId) {
 
 export async function codesSentTo(address) {
   const { codes } = await (await fetch(`http://127.0.0.1:${ports.devServer}/state`)).json();
-  return codes.filter(({ to }) => to === address).map(({ code }) => code);
+  // Security notices arrive there too.
+  return codes
+    .filter(({ to, code }) => to === address && /^\d+$/.test(code))
+    .map(({ code }) => code);
 }
 
 export const anotherCode = (code) => (code === '000000' ? '111111' : '000000');

@@ -35,6 +35,7 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
   const secrets = new Map();
   const networkListeners = new Set();
   const device = {
+    name: 'Test phone',
     storage,
     secrets,
     calls: createMemoryCallTools(),
@@ -63,6 +64,8 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
     languageTags: ['en'],
     newId: randomUUID,
     readAddressBook: async () => device.addressBook,
+    moneyTones: 0,
+    playMoneyTone: () => void (device.moneyTones += 1),
     reportError: (error) => void device.errors.push(error),
     switchDirection: async () => undefined,
   };

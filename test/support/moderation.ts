@@ -1,15 +1,16 @@
 // Moderators and cases, on the server side of a test.
 import { collections } from '@domain/paths';
 import { appointModerator } from '@functions/admin/roles';
-import { must, adminContextOf } from '../../dev/samples/builders';
-import { newMember, server } from './fixtures';
+import { adminContextOf, must, turnOnTwoFactor } from '../../dev/samples/builders';
+import { newMember, PIN, server } from './fixtures';
 
 export async function makeModerator(member, on = server) {
   must(await appointModerator(adminContextOf(on), member.id));
+  await turnOnTwoFactor(on, member.id);
   return member;
 }
 
-export const newModerator = async () => makeModerator(await newMember());
+export const newModerator = async () => makeModerator(await newMember({ pin: PIN }));
 
 export const fileReport = (reporter, target, more = {}) =>
   reporter.act('moderation.report', { target, reason: 'abuse', alsoBlock: false, ...more });

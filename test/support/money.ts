@@ -7,7 +7,7 @@ import { setGift } from '@functions/admin/gifts';
 import { appointAgent } from '@functions/admin/roles';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { createServer } from '@functions/platform/server';
-import { must, adminContextOf } from '../../dev/samples/builders';
+import { adminContextOf, must, turnOnTwoFactor } from '../../dev/samples/builders';
 import { CASH_POINT, newMember, newMemberOf, PIN, read, server } from './fixtures';
 
 export { newMemberOf };
@@ -21,6 +21,7 @@ export const memberCodeOf = async ({ id }) => (await read(paths.account(id))).me
 
 export async function makeAgent(member, floatIqd, cashPoint = {}, on = admin) {
   must(await appointAgent(on, member.id, { ...CASH_POINT, ...cashPoint }));
+  await turnOnTwoFactor(on, member.id);
   if (floatIqd)
     must(await fundFloat(on, { agentId: member.id, amountIqd: floatIqd, voucher: 'opening' }));
   return member;

@@ -1,8 +1,9 @@
 // One person's phone in a browser test: the moves that every area needs.
 import { expect } from '@playwright/test';
 import { sortBy } from 'es-toolkit';
+import { paths } from '@domain/paths';
 import { createLocale } from '@/i18n/locale';
-import { codesSentTo } from './fixtures';
+import { codesSentTo, read } from './fixtures';
 
 export class Phone {
   member;
@@ -65,6 +66,8 @@ export class Phone {
   async signIn(member) {
     this.member = member;
     await this.passCode(member.phone);
+    if ((await read(paths.account(member.id))).twoFactorEnabled)
+      await this.field(this.t('account.pin')).fill(member.pin);
     await this.isHome();
   }
 

@@ -13,7 +13,8 @@ const expiresAt = createdAt + DAY_MS;
 const photo = { kind: 'image', width: 40, height: 30 };
 
 export const PARAMS = {
-  AddAddress: { kind: 'email' },
+  Address: { kind: 'email' },
+  Scan: { side: 'scan' },
   AddressBook: { toDo: 'chat' },
   Bill: {
     bill: {

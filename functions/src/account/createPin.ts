@@ -8,5 +8,7 @@ export const createPin: Handler<'account.createPin'> = {
   rateLimit: perHour(20),
   allowsSuspended: true,
   run: (server, caller, { pin }) =>
-    setFirstPin(server, caller, pin, ({ hasPin }) => (hasPin ? refuse('pin-already-set') : succeed({}))),
+    setFirstPin(server, caller, pin, ({ hasPin }) =>
+      hasPin ? refuse('pin-already-set') : succeed({}),
+    ),
 };

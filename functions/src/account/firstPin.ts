@@ -41,13 +41,18 @@ export async function setFirstPin(
   ]);
   // Even with no money, a PIN must not spare a device the wait of its first day.
   const isOnProbation =
-    isAfterMoney || !checkEstablished({ ...caller.account, hasPin: false, pinProbation: null }, session, now).ok;
+    isAfterMoney ||
+    !checkEstablished({ ...caller.account, hasPin: false, pinProbation: null }, session, now).ok;
   const until = now + PROBATION_MS;
 
   const set = await changeAccount(server, caller, async (account, writes) => {
     const change = decide(account);
     if (!change.ok) return change;
-    const [pinRecord, wallet] = await readAll(server.db, paths.pinRecord(userId), paths.wallet(userId));
+    const [pinRecord, wallet] = await readAll(
+      server.db,
+      paths.pinRecord(userId),
+      paths.wallet(userId),
+    );
     // Undoing one probation with another does not refill the cap.
     const leftIqd = activeCap(walletSchema.parse(wallet.data()), now)?.leftIqd ?? PROBATION_CAP_IQD;
     writes.update(pinRecord.ref, freshPin(pinHash, session), unchangedSince(pinRecord));

@@ -2,7 +2,14 @@
 import { randomBytes, scrypt } from 'node:crypto';
 import { without } from 'es-toolkit';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { CLEAN_TALLY, countPinTry, lockRefusal, PIN_COST, pinRecordSchema, type PinRecord } from '@domain/account/pin';
+import {
+  CLEAN_TALLY,
+  countPinTry,
+  lockRefusal,
+  PIN_COST,
+  pinRecordSchema,
+  type PinRecord,
+} from '@domain/account/pin';
 import { hasOlderSession, MAX_SESSIONS, type SessionRef } from '@domain/account/sessions';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';

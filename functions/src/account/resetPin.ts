@@ -91,7 +91,12 @@ export const resetPin: PublicHandler<'account.resetPin'> = {
 
     const userId = stored.id;
     const session = context.userId === userId ? findSession(account, context) : null;
-    const replaced = await replacePin(server, address, await hashPinOf(server, userId, newPin), session);
+    const replaced = await replacePin(
+      server,
+      address,
+      await hashPinOf(server, userId, newPin),
+      session,
+    );
     if (!replaced.ok) return replaced;
     await sendSecurityNotice(server, { userId, account }, 'resetDone');
     const token = session ? null : await startSession(server, userId, { device, gavePin: true });

@@ -52,7 +52,11 @@ export async function sendSecurityNotice(
 
   async function send({ kind, value: to }: Address): Promise<void> {
     if (kind === 'email') return server.mail?.send({ to, subject, text });
-    const allowed = await consumeRateLimit(server, `notices:${userId}:${event}:${to}`, SMS_OF_ONE_KIND);
+    const allowed = await consumeRateLimit(
+      server,
+      `notices:${userId}:${event}:${to}`,
+      SMS_OF_ONE_KIND,
+    );
     if (allowed.ok) await server.sms?.sender.send({ to, text, validMinutes: VALID_MINUTES });
   }
 

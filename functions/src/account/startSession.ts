@@ -17,7 +17,12 @@ export async function startSession(
   { device, gavePin }: { device?: DeviceDetails; gavePin: boolean },
 ): Promise<string> {
   const signedInAt = now();
-  const session = { id: randomUUID(), deviceName: device?.name ?? '', signedInAt, lastUsedAt: signedInAt };
+  const session = {
+    id: randomUUID(),
+    deviceName: device?.name ?? '',
+    signedInAt,
+    lastUsedAt: signedInAt,
+  };
   await commitOptimistically(db, async (writes) => {
     const [stored, pinRecord] = await readAll(db, paths.account(userId), paths.pinRecord(userId));
     const account = accountSchema.parse(stored.data());
@@ -29,7 +34,10 @@ export async function startSession(
       ...(!gavePin && { lastSignInWithoutPinAt: signedInAt }),
     });
     if (!gavePin) return;
-    const confirmedIds = withConfirmed(pinRecordSchema.parse(pinRecord.data()).confirmedIds, session);
+    const confirmedIds = withConfirmed(
+      pinRecordSchema.parse(pinRecord.data()).confirmedIds,
+      session,
+    );
     writes.update(pinRecord.ref, { confirmedIds }, unchangedSince(pinRecord));
   });
   return auth.createCustomToken(userId, { sessionId: session.id });

@@ -57,6 +57,5 @@ export function receiptPoster(
       senderId: payerId,
       content: { kind: 'payment', amountIqd: -amountIqd, text: note, state },
     });
-    writes.set(db.doc(paths.activity(payeeId, refId)), { hasCard: true }, { merge: true });
   };
 }

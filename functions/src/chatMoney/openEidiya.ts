@@ -2,7 +2,7 @@
 import { memoize, Mutex } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { refuse, type Result } from '@domain/result';
-import { eidiyaSchema } from '@domain/wallet/eidiya';
+import { eidiyaSchema, joinedAfter } from '@domain/wallet/eidiya';
 import { eidiyaHoldSchema } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { MovementOf } from '@domain/wallet/movement';
@@ -32,8 +32,8 @@ async function takeShare(
   const open = checkOpen(before, now());
   if (!before?.openerIds.includes(actorId)) {
     if (!open.ok) return open;
-    const isInChat = await readMembership(db, open.value.chatId, actorId);
-    if (!isInChat) return refuse('eidiya-not-yours');
+    const membership = await readMembership(db, open.value.chatId, actorId);
+    if (!membership || joinedAfter(membership, open.value)) return refuse('eidiya-not-yours');
   }
 
   return moveMoney(server, {

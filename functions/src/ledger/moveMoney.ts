@@ -63,8 +63,9 @@ export async function moveMoney<Made extends Movement>(
     if (earlier) return replay(earlier, fingerprint);
 
     // Either way the PIN record is written, which keeps two debits from sharing a balance.
-    const verdict =
-pinTry ? verifyPin(server, writes, pinRecord, pinTry) : takeDebitLock(writes, pinRecord);
+    const verdict = pinTry
+      ? verifyPin(server, writes, pinRecord, pinTry)
+      : takeDebitLock(writes, pinRecord);
     // A wrong PIN is not an outcome: the key stays usable.
     if (!verdict.ok) return verdict;
 

@@ -22,7 +22,8 @@ const ACCESS_POLICIES: Record<ShowingCollection, AccessPolicy> = {
   conversations: { isCommon: true, allows: () => true },
   exhibits: {
     isCommon: true,
-    allows: ({ now }, { account }) => checkRole(account, 'moderator').ok && !isSuspended(account, now()),
+    allows: ({ now }, { account }) =>
+      checkRole(account, 'moderator').ok && !isSuspended(account, now()),
   },
   messages: {
     async allows({ db, now }, { userId }, message) {

@@ -12,7 +12,12 @@ export interface Evidence {
 
 export interface Reportable<Type extends TargetType> {
   /** Refuses what the reporter cannot see. */
-  examine(server: Server, reporter: Caller, target: TargetOf<Type>, words?: string): Promise<Result<Evidence>>;
+  examine(
+    server: Server,
+    reporter: Caller,
+    target: TargetOf<Type>,
+    words?: string,
+  ): Promise<Result<Evidence>>;
   /** It may be repeated, and the thing may have gone already. */
   remove(server: Server, target: TargetOf<Type>): Promise<unknown>;
 }

@@ -2,7 +2,13 @@
 import { z } from 'zod';
 import { accountSchema, checkRole, hasProfile, isSuspended } from '@domain/account/account';
 import { findSession } from '@domain/account/sessions';
-import { ACTION_NAMES, callableOf, contracts, type ActionName, type ParsedInput } from '@domain/api';
+import {
+  ACTION_NAMES,
+  callableOf,
+  contracts,
+  type ActionName,
+  type ParsedInput,
+} from '@domain/api';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';

@@ -31,7 +31,11 @@ export const unfreezeWallet: Handler<'wallet.unfreeze'> = {
   run: (server, caller, { pin }) =>
     requirePin(server, caller, pin, async (writes) => {
       const { userId } = caller;
-      const [account, wallet] = await readAll(server.db, paths.account(userId), paths.wallet(userId));
+      const [account, wallet] = await readAll(
+        server.db,
+        paths.account(userId),
+        paths.wallet(userId),
+      );
       const { freeze } = walletSchema.parse(wallet.data());
       const probation = activeProbation(accountSchema.parse(account.data()), server.now());
       if (freeze && probation && isOlder(freeze, probation)) {

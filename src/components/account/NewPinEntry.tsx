@@ -1,6 +1,8 @@
 // Takes a new PIN twice.
 import { useState, type ReactNode } from 'react';
-import { DONE, refuse, type Result } from '@domain/result';
+import { checkPinStrength } from '@domain/account/pinStrength';
+import { refuse, type Refusal, type Result } from '@domain/result';
+import { useBirthDate } from '@/hooks/account/useMe';
 import { useLocale } from '@/i18n/locale';
 import { ErrorLine } from '../ui/ErrorLine';
 import { Text } from '../ui/Text';
@@ -12,28 +14,33 @@ interface Props {
 }
 
 export function NewPinEntry({ onChosen, onDone }: Props): ReactNode {
-  const { t } = useLocale();
+  const { t, explain } = useLocale();
+  const birthDate = useBirthDate();
   const [first, setFirst] = useState<string | null>(null);
-  const [didDiffer, setDidDiffer] = useState(false);
+  const [setback, setSetback] = useState<Refusal | null>(null);
 
   function takeFirst(pin: string): Result {
-    setFirst(pin);
-    setDidDiffer(false);
-    return DONE;
+    const strength = checkPinStrength(pin, birthDate);
+    if (strength.ok) setFirst(pin);
+    setSetback(null);
+    return strength;
   }
 
-  function takeSecond(pin: string): Promise<Result> | Result {
-    if (pin === first) return onChosen(pin);
-    setFirst(null);
-    setDidDiffer(true);
-    return refuse('pin-mismatch');
+  async function takeSecond(pin: string): Promise<Result> {
+    const chosen = pin === first ? await onChosen(pin) : refuse('pin-mismatch');
+    // Before sign-in, only the server knows the birth date.
+    if (!chosen.ok && ['pin-mismatch', 'pin-birth-date'].includes(chosen.reason)) {
+      setFirst(null);
+      setSetback(chosen);
+    }
+    return chosen;
   }
 
   const step = first === null ? 'newPin' : 'repeatPin';
   return (
     <>
       <Text tone="secondary">{t(`account.${step}Help`)}</Text>
-      {didDiffer && <ErrorLine>{t('refusals.pin-mismatch')}</ErrorLine>}
+      {setback && <ErrorLine>{explain(setback)}</ErrorLine>}
       <SecretEntry
         key={step}
         kind="pin"

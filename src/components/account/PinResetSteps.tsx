@@ -24,10 +24,12 @@ const NEEDS_ANOTHER_CODE = ['code-expired', 'pin-reset-cancelled'];
 interface Props {
   /** Where the code may be sent. */
   addresses: Address[];
+  /** The code that begins the wait replaces any earlier one, and still signs in. */
+  onCodeProven?(code: string): void;
   onLeave(): void;
 }
 
-export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
+export function PinResetSteps({ addresses, onCodeProven, onLeave }: Props): ReactNode {
   const { t, format } = useLocale();
   const toaster = useToaster();
   const { requestCode, resetPin } = useSignIn();
@@ -47,6 +49,7 @@ export function PinResetSteps({ addresses, onLeave }: Props): ReactNode {
         setStep({ name: 'explaining', setback: answer });
       return answer;
     }
+    onCodeProven?.(code);
     if (answer.value) setStep({ name: 'waiting', readyAt: answer.value.readyAt });
     else toaster.confirm(t('account.pinSaved'));
     return DONE;

@@ -3,11 +3,13 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, RIM_WIDTH, SPACE } from '@/config/metrics';
-import { INK, SHADOWS } from '@/config/palette';
+import { GOLD, INK, MONEY_PALETTES, SHADOWS } from '@/config/palette';
+import { PaletteContext, usePalette } from '@/config/paletteContext';
 import type { IconName } from '@/types/icon';
 import { Backdrop } from './Backdrop';
 import { Disc } from './Disc';
 import { Glass } from './Glass';
+import { MoneySeal } from './MoneySeal';
 import { Text } from './Text';
 import { WrittenText } from './WrittenText';
 
@@ -19,11 +21,13 @@ interface Props {
   icon: IconName;
   title: string;
   body?: string;
+  isMoney?: boolean;
   onPress?(): void;
   onDismiss(): void;
 }
 
-export function Toast({ icon, title, body, onPress, onDismiss }: Props): ReactNode {
+export function Toast({ icon, title, body, isMoney, onPress, onDismiss }: Props): ReactNode {
+  const palette = usePalette();
   const top = useSafeAreaInsets().top + SPACE.snug;
   const [translateY] = useState(() => new Animated.Value(HIDDEN_OFFSET));
 
@@ -48,19 +52,21 @@ export function Toast({ icon, title, body, onPress, onDismiss }: Props): ReactNo
 
   return (
     <Animated.View {...panHandlers} style={[styles.frame, { top, transform: [{ translateY }] }]}>
-      <Backdrop style={styles.backdrop}>
-        <Glass role="status" aria-live="polite" style={styles.toast}>
-          <Disc icon={icon} size={40} isBlue />
-          <View style={styles.words}>
-            <Text variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            {body !== undefined && (
-              <WrittenText text={body} variant="subtitle" tone="secondary" numberOfLines={2} />
-            )}
-          </View>
-        </Glass>
-      </Backdrop>
+      <PaletteContext value={isMoney ? MONEY_PALETTES.payment : palette}>
+        <Backdrop style={[styles.backdrop, isMoney && styles.gilded]}>
+          <Glass role="status" aria-live="polite" style={styles.toast}>
+            {isMoney ? <MoneySeal size={40} /> : <Disc icon={icon} size={40} isBlue />}
+            <View style={styles.words}>
+              <Text variant="title" tone={isMoney ? 'link' : 'text'} numberOfLines={2}>
+                {title}
+              </Text>
+              {body !== undefined && (
+                <WrittenText text={body} variant="subtitle" tone="secondary" numberOfLines={2} />
+              )}
+            </View>
+          </Glass>
+        </Backdrop>
+      </PaletteContext>
     </Animated.View>
   );
 }
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.card,
     boxShadow: SHADOWS.glow,
   },
+  gilded: { borderColor: GOLD.bright, boxShadow: SHADOWS.bubble },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,14 @@
 // Takes an amount as Iraqis type it, and a note if the payment carries one.
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { DONE, type Result } from '@domain/result';
-import { typedInput } from '@domain/validation';
+import { DONE, refuse, type Result } from '@domain/result';
+import { refusalCodeOf, typedInput } from '@domain/validation';
 import { parseAmount, suggestThousands } from '@domain/wallet/amount';
 import { parseNote } from '@domain/wallet/note';
-import { TYPE_SCALE } from '@/config/typography';
+import { SPACE } from '@/config/metrics';
 import type { RunningAction } from '@/hooks/useAction';
 import { useCanStartPayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
@@ -17,7 +17,9 @@ import { FormField } from '../FormField';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/ErrorLine';
 import { Pill } from '../ui/Pill';
-import { Text } from '../ui/Text';
+import { AmountField } from './AmountField';
+
+const QUICK_AMOUNTS_IQD = [5000, 10_000, 25_000, 50_000];
 
 interface Props {
   hint: string | undefined;
@@ -46,10 +48,14 @@ export function AmountForm(props: Props): ReactNode {
     defaultValues: { amountIqd: '', note: '' },
   });
 
-  const typedAmount = useWatch({ control, name: 'amountIqd' });
+  const { field, fieldState } = useController({ control, name: 'amountIqd' });
+  const { ref, value: typedAmount, onChange, onBlur } = field;
   const amount = parse(typedAmount);
   const foreseen = amount.ok ? precheck(amount.value) : null;
   const suggestedIqd = suggestThousands(typedAmount);
+  const problem = fieldState.error ? refuse(refusalCodeOf(fieldState.error.message)) : foreseen;
+  const fill = (amountIqd: number): void =>
+    setValue('amountIqd', format.grouped(amountIqd), { shouldValidate: true, shouldDirty: true });
 
   const submit = handleSubmit((typed) => {
     if (!foreseen?.ok) return;
@@ -60,23 +66,31 @@ export function AmountForm(props: Props): ReactNode {
   return (
     <>
       <DiscardGuard hasTyping={formState.isDirty} />
-      <FormField
-        control={control}
-        name="amountIqd"
+      <AmountField
+        ref={ref}
         label={amountLabel ?? t('wallet.amount')}
-        error={foreseen?.ok === false ? explain(foreseen) : null}
+        value={typedAmount}
+        onChange={onChange}
+        onBlur={onBlur}
+        error={problem?.ok === false ? explain(problem) : null}
         hint={(amount.ok && workOut?.(amount.value)) || hint}
         autoFocus={autoFocus}
-        inputMode="numeric"
-        after={<Text variant="title">{format.currency}</Text>}
-        style={styles.amount}
       />
-      {suggestedIqd !== null && (
+      {suggestedIqd === null ? (
+        <View style={styles.quick}>
+          {QUICK_AMOUNTS_IQD.map((amountIqd) => (
+            <Pill
+              key={amountIqd}
+              isStretched
+              label={format.grouped(amountIqd)}
+              onPress={() => fill(amountIqd)}
+            />
+          ))}
+        </View>
+      ) : (
         <Pill
           label={t('wallet.didYouMean', { amount: format.dinars(suggestedIqd) })}
-          onPress={() =>
-            setValue('amountIqd', format.grouped(suggestedIqd), { shouldValidate: true })
-          }
+          onPress={() => fill(suggestedIqd)}
         />
       )}
       {hasNote && (
@@ -94,5 +108,5 @@ export function AmountForm(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  amount: { fontFamily: TYPE_SCALE.digit.fontFamily, fontSize: TYPE_SCALE.digit.fontSize },
+  quick: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.tight },
 });

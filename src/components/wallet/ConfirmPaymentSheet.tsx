@@ -11,6 +11,8 @@ import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/ErrorLine';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { LargeAmount } from './LargeAmount';
+import { PayeeCautions } from './PayeeCautions';
 import { PaymentObstacles } from './PaymentObstacles';
 
 interface Props {
@@ -20,6 +22,8 @@ interface Props {
   note?: string;
   /** The planner's verdict, where no form has already said what stands in the way. */
   foreseen?: Result<unknown>;
+  /** The screen beneath has already shown who and how much, so it opens at the PIN. */
+  isChecked?: boolean;
   onPin(pin: string): Promise<Result>;
   onSent(): void;
   onClose(): void;
@@ -28,9 +32,10 @@ interface Props {
 export function ConfirmPaymentSheet(props: Props): ReactNode {
   const { kind, person, amountIqd, note, foreseen, onPin, onSent, onClose } = props;
   const { t, format, explain } = useLocale();
-  const canStartPayment = useCanStartPayment();
-  const [isConfirmed, setConfirmed] = useState(false);
+  const mayPay = useCanStartPayment() && foreseen?.ok !== false;
+  const [isConfirmed, setConfirmed] = useState(props.isChecked && mayPay);
   const amount = format.dinars(amountIqd);
+  const cautions = kind === 'transfer' && <PayeeCautions payeeId={person.id} />;
 
   function finish(): void {
     onClose();
@@ -46,15 +51,15 @@ export function ConfirmPaymentSheet(props: Props): ReactNode {
       {isConfirmed ? (
         <>
           <PersonRow person={person} trailing={<Text variant="barTitle">{amount}</Text>} />
+          {cautions}
           <PinPrompt onPin={onPin} onDone={finish} />
         </>
       ) : (
         <>
-          <Portrait person={person} size={84} />
-          <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
-            {amount}
-          </Text>
+          <Portrait person={person} size={64} />
+          <LargeAmount amountIqd={amountIqd} />
           {note ? <Text align="center">{note}</Text> : null}
+          {cautions}
           <Text variant="subtitle" tone="secondary" align="center">
             {t(`wallet.confirm.${kind}.help`)}
           </Text>
@@ -62,7 +67,7 @@ export function ConfirmPaymentSheet(props: Props): ReactNode {
           {foreseen?.ok === false && <ErrorLine>{explain(foreseen)}</ErrorLine>}
           <Button
             label={t('account.confirm')}
-            disabled={!canStartPayment || foreseen?.ok === false}
+            disabled={!mayPay}
             onPress={() => setConfirmed(true)}
           />
         </>

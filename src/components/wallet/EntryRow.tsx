@@ -65,6 +65,11 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
             {entry.note}
           </Text>
         </View>
+        {entry.returnRequest && !entry.isReturned && (
+          <Text variant="label" tone="warning">
+            {t(`recourse.marks.${entry.returnRequest}`)}
+          </Text>
+        )}
       </RowCard>
     </View>
   );

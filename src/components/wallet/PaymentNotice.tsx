@@ -13,7 +13,13 @@ const LOOKS = {
 } as const;
 
 /** `onLeave` closes the sheet that the notice stands in. */
-export function PaymentNotice({ onLeave }: { onLeave?(): void }): ReactNode {
+export function PaymentNotice({
+  isInset,
+  onLeave,
+}: {
+  isInset?: boolean;
+  onLeave?(): void;
+}): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { payment } = usePayment();
@@ -27,7 +33,7 @@ export function PaymentNotice({ onLeave }: { onLeave?(): void }): ReactNode {
   }
 
   return (
-    <Notice {...LOOKS[state]} text={t(`wallet.${state}`)}>
+    <Notice {...LOOKS[state]} isInset={isInset} text={t(`wallet.${state}`)}>
       <Pill isBlue label={t('wallet.view')} onPress={view} />
     </Notice>
   );

@@ -1,6 +1,7 @@
 // Whatever keeps a payment from starting just now.
 import type { ReactNode } from 'react';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsFrozen } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { PinLockNotice } from '../account/PinLockNotice';
 import { SuspensionNotice } from '../account/SuspensionNotice';
@@ -15,6 +16,7 @@ export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
         <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />
       )}
       <SuspensionNotice />
+      {useIsFrozen() && <Notice icon="snow-outline" text={t('refusals.wallet-frozen')} />}
       <PinLockNotice />
       <PaymentNotice onLeave={onLeave} />
     </>

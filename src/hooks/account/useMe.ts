@@ -1,6 +1,7 @@
 // The signed-in member's own account, and the changes that they can make to it.
+import { use } from 'react';
 import { useStore } from 'zustand';
-import { useMember } from '@/context/services';
+import { MemberServicesContext, useMember } from '@/context/services';
 import type { AccountService } from '@/services/account/accountService';
 import type { AccountState } from '@/stores/accountStore';
 
@@ -11,4 +12,9 @@ export function useMe(): AccountState & { userId: string } {
 
 export function useAccountActions(): Omit<AccountService, 'store' | 'restore' | 'connect'> {
   return useMember().account;
+}
+
+/** Null when nobody is signed in. */
+export function useBirthDate(): string | null {
+  return use(MemberServicesContext)?.account.store.getState().account?.birthDate ?? null;
 }

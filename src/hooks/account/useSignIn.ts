@@ -1,5 +1,6 @@
 // Signing in and out.
 import { useStore } from 'zustand';
+import type { Refusal } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
 import type { SignIn } from '@/services/account/signIn';
 
@@ -11,6 +12,10 @@ interface SignOut {
 
 export function useSignIn(): SignIn {
   return useAppServices().signIn;
+}
+
+export function useSignOutReason(): Refusal | null {
+  return useStore(useAppServices().session.store, ({ endedBy }) => endedBy);
 }
 
 export function useSignOut(): SignOut {

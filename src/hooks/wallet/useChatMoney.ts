@@ -1,11 +1,11 @@
 // Bills, receipts and Eidiyas, live while they are on show.
+import { uniqBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Bill, BillChange, StoredBill } from '@domain/wallet/bill';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import { useMember } from '@/context/services';
 import type { ChatMoney, Watch } from '@/services/wallet/chatMoney';
-import type { Listing } from '@/stores/listing';
 import { useAction, type RunningAction } from '../useAction';
 import { useToaster } from '../useToasts';
 
@@ -31,10 +31,24 @@ export function useLiveEntry(refId: string): LedgerEntry | undefined {
   return useWatched(useChatMoney().watchEntry, refId) ?? listed;
 }
 
-export function useBills(): { bills: Listing<StoredBill> | undefined; loadOlder(): void } {
+interface Bills {
+  /** Those that wait for the member come first. Undefined until the device has any. */
+  bills: StoredBill[] | undefined;
+  dueCount: number;
+  loadOlder?(): void;
+}
+
+export function useBills(): Bills {
   const { chatMoney, store } = useMember().wallet;
   useEffect(() => chatMoney.bills.watch(), [chatMoney]);
-  return { bills: useStore(store, (state) => state.bills), loadOlder: chatMoney.bills.loadOlder };
+  useEffect(() => chatMoney.dueBills.watch(), [chatMoney]);
+  const all = useStore(store, (state) => state.bills);
+  const due = useStore(store, (state) => state.dueBills)?.entries ?? [];
+  return {
+    bills: all && uniqBy([...due, ...all.entries], ({ id }) => id),
+    dueCount: due.length,
+    loadOlder: all?.hasOlder ? chatMoney.bills.loadOlder : undefined,
+  };
 }
 
 export function useBillChange(billId: string, change: BillChange): RunningAction<[]> {

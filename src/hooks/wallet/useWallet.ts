@@ -24,16 +24,26 @@ export function useWalletActions(): Pick<
   return useMember().wallet;
 }
 
-export function usePayment(): { payment: Payment | null; acknowledge(): void } {
+export function usePayment(): { payment: Payment | null; acknowledge(): void; noteShown(): void } {
   const { store, payments } = useMember().wallet;
-  return { payment: useStore(store, (state) => state.payment), acknowledge: payments.acknowledge };
+  const { acknowledge, noteShown } = payments;
+  return { payment: useStore(store, (state) => state.payment), acknowledge, noteShown };
 }
 
-/** The wallet is read-only offline, while the PIN is locked, and during a suspension. */
+export function useHasMoney(): boolean {
+  return useStore(useMember().wallet.store, ({ wallet }) => (wallet?.balanceIqd ?? 0) > 0);
+}
+
+export function useIsFrozen(): boolean {
+  return useStore(useMember().wallet.store, ({ wallet }) => Boolean(wallet?.freeze));
+}
+
+/** The wallet is read-only offline, while it is frozen or the PIN is locked, and during a suspension. */
 export function useCanMoveMoney(): boolean {
   const { isLocked } = usePinLock();
   const suspension = useSuspension();
-  return !useIsOffline() && !isLocked && !suspension;
+  const isFrozen = useIsFrozen();
+  return !useIsOffline() && !isLocked && !suspension && !isFrozen;
 }
 
 /** Nor does a payment start before the last one's outcome has been seen. */

@@ -6,7 +6,6 @@ export const activity: Translation<typeof source> = {
   title: 'النشاط',
   unseen: 'جديد',
   emptyTitle: 'لا شيء بعد',
-  emptyHelp: 'تظهر هنا الأموال والهدايا والإعجابات والتعليقات والإشارات.',
   transferIn: {
     title: 'وصلك مبلغ',
     body: '{{amount}} من {{name}}',
@@ -24,11 +23,35 @@ export const activity: Translation<typeof source> = {
     body: '{{amount}} إلى {{name}}',
   },
   topup: {
-    title: 'تمت تعبئة محفظتك',
+    title: 'تم الإيداع في محفظتك',
     body: 'أُضيف {{amount}} عن طريق {{name}}',
   },
   withdrawal: {
     title: 'اكتمل السحب',
     body: '{{amount}} نقداً من {{name}}',
+  },
+  lists: {
+    money: 'الأموال',
+    social: 'التفاعلات',
+  },
+  emptyHelp: {
+    money: 'تظهر هنا التحويلات والهدايا والإيداعات.',
+    social: 'تظهر هنا الإعجابات والتعليقات والإشارات.',
+  },
+  returnAsked: {
+    title: 'طلب إعادة مبلغ',
+    body: 'طلب من {{name}} لإعادة {{amount}}',
+  },
+  returnDeclined: {
+    title: 'رُفضت إعادة المبلغ',
+    body: 'بقي {{amount}} لدى {{name}}',
+  },
+  eidiyaExpired: {
+    title: 'انتهى وقت عيديتك',
+    body: 'لم يُفتح {{amount}}، وعاد متاحاً لك',
+  },
+  withdrawalExpired: {
+    title: 'انتهت صلاحية طلب السحب',
+    body: 'عاد {{amount}} متاحاً لك',
   },
 };

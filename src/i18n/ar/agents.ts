@@ -32,7 +32,7 @@ export const agents: Translation<typeof source> = {
   withdrawalCode: 'رمز السحب',
   notCompleted: 'لم تتم العملية',
   topUp: {
-    done: 'تمت تعبئة {{amount}}',
+    done: 'تم إيداع {{amount}}',
     doneHelp: 'احتفظ بالنقد.',
     failedHelp: 'لم يُضف أي مبلغ. أعِد النقد إلى الزبون.',
   },
@@ -51,4 +51,6 @@ export const agents: Translation<typeof source> = {
   },
   quietDayTitle: 'لا معاملات في هذا اليوم',
   quietDayHelp: 'يبدأ اليوم عند منتصف الليل بتوقيت بغداد.',
+  shownBefore: 'عُرض هذا الأمر من قبل',
+  shownBeforeHelp: 'طُلب منك دفع {{amount}} في {{time}}. لا تدفعه مرتين.',
 };

@@ -28,4 +28,6 @@ export const deletion: Translation<typeof source> = {
   cancel: 'الإبقاء على حسابي',
   cancelled: 'لن يُحذف حسابك',
   deletedAccount: 'حساب محذوف',
+  suspendedWallet:
+    'لا يمكنك تحويله أو سحبه ما دام حسابك موقوفاً. بعد محو الحساب تستلم ما تبقى من مكتب استكان برقم المطالبة.',
 };

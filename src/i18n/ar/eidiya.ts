@@ -9,7 +9,7 @@ export const eidiya: Translation<typeof source> = {
   shareCount: 'عدد الحصص',
   greeting: 'التهنئة (اختيارية)',
   usualGreeting: 'أيامكم سعيدة!',
-  pinHelp: 'أدخل رمزك السري لحجز المبلغ ٢٤ ساعة. ما لا يُفتح يبقى لك.',
+  pinHelp: 'أدخل رقمك السري لحجز المبلغ ٢٤ ساعة. ما لا يُفتح يبقى لك.',
   line: 'عيدية: {{greeting}}',
   from: 'من {{name}}',
   open: 'افتح',
@@ -26,6 +26,7 @@ export const eidiya: Translation<typeof source> = {
     waiting: 'ما لا يُفتح قبل {{time}} يبقى لك.',
     empty: 'فُتحت كل الحصص.',
     over: 'انتهى وقتها، وبقي الباقي للمرسل.',
+    notYours: 'هي لمن بقي في المحادثة منذ إرسالها.',
   },
   refusals: {
     'eidiya-empty': 'سبقك الآخرون، وفُتحت كل الحصص.',

@@ -22,8 +22,12 @@ export const moderation: Translation<typeof source> = {
     reel: 'ريل',
     status: 'حالة',
     user: 'ملف شخصي',
+    payment: 'تحويل',
   },
   alsoBlock: 'حظر {{name}} أيضاً',
   send: 'إرسال البلاغ',
   sent: 'أُرسل البلاغ. شكراً لك.',
+  refusals: {
+    'report-too-long': 'لا يزيد البلاغ على ١٬٠٠٠ حرف.',
+  },
 };

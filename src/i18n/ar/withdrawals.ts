@@ -3,11 +3,11 @@ import type { withdrawals as source } from '../en/withdrawals';
 import type { Translation } from '../translation';
 
 export const withdrawals: Translation<typeof source> = {
-  help: 'احصل على رمز، واستلم النقد من أي وكيل خلال ٢٤ ساعة.',
+  help: 'احصل على رمز السحب، واستلم النقد من أي وكيل خلال ٢٤ ساعة.',
   requests: 'طلباتك',
   requested: 'وقت الطلب',
   madeAt: 'طلب سحب، {{time}}',
-  codeFor: 'رمزك لسحب {{amount}}',
+  codeFor: 'رمز السحب لمبلغ {{amount}}',
   validUntil: 'صالح حتى {{time}}',
   cancel: 'إلغاء طلب السحب',
   cancelTitle: 'هل تريد إلغاء طلب السحب؟',
@@ -20,7 +20,8 @@ export const withdrawals: Translation<typeof source> = {
     cancelled: 'ملغى',
   },
   explained: {
-    pending: 'اعرض الرمزين على الوكيل في مكتبه فقط. لا تعطهما لأحد عبر الهاتف أو المحادثة.',
+    pending:
+      'اعرض رمز السحب ورقم المحفظة على الوكيل في مكتبه فقط. لا تعطهما لأحد عبر الهاتف أو المحادثة.',
     completed: 'أكمل الوكيل الطلب ليسلّمك هذا المبلغ نقداً.',
     expired: 'لم يُستلم خلال ٢٤ ساعة، وبقي المبلغ في محفظتك.',
     cancelled: 'لم يعد الرمز يعمل، وبقي المبلغ في محفظتك.',

@@ -6,7 +6,6 @@ export const activity: Translation<typeof source> = {
   title: 'چالاکی',
   unseen: 'نوێ',
   emptyTitle: 'هێشتا هیچ نییە',
-  emptyHelp: 'پارە، دیاری، بەدڵبوون، لێدوان و تاگەکان لێرە دەردەکەون.',
   transferIn: {
     title: 'پارەت پێ گەیشت',
     body: '{{amount}} لە {{name}}',
@@ -30,5 +29,29 @@ export const activity: Translation<typeof source> = {
   withdrawal: {
     title: 'ڕاکێشان تەواو بوو',
     body: '{{amount}} بە کاش لە {{name}}',
+  },
+  lists: {
+    money: 'پارە',
+    social: 'کارلێکەکان',
+  },
+  emptyHelp: {
+    money: 'پارەدان، دیاری و پڕکردنەوەکان لێرە دەردەکەون.',
+    social: 'بەدڵبوون، لێدوان و تاگەکان لێرە دەردەکەون.',
+  },
+  returnAsked: {
+    title: 'داوای گەڕاندنەوەی پارە',
+    body: '{{name}} داوای گەڕاندنەوەی {{amount}} دەکات',
+  },
+  returnDeclined: {
+    title: 'گەڕاندنەوە ڕەت کرایەوە',
+    body: '{{amount}} لای {{name}} مایەوە',
+  },
+  eidiyaExpired: {
+    title: 'کاتی جەژنانەکەت تەواو بوو',
+    body: '{{amount}} نەکرایەوە و ئێستا بەردەستە',
+  },
+  withdrawalExpired: {
+    title: 'ڕاکێشانەکەت بەسەرچوو',
+    body: '{{amount}} دووبارە بەردەستە',
   },
 };

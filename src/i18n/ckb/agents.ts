@@ -51,4 +51,6 @@ export const agents: Translation<typeof source> = {
   },
   quietDayTitle: 'لەم ڕۆژەدا هیچ مامەڵەیەک نییە',
   quietDayHelp: 'ڕۆژ لە نیوەشەوی بەغداوە دەست پێ دەکات.',
+  shownBefore: 'پێشتر پیشان دراوە',
+  shownBeforeHelp: 'لە {{time}} پێت وترا {{amount}} بدەیت. دوو جار مەیدە.',
 };

@@ -22,8 +22,12 @@ export const moderation: Translation<typeof source> = {
     reel: 'ڕیڵ',
     status: 'ستۆری',
     user: 'پرۆفایل',
+    payment: 'پارەدان',
   },
   alsoBlock: '{{name}} بلۆکیش بکە',
   send: 'ناردنی سکاڵا',
   sent: 'سکاڵاکە نێردرا. سوپاس.',
+  refusals: {
+    'report-too-long': 'سکاڵا نابێت لە ١٬٠٠٠ پیت زیاتر بێت.',
+  },
 };

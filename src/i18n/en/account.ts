@@ -9,6 +9,10 @@ export const account = {
     use: 'Use a mobile number instead',
     add: 'Add a mobile number',
     added: 'Mobile number added',
+    change: 'Change your number',
+    changed: 'Mobile number changed',
+    remove: 'Remove this number',
+    removed: 'Mobile number removed',
   },
   email: {
     label: 'E-mail address',
@@ -16,6 +20,10 @@ export const account = {
     use: 'Use e-mail instead',
     add: 'Add an e-mail address',
     added: 'E-mail address added',
+    change: 'Change your e-mail address',
+    changed: 'E-mail address changed',
+    remove: 'Remove this address',
+    removed: 'E-mail address removed',
   },
   sendCode: 'Send code',
   codeTitle: 'Enter the code',
@@ -84,6 +92,12 @@ export const account = {
   unsent_other: '{{count, grouped}} messages have not been sent and will be lost.',
   paymentInDoubt:
     'A payment is still being checked. Look at your transactions before sending it again.',
+  changeAddressHelp:
+    'Your chats, money and contacts stay. Afterwards, {{address}} opens only an empty account.',
+  removeAddressHelp: 'It will no longer sign you in. Your chats, money and contacts stay.',
+  codeStale: 'The earlier code no longer works. Enter the newest one, or ask for another.',
+  lockedUntil: 'Too many wrong PINs. Sign-in and the wallet are locked until {{time}}.',
+  digits: 'Digits',
   refusals: {
     'account-deleted': 'This account has been deleted.',
     'address-already-set': 'Your account already has one.',
@@ -101,7 +115,6 @@ export const account = {
     'not-six-digits': 'Enter all 6 digits.',
     'owner-unconfirmed': 'Your phone did not confirm that it is you.',
     'pin-already-set': 'Your account already has a PIN.',
-    'pin-locked': 'Too many wrong PINs. Try again after {{time}}.',
     'pin-mismatch': 'The two PINs differ. Choose one again.',
     'pin-not-set': 'Create a PIN first.',
     'pin-required': 'Enter your PIN.',
@@ -114,5 +127,18 @@ export const account = {
     'username-characters': 'Use only a–z, 0–9 and _.',
     'username-length': 'A username has 3 to 24 characters.',
     'username-taken': 'That username is taken.',
+    'address-last': 'An account needs a number or an e-mail address. Add the other first.',
+    'address-unchanged': 'That is the one you have now. Enter the new one.',
+    'device-too-new':
+      'This device is new. It can sign older ones out or change an address from {{date}}.',
+    'pin-birth-date': 'That is your date of birth, which others may know. Choose another PIN.',
+    'pin-locked': 'Too many wrong PINs. Try again after {{date}}.',
+    'pin-repeats': 'Repeated digits are easy to guess. Choose another PIN.',
+    'pin-run': 'Digits in order are easy to guess. Choose another PIN.',
+    'pin-too-new':
+      'The PIN was set from a new device. Until {{date}} it cannot change an address or overrule an older device.',
+    'pin-undo-over':
+      'This device can no longer replace that PIN. Use “Forgot your PIN?” in Settings.',
+    'two-factor-required': 'Turn on two-factor sign-in in Settings first.',
   },
 };

@@ -3,7 +3,6 @@ export const activity = {
   title: 'Activity',
   unseen: 'New',
   emptyTitle: 'Nothing yet',
-  emptyHelp: 'Money, gifts, likes, comments and tags show here.',
   transferIn: {
     title: 'Money received',
     body: '{{amount}} from {{name}}',
@@ -27,5 +26,29 @@ export const activity = {
   withdrawal: {
     title: 'Withdrawal completed',
     body: '{{amount}} in cash from {{name}}',
+  },
+  lists: {
+    money: 'Money',
+    social: 'People',
+  },
+  emptyHelp: {
+    money: 'Payments, gifts and top-ups show here.',
+    social: 'Likes, comments and tags show here.',
+  },
+  returnAsked: {
+    title: 'A payment is asked back',
+    body: '{{name}} asks for {{amount}} back',
+  },
+  returnDeclined: {
+    title: 'A return was declined',
+    body: '{{amount}} stays with {{name}}',
+  },
+  eidiyaExpired: {
+    title: 'Your Eidiya has ended',
+    body: '{{amount}} was not opened, and is free to spend',
+  },
+  withdrawalExpired: {
+    title: 'Your withdrawal has expired',
+    body: '{{amount}} is free to spend again',
   },
 };

@@ -48,4 +48,6 @@ export const agents = {
   },
   quietDayTitle: 'No transactions on this day',
   quietDayHelp: 'A day starts at midnight in Baghdad.',
+  shownBefore: 'Already shown',
+  shownBeforeHelp: 'You were told to pay {{amount}} on {{time}}. Do not pay it twice.',
 };

@@ -26,4 +26,6 @@ export const deletion = {
   cancel: 'Keep my account',
   cancelled: 'Your account will not be deleted',
   deletedAccount: 'Deleted account',
+  suspendedWallet:
+    'You cannot send or withdraw it while you are suspended. Once the account is erased, what is left can be claimed from Istikan’s office with a claim reference.',
 };

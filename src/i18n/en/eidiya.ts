@@ -23,6 +23,7 @@ export const eidiya = {
     waiting: 'What is not opened by {{time}} stays yours.',
     empty: 'Every share has been opened.',
     over: 'Time is up. The rest stayed with the sender.',
+    notYours: 'It is for those who have been in the chat since it was sent.',
   },
   refusals: {
     'eidiya-empty': 'Others were quicker: every share has been opened.',

@@ -19,8 +19,12 @@ export const moderation = {
     reel: 'Reel',
     status: 'Status',
     user: 'Profile',
+    payment: 'Payment',
   },
   alsoBlock: 'Also block {{name}}',
   send: 'Send report',
   sent: 'Report sent. Thank you.',
+  refusals: {
+    'report-too-long': 'A report can have up to 1,000 characters.',
+  },
 };

@@ -97,6 +97,11 @@ export const wallet = {
     floatRedemption: 'Float redemption',
     balancePayout: 'Balance paid out',
   },
+  seal: 'Confirmed by Istikan Wallet',
+  hideBalance: 'Hide the balance',
+  showBalance: 'Show the balance',
+  recent: 'Recently paid',
+  paid: '{{amount}} sent',
   refusals: {
     'already-returned': 'This payment has already been returned.',
     'amount-above-maximum': 'The most at one time is 1,000,000 IQD.',
@@ -129,5 +134,12 @@ export const wallet = {
     'withdrawal-expired': 'This withdrawal has expired.',
     'withdrawal-tries-spent':
       'Too many wrong codes for this member today. Another agent can serve them.',
+    'device-unconfirmed':
+      'A newer device that has never given your PIN could read the withdrawal code. Sign it out under Settings, Devices, or use your PIN on it first.',
+    'new-pin-limit':
+      'For 72 hours after a first PIN is set from a new device, only {{amount}} more can leave.',
+    'wallet-frozen': 'Your wallet is frozen. Money can come in, but none can leave.',
+    'withdrawal-exposed':
+      'A device signed in after this code was made, so it no longer works. Cancel this withdrawal and make a new one.',
   },
 };

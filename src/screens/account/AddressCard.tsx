@@ -3,13 +3,15 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addressSchema, type AddressKind } from '@domain/account/address';
 import { IRAQ_CALLING_CODE, withoutCallingCode } from '@domain/people/phone';
-import { succeed, type Result } from '@domain/result';
+import { refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';
+import { PinLockNotice } from '@/components/account/PinLockNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { INK } from '@/config/palette';
+import { usePinLock } from '@/hooks/account/usePinLock';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useAction } from '@/hooks/useAction';
 import { leftToRight } from '@/i18n/bidi';
@@ -19,6 +21,8 @@ import type { SentCode } from '@/types/routes';
 interface Props extends PropsWithChildren {
   kind: AddressKind;
   title: string;
+  /** The one that is being replaced. */
+  current?: string | null;
   onSent(sent: SentCode): void;
 }
 
@@ -31,15 +35,17 @@ function CallingCode(): ReactNode {
   );
 }
 
-export function AddressCard({ kind, title, onSent, children }: Props): ReactNode {
+export function AddressCard({ kind, title, current, onSent, children }: Props): ReactNode {
   const { t } = useLocale();
   const { requestCode } = useSignIn();
   const [typed, setTyped] = useState({ phone: '', email: '' });
   const isPhone = kind === 'phone';
+  const address = validate(addressSchema, { kind, value: typed[kind] });
+  const lock = usePinLock();
 
   async function sendCode(): Promise<Result<SentCode>> {
-    const address = validate(addressSchema, { kind, value: typed[kind] });
     if (!address.ok) return address;
+    if (address.value.value === current) return refuse('address-unchanged');
     const sent = await requestCode(address.value);
     return sent.ok ? succeed({ address: address.value, ...sent.value }) : sent;
   }
@@ -67,6 +73,7 @@ export function AddressCard({ kind, title, onSent, children }: Props): ReactNode
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {address.ok && address.value.value === lock.address && <PinLockNotice />}
       <Button
         label={send.buttonLabel(t('account.sendCode'))}
         isBusy={send.isBusy}

@@ -1,4 +1,4 @@
-// The account's mobile number or e-mail address, or the way to add it.
+// The account's mobile number or e-mail address, and the way to add or change it.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { AddressKind } from '@domain/account/address';
@@ -10,18 +10,12 @@ export function AddressRow({ kind }: { kind: AddressKind }): ReactNode {
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const value = useMe().account?.[kind];
-  const icon = kind === 'phone' ? 'call-outline' : 'mail-outline';
-  return value ? (
+  return (
     <SettingRow
-      icon={icon}
-      label={t(`account.${kind}.label`)}
-      detail={format.address({ kind, value })}
-    />
-  ) : (
-    <SettingRow
-      icon={icon}
-      label={t(`account.${kind}.add`)}
-      onPress={() => navigation.navigate('AddAddress', { kind })}
+      icon={kind === 'phone' ? 'call-outline' : 'mail-outline'}
+      label={t(`account.${kind}.${value ? 'label' : 'add'}`)}
+      detail={value ? format.address({ kind, value }) : undefined}
+      onPress={() => navigation.navigate('Address', { kind })}
     />
   );
 }

@@ -2,12 +2,14 @@
 import { useState, type ReactNode } from 'react';
 import type { ActionInput } from '@domain/api';
 import type { Result } from '@domain/result';
+import { MyPinReset } from '@/components/account/MyPinReset';
 import { PinResetSteps } from '@/components/account/PinResetSteps';
 import { SecretEntry } from '@/components/account/SecretEntry';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Text } from '@/components/ui/Text';
+import { useAuthState } from '@/hooks/account/useAuthState';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useAction } from '@/hooks/useAction';
 import { useCountdownMs } from '@/hooks/useClock';
@@ -16,7 +18,7 @@ import type { SentCode } from '@/types/routes';
 
 interface Props {
   sent: SentCode;
-  onProof(proof: ActionInput<'verifyCode'>): Promise<Result>;
+  onProof(proof: ActionInput<'account.addAddress'>): Promise<Result>;
   onDone?(): void;
 }
 
@@ -27,17 +29,30 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
   const [resendAt, setResendAt] = useState(sent.resendAt);
   const [rightCode, setRightCode] = useState<string | null>(null);
   const [isPinForgotten, setPinForgotten] = useState(false);
+  const isSignedIn = useAuthState().authState === 'member';
+  const [isCodeStale, setCodeStale] = useState(false);
   const waitMs = useCountdownMs(resendAt);
   const resend = useAction(() => requestCode(address), {
     success(again) {
       setResendAt(again.resendAt);
       setRightCode(null);
+      setCodeStale(false);
     },
   });
 
   async function submitCode(code: string): Promise<Result> {
+    setCodeStale(false);
     const proven = await onProof({ address, code });
     if (!proven.ok && proven.reason === 'pin-required') setRightCode(code);
+    return proven;
+  }
+
+  async function submitPin(code: string, pin: string): Promise<Result> {
+    const proven = await onProof({ address, code, pin });
+    if (!proven.ok && proven.reason.startsWith('code-')) {
+      setRightCode(null);
+      setCodeStale(true);
+    }
     return proven;
   }
 
@@ -60,9 +75,15 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
   );
 
   if (isPinForgotten) {
+    const onLeave = (): void => setPinForgotten(false);
     return (
       <Card title={t('pinReset.title')}>
-        <PinResetSteps addresses={[address]} onLeave={() => setPinForgotten(false)} />
+        {/* A member's new address is not yet theirs, so it cannot begin a reset. */}
+        {isSignedIn ? (
+          <MyPinReset onLeave={onLeave} />
+        ) : (
+          <PinResetSteps addresses={[address]} onCodeProven={setRightCode} onLeave={onLeave} />
+        )}
       </Card>
     );
   }
@@ -72,6 +93,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
       title={t('account.codeTitle')}
       help={t('account.codeHelp', { address: format.address(address) })}
     >
+      {isCodeStale && <ErrorLine>{t('account.codeStale')}</ErrorLine>}
       <SecretEntry
         kind="code"
         label={t('account.code')}
@@ -87,7 +109,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
         kind="pin"
         label={t('account.pin')}
         submitLabel={t('account.verify')}
-        onSubmit={(pin) => onProof({ address, code: rightCode, pin })}
+        onSubmit={(pin) => submitPin(rightCode, pin)}
         onDone={onDone}
       />
       <Button look="link" label={t('pinReset.forgot')} onPress={() => setPinForgotten(true)} />

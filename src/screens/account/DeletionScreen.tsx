@@ -1,18 +1,21 @@
 // "Request data deletion": what will happen, what is in the wallet, and the way back.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { DELETION_WAIT_MS } from '@domain/account/deletion';
+import { ConfirmWithPin } from '@/components/account/ConfirmWithPin';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { WaitingRows } from '@/components/WaitingRows';
-import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
+import { useSuspension } from '@/hooks/account/useSuspension';
+import { useRoughNow } from '@/hooks/useClock';
+import { useRequest } from '@/hooks/useRequest';
 import { useWallet } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
-import { ConfirmDeletion } from './ConfirmDeletion';
+import { IconLine } from './IconLine';
 import { PendingDeletion } from './PendingDeletion';
 
 const FACTS = [
@@ -27,12 +30,7 @@ function Consequences(): ReactNode {
   return (
     <Card title={t('deletion.title')} help={t('deletion.help')}>
       {FACTS.map(([fact, icon]) => (
-        <View key={fact} style={styles.fact}>
-          <Icon name={icon} />
-          <Text variant="subtitle" style={styles.words}>
-            {t(`deletion.facts.${fact}`)}
-          </Text>
-        </View>
+        <IconLine key={fact} icon={icon} text={t(`deletion.facts.${fact}`)} />
       ))}
     </Card>
   );
@@ -41,6 +39,7 @@ function Consequences(): ReactNode {
 function MoneyLeft(): ReactNode {
   const { t, format } = useLocale();
   const wallet = useWallet();
+  const fate = useSuspension() ? 'suspendedWallet' : 'fullWallet';
   if (!wallet) return <WaitingRows />;
   return (
     <Card>
@@ -51,14 +50,16 @@ function MoneyLeft(): ReactNode {
         <Text variant="digit">{format.dinars(wallet.balanceIqd)}</Text>
       </View>
       <Text variant="subtitle">
-        {t(wallet.balanceIqd > 0 ? 'deletion.fullWallet' : 'deletion.emptyWallet')}
+        {t(wallet.balanceIqd > 0 ? `deletion.${fate}` : 'deletion.emptyWallet')}
       </Text>
     </Card>
   );
 }
 
 export function DeletionScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
+  const request = useRequest();
+  const time = format.dateAndTime(useRoughNow() + DELETION_WAIT_MS);
   const { deletionRequestedAt: requestedAt = null, claimReference = null } = useMe().account ?? {};
   const [isConfirming, setConfirming] = useState(false);
   return (
@@ -78,12 +79,15 @@ export function DeletionScreen(): ReactNode {
           />
         )}
       </Scroller>
-      {isConfirming && <ConfirmDeletion onClose={() => setConfirming(false)} />}
+      {isConfirming && (
+        <ConfirmWithPin
+          title={t('deletion.confirmTitle')}
+          help={t('deletion.confirmHelp', { time })}
+          confirmLabel={t('deletion.confirm')}
+          onConfirm={(pin) => request('account.requestDeletion', { pin })}
+          onClose={() => setConfirming(false)}
+        />
+      )}
     </SubPage>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: SPACE.besideAvatar },
-  words: { flex: 1 },
-});

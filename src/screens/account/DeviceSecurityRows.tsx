@@ -1,38 +1,14 @@
-// The app lock, and signing other devices out.
-import { useState, type ReactNode } from 'react';
-import { ActionDialog } from '@/components/ActionDialog';
+// The app lock, and the way to the account's devices.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useLockSwitch } from '@/hooks/account/useAppLock';
-import { useAccountActions } from '@/hooks/account/useMe';
-import { useAction } from '@/hooks/useAction';
-import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 
-function OtherDevicesDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useLocale();
-  const toaster = useToaster();
-  const ending = useAction(useAccountActions().endOtherSessions, {
-    success() {
-      toaster.confirm(t('privacy.otherDevicesDone'));
-      onClose();
-    },
-  });
-  return (
-    <ActionDialog
-      title={t('privacy.otherDevicesTitle')}
-      help={t('privacy.otherDevicesHelp')}
-      confirmLabel={t('privacy.otherDevices')}
-      action={ending}
-      onConfirm={() => ending.run({})}
-      onClose={onClose}
-    />
-  );
-}
-
 export function DeviceSecurityRows(): ReactNode {
+  const navigation = useNavigation();
   const { t } = useLocale();
   const { isOn, toggle } = useLockSwitch();
-  const [isAsking, setAsking] = useState(false);
   return (
     <>
       <SettingRow
@@ -45,10 +21,9 @@ export function DeviceSecurityRows(): ReactNode {
       />
       <SettingRow
         icon="phone-portrait-outline"
-        label={t('privacy.otherDevices')}
-        onPress={() => setAsking(true)}
+        label={t('devices.title')}
+        onPress={() => navigation.navigate('Devices')}
       />
-      {isAsking && <OtherDevicesDialog onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -22,6 +22,7 @@ import {
 import { usePalette } from '@/config/paletteContext';
 import { usePreferences } from '@/hooks/account/usePreferences';
 import { useLocale } from '@/i18n/locale';
+import { createNumberFormats, DIGIT_STYLES } from '@/i18n/numbers';
 
 function BackdropSwatch({ name }: { name: BackdropName }): ReactNode {
   const { t } = useLocale();
@@ -49,8 +50,8 @@ function BackdropSwatch({ name }: { name: BackdropName }): ReactNode {
 }
 
 export function LookScreen(): ReactNode {
-  const { t } = useLocale();
-  const { theme, choose } = usePreferences();
+  const { t, language } = useLocale();
+  const { theme, digits, choose } = usePreferences();
   return (
     <SubPage title={t('account.appearance')}>
       <Scroller layout="rows">
@@ -71,6 +72,19 @@ export function LookScreen(): ReactNode {
           nameOf={(option) => t(`account.themes.${option}`)}
           onChoose={(option) => choose({ theme: option })}
         />
+        {language !== 'en' && (
+          <>
+            <SectionLabel>{t('account.digits')}</SectionLabel>
+            <PillChoice
+              fillsRow
+              label={t('account.digits')}
+              options={DIGIT_STYLES}
+              chosen={digits}
+              nameOf={(style) => createNumberFormats(language, style).digits(123)}
+              onChoose={(style) => choose({ digits: style })}
+            />
+          </>
+        )}
         <SectionLabel>{t('account.backdrop')}</SectionLabel>
         <View role="radiogroup" aria-label={t('account.backdrop')} style={styles.swatches}>
           {BACKDROP_NAMES.map((name) => (

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/types/routes';
 import { ReelSettingRows } from '../reels/ReelSettingRows';
 import { AddressRow } from './AddressRow';
 import { DeviceSecurityRows } from './DeviceSecurityRows';
+import { FreezeRow } from './FreezeRow';
 import { LanguageChoice } from './LanguageChoice';
 import { PreviewRows } from './PreviewRows';
 import { SignOutRow } from './SignOutRow';
@@ -61,6 +62,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           />
         )}
         <DeviceSecurityRows />
+        <FreezeRow />
 
         <ReelSettingRows />
 
@@ -77,6 +79,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           onPress={() => navigation.navigate('Look')}
         />
         <PreviewRows />
+        <SettingRow
+          icon="help-circle-outline"
+          label={t('help.title')}
+          onPress={() => navigation.navigate('Help')}
+        />
         <SettingRow
           icon="trash-outline"
           label={t('deletion.request')}

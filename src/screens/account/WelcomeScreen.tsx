@@ -2,11 +2,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AddressKind } from '@domain/account/address';
-import { PinLockNotice } from '@/components/account/PinLockNotice';
+import { RefusalNotice } from '@/components/RefusalNotice';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
+import { useSignOutReason } from '@/hooks/account/useSignIn';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { AddressCard } from './AddressCard';
@@ -31,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </Text>
         </View>
         <LanguageChoice />
-        <PinLockNotice />
+        <RefusalNotice refusal={useSignOutReason()} />
         <AddressCard
           kind={kind}
           title={t('account.signIn')}

@@ -17,6 +17,8 @@ import { useBaghdadToday } from '@/hooks/useClock';
 import { useCanMoveMoney, usePayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { TwoFactorGate } from '../account/TwoFactorGate';
+import { FreezeNotice } from '../wallet/WalletNotices';
 import { DayCard } from './DayCard';
 
 // A day is named by its noon, which has the same date on a phone set to a neighbour's time zone.
@@ -36,6 +38,7 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
     <View style={styles.head}>
       <AmountCard testID="float" label={t('agents.float')} amountIqd={useFloatIqd()} />
       <PinLockNotice />
+      <FreezeNotice />
       <PaymentNotice />
       {isAgent ? (
         <Button
@@ -57,17 +60,19 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
 
   return (
     <SubPage title={t('agents.console')}>
-      <LiveRows
-        header={head}
-        items={day?.entries}
-        keyOf={({ refId }) => refId}
-        renderItem={(entry) => <EntryRow entry={entry} />}
-        empty={{
-          icon: 'receipt-outline',
-          title: t('agents.quietDayTitle'),
-          help: t('agents.quietDayHelp'),
-        }}
-      />
+      <TwoFactorGate>
+        <LiveRows
+          header={head}
+          items={day?.entries}
+          keyOf={({ refId }) => refId}
+          renderItem={(entry) => <EntryRow entry={entry} />}
+          empty={{
+            icon: 'receipt-outline',
+            title: t('agents.quietDayTitle'),
+            help: t('agents.quietDayHelp'),
+          }}
+        />
+      </TwoFactorGate>
     </SubPage>
   );
 }

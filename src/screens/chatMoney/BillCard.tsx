@@ -3,20 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  askedShares,
   checkDue,
   isCovered,
   isOpen,
   kindOfBill,
-  sumOfShares,
   type Bill,
 } from '@domain/wallet/bill';
 import { Button } from '@/components/ui/Button';
 import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
+import { usePerson } from '@/hooks/people/usePerson';
 import { BILL_ICONS } from '@/i18n/describeContent';
+import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import { useConversationControls } from '../chats/conversationContext';
-import { standingOf } from './billLooks';
+import { headlineOf, standingOf } from './billLooks';
 import { BillProgress } from './BillProgress';
 import { CardFace, CardLine } from './CardFace';
 import { CardPeople } from './CardPeople';
@@ -69,7 +71,9 @@ export function BillCard({ bill }: { bill: Bill }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const kind = kindOfBill(bill);
-  const payers = bill.shares
+  const me = useMe();
+  const organiser = usePerson(bill.organiserId);
+  const payers = askedShares(bill)
     .filter(isCovered)
     .map(({ userId, state }) => ({ userId, remark: t(`bills.states.${state}`) }));
   return (
@@ -77,11 +81,16 @@ export function BillCard({ bill }: { bill: Bill }): ReactNode {
       <CardFace
         messageId={bill.id}
         icon={BILL_ICONS[kind]}
-        title={t(`bills.${kind}.name`)}
-        amountIqd={sumOfShares(bill.shares)}
+        {...headlineOf(bill, me.userId, locale)}
         words={bill.note}
         onPress={() => navigation.navigate('Bill', { bill })}
       >
+        {bill.organiserId !== me.userId && (
+          <CardLine
+            icon="person-outline"
+            text={t('bills.askedBy', { name: nameAndHandle(organiser) })}
+          />
+        )}
         <CardLine {...standingOf(bill, locale)} />
         {kind === 'collection' && (
           <>

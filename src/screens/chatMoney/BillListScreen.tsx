@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  askedShares,
   checkDue,
   isOpen,
   kindOfBill,
@@ -22,6 +23,7 @@ import { useToday } from '@/hooks/useClock';
 import { useBills } from '@/hooks/wallet/useChatMoney';
 import { isolate } from '@/i18n/bidi';
 import { BILL_ICONS } from '@/i18n/describeContent';
+import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import { standingOf } from './billLooks';
 
@@ -37,7 +39,7 @@ function BillRow({ bill }: { bill: StoredBill }): ReactNode {
   const kind = kindOfBill(bill);
   const owed = isMine ? undefined : shareOf(bill, userId);
   const isDue = checkDue(bill, userId).ok;
-  const name = isolate(other?.displayName ?? group?.title ?? t('notices.someone'));
+  const name = other ? nameAndHandle(other) : isolate(group?.title ?? t('notices.someone'));
 
   return (
     <RowCard
@@ -47,7 +49,7 @@ function BillRow({ bill }: { bill: StoredBill }): ReactNode {
       trailing={
         <View>
           <Text variant="title" align="end">
-            {format.dinars(owed?.amountIqd ?? sumOfShares(bill.shares))}
+            {format.dinars(owed?.amountIqd ?? sumOfShares(askedShares(bill)))}
           </Text>
           <Text variant="caption" tone="secondary" align="end">
             {format.brief(bill.createdAt, today)}
@@ -58,7 +60,7 @@ function BillRow({ bill }: { bill: StoredBill }): ReactNode {
       <Text variant="title" numberOfLines={1}>
         {bill.note || t(`bills.${kind}.name`)}
       </Text>
-      <Text variant="subtitle" tone="secondary" numberOfLines={1}>
+      <Text variant="subtitle" tone="secondary">
         {t(isMine ? 'bills.askedOf' : 'bills.askedBy', { name })}
       </Text>
       <Text variant="label" tone={isDue ? 'warning' : 'secondary'}>
@@ -74,7 +76,7 @@ export function BillListScreen(): ReactNode {
   return (
     <SubPage title={t('bills.list')}>
       <LiveRows
-        items={bills?.entries}
+        items={bills}
         keyOf={({ id }) => id}
         renderItem={(bill) => <BillRow bill={bill} />}
         empty={{
@@ -82,7 +84,7 @@ export function BillListScreen(): ReactNode {
           title: t('bills.emptyTitle'),
           help: t('bills.emptyHelp'),
         }}
-        loadOlder={bills?.hasOlder ? loadOlder : undefined}
+        loadOlder={loadOlder}
       />
     </SubPage>
   );

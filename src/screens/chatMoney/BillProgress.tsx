@@ -1,15 +1,16 @@
 // How much of a collection is in.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isCovered, sumOfShares, type Bill } from '@domain/wallet/bill';
+import { askedShares, isCovered, sumOfShares, type Bill } from '@domain/wallet/bill';
 import { Text } from '@/components/ui/Text';
 import { CORNER, SPACE } from '@/config/metrics';
 import { usePalette } from '@/config/paletteContext';
 import { useLocale } from '@/i18n/locale';
 
-export function BillProgress({ bill: { shares } }: { bill: Bill }): ReactNode {
+export function BillProgress({ bill }: { bill: Bill }): ReactNode {
   const { t, format } = useLocale();
   const { glass, tones } = usePalette();
+  const shares = askedShares(bill);
   const [inIqd, totalIqd] = [sumOfShares(shares.filter(isCovered)), sumOfShares(shares)];
   return (
     <View style={styles.progress}>

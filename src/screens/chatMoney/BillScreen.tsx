@@ -6,7 +6,6 @@ import {
   checkDue,
   isOpen,
   kindOfBill,
-  sumOfShares,
   type Bill,
   type Share,
 } from '@domain/wallet/bill';
@@ -24,10 +23,11 @@ import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useBillChange, useLiveBill } from '@/hooks/wallet/useChatMoney';
+import { handleOf } from '@/i18n/bidi';
 import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { SHARE_LOOKS, standingOf } from './billLooks';
+import { headlineOf, SHARE_LOOKS, standingOf } from './billLooks';
 import { BillProgress } from './BillProgress';
 import { BillPrompt, type BillAnswer } from './BillPrompt';
 import { CardLine } from './CardFace';
@@ -59,6 +59,9 @@ const ShareRow = memo(function ShareRow({
         }
       >
         <PersonName person={person} />
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {handleOf(person?.username ?? '')}
+        </Text>
         <Text variant="subtitle" tone="secondary">
           {format.dinars(amountIqd)}
         </Text>
@@ -78,13 +81,17 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactNode {
   const organiser = usePerson(bill.organiserId);
   const [answer, setAnswer] = useState<BillAnswer['kind'] | null>(null);
   const kind = kindOfBill(bill);
+  const headline = headlineOf(bill, userId, locale);
   const due = checkDue(bill, userId);
 
   const summary = (
     <Card>
       <View>
+        <Text variant="label" tone="secondary">
+          {headline.title}
+        </Text>
         <Text variant="amount" maxFontSizeMultiplier={1.2}>
-          {format.dinars(sumOfShares(bill.shares))}
+          {format.dinars(headline.amountIqd)}
         </Text>
         {bill.note !== '' && <WrittenText text={bill.note} />}
         <Text variant="subtitle" tone="secondary">

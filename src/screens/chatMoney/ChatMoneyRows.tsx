@@ -1,11 +1,9 @@
 // In the wallet: the way to the member's bills, and each Eidiya that still holds their money.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { checkDue } from '@domain/wallet/bill';
 import { eidiyaSchema } from '@domain/wallet/eidiya';
 import type { EidiyaHold } from '@domain/wallet/hold';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { useMe } from '@/hooks/account/useMe';
 import { useBills } from '@/hooks/wallet/useChatMoney';
 import { useEidiyaHolds } from '@/hooks/wallet/useHolds';
 import { useLocale } from '@/i18n/locale';
@@ -28,10 +26,8 @@ function EidiyaRow({ hold }: { hold: EidiyaHold }): ReactNode {
 export function ChatMoneyRows(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const { userId } = useMe();
   const { pending } = useEidiyaHolds();
-  const bills = useBills().bills?.entries ?? [];
-  const dueCount = bills.filter((bill) => checkDue(bill, userId).ok).length;
+  const { bills = [], dueCount } = useBills();
   return (
     <>
       {bills.length > 0 && (

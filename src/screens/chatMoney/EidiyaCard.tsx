@@ -43,7 +43,9 @@ export function EidiyaCard({ eidiya, row: { id, senderId, at } }: Props): ReactN
         <CardPeople
           people={openerIds.map((userId) => ({ userId, remark: format.dinars(shareIqd) }))}
         />
-        {standing === 'over' && <CardLine icon="time-outline" text={t('eidiya.standings.over')} />}
+        {(standing === 'over' || standing === 'notYours') && (
+          <CardLine icon="time-outline" text={t(`eidiya.standings.${standing}`)} />
+        )}
       </CardFace>
       {standing === 'sealed' && <GoldButton label={t('eidiya.open')} onPress={show} />}
     </View>

@@ -18,7 +18,7 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useChatMoney } from '@/hooks/wallet/useChatMoney';
 import { useEidiyaStanding } from '@/hooks/wallet/useEidiyaStanding';
-import { isolate } from '@/i18n/bidi';
+import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { EidScene } from './EidScene';
@@ -55,7 +55,7 @@ export function EidiyaScreen({ route: { params } }: ScreenProps<'Eidiya'>): Reac
           {known.text || t('eidiya.usualGreeting')}
         </Text>
         <Text tone="secondary" align="center">
-          {t('eidiya.from', { name: isolate(sender?.displayName ?? t('notices.someone')) })}
+          {t('eidiya.from', { name: nameAndHandle(sender) })}
         </Text>
       </View>
       <Text variant="title" tone="link" align="center" aria-live="polite">

@@ -13,7 +13,10 @@ interface Props {
   row: MessageRow;
 }
 
-export function PaymentCard({ payment: { amountIqd, text, state }, row }: Props): ReactNode {
+export function PaymentCard({
+  payment: { amountIqd, text, state, returnRequest },
+  row,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { id: refId, isMine } = row;
@@ -36,6 +39,9 @@ export function PaymentCard({ payment: { amountIqd, text, state }, row }: Props)
           icon="shield-checkmark"
           text={t('wallet.receiptOf', { reference: leftToRight(shortReference(refId)) })}
         />
+      )}
+      {state === 'paid' && returnRequest && (
+        <CardLine icon="arrow-undo" text={t(`recourse.marks.${returnRequest}`)} />
       )}
     </CardFace>
   );

@@ -1,5 +1,13 @@
 // How a bill and each state of a share are drawn and worded.
-import { isCovered, isOpen, kindOfBill, type Bill, type ShareState } from '@domain/wallet/bill';
+import {
+  askedShares,
+  isCovered,
+  isOpen,
+  kindOfBill,
+  sumOfShares,
+  type Bill,
+  type ShareState,
+} from '@domain/wallet/bill';
 import type { Tone } from '@/config/palette';
 import type { Locale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
@@ -14,7 +22,8 @@ export const SHARE_LOOKS: Record<ShareState, { icon: IconName; tone: Tone }> = {
 };
 
 export function standingOf(bill: Bill, { t }: Locale): { icon: IconName; text: string } {
-  const { shares, isClosed } = bill;
+  const { isClosed } = bill;
+  const shares = askedShares(bill);
   if (kindOfBill(bill) === 'request') {
     const state = shares[0]?.state ?? 'due';
     return isClosed && state === 'due'
@@ -26,4 +35,18 @@ export function standingOf(bill: Bill, { t }: Locale): { icon: IconName; text: s
   return isOpen(bill)
     ? { icon: 'hourglass-outline', text: t('bills.paidCount', counts) }
     : { icon: 'lock-closed', text: t('bills.closedAt', counts) };
+}
+
+/** Someone who was asked for a share of a collection sees that first. */
+export function headlineOf(
+  bill: Bill,
+  userId: string,
+  { t }: Locale,
+): { title: string; amountIqd: number } {
+  const kind = kindOfBill(bill);
+  const asked = askedShares(bill);
+  const own = kind === 'collection' && asked.find((share) => share.userId === userId);
+  return own
+    ? { title: t('bills.yourShare'), amountIqd: own.amountIqd }
+    : { title: t(`bills.${kind}.name`), amountIqd: sumOfShares(asked) };
 }

@@ -9,6 +9,7 @@ import { ProfileLink } from '@/components/people/ProfileLink';
 import { RingedAvatar } from '@/components/statuses/RingedAvatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
+import { MoneySeal } from '@/components/ui/MoneySeal';
 import { RowCard } from '@/components/ui/RowCard';
 import { SkeletonLine } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
@@ -26,6 +27,7 @@ import { NoticeWords } from './NoticeWords';
 import { StateIcon } from './StateIcon';
 
 const AVATAR_SIZE = 50;
+const MONEY_KINDS = ['eidiya', 'gift', 'payment'];
 
 interface Props {
   chatId: string;
@@ -76,6 +78,7 @@ export const ChatListRow = memo(function ChatListRow({
   const { isMuted, isPinned } = useChatSettings(chatId);
   const { at, state, unreadCount, draft } = row;
   const showsDraft = draft !== undefined && unreadCount === 0 && chat.mayPost;
+  const isMoney = !showsDraft && !chat.ended && MONEY_KINDS.includes(row.content?.kind ?? '');
   const needsAttention = state === 'queued' || state === 'failed';
   const preview = showsDraft ? { icon: null, text: draft } : previewOf(chat, row, locale);
 
@@ -102,11 +105,21 @@ export const ChatListRow = memo(function ChatListRow({
             {t('chats.draft')}
           </Text>
         )}
-        {preview.icon && <Icon name={preview.icon} size={15} tone="secondary" />}
+        {preview.icon &&
+          (isMoney ? (
+            <MoneySeal size={22} />
+          ) : (
+            <Icon name={preview.icon} size={15} tone="secondary" />
+          ))}
         {row.isLoading && !showsDraft ? (
           <SkeletonLine width="70%" />
         ) : (
-          <Text variant="subtitle" tone="secondary" numberOfLines={1} style={styles.preview}>
+          <Text
+            variant={isMoney ? 'label' : 'subtitle'}
+            tone={isMoney ? 'success' : 'secondary'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
             {preview.text}
           </Text>
         )}

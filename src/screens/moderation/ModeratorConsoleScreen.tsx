@@ -7,6 +7,7 @@ import { PillChoice } from '@/components/ui/PillChoice';
 import { SPACE } from '@/config/metrics';
 import { useIsModerator } from '@/hooks/moderation/useIsModerator';
 import { useLocale } from '@/i18n/locale';
+import { TwoFactorGate } from '../account/TwoFactorGate';
 import { CaseQueue } from './CaseQueue';
 import { SuspendedList } from './SuspendedList';
 
@@ -18,7 +19,7 @@ export function ModeratorConsoleScreen(): ReactNode {
   return (
     <SubPage title={t('cases.console')}>
       {useIsModerator() ? (
-        <>
+        <TwoFactorGate>
           <PillChoice
             fillsRow
             label={t('cases.console')}
@@ -29,7 +30,7 @@ export function ModeratorConsoleScreen(): ReactNode {
             style={styles.pills}
           />
           {shown === 'queue' ? <CaseQueue /> : <SuspendedList />}
-        </>
+        </TwoFactorGate>
       ) : (
         <Notice isInset icon="lock-closed-outline" text={t('refusals.not-allowed')} />
       )}

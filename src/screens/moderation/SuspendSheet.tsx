@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { reasonsByCount, type ModerationCase, type Verdict } from '@domain/moderation/case';
 import { REPORT_REASONS } from '@domain/moderation/reason';
+import { isRemovable } from '@domain/moderation/report';
 import { termSchema, type Term } from '@domain/moderation/suspension';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
@@ -27,7 +28,7 @@ export function SuspendSheet({ current, decide, onClose }: Props): ReactNode {
   const author = usePerson(current.authorId);
   const [term, setTerm] = useState<Term>('day');
   const [reason, setReason] = useState(reasonsByCount(current)[0] ?? 'other');
-  const [removesContent, setRemovesContent] = useState(true);
+  const [removesContent, setRemovesContent] = useState(isRemovable(current.target));
   const footer = (
     <>
       <ErrorLine>{decide.error}</ErrorLine>
@@ -51,13 +52,15 @@ export function SuspendSheet({ current, decide, onClose }: Props): ReactNode {
         nameOf={(option) => t(`cases.terms.${option}`)}
         onChoose={setTerm}
       />
-      <SettingRow
-        icon="trash-outline"
-        label={t('cases.alsoRemove')}
-        detail={describeRemoval(current.target, locale)}
-        isOn={removesContent}
-        onPress={() => setRemovesContent(!removesContent)}
-      />
+      {isRemovable(current.target) && (
+        <SettingRow
+          icon="trash-outline"
+          label={t('cases.alsoRemove')}
+          detail={describeRemoval(current.target, locale)}
+          isOn={removesContent}
+          onPress={() => setRemovesContent(!removesContent)}
+        />
+      )}
       <SectionLabel>{t('cases.reason')}</SectionLabel>
       <PillChoice
         fillsRow

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModerationCase } from '@domain/moderation/case';
+import { isRemovable } from '@domain/moderation/report';
 import { ActionDialog } from '@/components/ActionDialog';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
@@ -49,12 +50,14 @@ export function VerdictBar({ current, onDecided }: Props): ReactNode {
           isBusy={decide.isBusy && step === 'choose'}
           onPress={() => decide.run({ removesContent: false, sentence: null })}
         />
-        <Pill
-          isStretched
-          tone="danger"
-          label={t('cases.remove')}
-          onPress={() => setStep('remove')}
-        />
+        {isRemovable(current.target) && (
+          <Pill
+            isStretched
+            tone="danger"
+            label={t('cases.remove')}
+            onPress={() => setStep('remove')}
+          />
+        )}
         {!author?.isDeleted && (
           <Pill
             isStretched

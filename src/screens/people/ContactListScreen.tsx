@@ -14,6 +14,7 @@ import { useContactSearch } from '@/hooks/people/useContactSearch';
 import { usePickPerson } from '@/hooks/people/usePickPerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { RecentPayees } from '../wallet/RecentPayees';
 import { ContactRow } from './ContactRow';
 
 export function ContactListScreen({ navigation, route }: ScreenProps<'ContactList'>): ReactNode {
@@ -24,12 +25,15 @@ export function ContactListScreen({ navigation, route }: ScreenProps<'ContactLis
   const pick = usePickPerson(toDo);
   const people = lookup?.ok ? uniqBy([...contacts, lookup.value], ({ id }) => id) : contacts;
 
-  const addressBook = (
-    <SettingRow
-      icon="phone-portrait-outline"
-      label={t('people.addressBook')}
-      onPress={() => navigation.navigate('AddressBook', { toDo })}
-    />
+  const shortcuts = (
+    <>
+      {toDo === 'pay' && <RecentPayees onPick={pick} />}
+      <SettingRow
+        icon="phone-portrait-outline"
+        label={t('people.addressBook')}
+        onPress={() => navigation.navigate('AddressBook', { toDo })}
+      />
+    </>
   );
 
   return (
@@ -39,7 +43,7 @@ export function ContactListScreen({ navigation, route }: ScreenProps<'ContactLis
         data={people}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ContactRow person={item} onPick={pick} />}
-        ListHeaderComponent={isBlank(query) ? addressBook : null}
+        ListHeaderComponent={isBlank(query) ? shortcuts : null}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<NobodyFound query={query} lookup={lookup} isLookingUp={isLookingUp} />}
       />

@@ -12,8 +12,9 @@ import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { Payment, PaymentIntent } from '@/stores/walletStore';
 import type { ScreenProps } from '@/types/routes';
-import { CounterVerdict } from './CounterVerdict';
+import { PaymentVerdict } from './PaymentVerdict';
 import { ReceiptCard } from './ReceiptCard';
+import { Recourse } from './Recourse';
 
 function Checking({ kind, amountIqd, counterpartyId }: PaymentIntent): ReactNode {
   const { t, format } = useLocale();
@@ -29,27 +30,18 @@ function Checking({ kind, amountIqd, counterpartyId }: PaymentIntent): ReactNode
 }
 
 function PaymentOutcome({ intent, outcome }: Payment): ReactNode {
-  const { t, explain } = useLocale();
-  const { kind, amountIqd } = intent;
+  const { t } = useLocale();
   if (!outcome) return <Checking {...intent} />;
-
-  const isAtCounter = kind === 'topUp' || kind === 'cashOut';
+  if (outcome.ok && intent.kind === 'eidiya') {
+    return (
+      <EmptyState icon="moon-outline" title={t('eidiya.sentTitle')} help={t('eidiya.sentHelp')} />
+    );
+  }
+  const entry = outcome.ok && 'refId' in outcome.value ? outcome.value : null;
   return (
     <>
-      {isAtCounter && <CounterVerdict kind={kind} amountIqd={amountIqd} outcome={outcome} />}
-      {outcome.ok && 'refId' in outcome.value && (
-        <ReceiptCard entry={outcome.value} isBrief={isAtCounter} />
-      )}
-      {outcome.ok && kind === 'eidiya' && (
-        <EmptyState icon="moon-outline" title={t('eidiya.sentTitle')} help={t('eidiya.sentHelp')} />
-      )}
-      {!outcome.ok && !isAtCounter && (
-        <EmptyState
-          icon="close-circle-outline"
-          title={t('wallet.notSent')}
-          help={explain(outcome)}
-        />
-      )}
+      {(entry || !outcome.ok) && <PaymentVerdict intent={intent} outcome={outcome} />}
+      {entry && <ReceiptCard entry={entry} isBrief />}
     </>
   );
 }
@@ -57,14 +49,16 @@ function PaymentOutcome({ intent, outcome }: Payment): ReactNode {
 export function PaymentScreen({ navigation }: ScreenProps<'Payment'>): ReactNode {
   const { t } = useLocale();
   const { vibrate } = useDevice();
-  const { payment, acknowledge } = usePayment();
+  const { payment, acknowledge, noteShown } = usePayment();
   const outcome = payment?.outcome;
   const isPaid = outcome?.ok;
 
   useEffect(() => acknowledge, [acknowledge]);
   useEffect(() => {
-    if (isPaid !== undefined) vibrate(isPaid ? 'success' : 'error');
-  }, [isPaid, vibrate]);
+    if (isPaid === undefined) return;
+    vibrate(isPaid ? 'success' : 'error');
+    noteShown();
+  }, [isPaid, noteShown, vibrate]);
   useEffect(() => {
     if (outcome?.ok && 'code' in outcome.value)
       navigation.replace('Withdrawal', { hold: outcome.value });
@@ -75,6 +69,9 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>): ReactNode
       <Scroller layout="form">
         {payment && <PaymentOutcome {...payment} />}
         {outcome && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+        {outcome?.ok && 'refId' in outcome.value && payment?.intent.kind === 'transfer' && (
+          <Recourse entry={outcome.value} />
+        )}
       </Scroller>
     </SubPage>
   );

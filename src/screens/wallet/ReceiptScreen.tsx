@@ -1,42 +1,65 @@
-// The receipt of a past transaction, from which a payment can be returned.
+// The receipt of a past transaction, from which a payment can be returned or asked back.
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { isReturnable, type LedgerEntry } from '@domain/wallet/ledger';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { isPaidToMember, isReturnable, type LedgerEntry } from '@domain/wallet/ledger';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
 import { Scroller } from '@/components/ui/Scroller';
 import { WaitingRows } from '@/components/WaitingRows';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { usePerson } from '@/hooks/people/usePerson';
+import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
+import { useToaster } from '@/hooks/useToasts';
 import { useChatMoney, useLiveEntry } from '@/hooks/wallet/useChatMoney';
 import { usePrecheck } from '@/hooks/wallet/usePrecheck';
+import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { ReceiptCard } from './ReceiptCard';
+import { Recourse } from './Recourse';
 
-function ReturnButton({ entry }: { entry: LedgerEntry }): ReactNode {
+/** Around the receipt: a request for it goes above, and the plain way to return it below. */
+function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry }>): ReactNode {
   const navigation = useNavigation<ScreenProps<'Receipt'>['navigation']>();
   const { t } = useLocale();
   const { returnPayment } = useChatMoney();
   const precheck = usePrecheck();
   const payer = usePerson(entry.counterpartyId);
+  const request = useRequest();
+  const declining = useAction(() => request('wallet.declineReturn', { refId: entry.refId }), {
+    refusal: useToaster().explain,
+  });
   const [isConfirming, setConfirming] = useState(false);
-  if (!payer || payer.isDeleted) return null;
+  if (entry.type !== 'transferIn' || !payer || payer.isDeleted) return children;
 
   const details = { payeeId: payer.id, amountIqd: entry.amountIqd };
+  const isAsked = entry.returnRequest === 'asked';
+  const returning = { label: t('wallet.confirm.return.act'), onPress: () => setConfirming(true) };
   return (
     <>
-      {isReturnable(entry) && (
-        <Button
-          look="secondary"
-          label={t('wallet.confirm.return.act')}
-          onPress={() => setConfirming(true)}
-        />
+      {isReturnable(entry) && isAsked && (
+        <Notice
+          icon="arrow-undo"
+          tone="warning"
+          text={t('recourse.askedOfYou', { name: nameAndHandle(payer) })}
+        >
+          <Pill
+            label={t('bills.decline.label')}
+            isBusy={declining.isBusy}
+            onPress={declining.run}
+          />
+          <Pill isBlue {...returning} />
+        </Notice>
       )}
+      {children}
+      {isReturnable(entry) && !isAsked && <Button look="secondary" {...returning} />}
       {isConfirming && (
         <ConfirmPaymentSheet
           kind="return"
+          isChecked={isAsked}
           person={payer}
           amountIqd={entry.amountIqd}
           foreseen={precheck({ kind: 'transfer', note: '', ...details })}
@@ -49,6 +72,23 @@ function ReturnButton({ entry }: { entry: LedgerEntry }): ReactNode {
   );
 }
 
+function ReturnState({
+  entry: { type, isReturned, returnRequest },
+}: {
+  entry: LedgerEntry;
+}): ReactNode {
+  const { t } = useLocale();
+  if (isReturned) return <Notice icon="arrow-undo" text={t('wallet.wasReturned')} />;
+  if (type === 'transferOut' && returnRequest) {
+    return <Notice icon="arrow-undo" tone="warning" text={t(`recourse.${returnRequest}`)} />;
+  }
+  return (
+    returnRequest === 'declined' && (
+      <Notice icon="close-circle-outline" text={t('recourse.youDeclined')} />
+    )
+  );
+}
+
 export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactNode {
   const { t } = useLocale();
   const [refId, opened] = 'entry' in params ? [params.entry.refId, params.entry] : [params.refId];
@@ -56,9 +96,15 @@ export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): Re
   return (
     <SubPage title={t('wallet.receipt')}>
       <Scroller layout="form">
-        {entry?.isReturned && <Notice icon="arrow-undo" text={t('wallet.wasReturned')} />}
-        {entry ? <ReceiptCard entry={entry} /> : <WaitingRows />}
-        {entry?.type === 'transferIn' && <ReturnButton entry={entry} />}
+        {entry && <ReturnState entry={entry} />}
+        {entry ? (
+          <Returnable entry={entry}>
+            <ReceiptCard entry={entry} />
+          </Returnable>
+        ) : (
+          <WaitingRows />
+        )}
+        {entry && isPaidToMember(entry) && <Recourse entry={entry} />}
       </Scroller>
     </SubPage>
   );

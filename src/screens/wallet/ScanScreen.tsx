@@ -14,10 +14,10 @@ import { MemberCode } from './MemberCode';
 
 const SIDES = ['scan', 'myCode'] as const;
 
-export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
+export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useLocale();
   const { userId, profile } = useMe();
-  const [side, setSide] = useState<(typeof SIDES)[number]>('scan');
+  const [side, setSide] = useState(route.params.side);
   return (
     <SubPage title={t('wallet.payByQr')}>
       <Scroller layout="rows">

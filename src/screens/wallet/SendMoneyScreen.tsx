@@ -10,6 +10,7 @@ import { AmountForm } from '@/components/wallet/AmountForm';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { usePerson } from '@/hooks/people/usePerson';
+import { usePayeeFacts } from '@/hooks/wallet/usePayeeFacts';
 import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
@@ -22,6 +23,8 @@ export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>)
   const { t } = useLocale();
   const payee = usePerson(payeeId);
   const { transfer } = useWalletActions();
+  // Asked for now, so that the answer is there when the sheet opens.
+  usePayeeFacts(payeeId);
   const precheck = usePrecheck();
   const showOutcome = useShowOutcome('Wallet');
   const [toConfirm, setToConfirm] = useState<TransferDetails | null>(null);

@@ -13,11 +13,12 @@ import type { IconName } from '@/types/icon';
 function Action({
   icon,
   label,
+  isBlue = true,
   ...press
-}: { icon: IconName; label: string } & TouchableProps): ReactNode {
+}: { icon: IconName; label: string; isBlue?: boolean } & TouchableProps): ReactNode {
   return (
     <Touchable {...press} style={styles.action}>
-      <Disc icon={icon} size={64} isBlue />
+      <Disc icon={icon} size={54} isBlue={isBlue} />
       <Text variant="label" align="center">
         {label}
       </Text>
@@ -47,11 +48,23 @@ export function WalletActions(): ReactNode {
         disabled={!canMoveMoney}
         onPress={() => navigation.navigate(payment ? 'Payment' : 'Withdraw')}
       />
+      <Action
+        icon="scan-outline"
+        isBlue={false}
+        label={t('wallet.scan')}
+        onPress={() => navigation.navigate('Scan', { side: 'scan' })}
+      />
+      <Action
+        icon="qr-code-outline"
+        isBlue={false}
+        label={t('wallet.myCode')}
+        onPress={() => navigation.navigate('Scan', { side: 'myCode' })}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  action: { flexShrink: 1, alignItems: 'center', gap: SPACE.tight },
+  row: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', gap: SPACE.tight },
 });

@@ -1,5 +1,4 @@
 // The Wallet tab: the balance, its actions, what is pending, and the transactions by day.
-import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +9,10 @@ import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { TabPage } from '@/components/TabPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { MoreRows } from '@/components/ui/MoreRows';
-import { PillStrip } from '@/components/ui/PillStrip';
+import { PillChoice } from '@/components/ui/PillChoice';
 import { WaitingRows } from '@/components/WaitingRows';
 import { EntryRow } from '@/components/wallet/EntryRow';
-import { PaymentNotice } from '@/components/wallet/PaymentNotice';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
@@ -25,6 +22,7 @@ import { ChatMoneyRows } from '../chatMoney/ChatMoneyRows';
 import { BalanceCard } from './BalanceCard';
 import { HoldRow } from './HoldRow';
 import { WalletActions } from './WalletActions';
+import { FreezeNotice, WalletAdvice } from './WalletNotices';
 
 const FILTERS = ['all', ...ENTRY_FILTERS] as const;
 type Filter = (typeof FILTERS)[number];
@@ -43,14 +41,14 @@ function Overview({
       <AgentConsoleRow />
       <BalanceCard />
       <PinLockNotice />
-      <PaymentNotice />
+      <FreezeNotice />
       <WalletActions />
+      <WalletAdvice />
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}
       <ChatMoneyRows />
-      <PillStrip
-        isInGutter
+      <PillChoice
         label={t('wallet.filter')}
         options={FILTERS}
         chosen={filter}
@@ -62,7 +60,6 @@ function Overview({
 }
 
 export function WalletScreen(): ReactNode {
-  const navigation = useNavigation();
   const { t, format } = useLocale();
   const today = useToday();
   const [filter, setFilter] = useState<Filter>('all');
@@ -76,17 +73,6 @@ export function WalletScreen(): ReactNode {
       : format.day(createdAt, today);
   }
 
-  const buttons = (
-    <>
-      <IconButton
-        look="glass"
-        icon="qr-code-outline"
-        label={t('wallet.payByQr')}
-        onPress={() => navigation.navigate('Scan')}
-      />
-      <ActivityButton />
-    </>
-  );
   const noEntries = (
     <EmptyState
       icon="receipt-outline"
@@ -96,7 +82,7 @@ export function WalletScreen(): ReactNode {
   );
 
   return (
-    <TabPage title={t('wallet.tab')} buttons={buttons}>
+    <TabPage title={t('wallet.tab')} buttons={<ActivityButton />}>
       <CardList
         data={entries}
         keyExtractor={({ refId }) => refId}

@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { AmountForm } from '@/components/wallet/AmountForm';
+import { LargeAmount } from '@/components/wallet/LargeAmount';
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { SPACE } from '@/config/metrics';
 import { usePrecheck } from '@/hooks/wallet/usePrecheck';
@@ -21,7 +22,7 @@ import { useLocale } from '@/i18n/locale';
 import { HoldRow } from './HoldRow';
 
 export function WithdrawScreen(): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const { holds, hasOlder, loadOlder } = useWithdrawals();
   const { withdraw } = useWalletActions();
   const precheck = usePrecheck();
@@ -60,9 +61,7 @@ export function WithdrawScreen(): ReactNode {
       />
       {toConfirmIqd !== null && (
         <Sheet title={t('wallet.withdraw')} layout="form" onClose={() => setToConfirmIqd(null)}>
-          <Text variant="amount" align="center" maxFontSizeMultiplier={1.2}>
-            {format.dinars(toConfirmIqd)}
-          </Text>
+          <LargeAmount amountIqd={toConfirmIqd} />
           <PinPrompt onPin={(pin) => withdraw(toConfirmIqd, pin)} onDone={finish} />
         </Sheet>
       )}

@@ -1,6 +1,7 @@
 // One withdrawal request: its codes and the agents while it is pending, then how it ended.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isCodeExposed } from '@domain/account/newDevice';
 import type { Withdrawal } from '@domain/wallet/hold';
 import { shortReference } from '@domain/wallet/ledger';
 import { ActionDialog } from '@/components/ActionDialog';
@@ -9,9 +10,11 @@ import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
+import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { Detail } from '@/components/wallet/Detail';
+import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -22,6 +25,7 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { HOLD_LOOKS } from './holdLooks';
 import { MemberCode } from './MemberCode';
+import { FreezeNotice } from './WalletNotices';
 
 function PendingCard({
   hold,
@@ -33,10 +37,15 @@ function PendingCard({
   const { t, format } = useLocale();
   const { cancelWithdrawal } = useWalletActions();
   const isOffline = useIsOffline();
+  const { account } = useMe();
   const [isAsking, setAsking] = useState(false);
   const cancelling = useAction(() => cancelWithdrawal(hold.id), { success: onCancelled });
   return (
     <Card>
+      {account && isCodeExposed(account, hold) && (
+        <Notice icon="warning-outline" tone="danger" text={t('refusals.withdrawal-exposed')} />
+      )}
+      <FreezeNotice />
       <View>
         <Text variant="title" align="center">
           {t('withdrawals.codeFor', { amount: format.dinars(hold.amountIqd) })}

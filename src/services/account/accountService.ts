@@ -9,6 +9,8 @@ import type { Action } from '../core/api';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { mirrorValue } from '../storage/mirror';
 import type { PinLock } from './pinLock';
+import { announceSecurityChanges } from './securityAlerts';
+import { trackThisDevice, type DeviceIdentity } from './thisDevice';
 
 export interface AccountService extends AreaService {
   store: StoreApi<AccountState>;
@@ -26,9 +28,10 @@ export interface AccountService extends AreaService {
 }
 
 export function createAccountService(
-  { userId, cache, request, database }: MemberContext,
-  pinLock: PinLock,
+  context: MemberContext,
+  { pinLock, ...identity }: DeviceIdentity & { pinLock: PinLock },
 ): AccountService {
+  const { userId, cache, request, database, scope } = context;
   const store = createAccountStore();
   return {
     store,
@@ -36,14 +39,21 @@ export function createAccountService(
       Promise.all([
         mirrorValue(cache, store, 'account', z.output(accountSchema).nullable()),
         mirrorValue(cache, store, 'profile', profileSchema.nullable()),
+        mirrorValue(cache, store, 'sessionId', z.string().nullable()),
+        mirrorValue(cache, store, 'signInsAcceptedUpTo', z.number()),
       ]),
     connect() {
+      scope.run(trackThisDevice(context, store, identity));
+      announceSecurityChanges(context, store);
       database.watchDocument(paths.account(userId), accountSchema, {
         onValue(account) {
           // If it has been purged, the refusal signs this device out.
           if (!account) void request('account.checkSession', {});
+          // A lock on unconfirmed devices alone is not in the account, and must not be cleared here.
+          const lockedUntil = account?.pinLockedUntil ?? null;
+          if (lockedUntil !== (store.getState().account?.pinLockedUntil ?? null))
+            pinLock.set(lockedUntil);
           store.setState({ account });
-          pinLock.set(account?.pinLockedUntil ?? null);
         },
       });
       database.watchDocument(paths.profile(userId), profileSchema, {

@@ -9,23 +9,26 @@ const KEY = 'pinLockedUntil';
 
 interface PinLockState {
   lockedUntil: Instant | null;
+  /** The number or e-mail address that is locked, when nobody is signed in. */
+  address?: string;
 }
 
 export interface PinLock {
   store: StoreApi<PinLockState>;
   restore(): Promise<void>;
-  set(lockedUntil: Instant | null): void;
+  set(lockedUntil: Instant | null, address?: string): void;
   noteRefusal(refusal: Refusal): void;
 }
 
 export function createPinLock({ secureStore, reportError }: Device): PinLock {
   const store = createStore<PinLockState>(() => ({ lockedUntil: null }));
 
-  function set(lockedUntil: Instant | null): void {
-    if (lockedUntil === store.getState().lockedUntil) return;
-    store.setState({ lockedUntil });
+  function set(lockedUntil: Instant | null, address?: string): void {
+    const known = store.getState();
+    if (lockedUntil === known.lockedUntil && address === known.address) return;
+    store.setState({ lockedUntil, address });
     const saving = lockedUntil
-      ? secureStore.setItem(KEY, String(lockedUntil))
+      ? secureStore.setItem(KEY, [lockedUntil, address].join(' ').trim())
       : secureStore.removeItem(KEY);
     saving.catch(reportError);
   }
@@ -33,7 +36,8 @@ export function createPinLock({ secureStore, reportError }: Device): PinLock {
   return {
     store,
     async restore() {
-      store.setState({ lockedUntil: Number(await secureStore.getItem(KEY)) || null });
+      const [lockedUntil, address] = (await secureStore.getItem(KEY))?.split(' ') ?? [];
+      store.setState({ lockedUntil: Number(lockedUntil) || null, address });
     },
     set,
     noteRefusal({ reason, retryAt }) {

@@ -1,12 +1,13 @@
 // Signing in with a one-time code.
 import { signInWithCustomToken } from 'firebase/auth';
 import type { Address } from '@domain/account/address';
+import type { DeviceDetails } from '@domain/account/sessions';
 import type { ActionInput } from '@domain/api';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import type { Instant } from '@domain/time';
 import type { SendRequest } from '../core/api';
 import type { Backend } from '../core/backend';
-import type { PreferencesService } from './preferences';
+import type { PinLock } from './pinLock';
 
 export interface SignIn {
   requestCode(address: Address): Promise<Result<{ resendAt: Instant }>>;
@@ -18,14 +19,14 @@ export interface SignIn {
 export function createSignIn(
   request: SendRequest,
   getBackend: () => Backend,
-  preferences: PreferencesService,
+  { describeDevice, pinLock }: { describeDevice(): DeviceDetails; pinLock: PinLock },
 ): SignIn {
   // A code works once, so its token is kept in case the network drops before it is used.
   let unused: { proof: string; token: string } | null = null;
 
   return {
     async requestCode(address) {
-      const sent = await request('requestCode', { address, language: preferences.language() });
+      const sent = await request('requestCode', { address, language: describeDevice().language });
       // The code sent a moment ago is still good, so carry on to where it is typed.
       const wasJustSent = !sent.ok && sent.reason === 'code-too-soon';
       return wasJustSent && sent.retryAt ? succeed({ resendAt: sent.retryAt }) : sent;
@@ -33,8 +34,12 @@ export function createSignIn(
     async verifyCode(input) {
       const proof = JSON.stringify(input);
       if (unused?.proof !== proof) {
-        const verified = await request('verifyCode', input);
-        if (!verified.ok) return verified;
+        const verified = await request('verifyCode', { ...input, device: describeDevice() });
+        if (!verified.ok) {
+          const { reason, retryAt } = verified;
+          if (reason === 'pin-locked' && retryAt) pinLock.set(retryAt, input.address.value);
+          return verified;
+        }
         unused = { proof, token: verified.value.token };
       }
       try {
@@ -46,7 +51,7 @@ export function createSignIn(
       return DONE;
     },
     async resetPin(input) {
-      const reset = await request('account.resetPin', input);
+      const reset = await request('account.resetPin', { ...input, device: describeDevice() });
       if (!reset.ok) return reset;
       if ('readyAt' in reset.value) return succeed(reset.value);
       const { token } = reset.value;

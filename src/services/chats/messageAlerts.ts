@@ -6,6 +6,7 @@ import type { Message } from '@domain/chats/message';
 import { SECOND_MS } from '@domain/time';
 import { attributed, isolate } from '@/i18n/bidi';
 import { describeContent } from '@/i18n/describeContent';
+import { nameAndHandle } from '@/i18n/describePerson';
 import type { Locale } from '@/i18n/locale';
 import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
@@ -22,6 +23,9 @@ export interface MessageAlerts {
   consider(messages: Message[]): void;
   withdraw(messages: Message[]): void;
 }
+
+// These are announced from the ledger, through Activity, even in a chat that is muted or open.
+const PAID_KINDS = ['gift', 'payment'];
 
 const idOf = ({ conversationId, id }: Message): string => keyOfMessage(conversationId, id);
 
@@ -55,6 +59,7 @@ export function createMessageAlerts(
       senderId !== userId &&
       createdAt > startedAt &&
       (wantsAttention(content) || invitesMe(message)) &&
+      !PAID_KINDS.includes(content.kind) &&
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
       !summaries[conversationId]?.unreadAt.includes(createdAt) &&
@@ -68,11 +73,17 @@ export function createMessageAlerts(
     locale: Locale,
   ): { title: string; body: string } {
     const { t } = locale;
-    const sender = people.store.getState().people[senderId]?.displayName ?? t('notices.someone');
+    const person = people.store.getState().people[senderId];
+    const sender = person?.displayName ?? t('notices.someone');
+    const name = nameAndHandle(person);
+    // Without its greeting: nothing that a member writes may borrow the look of money.
+    if (content.kind === 'eidiya')
+      return { title: t('eidiya.name'), body: t('eidiya.from', { name }) };
     const title = store.getState().summaries[conversationId]?.group?.title ?? t('common.appName');
     if (content.kind === 'notice')
       return { title, body: t('notices.addedYou', { actor: isolate(sender) }) };
     const { text } = describeContent(shortened(content, PREVIEW_CHARACTERS), locale);
+    if (content.kind === 'bill') return { title: name, body: text };
     const type = typeOfChat(conversationId);
     return {
       title: type === 'direct' ? sender : title,
@@ -92,7 +103,7 @@ export function createMessageAlerts(
     if (!shown.includes(message) || scope.isClosed()) return;
     notifier.notify({
       id: idOf(message),
-      channel: 'messages',
+      channel: message.content.kind === 'eidiya' ? 'money' : 'messages',
       icon: ICONS[type],
       route: { name: 'Conversation', params: { chatId } },
       describe: (locale) => describe(message, locale),

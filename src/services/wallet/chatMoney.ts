@@ -4,13 +4,14 @@ import type { z } from 'zod';
 import type { ActionInput, ActionName } from '@domain/api';
 import { collections, paths } from '@domain/paths';
 import { succeed, type Result } from '@domain/result';
-import { billSchema, storedBillSchema, type Bill } from '@domain/wallet/bill';
+import { billSchema, storedBillSchema, type Bill, type StoredBill } from '@domain/wallet/bill';
 import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { WalletStore } from '@/stores/walletStore';
 import type { Action } from '../core/api';
-import { createLiveList, type LiveList } from '../core/liveList';
+import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
+import { pathOf } from '../media/filePaths';
 import type { Payments } from './payments';
 
 export type Unsigned<Name extends ActionName> = Omit<ActionInput<Name>, 'idempotencyKey' | 'pin'>;
@@ -19,6 +20,8 @@ export type Watch<Value> = (id: string, onValue: (value: Value) => void) => () =
 export interface ChatMoney {
   /** Those that the member sent or has a share in, whatever became of their cards. */
   bills: LiveList;
+  /** Those that wait for the member, however many have come since. */
+  dueBills: LiveList;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
   sendBill: Action<'wallet.sendBill'>;
@@ -52,13 +55,16 @@ export function createChatMoney(
       );
   }
 
+  const billsNamingMe = (field: 'partyIds' | 'dueIds'): Source<StoredBill> => ({
+    query: () =>
+      query(database.collection(collections.bills), where(field, 'array-contains', userId)),
+    schema: storedBillSchema,
+    idOf: ({ id }) => id,
+  });
+
   return {
-    bills: createLiveList(context, store, 'bills', {
-      query: () =>
-        query(database.collection(collections.bills), where('partyIds', 'array-contains', userId)),
-      schema: storedBillSchema,
-      idOf: ({ id }) => id,
-    }),
+    bills: createLiveList(context, store, 'bills', billsNamingMe('partyIds')),
+    dueBills: createLiveList(context, store, 'dueBills', billsNamingMe('dueIds')),
     watchBill: watching(paths.bill, billSchema),
     watchEntry: watching(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),

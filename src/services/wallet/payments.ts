@@ -10,6 +10,8 @@ type Submit = (idempotencyKey: string) => Promise<Result<Receipt>>;
 export interface Payments extends AreaService {
   /** A refusal means that nothing moved. Otherwise the store's `payment` tells the rest. */
   pay(details: Omit<PaymentIntent, 'idempotencyKey'>, submit: Submit): Promise<Result>;
+  /** Remembers when its outcome was first on the screen, in case the app restarts before Done. */
+  noteShown(): void;
   /** Forgets a payment whose outcome the member has seen. One in doubt stays. */
   acknowledge(): void;
 }
@@ -20,7 +22,7 @@ function needsWholeScreen({ kind }: PaymentIntent, { reason }: Refusal): boolean
 }
 
 export function createPayments(context: MemberContext, store: WalletStore): Payments {
-  const { request, connection, device, scope, durableStore } = context;
+  const { request, clock, connection, device, scope, durableStore } = context;
   const table = durableStore.table('payments', paymentIntentSchema);
   let isSending = false;
 
@@ -62,8 +64,13 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
       if (connection.isOffline()) return refuse('offline');
       if (isSending || store.getState().payment) return refuse('payment-in-progress');
       isSending = true;
-      const intent = { ...details, idempotencyKey: device.newId() };
+      const intent = { ...details, idempotencyKey: device.newId(), startedAt: clock.now() };
       return send(intent, submit).finally(() => (isSending = false));
+    },
+    noteShown() {
+      const intent = store.getState().payment?.intent;
+      if (intent && !intent.shownAt)
+        scope.run(table.put(intent.idempotencyKey, { ...intent, shownAt: clock.now() }));
     },
     acknowledge() {
       const { payment } = store.getState();

@@ -81,9 +81,15 @@ export function createWalletService(context: MemberContext, people: PeopleServic
     restore: () =>
       Promise.all([
         mirrorValue(cache, store, 'wallet', z.output(walletSchema).nullable()),
-        ...[payments, gifts, chatMoney.bills, withdrawalHolds, eidiyaHolds, statement].map((part) =>
-          part.restore(),
-        ),
+        ...[
+          payments,
+          gifts,
+          chatMoney.bills,
+          chatMoney.dueBills,
+          withdrawalHolds,
+          eidiyaHolds,
+          statement,
+        ].map((part) => part.restore()),
       ]),
     connect() {
       database.watchDocument(paths.wallet(userId), walletSchema, {

@@ -15,15 +15,24 @@ async function proofOf(address) {
   return { address, code: must(await issueCode(server, address, async () => DONE)).code };
 }
 
+const NEW_ADDRESS = {
+  input: async () => ({
+    ...(await proofOf({ kind: 'email', value: `${newUsername()}@example.com` })),
+    pin: PIN,
+  }),
+};
+const alwaysRefused = (reason) => ({
+  friend: reason,
+  stranger: reason,
+  blocked: reason,
+  suspended: reason,
+});
+
 export const actions = {
   requestCode: { ...PUBLIC, input: () => ({ address: phone(newNumber()), language: 'ar' }) },
   verifyCode: { ...PUBLIC, input: ({ me }) => proofOf(phone(me.phone)) },
-  'account.addAddress': {
-    input: async () => ({
-      ...(await proofOf({ kind: 'email', value: `${newUsername()}@example.com` })),
-      pin: PIN,
-    }),
-  },
+  'account.addAddress': NEW_ADDRESS,
+  'account.changeAddress': NEW_ADDRESS,
   'account.cancelDeletion': { ...NO_INPUT, suspended: 'ok' },
   'account.cancelPinReset': { ...NO_INPUT, suspended: 'ok' },
   'account.changePin': { input: () => ({ pin: PIN, newPin: PIN }), suspended: 'ok' },
@@ -31,18 +40,24 @@ export const actions = {
   'account.checkUsername': { input: () => ({ username: newUsername() }) },
   'account.createPin': {
     input: () => ({ pin: PIN }),
-    friend: 'pin-already-set',
-    stranger: 'pin-already-set',
-    blocked: 'pin-already-set',
-    suspended: 'pin-already-set',
+    ...alwaysRefused('pin-already-set'),
   },
   'account.createProfile': { input: (scene) => ({ ...names(scene), birthDate: yearsAgo(30) }) },
-  'account.endOtherSessions': { ...NO_INPUT, suspended: 'ok' },
+  'account.endOtherSessions': { input: () => ({ pin: PIN }), suspended: 'ok' },
+  'account.endSession': { input: () => ({ sessionId: 'a', pin: PIN }), suspended: 'ok' },
   'account.markActivitySeen': { input: () => ({ upTo: 1 }), suspended: 'ok' },
+  'account.recordUse': {
+    input: () => ({ device: { name: 'Phone', language: 'ar' } }),
+    suspended: 'ok',
+  },
+  'account.rejectSignIn': { input: () => ({ pin: PIN }), suspended: 'ok' },
+  'account.removeAddress': { input: () => ({ kind: 'email', pin: PIN }) },
   'account.requestDeletion': { input: () => ({ pin: PIN }), suspended: 'ok' },
   'account.resetPin': { ...PUBLIC, input: ({ me }) => proofOf(phone(me.phone)) },
   'account.setGovernorate': { input: () => ({ governorate: 'basra' }), suspended: 'ok' },
   'account.setTwoFactor': { input: () => ({ pin: PIN, enabled: false }), suspended: 'ok' },
+  'account.signOut': { ...NO_INPUT, suspended: 'ok' },
+  'account.undoPin': { input: () => ({ newPin: PIN }), ...alwaysRefused('pin-undo-over') },
   'account.updateProfile': { input: names },
 
   'people.find': {

@@ -5,9 +5,10 @@ import { paths } from '@domain/paths';
 import { must } from '../../../dev/samples/builders';
 import { CHAT } from '../chatData';
 import { billOf, newBill, newEidiya, paymentOf } from '../chatMoney';
+import { PIN } from '../fixtures';
 import { newGroup } from '../groups';
 import { cashOutOf, givingOf, memberCodeOf, newGift, newWithdrawal, signed } from '../money';
-import { OWNER_LISTS, OWNER_READS, ownerOnly, SERVER_ONLY } from './rows';
+import { NO_INPUT, OWNER_LISTS, OWNER_READS, ownerOnly, SERVER_ONLY } from './rows';
 
 const ownersWithdrawal = async ({ owner }) => ({
   hold: await newWithdrawal(owner, 250),
@@ -17,6 +18,9 @@ const ownersWithdrawal = async ({ owner }) => ({
 const ownersBill = async ({ owner, friends }) => ({
   bill: await newBill(owner, await newGroup(owner, friends), friends, 250),
 });
+
+const ownersTransferTo = async (owner, { id: payeeId }) =>
+  must(await owner.act('wallet.transfer', signed({ payeeId, amountIqd: 250, note: '' })));
 
 export const actions = {
   // A withdrawal takes the member's own code, so a block does not keep them from their cash.
@@ -37,6 +41,11 @@ export const actions = {
     blocked: 'member-unavailable',
   },
 
+  'wallet.askForReturn': {
+    ...ownerOnly('not-allowed'),
+    given: ({ owner, friends }) => ownersTransferTo(owner, friends[0]),
+    input: ({ refId }) => ({ refId }),
+  },
   'wallet.cancelWithdrawal': {
     ...ownerOnly('withdrawal-code-wrong'),
     given: ownersWithdrawal,
@@ -49,6 +58,18 @@ export const actions = {
     input: ({ bill }) => ({ billId: bill.id, change: { kind: 'close' } }),
     suspended: 'not-allowed',
   },
+  'wallet.checkPayee': { input: ({ owner }) => ({ payeeId: owner.id }) },
+  'wallet.declineReturn': {
+    async input({ owner, me, friends }) {
+      const { refId } = await ownersTransferTo(owner, me.isFriend ? me : friends[0]);
+      must(await owner.act('wallet.askForReturn', { refId }));
+      return { refId };
+    },
+    stranger: 'not-allowed',
+    suspended: 'ok',
+  },
+  'wallet.freeze': { ...NO_INPUT, suspended: 'ok' },
+  'wallet.unfreeze': { input: () => ({ pin: PIN }), suspended: 'ok' },
   'wallet.findMember': {
     input: async ({ owner }) => ({ memberCode: await memberCodeOf(owner) }),
   },
@@ -69,16 +90,10 @@ export const actions = {
   },
   'wallet.returnPayment': {
     async input({ owner, me, friends }) {
-      const transfer = signed({
-        payeeId: (me.isFriend ? me : friends[0]).id,
-        amountIqd: 250,
-        note: '',
-      });
-      const { refId } = must(await owner.act('wallet.transfer', transfer));
+      const { refId } = await ownersTransferTo(owner, me.isFriend ? me : friends[0]);
       return signed({ refId, payeeId: owner.id });
     },
     stranger: 'not-allowed',
-    blocked: 'cannot-reach',
   },
   'wallet.sendBill': {
     input: ({ owner, me }) => billOf(directChatId(owner.id, me.id), [owner], 250),

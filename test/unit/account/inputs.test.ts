@@ -1,5 +1,6 @@
 import { parseEmail } from '@domain/account/address';
 import { checkAge, isMinor, parseBirthDate } from '@domain/account/birthDate';
+import { checkPinStrength } from '@domain/account/pinStrength';
 import { isReservedUsername, parseDisplayName, parseUsername } from '@domain/account/profile';
 import { digitsTypedSoFar, parseSixDigits } from '@domain/account/sixDigits';
 import { pickLanguage } from '@domain/language';
@@ -74,4 +75,15 @@ test.each([
   [['fa-IR'], 'ar'],
 ])('a device in %j starts in %s', (tags, language) => {
   expect(pickLanguage(tags)).toBe(language);
+});
+
+test.each([
+  ['pin-run', ['012345', '567890', '654321', '890123']],
+  ['pin-repeats', ['777777', '121212', '482482', '111222', '112233']],
+  ['pin-birth-date', ['070394', '030794', '940307', '731994', '199437', '031994']],
+  [undefined, ['482913', '135790', '112358']],
+])('a new PIN of someone born on 7 March 1994 is refused as %s', (reason, pins) => {
+  expect(pins.map((pin) => checkPinStrength(pin, '1994-03-07').reason)).toEqual(
+    pins.map(() => reason),
+  );
 });
