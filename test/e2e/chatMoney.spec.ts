@@ -39,7 +39,10 @@ async function payAndReturn({ ali, sara, t, format }) {
   await fillAmount(ali, format.grouped(2000), 'Taxi');
   await payAndLeaveReceipt(ali);
   await expect(cardOn(ali, 'Taxi')).toContainText(format.dinars(2000));
-  await sara.seesToast('Taxi');
+  await sara.seesToast(t('activity.transferIn.title'));
+  await sara.tap(t('common.back'));
+  await expect(sara.row('chat', 'Ali').getByRole('img', { name: t('wallet.seal') })).toBeVisible();
+  await openChat(sara, ali.member);
 
   const [reference] = (await cardOn(sara, 'Taxi').innerText()).match(REFERENCE);
   await cardOn(sara, 'Taxi').click();
@@ -81,6 +84,8 @@ async function collect({ ali, sara, noor, t, format }) {
   await fillAmount(ali, format.grouped(20_001), 'Generator', 'bills.collection.send');
 
   const payShare = t('bills.payAmount', { amount: format.dinars(5000) });
+  for (const words of [t('bills.yourShare') + format.dinars(5000), `@${ali.member.username}`])
+    await expect(cardOn(sara, 'Generator')).toContainText(words);
   await sara.tap(payShare);
   await payAndLeaveReceipt(sara);
   await expect(cardOn(noor, 'Generator')).toContainText('Sara');
@@ -92,7 +97,7 @@ async function collect({ ali, sara, noor, t, format }) {
   await expect(cardOn(sara, 'Generator')).toContainText(`Noor${t('bills.states.cash')}`);
   await expect(noor.button(payShare)).toHaveCount(0);
   await tapAndConfirm(ali, 'bills.collection.close.label');
-  await expect(cardOn(noor, 'Generator')).toContainText(t('bills.closedAt', { done: 3, all: 4 }));
+  await expect(cardOn(noor, 'Generator')).toContainText(t('bills.closedAt', { done: 2, all: 3 }));
   await ali.tap(t('common.back'));
 }
 

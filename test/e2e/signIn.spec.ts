@@ -3,14 +3,9 @@ import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
 import { Phone } from '../support/phone';
 import { anotherCode, newMember, newNumber, newUsername } from '../support/fixtures';
+import { setUpProfile } from '../support/steps/account';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
-
-async function setUpProfile(phone, { username = newUsername(), year = '1995' } = {}) {
-  const fields = { Name: 'نور الهدى', Username: username, Day: '٧', Month: '3', Year: year };
-  for (const [label, text] of Object.entries(fields)) await phone.field(label).fill(text);
-  await phone.tap('Continue');
-}
 
 test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account', async ({
   newPhone,

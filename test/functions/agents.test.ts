@@ -186,7 +186,7 @@ describe('an agent completes a withdrawal just as', () => {
         amountIqd: 1000,
       },
       idempotencyKey: 'racing',
-      pin: PIN,
+      pin: null,
       alsoWrite: async () => must(await end(member, hold, agent.id)),
     });
     expect([paid.reason, (await read(paths.hold(member.id, hold.id))).state]).toEqual([

@@ -41,7 +41,7 @@ export function createNotifier({ attention, device, preferences, toasts }: Parts
   let toldIds: string[] = [];
 
   return {
-    notify({ id, icon, route, describe }) {
+    notify({ id, channel, icon, route, describe }) {
       if (toldIds.includes(id)) return;
       toldIds = [...toldIds, id].slice(-MAX_REMEMBERED);
 
@@ -51,7 +51,9 @@ export function createNotifier({ attention, device, preferences, toasts }: Parts
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
       if (attention.getState().isInForeground) {
         const onPress = (): void => attention.setState({ wantedRoute: route });
-        toasts.setState({ toast: { id, icon, title, body, onPress } });
+        const isMoney = channel === 'money';
+        toasts.setState({ toast: { id, icon, title, body, isMoney, onPress } });
+        if (isMoney) device.playMoneyTone();
       } else {
         device.tray.show({ id, title, body, route }).catch(device.reportError);
       }

@@ -21,6 +21,7 @@ export const TITLES = {
 };
 
 export const WORDS = {
+  cheated: 'دفعت العربون وما وصلني الموبايل',
   question: 'الجمعة نروح لشارع المتنبي؟',
   newest: 'ونشرب چاي بالشابندر ☕',
   photo: 'کۆڕەک، ئەم بەیانییە',

@@ -2,14 +2,14 @@
 import { expect } from '@playwright/test';
 import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
 import { refuse } from '@domain/result';
-import { MINUTE_MS } from '@domain/time';
+import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
 import { post } from '../../groups';
 import { anotherCode, codesSentTo, newNumber, server } from '../../fixtures';
 import { REMARKS } from '../cast';
-import { BACK, enterPin, scrollTo, setAccount, tab, type } from '../moves';
+import { BACK, enterPin, row, scrollTo, setAccount, tab, type } from '../moves';
 import { answer, stubbed, removeStubs } from '../stubs';
-import { ALERT, beforeTime, css, heading, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
+import { ALERT, beforeTime, css, heading, item, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
 import { dialog, inTab, passage, screen, sheet, state } from '../entry';
 
 const DATABASE = '**/google.firestore.v1.Firestore/**';
@@ -59,8 +59,23 @@ const signingIn = [
   ),
 ];
 
+const sessionAt = (at) => ({
+  id: 'other',
+  deviceName: 'samsung SM-A155F',
+  signedInAt: new Date(at),
+  lastUsedAt: new Date(at),
+});
+const listOldPhone = setAccount('member', () => ({
+  'sessions.other': sessionAt(Date.now() - 3 * DAY_MS),
+}));
+const signInElsewhere = setAccount('newcomer', () => ({ lastSignIn: sessionAt(Date.now()) }));
+const setPinElsewhere = setAccount('newcomer', () => ({
+  pinProbation: { signedInAt: new Date(), until: new Date(Date.now() + DAY_MS) },
+}));
+
 const inSettings = [
-  screen('AddAddress', 'account.email.add', 'account.email.help'),
+  screen('Address', 'account.email.add', 'account.email.help'),
+  screen('Address', 'account.phone.label', 'account.phone.change', { name: 'change-number' }),
   screen('Privacy', 'privacy.title', 'privacy.settings.whoCanCall', {
     isMain: true,
     empty: 'privacy.underAge',
@@ -78,11 +93,19 @@ const inSettings = [
   }),
   screen('NewPin', 'account.changePin', 'account.newPinHelp'),
   screen('ForgotPin', 'pinReset.forgot', 'pinReset.help'),
-  dialog('other-devices', 'privacy.otherDevices', 'privacy.otherDevicesHelp'),
+  screen('Devices', 'devices.title', item('device'), {
+    isMain: true,
+    before: [listOldPhone],
+    empty: 'devices.noOthers',
+    onward: [sheet('other-devices', 'devices.endAll.label', 'devices.endAll.help')],
+  }),
   screen('HiddenAccounts', 'reels.hiddenAccounts', PERSON, { empty: 'reels.noHidden' }),
   state('settings-foot', [scrollTo('account.signOut')], 'account.signOut'),
   sheet('language', 'account.language', heading('account.language')),
   screen('Look', 'account.appearance', 'account.previewSent'),
+  screen('Help', 'help.title', 'help.staySafe', {
+    onward: [state('limits', [scrollTo(row('detail'))], 'help.lock')],
+  }),
   screen('Deletion', 'deletion.request', 'deletion.help', {
     onward: [sheet('confirm-deletion', 'deletion.confirm', 'deletion.confirmTitle')],
   }),
@@ -152,6 +175,16 @@ export const account = {
     }),
     state('pin-being-reset', [resetPin], beforeTime('pinReset.pendingNotice'), {
       back: [setAccount('newcomer', () => ({ pinReset: null }))],
+    }),
+    state('new-sign-in', [signInElsewhere], 'devices.wasMe', {
+      back: [setAccount('newcomer', () => ({ lastSignIn: null, pinProbation: null }))],
+      onward: [
+        state('pin-set-elsewhere', [setPinElsewhere], 'devices.pinNotice'),
+        state('secure-account', ['devices.notMe'], 'devices.undoHelp', {
+          route: 'SecureAccount',
+          back: [BACK],
+        }),
+      ],
     }),
     state('crashed', [storeFormat('999'), (phone) => phone.restart()], 'common.crashHelp', {
       back: [takeCrashReport, storeFormat('1'), 'common.tryAgain', (phone) => phone.isHome()],

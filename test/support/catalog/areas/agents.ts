@@ -1,7 +1,9 @@
 // The agent console, and a member at the counter.
-import { enterPin, tab, type } from '../moves';
+import { enterPin, setAccount, tab, type } from '../moves';
 import { ALERT, heading, item, labelled, WHEN_ONLINE } from '../signs';
 import { screen, state } from '../entry';
+
+const setTwoFactor = (twoFactorEnabled) => setAccount('agent', () => ({ twoFactorEnabled }));
 
 const atCounter = [
   state('unknown-code', [type('wallet.memberCode', '1234'), 'wallet.findMember'], ALERT),
@@ -24,6 +26,9 @@ export const agents = {
     state('wallet', [tab('wallet')], 'agents.console', {
       back: [tab('chats')],
       onward: [
+        state('needs-two-factor', [setTwoFactor(false), 'agents.console'], 'safeguards.gateTitle', {
+          back: [BACK, setTwoFactor(true)],
+        }),
         screen('AgentConsole', 'agents.console', item('detail'), {
           isMain: true,
           offline: WHEN_ONLINE,

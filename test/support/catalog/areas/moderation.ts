@@ -15,6 +15,7 @@ const inConsole = [
       sheet('suspend', 'cases.suspend', PERSON),
     ],
   }),
+  state('payment-case', [row('case', WORDS.cheated)], 'recourse.payersWords', { back: [BACK] }),
   pill('suspended', ['cases.lists.queue', 'cases.lists.suspended'], item('suspended'), {
     ...SERVED,
     onward: [dialog('lift', counted('cases.lift'), 'cases.liftTitle')],

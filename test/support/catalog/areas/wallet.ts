@@ -1,11 +1,13 @@
 // The wallet: sending, topping up, withdrawing and receipts.
 import { kebabCase } from 'es-toolkit';
 import { GOVERNORATES } from '@domain/agents/governorates';
-import { collections } from '@domain/paths';
-import { MINUTE_MS } from '@domain/time';
+import { collections, paths } from '@domain/paths';
+import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { deleteAll } from '@functions/platform/sweep';
+import { act, must } from '../../../../dev/samples/builders';
+import { signed } from '../../money';
 import { loseRepliesOf } from '../../steps/wallet';
-import { db } from '../../fixtures';
+import { db, server } from '../../fixtures';
 import { NAMES } from '../cast';
 import {
   BACK,
@@ -21,7 +23,17 @@ import {
   type,
 } from '../moves';
 import { removeStubs } from '../stubs';
-import { ALERT, css, heading, item, labelled, PIN_FIELD, PIN_LOCKED, WHEN_ONLINE } from '../signs';
+import {
+  ALERT,
+  beforeTime,
+  css,
+  heading,
+  item,
+  labelled,
+  PIN_FIELD,
+  PIN_LOCKED,
+  WHEN_ONLINE,
+} from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../entry';
 
 const ENTRY = item('transaction');
@@ -68,7 +80,38 @@ const unlockPin = setAccount('member', () => ({ pinLockedUntil: null }));
 const loseRequests = ({ page }) => page.route('**/wallet', (route) => route.abort());
 const isChecking = (phone) => phone.sees(phone.t('wallet.checking'));
 
+const setWallet =
+  (fields) =>
+  (_, { member }) =>
+    db.doc(paths.wallet(member.id)).update(fields);
+const sent = (phone) => phone.row('transaction', 'اشتراك المولدة').first();
+async function payAndAskBack(_, { member, ali }) {
+  const payment = signed({ payeeId: member.id, amountIqd: 15_000, note: '' });
+  const { refId } = must(await act(server, ali.id, 'wallet.transfer', payment));
+  must(await act(server, ali.id, 'wallet.askForReturn', { refId }));
+}
+const topUpNow = (_, { member, agent }) =>
+  act(server, agent.id, 'agents.topUp', signed({ memberId: member.id, amountIqd: 50_000 }));
+const toastLeaves = ({ page }) => page.getByRole('status').waitFor({ state: 'detached' });
+
+const safeguards = [
+  state('frozen', [setWallet({ freeze: { signedInAt: new Date() } })], 'safeguards.unfreeze', {
+    back: [setWallet({ freeze: null })],
+    onward: [sheet('unfreeze', 'safeguards.unfreeze', 'account.currentPinHelp')],
+  }),
+  state(
+    'capped',
+    [setWallet({ cap: { leftIqd: 25_000, until: new Date(Date.now() + 3 * DAY_MS) } })],
+    beforeTime('safeguards.capped'),
+    {
+      back: [setWallet({ cap: null })],
+    },
+  ),
+  state('money-banner', [topUpNow], css('[role=status]'), { back: [toastLeaves] }),
+];
+
 const sending = [
+  state('recent-payees', ['wallet.send'], item('recent-payee'), { back: [BACK] }),
   screen('SendMoney', payee, labelled('wallet.amount'), {
     before: toAmount,
     back: [BACK, BACK],
@@ -110,6 +153,7 @@ export const wallet = {
       empty: 'wallet.emptyTitle',
       offline: 'common.offline',
       onward: [
+        ...safeguards,
         screen('TopUp', topUp, item('agent'), {
           isMain: true,
           offline: WHEN_ONLINE,
@@ -130,13 +174,15 @@ export const wallet = {
           'withdrawals.explained.completed',
           { back: [BACK, BACK] },
         ),
-        screen('Scan', 'wallet.payByQr', 'wallet.memberCodeHint', {
+        screen('Scan', 'wallet.scan', 'wallet.memberCodeHint', {
           onward: [pill('my-code', ['wallet.scan', 'wallet.myCode'], item('member-code'))],
         }),
-        state('scan-denied', [denyDevices, 'wallet.payByQr'], 'common.openSettings', {
+        state('scan-denied', [denyDevices, 'wallet.scan'], 'common.openSettings', {
           back: [BACK, grantDevices],
         }),
         screen('Withdrawal', row('withdrawal'), item('withdrawal-code'), {
+          // It was made before this phone signed in.
+          before: [setAccount('member', () => ({ lastSignInWithoutPinAt: null }))],
           isMain: true,
           onward: [
             dialog('cancel-withdrawal', 'withdrawals.cancel', 'withdrawals.cancelHelp', {
@@ -147,6 +193,10 @@ export const wallet = {
         state('transactions', [scrollTo(row('transaction'))], ENTRY, { isMain: true }),
         filter('transfers', {
           onward: [
+            screen('Receipt', sent, 'recourse.ask', {
+              name: 'sent-receipt',
+              onward: [sheet('report-payment', 'recourse.report', 'recourse.reportHelp')],
+            }),
             screen('Receipt', received, item('detail'), {
               isMain: true,
               onward: [
@@ -160,6 +210,12 @@ export const wallet = {
           ],
         }),
         ...['gifts', 'topUps', 'withdrawals'].map((name) => filter(name)),
+        state(
+          'asked-back',
+          [payAndAskBack, 'recourse.marks.asked', toastLeaves],
+          'bills.decline.label',
+          { back: [BACK] },
+        ),
         ...sending,
       ],
     }),

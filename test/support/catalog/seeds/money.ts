@@ -4,7 +4,9 @@ import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { stockGifts } from '@functions/admin/gifts';
+import { must } from '../../../../dev/samples/builders';
 import { newBill, newEidiya, paymentOf } from '../../chatMoney';
+import { fileReport } from '../../moderation';
 import { cashOutOf, makeAgent, newWithdrawal, signed } from '../../money';
 import { NAMES, WORDS } from '../cast';
 import { ageChat, readChat } from './chats';
@@ -78,6 +80,9 @@ export async function seedMoney(fixtures, scale) {
   for (const customer of [ali, sara, ...crowd.slice(2 - 3 * scale)])
     await topUp(agent, customer, 100_000);
   await Promise.all([fillLedger(fixtures, scale), postCards(fixtures, scale)]);
+  const deposit = signed({ payeeId: crowd[0].id, amountIqd: 20_000, note: 'عربون' });
+  const { refId: id } = await does(sara, 'wallet.transfer', deposit);
+  must(await fileReport(sara, { type: 'payment', id }, { reason: 'fraud', words: WORDS.cheated }));
   await newWithdrawal(member, 50_000, project);
   const { code } = await newWithdrawal(sara, 25_000, project);
   const account = await project.db.doc(paths.account(sara.id)).get();

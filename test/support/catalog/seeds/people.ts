@@ -89,10 +89,10 @@ export async function seedPeople(project, scale) {
     /** Blocked by the member, and suspended. */
     outcasts: passersby.slice(0, 2 * scale),
   };
-  const { member, ali, rojan, sara, agent, crowd } = people;
+  const { member, ali, rojan, sara, agent, moderator, crowd } = people;
   await Promise.all([
     acquaint(people, scale),
-    each([member, ali, sara, agent, crowd.at(-1)], ({ id }) => givePin(project, id)),
+    each([member, ali, sara, agent, moderator, crowd.at(-1)], ({ id }) => givePin(project, id)),
     portray(member, 'palms', 'بغدادية. أحب الچاي والتصوير.'),
     portray(ali, 'marsh', 'من البصرة، وأسافر كل ما أگدر.'),
     portray(rojan, 'dusk', 'شاخەوان لە هەولێرەوە.'),
