@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { sortBy } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { createLocale } from '@/i18n/locale';
-import { codesSentTo, read } from './fixtures';
+import { codesSentTo, PIN, read } from './fixtures';
 
 export class Phone {
   member;
@@ -67,7 +67,7 @@ export class Phone {
     this.member = member;
     await this.passCode(member.phone);
     if ((await read(paths.account(member.id))).twoFactorEnabled)
-      await this.field(this.t('account.pin')).fill(member.pin);
+      await this.field(this.t('account.pin')).fill(PIN);
     await this.isHome();
   }
 

@@ -1,5 +1,5 @@
 // The agent console, and a member at the counter.
-import { enterPin, setAccount, tab, type } from '../moves';
+import { BACK, enterPin, setAccount, tab, type } from '../moves';
 import { ALERT, heading, item, labelled, WHEN_ONLINE } from '../signs';
 import { screen, state } from '../entry';
 
