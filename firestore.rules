@@ -76,6 +76,23 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9-]{1,64}');
     }
 
+    // A choice made offline arrives late, and must not undo a later one from another device.
+    function isLatestChoice(after, before) {
+      return after >= before && after <= request.time + duration.value(1, 'm');
+    }
+
+    function timeIn(data, field) {
+      return data.get(field, timestamp.value(0));
+    }
+
+    function storedTime(field) {
+      return timeIn(resource == null ? {} : resource.data, field);
+    }
+
+    match /system/minimumBuild {
+      allow get: if request.auth != null;
+    }
+
     // Accounts and people
 
     match /accounts/{userId} {
@@ -87,6 +104,10 @@ service cloud.firestore {
 
       match /activity/{activityId} {
         allow list: if isMe(userId) && isPaged();
+      }
+
+      match /encodings/{encodingId} {
+        allow get: if isMe(userId);
       }
 
       match /rings/{authorId} {
@@ -113,17 +134,21 @@ service cloud.firestore {
       match /chats/{conversationId} {
         function isChatSettings(data) {
           return data.keys().hasOnly([
-              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'hiddenIds', 'updatedAt'
+              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'hiddenIds', 'chosenAt', 'updatedAt'
             ])
             && data.conversationId == conversationId
             && data.get('mutedUntil', request.time) is timestamp
             && data.get('pinnedAt', request.time) is timestamp
-            && data.get('clearedAt', request.time) is timestamp
-            && data.get('deletedAt', request.time) is timestamp
+            && timeIn(data, 'clearedAt') >= storedTime('clearedAt')
+            && timeIn(data, 'deletedAt') >= storedTime('deletedAt')
+            && data.get('chosenAt', {}).keys().hasOnly(['mutedUntil', 'pinnedAt'])
+            && isLatestChoice(timeIn(data, ['chosenAt', 'mutedUntil']), storedTime(['chosenAt', 'mutedUntil']))
+            && isLatestChoice(timeIn(data, ['chosenAt', 'pinnedAt']), storedTime(['chosenAt', 'pinnedAt']))
             && data.get('hiddenIds', []).join('').size() <= 360000
             && data.updatedAt == request.time;
         }
 
+        allow get: if isMe(userId);
         allow list: if isMe(userId) && isPaged();
         allow create, update: if isMe(userId) && isChatSettings(request.resource.data);
       }
@@ -289,7 +314,8 @@ service cloud.firestore {
           function isMyReaction(data, changedFields) {
             let message = get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
             return isMe(userId)
-              && changedFields.hasOnly(['conversationId', 'messageId', 'userId', 'emoji', 'isCounted', 'updatedAt'])
+              && changedFields.hasOnly(['conversationId', 'messageId', 'userId', 'emoji', 'isCounted', 'chosenAt', 'updatedAt'])
+              && isLatestChoice(timeIn(data, 'chosenAt'), storedTime('chosenAt'))
               && data.conversationId == conversationId
               && data.messageId == messageId
               && data.userId == userId
@@ -300,6 +326,7 @@ service cloud.firestore {
               && mayTakePart();
           }
 
+          allow get: if isMe(userId);
           allow list: if seesTheOthers() && isPaged();
           allow create: if isMyReaction(request.resource.data, request.resource.data.keys());
           allow update: if isMyReaction(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());

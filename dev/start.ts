@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { lanNetwork } from 'lan-network';
 import { MINUTE_MS } from '@domain/time';
 import { JOB_INTERVAL_MINUTES, runJobs } from '@functions/jobs';
+import { migrate } from '@functions/migrations/migrate';
 import { seedSamples } from './samples/seed';
 import { startBackEnd } from './stack/backEnd';
 import { portsFromEnvironment } from './stack/environment';
@@ -34,6 +35,7 @@ async function develop(supervisor: Supervisor): Promise<never> {
     data: fresh ? 'reset' : 'kept',
     onCode: ({ to, code }) => console.log(`Code for ${to}: ${code}`),
   });
+  await migrate(server);
   const dataId = await seedSamples(server);
 
   // The emulator never fires a schedule.

@@ -1,4 +1,4 @@
-// Every server action. The part of a name before the dot is the callable that serves it.
+// Every server action, and the callable that serves each.
 import type { z } from 'zod';
 import { accountContracts } from './account/contracts';
 import { agentContracts } from './agents/contracts';
@@ -47,6 +47,7 @@ export const ACTION_NAMES = Object.keys(contracts) as ActionName[];
 export interface ActionRequest {
   action: ActionName;
   input: unknown;
+  build: number;
 }
 
 export interface ActionReply<Value = unknown> {
@@ -55,8 +56,21 @@ export interface ActionReply<Value = unknown> {
   serverNow: Instant;
 }
 
-export function callableOf(action: ActionName): string {
-  return action.replace(/\..*/, '');
-}
+export const CALLABLE_NAMES = ['requestCode', 'verifyCode', 'wallet', 'media', 'api'] as const;
+export type CallableName = (typeof CALLABLE_NAMES)[number];
 
-export const CALLABLE_NAMES = [...new Set(ACTION_NAMES.map(callableOf))];
+/** By the part of an action's name before its dot. `api` serves the rest. */
+const CALLABLES: Record<string, CallableName> = {
+  requestCode: 'requestCode',
+  verifyCode: 'verifyCode',
+  agents: 'wallet',
+  wallet: 'wallet',
+  finishUpload: 'media',
+  flattenStatus: 'media',
+  media: 'media',
+  publishReel: 'media',
+};
+
+export function callableOf(action: ActionName): CallableName {
+  return CALLABLES[action.replace(/\..*/, '')] ?? 'api';
+}

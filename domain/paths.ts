@@ -54,6 +54,7 @@ export const collectionGroups = {
   comments: 'comments',
   cursors: 'cursors',
   edges: 'edges',
+  encodings: 'encodings',
   holds: 'holds',
   likes: 'likes',
   members: 'members',
@@ -77,6 +78,7 @@ export const paths = {
   username: (username: string) => `usernames/@${username}`,
 
   activity: (userId: string, id: string) => `${collections.activity(userId)}/${id}`,
+  choice: (userId: string, subject: string) => `users/${userId}/choices/${subject}`,
   edge: (ownerId: string, otherId: string) => `${collections.edges(ownerId)}/${otherId}`,
 
   chatSettings: (userId: string, conversationId: string) =>
@@ -124,6 +126,8 @@ export const paths = {
   operation: (actorId: string, idempotencyKey: string) =>
     `${collections.operations(actorId)}/${idempotencyKey}`,
 
+  encoding: (ownerId: string, { kind, id }: { kind: string; id: string }) =>
+    `users/${ownerId}/encodings/${kind}_${id}`,
   upload: (key: string) => `${collections.uploads}/${key}`,
 
   case: (caseId: string) => `${collections.cases}/${caseId}`,
@@ -134,5 +138,8 @@ export const paths = {
 
   audit: (entryId: string) => `audit/${entryId}`,
   reconciliation: (date: string) => `reconciliations/${date}`,
+  lease: (key: string) => `leases/${key}`,
+  minimumBuild: () => 'system/minimumBuild',
+  serverFormat: () => 'system/format',
   rateLimit: (windowKey: string) => `${collections.rateLimits}/${windowKey}`,
 } as const;

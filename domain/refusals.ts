@@ -1,6 +1,7 @@
 // Every reason for saying no. The server returns the code and the app words it.
 import { z } from 'zod';
 import { ACCOUNT_REFUSALS } from './account/refusals';
+import { openEnum } from './builds';
 import { CALL_REFUSALS } from './calls/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
 import { ENGAGEMENT_REFUSALS } from './engagement/refusals';
@@ -19,15 +20,20 @@ const COMMON_REFUSALS = [
   'not-allowed',
   'offline',
   'profile-required',
+  'server-fault',
   'signed-out',
   'storage-full',
+  'superseded',
   'suspended',
   'too-many-requests',
   'unexpected',
+  'unknown-refusal',
   'unreachable',
+  'unsupported',
+  'update-required',
 ] as const;
 
-export const refusalCodeSchema = z.enum([
+export const knownRefusalSchema = z.enum([
   ...COMMON_REFUSALS,
   ...ACCOUNT_REFUSALS,
   ...CALL_REFUSALS,
@@ -44,4 +50,5 @@ export const refusalCodeSchema = z.enum([
   ...WALLET_REFUSALS,
 ]);
 
+export const refusalCodeSchema = openEnum(knownRefusalSchema, 'unknown-refusal');
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;

@@ -13,6 +13,7 @@ export interface RefusalDetails {
   amountIqd?: number;
   /** Whom it concerns, when the request named several people. */
   userId?: string;
+  updateUrl?: string | null;
 }
 
 export interface Refusal<Reason extends RefusalCode = RefusalCode> extends RefusalDetails {
@@ -23,6 +24,11 @@ export interface Refusal<Reason extends RefusalCode = RefusalCode> extends Refus
 export type Result<Value = null> = Success<Value> | Refusal;
 
 export const DONE: Success<null> = { ok: true, value: null };
+
+/** Nothing is known of what the request did, and asking again may help. */
+export function isTransient(reason: RefusalCode | undefined): boolean {
+  return reason === 'unreachable' || reason === 'server-fault';
+}
 
 export function succeed<Value>(value: Value): Success<Value> {
   return { ok: true, value };

@@ -1,6 +1,6 @@
 // Joins typed-input parsers to zod, so that a form and the server apply one rule.
 import { z } from 'zod';
-import { refusalCodeSchema, type RefusalCode } from './refusals';
+import { knownRefusalSchema, type RefusalCode } from './refusals';
 import { refuse, succeed, type Result } from './result';
 
 // Well past any field's own limit, which padding and invisible marks do not count towards.
@@ -19,7 +19,7 @@ export function typedInput<Value>(
 }
 
 export function refusalCodeOf(issueMessage: string | undefined): RefusalCode {
-  return refusalCodeSchema.safeParse(issueMessage).data ?? 'invalid-request';
+  return knownRefusalSchema.safeParse(issueMessage).data ?? 'invalid-request';
 }
 
 export function validate<Value>(schema: z.ZodType<Value>, input: unknown): Result<Value> {

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { contentSchema } from '@domain/chats/content';
 import { directChatId } from '@domain/chats/conversation';
 import { CHUNK_TYPE, type MediaKind, type StoredFile } from '@domain/media/file';
-import { refuse, succeed, type Result } from '@domain/result';
+import { succeed, type Result } from '@domain/result';
 import { openDirectChat, postMessage } from '@functions/chats/serverMessages';
 import { commitOptimistically } from '@functions/platform/commit';
 import type { Server } from '@functions/platform/server';
 import { act, must } from './builders';
+import { finishEncoding } from './finishEncoding';
 
 export async function uploadAs(
   server: Server,
@@ -21,9 +22,14 @@ export async function uploadAs(
     const body = new Uint8Array(bytes.subarray(start, start + length));
     await fetch(url, { method: 'PUT', headers: { 'content-type': CHUNK_TYPE }, body });
   }
-  const finished = await act(server, userId, 'finishUpload', { key: plan.value.key });
-  if (!finished.ok) return finished;
-  return finished.value ? succeed(finished.value) : refuse('unexpected');
+  const { key } = plan.value;
+  for (;;) {
+    const finished = await act(server, userId, 'finishUpload', { key });
+    if (!finished.ok) return finished;
+    if (finished.value) return succeed(finished.value);
+    const encoded = await finishEncoding(server, userId, { kind: 'upload', id: key });
+    if (!encoded.ok) return encoded;
+  }
 }
 
 /** Writes a message in the chat of two people, and attaches its file if it has one. */

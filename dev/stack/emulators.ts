@@ -12,8 +12,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { context } from 'esbuild';
-import { functionsBundleOptions } from '../../scripts/functionsBundle';
 import functionsManifest from '../../functions/package.json';
+import { functionsBundleOptions } from '../../scripts/functionsBundle';
 import { PROJECT_ID, type Ports } from '../ports';
 import { firebaseEnvironment } from './firebaseCli';
 import { ROOT_DIR, stackDir } from './folders';
@@ -95,6 +95,8 @@ export async function startEmulators(
     ...firebaseEnvironment(),
     TMPDIR: ownTemporaryDir,
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // Each request that is served at the same time takes a process of its own.
+    FUNCTIONS_EMULATOR_PARALLEL: '6',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   };
 

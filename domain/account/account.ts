@@ -1,6 +1,7 @@
 // The private, server-written side of a member.
 import { z } from 'zod';
 import { governorateSchema } from '../agents/governorates';
+import { openEnum } from '../builds';
 import { suspensionSchema } from '../moderation/suspension';
 import { statusAudienceSchema } from '../statuses/audience';
 import { hasPassed, storedInstant, type Instant } from '../time';
@@ -12,7 +13,7 @@ export const roleSchema = z.enum(['member', 'agent', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const accountSchema = z.object({
-  role: roleSchema,
+  role: openEnum(roleSchema, 'member'),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   /** Null until the profile is set up. */

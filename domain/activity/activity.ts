@@ -1,5 +1,6 @@
 // Something that another person did and a member should hear of. Each area adds its own kinds.
 import { z } from 'zod';
+import { openEnum } from '../builds';
 import { pieceSchema } from '../engagement/piece';
 import { storedInstant } from '../time';
 import { ledgerEntrySchema } from '../wallet/ledger';
@@ -18,8 +19,20 @@ export const activitySchema = z.discriminatedUnion('kind', [
     /** A card in their chat tells of it too. */
     hasCard: z.literal(true).optional(),
   }),
+  happeningSchema.extend({ kind: z.enum(['follow', 'unsupported']) }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;
+
+/** For the app, which shows a row for a newer build's kind too. */
+export const anyActivitySchema: z.ZodType<Activity> = z.union([
+  activitySchema,
+  happeningSchema.extend({ kind: openEnum(z.literal('unsupported'), 'unsupported') }),
+]);
+
+/** Fixed, so that unfollowing can take it back. */
+export function followActivityIdOf(followerId: string): string {
+  return `follow_${followerId}`;
+}

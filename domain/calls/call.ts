@@ -1,5 +1,6 @@
 // A call as it is kept, and the line that it leaves in the chat.
 import { z } from 'zod';
+import { openEnum } from '../builds';
 import { SECOND_MS, storedInstant } from '../time';
 
 /** firestore.rules holds the same limit. */
@@ -31,7 +32,7 @@ export const callRecordSchema = z.object({
   calleeId: z.string(),
   media: callKindSchema,
   state: z.enum([...LIVE_STATES, ...finalStateSchema.options]),
-  ending: endingSchema.nullable(),
+  ending: openEnum(endingSchema, 'hung-up').nullable(),
   createdAt: storedInstant,
   /** Null unless the two were connected. */
   startedAt: storedInstant.nullable(),

@@ -14,6 +14,8 @@ import { giftContentSchema } from '../wallet/gift';
 import { cardContentSchema } from './card';
 import { noticeSchema } from './notice';
 
+const anyContentSchema = z.looseObject({ kind: z.string() });
+
 export const contentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
   cardContentSchema,
@@ -29,10 +31,24 @@ export const contentSchema = z.discriminatedUnion('kind', [
   // Tombstones.
   z.object({ kind: z.literal('deleted') }),
   z.object({ kind: z.literal('expired') }),
+  // From a newer build. Only ever on a device, which keeps the original for after its update.
+  z.object({ kind: z.literal('unsupported'), original: anyContentSchema }),
 ]);
 export type Content = z.infer<typeof contentSchema>;
 export type ContentOf<Kind extends Content['kind']> = Extract<Content, { kind: Kind }>;
 export type FileContent = Extract<Content, { mediaKey: string }>;
+
+/** Reads content of any kind, from a document or the cache. */
+export const storedContentSchema = z.codec(anyContentSchema, z.custom<Content>(), {
+  decode(stored): Content {
+    const known = contentSchema.safeParse(stored).data;
+    if (!known) return { kind: 'unsupported', original: stored };
+    return known.kind === 'unsupported'
+      ? (contentSchema.safeParse(known.original).data ?? known)
+      : known;
+  },
+  encode: (content) => content,
+});
 
 /** The sender's own words, for searching and copying: a text, a caption or a file's name. */
 export function wordsOf(content: Content): string {
@@ -56,7 +72,8 @@ export function isMoneyCard(content: Content): content is MoneyCard {
 }
 
 /** Something that a person sent and that is still there: not a notice, a call or a tombstone. */
-export function isSaid({ kind }: Content): boolean {
+export function isSaid(content: Content): boolean {
+  const { kind } = content.kind === 'unsupported' ? content.original : content;
   return kind !== 'notice' && kind !== 'call' && kind !== 'deleted' && kind !== 'expired';
 }
 

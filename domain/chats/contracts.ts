@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { chatIdSchema } from './conversation';
-import { timerSchema } from './timer';
+import { TIMERS_SECONDS } from './timer';
 
 export const chatContracts = {
   'chats.startDirect': {
@@ -11,11 +11,10 @@ export const chatContracts = {
     output: z.null(),
   },
   'chats.setTimer': {
-    input: z.strictObject({ chatId: chatIdSchema, timerSeconds: timerSchema.nullable() }),
-    output: z.null(),
-  },
-  'chats.countReactions': {
-    input: z.strictObject({ chatId: chatIdSchema, messageId: idSchema }),
+    input: z.strictObject({
+      chatId: chatIdSchema,
+      timerSeconds: z.int().pipe(z.literal(TIMERS_SECONDS)).nullable(),
+    }),
     output: z.null(),
   },
   'chats.tellTime': { input: z.strictObject({}), output: z.null() },

@@ -1,5 +1,6 @@
 // A conversation and who belongs to it.
 import { z } from 'zod';
+import { openEnum } from '../builds';
 import { storedInstant } from '../time';
 import { timerSchema } from './timer';
 
@@ -29,7 +30,7 @@ export function peerOf(directId: string, myId: string): string {
 }
 
 const CHAT_ROLES = ['owner', 'admin', 'member', 'subscriber'] as const;
-export const chatRoleSchema = z.enum(CHAT_ROLES);
+export const chatRoleSchema = openEnum(z.enum(CHAT_ROLES), 'member');
 export type ChatRole = z.infer<typeof chatRoleSchema>;
 
 /** Lower is mightier. */
@@ -48,7 +49,9 @@ export const membershipSchema = z.object({
   userId: z.string(),
   role: chatRoleSchema,
   joinedAt: storedInstant,
-  ended: z.enum(['closed', 'left', 'removed']).nullable().default(null),
+  ended: openEnum(z.enum(['closed', 'left', 'removed']), 'removed')
+    .nullable()
+    .default(null),
   /** A direct chat's timer is copied here, so that it needs no listener of its own. */
   timerSeconds: timerSchema.nullable().optional(),
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { refuse, succeed, type Result } from '../result';
 import { isBlank, isLongerThan, tidyParagraphs } from '../text';
 import { DAY_MS, hasPassed, HOUR_MS, storedInstant, type Instant } from '../time';
-import { contentSchema, isWrittenByPhones } from './content';
+import { isWrittenByPhones, storedContentSchema } from './content';
 import { totalsSchema } from './reactions';
 import { timerSchema } from './timer';
 
@@ -29,7 +29,7 @@ export const messageSchema = envelopeSchema.extend({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),
-  content: contentSchema,
+  content: storedContentSchema,
   reactions: totalsSchema.optional(),
   createdAt: storedInstant,
   updatedAt: storedInstant,

@@ -4,10 +4,11 @@ import { storedInstant } from '../time';
 
 /** firestore.rules holds the same list. */
 export const EMOJI = ['👍', '❤️', '😂', '😮', '😢', '🌹'] as const;
-const emojiSchema = z.enum(EMOJI);
+// Any, since a newer build may offer more.
+const emojiSchema = z.string();
 export type Emoji = z.infer<typeof emojiSchema>;
 
-export const totalsSchema = z.partialRecord(emojiSchema, z.int());
+export const totalsSchema = z.record(emojiSchema, z.int());
 export type Totals = z.infer<typeof totalsSchema>;
 
 export const reactionSchema = z.object({
@@ -24,7 +25,8 @@ export type Reaction = z.infer<typeof reactionSchema>;
 
 export function tallied(totals: Totals, reactions: Pick<Reaction, 'emoji' | 'counted'>[]): Totals {
   const next: Totals = {};
-  for (const emoji of EMOJI) {
+  const chosen = reactions.flatMap(({ emoji }) => emoji ?? []);
+  for (const emoji of new Set([...EMOJI, ...Object.keys(totals), ...chosen])) {
     const gained = reactions.filter((reaction) => reaction.emoji === emoji).length;
     const lost = reactions.filter(({ counted }) => counted === emoji).length;
     const total = (totals[emoji] ?? 0) + gained - lost;

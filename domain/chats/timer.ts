@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { hasPassed, SECOND_MS, type Instant } from '../time';
 
 export const TIMERS_SECONDS = [86_400, 604_800] as const;
-export const timerSchema = z.literal(TIMERS_SECONDS);
+/** Any length, so that a message with a newer build's timer still disappears. */
+export const timerSchema = z.int().positive();
 export type TimerSeconds = z.infer<typeof timerSchema>;
 
 interface Timed {
@@ -23,5 +24,6 @@ export function hasExpired(message: Timed, now: Instant): boolean {
 export function shortestTimer(
   ...timers: (TimerSeconds | null | undefined)[]
 ): TimerSeconds | undefined {
-  return TIMERS_SECONDS.find((seconds) => timers.includes(seconds));
+  const shortest = Math.min(...timers.map((seconds) => seconds ?? Infinity));
+  return shortest < Infinity ? shortest : undefined;
 }

@@ -1,5 +1,6 @@
 // Server actions that reels and posts share.
 import { z } from 'zod';
+import { chosenAtSchema } from '../choice';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
@@ -11,7 +12,10 @@ const pieceInput = z.strictObject({ piece: pieceSchema });
 const commentInput = pieceInput.extend({ commentId: idSchema });
 
 export const engagementContracts = {
-  'engagement.setLiked': { input: pieceInput.extend({ isLiked: z.boolean() }), output: z.null() },
+  'engagement.setLiked': {
+    input: pieceInput.extend({ isLiked: z.boolean(), chosenAt: chosenAtSchema }),
+    output: z.null(),
+  },
   /** The app draws the id, so a repeat adds nothing. */
   'engagement.addComment': {
     input: commentInput.extend({ text: typedInput(parseComment) }),

@@ -28,3 +28,17 @@ export const engagementSchema = z.object({
   readAt: z.number(),
 });
 export type Engagement = z.infer<typeof engagementSchema>;
+
+export function withLike(engagement: Engagement, isLiked: boolean): Engagement {
+  const { totals } = engagement;
+  const likeCount = Math.max(0, totals.likeCount + Number(isLiked) - Number(engagement.isLiked));
+  return { ...engagement, isLiked, totals: { ...totals, likeCount } };
+}
+
+export function withMoreComments(engagement: Engagement, added: number): Engagement {
+  const { totals } = engagement;
+  return {
+    ...engagement,
+    totals: { ...totals, commentCount: Math.max(0, totals.commentCount + added) },
+  };
+}

@@ -20,7 +20,7 @@ export const mediaContracts = {
     output: uploadPlanSchema,
   },
   'media.resumeUpload': { input: keyInput, output: uploadPlanSchema },
-  /** Its own callable, with the memory and time to convert video. Null while another call does. */
+  /** Null when the file needs an encoding, which this starts. Ask again once that has ended. */
   finishUpload: { input: keyInput, output: storedFileSchema.nullable() },
   /** Returns the key for the message to hold: that of a copy, when the file is forwarded. */
   'media.attach': {

@@ -10,6 +10,7 @@ export const MEDIA_REFUSALS = [
   'location-denied',
   'location-unknown',
   'media-gone',
+  'media-not-processed',
   'media-unavailable',
   'microphone-busy',
   'microphone-denied',

@@ -1,6 +1,7 @@
 // Server actions for a member's profile and who follows it.
 import { z } from 'zod';
 import { personSchema } from '../account/profile';
+import { chosenAtSchema } from '../choice';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
@@ -29,7 +30,7 @@ export const profileContracts = {
     output: pageSchemaOf(personSchema),
   },
   'people.setFollowed': {
-    input: z.strictObject({ userId: idSchema, isFollowed: z.boolean() }),
+    input: z.strictObject({ userId: idSchema, isFollowed: z.boolean(), chosenAt: chosenAtSchema }),
     output: z.null(),
   },
 } satisfies Contracts;

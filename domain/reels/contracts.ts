@@ -1,6 +1,7 @@
 // Server actions for reels. Every list comes from one, since a rule cannot filter out blocks.
 import { z } from 'zod';
 import { personSchema } from '../account/profile';
+import { chosenAtSchema } from '../choice';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
@@ -30,7 +31,7 @@ const watchSchema = z.strictObject({
 export type Watch = z.infer<typeof watchSchema>;
 
 export const reelContracts = {
-  /** Its own callable, with the memory and time for ffmpeg. A repeat retries a reel that failed. */
+  /** Starts its encoding. A repeat retries a reel that failed. */
   publishReel: { input: reelOrderSchema, output: z.enum(['processing', 'ready']) },
   'reels.listUnfinished': {
     input: z.strictObject({}),
@@ -46,7 +47,7 @@ export const reelContracts = {
     output: z.null(),
   },
   'reels.setHidden': {
-    input: z.strictObject({ userId: idSchema, isHidden: z.boolean() }),
+    input: z.strictObject({ userId: idSchema, isHidden: z.boolean(), chosenAt: chosenAtSchema }),
     output: z.null(),
   },
   'reels.search': {

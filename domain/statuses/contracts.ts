@@ -14,10 +14,10 @@ export const statusContracts = {
     input: statusInput.extend({ audience: statusAudienceSchema, scene: sceneSchema }),
     output: z.null(),
   },
-  /** Its own callable, with the memory and time for ffmpeg. Gives the key of the new video. */
+  /** The key of the new video, or null until the encoding that this starts has ended. */
   flattenStatus: {
     input: statusInput.extend({ overlayKey: mediaKeySchema }),
-    output: variantKeySchema,
+    output: variantKeySchema.nullable(),
   },
   'statuses.delete': { input: statusInput, output: z.null() },
   'statuses.countViewers': { input: statusInput, output: z.int() },

@@ -1,5 +1,6 @@
 // Ledger entries: a balance is always the sum of its own.
 import { z } from 'zod';
+import { openEnum } from '../builds';
 import { paths } from '../paths';
 import { storedInstant } from '../time';
 
@@ -31,6 +32,8 @@ export const entryTypeSchema = z.enum([
   'floatFunding',
   'floatRedemption',
   'balancePayout',
+  // Never stored. It stands for a type from a newer build.
+  'other',
 ]);
 export type EntryType = z.infer<typeof entryTypeSchema>;
 
@@ -48,7 +51,7 @@ export const ledgerEntrySchema = z.object({
   /** Shared by all the entries of one movement, and the id of each. */
   refId: z.string(),
   walletUserId: z.string(),
-  type: entryTypeSchema,
+  type: openEnum(entryTypeSchema, 'other'),
   /** Negative for money out. */
   amountIqd: z.int(),
   /** The other member or the agent. Null when it is the operator. */

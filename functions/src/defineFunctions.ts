@@ -1,26 +1,34 @@
-// The deployed functions: a callable for each area, and the schedules. Both entries export these.
+// The deployed functions: the callables, the triggers and the schedules. Both entries export these.
 import { once } from 'es-toolkit';
 import { onInit } from 'firebase-functions/core';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { CALLABLE_NAMES, callableOf, REGION, type ActionReply } from '@domain/api';
-import { refuse } from '@domain/result';
+import { z } from 'zod';
+import {
+  CALLABLE_NAMES,
+  callableOf,
+  REGION,
+  type ActionReply,
+  type CallableName,
+} from '@domain/api';
+import { DONE, refuse, type Result } from '@domain/result';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
 import { reconcileDaily } from './ledger/reconcile';
-import { FINISH_RESOURCES } from './media/finishUpload';
 import { passGate, requestSchema } from './platform/gate';
 import type { RequestContext } from './platform/handler';
+import { createBuildCheck } from './platform/minimumBuild';
 import { screenRequests } from './platform/screenRequests';
 import type { Server } from './platform/server';
-import { PUBLISH_RESOURCES } from './reels/publishReel';
+import { defineTriggers } from './triggers';
 
-const EXTRA_RESOURCES: Record<string, GlobalOptions> = {
-  finishUpload: FINISH_RESOURCES,
-  flattenStatus: PUBLISH_RESOURCES,
-  publishReel: PUBLISH_RESOURCES,
+const EXTRA_RESOURCES: Partial<Record<CallableName, GlobalOptions>> = {
+  // It cleans photos and voice messages itself.
+  media: { memory: '2GiB', cpu: 2, concurrency: 16 },
 };
+
+const buildSchema = z.object({ build: requestSchema.shape.build });
 
 function requestContextOf({ auth, rawRequest }: CallableRequest<unknown>): RequestContext {
   // A client can forge the start of this header. Google's front end appends the true address.
@@ -41,17 +49,27 @@ export function defineFunctions(
   onInit(getServer);
   const options = { region: REGION, memory: '512MiB', secrets } satisfies GlobalOptions;
 
+  const getBuildCheck = once(() => createBuildCheck(getServer()));
+
+  async function run(
+    callable: CallableName,
+    incoming: CallableRequest<unknown>,
+  ): Promise<Result<unknown>> {
+    // The build comes first, since an old one may ask for an action that has gone.
+    const build = buildSchema.safeParse(incoming.data).data?.build;
+    const supported = build ? await getBuildCheck()(build) : DONE;
+    if (!supported.ok) return supported;
+    const request = requestSchema.safeParse(incoming.data).data;
+    return request && callableOf(request.action) === callable
+      ? passGate(getServer(), handlers, requestContextOf(incoming), request)
+      : refuse('invalid-request');
+  }
+
   async function answer(
-    callable: string,
+    callable: CallableName,
     incoming: CallableRequest<unknown>,
   ): Promise<ActionReply> {
-    const server = getServer();
-    const request = requestSchema.safeParse(incoming.data).data;
-    const result =
-      request && callableOf(request.action) === callable
-        ? await passGate(server, handlers, requestContextOf(incoming), request)
-        : refuse('invalid-request');
-    return { result, serverNow: server.now() };
+    return { result: await run(callable, incoming), serverNow: getServer().now() };
   }
 
   const callables = CALLABLE_NAMES.map((name) => {
@@ -63,6 +81,7 @@ export function defineFunctions(
   const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;
   return {
     ...Object.fromEntries(callables),
+    ...defineTriggers(getServer, options),
     sweep: onSchedule({ ...options, schedule, timeoutSeconds: 280 }, () => runJobs(getServer())),
     reconcile: onSchedule(
       { ...options, schedule: 'every day 03:00', timeZone: 'Asia/Baghdad', timeoutSeconds: 1800 },

@@ -25,10 +25,11 @@ import { payBill } from './chatMoney/payBill';
 import { returnPayment } from './chatMoney/returnPayment';
 import { sendBill } from './chatMoney/sendBill';
 import { sendEidiya } from './chatMoney/sendEidiya';
-import { countReactions } from './chats/countReactions';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
 import { tellTime } from './chats/tellTime';
+import { setBlocked } from './contacts/setBlocked';
+import { setContact } from './contacts/setContact';
 import { cancelDeletion } from './deletion/cancelDeletion';
 import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
@@ -45,12 +46,12 @@ import { joinGroup } from './groups/joinGroup';
 import { leaveGroup } from './groups/leaveGroup';
 import { previewInvite } from './groups/previewInvite';
 import { resetInvite } from './groups/resetInvite';
-import { attach } from './mediaAccess/attach';
 import { discard } from './media/discard';
 import { finishUpload } from './media/finishUpload';
-import { getDownloadUrls } from './mediaAccess/getDownloadUrls';
 import { resumeUpload } from './media/resumeUpload';
 import { startUpload } from './media/startUpload';
+import { attach } from './mediaAccess/attach';
+import { getDownloadUrls } from './mediaAccess/getDownloadUrls';
 import { decideCase } from './moderation/decideCase';
 import { getRecord } from './moderation/getRecord';
 import { liftSuspension } from './moderation/liftSuspension';
@@ -60,8 +61,6 @@ import { countProfile } from './people/countProfile';
 import { find } from './people/find';
 import { listFollows } from './people/listFollows';
 import { matchNumbers } from './people/matchNumbers';
-import { setBlocked } from './contacts/setBlocked';
-import { setContact } from './contacts/setContact';
 import { setFollowed } from './people/setFollowed';
 import type { Handlers } from './platform/handler';
 import { acceptPost } from './posts/acceptPost';
@@ -119,7 +118,6 @@ export const handlers: Handlers = {
   'calls.getIceServers': getIceServers,
   'calls.record': recordCall,
 
-  'chats.countReactions': countReactions,
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
   'chats.tellTime': tellTime,

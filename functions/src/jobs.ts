@@ -1,16 +1,18 @@
 // The work done every five minutes. Each job is safe to run twice.
 import { collections } from '@domain/paths';
 import { sweepCalls } from './calls/recordCall';
-import { countForgottenReactions } from './chats/countReactions';
+import { reactionRollUp } from './chats/reactionRollUp';
 import { sweepMessages } from './chats/sweepMessages';
 import { purgeAccounts } from './deletion/purge';
 import { finishRemovals } from './engagement/removePiece';
-import { rollUpForgottenTallies } from './engagement/totals';
+import { tallyRollUp } from './engagement/totals';
 import { sweepClosedGroups } from './groups/closeGroup';
 import { expireHolds } from './ledger/expireHolds';
+import { sweepEncodings } from './media/encodings';
 import { sweepUploads } from './media/release';
 import { clearServedSuspensions } from './moderation/listSuspended';
 import { sweepCases } from './moderation/sweepCases';
+import { rollUpWaiting } from './platform/rollUp';
 import { runEach } from './platform/runEach';
 import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
@@ -21,15 +23,16 @@ export const JOB_INTERVAL_MINUTES = 5;
 const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.codes),
   (server) => deleteExpired(server, collections.guestLists),
+  ({ db }) => rollUpWaiting(db, reactionRollUp),
+  ({ db }) => rollUpWaiting(db, tallyRollUp),
   clearServedSuspensions,
-  countForgottenReactions,
   expireHolds,
   finishRemovals,
   purgeAccounts,
-  rollUpForgottenTallies,
   sweepCalls,
   sweepCases,
   sweepClosedGroups,
+  sweepEncodings,
   sweepMessages,
   sweepStatuses,
   sweepUploads,

@@ -1,9 +1,10 @@
 // `npm run admin`: what the operator does to a deployed project, or to the development one.
 import { program } from 'commander';
+import { addTargetOptions } from './adminContext';
 import { addCashCommands } from './cashCommands';
 import { addGiftCommands } from './giftCommands';
-import { addTargetOptions } from './adminContext';
 import { addReconcileCommand } from './reconcileCommand';
+import { addReleaseCommands } from './releaseCommands';
 import { addRoleCommands } from './roleCommands';
 import { addSettingsCommand } from './settingsCommand';
 import { addSoundCommands } from './soundCommands';
@@ -20,6 +21,7 @@ program
 for (const add of [
   addTargetOptions,
   addSettingsCommand,
+  addReleaseCommands,
   addRoleCommands,
   addCashCommands,
   addGiftCommands,

@@ -1,15 +1,16 @@
 // Blocks or unblocks someone. A block also ends being a contact and, both ways, following, tags,
 // shared posts, likes, comments and the sight of statuses.
 import type { Firestore } from 'firebase-admin/firestore';
+import { followActivityIdOf } from '@domain/activity/activity';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { clearEngagementOf } from '../engagement/clearEngagement';
+import { changeEdge, lockEdges, writeEdge } from '../people/edges';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { untieAll } from '../posts/untiePost';
 import { trimRing } from '../statuses/rings';
-import { changeEdge, lockEdges, writeEdge } from '../people/edges';
 
 const BLOCKED = { isBlocked: true, isContact: false, isCloseFriend: false, isFollowed: false };
 
@@ -21,7 +22,9 @@ async function block(db: Firestore, ownerId: string, otherId: string): Promise<R
   await db.runTransaction(async (transaction) => {
     const [, theirs] = await lockEdges(db, transaction, ownerId, otherId);
     writeEdge(db, transaction, { ownerId, otherId, ...BLOCKED });
-    // Their devices follow their edges, so a needless write would tell them of the block.
+    transaction.delete(db.doc(paths.activity(ownerId, followActivityIdOf(otherId))));
+    transaction.delete(db.doc(paths.activity(otherId, followActivityIdOf(ownerId))));
+    // Their devices sync their edges, so a needless write would tell them of the block.
     if (theirs.isFollowed) {
       writeEdge(db, transaction, { ownerId: otherId, otherId: ownerId, isFollowed: false });
     }

@@ -2,11 +2,12 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { membershipSchema, typeOfChat } from '@domain/chats/conversation';
 import { collectionGroups, paths } from '@domain/paths';
+import { reactionRollUp } from '../chats/reactionRollUp';
+import { replaceWithTombstone } from '../chats/tombstones';
 import { leave } from '../groups/leaveGroup';
+import { rollUp } from '../platform/rollUp';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
-import { countReaction } from '../chats/countReactions';
-import { replaceWithTombstone } from '../chats/tombstones';
 
 function ownedBy({ db }: Server, group: string, userId: string): Query {
   return db.collectionGroup(group).where('userId', '==', userId).orderBy('updatedAt', 'desc');
@@ -16,7 +17,7 @@ function ownedBy({ db }: Server, group: string, userId: string): Query {
 export function purgeReactions(server: Server, userId: string): Promise<void> {
   return drain(ownedBy(server, collectionGroups.reactions, userId), async ({ ref }) => {
     await ref.update({ emoji: null, isCounted: false, updatedAt: FieldValue.serverTimestamp() });
-    await countReaction(server.db, ref.path);
+    await rollUp(reactionRollUp, ref);
     await ref.delete();
   });
 }

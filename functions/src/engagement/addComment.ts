@@ -8,8 +8,7 @@ import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { writeComment } from './comments';
-import { followUp } from './followUp';
-import { readPiece } from './pieces';
+import { noteEngagement, readPiece } from './pieces';
 
 export const addComment: Handler<'engagement.addComment'> = {
   rateLimit: perHour(120),
@@ -30,7 +29,7 @@ export const addComment: Handler<'engagement.addComment'> = {
       return earlier ?? comment;
     });
     if (stored.authorId !== authorId) return refuse('not-allowed');
-    await followUp(server, authorId, seen.value, 'commented');
+    await noteEngagement(server, authorId, seen.value, 'commented');
     return succeed(stored);
   },
 };

@@ -2,6 +2,7 @@
 import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { pieceSchema, type Piece } from '@domain/engagement/piece';
 import { collectionGroups, collections } from '@domain/paths';
+import { commitOptimistically } from '../platform/commit';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
 import { removeComment } from './comments';
@@ -11,9 +12,10 @@ function pieceOf(stored: QueryDocumentSnapshot): Piece {
   return pieceSchema.parse(stored.get('piece'));
 }
 
-// The next scheduled roll-up takes the tallies that this leaves.
 async function removeAll(db: Firestore, likes: Query, comments: Query): Promise<void> {
-  await drain(likes, (like) => removeLike(db, pieceOf(like), like.id));
+  await drain(likes, (like) =>
+    commitOptimistically(db, (writes) => removeLike(db, writes, pieceOf(like), like.id)),
+  );
   await drain(comments, (comment) => removeComment(db, pieceOf(comment), comment.id));
 }
 

@@ -6,7 +6,6 @@ import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { removeComment } from './comments';
-import { rollUpTotals } from './totals';
 
 export const deleteComment: Handler<'engagement.deleteComment'> = {
   rateLimit: perHour(600),
@@ -17,7 +16,6 @@ export const deleteComment: Handler<'engagement.deleteComment'> = {
     if (!mayDeleteComment(comment, userId)) return refuse('not-allowed');
 
     await removeComment(db, piece, commentId);
-    await rollUpTotals(db, piece);
     return DONE;
   },
 };

@@ -48,6 +48,16 @@ export interface SeenPiece {
   snapshot: DocumentSnapshot;
 }
 
+/** Call it once a like, a comment or a gift has committed. */
+export async function noteEngagement(
+  server: Server,
+  userId: string,
+  { piece, snapshot }: SeenPiece,
+  signal: Signal,
+): Promise<void> {
+  await KINDS[piece.kind].onEngaged?.(server, userId, snapshot, signal);
+}
+
 /** A block reads the same as a deletion. */
 export async function readPiece(
   db: Firestore,

@@ -19,7 +19,6 @@ export async function recordFile(
       file,
       shard: anyShard(),
       checkAt: now() + ABANDONED_AFTER_MS,
-      busyUntil: null,
     }),
   );
 }

@@ -32,7 +32,6 @@ export const startUpload: Handler<'media.startUpload'> = {
         shownIn: null,
         shard: anyShard(),
         checkAt: now() + ABANDONED_AFTER_MS,
-        busyUntil: null,
       }),
     );
     return succeed(await planUpload(bucket, { key, declaredBytes }, [], now()));

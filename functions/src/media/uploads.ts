@@ -8,7 +8,7 @@ import { paths } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import { DAY_MS, HOUR_MS, storedInstant } from '@domain/time';
 import { decode } from '../platform/documents';
-import { perDay, consumeRateLimit } from '../platform/rateLimit';
+import { consumeRateLimit, perDay } from '../platform/rateLimit';
 import type { Bucket } from '../platform/s3Bucket';
 import type { Server } from '../platform/server';
 
@@ -31,8 +31,6 @@ export const uploadSchema = z.object({
   shard: z.int(),
   /** When the sweep next asks whether that document does show it. Null once it has seen so. */
   checkAt: storedInstant.nullable(),
-  /** A call is checking the file, and no other starts before this. */
-  busyUntil: storedInstant.nullable(),
 });
 export type Upload = z.infer<typeof uploadSchema>;
 

@@ -36,12 +36,18 @@ export async function lockEdges(
   return [edgeSchema.parse(own?.data() ?? {}), edgeSchema.parse(theirs?.data() ?? {})];
 }
 
-export async function changeEdge(db: Firestore, change: EdgeChange): Promise<Result> {
+/** `mayChange` runs in the same commit. */
+export async function changeEdge(
+  db: Firestore,
+  change: EdgeChange,
+  mayChange?: (writes: Writes) => Promise<Result>,
+): Promise<Result> {
   if (change.ownerId === change.otherId) return refuse('yourself');
   return commitOptimistically(db, async (writes) => {
     const [other] = await readAll(db, paths.profile(change.otherId));
     if (!other.exists) return refuse('person-not-found');
-    writeEdge(db, writes, change);
-    return DONE;
+    const allowed = (await mayChange?.(writes)) ?? DONE;
+    if (allowed.ok) writeEdge(db, writes, change);
+    return allowed;
   });
 }

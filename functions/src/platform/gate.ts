@@ -11,7 +11,11 @@ import type { Caller, Handler, Handlers, RequestContext } from './handler';
 import { consumeRateLimit } from './rateLimit';
 import type { Server } from './server';
 
-export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), input: z.unknown() });
+export const requestSchema = z.strictObject({
+  action: z.enum(ACTION_NAMES),
+  input: z.unknown(),
+  build: z.int().positive().default(1),
+});
 
 async function authorize(
   server: Server,

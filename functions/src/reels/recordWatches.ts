@@ -4,23 +4,21 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
-import { rollUpTotals, writeTally } from '../engagement/totals';
+import { learn } from '../engagement/taste';
+import { writeTally } from '../engagement/totals';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
-import { learn } from '../engagement/taste';
 
 async function countView(db: Firestore, id: string, userId: string): Promise<void> {
   const piece = { kind: 'reel', id } as const;
-  const isNew = await commitOptimistically(db, async (writes) => {
+  await commitOptimistically(db, async (writes) => {
     const [earlier] = await readAll(db, paths.watcher(id, userId));
-    if (earlier.exists) return false;
+    if (earlier.exists) return;
     writes.create(earlier.ref, { userId });
     writeTally(db, writes, piece, { viewCount: 1 });
-    return true;
   });
-  if (isNew) await rollUpTotals(db, piece);
 }
 
 export const recordWatches: Handler<'reels.recordWatches'> = {

@@ -6,19 +6,16 @@ import { heatOf } from '@domain/reels/ranking';
 import { reelSchema, type Reel } from '@domain/reels/reel';
 import { shelvesOf } from '@domain/reels/shelves';
 import { termsOf } from '@domain/searchTerms';
-import { storedInstant } from '@domain/time';
 
 export const storedReelSchema = reelSchema.extend({
   /** processing → ready, or failed, from which a retry goes back to processing. */
   state: z.enum(['processing', 'ready', 'failed']),
-  /** A call is processing it, and no other starts before this. */
-  busyUntil: storedInstant.nullable(),
 });
 
 /** With the fields that feeds and search look for, which an unfinished reel lacks. */
 export function asReadyDocument(reel: Reel): Record<string, unknown> {
   return {
-    ...storedReelSchema.encode({ ...reel, state: 'ready', busyUntil: null }),
+    ...storedReelSchema.encode({ ...reel, state: 'ready' }),
     shelves: shelvesOf(reel),
     heat: heatOf(NO_TOTALS, reel.createdAt),
     searchTerms: [...new Set(hashtagsOf(reel.caption).flatMap(termsOf))],

@@ -4,8 +4,7 @@ import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import type { Gift, GiftTarget } from '@domain/wallet/gift';
 import { openDirectChat, postMessage } from '../chats/serverMessages';
-import { followUp } from '../engagement/followUp';
-import { readPiece } from '../engagement/pieces';
+import { noteEngagement, readPiece } from '../engagement/pieces';
 import { writeTally } from '../engagement/totals';
 import { checkReach } from '../people/checkReach';
 import type { Writes } from '../platform/commit';
@@ -54,7 +53,7 @@ function onPiece(
     },
     async afterwards() {
       const seen = await reading;
-      if (seen.ok) await followUp(server, senderId, seen.value, 'gifted');
+      if (seen.ok) await noteEngagement(server, senderId, seen.value, 'gifted');
     },
   };
 }

@@ -2,12 +2,11 @@
 import { commentSchema } from '@domain/engagement/comment';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import type { Reportable } from '../reportable';
-import { isBlockedEitherWay } from '../../people/blocks';
-import { readOne } from '../../platform/documents';
 import { removeComment } from '../../engagement/comments';
 import { readPiece } from '../../engagement/pieces';
-import { rollUpTotals } from '../../engagement/totals';
+import { isBlockedEitherWay } from '../../people/blocks';
+import { readOne } from '../../platform/documents';
+import type { Reportable } from '../reportable';
 
 export const reportableComment: Reportable<'comment'> = {
   async examine({ db }, { userId }, { piece, id }) {
@@ -20,6 +19,5 @@ export const reportableComment: Reportable<'comment'> = {
 
   async remove({ db }, { piece, id }) {
     await removeComment(db, piece, id);
-    await rollUpTotals(db, piece);
   },
 };

@@ -1,0 +1,27 @@
+// What turns the data of each format into the next.
+import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
+import { collections } from '@domain/paths';
+import { startEncoding } from '../media/encodings';
+import type { Writes } from '../platform/commit';
+import type { Server } from '../platform/server';
+
+export interface MigrationStep {
+  /** Stored with the progress, so it never changes. */
+  name: string;
+  toFormat: number;
+  /** Equality filters only, since it is paged by path. */
+  documents(db: Firestore): Query;
+  /** Members are at work meanwhile, and it may meet a document twice. */
+  migrate(server: Server, writes: Writes, document: DocumentSnapshot): void | Promise<void>;
+}
+
+export const MIGRATION_STEPS: MigrationStep[] = [
+  {
+    // In format 1, only its author's phone could get an interrupted reel finished.
+    name: 'unfinished-reels',
+    toFormat: 2,
+    documents: (db) => db.collection(collections.reels).where('state', '==', 'processing'),
+    migrate: (server, writes, reel) =>
+      startEncoding(server, writes, reel.get('authorId'), { kind: 'reel', id: reel.id }),
+  },
+];
