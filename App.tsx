@@ -8,22 +8,26 @@ import { KeyboardAvoiderContext } from '@/components/ui/KeyboardAvoider';
 import { Providers } from '@/context/Providers';
 import { useInviteLinks } from '@/hooks/groups/useInviteLinks';
 import { useStartup } from '@/hooks/useStartup';
+import { useUpdate } from '@/hooks/useUpdate';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { LockLayer } from '@/screens/account/LockLayer';
 import { CallLayer } from '@/screens/calls/CallLayer';
 import { CrashScreen } from '@/screens/CrashScreen';
+import { UpdateScreen } from '@/screens/UpdateScreen';
 import type { AppServices } from '@/services/appServices';
 
 void Splash.preventAutoHideAsync();
 
 function Shell(): ReactNode {
   const { isReady } = useStartup();
+  const { isRequired } = useUpdate();
   useInviteLinks();
   useEffect(() => {
     if (isReady) Splash.hide();
   }, [isReady]);
 
   if (!isReady) return null;
+  if (isRequired) return <UpdateScreen />;
   return (
     <>
       <RootNavigator />

@@ -13,7 +13,7 @@ const launchOptions = {
     '--disable-sync',
     '--disable-quic',
     '--use-fake-device-for-media-stream',
-    '--use-fake-ui-for-media-stream',
+    '--auto-accept-camera-and-microphone-capture',
     '--allow-loopback-in-peer-connection',
   ],
 };

@@ -1,4 +1,4 @@
-// Runs one suite, or all three, against a throw-away stack on the block of ports after development's.
+// Runs one suite, or all that `npm test` covers, against a throw-away stack on the block of ports after development's.
 import { once } from 'node:events';
 import path from 'node:path';
 import express from 'express';
@@ -13,7 +13,12 @@ import { planScreenshots } from './screenshots/runScreenshots';
 import { checkIndexes } from './support/checkIndexes';
 import { emptyFirestore } from './support/emptyFirestore';
 
-const BROWSER_SHARDS = 4;
+// `npm test` has the acceptance checks and a journey through each area. CI runs the rest as well.
+const BROWSER_TESTS = {
+  all: { filter: ['--grep=@core'], shards: 1 },
+  rest: { filter: ['--grep-invert=@core'], shards: 3 },
+  e2e: { filter: [], shards: 4 },
+};
 const UNIT = ['--config', 'test/jest.unit.config.js'];
 const PLAYWRIGHT = ['playwright', 'test', '--config', 'test/playwright.config.ts'];
 const JEST = ['jest', '--config', 'test/jest.server.config.js'];
@@ -54,10 +59,10 @@ async function runSuite(supervisor, ports, name, conduct = (run) => run(...extra
   if (name !== 'soak') await checkIndexes(ports, { isWholeSuite: extraArgs.length === 0 });
 }
 
-async function runAllBrowserTests(supervisor, ports) {
-  for (let shard = 1; shard <= BROWSER_SHARDS; shard += 1) {
+async function runBrowserTests(supervisor, ports, { filter, shards }) {
+  for (let shard = 1; shard <= shards; shard += 1) {
     await emptyFirestore(ports);
-    await runSuite(supervisor, ports, 'e2e', (run) => run(`--shard=${shard}/${BROWSER_SHARDS}`));
+    await runSuite(supervisor, ports, 'e2e', (run) => run(...filter, `--shard=${shard}/${shards}`));
   }
 }
 
@@ -66,7 +71,7 @@ supervise(async (supervisor) => {
     demand(['node']);
     return supervisor.runToEnd('jest', [...UNIT, ...extraArgs]);
   }
-  if (suite === 'all' && extraArgs.length > 0) {
+  if (['all', 'rest'].includes(suite) && extraArgs.length > 0) {
     throw new Error('Give arguments to one suite: test:unit, test:server or test:e2e.');
   }
 
@@ -82,7 +87,7 @@ supervise(async (supervisor) => {
   await backEnd;
   if (suite === 'all') await runSuite(supervisor, ports, 'server');
   await site;
-  if (['all', 'e2e'].includes(suite) && extraArgs.length === 0)
-    await runAllBrowserTests(supervisor, ports);
+  if (suite in BROWSER_TESTS && extraArgs.length === 0)
+    await runBrowserTests(supervisor, ports, BROWSER_TESTS[suite]);
   else await runSuite(supervisor, ports, suite, conduct);
 });

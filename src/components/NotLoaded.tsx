@@ -5,25 +5,22 @@ import { useLocale } from '@/i18n/locale';
 import { EmptyState } from './ui/EmptyState';
 
 interface Props {
-  /** Without one, it is waiting for a connection, and will come by itself. */
+  /** Without one, or offline, it is waiting for a connection, and will come by itself. */
   refusal?: Refusal;
   retry?: { run(): void; isBusy?: boolean } | null;
 }
 
-export function isOfflineRefusal({ reason }: Refusal): boolean {
-  return reason === 'offline' || reason === 'unreachable';
-}
-
 export function NotLoaded({ refusal, retry }: Props): ReactNode {
   const { t, explain } = useLocale();
-  const needsConnection = !refusal || isOfflineRefusal(refusal);
+  const isWaiting = !refusal || refusal.reason === 'offline';
+  const needsConnection = isWaiting || refusal.reason === 'unreachable';
   return (
     <EmptyState
       icon={needsConnection ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={t(needsConnection ? 'common.noConnection' : 'common.notLoaded')}
-      help={refusal ? explain(refusal) : t('common.showsWhenOnline')}
+      help={isWaiting ? t('common.showsWhenOnline') : explain(refusal)}
       action={
-        retry
+        retry && !isWaiting
           ? { label: t('common.tryAgain'), onPress: retry.run, isBusy: retry.isBusy }
           : undefined
       }

@@ -1,5 +1,6 @@
 // A list that fetches its next page as its end comes near.
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useRefreshScreen } from '@/hooks/useAnswer';
 import type { Pages } from '@/hooks/usePages';
 import { PagesFooter } from './PagesFooter';
 import { CardList } from './ui/CardList';
@@ -18,6 +19,7 @@ interface Props<Item> {
 export function PagedList<Item>(props: Props<Item>): ReactNode {
   const { header, pages, columns, keyOf, renderItem, empty } = props;
   const { items, more, refusal } = pages;
+  const refreshScreen = useRefreshScreen();
   return (
     <CardList
       data={items}
@@ -30,7 +32,10 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
       })}
       onEndReached={refusal ? undefined : () => more?.run()}
       refreshing={false}
-      onRefresh={pages.refresh}
+      onRefresh={() => {
+        pages.refresh();
+        refreshScreen();
+      }}
       ListHeaderComponent={header}
       ListFooterComponent={
         items?.length === 0 && !more ? <EmptyState {...empty} /> : <PagesFooter {...pages} />

@@ -9,8 +9,6 @@ import { SkeletonRows } from './ui/SkeletonRows';
 
 export function PagesFooter({ items, refusal, more }: Pages<unknown>): ReactNode {
   const { t, explain } = useLocale();
-  // The first page is read again by itself when the connection returns.
-  if (!items && refusal?.reason === 'offline') return <NotLoaded />;
   if (!items)
     return refusal ? <NotLoaded refusal={refusal} retry={more} /> : <SkeletonRows count={2} />;
   return (

@@ -1,6 +1,6 @@
 // Runs something that can be refused: one at a time, with its busy state and its refusal in words.
 import { useRef, useState } from 'react';
-import { refuse, type Refusal, type Result } from '@domain/result';
+import { isTransient, refuse, type Refusal, type Result } from '@domain/result';
 import { useAppServices } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
 
@@ -9,7 +9,7 @@ export interface RunningAction<Args extends unknown[]> {
   isBusy: boolean;
   refusal: Refusal | null;
   error: string | null;
-  /** `label`, or "Try again" after the server could not be reached. */
+  /** `label`, or "Try again" after no answer or a server fault. */
   buttonLabel(label: string): string;
   reset(): void;
 }
@@ -46,7 +46,7 @@ export function useAction<Args extends unknown[], Value>(
     isBusy,
     refusal,
     error: refusal && explain(refusal),
-    buttonLabel: (label) => (refusal?.reason === 'unreachable' ? t('common.tryAgain') : label),
+    buttonLabel: (label) => (isTransient(refusal?.reason) ? t('common.tryAgain') : label),
     reset: () => setRefusal(null),
   };
 }

@@ -1,64 +1,124 @@
-// A list that is read from the server a page at a time.
-import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
-import { refuse, type Refusal } from '@domain/result';
+// Reads a list from the server a page at a time. It is read again when its screen comes back into
+// view, is pulled down, or has its tab pressed.
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { ActionInput, ActionName, ActionOutput } from '@domain/api';
+import type { PageCursor, ServedPage } from '@domain/page';
+import { isTransient, refuse, type Refusal, type Result } from '@domain/result';
+import { MINUTE_MS } from '@domain/time';
 import { useMember } from '@/context/services';
-import type { FetchPage, Page } from '@/services/core/pages';
-import { useAction, type RunningAction } from './useAction';
+import type { FetchPage } from '@/services/core/pages';
+import { answerOf, refusalIn, RefusedError } from '@/services/core/queries';
+import { useIsInView } from './useIsInView';
 import { useIsOffline } from './useIsOffline';
+import { useOnTabPress } from './useOnTabPress';
+
+// Every page is read again, which is too much for a step back from one of its items.
+const LONG_LIST_FRESH_FOR_MS = 5 * MINUTE_MS;
 
 export interface Pages<Item> {
   /** Null until the first page has come. */
   items: Item[] | null;
   refusal: Refusal | null;
-  /** Null at the end of the list. */
-  more: RunningAction<[]> | null;
+  /** The next page, or another try. Null at the end of the list. */
+  more: { run(): void; isBusy: boolean } | null;
   refresh(): void;
 }
 
-/** It starts again when `version` changes and, unless it keeps its place, when the connection returns. */
-export function usePages<Item>(
-  fetchFirst: FetchPage<Item>,
-  version: unknown,
-  { keepsItsPlace = false } = {},
+interface Options {
+  /** It would come back in another order, so only the member has it read again. */
+  isRanked?: boolean;
+  /** Another value starts it afresh. */
+  visit?: number;
+  /** Nothing of it stays in memory once its screen has closed. */
+  isForgotten?: boolean;
+}
+
+function usePages<Item, Cursor>(
+  key: QueryKey,
+  fetchPage: (after: Cursor | null) => Promise<Result<ServedPage<Item, Cursor>>>,
+  { isRanked = false, visit = 0, isForgotten = false }: Options = {},
 ): Pages<Item> {
-  const { connection } = useMember();
+  const { connection, queries } = useMember();
   const isOffline = useIsOffline();
-  const [page, setPage] = useState<Page<Item> | null>(null);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const fetchNow = useEffectEvent(fetchFirst);
-  const [refreshes, countRefresh] = useReducer((count: number) => count + 1, 0);
-  const loaded = useRef<unknown[] | null>(null);
+  const queryKey = [...key, visit];
+  const { data, failureReason, fetchNextPage, hasNextPage, isFetchingNextPage, refetch } =
+    useInfiniteQuery(
+      {
+        queryKey,
+        async queryFn({ pageParam }) {
+          const page = await answerOf(connection, () => fetchPage(pageParam as Cursor | null));
+          if (!page.ok) throw new RefusedError(page);
+          return page.value;
+        },
+        initialPageParam: null as Cursor | null,
+        getNextPageParam: ({ next }) => next,
+        enabled: useIsInView(),
+        staleTime({ state }) {
+          const [first, ...rest] = state.data?.pages ?? [];
+          if (isRanked && first?.items.length) return 'static';
+          return rest.length > 0 ? LONG_LIST_FRESH_FOR_MS : 0;
+        },
+        ...((isRanked || isForgotten) && { gcTime: 0 }),
+        ...(isForgotten && { placeholderData: keepPreviousData }),
+      },
+      queries,
+    );
 
-  useEffect(() => {
-    if (keepsItsPlace && isEqual(loaded.current, [version, refreshes])) return undefined;
-    let isCurrent = true;
-    void connection.whenOnline().then(async () => {
-      const first = isCurrent && (await fetchNow());
-      if (!first || !isCurrent) return;
-      setRefusal(first.ok ? null : first);
-      if (!first.ok) return;
-      loaded.current = [version, refreshes];
-      setPage(first.value);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [connection, version, refreshes, isOffline, keepsItsPlace]);
+  async function readAgain(): Promise<void> {
+    await queries.cancelQueries({ queryKey, exact: true });
+    queries.setQueryData<InfiniteData<unknown>>(
+      queryKey,
+      (all) => all && { pages: all.pages.slice(0, 1), pageParams: all.pageParams.slice(0, 1) },
+    );
+    await refetch();
+  }
+  const refresh = (): void => void readAgain();
+  useOnTabPress(() => isRanked || refresh());
 
-  const fetchNext: FetchPage<Item> = async () =>
-    isOffline ? refuse('offline') : (page?.next ?? fetchFirst)();
-  const more = useAction(fetchNext, {
-    success: ({ items, next }) =>
-      setPage((latest) =>
-        latest === page ? { items: [...(page?.items ?? []), ...items], next } : latest,
-      ),
-  });
-  const firstRefusal = isOffline ? refuse('offline') : refusal;
+  const failure = failureReason && refusalIn(failureReason);
+  // What was read earlier goes when the member loses the right to it.
+  const isWithdrawn =
+    failure && !isTransient(failure.reason) && failure.reason !== 'too-many-requests';
+  const items = useMemo(
+    () => (data && !isWithdrawn ? data.pages.flatMap((page) => page.items) : null),
+    [data, isWithdrawn],
+  );
+  const refusal = isOffline && (!items || isFetchingNextPage) ? refuse('offline') : failure;
+
+  if (!items) return { items, refusal, more: failure && { run: refresh, isBusy: false }, refresh };
+  const run = (): void => void fetchNextPage({ cancelRefetch: failure !== null });
   return {
-    items: page?.items ?? null,
-    refusal: page ? more.refusal : firstRefusal,
-    more: (page ? page.next : refusal) ? more : null,
-    refresh: () => countRefresh(),
+    items,
+    refusal,
+    more: hasNextPage ? { run, isBusy: isFetchingNextPage && !refusal } : null,
+    refresh,
   };
+}
+
+type PagedAction = {
+  [Name in ActionName]: ActionOutput<Name> extends ServedPage<unknown> ? Name : never;
+}[ActionName];
+type ItemOf<Name extends PagedAction> = ActionOutput<Name>['items'][number];
+
+/** For a list that a server action reads, such as one that must honour blocks. */
+export function useActionPages<Name extends PagedAction>(
+  action: Name,
+  input: Omit<ActionInput<Name>, 'after'>,
+  options?: Options,
+): Pages<ItemOf<Name>> {
+  const { request } = useMember();
+  const fetchPage = (after: PageCursor | null): Promise<Result<ServedPage<ItemOf<Name>>>> =>
+    request(action, { ...input, after } as ActionInput<Name>);
+  return usePages([action, input], fetchPage, options);
+}
+
+/** For a Firestore query. While a changed key is being read, the earlier items stay. */
+export function useDocumentPages<Item>(key: QueryKey, fetchPage: FetchPage<Item>): Pages<Item> {
+  return usePages(key, fetchPage, { isForgotten: true });
 }

@@ -60,6 +60,16 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
           body: t(`posts.news.${activity.kind}.body`, { name }),
         }),
       };
+    case 'follow':
+    case 'unsupported':
+      return {
+        icon: activity.kind === 'follow' ? 'person-add' : 'arrow-up-circle',
+        route: { name: 'Person', params: { userId: activity.actorId } },
+        describe: ({ t }) => ({
+          title: t(activity.kind === 'follow' ? 'activity.newFollower' : 'refusals.unsupported'),
+          body: name,
+        }),
+      };
     case 'like':
       return {
         icon: 'heart',

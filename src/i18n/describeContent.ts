@@ -33,6 +33,8 @@ export function describeContent(content: Content, locale: Locale, isMine = false
     case 'deleted':
     case 'expired':
       return { icon: 'ban', text: t('messages.deleted') };
+    case 'unsupported':
+      return { icon: 'arrow-up-circle', text: t('refusals.unsupported') };
     case 'notice':
       return { icon: null, text: t('notices.generic') };
     case 'call': {

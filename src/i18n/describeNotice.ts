@@ -1,6 +1,7 @@
 // A change to a chat, in a sentence.
 import type { ChatNotice } from '@domain/chats/notice';
 import { isolate } from './bidi';
+import { describeTimer } from './describeTimer';
 import type { Locale } from './locale';
 
 export interface Cast {
@@ -19,7 +20,7 @@ export function describeNotice(
   const actor = voice === 'byChannel' ? t('notices.anAdmin') : isolate(actorName);
   if (notice.event === 'timerSet') {
     if (notice.timerSeconds === null) return t(`${sentences}.timerOff`, { actor });
-    return t(`${sentences}.timerOn`, { actor, timer: t(`messages.timers.${notice.timerSeconds}`) });
+    return t(`${sentences}.timerOn`, { actor, timer: describeTimer(notice.timerSeconds, t) });
   }
   if ('title' in notice)
     return t(`${sentences}.${notice.event}`, { actor, title: isolate(notice.title) });

@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import { createContext, use } from 'react';
 import { directionOfLanguage, type Language } from '@domain/language';
+import { refusalCodeSchema } from '@domain/refusals';
 import type { Refusal } from '@domain/result';
 import type { Direction } from '@domain/text';
 import { ar } from './ar/strings';
@@ -62,7 +63,7 @@ export function createLocale(language: Language): Locale {
     t,
     format,
     explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0 }) =>
-      t(`refusals.${reason}`, {
+      t(`refusals.${refusalCodeSchema.parse(reason)}`, {
         triesLeft: t('common.triesLeft', { count: triesLeft }),
         time: retryAt && format.time(retryAt),
         amount: format.dinars(amountIqd),

@@ -2,6 +2,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAttention } from '@/hooks/notifications/useAttention';
+import { useRefreshPeople } from '@/hooks/people/usePerson';
+import { useMutationRefusals } from '@/hooks/useMutationRefusals';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
 import { ReelFeedScreen } from '@/screens/reels/ReelFeedScreen';
@@ -14,10 +16,13 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactNode {
   useAttention();
+  useMutationRefusals();
+  const refreshPeople = useRefreshPeople();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: refreshPeople, tabPress: refreshPeople }}
     >
       <Tabs.Screen name="Chats" getComponent={() => ChatListScreen} />
       <Tabs.Screen name="Reels" getComponent={() => ReelFeedScreen} />

@@ -16,6 +16,7 @@ import { createNotifier } from './notifications/notifier';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
+import { createUpdates, type Updates } from './updates';
 
 export interface AppServices {
   appLock: AppLock;
@@ -27,6 +28,7 @@ export interface AppServices {
   session: Session;
   signIn: SignIn;
   toasts: ToastStore;
+  updates: Updates;
   /** Loads what the device holds. It needs no network. */
   restore(): Promise<void>;
 }
@@ -41,11 +43,16 @@ export function createAppServices(
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
-  const request = createRequest(getBackend, clock, (refusal): void => {
-    pinLock.noteRefusal(refusal);
-    if (refusal.reason === 'session-ended') session.expire();
-    if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+  const request = createRequest(getBackend, clock, {
+    fault: (error) => device.reportError(error),
+    refusal(refusal): void {
+      if (refusal.reason === 'update-required') updates.require(refusal.updateUrl ?? null);
+      pinLock.noteRefusal(refusal);
+      if (refusal.reason === 'session-ended') session.expire();
+      if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+    },
   });
+  const updates = createUpdates(rows, request);
   const attention = createAttentionStore();
   const toasts = createToastStore();
   const notifier = createNotifier({ attention, device, preferences, toasts });
@@ -53,6 +60,7 @@ export function createAppServices(
     device,
     getBackend,
     pinLock,
+    updates,
     openMember: (userId) =>
       openMember(userId, {
         attention,
@@ -63,6 +71,7 @@ export function createAppServices(
         notifier,
         openPushChannel,
         pinLock,
+        updates,
       }),
   });
 
@@ -81,8 +90,9 @@ export function createAppServices(
     session,
     signIn: createSignIn(request, getBackend, preferences),
     toasts,
+    updates,
     async restore() {
-      await upgradeStorage(device.storage);
+      await Promise.all([upgradeStorage(device.storage), updates.restore()]);
       await Promise.all([
         appLock.restore(),
         clock.restore(),

@@ -1,6 +1,6 @@
 // The services of one signed-in member. They are closed at sign-out, so nothing carries over.
 import { once } from 'es-toolkit/function';
-import { refuse } from '@domain/result';
+import { pick } from 'es-toolkit/object';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
 import { createPrivacyService, type PrivacyService } from './account/privacy';
@@ -12,19 +12,23 @@ import type { Backend } from './core/backend';
 import { createConnection, type Connection } from './core/connection';
 import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
+import { createMemberRequests } from './core/memberRequests';
+import { createMutationQueue } from './core/mutationQueue';
+import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
 import { createModerationService, type ModerationService } from './moderationService';
 import { createPeopleService, type PeopleService } from './people/peopleService';
-import { createPostsService, type PostsService } from './postsService';
+import { createPiecesService, type PiecesService } from './piecesService';
 import { createReelsService, type ReelsService } from './reels/reelsService';
 import { createStatusesService, type StatusesService } from './statuses/statusesService';
 import { createCache } from './storage/cache';
+import { createDurableStore } from './storage/durableStore';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
-import { createDurableStore } from './storage/durableStore';
+import type { Updates } from './updates';
 import { createWalletService, type WalletService } from './wallet/walletService';
 
 interface Areas {
@@ -36,16 +40,17 @@ interface Areas {
   media: MediaService;
   people: PeopleService;
   statuses: StatusesService;
-  reels: ReelsService;
   wallet: WalletService;
 }
 
-export interface MemberServices extends Areas {
-  userId: string;
-  connection: Connection;
+export interface MemberServices
+  extends
+    Areas,
+    Pick<MemberContext, 'userId' | 'connection' | 'mutations' | 'queries' | 'request'> {
   engagement: EngagementService;
   groups: GroupsService;
-  posts: PostsService;
+  pieces: PiecesService;
+  reels: ReelsService;
   moderation: ModerationService;
   privacy: PrivacyService;
   connect(): void;
@@ -58,6 +63,7 @@ interface Shared extends Pick<
 > {
   getBackend(): Backend;
   pinLock: PinLock;
+  updates: Updates;
 }
 
 function createContext(userId: string, shared: Shared): MemberContext {
@@ -65,29 +71,38 @@ function createContext(userId: string, shared: Shared): MemberContext {
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
-  const database = createDatabase(getBackend, scope, reportError, async () => {
-    const session = await request('account.checkSession', {});
-    return !session.ok && ['account-deleted', 'session-ended'].includes(session.reason);
+  const database = createDatabase(getBackend, scope, {
+    reportError,
+    async hasSessionEnded() {
+      const session = await request('account.checkSession', {});
+      return !session.ok && ['account-deleted', 'session-ended'].includes(session.reason);
+    },
+    onSilence: () => connection.reconnect(),
   });
+  const connection: Connection = createConnection(userId, { database, scope, network });
   const cache = createCache(storage, memberPrefix(userId, 'cache/'), scope);
   const durableRows = openRows(storage, memberPrefix(userId, 'vault/'), () =>
     reportError(new Error('A row of the durable store could not be read')),
   );
+  const core = {
+    ...createMemberRequests(request, scope),
+    clock,
+    connection,
+    durableStore: createDurableStore(durableRows, cache, scope),
+    scope,
+  };
+
   return {
+    ...core,
     userId,
     attention,
     cache,
-    // After sign-out the token may be the next member's.
-    request: async (action, input) =>
-      scope.isClosed() ? refuse('signed-out') : request(action, input),
-    clock,
-    connection: createConnection(userId, { database, scope, network }),
     database,
     device,
+    mutations: createMutationQueue(core),
     notifier,
     openPushChannel,
-    scope,
-    durableStore: createDurableStore(durableRows, cache, scope),
+    queries: createQueries(core, reportError),
   };
 }
 
@@ -100,7 +115,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     context.scope.run(media.downloads.forgetUploadsOf(otherId)),
   );
   const chats = createChatsService(context, { account, media, people });
-  const wallet = createWalletService(context, people);
+  const wallet = createWalletService(context);
   const areas = {
     account,
     activity: createActivityService(context, { chats, people }),
@@ -110,10 +125,14 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     media,
     people,
     statuses: createStatusesService(context, { media, people }),
-    reels: createReelsService(context, { media, people }),
     wallet,
   } satisfies Areas;
+  const pieces = createPiecesService(context, people);
+  const engagement = createEngagementService(context, pieces);
+  const reels = createReelsService(context, { media, people });
   await Promise.all(Object.values(areas).map((area) => area.restore()));
+  // Last, since what is pending lies over what was cached.
+  await context.mutations.restore();
   // The member is named on their own posts and statuses, like anyone else.
   account.store.subscribe(({ profile }) => {
     if (profile) people.profiles.remember([{ id: userId, ...profile }]);
@@ -121,15 +140,16 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
 
   return {
     ...areas,
-    userId,
-    connection: context.connection,
-    engagement: createEngagementService(context, people),
+    ...pick(context, ['userId', 'connection', 'mutations', 'queries', 'request']),
+    engagement,
     groups: createGroupsService(context, areas.chats),
-    posts: createPostsService(context, people),
+    pieces,
+    reels,
     moderation: createModerationService(context),
     privacy: createPrivacyService(context),
     connect: once(() => {
       context.connection.connect();
+      shared.updates.watch(context.database);
       for (const area of Object.values(areas)) area.connect();
     }),
     close: context.scope.close,

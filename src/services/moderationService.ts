@@ -1,4 +1,4 @@
-// Reporting, and the moderator's console. Nothing of a case is kept on the device.
+// The moderator's console. Nothing of a case is kept on the device.
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import {
   caseSchema,
@@ -6,11 +6,9 @@ import {
   type KeptExhibit,
   type ModerationCase,
 } from '@domain/moderation/case';
-import type { SuspendedMember } from '@domain/moderation/contracts';
 import { collections, paths } from '@domain/paths';
-import type { Action } from './core/api';
 import type { MemberContext } from './core/memberContext';
-import { pagesFrom, pagesOf, type FetchPage } from './core/pages';
+import { pagesOf, type FetchPage } from './core/pages';
 import { watchOnceOnline } from './core/watchOnceOnline';
 
 export const QUEUE_LENGTH = 50;
@@ -18,24 +16,15 @@ export const QUEUE_LENGTH = 50;
 type Stop = () => void;
 
 export interface ModerationService {
-  report: Action<'moderation.report'>;
-  decide: Action<'moderation.decide'>;
-  getRecord: Action<'moderation.getRecord'>;
-  lift: Action<'moderation.lift'>;
   /** The head of the queue: minors' cases, then the longest waiting. */
   watchQueue(onCases: (cases: ModerationCase[]) => void): Stop;
   watchCase(caseId: string, onCase: (latest: ModerationCase) => void): Stop;
   exhibits(caseId: string): FetchPage<KeptExhibit>;
-  suspended: FetchPage<SuspendedMember>;
 }
 
 export function createModerationService(context: MemberContext): ModerationService {
-  const { request, database } = context;
+  const { database } = context;
   return {
-    report: (input) => request('moderation.report', input),
-    decide: (input) => request('moderation.decide', input),
-    getRecord: (input) => request('moderation.getRecord', input),
-    lift: (input) => request('moderation.lift', input),
     watchQueue: (onCases) =>
       watchOnceOnline(context, () =>
         database.watchQuery(
@@ -58,10 +47,10 @@ export function createModerationService(context: MemberContext): ModerationServi
       ),
     exhibits: (caseId) =>
       pagesOf(
-        context,
-        query(database.collection(collections.exhibits(caseId)), orderBy('createdAt', 'desc')),
+        database,
+        () =>
+          query(database.collection(collections.exhibits(caseId)), orderBy('createdAt', 'desc')),
         keptExhibitSchema,
       ),
-    suspended: pagesFrom((after) => request('moderation.listSuspended', { after })),
   };
 }

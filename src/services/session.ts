@@ -10,6 +10,7 @@ import { cacheFolder, keptFolder } from './media/filePaths';
 import type { MemberServices } from './memberServices';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
+import type { Updates } from './updates';
 
 const MEMBER_KEY = 'signedInUserId';
 
@@ -31,11 +32,18 @@ export interface Session {
 interface Parts {
   device: Device;
   pinLock: PinLock;
+  updates: Updates;
   getBackend(): Backend;
   openMember(userId: string): Promise<MemberServices>;
 }
 
-export function createSession({ device, pinLock, getBackend, openMember }: Parts): Session {
+export function createSession({
+  device,
+  pinLock,
+  updates,
+  getBackend,
+  openMember,
+}: Parts): Session {
   const { files, secureStore, storage } = device;
   const store = createStore<SessionState>(() => ({ member: null }));
   const inTurn = takeTurns();
@@ -54,7 +62,16 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
     await device.mediaTools.forgetStreams().catch(device.reportError);
   }
 
+  const isRetired = (): boolean => updates.store.getState().isRequired;
+
+  async function reopen(): Promise<void> {
+    const userId = await secureStore.getItem(MEMBER_KEY);
+    if (userId && !store.getState().member && !isRetired())
+      store.setState({ member: await openMember(userId) });
+  }
+
   async function become(userId: string | undefined): Promise<void> {
+    if (isRetired()) return;
     if (store.getState().member?.userId !== userId) {
       // They did not choose to go, so their unsent messages wait for their return.
       await leave('cache');
@@ -65,14 +82,22 @@ export function createSession({ device, pinLock, getBackend, openMember }: Parts
     store.getState().member?.connect();
   }
 
+  // A retired build stops at once, and leaves what it has not sent for the next one.
+  updates.store.subscribe(({ isRequired }) => {
+    if (isRequired) {
+      store.getState().member?.close();
+      store.setState({ member: null });
+      return;
+    }
+    inTurn(MEMBER_KEY, async () => {
+      await Promise.all([reopen(), getBackend().auth.authStateReady()]);
+      await become(getBackend().auth.currentUser?.uid);
+    }).catch(device.reportError);
+  });
+
   return {
     store,
-    restore: () =>
-      inTurn(MEMBER_KEY, async () => {
-        const userId = await secureStore.getItem(MEMBER_KEY);
-        if (userId && !store.getState().member)
-          store.setState({ member: await openMember(userId) });
-      }),
+    restore: () => inTurn(MEMBER_KEY, reopen),
     connect: () =>
       onAuthStateChanged(getBackend().auth, (user) => {
         inTurn(MEMBER_KEY, () => become(user?.uid)).catch(device.reportError);

@@ -1,16 +1,17 @@
 // What the chat screens draw. The schemas are also the format of what the device stores.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chatSettingsSchema } from '@domain/chats/chatSettings';
+import { chatSettingsSchema, type ChatSettings } from '@domain/chats/chatSettings';
 import { contentSchema } from '@domain/chats/content';
 import { chatRoleSchema, membershipSchema } from '@domain/chats/conversation';
 import { envelopeSchema, messageSchema, type Message } from '@domain/chats/message';
-import { reactionSchema } from '@domain/chats/reactions';
+import { reactionSchema, type Reaction } from '@domain/chats/reactions';
 import { marksSchema } from '@domain/chats/receipts';
 import { groupSchema } from '@domain/groups/group';
 import { refusalCodeSchema } from '@domain/refusals';
 
-const cachedMessageSchema = z.output(messageSchema);
+// Its content is read again, since an earlier build may have saved it as unsupported.
+const cachedMessageSchema = messageSchema.extend({ createdAt: z.number(), updatedAt: z.number() });
 const cachedMarksSchema = z.output(marksSchema);
 
 /** All that the chats list needs of a chat, so that starting the app loads no history. */
@@ -52,13 +53,8 @@ export const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
-export const cachedSettingsSchema = z.output(
-  chatSettingsSchema.extend({ unsent: z.array(chatSettingsSchema.keyof()) }),
-);
-export type CachedSettings = z.infer<typeof cachedSettingsSchema>;
-
-export const cachedReactionSchema = z.output(reactionSchema.extend({ isUnsent: z.boolean() }));
-export type CachedReaction = z.infer<typeof cachedReactionSchema>;
+export const cachedSettingsSchema = z.output(chatSettingsSchema);
+export const cachedReactionSchema = z.output(reactionSchema);
 
 /** A sender picks a message's id, so it is unique only within its chat. */
 export function keyOfMessage(chatId: string, messageId: string): string {
@@ -94,9 +90,9 @@ export interface ChatsState {
   drafts: Record<string, string>;
   /** By chat: what the next message sent there will quote. */
   replyingTo: Record<string, string | undefined>;
-  settings: Record<string, CachedSettings>;
+  settings: Record<string, ChatSettings>;
   /** The member's newest, by `keyOfMessage`. */
-  myReactions: Record<string, CachedReaction>;
+  myReactions: Record<string, Reaction>;
   /** Quoted messages from before the history, by `keyOfMessage`. Null when one has gone. */
   quoted: Record<string, Message | null>;
   sharesPresence: boolean;

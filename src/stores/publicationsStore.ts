@@ -57,8 +57,6 @@ export interface Publication extends SavedPublication {
 interface PublicationsState {
   /** By the id of the work. */
   publications: Record<string, Publication>;
-  /** How many have been published since the app started. */
-  publishedCounts: Record<Work['kind'], number>;
 }
 
 export type PublicationsStore = StoreApi<PublicationsState>;
@@ -66,6 +64,5 @@ export type PublicationsStore = StoreApi<PublicationsState>;
 export function createPublicationsStore(): PublicationsStore {
   return createStore<PublicationsState>(() => ({
     publications: {},
-    publishedCounts: { reel: 0, status: 0, post: 0 },
   }));
 }

@@ -11,6 +11,8 @@ export interface StatusesState {
   seenStatuses: Record<string, Instant>;
   /** Null for one that has gone. */
   statuses: Record<string, Status | null>;
+  /** Those that a newer build made, and this one cannot draw. */
+  unsupportedIds: string[];
 }
 export type StatusesStore = StoreApi<StatusesState>;
 
@@ -20,5 +22,6 @@ export function createStatusesStore(): StatusesStore {
     hasRings: false,
     seenStatuses: {},
     statuses: {},
+    unsupportedIds: [],
   }));
 }

@@ -15,7 +15,6 @@ import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { MessageRef, PickedFile } from './media';
-import type { ListedReel } from './reels';
 
 export interface SentCode {
   address: Address;
@@ -71,7 +70,7 @@ export type Routes = {
   Explore: undefined;
   Hashtag: { hashtag: string };
   HiddenAccounts: undefined;
-  Reel: { reelId: string; grid?: { feed: Feed; reels: ListedReel[] } };
+  Reel: { reelId: string; feed?: Feed };
   ReelComposer: { sound?: LibrarySound };
   Sound: { sound: SoundCredit };
 

@@ -6,21 +6,21 @@ import { runJobs } from '@functions/jobs';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
-import { floatOf, heldOf, makeAgent, memberCodeOf, newAgent, admin } from '../support/money';
+import { balanceOf, db, PIN, read, server } from '../support/fixtures';
+import { admin, floatOf, heldOf, makeAgent, memberCodeOf, newAgent } from '../support/money';
 import {
   choosePill,
   expectFloat,
-  showQrToCamera,
   openConsole,
+  showQrToCamera,
   WITH_CAMERA_FILE,
   withdraw,
 } from '../support/steps/agents';
 import { confirmWithPin, expectBalance, loseRepliesOf, REFERENCE } from '../support/steps/wallet';
-import { balanceOf, db, PIN, read, server } from '../support/fixtures';
 
 test.use(WITH_CAMERA_FILE);
 
-test('check 9: an agent scans a member’s QR and credits 10,000, and is then paid by QR @agents', async ({
+test('check 9: an agent scans a member’s QR and credits 10,000, and is then paid by QR @agents @core', async ({
   newPerson,
 }) => {
   const [agent, zainab] = await Promise.all(
@@ -73,7 +73,7 @@ test('check 9: an agent scans a member’s QR and credits 10,000, and is then pa
   expect(await balanceOf(agent.member)).toBe(1500);
 });
 
-test('check 10: a withdrawal of 5,000 expires after 24 h and its hold is released @agents', async ({
+test('check 10: a withdrawal of 5,000 expires after 24 h and its hold is released @agents @core', async ({
   newPerson,
 }) => {
   const phone = await newPerson({ balanceIqd: 8000 });
@@ -134,7 +134,7 @@ test('an agent reads "Not completed" with too little float, and "Pay now" after 
 
   await fundFloat(admin, { agentId: agent.member.id, amountIqd: 1, voucher: 'one more' });
   await serve();
-  await loseRepliesOf(agent, '{agents,wallet}');
+  await loseRepliesOf(agent, 'wallet');
   await confirmWithPin(agent);
   await agent.sees('Do not pay 50,000 IQD');
   await agent.page.goto('about:blank');

@@ -3,22 +3,23 @@ import { CONNECT_MS, RECONNECT_TRIES, RECONNECT_TRY_MS } from '@domain/calls/mac
 import { HOUR_MS } from '@domain/time';
 import { writeCall } from '../../dev/samples/calls';
 import { expect, test } from '../support/browser';
+import { server } from '../support/fixtures';
+import { routeAction } from '../support/routeAction';
 import { choosePill } from '../support/steps/agents';
 import {
+  callViewOn,
   endingsOf,
+  expectCallView,
   expectMore,
   expectReleased,
-  expectCallView,
   expectTalking,
   setRoute,
   skipWait,
-  callViewOn,
   twoCallers,
   WITH_DEVICES,
   withProbe,
 } from '../support/steps/calls';
 import { startChat } from '../support/steps/chats';
-import { server } from '../support/fixtures';
 
 test('declined, cancelled, missed and unconnected calls end, and an old one never rings @calls', async ({
   newPerson,
@@ -91,7 +92,7 @@ test('calling at once, busy, answered on another device, and the other app kille
   // Neither call is placed until both have dialled.
   const held = [];
   for (const phone of [ali, zainab]) {
-    await phone.page.route('**/calls', (route) => held.push(route), { times: 1 });
+    await routeAction(phone, 'calls.getIceServers', (route) => held.push(route), 1);
     await phone.tap('Voice call');
   }
   await expect.poll(() => held.length).toBe(2);

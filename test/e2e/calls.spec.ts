@@ -1,22 +1,24 @@
 import { expect, test } from '../support/browser';
 import { choosePill } from '../support/steps/agents';
 import {
+  callViewOn,
   endingsOf,
+  expectCallView,
   expectMore,
   expectReleased,
-  expectCallView,
   expectTalking,
   flip,
   received,
   setRoute,
   sidesOf,
-  callViewOn,
   twoCallers,
 } from '../support/steps/calls';
 import { say } from '../support/steps/chats';
 import { openUdpProxy } from '../support/udpProxy';
 
-test('two people see and hear each other, and go on in a tile @calls', async ({ newPerson }) => {
+test('two people see and hear each other, and go on in a tile @calls @core', async ({
+  newPerson,
+}) => {
   const [ali, zainab] = await twoCallers(newPerson);
   await zainab.tap(zainab.t('messages.menu'));
   await ali.tap('Video call');
@@ -93,7 +95,7 @@ test('a relay-only call passes through TURN, and restarts ICE after a drop @call
   line.close();
 });
 
-test('check 4: a block or "Who can call" stops a call; so does a denied microphone, except on loopback @calls', async ({
+test('check 4: a block or "Who can call" stops a call; so does a denied microphone, except on loopback @calls @core', async ({
   newPerson,
 }) => {
   const [ali, zainab] = await twoCallers(newPerson, { permissions: [] });

@@ -1,12 +1,12 @@
 import { createLocale } from '@/i18n/locale';
 import { expect, test } from '../support/browser';
 import { newBill } from '../support/chatMoney';
+import { balanceOf, newChat, newMember, PIN } from '../support/fixtures';
 import { newGroup } from '../support/groups';
 import { heldOf } from '../support/money';
 import { openChat, startChat } from '../support/steps/chats';
 import { checkbox, radio } from '../support/steps/groups';
 import { confirmWithPin, REFERENCE } from '../support/steps/wallet';
-import { balanceOf, newChat, newMember, PIN } from '../support/fixtures';
 
 const cardOn = (phone, words) => phone.row('money-card', words);
 
@@ -117,7 +117,7 @@ async function giveEidiya({ ali, sara, noor, t, format }) {
 }
 
 for (const locale of ['en', 'ar']) {
-  test(`three people pay, request, collect and share an Eidiya in ${locale} @chat-money`, async ({
+  test(`three people pay, request, collect and share an Eidiya in ${locale} @chat-money${locale === 'en' ? ' @core' : ''}`, async ({
     newPerson,
   }) => {
     const [ali, sara, noor, ...absent] = await Promise.all([

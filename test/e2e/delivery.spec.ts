@@ -1,7 +1,8 @@
 import { directChatId } from '@domain/chats/conversation';
 import { expect, test } from '../support/browser';
-import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
 import { newMember, textsOnServer } from '../support/fixtures';
+import { routeAction } from '../support/routeAction';
+import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
 
 /** Ali has the chat open. Zainab is on her chats list. */
 async function aliAndZainab(newPerson) {
@@ -16,7 +17,7 @@ async function aliAndZainab(newPerson) {
   return { ali, zainab, onServer: () => textsOnServer(chatId) };
 }
 
-test('check 2: a text sent in airplane mode is queued, then delivered once @chats', async ({
+test('check 2: a text sent in airplane mode is queued, then delivered once @chats @core', async ({
   newPerson,
 }) => {
   const { ali, zainab, onServer } = await aliAndZainab(newPerson);
@@ -81,7 +82,7 @@ test('three failed attempts show a message as failed, and Retry sends it @chats'
 }) => {
   const [phone, friend] = await Promise.all([newPerson(), newMember()]);
   let attempts = 0;
-  await phone.page.route('**/chats', (route) => {
+  await routeAction(phone, 'chats.startDirect', (route) => {
     attempts += 1;
     return route.abort();
   });

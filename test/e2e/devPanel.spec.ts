@@ -1,7 +1,7 @@
 import { seedSamples } from '../../dev/samples/seed';
 import { expect, test } from '../support/browser';
-import { expectBalance } from '../support/steps/wallet';
 import { newNumber, server } from '../support/fixtures';
+import { expectBalance } from '../support/steps/wallet';
 
 const WIDE = { viewport: { width: 1100, height: 860 } };
 
@@ -13,7 +13,7 @@ async function signInBeforeFonts(phone) {
   await phone.tap(/@sample_zainab/);
 }
 
-test('the panel shows a code just sent, and signs a funded sample person in @dev', async ({
+test('the panel shows a code just sent, and signs a funded sample person in @dev @core', async ({
   newPhone,
 }) => {
   const [phone] = await Promise.all([newPhone(WIDE), seedSamples(server)]);

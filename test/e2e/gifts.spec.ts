@@ -1,12 +1,12 @@
 import { setGift, stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
-import { newGift, admin } from '../support/money';
+import { balanceOf, PIN } from '../support/fixtures';
+import { admin, newGift } from '../support/money';
 import { choosePill } from '../support/steps/agents';
 import { startChat } from '../support/steps/chats';
 import { REFERENCE } from '../support/steps/wallet';
-import { balanceOf, PIN } from '../support/fixtures';
 
-test('a gift reaches the chat, the wallet and Activity, and its receipt can be shared @wallet', async ({
+test('a gift reaches the chat, the wallet and Activity, and its receipt can be shared @wallet @core', async ({
   newPerson,
 }) => {
   const [ali, zainab, changing] = await Promise.all([

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
+import { newChat, newMember } from '../support/fixtures';
 import { taggedPhoto } from '../support/mediaFiles';
+import { routeAction } from '../support/routeAction';
 import { expectState, messageOn, say } from '../support/steps/chats';
 import { checkbox, fromMenu, longPressOn, radio, seesSentence } from '../support/steps/groups';
 import { attach, choose, expectDrawn } from '../support/steps/media';
-import { newChat, newMember } from '../support/fixtures';
 
 const linkOn = async (phone) =>
   (await phone.page.getByTestId('invite-link').innerText()).replace(/\p{Cf}/gu, '');
@@ -14,7 +15,7 @@ async function manage(phone, { username }, ...choices) {
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 }
 
-test('three people take a group from creation to removal @groups', async ({
+test('three people take a group from creation to removal @groups @core', async ({
   newPerson,
   newPhone,
 }) => {
@@ -101,7 +102,7 @@ test('three people take a channel from creation to removal @groups', async ({ ne
   await radio(finder, 'Channels').click();
   await finder.tap('Find and join');
   // A search that is lost on the way is asked again, with no more typing.
-  await finder.page.route('**/groups', (route) => route.abort(), { times: 2 });
+  await routeAction(finder, 'groups.findChannels', (route) => route.abort(), 2);
   await finder.field('Channel name or invite link').fill(`بصره ${mark}`);
   await finder.row('channel', '1 subscriber').click();
   await finder.tap('Subscribe');

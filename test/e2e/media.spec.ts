@@ -2,15 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { MAX_FILE_BYTES, MEGABYTE } from '@domain/media/file';
 import { expect, test } from '../support/browser';
+import { newNumber, newUsername } from '../support/fixtures';
 import { hasLocation, looksOf, taggedPhoto, taggedVideo, UPRIGHT } from '../support/mediaFiles';
 import { openChat } from '../support/steps/chats';
 import { attach, choose, expectDrawn, record, saved, twoInAChat } from '../support/steps/media';
-import { newNumber, newUsername } from '../support/fixtures';
 
 const file = (name, mimeType, buffer) => ({ name, mimeType, buffer });
 const photoFile = async () => file('garden.jpg', 'image/jpeg', await taggedPhoto());
 
-test('a photo and a video arrive upright with no location, and open offline afterwards @media', async ({
+test('a photo and a video arrive upright with no location, and open offline afterwards @media @core', async ({
   newPerson,
 }) => {
   const [zainab, ali] = await twoInAChat(newPerson);

@@ -3,18 +3,18 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { sweepMessages } from '@functions/chats/sweepMessages';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
+import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/fixtures';
 import { newGroup, post } from '../support/groups';
 import { expectState, messageOn, openChat, say } from '../support/steps/chats';
 import {
   bubbleOn,
   checkbox,
   fromMenu,
-  longPressOn,
   longPress,
+  longPressOn,
   radio,
 } from '../support/steps/groups';
 import { twoInAChat } from '../support/steps/media';
-import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/fixtures';
 
 const quoteIn = (phone, text) => messageOn(phone, text).getByTestId('quote');
 
@@ -32,7 +32,7 @@ const setHidden = ({ page }, isHidden) =>
     isHidden ? 'hidden' : 'visible',
   );
 
-test('check 3: after 24 hours a timed message has gone from both devices, online or not @groups', async ({
+test('check 3: after 24 hours a timed message has gone from both devices, online or not @groups @core', async ({
   newPerson,
 }) => {
   const [sender, reader] = await twoInAChat(newPerson);
@@ -70,7 +70,7 @@ test('check 3: after 24 hours a timed message has gone from both devices, online
   }
 });
 
-test('a message is answered by a swipe, reacted to, copied, forwarded, deleted and reported @groups', async ({
+test('a message is answered by a swipe, reacted to, copied, forwarded, deleted and reported @groups @core', async ({
   newPerson,
 }) => {
   const [zainab, ali] = await twoInAChat(newPerson, {

@@ -8,6 +8,7 @@ import { must } from '../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
+import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/fixtures';
 import { post } from '../support/groups';
 import { taggedVideo } from '../support/mediaFiles';
 import { makeModerator, newCase } from '../support/moderation';
@@ -16,7 +17,6 @@ import { newStatus } from '../support/statuses';
 import { WITH_DEVICES } from '../support/steps/calls';
 import { expectState, messageOn, openChat, say, startChat } from '../support/steps/chats';
 import { checkbox, longPressOn, radio, seesSentence } from '../support/steps/groups';
-import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/fixtures';
 
 const TEENAGER = { displayName: 'Yousif', birthDate: yearsAgo(15) };
 const UNREACHABLE = 'This person cannot be reached right now.';
@@ -27,7 +27,7 @@ async function expectPlayable({ page }) {
   await expect.poll(() => preview.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
 }
 
-test('a report leads to removal and a suspension, which is then lifted @moderation', async ({
+test('a report leads to removal and a suspension, which is then lifted @moderation @core', async ({
   newPerson,
 }) => {
   const [teenager, bully, moderator] = await Promise.all([
@@ -97,7 +97,7 @@ test('a moderator can play a reported video status @moderation', async ({ newPer
   await expectPlayable(moderator);
 });
 
-test('check 4: after a block, a call fails, statuses go and a shared reel is empty @moderation', async ({
+test('check 4: after a block, a call fails, statuses go and a shared reel is empty @moderation @core', async ({
   newPerson,
 }) => {
   const [zainab, ali] = await Promise.all([

@@ -1,10 +1,10 @@
 import { enrol } from '../../dev/samples/builders';
 import { SAMPLE_PEOPLE } from '../../dev/samples/people';
 import { expect, test } from '../support/browser';
-import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
 import { newMember, server, yearsAgo } from '../support/fixtures';
+import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
 
-test('contacts are found by number or username, searched, and removed @people', async ({
+test('contacts are found by number or username, searched, and removed @people @core', async ({
   newPerson,
 }) => {
   const [phone, ahmed, fatima] = await Promise.all([

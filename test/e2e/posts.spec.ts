@@ -1,11 +1,11 @@
 import { collections, paths } from '@domain/paths';
 import { stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
+import { balanceOf, db, newChat, newMember, PIN, read } from '../support/fixtures';
 import { admin } from '../support/money';
 import { newPost, postIdsIn } from '../support/posts';
 import { choose, expectDrawn } from '../support/steps/media';
 import { choice, dragOver, expectPosition, link, photoFile, shown } from '../support/steps/social';
-import { balanceOf, db, newChat, newMember, PIN, read } from '../support/fixtures';
 
 async function name(phone, row, { displayName }) {
   await phone.tap(row);
@@ -13,7 +13,7 @@ async function name(phone, row, { displayName }) {
   await phone.tap('Done');
 }
 
-test('check 12: a post of ten photos shows on both profiles once accepted, takes a gift, and is deleted @posts', async ({
+test('check 12: a post of ten photos shows on both profiles once accepted, takes a gift, and is deleted @posts @core', async ({
   newPerson,
 }) => {
   const [zainab, ali, sara] = await Promise.all([

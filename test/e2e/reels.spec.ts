@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { paths } from '@domain/paths';
 import { stockGifts } from '@functions/admin/gifts';
 import { expect, test } from '../support/browser';
+import { db, newChat, newMember, PIN, read, writeNumbered } from '../support/fixtures';
 import { taggedVideo } from '../support/mediaFiles';
 import { admin } from '../support/money';
 import { newGrainyReels, newReel, newSound } from '../support/reels';
+import { routeAction } from '../support/routeAction';
 import { openChat } from '../support/steps/chats';
 import { choose, expectDrawn } from '../support/steps/media';
 import {
@@ -18,7 +20,6 @@ import {
   shownReel,
   swipeUp,
 } from '../support/steps/reels';
-import { db, newChat, newMember, PIN, read, writeNumbered } from '../support/fixtures';
 
 const newHashtag = () => `#t${randomUUID().slice(0, 8)}`;
 const follow = ({ member }, { id }) =>
@@ -29,7 +30,7 @@ const clipOf = async (seconds) => ({
   buffer: await taggedVideo({ seconds, isSilent: true }),
 });
 
-test('a clip is published with a sound, and someone else plays, likes, gifts and shares it @reels', async ({
+test('a clip is published with a sound, and someone else plays, likes, gifts and shares it @reels @core', async ({
   newPerson,
 }) => {
   const hashtag = newHashtag();
@@ -60,7 +61,7 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
   await zainab.sees('Your reel was not published. The server refused the upload.');
   await zainab.page.unroute(/-chunk-/);
   const isProcessing = zainab.sees('Processing your reel…');
-  await zainab.page.route(/publishReel$/, (route) => isProcessing.then(() => route.continue()));
+  await routeAction(zainab, 'publishReel', (route) => isProcessing.then(() => route.continue()));
   await zainab.tap('Try again');
   await isProcessing;
   await zainab.sees('Your reel is ready');
@@ -116,7 +117,9 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
   await zainab.sees('This is no longer available.');
 });
 
-test('check 6: a hidden account leaves the feed and Explore @reels', async ({ newPerson }) => {
+test('check 6: a hidden account leaves the feed and Explore @reels @core', async ({
+  newPerson,
+}) => {
   const [sara, noisy] = await Promise.all([newPerson(), newMember({ displayName: 'Noisy' })]);
   const caption = newHashtag();
   const reels = await Promise.all([1, 2, 3].map(() => newReel(noisy, { caption })));

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
-import { Phone } from '../support/phone';
 import { anotherCode, newMember, newNumber, newUsername } from '../support/fixtures';
+import { Phone } from '../support/phone';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
@@ -12,7 +12,7 @@ async function setUpProfile(phone, { username = newUsername(), year = '1995' } =
   await phone.tap('Continue');
 }
 
-test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account', async ({
+test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account @core', async ({
   newPhone,
 }) => {
   const phone = await newPhone();

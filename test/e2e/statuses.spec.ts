@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { sweepStatuses } from '@functions/statuses/removeStatus';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
+import { db, newChat, newMember, server } from '../support/fixtures';
 import { taggedVideo } from '../support/mediaFiles';
 import { statusIdsFor } from '../support/statuses';
 import { openChat } from '../support/steps/chats';
@@ -19,7 +20,6 @@ import {
   photoFile,
   shown,
 } from '../support/steps/social';
-import { db, newChat, newMember, server } from '../support/fixtures';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 const dotOn = ({ page }) => page.getByRole('tab').getByRole('img', { name: 'New statuses' });
@@ -54,7 +54,7 @@ async function lookOn(phone) {
   });
 }
 
-test('check 5: contacts see a text status in its font, and it is gone after 24 hours @statuses', async ({
+test('check 5: contacts see a text status in its font, and it is gone after 24 hours @statuses @core', async ({
   newPerson,
 }) => {
   const [zainab, ali] = await twoContacts(newPerson);

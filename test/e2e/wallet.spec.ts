@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@domain/time';
 import { age } from '../../dev/server/passTime';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
+import { balanceOf, db, ledgerOf, newMember, PIN } from '../support/fixtures';
 import {
   confirmWithPin,
   expectBalance,
@@ -10,9 +11,8 @@ import {
   loseRepliesOf,
   REFERENCE,
 } from '../support/steps/wallet';
-import { balanceOf, db, ledgerOf, newMember, PIN } from '../support/fixtures';
 
-test('check 7: sending 6,000 from 5,000 shows "Insufficient balance" @wallet', async ({
+test('check 7: sending 6,000 from 5,000 shows "Insufficient balance" @wallet @core', async ({
   newPerson,
 }) => {
   const [phone, payee] = await Promise.all([newPerson({ balanceIqd: 5000 }), newMember()]);
@@ -45,7 +45,7 @@ test('the server says "Insufficient balance" when the money went while the PIN w
   expect(await balanceOf(payee)).toBe(2000);
 });
 
-test('check 8: 2,000 sent with the PIN shows on both sides, with a ledger entry each @wallet', async ({
+test('check 8: 2,000 sent with the PIN shows on both sides, with a ledger entry each @wallet @core', async ({
   newPerson,
 }) => {
   const [ali, zainab] = await Promise.all([
@@ -74,7 +74,7 @@ test('check 8: 2,000 sent with the PIN shows on both sides, with a ledger entry 
   expect(await ledgerOf(zainab.member)).toMatchObject([{ amountIqd: 2000 }]);
 });
 
-test('check 11: five wrong PINs lock the wallet and sign-in for 30 minutes @wallet @account', async ({
+test('check 11: five wrong PINs lock the wallet and sign-in for 30 minutes @wallet @account @core', async ({
   newPerson,
   newPhone,
 }) => {

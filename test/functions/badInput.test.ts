@@ -6,8 +6,8 @@ import { callableUrl } from '../../dev/ports';
 import { act } from '../../dev/samples/builders';
 import { ACTIONS } from '../support/access/table';
 import { branchesOf, NAMES_AN_ID, oddButAccepted, shapeOf, spoiled } from '../support/badInput';
-import { makeAgent } from '../support/money';
 import { db, newChat, newMember, newNumber, ports, server } from '../support/fixtures';
+import { makeAgent } from '../support/money';
 import { rememberScrypt } from '../support/rememberedScrypt';
 
 afterAll(rememberScrypt());
@@ -91,7 +91,7 @@ const NESTED = '['.repeat(50_000) + ']'.repeat(50_000);
 test.each([
   ['no request', null],
   ['an unknown action', { action: 'groups.constructor', input: {} }],
-  ['another callable’s action', { action: 'chats.tellTime', input: {} }],
+  ['another callable’s action', { action: 'wallet.settle', input: { idempotencyKey: groupId } }],
   ['an extra field', { action: 'groups.leave', input: { groupId }, userId: 'a' }],
   ['deep nesting', { action: 'groups.leave', input: { groupId: 'NESTED' } }],
   ['an unknown @type', { action: 'groups.leave', input: { groupId: { '@type': 'date' } } }],
@@ -100,7 +100,7 @@ test.each([
     { action: 'groups.add', input: { groupId, userIds: Array(1e6).fill('a') } },
   ],
 ])('over HTTP, %s is an invalid request', async (_, data) => {
-  const reply = await fetch(callableUrl(ports, 'groups'), {
+  const reply = await fetch(callableUrl(ports, 'api'), {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ data }).replace('"NESTED"', NESTED),

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { collections, paths } from '@domain/paths';
 import { finishRemovals } from '@functions/engagement/removePiece';
 import { must } from '../../dev/samples/builders';
-import { newPost, postIdsIn } from '../support/posts';
 import { db, newMember, read, server, yearsAgo } from '../support/fixtures';
+import { newPost, postIdsIn } from '../support/posts';
 
 const newMembers = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
 const follow = (member, { id }, isFollowed = true) =>
@@ -38,7 +38,7 @@ test('a post is on the invitee’s profile, and in their followers’ feeds, onl
   const UNSHARED = { profile: [], feed: [], count: 0, named: null };
 
   expect(await seen()).toEqual(UNSHARED);
-  expect(await activityFor(invitee)).toEqual(['coAuthorInvite']);
+  expect(await activityFor(invitee)).toEqual(['coAuthorInvite', 'follow']);
   expect(await author.act('posts.accept', { postId })).toMatchObject({ reason: 'not-allowed' });
 
   must(await invitee.act('posts.accept', { postId }));

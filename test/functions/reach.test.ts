@@ -3,12 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { collections, paths } from '@domain/paths';
 import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
-import { newGroup } from '../support/groups';
-import { taggedPhoto } from '../support/mediaFiles';
-import { givingOf, newGift, signed } from '../support/money';
-import { newPost } from '../support/posts';
-import { newComment, newReel } from '../support/reels';
-import { newStatus, statusIdsFor } from '../support/statuses';
 import {
   balanceOf,
   db,
@@ -18,6 +12,12 @@ import {
   textsOnServer,
   yearsAgo,
 } from '../support/fixtures';
+import { newGroup } from '../support/groups';
+import { taggedPhoto } from '../support/mediaFiles';
+import { givingOf, newGift, signed } from '../support/money';
+import { newPost } from '../support/posts';
+import { newComment, newReel } from '../support/reels';
+import { newStatus, statusIdsFor } from '../support/statuses';
 
 const funded = (details) => newMember({ balanceIqd: 1000, ...details });
 const heardBy = async ({ id }, actor) =>
@@ -78,7 +78,8 @@ test('a stranger has no way to a teenager, even after adding and following them'
   must(await stranger.act('people.setFollowed', { userId: teenager.id, isFollowed: true }));
   await newStatus(stranger);
   expect(await approach(stranger, teenager)).toEqual([]);
-  expect([await heardBy(teenager, stranger), await statusIdsFor(teenager)]).toEqual([0, []]);
+  // She hears only that he follows her, so that she can block him.
+  expect([await heardBy(teenager, stranger), await statusIdsFor(teenager)]).toEqual([1, []]);
 });
 
 test('a block closes every way in both directions, and neither hears or sees anything', async () => {
@@ -119,7 +120,7 @@ test('a block closes every way in both directions, and neither hears or sees any
     statuses: 2,
     followers: 1,
     comments: 1,
-    activity: 2,
+    activity: 3,
     balanceIqd: 1000,
   };
   expect(await bothWays(look)).toEqual([before, before]);

@@ -1,13 +1,14 @@
 import { collections, paths } from '@domain/paths';
-import { rollUpForgottenTallies } from '@functions/engagement/totals';
 import { must } from '../../dev/samples/builders';
 import { chargeOf } from '../support/charges';
+import { eventually } from '../support/eventually';
+import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/fixtures';
 import { probed } from '../support/mediaFiles';
 import { decide, exhibitsOf, newCase, newModerator } from '../support/moderation';
 import { newGift, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
 import { fillShelves, listReels, newComment, newReel, oneReel, wholeFeed } from '../support/reels';
-import { balanceOf, db, newMember, read, server, yearsAgo } from '../support/fixtures';
+import { rollUpAll } from '../support/rollUps';
 
 const FOR_YOU = { kind: 'forYou' };
 const EXPLORE = { kind: 'explore', topic: null };
@@ -90,6 +91,7 @@ describe('feeds', () => {
         isLiked: true,
       }),
     );
+    await rollUpAll(project);
     const watches = [plain, liked].map(({ id }) => ({ reelId: id, signal: 'skipped' }));
     must(await viewer.act('reels.recordWatches', { watches }));
     expect((await wholeFeed(viewer, FOR_YOU)).map(({ id }) => id)).toEqual([
@@ -129,7 +131,7 @@ describe('engagement', () => {
   const activityOf = async ({ id }) =>
     (await db.collection(collections.activity(id)).get()).docs.map((item) => item.data());
 
-  test('likes and views at once are each counted once, and a forgotten tally later', async () => {
+  test('likes and views at once are each counted once, by the trigger or the job', async () => {
     const [author, ...fans] = await Promise.all(Array.from({ length: 7 }, () => newMember()));
     const { id, piece } = await newReel(author);
     const watches = [{ reelId: id, signal: 'finished' }];
@@ -140,14 +142,16 @@ describe('engagement', () => {
         fan.act('reels.recordWatches', { watches }),
       ]),
     ]);
-    expect((await oneReel(fans[0], id)).engagement).toMatchObject({
-      isLiked: true,
-      totals: { likeCount: 6, viewCount: 6 },
-    });
+    await eventually(async () =>
+      expect((await oneReel(fans[0], id)).engagement).toMatchObject({
+        isLiked: true,
+        totals: { likeCount: 6, viewCount: 6 },
+      }),
+    );
 
     await outcomesAtOnce(2, () => fans[0].act('engagement.setLiked', { piece, isLiked: false }));
     await db.collection(collections.tallies(piece)).add({ piece, change: { viewCount: 1 } });
-    await Promise.all([rollUpForgottenTallies(server), rollUpForgottenTallies(server)]);
+    await Promise.all([rollUpAll(server), rollUpAll(server)]);
     expect((await oneReel(fans[0], id)).engagement).toMatchObject({
       isLiked: false,
       totals: { likeCount: 5, viewCount: 7 },
@@ -172,6 +176,7 @@ describe('engagement', () => {
       fan.act('wallet.sendGift', giving),
       newComment(fan, piece),
     ]);
+    await rollUpAll(server);
     expect((await oneReel(author, id)).engagement.totals).toMatchObject({
       giftTotalIqd: 1000,
       commentCount: 1,

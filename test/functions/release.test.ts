@@ -9,8 +9,8 @@ import { describeCode } from '@functions/account/codeWording';
 import { must } from '../../dev/samples/builders';
 import { readMail } from '../../dev/server/mailSink';
 import { eventually } from '../support/eventually';
-import { installRelease } from '../support/release';
 import { newNumber, newUsername, ports, yearsAgo } from '../support/fixtures';
+import { installRelease } from '../support/release';
 
 const { inbox: mailFolder, ...mail } = JSON.parse(process.env.ISTIKAN_TEST_MAIL ?? '{}');
 const { inbox: carrierLog, ...sms } = JSON.parse(process.env.ISTIKAN_TEST_SMS ?? '{}');
@@ -67,7 +67,14 @@ async function signIn({ request }, address, language) {
   test('list every function for a deploy, each bound to the one secret', async () => {
     const { endpoints, params } = await release.describe();
     expect(params).toEqual([{ type: 'secret', name: 'ISTIKAN_SETTINGS', format: 'json' }]);
-    expect(Object.keys(endpoints)).toEqual([...CALLABLE_NAMES, 'sweep', 'reconcile']);
+    expect(Object.keys(endpoints)).toEqual([
+      ...CALLABLE_NAMES,
+      'encode',
+      'rollUpReactions',
+      'rollUpTallies',
+      'sweep',
+      'reconcile',
+    ]);
     for (const { secretEnvironmentVariables } of Object.values(endpoints)) {
       expect(secretEnvironmentVariables).toEqual([{ key: 'ISTIKAN_SETTINGS' }]);
     }

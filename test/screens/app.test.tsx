@@ -19,6 +19,7 @@ describe('the main paths', () => {
     await expectText('Enter your PIN');
     expect(functions).toHaveBeenLastCalledWith({
       action: 'verifyCode',
+      build: expect.any(Number),
       input: { address: { kind: 'phone', value: '+9647700000123' }, code: '482913' },
     });
   });

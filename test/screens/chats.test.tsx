@@ -62,14 +62,16 @@ describe('messages and groups', () => {
     const invite = '0123456789abcdef01234567';
     Linking.getInitialURL.mockResolvedValueOnce(`istikan://?invite=${invite}`);
     const card = { id: 'group-1', title: 'Picnic', photoKey: null, memberCount: 12 };
-    const { functions } = await renderApp({
+    const { functions, member } = await renderApp({
       answers: { 'groups.previewInvite': succeed(card) },
       opensOn: 'Invitation',
     });
+    act(() => member.connection.store.setState({ status: 'online' }));
     await expectText('12 members');
     await press('Join');
     expect(functions).toHaveBeenLastCalledWith({
       action: 'groups.join',
+      build: expect.any(Number),
       input: { groupId: 'group-1', invite },
     });
     await expectText('Try again');

@@ -172,7 +172,7 @@ describe('safety', () => {
     await createSecureStore().setItem('locksApp', 'on');
     phoneAnswers(false);
     const { member } = await renderApp({ opensOn: LOCKED });
-    member.people.profiles.refresh = () => undefined;
+    member.people.profiles.watch = () => undefined;
     const call = { id: 'c1', peerId: 'ali', role: 'callee', media: 'audio' };
     act(() =>
       member.calls.store.setState({
@@ -207,6 +207,7 @@ describe('safety', () => {
     await act(async () => {});
     expect(functions).toHaveBeenCalledWith({
       action: 'account.requestDeletion',
+      build: expect.any(Number),
       input: { pin: '482913' },
     });
   });

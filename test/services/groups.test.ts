@@ -1,8 +1,8 @@
 import { MUTED_FOR_GOOD } from '@domain/chats/chatSettings';
 import { eventually } from '../support/eventually';
+import { newChat, newMember } from '../support/fixtures';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { newChat, newMember } from '../support/fixtures';
 
 const named = (...names) => Promise.all(names.map((displayName) => newMember({ displayName })));
 const endsWith = (phone, chatId, row) =>
@@ -66,7 +66,7 @@ test('a reaction made offline survives a restart and is counted once', async () 
   await endsWith(phone, channelId, 'news');
   phone.goOffline();
   for (const emoji of ['👍', '🌹'])
-    void phone.member.chats.reactions.react(channelId, messageId, emoji);
+    phone.member.chats.reactions.choices.add({ conversationId: channelId, messageId, emoji });
   await phone.hasSaved('🌹');
   await phone.restart();
   phone.goOnline();

@@ -1,10 +1,10 @@
 import { paths } from '@domain/paths';
 import { eventually } from '../support/eventually';
+import { newMember, read } from '../support/fixtures';
 import { startPhone } from '../support/headlessPhone';
 import { taggedVideo } from '../support/mediaFiles';
 import { newPost } from '../support/posts';
 import { wholeFeed } from '../support/reels';
-import { newMember, read } from '../support/fixtures';
 
 test('a reel that is published offline outlives a restart, and then goes out once', async () => {
   const author = await newMember();
@@ -41,10 +41,10 @@ test('a like and a hidden account outlive a restart, and a like that was taken b
   const phone = await startPhone(viewer);
 
   phone.goOffline();
-  const { engagement, reels } = phone.member;
-  void reels.setHidden(author.id, true);
-  void engagement.setLiked(liked, true);
-  for (const isLiked of [true, false]) void engagement.setLiked(unliked, isLiked);
+  const { engagement, people } = phone.member;
+  people.hidings.add({ userId: author.id, isHidden: true });
+  engagement.likes.add({ piece: liked, isLiked: true });
+  for (const isLiked of [true, false]) engagement.likes.add({ piece: unliked, isLiked });
   await phone.hasSaved('isLiked\\":false');
   await phone.restart();
   phone.goOnline();

@@ -5,10 +5,10 @@ import { must } from '../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { age } from '../../dev/server/passTime';
 import { eventually } from '../support/eventually';
+import { db, newChat, newMember, server } from '../support/fixtures';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
 import { decide, newCase, newModerator } from '../support/moderation';
-import { db, newChat, newMember, server } from '../support/fixtures';
 
 /** The reader's phone holds the sender's name, a file from them, and their words in a group. */
 async function phoneThatKnowsSomeone() {
@@ -44,7 +44,7 @@ test('a block made on another device drops the person’s files and group messag
   await phone.hasSaved('sent-directly');
   expect((await fetchFile()).reason).toBe('media-gone');
 
-  must(await phone.member.people.setBlocked(sender.id, false));
+  must(await phone.member.request('people.setBlocked', { userId: sender.id, isBlocked: false }));
   await phone.hasSaved('said in the group');
   must(await fetchFile());
 });
@@ -64,7 +64,7 @@ test('a group that moderators close leaves its members’ phones', async () => {
 test('a purge empties the member’s own phone, and other phones forget them', async () => {
   const { sender, phone, forgets } = await phoneThatKnowsSomeone();
   const own = await startPhone(sender);
-  must(await own.member.account.requestDeletion({}));
+  must(await own.member.request('account.requestDeletion', {}));
   await age(db.doc(paths.account(sender.id)), 30 * DAY_MS);
   await purgeAccounts(server);
 

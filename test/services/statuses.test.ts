@@ -6,15 +6,16 @@ import { BLANK_SCENE } from '@domain/statuses/scene';
 import { DAY_MS } from '@domain/time';
 import { sweepStatuses } from '@functions/statuses/removeStatus';
 import { must } from '../../dev/samples/builders';
+import { finishEncoding } from '../../dev/samples/finishEncoding';
 import { uploadAs } from '../../dev/samples/uploadAs';
 import { age } from '../../dev/server/passTime';
 import { eventually } from '../support/eventually';
+import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/fixtures';
 import { startPhone } from '../support/headlessPhone';
 import { hasLocation, taggedPhoto, taggedVideo } from '../support/mediaFiles';
 import { exhibitsOf, fileReport, newCase } from '../support/moderation';
 import { postIdsIn } from '../support/posts';
 import { newStatus, statusIdsFor } from '../support/statuses';
-import { db, newChat, newMember, read, server, serverAt, yearsAgo } from '../support/fixtures';
 
 async function twoContacts() {
   const pair = await Promise.all([newMember(), newMember()]);
@@ -199,8 +200,12 @@ test('a video is flattened under what was drawn on it, and the copy goes with th
       scene: { ...BLANK_SCENE, media: { mediaKey } },
     }),
   );
-  const flatten = async (bytes) =>
-    author.act('flattenStatus', { statusId, overlayKey: await upload('document', bytes) });
+  async function flatten(bytes) {
+    const input = { statusId, overlayKey: await upload('document', bytes) };
+    expect(must(await author.act('flattenStatus', input))).toBeNull();
+    const encoded = await finishEncoding(server, author.id, { kind: 'status', id: statusId });
+    return encoded.ok ? author.act('flattenStatus', input) : encoded;
+  }
   const whiteTop = await sharp({
     create: { width: 9, height: 4, channels: 4, background: 'white' },
   })

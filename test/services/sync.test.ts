@@ -1,9 +1,10 @@
 import { collections } from '@domain/paths';
 import { HOUR_MS } from '@domain/time';
+import { answerOf } from '@/services/core/queries';
 import { writeHistory } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
-import { startPhone } from '../support/headlessPhone';
 import { db, newChat, newMember, server, writeNumbered } from '../support/fixtures';
+import { startPhone } from '../support/headlessPhone';
 
 const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `m${from + index}`);
@@ -128,7 +129,7 @@ test('a malformed document is reported and hides nothing else', async () => {
   expect(phone.device.errors.splice(0)[0].message).toBe('Malformed document in messages');
 });
 
-test('a page asked for on a connection that has gone silent arrives after a redial', async () => {
+test('a page asked for on a connection that has gone silent arrives after a reconnect', async () => {
   const { reader, writer, chatId } = await readerAndWriter();
   await writeNumbered(chatId, writer, 60, { gapMs: HOUR_MS, readBy: [reader] });
   const phone = await startPhone(reader);
@@ -170,11 +171,15 @@ test('a sent message that a fresh start of its feed skipped is fetched again', a
   await phone.shows(chatId, ['m1', 'mine:sent']);
 });
 
-test('a list asked for on a connection that has gone silent arrives after a redial', async () => {
+test('a list asked for on a connection that has gone silent arrives after a reconnect', async () => {
   const { reader, chatId } = await readerAndWriter();
   const phone = await startPhone(reader);
   phone.proxy.set('silent');
-  const page = phone.member.chats.sharedMedia(chatId)();
+  const { chats, connection, queries } = phone.member;
+  const page = queries.fetchQuery({
+    queryKey: ['sharedMedia'],
+    queryFn: () => answerOf(connection, () => chats.sharedMedia(chatId)(null)),
+  });
   await eventually(() => expect(phone.status).not.toBe('online'));
   phone.proxy.set('up');
   expect(await page).toEqual({ ok: true, value: { items: [], next: null } });

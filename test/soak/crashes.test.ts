@@ -7,19 +7,14 @@ import { collections, paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
 import { runJobs } from '@functions/jobs';
 import { reconcile } from '@functions/ledger/reconcile';
+import { sweepEncodings } from '@functions/media/encodings';
 import { LEASE_MS } from '@functions/platform/lease';
 import { PROJECT_ID } from '../../dev/ports';
 import { must } from '../../dev/samples/builders';
 import { age } from '../../dev/server/passTime';
 import { stackDir } from '../../dev/stack/folders';
-import { eventually, until } from '../support/eventually';
-import { newGroup } from '../support/groups';
-import { startPhone } from '../support/headlessPhone';
 import { everythingIn, MARK, newDeletedUser } from '../support/deletedUser';
-import { createNetworkProxy } from '../support/networkProxy';
-import { taggedVideo } from '../support/mediaFiles';
-import { wholeFeed } from '../support/reels';
-import { killAll, stackProcesses } from '../support/stackProcesses';
+import { eventually, until } from '../support/eventually';
 import {
   balanceOf,
   db,
@@ -30,6 +25,12 @@ import {
   server,
   textsOnServer,
 } from '../support/fixtures';
+import { newGroup } from '../support/groups';
+import { startPhone } from '../support/headlessPhone';
+import { taggedVideo } from '../support/mediaFiles';
+import { createNetworkProxy } from '../support/networkProxy';
+import { wholeFeed } from '../support/reels';
+import { killAll, stackProcesses } from '../support/stackProcesses';
 
 const workers = () => stackProcesses('functionsEmulatorRuntime');
 const pay = (phone, { id: payeeId }) =>
@@ -100,11 +101,14 @@ describe('the functions are killed', () => {
     const draft = () => phone.member.media.publisher.store.getState().publications[key];
     const isEncoding = () => workers().some(({ command }) => command.includes('libx264'));
 
+    // The emulator fires no schedule.
+    const sweeping = setInterval(() => void sweepEncodings(server), LEASE_MS / 4);
     for (const isUploaded of [false, true]) {
       await until(() => key in draft().uploadedKeys === isUploaded && isEncoding(), 3 * LEASE_MS);
       killAll(workers());
     }
     await eventually(() => expect(draft()).toBeUndefined(), 3 * LEASE_MS);
+    clearInterval(sweeping);
     expect(await wholeFeed(author, { kind: 'author', userId: author.id })).toMatchObject([
       { caption: 'Twice', renditions: [{ size: 360 }, { size: 540 }, { size: 720 }] },
     ]);

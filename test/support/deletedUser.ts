@@ -9,10 +9,11 @@ import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
 import { newBill, newEidiya } from './chatMoney';
+import { newChat, PIN } from './fixtures';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
 import { newReel } from './reels';
-import { newChat, PIN } from './fixtures';
+import { rollUpAll } from './rollUps';
 
 export const MARK = 'zqleaver';
 
@@ -77,7 +78,6 @@ async function chat({ project, deletedUser, friend, chatId }) {
   await db
     .doc(paths.reaction(groupId, messageId, deletedUser.id))
     .set({ ...reaction, isCounted: false, updatedAt: new Date() });
-  must(await deletedUser.act('chats.countReactions', { chatId: groupId, messageId }));
   await db.doc(paths.chatSettings(deletedUser.id, chatId)).set({ conversationId: chatId });
   const call = callData(...pair, { createdAt: new Date(), state: 'ended', ending: 'hung-up' });
   await db.doc(paths.call(call.id)).set(call);
@@ -126,6 +126,7 @@ export async function newDeletedUser() {
   const made = await Promise.all(
     [fillProfile, payAndHold, chat, publish].map((part) => part(scene)),
   );
+  await rollUpAll(project);
   return Object.assign(scene, ...made);
 }
 

@@ -43,7 +43,7 @@ export async function newCrowd(size) {
   return ids.map((id) => ({ id, act: (action, input) => act(server, id, action, input) }));
 }
 
-/** As the app writes it, before it asks for the count. */
+/** As the app writes it. */
 export const writeReaction = (conversationId, messageId, { id: userId }, emoji, on = server) =>
   on.db
     .doc(paths.reaction(conversationId, messageId, userId))

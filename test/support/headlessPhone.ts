@@ -13,12 +13,16 @@ afterEach(() => {
   expect(phones.flatMap(({ device }) => device.errors)).toEqual([]);
 });
 
-export async function startPhone(owner, device?) {
-  const phone = await launchPhone(owner, device);
+export async function startPhone(owner, device?, options = {}) {
+  const phone = await launchPhone(owner, device, options);
   running.push(phone);
-  await phone.synced();
+  if (!options.isOffline) await phone.synced();
   return Object.assign(phone, {
     shows: (chatId, rows) => eventually(() => expect(phone.shown(chatId)).toEqual(rows)),
+    hasSentAll: () =>
+      eventually(() =>
+        expect(Object.keys(phone.device.storage.rows).join()).not.toContain('/vault/'),
+      ),
     hasSaved: (text) =>
       eventually(() => expect(JSON.stringify(phone.device.storage.rows)).toContain(text)),
   });

@@ -8,9 +8,9 @@ import { createAppServices } from '@/services/appServices';
 import { messageRowsOf } from '@/services/chats/messageRows';
 import { createEmulatorBackend } from '../../dev/emulatorBackend';
 import { eventually } from './eventually';
-import { createNetworkProxy } from './networkProxy';
-import { createMemoryDevice } from './memoryDevice';
 import { ports, server } from './fixtures';
+import { createMemoryDevice } from './memoryDevice';
+import { createNetworkProxy } from './networkProxy';
 
 // Outside a browser Firestore speaks through grpc-js 1.9, which spins for ever if a channel is closed
 // in the same tick as a call starts on it.
@@ -34,7 +34,7 @@ function whileAlive(storage, { signal }) {
 export async function launchPhone(
   owner,
   device = createMemoryDevice(),
-  { projectId, functionsPort = ports.functions } = {},
+  { projectId, functionsPort = ports.functions, isOffline = false } = {},
 ) {
   const proxy = createNetworkProxy();
   const route = {
@@ -124,6 +124,7 @@ export async function launchPhone(
     },
   };
 
+  if (isOffline) proxy.set('down');
   await phone.launch();
   return phone;
 }

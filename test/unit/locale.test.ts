@@ -1,6 +1,6 @@
 import { flattenObject } from 'es-toolkit';
 import { LANGUAGES } from '@domain/language';
-import { refusalCodeSchema } from '@domain/refusals';
+import { knownRefusalSchema } from '@domain/refusals';
 import { describeCode } from '@functions/account/codeWording';
 import { isolate } from '@/i18n/bidi';
 import { createLocale, STRINGS } from '@/i18n/locale';
@@ -10,7 +10,7 @@ const NOON = Date.parse('2027-03-10T12:05:00+03:00');
 
 test.each(LANGUAGES)('%s words every refusal', (language) => {
   expect(Object.keys(STRINGS[language]().refusals).sort()).toEqual(
-    [...refusalCodeSchema.options].sort(),
+    [...knownRefusalSchema.options].sort(),
   );
 });
 

@@ -1,8 +1,9 @@
 // Gets the member's PIN for an action, first creating one if they have none.
 import { useState, type ReactNode } from 'react';
 import type { Result } from '@domain/result';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import { usePinLock } from '@/hooks/account/usePinLock';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -19,7 +20,7 @@ interface Props {
 
 export function PinPrompt({ help, onPin, onDone }: Props): ReactNode {
   const { t } = useLocale();
-  const { createPin } = useAccountActions();
+  const createPin = useRequest('account.createPin');
   const { isLocked } = usePinLock();
   // Fixed on opening, or creating the PIN would swap the prompt in the middle of the action.
   const [hadPin] = useState(useMe().account?.hasPin);

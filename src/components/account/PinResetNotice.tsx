@@ -2,9 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { pendingReset, type PinReset } from '@domain/account/pinReset';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import { useAction } from '@/hooks/useAction';
 import { useLastPassed, useNow } from '@/hooks/useClock';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import { Notice } from '../ui/Notice';
@@ -14,7 +15,7 @@ function PendingReset({ readyAt }: PinReset): ReactNode {
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const toaster = useToaster();
-  const { cancelPinReset } = useAccountActions();
+  const cancelPinReset = useRequest('account.cancelPinReset');
   const isReady = useLastPassed([readyAt]) === readyAt;
   const cancelling = useAction(() => cancelPinReset({}), {
     success: () => toaster.confirm(t('pinReset.cancelled')),

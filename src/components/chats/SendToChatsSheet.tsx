@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
 import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
 import { useChat } from '@/hooks/chats/useChat';
-import { useForwardTargets, useSendToChats } from '@/hooks/chats/useMessageActions';
+import { useForwardTargets } from '@/hooks/chats/useMessageActions';
+import { useSendToChats } from '@/hooks/chats/useSendToChats';
 import { useAction } from '@/hooks/useAction';
-import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
 import { EmptyState } from '../ui/EmptyState';
@@ -42,16 +42,13 @@ interface Props {
 
 export function SendToChatsSheet({ content, onClose, ...envelope }: Props): ReactNode {
   const { t } = useLocale();
-  const toaster = useToaster();
   const [query, setQuery] = useState('');
   const needsWarning = useIsUnderAge() && content.kind === 'location';
   const [warnedOf, setWarnedOf] = useState<string[] | null>(null);
   const words = envelope.isForwarded ? FORWARDING : SHARING;
-  const send = useAction(useSendToChats(content, envelope), {
-    success() {
-      toaster.confirm(t(words.sent));
-      onClose();
-    },
+  const sendTo = useSendToChats(t(words.sent));
+  const send = useAction((chatIds: string[]) => sendTo(chatIds, content, envelope), {
+    success: onClose,
   });
 
   return (

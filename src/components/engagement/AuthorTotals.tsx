@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '@/config/metrics';
+import type { ListedPiece } from '@/hooks/engagement/useEngagement';
 import { useLocale } from '@/i18n/locale';
-import type { ListedPiece } from '@/services/engagementService';
 import type { IconName } from '@/types/icon';
 import { Glass } from '../ui/Glass';
 import { Icon } from '../ui/Icon';

@@ -2,12 +2,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mayDeleteComment, type Comment } from '@domain/engagement/comment';
-import type { Result } from '@domain/result';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { ActionDialog } from '../ActionDialog';
 import { PersonAvatar } from '../people/PersonAvatar';
@@ -15,22 +15,36 @@ import { PersonName } from '../people/PersonName';
 import { ProfileLink } from '../people/ProfileLink';
 import { ReportSheet } from '../ReportSheet';
 import { Glass } from '../ui/Glass';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { WrittenText } from '../ui/WrittenText';
 
-interface Props {
-  comment: Comment;
-  remove(commentId: string): Promise<Result>;
+export function UnsentComment({ text }: { text: string }): ReactNode {
+  const { t } = useLocale();
+  const { userId } = useMe();
+  const me = usePerson(userId);
+  return (
+    <Glass testID="unsent-comment" style={styles.row}>
+      <View style={styles.head}>
+        <View style={styles.author}>
+          <PersonAvatar userId={userId} profile={me} size={30} />
+          <PersonName person={me} />
+          <Icon name="time-outline" size={14} tone="secondary" label={t('chats.states.queued')} />
+        </View>
+      </View>
+      <WrittenText text={text} style={styles.text} />
+    </Glass>
+  );
 }
 
-export function CommentRow({ comment, remove }: Props): ReactNode {
+export function CommentRow({ comment }: { comment: Comment }): ReactNode {
   const { id, piece, authorId, text, createdAt } = comment;
   const { t, format } = useLocale();
   const { userId } = useMe();
   const author = usePerson(authorId);
   const today = useToday();
-  const removal = useAction(remove);
+  const removal = useAction(useRequest('engagement.deleteComment'));
   const [open, setOpen] = useState<'delete' | 'report' | null>(null);
   const close = (): void => setOpen(null);
 
@@ -72,7 +86,7 @@ export function CommentRow({ comment, remove }: Props): ReactNode {
           help={t('engagement.deleteCommentHelp')}
           confirmLabel={t('common.delete')}
           action={removal}
-          onConfirm={() => removal.run(id)}
+          onConfirm={() => removal.run({ piece, commentId: id })}
           onClose={close}
         />
       )}

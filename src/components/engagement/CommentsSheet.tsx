@@ -1,11 +1,11 @@
 // A piece's comments, newest first, above the field for a new one.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Piece } from '@domain/engagement/piece';
 import { isBlank } from '@domain/text';
 import { SPACE } from '@/config/metrics';
 import { useComments } from '@/hooks/engagement/useComments';
 import { useLocale } from '@/i18n/locale';
-import type { ListedPiece } from '@/services/engagementService';
 import { PagesFooter } from '../PagesFooter';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorLine } from '../ui/ErrorLine';
@@ -13,33 +13,30 @@ import { IconButton } from '../ui/IconButton';
 import { NoteInput } from '../ui/NoteInput';
 import { Sheet } from '../ui/Sheet';
 import { useScreenfulFirst } from '../ui/useScreenfulFirst';
-import { CommentRow } from './CommentRow';
+import { CommentRow, UnsentComment } from './CommentRow';
 
-export function CommentsSheet({
-  onClose,
-  ...listed
-}: ListedPiece & { onClose(): void }): ReactNode {
-  const { t } = useLocale();
-  const { pages, draft, write, send, remove } = useComments(listed);
+export function CommentsSheet({ piece, onClose }: { piece: Piece; onClose(): void }): ReactNode {
+  const { t, explain } = useLocale();
+  const { pages, unsent, draft, write, send } = useComments(piece);
   const comments = useScreenfulFirst(pages.items);
 
   const composer = (
     <>
-      <ErrorLine>{send.error}</ErrorLine>
+      <ErrorLine>{draft.refusal && explain(draft.refusal)}</ErrorLine>
       <View style={styles.composer}>
         <NoteInput
           label={t('engagement.addComment')}
-          value={draft}
+          value={draft.text}
           onChangeText={write}
-          isInvalid={send.refusal !== null}
+          isInvalid={draft.refusal !== null}
         />
         <IconButton
           look="blue"
           icon="send"
           size={42}
           label={t('chats.send')}
-          disabled={isBlank(draft) || send.isBusy}
-          onPress={() => send.run()}
+          disabled={isBlank(draft.text)}
+          onPress={send}
         />
       </View>
     </>
@@ -47,10 +44,13 @@ export function CommentsSheet({
 
   return (
     <Sheet title={t('engagement.comments')} footer={composer} onClose={onClose}>
-      {comments.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} remove={remove} />
+      {unsent.map(({ commentId, text }) => (
+        <UnsentComment key={commentId} text={text} />
       ))}
-      {pages.items?.length === 0 && !pages.more && (
+      {comments.map((comment) => (
+        <CommentRow key={comment.id} comment={comment} />
+      ))}
+      {pages.items?.length === 0 && unsent.length === 0 && !pages.more && (
         <EmptyState
           icon="chatbubbles-outline"
           title={t('engagement.noComments')}

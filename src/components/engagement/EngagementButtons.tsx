@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
-import { useEngagement } from '@/hooks/engagement/useEngagement';
+import { useEngagement, type ListedPiece } from '@/hooks/engagement/useEngagement';
 import { useLocale } from '@/i18n/locale';
-import type { ListedPiece } from '@/services/engagementService';
 import { SendToChatsSheet } from '../chats/SendToChatsSheet';
 import { GiftSheet } from '../wallet/GiftSheet';
 import { CommentsSheet } from './CommentsSheet';
@@ -55,9 +54,7 @@ export function EngagementButtons({ piece, engagement, authorId, layout }: Props
         />
       )}
 
-      {open === 'comments' && (
-        <CommentsSheet piece={piece} engagement={engagement} onClose={close} />
-      )}
+      {open === 'comments' && <CommentsSheet piece={piece} onClose={close} />}
       {open === 'share' && (
         <SendToChatsSheet content={{ kind: 'card', subject: piece, text: '' }} onClose={close} />
       )}

@@ -12,8 +12,7 @@ export function FollowPill({ userId }: { userId: string }): ReactNode {
     <Pill
       isBlue={!isFollowed}
       label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
-      isBusy={toggle.isBusy}
-      onPress={toggle.run}
+      onPress={toggle}
     />
   );
 }

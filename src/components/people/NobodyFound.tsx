@@ -1,9 +1,9 @@
 // Why a search of people lists nobody.
 import type { ReactNode } from 'react';
-import type { Result } from '@domain/result';
+import { isTransient, type Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useLocale } from '@/i18n/locale';
-import { isOfflineRefusal, NotLoaded } from '../NotLoaded';
+import { NotLoaded } from '../NotLoaded';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 
@@ -17,7 +17,8 @@ export function NobodyFound({ query, lookup, isLookingUp }: Props): ReactNode {
   const { t, explain } = useLocale();
   const refusal = lookup?.ok === false ? lookup : null;
   if (isLookingUp) return <SkeletonRows count={1} />;
-  if (refusal && isOfflineRefusal(refusal)) return <NotLoaded refusal={refusal} />;
+  if (refusal && (refusal.reason === 'offline' || isTransient(refusal.reason)))
+    return <NotLoaded refusal={refusal} />;
   return (
     <EmptyState
       icon={isBlank(query) ? 'people-outline' : 'search-outline'}

@@ -5,7 +5,7 @@ import { succeed, type Result } from '@domain/result';
 import { parseMemberCode } from '@domain/wallet/memberCode';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
-import { useWalletActions } from '@/hooks/wallet/useWallet';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -20,7 +20,7 @@ export interface FoundMember {
 export function MemberFinder({ onFound }: { onFound(found: FoundMember): void }): ReactNode {
   const { t } = useLocale();
   const { vibrate } = useDevice();
-  const { findMember } = useWalletActions();
+  const findMember = useRequest('wallet.findMember');
   const [typed, setTyped] = useState('');
 
   async function lookUp(text: string): Promise<Result<FoundMember>> {
@@ -28,7 +28,7 @@ export function MemberFinder({ onFound }: { onFound(found: FoundMember): void })
     if (!code.ok) return code;
     // A scanned code stays in the field, ready for "Try again".
     setTyped(code.value);
-    const person = await findMember(code.value);
+    const person = await findMember({ memberCode: code.value });
     vibrate(person.ok ? 'success' : 'error');
     return person.ok ? succeed({ person: person.value, memberCode: code.value }) : person;
   }

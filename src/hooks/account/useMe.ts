@@ -1,14 +1,9 @@
-// The signed-in member's own account, and the changes that they can make to it.
+// The signed-in member's own account.
 import { useStore } from 'zustand';
 import { useMember } from '@/context/services';
-import type { AccountService } from '@/services/account/accountService';
 import type { AccountState } from '@/stores/accountStore';
 
 export function useMe(): AccountState & { userId: string } {
   const { account, userId } = useMember();
   return { ...useStore(account.store), userId };
-}
-
-export function useAccountActions(): Omit<AccountService, 'store' | 'restore' | 'connect'> {
-  return useMember().account;
 }

@@ -6,7 +6,7 @@ import type { Instant } from '@domain/time';
 import { useMember } from '@/context/services';
 import type { AgentsService } from '@/services/agents/agentsService';
 
-export function useCounterActions(): Pick<AgentsService, 'cashOut' | 'findWithdrawal' | 'topUp'> {
+export function useCounterActions(): Pick<AgentsService, 'cashOut' | 'topUp'> {
   return useMember().agents;
 }
 

@@ -1,8 +1,6 @@
-// Mute, pin, clear, delete and the timer of one chat.
+// Mute, pin, clear and delete for one chat.
 import { useStore } from 'zustand';
 import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
-import type { TimerSeconds } from '@domain/chats/timer';
-import type { Result } from '@domain/result';
 import type { Instant } from '@domain/time';
 import { useMember } from '@/context/services';
 import { useNow } from '../useClock';
@@ -14,11 +12,10 @@ interface ChatControls {
   pin(isPinned: boolean): void;
   clear(): void;
   remove(): void;
-  setTimer(timerSeconds: TimerSeconds | null): Promise<Result>;
 }
 
 export function useChatSettings(chatId: string): ChatControls {
-  const { store, drafts, outbox, settings, setTimer } = useMember().chats;
+  const { store, drafts, outbox, settings } = useMember().chats;
   const now = useNow();
   const cached = useStore(store, (state) => state.settings[chatId] ?? NO_SETTINGS);
 
@@ -39,6 +36,5 @@ export function useChatSettings(chatId: string): ChatControls {
       drafts.save(chatId, '');
       clear({ andDelete: true });
     },
-    setTimer: (timerSeconds) => setTimer(chatId, timerSeconds),
   };
 }

@@ -2,10 +2,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Content } from '@domain/chats/content';
 import { directChatId } from '@domain/chats/conversation';
-import { mayDeleteForAll, type Envelope, type Message } from '@domain/chats/message';
-import { DONE, type Result } from '@domain/result';
+import { mayDeleteForAll, type Message } from '@domain/chats/message';
+import type { Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
 import { orderedChatIds } from '@/services/chats/chatRows';
@@ -29,17 +28,6 @@ export function useMessageActions(message: Message): MessageActions {
     deleteForMe: () => chats.settings.hide(conversationId, id),
     mayDeleteForAll: isMember && mayDeleteForAll(message, userId, now()),
     deleteForAll: () => chats.deleteForAll(conversationId, id),
-  };
-}
-
-export function useSendToChats(
-  content: Content,
-  envelope: Envelope,
-): (chatIds: string[]) => Promise<Result> {
-  const { outbox } = useMember().chats;
-  return async (chatIds) => {
-    const saving = chatIds.map((chatId) => outbox.send(chatId, content, envelope));
-    return (await Promise.all(saving)).find(({ ok }) => !ok) ?? DONE;
   };
 }
 

@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 import { tallied, type Emoji, type Reaction, type Totals } from '@domain/chats/reactions';
 import { useMember } from '@/context/services';
 import { keyOfMessage } from '@/stores/chatsStore';
-import { usePages, type Pages } from '../usePages';
-import { useToaster } from '../useToasts';
+import { useDocumentPages, type Pages } from '../usePages';
 
 interface MessageReactions {
   /** With the member's own counted already. */
@@ -19,19 +18,23 @@ export function useReactions(
   stored: Totals = {},
 ): MessageReactions {
   const { store, reactions } = useMember().chats;
-  const toaster = useToaster();
-  const own = useStore(store, ({ myReactions }) => myReactions[keyOfMessage(chatId, messageId)]);
+  const key = keyOfMessage(chatId, messageId);
+  const own = useStore(store, ({ myReactions }) => myReactions[key]);
+  const mine =
+    (useStore(reactions.choices.pending, (pending) => pending[key]) ?? own)?.emoji ?? null;
   return {
-    totals: own ? tallied(stored, [own]) : stored,
-    mine: own?.emoji ?? null,
+    totals: tallied(stored, [{ emoji: mine, counted: own?.counted ?? null }]),
+    mine,
     toggle: (emoji) =>
-      void reactions
-        .react(chatId, messageId, emoji === own?.emoji ? null : emoji)
-        .then((sent) => sent.ok || toaster.explain(sent)),
+      reactions.choices.add({
+        conversationId: chatId,
+        messageId,
+        emoji: emoji === mine ? null : emoji,
+      }),
   };
 }
 
 export function useReactors(chatId: string, messageId: string): Pages<Reaction> {
   const { reactions } = useMember().chats;
-  return usePages(() => reactions.list(chatId, messageId)(), messageId);
+  return useDocumentPages(['reactions', chatId, messageId], reactions.list(chatId, messageId));
 }

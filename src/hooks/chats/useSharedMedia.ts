@@ -5,13 +5,13 @@ import { expiryOf, hasExpired } from '@domain/chats/timer';
 import { useMember } from '@/context/services';
 import { SHARED_KINDS } from '@/services/chats/sharedMedia';
 import { useLastPassed } from '../useClock';
-import { usePages, type Pages } from '../usePages';
+import { useDocumentPages, type Pages } from '../usePages';
 
 export function useSharedMedia(chatId: string): Pages<Message> {
   const { store, sharedMedia } = useMember().chats;
   const messages = useStore(store, ({ histories }) => histories[chatId]?.messages);
   const cached = (messages ?? []).filter(({ content }) => SHARED_KINDS.includes(content.kind));
-  const pages = usePages(() => sharedMedia(chatId)(), cached.length);
+  const pages = useDocumentPages(['sharedMedia', chatId, cached.length], sharedMedia(chatId));
   // A chat that has not begun, or a group that was left, has only what the device holds.
   const isClosed = pages.refusal?.reason === 'not-allowed';
   const items = pages.items ?? (isClosed || cached.length > 0 ? cached.reverse() : null);

@@ -1,52 +1,42 @@
-// A piece's comments, and writing and deleting them.
-import { uniqBy } from 'es-toolkit/array';
-import { useState } from 'react';
+// A piece's comments, and writing one.
 import { useStore } from 'zustand';
 import type { Comment } from '@domain/engagement/comment';
+import type { Piece } from '@domain/engagement/piece';
 import { paths } from '@domain/paths';
-import type { Result } from '@domain/result';
 import { useMember } from '@/context/services';
-import type { ListedPiece } from '@/services/engagementService';
-import { useAction, type RunningAction } from '../useAction';
-import { usePages, type Pages } from '../usePages';
+import type { CommentDraft } from '@/services/engagementService';
+import { useActionPages, type Pages } from '../usePages';
+
+const NO_DRAFT: CommentDraft = { text: '', refusal: null };
 
 interface Thread {
   pages: Pages<Comment>;
-  draft: string;
+  /** The member's own that the server does not have yet, newest first. */
+  unsent: { commentId: string; text: string }[];
+  draft: CommentDraft;
   write(text: string): void;
-  send: RunningAction<[]>;
-  remove(commentId: string): Promise<Result>;
+  send(): void;
 }
 
-export function useComments(listed: ListedPiece): Thread {
+export function useComments(piece: Piece): Thread {
   const { engagement, people } = useMember();
-  const path = paths.piece(listed.piece);
-  const pages = usePages(engagement.comments(listed.piece), path);
+  const path = paths.piece(piece);
+  const pages = useActionPages('engagement.listComments', { piece });
   const edges = useStore(people.store, (state) => state.edges);
-  const [added, setAdded] = useState<Comment[]>([]);
-  const [removedIds, setRemovedIds] = useState<string[]>([]);
-  const send = useAction(() => engagement.sendComment(listed), {
-    success: (comment) => setAdded((earlier) => [comment, ...earlier]),
-  });
-
-  const items =
-    pages.items &&
-    uniqBy([...added, ...pages.items], ({ id }) => id).filter(
-      ({ id, authorId }) => !removedIds.includes(id) && !edges[authorId]?.isBlocked,
-    );
+  const pending = Object.values(useStore(engagement.comments.pending));
+  const isListed = (commentId: string): boolean =>
+    pages.items?.some(({ id }) => id === commentId) ?? false;
 
   return {
-    pages: { ...pages, items },
-    draft: useStore(engagement.store, ({ commentDrafts }) => commentDrafts[path]?.text ?? ''),
-    write(text) {
-      send.reset();
-      engagement.draftComment(listed.piece, text);
+    pages: {
+      ...pages,
+      items: pages.items?.filter(({ authorId }) => !edges[authorId]?.isBlocked) ?? null,
     },
-    send,
-    async remove(commentId) {
-      const deleted = await engagement.deleteComment(listed, commentId);
-      if (deleted.ok) setRemovedIds((earlier) => [...earlier, commentId]);
-      return deleted;
-    },
+    unsent: pending
+      .filter((one) => paths.piece(one.piece) === path && !isListed(one.commentId))
+      .reverse(),
+    draft: useStore(engagement.drafts, (drafts) => drafts[path] ?? NO_DRAFT),
+    write: (text) => engagement.draftComment(piece, text),
+    send: () => engagement.sendComment(piece),
   };
 }

@@ -1,16 +1,15 @@
 // What a shared card shows. It is asked for each time, since the right to see it can end.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import type { ActionOutput } from '@domain/api';
 import type { Piece } from '@domain/engagement/piece';
-import { paths } from '@domain/paths';
-import type { Result } from '@domain/result';
-import { useMember } from '@/context/services';
-import type { PiecePreview } from '@/stores/engagementStore';
+import { refuse, type Result } from '@domain/result';
+import { useEdge, usePerson } from '../people/usePerson';
+import { useActionAnswer } from '../useAnswer';
 
-/** Undefined until the server has answered once. */
-export function usePiecePreview({ kind, id }: Piece): Result<PiecePreview> | undefined {
-  const { store, refreshPreview } = useMember().engagement;
-  useFocusEffect(useCallback(() => refreshPreview({ kind, id }), [refreshPreview, kind, id]));
-  return useStore(store, ({ previews }) => previews[paths.piece({ kind, id })]);
+/** Null until the server has answered once. */
+export function usePiecePreview(piece: Piece): Result<ActionOutput<'engagement.preview'>> | null {
+  const { result } = useActionAnswer('engagement.preview', { piece });
+  const authorId = result?.ok ? result.value.authorId : null;
+  const { isBlocked } = useEdge(authorId ?? '');
+  if (usePerson(authorId)?.isDeleted || isBlocked) return refuse('piece-gone');
+  return result?.ok || result?.reason === 'piece-gone' ? result : null;
 }

@@ -8,10 +8,11 @@ import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { GroupsService } from '@/services/groups/groupsService';
 import { useChat, type Chat } from '../chats/useChat';
-import { usePages, type Pages } from '../usePages';
+import { useAnswer } from '../useAnswer';
+import { useDocumentPages, type Pages } from '../usePages';
 
-export function useGroupActions(): GroupsService {
-  return useMember().groups;
+export function useCreateGroup(): GroupsService['create'] {
+  return useMember().groups.create;
 }
 
 /** The same for as long as the form is open, so that trying again creates one group. */
@@ -49,11 +50,12 @@ export function useLiveGroup(groupId: string): Chat {
 /** False until the server has said otherwise. */
 export function useIsInGroup(groupId: string, userId: string): boolean {
   const { groups } = useMember();
-  const [isIn, setIn] = useState(false);
-  useEffect(() => {
-    void groups.hasMember(groupId, userId).then((answer) => setIn(answer.ok && answer.value));
-  }, [groups, groupId, userId]);
-  return isIn;
+  const { result } = useAnswer(
+    ['member', groupId, userId],
+    () => groups.hasMember(groupId, userId),
+    { gcTime: 0 },
+  );
+  return result?.ok === true && result.value;
 }
 
 export function useRoster(groupId: string): Pages<Membership> {
@@ -65,5 +67,5 @@ export function useRoster(groupId: string): Pages<Membership> {
     );
     return [group?.memberCount, role, notice?.id].join();
   });
-  return usePages(() => groups.roster(groupId)(), changes);
+  return useDocumentPages(['roster', groupId, changes], groups.roster(groupId));
 }

@@ -1,24 +1,20 @@
 // Everyone in a group, for choosing among them.
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Membership } from '@domain/chats/conversation';
 import { matchesPerson } from '@domain/people/search';
-import { succeed, type Result } from '@domain/result';
+import { succeed } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
-import { allPages } from '@/services/core/allPages';
-import type { FetchPage, Page } from '@/services/core/pages';
-import { usePages, type Pages } from '../usePages';
-
-async function asOnePage(fetchFirst: FetchPage<Membership>): Promise<Result<Page<string>>> {
-  const members = await allPages(fetchFirst);
-  if (!members.ok) return members;
-  return succeed({ items: members.value.map(({ userId }) => userId), next: null });
-}
+import { allPages } from '@/services/core/pages';
+import { useDocumentPages, type Pages } from '../usePages';
 
 export function useMemberIds(groupId: string): Pages<string> {
   const { groups } = useMember();
-  return usePages(() => asOnePage(groups.roster(groupId)), groupId, { keepsItsPlace: true });
+  return useDocumentPages(['memberIds', groupId], async () => {
+    const members = await allPages(groups.roster(groupId));
+    if (!members.ok) return members;
+    return succeed({ items: members.value.map(({ userId }) => userId), next: null });
+  });
 }
 
 /** Profiles are fetched only once there is something to look for. */

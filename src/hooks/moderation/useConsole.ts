@@ -6,7 +6,8 @@ import { useMember } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
 import { QUEUE_LENGTH } from '@/services/moderationService';
 import { useAction, type RunningAction } from '../useAction';
-import { usePages, type Pages } from '../usePages';
+import { useActionPages, type Pages } from '../usePages';
+import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
 
 /** `cases` is null until the server has answered. */
@@ -18,14 +19,14 @@ export function useQueue(): { cases: ModerationCase[] | null; hasMore: boolean }
 }
 
 export function useSuspendedMembers(): Pages<SuspendedMember> {
-  return usePages(useMember().moderation.suspended, null);
+  return useActionPages('moderation.listSuspended', {}, { isForgotten: true });
 }
 
 export function useLift(userId: string, onDone: () => void): RunningAction<[]> {
-  const { moderation } = useMember();
+  const lift = useRequest('moderation.lift');
   const { t } = useLocale();
   const toaster = useToaster();
-  return useAction(() => moderation.lift({ userId }), {
+  return useAction(() => lift({ userId }), {
     success() {
       toaster.confirm(t('cases.actions.lift'));
       onDone();

@@ -8,7 +8,7 @@ import type { Result } from '@domain/result';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
-import { useAnswerAsTyped } from '../useAnswerAsTyped';
+import { useAnswerAsTyped } from '../useAnswer';
 
 interface ContactSearch {
   contacts: Person[];
@@ -31,8 +31,8 @@ export function useContactSearch(query: string): ContactSearch {
   const everyone = useSortedContacts();
   const question = parseLookup(query);
   const lookup = useAnswerAsTyped(
-    question.ok ? question.value.value : null,
-    useMember().people.find,
+    'people.find',
+    question.ok ? { query: question.value.value } : null,
   );
   return {
     contacts: isBlank(query) ? everyone : everyone.filter((one) => matchesPerson(query, one)),

@@ -1,9 +1,9 @@
 // Adding, removing, blocking and unblocking one person.
 import type { Person } from '@domain/account/profile';
-import { useMember } from '@/context/services';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { useAction, type RunningAction } from '../useAction';
+import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
 
 export function useSetContact(
@@ -11,10 +11,10 @@ export function useSetContact(
   isContact: boolean,
   onDone?: () => void,
 ): RunningAction<[]> {
-  const { people } = useMember();
+  const setContact = useRequest('people.setContact');
   const { t } = useLocale();
   const toaster = useToaster();
-  return useAction(() => people.setContact(person.id, isContact), {
+  return useAction(() => setContact({ userId: person.id, isContact }), {
     success() {
       const name = isolate(person.displayName);
       toaster.confirm(t(isContact ? 'people.added' : 'people.removed', { name }));
@@ -29,6 +29,6 @@ export function useSetBlocked(
   isBlocked: boolean,
   onDone?: () => void,
 ): RunningAction<[]> {
-  const { people } = useMember();
-  return useAction(() => people.setBlocked(userId, isBlocked), { success: onDone });
+  const setBlocked = useRequest('people.setBlocked');
+  return useAction(() => setBlocked({ userId, isBlocked }), { success: onDone });
 }

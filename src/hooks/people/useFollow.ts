@@ -1,24 +1,23 @@
 // Following one person.
+import { useStore } from 'zustand';
 import { useMember } from '@/context/services';
-import { useAction, type RunningAction } from '../useAction';
-import { useToaster } from '../useToasts';
 import { useEdge } from './usePerson';
 
 interface Following {
   /** False for the member themselves, and for someone they have blocked. */
   mayFollow: boolean;
   isFollowed: boolean;
-  toggle: RunningAction<[]>;
+  toggle(): void;
 }
 
 export function useFollow(userId: string): Following {
   const member = useMember();
-  const { isBlocked, isFollowed } = useEdge(userId);
+  const { follows } = member.people;
+  const edge = useEdge(userId);
+  const { isFollowed } = useStore(follows.pending, (pending) => pending[userId]) ?? edge;
   return {
-    mayFollow: userId !== member.userId && !isBlocked,
+    mayFollow: userId !== member.userId && !edge.isBlocked,
     isFollowed,
-    toggle: useAction(() => member.people.setFollowed(userId, !isFollowed), {
-      refusal: useToaster().explain,
-    }),
+    toggle: () => follows.add({ userId, isFollowed: !isFollowed }),
   };
 }

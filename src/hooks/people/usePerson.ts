@@ -10,14 +10,16 @@ import { useLocale } from '@/i18n/locale';
 export function usePerson(userId: string | null): Person | undefined {
   const { people } = useMember();
   const { t } = useLocale();
-  useEffect(() => {
-    if (userId) people.profiles.refresh(userId);
-  }, [people, userId]);
+  useEffect(() => (userId ? people.profiles.watch(userId) : undefined), [people, userId]);
   const person = useStore(people.store, (state) => (userId ? state.people[userId] : undefined));
   return useMemo(
     () => (person?.isDeleted ? { ...person, displayName: t('deletion.deletedAccount') } : person),
     [person, t],
   );
+}
+
+export function useRefreshPeople(): () => void {
+  return useMember().people.profiles.refreshWatched;
 }
 
 export function useEdge(userId: string): Edge {

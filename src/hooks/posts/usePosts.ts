@@ -1,50 +1,32 @@
 // Posts as screens show them: a list, or one.
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { PostList } from '@domain/posts/contracts';
 import type { ShownPost } from '@domain/posts/post';
+import type { Refusal } from '@domain/result';
 import { useMember } from '@/context/services';
-import type { PostsService } from '@/services/postsService';
-import type { TabRoutes } from '@/types/routes';
-import { usePublishedCount } from '../publishing/usePublications';
-import { useAction, type RunningAction } from '../useAction';
-import { useIsOffline } from '../useIsOffline';
-import { usePages, type Pages } from '../usePages';
+import { useActionAnswer } from '../useAnswer';
+import { useActionPages, type Pages } from '../usePages';
 
-export function usePostActions(): Pick<
-  PostsService,
-  'accept' | 'editCaption' | 'remove' | 'untie'
-> {
-  return useMember().posts;
-}
-
-/** A tab stays mounted, so pressing it fetches its list again, as pulling the list down does. */
 export function usePostList(list: PostList): Pages<ShownPost> {
-  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
-  const { people, posts: service } = useMember();
-  const { posts, revision } = useStore(service.store);
-  const followedCount = useStore(people.store, ({ edges }) =>
-    list.kind === 'feed' ? Object.values(edges).filter(({ isFollowed }) => isFollowed).length : 0,
+  const pages = useActionPages('posts.list', { list });
+  const items = useStore(
+    useMember().pieces.store,
+    useShallow(({ post }) => pages.items?.flatMap(({ id }) => post[id] ?? []) ?? null),
   );
-
-  const version = [revision, followedCount, usePublishedCount('post')].join();
-  const pages = usePages(service.pages(list), version);
-  const refresh = useEffectEvent(pages.refresh);
-  useEffect(() => navigation.addListener('tabPress', () => refresh()), [navigation]);
-  return { ...pages, items: pages.items?.flatMap(({ id }) => posts[id] ?? []) ?? null };
+  return { ...pages, items };
 }
 
-/** Undefined until it has been fetched once, and null if it has gone. */
-export function usePost(postId: string): {
+interface OnePost {
+  /** Undefined until it has been fetched once, and null if it has gone. */
   post: ShownPost | null | undefined;
-  load: RunningAction<[]>;
-} {
-  const { posts } = useMember();
-  const isOffline = useIsOffline();
-  const load = useAction(() => posts.fetch(postId));
-  const loadNow = useEffectEvent(load.run);
-  useEffect(() => loadNow(), [postId, isOffline]);
-  return { post: useStore(posts.store, (state) => state.posts[postId]), load };
+  refusal: Refusal | null;
+  refresh(): void;
+}
+
+export function usePost(postId: string): OnePost {
+  const { result, refresh } = useActionAnswer('posts.get', { postId }, { gcTime: 0 });
+  const post = useStore(useMember().pieces.store, (state) => state.post[postId]);
+  const refusal = result?.ok === false ? result : null;
+  return { post: refusal?.reason === 'piece-gone' ? null : post, refusal, refresh };
 }

@@ -34,14 +34,6 @@ export function useUploadedShare({ work, uploadedKeys }: Publication): number {
   );
 }
 
-/** It rises with each one, so that the lists that show them are read again. */
-export function usePublishedCount(kind: Work['kind']): number {
-  return useStore(
-    useMember().media.publisher.store,
-    ({ publishedCounts }) => publishedCounts[kind],
-  );
-}
-
 /** Whether any is only on this device. The server keeps a reel once its video is there. */
 export function useHasUnpublished(): boolean {
   return useStore(useMember().media.publisher.store, ({ publications }) =>

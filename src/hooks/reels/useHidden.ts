@@ -2,13 +2,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useMember } from '@/context/services';
-import { useDevice } from '../useDevice';
-import { useToaster } from '../useToasts';
 
 export function useHiddenIds(): string[] {
-  const { people, reels } = useMember();
+  const { people } = useMember();
   const edges = useStore(people.store, (state) => state.edges);
-  const hiding = useStore(reels.store, (state) => state.hiding);
+  const hiding = useStore(people.hidings.pending);
   return useMemo(
     () =>
       Object.entries({ ...edges, ...hiding }).flatMap(([id, { isHidden }]) => (isHidden ? id : [])),
@@ -17,11 +15,6 @@ export function useHiddenIds(): string[] {
 }
 
 export function useSetHidden(): (userId: string, isHidden: boolean) => void {
-  const { reels } = useMember();
-  const { reportError } = useDevice();
-  const toaster = useToaster();
-  return (userId, isHidden) =>
-    void reels
-      .setHidden(userId, isHidden)
-      .then((saved) => saved.ok || toaster.explain(saved), reportError);
+  const { hidings } = useMember().people;
+  return (userId, isHidden) => hidings.add({ userId, isHidden });
 }

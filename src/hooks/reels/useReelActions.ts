@@ -1,22 +1,14 @@
-// Deleting one's own reel, and Explore's search.
-import type { ActionOutput } from '@domain/api';
-import type { Result } from '@domain/result';
-import { useMember } from '@/context/services';
+// Deleting one's own reel.
 import { useLocale } from '@/i18n/locale';
 import { useAction, type RunningAction } from '../useAction';
-import { useAnswerAsTyped } from '../useAnswerAsTyped';
+import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
 
 export function useDeleteReel(): RunningAction<[reelId: string]> {
   const { t } = useLocale();
   const toaster = useToaster();
-  return useAction(useMember().reels.remove, {
+  const remove = useRequest('reels.delete');
+  return useAction((reelId: string) => remove({ reelId }), {
     success: () => toaster.confirm(t('reels.deleted')),
   });
-}
-
-/** Null until the server has answered. */
-export function useExploreSearch(typed: string): Result<ActionOutput<'reels.search'>> | null {
-  const { search } = useMember().reels;
-  return useAnswerAsTyped(typed, (query) => search({ query }));
 }

@@ -1,53 +1,43 @@
-// A feed's reels, without those that the member has since deleted, hidden or blocked.
+// A feed's reels, without those that have since been deleted, hidden or blocked.
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Feed } from '@domain/reels/contracts';
+import type { ShownReel } from '@domain/reels/reel';
 import { useMember } from '@/context/services';
-import type { ListedReel } from '@/types/reels';
-import { usePublishedCount } from '../publishing/usePublications';
-import { usePages, type Pages } from '../usePages';
+import { useActionPages, type Pages } from '../usePages';
 import { useHiddenIds } from './useHidden';
 
-export interface ReelPages extends Pages<ListedReel> {
+export interface ReelPages extends Pages<ShownReel> {
   /** The reel with this id, or the one that has taken its place. */
   positionOf(reelId: string | null): number;
 }
 
-export function useReelPages(feed: Feed, known?: ListedReel[]): ReelPages {
-  const { people, reels, userId } = useMember();
-  const isOwnGrid = feed.kind === 'author' && feed.userId === userId && !known;
-  const publishedCount = usePublishedCount('reel');
-  const version = isOwnGrid ? publishedCount : 0;
-  const deletedIds = useStore(reels.store, (state) => state.deletedIds);
+/** A grid and the pager that it opens share one list. */
+export function useReelPages(feed: Feed, visit?: number): ReelPages {
+  const { people, pieces } = useMember();
+  const records = useStore(pieces.store, (state) => state.reel);
   const edges = useStore(people.store, (state) => state.edges);
   const hiddenIds = useHiddenIds();
-  const pages = usePages(reels.pages(feed, known), version, { keepsItsPlace: true });
   // Hiding an account does not shut the member out of its profile, or of a card sent to them.
   const wasAskedFor = feed.kind === 'author' || feed.kind === 'one';
-
+  const isRanked = !wasAskedFor && feed.kind !== 'following';
+  const pages = useActionPages('reels.list', { feed }, { isRanked, visit });
   const listed = pages.items;
   const items = useMemo(
     () =>
-      listed?.filter(
-        ({ id, authorId }) =>
-          !deletedIds.includes(id) &&
-          !edges[authorId]?.isBlocked &&
-          (wasAskedFor || !hiddenIds.includes(authorId)),
-      ) ?? null,
-    [listed, deletedIds, edges, hiddenIds, wasAskedFor],
+      listed
+        ?.flatMap(({ id }) => records[id] ?? [])
+        .filter(
+          ({ authorId }) =>
+            !edges[authorId]?.isBlocked && (wasAskedFor || !hiddenIds.includes(authorId)),
+        ) ?? null,
+    [listed, records, edges, hiddenIds, wasAskedFor],
   );
 
   function positionOf(reelId: string | null): number {
-    const earlier = new Set(
-      listed?.slice(
-        0,
-        Math.max(
-          listed.findIndex(({ id }) => id === reelId),
-          0,
-        ),
-      ),
-    );
-    const position = items?.filter((reel) => earlier.has(reel)).length ?? 0;
+    const listedIds = listed?.map(({ id }) => id) ?? [];
+    const earlierIds = new Set(listedIds.slice(0, Math.max(listedIds.indexOf(reelId ?? ''), 0)));
+    const position = items?.filter(({ id }) => earlierIds.has(id)).length ?? 0;
     return Math.min(position, (items?.length ?? 0) - 1);
   }
 

@@ -5,16 +5,17 @@ import type { Result } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
 import type { FileState } from '@/stores/mediaStore';
 import { useMediaFile } from '../media/useMediaFile';
-import { useAnswerAsTyped } from '../useAnswerAsTyped';
-import { usePages, type Pages } from '../usePages';
+import { useAnswer } from '../useAnswer';
+import { useDocumentPages, type Pages } from '../usePages';
 
 export function useSoundSearch(typed: string): Pages<LibrarySound> {
-  return usePages(useMember().reels.searchSounds(typed), typed);
+  return useDocumentPages(['sounds', typed], useMember().reels.searchSounds(typed));
 }
 
 /** Null until the server has answered. */
 export function useOfferedSound(id: string): Result<LibrarySound> | null {
-  return useAnswerAsTyped(id, useMember().reels.fetchSound);
+  const { fetchSound } = useMember().reels;
+  return useAnswer(['sound', id], () => fetchSound(id)).result;
 }
 
 /** Plays it over and over, for as long as its component is mounted. */

@@ -7,6 +7,7 @@ import { useMember } from '@/context/services';
 import type { ChatMoney, Watch } from '@/services/wallet/chatMoney';
 import type { Listing } from '@/stores/listing';
 import { useAction, type RunningAction } from '../useAction';
+import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
 
 export function useChatMoney(): ChatMoney {
@@ -38,6 +39,6 @@ export function useBills(): { bills: Listing<StoredBill> | undefined; loadOlder(
 }
 
 export function useBillChange(billId: string, change: BillChange): RunningAction<[]> {
-  const { changeBill } = useChatMoney();
+  const changeBill = useRequest('wallet.changeBill');
   return useAction(() => changeBill({ billId, change }), { refusal: useToaster().explain });
 }

@@ -5,12 +5,12 @@ import { attributed } from '@/i18n/bidi';
 import type { Unsigned } from '@/services/wallet/chatMoney';
 import { usePerson } from '../people/usePerson';
 import { useAction, type RunningAction } from '../useAction';
-import { useChatMoney } from './useChatMoney';
+import { useRequest } from '../useRequest';
 
 type Draft = Unsigned<'wallet.sendBill'>;
 
 export function useSendBill(onSent: () => void): RunningAction<[Draft]> {
-  const { sendBill } = useChatMoney();
+  const sendBill = useRequest('wallet.sendBill');
   const [idempotencyKey] = useState(useAppServices().device.newId);
   const sending = useAction((draft: Draft) => sendBill({ ...draft, idempotencyKey }), {
     success: onSent,

@@ -17,10 +17,7 @@ export function useWallet(): Wallet | null {
   return released && released.heldIqd >= 0 ? released : wallet;
 }
 
-export function useWalletActions(): Pick<
-  WalletService,
-  'cancelWithdrawal' | 'findMember' | 'transfer' | 'withdraw'
-> {
+export function useWalletActions(): Pick<WalletService, 'transfer' | 'withdraw'> {
   return useMember().wallet;
 }
 

@@ -5,6 +5,7 @@ import type { Translation } from '../translation';
 export const activity: Translation<typeof source> = {
   title: 'النشاط',
   unseen: 'جديد',
+  newFollower: 'متابعة جديدة',
   emptyTitle: 'لا شيء بعد',
   emptyHelp: 'تظهر هنا الأموال والهدايا والإعجابات والتعليقات والإشارات.',
   transferIn: {

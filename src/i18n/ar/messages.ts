@@ -15,6 +15,8 @@ export const messages: Translation<typeof source> = {
   forward: 'توجيه',
   forwardTo: 'إعادة توجيه إلى',
   forwarded: 'أُعيد توجيهها',
+  notSentTo: 'لم تُرسل إلى {{names}}',
+  waitsToBeSent: 'بانتظار الإرسال',
   forwardLimit: 'اختر حتى {{max, grouped}} محادثات.',
   copy: 'نسخ',
   copied: 'تم النسخ',
@@ -26,6 +28,7 @@ export const messages: Translation<typeof source> = {
   timer: 'الرسائل المؤقتة',
   timerHelp: 'تختفي الرسائل الجديدة لدى الجميع بعد هذه المدة. لا تتأثر الرسائل السابقة.',
   timers: {
+    other: 'مدة محددة',
     off: 'متوقفة',
     '86400': '٢٤ ساعة',
     '604800': '٧ أيام',

@@ -95,6 +95,7 @@ export const wallet: Translation<typeof source> = {
     eidiyaIn: 'عيدية مُستلَمة',
     eidiyaOut: 'عيدية مُرسَلة',
     floatRedemption: 'استرداد رصيد الوكيل',
+    other: 'معاملة',
     balancePayout: 'صرف الرصيد',
   },
   refusals: {

@@ -5,6 +5,7 @@ import type { Translation } from '../translation';
 export const activity: Translation<typeof source> = {
   title: 'چالاکی',
   unseen: 'نوێ',
+  newFollower: 'فۆڵۆوەری نوێ',
   emptyTitle: 'هێشتا هیچ نییە',
   emptyHelp: 'پارە، دیاری، بەدڵبوون، لێدوان و تاگەکان لێرە دەردەکەون.',
   transferIn: {

@@ -15,6 +15,8 @@ export const messages: Translation<typeof source> = {
   forward: 'ناردنەوە',
   forwardTo: 'ناردنەوە بۆ',
   forwarded: 'نێردراوەتەوە',
+  notSentTo: 'بۆ {{names}} نەنێردرا',
+  waitsToBeSent: 'چاوەڕێی ناردنە',
   forwardLimit: 'تا {{max, grouped}} گفتوگۆ هەڵبژێرە.',
   copy: 'کۆپی',
   copied: 'کۆپی کرا',
@@ -27,6 +29,7 @@ export const messages: Translation<typeof source> = {
   timerHelp:
     'نامە نوێیەکان دوای ئەم ماوەیە لای هەمووان ون دەبن. نامەکانی پێشوو وەک خۆیان دەمێننەوە.',
   timers: {
+    other: 'ماوەیەکی دیاریکراو',
     off: 'کوژاوە',
     '86400': '٢٤ کاتژمێر',
     '604800': '٧ ڕۆژ',

@@ -96,6 +96,7 @@ export const wallet: Translation<typeof source> = {
     eidiyaIn: 'جەژنانەی وەرگیراو',
     eidiyaOut: 'جەژنانەی نێردراو',
     floatRedemption: 'وەرگرتنەوەی باڵانسی بریکار',
+    other: 'مامەڵە',
     balancePayout: 'دانەوەی باڵانس',
   },
   refusals: {

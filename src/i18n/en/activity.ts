@@ -2,6 +2,7 @@
 export const activity = {
   title: 'Activity',
   unseen: 'New',
+  newFollower: 'New follower',
   emptyTitle: 'Nothing yet',
   emptyHelp: 'Money, gifts, likes, comments and tags show here.',
   transferIn: {

@@ -56,6 +56,7 @@ export const media = {
     'location-denied': 'Istikan needs your location to show where you are. Allow it in Settings.',
     'location-unknown': 'Your position could not be found. Turn location on and try again.',
     'media-gone': 'This file is no longer available.',
+    'media-not-processed': 'This file could not be processed. Try again, or choose another.',
     'media-unavailable': 'Photos and files are not available on this service.',
     'microphone-busy': 'The microphone could not be started. Another app may be using it.',
     'microphone-denied': 'Istikan needs the microphone to record your voice. Allow it in Settings.',

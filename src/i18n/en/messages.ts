@@ -12,6 +12,8 @@ export const messages = {
   forward: 'Forward',
   forwardTo: 'Forward to',
   forwarded: 'Forwarded',
+  notSentTo: 'Not sent to {{names}}',
+  waitsToBeSent: 'Waiting to be sent',
   forwardLimit: 'Choose up to {{max, grouped}} chats.',
   copy: 'Copy',
   copied: 'Copied',
@@ -23,6 +25,7 @@ export const messages = {
   timer: 'Disappearing messages',
   timerHelp: 'New messages disappear for everyone after this time. Earlier ones are not affected.',
   timers: {
+    other: 'a set time',
     off: 'Off',
     '86400': '24 hours',
     '604800': '7 days',

@@ -95,6 +95,7 @@ export const wallet = {
     eidiyaIn: 'Eidiya received',
     eidiyaOut: 'Eidiya given',
     floatRedemption: 'Float redemption',
+    other: 'Transaction',
     balancePayout: 'Balance paid out',
   },
   refusals: {

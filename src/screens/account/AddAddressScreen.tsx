@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { SubPage } from '@/components/SubPage';
 import { Scroller } from '@/components/ui/Scroller';
-import { useAccountActions } from '@/hooks/account/useMe';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps, SentCode } from '@/types/routes';
@@ -13,7 +13,7 @@ export function AddAddressScreen({ navigation, route }: ScreenProps<'AddAddress'
   const { kind } = route.params;
   const { t } = useLocale();
   const toaster = useToaster();
-  const { addAddress } = useAccountActions();
+  const addAddress = useRequest('account.addAddress');
   const [sent, setSent] = useState<SentCode | null>(null);
 
   function finish(): void {

@@ -5,14 +5,15 @@ import { PinPrompt } from '@/components/account/PinPrompt';
 import { ActionDialog } from '@/components/ActionDialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import { useAction } from '@/hooks/useAction';
 import { useRoughNow } from '@/hooks/useClock';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 
 export function ConfirmDeletion({ onClose }: { onClose(): void }): ReactNode {
   const { t, format } = useLocale();
-  const { requestDeletion } = useAccountActions();
+  const requestDeletion = useRequest('account.requestDeletion');
   const request = useAction(() => requestDeletion({}), { success: onClose });
   const title = t('deletion.confirmTitle');
   const help = t('deletion.confirmHelp', {

@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { ActionDialog } from '@/components/ActionDialog';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useLockSwitch } from '@/hooks/account/useAppLock';
-import { useAccountActions } from '@/hooks/account/useMe';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 
 function OtherDevicesDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const ending = useAction(useAccountActions().endOtherSessions, {
+  const ending = useAction(useRequest('account.endOtherSessions'), {
     success() {
       toaster.confirm(t('privacy.otherDevicesDone'));
       onClose();

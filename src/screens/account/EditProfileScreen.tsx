@@ -12,9 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import { ProfileFields } from './ProfileFields';
@@ -35,7 +36,7 @@ export function EditProfileScreen(): ReactNode {
     },
   });
   const photo = usePhotoChoice(profile?.avatarKey);
-  const { updateProfile } = useAccountActions();
+  const updateProfile = useRequest('account.updateProfile');
   const save = useAction(photo.withKey, {
     success() {
       toaster.confirm(t('account.profileSaved'));

@@ -6,7 +6,8 @@ import { PinPrompt } from '@/components/account/PinPrompt';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
 import { Scroller } from '@/components/ui/Scroller';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
@@ -14,7 +15,8 @@ import type { ScreenProps } from '@/types/routes';
 export function NewPinScreen({ navigation }: ScreenProps<'NewPin'>): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const { changePin, createPin } = useAccountActions();
+  const changePin = useRequest('account.changePin');
+  const createPin = useRequest('account.createPin');
   const [isChange] = useState(useMe().account?.hasPin);
   const [newPin, setNewPin] = useState<string | null>(null);
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Text } from '@/components/ui/Text';
-import { useAccountActions } from '@/hooks/account/useMe';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 
@@ -23,7 +23,7 @@ export function PendingDeletion({ requestedAt, claimReference }: Props): ReactNo
   const { t, format } = useLocale();
   const toaster = useToaster();
   const copy = useCopy();
-  const cancel = useAction(useAccountActions().cancelDeletion, {
+  const cancel = useAction(useRequest('account.cancelDeletion'), {
     success: () => toaster.confirm(t('deletion.cancelled')),
   });
   const time = format.dateAndTime(requestedAt + DELETION_WAIT_MS);

@@ -6,19 +6,18 @@ import { FormField } from '@/components/FormField';
 import { PhotoField } from '@/components/media/PhotoField';
 import type { FieldProps } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import type { PhotoChoice } from '@/hooks/media/usePhotoChoice';
-import { useAnswerAsTyped } from '@/hooks/useAnswerAsTyped';
+import { useAnswerAsTyped } from '@/hooks/useAnswer';
 import { handleOf } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 
 function useUsernameVerdict(typed: string): Pick<FieldProps, 'error' | 'hint' | 'hintTone'> {
   const { t, explain } = useLocale();
   const { profile } = useMe();
-  const { checkUsername } = useAccountActions();
   const parsed = parseUsername(typed);
   const wanted = parsed.ok && parsed.value !== profile?.username ? parsed.value : null;
-  const answer = useAnswerAsTyped(wanted, (username) => checkUsername({ username }));
+  const answer = useAnswerAsTyped('account.checkUsername', wanted ? { username: wanted } : null);
 
   if (!parsed.ok && parsed.reason === 'username-characters') return { error: explain(parsed) };
   if (answer?.ok === false && answer.reason === 'username-taken') return { error: explain(answer) };

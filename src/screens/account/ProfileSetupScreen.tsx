@@ -10,10 +10,10 @@ import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Page } from '@/components/ui/Page';
 import { Scroller } from '@/components/ui/Scroller';
-import { useAccountActions } from '@/hooks/account/useMe';
 import { useSignOut } from '@/hooks/account/useSignIn';
 import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { BirthDateField } from './BirthDateField';
 import { ProfileFields } from './ProfileFields';
@@ -32,7 +32,7 @@ export function ProfileSetupScreen(): ReactNode {
     defaultValues: { displayName: '', username: '', birthDate: '' },
   });
   const photo = usePhotoChoice();
-  const { createProfile } = useAccountActions();
+  const createProfile = useRequest('account.createProfile');
   const create = useAction(photo.withKey, {
     refusal({ reason }) {
       const field = FIELD_AT_FAULT[reason];

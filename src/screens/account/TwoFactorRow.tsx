@@ -3,14 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { PinPrompt } from '@/components/account/PinPrompt';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAccountActions, useMe } from '@/hooks/account/useMe';
+import { useMe } from '@/hooks/account/useMe';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 
 export function TwoFactorRow(): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const { setTwoFactor } = useAccountActions();
+  const setTwoFactor = useRequest('account.setTwoFactor');
   const isOn = useMe().account?.twoFactorEnabled ?? false;
   const [wanted, setWanted] = useState<boolean | null>(null);
 

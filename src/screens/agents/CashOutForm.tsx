@@ -8,12 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import type { FoundMember } from '@/components/wallet/MemberFinder';
 import { useCounterActions } from '@/hooks/agents/useCounter';
+import { useRequest } from '@/hooks/useRequest';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useLocale } from '@/i18n/locale';
 
 export function CashOutForm({ person, memberCode }: FoundMember): ReactNode {
   const { t } = useLocale();
-  const { cashOut, findWithdrawal } = useCounterActions();
+  const { cashOut } = useCounterActions();
+  const findWithdrawal = useRequest('agents.findWithdrawal');
   const showOutcome = useShowOutcome('AgentConsole');
   const [toConfirm, setToConfirm] = useState<CashOutDetails | null>(null);
 

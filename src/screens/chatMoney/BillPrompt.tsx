@@ -8,6 +8,7 @@ import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
 import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useChatMoney } from '@/hooks/wallet/useChatMoney';
 import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useLocale } from '@/i18n/locale';
@@ -47,7 +48,7 @@ function PaySheet({ bill, onClose }: Props): ReactNode {
 
 function EndDialog({ bill, kind, onClose }: Props & { kind: 'decline' | 'close' }): ReactNode {
   const { t } = useLocale();
-  const { changeBill } = useChatMoney();
+  const changeBill = useRequest('wallet.changeBill');
   const ending = useAction(() => changeBill({ billId: bill.id, change: { kind } }), {
     success: onClose,
   });

@@ -16,7 +16,7 @@ import { useMe } from '@/hooks/account/useMe';
 import { useQuoted } from '@/hooks/chats/useQuote';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
-import { useChatMoney } from '@/hooks/wallet/useChatMoney';
+import { useRequest } from '@/hooks/useRequest';
 import { useEidiyaStanding } from '@/hooks/wallet/useEidiyaStanding';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -28,7 +28,7 @@ import { useOpening } from './useOpening';
 export function EidiyaScreen({ route: { params } }: ScreenProps<'Eidiya'>): ReactNode {
   const { t, format } = useLocale();
   const { userId } = useMe();
-  const { openEidiya } = useChatMoney();
+  const openEidiya = useRequest('wallet.openEidiya');
   const sender = usePerson(params.senderId);
   const card = useQuoted(params.chatId, params.id)?.content;
   const known = card?.kind === 'eidiya' ? card : params.eidiya;

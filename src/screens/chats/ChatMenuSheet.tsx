@@ -10,6 +10,7 @@ import { useChat } from '@/hooks/chats/useChat';
 import { useChatSettings } from '@/hooks/chats/useChatSettings';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useNow } from '@/hooks/useClock';
+import { describeTimer } from '@/i18n/describeTimer';
 import { useLocale } from '@/i18n/locale';
 
 const MUTE_CHOICES = [
@@ -67,7 +68,7 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
         <SettingRow
           icon="timer-outline"
           label={t('messages.timer')}
-          detail={t(`messages.timers.${timerSeconds ?? 'off'}`)}
+          detail={describeTimer(timerSeconds, t)}
           onPress={onTimer}
         />
       )}

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RefusalCode } from '@domain/refusals';
+import { isTransient } from '@domain/result';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
@@ -20,7 +21,7 @@ export function FailureActions({ messageId, failure, words }: Props): ReactNode 
   const { retry, discard } = useOutboxActions();
   const copy = useCopy();
   // An unanswered write may still land, so only a refused message can honestly be deleted.
-  const wasRefused = failure !== 'unreachable';
+  const wasRefused = !isTransient(failure);
   return (
     <View style={styles.failure}>
       <Text variant="subtitle" tone="danger" align="end">

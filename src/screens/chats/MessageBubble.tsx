@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { INK, type Tone } from '@/config/palette';
 import { useSetReplyingTo } from '@/hooks/chats/useQuote';
+import { describeTimer } from '@/i18n/describeTimer';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import type { IconName } from '@/types/icon';
@@ -78,6 +79,9 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
           {content.kind === 'deleted' && (
             <Remark icon="ban" text={t('messages.deleted')} tone={quiet} />
           )}
+          {content.kind === 'unsupported' && (
+            <Remark icon="arrow-up-circle" text={t('refusals.unsupported')} tone={quiet} />
+          )}
           {isMoneyCard(content) ? (
             <MoneyContent card={content} row={row} />
           ) : (
@@ -95,7 +99,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
                 name="timer-outline"
                 size={13}
                 tone={quiet}
-                label={t('messages.disappears', { timer: t(`messages.timers.${timerSeconds}`) })}
+                label={t('messages.disappears', { timer: describeTimer(timerSeconds, t) })}
               />
             )}
             <Text variant="caption" tone={quiet}>

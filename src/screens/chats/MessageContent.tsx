@@ -32,6 +32,7 @@ export function MessageContent({
     case 'deleted':
     case 'expired':
     case 'notice':
+    case 'unsupported':
       return null;
     case 'call':
       return (

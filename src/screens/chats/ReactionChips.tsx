@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typeOfChat } from '@domain/chats/conversation';
-import { EMOJI, type Reaction } from '@domain/chats/reactions';
+import type { Reaction } from '@domain/chats/reactions';
 import { PagesFooter } from '@/components/PagesFooter';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Blue } from '@/components/ui/Blue';
@@ -42,7 +42,7 @@ export function ReactionChips({ id, reactions, isMine }: MessageRow): ReactNode 
   const { chatId, mayReact } = useConversationControls();
   const { totals, mine, toggle } = useReactions(chatId, id, reactions);
   const [isListing, setListing] = useState(false);
-  const shown = EMOJI.filter((emoji) => totals[emoji]);
+  const shown = Object.keys(totals);
   if (shown.length === 0) return null;
 
   return (

@@ -3,19 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { refuse } from '@domain/result';
 import { SceneView } from '@/components/statuses/SceneView';
-import { useOneStatus } from '@/hooks/statuses/useOneStatus';
+import { useIsUnsupported, useOneStatus } from '@/hooks/statuses/useOneStatus';
 import { usePlayStatuses } from '@/hooks/statuses/usePlayStatuses';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { CARD_WIDTH, CardFrame } from './CardFrame';
 
 export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): void }): ReactNode {
   const status = useOneStatus(id);
+  const unsupported = useIsUnsupported(id) ? refuse('unsupported') : null;
   const play = usePlayStatuses();
   return (
     <CardFrame
       kind="status"
       shown={status ?? null}
-      refusal={status === null ? refuse('status-gone') : null}
+      refusal={status === null ? refuse('status-gone') : unsupported}
       onPress={() =>
         status && play({ playlist: [{ ...status, isSeen: false }], firstAuthorId: status.authorId })
       }

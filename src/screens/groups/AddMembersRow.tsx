@@ -6,8 +6,9 @@ import { PeopleSheet } from '@/components/people/PeopleSheet';
 import { PersonRowById } from '@/components/people/PersonRowById';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
-import { useGroupActions, useIsInGroup, useTellLeftOut } from '@/hooks/groups/useGroups';
+import { useIsInGroup, useTellLeftOut } from '@/hooks/groups/useGroups';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 
 interface CandidateProps extends ChoiceRowProps {
@@ -31,10 +32,10 @@ function Candidate({ groupId, userId, ...row }: CandidateProps): ReactNode {
 
 export function AddMembersRow({ groupId }: { groupId: string }): ReactNode {
   const { t } = useLocale();
-  const groups = useGroupActions();
+  const addMembers = useRequest('groups.add');
   const tellLeftOut = useTellLeftOut();
   const [isChoosing, setChoosing] = useState(false);
-  const add = useAction((userIds: string[]) => groups.add({ groupId, userIds }), {
+  const add = useAction((userIds: string[]) => addMembers({ groupId, userIds }), {
     success({ leftOutIds }) {
       tellLeftOut(leftOutIds);
       setChoosing(false);

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { SubPage } from '@/components/SubPage';
 import { useChat } from '@/hooks/chats/useChat';
-import { useGroupActions } from '@/hooks/groups/useGroups';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { GroupForm } from './GroupForm';
@@ -10,7 +10,7 @@ import { GroupForm } from './GroupForm';
 export function EditGroupScreen({ navigation, route }: ScreenProps<'EditGroup'>): ReactNode {
   const { t } = useLocale();
   const { id: groupId, group } = useChat(route.params.chatId);
-  const { edit } = useGroupActions();
+  const edit = useRequest('groups.edit');
   return (
     <SubPage title={t('groups.edit')}>
       {group && (

@@ -13,17 +13,15 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
-import { useGroupActions } from '@/hooks/groups/useGroups';
-import { useAnswerAsTyped } from '@/hooks/useAnswerAsTyped';
+import { useAnswerAsTyped } from '@/hooks/useAnswer';
 import { useLocale } from '@/i18n/locale';
 import { InvitePreview } from './InvitePreview';
 import { JoinCard } from './JoinCard';
 
 function Channels({ query }: { query: string }): ReactNode {
   const { t } = useLocale();
-  const { findChannels } = useGroupActions();
   const isAsked = termOf(query) !== null;
-  const found = useAnswerAsTyped(isAsked ? query : null, () => findChannels({ query }));
+  const found = useAnswerAsTyped('groups.findChannels', isAsked ? { query } : null);
   const [chosen, setChosen] = useState<GroupPreview | null>(null);
 
   if (!isAsked)

@@ -10,8 +10,9 @@ import { Scroller } from '@/components/ui/Scroller';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import type { Chat } from '@/hooks/chats/useChat';
-import { useGroupActions, useLiveGroup } from '@/hooks/groups/useGroups';
+import { useLiveGroup } from '@/hooks/groups/useGroups';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
@@ -25,7 +26,7 @@ function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactN
   const type = typeOfGroup(groupId);
   const [open, setOpen] = useState<'report' | 'leave' | null>(null);
   const close = (): void => setOpen(null);
-  const leave = useAction(useGroupActions().leave, {
+  const leave = useAction(useRequest('groups.leave'), {
     success: () => navigation.navigate('Home', { screen: 'Chats' }, { pop: true }),
   });
   const sequel = role === 'owner' ? 'groups.handOver' : (`groups.${type}.leaveHelp` as const);

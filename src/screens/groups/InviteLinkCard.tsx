@@ -6,11 +6,11 @@ import { Glass } from '@/components/ui/Glass';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
-import { useGroupActions } from '@/hooks/groups/useGroups';
 import { inviteLinkOf } from '@/hooks/groups/useInviteLinks';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useDevice } from '@/hooks/useDevice';
+import { useRequest } from '@/hooks/useRequest';
 import { isolate, leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 
@@ -26,7 +26,9 @@ export function InviteLinkCard({ groupId, title, inviteCode, mayReset }: Props):
   const { shareText, reportError } = useDevice();
   const copy = useCopy();
   const [isConfirming, setConfirming] = useState(false);
-  const reset = useAction(useGroupActions().resetInvite, { success: () => setConfirming(false) });
+  const reset = useAction(useRequest('groups.resetInvite'), {
+    success: () => setConfirming(false),
+  });
   const link = inviteLinkOf(inviteCode);
   const invitation = `${t('groups.inviteText', { title: isolate(title) })}\n${link}`;
 

@@ -1,39 +1,36 @@
 // What an invite leads to, or why it leads nowhere.
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import type { GroupPreview } from '@domain/groups/group';
+import type { ReactNode } from 'react';
+import { isTransient } from '@domain/result';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
 import { Spinner } from '@/components/ui/Spinner';
-import { useGroupActions } from '@/hooks/groups/useGroups';
-import { useAction } from '@/hooks/useAction';
+import { useActionAnswer } from '@/hooks/useAnswer';
 import { useLocale } from '@/i18n/locale';
 import { JoinCard } from './JoinCard';
 
-/** Key it by its code. */
 export function InvitePreview({ code }: { code: string }): ReactNode {
-  const { t } = useLocale();
-  const { previewInvite } = useGroupActions();
-  const [card, setCard] = useState<GroupPreview | null>(null);
-  const preview = useAction(() => previewInvite({ invite: code }), { success: setCard });
-  const start = useEffectEvent(preview.run);
-  useEffect(() => start(), []);
-
-  const retry = { label: t('common.tryAgain'), onPress: preview.run };
+  const { t, explain } = useLocale();
+  const { result: preview, refresh } = useActionAnswer(
+    'groups.previewInvite',
+    { invite: code },
+    { gcTime: 0 },
+  );
+  const retry = { label: t('common.tryAgain'), onPress: refresh };
   return (
     <Scroller layout="centred">
-      {card && (
+      {preview?.ok && (
         <Card>
-          <JoinCard card={card} invite={code} />
+          <JoinCard card={preview.value} invite={code} />
         </Card>
       )}
-      {!card && !preview.error && <Spinner />}
-      {preview.error && (
+      {!preview && <Spinner />}
+      {preview?.ok === false && (
         <EmptyState
           icon="unlink-outline"
           title={t('groups.cannotJoin')}
-          help={preview.error}
-          action={preview.refusal?.reason === 'unreachable' ? retry : undefined}
+          help={explain(preview)}
+          action={isTransient(preview.reason) ? retry : undefined}
         />
       )}
     </Scroller>

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { useIsMemberOf } from '@/hooks/chats/useChat';
 import { useOpenChat } from '@/hooks/chats/useDirectChat';
-import { useGroupActions } from '@/hooks/groups/useGroups';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { GroupPortrait } from './GroupPortrait';
 
@@ -17,7 +17,7 @@ export function JoinCard({ card, invite }: { card: GroupPreview; invite?: string
   const isMember = useIsMemberOf(card.id);
   const [isReporting, setReporting] = useState(false);
   const open = (): void => openChat(card.id);
-  const join = useAction(useGroupActions().join, { success: open });
+  const join = useAction(useRequest('groups.join'), { success: open });
   return (
     <>
       <GroupPortrait card={card} />

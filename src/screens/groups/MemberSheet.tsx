@@ -8,9 +8,9 @@ import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import type { Chat } from '@/hooks/chats/useChat';
 import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
-import { useGroupActions } from '@/hooks/groups/useGroups';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 
@@ -36,7 +36,7 @@ export function MemberSheet({
   const { t } = useLocale();
   const person = usePerson(userId);
   const openChatWith = useOpenChatWith();
-  const { changeMember } = useGroupActions();
+  const changeMember = useRequest('groups.changeMember');
   const [isConfirming, setConfirming] = useState(false);
   const apply = useAction(
     (change: MemberChange) => changeMember({ groupId: chat.id, userId, change }),

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PeopleSheet } from '@/components/people/PeopleSheet';
 import { SubPage } from '@/components/SubPage';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { useGroupActions, useNewGroupId, useTellLeftOut } from '@/hooks/groups/useGroups';
+import { useCreateGroup, useNewGroupId, useTellLeftOut } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { GroupForm } from './GroupForm';
@@ -12,7 +12,7 @@ export function NewGroupScreen({ navigation, route }: ScreenProps<'NewGroup'>): 
   const { type } = route.params;
   const { t } = useLocale();
   const groupId = useNewGroupId(type);
-  const { create } = useGroupActions();
+  const create = useCreateGroup();
   const tellLeftOut = useTellLeftOut();
   const [userIds, setUserIds] = useState<string[]>([]);
   const [isChoosing, setChoosing] = useState(false);

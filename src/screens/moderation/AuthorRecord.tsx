@@ -2,16 +2,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RecordEntry } from '@domain/moderation/record';
-import { PagesFooter } from '@/components/PagesFooter';
+import { NotLoaded } from '@/components/NotLoaded';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { Detail } from '@/components/wallet/Detail';
-import { useRecord } from '@/hooks/moderation/useCase';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
+import { useActionAnswer } from '@/hooks/useAnswer';
 import { useToday } from '@/hooks/useClock';
 import { isolate } from '@/i18n/bidi';
 import { describeSuspension, describeTarget } from '@/i18n/describeCase';
@@ -43,8 +44,8 @@ export function AuthorRecord({ userId }: { userId: string }): ReactNode {
   const today = useToday();
   const person = usePerson(userId);
   const openProfile = useOpenProfile();
-  const pages = useRecord(userId);
-  const record = pages.items?.[0];
+  const { result, refresh } = useActionAnswer('moderation.getRecord', { userId }, { gcTime: 0 });
+  const record = result?.ok ? result.value : null;
   return (
     <>
       <SectionLabel>{t('cases.record')}</SectionLabel>
@@ -61,7 +62,7 @@ export function AuthorRecord({ userId }: { userId: string }): ReactNode {
           tone="danger"
           text={describeSuspension(record.suspension, locale)}
         >
-          <LiftPill userId={userId} onLifted={pages.refresh} />
+          <LiftPill userId={userId} />
         </Notice>
       )}
       {record && (
@@ -74,7 +75,8 @@ export function AuthorRecord({ userId }: { userId: string }): ReactNode {
           {record.entries.length === 0 && <Text tone="secondary">{t('cases.cleanRecord')}</Text>}
         </Card>
       )}
-      <PagesFooter {...pages} />
+      {!result && <SkeletonRows count={2} />}
+      {result?.ok === false && <NotLoaded refusal={result} retry={{ run: refresh }} />}
     </>
   );
 }

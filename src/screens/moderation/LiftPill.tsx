@@ -7,14 +7,11 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 
-export function LiftPill({ userId, onLifted }: { userId: string; onLifted(): void }): ReactNode {
+export function LiftPill({ userId }: { userId: string }): ReactNode {
   const { t } = useLocale();
   const name = isolate(usePerson(userId)?.displayName ?? '…');
   const [isAsking, setAsking] = useState(false);
-  const lift = useLift(userId, () => {
-    setAsking(false);
-    onLifted();
-  });
+  const lift = useLift(userId, () => setAsking(false));
   return (
     <>
       <Pill label={t('cases.lift')} onPress={() => setAsking(true)} />

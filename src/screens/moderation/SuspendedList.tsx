@@ -13,13 +13,7 @@ import { describeSuspension } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
 import { LiftPill } from './LiftPill';
 
-function SuspendedRow({
-  member,
-  onLifted,
-}: {
-  member: SuspendedMember;
-  onLifted(): void;
-}): ReactNode {
+function SuspendedRow({ member }: { member: SuspendedMember }): ReactNode {
   const { userId } = member;
   const person = usePerson(userId);
   const openProfile = useOpenProfile();
@@ -28,7 +22,7 @@ function SuspendedRow({
       testID="suspended"
       onPress={() => openProfile(userId)}
       leading={<PersonAvatar userId={userId} profile={person} size={44} />}
-      action={<LiftPill key={userId} userId={userId} onLifted={onLifted} />}
+      action={<LiftPill key={userId} userId={userId} />}
     >
       <PersonName person={person} />
       <Text variant="caption" tone="secondary">
@@ -45,7 +39,7 @@ export function SuspendedList(): ReactNode {
     <PagedList
       pages={pages}
       keyOf={({ userId }) => userId}
-      renderItem={(member) => <SuspendedRow member={member} onLifted={pages.refresh} />}
+      renderItem={(member) => <SuspendedRow member={member} />}
       empty={{
         icon: 'happy-outline',
         title: t('cases.noneSuspended'),

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModerationCase } from '@domain/moderation/case';
+import { isTransient } from '@domain/result';
 import { ActionDialog } from '@/components/ActionDialog';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
@@ -36,7 +37,7 @@ export function VerdictBar({ current, onDecided }: Props): ReactNode {
     return <Notice isInset icon="person-outline" text={t('refusals.own-case')} />;
   }
   // While this moderator's own verdict awaits its reply, it may be the one that closed the case.
-  if (current.state !== 'open' && !decide.isBusy && decide.refusal?.reason !== 'unreachable') {
+  if (current.state !== 'open' && !decide.isBusy && !isTransient(decide.refusal?.reason)) {
     return <Notice isInset icon="checkmark-done-outline" text={t('refusals.case-closed')} />;
   }
   return (

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
-import { usePostActions } from '@/hooks/posts/usePosts';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { CaptionField } from './CaptionField';
@@ -17,7 +17,7 @@ export function EditCaptionScreen({ route: { params } }: ScreenProps<'EditCaptio
   const { t } = useLocale();
   const [caption, setCaption] = useState(params.caption);
   const [isSaved, setSaved] = useState(false);
-  const save = useAction(usePostActions().editCaption, { success: () => setSaved(true) });
+  const save = useAction(useRequest('posts.editCaption'), { success: () => setSaved(true) });
   return (
     <SubPage title={t('posts.editCaption')}>
       <DiscardGuard hasTyping={caption !== params.caption} isSaved={isSaved} />

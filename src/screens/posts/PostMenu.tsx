@@ -7,8 +7,8 @@ import { ReportSheet } from '@/components/ReportSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMe } from '@/hooks/account/useMe';
-import { usePostActions } from '@/hooks/posts/usePosts';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 
 const ICONS = { coAuthor: 'exit-outline', tag: 'pricetag-outline', post: 'trash-outline' } as const;
@@ -19,7 +19,8 @@ export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): Re
   const navigation = useNavigation();
   const { t } = useLocale();
   const { userId } = useMe();
-  const { remove, untie } = usePostActions();
+  const remove = useRequest('posts.delete');
+  const untie = useRequest('posts.untie');
   const [step, setStep] = useState<Removal | 'report' | null>(null);
   const removing = useAction(
     (what: Removal) => (what === 'post' ? remove({ postId }) : untie({ postId, tie: what })),

@@ -15,7 +15,7 @@ import { PostCard } from './PostCard';
 function OnePost({ postId, onDeleted }: { postId: string; onDeleted(): void }): ReactNode {
   const { t } = useLocale();
   const { userId } = useMe();
-  const { post, load } = usePost(postId);
+  const { post, refusal, refresh } = usePost(postId);
   const [wasMine, setMine] = useState(false);
   if (post?.authorId === userId && !wasMine) setMine(true);
   useEffect(() => {
@@ -27,7 +27,7 @@ function OnePost({ postId, onDeleted }: { postId: string; onDeleted(): void }): 
       <EmptyState icon="eye-off-outline" title={t('posts.goneTitle')} help={t('posts.goneHelp')} />
     );
   }
-  if (!post && load.refusal) return <NotLoaded refusal={load.refusal} retry={load} />;
+  if (!post && refusal) return <NotLoaded refusal={refusal} retry={{ run: refresh }} />;
   return (
     // Around the scroller, or on Android it takes over a swipe through the album.
     <GestureHandlerRootView>

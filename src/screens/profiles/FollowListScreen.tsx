@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { FOLLOW_SIDES, type FollowSide } from '@domain/profiles/contracts';
 import { PagedList } from '@/components/PagedList';
 import { FollowPill } from '@/components/people/FollowPill';
-import { PersonRow } from '@/components/people/PersonRow';
+import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SPACE } from '@/config/metrics';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
-import { useFollowList } from '@/hooks/profiles/useProfile';
+import { useActionPages } from '@/hooks/usePages';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 
@@ -19,11 +19,11 @@ function People({ userId, side }: { userId: string; side: FollowSide }): ReactNo
   const openProfile = useOpenProfile();
   return (
     <PagedList
-      pages={useFollowList(userId, side)}
+      pages={useActionPages('people.listFollows', { userId, side })}
       keyOf={({ id }) => id}
       renderItem={(person) => (
-        <PersonRow
-          person={person}
+        <PersonRowById
+          userId={person.id}
           onPress={() => openProfile(person.id)}
           action={<FollowPill key={person.id} userId={person.id} />}
         />

@@ -30,8 +30,7 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
       <Button
         look={isFollowed ? 'secondary' : 'primary'}
         label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
-        isBusy={toggle.isBusy}
-        onPress={toggle.run}
+        onPress={toggle}
       />
       <Button look="secondary" label={t('profiles.message')} onPress={() => openChatWith(userId)} />
       <Button

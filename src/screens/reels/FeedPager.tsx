@@ -1,36 +1,54 @@
 // One feed in a pager: where the member is in it, and its next page before they get there.
+import { union } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Feed } from '@domain/reels/contracts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
+import { useLatestFigures } from '@/hooks/reels/useLatestFigures';
 import { useReelPages } from '@/hooks/reels/useReelPages';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 import type { Step } from '@/types/device';
-import type { ListedReel } from '@/types/reels';
 import { ReelPager } from './ReelPager';
 
 const FETCH_WHEN_LEFT = 3;
 
 interface Props {
   feed: Feed;
-  /** What a grid had already read, and the reel that was tapped there. */
-  from?: { reels: ListedReel[]; reelId: string };
+  /** The reel that was tapped in a grid. */
+  firstId?: string;
+  /** Another value starts the feed afresh. */
+  visit?: number;
   footRoom: number;
   whenEmpty: ReactNode;
   onHide(authorId: string): void;
 }
 
-export function FeedPager({ feed, from, whenEmpty, ...pager }: Props): ReactNode {
+export function FeedPager({ feed, firstId, visit, whenEmpty, ...pager }: Props): ReactNode {
   const { t, explain } = useLocale();
   const toaster = useToaster();
   const isOffline = useIsOffline();
-  const { items, more, refusal, positionOf } = useReelPages(feed, from?.reels);
-  const [reelId, setReelId] = useState(from?.reelId ?? null);
+  const { items, more, refusal, positionOf } = useReelPages(feed, visit);
+  const [reelId, setReelId] = useState(firstId ?? null);
   const position = positionOf(reelId);
   const current = items?.[position];
+
+  useLatestFigures(feed.kind === 'one' ? undefined : current?.id);
+
+  // Following grows above where the member is, and they would never swipe up to look.
+  const [knownIds, setKnownIds] = useState<string[]>([]);
+  const arrivalPosition = items?.findIndex(({ id }) => !knownIds.includes(id)) ?? -1;
+  if (feed.kind === 'following' && items && arrivalPosition >= 0) {
+    setKnownIds(
+      union(
+        knownIds,
+        items.map(({ id }) => id),
+      ),
+    );
+    if (arrivalPosition < position) setReelId(items[arrivalPosition]?.id ?? null);
+  }
 
   const fetchMore = useEffectEvent(() => more?.run());
   useEffect(() => {

@@ -8,10 +8,11 @@ import { PictureButton } from '@/components/ui/PictureButton';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SPACE, TAB_BAR_HEIGHT } from '@/config/metrics';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOnTabPress } from '@/hooks/useOnTabPress';
 import { useLocale } from '@/i18n/locale';
 import { FeedPager } from './FeedPager';
-import { ReelView } from './ReelView';
 import { ReelNotice } from './ReelNotice';
+import { ReelView } from './ReelView';
 import { useHideWithUndo } from './useHideWithUndo';
 
 const FEEDS = ['forYou', 'following'] as const;
@@ -39,11 +40,12 @@ export function ReelFeedScreen(): ReactNode {
   const { hide, undoNotice } = useHideWithUndo();
   const isOffline = useIsOffline();
   const [kind, setKind] = useState<(typeof FEEDS)[number]>('forYou');
-  // Choosing the feed that is already on show starts it afresh.
+  // Choosing the feed or the tab that is already on show starts it afresh.
   const [visits, setVisits] = useState(0);
   const [isPopular, setPopular] = useState(false);
   const compose = (): void => navigation.navigate('ReelComposer', {});
-  const pager = { footRoom: FOOT_ROOM, onHide: hide };
+  const pager = { footRoom: FOOT_ROOM, onHide: hide, visit: visits };
+  useOnTabPress(() => setVisits(visits + 1));
 
   const noReels = (
     <EmptyState

@@ -54,7 +54,7 @@ export function ReelGrid({ feed, header, action }: Props): ReactNode {
   const pages = useReelPages(feed);
 
   function open(reelId: string): void {
-    const params: Routes['Reel'] = { reelId, grid: { feed, reels: pages.items ?? [] } };
+    const params: Routes['Reel'] = { reelId, feed };
     navigation.dispatch(StackActions.push('Reel', params));
   }
 

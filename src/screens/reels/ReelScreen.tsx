@@ -10,7 +10,7 @@ import { ReelView } from './ReelView';
 import { useHideWithUndo } from './useHideWithUndo';
 
 export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNode {
-  const { reelId, grid } = route.params;
+  const { reelId, feed } = route.params;
   const { t } = useLocale();
   const { hide, undoNotice } = useHideWithUndo();
 
@@ -27,8 +27,8 @@ export function ReelScreen({ navigation, route }: ScreenProps<'Reel'>): ReactNod
     >
       <FeedPager
         key={reelId}
-        feed={grid?.feed ?? { kind: 'one', reelId }}
-        from={grid && { reels: grid.reels, reelId }}
+        feed={feed ?? { kind: 'one', reelId }}
+        firstId={reelId}
         footRoom={SPACE.listGutter}
         onHide={hide}
         whenEmpty={

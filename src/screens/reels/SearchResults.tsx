@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { WaitingRows } from '@/components/WaitingRows';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
-import { useExploreSearch } from '@/hooks/reels/useReelActions';
+import { useAnswerAsTyped } from '@/hooks/useAnswer';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 
@@ -17,7 +17,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const openProfile = useOpenProfile();
-  const found = useExploreSearch(query);
+  const found = useAnswerAsTyped('reels.search', { query });
   const { people = [], hashtags = [] } = found?.ok ? found.value : {};
 
   return (

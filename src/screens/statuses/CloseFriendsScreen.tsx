@@ -13,14 +13,14 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Spinner } from '@/components/ui/Spinner';
 import { useSortedContacts } from '@/hooks/people/useContactSearch';
 import { useEdge } from '@/hooks/people/usePerson';
-import { useStatusActions } from '@/hooks/statuses/useOneStatus';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
 
 function FriendRow({ person }: { person: Person }): ReactNode {
   const { isCloseFriend } = useEdge(person.id);
-  const mark = useAction(useStatusActions().setCloseFriend, { refusal: useToaster().explain });
+  const mark = useAction(useRequest('statuses.setCloseFriend'), { refusal: useToaster().explain });
   return (
     <PersonRow
       person={person}

@@ -1,15 +1,15 @@
 // The rows of Privacy that say who sees the member's statuses.
 import { useState, type ReactNode } from 'react';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { useStatusActions } from '@/hooks/statuses/useOneStatus';
 import { useDefaultAudience } from '@/hooks/statuses/useStatusDraft';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { AudienceSheet, CloseFriendsRow } from './AudienceSheet';
 
 export function StatusPrivacyRows(): ReactNode {
   const { t } = useLocale();
   const chosen = useDefaultAudience();
-  const { setAudience } = useStatusActions();
+  const setAudience = useRequest('statuses.setAudience');
   const [isChoosing, setChoosing] = useState(false);
   return (
     <>

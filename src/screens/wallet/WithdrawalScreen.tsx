@@ -15,8 +15,8 @@ import { Detail } from '@/components/wallet/Detail';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useRequest } from '@/hooks/useRequest';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
-import { useWalletActions } from '@/hooks/wallet/useWallet';
 import { handleOf, leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
@@ -31,10 +31,12 @@ function PendingCard({
   onCancelled(hold: Withdrawal): void;
 }): ReactNode {
   const { t, format } = useLocale();
-  const { cancelWithdrawal } = useWalletActions();
+  const cancelWithdrawal = useRequest('wallet.cancelWithdrawal');
   const isOffline = useIsOffline();
   const [isAsking, setAsking] = useState(false);
-  const cancelling = useAction(() => cancelWithdrawal(hold.id), { success: onCancelled });
+  const cancelling = useAction(() => cancelWithdrawal({ holdId: hold.id }), {
+    success: onCancelled,
+  });
   return (
     <Card>
       <View>

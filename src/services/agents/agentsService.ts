@@ -6,7 +6,6 @@ import { paths } from '@domain/paths';
 import type { Result } from '@domain/result';
 import { floatSchema } from '@domain/wallet/ledger';
 import { createAgentsStore, type AgentsState } from '@/stores/agentsStore';
-import type { Action } from '../core/api';
 import { createLiveList, type LiveList } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
@@ -24,7 +23,6 @@ export interface AgentsService extends AreaService {
   floatStatement: LiveList;
   watchFloat(): () => void;
   topUp(details: TopUpDetails, pin: string): Promise<Result>;
-  findWithdrawal: Action<'agents.findWithdrawal'>;
   cashOut(details: CashOutDetails, pin: string): Promise<Result>;
 }
 
@@ -58,7 +56,6 @@ export function createAgentsService(context: MemberContext, payments: Payments):
         { kind: 'topUp', counterpartyId: details.memberId, amountIqd: details.amountIqd },
         (idempotencyKey) => request('agents.topUp', { ...details, pin, idempotencyKey }),
       ),
-    findWithdrawal: (input) => request('agents.findWithdrawal', input),
     cashOut: (details, pin) =>
       payments.pay(
         { kind: 'cashOut', counterpartyId: details.memberId, amountIqd: details.amountIqd },

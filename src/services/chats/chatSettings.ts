@@ -1,23 +1,24 @@
 // Mute, pin, clear and delete. They take effect at once, and reach the server when they can.
 import { union } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
-import { arrayUnion, serverTimestamp, setDoc } from 'firebase/firestore';
+import { arrayUnion } from 'firebase/firestore';
 import { z } from 'zod';
 import { chatSettingsSchema, NO_SETTINGS, type ChatSettings } from '@domain/chats/chatSettings';
 import { collections, paths } from '@domain/paths';
+import { refuse, type Result } from '@domain/result';
 import type { Instant } from '@domain/time';
-import type { ChatsStore, CachedSettings } from '@/stores/chatsStore';
-import { takeTurns } from '@/utils/takeTurns';
-import { refusalOf, toTimestamp } from '../core/database';
-import type { SyncSource } from '../core/sync';
+import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
+import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
+import { withRetry } from '../core/retry';
+import type { SyncSource } from '../core/sync';
 import { changeSummaries, newestKnownAt, withAllRead } from './summaries';
+import { writeChoice } from './writeChoice';
 
 const documentSchema = chatSettingsSchema.extend({ conversationId: z.string() });
+type SettingsDocument = z.infer<typeof documentSchema>;
 
 export interface ChatSettingsService {
-  syncSource(): SyncSource<z.infer<typeof documentSchema>>;
-  resume(): void;
+  syncSource(): SyncSource<SettingsDocument>;
   mute(chatId: string, until: Instant): void;
   pin(chatId: string, isPinned: boolean): void;
   hide(chatId: string, messageId: string): void;
@@ -25,48 +26,80 @@ export interface ChatSettingsService {
 }
 
 export function createChatSettings(
-  { userId, clock, connection, database, scope }: MemberContext,
+  context: MemberContext,
   store: ChatsStore,
   prune: (chatId: string) => Promise<void>,
 ): ChatSettingsService {
-  const inTurn = takeTurns();
-  const cachedFor = (chatId: string): CachedSettings =>
-    store.getState().settings[chatId] ?? { ...NO_SETTINGS, unsent: [] };
+  const { userId, clock, database, mutations, scope } = context;
+  const settingsOf = (chatId: string): ChatSettings =>
+    store.getState().settings[chatId] ?? NO_SETTINGS;
 
-  function set(chatId: string, after: CachedSettings): void {
-    const before = cachedFor(chatId);
+  /** What has been cleared or hidden never comes back, in whatever order devices say so. */
+  function show(chatId: string, change: Partial<ChatSettings>): void {
+    const before = settingsOf(chatId);
+    const after = {
+      ...before,
+      ...change,
+      clearedAt: Math.max(before.clearedAt, change.clearedAt ?? 0),
+      deletedAt: Math.max(before.deletedAt, change.deletedAt ?? 0),
+      hiddenIds: union(before.hiddenIds, change.hiddenIds ?? []),
+    };
     store.setState(({ settings }) => ({ settings: { ...settings, [chatId]: after } }));
     const hidesMore =
       after.clearedAt > before.clearedAt || after.hiddenIds.length > before.hiddenIds.length;
     if (hidesMore && chatId in store.getState().summaries) scope.run(prune(chatId));
   }
 
-  // Only the changed fields are written, so that two devices do not undo each other.
-  async function send(chatId: string): Promise<void> {
-    await connection.whenOnline();
-    const cached = cachedFor(chatId);
-    if (cached.unsent.length === 0) return;
-    const fields = cached.unsent.map((field): [string, unknown] => [
-      field,
-      field === 'hiddenIds' ? arrayUnion(...cached.hiddenIds) : toTimestamp(cached[field]),
-    ]);
-    await setDoc(
-      database.doc(paths.chatSettings(userId, chatId)),
-      { ...Object.fromEntries(fields), conversationId: chatId, updatedAt: serverTimestamp() },
-      { merge: true },
-    ).catch(refusalOf);
-    if (cachedFor(chatId).unsent === cached.unsent)
-      set(chatId, { ...cachedFor(chatId), unsent: [] });
+  function apply(documents: SettingsDocument[]): void {
+    const unsent = Object.values(changes.pending.getState());
+    for (const { conversationId, ...stored } of documents) {
+      const own = unsent.filter(({ chatId }) => chatId === conversationId);
+      show(conversationId, {
+        ...stored,
+        ...Object.fromEntries(own.map(({ field, value }) => [field, value])),
+      });
+    }
   }
 
-  const sendSoon = (chatId: string): void => scope.run(inTurn(chatId, () => send(chatId)));
+  const write = (chatId: string, fields: object): Promise<Result> =>
+    writeChoice(
+      database,
+      paths.chatSettings(userId, chatId),
+      { ...fields, conversationId: chatId },
+      () => refuse('superseded'),
+    );
 
-  function change(chatId: string, fields: Partial<ChatSettings>): void {
-    const cached = cachedFor(chatId);
-    const unsent = union(cached.unsent, Object.keys(fields) as (keyof ChatSettings)[]);
-    set(chatId, { ...cached, ...fields, unsent });
-    sendSoon(chatId);
-  }
+  const changes = mutations.define({
+    name: 'chatSettings',
+    schema: z.object({
+      chatId: z.string(),
+      field: chatSettingsSchema.keyof().exclude(['hiddenIds']),
+      value: z.number(),
+    }),
+    keyOf: ({ chatId, field }) => `${chatId}/${field}`,
+    onQueued: ({ chatId, field, value }) => show(chatId, { [field]: value }),
+    send({ chatId, field, value }, chosenAt) {
+      const canBeUndone = field === 'mutedUntil' || field === 'pinnedAt';
+      return write(chatId, {
+        [field]: toTimestamp(value),
+        ...(canBeUndone && { chosenAt: { [field]: toTimestamp(chosenAt) } }),
+      });
+    },
+    // Sync may have brought the later choice while this one still lay over it.
+    async onRefused({ chatId }): Promise<void> {
+      const path = paths.chatSettings(userId, chatId);
+      const fetched = await withRetry(context, () => database.fetchDocument(path));
+      if (fetched.ok) apply(database.decode([fetched.value], documentSchema));
+    },
+  });
+
+  const hiddenMessages = mutations.define({
+    name: 'hiddenMessages',
+    schema: z.object({ chatId: z.string(), messageId: z.string() }),
+    keyOf: ({ chatId, messageId }) => keyOfMessage(chatId, messageId),
+    onQueued: ({ chatId, messageId }) => show(chatId, { hiddenIds: [messageId] }),
+    send: ({ chatId, messageId }) => write(chatId, { hiddenIds: arrayUnion(messageId) }),
+  });
 
   return {
     syncSource: () => ({
@@ -74,26 +107,22 @@ export function createChatSettings(
       source: database.collection(collections.chatSettings(userId)),
       schema: documentSchema,
       onNewDevice: 'everything',
-      apply(documents) {
-        for (const { conversationId, ...stored } of documents) {
-          const cached = cachedFor(conversationId);
-          const hiddenIds = union(stored.hiddenIds, cached.hiddenIds);
-          set(conversationId, { ...cached, ...stored, ...pick(cached, cached.unsent), hiddenIds });
-        }
-      },
+      apply,
     }),
-    resume: () => Object.keys(store.getState().settings).forEach(sendSoon),
-    mute: (chatId, mutedUntil) => change(chatId, { mutedUntil }),
-    pin: (chatId, isPinned) => change(chatId, { pinnedAt: isPinned ? clock.now() : 0 }),
-    hide: (chatId, id) => change(chatId, { hiddenIds: union(cachedFor(chatId).hiddenIds, [id]) }),
+    mute: (chatId, value) => changes.add({ chatId, field: 'mutedUntil', value }),
+    pin: (chatId, isPinned) =>
+      changes.add({ chatId, field: 'pinnedAt', value: isPinned ? clock.now() : 0 }),
+    hide: (chatId, messageId) => hiddenMessages.add({ chatId, messageId }),
     clear(chatId, options) {
       const summary = store.getState().summaries[chatId];
       if (!summary) return;
       // Not "now": a message that is still on its way must survive.
-      const clearedAt = Math.max(newestKnownAt(summary), cachedFor(chatId).clearedAt);
-      const deletedAt = Math.max(clearedAt, summary.joinedAt);
+      const clearedAt = Math.max(newestKnownAt(summary), settingsOf(chatId).clearedAt);
       changeSummaries(store, [[chatId, withAllRead]]);
-      change(chatId, { clearedAt, ...(options?.andDelete && { deletedAt, pinnedAt: 0 }) });
+      changes.add({ chatId, field: 'clearedAt', value: clearedAt });
+      if (!options?.andDelete) return;
+      changes.add({ chatId, field: 'deletedAt', value: Math.max(clearedAt, summary.joinedAt) });
+      if (settingsOf(chatId).pinnedAt > 0) changes.add({ chatId, field: 'pinnedAt', value: 0 });
     },
   };
 }

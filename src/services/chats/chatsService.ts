@@ -2,13 +2,12 @@
 import { z } from 'zod';
 import { peerOf, typeOfChat, type Membership } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
-import type { TimerSeconds } from '@domain/chats/timer';
 import type { Result } from '@domain/result';
 import {
-  chatSummarySchema,
-  createChatsStore,
   cachedReactionSchema,
   cachedSettingsSchema,
+  chatSummarySchema,
+  createChatsStore,
   type ChatsStore,
 } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
@@ -20,17 +19,18 @@ import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
 import { createChatSettings, type ChatSettingsService } from './chatSettings';
 import { syncChats } from './chatSync';
-import { createMessageWriter } from './messageWriter';
+import { withConfirmation } from './confirmAfterSend';
 import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
 import { forgetClearedFiles } from './forgetClearedFiles';
 import { createGroupSync, type GroupSync } from './groupSync';
-import { watchBlocks, isHiddenByBlock } from './hideBlocked';
+import { isHiddenByBlock, watchBlocks } from './hideBlocked';
 import { createHistories } from './histories';
 import { createLocalMessages } from './localMessages';
 import { createMessageAlerts } from './messageAlerts';
+import { createMessageWriter } from './messageWriter';
 import { createOutbox, type Outbox } from './outbox';
 import { createOutboxQueue } from './outboxQueue';
 import { createPresence, type PresenceService } from './presence';
@@ -38,7 +38,6 @@ import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
-import { withConfirmation } from './confirmAfterSend';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
 
@@ -55,7 +54,7 @@ export interface ChatsService extends AreaService {
   timeline: Timeline;
   typing: TypingService;
   deleteForAll(chatId: string, messageId: string): Promise<Result>;
-  setTimer(chatId: string, timerSeconds: TimerSeconds | null): Promise<Result>;
+
   sharedMedia(chatId: string): FetchPage<Message>;
 }
 
@@ -63,7 +62,7 @@ export function createChatsService(
   context: MemberContext,
   areas: { account: AccountService; media: MediaService; people: PeopleService },
 ): ChatsService {
-  const { userId, cache, request, scope } = context;
+  const { userId, cache, scope } = context;
   const { attachments, downloads } = areas.media;
   const store = createChatsStore();
   const histories = createHistories(context, store);
@@ -146,7 +145,6 @@ export function createChatsService(
     timeline,
     typing: createTyping(context),
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
-    setTimer: (chatId, timerSeconds) => request('chats.setTimer', { chatId, timerSeconds }),
     sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),
     restore: () =>
       Promise.all([
@@ -167,7 +165,7 @@ export function createChatsService(
       watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
-      for (const sender of [outbox, reactions, settings]) sender.resume();
+      outbox.resume();
     },
   };
 }

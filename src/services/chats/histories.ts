@@ -15,7 +15,7 @@ export interface Histories {
 }
 
 export function createHistories({ cache }: MemberContext, store: ChatsStore): Histories {
-  const cached: string[] = [];
+  const retainedIds: string[] = [];
   const inTurn = takeTurns();
   const keyOf = (chatId: string): string => `history/${chatId}`;
 
@@ -34,10 +34,10 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
 
   // The most recently used goes last, and the closed ones at the front make way.
   function remember(chatId: string, history: History): void {
-    const kept = cached.includes(chatId) ? history : trimmed(history);
+    const kept = retainedIds.includes(chatId) ? history : trimmed(history);
     const others = omit(store.getState().histories, [chatId]);
     const histories: Record<string, History> = { ...others, [chatId]: kept };
-    const closedIds = Object.keys(histories).filter((id) => !cached.includes(id));
+    const closedIds = Object.keys(histories).filter((id) => !retainedIds.includes(id));
     store.setState({ histories: omit(histories, closedIds.slice(0, -MAX_CLOSED_IN_MEMORY)) });
   }
 
@@ -54,9 +54,9 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
     load: (chatId) => change(chatId, (history) => history),
     change,
     retain(chatId) {
-      cached.push(chatId);
+      retainedIds.push(chatId);
       return () => {
-        cached.splice(cached.indexOf(chatId), 1);
+        retainedIds.splice(retainedIds.indexOf(chatId), 1);
         const history = store.getState().histories[chatId];
         if (history) remember(chatId, history);
       };

@@ -6,7 +6,7 @@ import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/message';
 import { shortestTimer, type TimerSeconds } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
-import { DONE, refuse, type Refusal, type Result } from '@domain/result';
+import { DONE, isTransient, refuse, type Refusal, type Result } from '@domain/result';
 import { anyShard } from '@domain/shards';
 import { hasPassed, type Instant } from '@domain/time';
 import type { ChatsStore, Outgoing } from '@/stores/chatsStore';
@@ -75,8 +75,7 @@ export function createMessageWriter(
 
     // A resend of a write whose acknowledgement was lost is denied too: it would be a rewrite.
     const fetched = await database.fetchDocument(path);
-    if (!fetched.ok)
-      return fetched.reason === 'unreachable' ? fetched : explainDenial(outgoing, false);
+    if (!fetched.ok) return isTransient(fetched.reason) ? fetched : explainDenial(outgoing, false);
     const [stored] = database.decode([fetched.value], messageSchema);
     if (stored && !isSaid(stored.content)) await helpers.onMessages([stored]);
     if (stored) return DONE;

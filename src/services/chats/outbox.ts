@@ -1,29 +1,36 @@
 // Sends queued messages: one lane a chat, in order, with three attempts each.
 import { hasFile, type Content } from '@domain/chats/content';
-import { SEND_ATTEMPTS } from '@domain/chats/message';
-import { refuse, type Result } from '@domain/result';
+import { SEND_ATTEMPTS, type Envelope } from '@domain/chats/message';
+import { isTransient, refuse, succeed, type Result } from '@domain/result';
 import { SECOND_MS, type Instant } from '@domain/time';
 import type { Outgoing } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
+import { backoffMs } from '../core/retry';
 import type { Attachments } from '../media/attachments';
 import type { MessageWriter } from './messageWriter';
 import type { OutboxQueue } from './outboxQueue';
 
-// Both grow with each attempt.
+// It grows with each attempt.
 const DEADLINE_STEP_MS = 8 * SECOND_MS;
-const PAUSE_STEP_MS = SECOND_MS;
+const OUTCOME_WAIT_MS = 4 * SECOND_MS;
 
 export interface Outbox {
   resume(): void;
   /** Resolves once the message is safe on the device, not once it is sent. */
   send(conversationId: string, content: Content, extras?: Partial<Outgoing>): Promise<Result>;
+  /** For a send from outside the chat, where no ticks are on show. It waits a moment for the outcome. */
+  sendAndWait(
+    conversationId: string,
+    content: Content,
+    envelope?: Envelope,
+  ): Promise<Result<'sent' | 'queued'>>;
   retry(id: string): void;
   discard(id: string): void;
 }
 
 export function createOutbox(
-  { clock, connection, scope }: MemberContext,
+  { clock, connection, device, scope }: MemberContext,
   queue: OutboxQueue,
   writeMessage: MessageWriter,
   deliverFile: Attachments['deliver'],
@@ -84,7 +91,7 @@ export function createOutbox(
     const answer = await attemptWithFile(entry);
     if (answer !== 'silence' && answer.ok) return;
     const failure = answer === 'silence' ? 'unreachable' : answer.reason;
-    if (failure !== 'unreachable') return queue.update(entry.id, { stage: 'failed', failure });
+    if (!isTransient(failure)) return queue.update(entry.id, { stage: 'failed', failure });
     // Time spent offline uses no attempt.
     if (hasDropped()) return;
 
@@ -92,7 +99,7 @@ export function createOutbox(
     if (answer === 'silence') connection.reconnect();
     if (attempts >= SEND_ATTEMPTS) return queue.update(entry.id, { stage: 'failed', failure });
     await queue.update(entry.id, { attempts });
-    await scope.sleep(attempts * PAUSE_STEP_MS);
+    await scope.sleep(backoffMs(attempts, failure));
   }
 
   function nextIn(chatId: string): Outgoing | undefined {
@@ -114,14 +121,26 @@ export function createOutbox(
 
   const wake = (chatId: string): void => scope.run(inLane(chatId, () => drain(chatId)));
 
+  const send: Outbox['send'] = async (conversationId, content, extras) => {
+    const saved = await queue.add(conversationId, content, extras);
+    wake(conversationId);
+    return saved;
+  };
+
   return {
     resume() {
       for (const { conversationId } of queue.entries()) wake(conversationId);
     },
-    async send(conversationId, content, extras) {
-      const saved = await queue.add(conversationId, content, extras);
-      wake(conversationId);
-      return saved;
+    send,
+    async sendAndWait(conversationId, content, envelope) {
+      const id = device.newId();
+      const saved = await send(conversationId, content, { ...envelope, id });
+      if (!saved.ok) return saved;
+      if (!connection.isOffline())
+        await Promise.race([queue.whenAnswered(id), scope.sleep(OUTCOME_WAIT_MS)]);
+      const entry = queue.find(id);
+      if (entry?.failure) return refuse(entry.failure);
+      return succeed(entry?.stage === 'queued' ? 'queued' : 'sent');
     },
     retry(id) {
       const entry = queue.find(id);

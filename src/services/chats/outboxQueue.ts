@@ -2,6 +2,7 @@
 import type { Content } from '@domain/chats/content';
 import type { Result } from '@domain/result';
 import { outgoingSchema, type ChatsStore, type Outgoing } from '@/stores/chatsStore';
+import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import type { Attachments } from '../media/attachments';
 
@@ -9,6 +10,8 @@ export interface OutboxQueue {
   restore(): Promise<void>;
   entries(): Outgoing[];
   find(id: string): Outgoing | undefined;
+  /** Resolves once it has been sent, has failed or has been discarded. */
+  whenAnswered(id: string): Promise<void>;
   /** Shown at once, and taken back if the device cannot save it. */
   add(conversationId: string, content: Content, extras?: Partial<Outgoing>): Promise<Result>;
   update(id: string, change: Partial<Outgoing>): Promise<void>;
@@ -52,6 +55,7 @@ export function createOutboxQueue(
     },
     entries,
     find,
+    whenAnswered: (id) => whenState(store, () => find(id)?.stage !== 'queued'),
     async add(conversationId, content, extras) {
       const { summaries, replyingTo } = store.getState();
       const replyToId = extras?.isForwarded ? undefined : replyingTo[conversationId];

@@ -1,5 +1,5 @@
 // The photos, videos and documents of a chat, newest first.
-import { orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where, type Query } from 'firebase/firestore';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { collections } from '@domain/paths';
 import type { MemberContext } from '../core/memberContext';
@@ -12,10 +12,11 @@ export function sharedMediaOf(
   chatId: string,
   keeps: (message: Message) => boolean,
 ): FetchPage<Message> {
-  const source = query(
-    context.database.collection(collections.messages(chatId)),
-    where('content.kind', 'in', SHARED_KINDS),
-    orderBy('createdAt', 'desc'),
-  );
-  return pagesOf(context, source, messageSchema, keeps);
+  const source = (): Query =>
+    query(
+      context.database.collection(collections.messages(chatId)),
+      where('content.kind', 'in', SHARED_KINDS),
+      orderBy('createdAt', 'desc'),
+    );
+  return pagesOf(context.database, source, messageSchema, keeps);
 }

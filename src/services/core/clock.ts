@@ -8,6 +8,8 @@ const TOLERANCE_MS = 2 * SECOND_MS;
 
 export interface Clock {
   now(): Instant;
+  /** Whether the server has told the time since the app started. */
+  isChecked(): boolean;
   restore(): Promise<void>;
   /** `serverNow` was read somewhere between `askedAt`, on the device's clock, and now. */
   correct(serverNow: Instant, askedAt: Instant): void;
@@ -15,12 +17,15 @@ export interface Clock {
 
 export function createClock(rows: Rows): Clock {
   let offsetMs = 0;
+  let isChecked = false;
   return {
     now: () => Date.now() + offsetMs,
+    isChecked: () => isChecked,
     async restore() {
       offsetMs = (await rows.read(KEY, z.number())) ?? 0;
     },
     correct(serverNow, askedAt) {
+      isChecked = true;
       const onDevice = serverNow - offsetMs;
       if (onDevice > askedAt - TOLERANCE_MS && onDevice < Date.now() + TOLERANCE_MS) return;
       offsetMs = serverNow - Date.now();

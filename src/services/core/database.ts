@@ -26,6 +26,10 @@ import type { Backend } from './backend';
 import type { Scope } from './scope';
 
 const REATTACH_AFTER_MS = 5 * SECOND_MS;
+const FIRST_SILENCE_MS = 10 * SECOND_MS;
+const MAX_SILENCE_MS = 150 * SECOND_MS;
+// Such as a missing index or a spent quota.
+const FAULTS: FirestoreError['code'][] = ['data-loss', 'failed-precondition', 'resource-exhausted'];
 const WITH_METADATA = { includeMetadataChanges: true };
 
 interface Watcher<Value> {
@@ -64,21 +68,50 @@ export function isConfirmed(snapshot: DocumentSnapshot): boolean {
 }
 
 export function refusalOf({ code }: FirestoreError): Refusal {
-  return refuse(code === 'permission-denied' ? 'not-allowed' : 'unreachable');
+  if (code === 'permission-denied') return refuse('not-allowed');
+  return refuse(FAULTS.includes(code) ? 'server-fault' : 'unreachable');
+}
+
+interface Callbacks {
+  reportError(error: unknown): void;
+  hasSessionEnded(): Promise<boolean>;
+  /** A read on a connection that has gone silent waits for ever, unless this reconnects. */
+  onSilence(): void;
 }
 
 export function createDatabase(
   getBackend: () => Backend,
   scope: Scope,
-  reportError: (error: unknown) => void,
-  hasSessionEnded: () => Promise<boolean>,
+  { reportError, hasSessionEnded, onSilence }: Callbacks,
 ): Database {
+  let silenceMs = FIRST_SILENCE_MS;
   // Opened at first use, so that the chats list is drawn before the SDK loads.
   const getFirestore = once(() => {
     const firestore = getBackend().openFirestore();
     scope.onClose(() => void terminate(firestore).catch(reportError));
     return firestore;
   });
+
+  function read<Value>(reading: Promise<Value>): Promise<Result<Value>> {
+    const waitMs = silenceMs;
+    const stopWaiting = scope.after(waitMs, () => {
+      // The timeout grows, for slow links.
+      silenceMs = Math.min(2 * waitMs, MAX_SILENCE_MS);
+      onSilence();
+    });
+
+    return reading.finally(stopWaiting).then(
+      (value) => {
+        // A small read says nothing of the large one beside it, so the timeout shrinks slowly.
+        silenceMs = Math.max(FIRST_SILENCE_MS, silenceMs - SECOND_MS);
+        return succeed(value);
+      },
+      (error: FirestoreError) => {
+        if (FAULTS.includes(error.code) && !scope.isClosed()) reportError(error);
+        return refusalOf(error);
+      },
+    );
+  }
 
   function keepAttached(
     attach: (onError: (error: FirestoreError) => void) => () => void,
@@ -129,8 +162,8 @@ export function createDatabase(
     collection: (path) => collection(getFirestore(), path),
     group: (collectionId) => collectionGroup(getFirestore(), collectionId),
     decode,
-    fetchDocument: (path) => getDocFromServer(doc(getFirestore(), path)).then(succeed, refusalOf),
-    fetchPage: (query) => getDocsFromServer(query).then(({ docs }) => succeed(docs), refusalOf),
+    fetchDocument: (path) => read(getDocFromServer(doc(getFirestore(), path))),
+    fetchPage: (query) => read(getDocsFromServer(query).then(({ docs }) => docs)),
     watchDocument: (path, schema, { onValue, ...rest }) =>
       watch<DocumentSnapshot>(
         (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),

@@ -1,29 +1,32 @@
 // What every service of one signed-in member is built from.
+import type { QueryClient } from '@tanstack/react-query';
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { Device } from '@/types/device';
 import type { PushChannel } from '@/types/notifications';
 import type { Notifier } from '../notifications/notifier';
 import type { Cache } from '../storage/cache';
 import type { DurableStore } from '../storage/durableStore';
-import type { SendRequest } from './api';
 import type { Clock } from './clock';
 import type { Connection } from './connection';
 import type { Database } from './database';
+import type { MemberRequests } from './memberRequests';
+import type { MutationQueue } from './mutationQueue';
 import type { Scope } from './scope';
 
 export type OpenPushChannel = (context: MemberContext) => PushChannel;
 
-export interface MemberContext {
+export interface MemberContext extends MemberRequests {
   userId: string;
   attention: AttentionStore;
   cache: Cache;
-  request: SendRequest;
   clock: Clock;
   connection: Connection;
   database: Database;
   device: Device;
+  mutations: MutationQueue;
   notifier: Notifier;
   openPushChannel?: OpenPushChannel;
+  queries: QueryClient;
   scope: Scope;
   durableStore: DurableStore;
 }

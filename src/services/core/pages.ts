@@ -1,54 +1,42 @@
-// A list that is read from the server while a screen shows it, and not kept.
+// Reads a Firestore query a page at a time.
 import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'firebase/firestore';
 import type { z } from 'zod';
-import type { PageCursor, ServedPage } from '@domain/page';
+import type { ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
-import { withRetry } from './retry';
-import type { MemberContext } from './memberContext';
+import type { Database } from './database';
 
 const PAGE_SIZE = 24;
+const MOST_THE_RULES_ALLOW = 300;
 
-export interface Page<Item> {
-  items: Item[];
-  next: FetchPage<Item> | null;
-}
-/** A server action decides its own size. */
-export type FetchPage<Item> = (size?: number) => Promise<Result<Page<Item>>>;
+export type FetchPage<Item> = (
+  after: DocumentSnapshot | null,
+  size?: number,
+) => Promise<Result<ServedPage<Item, DocumentSnapshot>>>;
 
+/** `source` is a function, since building a query opens Firestore. */
 export function pagesOf<Item>(
-  context: MemberContext,
-  source: Query,
+  database: Database,
+  source: () => Query,
   schema: z.ZodType<Item>,
   keeps: (item: Item) => boolean = () => true,
 ): FetchPage<Item> {
-  const { database } = context;
-  const after =
-    (last?: DocumentSnapshot): FetchPage<Item> =>
-    async (size = PAGE_SIZE) => {
-      const page = query(source, ...(last ? [startAfter(last)] : []), limit(size));
-      const fetched = await withRetry(context, () => database.fetchPage(page));
-      if (!fetched.ok) return fetched;
-      return succeed({
-        items: database.decode(fetched.value, schema).filter(keeps),
-        next: fetched.value.length < size ? null : after(fetched.value.at(-1)),
-      });
-    };
-  return after();
+  return async (after, size = PAGE_SIZE) => {
+    const page = query(source(), ...(after ? [startAfter(after)] : []), limit(size));
+    const fetched = await database.fetchPage(page);
+    if (!fetched.ok) return fetched;
+    return succeed({
+      items: database.decode(fetched.value, schema).filter(keeps),
+      next: fetched.value[size - 1] ?? null,
+    });
+  };
 }
 
-/** For a list that a server action reads, such as one that must honour blocks. */
-export function pagesFrom<Item, Cursor = PageCursor>(
-  fetchAfter: (
-    cursor: NoInfer<Cursor> | null,
-  ) => Promise<Result<ServedPage<Item, NoInfer<Cursor>>>>,
-): FetchPage<Item> {
-  const after =
-    (cursor: Cursor | null): FetchPage<Item> =>
-    async () => {
-      const fetched = await fetchAfter(cursor);
-      if (!fetched.ok) return fetched;
-      const { items, next } = fetched.value;
-      return succeed({ items, next: next === null ? null : after(next) });
-    };
-  return after(null);
+export async function allPages<Item>(
+  fetchPage: FetchPage<Item>,
+  after: DocumentSnapshot | null = null,
+): Promise<Result<Item[]>> {
+  const page = await fetchPage(after, MOST_THE_RULES_ALLOW);
+  if (!page.ok) return page;
+  const rest = page.value.next ? await allPages(fetchPage, page.value.next) : succeed([]);
+  return rest.ok ? succeed([...page.value.items, ...rest.value]) : rest;
 }

@@ -1,23 +1,33 @@
-// Repeats a request that is safe to repeat until the server answers it, one way or the other.
-import type { Result } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
-import type { MemberContext } from './memberContext';
+// The one retry policy, for reads, the mutation queue and the outbox.
+import type { RefusalCode } from '@domain/refusals';
+import { isTransient, type Result } from '@domain/result';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
+import type { Connection } from './connection';
+import type { Scope } from './scope';
 
-const FIRST_PAUSE_MS = SECOND_MS;
-const MAX_PAUSE_MS = 15 * SECOND_MS;
-// The timeout grows with the backoff, for slow links.
-const TIMEOUT_IN_BACKOFFS = 10;
+const AFTER_NO_ANSWER = { firstMs: SECOND_MS, maxMs: 15 * SECOND_MS };
+// A server that is failing needs time more than it needs requests.
+const AFTER_A_FAULT = { firstMs: 5 * SECOND_MS, maxMs: 2 * MINUTE_MS };
+// These say nothing about the request. The member's services are about to close, and what they
+// were sending must still be there when they open again.
+const ABOUT_THE_SESSION: RefusalCode[] = ['session-ended', 'signed-out', 'update-required'];
 
+/** With jitter, so that phones which failed together do not come back together. */
+export function backoffMs(failures: number, reason: RefusalCode): number {
+  const { firstMs, maxMs } = reason === 'server-fault' ? AFTER_A_FAULT : AFTER_NO_ANSWER;
+  return Math.min(firstMs * 2 ** (failures - 1), maxMs) * (0.5 + Math.random());
+}
+
+/** Repeats a request that is safe to repeat until the server answers it, one way or the other. */
 export async function withRetry<Value>(
-  { connection, scope }: Pick<MemberContext, 'connection' | 'scope'>,
-  request: () => Promise<Result<Value>>,
+  { connection, scope }: { connection: Connection; scope: Scope },
+  send: () => Promise<Result<Value>>,
 ): Promise<Result<Value>> {
-  for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, MAX_PAUSE_MS)) {
+  for (let failures = 1; ; failures += 1) {
     await connection.whenOnline();
-    // A read on a connection that has gone silent would wait for ever. Reconnecting ends it.
-    const stopWaiting = scope.after(pauseMs * TIMEOUT_IN_BACKOFFS, connection.reconnect);
-    const answer = await request().finally(stopWaiting);
-    if (answer.ok || answer.reason !== 'unreachable') return answer;
-    await scope.sleep(pauseMs);
+    const answer = await send();
+    if (answer.ok) return answer;
+    if (!isTransient(answer.reason) && !ABOUT_THE_SESSION.includes(answer.reason)) return answer;
+    await scope.sleep(backoffMs(failures, answer.reason));
   }
 }

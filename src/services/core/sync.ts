@@ -11,13 +11,14 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { z } from 'zod';
+import { BUILD } from '@domain/builds';
 import { succeed, type Result } from '@domain/result';
 import { DAY_MS, hasPassed, MINUTE_MS, SECOND_MS, storedInstant, type Instant } from '@domain/time';
 import { takeTurns } from '@/utils/takeTurns';
 import { isConfirmed, toTimestamp } from './database';
-import { withRetry } from './retry';
 import type { MemberContext } from './memberContext';
 import { createRecheck } from './recheck';
+import { withRetry } from './retry';
 
 // Small, because the whole window is sent and billed again after a long disconnection.
 const WINDOW_SIZE = 4;
@@ -64,10 +65,20 @@ export async function startSync<Item>(
 ): Promise<() => void> {
   const { cache, clock, connection, database, scope } = context;
   const key = `bookmarks/${syncSource.name}`;
-  const mustResync = cache.isDamaged() && syncSource.onNewDevice === 'everything';
+  // Another build may have left out fields and words that this one knows.
+  const buildKey = `syncedBy/${syncSource.name}`;
+  const [syncedBy, savedCursor] = await Promise.all([
+    cache.read(buildKey, z.int()),
+    cache.read(key, z.number()),
+  ]);
+  const isOtherBuild = syncedBy !== BUILD;
+  const mustResync =
+    (cache.isDamaged() || (isOtherBuild && savedCursor !== null)) &&
+    syncSource.onNewDevice === 'everything';
+  if (isOtherBuild) cache.write(buildKey, () => BUILD);
   // Saved, because the damaged row may be overwritten before the device is next online.
   if (mustResync) cache.write(key, () => 0);
-  let syncCursor = await cache.read(key, z.number());
+  let syncCursor = mustResync ? 0 : savedCursor;
   const listensFrom = syncCursor ?? 0;
   let heardUpTo = listensFrom;
   let owedOverlapMs = 0;

@@ -1,29 +1,25 @@
 // Creating, joining and running groups and channels. Their messages belong to `chats`.
+import { difference, union } from 'es-toolkit/array';
 import { orderBy, query } from 'firebase/firestore';
 import { z } from 'zod';
+import type { ActionInput, ActionOutput } from '@domain/api';
 import { membershipSchema, type Membership } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
-import { succeed, type Result } from '@domain/result';
+import { isTransient, succeed, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { whenState } from '@/utils/whenState';
 import type { ChatsService } from '../chats/chatsService';
-import type { Action } from '../core/api';
 import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 import { watchOnceOnline } from '../core/watchOnceOnline';
 
 const CATCH_UP_MS = 5 * SECOND_MS;
 
+type GroupForm = ActionInput<'groups.create'>;
+
 export interface GroupsService {
-  add: Action<'groups.add'>;
-  changeMember: Action<'groups.changeMember'>;
-  create: Action<'groups.create'>;
-  edit: Action<'groups.edit'>;
-  findChannels: Action<'groups.findChannels'>;
-  join: Action<'groups.join'>;
-  leave: Action<'groups.leave'>;
-  previewInvite: Action<'groups.previewInvite'>;
-  resetInvite: Action<'groups.resetInvite'>;
+  /** The group ends up as this form says, even if an earlier try at it landed unanswered. */
+  create(form: GroupForm): Promise<Result<ActionOutput<'groups.create'>>>;
   hasMember(groupId: string, userId: string): Promise<Result<boolean>>;
   /** The owner, then admins, then the rest. */
   roster(groupId: string): FetchPage<Membership>;
@@ -32,7 +28,9 @@ export interface GroupsService {
 }
 
 export function createGroupsService(context: MemberContext, chats: ChatsService): GroupsService {
-  const { request, database, scope } = context;
+  const { request, database, onSuccess, scope } = context;
+  /** By group: everyone whom an earlier try may have added. */
+  const triedIds = new Map<string, string[]>();
 
   async function catchUp(groupId: string): Promise<void> {
     await whenState(chats.store, ({ summaries }) => summaries[groupId]?.ended === null);
@@ -40,25 +38,35 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
   }
 
   // An action is over only when the screen that comes next would show it.
-  async function shown<Value>(
-    groupId: string,
-    asked: Promise<Result<Value>>,
-  ): Promise<Result<Value>> {
-    const result = await asked;
-    if (result.ok) await Promise.race([catchUp(groupId), scope.sleep(CATCH_UP_MS)]);
-    return result;
-  }
+  onSuccess(
+    [
+      'groups.add',
+      'groups.changeMember',
+      'groups.create',
+      'groups.edit',
+      'groups.join',
+      'groups.resetInvite',
+    ],
+    (_, { groupId }) => Promise.race([catchUp(groupId), scope.sleep(CATCH_UP_MS)]),
+  );
 
   return {
-    add: (input) => shown(input.groupId, request('groups.add', input)),
-    changeMember: (input) => shown(input.groupId, request('groups.changeMember', input)),
-    create: (input) => shown(input.groupId, request('groups.create', input)),
-    edit: (input) => shown(input.groupId, request('groups.edit', input)),
-    findChannels: (input) => request('groups.findChannels', input),
-    join: (input) => shown(input.groupId, request('groups.join', input)),
-    leave: (input) => request('groups.leave', input),
-    previewInvite: (input) => request('groups.previewInvite', input),
-    resetInvite: (input) => shown(input.groupId, request('groups.resetInvite', input)),
+    async create(form) {
+      const { groupId, title, photoKey = null, userIds } = form;
+      const earlierIds = triedIds.get(groupId);
+      triedIds.set(groupId, union(earlierIds ?? [], userIds));
+      const created = await request('groups.create', form);
+      if (!created.ok || !earlierIds) return created;
+
+      const edited = await request('groups.edit', { groupId, title, photoKey });
+      if (!edited.ok) return edited;
+      for (const userId of difference(earlierIds, userIds)) {
+        const removed = await request('groups.changeMember', { groupId, userId, change: 'remove' });
+        // Any other refusal means that they were never in.
+        if (!removed.ok && isTransient(removed.reason)) return removed;
+      }
+      return userIds.length > 0 ? request('groups.add', { groupId, userIds }) : created;
+    },
     watch: (groupId) =>
       watchOnceOnline(context, () =>
         database.watchDocument(paths.conversation(groupId), z.unknown(), {
@@ -70,13 +78,16 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
       const member = await database.fetchDocument(paths.member(groupId, userId));
       return member.ok ? succeed(member.value.get('ended') === null) : member;
     },
-    roster(groupId) {
-      const members = database.collection(collections.members(groupId));
-      return pagesOf(
-        context,
-        query(members, orderBy('rank'), orderBy('rankedAt')),
+    roster: (groupId) =>
+      pagesOf(
+        database,
+        () =>
+          query(
+            database.collection(collections.members(groupId)),
+            orderBy('rank'),
+            orderBy('rankedAt'),
+          ),
         membershipSchema,
-      );
-    },
+      ),
   };
 }

@@ -10,7 +10,7 @@ import { unlessStalled } from './unlessStalled';
 const CHUNKS_IN_FLIGHT = 2;
 
 export async function sendChunks(
-  { device: { files }, scope }: Pick<MemberContext, 'device' | 'scope'>,
+  { device: { files, reportError }, scope }: Pick<MemberContext, 'device' | 'scope'>,
   uri: string,
   missing: UploadPlan['missing'],
   { onProgress, signal }: ProgressOptions,
@@ -34,8 +34,11 @@ export async function sendChunks(
     if (status === 200) {
       hasAdvanced = true;
       count(1);
+    } else if (status && status >= 500) {
+      reportError(new Error(`The bucket answered a chunk with ${status}`));
+      outcome = refuse('server-fault');
     } else {
-      outcome = refuse(status && status < 500 ? 'upload-refused' : 'unreachable');
+      outcome = refuse(status ? 'upload-refused' : 'unreachable');
     }
   }
 

@@ -1,20 +1,19 @@
 // The MediaStore on the operator's S3-compatible storage, which the app reaches by signed URLs only.
 import type { UploadPlan } from '@domain/media/contracts';
 import type { StoredFile } from '@domain/media/file';
-import { refuse, succeed, type Result } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
+import { succeed, type Result } from '@domain/result';
 import type { MediaStore } from '@/types/media';
 import type { MemberContext } from '../core/memberContext';
 import { batchDownloadUrls } from './downloadUrls';
 import { sendChunks } from './sendChunks';
+import { whenEncoded } from './whenEncoded';
 
 const TICKET = 'upload:';
-const POLL_MS = 3 * SECOND_MS;
 
 export function createSignedUrlStore(
-  context: Pick<MemberContext, 'request' | 'device' | 'scope'>,
+  context: Pick<MemberContext, 'userId' | 'database' | 'device' | 'request' | 'scope'>,
 ): MediaStore {
-  const { request, scope } = context;
+  const { request } = context;
   const keyOf = (url: string): string => url.slice(TICKET.length);
   // The URLs that come with a new ticket spare its first upload a round trip.
   const unusedPlans = new Map<string, UploadPlan>();
@@ -25,15 +24,13 @@ export function createSignedUrlStore(
     return unused ? succeed(unused) : request('media.resumeUpload', { key });
   }
 
-  async function finish(key: string, signal: AbortSignal): Promise<Result<StoredFile>> {
-    while (!signal.aborted) {
-      const finished = await request('finishUpload', { key });
-      if (!finished.ok) return finished;
-      if (finished.value) return succeed(finished.value);
-      await scope.sleep(POLL_MS);
-    }
-    return refuse('upload-cancelled');
-  }
+  const finish = (key: string, signal: AbortSignal): Promise<Result<StoredFile>> =>
+    whenEncoded(
+      context,
+      { kind: 'upload', id: key },
+      () => request('finishUpload', { key }),
+      signal,
+    );
 
   return {
     async getUploadUrl(kind, sizeBytes) {

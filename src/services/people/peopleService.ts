@@ -1,16 +1,14 @@
 // Finding, adding and blocking people.
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { personSchema, type Person } from '@domain/account/profile';
+import { personSchema } from '@domain/account/profile';
 import { collections } from '@domain/paths';
 import { edgeSchema, NO_EDGE, type Edge } from '@domain/people/reach';
-import type { FollowSide } from '@domain/profiles/contracts';
 import type { Result } from '@domain/result';
 import { createPeopleStore, type PeopleState } from '@/stores/peopleStore';
-import type { Action } from '../core/api';
-import { startSync } from '../core/sync';
 import type { AreaService, MemberContext } from '../core/memberContext';
-import { pagesFrom, type FetchPage } from '../core/pages';
+import type { Mutations } from '../core/mutationQueue';
+import { startSync } from '../core/sync';
 import { mirrorTable } from '../storage/mirror';
 import { matchAddressBook, type AddressBookMatch } from './addressBook';
 import { watchBlockedOrDeleted } from './blockChanges';
@@ -24,19 +22,16 @@ const edgeDocumentSchema = edgeSchema.extend({
 export interface PeopleService extends AreaService {
   store: StoreApi<PeopleState>;
   profiles: Profiles;
-  find(query: string): Promise<Result<Person>>;
+  follows: Mutations<{ userId: string; isFollowed: boolean }>;
+  /** "Don't show this account". */
+  hidings: Mutations<{ userId: string; isHidden: boolean }>;
   matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
-  setContact(userId: string, isContact: boolean): Promise<Result>;
-  setBlocked(userId: string, isBlocked: boolean): Promise<Result>;
-  setFollowed(userId: string, isFollowed: boolean): Promise<Result>;
-  count: Action<'people.count'>;
-  follows(userId: string, side: FollowSide): FetchPage<Person>;
   /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
   onBlockedOrDeleted(drop: (userId: string) => void): void;
 }
 
 export function createPeopleService(context: MemberContext): PeopleService {
-  const { cache, request, database, scope } = context;
+  const { cache, request, database, mutations, onSuccess, scope } = context;
   const store = createPeopleStore();
   const profiles = createProfiles(context, store);
   const droppers: ((userId: string) => void)[] = [];
@@ -50,6 +45,18 @@ export function createPeopleService(context: MemberContext): PeopleService {
     store.setState({ edges });
     profiles.ensure(changes.map(({ otherId }) => otherId));
   }
+
+  onSuccess(['people.find', 'wallet.findMember'], (person) => profiles.remember([person]));
+  onSuccess('people.listFollows', ({ items }) => profiles.remember(items));
+  onSuccess('people.matchNumbers', (found) => profiles.remember(found.map(({ person }) => person)));
+  onSuccess('reels.search', ({ people }) => profiles.remember(people));
+  // Sync brings these too, but later than the screen that asked should show them.
+  onSuccess(['people.setBlocked', 'people.setContact'], (_, { userId, ...change }) =>
+    applyEdges([{ otherId: userId, ...change }]),
+  );
+  onSuccess(['people.setFollowed', 'reels.setHidden'], (_, { userId, chosenAt, ...change }) =>
+    applyEdges([{ otherId: userId, ...change }]),
+  );
 
   return {
     store,
@@ -72,34 +79,19 @@ export function createPeopleService(context: MemberContext): PeopleService {
           apply: applyEdges,
         }),
       ),
-    async find(query) {
-      const found = await request('people.find', { query });
-      if (found.ok) profiles.remember([found.value]);
-      return found;
-    },
-    async matchAddressBook() {
-      const matches = await matchAddressBook(context);
-      if (matches.ok) profiles.remember(matches.value.map(({ person }) => person));
-      return matches;
-    },
-    async setContact(userId, isContact) {
-      const changed = await request('people.setContact', { userId, isContact });
-      if (changed.ok) applyEdges([{ otherId: userId, isContact }]);
-      return changed;
-    },
+    follows: mutations.define({
+      name: 'follows',
+      schema: z.object({ userId: z.string(), isFollowed: z.boolean() }),
+      keyOf: ({ userId }) => userId,
+      send: (follow, chosenAt) => request('people.setFollowed', { ...follow, chosenAt }),
+    }),
+    hidings: mutations.define({
+      name: 'hidings',
+      schema: z.object({ userId: z.string(), isHidden: z.boolean() }),
+      keyOf: ({ userId }) => userId,
+      send: (hiding, chosenAt) => request('reels.setHidden', { ...hiding, chosenAt }),
+    }),
+    matchAddressBook: () => matchAddressBook(context),
     onBlockedOrDeleted: (drop) => void droppers.push(drop),
-    async setFollowed(userId, isFollowed) {
-      const changed = await request('people.setFollowed', { userId, isFollowed });
-      if (changed.ok) applyEdges([{ otherId: userId, isFollowed }]);
-      return changed;
-    },
-    count: (input) => request('people.count', input),
-    follows: (userId, side) =>
-      pagesFrom((after) => request('people.listFollows', { userId, side, after })),
-    async setBlocked(userId, isBlocked) {
-      const changed = await request('people.setBlocked', { userId, isBlocked });
-      if (changed.ok) applyEdges([{ otherId: userId, isBlocked }]);
-      return changed;
-    },
   };
 }

@@ -1,22 +1,29 @@
-// Fetches other members' profiles as they are needed.
+// Fetches other members' profiles as they are needed, into the one record that every screen shows.
+import { QueryObserver } from '@tanstack/react-query';
 import { keyBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { Semaphore } from 'es-toolkit/promise';
 import type { StoreApi } from 'zustand/vanilla';
 import { profileSchema, type Person } from '@domain/account/profile';
 import { paths } from '@domain/paths';
-import { hasPassed, MINUTE_MS, type Instant } from '@domain/time';
+import { MINUTE_MS } from '@domain/time';
 import type { PeopleState } from '@/stores/peopleStore';
-import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
+import { answerOf } from '../core/queries';
 
 const FRESH_FOR_MS = 10 * MINUTE_MS;
 const BACKGROUND_FETCHES_AT_ONCE = 8;
 
 export interface Profiles {
+  /** For people who have just come from the server. */
   remember(people: Person[]): void;
   noteDeleted(userId: string): void;
-  /** For someone on screen: fetched now, unless that was done a moment ago. */
+  /** For someone on screen, until the returned function is called. */
+  watch(userId: string): () => void;
+  /** Fetches those on screen whose record is old. */
+  refreshWatched(): void;
+  /** Fetched now, unless that was done a moment ago. */
   refresh(userId: string): void;
   /** For their own profile's screen: fetched now, however fresh. */
   reload(userId: string): void;
@@ -24,12 +31,19 @@ export interface Profiles {
   ensure(userIds: string[]): void;
 }
 
-export function createProfiles(context: MemberContext, store: StoreApi<PeopleState>): Profiles {
-  const { clock, database, scope } = context;
-  const freshUntil = new Map<string, Instant>();
-  const background = new Semaphore(BACKGROUND_FETCHES_AT_ONCE);
+interface PersonQuery {
+  queryKey: string[];
+  queryFn(): Promise<null>;
+}
 
-  function remember(people: Person[]): void {
+export function createProfiles(
+  { connection, database, queries, scope }: MemberContext,
+  store: StoreApi<PeopleState>,
+): Profiles {
+  const background = new Semaphore(BACKGROUND_FETCHES_AT_ONCE);
+  queries.setQueryDefaults(['person'], { staleTime: FRESH_FOR_MS, gcTime: FRESH_FOR_MS });
+
+  function set(people: Person[]): void {
     const known = store.getState().people;
     const changed = people.filter((person) => !isEqual(person, known[person.id]));
     if (changed.length > 0)
@@ -37,32 +51,42 @@ export function createProfiles(context: MemberContext, store: StoreApi<PeopleSta
   }
 
   function noteDeleted(id: string): void {
-    remember([{ id, displayName: '', username: '', isAgent: false, isDeleted: true }]);
+    set([{ id, displayName: '', username: '', isAgent: false, isDeleted: true }]);
   }
 
-  async function fetchIfStale(id: string): Promise<void> {
-    if (!hasPassed(freshUntil.get(id) ?? 0, clock.now())) return;
-    freshUntil.set(id, Infinity);
-    const fetched = await withRetry(context, () => database.fetchDocument(paths.profile(id)));
-    freshUntil.set(id, clock.now() + FRESH_FOR_MS);
-    const [profile] = fetched.ok ? database.decode([fetched.value], profileSchema) : [];
-    if (profile) remember([{ id, ...profile }]);
-    else if (fetched.ok && !fetched.value.exists()) noteDeleted(id);
-  }
+  // The record is in the store, since chats need it offline. Its query knows only how old it is.
+  const queryOf = (id: string): PersonQuery => ({
+    queryKey: ['person', id],
+    async queryFn() {
+      const fetched = await answerOf(connection, () => database.fetchDocument(paths.profile(id)));
+      const [profile] = fetched.ok ? database.decode([fetched.value], profileSchema) : [];
+      if (profile) set([{ id, ...profile }]);
+      else if (fetched.ok && !fetched.value.exists()) noteDeleted(id);
+      return null;
+    },
+  });
 
   async function fetchInBackground(id: string): Promise<void> {
     await background.acquire();
-    await fetchIfStale(id).finally(() => background.release());
+    await queries.prefetchQuery(queryOf(id)).finally(() => background.release());
   }
 
   return {
-    remember,
-    noteDeleted,
-    refresh: (userId) => scope.run(fetchIfStale(userId)),
-    reload(userId) {
-      if (freshUntil.get(userId) !== Infinity) freshUntil.delete(userId);
-      scope.run(fetchIfStale(userId));
+    remember(people) {
+      set(people);
+      for (const { id } of people) queries.setQueryData(queryOf(id).queryKey, null);
     },
+    noteDeleted,
+    watch: (userId) => new QueryObserver(queries, queryOf(userId)).subscribe(noop),
+    refreshWatched: () =>
+      scope.run(
+        queries.refetchQueries(
+          { queryKey: ['person'], type: 'active', stale: true },
+          { cancelRefetch: false },
+        ),
+      ),
+    refresh: (userId) => scope.run(queries.prefetchQuery(queryOf(userId))),
+    reload: (userId) => scope.run(queries.prefetchQuery({ ...queryOf(userId), staleTime: 0 })),
     ensure(userIds) {
       const { people } = store.getState();
       for (const id of userIds) if (!people[id]) scope.run(fetchInBackground(id));

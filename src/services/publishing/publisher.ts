@@ -2,12 +2,10 @@
 // outlasts a refusal, a lost connection and the app.
 import { difference, sortBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
-import { z } from 'zod';
 import { cardSubjectSchema, type CardSubject } from '@domain/chats/card';
 import { isLocalKey, kindOfKey } from '@domain/media/file';
 import { reelIdOf } from '@domain/reels/reel';
 import { refuse, succeed, type Refusal, type Result } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
 import {
   createPublicationsStore,
   savedPublicationSchema,
@@ -19,15 +17,13 @@ import {
 } from '@/stores/publicationsStore';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
-import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
-import { createMutationQueue } from '../core/mutationQueue';
+import { withRetry } from '../core/retry';
 import type { Downloads } from '../media/downloads';
 import type { Uploads } from '../media/uploads';
 import { failureNotification, readyReelNotification } from './notifications';
-import { filesOf, isEmptyWork, publishedAs, recallWork, submitWork } from './works';
+import { filesOf, isEmptyWork, publishedAs, retractWork, submitWork } from './works';
 
-const POLL_MS = 4 * SECOND_MS;
 const CANCELLED = refuse('upload-cancelled');
 
 export interface Publisher extends AreaService {
@@ -49,17 +45,15 @@ export function createPublisher(
   const { request, device, notifier, scope, durableStore } = context;
   const store = createPublicationsStore();
   const table = durableStore.table('publications', savedPublicationSchema);
-  const recalls = createMutationQueue(
-    context,
-    durableStore.table(
-      'recalls',
-      z.lazy(() => cardSubjectSchema),
-    ),
-    (subject) => recallWork(request, subject),
-  );
+  const retractions = context.mutations.define({
+    name: 'recalls',
+    schema: cardSubjectSchema,
+    keyOf: ({ id }) => id,
+    send: (subject) => retractWork(request, subject),
+  });
   const takeTurn = takeTurns();
   const runningIds = new Set<string>();
-  const recalledIds = new Set<string>();
+  const retractedIds = new Set<string>();
   const all = (): Publication[] => Object.values(store.getState().publications);
   const find = (id: string): Publication | undefined => store.getState().publications[id];
 
@@ -75,9 +69,9 @@ export function createPublisher(
     await Promise.all(filesOf(work).map((key) => uploads[ending](key)));
   }
 
-  function recall(subject: CardSubject): void {
-    recalledIds.add(subject.id);
-    scope.run(recalls.send(subject.id, subject));
+  function retract(subject: CardSubject): void {
+    retractedIds.add(subject.id);
+    retractions.add(subject);
   }
 
   async function deliver(start: SavedPublication): Promise<Result<SavedPublication>> {
@@ -94,11 +88,8 @@ export function createPublisher(
       show(saved);
       await table.put(work.id, saved);
     }
-    for (; ; await scope.sleep(POLL_MS)) {
-      const state = await whileWanted(() => submitWork(request, saved));
-      if (!state.ok) return state;
-      if (state.value !== 'processing') return succeed(saved);
-    }
+    const submitted = await whileWanted(() => submitWork(context, saved));
+    return submitted.ok ? succeed(saved) : submitted;
   }
 
   async function finish({ work, uploadedKeys }: SavedPublication, id: string): Promise<void> {
@@ -107,9 +98,7 @@ export function createPublisher(
       // A video is fetched again, since the server may have had to convert it.
       if (kindOfKey(key) === 'image') await downloads.adopt(localKey, { key, messageRef });
     }
-    store.setState(({ publishedCounts: counts }) => ({
-      publishedCounts: { ...counts, [work.kind]: counts[work.kind] + 1 },
-    }));
+
     if (work.kind === 'reel') notifier.notify(readyReelNotification(id));
     await forget(work, 'release');
   }
@@ -128,8 +117,8 @@ export function createPublisher(
     const latest = find(work.id);
     const subject = delivered.ok && publishedAs(delivered.value);
     if (scope.isClosed()) return;
-    // It was given up while its request was on the way, and the first recall may have come too soon.
-    if (subject) return latest ? finish(latest, subject.id) : recall(subject);
+    // It was given up while its request was on the way, and the first retraction may have come too soon.
+    if (subject) return latest ? finish(latest, subject.id) : retract(subject);
     if (!latest || delivered.ok) return;
     show(latest, delivered);
     notifier.notify(failureNotification(device.newId(), work, delivered));
@@ -142,7 +131,6 @@ export function createPublisher(
     },
     connect() {
       for (const saved of sortBy(all(), ['turn'])) if (!saved.isDraft) scope.run(run(saved));
-      scope.run(recalls.leftOver().then((subjects) => subjects.forEach(recall)));
     },
     saveDraft(work) {
       const before = find(work.id)?.work;
@@ -168,13 +156,13 @@ export function createPublisher(
       const found = find(id);
       if (!found) return;
       const subject = !found.isDraft && publishedAs(found);
-      if (subject) recall(subject);
+      if (subject) retract(subject);
       scope.run(forget(found.work, 'cancel'));
     },
     adoptUnfinishedReels: () =>
       scope.run(
         withRetry(context, () => request('reels.listUnfinished', {})).then((unfinished) => {
-          const knownIds = [...recalledIds, ...all().map((one) => publishedAs(one)?.id)];
+          const knownIds = [...retractedIds, ...all().map((one) => publishedAs(one)?.id)];
           for (const {
             order: { videoKey, ...form },
             hasFailed,

@@ -1,10 +1,12 @@
 // What differs between publishing a reel, a status and a post.
 import type { CardSubject } from '@domain/chats/card';
 import { reelIdOf } from '@domain/reels/reel';
-import type { Result } from '@domain/result';
+import { succeed, type Result } from '@domain/result';
 import { isEmptyScene } from '@domain/statuses/scene';
 import type { SavedPublication, Work, WorkOf } from '@/stores/publicationsStore';
 import type { SendRequest } from '../core/api';
+import type { MemberContext } from '../core/memberContext';
+import { whenEncoded } from '../media/whenEncoded';
 
 export function filesOf(work: Work): string[] {
   switch (work.kind) {
@@ -30,15 +32,21 @@ export function publishedAs({ work, uploadedKeys }: SavedPublication): CardSubje
   return { kind: work.kind, id };
 }
 
-/** Safe to repeat. A reel must be asked for until it is no longer being processed. */
+/** Safe to repeat. It resolves once others can see it. */
 export function submitWork(
-  request: SendRequest,
+  context: MemberContext,
   { work, uploadedKeys }: SavedPublication,
-): Promise<Result<'processing' | 'ready' | null>> {
+): Promise<Result<unknown>> {
+  const { request } = context;
   const onServer = (key: string): string => uploadedKeys[key] ?? key;
   switch (work.kind) {
-    case 'reel':
-      return request('publishReel', { ...work.form, videoKey: onServer(work.videoKey) });
+    case 'reel': {
+      const videoKey = onServer(work.videoKey);
+      return whenEncoded(context, { kind: 'reel', id: reelIdOf(videoKey) }, async () => {
+        const state = await request('publishReel', { ...work.form, videoKey });
+        return state.ok && state.value === 'processing' ? succeed(null) : state;
+      });
+    }
     case 'status': {
       const { id: statusId, audience, scene } = work;
       const media = scene.media && { ...scene.media, mediaKey: onServer(scene.media.mediaKey) };
@@ -52,7 +60,7 @@ export function submitWork(
   }
 }
 
-export function recallWork(request: SendRequest, { kind, id }: CardSubject): Promise<Result> {
+export function retractWork(request: SendRequest, { kind, id }: CardSubject): Promise<Result> {
   switch (kind) {
     case 'reel':
       return request('reels.delete', { reelId: id });

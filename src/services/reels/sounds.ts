@@ -1,24 +1,24 @@
 // Reads the library of sounds.
-import { orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where, type Query } from 'firebase/firestore';
 import { collections, paths } from '@domain/paths';
 import { librarySoundSchema, type LibrarySound } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
 import { termOf } from '@domain/searchTerms';
 import type { Database } from '../core/database';
-import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 
 /** All that are offered, until enough has been typed to search by. */
-export function searchSounds(context: MemberContext, typed: string): FetchPage<LibrarySound> {
+export function searchSounds(database: Database, typed: string): FetchPage<LibrarySound> {
   const term = termOf(typed);
   const matching = term === null ? [] : [where('searchTerms', 'array-contains', term)];
-  const offered = query(
-    context.database.collection(collections.sounds),
-    where('isOffered', '==', true),
-    ...matching,
-    orderBy('title'),
-  );
-  return pagesOf(context, offered, librarySoundSchema);
+  const offered = (): Query =>
+    query(
+      database.collection(collections.sounds),
+      where('isOffered', '==', true),
+      ...matching,
+      orderBy('title'),
+    );
+  return pagesOf(database, offered, librarySoundSchema);
 }
 
 export async function fetchOfferedSound(

@@ -1,4 +1,5 @@
 // Statuses: the rings on one listener, each status fetched when it is wanted, and who saw what.
+import { union } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 import { limit, orderBy, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
@@ -17,17 +18,17 @@ import { hasPassed, type Instant } from '@domain/time';
 import { createStatusesStore, type StatusesStore } from '@/stores/statusesStore';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
-import type { Action } from '../core/api';
-import { startSync } from '../core/sync';
-import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
+import { withRetry } from '../core/retry';
+import { startSync } from '../core/sync';
 import type { MediaService } from '../media/mediaService';
+import { whenEncoded } from '../media/whenEncoded';
 import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
 import { createRingKeeper } from './ringKeeper';
 
-const VIEWINGS_RECALLED = 300;
+const VIEWINGS_FETCHED = 300;
 
 export interface StatusesService extends AreaService {
   store: StatusesStore;
@@ -37,13 +38,9 @@ export interface StatusesService extends AreaService {
   preload(statusId: string): void;
   markSeen(statusId: string): void;
   viewings(statusId: string): FetchPage<Viewing>;
-  remove(statusId: string): Promise<Result>;
+
   /** Resolves to the key of its video with a picture laid over it. */
   flatten(statusId: string, overlayUri: string): Promise<Result<string>>;
-  countViewers: Action<'statuses.countViewers'>;
-  setAudience: Action<'statuses.setAudience'>;
-  setCloseFriend: Action<'statuses.setCloseFriend'>;
-  setMuted: Action<'statuses.setMuted'>;
 }
 
 export function createStatusesService(
@@ -54,12 +51,17 @@ export function createStatusesService(
   const store = createStatusesStore();
   const keeper = createRingKeeper(context, store, downloads);
   const inTurn = takeTurns();
+  context.onSuccess('statuses.delete', (_, { statusId }) => keeper.drop([statusId]));
 
   async function fetchOnce(id: string): Promise<void> {
     if (id in store.getState().statuses) return;
     const fetched = await withRetry(context, () => database.fetchDocument(paths.status(id)));
-    const [status] = fetched.ok ? database.decode([fetched.value], statusSchema) : [];
-    if (!status) return keeper.drop([id]);
+    if (!fetched.ok || !fetched.value.exists()) return keeper.drop([id]);
+    const status = statusSchema.safeParse(fetched.value.data()).data;
+    if (!status)
+      return store.setState(({ unsupportedIds }) => ({
+        unsupportedIds: union(unsupportedIds, [id]),
+      }));
     // One that was withdrawn meanwhile stays gone.
     store.setState(({ statuses }) => ({ statuses: { [id]: status, ...statuses } }));
     keeper.expire();
@@ -94,7 +96,7 @@ export function createStatusesService(
       const own = query(
         database.group(collectionGroups.viewings),
         where('viewerId', '==', userId),
-        limit(VIEWINGS_RECALLED),
+        limit(VIEWINGS_FETCHED),
       );
       const page = await withRetry(context, () => database.fetchPage(own));
       const viewings = page.ok ? database.decode(page.value, viewingSchema) : [];
@@ -134,31 +136,25 @@ export function createStatusesService(
       // Denied if another device saw it first, or it has just gone.
       setDoc(database.doc(paths.viewing(statusId, userId)), viewing).catch(noop);
     },
-    viewings: (statusId) => () =>
+    viewings: (statusId) =>
       pagesOf(
-        context,
-        query(database.collection(collections.viewings(statusId)), orderBy('viewedAt', 'desc')),
+        database,
+        () =>
+          query(database.collection(collections.viewings(statusId)), orderBy('viewedAt', 'desc')),
         viewingSchema,
-      )(),
-    async remove(statusId) {
-      const removed = await request('statuses.delete', { statusId });
-      if (removed.ok) keeper.drop([statusId]);
-      return removed;
-    },
+      ),
     async flatten(statusId, overlayUri) {
       // As a document, it stays see-through.
       const kept = await uploads.keep('document', overlayUri);
       if (!kept.ok) return kept;
       const sent = await uploads.send(kept.value);
       const flat = sent.ok
-        ? await request('flattenStatus', { statusId, overlayKey: sent.value.mediaKey })
+        ? await whenEncoded(context, { kind: 'status', id: statusId }, () =>
+            request('flattenStatus', { statusId, overlayKey: sent.value.mediaKey }),
+          )
         : sent;
       await uploads.cancel(kept.value);
       return flat;
     },
-    countViewers: (input) => request('statuses.countViewers', input),
-    setAudience: (input) => request('statuses.setAudience', input),
-    setCloseFriend: (input) => request('statuses.setCloseFriend', input),
-    setMuted: (input) => request('statuses.setMuted', input),
   };
 }

@@ -19,6 +19,10 @@ export interface DurableStore {
 
 export function createDurableStore(rows: Rows, cache: Cache, scope: Scope): DurableStore {
   const inTurn = takeTurns();
+  // Many tables are read together at the start, and share one listing.
+  let listing: Promise<string[]> | null = null;
+  const listKeys = (): Promise<string[]> =>
+    (listing ??= rows.keys().finally(() => (listing = null)));
 
   async function write(key: string, value: unknown): Promise<Result> {
     do {
@@ -33,7 +37,7 @@ export function createDurableStore(rows: Rows, cache: Cache, scope: Scope): Dura
       const prefix = `${name}/`;
       return {
         async readAll() {
-          const keys = (await rows.keys()).filter((key) => key.startsWith(prefix));
+          const keys = (await listKeys()).filter((key) => key.startsWith(prefix));
           const values = await rows.readMany(keys, schema);
           return new Map([...values].map(([key, value]) => [key.slice(prefix.length), value]));
         },

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/types/device';
 import { openRows } from './rows';
+import { toFormat2 } from './toFormat2';
 
 export const DEVICE_PREFIX = 'device/';
 
@@ -11,8 +12,8 @@ export function memberPrefix(userId: string, part: '' | 'cache/' | 'vault/' = ''
 
 export type Migration = (storage: KeyValueStorage) => Promise<void>;
 
-/** The first entry will turn format 1 into format 2. Each must be safe to run twice. */
-const MIGRATIONS: Migration[] = [];
+/** The first entry turns format 1 into format 2. Each must be safe to run twice. */
+const MIGRATIONS: Migration[] = [toFormat2];
 const VERSION_KEY = 'format';
 
 export async function upgradeStorage(

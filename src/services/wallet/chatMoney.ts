@@ -7,7 +7,6 @@ import { succeed, type Result } from '@domain/result';
 import { billSchema, storedBillSchema, type Bill } from '@domain/wallet/bill';
 import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { WalletStore } from '@/stores/walletStore';
-import type { Action } from '../core/api';
 import { createLiveList, type LiveList } from '../core/liveList';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
@@ -21,9 +20,6 @@ export interface ChatMoney {
   bills: LiveList;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
-  sendBill: Action<'wallet.sendBill'>;
-  changeBill: Action<'wallet.changeBill'>;
-  openEidiya: Action<'wallet.openEidiya'>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
   returnPayment(
     details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
@@ -64,9 +60,6 @@ export function createChatMoney(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
       ledgerEntrySchema,
     ),
-    sendBill: (input) => request('wallet.sendBill', input),
-    changeBill: (input) => request('wallet.changeBill', input),
-    openEidiya: (input) => request('wallet.openEidiya', input),
     payBill: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },

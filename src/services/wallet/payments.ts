@@ -1,9 +1,9 @@
 // Sends a payment once and always learns what became of it. Money is never queued or resent.
-import { DONE, refuse, type Refusal, type Result } from '@domain/result';
+import { DONE, isTransient, refuse, type Refusal, type Result } from '@domain/result';
 import type { Receipt } from '@domain/wallet/operation';
 import { paymentIntentSchema, type PaymentIntent, type WalletStore } from '@/stores/walletStore';
-import { withRetry } from '../core/retry';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { withRetry } from '../core/retry';
 
 type Submit = (idempotencyKey: string) => Promise<Result<Receipt>>;
 
@@ -29,7 +29,7 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
     const settled = await withRetry(context, async () => {
       const answer = await request('wallet.settle', { idempotencyKey: intent.idempotencyKey });
       // A refusal to settle says nothing about the payment, so it counts as no answer.
-      return answer.ok ? answer : refuse('unreachable');
+      return answer.ok || isTransient(answer.reason) ? answer : refuse('unreachable');
     });
     if (settled.ok) store.setState({ payment: { intent, outcome: settled.value.outcome } });
   }
@@ -39,7 +39,7 @@ export function createPayments(context: MemberContext, store: WalletStore): Paym
     if (!saved.ok) return saved;
 
     const answer = await submit(intent.idempotencyKey);
-    const isInDoubt = !answer.ok && answer.reason === 'unreachable';
+    const isInDoubt = !answer.ok && isTransient(answer.reason);
     if (!answer.ok && !isInDoubt && !needsWholeScreen(intent, answer)) {
       await table.remove(intent.idempotencyKey);
       return answer;

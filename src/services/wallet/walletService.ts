@@ -2,22 +2,15 @@
 import { mapValues } from 'es-toolkit/object';
 import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
-import type { Person } from '@domain/account/profile';
 import { collections, paths } from '@domain/paths';
 import type { Result } from '@domain/result';
 import type { TransferDetails } from '@domain/wallet/contracts';
-import {
-  eidiyaHoldSchema,
-  withdrawalSchema,
-  type Hold,
-  type Withdrawal,
-} from '@domain/wallet/hold';
+import { eidiyaHoldSchema, withdrawalSchema, type Hold } from '@domain/wallet/hold';
 import { TYPES_OF_FILTER, type EntryFilter } from '@domain/wallet/ledger';
 import { walletSchema } from '@domain/wallet/wallet';
 import { createWalletStore, type WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
-import type { PeopleService } from '../people/peopleService';
 import { mirrorValue } from '../storage/mirror';
 import { createChatMoney, type ChatMoney } from './chatMoney';
 import { createGifts, type Gifts } from './gifts';
@@ -33,13 +26,11 @@ export interface WalletService extends AreaService {
   eidiyaHolds: LiveList;
   statement: LiveList;
   filtered: Record<EntryFilter, LiveList>;
-  findMember(memberCode: string): Promise<Result<Person>>;
   transfer(details: TransferDetails, pin: string): Promise<Result>;
   withdraw(amountIqd: number, pin: string): Promise<Result>;
-  cancelWithdrawal(holdId: string): Promise<Result<Withdrawal>>;
 }
 
-export function createWalletService(context: MemberContext, people: PeopleService): WalletService {
+export function createWalletService(context: MemberContext): WalletService {
   const { userId, cache, request, database } = context;
   const store = createWalletStore();
   const payments = createPayments(context, store);
@@ -92,11 +83,6 @@ export function createWalletService(context: MemberContext, people: PeopleServic
       payments.connect();
       statement.watch();
     },
-    async findMember(memberCode) {
-      const found = await request('wallet.findMember', { memberCode });
-      if (found.ok) people.profiles.remember([found.value]);
-      return found;
-    },
     transfer: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
@@ -106,6 +92,5 @@ export function createWalletService(context: MemberContext, people: PeopleServic
       payments.pay({ kind: 'withdrawal', counterpartyId: null, amountIqd }, (idempotencyKey) =>
         request('wallet.withdraw', { amountIqd, pin, idempotencyKey }),
       ),
-    cancelWithdrawal: (holdId) => request('wallet.cancelWithdrawal', { holdId }),
   };
 }

@@ -4,7 +4,7 @@ import { directChatId } from '@domain/chats/conversation';
 import { must } from '../../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../../dev/samples/uploadAs';
 import { server } from '../fixtures';
-import { ownerOnly, SERVER_ONLY } from './rows';
+import { OWNER_READS, ownerOnly, SERVER_ONLY } from './rows';
 
 const uploadOf = async ({ id }) =>
   must(await uploadAs(server, id, 'document', Buffer.from('list')));
@@ -46,4 +46,7 @@ export const actions = {
   'media.startUpload': { input: () => ({ kind: 'image', sizeBytes: 10 }) },
 };
 
-export const documents = { upload: [['owner_1.jpg'], SERVER_ONLY] };
+export const documents = {
+  encoding: [['owner', { kind: 'reel', id: 'r1' }], OWNER_READS],
+  upload: [['owner_1.jpg'], SERVER_ONLY],
+};

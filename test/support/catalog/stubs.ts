@@ -1,14 +1,13 @@
 // Shows one phone a state that the database cannot be put in, because other tests share it.
-import { callableOf } from '@domain/api';
 import { succeed } from '@domain/result';
+import { routeAction } from '../routeAction';
 import { state, type Entry } from './entry';
 
 const LISTENING = '**/google.firestore.v1.Firestore/Listen/**';
 
 export const answer = (action, resultOf) => (phone, fixtures) =>
-  phone.page.route(`**/${callableOf(action)}`, async (route) => {
+  routeAction(phone, action, async (route) => {
     const { data } = route.request().postDataJSON();
-    if (data.action !== action) return route.fallback();
     const result = await resultOf(data.input, fixtures);
     await route.fulfill({ json: { result: { result, serverNow: Date.now() } } });
   });

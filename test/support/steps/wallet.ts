@@ -21,13 +21,14 @@ export async function confirmWithPin(phone, pin = PIN) {
   await phone.field(phone.t('account.pin')).fill(pin);
 }
 
-export const loseRepliesOf = (phone, callable) =>
-  phone.page.route(`**/${callable}`, async (route) => {
-    const request = route.request();
-    await fetch(request.url(), {
-      method: 'POST',
-      headers: request.headers(),
-      body: request.postData(),
-    });
-    await route.abort();
+export async function loseReply(route) {
+  const request = route.request();
+  await fetch(request.url(), {
+    method: 'POST',
+    headers: request.headers(),
+    body: request.postData(),
   });
+  await route.abort();
+}
+
+export const loseRepliesOf = (phone, callable) => phone.page.route(`**/${callable}`, loseReply);

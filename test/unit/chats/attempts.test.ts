@@ -4,8 +4,8 @@ import { createOutbox } from '@/services/chats/outbox';
 import { createOutboxQueue } from '@/services/chats/outboxQueue';
 import { createScope } from '@/services/core/scope';
 import { createCache } from '@/services/storage/cache';
-import { openRows } from '@/services/storage/rows';
 import { createDurableStore } from '@/services/storage/durableStore';
+import { openRows } from '@/services/storage/rows';
 import { createChatsStore } from '@/stores/chatsStore';
 import { createMemoryDevice } from '../../support/memoryDevice';
 
@@ -46,6 +46,22 @@ test('three failed attempts make a message failed, and a retry starts again', as
   outbox.retry(entry().id);
   await passMinutes(5);
   expect([writeMessage.mock.calls.length, entry().stage]).toEqual([5, 'sent']);
+});
+
+test('a server fault keeps its name, and is tried again later and at uneven times', async () => {
+  const spans = [];
+  for (let run = 0; run < 5; run += 1) {
+    const times = [];
+    const { send, entry } = outboxWith(
+      async () => times.push(Date.now()) && refuse('server-fault'),
+    );
+    await send();
+    await passMinutes(5);
+    expect(entry()).toMatchObject({ stage: 'failed', failure: 'server-fault' });
+    spans.push(times[2] - times[0]);
+  }
+  expect(Math.min(...spans)).toBeGreaterThan(7000);
+  expect(new Set(spans).size).toBeGreaterThan(1);
 });
 
 test('an unanswered write is not repeated, and landing late repairs "failed"', async () => {

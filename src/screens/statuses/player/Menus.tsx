@@ -9,9 +9,9 @@ import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEdge } from '@/hooks/people/usePerson';
-import { useStatusActions } from '@/hooks/statuses/useOneStatus';
 import { useShareOut } from '@/hooks/statuses/useShareOut';
 import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
@@ -25,7 +25,7 @@ export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const [step, setStep] = useState<'menu' | 'send' | 'delete'>('menu');
   const shareOut = useAction(useShareOut(status, canvas), { success: onClose });
-  const remove = useAction(useStatusActions().remove);
+  const remove = useAction(useRequest('statuses.delete'));
 
   return (
     <Sheet title={t('statuses.mine')} onClose={onClose}>
@@ -60,7 +60,7 @@ export function OwnMenu({ status, canvas, onClose }: Props): ReactNode {
           help={t('statuses.deleteHelp')}
           confirmLabel={t('common.delete')}
           action={remove}
-          onConfirm={() => remove.run(id)}
+          onConfirm={() => remove.run({ statusId: id })}
           onClose={() => setStep('menu')}
         />
       )}
@@ -72,7 +72,7 @@ export function OthersMenu({ status: { id, authorId }, onClose }: Props): ReactN
   const { t } = useLocale();
   const { isStatusMuted } = useEdge(authorId);
   const [isReporting, setReporting] = useState(false);
-  const mute = useAction(useStatusActions().setMuted, { success: onClose });
+  const mute = useAction(useRequest('statuses.setMuted'), { success: onClose });
   return (
     <Sheet title={t('profiles.more')} onClose={onClose}>
       <ErrorLine>{mute.error}</ErrorLine>

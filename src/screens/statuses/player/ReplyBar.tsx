@@ -22,7 +22,6 @@ export function ReplyBar({ status, onBusy }: FootProps): ReactNode {
     success() {
       setText('');
       Keyboard.dismiss();
-      toaster.confirm(t('statuses.replied'));
     },
     refusal: toaster.explain,
   });

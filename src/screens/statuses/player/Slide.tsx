@@ -6,9 +6,9 @@ import { SceneView } from '@/components/statuses/SceneView';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMe } from '@/hooks/account/useMe';
 import { useFileState } from '@/hooks/media/useMediaFile';
-import { useIsInView } from '@/hooks/statuses/useIsInView';
 import { useOneStatus, useStatusActions } from '@/hooks/statuses/useOneStatus';
 import type { Playing } from '@/hooks/statuses/usePlaylist';
+import { useIsInView } from '@/hooks/useIsInView';
 import { useLocale } from '@/i18n/locale';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { SceneFrame } from '../SceneFrame';
@@ -73,7 +73,7 @@ export function Slide({ playing, onClose }: { playing: Playing; onClose(): void 
             }
           </SceneFrame>
         </SlideTouch>
-        {!isReady && <SlideWaiting file={media ? file : null} />}
+        {!isReady && <SlideWaiting statusId={id} file={media ? file : null} />}
         <SlideHeader
           status={current}
           segments={

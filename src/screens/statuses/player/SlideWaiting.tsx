@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Spinner } from '@/components/ui/Spinner';
 import { CORNER, SPACE } from '@/config/metrics';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useIsUnsupported } from '@/hooks/statuses/useOneStatus';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLocale } from '@/i18n/locale';
 import type { FileRef } from '@/services/media/filePaths';
@@ -27,8 +28,16 @@ function FileProgress({ file }: { file: FileRef }): ReactNode {
   );
 }
 
-function DocumentProgress(): ReactNode {
-  return useIsOffline() ? (
+function DocumentProgress({ statusId }: { statusId: string }): ReactNode {
+  const { t } = useLocale();
+  const isOffline = useIsOffline();
+  if (useIsUnsupported(statusId))
+    return (
+      <Backdrop style={styles.notice}>
+        <Notice icon="arrow-up-circle-outline" text={t('refusals.unsupported')} />
+      </Backdrop>
+    );
+  return isOffline ? (
     <View>
       <NotLoaded />
     </View>
@@ -37,9 +46,17 @@ function DocumentProgress(): ReactNode {
   );
 }
 
-export function SlideWaiting({ file }: { file: FileRef | null }): ReactNode {
+export function SlideWaiting({
+  statusId,
+  file,
+}: {
+  statusId: string;
+  file: FileRef | null;
+}): ReactNode {
   return (
-    <View style={styles.cover}>{file ? <FileProgress file={file} /> : <DocumentProgress />}</View>
+    <View style={styles.cover}>
+      {file ? <FileProgress file={file} /> : <DocumentProgress statusId={statusId} />}
+    </View>
   );
 }
 

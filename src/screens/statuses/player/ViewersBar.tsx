@@ -11,7 +11,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { SPACE } from '@/config/metrics';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
-import { useViewerCount, useViewings } from '@/hooks/statuses/useOneStatus';
+import { useViewings } from '@/hooks/statuses/useOneStatus';
+import { useActionAnswer } from '@/hooks/useAnswer';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { FOOT_HEIGHT, type FootProps } from './foot';
@@ -55,11 +56,14 @@ function ViewersSheet({ statusId, onClose }: { statusId: string; onClose(): void
 export function ViewersBar({ status, onBusy }: FootProps): ReactNode {
   const { t } = useLocale();
   const [isOpen, setOpen] = useState(false);
-  const count = useViewerCount(status.id, isOpen);
+  const { result: count, refresh } = useActionAnswer('statuses.countViewers', {
+    statusId: status.id,
+  });
 
   function show(isShown: boolean): void {
     setOpen(isShown);
     onBusy(isShown);
+    refresh();
   }
 
   return (
@@ -67,7 +71,7 @@ export function ViewersBar({ status, onBusy }: FootProps): ReactNode {
       <Touchable testID="viewer-count" onPress={() => show(true)} style={styles.bar}>
         <Icon name="eye-outline" tone="text" />
         <Text variant="title">
-          {count === null ? t('statuses.viewers') : t('statuses.views', { count })}
+          {count?.ok ? t('statuses.views', { count: count.value }) : t('statuses.viewers')}
         </Text>
       </Touchable>
       {isOpen && <ViewersSheet statusId={status.id} onClose={() => show(false)} />}

@@ -4,13 +4,13 @@ import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
 import { refuse } from '@domain/result';
 import { MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
-import { post } from '../../groups';
 import { anotherCode, codesSentTo, newNumber, server } from '../../fixtures';
+import { post } from '../../groups';
 import { REMARKS } from '../cast';
-import { BACK, enterPin, scrollTo, setAccount, tab, type } from '../moves';
-import { answer, stubbed, removeStubs } from '../stubs';
-import { ALERT, beforeTime, css, heading, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
 import { dialog, inTab, passage, screen, sheet, state } from '../entry';
+import { BACK, enterPin, scrollTo, setAccount, tab, type } from '../moves';
+import { ALERT, beforeTime, css, heading, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
+import { answer, removeStubs, stubbed } from '../stubs';
 
 const DATABASE = '**/google.firestore.v1.Firestore/**';
 const toSettings = [tab('account'), 'account.settings'];
@@ -19,6 +19,10 @@ const enterCode = (change) =>
 const confirmOwner = ({ page }) => void page.once('dialog', (question) => question.accept());
 const lockOut = answer('verifyCode', () =>
   refuse('pin-locked', { retryAt: Date.now() + 15 * MINUTE_MS }),
+);
+
+const retireBuild = answer('requestCode', () =>
+  refuse('update-required', { updateUrl: 'https://example.com/istikan' }),
 );
 
 const signingIn = [
@@ -30,6 +34,12 @@ const signingIn = [
     back: ['account.phone.use'],
   },
   state('wrong-number', [type('account.phone.label', '0770 12'), 'account.sendCode'], ALERT),
+  stubbed(
+    'update-required',
+    [retireBuild, type('account.phone.label', '07700000999'), 'account.sendCode'],
+    'common.updateHelp',
+    { back: ['common.tryAgain'] },
+  ),
   state('code', [(phone, { sara }) => phone.askForCode(sara.phone)], 'account.codeTitle', {
     route: 'Code',
     isMain: true,

@@ -57,7 +57,6 @@ async function chatInWords({ member, ali }, scale) {
   await say(chatId, member, 'أكيد! الساعة عشرة', { ...minutesAgo(3), replyToId });
   const messageId = await say(chatId, ali, WORDS.newest, minutesAgo(2));
   await writeReaction(chatId, messageId, member, '❤️', member.project);
-  await does(member, 'chats.countReactions', { chatId, messageId });
   await each([member, ali], (reader) => readChat(reader, chatId));
 }
 

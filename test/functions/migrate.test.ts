@@ -1,0 +1,50 @@
+import { paths } from '@domain/paths';
+import { migrate } from '@functions/migrations/migrate';
+import { MIGRATION_STEPS } from '@functions/migrations/steps';
+import { newProject } from '../support/money';
+
+test('a reel that format 1 left unfinished gets an encoding, once', async () => {
+  const project = newProject();
+  await project.db
+    .doc(paths.reel('r1'))
+    .set({ authorId: 'ali', state: 'processing', busyUntil: new Date() });
+  await project.db.doc(paths.reel('r2')).set({ authorId: 'ali', state: 'failed', busyUntil: null });
+  const steps = MIGRATION_STEPS.filter(({ name }) => name === 'unfinished-reels');
+
+  expect(await migrate(project, steps)).toEqual({ format: 2, visited: { 'unfinished-reels': 1 } });
+  expect(await migrate(project, steps)).toEqual({ format: 2, visited: {} });
+  const { docs } = await project.db.collectionGroup('encodings').get();
+  expect(docs.map(({ ref }) => ref.path)).toEqual([
+    paths.encoding('ali', { kind: 'reel', id: 'r1' }),
+  ]);
+});
+
+test('a migration that is cut off goes on from its last page, and runs alone', async () => {
+  const project = newProject();
+  const batch = project.db.batch();
+  for (let id = 1000; id < 1310; id += 1) batch.set(project.db.doc(`samples/${id}`), {});
+  await batch.commit();
+
+  let failsAt = '1305';
+  const step = {
+    name: 'samples',
+    toFormat: 2,
+    documents: (db) => db.collection('samples'),
+    async migrate(_server, _writes, { id }) {
+      if (id !== failsAt) return;
+      await expect(migrate(project, [step])).rejects.toThrow('Another migration');
+      throw new Error('Cut off');
+    },
+  };
+  await expect(migrate(project, [step])).rejects.toThrow('Cut off');
+  expect((await project.db.doc(paths.serverFormat()).get()).get('format')).toBe(1);
+
+  failsAt = undefined;
+  expect(await migrate(project, [step])).toEqual({ format: 2, visited: { samples: 10 } });
+});
+
+test('data from a newer release is left alone', async () => {
+  const project = newProject();
+  await project.db.doc(paths.serverFormat()).set({ format: 99, doneSteps: [], lastPath: null });
+  await expect(migrate(project)).rejects.toThrow('format 99');
+});
