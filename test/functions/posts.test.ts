@@ -45,7 +45,7 @@ test('a post is on the invitee’s profile, and in their followers’ feeds, onl
   expect(await seen()).toEqual({ profile: [postId], feed: [postId], count: 1, named: invitee.id });
   expect([await activityFor(author), await activityFor(invitee)]).toEqual([
     ['coAuthorAccepted'],
-    [],
+    ['follow'],
   ]);
   expect(await invitee.act('posts.delete', { postId })).toMatchObject({ reason: 'not-allowed' });
 
