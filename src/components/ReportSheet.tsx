@@ -1,5 +1,6 @@
 // Reports anything to the moderators, and can block its author too.
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { REPORT_REASONS, type ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
 import { useEdge, usePerson } from '@/hooks/people/usePerson';
@@ -14,6 +15,8 @@ import { SettingRow } from './ui/SettingRow';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
 
+const PAYMENT_REASONS = ['fraud', 'other'] as const;
+
 interface Props {
   target: ReportTarget;
   /** Null when there is nobody to block. */
@@ -25,10 +28,10 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const author = usePerson(authorId);
   const { isBlocked } = useEdge(authorId ?? '');
-  const [reason, setReason] = useState<ReportReason | null>(null);
+  const isPayment = target.type === 'payment';
+  const [reason, setReason] = useState<ReportReason | null>(isPayment ? 'fraud' : null);
   const [alsoBlock, setAlsoBlock] = useState(false);
   const [words, setWords] = useState('');
-  const isPayment = target.type === 'payment';
   const report = useReport(onClose);
 
   return (
@@ -37,7 +40,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
       <PillChoice
         fillsRow
         label={t('moderation.reason')}
-        options={REPORT_REASONS}
+        options={isPayment ? PAYMENT_REASONS : REPORT_REASONS}
         chosen={reason}
         nameOf={(option) => t(`moderation.reasons.${option}`)}
         onChoose={setReason}
@@ -45,7 +48,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
       {isPayment && (
         <Field
           multiline
-          numberOfLines={3}
+          style={styles.words}
           label={t('recourse.whatHappened')}
           value={words}
           onChangeText={setWords}
@@ -72,3 +75,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { height: 96, textAlignVertical: 'top' },
+});

@@ -1,7 +1,11 @@
-// Sends a server action as the signed-in member.
+// Any server action, as a typed function.
+import type { ActionInput, ActionName, ActionOutput } from '@domain/api';
+import type { Result } from '@domain/result';
 import { useMember } from '@/context/services';
-import type { SendRequest } from '@/services/core/api';
 
-export function useRequest(): SendRequest {
-  return useMember().request;
+export function useRequest<Name extends ActionName>(
+  action: Name,
+): (input: ActionInput<Name>) => Promise<Result<ActionOutput<Name>>> {
+  const { request } = useMember();
+  return (input) => request(action, input);
 }

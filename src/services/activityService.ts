@@ -1,13 +1,12 @@
 // The Activity list: kept live, announced as it grows, and marked as seen.
+import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { activitySchema, type Activity } from '@domain/activity/activity';
-
+import { anyActivitySchema, type Activity } from '@domain/activity/activity';
 import { collections } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
-import { withRetry } from './core/retry';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
 import type { PeopleService } from './people/peopleService';
@@ -22,16 +21,25 @@ export function createActivityService(
   context: MemberContext,
   people: PeopleService,
 ): ActivityService {
-  const { userId, request, clock, database, notifier, scope } = context;
+  const { userId, request, clock, database, mutations, notifier, queries, scope } = context;
   const store = createActivityStore();
   const list = createLiveList(context, store, 'activity', {
     query: () => database.collection(collections.activity(userId)),
-    schema: activitySchema,
+    schema: anyActivitySchema,
     idOf: ({ id }) => id,
+  });
+
+  const seen = mutations.define({
+    name: 'activitySeen',
+    schema: z.object({ upTo: z.number() }),
+    keyOf: () => 'upTo',
+    send: (input) => request('account.markActivitySeen', input),
   });
 
   async function announce(activity: Activity): Promise<void> {
     const { id, actorId } = activity;
+    if (activity.kind === 'follow')
+      scope.run(queries.invalidateQueries({ queryKey: ['people.count'] }));
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
     notifier.notify({
@@ -58,7 +66,6 @@ export function createActivityService(
       list.watch();
     },
     loadOlder: list.loadOlder,
-    markSeen: (upTo) =>
-      scope.run(withRetry(context, () => request('account.markActivitySeen', { upTo }))),
+    markSeen: (upTo) => seen.add({ upTo }),
   };
 }

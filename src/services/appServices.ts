@@ -17,6 +17,7 @@ import { createNotifier } from './notifications/notifier';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
+import { createUpdates, type Updates } from './updates';
 
 export interface AppServices {
   appLock: AppLock;
@@ -28,6 +29,7 @@ export interface AppServices {
   session: Session;
   signIn: SignIn;
   toasts: ToastStore;
+  updates: Updates;
   /** Loads what the device holds. It needs no network. */
   restore(): Promise<void>;
 }
@@ -42,14 +44,19 @@ export function createAppServices(
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
-  const request = createRequest(getBackend, clock, (refusal): void => {
-    pinLock.noteRefusal(refusal);
-    session.noteRefusal(refusal);
+  const request = createRequest(getBackend, clock, {
+    fault: (error) => device.reportError(error),
+    refusal(refusal): void {
+      if (refusal.reason === 'update-required') updates.require(refusal.updateUrl ?? null);
+      pinLock.noteRefusal(refusal);
+session.noteRefusal(refusal);
+},
   });
   const describeDevice = (): DeviceDetails => ({
     name: device.name,
     language: preferences.language(),
   });
+  const updates = createUpdates(rows, request);
   const attention = createAttentionStore();
   const toasts = createToastStore();
   const notifier = createNotifier({ attention, device, preferences, toasts });
@@ -58,6 +65,7 @@ export function createAppServices(
     getBackend,
     pinLock,
     request,
+    updates,
     openMember: (userId) =>
       openMember(userId, {
         attention,
@@ -69,6 +77,7 @@ export function createAppServices(
         notifier,
         openPushChannel,
         pinLock,
+        updates,
       }),
   });
 
@@ -87,8 +96,9 @@ export function createAppServices(
     session,
     signIn: createSignIn(request, getBackend, { describeDevice, pinLock }),
     toasts,
+    updates,
     async restore() {
-      await upgradeStorage(device.storage);
+      await Promise.all([upgradeStorage(device.storage), updates.restore()]);
       await Promise.all([
         appLock.restore(),
         clock.restore(),

@@ -20,11 +20,7 @@ import type { Bill } from '@domain/wallet/bill';
 import type { Eidiya } from '@domain/wallet/eidiya';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
-import type { Receipt } from '@domain/wallet/operation';
-import type { Wallet } from '@domain/wallet/wallet';
-import type { Payment } from '@/stores/walletStore';
-import type { MessageRef, PickedFile, Sound } from './media';
-import type { ListedReel } from './reels';
+import type { MessageRef, PickedFile } from './media';
 
 export interface SentCode {
   address: Address;
@@ -83,7 +79,7 @@ export type Routes = {
   Explore: undefined;
   Hashtag: { hashtag: string };
   HiddenAccounts: undefined;
-  Reel: { reelId: string; grid?: { feed: Feed; reels: ListedReel[] } };
+  Reel: { reelId: string; feed?: Feed };
   ReelComposer: { sound?: LibrarySound };
   Sound: { sound: SoundCredit };
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
-import { Phone } from '../support/phone';
 import { anotherCode, newMember, newNumber, newUsername } from '../support/fixtures';
+import { Phone } from '../support/phone';
 import { setUpProfile } from '../support/steps/account';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
-test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account', async ({
+test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account @core', async ({
   newPhone,
 }) => {
   const phone = await newPhone();

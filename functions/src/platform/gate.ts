@@ -17,7 +17,11 @@ import type { Caller, Handler, Handlers, RequestContext } from './handler';
 import { consumeRateLimit } from './rateLimit';
 import type { Server } from './server';
 
-export const requestSchema = z.strictObject({ action: z.enum(ACTION_NAMES), input: z.unknown() });
+export const requestSchema = z.strictObject({
+  action: z.enum(ACTION_NAMES),
+  input: z.unknown(),
+  build: z.int().positive().default(1),
+});
 
 // Or an intruder's device could use up the requests with which the owner stops it.
 const LIMITED_BY_DEVICE = ['account', 'wallet'];

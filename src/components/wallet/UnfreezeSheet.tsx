@@ -7,10 +7,10 @@ import { Sheet } from '../ui/Sheet';
 
 export function UnfreezeSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useLocale();
-  const request = useRequest();
+  const unfreeze = useRequest('wallet.unfreeze');
   return (
     <Sheet title={t('safeguards.unfreeze')} layout="form" onClose={onClose}>
-      <PinPrompt onPin={(pin) => request('wallet.unfreeze', { pin })} onDone={onClose} />
+      <PinPrompt onPin={(pin) => unfreeze({ pin })} onDone={onClose} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import type { LedgerEntry } from '@domain/wallet/ledger';
 import { useMember } from '@/context/services';
 import type { ChatMoney, Watch } from '@/services/wallet/chatMoney';
 import { useAction, type RunningAction } from '../useAction';
+import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
 
 export function useChatMoney(): ChatMoney {
@@ -52,6 +53,6 @@ export function useBills(): Bills {
 }
 
 export function useBillChange(billId: string, change: BillChange): RunningAction<[]> {
-  const { changeBill } = useChatMoney();
+  const changeBill = useRequest('wallet.changeBill');
   return useAction(() => changeBill({ billId, change }), { refusal: useToaster().explain });
 }

@@ -2,6 +2,7 @@
 export const activity = {
   title: 'Activity',
   unseen: 'New',
+  newFollower: 'New follower',
   emptyTitle: 'Nothing yet',
   transferIn: {
     title: 'Money received',

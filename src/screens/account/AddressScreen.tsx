@@ -21,7 +21,7 @@ import { CodeCard } from './CodeCard';
 
 function RemoveRow({ kind, onRemoved }: { kind: AddressKind; onRemoved(): void }): ReactNode {
   const { t } = useLocale();
-  const request = useRequest();
+  const removeAddress = useRequest('account.removeAddress');
   const [isAsking, setAsking] = useState(false);
   const label = t(`account.${kind}.remove`);
   return (
@@ -31,7 +31,7 @@ function RemoveRow({ kind, onRemoved }: { kind: AddressKind; onRemoved(): void }
         <Sheet title={label} layout="form" onClose={() => setAsking(false)}>
           <Text>{t('account.removeAddressHelp')}</Text>
           <PinPrompt
-            onPin={(pin) => request('account.removeAddress', { kind, pin })}
+            onPin={(pin) => removeAddress({ kind, pin })}
             onDone={onRemoved}
           />
         </Sheet>
@@ -44,11 +44,12 @@ export function AddressScreen({ navigation, route }: ScreenProps<'Address'>): Re
   const { kind } = route.params;
   const { t, format, explain } = useLocale();
   const toaster = useToaster();
-  const request = useRequest();
+  const createPin = useRequest('account.createPin');
   const { account } = useMe();
   const { wait } = useSessions();
   // Fixed on opening, since the account can change before the reply comes.
   const [current] = useState(account?.[kind] ?? null);
+  const setAddress = useRequest(current ? 'account.changeAddress' : 'account.addAddress');
   const [sent, setSent] = useState<SentCode | null>(null);
 
   function finish(outcome: 'added' | 'changed' | 'removed'): void {
@@ -61,7 +62,7 @@ export function AddressScreen({ navigation, route }: ScreenProps<'Address'>): Re
     if (current && !account?.hasPin) {
       return (
         <Card title={t('account.createPin')}>
-          <NewPinEntry onChosen={(pin) => request('account.createPin', { pin })} />
+          <NewPinEntry onChosen={(pin) => createPin({ pin })} />
         </Card>
       );
     }
@@ -69,9 +70,7 @@ export function AddressScreen({ navigation, route }: ScreenProps<'Address'>): Re
       return (
         <CodeCard
           sent={sent}
-          onProof={(proof) =>
-            request(current ? 'account.changeAddress' : 'account.addAddress', proof)
-          }
+          onProof={setAddress}
           onDone={() => finish(current ? 'changed' : 'added')}
         />
       );

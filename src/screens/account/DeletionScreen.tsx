@@ -58,7 +58,7 @@ function MoneyLeft(): ReactNode {
 
 export function DeletionScreen(): ReactNode {
   const { t, format } = useLocale();
-  const request = useRequest();
+  const requestDeletion = useRequest('account.requestDeletion');
   const time = format.dateAndTime(useRoughNow() + DELETION_WAIT_MS);
   const { deletionRequestedAt: requestedAt = null, claimReference = null } = useMe().account ?? {};
   const [isConfirming, setConfirming] = useState(false);
@@ -84,7 +84,7 @@ export function DeletionScreen(): ReactNode {
           title={t('deletion.confirmTitle')}
           help={t('deletion.confirmHelp', { time })}
           confirmLabel={t('deletion.confirm')}
-          onConfirm={(pin) => request('account.requestDeletion', { pin })}
+          onConfirm={(pin) => requestDeletion({ pin })}
           onClose={() => setConfirming(false)}
         />
       )}

@@ -47,7 +47,8 @@ function DeviceRow({ session, onEnd }: { session: DeviceSession; onEnd?(): void 
 export function DevicesScreen(): ReactNode {
   const { t, explain } = useLocale();
   const toaster = useToaster();
-  const request = useRequest();
+  const endOtherSessions = useRequest('account.endOtherSessions');
+  const endSession = useRequest('account.endSession');
   const { own, others, wait } = useSessions();
   const [ending, setEnding] = useState<DeviceSession | 'all' | null>(null);
   const words = `devices.${ending === 'all' ? 'endAll' : 'endOne'}` as const;
@@ -87,8 +88,8 @@ export function DevicesScreen(): ReactNode {
           confirmLabel={t(`${words}.label`)}
           onConfirm={(pin) =>
             ending === 'all'
-              ? request('account.endOtherSessions', { pin })
-              : request('account.endSession', { sessionId: ending.id, pin })
+              ? endOtherSessions({ pin })
+              : endSession({ sessionId: ending.id, pin })
           }
           onDone={() => toaster.confirm(t(`${words}.done`))}
           onClose={() => setEnding(null)}

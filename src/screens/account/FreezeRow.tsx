@@ -11,10 +11,10 @@ import { useLocale } from '@/i18n/locale';
 export function FreezeRow(): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const request = useRequest();
+  const freeze = useRequest('wallet.freeze');
   const isFrozen = useIsFrozen();
   const [isUnfreezing, setUnfreezing] = useState(false);
-  const freezing = useAction(() => request('wallet.freeze', {}), {
+  const freezing = useAction(() => freeze({}), {
     success: () => toaster.confirm(t('safeguards.frozen')),
     refusal: toaster.explain,
   });

@@ -16,7 +16,8 @@ import { FreezeRow } from './FreezeRow';
 export function SecureAccountScreen({ navigation }: ScreenProps<'SecureAccount'>): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const request = useRequest();
+  const undoPin = useRequest('account.undoPin');
+  const rejectSignIn = useRequest('account.rejectSignIn');
   const { canUndoPin } = useSessions();
 
   function finish(): void {
@@ -31,11 +32,11 @@ export function SecureAccountScreen({ navigation }: ScreenProps<'SecureAccount'>
           <Text>{t(canUndoPin ? 'devices.undoHelp' : 'devices.secureHelp')}</Text>
           {canUndoPin ? (
             <NewPinEntry
-              onChosen={(newPin) => request('account.undoPin', { newPin })}
+              onChosen={(newPin) => undoPin({ newPin })}
               onDone={finish}
             />
           ) : (
-            <PinPrompt onPin={(pin) => request('account.rejectSignIn', { pin })} onDone={finish} />
+            <PinPrompt onPin={(pin) => rejectSignIn({ pin })} onDone={finish} />
           )}
         </Card>
         <FreezeRow />

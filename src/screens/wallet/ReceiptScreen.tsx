@@ -28,8 +28,8 @@ function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry 
   const { returnPayment } = useChatMoney();
   const precheck = usePrecheck();
   const payer = usePerson(entry.counterpartyId);
-  const request = useRequest();
-  const declining = useAction(() => request('wallet.declineReturn', { refId: entry.refId }), {
+  const declineReturn = useRequest('wallet.declineReturn');
+  const declining = useAction(() => declineReturn({ refId: entry.refId }), {
     refusal: useToaster().explain,
   });
   const [isConfirming, setConfirming] = useState(false);

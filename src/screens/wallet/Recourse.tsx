@@ -12,11 +12,11 @@ import { useLocale } from '@/i18n/locale';
 export function Recourse({ entry: opened }: { entry: LedgerEntry }): ReactNode {
   const { t } = useLocale();
   const toaster = useToaster();
-  const request = useRequest();
+  const askForReturn = useRequest('wallet.askForReturn');
   const { refId, type, counterpartyId, isReturned, returnRequest } =
     useLiveEntry(opened.refId) ?? opened;
   const [isReporting, setReporting] = useState(false);
-  const asking = useAction(() => request('wallet.askForReturn', { refId }), {
+  const asking = useAction(() => askForReturn({ refId }), {
     success: () => toaster.confirm(t('recourse.asked')),
     refusal: toaster.explain,
   });

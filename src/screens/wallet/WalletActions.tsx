@@ -66,5 +66,5 @@ export function WalletActions(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', gap: SPACE.tight },
+  action: { flex: 1, alignItems: 'center', gap: SPACE.tight, paddingHorizontal: 2 },
 });

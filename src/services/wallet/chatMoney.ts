@@ -7,7 +7,6 @@ import { succeed, type Result } from '@domain/result';
 import { billSchema, storedBillSchema, type Bill, type StoredBill } from '@domain/wallet/bill';
 import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { WalletStore } from '@/stores/walletStore';
-import type { Action } from '../core/api';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
@@ -24,9 +23,6 @@ export interface ChatMoney {
   dueBills: LiveList;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
-  sendBill: Action<'wallet.sendBill'>;
-  changeBill: Action<'wallet.changeBill'>;
-  openEidiya: Action<'wallet.openEidiya'>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
   returnPayment(
     details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
@@ -70,9 +66,6 @@ export function createChatMoney(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
       ledgerEntrySchema,
     ),
-    sendBill: (input) => request('wallet.sendBill', input),
-    changeBill: (input) => request('wallet.changeBill', input),
-    openEidiya: (input) => request('wallet.openEidiya', input),
     payBill: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
