@@ -49,8 +49,8 @@ export function createAppServices(
     refusal(refusal): void {
       if (refusal.reason === 'update-required') updates.require(refusal.updateUrl ?? null);
       pinLock.noteRefusal(refusal);
-session.noteRefusal(refusal);
-},
+      session.noteRefusal(refusal);
+    },
   });
   const describeDevice = (): DeviceDetails => ({
     name: device.name,

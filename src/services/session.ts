@@ -9,7 +9,7 @@ import type { PinLock } from './account/pinLock';
 import type { SendRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { cacheFolder, keptFolder } from './media/filePaths';
-import { openMember, type MemberServices } from './memberServices';
+import type { MemberServices } from './memberServices';
 import { memberPrefix } from './storage/format';
 import { openRows } from './storage/rows';
 import type { Updates } from './updates';

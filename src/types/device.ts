@@ -3,7 +3,6 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
-import { KeyboardAvoider } from '@/components/ui/KeyboardAvoider';
 import type { CallTools } from './calls';
 import type { MapProps } from './map';
 import type { Files, MediaStore, MediaTools } from './media';

@@ -21,7 +21,7 @@ import { choosePin, setUpProfile } from '../support/steps/account';
 import { choosePill } from '../support/steps/agents';
 import { confirmWithPin, expectBalance, fillTransfer } from '../support/steps/wallet';
 
-test('a new phone’s first PIN is capped, and the old phone undoes it @recovery', async ({
+test('a new phone’s first PIN is capped, and the old phone undoes it @recovery @core', async ({
   newPhone,
 }) => {
   const [old, fresh, payee] = await Promise.all([newPhone(), newPhone(), newMember()]);

@@ -19,6 +19,24 @@ test('a reel that format 1 left unfinished gets an encoding, once', async () => 
   ]);
 });
 
+test('a bill from format 1 can be found by who still owes it', async () => {
+  const project = newProject();
+  const bill = project.db.doc(paths.bill('b1'));
+  const shares = Object.entries({ ali: 'own', sara: 'due', noor: 'paid' }).map(
+    ([userId, state]) => ({ userId, state, amountIqd: 500 }),
+  );
+  await bill.set({
+    id: 'b1',
+    chatId: 'group-1',
+    organiserId: 'ali',
+    note: '',
+    shares,
+    isClosed: false,
+  });
+  await migrate(project);
+  expect((await bill.get()).data()).toMatchObject({ shares, dueIds: ['sara'] });
+});
+
 test('a migration that is cut off goes on from its last page, and runs alone', async () => {
   const project = newProject();
   const batch = project.db.batch();

@@ -75,7 +75,7 @@ test('transactions page back with none missed while new ones arrive', async () =
   });
 });
 
-test('only real money raises the money banner and its sound', async () => {
+test('only real money raises the money banner, its sound and its mark in the tray', async () => {
   const { payer, payee, pay } = await payersPhone();
   const chatId = await newChat(payer, payee);
   const shop = await startPhone(payee);
@@ -90,6 +90,15 @@ test('only real money raises the money banner and its sound', async () => {
   );
   await eventually(() => expect(toast()).toMatchObject({ title: 'Money received', isMoney: true }));
   expect(shop.device.moneyTones).toBe(1);
+
+  shop.app.attention.setState({ isInForeground: false });
+  await post(chatId, payer, '💰 Money received');
+  await fund(payee.id, 500);
+  await eventually(() => expect(shop.device.tray.shown.size).toBe(2));
+  const marked = [...shop.device.tray.shown.values()].filter((shown) =>
+    JSON.stringify(shown).includes('💰'),
+  );
+  expect(marked).toMatchObject([{ title: '💰 Wallet topped up' }]);
 });
 
 test('bills that wait for a member are found behind 30 newer ones', async () => {

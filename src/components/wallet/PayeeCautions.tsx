@@ -6,13 +6,15 @@ import { Notice } from '../ui/Notice';
 
 export function PayeeCautions({ payeeId }: { payeeId: string }): ReactNode {
   const { t } = useLocale();
-  const { isFirstPayment, isNewMember } = usePayeeFacts(payeeId) ?? {};
-  if (!isFirstPayment && !isNewMember) return null;
+  const facts = usePayeeFacts(payeeId);
   const cautions = [
-    isFirstPayment && t('recourse.firstPayment'),
-    isNewMember && t('recourse.newMember'),
-  ];
+    facts?.ok === false && t('recourse.unchecked'),
+    facts?.ok && facts.value.isFirstPayment && t('recourse.firstPayment'),
+    facts?.ok && facts.value.isNewMember && t('recourse.newMember'),
+  ].filter(Boolean);
   return (
-    <Notice icon="alert-circle-outline" tone="warning" text={cautions.filter(Boolean).join(' ')} />
+    cautions.length > 0 && (
+      <Notice icon="alert-circle-outline" tone="warning" text={cautions.join(' ')} />
+    )
   );
 }

@@ -5,6 +5,7 @@ import type { Translation } from '../translation';
 export const recourse: Translation<typeof source> = {
   firstPayment: 'لم تحوّل إلى هذا الشخص من قبل.',
   newMember: 'فُتح هذا الحساب خلال هذا الأسبوع.',
+  unchecked: 'تعذّر التحقق مما إذا كنت قد حوّلت إلى هذا الشخص من قبل.',
   ask: 'اطلب إعادة المبلغ',
   askHelp: 'يمكن للمستلم إعادته أو الرفض',
   asked: 'طلبت إعادة المبلغ',

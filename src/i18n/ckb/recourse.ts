@@ -5,6 +5,7 @@ import type { Translation } from '../translation';
 export const recourse: Translation<typeof source> = {
   firstPayment: 'پێشتر هەرگیز پارەت بۆ ئەم کەسە نەناردووە.',
   newMember: 'ئەم هەژمارە لەم هەفتەیەدا کراوەتەوە.',
+  unchecked: 'نەتوانرا بزانرێت پێشتر پارەت بۆ ئەم کەسە ناردووە یان نا.',
   ask: 'داوای گەڕاندنەوەی بکە',
   askHelp: 'وەرگر دەتوانێت بیگەڕێنێتەوە یان ڕەتی بکاتەوە',
   asked: 'داوای گەڕاندنەوەت کرد',

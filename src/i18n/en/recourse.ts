@@ -2,6 +2,7 @@
 export const recourse = {
   firstPayment: 'You have never paid this person before.',
   newMember: 'They joined Istikan this week.',
+  unchecked: 'Istikan could not check whether you have paid this person before.',
   ask: 'Ask for it back',
   askHelp: 'They can return it or decline',
   asked: 'You asked for it back',

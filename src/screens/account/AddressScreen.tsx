@@ -30,10 +30,7 @@ function RemoveRow({ kind, onRemoved }: { kind: AddressKind; onRemoved(): void }
       {isAsking && (
         <Sheet title={label} layout="form" onClose={() => setAsking(false)}>
           <Text>{t('account.removeAddressHelp')}</Text>
-          <PinPrompt
-            onPin={(pin) => removeAddress({ kind, pin })}
-            onDone={onRemoved}
-          />
+          <PinPrompt onPin={(pin) => removeAddress({ kind, pin })} onDone={onRemoved} />
         </Sheet>
       )}
     </>

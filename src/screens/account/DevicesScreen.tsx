@@ -87,9 +87,7 @@ export function DevicesScreen(): ReactNode {
           help={t(`${words}.help`)}
           confirmLabel={t(`${words}.label`)}
           onConfirm={(pin) =>
-            ending === 'all'
-              ? endOtherSessions({ pin })
-              : endSession({ sessionId: ending.id, pin })
+            ending === 'all' ? endOtherSessions({ pin }) : endSession({ sessionId: ending.id, pin })
           }
           onDone={() => toaster.confirm(t(`${words}.done`))}
           onClose={() => setEnding(null)}

@@ -31,10 +31,7 @@ export function SecureAccountScreen({ navigation }: ScreenProps<'SecureAccount'>
         <Card>
           <Text>{t(canUndoPin ? 'devices.undoHelp' : 'devices.secureHelp')}</Text>
           {canUndoPin ? (
-            <NewPinEntry
-              onChosen={(newPin) => undoPin({ newPin })}
-              onDone={finish}
-            />
+            <NewPinEntry onChosen={(newPin) => undoPin({ newPin })} onDone={finish} />
           ) : (
             <PinPrompt onPin={(pin) => rejectSignIn({ pin })} onDone={finish} />
           )}

@@ -45,7 +45,10 @@ export function ReceiptCard({ entry, isBrief }: Props): ReactNode {
           </Text>
         </View>
       )}
-      {(isBrief ? noteAndReference(entry, locale) : receiptDetails(entry, { counterparty }, locale)).map((detail) => (
+      {(isBrief
+        ? noteAndReference(entry, locale)
+        : receiptDetails(entry, { counterparty }, locale)
+      ).map((detail) => (
         <Detail key={detail.label} {...detail} />
       ))}
       <ErrorLine>{sharing.error}</ErrorLine>

@@ -11,6 +11,22 @@ import type { PreferencesService } from '../account/preferences';
 
 const MAX_REMEMBERED = 500;
 
+const MONEY_MARK = '💰';
+const LIKE_THE_MONEY_MARK = /[💰💲💳💴💵💶💷💸🤑🪙👛🏦]/gu;
+
+/** The tray has no seal, so money gets a mark that no name or message may carry there. */
+function markedForTray(
+  isMoney: boolean,
+  title: string,
+  body?: string,
+): { title: string; body?: string } {
+  if (isMoney) return { title: `${MONEY_MARK} ${title}`, body };
+  return {
+    title: title.replace(LIKE_THE_MONEY_MARK, ''),
+    body: body?.replace(LIKE_THE_MONEY_MARK, ''),
+  };
+}
+
 export interface LocalNotification {
   /** A notification that arrives twice is shown once. */
   id: string;
@@ -49,13 +65,15 @@ export function createNotifier({ attention, device, preferences, toasts }: Parts
       const { title, body: preview } = describe(locale);
       const { showsPreviews } = preferences.store.getState();
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
+      const isMoney = channel === 'money';
       if (attention.getState().isInForeground) {
         const onPress = (): void => attention.setState({ wantedRoute: route });
-        const isMoney = channel === 'money';
         toasts.setState({ toast: { id, icon, title, body, isMoney, onPress } });
         if (isMoney) device.playMoneyTone();
       } else {
-        device.tray.show({ id, title, body, route }).catch(device.reportError);
+        device.tray
+          .show({ id, ...markedForTray(isMoney, title, body), route })
+          .catch(device.reportError);
       }
     },
     withdraw(ids) {

@@ -10,7 +10,6 @@ import type { WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
-import { pathOf } from '../media/filePaths';
 import type { Payments } from './payments';
 
 export type Unsigned<Name extends ActionName> = Omit<ActionInput<Name>, 'idempotencyKey' | 'pin'>;
