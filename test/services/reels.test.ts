@@ -1,8 +1,8 @@
 import { paths } from '@domain/paths';
-import { eventually } from '../support/eventually';
-import { newMember, read } from '../support/fixtures';
+import { eventually, until } from '../support/eventually';
+import { db, newMember, read, suspend } from '../support/fixtures';
 import { startPhone } from '../support/headlessPhone';
-import { taggedVideo } from '../support/mediaFiles';
+import { taggedPhoto, taggedVideo } from '../support/mediaFiles';
 import { newPost } from '../support/posts';
 import { wholeFeed } from '../support/reels';
 
@@ -32,6 +32,34 @@ test('a reel that is published offline outlives a restart, and then goes out onc
   await eventually(async () =>
     expect(await phone.device.files.list(`kept/${author.id}`)).toEqual([]),
   );
+});
+
+test('a post that landed unanswered, was then refused and is edited, shows the edit', async () => {
+  const author = await newMember();
+  const [phone, { postId }] = await Promise.all([
+    startPhone(author),
+    newPost(author, { caption: 'First try' }),
+  ]);
+  const { publisher, uploads } = phone.member.media;
+  const { uri } = phone.device.files.picked('image', await taggedPhoto());
+  const photos = [{ mediaKey: (await uploads.keep('image', uri)).value, aspect: 1 }];
+  const work = {
+    kind: 'post',
+    id: postId,
+    photos,
+    caption: 'First try',
+    taggedUserIds: [],
+    coAuthorId: null,
+  };
+  await suspend(author);
+  await publisher.publish(work);
+  await until(() => publisher.store.getState().publications[postId].refusal);
+
+  await db.doc(paths.account(author.id)).update({ suspension: null });
+  const edited = { ...work, caption: 'Edited' };
+  publisher.saveDraft(edited);
+  await publisher.publish(edited);
+  await until(async () => (await read(paths.post(postId)))?.caption === 'Edited');
 });
 
 test('a like and a hidden account outlive a restart, and a like that was taken back stays so', async () => {

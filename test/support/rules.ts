@@ -10,7 +10,7 @@ import { CHAT } from './chatData';
 import { createNetworkProxy } from './networkProxy';
 
 // Reads are listen streams too, which must not close under another test's commit.
-const line = createNetworkProxy();
+const proxy = createNetworkProxy();
 let environment;
 
 /** `null` is a signed-out client. */
@@ -59,10 +59,10 @@ beforeAll(async () => {
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: {
       host: '127.0.0.1',
-      port: await line.forwardGrpc(portsFromEnvironment().firestore),
+      port: await proxy.forwardGrpc(portsFromEnvironment().firestore),
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });
 });
 beforeEach(resetProject);
-afterAll(() => environment.cleanup().finally(line.close));
+afterAll(() => environment.cleanup().finally(proxy.close));

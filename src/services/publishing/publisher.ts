@@ -17,6 +17,7 @@ import {
 } from '@/stores/publicationsStore';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
+import { whenState } from '@/utils/whenState';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { withRetry } from '../core/retry';
 import type { Downloads } from '../media/downloads';
@@ -74,10 +75,17 @@ export function createPublisher(
     retractions.add(subject);
   }
 
+  function retractIfSubmitted(id: string): void {
+    const found = find(id);
+    const subject = found && !found.isDraft && publishedAs(found);
+    if (subject) retract(subject);
+  }
+
   async function deliver(start: SavedPublication): Promise<Result<SavedPublication>> {
     const { work } = start;
     const whileWanted = <Value>(send: () => Promise<Result<Value>>): Promise<Result<Value>> =>
       withRetry(context, async () => (find(work.id) ? send() : CANCELLED));
+    await whenState(retractions.pending, (pending) => !pending[work.id]);
     let saved = start;
 
     for (const key of filesOf(work).filter((one) => !(one in start.uploadedKeys))) {
@@ -133,6 +141,8 @@ export function createPublisher(
       for (const saved of sortBy(all(), ['turn'])) if (!saved.isDraft) scope.run(run(saved));
     },
     saveDraft(work) {
+      // An earlier try may have landed unanswered, and the server never rewrites a post.
+      if (work.kind === 'post') retractIfSubmitted(work.id);
       const before = find(work.id)?.work;
       if (isEmptyWork(work)) return before && scope.run(forget(before, 'cancel'));
 
@@ -155,8 +165,7 @@ export function createPublisher(
     discard(id) {
       const found = find(id);
       if (!found) return;
-      const subject = !found.isDraft && publishedAs(found);
-      if (subject) retract(subject);
+      retractIfSubmitted(id);
       scope.run(forget(found.work, 'cancel'));
     },
     adoptUnfinishedReels: () =>

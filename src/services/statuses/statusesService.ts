@@ -5,7 +5,7 @@ import { pickBy } from 'es-toolkit/object';
 import { limit, orderBy, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { z } from 'zod';
 import { collectionGroups, collections, paths } from '@domain/paths';
-import type { Result } from '@domain/result';
+import { DONE, type Result } from '@domain/result';
 import {
   ringSchema,
   STATUS_LIFE_MS,
@@ -52,6 +52,18 @@ export function createStatusesService(
   const keeper = createRingKeeper(context, store, downloads);
   const inTurn = takeTurns();
   context.onSuccess('statuses.delete', (_, { statusId }) => keeper.drop([statusId]));
+
+  const viewings = context.mutations.define({
+    name: 'viewings',
+    schema: z.object({ statusId: z.string() }),
+    keyOf: ({ statusId }) => statusId,
+    async send({ statusId }) {
+      const viewing = { statusId, viewerId: userId, viewedAt: serverTimestamp() };
+      // Denied if another device saw it first, or it has just gone.
+      await setDoc(database.doc(paths.viewing(statusId, userId)), viewing).catch(noop);
+      return DONE;
+    },
+  });
 
   async function fetchOnce(id: string): Promise<void> {
     if (id in store.getState().statuses) return;
@@ -132,9 +144,7 @@ export function createStatusesService(
     markSeen(statusId) {
       if (statusId in store.getState().seenStatuses) return;
       noteSeen({ [statusId]: clock.now() });
-      const viewing = { statusId, viewerId: userId, viewedAt: serverTimestamp() };
-      // Denied if another device saw it first, or it has just gone.
-      setDoc(database.doc(paths.viewing(statusId, userId)), viewing).catch(noop);
+      viewings.add({ statusId });
     },
     viewings: (statusId) =>
       pagesOf(

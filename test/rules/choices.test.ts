@@ -1,0 +1,48 @@
+// A choice that arrives late must not undo a later one.
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { paths } from '@domain/paths';
+import { HOUR_MS } from '@domain/time';
+import { CHAT, messageData } from '../support/chatData';
+import { clientOf, isAllowed, seed } from '../support/rules';
+
+const SETTINGS = paths.chatSettings('owner', CHAT);
+const REACTION = { messageId: 'm0', userId: 'owner', emoji: '🌹', isCounted: false };
+
+async function allowedInTurn(path, fieldsAt, hoursFromNow) {
+  await seed({ [paths.message(CHAT, 'm0')]: messageData() });
+  const now = Date.now();
+  const document = doc(clientOf('owner'), path);
+  const allowed = [];
+  for (const hours of hoursFromNow) {
+    const fields = { ...fieldsAt(new Date(now + hours * HOUR_MS)), conversationId: CHAT };
+    allowed.push(
+      await isAllowed(
+        setDoc(document, { ...fields, updatedAt: serverTimestamp() }, { merge: true }),
+      ),
+    );
+  }
+  return allowed;
+}
+
+test.each([
+  ['a mute', SETTINGS, (at) => ({ mutedUntil: new Date(0), chosenAt: { mutedUntil: at } })],
+  ['a pin', SETTINGS, (at) => ({ pinnedAt: new Date(0), chosenAt: { pinnedAt: at } })],
+  ['a reaction', paths.reaction(CHAT, 'm0', 'owner'), (chosenAt) => ({ ...REACTION, chosenAt })],
+])('%s may be repeated or newer, but not older or from the future', async (_, path, fieldsAt) => {
+  expect(await allowedInTurn(path, fieldsAt, [-2, -2, -3, -1, 1])).toEqual([
+    true,
+    true,
+    false,
+    true,
+    false,
+  ]);
+});
+
+test.each(['clearedAt', 'deletedAt'])('%s never moves back', async (field) => {
+  expect(await allowedInTurn(SETTINGS, (at) => ({ [field]: at }), [-2, -3, -1])).toEqual([
+    true,
+    false,
+    true,
+  ]);
+  expect(await allowedInTurn(SETTINGS, () => ({ [field]: 'later' }), [0])).toEqual([false]);
+});
