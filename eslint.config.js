@@ -71,9 +71,18 @@ const NOT_ON_PHONES = [
     object: 'Intl',
     property,
   })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Iterator' },
   { object: 'crypto' },
   { property: 'toSorted' },
 ].map((name) => ({ ...name, message: 'Hermes cannot be counted on for this.' }));
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values)$/]',
+  message: 'Hermes has no iterator helpers: spread the iterator into an array.',
+};
 const banning = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });
@@ -118,7 +127,10 @@ module.exports = defineConfig(
   {
     // Node and browsers have all of these, so no test would notice one.
     files: ['{src,domain}/**/*.{ts,tsx}'],
-    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_ON_PHONES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
+    },
   },
   {
     files: ['domain/**/*.ts'],
@@ -135,6 +147,7 @@ module.exports = defineConfig(
       ...banning(FIREBASE, DATA_LAYERS),
       'no-restricted-syntax': [
         'error',
+        ITERATOR_HELPER,
         {
           selector: 'Property[key.name=/^((margin|padding)(Left|Right)|border(Left|Right).*)$/]',
           message: 'Use Start or End, so that the layout mirrors.',

@@ -14,9 +14,10 @@ const settings = readSettings({
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_LINKS_URL: process.env.EXPO_PUBLIC_LINKS_URL,
   EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN,
 });
-const device = createPhoneDevice(startCrashReports(settings.sentryDsn));
+const device = createPhoneDevice(startCrashReports(settings.sentryDsn), settings.linksUrl);
 const services = createAppServices(device, () =>
   createBackend(settings.firebase, getReactNativePersistence(device.secureStore)),
 );

@@ -3,11 +3,11 @@ import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import type { Persistence } from 'firebase/auth';
 import { StyleSheet, View } from 'react-native';
-import { createAppServices } from '@/services/appServices';
+import { createAppServices, type AppServices } from '@/services/appServices';
 import type { Device } from '@/types/device';
 import { App } from '../App';
 import { createEmulatorBackend } from './emulatorBackend';
-import { openListenerPushChannel } from './listenerPushChannel';
+import { createListenerPushChannel } from './listenerPushChannel';
 import { patchWebChannels } from './listening/patchWebChannels';
 import { withLoopback } from './loopbackCalls';
 import { createDevServerClient } from './panel/devServerClient';
@@ -15,7 +15,8 @@ import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
 
 interface Surroundings {
-  device: Device;
+  /** A browser has no push channel of its own. */
+  device: Omit<Device, 'push'>;
   servedFrom: URL;
   getPersistence(): Persistence;
 }
@@ -30,10 +31,10 @@ export function runApp({
     patchWebChannels();
     return createEmulatorBackend(hostname, ports, getPersistence());
   });
-  const services = createAppServices(
-    { ...device, calls: withLoopback(device.calls) },
+  const push = createListenerPushChannel(() => services);
+  const services: AppServices = createAppServices(
+    { push, ...device, calls: withLoopback(device.calls) },
     getBackend,
-    openListenerPushChannel,
   );
   const devServer = createDevServerClient(
     `http://${hostname}:${ports.devServer}`,

@@ -1,7 +1,15 @@
-// `npm run build`: the release functions, and the release app for Android and iOS, under dist/.
+// `npm run build`: the release functions, the app for Android and iOS, and its links' site, under dist/.
 // It fails if anything from dev/ or test/ is inside either, or if the app lacks a setting.
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { Argument, program } from 'commander';
 import { buildSync } from 'esbuild';
@@ -10,9 +18,11 @@ import { QUIET_EXPO } from '../dev/stack/environment';
 import functionsManifest from '../functions/package.json';
 import { checkReleaseSources } from './checkReleaseSources';
 import { functionsBundleOptions } from './functionsBundle';
+import { linksSiteFiles } from './linksSite';
 
 const APP_DIR = 'dist/app';
 const FUNCTIONS_DIR = 'dist/functions';
+const SITE_DIR = 'dist/site';
 const PLATFORMS = ['android', 'ios'];
 
 function checkSourceMap(
@@ -40,9 +50,20 @@ function buildFunctions(): void {
   });
 }
 
+function buildSite(linksUrl: string): void {
+  for (const [name, text] of Object.entries(linksSiteFiles(process.env))) {
+    const file = path.join(SITE_DIR, name);
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, text);
+  }
+  console.log(`site: serve ${SITE_DIR}/ at ${linksUrl}`);
+}
+
 function buildApp(): void {
   if (existsSync('.env')) process.loadEnvFile();
-  const { projectId } = readSettings(process.env).firebase;
+  const { firebase, linksUrl } = readSettings(process.env);
+  rmSync(SITE_DIR, { recursive: true, force: true });
+  if (linksUrl) buildSite(linksUrl);
 
   const flags = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps'];
   // Hermes has no compiler for Linux on Arm.
@@ -56,7 +77,7 @@ function buildApp(): void {
     const folder = `${APP_DIR}/_expo/static/js/${platform}`;
     const map = readdirSync(folder).find((file) => file.endsWith('.map'));
     checkSourceMap(platform, `${folder}/${map}`, (source) => source.replace(/^\//, ''));
-    if (!readFileSync(`${folder}/${map?.replace(/\.map$/, '')}`).includes(projectId)) {
+    if (!readFileSync(`${folder}/${map?.replace(/\.map$/, '')}`).includes(firebase.projectId)) {
       throw new Error(`The ${platform} release was built with other settings`);
     }
   }

@@ -1,5 +1,6 @@
 // A browser tab standing in for a phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { DONE, refuse, succeed } from '@domain/result';
 import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
@@ -10,6 +11,7 @@ import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
 import { browserMediaTools } from './browserMediaTools';
 import { browserPermissions } from './browserPermissions';
+import { onDrop } from './browserShares';
 import { onStep } from './browserSteps';
 import { createBrowserTray } from './browserTray';
 
@@ -29,7 +31,7 @@ const network: Network = {
   },
 };
 
-export function createBrowserDevice(): Device {
+export function createBrowserDevice(): Omit<Device, 'push'> {
   return {
     storage: AsyncStorage,
     secureStore: tabStore,
@@ -37,7 +39,10 @@ export function createBrowserDevice(): Device {
     files: browserFiles,
     mediaTools: browserMediaTools,
     network,
+    appState: AppState,
     tray: createBrowserTray(),
+    linksUrl: null,
+    onShare: onDrop,
     onStep,
     languageTags: navigator.languages,
     newId: () => crypto.randomUUID(),

@@ -1,9 +1,9 @@
 // The browser's notifications, standing in for a phone's tray while the tab is hidden.
-import type { Route, Tray } from '@/types/notifications';
+import type { Tray, TrayResponse } from '@/types/notifications';
 
 export function createBrowserTray(): Tray {
   const shown = new Map<string, Notification>();
-  const listeners = new Set<(route: Route) => void>();
+  let respond: ((response: TrayResponse) => Promise<void>) | undefined;
 
   async function dismiss(id: string): Promise<void> {
     shown.get(id)?.close();
@@ -17,7 +17,7 @@ export function createBrowserTray(): Tray {
       const notification = new Notification(title, { body, tag: id });
       notification.onclick = () => {
         focus();
-        for (const listener of listeners) listener(route);
+        void respond?.({ button: null, route });
       };
       shown.set(id, notification);
     },
@@ -25,9 +25,6 @@ export function createBrowserTray(): Tray {
     async dismissAll() {
       await Promise.all([...shown.keys()].map(dismiss));
     },
-    onTap(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onResponse: (handler) => void (respond = handler),
   };
 }

@@ -4,7 +4,7 @@ import type { Device } from '@/types/device';
 
 export function useDevice(): Pick<
   Device,
-  'MapView' | 'openInMaps' | 'openSettings' | 'reportError' | 'shareText' | 'vibrate'
+  'MapView' | 'openInMaps' | 'openSettings' | 'push' | 'reportError' | 'shareText' | 'vibrate'
 > {
   return useAppServices().device;
 }

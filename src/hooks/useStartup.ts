@@ -14,7 +14,10 @@ export function useStartup(): { isReady: boolean } {
   const isReady = isRestored && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    services.restore().then(() => setRestored(true), showBoundary);
+    services
+      .restore()
+      .then(services.appLock.protectWindow)
+      .then(() => setRestored(true), showBoundary);
   }, [services, showBoundary]);
 
   // Deferred, so that the first screen is drawn before Firebase's code loads.

@@ -1,25 +1,15 @@
 // The phone's files.
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { CHUNK_TYPE, type ByteRange } from '@domain/media/file';
 import type { Files } from '@/types/media';
+import { downloadResuming } from './download';
 import { openInAnotherApp, shareWithAnotherApp } from './otherApps';
+import { withScratchFile } from './scratchFile';
 
 type Listing = Awaited<ReturnType<Files['list']>>;
 
 const rootOf = (path: string): Directory =>
   path.startsWith('cache/') ? Paths.cache : Paths.document;
-
-async function withScratchFile<Value>(work: (scratch: File) => Promise<Value>): Promise<Value> {
-  const name = `scratch-${randomUUID()}`;
-  try {
-    return await work(new File(Paths.cache, name));
-  } finally {
-    // A new object, because moving a file changes where the old one points.
-    const leftOver = new File(Paths.cache, name);
-    if (leftOver.exists) leftOver.delete();
-  }
-}
 
 // By way of a scratch file, so that half a file is never taken for a whole one.
 function writeWhole(path: string, fill: (scratch: File) => Promise<unknown>): Promise<void> {
@@ -66,15 +56,8 @@ export const phoneFiles: Files = {
   },
   sizeOf: async (uri) => new File(uri).size,
   copyIn: (uri, path) => writeWhole(path, (scratch) => new File(uri).copy(scratch)),
-  download: (url, path, { onProgress, signal }, headers) =>
-    writeWhole(path, (scratch) =>
-      File.downloadFileAsync(url, scratch, {
-        headers,
-        signal,
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-      }),
-    ),
+  download: (url, path, progress, headers) =>
+    writeWhole(path, (scratch) => downloadResuming(url, scratch, progress, headers?.range)),
   join: (partPaths, path) =>
     writeWhole(path, async (scratch) => {
       scratch.create();

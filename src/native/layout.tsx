@@ -10,12 +10,17 @@ function keepForNextLaunch(direction: Direction): void {
   I18nManager.forceRTL(direction === 'rtl');
 }
 
-export async function switchDirection(direction: Direction): Promise<void> {
+export async function switchDirection(
+  direction: Direction,
+  beforeRestart: () => Promise<void>,
+): Promise<void> {
   keepForNextLaunch(direction);
-  if (I18nManager.isRTL !== (direction === 'rtl')) await reloadAppAsync('Direction changed');
+  if (I18nManager.isRTL === (direction === 'rtl')) return;
+  await beforeRestart();
+  await reloadAppAsync('Direction changed');
 }
 
-// The style covers a first launch on a phone whose own language runs the other way from ours.
+// The style covers the first launch after the phone's own language has changed direction.
 export function PhoneFrame({
   direction,
   children,

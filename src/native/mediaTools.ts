@@ -1,29 +1,24 @@
 // What the phone does to photos, videos and sound. No library loads before its first use.
-import { clearVideoCacheAsync } from 'expo-video';
+import { clearVideoCacheAsync, setVideoCacheSizeAsync } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
-import { Video } from 'react-native-compressor';
-import { MAX_VIDEO_PIXELS } from '@domain/media/file';
+import { MEGABYTE } from '@domain/media/file';
 import type { MediaTools } from '@/types/media';
 import { captureView } from './captureView';
-import { moveIntoCache } from './files';
+import { compressVideo } from './compressVideo';
 import { pick } from './pickers';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
 
+// Reels are cached by URL, and their URLs expire, so the default of 1 GB would mostly be dead weight.
+const STREAM_CACHE_BYTES = 100 * MEGABYTE;
+
+/** No video player may be open. */
+export const limitStreamCache = (): Promise<void> => setVideoCacheSizeAsync(STREAM_CACHE_BYTES);
+
 export const phoneMediaTools: MediaTools = {
   pick,
   shrinkPhoto,
-  compressVideo: (uri, { onProgress, signal }) =>
-    Video.compress(
-      uri,
-      {
-        maxSize: MAX_VIDEO_PIXELS,
-        progressDivider: 2,
-        getCancellationId: (id) =>
-          signal.addEventListener('abort', () => Video.cancelCompression(id)),
-      },
-      onProgress,
-    ).then(moveIntoCache),
+  compressVideo,
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   captureView,
   openSound,

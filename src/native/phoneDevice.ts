@@ -3,23 +3,30 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { createPhoneCallTools } from './calls/phoneCallTools';
 import { confirmOwner } from './confirmOwner';
 import { phoneFiles } from './files';
+import { onShare } from './incomingShares';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
-import { phoneMediaTools } from './mediaTools';
+import { limitStreamCache, phoneMediaTools } from './mediaTools';
 import { createNetwork } from './network';
+import { createPhoneNotifications } from './notifications/phoneNotifications';
 import { openInMaps } from './otherApps';
 import { phonePermissions } from './permissions';
 import { canShowMap, PhoneMap } from './PhoneMap';
 import { readPosition } from './position';
+import { hideFromRecents } from './recents';
 import { createSecureStore } from './secureStore';
-import { tray } from './tray';
 
-export function createPhoneDevice(reportError: Device['reportError']): Device {
+export function createPhoneDevice(
+  reportError: Device['reportError'],
+  linksUrl: string | null = null,
+): Device {
+  const { push, tray } = createPhoneNotifications(reportError);
+  limitStreamCache().catch(reportError);
   return {
     storage: AsyncStorage,
     secureStore: createSecureStore(),
@@ -27,7 +34,12 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
     files: phoneFiles,
     mediaTools: phoneMediaTools,
     network: createNetwork(),
+    appState: AppState,
+    push,
     tray,
+    linksUrl,
+    onShare,
+    hideFromRecents: Platform.OS === 'android' ? hideFromRecents : undefined,
     languageTags: getLocales().map(({ languageTag }) => languageTag),
     newId: randomUUID,
     readAddressBook,
@@ -42,7 +54,8 @@ export function createPhoneDevice(reportError: Device['reportError']): Device {
       notificationAsync(feeling === 'success' ? Success : Failure).catch(reportError);
     },
     reportError,
-    switchDirection,
+    // A service that outlived the restart would have lost the task that keeps the timers going.
+    switchDirection: (direction) => switchDirection(direction, push.unregister),
     Frame: PhoneFrame,
     KeyboardAvoider: PhoneKeyboardAvoider,
     MapView: canShowMap() ? PhoneMap : null,

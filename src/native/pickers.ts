@@ -1,6 +1,7 @@
 // The system's camera, gallery and file pickers.
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   type ImagePickerResult,
@@ -9,7 +10,6 @@ import { MAX_FILES_AT_ONCE } from '@domain/media/file';
 import { MAX_REEL_S } from '@domain/reels/reel';
 import type { PickedFile, PickSource } from '@/types/media';
 
-const UNMEASURED = { width: 0, height: 0, durationMs: 0 };
 const SEVERAL = {
   allowsMultipleSelection: true,
   orderedSelection: true,
@@ -27,12 +27,7 @@ const LAUNCHERS: Record<Exclude<PickSource, 'documents'>, () => Promise<ImagePic
   'video-camera': () => launchCameraAsync({ mediaTypes: 'videos' }),
 };
 
-export async function pick(source: PickSource): Promise<PickedFile[]> {
-  if (source === 'documents') {
-    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
-    return (assets ?? []).map(({ uri, name }) => ({ kind: 'document', uri, name, ...UNMEASURED }));
-  }
-  const { assets } = await LAUNCHERS[source]();
+function filesOf({ assets }: ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ type, uri, fileName, width, height, duration }) => ({
     kind: type === 'video' ? 'video' : 'image',
     uri,
@@ -41,4 +36,24 @@ export async function pick(source: PickSource): Promise<PickedFile[]> {
     height,
     durationMs: duration ?? 0,
   }));
+}
+
+export function unmeasuredFile(uri: string, name: string, mimeType = ''): PickedFile {
+  const [type] = mimeType.split('/');
+  const kind = type === 'image' || type === 'video' ? type : 'document';
+  return { kind, uri, name, width: 0, height: 0, durationMs: 0 };
+}
+
+export async function pick(source: PickSource): Promise<PickedFile[]> {
+  if (source === 'documents') {
+    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+    return (assets ?? []).map(({ uri, name }) => unmeasuredFile(uri, name));
+  }
+  return filesOf(await LAUNCHERS[source]());
+}
+
+/** What was taken or chosen while Android closed the app behind the picker. */
+export async function recoverPicked(): Promise<PickedFile[]> {
+  const pending = await getPendingResultAsync();
+  return pending && 'assets' in pending ? filesOf(pending) : [];
 }

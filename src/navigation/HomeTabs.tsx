@@ -1,6 +1,7 @@
 // Home and its five tabs. Each tab's code loads when it is first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useIncomingShares } from '@/hooks/chats/useIncomingShares';
 import { useAttention } from '@/hooks/notifications/useAttention';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactNode {
   useAttention();
+  useIncomingShares();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

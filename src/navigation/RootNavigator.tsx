@@ -28,6 +28,7 @@ import { EidiyaScreen } from '@/screens/chatMoney/EidiyaScreen';
 import { NewEidiyaScreen } from '@/screens/chatMoney/NewEidiyaScreen';
 import { RequestScreen } from '@/screens/chatMoney/RequestScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { IncomingShareScreen } from '@/screens/chats/IncomingShareScreen';
 import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
 import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
 import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
@@ -69,6 +70,8 @@ import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// From iOS 26 a swipe anywhere goes back, which would take swipe-to-reply out of the chat.
+const EVERY_SCREEN = { headerShown: false, fullScreenGestureEnabled: false };
 // The chat stays laid out beneath, so it keeps its place and can scroll to what is sent from here.
 const OVER_THE_CHAT = { presentation: 'containedTransparentModal', animation: 'fade' } as const;
 // A stroke or a swipe there must not be taken for iOS's swipe back.
@@ -103,6 +106,7 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Person" getComponent={() => PersonScreen} />
 
       <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+      <Stack.Screen name="IncomingShare" getComponent={() => IncomingShareScreen} />
       <Stack.Screen name="SharedMedia" getComponent={() => SharedMediaScreen} />
 
       <Stack.Screen name="EditGroup" getComponent={() => EditGroupScreen} />
@@ -173,7 +177,7 @@ export function RootNavigator(): ReactNode {
       theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[authState]}</Stack.Navigator>
+      <Stack.Navigator screenOptions={EVERY_SCREEN}>{SCREENS[authState]}</Stack.Navigator>
     </NavigationContainer>
   );
 }

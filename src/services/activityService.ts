@@ -35,6 +35,7 @@ export function createActivityService(
     query: () => database.collection(collections.activity(userId)),
     schema: activitySchema,
     idOf: ({ id }) => id,
+    runsOffScreen: true,
   });
 
   async function announce(activity: Activity): Promise<void> {

@@ -3,6 +3,7 @@ import { once } from 'es-toolkit/function';
 import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
+import { onceSuccessful } from '@/utils/onceSuccessful';
 import { createAppLock, type AppLock } from './account/appLock';
 import { createPinLock, type PinLock } from './account/pinLock';
 import { createPreferences, type PreferencesService } from './account/preferences';
@@ -10,9 +11,11 @@ import { createSignIn, type SignIn } from './account/signIn';
 import { createRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { createClock, type Clock } from './core/clock';
-import type { OpenPushChannel } from './core/memberContext';
 import { openMember } from './memberServices';
+import { createBackground } from './notifications/background';
 import { createNotifier } from './notifications/notifier';
+import { respondToTray } from './notifications/trayResponses';
+import { watchAppState } from './notifications/watchAppState';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
@@ -27,15 +30,11 @@ export interface AppServices {
   session: Session;
   signIn: SignIn;
   toasts: ToastStore;
-  /** Loads what the device holds. It needs no network. */
+  /** Loads what the device holds, once. It needs no network. */
   restore(): Promise<void>;
 }
 
-export function createAppServices(
-  device: Device,
-  openBackend: () => Backend,
-  openPushChannel?: OpenPushChannel,
-): AppServices {
+export function createAppServices(device: Device, openBackend: () => Backend): AppServices {
   const getBackend = once(openBackend);
   const rows = openRows(device.storage, DEVICE_PREFIX);
   const clock = createClock(rows);
@@ -48,7 +47,8 @@ export function createAppServices(
   });
   const attention = createAttentionStore();
   const toasts = createToastStore();
-  const notifier = createNotifier({ attention, device, preferences, toasts });
+  const appLock = createAppLock(device);
+  const notifier = createNotifier({ appLock, attention, device, preferences, toasts });
   const session = createSession({
     device,
     getBackend,
@@ -61,15 +61,28 @@ export function createAppServices(
         device,
         getBackend,
         notifier,
-        openPushChannel,
         pinLock,
       }),
   });
 
-  const appLock = createAppLock(device);
   session.store.subscribe(({ member }) => {
     if (!member) appLock.forget().catch(device.reportError);
   });
+
+  const restore = onceSuccessful(async (): Promise<void> => {
+    await upgradeStorage(device.storage);
+    await Promise.all([
+      appLock.restore(),
+      clock.restore(),
+      pinLock.restore(),
+      preferences.restore(),
+      session.restore(),
+    ]);
+    background.register();
+  });
+  const background = createBackground({ attention, device, preferences, session, restore });
+  watchAppState(device, appLock, attention);
+  respondToTray({ attention, background, device, notifier });
 
   return {
     appLock,
@@ -81,15 +94,6 @@ export function createAppServices(
     session,
     signIn: createSignIn(request, getBackend, preferences),
     toasts,
-    async restore() {
-      await upgradeStorage(device.storage);
-      await Promise.all([
-        appLock.restore(),
-        clock.restore(),
-        pinLock.restore(),
-        preferences.restore(),
-        session.restore(),
-      ]);
-    },
+    restore,
   };
 }

@@ -10,8 +10,9 @@ import { createCallsService, type CallsService } from './calls/callsService';
 import { createChatsService, type ChatsService } from './chats/chatsService';
 import type { Backend } from './core/backend';
 import { createConnection, type Connection } from './core/connection';
-import { createDatabase } from './core/database';
+import { createDatabase, type Database } from './core/database';
 import type { MemberContext } from './core/memberContext';
+import { pauseOffScreen } from './core/pauseOffScreen';
 import { createScope } from './core/scope';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
@@ -43,6 +44,8 @@ interface Areas {
 export interface MemberServices extends Areas {
   userId: string;
   connection: Connection;
+  /** For a push channel that listens as the member. */
+  database: Database;
   engagement: EngagementService;
   groups: GroupsService;
   posts: PostsService;
@@ -54,14 +57,14 @@ export interface MemberServices extends Areas {
 
 interface Shared extends Pick<
   MemberContext,
-  'attention' | 'request' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
+  'attention' | 'request' | 'clock' | 'device' | 'notifier'
 > {
   getBackend(): Backend;
   pinLock: PinLock;
 }
 
 function createContext(userId: string, shared: Shared): MemberContext {
-  const { attention, request, clock, device, getBackend, notifier, openPushChannel } = shared;
+  const { attention, request, clock, device, getBackend, notifier } = shared;
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
@@ -82,10 +85,9 @@ function createContext(userId: string, shared: Shared): MemberContext {
       scope.isClosed() ? refuse('signed-out') : request(action, input),
     clock,
     connection: createConnection(userId, { database, scope, network }),
-    database,
+    database: pauseOffScreen(database, attention, scope),
     device,
     notifier,
-    openPushChannel,
     scope,
     durableStore: createDurableStore(durableRows, cache, scope),
   };
@@ -123,6 +125,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     ...areas,
     userId,
     connection: context.connection,
+    database: context.database,
     engagement: createEngagementService(context, people),
     groups: createGroupsService(context, areas.chats),
     posts: createPostsService(context, people),

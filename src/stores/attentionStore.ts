@@ -3,6 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Route } from '@/types/notifications';
 
 interface AttentionState {
+  /** The phone shows the app, if only its lock. */
+  isOnScreen: boolean;
+  /** On screen and unlocked. */
   isInForeground: boolean;
   /** It waits here through start-up and sign-in. */
   wantedRoute: Route | null;
@@ -10,5 +13,9 @@ interface AttentionState {
 export type AttentionStore = StoreApi<AttentionState>;
 
 export function createAttentionStore(): AttentionStore {
-  return createStore<AttentionState>(() => ({ isInForeground: true, wantedRoute: null }));
+  return createStore<AttentionState>(() => ({
+    isOnScreen: true,
+    isInForeground: true,
+    wantedRoute: null,
+  }));
 }

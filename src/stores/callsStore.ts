@@ -19,6 +19,8 @@ export interface CallDetails {
   startedAt: Instant | null;
   /** Shown as a tile over the app. */
   isShrunk: boolean;
+  /** Answer was pressed in the tray, and the app has yet to come on screen. */
+  isAnswerWanted: boolean;
   refusal: Refusal | null;
 }
 
@@ -39,6 +41,7 @@ export const NO_DETAILS: CallDetails = {
   peerVideo: null,
   startedAt: null,
   isShrunk: false,
+  isAnswerWanted: false,
   refusal: null,
 };
 

@@ -10,6 +10,8 @@ export const preferencesSchema = z.object({
   theme: z.enum(THEME_CHOICES).catch('system'),
   backdrop: z.enum(BACKDROP_NAMES).catch('sky'),
   showsPreviews: z.boolean().default(true),
+  staysConnected: z.boolean().default(true),
+  hasReadDeliveryNotice: z.boolean().default(false),
   savesData: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -20,6 +22,8 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     theme: 'system',
     backdrop: 'sky',
     showsPreviews: true,
+    staysConnected: true,
+    hasReadDeliveryNotice: false,
     savesData: false,
   }));
 }

@@ -1,12 +1,13 @@
 // What an entry hands to the app: the things that differ between a phone and a browser.
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { AppStateStatic } from 'react-native';
 import type { Point } from '@domain/point';
 import type { Result } from '@domain/result';
 import type { Direction } from '@domain/text';
 import type { CallTools } from './calls';
 import type { MapProps } from './map';
-import type { Files, MediaStore, MediaTools } from './media';
-import type { Tray } from './notifications';
+import type { Files, IncomingShare, MediaStore, MediaTools } from './media';
+import type { PushChannel, Tray } from './notifications';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -52,7 +53,15 @@ export interface Device {
   /** Takes the place of the operator's storage. */
   openMediaStore?(userId: string): MediaStore;
   network: Network;
+  appState: Pick<AppStateStatic, 'addEventListener' | 'currentState'>;
+  push: PushChannel;
   tray: Tray;
+  /** The operator's site for invite links, with no final slash. */
+  linksUrl: string | null;
+  /** Includes what was shared before this call. Returns a function that stops listening. */
+  onShare(listener: (share: Result<IncomingShare>) => void): () => void;
+  /** Where the list of recent apps would show what the app lock covers. */
+  hideFromRecents?(isHidden: boolean): Promise<void>;
   /** Where there is a wheel or arrow keys. Returns a function that stops listening. */
   onStep?(listener: (step: Step) => void): () => void;
   languageTags: readonly string[];

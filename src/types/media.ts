@@ -72,6 +72,11 @@ export interface PickedFile extends Picture {
   durationMs: number;
 }
 
+export interface IncomingShare {
+  text: string;
+  files: PickedFile[];
+}
+
 export type PickSource =
   | 'camera'
   | 'documents'

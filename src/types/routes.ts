@@ -14,7 +14,7 @@ import type { Instant } from '@domain/time';
 import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
-import type { MessageRef, PickedFile } from './media';
+import type { IncomingShare, MessageRef, PickedFile } from './media';
 import type { ListedReel } from './reels';
 
 export interface SentCode {
@@ -55,6 +55,7 @@ export type Routes = {
   Person: { userId: string };
 
   Conversation: { chatId: string };
+  IncomingShare: IncomingShare;
   SharedMedia: { chatId: string };
 
   EditGroup: { chatId: string };

@@ -60,9 +60,10 @@ test('the newest message expires while the phone is off and offline, and leaves 
   await post(chatId, other, 'secret', { timerSeconds: DAY_SECONDS });
   await phone.hasSaved('secret');
   await eventually(() =>
-    expect([phone.chats.summaries[chatId].unreadAt.length, phone.device.tray.shown.size]).toEqual([
-      2, 2,
-    ]),
+    expect([
+      phone.chats.summaries[chatId].unreadAt.length,
+      phone.device.tray.shown.get(chatId)?.count,
+    ]).toEqual([2, 2]),
   );
 
   phone.goOffline();

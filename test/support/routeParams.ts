@@ -68,6 +68,7 @@ export const PARAMS = {
   Reel: { reelId: 'reel' },
   ReelComposer: {},
   Request: chat,
+  IncomingShare: { text: 'https://example.com', files: [] },
   SendFiles: {
     ...chat,
     picked: [{ ...photo, uri: 'content://gallery/1', name: '', durationMs: 0 }],

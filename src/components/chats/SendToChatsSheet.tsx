@@ -2,15 +2,12 @@
 import { useState, type ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
 import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
-import { useChat } from '@/hooks/chats/useChat';
 import { useForwardTargets, useSendToChats } from '@/hooks/chats/useMessageActions';
 import { useAction } from '@/hooks/useAction';
 import { useToaster } from '@/hooks/useToasts';
 import { useLocale } from '@/i18n/locale';
-import { ChoiceSheet, type ChoiceRowProps } from '../ChoiceSheet';
-import { EmptyState } from '../ui/EmptyState';
-import { RowCard } from '../ui/RowCard';
-import { ChatAvatar, ChatName } from './ChatIdentity';
+import { ChoiceSheet } from '../ChoiceSheet';
+import { ChatTarget, NoChatTargets } from './ChatTarget';
 import { LocationDialog } from './LocationDialog';
 
 const MAX_CHATS = 10;
@@ -24,15 +21,6 @@ const SHARING = {
   send: 'chats.send',
   sent: 'engagement.shared',
 } as const;
-
-function Target({ chatId, ...row }: ChoiceRowProps & { chatId: string }): ReactNode {
-  const chat = useChat(chatId);
-  return (
-    <RowCard {...row} leading={<ChatAvatar chat={chat} size={44} />}>
-      <ChatName chat={chat} />
-    </RowCard>
-  );
-}
 
 interface Props {
   content: Content;
@@ -60,14 +48,8 @@ export function SendToChatsSheet({ content, onClose, ...envelope }: Props): Reac
       search={{ label: t('chats.search'), value: query, onChangeText: setQuery }}
       ids={useForwardTargets(query)}
       limit={{ max: MAX_CHATS, help: t('messages.forwardLimit', { max: MAX_CHATS }) }}
-      renderRow={(chatId, row) => <Target chatId={chatId} {...row} />}
-      whenEmpty={
-        <EmptyState
-          icon="search-outline"
-          title={t('chats.noMatches')}
-          help={t('chats.noMatchesHelp')}
-        />
-      }
+      renderRow={(chatId, row) => <ChatTarget chatId={chatId} {...row} />}
+      whenEmpty={<NoChatTargets />}
       confirm={{ ...send, label: t(words.send), run: needsWarning ? setWarnedOf : send.run }}
       onClose={onClose}
     >

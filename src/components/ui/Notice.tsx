@@ -51,5 +51,11 @@ const styles = StyleSheet.create({
     gap: SPACE.snug,
   },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACE.snug },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.snug,
+  },
 });

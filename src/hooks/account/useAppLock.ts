@@ -1,6 +1,4 @@
 // The app lock: where it stands, and opening or switching it.
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppServices } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
@@ -13,17 +11,8 @@ function usePrompt(): OwnerPrompt {
   return { title: t('privacy.unlockPrompt'), cancelLabel: t('common.cancel') };
 }
 
-/** For the lock's own layer, which also tells it when the app is left. */
 export function useLockPhase(): 'open' | 'away' | 'locked' {
-  const { appLock } = useAppServices();
-  useEffect(() => {
-    // iOS shows a live picture of an inactive app in its switcher.
-    const subscription = AppState.addEventListener('change', (state) =>
-      appLock.noteForeground(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, [appLock]);
-  return useStore(appLock.store, ({ phase }) => phase);
+  return useStore(useAppServices().appLock.store, ({ phase }) => phase);
 }
 
 export function useIsLocked(): boolean {

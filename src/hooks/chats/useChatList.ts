@@ -3,7 +3,6 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Person } from '@domain/account/profile';
-import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
 import { wordsOf } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { GroupType } from '@domain/groups/group';
@@ -11,6 +10,7 @@ import { matchesPerson, matchesSearch } from '@domain/people/search';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
 import { chatRowOf, orderedChatIds, type ChatRow } from '@/services/chats/chatRows';
+import { unreadChatIds } from '@/services/chats/unreadChats';
 import { useNow } from '../useClock';
 import { chatOf, type Chat } from './useChat';
 
@@ -65,11 +65,5 @@ export function useChatRow(chatId: string): ChatRow {
 
 export function useUnreadChatCount(): number {
   const now = useNow();
-  return useStore(
-    useMember().chats.store,
-    ({ summaries, settings }) =>
-      Object.values(summaries).filter(
-        ({ id, unreadAt }) => unreadAt.length > 0 && !isMuted(settings[id] ?? NO_SETTINGS, now()),
-      ).length,
-  );
+  return useStore(useMember().chats.store, (state) => unreadChatIds(state, now()).length);
 }

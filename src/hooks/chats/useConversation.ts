@@ -1,12 +1,11 @@
 // An open conversation: its rows, and reading it.
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { typeOfChat } from '@domain/chats/conversation';
 import { useMember } from '@/context/services';
 import { createRowsSelector, type MessageRow } from '@/services/chats/messageRows';
 import type { Outbox } from '@/services/chats/outbox';
-import { useIsInForeground } from '../useIsInForeground';
+import { useIsInView } from '../useIsInView';
 
 interface Conversation {
   /** Null for the moment that the device takes to read its history. */
@@ -33,8 +32,7 @@ export function useConversation(chatId: string): Conversation {
   }, [store, chatId, myId]);
   const rows = useStore(store, selectRows);
 
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsInForeground() && isFocused;
+  const isOnScreen = useIsInView();
   useLayoutEffect(() => timeline.open(chatId), [timeline, chatId]);
   useEffect(
     () => (isOnScreen ? timeline.startReading(chatId) : undefined),

@@ -6,8 +6,11 @@ import { INVITE_PARAMETER, parseInvite } from '@domain/groups/invite';
 import { useAppServices } from '@/context/services';
 import type { AttentionStore } from '@/stores/attentionStore';
 
-export function inviteLinkOf(code: string): string {
-  return createURL('join', { queryParams: { [INVITE_PARAMETER]: code } });
+export function useInviteLink(code: string): string {
+  const { linksUrl } = useAppServices().device;
+  return linksUrl
+    ? `${linksUrl}/join/?${INVITE_PARAMETER}=${code}`
+    : createURL('join', { queryParams: { [INVITE_PARAMETER]: code } });
 }
 
 /** False when it is some other link. */

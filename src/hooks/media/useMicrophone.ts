@@ -2,6 +2,7 @@
 // app ends the recording as any other interruption does, with nothing lost.
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMember } from '@/context/services';
 import { runRecording, type Levels, type Recording } from '@/services/media/runRecording';
@@ -38,6 +39,8 @@ export function useMicrophone(
   const isFocused = useIsFocused();
   const isOnScreen = useIsInForeground() && isFocused;
 
+  // A locked recording has no touch to put off the screen's timeout.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAudioFocus(() => stopper.abort());
   useEffect(() => {
     kept.current = setRecordingMode(true)

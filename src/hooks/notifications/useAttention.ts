@@ -1,28 +1,20 @@
-// Joins the app to the phone around it: the foreground, and taps that ask for a screen.
+// Asks to notify, and opens the screens that taps and links ask for.
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
-import { isInFront, watchFront } from '../useIsInForeground';
 
 /** For Home, which is mounted for as long as a member's screens can be reached. */
 export function useAttention(): void {
   const navigation = useNavigation();
-  const { appLock, attention, device } = useAppServices();
-  const trayName = useLocale().t('notifications.title');
+  const { attention, device } = useAppServices();
+  const locale = useLocale();
   const wantedRoute = useStore(attention, (state) => state.wantedRoute);
 
   useEffect(() => {
-    const note = (): void => attention.setState({ isInForeground: isInFront(appLock) });
-    note();
-    return watchFront(appLock, note);
-  }, [appLock, attention]);
-
-  useEffect(() => {
-    device.tray.askPermission(trayName).catch(device.reportError);
-    return device.tray.onTap((route) => attention.setState({ wantedRoute: route }));
-  }, [attention, device, trayName]);
+    device.tray.askPermission(locale).catch(device.reportError);
+  }, [device, locale]);
 
   useEffect(() => {
     if (!wantedRoute) return undefined;

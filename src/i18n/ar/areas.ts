@@ -25,6 +25,7 @@ export { privacy } from './privacy';
 export { profiles } from './profiles';
 export { publishing } from './publishing';
 export { reels } from './reels';
+export { sharing } from './sharing';
 export { statuses } from './statuses';
 export { wallet } from './wallet';
 export { withdrawals } from './withdrawals';

@@ -3,12 +3,15 @@ import { once } from 'es-toolkit/function';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { RING_MS } from '@domain/calls/call';
+import { SECOND_MS } from '@domain/time';
 import type { CallAudio } from '@/types/calls';
 import { takeTurns } from '@/utils/takeTurns';
 import { TONES } from './tones';
 
 const ANDROID_12 = 31;
-const VIBRATION_PATTERN_MS = [0, 700, 1300];
+const BUZZ_MS = 700;
+const REST_MS = 1300;
 // A silenced phone only vibrates.
 const RINGING = { playsInSilentMode: false, interruptionMode: 'doNotMix' } as const;
 // On Android, a tone that asks for the audio focus is paused when the call takes it.
@@ -30,6 +33,13 @@ async function setLoudspeaker(isOn: boolean): Promise<void> {
   await InCallManager.chooseAudioRoute('BLUETOOTH');
 }
 
+// The phone's own ringtone, at its ring volume and under its silent mode. The pattern plays once.
+function startAndroidRingtone(): void {
+  const length = Math.ceil(RING_MS / (BUZZ_MS + REST_MS));
+  const pattern = [0, ...Array.from({ length }, () => [BUZZ_MS, REST_MS]).flat()];
+  InCallManager.startRingtone('_DEFAULT_', pattern, 'default', RING_MS / SECOND_MS);
+}
+
 export function createCallAudio(reportError: (error: unknown) => void): CallAudio {
   // A mode takes a moment to set, and setting one undoes the call's routing.
   const inTurn = takeTurns();
@@ -40,9 +50,13 @@ export function createCallAudio(reportError: (error: unknown) => void): CallAudi
     // Once a launch, since even a question that the phone answers itself pauses the app.
     askForHeadsets: once(askForHeadsets),
     play(tone) {
+      if (tone === 'ring' && Platform.OS === 'android') {
+        queue(startAndroidRingtone);
+        return () => queue(() => InCallManager.stopRingtone());
+      }
       if (tone === 'ring') {
         queue(() => setAudioModeAsync(RINGING));
-        Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+        Vibration.vibrate([0, BUZZ_MS, REST_MS], true);
       }
       const { source, repeats } = TONES[tone];
       // Or stopping a tone that leads into the call would end the call's audio session on iOS.

@@ -12,7 +12,7 @@ import { ReelSettingRows } from '../reels/ReelSettingRows';
 import { AddressRow } from './AddressRow';
 import { DeviceSecurityRows } from './DeviceSecurityRows';
 import { LanguageChoice } from './LanguageChoice';
-import { PreviewRows } from './PreviewRows';
+import { NotificationRows } from './NotificationRows';
 import { SignOutRow } from './SignOutRow';
 import { TwoFactorRow } from './TwoFactorRow';
 
@@ -76,7 +76,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           label={t('account.appearance')}
           onPress={() => navigation.navigate('Look')}
         />
-        <PreviewRows />
+        <NotificationRows />
         <SettingRow
           icon="trash-outline"
           label={t('deletion.request')}

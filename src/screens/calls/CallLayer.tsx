@@ -7,6 +7,7 @@ import { FULL_SCREEN_PALETTE } from '@/config/palette';
 import { PaletteContext } from '@/config/paletteContext';
 import { useIsLocked } from '@/hooks/account/useAppLock';
 import { useAuthState } from '@/hooks/account/useAuthState';
+import { useAnswerFromTray } from '@/hooks/calls/useAnswerFromTray';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCallActions } from '@/hooks/calls/useCallActions';
 import { useLocale } from '@/i18n/locale';
@@ -27,6 +28,7 @@ function MembersCall(): ReactNode {
   const { phase, isShrunk, refusal } = useCall('phase', 'isShrunk', 'refusal');
   // A tile would lie under the app lock, with the microphone open. So the full view opens anew above it.
   const isLocked = useIsLocked();
+  useAnswerFromTray();
   if (phase.name === 'idle') return refusal && <RefusalSheet refusal={refusal} />;
   return (
     <PaletteContext value={FULL_SCREEN_PALETTE}>

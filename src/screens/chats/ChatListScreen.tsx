@@ -18,6 +18,7 @@ import { useLocale } from '@/i18n/locale';
 import { CallLog } from '../calls/CallLog';
 import { ChatListRow } from './ChatListRow';
 import { ChatMenuSheet } from './ChatMenuSheet';
+import { DeliveryNotice } from './DeliveryNotice';
 import { NewChatSheet } from './NewChatSheet';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -45,6 +46,7 @@ const Chats = memo(function Chats({ query, filter, onLongPress }: ChatsProps): R
         renderItem={({ item }) => (
           <ChatListRow chatId={item} today={today} onLongPress={onLongPress} />
         )}
+        ListHeaderComponent={DeliveryNotice}
         ListFooterComponent={<View style={styles.clearOfPlus} />}
       />
     );

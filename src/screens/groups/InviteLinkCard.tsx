@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useGroupActions } from '@/hooks/groups/useGroups';
-import { inviteLinkOf } from '@/hooks/groups/useInviteLinks';
+import { useInviteLink } from '@/hooks/groups/useInviteLinks';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useDevice } from '@/hooks/useDevice';
@@ -27,7 +27,7 @@ export function InviteLinkCard({ groupId, title, inviteCode, mayReset }: Props):
   const copy = useCopy();
   const [isConfirming, setConfirming] = useState(false);
   const reset = useAction(useGroupActions().resetInvite, { success: () => setConfirming(false) });
-  const link = inviteLinkOf(inviteCode);
+  const link = useInviteLink(inviteCode);
   const invitation = `${t('groups.inviteText', { title: isolate(title) })}\n${link}`;
 
   return (

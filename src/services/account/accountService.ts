@@ -39,6 +39,7 @@ export function createAccountService(
       ]),
     connect() {
       database.watchDocument(paths.account(userId), accountSchema, {
+        runsOffScreen: true,
         onValue(account) {
           // If it has been purged, the refusal signs this device out.
           if (!account) void request('account.checkSession', {});

@@ -17,6 +17,8 @@ interface AppLockState {
 export interface AppLock {
   store: StoreApi<AppLockState>;
   restore(): Promise<void>;
+  /** For each new window, before it opens a sheet: a sheet copies the setting only as it opens. */
+  protectWindow(): Promise<void>;
   noteForeground(isInForeground: boolean): void;
   unlock(prompt: OwnerPrompt): Promise<Result>;
   /** Either way, it takes the phone's owner. */
@@ -32,6 +34,7 @@ export function createAppLock(device: Device): AppLock {
 
   async function save(isOn: boolean): Promise<void> {
     await (isOn ? secureStore.setItem(KEY, 'on') : secureStore.removeItem(KEY));
+    if (isOn !== store.getState().isOn) await device.hideFromRecents?.(isOn);
     store.setState({ isOn, phase: 'open' });
   }
 
@@ -39,6 +42,9 @@ export function createAppLock(device: Device): AppLock {
     store,
     async restore() {
       if (await secureStore.getItem(KEY)) store.setState({ isOn: true, phase: 'locked' });
+    },
+    async protectWindow() {
+      if (store.getState().isOn) await device.hideFromRecents?.(true).catch(device.reportError);
     },
     noteForeground(isInForeground) {
       const { isOn, phase } = store.getState();

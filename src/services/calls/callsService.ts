@@ -16,7 +16,7 @@ import { createCallRunner } from './callRunner';
 import { soundCalls } from './callSounds';
 import { createIceServers } from './iceServers';
 import { openOwnSide } from './ownSide';
-import { alertToRings } from './ringAlerts';
+import { alertToRings, keepCallsRunning } from './ringAlerts';
 import { createCallDispatcher } from './callDispatcher';
 
 export interface CallsService extends AreaService {
@@ -99,6 +99,7 @@ export function createCallsService(
 
   soundCalls(scope, store, device.calls.audio, audioFocus);
   alertToRings(context, store, people);
+  keepCallsRunning(context, store);
   people.store.subscribe(() => {
     const { phase } = store.getState();
     if (isEngaged(phase) && hasBlocked(phase.call.peerId)) hangUp();

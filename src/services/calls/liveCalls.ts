@@ -42,6 +42,7 @@ export function watchLiveCalls(
     if (calls.has(id)) return;
     const watchSide = (ownerId: string, take: (side: Side | null) => void): (() => void) =>
       database.watchDocument(paths.callSide(id, ownerId), sideSchema, {
+        runsOffScreen: true,
         onValue(side) {
           take(side);
           onChange();
@@ -104,6 +105,6 @@ export function watchLiveCalls(
       orderBy('createdAt', 'desc'),
       limit(MAX_CALLS),
     );
-    database.watchQuery(live, { onValue: onListed });
+    database.watchQuery(live, { runsOffScreen: true, onValue: onListed });
   };
 }

@@ -74,6 +74,7 @@ export function createChatSettings(
       source: database.collection(collections.chatSettings(userId)),
       schema: documentSchema,
       onNewDevice: 'everything',
+      runsOffScreen: true,
       apply(documents) {
         for (const { conversationId, ...stored } of documents) {
           const cached = cachedFor(conversationId);

@@ -34,6 +34,7 @@ export async function syncChats<Settings, Reaction>(
     source: query(database.group(collectionGroups.members), where('userId', '==', userId)),
     schema: membershipSchema,
     onNewDevice: 'everything',
+    runsOffScreen: true,
     apply(changes) {
       changeSummaries(
         store,
@@ -48,6 +49,7 @@ export async function syncChats<Settings, Reaction>(
     source: inMyDirectChats(collectionGroups.cursors),
     schema: cursorSchema,
     onNewDevice: 'everything',
+    runsOffScreen: true,
     apply: (changes) =>
       changeSummaries(
         store,
@@ -68,6 +70,7 @@ export async function syncChats<Settings, Reaction>(
     source: inMyDirectChats(collectionGroups.messages),
     schema: messageSchema,
     onNewDevice: 'newest-page',
+    runsOffScreen: true,
     apply: onMessages,
     onLapsed,
   });

@@ -38,9 +38,11 @@ import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
+import { changeSummaries, withAllRead } from './summaries';
 import { withConfirmation } from './confirmAfterSend';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
+import { showUnreadBadge } from './unreadChats';
 
 export interface ChatsService extends AreaService {
   store: ChatsStore;
@@ -54,6 +56,9 @@ export interface ChatsService extends AreaService {
   settings: ChatSettingsService;
   timeline: Timeline;
   typing: TypingService;
+  /** Alerts to a message that a push has brought ahead of sync. */
+  announce(message: Message): void;
+  markRead(chatId: string): void;
   deleteForAll(chatId: string, messageId: string): Promise<Result>;
   setTimer(chatId: string, timerSeconds: TimerSeconds | null): Promise<Result>;
   sharedMedia(chatId: string): FetchPage<Message>;
@@ -72,6 +77,7 @@ export function createChatsService(
   );
   const timeline = createTimeline(context, store, { histories, localMessages });
   const alerts = createMessageAlerts(context, store, areas.people);
+  showUnreadBadge(context, store);
   const drafts = createDrafts(context, store);
   const expiry = createExpiry(context, store, { prune: localMessages.prune, reload });
   const groupSync = createGroupSync(context, store, { onMessages, onLapsed: localMessages.reset });
@@ -125,12 +131,6 @@ export function createChatsService(
   async function connectOnceSynced(): Promise<void> {
     await whenState(store, ({ hasSynced }) => hasSynced);
     groupSync.start();
-    const push = context.openPushChannel?.(context);
-    if (!push) return;
-    scope.onClose(
-      push.onMessage((message) => alerts.consider([message].filter(localMessages.keeps))),
-    );
-    await push.register();
   }
 
   return {
@@ -145,6 +145,10 @@ export function createChatsService(
     settings,
     timeline,
     typing: createTyping(context),
+    announce: (message) => alerts.consider([message].filter(localMessages.keeps)),
+    markRead(chatId) {
+      if (store.getState().summaries[chatId]) changeSummaries(store, [[chatId, withAllRead]]);
+    },
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
     setTimer: (chatId, timerSeconds) => request('chats.setTimer', { chatId, timerSeconds }),
     sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),

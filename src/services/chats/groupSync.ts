@@ -46,6 +46,7 @@ export function createGroupSync(
       source: database.collection(collections.messages(chatId)),
       schema: messageSchema,
       onNewDevice: 'newest-page',
+      runsOffScreen: true,
       onDenied: askAfterMembership,
       apply: onMessages,
       onLapsed: () => onLapsed(chatId),

@@ -1,4 +1,5 @@
 // Decides which messages raise a notification, and withdraws it once they are read or gone.
+import { difference, groupBy, intersection, sortBy } from 'es-toolkit/array';
 import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
 import { shortened, wantsAttention } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
@@ -48,12 +49,13 @@ export function createMessageAlerts(
 
   function isNew(message: Message): boolean {
     const { conversationId, senderId, content, createdAt } = message;
-    const { settings, summaries } = store.getState();
-    // What came while the app was closed is shown by the counts alone.
+    const { hasSynced, settings, summaries } = store.getState();
+    // What came before the app started is shown by the counts alone, if there is a screen for them.
+    const isWoken = hasSynced && !attention.getState().isOnScreen;
     const startedAt = clock.now() - (Date.now() - startedOnDeviceAt);
     return (
       senderId !== userId &&
-      createdAt > startedAt &&
+      (createdAt > startedAt || isWoken) &&
       (wantsAttention(content) || invitesMe(message)) &&
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
@@ -95,6 +97,8 @@ export function createMessageAlerts(
       channel: 'messages',
       icon: ICONS[type],
       route: { name: 'Conversation', params: { chatId } },
+      buttons: type === 'channel' ? ['markRead'] : ['reply', 'markRead'],
+      message: { chatId, sentAt: message.createdAt },
       describe: (locale) => describe(message, locale),
     });
   }
@@ -109,12 +113,15 @@ export function createMessageAlerts(
 
   return {
     consider(messages) {
-      for (const message of messages.filter(isNew).sort((a, b) => a.createdAt - b.createdAt)) {
-        shown.push(message);
-        const inChat = shown.filter((one) => one.conversationId === message.conversationId);
-        withdraw(inChat.slice(0, -MAX_SHOWN_PER_CHAT));
-        scope.run(notify(message));
-      }
+      const arrivals = messages.filter(isNew);
+      const byChat = groupBy(
+        sortBy([...shown, ...arrivals], ['createdAt']),
+        ({ conversationId }) => conversationId,
+      );
+      const newest = Object.values(byChat).flatMap((inChat) => inChat.slice(-MAX_SHOWN_PER_CHAT));
+      withdraw(difference(shown, newest));
+      shown = newest;
+      for (const message of intersection(newest, arrivals)) scope.run(notify(message));
     },
     withdraw,
   };

@@ -25,6 +25,7 @@ export interface Source<Item> {
   /** The id of an item's document. */
   idOf(item: Item): string;
   olderPageSize?: number;
+  runsOffScreen?: boolean;
 }
 
 export function createLiveList<
@@ -35,7 +36,7 @@ export function createLiveList<
   context: MemberContext,
   store: StoreApi<State>,
   field: Field,
-  { query, schema, idOf, olderPageSize = PAGE_SIZE }: Source<Item>,
+  { query, schema, idOf, olderPageSize = PAGE_SIZE, runsOffScreen }: Source<Item>,
 ): LiveList {
   const { cache, database, scope } = context;
   const cached = (): Listing<Item> | undefined => store.getState()[field];
@@ -87,6 +88,7 @@ export function createLiveList<
     watch: () =>
       watchOnceOnline(context, () =>
         database.watchQuery(pageAfter(), {
+          runsOffScreen,
           onValue({ docs }) {
             const newest = {
               entries: database.decode(docs, schema),

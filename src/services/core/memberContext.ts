@@ -1,7 +1,6 @@
 // What every service of one signed-in member is built from.
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { Device } from '@/types/device';
-import type { PushChannel } from '@/types/notifications';
 import type { Notifier } from '../notifications/notifier';
 import type { Cache } from '../storage/cache';
 import type { DurableStore } from '../storage/durableStore';
@@ -10,8 +9,6 @@ import type { Clock } from './clock';
 import type { Connection } from './connection';
 import type { Database } from './database';
 import type { Scope } from './scope';
-
-export type OpenPushChannel = (context: MemberContext) => PushChannel;
 
 export interface MemberContext {
   userId: string;
@@ -23,7 +20,6 @@ export interface MemberContext {
   database: Database;
   device: Device;
   notifier: Notifier;
-  openPushChannel?: OpenPushChannel;
   scope: Scope;
   durableStore: DurableStore;
 }

@@ -35,6 +35,7 @@ export interface SyncSource<Item> {
   source: Query;
   schema: z.ZodType<Item>;
   onNewDevice: 'everything' | 'newest-page';
+  runsOffScreen?: boolean;
   /** May be given an item twice, and in any order. */
   apply(items: Item[]): void | Promise<void>;
   onCaughtUp?(): void;
@@ -172,6 +173,7 @@ export async function startSync<Item>(
     {
       mayBeDenied: syncSource.onDenied !== undefined,
       onDenied: syncSource.onDenied,
+      runsOffScreen: syncSource.runsOffScreen,
       onValue,
     },
   );

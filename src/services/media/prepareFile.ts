@@ -41,9 +41,10 @@ export function createPrepareFile({ files, mediaTools }: Device, uploads: Upload
       onProgress = noop,
       signal = new AbortController().signal,
     } = options;
+    // A video that the phone cannot compress goes as it is, if it fits.
     const uri = await mediaTools
       .compressVideo(picked.uri, { onProgress, signal })
-      .catch(() => null);
+      .catch(() => (signal.aborted ? null : picked.uri));
     if (!uri) return refuse('compression-failed');
     // A video that this device cannot show still goes: the server converts it.
     const thumbnail = await mediaTools.thumbnailOf(uri).catch(() => null);

@@ -1,51 +1,71 @@
 // The one way to notify the member: a toast in the app, the phone's tray outside it.
-import { memoize } from 'es-toolkit/function';
-import type { Language } from '@domain/language';
-import { createLocale, type Locale } from '@/i18n/locale';
+import { noop } from 'es-toolkit/function';
+import type { Instant } from '@domain/time';
+import type { Locale } from '@/i18n/locale';
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
 import type { IconName } from '@/types/icon';
-import type { Route } from '@/types/notifications';
+import type { NotificationChannel, Route, TrayButton } from '@/types/notifications';
+import type { AppLock } from '../account/appLock';
 import type { PreferencesService } from '../account/preferences';
+import { createTrayGroups } from './trayGroups';
 
 const MAX_REMEMBERED = 500;
 
 export interface LocalNotification {
   /** A notification that arrives twice is shown once. */
   id: string;
-  channel: 'messages' | 'calls' | 'money' | 'other';
+  channel: NotificationChannel;
   icon: IconName;
   /** Where a tap leads. */
   route: Route;
+  buttons?: TrayButton[];
+  /** On the `messages` channel, the tray joins those of one chat. Money always stands alone. */
+  message?: { chatId: string; sentAt: Instant };
   /** The body is left out when previews are off, so whatever is private belongs there. */
   describe(locale: Locale): { title: string; body?: string };
 }
 
 export interface Notifier {
   notify(notification: LocalNotification): void;
-  /** Withdraws a notification that has been read, or is no longer true. */
+  /** Withdraws a notification that has been read, or is no longer true. A chat's id withdraws its messages. */
   withdraw(ids: string[]): void;
   withdrawAll(): void;
+  setBadge(count: number): void;
+  /** Keeps a call going off screen, until the returned function is called. */
+  showOngoingCall(usesMicrophone: boolean): () => void;
 }
 
 interface Parts {
+  appLock: AppLock;
   attention: AttentionStore;
   device: Device;
   preferences: PreferencesService;
   toasts: ToastStore;
 }
 
-export function createNotifier({ attention, device, preferences, toasts }: Parts): Notifier {
-  const localeOf = memoize((language: Language) => createLocale(language));
+export function createNotifier({
+  appLock,
+  attention,
+  device,
+  preferences,
+  toasts,
+}: Parts): Notifier {
+  const tray = createTrayGroups(device, preferences.locale);
+  const setBadge = (count: number): void =>
+    void device.tray.setBadge?.(count).catch(device.reportError);
+  // Reply would let whoever holds the phone write past the app lock.
+  const isOffered = (button: TrayButton): boolean =>
+    button !== 'reply' || !appLock.store.getState().isOn;
   let toldIds: string[] = [];
 
   return {
-    notify({ id, icon, route, describe }) {
+    notify({ id, channel, icon, route, buttons = [], message, describe }) {
       if (toldIds.includes(id)) return;
       toldIds = [...toldIds, id].slice(-MAX_REMEMBERED);
 
-      const locale = localeOf(preferences.language());
+      const locale = preferences.locale();
       const { title, body: preview } = describe(locale);
       const { showsPreviews } = preferences.store.getState();
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
@@ -53,19 +73,25 @@ export function createNotifier({ attention, device, preferences, toasts }: Parts
         const onPress = (): void => attention.setState({ wantedRoute: route });
         toasts.setState({ toast: { id, icon, title, body, onPress } });
       } else {
-        device.tray.show({ id, title, body, route }).catch(device.reportError);
+        const groupId = channel === 'messages' && message ? message.chatId : id;
+        const line = { id, groupId, channel, title, body, route, sentAt: message?.sentAt ?? 0 };
+        tray.add({ ...line, buttons: buttons.filter(isOffered) });
       }
     },
     withdraw(ids) {
       for (const id of ids) {
         if (toasts.getState().toast?.id === id) toasts.setState({ toast: null });
-        device.tray.dismiss(id).catch(device.reportError);
+        tray.remove(id);
       }
     },
     withdrawAll() {
       toldIds = [];
       toasts.setState({ toast: null });
-      device.tray.dismissAll().catch(device.reportError);
+      tray.clear();
+      setBadge(0);
     },
+    setBadge,
+    showOngoingCall: (usesMicrophone) =>
+      device.tray.showOngoingCall?.(usesMicrophone, preferences.locale()) ?? noop,
   };
 }

@@ -69,6 +69,7 @@ export function createPeopleService(context: MemberContext): PeopleService {
           source: database.collection(collections.edges(context.userId)),
           schema: edgeDocumentSchema,
           onNewDevice: 'everything',
+          runsOffScreen: true,
           apply: applyEdges,
         }),
       ),

@@ -6,7 +6,7 @@ import { SceneView } from '@/components/statuses/SceneView';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMe } from '@/hooks/account/useMe';
 import { useFileState } from '@/hooks/media/useMediaFile';
-import { useIsInView } from '@/hooks/statuses/useIsInView';
+import { useIsInView } from '@/hooks/useIsInView';
 import { useOneStatus, useStatusActions } from '@/hooks/statuses/useOneStatus';
 import type { Playing } from '@/hooks/statuses/usePlaylist';
 import { useLocale } from '@/i18n/locale';

@@ -1,0 +1,69 @@
+// Keeps the tray in step with what should be in it. A chat's messages share one notification.
+import { sortBy } from 'es-toolkit/array';
+import type { Instant } from '@domain/time';
+import type { Locale } from '@/i18n/locale';
+import type { Device } from '@/types/device';
+import type { TrayNotification } from '@/types/notifications';
+import { takeTurns } from '@/utils/takeTurns';
+
+interface Line extends Omit<TrayNotification, 'count' | 'isCorrection'> {
+  /** The id of the notification that holds it. */
+  groupId: string;
+  sentAt: Instant;
+}
+
+export interface TrayGroups {
+  add(line: Line): void;
+  /** Takes the id of a line or of a whole group. */
+  remove(id: string): void;
+  clear(): void;
+}
+
+const MAX_LINES = 500;
+
+export function createTrayGroups(
+  { tray, reportError }: Device,
+  getLocale: () => Locale,
+): TrayGroups {
+  const inTurn = takeTurns();
+  // Android drops rapid updates, so changes that wait their turn are drawn as one.
+  const pending = new Map<string, { hasNews: boolean }>();
+  let lines: Line[] = [];
+
+  async function draw(id: string): Promise<void> {
+    const change = pending.get(id);
+    if (!change) return;
+    pending.delete(id);
+    const group = sortBy(
+      lines.filter(({ groupId }) => groupId === id),
+      ['sentAt'],
+    );
+    const newest = group.at(-1);
+    if (!newest) return tray.dismiss(id);
+    const { channel, title, route, buttons } = newest;
+    const bodies = group.map(({ body }) => body).filter((body, at, all) => body !== all[at - 1]);
+    const shown = { id, channel, title, body: bodies.join('\n'), route, buttons };
+    await tray.show({ ...shown, count: group.length, isCorrection: !change.hasNews }, getLocale());
+  }
+
+  function redraw(id: string, hasNews: boolean): void {
+    pending.set(id, { hasNews: hasNews || Boolean(pending.get(id)?.hasNews) });
+    inTurn('tray', () => draw(id)).catch(reportError);
+  }
+
+  return {
+    add(line) {
+      // One line each, so that a text cannot pass for several messages.
+      lines = [...lines, { ...line, body: line.body?.replace(/\s*\n\s*/g, ' ') }].slice(-MAX_LINES);
+      redraw(line.groupId, true);
+    },
+    remove(id) {
+      redraw(lines.find((line) => line.id === id)?.groupId ?? id, false);
+      lines = lines.filter((line) => line.id !== id && line.groupId !== id);
+    },
+    clear() {
+      lines = [];
+      inTurn('tray', () => tray.dismissAll()).catch(reportError);
+    },
+  };
+}
