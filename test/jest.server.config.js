@@ -3,6 +3,7 @@ const shared = require('./jest.shared');
 module.exports = {
   ...shared,
   testMatch: ['<rootDir>/test/{rules,functions,services}/**/*.test.ts'],
+  transformIgnorePatterns: ['/node_modules/(?!react-native)'],
   testTimeout: 240_000,
   maxWorkers: 2,
   globals: { CHEAP_PIN_COST: 2 ** 6 },

@@ -2,6 +2,8 @@
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
   chooseAudioRoute: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
 }));

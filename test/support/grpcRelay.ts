@@ -51,6 +51,8 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
     const far = headers[':path'].endsWith('/Listen')
       ? createListenRelay(openStream, reply, grpc)
       : openStream().on('data', (data) => afterLag(() => reply(data)));
+    if (/\/(Write|Commit)$/.test(headers[':path']))
+      near.on('data', (data) => (grpc.writeCount += Number(data.includes('/documents/'))));
     const hangUp = once(() => far.end());
     near
       .on('data', (data) => passesRequests() && far.write(data))

@@ -71,7 +71,8 @@ export async function launchPhone(
       disconnect();
       phone.member?.close();
     },
-    async launch() {
+    /** As the entry does, before any screen. */
+    async load() {
       life = new AbortController();
       backend = createEmulatorBackend(
         '127.0.0.1',
@@ -84,6 +85,9 @@ export async function launchPhone(
       await authenticate(owner);
       const storage = whileAlive(device.storage, life);
       phone.app = createAppServices({ ...device, storage }, () => backend);
+    },
+    async launch() {
+      await phone.load();
       await phone.app.restore();
       disconnect = phone.app.session.connect();
     },

@@ -2,6 +2,7 @@
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -18,9 +19,16 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-sharing', () => ({
+  clearSharedPayloads: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  shareAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }));
+jest.mock('react-native-compressor', () => ({
+  Video: { cancelCompression: jest.fn(), compress: jest.fn() },
+}));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: jest.fn(() => null),
@@ -60,6 +68,7 @@ jest.mock('expo-video', () => {
   return {
     live,
     clearVideoCacheAsync: jest.fn(async () => undefined),
+    setVideoCacheSizeAsync: jest.fn(async () => undefined),
     VideoView: () => null,
     useVideoPlayer(source, setUp) {
       const [player] = useState(() => create(source, setUp));
@@ -80,6 +89,8 @@ jest.mock('expo-audio', () => {
   return {
     RecordingPresets: {},
     createAudioPlayer: jest.fn(() => ({
+      addListener: () => ({ remove() {} }),
+      seekTo: jest.fn(),
       play: jest.fn(),
       pause() {},
       remove() {},

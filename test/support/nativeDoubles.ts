@@ -43,17 +43,53 @@ jest.mock('expo-contacts', () => ({
 }));
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   dismissNotificationAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
-  setNotificationChannelAsync: jest.fn(async () => null),
+  setBadgeCountAsync: jest.fn(async () => true),
+  setNotificationCategoryAsync: jest.fn(async () => ({})),
+  setNotificationHandler: jest.fn(),
 }));
+jest.mock('react-native-notify-kit', () => {
+  const { AppRegistry, AppState, DeviceEventEmitter, NativeModules } =
+    jest.requireActual('react-native');
+  const { createAndroidNotifications } = jest.requireActual('./androidNotifications');
+  const providers = new Map();
+  jest
+    .spyOn(AppRegistry, 'registerHeadlessTask')
+    .mockImplementation((name, provider) => providers.set(name, provider));
+  const android = createAndroidNotifications({
+    isInFront: () => AppState.currentState === 'active',
+    emit: (name, event) => DeviceEventEmitter.emit(name, event),
+    startTask: (name, input) => providers.get(name)()(input),
+  });
+  NativeModules.NotifeeApiModule = android.nativeModule;
+  return { ...jest.requireActual('react-native-notify-kit'), __esModule: true, android };
+});
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => {
+  const reasons = new Set();
+  return {
+    reasons,
+    activateKeepAwakeAsync: async (reason) => reasons.add(reason),
+    deactivateKeepAwake: async (reason) => reasons.delete(reason),
+    useKeepAwake: jest.fn(),
+  };
+});
 
 // With the real library's limits on keys and sizes.
 jest.mock('expo-secure-store', () => {

@@ -22,7 +22,7 @@ export function createNetworkProxy() {
   const listeners = [];
   const documents = { read: 0, written: 0 };
   const uplink = { sentBytes: 0, bytesPerMs: Infinity };
-  const grpc = { listenLagMs: 0, writeLagMs: 0, documentsRead: 0 };
+  const grpc = { listenLagMs: 0, writeLagMs: 0, documentsRead: 0, writeCount: 0 };
   let state = 'up';
   let uplinkFreeAt = 0;
   let plannedCut = null;

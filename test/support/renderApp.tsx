@@ -1,7 +1,7 @@
 // The whole app on the phone's own adapters, with a scripted server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { refuse } from '@domain/result';
 import { createPhoneDevice } from '@/native/phoneDevice';
 import { createAppServices } from '@/services/appServices';
@@ -19,6 +19,25 @@ let services;
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+const appStateListeners = new Set();
+
+// Each test is a new launch, which an earlier one's listeners do not hear.
+beforeEach(() => {
+  appStateListeners.clear();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.requireMock('react-native-notify-kit').android.reboot();
+});
+
+export const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    for (const listener of [...appStateListeners]) listener(state);
+  });
 
 afterEach(async () => {
   services?.session.store.getState().member?.close();
