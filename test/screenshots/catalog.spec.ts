@@ -2,6 +2,7 @@
 import { test } from '../support/browser';
 import { seedFixtures } from '../support/catalog/seed';
 import { visitEntries } from '../support/catalog/visit';
+import { scaleFonts } from './fontScale';
 import { LOOKS, pictureOf } from './looks';
 
 const QUIET_MS = 300;
@@ -33,11 +34,12 @@ function watchFetches(phone) {
   };
 }
 
-for (const [title, { mainOnly, ...look }] of Object.entries(LOOKS)) {
+for (const [title, { fontScale, mainOnly, ...look }] of Object.entries(LOOKS)) {
   test(title, async ({ newPhone }) => {
     const options = { areas, look, mainOnly, prepare: watchFetches };
     for await (const { name, phone } of visitEntries(newPhone, await seedFixtures(), options)) {
       await phone.settled();
+      if (fontScale) await phone.page.evaluate(scaleFonts, fontScale).then(phone.settled);
       await phone.page.screenshot({ path: pictureOf(title, name), style: WITHOUT_DEV_PANEL });
     }
   });

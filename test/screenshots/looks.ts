@@ -10,6 +10,8 @@ export const LOOKS = {
   english: SMALL,
   arabic: { ...SMALL, ...ARABIC },
   sorani: { ...SMALL, locale: 'ckb', mainOnly: true },
+  'english-font-2x': { ...SMALL, fontScale: 2, mainOnly: true },
+  'arabic-font-2x': { ...SMALL, ...ARABIC, fontScale: 2, mainOnly: true },
   'english-large': LARGE,
   'arabic-large': { ...LARGE, ...ARABIC },
 };

@@ -11,10 +11,11 @@ import { createPhoneNotifications } from '@/native/notifications/phoneNotificati
 import { must } from '../../dev/samples/builders';
 import { callData, sideData } from '../support/callData';
 import { eventually, until } from '../support/eventually';
-import { db, newChat, newMember, PIN, read, textsOnServer } from '../support/fixtures';
+import { db, newChat, newMember, read, textsOnServer } from '../support/fixtures';
 import { newGroup, post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
 import { createMemoryDevice } from '../support/memoryDevice';
+import { signed } from '../support/money';
 import {
   android,
   AppState,
@@ -46,7 +47,7 @@ afterEach(() => {
 async function phoneWithAFriend(adaptersOf = createPhoneNotifications) {
   const [me, ali] = await Promise.all([
     newMember(),
-    newMember({ displayName: 'Ali', balanceIqd: 10_000 }),
+    newMember({ displayName: 'Ali' }),
   ]);
   const chatId = await newChat(me, ali);
   const device = createMemoryDevice();
@@ -66,15 +67,7 @@ async function connectedPhone() {
 }
 
 const pay = async (from, to) =>
-  must(
-    await from.act('wallet.transfer', {
-      payeeId: to.id,
-      amountIqd: 3000,
-      note: '',
-      pin: PIN,
-      idempotencyKey: randomUUID(),
-    }),
-  );
+  must(await from.act('wallet.transfer', signed({ payeeId: to.id, amountIqd: 3000, note: '' })));
 
 /** Resolves to the call, which the caller can end. */
 async function ring(caller, callee) {
@@ -86,7 +79,7 @@ async function ring(caller, callee) {
     .set(db.doc(paths.call(call.id)), call)
     .set(side, report(null))
     .commit();
-  return { id: call.id, hangUp: () => side.set(report('ended')) };
+  return { id: call.id, hangUp: () => side.set(report('hung-up')) };
 }
 
 const wordsOf = (shown) =>
@@ -96,6 +89,7 @@ const phaseOn = (phone) => phone.member.calls.store.getState().phase.name;
 
 test('with the service on, a message, a payment and a call each alert within 2 s, and nothing is read', async () => {
   const { me, ali, chatId, phone } = await connectedPhone();
+  const customer = await newMember({ balanceIqd: 10_000 });
   setAppState('background');
   await eventually(async () =>
     expect(await read(paths.presence(me.id))).toMatchObject({ isOnline: false }),
@@ -108,7 +102,7 @@ test('with the service on, a message, a payment and a call each alert within 2 s
   );
   await timers.within(
     PROMPTLY_MS,
-    () => pay(ali, me),
+    () => pay(customer, me),
     shows('money', [expect.stringContaining('3,000')]),
   );
   let call;
@@ -139,12 +133,13 @@ test('with the service on, a message, a payment and a call each alert within 2 s
 
 test('with the service off, the same three bring silence until the app is opened', async () => {
   const { me, ali, chatId, phone } = await connectedPhone();
+  const customer = await newMember({ balanceIqd: 10_000 });
   await phone.app.preferences.choose({ staysConnected: false });
   await until(() => !android.service && android.scheduled.size === 0);
   setAppState('background');
 
   const readBefore = phone.proxy.grpc.documentsRead;
-  await Promise.all([post(chatId, ali, 'tea?'), pay(ali, me), ring(ali, me)]);
+  await Promise.all([post(chatId, ali, 'tea?'), pay(customer, me), ring(ali, me)]);
   // All three have reached the phone, where they wait behind its paused timers.
   await until(() => phone.proxy.grpc.documentsRead >= readBefore + 3 && timers.overdueCount() >= 3);
   await timers.pass(PROMPTLY_MS);

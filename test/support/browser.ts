@@ -21,6 +21,12 @@ function honourDevicePermissions() {
   };
 }
 
+// Runs in the page. The notice would push down the rows of every test's chats list.
+function skipDeliveryNotice() {
+  if (location.protocol !== 'about:')
+    localStorage['device/preferences'] ??= '{"hasReadDeliveryNotice":true}';
+}
+
 export { expect };
 
 export const test = base.extend({
@@ -38,6 +44,7 @@ export const test = base.extend({
       };
       const context = await browser.newContext({ locale: 'en', proxy: socks, ...options });
       await context.addInitScript(honourDevicePermissions);
+      await context.addInitScript(skipDeliveryNotice);
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), proxy, options.locale ?? 'en');
       context.on('weberror', (report) => phone.errors.push(report.error().stack));

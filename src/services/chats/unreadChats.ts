@@ -21,7 +21,7 @@ export function showUnreadBadge(
       if (state.summaries === before.summaries && state.settings === before.settings) return;
       const ids = unreadChatIds(state, clock.now());
       if (ids.length !== countedIds.length) notifier.setBadge(ids.length);
-      // Also reaches a notification that an earlier run of the app left in the tray.
+      // For a notification that an earlier run of the app left in the tray, under its chat's id.
       notifier.withdraw(difference(countedIds, ids));
       countedIds = ids;
     }),

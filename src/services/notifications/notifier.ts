@@ -29,7 +29,7 @@ export interface LocalNotification {
 
 export interface Notifier {
   notify(notification: LocalNotification): void;
-  /** Withdraws a notification that has been read, or is no longer true. A chat's id withdraws its messages. */
+  /** Withdraws a notification that has been read, or is no longer true. */
   withdraw(ids: string[]): void;
   withdrawAll(): void;
   setBadge(count: number): void;

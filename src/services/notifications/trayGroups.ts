@@ -14,7 +14,6 @@ interface Line extends Omit<TrayNotification, 'count' | 'isCorrection'> {
 
 export interface TrayGroups {
   add(line: Line): void;
-  /** Takes the id of a line or of a whole group. */
   remove(id: string): void;
   clear(): void;
 }
@@ -59,7 +58,7 @@ export function createTrayGroups(
     },
     remove(id) {
       redraw(lines.find((line) => line.id === id)?.groupId ?? id, false);
-      lines = lines.filter((line) => line.id !== id && line.groupId !== id);
+      lines = lines.filter((line) => line.id !== id);
     },
     clear() {
       lines = [];

@@ -1,4 +1,4 @@
-// Signing in, Settings, the app lock, toasts and the crash screen.
+// Signing in, Settings, the app lock, shares from other apps, toasts and the crash screen.
 import { expect } from '@playwright/test';
 import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
 import { refuse } from '@domain/result';
@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
 import { post } from '../../groups';
 import { anotherCode, codesSentTo, newNumber, server } from '../../fixtures';
+import { resetPreferences, shareInto } from '../../steps/phone';
 import { REMARKS } from '../cast';
 import { BACK, enterPin, scrollTo, setAccount, tab, type } from '../moves';
 import { answer, stubbed, removeStubs } from '../stubs';
@@ -80,6 +81,12 @@ const inSettings = [
   screen('ForgotPin', 'pinReset.forgot', 'pinReset.help'),
   dialog('other-devices', 'privacy.otherDevices', 'privacy.otherDevicesHelp'),
   screen('HiddenAccounts', 'reels.hiddenAccounts', PERSON, { empty: 'reels.noHidden' }),
+  state(
+    'staying-connected',
+    [scrollTo('notifications.stayConnected')],
+    'notifications.batteryHelp',
+    { isMain: true },
+  ),
   state('settings-foot', [scrollTo('account.signOut')], 'account.signOut'),
   sheet('language', 'account.language', heading('account.language')),
   screen('Look', 'account.appearance', 'account.previewSent'),
@@ -125,6 +132,16 @@ export const account = {
         onward: inSettings,
       }),
     ]),
+    state('delivery-notice', [resetPreferences], 'notifications.delivery.live', {
+      isMain: true,
+      back: ['notifications.understood'],
+    }),
+    state(
+      'incoming-share',
+      [(phone) => shareInto(phone, { text: REMARKS[3] })],
+      heading('sharing.title'),
+      { route: 'IncomingShare', isMain: true, back: [BACK] },
+    ),
     state('toast', [writeInGroup], css('[role=status]'), { back: [swipeToastAway] }),
     state(
       'app-lock',
