@@ -45,10 +45,7 @@ afterEach(() => {
 });
 
 async function phoneWithAFriend(adaptersOf = createPhoneNotifications) {
-  const [me, ali] = await Promise.all([
-    newMember(),
-    newMember({ displayName: 'Ali' }),
-  ]);
+  const [me, ali] = await Promise.all([newMember(), newMember({ displayName: 'Ali' })]);
   const chatId = await newChat(me, ali);
   const device = createMemoryDevice();
   const phone = await startPhone(
@@ -218,6 +215,8 @@ test('an idle hour off screen costs no writes and at most 30 reads, and only wha
   phone.member.chats.presence.watch(ali.id, (presence) => (seenAt = presence?.seenAt));
   const showAliAt = (at) =>
     db.doc(paths.presence(ali.id)).set({ isShared: true, isOnline: true, seenAt: new Date(at) });
+  // Sync reads its newest changes once more after 10 s, which belongs to the start.
+  await timers.pass(11_000);
   await showAliAt(1000);
   await until(() => seenAt === 1000);
   setAppState('background');
