@@ -3,6 +3,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useIncomingShares } from '@/hooks/chats/useIncomingShares';
 import { useAttention } from '@/hooks/notifications/useAttention';
+import { useRefreshPeople } from '@/hooks/people/usePerson';
+import { useMutationRefusals } from '@/hooks/useMutationRefusals';
 import { ChatListScreen } from '@/screens/chats/ChatListScreen';
 import { MyProfileScreen } from '@/screens/profiles/MyProfileScreen';
 import { ReelFeedScreen } from '@/screens/reels/ReelFeedScreen';
@@ -16,10 +18,13 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function HomeTabs(): ReactNode {
   useAttention();
   useIncomingShares();
+  useMutationRefusals();
+  const refreshPeople = useRefreshPeople();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: refreshPeople, tabPress: refreshPeople }}
     >
       <Tabs.Screen name="Chats" getComponent={() => ChatListScreen} />
       <Tabs.Screen name="Reels" getComponent={() => ReelFeedScreen} />

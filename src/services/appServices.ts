@@ -19,6 +19,7 @@ import { watchAppState } from './notifications/watchAppState';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
+import { createUpdates, type Updates } from './updates';
 
 export interface AppServices {
   appLock: AppLock;
@@ -30,6 +31,7 @@ export interface AppServices {
   session: Session;
   signIn: SignIn;
   toasts: ToastStore;
+  updates: Updates;
   /** Loads what the device holds, once. It needs no network. */
   restore(): Promise<void>;
 }
@@ -40,11 +42,16 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
   const clock = createClock(rows);
   const pinLock = createPinLock(device);
   const preferences = createPreferences(rows, device);
-  const request = createRequest(getBackend, clock, (refusal): void => {
-    pinLock.noteRefusal(refusal);
-    if (refusal.reason === 'session-ended') session.expire();
-    if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+  const request = createRequest(getBackend, clock, {
+    fault: (error) => device.reportError(error),
+    refusal(refusal): void {
+      if (refusal.reason === 'update-required') updates.require(refusal.updateUrl ?? null);
+      pinLock.noteRefusal(refusal);
+      if (refusal.reason === 'session-ended') session.expire();
+      if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+    },
   });
+  const updates = createUpdates(rows, request);
   const attention = createAttentionStore();
   const toasts = createToastStore();
   const appLock = createAppLock(device);
@@ -53,6 +60,7 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
     device,
     getBackend,
     pinLock,
+    updates,
     openMember: (userId) =>
       openMember(userId, {
         attention,
@@ -62,6 +70,7 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
         getBackend,
         notifier,
         pinLock,
+        updates,
       }),
   });
 
@@ -70,7 +79,7 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
   });
 
   const restore = onceSuccessful(async (): Promise<void> => {
-    await upgradeStorage(device.storage);
+    await Promise.all([upgradeStorage(device.storage), updates.restore()]);
     await Promise.all([
       appLock.restore(),
       clock.restore(),
@@ -94,6 +103,7 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
     session,
     signIn: createSignIn(request, getBackend, preferences),
     toasts,
+    updates,
     restore,
   };
 }

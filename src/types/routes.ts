@@ -15,7 +15,6 @@ import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { IncomingShare, MessageRef, PickedFile } from './media';
-import type { ListedReel } from './reels';
 
 export interface SentCode {
   address: Address;
@@ -72,7 +71,7 @@ export type Routes = {
   Explore: undefined;
   Hashtag: { hashtag: string };
   HiddenAccounts: undefined;
-  Reel: { reelId: string; grid?: { feed: Feed; reels: ListedReel[] } };
+  Reel: { reelId: string; feed?: Feed };
   ReelComposer: { sound?: LibrarySound };
   Sound: { sound: SoundCredit };
 
