@@ -47,7 +47,10 @@ interface Areas {
 export interface MemberServices
   extends
     Areas,
-    Pick<MemberContext, 'userId' | 'connection' | 'database' | 'mutations' | 'queries' | 'request'> {
+    Pick<
+      MemberContext,
+      'userId' | 'connection' | 'database' | 'mutations' | 'queries' | 'request'
+    > {
   engagement: EngagementService;
   groups: GroupsService;
   pieces: PiecesService;

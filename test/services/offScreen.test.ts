@@ -234,7 +234,6 @@ test('an idle hour off screen costs no writes and at most 30 reads, and only wha
   expect(before.writeCount).toBeGreaterThan(0);
   expect([writeCount - before.writeCount, requests, seenAt]).toEqual([0, [], 1000]);
   expect(documentsRead - before.documentsRead).toBeLessThanOrEqual(30);
-  console.log('IDLE', documentsRead - before.documentsRead);
 
   await timers.within(
     PROMPTLY_MS,

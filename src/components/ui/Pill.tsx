@@ -51,7 +51,7 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET, justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET, paddingVertical: SPACE.tight, justifyContent: 'center' },
   pill: {
     minHeight: 35,
     minWidth: 48,

@@ -27,6 +27,7 @@ export function Detail({ label, lines, userId }: ReceiptDetail): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  detail: { flexDirection: 'row', gap: SPACE.listGutter },
-  value: { flex: 1 },
+  // A value that does not fit takes the next line, so that an amount is never split.
+  detail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.listGutter },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -39,10 +39,10 @@ export function GiftGrid({ catalog, onPick }: Props): ReactNode {
         >
           <Glass style={styles.tile}>
             <GiftIcon iconKey={gift.iconKey} size={56} />
-            <Text variant="label" align="center">
+            <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
               {gift.names[language]}
             </Text>
-            <Text variant="badge" tone="link" align="center">
+            <Text variant="badge" tone="link" align="center" maxFontSizeMultiplier={1.5}>
               {format.dinars(gift.priceIqd)}
             </Text>
           </Glass>

@@ -47,7 +47,7 @@ export function CallButton({
           <Disc icon={icon} size={size} isBlue={isOn} />
         )}
       </View>
-      <Text variant="badge" align="center">
+      <Text variant="badge" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ export function AttachTile({ icon, label, onPress }: Props): ReactNode {
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.cell}>
       <Glass style={styles.tile}>
         <Disc icon={icon} size={44} isBlue />
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       </Glass>

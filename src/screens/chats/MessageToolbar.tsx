@@ -34,7 +34,7 @@ function Tool({ icon, label, tone, onPress }: ToolProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.tool}>
       <Icon name={icon} size={22} tone={tone} />
-      <Text variant="badge" align="center">
+      <Text variant="badge" align="center" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Touchable>

@@ -82,5 +82,5 @@ export function VerdictBar({ current, onDecided }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
-  choices: { flexDirection: 'row', gap: SPACE.snug },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
 });

@@ -20,12 +20,14 @@ export function HoldRow({ hold }: { hold: Withdrawal }): ReactNode {
       onPress={() => navigation.navigate('Withdrawal', { hold })}
       leading={<Disc icon={icon} size={44} isBlue={hold.state === 'pending'} />}
       trailing={
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
           {t(`withdrawals.states.${hold.state}`)}
         </Text>
       }
     >
-      <Text variant="title">{format.dinars(hold.amountIqd)}</Text>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {format.dinars(hold.amountIqd)}
+      </Text>
       <Text variant="subtitle" tone="secondary">
         {t('withdrawals.madeAt', { time: format.brief(hold.createdAt, today) })}
       </Text>

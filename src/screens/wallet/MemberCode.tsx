@@ -18,7 +18,13 @@ export function MemberCode({ size }: { size: number }): ReactNode {
       <View role="img" aria-label={t('wallet.myCode')} style={styles.quietZone}>
         <QRCode value={qrTextOf(account.memberCode)} size={size} />
       </View>
-      <Text testID="member-code" variant="cardTitle" align="center" selectable>
+      <Text
+        testID="member-code"
+        variant="cardTitle"
+        align="center"
+        selectable
+        maxFontSizeMultiplier={1.5}
+      >
         {format.code(account.memberCode, 4)}
       </Text>
     </View>
