@@ -27,6 +27,7 @@ export function createActivityService(
     query: () => database.collection(collections.activity(userId)),
     schema: anyActivitySchema,
     idOf: ({ id }) => id,
+    runsOffScreen: true,
   });
 
   const seen = mutations.define({

@@ -4,6 +4,7 @@ import type { DeviceDetails } from '@domain/account/sessions';
 import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
+import { onceSuccessful } from '@/utils/onceSuccessful';
 import { createAppLock, type AppLock } from './account/appLock';
 import { createPinLock, type PinLock } from './account/pinLock';
 import { createPreferences, type PreferencesService } from './account/preferences';
@@ -11,9 +12,11 @@ import { createSignIn, type SignIn } from './account/signIn';
 import { createRequest } from './core/api';
 import type { Backend } from './core/backend';
 import { createClock, type Clock } from './core/clock';
-import type { OpenPushChannel } from './core/memberContext';
 import { openMember } from './memberServices';
+import { createBackground } from './notifications/background';
 import { createNotifier } from './notifications/notifier';
+import { respondToTray } from './notifications/trayResponses';
+import { watchAppState } from './notifications/watchAppState';
 import { createSession, type Session } from './session';
 import { DEVICE_PREFIX, upgradeStorage } from './storage/format';
 import { openRows } from './storage/rows';
@@ -30,15 +33,11 @@ export interface AppServices {
   signIn: SignIn;
   toasts: ToastStore;
   updates: Updates;
-  /** Loads what the device holds. It needs no network. */
+  /** Loads what the device holds, once. It needs no network. */
   restore(): Promise<void>;
 }
 
-export function createAppServices(
-  device: Device,
-  openBackend: () => Backend,
-  openPushChannel?: OpenPushChannel,
-): AppServices {
+export function createAppServices(device: Device, openBackend: () => Backend): AppServices {
   const getBackend = once(openBackend);
   const rows = openRows(device.storage, DEVICE_PREFIX);
   const clock = createClock(rows);
@@ -59,7 +58,8 @@ export function createAppServices(
   const updates = createUpdates(rows, request);
   const attention = createAttentionStore();
   const toasts = createToastStore();
-  const notifier = createNotifier({ attention, device, preferences, toasts });
+  const appLock = createAppLock(device);
+  const notifier = createNotifier({ appLock, attention, device, preferences, toasts });
   const session = createSession({
     device,
     getBackend,
@@ -75,16 +75,29 @@ export function createAppServices(
         device,
         getBackend,
         notifier,
-        openPushChannel,
         pinLock,
         updates,
       }),
   });
 
-  const appLock = createAppLock(device);
   session.store.subscribe(({ member }) => {
     if (!member) appLock.forget().catch(device.reportError);
   });
+
+  const restore = onceSuccessful(async (): Promise<void> => {
+    await Promise.all([upgradeStorage(device.storage), updates.restore()]);
+    await Promise.all([
+      appLock.restore(),
+      clock.restore(),
+      pinLock.restore(),
+      preferences.restore(),
+      session.restore(),
+    ]);
+    background.register();
+  });
+  const background = createBackground({ attention, device, preferences, session, restore });
+  watchAppState(device, appLock, attention);
+  respondToTray({ attention, background, device, notifier });
 
   return {
     appLock,
@@ -97,15 +110,6 @@ export function createAppServices(
     signIn: createSignIn(request, getBackend, { describeDevice, pinLock }),
     toasts,
     updates,
-    async restore() {
-      await Promise.all([upgradeStorage(device.storage), updates.restore()]);
-      await Promise.all([
-        appLock.restore(),
-        clock.restore(),
-        pinLock.restore(),
-        preferences.restore(),
-        session.restore(),
-      ]);
-    },
+    restore,
   };
 }

@@ -15,6 +15,7 @@ import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createMemberRequests } from './core/memberRequests';
 import { createMutationQueue } from './core/mutationQueue';
+import { pauseOffScreen } from './core/pauseOffScreen';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
 import { createEngagementService, type EngagementService } from './engagementService';
@@ -47,7 +48,10 @@ interface Areas {
 export interface MemberServices
   extends
     Areas,
-    Pick<MemberContext, 'userId' | 'connection' | 'mutations' | 'queries' | 'request'> {
+    Pick<
+      MemberContext,
+      'userId' | 'connection' | 'database' | 'mutations' | 'queries' | 'request'
+    > {
   engagement: EngagementService;
   groups: GroupsService;
   pieces: PiecesService;
@@ -60,7 +64,7 @@ export interface MemberServices
 
 interface Shared extends Pick<
   MemberContext,
-  'attention' | 'request' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
+  'attention' | 'request' | 'clock' | 'device' | 'notifier'
 > {
   describeDevice(): DeviceDetails;
   getBackend(): Backend;
@@ -69,7 +73,7 @@ interface Shared extends Pick<
 }
 
 function createContext(userId: string, shared: Shared): MemberContext {
-  const { attention, request, clock, device, getBackend, notifier, openPushChannel } = shared;
+  const { attention, request, clock, device, getBackend, notifier } = shared;
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
@@ -99,11 +103,10 @@ function createContext(userId: string, shared: Shared): MemberContext {
     userId,
     attention,
     cache,
-    database,
+    database: pauseOffScreen(database, attention, scope),
     device,
     mutations: createMutationQueue(core),
     notifier,
-    openPushChannel,
     queries: createQueries(core, reportError),
   };
 }
@@ -142,7 +145,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
 
   return {
     ...areas,
-    ...pick(context, ['userId', 'connection', 'mutations', 'queries', 'request']),
+    ...pick(context, ['userId', 'connection', 'database', 'mutations', 'queries', 'request']),
     engagement,
     groups: createGroupsService(context, areas.chats),
     pieces,

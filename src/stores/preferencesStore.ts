@@ -11,6 +11,8 @@ export const preferencesSchema = z.object({
   theme: z.enum(THEME_CHOICES).catch('system'),
   backdrop: z.enum(BACKDROP_NAMES).catch('sky'),
   showsPreviews: z.boolean().default(true),
+  staysConnected: z.boolean().default(true),
+  hasReadDeliveryNotice: z.boolean().default(false),
   savesData: z.boolean().default(false),
   /** In Arabic and Sorani. */
   digits: z.enum(DIGIT_STYLES).catch('arabic'),
@@ -25,6 +27,8 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     theme: 'system',
     backdrop: 'sky',
     showsPreviews: true,
+    staysConnected: true,
+    hasReadDeliveryNotice: false,
     savesData: false,
     digits: 'arabic',
     hidesBalance: false,

@@ -13,7 +13,7 @@ import { AddressRow } from './AddressRow';
 import { DeviceSecurityRows } from './DeviceSecurityRows';
 import { FreezeRow } from './FreezeRow';
 import { LanguageChoice } from './LanguageChoice';
-import { PreviewRows } from './PreviewRows';
+import { NotificationRows } from './NotificationRows';
 import { SignOutRow } from './SignOutRow';
 import { TwoFactorRow } from './TwoFactorRow';
 
@@ -78,7 +78,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           label={t('account.appearance')}
           onPress={() => navigation.navigate('Look')}
         />
-        <PreviewRows />
+        <NotificationRows />
         <SettingRow
           icon="help-circle-outline"
           label={t('help.title')}

@@ -34,6 +34,7 @@ export function createAccountService(
       scope.run(trackThisDevice(context, store, identity));
       announceSecurityChanges(context, store);
       database.watchDocument(paths.account(userId), accountSchema, {
+        runsOffScreen: true,
         onValue(account) {
           // If it has been purged, the refusal signs this device out.
           if (!account) void request('account.checkSession', {});

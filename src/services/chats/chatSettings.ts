@@ -107,6 +107,7 @@ export function createChatSettings(
       source: database.collection(collections.chatSettings(userId)),
       schema: documentSchema,
       onNewDevice: 'everything',
+      runsOffScreen: true,
       apply,
     }),
     mute: (chatId, value) => changes.add({ chatId, field: 'mutedUntil', value }),

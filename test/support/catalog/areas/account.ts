@@ -1,4 +1,4 @@
-// Signing in, Settings, the app lock, toasts and the crash screen.
+// Signing in, Settings, the app lock, shares from other apps, toasts and the crash screen.
 import { expect } from '@playwright/test';
 import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
 import { refuse } from '@domain/result';
@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
 import { anotherCode, codesSentTo, newNumber, server } from '../../fixtures';
 import { post } from '../../groups';
+import { resetPreferences, shareInto } from '../../steps/phone';
 import { REMARKS } from '../cast';
 import { dialog, inTab, passage, screen, sheet, state } from '../entry';
 import { BACK, enterPin, row, scrollTo, setAccount, tab, type } from '../moves';
@@ -110,6 +111,12 @@ const inSettings = [
     onward: [sheet('other-devices', 'devices.endAll.label', 'devices.endAll.help')],
   }),
   screen('HiddenAccounts', 'reels.hiddenAccounts', PERSON, { empty: 'reels.noHidden' }),
+  state(
+    'staying-connected',
+    [scrollTo('notifications.stayConnected')],
+    'notifications.batteryHelp',
+    { isMain: true },
+  ),
   state('settings-foot', [scrollTo('account.signOut')], 'account.signOut'),
   sheet('language', 'account.language', heading('account.language')),
   screen('Look', 'account.appearance', 'account.previewSent'),
@@ -158,6 +165,16 @@ export const account = {
         onward: inSettings,
       }),
     ]),
+    state('delivery-notice', [resetPreferences], 'notifications.delivery.live', {
+      isMain: true,
+      back: ['notifications.understood'],
+    }),
+    state(
+      'incoming-share',
+      [(phone) => shareInto(phone, { text: REMARKS[3] })],
+      heading('sharing.title'),
+      { route: 'IncomingShare', isMain: true, back: [BACK] },
+    ),
     state('toast', [writeInGroup], css('[role=status]'), { back: [swipeToastAway] }),
     state(
       'app-lock',
