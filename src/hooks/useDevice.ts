@@ -4,7 +4,14 @@ import type { Device } from '@/types/device';
 
 export function useDevice(): Pick<
   Device,
-  'MapView' | 'openInMaps' | 'openSettings' | 'push' | 'reportError' | 'shareText' | 'support' | 'vibrate'
+  | 'MapView'
+  | 'openInMaps'
+  | 'openSettings'
+  | 'push'
+  | 'reportError'
+  | 'shareText'
+  | 'support'
+  | 'vibrate'
 > {
   return useAppServices().device;
 }

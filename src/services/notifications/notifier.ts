@@ -93,7 +93,11 @@ export function createNotifier({
       } else {
         const groupId = channel === 'messages' && message ? message.chatId : id;
         const line = { id, groupId, channel, route, sentAt: message?.sentAt ?? 0 };
-        tray.add({ ...line, ...markedForTray(isMoney, title, body), buttons: buttons.filter(isOffered) });
+        tray.add({
+          ...line,
+          ...markedForTray(isMoney, title, body),
+          buttons: buttons.filter(isOffered),
+        });
       }
     },
     withdraw(ids) {
