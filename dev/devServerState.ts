@@ -7,5 +7,7 @@ export interface SentCode {
 export interface DevServerState {
   /** Newest first. */
   codes: SentCode[];
+  /** The latest SMS or mail that held no code. */
+  notice?: string;
   daysPassed: number;
 }

@@ -49,6 +49,9 @@ export function PanelContents({
           <Text style={styles.code}>{code}</Text> for {to}
         </Text>
       ))}
+      {state.notice !== undefined && (
+        <Text style={styles.plain}>Last notice, to {state.notice}</Text>
+      )}
 
       <Text style={styles.heading}>Sample people (each tab is its own person)</Text>
       {Object.values(SAMPLE_PEOPLE).map(({ displayName, username, phone, pin, about }) => (

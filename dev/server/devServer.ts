@@ -28,7 +28,12 @@ export async function startDevServer(
   const state: DevServerState = { codes: [], daysPassed: await readDaysPassed(server) };
 
   function receive({ to, text }: Delivery): void {
-    const sent = { to, code: /\d{6}/.exec(text)?.[0] ?? text };
+    const code = /\d{6}/.exec(text)?.[0];
+    if (!code) {
+      state.notice = `${to}\n${text.trim()}`;
+      return;
+    }
+    const sent = { to, code };
     state.codes = [sent, ...state.codes].slice(0, CODES_KEPT);
     onCode?.(sent);
   }

@@ -92,5 +92,5 @@ export function groupAsTyped(
     typed.length - before.length === added &&
     foldTyped(typed).replace(/\d/g, '') === foldTyped(before).replace(/\d/g, '');
   const isGroupable = (digits === foldTyped(typed) || isOneKey) && /^[1-9]\d{0,11}$/.test(digits);
-  return isGroupable && !/\p{No}/u.test(typed) ? group(Number(digits)) : typed;
+  return isGroupable && !/[\s\p{No}]/u.test(typed) ? group(Number(digits)) : typed;
 }

@@ -3,7 +3,7 @@ import { expect, test } from '../support/browser';
 import { balanceOf, PIN } from '../support/fixtures';
 import { admin, newGift } from '../support/money';
 import { choosePill } from '../support/steps/agents';
-import { startChat } from '../support/steps/chats';
+import { openChat, startChat } from '../support/steps/chats';
 import { REFERENCE } from '../support/steps/wallet';
 
 test('a gift reaches the chat, the wallet and Activity, and its receipt can be shared @wallet @core', async ({
@@ -30,7 +30,9 @@ test('a gift reaches the chat, the wallet and Activity, and its receipt can be s
   await ali.tap(/^Rose/);
   await expect(ali.page.getByRole('dialog')).toContainText(/Rose, 1,000\sIQD.*Zainab/);
   await ali.field('PIN').fill(PIN);
-  await zainab.seesToast('Gift: Rose');
+  await zainab.seesToast('Gift received');
+  await zainab.tap('Back');
+  await openChat(zainab, ali.member);
   for (const phone of [ali, zainab])
     await expect(phone.row('message', 'Gift: Rose')).toContainText('1,000 IQD');
   expect([await balanceOf(ali.member), await balanceOf(zainab.member)]).toEqual([4000, 1250]);

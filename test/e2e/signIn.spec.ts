@@ -98,8 +98,8 @@ test('Arabic mirrors the screen, and a number and a code keep their order @accou
   expect((await phone.button('رجوع').boundingBox()).x).toBeGreaterThan(300);
   expect(await drawnOrder(phone.text('أرسلنا رمزاً'))).toContain(inArabicDigits(number));
 
-  await phone.field('الرمز').fill('48291');
-  expect(await drawnOrder(phone.field('الرمز').locator('..'))).toBe('٤٨٢٩١');
+  await phone.field('رمز التحقق').fill('48291');
+  expect(await drawnOrder(phone.field('رمز التحقق').locator('..'))).toBe('٤٨٢٩١');
 });
 
 test('two tabs of one browser are two people @account', async ({ newPerson }) => {

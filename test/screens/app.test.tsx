@@ -20,7 +20,11 @@ describe('the main paths', () => {
     expect(functions).toHaveBeenLastCalledWith({
       action: 'verifyCode',
       build: expect.any(Number),
-      input: { address: { kind: 'phone', value: '+9647700000123' }, code: '482913' },
+      input: {
+        address: { kind: 'phone', value: '+9647700000123' },
+        code: '482913',
+        device: { name: expect.any(String), language: 'en' },
+      },
     });
   });
 
@@ -186,7 +190,9 @@ describe('agents and gifts', () => {
     const { functions, member } = await renderApp({ answers });
     readyToPay(member);
     act(() =>
-      member.account.store.setState(({ account }) => ({ account: { ...account, role: 'agent' } })),
+      member.account.store.setState(({ account }) => ({
+        account: { ...account, role: 'agent', twoFactorEnabled: true },
+      })),
     );
     requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
     await press(/Wallet/, 'tab');

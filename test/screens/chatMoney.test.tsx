@@ -106,3 +106,17 @@ test('a payment’s field rises above the keyboard, and its sheet stays while it
   fireEvent(sheet, 'requestClose');
   expect(screen.queryByLabelText('PIN')).toBeNull();
 });
+
+test('someone who was removed from the chat is not offered its Eidiya', async () => {
+  const eidiya = { kind: 'eidiya', shareIqd: 5000, shareCount: 1, openerIds: [], text: '' };
+  const { store } = (await receiving(() => eidiya)).member.chats;
+  await screen.findByRole('button', { name: 'Open' });
+  const [chatId] = Object.keys(store.getState().histories);
+  act(() =>
+    store.setState(({ summaries }) => ({
+      summaries: { [chatId]: { ...summaries[chatId], ended: 'removed' } },
+    })),
+  );
+  await expectText(/those who have been in the chat/);
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});

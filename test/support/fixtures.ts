@@ -127,10 +127,7 @@ export async function textsOnServer(chatId) {
 
 export async function codesSentTo(address) {
   const { codes } = await (await fetch(`http://127.0.0.1:${ports.devServer}/state`)).json();
-  // Security notices arrive there too.
-  return codes
-    .filter(({ to, code }) => to === address && /^\d+$/.test(code))
-    .map(({ code }) => code);
+  return codes.filter(({ to }) => to === address).map(({ code }) => code);
 }
 
 export const anotherCode = (code) => (code === '000000' ? '111111' : '000000');

@@ -5,6 +5,7 @@ import { SCREEN_CATALOG } from '../support/catalog/catalog';
 jest.mock('@playwright/test', () => ({}));
 jest.mock('../../dev/samples/builders', () => ({}));
 jest.mock('../support/groups', () => ({}));
+jest.mock('../support/money', () => ({}));
 jest.mock('../support/fixtures', () => ({}));
 
 const withOnward = (entry) => [entry, ...(entry.onward ?? []).flatMap(withOnward)];

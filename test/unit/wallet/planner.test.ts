@@ -43,7 +43,11 @@ test('a transfer is planned exactly when it is allowed, and neither makes nor de
 
 test('a top-up needs float, and an agent cannot serve themselves', () => {
   const topUp = (memberId, floatIqd) =>
-    planMovement({ kind: 'topUp', actorId: 'agent', memberId, amountIqd: 1000 }, { floatIqd }, 0);
+    planMovement(
+      { kind: 'topUp', actorId: 'agent', memberId, amountIqd: 1000 },
+      { floatIqd, wallet: EMPTY_WALLET },
+      0,
+    );
   expect(topUp('member', 999).reason).toBe('insufficient-float');
   expect(topUp('agent', 1000).reason).toBe('yourself');
   expect(topUp('member', 1000).value.postings).toMatchObject([

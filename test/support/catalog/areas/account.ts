@@ -175,6 +175,17 @@ export const account = {
       heading('sharing.title'),
       { route: 'IncomingShare', isMain: true, back: [BACK] },
     ),
+    state(
+      'deletion-while-suspended',
+      [
+        ...toSettings,
+        'deletion.request',
+        setAccount('member', () => ({ suspension: { until: null } })),
+        scrollTo('deletion.confirm'),
+      ],
+      'deletion.suspendedWallet',
+      { back: [setAccount('member', () => ({ suspension: null })), BACK, BACK, tab('chats')] },
+    ),
     state('toast', [writeInGroup], css('[role=status]'), { back: [swipeToastAway] }),
     state(
       'app-lock',
