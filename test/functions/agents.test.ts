@@ -21,7 +21,6 @@ import {
   db,
   ledgerOf,
   newMember,
-  PIN,
   read,
   server,
   serverAt,
