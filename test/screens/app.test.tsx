@@ -118,7 +118,9 @@ describe('the main paths', () => {
     const quiet = jest.spyOn(console, 'error').mockImplementation();
     const { summaries } = member.chats.store.getState();
     const [chatId] = Object.keys(summaries);
-    act(() => member.chats.store.setState({ summaries: { [chatId]: { id: chatId, unreadAt: [] } } }));
+    act(() =>
+      member.chats.store.setState({ summaries: { [chatId]: { id: chatId, unreadAt: [] } } }),
+    );
     await expectText('Something went wrong');
     expect(errors[0]).toBeInstanceOf(TypeError);
 

@@ -1,5 +1,4 @@
 // The real services and the phone's own adapters, on a phone that pauses timers as Android does.
-import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { defineTask } from 'expo-task-manager';
 import { REGION } from '@domain/api';
