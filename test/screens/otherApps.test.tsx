@@ -1,4 +1,4 @@
-import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
 import {
@@ -70,6 +70,7 @@ test('with the operator’s site, an invite is an https link that opens its prev
   expect(link).toBe(`https://links.example.iq/join/?invite=${code}`);
 
   Linking.getInitialURL.mockResolvedValueOnce(link);
-  const { functions } = await renderApp({ opensOn: 'Invitation' });
+  const { functions, member } = await renderApp({ opensOn: 'Invitation' });
+  act(() => member.connection.store.setState({ status: 'online' }));
   await waitFor(() => expect(JSON.stringify(functions.mock.calls)).toContain(code));
 });
