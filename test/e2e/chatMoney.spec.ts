@@ -42,6 +42,7 @@ async function payAndReturn({ ali, sara, t, format }) {
   await sara.seesToast(t('activity.transferIn.title'));
   await sara.tap(t('common.back'));
   await expect(sara.row('chat', 'Ali').getByRole('img', { name: t('wallet.seal') })).toBeVisible();
+  await sara.doesNotSee('Taxi');
   await openChat(sara, ali.member);
 
   const [reference] = (await cardOn(sara, 'Taxi').innerText()).match(REFERENCE);

@@ -58,7 +58,10 @@ function previewOf(
   if (!content) return { text: locale.t('messages.none') };
   if (content.kind === 'notice')
     return { text: <NoticeWords chatId={id} actorId={senderId} notice={content} /> };
-  const { icon, text } = describeContent(content, locale, peerId !== null && senderId !== peerId);
+  // A note or a greeting could name a larger amount beside the seal.
+  const shown =
+    'text' in content && MONEY_KINDS.includes(content.kind) ? { ...content, text: '' } : content;
+  const { icon, text } = describeContent(shown, locale, peerId !== null && senderId !== peerId);
   return {
     icon,
     text: type === 'group' ? <Attributed chatId={id} senderId={senderId} text={text} /> : text,
