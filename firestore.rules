@@ -56,16 +56,20 @@ service cloud.firestore {
       return exists(edgePath) ? get(edgePath).data : {};
     }
 
-    function reaches(senderId, recipientId, setting) {
+    function audienceOf(userId, setting) {
+      return get(/databases/$(database)/documents/settings/$(userId)).data[setting];
+    }
+
+    function reaches(senderId, recipientId, audience, isMessage) {
       let recipientsEdge = edge(recipientId, senderId);
-      let audience = get(/databases/$(database)/documents/settings/$(recipientId)).data[setting];
+      let isKnown = recipientsEdge.get('isContact', false) || (isMessage && recipientsEdge.get('mayAnswer', false));
       return !edge(senderId, recipientId).get('isBlocked', false)
         && !recipientsEdge.get('isBlocked', false)
-        && (audience == 'everyone' || (audience == 'contacts' && recipientsEdge.get('isContact', false)));
+        && (audience == 'everyone' || (audience == 'contacts' && isKnown));
     }
 
     function mayReach(recipientId, setting) {
-      return reaches(request.auth.uid, recipientId, setting);
+      return reaches(request.auth.uid, recipientId, audienceOf(recipientId, setting), setting == 'whoCanMessage');
     }
 
     // Shapes
@@ -126,7 +130,7 @@ service cloud.firestore {
       function isPrivacy(data) {
         let reach = ['whoCanMessage', 'whoCanCall', 'whoCanAddToGroups', 'whoCanComment', 'whoCanTag', 'whoCanPay'];
         return data.keys().hasAll(reach)
-          && data.keys().hasOnly(reach.concat(['whoCanFindByNumber']))
+          && data.keys().hasOnly(reach.concat(['whoCanFindByNumber', 'whoCanSeePhoto']))
           && data.values().hasOnly(['everyone', 'contacts', 'nobody']);
       }
 
@@ -136,13 +140,14 @@ service cloud.firestore {
       match /chats/{conversationId} {
         function isChatSettings(data) {
           return data.keys().hasOnly([
-              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'hiddenIds', 'chosenAt', 'updatedAt'
+              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'readUpTo', 'hiddenIds', 'chosenAt', 'updatedAt'
             ])
             && data.conversationId == conversationId
             && data.get('mutedUntil', request.time) is timestamp
             && data.get('pinnedAt', request.time) is timestamp
             && timeIn(data, 'clearedAt') >= storedTime('clearedAt')
             && timeIn(data, 'deletedAt') >= storedTime('deletedAt')
+            && timeIn(data, 'readUpTo') >= storedTime('readUpTo')
             && data.get('chosenAt', {}).keys().hasOnly(['mutedUntil', 'pinnedAt'])
             && isLatestChoice(timeIn(data, ['chosenAt', 'mutedUntil']), storedTime(['chosenAt', 'mutedUntil']))
             && isLatestChoice(timeIn(data, ['chosenAt', 'pinnedAt']), storedTime(['chosenAt', 'pinnedAt']))
@@ -304,6 +309,10 @@ service cloud.firestore {
 
         allow get: if isMember(conversationId);
         allow list: if isMember(conversationId) && isPaged();
+        // Someone who has left still learns which of the messages that they could have were deleted.
+        allow list: if isSignedIn() && isPaged()
+          && resource.data.content.kind == 'deleted'
+          && resource.data.createdAt <= membership(conversationId).updatedAt;
         allow create: if isMe(request.resource.data.senderId)
           && isNewMessage(request.resource.data)
           && mayTakePart()
@@ -353,6 +362,7 @@ service cloud.firestore {
             && data.conversationId == conversationId
             && data.participantIds == (isDirect() ? pair() : [userId])
             && data.readUpTo <= data.deliveredUpTo
+            && (data.readUpTo <= storedTime('readUpTo') || !isDirect() || !myAccount().get('hidesReadReceipts', false))
             && data.deliveredUpTo <= request.time
             && data.updatedAt == request.time
             && isMember(conversationId);
@@ -480,9 +490,10 @@ service cloud.firestore {
       // As in domain/statuses/status.ts
       function isInAudience(status) {
         let authorsEdge = edge(status.authorId, request.auth.uid);
+        let welcomed = audienceOf(request.auth.uid, 'whoCanMessage') == 'everyone' ? 'everyone' : 'contacts';
         return authorsEdge.get('isContact', false)
           && (status.audience == 'contacts' || authorsEdge.get('isCloseFriend', false))
-          && reaches(status.authorId, request.auth.uid, 'whoCanMessage');
+          && reaches(status.authorId, request.auth.uid, welcomed, false);
       }
 
       allow get: if isSignedIn()
@@ -526,6 +537,10 @@ service cloud.firestore {
       allow list: if isModerator() && isPaged();
 
       match /exhibits/{exhibitId} {
+        allow list: if isModerator() && isPaged();
+      }
+
+      match /statements/{statementId} {
         allow list: if isModerator() && isPaged();
       }
     }

@@ -40,6 +40,7 @@ export const collections = {
   typing: (conversationId: string) => `conversations/${conversationId}/typing`,
   exhibits: (caseId: string) => `cases/${caseId}/exhibits`,
   reports: (caseId: string) => `cases/${caseId}/reports`,
+  statements: (caseId: string) => `cases/${caseId}/statements`,
   operations: (userId: string) => `wallets/${userId}/operations`,
   comments: (piece: Piece) => `${piecePath(piece)}/comments`,
   likes: (piece: Piece) => `${piecePath(piece)}/likes`,
@@ -133,6 +134,7 @@ export const paths = {
   case: (caseId: string) => `${collections.cases}/${caseId}`,
   exhibit: (caseId: string, exhibitId: string) => `${collections.exhibits(caseId)}/${exhibitId}`,
   report: (caseId: string, reporterId: string) => `${collections.reports(caseId)}/${reporterId}`,
+  statement: (caseId: string, id: string) => `${collections.statements(caseId)}/${id}`,
   claim: (claimKey: string) => `claims/${claimKey}`,
   purge: (userId: string) => `${collections.purges}/${userId}`,
 

@@ -26,6 +26,9 @@ export const accountSchema = z.object({
   activitySeenAt: storedInstant,
   /** What the status editor starts with. Contacts, until the member chooses. */
   statusAudience: statusAudienceSchema.optional(),
+  /** Absent until it is chosen. Read it with `isPrivateAccount`. */
+  isPrivate: z.boolean().optional(),
+  hidesReadReceipts: z.boolean().optional(),
   hasPin: z.boolean(),
   twoFactorEnabled: z.boolean(),
   /** A copy of the PIN record's lock, so that every device can count it down. */
@@ -68,6 +71,10 @@ export function checkRole(account: Account, role: Role): Result {
 
 export function isUnderAge({ birthDate }: Account, now: Instant): boolean {
   return birthDate !== null && isMinor(birthDate, now);
+}
+
+export function isPrivateAccount(account: Account, now: Instant): boolean {
+  return account.isPrivate ?? isUnderAge(account, now);
 }
 
 export function isSuspended({ suspension }: Account, now: Instant): boolean {

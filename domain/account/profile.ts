@@ -48,6 +48,10 @@ export const profileSchema = z.object({
   isAgent: z.boolean(),
   avatarKey: mediaKeySchema.nullish(),
   bio: z.string().optional(),
+  /** A copy of the account's, for other people's screens. */
+  isPrivate: z.boolean().optional(),
+  /** When it last changed who may see what the member publishes. Apps then ask again. */
+  accessChangedAt: z.number().optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

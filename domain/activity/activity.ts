@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { openEnum } from '../builds';
 import { pieceSchema } from '../engagement/piece';
+import { reportReasonSchema } from '../moderation/reason';
 import { storedInstant } from '../time';
 import { ledgerEntrySchema } from '../wallet/ledger';
 
@@ -26,7 +27,15 @@ export const activitySchema = z.discriminatedUnion('kind', [
     kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
     amountIqd: z.int(),
   }),
-  happeningSchema.extend({ kind: z.enum(['follow', 'unsupported']) }),
+  happeningSchema.extend({
+    kind: z.enum(['follow', 'followAccepted', 'followRequest', 'unsupported']),
+  }),
+  // What moderators decided. The actor is the member themselves, so that nobody else is named.
+  happeningSchema.extend({
+    kind: z.enum(['contentRemoved', 'reportActioned', 'reportDismissed', 'suspended']),
+    reason: reportReasonSchema,
+  }),
+  happeningSchema.extend({ kind: z.enum(['appealGranted', 'appealRefused']) }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),

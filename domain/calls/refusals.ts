@@ -2,6 +2,7 @@
 export const CALL_REFUSALS = [
   'call-camera-denied',
   'call-microphone-denied',
+  'call-suspended',
   'calls-unavailable',
   'camera-busy',
   'in-call',

@@ -10,6 +10,10 @@ export const chatContracts = {
     input: z.strictObject({ userId: idSchema }),
     output: z.null(),
   },
+  'chats.setReadReceipts': {
+    input: z.strictObject({ hidesReadReceipts: z.boolean() }),
+    output: z.null(),
+  },
   'chats.setTimer': {
     input: z.strictObject({
       chatId: chatIdSchema,

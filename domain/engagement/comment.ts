@@ -24,6 +24,10 @@ export function parseComment(typed: string): Result<string> {
   return isLongerThan(text, MAX_COMMENT_CHARACTERS) ? refuse('comment-too-long') : succeed(text);
 }
 
-export function mayDeleteComment({ authorId, pieceAuthorId }: Comment, userId: string): boolean {
-  return userId === authorId || userId === pieceAuthorId;
+export function mayDeleteComment(
+  { authorId }: Comment,
+  pieceOwnerIds: string[],
+  userId: string,
+): boolean {
+  return userId === authorId || pieceOwnerIds.includes(userId);
 }

@@ -26,6 +26,10 @@ export const engagementContracts = {
     input: pieceInput.extend({ after: pageCursorSchema.nullable() }),
     output: pageSchemaOf(commentSchema),
   },
+  'engagement.setCommentsOff': {
+    input: pieceInput.extend({ areCommentsOff: z.boolean() }),
+    output: z.null(),
+  },
   /** What a card in a chat shows. */
   'engagement.preview': {
     input: pieceInput,

@@ -24,6 +24,7 @@ export const NO_TOTALS: PieceTotals = pieceTotalsSchema.parse({});
 export const engagementSchema = z.object({
   totals: pieceTotalsSchema,
   isLiked: z.boolean(),
+  areCommentsOff: z.boolean().optional(),
   /** So that the app can tell which of two copies is the later. */
   readAt: z.number(),
 });

@@ -4,5 +4,6 @@ export const ENGAGEMENT_REFUSALS = [
   'comment-empty',
   'comment-too-long',
   'comments-limited',
+  'comments-off',
   'piece-gone',
 ] as const;

@@ -4,10 +4,10 @@ import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
 import { typedInput } from '../validation';
-import { verdictSchema } from './case';
+import { caseSchema, sanctionSchema, verdictSchema } from './case';
 import { reportReasonSchema } from './reason';
 import { memberRecordSchema } from './record';
-import { parseReportWords, reportTargetSchema } from './report';
+import { parseAppealWords, parseReportWords, reportTargetSchema } from './report';
 import { suspensionSchema } from './suspension';
 
 const memberInput = z.strictObject({ userId: idSchema });
@@ -21,12 +21,26 @@ export const moderationContracts = {
       target: reportTargetSchema,
       reason: reportReasonSchema,
       alsoBlock: z.boolean(),
-      /** For a payment, which cannot be judged from its entry alone. */
       words: typedInput(parseReportWords).optional(),
     }),
     output: z.null(),
   },
   'moderation.decide': { input: verdictSchema.extend({ caseId: idSchema }), output: z.null() },
+  /** Decided cases, by their author's name or their content's words. With no query, the latest. */
+  'moderation.searchCases': {
+    input: z.strictObject({ query: z.string().max(200) }),
+    output: z.array(caseSchema),
+  },
+  /** What has been decided against the caller, newest first. */
+  'moderation.listSanctions': { input: z.strictObject({}), output: z.array(sanctionSchema) },
+  'moderation.appeal': {
+    input: z.strictObject({ caseId: idSchema, words: typedInput(parseAppealWords) }),
+    output: z.null(),
+  },
+  'moderation.decideAppeal': {
+    input: z.strictObject({ caseId: idSchema, isGranted: z.boolean() }),
+    output: z.null(),
+  },
   /** Null once the account has been deleted. */
   'moderation.getRecord': { input: memberInput, output: memberRecordSchema.nullable() },
   'moderation.lift': { input: memberInput, output: z.null() },

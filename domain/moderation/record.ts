@@ -4,7 +4,14 @@ import { reportReasonSchema } from './reason';
 import { reportTargetSchema } from './report';
 import { suspensionSchema, termSchema } from './suspension';
 
-export const MODERATOR_ACTIONS = ['dismiss', 'remove', 'suspend', 'lift'] as const;
+export const MODERATOR_ACTIONS = [
+  'dismiss',
+  'remove',
+  'suspend',
+  'lift',
+  'uphold',
+  'overturn',
+] as const;
 export type ModeratorAction = (typeof MODERATOR_ACTIONS)[number];
 
 export const recordEntrySchema = z.object({

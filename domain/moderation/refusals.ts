@@ -1,2 +1,9 @@
-// Why a moderator's action is refused.
-export const MODERATION_REFUSALS = ['case-closed', 'own-case', 'report-too-long'] as const;
+// Why a report, an appeal or a moderator's action is refused.
+export const MODERATION_REFUSALS = [
+  'already-appealed',
+  'appeal-empty',
+  'case-closed',
+  'own-case',
+  'own-decision',
+  'report-too-long',
+] as const;

@@ -5,7 +5,7 @@ import { pieceSchema } from '../engagement/piece';
 import { groupIdSchema } from '../groups/group';
 import { idSchema } from '../ids';
 import { refuse, succeed, type Result } from '../result';
-import { isLongerThan, tidyParagraphs } from '../text';
+import { isBlank, isLongerThan, tidyParagraphs } from '../text';
 
 const MAX_REPORT_CHARACTERS = 1000;
 
@@ -27,6 +27,11 @@ export type TargetOf<Type extends TargetType> = ReportTarget & { type: Type };
 export function parseReportWords(typed: string): Result<string> {
   const words = tidyParagraphs(typed);
   return isLongerThan(words, MAX_REPORT_CHARACTERS) ? refuse('report-too-long') : succeed(words);
+}
+
+export function parseAppealWords(typed: string): Result<string> {
+  const words = parseReportWords(typed);
+  return words.ok && isBlank(words.value) ? refuse('appeal-empty') : words;
 }
 
 /** The ledger is never changed. */

@@ -3,5 +3,6 @@ export const POST_REFUSALS = [
   'cannot-tag',
   'post-caption-too-long',
   'post-photo-count',
+  'tag-needs-follower',
   'too-many-tags',
 ] as const;

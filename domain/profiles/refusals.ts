@@ -1,2 +1,6 @@
 // Why a bio or a follow is refused.
-export const PROFILE_REFUSALS = ['bio-too-long', 'following-too-many'] as const;
+export const PROFILE_REFUSALS = [
+  'bio-too-long',
+  'follow-request-gone',
+  'following-too-many',
+] as const;

@@ -36,10 +36,12 @@ export const viewingSchema = z.object({
 export type Viewing = z.infer<typeof viewingSchema>;
 
 /**
- * A status approaches its viewer as a message would, so nobody can put one in front of a teenager
- * by adding them. firestore.rules states it again; one table of cases tests both.
+ * A stranger's status reaches only those who take messages from everyone, so nobody can put one in
+ * front of a teenager by adding them. firestore.rules states it again; one table of cases tests both.
  */
 export function isInAudience(audience: StatusAudience, approach: Approach): boolean {
   const { isContact, isCloseFriend } = approach.sendersEdge;
-  return isContact && (audience === 'contacts' || isCloseFriend) && mayReach(approach).ok;
+  const from = approach.audience === 'everyone' ? 'everyone' : 'contacts';
+  const isWelcome = mayReach({ ...approach, audience: from }).ok;
+  return isContact && (audience === 'contacts' || isCloseFriend) && isWelcome;
 }

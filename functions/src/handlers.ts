@@ -32,17 +32,20 @@ import { returnPayment } from './chatMoney/returnPayment';
 import { askForReturn, declineReturn } from './chatMoney/returnRequests';
 import { sendBill } from './chatMoney/sendBill';
 import { sendEidiya } from './chatMoney/sendEidiya';
+import { setReadReceipts } from './chats/setReadReceipts';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
 import { tellTime } from './chats/tellTime';
 import { setBlocked } from './contacts/setBlocked';
 import { setContact } from './contacts/setContact';
+import { setPrivate } from './contacts/setPrivate';
 import { cancelDeletion } from './deletion/cancelDeletion';
 import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
 import { deleteComment } from './engagement/deleteComment';
 import { listComments } from './engagement/listComments';
 import { previewPiece } from './engagement/previewPiece';
+import { setCommentsOff } from './engagement/setCommentsOff';
 import { setLiked } from './engagement/setLiked';
 import { addMembers } from './groups/addMembers';
 import { changeMember } from './groups/changeMember';
@@ -59,13 +62,17 @@ import { resumeUpload } from './media/resumeUpload';
 import { startUpload } from './media/startUpload';
 import { attach } from './mediaAccess/attach';
 import { getDownloadUrls } from './mediaAccess/getDownloadUrls';
+import { decideAppeal } from './moderation/decideAppeal';
 import { decideCase } from './moderation/decideCase';
 import { getRecord } from './moderation/getRecord';
 import { liftSuspension } from './moderation/liftSuspension';
 import { listSuspended } from './moderation/listSuspended';
 import { report } from './moderation/report';
+import { appealSanction, listSanctions } from './moderation/sanctions';
+import { searchCases } from './moderation/searchCases';
 import { countProfile } from './people/countProfile';
 import { find } from './people/find';
+import { acceptFollower, removeFollower } from './people/followers';
 import { listFollows } from './people/listFollows';
 import { matchNumbers } from './people/matchNumbers';
 import { setFollowed } from './people/setFollowed';
@@ -134,6 +141,7 @@ export const handlers: Handlers = {
   'calls.getIceServers': getIceServers,
   'calls.record': recordCall,
 
+  'chats.setReadReceipts': setReadReceipts,
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
   'chats.tellTime': tellTime,
@@ -142,6 +150,7 @@ export const handlers: Handlers = {
   'engagement.deleteComment': deleteComment,
   'engagement.listComments': listComments,
   'engagement.preview': previewPiece,
+  'engagement.setCommentsOff': setCommentsOff,
   'engagement.setLiked': setLiked,
 
   'groups.add': addMembers,
@@ -161,19 +170,26 @@ export const handlers: Handlers = {
   'media.resumeUpload': resumeUpload,
   'media.startUpload': startUpload,
 
+  'moderation.appeal': appealSanction,
   'moderation.decide': decideCase,
+  'moderation.decideAppeal': decideAppeal,
   'moderation.getRecord': getRecord,
   'moderation.lift': liftSuspension,
+  'moderation.listSanctions': listSanctions,
   'moderation.listSuspended': listSuspended,
   'moderation.report': report,
+  'moderation.searchCases': searchCases,
 
+  'people.acceptFollower': acceptFollower,
   'people.count': countProfile,
   'people.find': find,
   'people.listFollows': listFollows,
   'people.matchNumbers': matchNumbers,
+  'people.removeFollower': removeFollower,
   'people.setBlocked': setBlocked,
   'people.setContact': setContact,
   'people.setFollowed': setFollowed,
+  'people.setPrivate': setPrivate,
 
   'posts.accept': acceptPost,
   'posts.delete': deletePost,

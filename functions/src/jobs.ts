@@ -16,6 +16,7 @@ import { rollUpWaiting } from './platform/rollUp';
 import { runEach } from './platform/runEach';
 import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
+import { finishRelisting } from './reels/relistReels';
 import { sweepStatuses } from './statuses/removeStatus';
 
 export const JOB_INTERVAL_MINUTES = 5;
@@ -27,6 +28,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   ({ db }) => rollUpWaiting(db, tallyRollUp),
   clearServedSuspensions,
   expireHolds,
+  finishRelisting,
   finishRemovals,
   purgeAccounts,
   sweepCalls,

@@ -45,15 +45,14 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         nameOf={(option) => t(`moderation.reasons.${option}`)}
         onChoose={setReason}
       />
-      {isPayment && (
-        <Field
-          multiline
-          style={styles.words}
-          label={t('recourse.whatHappened')}
-          value={words}
-          onChangeText={setWords}
-        />
-      )}
+      <Field
+        multiline
+        style={styles.words}
+        label={t('recourse.whatHappened')}
+        hint={isPayment ? undefined : t('moderation.wordsHint')}
+        value={words}
+        onChangeText={setWords}
+      />
       {author && (alsoBlock || !isBlocked) && (
         <SettingRow
           icon="ban-outline"
@@ -68,9 +67,7 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         label={report.buttonLabel(t('moderation.send'))}
         isBusy={report.isBusy}
         disabled={reason === null}
-        onPress={() =>
-          reason && report.run({ target, reason, alsoBlock, ...(isPayment && { words }) })
-        }
+        onPress={() => reason && report.run({ target, reason, alsoBlock, words })}
       />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import type { IconName } from '@/types/icon';
 import type { Route } from '@/types/notifications';
 import { routeOfPiece } from '@/utils/routeOfPiece';
 import { isolate } from './bidi';
+import { describeReason } from './describeCase';
 import { nameAndHandle } from './describePerson';
 import type { Locale } from './locale';
 
@@ -84,6 +85,37 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
         describe: ({ t }) => ({
           title: t(activity.kind === 'follow' ? 'activity.newFollower' : 'refusals.unsupported'),
           body: name,
+        }),
+      };
+    case 'followAccepted':
+      return {
+        icon: 'checkmark',
+        route: { name: 'Person', params: { userId: activity.actorId } },
+        describe: ({ t }) => ({ title: t('activity.followAccepted'), body: name }),
+      };
+    case 'followRequest':
+      return {
+        icon: 'person-add',
+        route: { name: 'FollowList', params: { side: 'requests' } },
+        describe: ({ t }) => ({ title: t('activity.followRequest'), body: name }),
+      };
+    case 'appealGranted':
+    case 'appealRefused':
+    case 'contentRemoved':
+    case 'reportActioned':
+    case 'reportDismissed':
+    case 'suspended':
+      return {
+        icon: 'shield-checkmark',
+        route: {
+          name: activity.kind.startsWith('report') ? 'Activity' : 'Sanctions',
+          params: undefined,
+        },
+        describe: (locale) => ({
+          title: locale.t(`sanctions.told.${activity.kind}.title`),
+          body: locale.t(`sanctions.told.${activity.kind}.body`, {
+            reason: 'reason' in activity ? describeReason(activity.reason, locale) : '',
+          }),
         }),
       };
     case 'like':

@@ -44,6 +44,7 @@ import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
 import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
 import { CaseScreen } from '@/screens/moderation/CaseScreen';
 import { ModeratorConsoleScreen } from '@/screens/moderation/ModeratorConsoleScreen';
+import { SanctionsScreen } from '@/screens/moderation/SanctionsScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { BlockedListScreen } from '@/screens/people/BlockedListScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
@@ -164,6 +165,7 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />
 
       <Stack.Screen name="Case" getComponent={() => CaseScreen} />
+      <Stack.Screen name="Sanctions" getComponent={() => SanctionsScreen} />
       <Stack.Screen name="ModeratorConsole" getComponent={() => ModeratorConsoleScreen} />
 
       <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { anyActivitySchema, type Activity } from '@domain/activity/activity';
+import type { ActionName } from '@domain/api';
 import { collections } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
@@ -10,6 +11,13 @@ import { whenState } from '@/utils/whenState';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
 import type { PeopleService } from './people/peopleService';
+
+const MADE_STALE: Partial<Record<Activity['kind'], ActionName[]>> = {
+  appealGranted: ['moderation.listSanctions'],
+  appealRefused: ['moderation.listSanctions'],
+  follow: ['people.count'],
+  followRequest: ['people.count', 'people.listFollows'],
+};
 
 export interface ActivityService extends AreaService {
   store: StoreApi<ActivityState>;
@@ -39,8 +47,8 @@ export function createActivityService(
 
   async function announce(activity: Activity): Promise<void> {
     const { id, actorId } = activity;
-    if (activity.kind === 'follow')
-      scope.run(queries.invalidateQueries({ queryKey: ['people.count'] }));
+    for (const read of MADE_STALE[activity.kind] ?? [])
+      scope.run(queries.invalidateQueries({ queryKey: [read] }));
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
     notifier.notify({

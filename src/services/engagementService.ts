@@ -57,6 +57,9 @@ export function createEngagementService(
   onSuccess('engagement.setLiked', (_, { piece, isLiked }) =>
     pieces.changeEngagement(piece, (before) => withLike(before, isLiked)),
   );
+  onSuccess('engagement.setCommentsOff', (_, { piece, areCommentsOff }) =>
+    pieces.changeEngagement(piece, (before) => ({ ...before, areCommentsOff })),
+  );
   onSuccess('engagement.addComment', (comment, { piece }) => {
     changeListed(piece, comment.id, [comment]);
     pieces.changeEngagement(piece, (before) => withMoreComments(before, 1));

@@ -119,6 +119,10 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   people.onBlockedOrDeleted((otherId) =>
     context.scope.run(media.downloads.forgetUploadsOf(otherId)),
   );
+  people.onAccessLost((otherId) => {
+    const avatarKey = people.store.getState().people[otherId]?.avatarKey;
+    context.scope.run(media.downloads.forgetPublishedBy(otherId, avatarKey));
+  });
   const chats = createChatsService(context, { account, media, people });
   const wallet = createWalletService(context);
   const areas = {

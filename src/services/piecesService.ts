@@ -3,6 +3,7 @@ import { keyBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Engagement, Piece } from '@domain/engagement/piece';
+import type { ShownPost } from '@domain/posts/post';
 import { SECOND_MS } from '@domain/time';
 import { createPiecesStore, type PiecesState, type ShownPieces } from '@/stores/piecesStore';
 import type { MemberContext } from './core/memberContext';
@@ -18,7 +19,7 @@ export interface PiecesService {
 }
 
 export function createPiecesService(
-  { clock, onSuccess, request }: MemberContext,
+  { userId: myId, clock, onSuccess, request }: MemberContext,
   people: PeopleService,
 ): PiecesService {
   const store = createPiecesStore();
@@ -52,12 +53,15 @@ export function createPiecesService(
     if (feed.kind === 'one' && items.length === 0) set('reel', { [feed.reelId]: null });
     else remember('reel', items);
   });
-  people.onBlockedOrDeleted((userId) =>
+
+  function dropOwner(userId: string, isKept = (_: ShownPost): boolean => false): void {
     store.setState(({ post, reel }) => ({
-      post: mapValues(post, (one) => (one?.ownerIds.includes(userId) ? null : one)),
+      post: mapValues(post, (one) => (one?.ownerIds.includes(userId) && !isKept(one) ? null : one)),
       reel: mapValues(reel, (one) => (one?.authorId === userId ? null : one)),
-    })),
-  );
+    }));
+  }
+  people.onBlockedOrDeleted((userId) => dropOwner(userId));
+  people.onAccessLost((userId) => dropOwner(userId, ({ ownerIds }) => ownerIds.includes(myId)));
 
   return {
     store,

@@ -6,7 +6,7 @@ import type { ContentOf } from '@domain/chats/content';
 import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
-import type { FollowSide } from '@domain/profiles/contracts';
+import type { FollowList } from '@domain/profiles/contracts';
 import type { Feed } from '@domain/reels/contracts';
 import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
@@ -53,7 +53,8 @@ export type Routes = {
   AddressBook: { toDo: PickPurpose };
   BlockedList: undefined;
   ContactList: { toDo: PickPurpose };
-  FollowList: { userId: string; side: FollowSide };
+  /** With no `userId`, the member's own. */
+  FollowList: { userId?: string; side: FollowList };
   Person: { userId: string };
 
   Conversation: { chatId: string };
@@ -112,6 +113,7 @@ export type Routes = {
 
   Case: { opened: ModerationCase };
   ModeratorConsole: undefined;
+  Sanctions: undefined;
 
   Activity: undefined;
 };

@@ -52,6 +52,7 @@ export async function plantReel(
     { mediaKey: videoKey, sizeBytes },
     { ownerId: authorId, shownIn: paths.reel(id) },
   );
-  await db.doc(paths.reel(id)).create(asReadyDocument(reel));
+  const author = await db.doc(paths.account(authorId)).get();
+  await db.doc(paths.reel(id)).create(asReadyDocument(reel, author.get('isPrivate')));
   return reel;
 }

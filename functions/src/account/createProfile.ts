@@ -33,15 +33,19 @@ export const createProfile: Handler<'account.createProfile'> = {
       const photo = await replacePhoto({ db, now }, writes, change);
       if (!photo.ok) return photo;
 
+      const isTeenager = isMinor(birthDate, now());
+      // Stored, so that turning 18 does not open the account.
+      const visibility = isTeenager && { isPrivate: true };
       writes.create(index.ref, usernameEntry(userId, { displayName, username }));
       writes.create(profile.ref, {
         displayName,
         username,
         isAgent: false,
         avatarKey,
+        ...visibility,
       } satisfies Profile);
-      writes.create(db.doc(paths.settings(userId)), defaultPrivacy(isMinor(birthDate, now())));
-      writes.update(db.doc(paths.account(userId)), { birthDate });
+      writes.create(db.doc(paths.settings(userId)), defaultPrivacy(isTeenager));
+      writes.update(db.doc(paths.account(userId)), { birthDate, ...visibility });
       return DONE;
     });
   },

@@ -74,6 +74,23 @@ export const recordCall: Handler<'calls.record'> = {
   },
 };
 
+/** Hangs up for a member who has been suspended, whatever their phone does. */
+export function endCallsOf(server: Server, userId: string): Promise<void> {
+  const { db } = server;
+  const live = db
+    .collection(collections.calls)
+    .where('participantIds', 'array-contains', userId)
+    .where('state', 'in', LIVE_STATES);
+  return forEachDocument(live, async (call) => {
+    await commitOptimistically(db, async (writes) => {
+      const [side] = await readAll(db, paths.callSide(call.id, userId));
+      if (side.get('ending') === null)
+        writes.update(side.ref, { ending: 'hung-up' }, unchangedSince(side));
+    });
+    await updateRecord(server, callRecordSchema.parse(call.data()));
+  });
+}
+
 /** For calls that neither phone lived to report. */
 export function sweepCalls(server: Server): Promise<void> {
   const due = server.db

@@ -1,7 +1,8 @@
-// Ends bills and Eidiyas whose author has been deleted, or whose card a moderator has removed.
+// Ends bills and Eidiyas whose author has been blocked or deleted, or whose card a moderator has removed.
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Message } from '@domain/chats/message';
 import { collections, paths } from '@domain/paths';
-import { applyChange } from '@domain/wallet/bill';
+import { applyChange, checkDue, kindOfBill } from '@domain/wallet/bill';
 import { moveMoney } from '../ledger/moveMoney';
 import { commitOptimistically } from '../platform/commit';
 import type { Server } from '../platform/server';
@@ -22,6 +23,26 @@ export async function takeDownMoney(
 ): Promise<void> {
   if (content.kind === 'bill') await server.db.doc(paths.bill(id)).delete();
   if (content.kind === 'eidiya') await recallEidiya(server, senderId, id);
+}
+
+/** After a block: a request closes, and a collection goes on without the payer's share. */
+export function endBillsBetween(
+  db: Firestore,
+  organiserId: string,
+  payerId: string,
+): Promise<void> {
+  const bills = db.collection(collections.bills).where('organiserId', '==', organiserId);
+  return drain(bills.where('partyIds', 'array-contains', payerId), ({ id }) =>
+    commitOptimistically(db, (writes) =>
+      rewriteBill(db, writes, id, (bill) => {
+        const due = checkDue(bill, payerId);
+        if (!due.ok) return due;
+        return kindOfBill(bill) === 'request'
+          ? applyChange(bill, organiserId, { kind: 'close' })
+          : applyChange(bill, payerId, { kind: 'decline' });
+      }),
+    ),
+  );
 }
 
 export async function purgeChatMoney(server: Server, userId: string): Promise<void> {

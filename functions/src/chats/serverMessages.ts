@@ -49,7 +49,7 @@ export async function openDirectChat(
     writes.create(db.doc(paths.member(id, userId)), membershipDocument({ ...membership, userId }));
   }
   // Or a teenager who opened the chat could not be answered.
-  writeEdge(db, writes, { ownerId: starterId, otherId: peerId, isContact: true });
+  writeEdge(db, writes, { ownerId: starterId, otherId: peerId, mayAnswer: true });
   return { id, timerSeconds: null };
 }
 

@@ -1,4 +1,4 @@
-// Creates the chat of two people, ahead of its first message.
+// Ahead of the caller's first message to someone: creates their chat, and lets the other answer.
 import { DONE } from '@domain/result';
 import { checkReach } from '../people/checkReach';
 import { writeEdge } from '../people/edges';
@@ -16,8 +16,7 @@ export const startDirect: Handler<'chats.startDirect'> = {
 
     return commitOptimistically(db, async (writes) => {
       await openDirectChat(server, writes, caller.userId, peerId);
-      // Starting a chat adds the other person, so that they may answer.
-      writeEdge(db, writes, { ownerId: caller.userId, otherId: peerId, isContact: true });
+      writeEdge(db, writes, { ownerId: caller.userId, otherId: peerId, mayAnswer: true });
       return DONE;
     });
   },

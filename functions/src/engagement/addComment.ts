@@ -1,4 +1,4 @@
-// Comments on a piece whose author the caller may reach.
+// Comments on a piece whose every owner the caller may reach.
 import { commentSchema } from '@domain/engagement/comment';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
@@ -14,13 +14,16 @@ export const addComment: Handler<'engagement.addComment'> = {
   rateLimit: perHour(120),
   async run(server, { userId: authorId }, { piece, commentId: id, text }) {
     const { db, now } = server;
-    const seen = await readPiece(db, authorId, piece);
+    const seen = await readPiece(server, authorId, piece);
     if (!seen.ok) return seen;
-    const pieceAuthorId = seen.value.authorId;
-    const isWelcome =
-      authorId === pieceAuthorId ||
-      (await checkReach(db, authorId, pieceAuthorId, 'whoCanComment')).ok;
-    if (!isWelcome) return refuse('comments-limited');
+    const { authorId: pieceAuthorId, ownerIds, snapshot } = seen.value;
+    if (snapshot.get('areCommentsOff')) return refuse('comments-off');
+    if (!ownerIds.includes(authorId)) {
+      const reaches = await Promise.all(
+        ownerIds.map((ownerId) => checkReach(db, authorId, ownerId, 'whoCanComment')),
+      );
+      if (reaches.some(({ ok }) => !ok)) return refuse('comments-limited');
+    }
 
     const stored = await commitOptimistically(db, async (writes) => {
       const earlier = await readOne(db, paths.comment(piece, id), commentSchema);

@@ -42,6 +42,26 @@ export function clearEngagementOf(
   );
 }
 
+/** The same for the comments on posts that someone shares as their co-author. */
+export function clearCommentsOnShared(
+  db: Firestore,
+  userId: string,
+  coAuthorId: string,
+): Promise<void> {
+  const shared = db.collection(collections.posts).where('coAuthorId', '==', coAuthorId);
+  return drain(shared, async (post) => {
+    if (post.get('coAuthorState') !== 'accepted' || post.get('authorId') === userId) return;
+    const theirs = db
+      .collectionGroup(collectionGroups.comments)
+      .where('pieceAuthorId', '==', post.get('authorId'))
+      .where('authorId', '==', userId);
+    await drain(theirs, async (comment) => {
+      const piece = pieceOf(comment);
+      if (piece.kind === 'post' && piece.id === post.id) await removeComment(db, piece, comment.id);
+    });
+  });
+}
+
 export function purgeEngagement({ db }: Server, userId: string): Promise<void> {
   return removeAll(
     db,

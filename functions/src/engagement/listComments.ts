@@ -14,10 +14,11 @@ const PAGE_SIZE = 20;
 export const listComments: Handler<'engagement.listComments'> = {
   rateLimit: perHour(1200),
   allowsSuspended: true,
-  async run({ db }, { userId }, { piece, after }) {
+  async run(server, { userId }, { piece, after }) {
+    const { db } = server;
     const all = db.collection(collections.comments(piece));
     const [seen, { items, next }] = await Promise.all([
-      readPiece(db, userId, piece),
+      readPiece(server, userId, piece),
       newestPage([all], { after, size: PAGE_SIZE, pathOf: (id) => paths.comment(piece, id) }),
     ]);
     if (!seen.ok) return seen;

@@ -7,8 +7,8 @@ import { KINDS, readPiece } from './pieces';
 export const previewPiece: Handler<'engagement.preview'> = {
   rateLimit: perHour(3000),
   allowsSuspended: true,
-  async run({ db }, { userId }, { piece }) {
-    const seen = await readPiece(db, userId, piece);
+  async run(server, { userId }, { piece }) {
+    const seen = await readPiece(server, userId, piece);
     if (!seen.ok) return seen;
     const { authorId, snapshot } = seen.value;
     const caption = String(snapshot.get('caption'));

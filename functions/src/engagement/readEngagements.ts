@@ -22,6 +22,7 @@ export async function readEngagements(
   return pieces.map((piece, position) => ({
     totals: { ...totalsOf(piece), ...(piece.get('authorId') !== viewerId && NO_GIFTS) },
     isLiked: likes[position]?.exists ?? false,
+    ...(piece.get('areCommentsOff') === true && { areCommentsOff: true }),
     readAt,
   }));
 }

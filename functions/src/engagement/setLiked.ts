@@ -23,7 +23,7 @@ export const setLiked: Handler<'engagement.setLiked'> = {
       const removed = await choose((writes) => removeLike(db, writes, piece, userId));
       return removed.ok ? DONE : removed;
     }
-    const seen = await readPiece(db, userId, piece);
+    const seen = await readPiece(server, userId, piece);
     if (!seen.ok) return seen;
     const like = { piece, pieceAuthorId: seen.value.authorId, userId };
     const added = await choose((writes) => addLike(server, writes, like));

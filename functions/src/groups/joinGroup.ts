@@ -15,12 +15,10 @@ import { addToRoster, findOwnerId, hasRoom } from './roster';
 export const joinGroup: Handler<'groups.join'> = {
   rateLimit: perHour(60),
   async run({ db, now }, { userId }, { groupId, invite }) {
-    // A link is no way round a block between its holder and the group's owner.
-    const isShutOut = await isBlockedEitherWay(
-      db,
-      userId,
-      (await findOwnerId(db, groupId)) ?? userId,
-    );
+    const isChannel = typeOfGroup(groupId) === 'channel';
+    // A link is no way round a block with a group's owner. A channel's refusal would name its owner.
+    const ownerId = isChannel ? null : await findOwnerId(db, groupId);
+    const isShutOut = ownerId !== null && (await isBlockedEitherWay(db, userId, ownerId));
     return commitOptimistically(db, async (writes) => {
       const [stored, member] = await readAll(
         db,
@@ -29,7 +27,6 @@ export const joinGroup: Handler<'groups.join'> = {
       );
       const group = decode(stored, groupSchema);
       const ended = decode(member, membershipSchema)?.ended;
-      const isChannel = typeOfGroup(groupId) === 'channel';
       if (ended === null) return DONE;
       if (!group?.memberCount || (!isChannel && !invite) || isShutOut)
         return refuse('invite-invalid');

@@ -5,6 +5,7 @@ import { CASE_RETENTION_MS, caseSchema, type Verdict } from '@domain/moderation/
 import { sentenced, suspensionSchema, type Sentence } from '@domain/moderation/suspension';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
+import { termsOf } from '@domain/searchTerms';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -57,6 +58,8 @@ function close(
     const closed = {
       state: isDismissed ? 'dismissed' : 'actioned',
       decision,
+      decidedAt: new Date(now()),
+      searchTerms: termsOf(found.excerpt),
       isCarriedOut: false,
       expiresAt: new Date(now() + CASE_RETENTION_MS),
     };

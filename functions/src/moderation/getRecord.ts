@@ -1,6 +1,6 @@
 // A member's standing, and what moderators have done about them before.
 import { accountSchema, isSuspended, isUnderAge } from '@domain/account/account';
-import { MODERATOR_ACTIONS, recordEntrySchema } from '@domain/moderation/record';
+import { recordEntrySchema } from '@domain/moderation/record';
 import { collections, paths } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { storedInstant } from '@domain/time';
@@ -8,6 +8,7 @@ import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { countOf } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
+import { decisionsAbout } from './auditModerator';
 
 const MAX_ENTRIES = 20;
 
@@ -19,13 +20,7 @@ export const getRecord: Handler<'moderation.getRecord'> = {
     const [account, openCaseCount, audited] = await Promise.all([
       readOne(db, paths.account(userId), accountSchema),
       countOf(cases.where('state', '==', 'open')),
-      db
-        .collection(collections.audit)
-        .where('details.userId', '==', userId)
-        .where('action', 'in', MODERATOR_ACTIONS)
-        .orderBy('createdAt', 'desc')
-        .limit(MAX_ENTRIES)
-        .get(),
+      decisionsAbout(db, userId).limit(MAX_ENTRIES).get(),
     ]);
     if (!account) return succeed(null);
     return succeed({

@@ -1,6 +1,7 @@
 // Files a report in the open case on its target, with a copy that outlives deletion and expiry.
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { accountSchema, isUnderAge } from '@domain/account/account';
+import { typeOfChat } from '@domain/chats/conversation';
 import { caseSchema, type Exhibit } from '@domain/moderation/case';
 import type { ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
@@ -23,6 +24,7 @@ const EXCERPT_CHARACTERS = 120;
 interface Complaint extends Evidence {
   target: ReportTarget;
   reason: ReportReason;
+  words: string | undefined;
 }
 
 /** A new case's id follows from the last one's, so that reports sent at once open one case. */
@@ -47,7 +49,7 @@ async function withOwnFiles(server: Server, exhibit: Exhibit, shownIn: string): 
 function file(
   server: Server,
   { userId: reporterId, account }: Caller,
-  { target, reason, authorId, exhibit }: Complaint,
+  { target, reason, words, authorId, exhibit }: Complaint,
 ): Promise<void> {
   const { db } = server;
   const targetKey = digest(JSON.stringify(Object.entries(target).sort()));
@@ -68,7 +70,14 @@ function file(
         createdAt,
       });
     }
-    if (earlier.exists) return;
+    // A payment's copy already holds its payer's words.
+    if (words && target.type !== 'payment')
+      writes.set(db.doc(paths.statement(id, digest(reason + words))), { reason, words, createdAt });
+    const blackmail = reason === 'blackmail' && { involvesBlackmail: true };
+    if (earlier.exists) {
+      if (open && blackmail) writes.update(open.ref, blackmail, unchangedSince(open));
+      return;
+    }
 
     writes.create(earlier.ref, { reporterId, target, reason, state: 'open', createdAt });
     const involvesMinor = [account, decode(author, accountSchema)].some(
@@ -78,7 +87,7 @@ function file(
       const counted = { [`reasons.${reason}`]: FieldValue.increment(1) };
       writes.update(
         open.ref,
-        { ...counted, ...(involvesMinor && { involvesMinor }) },
+        { ...counted, ...blackmail, ...(involvesMinor && { involvesMinor }) },
         unchangedSince(open),
       );
       return;
@@ -90,6 +99,7 @@ function file(
       excerpt: firstCharacters(exhibit.text, EXCERPT_CHARACTERS),
       reasons: { [reason]: 1 },
       involvesMinor,
+      ...blackmail,
       state: 'open',
       openedAt: now,
     });
@@ -106,9 +116,11 @@ export const report: Handler<'moderation.report'> = {
     const { authorId } = evidence.value;
     if (authorId === reporter.userId) return refuse('yourself');
 
-    await file(server, reporter, { ...evidence.value, target, reason });
+    await file(server, reporter, { ...evidence.value, target, reason, words });
     // The blocked list would name a channel's owner to a subscriber.
-    if (!alsoBlock || target.type === 'group') return DONE;
+    const isInChannel =
+      target.type === 'message' && typeOfChat(target.conversationId) === 'channel';
+    if (!alsoBlock || target.type === 'group' || isInChannel) return DONE;
     return setBlocked.run(server, reporter, { userId: authorId, isBlocked: true });
   },
 };

@@ -31,5 +31,6 @@ export async function checkReach(
     sendersEdge: decode(sendersEdge, edgeSchema) ?? NO_EDGE,
     recipientsEdge: decode(recipientsEdge, edgeSchema) ?? NO_EDGE,
     audience: isLeaving && setting === 'whoCanPay' ? 'nobody' : privacy[setting],
+    isMessage: setting === 'whoCanMessage',
   });
 }

@@ -11,6 +11,8 @@ interface EdgeChange extends Partial<Edge> {
   ownerId: string;
   otherId: string;
   followedAt?: Date;
+  /** The other accepted the owner's request to follow. */
+  isApproved?: boolean;
 }
 
 export function writeEdge(db: Firestore, writes: Writes, change: EdgeChange): void {

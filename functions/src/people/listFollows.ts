@@ -1,4 +1,4 @@
-// A page of a member's followers, or of those whom they follow.
+// A page of a member's followers, of those whom they follow, or of those who ask to.
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
@@ -10,13 +10,16 @@ import { newestAfter } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import { followsOf } from './follows';
 import { blockedAmong } from './blocks';
+import { maySeeProfile } from './visibility';
 
 const PAGE_SIZE = 30;
 
 export const listFollows: Handler<'people.listFollows'> = {
   rateLimit: perHour(600),
   allowsSuspended: true,
-  async run({ db }, caller, { userId, side, after }) {
+  async run(server, caller, { userId, side, after }) {
+    const { db } = server;
+    if (side === 'requests' && userId !== caller.userId) return refuse('not-allowed');
     const isOwnEdge = side === 'following';
     const pathOf = (id: string): string =>
       isOwnEdge ? paths.edge(userId, id) : paths.edge(id, userId);
@@ -27,11 +30,12 @@ export const listFollows: Handler<'people.listFollows'> = {
       .limit(PAGE_SIZE)
       .get();
     const ids = docs.map(personOn);
-    const [blockedIds, profiles] = await Promise.all([
-      blockedAmong(db, caller.userId, [userId, ...ids]),
+    const [isVisible, blockedIds, profiles] = await Promise.all([
+      maySeeProfile(server, caller.userId, userId),
+      blockedAmong(db, caller.userId, ids),
       readAll(db, ...ids.map(paths.profile)),
     ]);
-    if (blockedIds.has(userId)) return succeed({ items: [], next: null });
+    if (!isVisible) return succeed({ items: [], next: null });
 
     const last = docs[PAGE_SIZE - 1];
     return succeed({

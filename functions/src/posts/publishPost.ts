@@ -5,6 +5,7 @@ import { albumAspectOf, postSchema } from '@domain/posts/post';
 import { DONE, refuse, type Result } from '@domain/result';
 import { bindUpload } from '../media/bind';
 import { checkReach } from '../people/checkReach';
+import { maySeeProfile } from '../people/visibility';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -31,6 +32,11 @@ export const publishPost: Handler<'posts.publish'> = {
       if (earlier.exists)
         return earlier.get('authorId') === authorId ? DONE : refuse('not-allowed');
       if (!named.ok) return named;
+      // Or someone would be named on a post that they can neither see nor take their name off.
+      const seeing = await Promise.all(
+        taggedUserIds.map((id) => maySeeProfile(server, id, authorId)),
+      );
+      if (seeing.includes(false)) return refuse('tag-needs-follower');
 
       const photos = await Promise.all(
         mediaKeys.map((key) =>

@@ -21,9 +21,10 @@ function saveOutcome(
   renditions: Result<Rendition[]>,
 ): Promise<boolean> {
   return commitOptimistically(db, async (writes) => {
-    const [stored] = await readAll(db, paths.reel(reel.id));
+    const [stored, author] = await readAll(db, paths.reel(reel.id), paths.account(reel.authorId));
+    const isPrivate = author.get('isPrivate') === true;
     const outcome = renditions.ok
-      ? asReadyDocument({ ...reel, renditions: renditions.value, createdAt: now() })
+      ? asReadyDocument({ ...reel, renditions: renditions.value, createdAt: now() }, isPrivate)
       : { state: 'failed' };
     if (stored.exists) writes.update(stored.ref, outcome, unchangedSince(stored));
     return stored.exists;

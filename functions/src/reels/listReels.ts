@@ -10,7 +10,7 @@ import { succeed } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
 import { readEngagements } from '../engagement/readEngagements';
 import { followedIdsOf } from '../people/follows';
-import { blockedAmong, isBlockedEitherWay } from '../people/blocks';
+import { barriersTo, maySeeProfile } from '../people/visibility';
 import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
@@ -45,15 +45,15 @@ async function pageOf(
     case 'following': {
       const { items, next } = await newestBy(await followedIdsOf(db, viewerId), PAGER_SIZE);
       const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
-      const unwanted = await blockedAmong(db, viewerId, items.map(authorOf), 'isHidden');
+      const unwanted = await barriersTo(server, viewerId, items.map(authorOf), { isFeed: true });
       return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
     }
     case 'author': {
-      const authorIds = (await isBlockedEitherWay(db, viewerId, feed.userId)) ? [] : [feed.userId];
+      const authorIds = (await maySeeProfile(server, viewerId, feed.userId)) ? [feed.userId] : [];
       return newestBy(authorIds, GRID_SIZE);
     }
     case 'one': {
-      const seen = await readPiece(db, viewerId, { kind: 'reel', id: feed.reelId });
+      const seen = await readPiece(server, viewerId, { kind: 'reel', id: feed.reelId });
       return { items: seen.ok ? [seen.value.snapshot] : [], next: null };
     }
   }

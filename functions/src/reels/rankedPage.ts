@@ -1,8 +1,8 @@
-// One page of a ranked feed, with no reel of an earlier page and no hidden or blocked author.
+// One page of a ranked feed, with no reel of an earlier page and no hidden, blocked or private author.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { PageCursor, ServedPage } from '@domain/page';
 import { paths } from '@domain/paths';
-import { blockedAmong } from '../people/blocks';
+import { barriersTo } from '../people/visibility';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { openFeedSession, saveFeedSession } from './feedSessions';
@@ -46,11 +46,11 @@ export async function rankedPage(
     const rest = sort(feedSession.waiting);
     const picked = rest.splice(0, size - items.length);
     const [unwanted, reels] = await Promise.all([
-      blockedAmong(
-        db,
+      barriersTo(
+        server,
         viewerId,
         picked.map(({ authorId }) => authorId),
-        'isHidden',
+        { isFeed: true },
       ),
       readAll(db, ...picked.map(({ id }) => paths.reel(id))),
     ]);

@@ -27,7 +27,7 @@ export const recordWatches: Handler<'reels.recordWatches'> = {
   async run(server, { userId }, { watches }) {
     const { db } = server;
     const reading = watches.map(async ({ reelId: id, signal }) => {
-      const seen = await readPiece(db, userId, { kind: 'reel', id });
+      const seen = await readPiece(server, userId, { kind: 'reel', id });
       return seen.ok && seen.value.authorId !== userId
         ? [{ reel: seen.value.snapshot, signal }]
         : [];

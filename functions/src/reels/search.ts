@@ -1,20 +1,25 @@
 // Explore's search: people, and the hashtags of the hottest reels that match.
 import { uniqBy } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
 import { collections } from '@domain/paths';
 import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { succeed } from '@domain/result';
 import { termOf, termsOf } from '@domain/searchTerms';
 import { foldTyped } from '@domain/text';
-import { blockedAmong } from '../people/blocks';
 import { searchPeople } from '../people/searchPeople';
+import { barriersTo } from '../people/visibility';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
 
 const REELS_READ = 20;
 const MAX_HASHTAGS = 8;
 
-async function searchHashtags(db: Firestore, searcherId: string, query: string): Promise<string[]> {
+async function searchHashtags(
+  server: Server,
+  searcherId: string,
+  query: string,
+): Promise<string[]> {
+  const { db } = server;
   const term = termOf(query);
   if (term === null) return [];
   const { docs } = await db
@@ -25,11 +30,11 @@ async function searchHashtags(db: Firestore, searcherId: string, query: string):
     .limit(REELS_READ)
     .get();
 
-  const unwanted = await blockedAmong(
-    db,
+  const unwanted = await barriersTo(
+    server,
     searcherId,
     docs.map((reel) => reel.get('authorId')),
-    'isHidden',
+    { isFeed: true },
   );
   const matching = docs
     .filter((reel) => !unwanted.has(reel.get('authorId')))
@@ -45,7 +50,7 @@ export const search: Handler<'reels.search'> = {
     const [sign] = foldTyped(query);
     const [people, hashtags] = await Promise.all([
       sign === '#' ? [] : searchPeople(server, userId, query),
-      sign === '@' ? [] : searchHashtags(server.db, userId, query),
+      sign === '@' ? [] : searchHashtags(server, userId, query),
     ]);
     return succeed({ people, hashtags });
   },

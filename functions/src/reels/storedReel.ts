@@ -4,7 +4,7 @@ import { NO_TOTALS } from '@domain/engagement/piece';
 import { hashtagsOf } from '@domain/reels/hashtags';
 import { heatOf } from '@domain/reels/ranking';
 import { reelSchema, type Reel } from '@domain/reels/reel';
-import { shelvesOf } from '@domain/reels/shelves';
+import { shelf, shelvesOf } from '@domain/reels/shelves';
 import { termsOf } from '@domain/searchTerms';
 
 export const storedReelSchema = reelSchema.extend({
@@ -12,12 +12,23 @@ export const storedReelSchema = reelSchema.extend({
   state: z.enum(['processing', 'ready', 'failed']),
 });
 
+/** A private account's reel is found only through its author. */
+export function listingOf(
+  reel: Reel,
+  isPrivate: boolean,
+): Record<'searchTerms' | 'shelves', string[]> {
+  if (isPrivate) return { shelves: [shelf.author(reel.authorId)], searchTerms: [] };
+  return {
+    shelves: shelvesOf(reel),
+    searchTerms: [...new Set(hashtagsOf(reel.caption).flatMap(termsOf))],
+  };
+}
+
 /** With the fields that feeds and search look for, which an unfinished reel lacks. */
-export function asReadyDocument(reel: Reel): Record<string, unknown> {
+export function asReadyDocument(reel: Reel, isPrivate = false): Record<string, unknown> {
   return {
     ...storedReelSchema.encode({ ...reel, state: 'ready' }),
-    shelves: shelvesOf(reel),
+    ...listingOf(reel, isPrivate),
     heat: heatOf(NO_TOTALS, reel.createdAt),
-    searchTerms: [...new Set(hashtagsOf(reel.caption).flatMap(termsOf))],
   };
 }

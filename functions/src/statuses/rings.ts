@@ -8,7 +8,7 @@ import {
   statusPointerSchema,
   type StatusPointer,
 } from '@domain/statuses/status';
-import { decode, readAll } from '../platform/documents';
+import { decode, decodeItem, readAll } from '../platform/documents';
 import { drain, forEachPage } from '../platform/sweep';
 
 export async function readApproaches(
@@ -87,11 +87,29 @@ export function takeFromRings(db: Firestore, authorId: string, statusId: string)
   return drain(rings, (ring) => dropPointers(ring, ({ id }) => id === statusId));
 }
 
-/** Takes out of one ring whatever its viewer may no longer see. */
-export async function trimRing(db: Firestore, authorId: string, viewerId: string): Promise<void> {
+/** Gives one ring the statuses that its viewer may now see, and takes out the rest. */
+export async function refreshRing(
+  db: Firestore,
+  authorId: string,
+  viewerId: string,
+): Promise<void> {
+  const { docs } = await db
+    .collection(collections.statuses)
+    .where('authorId', '==', authorId)
+    .get();
+  if (docs.length === 0) return;
   const [[ring], [approach]] = await Promise.all([
     readAll(db, paths.ring(viewerId, authorId)),
     readApproaches(db, authorId, [viewerId]),
   ]);
-  if (approach) await dropPointers(ring, ({ audience }) => !isInAudience(audience, approach));
+  if (!approach) return;
+  const isSeen = ({ audience }: StatusPointer): boolean => isInAudience(audience, approach);
+  await dropPointers(ring, (pointer) => !isSeen(pointer));
+
+  const held = decode(ring, ringSchema)?.pointers ?? {};
+  // One with no scene is being removed.
+  for (const stored of docs.filter((one) => one.get('scene') && !(one.id in held))) {
+    const pointer = decodeItem(stored, statusPointerSchema);
+    if (pointer && isSeen(pointer)) await point(db, pointer, [viewerId]);
+  }
 }

@@ -40,7 +40,7 @@ function onPiece(
   authorId: string,
 ): GiftDestination {
   const { db } = server;
-  const reading = readPiece(db, senderId, piece);
+  const reading = readPiece(server, senderId, piece);
   return {
     payeeId: authorId,
     async check() {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { mayDeleteComment, type Comment } from '@domain/engagement/comment';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
+import { usePieceOwnerIds } from '@/hooks/engagement/useEngagement';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
@@ -43,6 +44,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
   const { t, format } = useLocale();
   const { userId } = useMe();
   const author = usePerson(authorId);
+  const pieceOwnerIds = usePieceOwnerIds(piece);
   const today = useToday();
   const removal = useAction(useRequest('engagement.deleteComment'));
   const [open, setOpen] = useState<'delete' | 'report' | null>(null);
@@ -66,7 +68,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
             onPress={() => setOpen('report')}
           />
         )}
-        {mayDeleteComment(comment, userId) && (
+        {mayDeleteComment(comment, pieceOwnerIds, userId) && (
           <IconButton
             icon="trash-outline"
             size={18}

@@ -11,16 +11,25 @@ import { EmptyState } from '../ui/EmptyState';
 import { ErrorLine } from '../ui/ErrorLine';
 import { IconButton } from '../ui/IconButton';
 import { NoteInput } from '../ui/NoteInput';
+import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useScreenfulFirst } from '../ui/useScreenfulFirst';
 import { CommentRow, UnsentComment } from './CommentRow';
 
-export function CommentsSheet({ piece, onClose }: { piece: Piece; onClose(): void }): ReactNode {
+interface Props {
+  piece: Piece;
+  areOff?: boolean;
+  onClose(): void;
+}
+
+export function CommentsSheet({ piece, areOff, onClose }: Props): ReactNode {
   const { t, explain } = useLocale();
   const { pages, unsent, draft, write, send } = useComments(piece);
   const comments = useScreenfulFirst(pages.items);
 
-  const composer = (
+  const composer = areOff ? (
+    <Notice icon="lock-closed-outline" text={t('refusals.comments-off')} />
+  ) : (
     <>
       <ErrorLine>{draft.refusal && explain(draft.refusal)}</ErrorLine>
       <View style={styles.composer}>
@@ -54,7 +63,7 @@ export function CommentsSheet({ piece, onClose }: { piece: Piece; onClose(): voi
         <EmptyState
           icon="chatbubbles-outline"
           title={t('engagement.noComments')}
-          help={t('engagement.noCommentsHelp')}
+          help={areOff ? '' : t('engagement.noCommentsHelp')}
         />
       )}
       <PagesFooter {...pages} />

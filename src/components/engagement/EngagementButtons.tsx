@@ -3,7 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
-import { useEngagement, type ListedPiece } from '@/hooks/engagement/useEngagement';
+import {
+  useEngagement,
+  usePieceOwnerIds,
+  type ListedPiece,
+} from '@/hooks/engagement/useEngagement';
+import { useLiveAccess } from '@/hooks/people/useLiveAccess';
 import { useLocale } from '@/i18n/locale';
 import { SendToChatsSheet } from '../chats/SendToChatsSheet';
 import { GiftSheet } from '../wallet/GiftSheet';
@@ -20,6 +25,7 @@ export function EngagementButtons({ piece, engagement, authorId, layout }: Props
   const { userId } = useMe();
   const { totals, isLiked, setLiked } = useEngagement(piece, engagement);
   const [open, setOpen] = useState<'comments' | 'gift' | 'share' | null>(null);
+  useLiveAccess(...usePieceOwnerIds(piece));
   const close = (): void => setOpen(null);
 
   return (
@@ -54,7 +60,9 @@ export function EngagementButtons({ piece, engagement, authorId, layout }: Props
         />
       )}
 
-      {open === 'comments' && <CommentsSheet piece={piece} onClose={close} />}
+      {open === 'comments' && (
+        <CommentsSheet piece={piece} areOff={engagement.areCommentsOff} onClose={close} />
+      )}
       {open === 'share' && (
         <SendToChatsSheet content={{ kind: 'card', subject: piece, text: '' }} onClose={close} />
       )}

@@ -6,13 +6,7 @@ import { Pill } from '../ui/Pill';
 
 export function FollowPill({ userId }: { userId: string }): ReactNode {
   const { t } = useLocale();
-  const { mayFollow, isFollowed, toggle } = useFollow(userId);
+  const { mayFollow, step, toggle } = useFollow(userId);
   if (!mayFollow) return null;
-  return (
-    <Pill
-      isBlue={!isFollowed}
-      label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
-      onPress={toggle}
-    />
-  );
+  return <Pill isBlue={step === 'follow'} label={t(`profiles.${step}`)} onPress={toggle} />;
 }

@@ -24,3 +24,10 @@ export function useEngagement(
     },
   };
 }
+
+/** Its author, and a co-author who has accepted. */
+export function usePieceOwnerIds({ kind, id }: Piece): string[] {
+  const shown = useStore(useMember().pieces.store, (state) => state[kind][id]);
+  if (!shown) return [];
+  return 'ownerIds' in shown ? shown.ownerIds : [shown.authorId];
+}

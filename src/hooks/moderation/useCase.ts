@@ -1,6 +1,6 @@
 // One case: its latest state, its copies, its author's record, and the verdict.
 import { useEffect, useState } from 'react';
-import type { KeptExhibit, ModerationCase, Verdict } from '@domain/moderation/case';
+import type { KeptExhibit, ModerationCase, Statement, Verdict } from '@domain/moderation/case';
 import { succeed } from '@domain/result';
 import { useMember } from '@/context/services';
 import { useLocale } from '@/i18n/locale';
@@ -32,6 +32,14 @@ export function useExhibits(caseId: string): { pages: Pages<KeptExhibit>; messag
     pages: useDocumentPages(['exhibits', caseId], moderation.exhibits(caseId)),
     messageRef: { conversationId: CASES_FOLDER, messageId: caseId },
   };
+}
+
+export function useStatements(caseId: string): Pages<Statement> {
+  return useDocumentPages(['statements', caseId], useMember().moderation.statements(caseId));
+}
+
+export function useCasesAbout(userId: string): Pages<ModerationCase> {
+  return useDocumentPages(['cases', userId], useMember().moderation.casesAbout(userId));
 }
 
 export function useDecide(caseId: string, onDone: () => void): RunningAction<[Verdict]> {

@@ -6,6 +6,8 @@ export const activity: Translation<typeof source> = {
   title: 'النشاط',
   unseen: 'جديد',
   newFollower: 'متابعة جديدة',
+  followRequest: 'طلب متابعة',
+  followAccepted: 'قُبل طلب متابعتك',
   emptyTitle: 'لا شيء بعد',
   transferIn: {
     title: 'وصلك مبلغ',

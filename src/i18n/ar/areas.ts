@@ -30,6 +30,7 @@ export { publishing } from './publishing';
 export { recourse } from './recourse';
 export { reels } from './reels';
 export { safeguards } from './safeguards';
+export { sanctions } from './sanctions';
 export { sharing } from './sharing';
 export { statuses } from './statuses';
 export { wallet } from './wallet';

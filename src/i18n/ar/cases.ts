@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 
 export const cases: Translation<typeof source> = {
   console: 'لوحة الإشراف',
-  lists: { queue: 'البلاغات', suspended: 'الموقوفون' },
+  lists: { queue: 'البلاغات', decided: 'المحسومة', suspended: 'الموقوفون' },
   emptyQueue: 'لا شيء للمراجعة',
   emptyQueueHelp: 'تظهر البلاغات الجديدة هنا فور وصولها.',
   moreWaiting: 'تظهر بلاغات أخرى عند إغلاق هذه.',
@@ -25,6 +25,8 @@ export const cases: Translation<typeof source> = {
   openCases: 'بلاغات مفتوحة',
   cleanRecord: 'لا قرارات سابقة.',
   actions: {
+    uphold: 'ثُبّت القرار',
+    overturn: 'أُلغي القرار',
     dismiss: 'رُدّ البلاغ',
     remove: 'أُزيل المحتوى',
     suspend: 'أُوقف الحساب',
@@ -47,6 +49,29 @@ export const cases: Translation<typeof source> = {
   lift: 'رفع الإيقاف',
   liftTitle: 'هل تريد رفع الإيقاف؟',
   liftHelp: 'يعود بإمكان {{name}} النشر والمراسلة والاتصال وتحويل الأموال فوراً.',
+  dismissTitle: 'هل تريد ردّ هذا البلاغ؟',
+  dismissHelp: 'يبقى المحتوى، ويُخبَر من أبلغوا عنه بأنه لا يخالف القواعد.',
+  search: 'الاسم أو اسم المستخدم أو كلمات',
+  noneDecided: 'لم يُعثر على بلاغ محسوم',
+  noneDecidedHelp: 'يُحفظ البلاغ ٩٠ يوماً بعد حسمه.',
+  reporterSays: 'ما كتبه أحد المبلِّغين',
+  authorSays: 'اعتراض صاحب المحتوى',
+  otherCases: 'بلاغات أخرى عن هذا الشخص',
+  appeals: {
+    open: 'اعتراض بانتظار البتّ',
+    granted: 'أُلغي بعد الاعتراض',
+    refused: 'ثُبّت بعد الاعتراض',
+  },
+  uphold: {
+    label: 'تثبيت القرار',
+    title: 'هل تريد تثبيت هذا القرار؟',
+    help: 'يبقى القرار، ولا يمكن الاعتراض عليه مرة أخرى.',
+  },
+  overturn: {
+    label: 'إلغاء القرار',
+    title: 'هل تريد إلغاء هذا القرار؟',
+    help: 'ينتهي الإيقاف الناتج عنه. ما أُزيل لا يعود، لكن يمكن نشره من جديد.',
+  },
   until: 'الحساب موقوف حتى {{time}}. السبب: {{reason}}.',
   forGood: 'الحساب موقوف نهائياً. السبب: {{reason}}.',
   limits: 'يمكنك القراءة، لا النشر أو الإرسال أو الاتصال أو تحويل الأموال.',

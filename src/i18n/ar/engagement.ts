@@ -14,6 +14,7 @@ export const engagement: Translation<typeof source> = {
 
   comments: 'التعليقات',
   addComment: 'أضف تعليقاً',
+  allowComments: 'السماح بالتعليقات',
   noComments: 'لا توجد تعليقات بعد',
   noCommentsHelp: 'كن أول من يعلّق.',
   reportComment: 'الإبلاغ عن التعليق',
@@ -35,6 +36,7 @@ export const engagement: Translation<typeof source> = {
     'comment-empty': 'اكتب تعليقاً أولاً.',
     'comment-too-long': 'الحد الأقصى للتعليق ٥٠٠ حرف.',
     'comments-limited': 'هذا الحساب يحدد من يمكنه التعليق.',
+    'comments-off': 'التعليقات متوقفة.',
     'piece-gone': 'لم يعد هذا متاحاً.',
   },
 };

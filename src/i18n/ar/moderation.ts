@@ -11,6 +11,8 @@ export const moderation: Translation<typeof source> = {
     abuse: 'إساءة',
     nudity: 'عري',
     fraud: 'احتيال',
+    impersonation: 'انتحال شخصية',
+    blackmail: 'ابتزاز',
     other: 'سبب آخر',
   },
   targets: {
@@ -24,6 +26,7 @@ export const moderation: Translation<typeof source> = {
     user: 'ملف شخصي',
     payment: 'تحويل',
   },
+  wordsHint: 'اختياري. ستظهر النتيجة في صفحة النشاط.',
   alsoBlock: 'حظر {{name}} أيضاً',
   send: 'إرسال البلاغ',
   sent: 'أُرسل البلاغ. شكراً لك.',

@@ -62,6 +62,7 @@ export const posts: Translation<typeof source> = {
     'cannot-tag': 'لا يمكن الإشارة إلى أحد هؤلاء أو دعوته.',
     'post-caption-too-long': 'لا يزيد الوصف على ٢٬٠٠٠ حرف.',
     'post-photo-count': 'يضم المنشور من صورة واحدة إلى ١٠ صور.',
+    'tag-needs-follower': 'حسابك خاص، لذا يمكنك الإشارة إلى متابِعيك فقط.',
     'too-many-tags': 'يمكنك الإشارة إلى ٢٠ شخصاً كحد أقصى.',
   },
 };

@@ -6,6 +6,8 @@ export const activity: Translation<typeof source> = {
   title: 'چالاکی',
   unseen: 'نوێ',
   newFollower: 'فۆڵۆوەری نوێ',
+  followRequest: 'داوای فۆڵۆ',
+  followAccepted: 'داوای فۆڵۆکەت پەسەند کرا',
   emptyTitle: 'هێشتا هیچ نییە',
   transferIn: {
     title: 'پارەت پێ گەیشت',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 
 export const cases: Translation<typeof source> = {
   console: 'پانێڵی چاودێر',
-  lists: { queue: 'سکاڵاکان', suspended: 'ڕاگیراوەکان' },
+  lists: { queue: 'سکاڵاکان', decided: 'بڕیاردراو', suspended: 'ڕاگیراوەکان' },
   emptyQueue: 'هیچ نییە بۆ پێداچوونەوە',
   emptyQueueHelp: 'سکاڵا نوێیەکان هەر کە هاتن لێرە دەردەکەون.',
   moreWaiting: 'کە ئەمانە داخران دۆسیەی تر دەردەکەون.',
@@ -21,6 +21,8 @@ export const cases: Translation<typeof source> = {
   openCases: 'دۆسیە کراوەکان',
   cleanRecord: 'هیچ بڕیارێکی پێشوو نییە.',
   actions: {
+    uphold: 'بڕیارەکە مایەوە',
+    overturn: 'بڕیارەکە هەڵوەشایەوە',
     dismiss: 'سکاڵاکە ڕەتکرایەوە',
     remove: 'ناوەڕۆکەکە لابرا',
     suspend: 'هەژمارەکە ڕاگیرا',
@@ -43,6 +45,25 @@ export const cases: Translation<typeof source> = {
   lift: 'هەڵگرتن',
   liftTitle: 'ئەم ڕاگرتنە هەڵدەگریت؟',
   liftHelp: '{{name}} یەکسەر دەتوانێتەوە بڵاو بکاتەوە، نامە و پارە بنێرێت و پەیوەندی بکات.',
+  dismissTitle: 'ئەم دۆسیەیە ڕەت دەکەیتەوە؟',
+  dismissHelp: 'ناوەڕۆکەکە دەمێنێتەوە، و بە سکاڵاکاران دەوترێت کە هیچ یاسایەک نەشکێنراوە.',
+  search: 'ناو، ناوی بەکارهێنەر یان وشە',
+  noneDecided: 'هیچ دۆسیەیەکی بڕیاردراو نەدۆزرایەوە',
+  noneDecidedHelp: 'دۆسیە ٩٠ ڕۆژ دوای بڕیاردان دەپارێزرێت.',
+  reporterSays: 'قسەی سکاڵاکارێک',
+  authorSays: 'تانەی خاوەنەکەی',
+  otherCases: 'دۆسیەکانی تری ئەم کەسە',
+  appeals: { open: 'تانە چاوەڕێیە', granted: 'بە تانە هەڵوەشایەوە', refused: 'دوای تانە مایەوە' },
+  uphold: {
+    label: 'هێشتنەوە',
+    title: 'ئەم بڕیارە دەهێڵیتەوە؟',
+    help: 'دەمێنێتەوە و دووبارە تانەی لێ نادرێت.',
+  },
+  overturn: {
+    label: 'هەڵوەشاندنەوە',
+    title: 'ئەم بڕیارە هەڵدەوەشێنیتەوە؟',
+    help: 'ڕاگرتنەکەی کۆتایی دێت. ئەوەی لابراوە ناگەڕێتەوە، بەڵام دەکرێت دووبارە بڵاو بکرێتەوە.',
+  },
   until: 'هەژمارەکە تا {{time}} ڕاگیراوە. هۆکار: {{reason}}.',
   forGood: 'هەژمارەکە بۆ هەمیشە ڕاگیراوە. هۆکار: {{reason}}.',
   limits:

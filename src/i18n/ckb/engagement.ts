@@ -14,6 +14,7 @@ export const engagement: Translation<typeof source> = {
 
   comments: 'لێدوانەکان',
   addComment: 'لێدوانێک بنووسە',
+  allowComments: 'ڕێگەدان بە لێدوان',
   noComments: 'هێشتا هیچ لێدوانێک نییە',
   noCommentsHelp: 'یەکەم کەس بە کە شتێک دەڵێت.',
   reportComment: 'سکاڵا لە لێدوان',
@@ -35,6 +36,7 @@ export const engagement: Translation<typeof source> = {
     'comment-empty': 'سەرەتا لێدوانێک بنووسە.',
     'comment-too-long': 'لێدوان دەتوانێت تا ٥٠٠ پیت بێت.',
     'comments-limited': 'ئەم هەژمارە دیاری دەکات کێ دەتوانێت لێدوان بنووسێت.',
+    'comments-off': 'لێدوانەکان داخراون.',
     'piece-gone': 'ئەمە چیتر بەردەست نییە.',
   },
 };

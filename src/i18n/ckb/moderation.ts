@@ -11,6 +11,8 @@ export const moderation: Translation<typeof source> = {
     abuse: 'سووکایەتی',
     nudity: 'ڕووتی',
     fraud: 'فێڵکردن',
+    impersonation: 'خۆکردن بە کەسی تر',
+    blackmail: 'ئیبتیزاز',
     other: 'شتێکی تر',
   },
   targets: {
@@ -24,6 +26,7 @@ export const moderation: Translation<typeof source> = {
     user: 'پرۆفایل',
     payment: 'پارەدان',
   },
+  wordsHint: 'ئارەزوومەندانەیە. ئەنجامەکە لە چالاکیدا دەردەکەوێت.',
   alsoBlock: '{{name}} بلۆکیش بکە',
   send: 'ناردنی سکاڵا',
   sent: 'سکاڵاکە نێردرا. سوپاس.',

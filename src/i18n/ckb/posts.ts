@@ -62,6 +62,7 @@ export const posts: Translation<typeof source> = {
     'cannot-tag': 'یەکێک لەمانە تاگ یان بانگهێشت ناکرێت.',
     'post-caption-too-long': 'نووسین نابێت لە ٢٬٠٠٠ پیت زیاتر بێت.',
     'post-photo-count': 'پۆست ١ تا ١٠ وێنەی دەبێت.',
+    'tag-needs-follower': 'هەژمارەکەت تایبەتە، بۆیە تەنها دەتوانیت فۆڵۆوەرەکانت تاگ بکەیت.',
     'too-many-tags': 'دەتوانیت تا ٢٠ کەس تاگ بکەیت.',
   },
 };

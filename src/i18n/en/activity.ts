@@ -3,6 +3,8 @@ export const activity = {
   title: 'Activity',
   unseen: 'New',
   newFollower: 'New follower',
+  followRequest: 'Follow request',
+  followAccepted: 'Your follow request was accepted',
   emptyTitle: 'Nothing yet',
   transferIn: {
     title: 'Money received',

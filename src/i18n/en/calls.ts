@@ -51,6 +51,7 @@ export const calls = {
       'Istikan needs the camera so that you can be seen in a call. Allow it in Settings.',
     'call-microphone-denied':
       'Istikan needs the microphone so that you can be heard in a call. Allow it in Settings.',
+    'call-suspended': 'The call ended because your account was suspended.',
     'calls-unavailable': 'Calls are not available at the moment.',
     'camera-busy': 'The camera did not start. Another app may be using it.',
     'in-call': 'This has to wait until your call ends.',

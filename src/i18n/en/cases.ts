@@ -1,7 +1,7 @@
 // The moderator console and suspensions, in English.
 export const cases = {
   console: 'Moderator console',
-  lists: { queue: 'Queue', suspended: 'Suspended' },
+  lists: { queue: 'Queue', decided: 'Decided', suspended: 'Suspended' },
   emptyQueue: 'Nothing to review',
   emptyQueueHelp: 'New reports show here as they come.',
   moreWaiting: 'More cases will show as these are closed.',
@@ -18,6 +18,8 @@ export const cases = {
   openCases: 'Open cases',
   cleanRecord: 'No earlier decisions.',
   actions: {
+    uphold: 'Decision upheld',
+    overturn: 'Decision overturned',
     dismiss: 'Report dismissed',
     remove: 'Content removed',
     suspend: 'Account suspended',
@@ -40,6 +42,25 @@ export const cases = {
   lift: 'Lift',
   liftTitle: 'Lift this suspension?',
   liftHelp: '{{name}} can post, send, call and move money again at once.',
+  dismissTitle: 'Dismiss this case?',
+  dismissHelp: 'The content stays, and those who reported it are told that no rule was broken.',
+  search: 'Name, username or words',
+  noneDecided: 'No decided case found',
+  noneDecidedHelp: 'A case is kept for 90 days after it is decided.',
+  reporterSays: 'In a reporter’s words',
+  authorSays: 'The author’s appeal',
+  otherCases: 'Other cases about this person',
+  appeals: { open: 'Appeal waiting', granted: 'Overturned on appeal', refused: 'Upheld on appeal' },
+  uphold: {
+    label: 'Uphold',
+    title: 'Uphold this decision?',
+    help: 'It stands, and cannot be appealed again.',
+  },
+  overturn: {
+    label: 'Overturn',
+    title: 'Overturn this decision?',
+    help: 'Its suspension ends. What was removed does not come back, but may be published again.',
+  },
   until: 'Suspended until {{time}}. Reason: {{reason}}.',
   forGood: 'Suspended permanently. Reason: {{reason}}.',
   limits: 'You can read, but not post, send, call or move money.',

@@ -12,6 +12,7 @@ export const engagement = {
 
   comments: 'Comments',
   addComment: 'Add a comment',
+  allowComments: 'Allow comments',
   noComments: 'No comments yet',
   noCommentsHelp: 'Be the first to say something.',
   reportComment: 'Report comment',
@@ -33,6 +34,7 @@ export const engagement = {
     'comment-empty': 'Write a comment first.',
     'comment-too-long': 'A comment can be up to 500 characters.',
     'comments-limited': 'This account limits who can comment.',
+    'comments-off': 'Comments are turned off.',
     'piece-gone': 'This is no longer available.',
   },
 };

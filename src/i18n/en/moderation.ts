@@ -8,6 +8,8 @@ export const moderation = {
     abuse: 'Abuse',
     nudity: 'Nudity',
     fraud: 'Fraud',
+    impersonation: 'Impersonation',
+    blackmail: 'Blackmail',
     other: 'Something else',
   },
   targets: {
@@ -21,6 +23,7 @@ export const moderation = {
     user: 'Profile',
     payment: 'Payment',
   },
+  wordsHint: 'Optional. The outcome will show in your Activity.',
   alsoBlock: 'Also block {{name}}',
   send: 'Send report',
   sent: 'Report sent. Thank you.',

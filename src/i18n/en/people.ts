@@ -18,6 +18,7 @@ export const people = {
   blockHelp:
     'Neither of you will be able to message, call or pay the other, or see the other’s statuses, reels and posts. They are not told. In groups that you share, they still read what you write.',
   unblock: 'Unblock',
+  addBack: 'The block took {{name}} out of your contacts. Add them back?',
   agent: 'Authorized agent',
   addressBook: 'Find friends in your phone',
   addressBookTitle: 'Address book',

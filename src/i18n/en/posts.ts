@@ -62,6 +62,7 @@ export const posts = {
     'cannot-tag': 'Someone here cannot be tagged or invited.',
     'post-caption-too-long': 'A caption can have up to 2,000 characters.',
     'post-photo-count': 'A post has 1 to 10 photos.',
+    'tag-needs-follower': 'Your account is private, so you can tag only your followers.',
     'too-many-tags': 'You can tag up to 20 people.',
   },
 };

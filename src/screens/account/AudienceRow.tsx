@@ -15,6 +15,7 @@ const ICONS: Record<keyof Privacy, IconName> = {
   whoCanTag: 'pricetag-outline',
   whoCanPay: 'cash-outline',
   whoCanFindByNumber: 'search-outline',
+  whoCanSeePhoto: 'person-circle-outline',
 };
 
 interface Props {

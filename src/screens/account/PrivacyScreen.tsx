@@ -12,6 +12,7 @@ import { usePresenceSharing } from '@/hooks/chats/usePeerPresence';
 import { useLocale } from '@/i18n/locale';
 import { StatusPrivacyRows } from '../statuses/StatusPrivacyRows';
 import { AudienceRow } from './AudienceRow';
+import { PrivateAccountRow, ReadReceiptsRow } from './PrivacySwitches';
 
 const WAYS_TO_REACH = [
   'whoCanMessage',
@@ -30,6 +31,7 @@ export function PrivacyScreen(): ReactNode {
     <SubPage title={t('privacy.title')}>
       <Scroller layout="rows">
         {useIsUnderAge() && <Notice icon="shield-checkmark-outline" text={t('privacy.underAge')} />}
+        <PrivateAccountRow />
         <SectionLabel>{t('privacy.reachSection')}</SectionLabel>
         {chosen ? (
           WAYS_TO_REACH.map((setting) => (
@@ -41,6 +43,7 @@ export function PrivacyScreen(): ReactNode {
 
         <SectionLabel>{t('privacy.seeSection')}</SectionLabel>
         {chosen && <AudienceRow setting="whoCanFindByNumber" chosen={chosen} change={change} />}
+        {chosen && <AudienceRow setting="whoCanSeePhoto" chosen={chosen} change={change} />}
         <SettingRow
           icon="eye-outline"
           label={t('messages.sharePresence')}
@@ -49,6 +52,7 @@ export function PrivacyScreen(): ReactNode {
           isBusy={presence.set.isBusy}
           onPress={() => presence.set.run(!presence.isShared)}
         />
+        <ReadReceiptsRow />
         <StatusPrivacyRows />
       </Scroller>
     </SubPage>

@@ -46,6 +46,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
           label={t('privacy.blocked')}
           onPress={() => navigation.navigate('BlockedList')}
         />
+        <SettingRow
+          icon="flag-outline"
+          label={t('sanctions.title')}
+          onPress={() => navigation.navigate('Sanctions')}
+        />
 
         <SectionLabel>{t('account.securitySection')}</SectionLabel>
         <TwoFactorRow />

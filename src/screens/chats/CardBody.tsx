@@ -6,6 +6,8 @@ import { StatusCard } from './StatusCard';
 
 interface Props {
   id: string;
+  /** A stranger's card shows no picture. A tap opens it. */
+  isCovered?: boolean;
   onLongPress?(): void;
 }
 

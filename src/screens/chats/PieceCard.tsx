@@ -7,7 +7,11 @@ import { usePiecePreview } from '@/hooks/engagement/usePiecePreview';
 import { routeOfPiece } from '@/utils/routeOfPiece';
 import { CardFrame } from './CardFrame';
 
-export function PieceCard({ onLongPress, ...piece }: Piece & { onLongPress?(): void }): ReactNode {
+export function PieceCard({
+  isCovered,
+  onLongPress,
+  ...piece
+}: Piece & { isCovered?: boolean; onLongPress?(): void }): ReactNode {
   const navigation = useNavigation();
   const preview = usePiecePreview(piece);
   const { name, params } = routeOfPiece(piece);
@@ -20,7 +24,7 @@ export function PieceCard({ onLongPress, ...piece }: Piece & { onLongPress?(): v
       onPress={() => navigation.dispatch(CommonActions.navigate(name, params))}
       onLongPress={onLongPress}
     >
-      {preview?.ok && <StoredImage mediaKey={preview.value.coverKey} />}
+      {preview?.ok && !isCovered && <StoredImage mediaKey={preview.value.coverKey} />}
     </CardFrame>
   );
 }

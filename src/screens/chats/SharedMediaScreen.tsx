@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasFile } from '@domain/chats/content';
 import type { Message } from '@domain/chats/message';
 import { StoredImage } from '@/components/media/StoredImage';
 import { ProgressCircle } from '@/components/media/ProgressCircle';
@@ -16,16 +17,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useSharedMedia } from '@/hooks/chats/useSharedMedia';
+import { useIsFromStranger, useUncover } from '@/hooks/media/useCover';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { Cover } from '../media/Cover';
 import { DocumentBody } from '../media/DocumentBody';
 
 const COLUMNS = 3;
 
-function SharedItem({ id, conversationId, content }: Message): ReactNode {
+function SharedItem({ id, conversationId, senderId, content }: Message): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const messageRef = { conversationId, messageId: id };
+  const isFromStranger = useIsFromStranger(conversationId, senderId);
+  const uncover = useUncover(hasFile(content) ? content.mediaKey : '', messageRef, isFromStranger);
   if (content.kind === 'document') {
     return (
       <Glass style={styles.document}>
@@ -34,6 +39,7 @@ function SharedItem({ id, conversationId, content }: Message): ReactNode {
     );
   }
   if (content.kind !== 'image' && content.kind !== 'video') return null;
+  if (uncover) return <Cover kind={content.kind} onPress={uncover} style={styles.tile} />;
   return (
     <Touchable
       testID="shared-tile"

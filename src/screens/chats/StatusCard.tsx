@@ -8,7 +8,15 @@ import { usePlayStatuses } from '@/hooks/statuses/usePlayStatuses';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { CARD_WIDTH, CardFrame } from './CardFrame';
 
-export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): void }): ReactNode {
+export function StatusCard({
+  id,
+  isCovered,
+  onLongPress,
+}: {
+  id: string;
+  isCovered?: boolean;
+  onLongPress?(): void;
+}): ReactNode {
   const status = useOneStatus(id);
   const unsupported = useIsUnsupported(id) ? refuse('unsupported') : null;
   const play = usePlayStatuses();
@@ -22,7 +30,7 @@ export function StatusCard({ id, onLongPress }: { id: string; onLongPress?(): vo
       }
       onLongPress={onLongPress}
     >
-      {status && (
+      {status && !isCovered && (
         <View style={styles.picture}>
           <SceneView
             mode="thumbnail"

@@ -1,4 +1,4 @@
-// Offers Add and Block when someone who is not a contact has written.
+// Offers Add and Block in a chat with someone who is not a contact.
 import { useState, type ReactNode } from 'react';
 import { AddContactPill } from '@/components/people/AddContactPill';
 import { BlockDialog } from '@/components/people/BlockDialog';

@@ -10,10 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
+import { useUncover } from '@/hooks/media/useCover';
 import { useUpload } from '@/hooks/media/useUpload';
 import { useLocale } from '@/i18n/locale';
 import { BODY_WIDTH, type BodyProps } from './bubbleProps';
 import { CancelUploadButton } from './CancelUploadButton';
+import { Cover } from './Cover';
 
 /** The children are its caption. */
 export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'>>): ReactNode {
@@ -21,34 +23,44 @@ export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const upload = useUpload(messageRef.messageId, content.mediaKey);
+  const uncover = useUncover(content.mediaKey, messageRef, props.isFromStranger);
   const isVideo = content.kind === 'video';
   const aspectRatio = clamp(content.width / content.height || 1, 0.7, 2);
 
   return (
     <View style={styles.body}>
       <View style={[styles.frame, { aspectRatio }]}>
-        <Touchable
-          aria-label={t(isVideo ? 'media.video' : 'media.photo')}
-          onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
-          onLongPress={onLongPress}
-          style={[StyleSheet.absoluteFill, styles.picture]}
-        >
-          {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
-          <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
-          {isVideo && !upload && <ProgressCircle icon="play" />}
-          {isVideo && (
-            <View style={styles.facts}>
-              {[
-                format.minutesAndSeconds(content.durationMs),
-                format.fileSize(content.sizeBytes),
-              ].map((fact) => (
-                <Text key={fact} variant="caption" tone="onBlue" style={styles.fact}>
-                  {fact}
-                </Text>
-              ))}
-            </View>
-          )}
-        </Touchable>
+        {uncover ? (
+          <Cover
+            kind={content.kind}
+            onPress={uncover}
+            onLongPress={onLongPress}
+            style={[StyleSheet.absoluteFill, styles.picture]}
+          />
+        ) : (
+          <Touchable
+            aria-label={t(isVideo ? 'media.video' : 'media.photo')}
+            onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
+            onLongPress={onLongPress}
+            style={[StyleSheet.absoluteFill, styles.picture]}
+          >
+            {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
+            <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
+            {isVideo && !upload && <ProgressCircle icon="play" />}
+            {isVideo && (
+              <View style={styles.facts}>
+                {[
+                  format.minutesAndSeconds(content.durationMs),
+                  format.fileSize(content.sizeBytes),
+                ].map((fact) => (
+                  <Text key={fact} variant="caption" tone="onBlue" style={styles.fact}>
+                    {fact}
+                  </Text>
+                ))}
+              </View>
+            )}
+          </Touchable>
+        )}
         {upload && <CancelUploadButton {...upload} />}
       </View>
       {children}

@@ -9,5 +9,6 @@ export interface BodyProps<Kind extends Content['kind']> {
   content: ContentOf<Kind>;
   messageRef: MessageRef;
   isMine: boolean;
+  isFromStranger?: boolean;
   onLongPress?(): void;
 }

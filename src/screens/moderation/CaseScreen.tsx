@@ -7,10 +7,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { useExhibits, useLiveCase } from '@/hooks/moderation/useCase';
-import { describeReports, describeTarget } from '@/i18n/describeCase';
+import { describeOutcome, describeReports, describeTarget } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { AppealBar } from './AppealBar';
 import { AuthorRecord } from './AuthorRecord';
+import { OtherCases, Statements, Words } from './CaseBackground';
 import { EXHIBIT_VIEWS } from './exhibitViews';
 import { PlainExhibit } from './PlainExhibit';
 import { VerdictBar } from './VerdictBar';
@@ -18,7 +20,9 @@ import { VerdictBar } from './VerdictBar';
 export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const current = useLiveCase(route.params.opened);
+  const { opened } = route.params;
+  const current = useLiveCase(opened);
+  const bar = { current, onDecided: () => navigation.goBack() };
   const { pages, messageRef } = useExhibits(current.id);
   const ExhibitView = EXHIBIT_VIEWS[current.target.type] ?? PlainExhibit;
 
@@ -29,6 +33,10 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
           <Notice icon="alert-circle-outline" tone="danger" text={t('cases.involvesMinor')} />
         )}
         <Notice icon="flag-outline" text={describeReports(current, locale)} />
+        {current.decision && (
+          <Notice icon="shield-checkmark-outline" text={describeOutcome(current, locale)} />
+        )}
+        {current.appeal && <Words title={t('cases.authorSays')} words={current.appeal.words} />}
         {pages.items?.map((exhibit) => (
           <Card key={exhibit.createdAt}>
             <ExhibitView exhibit={exhibit} messageRef={messageRef} />
@@ -38,9 +46,12 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>): ReactNod
           </Card>
         ))}
         <PagesFooter {...pages} />
+        <Statements {...current} />
         <AuthorRecord userId={current.authorId} />
+        <OtherCases {...current} />
       </Scroller>
-      <VerdictBar current={current} onDecided={() => navigation.goBack()} />
+      {opened.state === 'open' && <VerdictBar {...bar} />}
+      {opened.appeal?.state === 'open' && <AppealBar {...bar} />}
     </SubPage>
   );
 }

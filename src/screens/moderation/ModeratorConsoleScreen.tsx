@@ -1,4 +1,4 @@
-// The moderator's console: the queue of open cases, and who is suspended.
+// The moderator's console: the queue of open cases, those that are decided, and who is suspended.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubPage } from '@/components/SubPage';
@@ -9,13 +9,16 @@ import { useIsModerator } from '@/hooks/moderation/useIsModerator';
 import { useLocale } from '@/i18n/locale';
 import { TwoFactorGate } from '../account/TwoFactorGate';
 import { CaseQueue } from './CaseQueue';
+import { DecidedCases } from './DecidedCases';
 import { SuspendedList } from './SuspendedList';
 
-const LISTS = ['queue', 'suspended'] as const;
+const LISTS = ['queue', 'decided', 'suspended'] as const;
+const VIEWS = { queue: CaseQueue, decided: DecidedCases, suspended: SuspendedList };
 
 export function ModeratorConsoleScreen(): ReactNode {
   const { t } = useLocale();
   const [shown, setShown] = useState<(typeof LISTS)[number]>('queue');
+  const List = VIEWS[shown];
   return (
     <SubPage title={t('cases.console')}>
       {useIsModerator() ? (
@@ -29,7 +32,7 @@ export function ModeratorConsoleScreen(): ReactNode {
             onChoose={setShown}
             style={styles.pills}
           />
-          {shown === 'queue' ? <CaseQueue /> : <SuspendedList />}
+          <List />
         </TwoFactorGate>
       ) : (
         <Notice isInset icon="lock-closed-outline" text={t('refusals.not-allowed')} />

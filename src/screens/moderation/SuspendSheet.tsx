@@ -1,20 +1,19 @@
 // Suspends the author of a case: for how long, why, and whether the content goes too.
 import { useState, type ReactNode } from 'react';
-import { reasonsByCount, type ModerationCase, type Verdict } from '@domain/moderation/case';
-import { REPORT_REASONS } from '@domain/moderation/reason';
+import { reasonGivenIn, type ModerationCase, type Verdict } from '@domain/moderation/case';
 import { isRemovable } from '@domain/moderation/report';
 import { termSchema, type Term } from '@domain/moderation/suspension';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { PillChoice } from '@/components/ui/PillChoice';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePerson } from '@/hooks/people/usePerson';
 import type { RunningAction } from '@/hooks/useAction';
 import { describeRemoval } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
+import { ReasonChoice } from './ReasonChoice';
 
 interface Props {
   current: ModerationCase;
@@ -27,7 +26,7 @@ export function SuspendSheet({ current, decide, onClose }: Props): ReactNode {
   const { t } = locale;
   const author = usePerson(current.authorId);
   const [term, setTerm] = useState<Term>('day');
-  const [reason, setReason] = useState(reasonsByCount(current)[0] ?? 'other');
+  const [reason, setReason] = useState(reasonGivenIn(current));
   const [removesContent, setRemovesContent] = useState(isRemovable(current.target));
   const footer = (
     <>
@@ -61,15 +60,7 @@ export function SuspendSheet({ current, decide, onClose }: Props): ReactNode {
           onPress={() => setRemovesContent(!removesContent)}
         />
       )}
-      <SectionLabel>{t('cases.reason')}</SectionLabel>
-      <PillChoice
-        fillsRow
-        label={t('cases.reason')}
-        options={REPORT_REASONS}
-        chosen={reason}
-        nameOf={(option) => t(`moderation.reasons.${option}`)}
-        onChoose={setReason}
-      />
+      <ReasonChoice chosen={reason} onChoose={setReason} />
     </Sheet>
   );
 }

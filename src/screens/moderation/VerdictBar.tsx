@@ -1,32 +1,29 @@
 // Dismiss, remove or suspend; or why this moderator cannot.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ModerationCase } from '@domain/moderation/case';
+import { reasonGivenIn } from '@domain/moderation/case';
 import { isRemovable } from '@domain/moderation/report';
 import { isTransient } from '@domain/result';
 import { ActionDialog } from '@/components/ActionDialog';
-import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
-import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
 import { useDecide } from '@/hooks/moderation/useCase';
 import { usePerson } from '@/hooks/people/usePerson';
 import { describeRemoval } from '@/i18n/describeCase';
 import { useLocale } from '@/i18n/locale';
+import { ChoiceBar, type BarProps } from './ChoiceBar';
+import { ReasonChoice } from './ReasonChoice';
 import { SuspendSheet } from './SuspendSheet';
 
-interface Props {
-  current: ModerationCase;
-  onDecided(): void;
-}
-
-export function VerdictBar({ current, onDecided }: Props): ReactNode {
+export function VerdictBar({ current, onDecided }: BarProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { userId } = useMe();
   const author = usePerson(current.authorId);
-  const [step, setStep] = useState<'choose' | 'remove' | 'suspend' | 'decided'>('choose');
+  const [step, setStep] = useState<'choose' | 'dismiss' | 'remove' | 'suspend' | 'decided'>(
+    'choose',
+  );
+  const [reason, setReason] = useState(reasonGivenIn(current));
   const decide = useDecide(current.id, () => {
     setStep('decided');
     onDecided();
@@ -42,48 +39,47 @@ export function VerdictBar({ current, onDecided }: Props): ReactNode {
     return <Notice isInset icon="checkmark-done-outline" text={t('refusals.case-closed')} />;
   }
   return (
-    <View style={styles.bar}>
-      <ErrorLine>{step === 'choose' ? decide.error : null}</ErrorLine>
-      <View style={styles.choices}>
+    <ChoiceBar>
+      <Pill isStretched label={t('cases.dismiss')} onPress={() => setStep('dismiss')} />
+      {isRemovable(current.target) && (
         <Pill
           isStretched
-          label={t('cases.dismiss')}
-          isBusy={decide.isBusy && step === 'choose'}
-          onPress={() => decide.run({ removesContent: false, sentence: null })}
+          tone="danger"
+          label={t('cases.remove')}
+          onPress={() => setStep('remove')}
         />
-        {isRemovable(current.target) && (
-          <Pill
-            isStretched
-            tone="danger"
-            label={t('cases.remove')}
-            onPress={() => setStep('remove')}
-          />
-        )}
-        {!author?.isDeleted && (
-          <Pill
-            isStretched
-            tone="danger"
-            label={t('cases.suspend')}
-            onPress={() => setStep('suspend')}
-          />
-        )}
-      </View>
+      )}
+      {!author?.isDeleted && (
+        <Pill
+          isStretched
+          tone="danger"
+          label={t('cases.suspend')}
+          onPress={() => setStep('suspend')}
+        />
+      )}
+      {step === 'dismiss' && (
+        <ActionDialog
+          title={t('cases.dismissTitle')}
+          help={t('cases.dismissHelp')}
+          confirmLabel={t('cases.dismiss')}
+          action={decide}
+          onConfirm={() => decide.run({ removesContent: false, sentence: null })}
+          onClose={close}
+        />
+      )}
       {step === 'remove' && (
         <ActionDialog
           title={t('cases.removeTitle')}
           help={describeRemoval(current.target, locale)}
           confirmLabel={t('cases.remove')}
           action={decide}
-          onConfirm={() => decide.run({ removesContent: true, sentence: null })}
+          onConfirm={() => decide.run({ removesContent: true, sentence: null, reason })}
           onClose={close}
-        />
+        >
+          <ReasonChoice chosen={reason} onChoose={setReason} />
+        </ActionDialog>
       )}
       {step === 'suspend' && <SuspendSheet current={current} decide={decide} onClose={close} />}
-    </View>
+    </ChoiceBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.listGutter, paddingVertical: SPACE.snug },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
-});

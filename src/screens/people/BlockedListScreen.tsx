@@ -1,6 +1,7 @@
 // The people whom the member has blocked.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AddBackNotice } from '@/components/people/AddBackNotice';
 import { PersonRow } from '@/components/people/PersonRow';
 import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
@@ -16,11 +17,11 @@ import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 
-function BlockedRow({ userId }: { userId: string }): ReactNode {
+function BlockedRow({ userId, onUnblocked }: { userId: string; onUnblocked(): void }): ReactNode {
   const { t } = useLocale();
   const person = usePerson(userId);
   const openProfile = useOpenProfile();
-  const unblock = useSetBlocked(userId, false);
+  const unblock = useSetBlocked(userId, false, onUnblocked);
   if (!person) return <SkeletonRows count={1} />;
   return (
     <>
@@ -44,13 +45,17 @@ function BlockedRow({ userId }: { userId: string }): ReactNode {
 export function BlockedListScreen(): ReactNode {
   const { t } = useLocale();
   const blockedIds = useBlockedIds();
+  const [unblockedId, setUnblockedId] = useState<string | null>(null);
   return (
     <SubPage title={t('privacy.blocked')}>
+      {unblockedId && <AddBackNotice key={unblockedId} isInset userId={unblockedId} />}
       <CardList
         data={blockedIds}
         keyExtractor={(userId) => userId}
         // Keyed, or a recycled row would carry one person's spinner or error to another.
-        renderItem={({ item }) => <BlockedRow key={item} userId={item} />}
+        renderItem={({ item }) => (
+          <BlockedRow key={item} userId={item} onUnblocked={() => setUnblockedId(item)} />
+        )}
         ListFooterComponent={
           blockedIds.length > 0 ? (
             <Text variant="subtitle" tone="secondary" align="center" style={styles.help}>

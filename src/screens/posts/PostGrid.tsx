@@ -11,14 +11,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useMe } from '@/hooks/account/useMe';
+import { useLiveAccess } from '@/hooks/people/useLiveAccess';
 import { usePostList } from '@/hooks/posts/usePosts';
 import { useLocale } from '@/i18n/locale';
 
 const SPOKEN_CHARACTERS = 80;
 
-function PostTile({ id, caption, mediaKeys: [coverKey, secondKey] }: Post): ReactNode {
+function PostTile({ id, caption, ownerIds, mediaKeys: [coverKey, secondKey] }: Post): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
+  useLiveAccess(...ownerIds);
   return (
     <Touchable
       testID="post-tile"

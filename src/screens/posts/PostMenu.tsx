@@ -1,8 +1,9 @@
 // What the member can do with a post, by how they stand to it.
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { Post } from '@domain/posts/post';
+import type { ShownPost } from '@domain/posts/post';
 import { ActionDialog } from '@/components/ActionDialog';
+import { CommentsSwitch } from '@/components/engagement/CommentsSwitch';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,7 +15,7 @@ import { useLocale } from '@/i18n/locale';
 const ICONS = { coAuthor: 'exit-outline', tag: 'pricetag-outline', post: 'trash-outline' } as const;
 type Removal = keyof typeof ICONS;
 
-export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): ReactNode {
+export function PostMenu({ post, onClose }: { post: ShownPost; onClose(): void }): ReactNode {
   const { id: postId, authorId, caption, ownerIds, taggedUserIds } = post;
   const navigation = useNavigation();
   const { t } = useLocale();
@@ -44,6 +45,9 @@ export function PostMenu({ post, onClose }: { post: Post; onClose(): void }): Re
 
   return (
     <Sheet title={t('posts.options')} onClose={onClose}>
+      {ownerIds.includes(userId) && (
+        <CommentsSwitch piece={{ kind: 'post', id: postId }} engagement={post.engagement} />
+      )}
       {isMine ? (
         <>
           <SettingRow icon="create-outline" label={t('posts.editCaption')} onPress={editCaption} />

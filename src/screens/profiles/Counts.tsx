@@ -2,21 +2,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FOLLOW_SIDES, type ProfileCounts } from '@domain/profiles/contracts';
+import { FOLLOW_SIDES, type FollowSide } from '@domain/profiles/contracts';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProfileCounts } from '@/hooks/profiles/useProfile';
 import { useLocale } from '@/i18n/locale';
 
-export function Counts({ userId }: { userId: string }): ReactNode {
+export function Counts({ userId, isLocked }: { userId: string; isLocked: boolean }): ReactNode {
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const counts = useProfileCounts(userId);
 
-  const figure = (name: keyof ProfileCounts): ReactNode => (
+  const figure = (name: FollowSide | 'posts'): ReactNode => (
     <>
       <Text variant="cardTitle" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {counts ? format.grouped(counts[name]) : '–'}
+        {counts && !isLocked ? format.grouped(counts[name]) : '–'}
       </Text>
       <Text variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={1.2}>
         {t(`profiles.counts.${name}`)}
@@ -31,6 +31,7 @@ export function Counts({ userId }: { userId: string }): ReactNode {
       {FOLLOW_SIDES.map((side) => (
         <Touchable
           key={side}
+          disabled={isLocked}
           onPress={() => navigation.dispatch(StackActions.push('FollowList', { userId, side }))}
           style={styles.count}
         >

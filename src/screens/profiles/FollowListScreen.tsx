@@ -1,20 +1,31 @@
-// A member's followers, and those whom they follow.
+// A member's followers and those whom they follow. Their own also lists who has asked to.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FOLLOW_SIDES, type FollowSide } from '@domain/profiles/contracts';
+import type { Person } from '@domain/account/profile';
+import { FOLLOW_LISTS, FOLLOW_SIDES, type FollowList } from '@domain/profiles/contracts';
 import { PagedList } from '@/components/PagedList';
 import { FollowPill } from '@/components/people/FollowPill';
 import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SPACE } from '@/config/metrics';
+import { useMe } from '@/hooks/account/useMe';
 import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useActionPages } from '@/hooks/usePages';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { RemoveFollowerPill, RequestAnswers } from './FollowerActions';
 
-function People({ userId, side }: { userId: string; side: FollowSide }): ReactNode {
+const FollowAction = ({ id }: Person): ReactNode => <FollowPill userId={id} />;
+const OWN_ACTIONS = {
+  followers: RemoveFollowerPill,
+  following: FollowAction,
+  requests: RequestAnswers,
+};
+
+function People({ userId, side }: { userId: string; side: FollowList }): ReactNode {
+  const Action = useMe().userId === userId ? OWN_ACTIONS[side] : FollowAction;
   const { t } = useLocale();
   const openProfile = useOpenProfile();
   return (
@@ -25,7 +36,7 @@ function People({ userId, side }: { userId: string; side: FollowSide }): ReactNo
         <PersonRowById
           userId={person.id}
           onPress={() => openProfile(person.id)}
-          action={<FollowPill key={person.id} userId={person.id} />}
+          action={<Action key={person.id} {...person} />}
         />
       )}
       empty={{
@@ -40,18 +51,21 @@ function People({ userId, side }: { userId: string; side: FollowSide }): ReactNo
 export function FollowListScreen({ route: { params } }: ScreenProps<'FollowList'>): ReactNode {
   const { t } = useLocale();
   const [side, setSide] = useState(params.side);
+  const me = useMe();
+  const { userId = me.userId } = params;
+  const hasRequests = params.side === 'requests' || (me.userId === userId && me.account?.isPrivate);
   return (
-    <SubPage title={usePerson(params.userId)?.displayName ?? ''}>
+    <SubPage title={usePerson(userId)?.displayName ?? ''}>
       <PillChoice
         fillsRow
         label={t('profiles.show')}
-        options={FOLLOW_SIDES}
+        options={hasRequests ? FOLLOW_LISTS : FOLLOW_SIDES}
         chosen={side}
         nameOf={(name) => t(`profiles.counts.${name}`)}
         onChoose={setSide}
         style={styles.pills}
       />
-      <People key={side} userId={params.userId} side={side} />
+      <People key={side} userId={userId} side={side} />
     </SubPage>
   );
 }

@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { Publications } from '@/components/Publications';
 import { Button } from '@/components/ui/Button';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { useMe } from '@/hooks/account/useMe';
+import { useProfileCounts } from '@/hooks/profiles/useProfile';
 import { useLocale } from '@/i18n/locale';
 import { ModeratorConsoleRow } from '../moderation/ModeratorConsoleRow';
 import { ButtonRow } from './ButtonRow';
@@ -11,6 +14,8 @@ import { ButtonRow } from './ButtonRow';
 export function OwnActions(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const { userId } = useMe();
+  const requests = useProfileCounts(userId)?.requests;
   return (
     <>
       <ButtonRow>
@@ -25,6 +30,14 @@ export function OwnActions(): ReactNode {
           onPress={() => navigation.navigate('ContactList', { toDo: 'chat' })}
         />
       </ButtonRow>
+      {requests !== undefined && (
+        <SettingRow
+          icon="person-add-outline"
+          label={t('profiles.followRequests')}
+          detail={t('statuses.people', { count: requests })}
+          onPress={() => navigation.navigate('FollowList', { side: 'requests' })}
+        />
+      )}
       <AgentConsoleRow />
       <ModeratorConsoleRow />
       <Publications kind="post" />

@@ -1,6 +1,7 @@
 // What the member can do from someone else's profile.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { AddBackNotice } from '@/components/people/AddBackNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -15,8 +16,9 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const openChatWith = useOpenChatWith();
-  const { isFollowed, toggle } = useFollow(userId);
-  const unblock = useSetBlocked(userId, false);
+  const { step, toggle } = useFollow(userId);
+  const [wasUnblocked, setUnblocked] = useState(false);
+  const unblock = useSetBlocked(userId, false, () => setUnblocked(true));
 
   if (useEdge(userId).isBlocked) {
     return (
@@ -26,18 +28,25 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
     );
   }
   return (
-    <ButtonRow>
-      <Button
-        look={isFollowed ? 'secondary' : 'primary'}
-        label={t(isFollowed ? 'profiles.unfollow' : 'profiles.follow')}
-        onPress={toggle}
-      />
-      <Button look="secondary" label={t('profiles.message')} onPress={() => openChatWith(userId)} />
-      <Button
-        look="secondary"
-        label={t('wallet.sendMoney')}
-        onPress={() => navigation.navigate('SendMoney', { payeeId: userId })}
-      />
-    </ButtonRow>
+    <>
+      {wasUnblocked && <AddBackNotice userId={userId} />}
+      <ButtonRow>
+        <Button
+          look={step === 'follow' ? 'primary' : 'secondary'}
+          label={t(`profiles.${step}`)}
+          onPress={toggle}
+        />
+        <Button
+          look="secondary"
+          label={t('profiles.message')}
+          onPress={() => openChatWith(userId)}
+        />
+        <Button
+          look="secondary"
+          label={t('wallet.sendMoney')}
+          onPress={() => navigation.navigate('SendMoney', { payeeId: userId })}
+        />
+      </ButtonRow>
+    </>
   );
 }

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Person } from '@domain/account/profile';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { RingedAvatar } from '@/components/statuses/RingedAvatar';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { WrittenText } from '@/components/ui/WrittenText';
 import { SPACE } from '@/config/metrics';
+import { useMe } from '@/hooks/account/useMe';
+import { useLiveAccess } from '@/hooks/people/useLiveAccess';
 import { useEdge } from '@/hooks/people/usePerson';
 import { handleOf } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -20,7 +23,9 @@ export function ProfileBody({
   children,
 }: PropsWithChildren<{ person: Person }>): ReactNode {
   const { t } = useLocale();
-  const { isBlocked } = useEdge(person.id);
+  const { isBlocked, isFollowed } = useEdge(person.id);
+  const isLocked = useMe().userId !== person.id && person.isPrivate === true && !isFollowed;
+  useLiveAccess(person.id);
   const [section, setSection] = useState<SectionName>('posts');
   const Section = SECTIONS[section];
 
@@ -30,7 +35,7 @@ export function ProfileBody({
         <RingedAvatar userId={person.id} size={110}>
           <PersonAvatar userId={person.id} profile={person} size={110} />
         </RingedAvatar>
-        <Counts userId={person.id} />
+        <Counts userId={person.id} isLocked={isLocked} />
       </View>
       <View>
         <Text variant="cardTitle">{person.displayName}</Text>
@@ -45,7 +50,7 @@ export function ProfileBody({
         {person.bio && !isBlocked ? <WrittenText selectable text={person.bio} /> : null}
       </View>
       {children}
-      {!isBlocked && (
+      {!isBlocked && !isLocked && (
         <PillChoice
           fillsRow
           label={t('profiles.show')}
@@ -58,6 +63,18 @@ export function ProfileBody({
     </View>
   );
   if (isBlocked) return <Scroller layout="rows">{header}</Scroller>;
+  if (isLocked) {
+    return (
+      <Scroller layout="rows">
+        {header}
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('profiles.private')}
+          help={t('profiles.privateHelp')}
+        />
+      </Scroller>
+    );
+  }
   return <Section userId={person.id} header={header} />;
 }
 

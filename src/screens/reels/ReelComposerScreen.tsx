@@ -8,6 +8,7 @@ import { characterCount } from '@domain/text';
 import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
+import { PublishButton } from '@/components/PublishButton';
 import { RefusalNotice } from '@/components/RefusalNotice';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
@@ -97,7 +98,7 @@ export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelCompo
               />
             )}
             <ErrorLine>{publish.error}</ErrorLine>
-            <Button
+            <PublishButton
               label={t('reels.publish')}
               isBusy={publish.isBusy}
               onPress={() => void submit()}

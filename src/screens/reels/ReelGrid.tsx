@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
+import { useLiveAccess } from '@/hooks/people/useLiveAccess';
 import { useReelPages } from '@/hooks/reels/useReelPages';
 import { compactCount } from '@/i18n/compactCount';
 import { useLocale } from '@/i18n/locale';
@@ -21,6 +22,7 @@ const TILE_ASPECT = 0.62;
 
 function ReelTile({ reel, onPress }: { reel: ShownReel; onPress(): void }): ReactNode {
   const locale = useLocale();
+  useLiveAccess(reel.authorId);
 
   return (
     <Touchable

@@ -1,7 +1,8 @@
 // A reel's menu: hide its author or report it, or delete it if it is the member's own.
 import { useState, type ReactNode } from 'react';
-import type { Reel } from '@domain/reels/reel';
+import type { ShownReel } from '@domain/reels/reel';
 import { ActionDialog } from '@/components/ActionDialog';
+import { CommentsSwitch } from '@/components/engagement/CommentsSwitch';
 import { CountButton } from '@/components/engagement/CountButton';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
@@ -11,12 +12,12 @@ import { useLocale } from '@/i18n/locale';
 import { DataSaverRow } from './ReelSettingRows';
 
 interface Props {
-  reel: Reel;
+  reel: ShownReel;
   isOwn: boolean;
   onHide(authorId: string): void;
 }
 
-export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): ReactNode {
+export function ReelMenu({ reel: { id, authorId, engagement }, isOwn, onHide }: Props): ReactNode {
   const { t } = useLocale();
   const deletion = useDeleteReel();
   const [open, setOpen] = useState<'delete' | 'menu' | 'report' | null>(null);
@@ -38,6 +39,7 @@ export function ReelMenu({ reel: { id, authorId }, isOwn, onHide }: Props): Reac
       {open === 'menu' && (
         <Sheet title={t('reels.more')} onClose={close}>
           <DataSaverRow />
+          {isOwn && <CommentsSwitch piece={{ kind: 'reel', id }} engagement={engagement} />}
           {isOwn ? (
             <SettingRow
               icon="trash-outline"

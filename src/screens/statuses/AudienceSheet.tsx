@@ -6,14 +6,14 @@ import { statusAudienceSchema, type StatusAudience } from '@domain/statuses/audi
 import { OptionSheet } from '@/components/OptionSheet';
 import { CloseOverlaysContext } from '@/components/ui/overlayContext';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { useCloseFriendCount } from '@/hooks/statuses/useCloseFriendCount';
+import { useAudienceSize } from '@/hooks/statuses/useAudience';
 import { useLocale } from '@/i18n/locale';
 
 export function CloseFriendsRow(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const closeOverlays = use(CloseOverlaysContext);
-  const count = useCloseFriendCount();
+  const count = useAudienceSize('closeFriends');
   return (
     <SettingRow
       icon="star-outline"

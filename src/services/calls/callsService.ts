@@ -104,6 +104,15 @@ export function createCallsService(
     const { phase } = store.getState();
     if (isEngaged(phase) && hasBlocked(phase.call.peerId)) hangUp();
   });
+  account.store.subscribe(({ account: mine }, before) => {
+    const [isNow, wasBefore] = [mine, before.account].map(
+      (one) => one && isSuspended(one, clock.now()),
+    );
+    // The server hangs up too, and may have been heard first.
+    if (!isNow || wasBefore || store.getState().phase.name === 'idle') return;
+    hangUp();
+    store.setState({ refusal: refuse('call-suspended') });
+  });
 
   return {
     store,

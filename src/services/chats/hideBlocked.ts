@@ -9,11 +9,11 @@ import type { PeopleService } from '../people/peopleService';
 
 type ChangeChat = (chatId: string) => Promise<void>;
 
-/** A direct chat keeps what was said before the block, so that it can still be reported. */
+/** A direct chat keeps what was said, so that it can still be reported. A channel is not a person. */
 export function isHiddenByBlock(people: PeopleService, message: Message): boolean {
   return (
     people.store.getState().edges[message.senderId]?.isBlocked === true &&
-    typeOfChat(message.conversationId) !== 'direct' &&
+    typeOfChat(message.conversationId) === 'group' &&
     message.content.kind !== 'notice'
   );
 }
@@ -27,7 +27,7 @@ export function watchBlocks(
   const inEachGroup = (change: ChangeChat) => (): void => {
     for (const { id, ended } of Object.values(store.getState().summaries)) {
       // What the device holds of a group that the member has left cannot be fetched again.
-      if (typeOfChat(id) !== 'direct' && ended === null) scope.run(change(id));
+      if (typeOfChat(id) === 'group' && ended === null) scope.run(change(id));
     }
   };
   people.onBlockedOrDeleted(inEachGroup(prune));

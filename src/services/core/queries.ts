@@ -20,8 +20,13 @@ const MADE_STALE: [changes: ActionName[], reads: ActionName[]][] = [
     ['posts.accept', 'posts.delete', 'posts.publish', 'posts.untie'],
     ['people.count', 'posts.list'],
   ],
+  [
+    ['people.acceptFollower', 'people.removeFollower'],
+    ['people.count', 'people.listFollows'],
+  ],
   [['publishReel'], ['reels.list']],
   [['wallet.payBill', 'wallet.transfer'], ['wallet.checkPayee']],
+  [['moderation.appeal'], ['moderation.listSanctions']],
   [['moderation.lift'], ['moderation.getRecord', 'moderation.listSuspended']],
 ];
 

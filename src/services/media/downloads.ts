@@ -1,6 +1,7 @@
 // Files on their way in. Each is fetched once and kept by its key, so it opens offline afterwards.
 import { mapValues } from 'es-toolkit/object';
-import { isLocalKey, kindOfKey } from '@domain/media/file';
+import { typeOfChat } from '@domain/chats/conversation';
+import { isLocalKey, kindOfKey, originalKeyOf } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { FileState, MediaStateStore } from '@/stores/mediaStore';
 import type { MediaStore, ProgressOptions } from '@/types/media';
@@ -8,7 +9,7 @@ import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import { createCacheTrimmer } from './cacheTrimmer';
 import { downloadInParts } from './downloadInParts';
-import { cacheFolder, pathOf, type FileRef } from './filePaths';
+import { cacheFolder, pathOf, PHOTOS_FOLDER, type FileRef } from './filePaths';
 import { unlessStalled } from './unlessStalled';
 
 const GONE = refuse('media-gone');
@@ -20,7 +21,10 @@ export interface Downloads {
   adopt(localKey: string, file: FileRef): Promise<boolean>;
   /** Removes the files of a message that has gone, or of a whole chat. */
   forget(conversationId: string, messageId?: string): Promise<void>;
+  /** Except in channels, where their going would show who posts. */
   forgetUploadsOf(uploaderId: string): Promise<void>;
+  /** The pictures of someone's reels and posts. */
+  forgetPublishedBy(uploaderId: string, avatarKey?: string | null): Promise<void>;
 }
 
 export function createDownloads(
@@ -99,6 +103,21 @@ export function createDownloads(
     return files.removeFolder(folder);
   }
 
+  async function forgetUploads(
+    uploaderId: string,
+    isForgotten: (topFolder: string, key: string) => boolean,
+  ): Promise<void> {
+    const root = cacheFolder(userId);
+    const cached = await files.list(root);
+    const folders = [...cached.map(({ path }) => path), ...running.keys()].flatMap((path) => {
+      const within = path.slice(root.length + 1).split('/');
+      const key = within.pop() ?? '';
+      const isChosen = key.startsWith(`${uploaderId}_`) && isForgotten(within[0] ?? '', key);
+      return isChosen ? cacheFolder(userId, ...within) : [];
+    });
+    await Promise.all([...new Set(folders)].map(forgetFolder));
+  }
+
   return {
     fetch(file) {
       const path = pathOf(userId, file);
@@ -124,13 +143,12 @@ export function createDownloads(
     },
     forget: (conversationId, messageId) =>
       forgetFolder(cacheFolder(userId, conversationId, ...(messageId ? [messageId] : []))),
-    async forgetUploadsOf(uploaderId) {
-      const cached = await files.list(cacheFolder(userId));
-      const folders = [...cached.map(({ path }) => path), ...running.keys()]
-        .map((path) => path.split('/'))
-        .filter((parts) => parts.at(-1)?.startsWith(`${uploaderId}_`))
-        .map((parts) => parts.slice(0, -1).join('/'));
-      await Promise.all([...new Set(folders)].map(forgetFolder));
-    },
+    forgetUploadsOf: (uploaderId) =>
+      forgetUploads(uploaderId, (chatId) => typeOfChat(chatId) !== 'channel'),
+    forgetPublishedBy: (uploaderId, avatarKey) =>
+      forgetUploads(
+        uploaderId,
+        (folder, key) => folder === PHOTOS_FOLDER && originalKeyOf(key) !== avatarKey,
+      ),
   };
 }

@@ -2,6 +2,9 @@
 import { isLocalKey, originalKeyOf } from '@domain/media/file';
 import type { MessageRef } from '@/types/media';
 
+/** For every picture that no message shows. */
+export const PHOTOS_FOLDER = 'photos';
+
 export interface FileRef {
   key: string;
   /** The message that shows it, with which it is forgotten. Profile and group photos have none. */
@@ -22,7 +25,7 @@ export function pathOf(userId: string, { key, messageRef, isCleaned }: FileRef):
   if (isLocalKey(key)) return keptFolder(userId, originalKeyOf(key), key);
   return cacheFolder(
     userId,
-    ...(messageRef ? [messageRef.conversationId, messageRef.messageId] : ['photos', key]),
+    ...(messageRef ? [messageRef.conversationId, messageRef.messageId] : [PHOTOS_FOLDER, key]),
     ...(isCleaned ? ['cleaned'] : []),
     key,
   );

@@ -4,7 +4,7 @@ import type { PeopleState } from '@/stores/peopleStore';
 
 type Listener = (userId: string) => void;
 
-function markedOnlyIn<Row>(
+export function markedOnlyIn<Row>(
   rows: Record<string, Row>,
   others: Record<string, Row>,
   mark: keyof Row,

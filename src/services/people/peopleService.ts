@@ -10,6 +10,7 @@ import type { AreaService, MemberContext } from '../core/memberContext';
 import type { Mutations } from '../core/mutationQueue';
 import { startSync } from '../core/sync';
 import { mirrorTable } from '../storage/mirror';
+import { watchAccessChanges } from './accessChanges';
 import { matchAddressBook, type AddressBookMatch } from './addressBook';
 import { watchBlockedOrDeleted } from './blockChanges';
 import { createProfiles, type Profiles } from './profiles';
@@ -28,6 +29,8 @@ export interface PeopleService extends AreaService {
   matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
   /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
   onBlockedOrDeleted(drop: (userId: string) => void): void;
+  /** The same for someone who has gone private, or has removed or blocked the member. */
+  onAccessLost(drop: (userId: string) => void): void;
 }
 
 export function createPeopleService(context: MemberContext): PeopleService {
@@ -35,6 +38,7 @@ export function createPeopleService(context: MemberContext): PeopleService {
   const store = createPeopleStore();
   const profiles = createProfiles(context, store);
   const droppers: ((userId: string) => void)[] = [];
+  const accessDroppers: typeof droppers = [];
 
   function applyEdges(changes: (Partial<Edge> & { otherId: string; isDeleted?: boolean })[]): void {
     const edges = { ...store.getState().edges };
@@ -54,8 +58,15 @@ export function createPeopleService(context: MemberContext): PeopleService {
   onSuccess(['people.setBlocked', 'people.setContact'], (_, { userId, ...change }) =>
     applyEdges([{ otherId: userId, ...change }]),
   );
-  onSuccess(['people.setFollowed', 'reels.setHidden'], (_, { userId, chosenAt, ...change }) =>
-    applyEdges([{ otherId: userId, ...change }]),
+  onSuccess('people.setFollowed', (state, { userId, isFollowed }) => {
+    const isRequested = state === 'requested';
+    applyEdges([{ otherId: userId, isFollowed: isFollowed && !isRequested, isRequested }]);
+  });
+  onSuccess('reels.setHidden', (_, { userId, isHidden }) =>
+    applyEdges([{ otherId: userId, isHidden }]),
+  );
+  onSuccess('chats.startDirect', (_, { userId }) =>
+    applyEdges([{ otherId: userId, mayAnswer: true }]),
   );
 
   return {
@@ -68,6 +79,9 @@ export function createPeopleService(context: MemberContext): PeopleService {
       ]);
       // Only now, or every old block would count as new at each start.
       watchBlockedOrDeleted(store, (userId) => droppers.forEach((drop) => drop(userId)));
+      watchAccessChanges(context, store, (userId) =>
+        accessDroppers.forEach((drop) => drop(userId)),
+      );
     },
     connect: () =>
       scope.run(
@@ -94,5 +108,6 @@ export function createPeopleService(context: MemberContext): PeopleService {
     }),
     matchAddressBook: () => matchAddressBook(context),
     onBlockedOrDeleted: (drop) => void droppers.push(drop),
+    onAccessLost: (drop) => void accessDroppers.push(drop),
   };
 }

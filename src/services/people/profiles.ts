@@ -7,12 +7,14 @@ import { Semaphore } from 'es-toolkit/promise';
 import type { StoreApi } from 'zustand/vanilla';
 import { profileSchema, type Person } from '@domain/account/profile';
 import { paths } from '@domain/paths';
-import { MINUTE_MS } from '@domain/time';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import type { PeopleState } from '@/stores/peopleStore';
 import type { MemberContext } from '../core/memberContext';
 import { answerOf } from '../core/queries';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 
 const FRESH_FOR_MS = 10 * MINUTE_MS;
+const LINGER_MS = 20 * SECOND_MS;
 const BACKGROUND_FETCHES_AT_ONCE = 8;
 
 export interface Profiles {
@@ -21,6 +23,8 @@ export interface Profiles {
   noteDeleted(userId: string): void;
   /** For someone on screen, until the returned function is called. */
   watch(userId: string): () => void;
+  /** For someone whose reels or posts are on screen: listens, to hear at once if they are withdrawn. */
+  listen(userId: string): () => void;
   /** Fetches those on screen whose record is old. */
   refreshWatched(): void;
   /** Fetched now, unless that was done a moment ago. */
@@ -66,6 +70,29 @@ export function createProfiles(
     },
   });
 
+  const listeners = new Map<string, { users: number; stop(): void }>();
+
+  function listen(id: string): () => void {
+    const listener = listeners.get(id) ?? {
+      users: 0,
+      stop: watchOnceOnline({ connection, scope }, () =>
+        database.watchDocument(paths.profile(id), profileSchema, {
+          onValue: (profile) => profile && set([{ id, ...profile }]),
+        }),
+      ),
+    };
+    listener.users += 1;
+    listeners.set(id, listener);
+    // It lingers, since each new start costs a read.
+    return () =>
+      void scope.after(LINGER_MS, () => {
+        listener.users -= 1;
+        if (listener.users > 0) return;
+        listener.stop();
+        listeners.delete(id);
+      });
+  }
+
   async function fetchInBackground(id: string): Promise<void> {
     await background.acquire();
     await queries.prefetchQuery(queryOf(id)).finally(() => background.release());
@@ -78,6 +105,7 @@ export function createProfiles(
     },
     noteDeleted,
     watch: (userId) => new QueryObserver(queries, queryOf(userId)).subscribe(noop),
+    listen,
     refreshWatched: () =>
       scope.run(
         queries.refetchQueries(

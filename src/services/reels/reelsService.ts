@@ -30,6 +30,7 @@ export function createReelsService(
     const urls = createStreamUrls(context, media.getDownloadUrl);
     scope.onClose(device.network.onChange(meter.forget));
     people.onBlockedOrDeleted(urls.forgetAll);
+    people.onAccessLost(urls.forgetAll);
     return { meter, urls, scope, watchLog: createWatchLog(context) };
   });
 

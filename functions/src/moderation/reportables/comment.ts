@@ -9,8 +9,9 @@ import { readOne } from '../../platform/documents';
 import type { Reportable } from '../reportable';
 
 export const reportableComment: Reportable<'comment'> = {
-  async examine({ db }, { userId }, { piece, id }) {
-    const seen = await readPiece(db, userId, piece);
+  async examine(server, { userId }, { piece, id }) {
+    const { db } = server;
+    const seen = await readPiece(server, userId, piece);
     const comment = seen.ok && (await readOne(db, paths.comment(piece, id), commentSchema));
     if (!comment || (await isBlockedEitherWay(db, userId, comment.authorId)))
       return refuse('piece-gone');

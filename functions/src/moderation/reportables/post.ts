@@ -6,8 +6,8 @@ import type { Reportable } from '../reportable';
 import { removePost } from '../../posts/removePost';
 
 export const reportablePost: Reportable<'post'> = {
-  async examine({ db }, { userId }, { id }) {
-    const seen = await readPiece(db, userId, { kind: 'post', id });
+  async examine(server, { userId }, { id }) {
+    const seen = await readPiece(server, userId, { kind: 'post', id });
     if (!seen.ok) return seen;
     const { authorId, caption, mediaKeys } = postSchema.parse(seen.value.snapshot.data());
     return succeed({ authorId, exhibit: { text: caption, mediaKeys } });

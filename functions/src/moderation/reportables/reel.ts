@@ -6,8 +6,8 @@ import type { Reportable } from '../reportable';
 import { removeReel } from '../../reels/removeReel';
 
 export const reportableReel: Reportable<'reel'> = {
-  async examine({ db }, { userId }, { id }) {
-    const seen = await readPiece(db, userId, { kind: 'reel', id });
+  async examine(server, { userId }, { id }) {
+    const seen = await readPiece(server, userId, { kind: 'reel', id });
     if (!seen.ok) return seen;
     const { authorId, caption, videoKey } = reelSchema.parse(seen.value.snapshot.data());
     return succeed({ authorId, exhibit: { text: caption, mediaKeys: [videoKey] } });

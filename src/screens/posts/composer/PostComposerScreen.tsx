@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MAX_TAGS, parsePostCaption } from '@domain/posts/post';
 import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { PublishButton } from '@/components/PublishButton';
 import { SubPage } from '@/components/SubPage';
-import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
 import { SPACE } from '@/config/metrics';
@@ -56,7 +56,7 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
       </GestureHandlerRootView>
       <View style={styles.foot}>
         <ErrorLine>{share.error}</ErrorLine>
-        <Button
+        <PublishButton
           label={t('posts.share')}
           isBusy={share.isBusy}
           disabled={photos.length === 0 || add.isBusy || !parsePostCaption(caption).ok}

@@ -7,6 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
+import { useAudienceSize } from '@/hooks/statuses/useAudience';
 import type { StatusDraft } from '@/hooks/statuses/useStatusDraft';
 import { useLocale } from '@/i18n/locale';
 import { AudienceSheet } from '../AudienceSheet';
@@ -16,13 +17,19 @@ export function ShareBar({ draft }: { draft: StatusDraft }): ReactNode {
   const { audience } = draft.work;
   const { t } = useLocale();
   const [isChoosing, setChoosing] = useState(false);
+  const count = useAudienceSize(audience);
   return (
     <View style={styles.bar}>
       <Touchable disabled={share.isBusy} onPress={() => setChoosing(true)} style={styles.audience}>
         <Icon name={audience === 'contacts' ? 'people' : 'star'} />
-        <Text variant="title" numberOfLines={1} style={styles.name}>
-          {t(`statuses.audiences.${audience}`)}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="title" numberOfLines={1}>
+            {t(`statuses.audiences.${audience}`)}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {t('statuses.people', { count })}
+          </Text>
+        </View>
         <Icon name="chevron-down" size={16} tone="secondary" />
       </Touchable>
       <Pill

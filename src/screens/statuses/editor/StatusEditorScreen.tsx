@@ -18,6 +18,7 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { SceneFrame } from '../SceneFrame';
 import { CanvasTouch } from './CanvasTouch';
+import { EmptyAudienceNotice } from './EmptyAudienceNotice';
 import { ShareBar } from './ShareBar';
 import { TextEntry } from './TextEntry';
 import { ToolRail, type Tool } from './ToolRail';
@@ -98,6 +99,7 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
       <View style={isBusy && styles.frozen}>
         <SwatchPanel tool={tool} scene={scene} edit={edit} pen={pen} onPen={setPen} />
       </View>
+      {!isTyping && <EmptyAudienceNotice audience={draft.work.audience} />}
       {!isTyping && <ShareBar draft={draft} />}
     </DarkPage>
   );
