@@ -2,13 +2,7 @@
 import { z } from 'zod';
 import { accountSchema, checkRole, hasProfile, isSuspended } from '@domain/account/account';
 import { findSession } from '@domain/account/sessions';
-import {
-  ACTION_NAMES,
-  callableOf,
-  contracts,
-  type ActionName,
-  type ParsedInput,
-} from '@domain/api';
+import { ACTION_NAMES, contracts, type ActionName, type ParsedInput } from '@domain/api';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { validate } from '@domain/validation';
@@ -24,7 +18,7 @@ export const requestSchema = z.strictObject({
 });
 
 // Or an intruder's device could use up the requests with which the owner stops it.
-const LIMITED_BY_DEVICE = ['account', 'wallet'];
+const LIMITED_BY_DEVICE = /^(account|wallet)\./;
 
 async function authorize(
   server: Server,
@@ -33,7 +27,7 @@ async function authorize(
   needs: Omit<Handler<ActionName>, 'run'>,
 ): Promise<Result<Caller>> {
   if (!userId) return refuse('signed-out');
-  const deviceId = LIMITED_BY_DEVICE.includes(callableOf(action)) && claims.sessionId;
+  const deviceId = LIMITED_BY_DEVICE.test(action) && claims.sessionId;
   const subject = `${action}:${deviceId || userId}`;
   const [account, rateLimit] = await Promise.all([
     readOne(server.db, paths.account(userId), accountSchema),
