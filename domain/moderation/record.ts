@@ -27,4 +27,3 @@ export const memberRecordSchema = z.object({
   /** The newest first. */
   entries: z.array(recordEntrySchema),
 });
-export type MemberRecord = z.infer<typeof memberRecordSchema>;

@@ -39,7 +39,7 @@ interface Watcher<Value> {
   /** For what the member can lose the right to read. A denial then ends the listener quietly. */
   mayBeDenied?: boolean;
   onDenied?(): void;
-  /** For what can raise or withdraw an alert. Other listeners pause while the app is off screen. */
+  /** For what alerts or sending depend on. Other listeners pause while the app is off screen. */
   runsOffScreen?: boolean;
 }
 

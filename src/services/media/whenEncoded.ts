@@ -13,6 +13,8 @@ function whenEnded(database: Database, path: string, signal?: AbortSignal): Prom
       resolve(result);
     }
     const stop = database.watchDocument(path, encodingSchema.pick({ refusal: true }), {
+      // The outbox may be waiting on it.
+      runsOffScreen: true,
       onValue: (encoding) => encoding?.refusal !== null && end(encoding?.refusal ?? DONE),
     });
     signal?.addEventListener('abort', () => end(refuse('upload-cancelled')));

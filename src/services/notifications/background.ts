@@ -1,4 +1,4 @@
-// What the app does off screen: it stays registered for news, and fetches it when woken.
+// What the app does off screen: it stays registered for messages, and fetches them when woken.
 import { delay } from 'es-toolkit/promise';
 import { hasProfile } from '@domain/account/account';
 import { SECOND_MS } from '@domain/time';

@@ -26,7 +26,7 @@ export function createTrayGroups(
 ): TrayGroups {
   const inTurn = takeTurns();
   // Android drops rapid updates, so changes that wait their turn are drawn as one.
-  const pending = new Map<string, { hasNews: boolean }>();
+  const pending = new Map<string, { shouldAlert: boolean }>();
   let lines: Line[] = [];
 
   async function draw(id: string): Promise<void> {
@@ -42,11 +42,14 @@ export function createTrayGroups(
     const { channel, title, route, buttons } = newest;
     const bodies = group.map(({ body }) => body).filter((body, at, all) => body !== all[at - 1]);
     const shown = { id, channel, title, body: bodies.join('\n'), route, buttons };
-    await tray.show({ ...shown, count: group.length, isCorrection: !change.hasNews }, getLocale());
+    await tray.show(
+      { ...shown, count: group.length, isCorrection: !change.shouldAlert },
+      getLocale(),
+    );
   }
 
-  function redraw(id: string, hasNews: boolean): void {
-    pending.set(id, { hasNews: hasNews || Boolean(pending.get(id)?.hasNews) });
+  function redraw(id: string, shouldAlert: boolean): void {
+    pending.set(id, { shouldAlert: shouldAlert || Boolean(pending.get(id)?.shouldAlert) });
     inTurn('tray', () => draw(id)).catch(reportError);
   }
 
