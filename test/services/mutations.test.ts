@@ -96,7 +96,7 @@ test('what was chosen offline outlives the session, and comments keep their orde
     engagement.sendComment(piece);
     await phone.hasSaved(text);
   }
-  phone.app.session.expire();
+  phone.app.session.noteRefusal({ ok: false, reason: 'session-ended' });
   await until(() => !phone.member);
 
   phone.goOnline();

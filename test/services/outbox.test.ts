@@ -156,7 +156,7 @@ test('a sent message that its feed will never bring still leaves the outbox', as
   await a.send(chatId, 'lost reply');
   await b.shows(chatId, ['first', 'lost reply']);
   // The cache goes with the session, so the feed starts again from its newest page.
-  a.app.session.expire();
+  a.app.session.noteRefusal({ ok: false, reason: 'session-ended' });
   await until(() => a.member === null);
   await writeNumbered(chatId, reader, 60, { gapMs: 0 });
 
