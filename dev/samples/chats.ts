@@ -62,6 +62,7 @@ export async function seedChats(server: Server, ids: SampleIds): Promise<void> {
   for (const { between, isFromStranger, lines } of CHATS) {
     const [starterId, otherId] = [ids[between[0]], ids[between[1]]];
     must(await act(server, starterId, 'chats.startDirect', { userId: otherId }));
+    must(await act(server, starterId, 'people.setContact', { userId: otherId, isContact: true }));
     if (!isFromStranger) {
       must(await act(server, otherId, 'people.setContact', { userId: starterId, isContact: true }));
     }

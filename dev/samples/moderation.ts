@@ -1,4 +1,4 @@
-// A sample moderator with a queue to work through, and a teenager with one contact.
+// A sample moderator with a queue to work through, and a teenager whose one contact asks to follow.
 import { randomUUID } from 'node:crypto';
 import type { ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
@@ -19,6 +19,7 @@ export async function seedModeration(server: Server, ids: SampleIds): Promise<vo
   must(await appointModerator(adminContextOf(server), moderator));
   await turnOnTwoFactor(server, moderator);
   must(await act(server, teenager, 'people.setContact', { userId: ali, isContact: true }));
+  must(await act(server, ali, 'people.setFollowed', { userId: teenager, isFollowed: true }));
   await report(ali, { type: 'user', id: spammer }, 'spam');
 
   const [groupId, id] = [`channel-${randomUUID()}`, randomUUID()];

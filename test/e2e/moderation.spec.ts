@@ -65,11 +65,14 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
   await bully.sees(/Suspended until .* Reason: Abuse\. You can read/);
   await expect(bully.field('Message')).toHaveCount(0);
 
+  await teenager.seesToast('Your report was reviewed');
   await teenager.tap('Back');
   await teenager.openSettings();
   await teenager.tap('Blocked people');
   await teenager.tap('Unblock Bully');
   await teenager.sees('You have blocked nobody');
+  await teenager.tap('Add Bully');
+  await teenager.seesToast('is in your contacts');
 
   await radio(moderator, 'Suspended').click();
   await moderator
@@ -161,7 +164,7 @@ test('a stranger cannot reach a teenager, who is told who will see a location @m
 
   await teenager.openSettings();
   await teenager.tap(/Who can reach you/);
-  await expect(teenager.button(/^Who can .*My contacts/)).toHaveCount(7);
+  await expect(teenager.button(/^Who can .*My contacts/)).toHaveCount(8);
   await teenager.tap(/^Who can message/);
   await radio(teenager, 'Everyone').click();
   await expect(teenager.page.getByRole('dialog')).toHaveCount(0);

@@ -51,6 +51,7 @@ test('check 12: a post of ten photos shows on both profiles once accepted, takes
   await zainab.openTab('account');
   await zainab.tap('Continue');
   await zainab.tap('Share post');
+  await choice(zainab, 'Everyone').click();
   await expect(shown(zainab, 'post-tile')).toHaveCount(1);
 
   const [postId] = await postIdsIn(sara, 'tagged', sara);

@@ -58,6 +58,7 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
 
   await zainab.page.route(/-chunk-/, (route) => route.fulfill({ status: 403 }));
   await zainab.tap('Publish');
+  await zainab.page.getByRole('radio', { name: 'Everyone' }).click();
   await zainab.sees('Your reel was not published. The server refused the upload.');
   await zainab.page.unroute(/-chunk-/);
   const isProcessing = zainab.sees('Processing your reel…');

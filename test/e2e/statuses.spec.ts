@@ -140,12 +140,12 @@ test('a drawing on a photo looks the same to a contact on a small mirrored scree
   expect(drawn.font).toContain('ReemKufi');
   expect(drawn.box[1]).toBeGreaterThan(100);
 
-  await zainab.tap('My contacts');
+  await zainab.tap(/My contacts/);
   await zainab.tap(/^Choose close friends/);
   await zainab.page.getByRole('checkbox', { name: 'Ali' }).click();
   await expect(zainab.page.getByRole('checkbox', { name: 'Ali' })).toBeChecked();
   await zainab.tap('Back');
-  await zainab.tap('My contacts');
+  await zainab.tap(/My contacts/);
   await choice(zainab, 'Close friends').click();
   await zainab.tap('Share status');
   await expect(zainab.row('own-ring', '1 status')).toBeVisible();

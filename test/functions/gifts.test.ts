@@ -32,7 +32,7 @@ test('a gift passes its whole price on, with its message and activity, once for 
     senderId: giver.id,
     content: { kind: 'gift', gift },
   });
-  expect(await read(paths.edge(giver.id, friend.id))).toMatchObject({ isContact: true });
+  expect(await read(paths.edge(giver.id, friend.id))).toMatchObject({ mayAnswer: true });
   expect(await read(paths.activity(friend.id, refId))).toMatchObject({ actorId: giver.id });
 });
 

@@ -44,10 +44,11 @@ test('an address book is matched 500 numbers at a time, and adds nobody', async 
   );
 });
 
-test('starting a chat adds the other person, and not the other way round', async () => {
+test('starting a chat lets the other person answer, and adds nobody', async () => {
   const [starter, other] = await two();
   must(await startChat(starter, other));
-  expect((await read(paths.edge(starter.id, other.id))).isContact).toBe(true);
+  const { isContact, mayAnswer } = await read(paths.edge(starter.id, other.id));
+  expect([isContact, mayAnswer]).toEqual([undefined, true]);
   expect(await read(paths.edge(other.id, starter.id))).toBeUndefined();
 });
 

@@ -78,8 +78,18 @@ test('a stranger has no way to a teenager, even after adding and following them'
   must(await stranger.act('people.setFollowed', { userId: teenager.id, isFollowed: true }));
   await newStatus(stranger);
   expect(await approach(stranger, teenager)).toEqual([]);
-  // She hears only that he follows her, so that she can block him.
-  expect([await heardBy(teenager, stranger), await statusIdsFor(teenager)]).toEqual([1, []]);
+  // His request waits on her profile, unannounced.
+  expect([await heardBy(teenager, stranger), await statusIdsFor(teenager)]).toEqual([0, []]);
+  expect(must(await teenager.act('people.count', { userId: teenager.id }))).toMatchObject({
+    followers: 0,
+    requests: 1,
+  });
+
+  // She writes "stop following me". He can answer, and nothing more.
+  must(await teenager.act('chats.startDirect', { userId: stranger.id }));
+  const { statusId } = await newStatus(teenager);
+  expect(await approach(stranger, teenager)).toEqual(['chat']);
+  expect(await statusIdsFor(stranger)).not.toContain(statusId);
 });
 
 test('a block closes every way in both directions, and neither hears or sees anything', async () => {

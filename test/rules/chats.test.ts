@@ -61,13 +61,13 @@ describe('a message', () => {
 
   test.each(REACH_CASES)(
     'from $name',
-    async ({ audience, sendersEdge, recipientsEdge, refusal }) => {
+    async ({ audience, sendersEdge, recipientsEdge, mayMessage }) => {
       await seed({
         [paths.settings('peer')]: { ...defaultPrivacy(false), whoCanMessage: audience },
         ...(sendersEdge && { [paths.edge('owner', 'peer')]: sendersEdge }),
         ...(recipientsEdge && { [paths.edge('peer', 'owner')]: recipientsEdge }),
       });
-      expect(await maySend()).toBe(refusal === null);
+      expect(await maySend()).toBe(mayMessage);
     },
   );
 });

@@ -231,6 +231,7 @@ describe('reels', () => {
 
     Video.compress.mockResolvedValueOnce(file.uri);
     await press('Publish');
+    await press(/Everyone/, 'radio');
     await waitFor(() =>
       expect(screen.getAllByText(/Uploading your reel|will be published/)).toHaveLength(2),
     );

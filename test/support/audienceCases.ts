@@ -45,4 +45,19 @@ export const AUDIENCE_CASES = [
     recipientsEdge: CONTACT,
     sees: true,
   },
+  {
+    name: 'a friend who takes messages from nobody',
+    whoCanMessage: 'nobody',
+    sendersEdge: CONTACT,
+    recipientsEdge: CONTACT,
+    sees: true,
+  },
+  { name: 'one whom the author only wrote to', sendersEdge: { mayAnswer: true }, sees: false },
+  {
+    name: 'a teenager who only wrote to the author',
+    whoCanMessage: 'contacts',
+    sendersEdge: CONTACT,
+    recipientsEdge: { mayAnswer: true },
+    sees: false,
+  },
 ].map((row) => ({ audience: 'contacts', whoCanMessage: 'everyone', ...row }));

@@ -95,8 +95,12 @@ export const suspend = ({ id }, until = null) =>
 
 /** Both have added each other. */
 export async function newChat(one, other) {
-  must(await one.act('chats.startDirect', { userId: other.id }));
-  must(await other.act('people.setContact', { userId: one.id, isContact: true }));
+  const answers = await Promise.all([
+    one.act('chats.startDirect', { userId: other.id }),
+    other.act('people.setContact', { userId: one.id, isContact: true }),
+  ]);
+  answers.forEach(must);
+  must(await one.act('people.setContact', { userId: other.id, isContact: true }));
   return directChatId(one.id, other.id);
 }
 

@@ -1,5 +1,6 @@
 // "May A reach B", as one table for both the domain's rule and the Firestore rules.
 const CONTACT = { isContact: true };
+const WROTE = { mayAnswer: true };
 const BLOCKED = { isBlocked: true };
 
 export const REACH_CASES = [
@@ -25,6 +26,19 @@ export const REACH_CASES = [
     refusal: 'cannot-reach',
   },
   {
+    name: 'one they wrote to',
+    audience: 'contacts',
+    recipientsEdge: WROTE,
+    refusal: 'cannot-reach',
+    mayMessage: true,
+  },
+  {
+    name: 'one they wrote to, to nobody',
+    audience: 'nobody',
+    recipientsEdge: WROTE,
+    refusal: 'cannot-reach',
+  },
+  {
     name: 'one they blocked',
     audience: 'everyone',
     recipientsEdge: BLOCKED,
@@ -42,4 +56,4 @@ export const REACH_CASES = [
     sendersEdge: BLOCKED,
     refusal: 'you-blocked',
   },
-];
+].map((row) => ({ mayMessage: row.refusal === null, ...row }));

@@ -33,6 +33,7 @@ export const actions = {
     input: ({ owner, me }) => ({ chatId: directChatId(owner.id, me.id), timerSeconds: null }),
     blocked: 'cannot-reach',
   },
+  'chats.setReadReceipts': { input: () => ({ hidesReadReceipts: false }), suspended: 'ok' },
   'chats.startDirect': { input: ({ owner }) => ({ userId: owner.id }), blocked: 'cannot-reach' },
   'chats.tellTime': { ...NO_INPUT, suspended: 'ok' },
 

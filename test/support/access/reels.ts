@@ -28,6 +28,12 @@ export const actions = {
     input: ({ piece }) => ({ piece }),
     suspended: 'ok',
   },
+  'engagement.setCommentsOff': {
+    ...ownerOnly('not-allowed'),
+    ...HIDDEN_BY_A_BLOCK,
+    input: ({ piece }) => ({ piece, areCommentsOff: true }),
+    suspended: 'not-allowed',
+  },
   'engagement.setLiked': { ...HIDDEN_BY_A_BLOCK, input: ({ piece }) => ({ piece, isLiked: true }) },
 
   publishReel: {

@@ -25,6 +25,14 @@ const OWNERS_STATUS = {
 };
 
 export const actions = {
+  'people.acceptFollower': {
+    input: ({ owner }) => ({ userId: owner.id }),
+    friend: 'follow-request-gone',
+    stranger: 'follow-request-gone',
+    blocked: 'follow-request-gone',
+  },
+  'people.removeFollower': { input: ({ owner }) => ({ userId: owner.id }), suspended: 'ok' },
+  'people.setPrivate': { input: () => ({ isPrivate: false }), suspended: 'ok' },
   'people.count': {
     given: followedByAFriend,
     input: ({ owner }) => ({ userId: owner.id }),

@@ -1,16 +1,26 @@
 // Signing in, Settings, the app lock, shares from other apps, toasts and the crash screen.
 import { expect } from '@playwright/test';
 import { PIN_RESET_WAIT_MS } from '@domain/account/pinReset';
-import { refuse } from '@domain/result';
+import { refuse, succeed } from '@domain/result';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { act } from '../../../../dev/samples/builders';
 import { anotherCode, codesSentTo, newNumber, server } from '../../fixtures';
 import { post } from '../../groups';
 import { resetPreferences, shareInto } from '../../steps/phone';
-import { REMARKS } from '../cast';
+import { REMARKS, WORDS } from '../cast';
 import { dialog, inTab, passage, screen, sheet, state } from '../entry';
 import { BACK, enterPin, row, scrollTo, setAccount, tab, type } from '../moves';
-import { ALERT, beforeTime, css, heading, item, PERSON, PIN_FIELD, PIN_LOCKED } from '../signs';
+import {
+  ALERT,
+  beforeTime,
+  css,
+  heading,
+  item,
+  PERSON,
+  PIN_FIELD,
+  PIN_LOCKED,
+  SERVED,
+} from '../signs';
 import { answer, removeStubs, stubbed } from '../stubs';
 
 const DATABASE = '**/google.firestore.v1.Firestore/**';
@@ -70,6 +80,19 @@ const signingIn = [
   ),
 ];
 
+const sanctioned = answer('moderation.listSanctions', () =>
+  succeed([
+    {
+      caseId: 'case',
+      decidedAt: Date.now(),
+      reason: 'spam',
+      removed: { target: { type: 'reel', id: 'reel' }, excerpt: WORDS.spam },
+      term: 'week',
+      appealState: null,
+    },
+  ]),
+);
+
 const sessionAt = (at) => ({
   id: 'other',
   deviceName: 'samsung SM-A155F',
@@ -98,6 +121,11 @@ const inSettings = [
     ],
   }),
   screen('BlockedList', 'privacy.blocked', PERSON, { empty: 'privacy.noneBlocked' }),
+  screen('Sanctions', 'sanctions.title', 'sanctions.none', SERVED),
+  stubbed('sanctioned', [sanctioned, 'sanctions.title'], 'sanctions.removed', {
+    back: [BACK],
+    onward: [sheet('appeal', 'sanctions.appeal', 'sanctions.appealHelp')],
+  }),
   state('settings-middle', [scrollTo('privacy.appLock')], 'privacy.appLock'),
   sheet('two-factor', 'account.twoFactor', 'account.currentPinHelp', {
     empty: 'account.newPinHelp',

@@ -11,11 +11,19 @@ const inConsole = [
     error: UNREACHABLE,
     onward: [
       state('record', [scrollTo(row('detail'))], 'cases.cleanRecord'),
+      dialog('dismiss', 'cases.dismiss', 'cases.dismissHelp'),
       dialog('remove', 'cases.remove', 'cases.removeTitle'),
       sheet('suspend', 'cases.suspend', PERSON),
     ],
   }),
   state('payment-case', [row('case', WORDS.cheated)], 'recourse.payersWords', { back: [BACK] }),
+  state(
+    'appeal',
+    [(phone) => phone.row('case', phone.t('cases.appeals.open')).first()],
+    'cases.authorSays',
+    { back: [BACK] },
+  ),
+  pill('decided', ['cases.lists.queue', 'cases.lists.decided'], item('case'), SERVED),
   pill('suspended', ['cases.lists.queue', 'cases.lists.suspended'], item('suspended'), {
     ...SERVED,
     onward: [dialog('lift', counted('cases.lift'), 'cases.liftTitle')],

@@ -1,7 +1,8 @@
 // Contacts, profiles and followers.
 import { succeed } from '@domain/result';
+import { follow, setPrivate } from '../../privacy';
 import { NAMES } from '../cast';
-import { control, profileOf, type } from '../moves';
+import { BACK, control, profileOf, tab, type } from '../moves';
 import { answer, stubbed } from '../stubs';
 import { item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../entry';
@@ -26,7 +27,10 @@ const inOwnProfile = [
   screen('FollowList', 'profiles.counts.followers', PERSON, {
     ...SERVED,
     empty: 'profiles.nobodyYet',
-    onward: [pill('following', ['profiles.counts.followers', 'profiles.counts.following'], PERSON)],
+    onward: [
+      dialog('remove-follower', 'profiles.remove', 'profiles.removeHelp'),
+      pill('following', ['profiles.counts.followers', 'profiles.counts.following'], PERSON),
+    ],
   }),
   screen('EditProfile', 'account.editProfile', 'account.usernameHelp', {
     onward: [sheet('photo', 'media.changePhoto', 'media.camera')],
@@ -64,7 +68,17 @@ const inOwnProfile = [
   }),
 ];
 
+const removedByUncle = (_, { uncle, member }) =>
+  uncle.act('people.removeFollower', { userId: member.id });
+const asksToFollow = (_, { stranger, newcomer }) => follow(stranger, newcomer);
+
 export const people = {
+  newcomer: [
+    state('with-requests', [asksToFollow, tab('account')], 'profiles.followRequests', {
+      back: [tab('chats')],
+      onward: [screen('FollowList', 'profiles.followRequests', PERSON, { name: 'requests' })],
+    }),
+  ],
   member: [
     tabScreen('Profile', 'account', pictureIn('post-tile'), {
       ...SERVED,
@@ -73,5 +87,11 @@ export const people = {
     }),
     screen('Person', profileOf(NAMES.sara), pictureIn('post-tile'), { ...SERVED, isMain: true }),
     screen('Person', profileOf(NAMES.uncle), 'posts.empty.posts', { name: 'long-name' }),
+    state(
+      'private',
+      [(_, { uncle }) => setPrivate(uncle), removedByUncle, profileOf(NAMES.uncle)],
+      'profiles.private',
+      { back: [BACK, (_, { uncle }) => setPrivate(uncle, false)] },
+    ),
   ],
 };

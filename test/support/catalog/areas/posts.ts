@@ -37,6 +37,7 @@ export const posts = {
         onward: [sheet('tag-friends', 'posts.tagFriends', PERSON, { empty: 'people.emptyTitle' })],
       }),
       state('with-photos', ['posts.new', pick('posts.addPhotos', photos)], 'posts.orderHelp', {
+        onward: [sheet('first-publish', 'posts.share', 'privacy.firstPublishHelp')],
         back: [BACK, DISCARD],
       }),
     ]),

@@ -2,7 +2,7 @@
 import { CLOSE, DISCARD, row, type } from '../moves';
 import { noDocuments, stubbed } from '../stubs';
 import { item, labelled, pictureIn, WHEN_ONLINE } from '../signs';
-import { dialog, screen, sheet, state, tabScreen } from '../entry';
+import { dialog, inTab, screen, sheet, state, tabScreen } from '../entry';
 
 const player = { stay: ['statuses.pause'], back: [CLOSE] };
 
@@ -32,6 +32,14 @@ const inEditor = [
 ];
 
 export const statuses = {
+  newcomer: [
+    inTab('statuses', [
+      state('no-audience', write, 'statuses.nobodySees', {
+        back: [CLOSE, DISCARD],
+        onward: [sheet('add-people', 'statuses.addPeople', 'people.findFriends')],
+      }),
+    ]),
+  ],
   member: [
     tabScreen('Statuses', 'statuses', item('ring'), {
       empty: 'statuses.emptyTitle',
