@@ -2,17 +2,17 @@ import { countBy } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { replaceWithTombstone } from '@functions/chats/tombstones';
-import { reportableMessage } from '@functions/moderation/reportables/message';
 import { closeDown } from '@functions/groups/closeGroup';
 import { expireHolds } from '@functions/ledger/expireHolds';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { reconcile } from '@functions/ledger/reconcile';
+import { reportableMessage } from '@functions/moderation/reportables/message';
 import { must } from '../../dev/samples/builders';
 import { billOf, copiesOf, newBill, newEidiya, paymentOf } from '../support/chatMoney';
+import { newChat } from '../support/fixtures';
 import { DAY_SECONDS, newGroup } from '../support/groups';
 import { cashOutOf, makeAgent, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
-import { newChat } from '../support/fixtures';
 
 const project = newProject();
 const { db } = project;
@@ -129,13 +129,16 @@ describe('a request', () => {
     expect(await balances(ali, sara)).toEqual([50_000, 50_000]);
   });
 
-  test('is sent once however often its form is, and at most ten times a day to a chat', async () => {
+  test('is sent once for a form, is replaced if the form changes, and goes at most ten times a day to a chat', async () => {
     const sameDay = atExpiryOf({ expiresAt: Date.now() });
     const form = () => billOf(directChatId(ali.id, sara.id), [sara], 250);
     const send = (input = form()) => ali.act('wallet.sendBill', input, sameDay);
     const first = form();
-    expect(must(await send(first))).toEqual(must(await send(first)));
-    expect(await outcomesAtOnce(9, () => send())).toEqual({ ok: 9 });
+    const { id } = must(await send(first));
+    expect(must(await send(first))).toMatchObject({ id, isClosed: false });
+    must(await send({ ...first, note: 'Changed after a lost reply' }));
+    expect((await read(paths.bill(id))).isClosed).toBe(true);
+    expect(await outcomesAtOnce(8, () => send())).toEqual({ ok: 8 });
     expect(await reasonOf(send())).toBe('too-many-requests');
   });
 

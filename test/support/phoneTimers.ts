@@ -11,11 +11,18 @@ const TICK_MS = 4;
 const SLOW_MOTION = 1 / 30;
 const REPLY_WAIT_MS = 60;
 
-function isCalledByPhone() {
+// These set the timers that give up on an answer.
+const AWAITS_THE_SERVER = /core\/(connection|database)\.ts$/;
+
+function callingFiles() {
   const { prepareStackTrace } = Error;
   Error.prepareStackTrace = (_, frames) => frames.map((frame) => frame.getFileName() ?? '');
   const files = new Error().stack;
   Error.prepareStackTrace = prepareStackTrace;
+  return files;
+}
+
+function isPhone(files) {
   const caller = files.find(
     (file) => file !== __filename && /\.[cm]?[jt]s$/.test(file) && !file.includes('es-toolkit'),
   );
@@ -29,8 +36,14 @@ export function installPhoneTimers(areRunning) {
   const next = () => minBy([...timers], ({ at }) => at);
 
   globalThis.setTimeout = (task, delayMs = 0, ...args) => {
-    if (!isCalledByPhone()) return setReal(task, delayMs, ...args);
-    const timer = { at: now + delayMs, fire: () => task(...args) };
+    const files = callingFiles();
+    if (!isPhone(files)) return setReal(task, delayMs, ...args);
+    const afterScope = files[files.findIndex((file) => file.endsWith('core/scope.ts')) + 1];
+    const timer = {
+      at: now + delayMs,
+      isTimeout: AWAITS_THE_SERVER.test(afterScope),
+      fire: () => task(...args),
+    };
     timers.add(timer);
     return timer;
   };
@@ -56,10 +69,13 @@ export function installPhoneTimers(areRunning) {
         [rate, stopsAt] = [1, Infinity];
       }
     },
-    /** Skips from each timer to the next, with a moment between for the network. */
+    /** Skips from each timer to the next, but not while an answer is awaited: it would seem lost. */
     async pass(durationMs) {
-      for (const end = now + durationMs; now < end; await sleep(REPLY_WAIT_MS))
-        now = areRunning() ? Math.min(end, Math.max(now, next()?.at ?? end)) : end;
+      for (const end = now + durationMs; now < end; await sleep(REPLY_WAIT_MS)) {
+        if (!areRunning()) now = end;
+        else if (![...timers].some(({ isTimeout }) => isTimeout))
+          now = Math.min(end, Math.max(now, next()?.at ?? end));
+      }
     },
   };
 }

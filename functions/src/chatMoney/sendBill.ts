@@ -1,6 +1,6 @@
 // Asks one person, or chosen members of a group, for money.
 import type { Firestore } from 'firebase-admin/firestore';
-import { paths } from '@domain/paths';
+import { collections, paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { billSchema, divide, storedBillSchema, withDueIds } from '@domain/wallet/bill';
 import { checkReach } from '../people/checkReach';
@@ -8,8 +8,9 @@ import { commitOptimistically } from '../platform/commit';
 import { pepperedDigest } from '../platform/digest';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
-import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
+import { consumeRateLimit, perDay, perHour } from '../platform/rateLimit';
 import { enterChat } from './cardChat';
+import { rewriteBill } from './changeBill';
 
 const IN_ONE_CHAT = perDay(10);
 
@@ -48,10 +49,17 @@ export const sendBill: Handler<'wallet.sendBill'> = {
       const allowed = await consumeRateLimit(server, `bills:${organiserId}:${chatId}`, IN_ONE_CHAT);
       if (!allowed.ok) return allowed;
 
+      // If the form was changed after a lost reply, nobody may be asked twice.
+      const formKey = pepperedDigest(pepper, `form:${organiserId}:${input.idempotencyKey}`);
+      const replaced = await db.collection(collections.bills).where('formKey', '==', formKey).get();
+      for (const { id: replacedId } of replaced.docs)
+        await rewriteBill(db, writes, replacedId, (old) => succeed({ ...old, isClosed: true }));
+
       const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
       writes.create(db.doc(paths.bill(id)), {
         ...withDueIds(storedBillSchema.encode({ ...bill, createdAt: now() })),
         partyIds: [organiserId, ...payerIds],
+        formKey,
       });
       await cardChat.value.post(writes, id, { kind: 'bill', bill });
       return succeed(bill);

@@ -20,13 +20,13 @@ export function useSignOutReason(): Refusal | null {
 
 export function useSignOut(): SignOut {
   const { device, session } = useAppServices();
-  const { chats, wallet } = useMember();
+  const { chats, engagement, wallet } = useMember();
+  const commentCount = Object.keys(useStore(engagement.comments.pending)).length;
   return {
     signOut: () => void session.signOut().catch(device.reportError),
-    unsentCount: useStore(
-      chats.store,
-      ({ outbox }) => outbox.filter(({ stage }) => stage !== 'sent').length,
-    ),
+    unsentCount:
+      commentCount +
+      useStore(chats.store, ({ outbox }) => outbox.filter(({ stage }) => stage !== 'sent').length),
     hasPaymentInDoubt: useStore(wallet.store, ({ payment }) => payment?.outcome === null),
   };
 }
