@@ -376,7 +376,13 @@ service cloud.firestore {
     }
 
     match /{parent=**}/messages/{messageId} {
+      // Only the server writes it, together with each membership.
+      function myGroupIds() {
+        return get(/databases/$(database)/documents/users/$(request.auth.uid)/lists/groups).data.ids;
+      }
+
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
+      allow list: if isSignedIn() && resource.data.conversationId in myGroupIds() && isPaged();
     }
 
     match /{parent=**}/cursors/{userId} {

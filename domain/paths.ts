@@ -86,6 +86,7 @@ export const paths = {
   conversation: (conversationId: string) => `conversations/${conversationId}`,
   cursor: (conversationId: string, userId: string) =>
     `conversations/${conversationId}/cursors/${userId}`,
+  groupList: (userId: string) => `users/${userId}/lists/groups`,
   invite: (code: string) => `invites/${code}`,
   member: (conversationId: string, userId: string) =>
     `conversations/${conversationId}/members/${userId}`,

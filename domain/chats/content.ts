@@ -71,10 +71,27 @@ export function isMoneyCard(content: Content): content is MoneyCard {
   return content.kind === 'payment' || content.kind === 'bill' || content.kind === 'eidiya';
 }
 
+const UNSAID_KINDS = ['call', 'deleted', 'expired', 'notice'];
+
+/** For a query, which cannot leave out both these kinds and a sender. */
+export const SAID_KINDS = Object.keys({
+  bill: true,
+  card: true,
+  document: true,
+  eidiya: true,
+  gift: true,
+  image: true,
+  location: true,
+  payment: true,
+  text: true,
+  video: true,
+  voice: true,
+} satisfies Record<Exclude<Content['kind'], 'call' | 'deleted' | 'expired' | 'notice' | 'unsupported'>, true>);
+
 /** Something that a person sent and that is still there: not a notice, a call or a tombstone. */
 export function isSaid(content: Content): boolean {
   const { kind } = content.kind === 'unsupported' ? content.original : content;
-  return kind !== 'notice' && kind !== 'call' && kind !== 'deleted' && kind !== 'expired';
+  return !UNSAID_KINDS.includes(kind);
 }
 
 /** What counts as unread, and is announced, for the one who receives it. */

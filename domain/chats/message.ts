@@ -43,8 +43,11 @@ export function parseMessageText(typed: string): Result<string> {
   return isLongerThan(text, MAX_MESSAGE_CHARACTERS) ? refuse('message-too-long') : succeed(text);
 }
 
-/** Server time, then id: the order in which Firestore pages them. */
-export function compareMessages(one: Message, other: Message): number {
+/** A message's place in its chat. */
+export type Position = Pick<Message, 'createdAt' | 'id'>;
+
+/** Server time, then id: the order in which Firestore pages messages. */
+export function comparePositions(one: Position, other: Position): number {
   return one.createdAt - other.createdAt || Number(one.id > other.id) - Number(one.id < other.id);
 }
 

@@ -5,6 +5,8 @@ import { refuse, succeed, type Result } from '../result';
 import { isBlank, isLongerThan, tidyLine } from '../text';
 
 export const MAX_GROUP_MEMBERS = 1024;
+/** Groups and channels together. */
+export const MAX_GROUPS_PER_MEMBER = 1000;
 export const MAX_TITLE_CHARACTERS = 64;
 const MAX_TYPED_LENGTH = 640;
 

@@ -1,6 +1,7 @@
 // Why something in a group or a channel is refused.
 export const GROUP_REFUSALS = [
   'admins-only',
+  'group-closed',
   'group-full',
   'invite-invalid',
   'invite-reset',
@@ -9,4 +10,5 @@ export const GROUP_REFUSALS = [
   'removed-by-admin',
   'title-empty',
   'title-too-long',
+  'too-many-groups',
 ] as const;

@@ -14,6 +14,27 @@ import { refusalCodeSchema } from '@domain/refusals';
 const cachedMessageSchema = messageSchema.extend({ createdAt: z.number(), updatedAt: z.number() });
 const cachedMarksSchema = z.output(marksSchema);
 
+const missedSchema = z.object({
+  /** The changes after this time. */
+  from: z.number(),
+  /** Sync has brought every change after this time. Null if that is not known. */
+  to: z.number().nullable(),
+  /** When the newest message was sent that the device knew of beforehand. */
+  heldUpTo: z.number(),
+  /** Rises each time, so that catching up can tell that more was missed meanwhile. */
+  revision: z.int(),
+});
+export type Missed = z.infer<typeof missedSchema>;
+
+const backlogSchema = z.object({
+  upTo: z.number(),
+  count: z.int(),
+  /** Something was read or deleted since it was counted. */
+  isStale: z.boolean(),
+  revision: z.int(),
+});
+export type Backlog = z.infer<typeof backlogSchema>;
+
 /** All that the chats list needs of a chat, so that starting the app loads no history. */
 export const chatSummarySchema = z.object({
   id: z.string(),
@@ -31,7 +52,15 @@ export const chatSummarySchema = z.object({
   lastMessage: cachedMessageSchema.nullable(),
   /** The server has confirmed that there are no messages. */
   isEmpty: z.boolean(),
-  /** When each of the newest unread messages was sent. */
+  /** Changes that sync skipped, and catching up has not looked at yet. */
+  missed: missedSchema.nullable().default(null),
+  /** Which listener covers a group or a channel. */
+  syncSlot: z.int().nullable().default(null),
+  /** Nothing up to here is unread, though it was not read: it was cleared, or came before joining. */
+  skippedUpTo: z.number().default(0),
+  /** The server's count of the unread messages up to the end of a gap. */
+  backlog: backlogSchema.nullable().default(null),
+  /** When each of the newest unread messages after the backlog was sent. */
   unreadAt: z.array(z.number()),
   /** Those of them that will expire. */
   timedUnread: z
@@ -44,12 +73,15 @@ export const chatSummarySchema = z.object({
 });
 export type ChatSummary = z.infer<typeof chatSummarySchema>;
 
-/** The newest messages of a chat, oldest first. */
+const positionSchema = z.object({ createdAt: z.number(), id: z.string() });
+/** A stretch of a chat that only the server holds. Its ends are not in it. */
+const gapSchema = z.object({ after: positionSchema, before: positionSchema });
+export type Gap = z.infer<typeof gapSchema>;
+
+/** What the device holds of a chat, oldest first. */
 export const historySchema = z.object({
   messages: z.array(cachedMessageSchema),
-  /** Earlier messages were dropped from the device. Only paging back may bring them in again. */
-  keptFrom: z.number(),
-  reachedStart: z.boolean(),
+  gaps: z.array(gapSchema),
 });
 export type History = z.infer<typeof historySchema>;
 

@@ -17,8 +17,8 @@ test('in a group, delivered and read mean everyone', async () => {
   const groupId = await newGroup(owner, [quick, slow]);
   const [sender, first] = await Promise.all([startPhone(owner), startPhone(quick)]);
   for (const phone of [sender, first]) {
-    phone.member.chats.timeline.startReading(groupId);
-    await phone.hasSaved(`bookmarks/messages/${groupId}`);
+    phone.read(groupId);
+    await phone.hasSaved('bookmarks/groupMessages/0');
   }
   await sender.send(groupId, 'hello');
   await endsWith(first, groupId, 'hello');
@@ -31,7 +31,7 @@ test('in a group, delivered and read mean everyone', async () => {
   const second = await startPhone(slow);
   await endsWith(sender, groupId, 'hello:delivered');
   expect(second.chats.summaries[groupId].unreadAt).toHaveLength(1);
-  second.member.chats.timeline.startReading(groupId);
+  second.read(groupId);
   await endsWith(sender, groupId, 'hello:read');
 });
 
@@ -87,7 +87,7 @@ test('news is told once, and never of the open chat, a muted one or a blocked pe
   await endsWith(phone, groupId, 'while the app was closed');
   const toasts = [];
   phone.app.toasts.subscribe(({ toast }) => toast && toasts.push(toast));
-  phone.member.chats.timeline.startReading(openId);
+  phone.read(openId);
   phone.member.chats.settings.mute(mutedId, MUTED_FOR_GOOD);
 
   // It is never shown, so the member's own message after it tells that it has arrived.
@@ -108,7 +108,7 @@ test('news is told once, and never of the open chat, a muted one or a blocked pe
   await eventually(() => expect(inTray(phone)).toEqual(['Picnic | Ali: lunch?']));
   await phone.app.preferences.choose({ showsPreviews: false });
   await post(aliId, ali, 'private');
-  phone.member.chats.timeline.startReading(groupId);
+  phone.read(groupId);
   await eventually(() => expect(inTray(phone)).toEqual(['Ali | Tap to see what is new.']));
   expect(toasts).toHaveLength(1);
 });

@@ -27,7 +27,7 @@ test('a message goes from queued to sent, delivered and read, and leaves the out
   await a.shows(chatId, ['hi:sent']);
   b.goOnline();
   await a.shows(chatId, ['hi:delivered']);
-  b.member.chats.timeline.startReading(chatId);
+  b.read(chatId);
   await a.shows(chatId, ['hi:read']);
   await eventually(() => expect(Object.keys(a.device.storage.rows).join()).not.toContain('outbox'));
 });
@@ -50,7 +50,7 @@ test.each(['reconnecting', 'a restart'])(
   'a write whose reply was lost is one message after %s, shown as read',
   async (recovery) => {
     const { chatId, a, b } = await twoPhones();
-    b.member.chats.timeline.startReading(chatId);
+    b.read(chatId);
     await a.send(chatId, 'first');
     await a.shows(chatId, ['first:read']);
 

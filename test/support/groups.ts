@@ -2,6 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import { collections, paths } from '@domain/paths';
+import { DAY_MS } from '@domain/time';
+import { issueInvite } from '@functions/groups/invites';
+import { addToRoster } from '@functions/groups/roster';
 import { act, must, writeHistory } from '../../dev/samples/builders';
 import { db, newMember, read, server } from './fixtures';
 
@@ -51,3 +54,24 @@ export const writeReaction = (conversationId, messageId, { id: userId }, emoji, 
       { conversationId, messageId, userId, emoji, isCounted: false, updatedAt: new Date() },
       { merge: true },
     );
+
+/** "Group 1" and so on, joined a month ago. Far quicker than creating each, and not rate-limited. */
+export async function newGroups(project, members, count) {
+  const ids = Array.from({ length: count }, () => `group-${randomUUID()}`);
+  for (const some of chunk(ids, 40)) {
+    const writes = project.db.batch();
+    for (const id of some) {
+      const to = { db: project.db, writes, group: { id } };
+      writes.create(project.db.doc(paths.conversation(id)), {
+        title: `Group ${ids.indexOf(id) + 1}`,
+        photoKey: null,
+        memberCount: members.length,
+        inviteCode: issueInvite(to),
+      });
+      for (const [index, member] of members.entries())
+        addToRoster(to, member.id, Date.now() - 30 * DAY_MS, index === 0 ? 'owner' : 'member');
+    }
+    await writes.commit();
+  }
+  return ids;
+}

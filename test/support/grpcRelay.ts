@@ -6,6 +6,9 @@ import { createListenRelay } from './listenRelay';
 
 const ignore = () => {};
 
+/** Bare, the app hears the emulator's own listen stream, with none of its faults made up for. */
+export const listenStream = { isBare: false };
+
 export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
   let upstream;
 
@@ -48,7 +51,8 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
         .on('error', ignore);
     }
 
-    const far = headers[':path'].endsWith('/Listen')
+    if (headers[':path'].endsWith('/RunAggregationQuery')) grpc.documentsRead += 1;
+    const far = headers[':path'].endsWith('/Listen') && !listenStream.isBare
       ? createListenRelay(openStream, reply, grpc)
       : openStream().on('data', (data) => afterLag(() => reply(data)));
     const hangUp = once(() => far.end());

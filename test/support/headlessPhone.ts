@@ -19,6 +19,17 @@ export async function startPhone(owner, device?, options = {}) {
   if (!options.isOffline) await phone.synced();
   return Object.assign(phone, {
     shows: (chatId, rows) => eventually(() => expect(phone.shown(chatId)).toEqual(rows)),
+    /** Scrolls both ways until the chat has no gap, and marks nothing read. */
+    loadsAll(chatId) {
+      const { timeline } = phone.member.chats;
+      timeline.open(chatId);
+      return eventually(() => {
+        timeline.loadNewer(chatId);
+        timeline.loadOlder(chatId);
+        expect(phone.chats.summaries[chatId].missed).toBeNull();
+        expect(phone.chats.histories[chatId].gaps).toEqual([]);
+      });
+    },
     hasSentAll: () =>
       eventually(() =>
         expect(Object.keys(phone.device.storage.rows).join()).not.toContain('/vault/'),

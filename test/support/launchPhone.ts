@@ -5,7 +5,10 @@ import { createRequire } from 'node:module';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { NO_MARKS } from '@domain/chats/receipts';
 import { createAppServices } from '@/services/appServices';
+import { NO_HISTORY } from '@/services/chats/historyMerge';
 import { messageRowsOf } from '@/services/chats/messageRows';
+import { shownRunOf } from '@/services/chats/shownRun';
+import { unreadCountOf } from '@/services/chats/summaries';
 import { createEmulatorBackend } from '../../dev/emulatorBackend';
 import { eventually } from './eventually';
 import { ports, server } from './fixtures';
@@ -112,12 +115,26 @@ export async function launchPhone(
       device.network.announce(true);
     },
     send: (chatId, text) => phone.member.chats.outbox.send(chatId, { kind: 'text', text }),
+    runOf: (chatId) =>
+      shownRunOf(phone.chats.histories[chatId] ?? NO_HISTORY, phone.chats.summaries[chatId]),
+    unreadIn: (chatId) => unreadCountOf(phone.chats.summaries[chatId]),
+    /** Sees all that the chat shows, and scrolls on to its end, until the result is called. */
+    read(chatId) {
+      const { store, timeline } = phone.member.chats;
+      function look() {
+        timeline.markSeen(chatId, Infinity);
+        timeline.loadNewer(chatId);
+      }
+      const stops = [timeline.open(chatId), timeline.startReading(chatId), store.subscribe(look)];
+      look();
+      return () => stops.reverse().forEach((stop) => stop());
+    },
     /** The conversation as its screen would show it: "text" if received, else "text:state". */
     shown(chatId) {
-      const { histories, outbox, summaries } = phone.chats;
+      const { outbox, summaries } = phone.chats;
       return messageRowsOf({
         myId: owner.id,
-        history: histories[chatId] ?? { messages: [] },
+        run: phone.runOf(chatId),
         outgoing: outbox.filter(({ conversationId }) => conversationId === chatId),
         peerMarks: summaries[chatId]?.peerMarks ?? NO_MARKS,
       }).map(({ content, state }) => (state ? `${content.text}:${state}` : content.text));

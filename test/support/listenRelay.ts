@@ -33,7 +33,9 @@ function differencesFor(id, grpc) {
     const news = answer.filter(
       (one) => !isKnown(one) && !isAddedAgain(one) && !(isReset(one) && before.size > 0),
     );
-    if (id < FIRST_PROBE_ID) grpc.documentsRead += news.filter(nameOf).length;
+    // A query that finds nothing is billed as one read.
+    const fewestBilled = Number(news.some((one) => typeOf(one) === 'ADD'));
+    if (id < FIRST_PROBE_ID) grpc.documentsRead += Math.max(news.filter(nameOf).length, fewestBilled);
     return [
       ...gone.map((document) => ({ documentRemove: { document, removedTargetIds: [id] } })),
       ...news,

@@ -11,7 +11,7 @@ import { perDay } from '../platform/rateLimit';
 import { titleFields } from './editGroup';
 import { announce } from '../chats/groupChange';
 import { issueInvite } from './invites';
-import { addToRoster, sortByReach } from './roster';
+import { addToRoster, mayJoinAnother, sortByReach } from './roster';
 
 export const createGroup: Handler<'groups.create'> = {
   rateLimit: perDay(50),
@@ -25,6 +25,7 @@ export const createGroup: Handler<'groups.create'> = {
           ? succeed({ leftOutIds })
           : refuse('not-allowed');
       }
+      if (!(await mayJoinAnother(db, userId))) return refuse('too-many-groups');
 
       const photo = await replacePhoto(server, writes, {
         ownerId: userId,

@@ -10,7 +10,7 @@ import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { announce } from '../chats/groupChange';
-import { addToRoster, findOwnerId, hasRoom } from './roster';
+import { addToRoster, findOwnerId, hasRoom, mayJoinAnother } from './roster';
 
 export const joinGroup: Handler<'groups.join'> = {
   rateLimit: perHour(60),
@@ -31,12 +31,13 @@ export const joinGroup: Handler<'groups.join'> = {
       const ended = decode(member, membershipSchema)?.ended;
       const isChannel = typeOfGroup(groupId) === 'channel';
       if (ended === null) return DONE;
-      if (!group?.memberCount || (!isChannel && !invite) || isShutOut)
-        return refuse('invite-invalid');
+      if (!group || (!isChannel && !invite) || isShutOut) return refuse('invite-invalid');
+      if (group.memberCount === 0) return refuse('group-closed');
       if (invite && invite !== group.inviteCode) return refuse('invite-reset');
       if (ended === 'removed') return refuse('removed-by-admin');
       const to = { db, writes, group: { ...group, id: groupId } };
       if (!hasRoom(to.group, 1)) return refuse('group-full');
+      if (!(await mayJoinAnother(db, userId))) return refuse('too-many-groups');
 
       // A channel has no limit to guard, so a crowd need not take turns. Each is still counted
       // once, because their own document must be as it was read.

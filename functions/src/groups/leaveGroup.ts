@@ -25,7 +25,7 @@ export function leave({ db, now }: Server, groupId: string, userId: string): Pro
     const memberCount = change.group.memberCount - 1;
     // The last to leave closes it.
     change.updateGroup(memberCount > 0 ? { memberCount } : closingFields(change, now()));
-    dismiss(change, change.actor, 'left');
+    dismiss(change, change.actor, memberCount > 0 ? 'left' : 'closed');
     announce(change, userId, { kind: 'notice', event: 'left' });
     if (change.actor.role === 'owner') await handOver(change);
     return DONE;

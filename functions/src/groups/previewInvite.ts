@@ -14,6 +14,7 @@ export const previewInvite: Handler<'groups.previewInvite'> = {
     const id = (await readOne(db, paths.invite(invite), inviteSchema))?.groupId;
     const group = id && (await readOne(db, paths.conversation(id), groupSchema));
     if (!group) return refuse('invite-invalid');
+    if (group.memberCount === 0) return refuse('group-closed');
     if (group.inviteCode !== invite) return refuse('invite-reset');
     return succeed(groupPreviewSchema.parse({ ...group, id }));
   },

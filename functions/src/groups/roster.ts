@@ -1,13 +1,15 @@
 // Lets people into a group and out of it.
 import { partition } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import type { Membership } from '@domain/chats/conversation';
-import { cursorSchema } from '@domain/chats/receipts';
-import { MAX_GROUP_MEMBERS, plainRoleIn, typeOfGroup } from '@domain/groups/group';
+import { cursorSchema, NO_MARKS } from '@domain/chats/receipts';
+import { MAX_GROUP_MEMBERS, MAX_GROUPS_PER_MEMBER, plainRoleIn, typeOfGroup } from '@domain/groups/group';
 import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { membershipDocument } from '../chats/membership';
 import { checkReach } from '../people/checkReach';
+import { readOne } from '../platform/documents';
 import type { GroupWrites } from '../chats/groupChange';
 
 export function hasRoom(group: { id: string; memberCount: number }, newcomers: number): boolean {
@@ -20,6 +22,17 @@ export async function findOwnerId(db: Firestore, groupId: string): Promise<strin
   return (await roster.limit(1).get()).docs[0]?.id ?? null;
 }
 
+export async function mayJoinAnother(db: Firestore, userId: string): Promise<boolean> {
+  const list = await readOne(db, paths.groupList(userId), z.object({ ids: z.array(z.string()) }));
+  return (list?.ids.length ?? 0) < MAX_GROUPS_PER_MEMBER;
+}
+
+/** The rules check this list, so that one query can ask for the messages of thirty groups. */
+export function writeGroupList({ db, writes, group }: GroupWrites, userId: string, isMember: boolean): void {
+  const ids = isMember ? FieldValue.arrayUnion(group.id) : FieldValue.arrayRemove(group.id);
+  writes.set(db.doc(paths.groupList(userId)), { ids }, { merge: true });
+}
+
 export async function sortByReach(
   db: Firestore,
   adderId: string,
@@ -27,9 +40,12 @@ export async function sortByReach(
 ): Promise<[welcomeIds: string[], leftOutIds: string[]]> {
   const otherIds = [...new Set(userIds)].filter((userId) => userId !== adderId);
   const verdicts = await Promise.all(
-    otherIds.map((userId) => checkReach(db, adderId, userId, 'whoCanAddToGroups')),
+    otherIds.map(async (userId) => {
+      const reach = await checkReach(db, adderId, userId, 'whoCanAddToGroups');
+      return reach.ok && mayJoinAnother(db, userId);
+    }),
   );
-  return partition(otherIds, (_, position) => verdicts[position]?.ok === true);
+  return partition(otherIds, (_, position) => verdicts[position] === true);
 }
 
 export function addToRoster(
@@ -43,9 +59,10 @@ export function addToRoster(
     db.doc(paths.member(group.id, userId)),
     membershipDocument({ ...place, role, joinedAt, ended: null }),
   );
+  writeGroupList({ db, writes, group }, userId, true);
   // With a cursor for every member, the hindmost one says what everyone has read.
   writes.set(db.doc(paths.cursor(group.id, userId)), {
-    ...cursorSchema.encode({ ...place, deliveredUpTo: joinedAt, readUpTo: joinedAt }),
+    ...cursorSchema.encode({ ...place, ...NO_MARKS }),
     participantIds: [userId],
     updatedAt: FieldValue.serverTimestamp(),
   });
@@ -61,6 +78,7 @@ export function dismiss(
     db.doc(paths.member(group.id, userId)),
     membershipDocument({ ...membership, role: plainRoleIn(group.id), ended }),
   );
+  writeGroupList({ db, writes, group }, userId, false);
   writes.delete(db.doc(paths.cursor(group.id, userId)));
   writes.delete(db.doc(paths.typing(group.id, userId)));
 }

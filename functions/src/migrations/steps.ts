@@ -1,8 +1,10 @@
 // What turns the data of each format into the next.
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
-import { collections } from '@domain/paths';
+import { typeOfChat } from '@domain/chats/conversation';
+import { collectionGroups, collections } from '@domain/paths';
+import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
-import type { Writes } from '../platform/commit';
+import { unchangedSince, type Writes } from '../platform/commit';
 import type { Server } from '../platform/server';
 
 export interface MigrationStep {
@@ -23,5 +25,18 @@ export const MIGRATION_STEPS: MigrationStep[] = [
     documents: (db) => db.collection(collections.reels).where('state', '==', 'processing'),
     migrate: (server, writes, reel) =>
       startEncoding(server, writes, reel.get('authorId'), { kind: 'reel', id: reel.id }),
+  },
+  {
+    // Format 1 kept no list of each member's groups.
+    name: 'group-lists',
+    toFormat: 2,
+    documents: (db) => db.collectionGroup(collectionGroups.members),
+    migrate({ db }, writes, member) {
+      const id: string = member.get('conversationId');
+      if (typeOfChat(id) === 'direct' || member.get('ended') !== null) return;
+      // Changes nothing, but fails if they have left meanwhile.
+      writes.update(member.ref, { ended: null }, unchangedSince(member));
+      writeGroupList({ db, writes, group: { id } }, member.id, true);
+    },
   },
 ];

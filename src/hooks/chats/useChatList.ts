@@ -11,6 +11,7 @@ import { matchesPerson, matchesSearch } from '@domain/people/search';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
 import { chatRowOf, orderedChatIds, type ChatRow } from '@/services/chats/chatRows';
+import { unreadCountOf } from '@/services/chats/summaries';
 import { useNow } from '../useClock';
 import { chatOf, type Chat } from './useChat';
 
@@ -59,7 +60,6 @@ export function useChatRow(chatId: string): ChatRow {
   // A preview that vanishes gives way to the message before it.
   const hasPreview = row.content !== undefined;
   useEffect(() => chats.timeline.fillSummary(chatId), [chats, chatId, hasPreview]);
-  useEffect(() => chats.groupSync.show(chatId), [chats, chatId]);
   return row;
 }
 
@@ -69,7 +69,7 @@ export function useUnreadChatCount(): number {
     useMember().chats.store,
     ({ summaries, settings }) =>
       Object.values(summaries).filter(
-        ({ id, unreadAt }) => unreadAt.length > 0 && !isMuted(settings[id] ?? NO_SETTINGS, now()),
+        (chat) => unreadCountOf(chat) > 0 && !isMuted(settings[chat.id] ?? NO_SETTINGS, now()),
       ).length,
   );
 }

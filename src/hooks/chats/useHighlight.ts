@@ -1,11 +1,13 @@
 // The message that a conversation scrolls to and lights up: a search's match, or a quoted one.
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { wordsOf } from '@domain/chats/content';
 import type { Message } from '@domain/chats/message';
 import { foldForSearch } from '@domain/people/search';
 import { DONE } from '@domain/result';
 import { useMember } from '@/context/services';
+import { shownRunOf } from '@/services/chats/shownRun';
 import { useAction, type RunningAction } from '../useAction';
 
 const LIT_FOR_MS = 1800;
@@ -26,12 +28,15 @@ export function useChatSearch(chatId: string): ChatSearch {
   const [{ query, chosenId }, setSearch] = useState<{ query: string | null; chosenId?: string }>({
     query: null,
   });
-  const messages = useStore(store, ({ histories }) =>
-    query === null ? undefined : histories[chatId]?.messages,
+  const messages = useStore(
+    store,
+    useShallow(({ histories: { [chatId]: history }, summaries }) =>
+      query !== null && history ? shownRunOf(history, summaries[chatId]).messages : [],
+    ),
   );
   const folded = useMemo(
     () =>
-      (messages ?? [])
+      messages
         .map(({ id, content }) => ({ id, words: foldForSearch(wordsOf(content)) }))
         .reverse(),
     [messages],

@@ -16,7 +16,7 @@ export function useQuoted(chatId: string, messageId: string): Message | null | u
   const { store, quotes } = useMember().chats;
   const cached = useCachedMessage(chatId, messageId);
   const fetched = useStore(store, ({ histories, quoted }) =>
-    histories[chatId]?.reachedStart ? null : quoted[keyOfMessage(chatId, messageId)],
+    histories[chatId]?.gaps.length === 0 ? null : quoted[keyOfMessage(chatId, messageId)],
   );
   const quoted = cached ?? fetched;
   useEffect(() => {

@@ -19,6 +19,8 @@ export const chats: Translation<typeof source> = {
   sayHello: 'لا توجد رسائل بعد',
   sayHelloHelp: 'اكتب أول رسالة في الأسفل.',
   olderNeedConnection: 'تُحمَّل الرسائل الأقدم عند عودة الاتصال.',
+newerNeedConnection: 'تظهر بقية الرسائل عند عودة الاتصال.',
+notFetched: 'بعض الرسائل لم تصل إلى هذا الهاتف.',
   jumpToNewest: 'الانتقال إلى الأحدث',
   stranger: '{{name}} ليس ضمن جهات اتصالك.',
   length: '{{length, grouped}} من {{max, grouped}} حرف',

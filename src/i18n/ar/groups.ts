@@ -102,5 +102,7 @@ export const groups: Translation<typeof source> = {
     'removed-by-admin': 'أزالك أحد المشرفين، ولا يعيدك إلا مشرف.',
     'title-empty': 'أدخل اسماً.',
     'title-too-long': 'لا يزيد الاسم على ٦٤ حرفاً.',
+'group-closed': 'هذه المجموعة أو القناة لم تعد موجودة.',
+'too-many-groups': 'الحد الأقصى ١٬٠٠٠ مجموعة وقناة. غادر إحداها أولاً.',
   },
 };

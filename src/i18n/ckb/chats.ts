@@ -19,6 +19,8 @@ export const chats: Translation<typeof source> = {
   sayHello: 'هێشتا هیچ نامەیەک نییە',
   sayHelloHelp: 'یەکەم نامە لە خوارەوە بنووسە.',
   olderNeedConnection: 'نامە کۆنەکان کاتێک ئۆنلاین بیت بار دەکرێن.',
+newerNeedConnection: 'نامەکانی تر کاتێک دەردەکەون کە ئینتەرنێت هەبێت.',
+notFetched: 'هەندێک نامە نەگەیشتوونەتە ئەم مۆبایلە.',
   jumpToNewest: 'بڕۆ بۆ نوێترین',
   stranger: '{{name}} لە ناسیاوەکانتدا نییە.',
   length: '{{length, grouped}} لە {{max, grouped}} پیت',

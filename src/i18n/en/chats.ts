@@ -16,6 +16,8 @@ export const chats = {
   sayHello: 'No messages yet',
   sayHelloHelp: 'Write the first one below.',
   olderNeedConnection: 'Earlier messages load when you are online.',
+newerNeedConnection: 'More messages load when you are online.',
+notFetched: 'Some messages did not reach this phone.',
   jumpToNewest: 'Jump to newest',
   stranger: '{{name}} is not in your contacts.',
   length: '{{length, grouped}} of {{max, grouped}} characters',

@@ -91,5 +91,7 @@ export const groups = {
     'removed-by-admin': 'An admin removed you, so only an admin can add you back.',
     'title-empty': 'Enter a name.',
     'title-too-long': 'A name can have up to 64 characters.',
+'group-closed': 'This group or channel no longer exists.',
+'too-many-groups': 'You can be in up to 1,000 groups and channels. Leave one first.',
   },
 };

@@ -15,20 +15,21 @@ import { BillPrompt, type BillAnswer } from '../chatMoney/BillPrompt';
 import { ConversationContext, useConversationControls } from './conversationContext';
 import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
+import { GapHint } from './GapHint';
 import { MessageList, type Emphasis } from './MessageList';
 import { MessageToolbar } from './MessageToolbar';
 import { OfflineNotice } from './OfflineNotice';
-import { OlderMessagesHint } from './OlderMessagesHint';
 import { SearchHeader, SearchSteps } from './SearchInChat';
 import { StrangerNotice } from './StrangerNotice';
 
 function Messages(emphasis: Emphasis): ReactNode {
   const { t } = useLocale();
   const { chatId, mayReply } = useConversationControls();
-  const { rows, hasOlder, loadOlder } = useConversation(chatId);
-  if (rows?.length)
-    return <MessageList {...emphasis} rows={rows} hasOlder={hasOlder} onNearOldest={loadOlder} />;
-  if (!rows || hasOlder) return <View style={styles.waiting}>{rows && <OlderMessagesHint />}</View>;
+  const { rows, isCatchingUp, ...conversation } = useConversation(chatId);
+  const { hasOlder, hasNewer } = conversation;
+  if (rows?.length) return <MessageList {...emphasis} {...conversation} rows={rows} />;
+  if (!rows || isCatchingUp || hasOlder || hasNewer)
+    return <View style={styles.waiting}>{rows && <GapHint side={hasNewer ? 'newer' : 'older'} />}</View>;
   return (
     <EmptyState
       icon="chatbubble-ellipses-outline"

@@ -5,12 +5,14 @@ import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import { DRAW_DISTANCE, SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/config/metrics';
+import type { Conversation } from '@/hooks/chats/useConversation';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { ConversationRow } from './ConversationRow';
-import { OlderMessagesHint } from './OlderMessagesHint';
+import { GapHint } from './GapHint';
 import { TypingBubble } from './TypingBubble';
+import { useListKey } from './useListKey';
 import { useStableRows } from './useStableRows';
 
 const AWAY_FROM_END = 240;
@@ -19,6 +21,8 @@ const STAY_AT_NEWEST = {
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
+// A page that fills a gap beneath is not an arrival to follow.
+const STAY_IN_PLACE = { startRenderingFromBottom: true };
 
 export interface Emphasis {
   selectedId: string | undefined;
@@ -27,10 +31,8 @@ export interface Emphasis {
   isSomeoneTyping: boolean;
 }
 
-interface Props extends Emphasis {
+interface Props extends Emphasis, Omit<Conversation, 'isCatchingUp'> {
   rows: MessageRow[];
-  hasOlder: boolean;
-  onNearOldest(): void;
 }
 
 const idOf = ({ id }: MessageRow): string => id;
@@ -38,7 +40,7 @@ const typeOf = ({ content, state }: MessageRow): string =>
   `${state === null ? 'received' : 'my'} ${content.kind}`;
 
 function OpenedList(props: Props): ReactNode {
-  const { rows, hasOlder, selectedId, spotlitId, isSomeoneTyping, onNearOldest } = props;
+  const { rows, hasOlder, hasNewer, selectedId, spotlitId, isSomeoneTyping, markSeen } = props;
   const { t } = useLocale();
   const today = useToday();
   const list = useRef<FlashListRef<MessageRow>>(null);
@@ -64,6 +66,14 @@ function OpenedList(props: Props): ReactNode {
     if (isAtEnd.current && !spotlitId) list.current?.scrollToEnd({ animated: false });
   }
 
+  function markVisibleRows(): void {
+    if (isOpening || !list.current) return;
+    const last = stableRows[list.current.computeVisibleIndices().endIndex];
+    // An unsent message has only the phone's time, and stands after all that is stored.
+    if (last) markSeen?.(last.state === 'queued' ? Infinity : last.at);
+  }
+  useEffect(markVisibleRows);
+
   // FlashList follows a new message too, but only after a frame has been drawn without it.
   const laidOutId = useRef(newest?.id);
   function showArrival(): void {
@@ -82,11 +92,20 @@ function OpenedList(props: Props): ReactNode {
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    isAtEnd.current = fromEnd < SPACE.formGutter;
+    isAtEnd.current = !hasNewer && fromEnd < SPACE.formGutter;
     setAway(fromEnd > AWAY_FROM_END);
     // Not `onStartReached`, which also fires on opening, before the list has gone to its end.
-    if (hasOlder && contentOffset.y < layoutMeasurement.height) onNearOldest();
+    if (hasOlder && contentOffset.y < layoutMeasurement.height) props.loadOlder();
+    if (hasNewer && !isOpening && fromEnd < layoutMeasurement.height) props.loadNewer();
+    markVisibleRows();
   }
+
+  function jumpToNewest(): void {
+    if (hasNewer) props.skipToNewest();
+    else list.current?.scrollToEnd({ animated: false });
+  }
+
+  const typing = isSomeoneTyping ? <TypingBubble onLayout={stayAtEnd} /> : null;
 
   return (
     <View onLayout={stayAtEnd} style={styles.frame}>
@@ -102,20 +121,20 @@ function OpenedList(props: Props): ReactNode {
         overrideProps={SCREENFUL_AT_ONCE}
         onCommitLayoutEffect={showArrival}
         initialScrollIndex={opensAt < 0 ? undefined : opensAt}
-        maintainVisibleContentPosition={STAY_AT_NEWEST}
+        maintainVisibleContentPosition={hasNewer ? STAY_IN_PLACE : STAY_AT_NEWEST}
         onScroll={onScroll}
-        ListHeaderComponent={hasOlder ? OlderMessagesHint : undefined}
-        ListFooterComponent={isSomeoneTyping ? <TypingBubble onLayout={stayAtEnd} /> : null}
+        ListHeaderComponent={hasOlder ? <GapHint side="older" /> : null}
+        ListFooterComponent={hasNewer ? <GapHint side="newer" /> : typing}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isAway && (
+      {(isAway || hasNewer) && (
         <IconButton
           look="floating"
           icon="chevron-down"
           size={42}
           label={t('chats.jumpToNewest')}
-          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          onPress={jumpToNewest}
           style={styles.jump}
         />
       )}
@@ -123,13 +142,8 @@ function OpenedList(props: Props): ReactNode {
   );
 }
 
-// A jump opens the list anew at its row. FlashList's own scrolling fights with keeping its place
-// when older rows have just arrived, and ends far from either.
 export function MessageList(props: Props): ReactNode {
-  const { spotlitId } = props;
-  const [jump, setJump] = useState({ spotlitId, count: 0 });
-  if (spotlitId !== jump.spotlitId) setJump({ spotlitId, count: jump.count + (spotlitId ? 1 : 0) });
-  return <OpenedList key={jump.count} {...props} />;
+  return <OpenedList key={useListKey(props.rows, props.spotlitId)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { stateOfSent } from '@domain/chats/receipts';
 import type { Instant } from '@domain/time';
 import type { ChatsState, ChatSummary } from '@/stores/chatsStore';
 import { stateOfOutgoing } from './messageRows';
-import { newestKnownAt } from './summaries';
+import { newestKnownAt, unreadCountOf } from './summaries';
 
 export interface ChatRow {
   /** On a new device, until the row has been filled. */
@@ -24,7 +24,7 @@ export function chatRowOf(chats: ChatsState, chatId: string, myId: string): Chat
   const summary = chats.summaries[chatId];
   const common = {
     isLoading: summary?.lastMessage === null && summary.activeAt === 0 && !summary.isEmpty,
-    unreadCount: summary?.unreadAt.length ?? 0,
+    unreadCount: summary ? unreadCountOf(summary) : 0,
     draft: chats.drafts[chatId],
   };
   const waiting = chats.outbox.filter(({ conversationId }) => conversationId === chatId);

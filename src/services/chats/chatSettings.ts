@@ -11,7 +11,7 @@ import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import { withRetry } from '../core/retry';
 import type { SyncSource } from '../core/sync';
-import { changeSummaries, newestKnownAt, withAllRead } from './summaries';
+import { changeSummaries, newestKnownAt, withSkippedUpTo } from './summaries';
 import { writeChoice } from './writeChoice';
 
 const documentSchema = chatSettingsSchema.extend({ conversationId: z.string() });
@@ -118,7 +118,7 @@ export function createChatSettings(
       if (!summary) return;
       // Not "now": a message that is still on its way must survive.
       const clearedAt = Math.max(newestKnownAt(summary), settingsOf(chatId).clearedAt);
-      changeSummaries(store, [[chatId, withAllRead]]);
+      changeSummaries(store, [[chatId, (chat) => withSkippedUpTo(chat, clearedAt)]]);
       changes.add({ chatId, field: 'clearedAt', value: clearedAt });
       if (!options?.andDelete) return;
       changes.add({ chatId, field: 'deletedAt', value: Math.max(clearedAt, summary.joinedAt) });

@@ -25,7 +25,6 @@ import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
 import { forgetClearedFiles } from './forgetClearedFiles';
-import { createGroupSync, type GroupSync } from './groupSync';
 import { isHiddenByBlock, watchBlocks } from './hideBlocked';
 import { createHistories } from './histories';
 import { createLocalMessages } from './localMessages';
@@ -44,7 +43,6 @@ import { createTyping, type TypingService } from './typing';
 export interface ChatsService extends AreaService {
   store: ChatsStore;
   drafts: Drafts;
-  groupSync: GroupSync;
   outbox: Outbox;
   presence: PresenceService;
   quotes: Quotes;
@@ -72,8 +70,7 @@ export function createChatsService(
   const timeline = createTimeline(context, store, { histories, localMessages });
   const alerts = createMessageAlerts(context, store, areas.people);
   const drafts = createDrafts(context, store);
-  const expiry = createExpiry(context, store, { prune: localMessages.prune, reload });
-  const groupSync = createGroupSync(context, store, { onMessages, onLapsed: localMessages.reset });
+  const expiry = createExpiry(context, store, { prune: localMessages.prune, reload: localMessages.reset });
   const presence = createPresence(context, store);
   const quotes = createQuotes(context, store, localMessages.keeps);
   const reactions = createReactions(context, store);
@@ -83,14 +80,9 @@ export function createChatsService(
   const writeMessage = withConfirmation(
     context,
     createMessageWriter(context, store, { ...areas, refreshDetails, onMessages }),
-    { histories, localMessages, queue },
+    { localMessages, queue },
   );
   const outbox = createOutbox(context, queue, writeMessage, attachments.deliver);
-
-  async function reload(chatId: string): Promise<void> {
-    await localMessages.reset(chatId);
-    timeline.loadOlder(chatId);
-  }
 
   function onVanished(chatId: string, messages: Message[]): void {
     alerts.withdraw(messages);
@@ -116,14 +108,8 @@ export function createChatsService(
     }
   }
 
-  async function onLapsed(): Promise<void> {
-    const chatIds = Object.keys(store.getState().summaries);
-    await Promise.all(chatIds.filter((id) => typeOfChat(id) === 'direct').map(localMessages.reset));
-  }
-
   async function connectOnceSynced(): Promise<void> {
     await whenState(store, ({ hasSynced }) => hasSynced);
-    groupSync.start();
     const push = context.openPushChannel?.(context);
     if (!push) return;
     scope.onClose(
@@ -135,7 +121,6 @@ export function createChatsService(
   return {
     store,
     drafts,
-    groupSync,
     outbox,
     presence,
     quotes,
@@ -158,11 +143,12 @@ export function createChatsService(
       ]).then(expiry.start),
     connect() {
       const sources = { settings: settings.syncSource(), reactions: reactions.syncSource() };
-      scope.run(syncChats(context, store, sources, { onMembership, onMessages, onLapsed }));
+      const parts = { localMessages, refreshDetails, onMembership, onMessages };
+      scope.run(syncChats(context, store, sources, parts));
       scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
-      watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload });
+      watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload: localMessages.reset });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       outbox.resume();

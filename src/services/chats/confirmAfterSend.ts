@@ -1,5 +1,5 @@
-// A sent message leaves the outbox when sync brings it. But sync skips a document while a
-// write to it is unanswered, and may have moved on for good by the time that it is.
+// A sent message leaves the outbox when sync brings it. One whose acknowledgement was lost
+// may have landed in a gap, which sync does not read.
 import { messageSchema } from '@domain/chats/message';
 import { paths } from '@domain/paths';
 import { SECOND_MS } from '@domain/time';
@@ -7,8 +7,6 @@ import type { Outgoing } from '@/stores/chatsStore';
 import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 import type { MessageWriter } from './messageWriter';
-import type { Histories } from './histories';
-import { withConfirmed } from './historyMerge';
 import type { LocalMessages } from './localMessages';
 import type { OutboxQueue } from './outboxQueue';
 
@@ -18,23 +16,17 @@ const OVERDUE_AFTER_MS = 3 * SECOND_MS;
 export function withConfirmation(
   context: MemberContext,
   writeMessage: MessageWriter,
-  {
-    histories,
-    localMessages,
-    queue,
-  }: { histories: Histories; localMessages: LocalMessages; queue: OutboxQueue },
+  { localMessages, queue }: { localMessages: LocalMessages; queue: OutboxQueue },
 ): MessageWriter {
   const { database, scope } = context;
 
   async function collect({ id, conversationId: chatId }: Outgoing): Promise<void> {
-    // It can have left the outbox and still be missing, if its sync started anew during a resend.
-    const { messages } = await histories.load(chatId);
-    if (!queue.find(id) && messages.some((message) => message.id === id)) return;
+    if (!queue.find(id)) return;
     const fetched = await withRetry(context, () =>
       database.fetchDocument(paths.message(chatId, id)),
     );
     const stored = fetched.ok ? database.decode([fetched.value], messageSchema) : [];
-    await localMessages.receivePage(chatId, stored, withConfirmed);
+    await localMessages.receive(stored);
     await queue.release([id]);
   }
 

@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit/object';
 import { historySchema, type ChatsStore, type History } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
-import { trimmed } from './historyMerge';
+import { CHAT_START, justAfter, NO_HISTORY, trimmed, withGap } from './historyMerge';
 
 const MAX_CLOSED_IN_MEMORY = 12;
 
@@ -24,12 +24,14 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
     const inMemory = histories[chatId];
     if (inMemory) return inMemory;
 
-    const newestKnownAt = summaries[chatId]?.lastMessage?.createdAt ?? 0;
+    const { lastMessage, activeAt = 0 } = summaries[chatId] ?? {};
     const saved = await cache.read(keyOf(chatId), historySchema);
-    const isCurrent = (saved?.messages.at(-1)?.createdAt ?? 0) >= newestKnownAt;
-    return saved && isCurrent
-      ? saved
-      : { messages: [], keptFrom: newestKnownAt, reachedStart: false };
+    const savedUpTo = Math.max(
+      saved?.messages.at(-1)?.createdAt ?? 0,
+      saved?.gaps.at(-1)?.before.createdAt ?? 0,
+    );
+    if (saved && savedUpTo >= (lastMessage?.createdAt ?? 0)) return saved;
+    return withGap(NO_HISTORY, { after: CHAT_START, before: justAfter(activeAt) });
   }
 
   // The most recently used goes last, and the closed ones at the front make way.

@@ -1,44 +1,45 @@
-// Pure changes to a chat's history. It always holds the newest messages with no hole, so paging
-// back from its oldest misses nothing.
-import { partition } from 'es-toolkit/array';
-import { compareMessages, type Message } from '@domain/chats/message';
-import type { History } from '@/stores/chatsStore';
+// Pure changes to a chat's history. Outside its gaps it holds every message, and inside them none.
+import { comparePositions, type Message, type Position } from '@domain/chats/message';
+import type { Instant } from '@domain/time';
+import type { Gap, History } from '@/stores/chatsStore';
 
 const MAX_KEPT_MESSAGES = 200;
 const MAX_KEPT_CHARACTERS = 150_000;
 
-function union(cached: Message[], incoming: Message[]): Message[] {
-  const byId = new Map(cached.map((message) => [message.id, message]));
-  const arrivals = incoming.filter(
-    ({ id, updatedAt }) => updatedAt > (byId.get(id)?.updatedAt ?? 0),
-  );
-  for (const message of arrivals) byId.set(message.id, message);
-  return arrivals.length > 0 ? [...byId.values()].sort(compareMessages) : cached;
+export const NO_HISTORY: History = { messages: [], gaps: [] };
+
+/** Sorts after every message of that moment. */
+export function justAfter(createdAt: Instant): Position {
+  return { createdAt, id: '~' };
 }
 
-function cachedFromOf({ messages, reachedStart }: History): number {
-  return reachedStart ? 0 : (messages[0]?.createdAt ?? Infinity);
+export const CHAT_START = justAfter(0);
+
+export function positionOf({ createdAt, id }: Position): Position {
+  return { createdAt, id };
 }
 
-/** Takes new and changed messages from sync. */
+export function isBefore(one: Position, other: Position): boolean {
+  return comparePositions(one, other) < 0;
+}
+
+function isIn({ after, before }: Gap, position: Position): boolean {
+  return isBefore(after, position) && isBefore(position, before);
+}
+
+function overlap(one: Gap, other: Gap): boolean {
+  return isBefore(one.after, other.before) && isBefore(other.after, one.before);
+}
+
+/** Takes new and changed messages. One that falls in a gap is left for paging to bring. */
 export function withChanges(history: History, changes: Message[]): History {
-  const newAt = changes
-    .filter(({ createdAt, updatedAt }) => createdAt === updatedAt && createdAt >= history.keptFrom)
-    .map(({ createdAt }) => createdAt);
-  // A change to a message far back in the chat would stand alone, with a hole after it. Once it is
-  // left out, so must everything before it be.
-  const floor = Math.min(cachedFromOf(history), ...newAt);
-  const [fitting, strays] = partition(changes, ({ createdAt }) => createdAt >= floor);
-  const keptFrom = Math.max(history.keptFrom, ...strays.map(({ createdAt }) => createdAt));
-  const messages = union(history.messages, fitting);
-  const isSame = messages === history.messages && keptFrom === history.keptFrom;
-  return isSame ? history : { ...history, messages, keptFrom };
-}
-
-/** Takes a message that was fetched alone, unless it is from further back than the history goes. */
-export function withConfirmed(history: History, fetched: Message[]): History {
-  const fitting = fetched.filter(({ createdAt }) => createdAt >= cachedFromOf(history));
-  return { ...history, messages: union(history.messages, fitting) };
+  const byId = new Map(history.messages.map((message) => [message.id, message]));
+  const arrivals = changes
+    .filter(({ id, updatedAt }) => updatedAt > (byId.get(id)?.updatedAt ?? 0))
+    .filter((message) => !history.gaps.some((gap) => isIn(gap, message)));
+  if (arrivals.length === 0) return history;
+  for (const message of arrivals) byId.set(message.id, message);
+  return { ...history, messages: [...byId.values()].sort(comparePositions) };
 }
 
 export function without(history: History, gone: Message[]): History {
@@ -47,21 +48,50 @@ export function without(history: History, gone: Message[]): History {
   return messages.length === history.messages.length ? history : { ...history, messages };
 }
 
-export function withOlderPage(history: History, page: Message[], reachedStart: boolean): History {
-  const messages = union(history.messages, page);
-  const keptFrom = Math.min(history.keptFrom, messages[0]?.createdAt ?? 0);
-  return { messages, reachedStart, keptFrom };
+export function withGap(history: History, gap: Gap): History {
+  if (!isBefore(gap.after, gap.before)) return history;
+  const ends = [gap, ...history.gaps.filter((other) => overlap(gap, other))]
+    .flatMap(({ after, before }) => [after, before])
+    .sort(comparePositions);
+  const joined = { after: ends[0] ?? gap.after, before: ends.at(-1) ?? gap.before };
+  return {
+    messages: history.messages.filter((message) => !isIn(joined, message)),
+    gaps: [...history.gaps.filter((other) => !overlap(gap, other)), joined].sort((one, other) =>
+      comparePositions(one.after, other.after),
+    ),
+  };
+}
+
+/** Takes every message of a stretch of the chat, which closes the gaps there. */
+export function withPage(history: History, page: Message[], covered: Gap): History {
+  const gaps = history.gaps
+    .flatMap((gap) =>
+      overlap(gap, covered)
+        ? [
+            { after: gap.after, before: covered.after },
+            { after: covered.before, before: gap.before },
+          ]
+        : [gap],
+    )
+    .filter(({ after, before }) => isBefore(after, before));
+  return withChanges({ ...history, gaps }, page);
+}
+
+/** The newest message, unless a gap follows it. */
+export function newestOf({ messages, gaps }: History): Message | undefined {
+  const [newest, gap] = [messages.at(-1), gaps.at(-1)];
+  return newest && gap && isBefore(newest, gap.before) ? undefined : newest;
 }
 
 /** Cuts a history down to what one storage row holds. */
 export function trimmed(history: History): History {
-  const messages: Message[] = [];
+  let oldestKept: Message | undefined;
   let characters = 0;
   for (const message of history.messages.slice(-MAX_KEPT_MESSAGES).reverse()) {
     characters += JSON.stringify(message).length;
     if (characters > MAX_KEPT_CHARACTERS) break;
-    messages.unshift(message);
+    oldestKept = message;
   }
-  if (messages.length === history.messages.length) return history;
-  return { messages, keptFrom: messages[0]?.createdAt ?? 0, reachedStart: false };
+  if (!oldestKept || oldestKept === history.messages[0]) return history;
+  return withGap(history, { after: CHAT_START, before: positionOf(oldestKept) });
 }

@@ -7,11 +7,12 @@ import { hasExpired } from '@domain/chats/timer';
 import type { ChatsStore, History } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';
 import type { Histories } from './histories';
-import { withChanges, without } from './historyMerge';
+import { newestOf, NO_HISTORY, withChanges, without } from './historyMerge';
 import {
   changeSummaries,
-  withAllRead,
   withMessages,
+  withMissed,
+  withSkippedUpTo,
   withoutGone,
   type SummaryChange,
 } from './summaries';
@@ -23,7 +24,7 @@ export interface LocalMessages {
   receivePage(chatId: string, page: Message[], merge: Merge): Promise<void>;
   /** Drops what the device holds and no longer keeps. */
   prune(chatId: string): Promise<void>;
-  /** Forgets the messages, which paging will bring again. */
+  /** Forgets the messages, which catching up will bring again. */
   reset(chatId: string): Promise<void>;
 }
 
@@ -74,14 +75,14 @@ export function createLocalMessages(
       chatId,
       (before) => {
         // An old message that changed must not pass for the newest of a chat not yet seen.
-        const isStray = before.lastMessage === null && history.messages.length === 0;
+        const isStray = before.lastMessage === null && !newestOf(history);
         const grown = withMessages(
           before,
           isStray ? [] : withSameTimestamps(kept, history),
           userId,
         );
-        const after = withoutGone(grown, { gone, history, keeps, now: clock.now() });
-        return store.getState().readingChatId === chatId ? withAllRead(after) : after;
+        const after = withoutGone(grown, { gone, vanished, history, keeps, now: clock.now() });
+        return withSkippedUpTo(after, store.getState().settings[chatId]?.clearedAt ?? 0);
       },
     ];
   }
@@ -102,9 +103,10 @@ export function createLocalMessages(
     // The copy forces a save, which also overwrites a row that was too stale to be loaded.
     prune: (chatId) => receivePage(chatId, [], (cached) => ({ ...cached })),
     async reset(chatId) {
-      await histories.change(chatId, () => ({ messages: [], keptFrom: 0, reachedStart: false }));
+      await histories.change(chatId, () => ({ ...NO_HISTORY }));
+      const emptied = { lastMessage: null, backlog: null, unreadAt: [], timedUnread: [] };
       changeSummaries(store, [
-        [chatId, (chat) => ({ ...chat, lastMessage: null, unreadAt: [], timedUnread: [] })],
+        [chatId, (chat) => withMissed({ ...chat, ...emptied }, 0, null)],
       ]);
     },
   };

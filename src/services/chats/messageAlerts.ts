@@ -11,6 +11,7 @@ import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import type { PeopleService } from '../people/peopleService';
+import { unreadAfterOf } from './summaries';
 
 const PREVIEW_CHARACTERS = 160;
 const WAIT_FOR_NAMES_MS = 3 * SECOND_MS;
@@ -43,7 +44,8 @@ export function createMessageAlerts(
   function isSeen({ conversationId, createdAt }: Message): boolean {
     const { readingChatId, summaries } = store.getState();
     const isOpen = readingChatId === conversationId && attention.getState().isInForeground;
-    return isOpen || createdAt <= (summaries[conversationId]?.myMarks.readUpTo ?? 0);
+    const summary = summaries[conversationId];
+    return isOpen || createdAt <= (summary ? unreadAfterOf(summary) : 0);
   }
 
   function isNew(message: Message): boolean {
@@ -58,6 +60,7 @@ export function createMessageAlerts(
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
       !summaries[conversationId]?.unreadAt.includes(createdAt) &&
+      createdAt > (summaries[conversationId]?.backlog?.upTo ?? 0) &&
       !isMuted(settings[conversationId] ?? NO_SETTINGS, clock.now()) &&
       !people.store.getState().edges[senderId]?.isBlocked
     );

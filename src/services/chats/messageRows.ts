@@ -3,13 +3,14 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { shallow } from 'zustand/vanilla/shallow';
-import { isSaid, type Content } from '@domain/chats/content';
+import { isSaid, wantsAttention, type Content } from '@domain/chats/content';
 import type { Envelope, Message, MessageState } from '@domain/chats/message';
 import type { Totals } from '@domain/chats/reactions';
 import { NO_MARKS, stateOfSent, type Marks } from '@domain/chats/receipts';
 import type { RefusalCode } from '@domain/refusals';
 import { MINUTE_MS, type Instant } from '@domain/time';
-import type { ChatsState, History, Outgoing } from '@/stores/chatsStore';
+import type { ChatsState, Outgoing } from '@/stores/chatsStore';
+import { shownRunOf, type Run } from './shownRun';
 
 const RUN_GAP_MS = 5 * MINUTE_MS;
 
@@ -35,17 +36,18 @@ export interface MessageRow extends Bubble {
 
 interface Sources {
   myId: string;
-  history: History;
+  run: Run;
   outgoing: Outgoing[];
   peerMarks: Marks;
-  firstUnreadAt: Instant | undefined;
+  /** What was unread on opening the chat. */
+  unread?: { after: Instant; upTo: Instant };
 }
 
 export function stateOfOutgoing({ stage }: Outgoing): MessageState {
   return stage === 'saving' ? 'queued' : stage;
 }
 
-function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
+function bubblesOf({ myId, run, outgoing, peerMarks }: Sources): Bubble[] {
   const fromStored = (message: Message): Bubble => {
     const isMine = message.senderId === myId;
     const state =
@@ -60,10 +62,12 @@ function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
     state: stateOfOutgoing(entry),
   });
 
-  const storedIds = new Set(history.messages.map(({ id }) => id));
+  // What is unsent belongs after the newest message.
+  if (run.newer) return run.messages.map(fromStored);
+  const storedIds = new Set(run.messages.map(({ id }) => id));
   const unsent = outgoing.filter(({ id }) => !storedIds.has(id)).map(fromOutgoing);
   // A failed message stays where it was typed. One on its way will land last, so it waits there.
-  const placed = [...history.messages.map(fromStored), ...unsent.filter((one) => one.failure)];
+  const placed = [...run.messages.map(fromStored), ...unsent.filter((one) => one.failure)];
   return [
     ...placed.sort((one, other) => one.at - other.at),
     ...unsent.filter((one) => !one.failure),
@@ -71,12 +75,21 @@ function bubblesOf({ myId, history, outgoing, peerMarks }: Sources): Bubble[] {
 }
 
 export function messageRowsOf(sources: Sources): MessageRow[] {
-  return bubblesOf(sources).map((bubble, position, bubbles) => {
+  const { run, unread } = sources;
+  const bubbles = bubblesOf(sources);
+  const firstUnread =
+    unread && (run.older?.before.createdAt ?? 0) <= unread.after
+      ? bubbles.find(
+          ({ isMine, content, at }) =>
+            !isMine && wantsAttention(content) && at > unread.after && at <= unread.upTo,
+        )
+      : undefined;
+  return bubbles.map((bubble, position) => {
     const above = bubbles[position - 1];
     const startsDay = above
       ? bubble.at > above.at && !isSameDay(above.at, bubble.at)
-      : sources.history.reachedStart;
-    const startsUnread = !bubble.isMine && bubble.at === sources.firstUnreadAt;
+      : !run.older;
+    const startsUnread = bubble === firstUnread;
     const followsSameSender =
       above?.senderId === bubble.senderId && above.content.kind !== 'notice';
     const joinsRun = followsSameSender && bubble.at - above.at < RUN_GAP_MS;
@@ -93,22 +106,33 @@ function reusing(drawn: MessageRow[], rows: MessageRow[]): MessageRow[] {
   return shallow(reused, drawn) ? drawn : reused;
 }
 
+export interface Rows {
+  rows: MessageRow[];
+  /** Whether a gap lies above them, and beneath. */
+  hasOlder: boolean;
+  hasNewer: boolean;
+}
+
 /** A row keeps its identity while it looks the same, so that only what changed is drawn again. */
 export function createRowsSelector(
   chatId: string,
-  reader: Pick<Sources, 'myId' | 'firstUnreadAt'>,
-): (chats: ChatsState) => MessageRow[] | null {
+  reader: Pick<Sources, 'myId' | 'unread'>,
+): (chats: ChatsState) => Rows | null {
   let derivedFrom: unknown[] = [];
-  let rows: MessageRow[] = [];
+  let shown: Rows | null = null;
   return ({ histories, outbox, summaries }) => {
-    const history = histories[chatId];
+    const [history, summary] = [histories[chatId], summaries[chatId]];
     if (!history) return null;
-    const peerMarks = summaries[chatId]?.peerMarks ?? NO_MARKS;
     const outgoing = outbox.filter(({ conversationId }) => conversationId === chatId);
-    const sources = [history, peerMarks, ...outgoing];
-    if (!shallow(sources, derivedFrom))
-      rows = reusing(rows, messageRowsOf({ ...reader, history, outgoing, peerMarks }));
+    const sources = [history, summary, ...outgoing];
+    if (shallow(sources, derivedFrom)) return shown;
     derivedFrom = sources;
-    return rows;
+
+    const run = shownRunOf(history, summary);
+    const peerMarks = summary?.peerMarks ?? NO_MARKS;
+    const rows = reusing(shown?.rows ?? [], messageRowsOf({ ...reader, run, outgoing, peerMarks }));
+    const next = { rows, hasOlder: Boolean(run.older), hasNewer: Boolean(run.newer) };
+    if (!shallow(next, shown)) shown = next;
+    return shown;
   };
 }

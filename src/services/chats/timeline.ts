@@ -1,35 +1,41 @@
-// Opens chats, and brings their past in page by page.
-import { query, where } from 'firebase/firestore';
+// Opens chats, fills their gaps page by page, and notes how far the member has read.
 import { messageSchema, type Message } from '@domain/chats/message';
-import { collections } from '@domain/paths';
-import type { ChatsStore, History } from '@/stores/chatsStore';
+import type { Instant } from '@domain/time';
+import type { ChatsStore, ChatSummary, Gap } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
-import { toTimestamp } from '../core/database';
-import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
-import { newestFirst } from '../core/paging';
+import { MAX_PAGE_SIZE } from '../core/paging';
+import { withRetry } from '../core/retry';
 import type { Histories } from './histories';
-import { withOlderPage } from './historyMerge';
+import { isBefore, justAfter, newestOf, positionOf, withPage } from './historyMerge';
 import type { LocalMessages } from './localMessages';
-import { changeSummaries, MAX_COUNTED_UNREAD, withAllRead } from './summaries';
+import { messagesOf, pageOfGap } from './messageQueries';
+import { readingRunOf, type Run } from './shownRun';
+import { changeSummaries, isSameGap, unreadAfterOf, withAllRead, withReadUpTo } from './summaries';
 
 const PAGE_SIZE = 40;
-const LONG_PAGE_SIZE = 300;
 const SCREENFUL = PAGE_SIZE / 2;
+
+type Side = 'older' | 'newer';
 
 export interface Timeline extends Pick<LocalMessages, 'receive'> {
   /** Shows what the device holds and tops it up. Call the returned function on leaving. */
   open(chatId: string): () => void;
-  /** Marks the chat read, now and as messages arrive, until the returned function is called. */
+  /** Says that the chat is on screen, until the returned function is called. */
   startReading(chatId: string): () => void;
-  /** Loads a page if too few messages are cached to scroll back with. */
+  /** The message sent at this time has been on screen. Nothing beyond a gap is marked. */
+  markSeen(chatId: string, upTo: Instant): void;
+  /** For a member who chooses to skip what is unread. */
+  markRead(chatId: string): void;
+  /** Loads the first unread messages, or a page if too few are held to scroll back with. */
   fillScreen(chatId: string): void;
   loadOlder(chatId: string): void;
+  loadNewer(chatId: string): void;
   /** For a search, which wants many at once. */
   loadMuchOlder(chatId: string): Promise<unknown>;
   /** Pages back as far as a message, for as long as its chat is being read. */
   reach(message: Message): Promise<void>;
-  /** Gives a row of the chats list its preview and unread count, on a device that has neither. */
+  /** Gives a row of the chats list a preview, when its last message has vanished. */
   fillSummary(chatId: string): void;
 }
 
@@ -38,76 +44,79 @@ export function createTimeline(
   store: ChatsStore,
   { histories, localMessages }: { histories: Histories; localMessages: LocalMessages },
 ): Timeline {
-  const { connection, database, scope } = context;
-  const paging = new Map<string, Promise<History>>();
+  const { database, scope } = context;
+  const paging = new Map<string, Promise<boolean>>();
+  const summaryOf = (chatId: string): ChatSummary | undefined => store.getState().summaries[chatId];
+  const runOf = async (chatId: string): Promise<Run> =>
+    readingRunOf(await histories.load(chatId), summaryOf(chatId));
 
-  async function fetchBefore(chatId: string, size: number, oldest?: Message): Promise<void> {
-    const clearedAt = toTimestamp(store.getState().settings[chatId]?.clearedAt ?? 0);
-    const source = query(
-      database.collection(collections.messages(chatId)),
-      where('createdAt', '>', clearedAt),
+  // A chat that nobody has written in has no summary, and no documents to ask for.
+  const whenPageable = (chatId: string): Promise<void> =>
+    whenState(store, ({ summaries: { [chatId]: chat } }) =>
+      chat?.ended === null && (!chat.missed || isSameGap(chat)),
     );
-    const page: Message[] = [];
-    let reachedStart = false;
-    // A whole page may have vanished, which would leave nothing to page on from.
-    while (!reachedStart && !page.some(localMessages.keeps)) {
-      const next = newestFirst(source, size, page.at(-1) ?? oldest);
-      const fetched = await withRetry(context, () => database.fetchPage(next));
-      if (!fetched.ok) return;
-      const messages = database.decode(fetched.value, messageSchema);
-      page.push(...messages);
-      reachedStart = fetched.value.length < size || messages.length === 0;
-    }
-    await localMessages.receivePage(chatId, page, (history, kept) =>
-      // Trimmed in the meantime, it would no longer join up with this page.
-      history.keptFrom > (oldest?.createdAt ?? Infinity)
-        ? history
-        : withOlderPage(history, kept, reachedStart),
-    );
+
+  /** False if the server refused. */
+  async function fetchPage(chatId: string, gap: Gap, side: Side, size: number): Promise<boolean> {
+    const cleared = justAfter(store.getState().settings[chatId]?.clearedAt ?? 0);
+    const wanted = { ...gap, after: isBefore(gap.after, cleared) ? cleared : gap.after };
+    const order = side === 'newer' ? 'asc' : 'desc';
+    const fetched = isBefore(wanted.after, wanted.before)
+      ? await withRetry(context, () =>
+          database.fetchPage(pageOfGap(messagesOf(context, chatId), wanted, order, size)),
+        )
+      : undefined;
+    if (fetched && !fetched.ok) return false;
+
+    const page = database.decode(fetched?.value ?? [], messageSchema);
+    const last = fetched?.value.length === size ? page.at(-1) : undefined;
+    const [near, far] = side === 'newer' ? ['after', 'before'] : ['before', 'after'];
+    const covered = last ? { ...gap, [far]: positionOf(last) } : gap;
+    await localMessages.receivePage(chatId, page, (history, kept) => withPage(history, kept, covered));
+    // A whole page may have vanished, which would leave nothing to scroll on from.
+    if (!last || page.some(localMessages.keeps)) return true;
+    return fetchPage(chatId, { ...gap, [near]: positionOf(last) }, side, Math.max(size, PAGE_SIZE));
   }
 
-  async function fetchOlder(chatId: string, size: number): Promise<History> {
-    // A chat that nobody has written in has no summary, and no documents to ask for.
-    await whenState(
-      store,
-      ({ hasSynced, summaries }) => hasSynced && summaries[chatId]?.ended === null,
-    );
-    const { messages, reachedStart } = await histories.load(chatId);
-    if (!reachedStart) await fetchBefore(chatId, size, messages[0]);
-    return histories.load(chatId);
+  async function fetchBeside(chatId: string, side: Side, size: number): Promise<boolean> {
+    await whenPageable(chatId);
+    const [gap, summary] = [(await runOf(chatId))[side], summaryOf(chatId)];
+    if (!gap || !summary) return false;
+    // Another device may have read part of the gap.
+    const readUpTo = unreadAfterOf(summary);
+    const skips = side === 'newer' && gap.after.createdAt < readUpTo;
+    return fetchPage(chatId, skips ? { ...gap, after: justAfter(readUpTo) } : gap, side, size);
   }
 
-  function loadOlder(chatId: string, size = PAGE_SIZE): Promise<History> {
+  function load(chatId: string, side: Side, size = PAGE_SIZE): Promise<boolean> {
+    const key = `${chatId}/${side}`;
     const loading =
-      paging.get(chatId) ?? fetchOlder(chatId, size).finally(() => paging.delete(chatId));
-    paging.set(chatId, loading);
+      paging.get(key) ?? fetchBeside(chatId, side, size).finally(() => paging.delete(key));
+    paging.set(key, loading);
     return loading;
   }
 
   async function fillSummary(chatId: string): Promise<void> {
-    await connection.whenOnline();
-    await whenState(store, ({ hasSynced }) => hasSynced);
-    const summary = store.getState().summaries[chatId];
-    if (!summary || (summary.lastMessage && summary.unreadAt.length === 0)) return;
-
-    let history = await histories.load(chatId);
-    // A summary that could not be read is made again from the history, which has its own row.
-    if (!summary.lastMessage) await localMessages.receive(history.messages);
-    for (let pages = 0; pages < MAX_COUNTED_UNREAD / PAGE_SIZE; pages += 1) {
-      const readUpTo = store.getState().summaries[chatId]?.myMarks.readUpTo ?? 0;
-      const holdsAllUnread = (history.messages[0]?.createdAt ?? Infinity) <= readUpTo;
-      const holdsEnough = history.messages.length >= MAX_COUNTED_UNREAD;
-      if (history.reachedStart || holdsAllUnread || holdsEnough) return;
-      history = await loadOlder(chatId);
-    }
+    if (summaryOf(chatId)?.lastMessage) return;
+    await whenPageable(chatId);
+    if (summaryOf(chatId)?.lastMessage || summaryOf(chatId)?.isEmpty) return;
+    const history = await histories.load(chatId);
+    const gap = history.gaps.at(-1);
+    if (gap && !newestOf(history)) await fetchPage(chatId, gap, 'older', 1);
+    else await localMessages.prune(chatId);
   }
 
   async function fillScreen(chatId: string): Promise<void> {
     await histories.load(chatId);
-    // On a new device, sync's first page may bring all that is needed.
-    await whenState(store, ({ hasSynced }) => hasSynced);
-    const { messages } = await histories.load(chatId);
-    if (messages.length < SCREENFUL) await loadOlder(chatId);
+    await whenPageable(chatId);
+    const [{ messages, newer }, summary] = [await runOf(chatId), summaryOf(chatId)];
+    const unread = messages.filter(({ createdAt }) => summary && createdAt > unreadAfterOf(summary));
+    if (newer && unread.length === 0) await load(chatId, 'newer');
+    else if (messages.length < SCREENFUL) await load(chatId, newer ? 'newer' : 'older');
+  }
+
+  function markRead(chatId: string): void {
+    if (summaryOf(chatId)) changeSummaries(store, [[chatId, withAllRead]]);
   }
 
   return {
@@ -119,19 +128,33 @@ export function createTimeline(
     },
     startReading(chatId) {
       store.setState({ readingChatId: chatId });
-      if (store.getState().summaries[chatId]) changeSummaries(store, [[chatId, withAllRead]]);
+      // Sending takes the member to the end of the chat, past whatever is unread.
+      const unsubscribe = store.subscribe(({ outbox }, before) => {
+        const isSending = outbox.length > before.outbox.length;
+        if (isSending && outbox.at(-1)?.conversationId === chatId) markRead(chatId);
+      });
       return () => {
+        unsubscribe();
         if (store.getState().readingChatId === chatId) store.setState({ readingChatId: null });
       };
     },
+    markSeen(chatId, upTo) {
+      const [history, summary] = [store.getState().histories[chatId], summaryOf(chatId)];
+      if (!history || !summary) return;
+      const lastShownAt = readingRunOf(history, summary).messages.at(-1)?.createdAt ?? 0;
+      changeSummaries(store, [[chatId, (chat) => withReadUpTo(chat, Math.min(upTo, lastShownAt))]]);
+    },
+    markRead,
     fillScreen: (chatId) => scope.run(fillScreen(chatId)),
-    loadOlder: (chatId) => scope.run(loadOlder(chatId)),
-    loadMuchOlder: (chatId) => loadOlder(chatId, LONG_PAGE_SIZE),
-    async reach({ conversationId: chatId, createdAt }) {
-      let [oldest] = (await histories.load(chatId)).messages;
-      while (oldest && oldest.createdAt > createdAt && store.getState().readingChatId === chatId) {
-        const [older] = (await loadOlder(chatId, LONG_PAGE_SIZE)).messages;
-        oldest = older?.id === oldest.id ? undefined : older;
+    loadOlder: (chatId) => scope.run(load(chatId, 'older')),
+    loadNewer: (chatId) => scope.run(load(chatId, 'newer')),
+    loadMuchOlder: (chatId) => load(chatId, 'older', MAX_PAGE_SIZE),
+    async reach(message) {
+      const { conversationId: chatId } = message;
+      while (store.getState().readingChatId === chatId) {
+        const { older } = await runOf(chatId);
+        if (!older || !isBefore(message, older.before)) return;
+        if (!(await load(chatId, 'older', MAX_PAGE_SIZE))) return;
       }
     },
     fillSummary: (chatId) => scope.run(fillSummary(chatId)),

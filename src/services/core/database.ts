@@ -7,6 +7,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
@@ -49,6 +50,8 @@ export interface Database {
   decode<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[];
   fetchDocument(path: string): Promise<Result<DocumentSnapshot>>;
   fetchPage(query: Query): Promise<Result<QueryDocumentSnapshot[]>>;
+  /** Billed as one read for up to a thousand documents. */
+  count(query: Query): Promise<Result<number>>;
   watchDocument<Value>(
     path: string,
     schema: z.ZodType<Value>,
@@ -164,6 +167,7 @@ export function createDatabase(
     decode,
     fetchDocument: (path) => read(getDocFromServer(doc(getFirestore(), path))),
     fetchPage: (query) => read(getDocsFromServer(query).then(({ docs }) => docs)),
+    count: (query) => read(getCountFromServer(query).then((counted) => counted.data().count)),
     watchDocument: (path, schema, { onValue, ...rest }) =>
       watch<DocumentSnapshot>(
         (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),

@@ -4,9 +4,9 @@ import type { z } from 'zod';
 import type { ServedPage } from '@domain/page';
 import { succeed, type Result } from '@domain/result';
 import type { Database } from './database';
+import { MAX_PAGE_SIZE } from './paging';
 
 const PAGE_SIZE = 24;
-const MOST_THE_RULES_ALLOW = 300;
 
 export type FetchPage<Item> = (
   after: DocumentSnapshot | null,
@@ -35,7 +35,7 @@ export async function allPages<Item>(
   fetchPage: FetchPage<Item>,
   after: DocumentSnapshot | null = null,
 ): Promise<Result<Item[]>> {
-  const page = await fetchPage(after, MOST_THE_RULES_ALLOW);
+  const page = await fetchPage(after, MAX_PAGE_SIZE);
   if (!page.ok) return page;
   const rest = page.value.next ? await allPages(fetchPage, page.value.next) : succeed([]);
   return rest.ok ? succeed([...page.value.items, ...rest.value]) : rest;

@@ -1,8 +1,12 @@
-// Pages backwards through a collection. The id breaks ties, so nothing is skipped or repeated.
-import { documentId, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore';
+// Orders a collection for paging.
+import { documentId, endBefore, limit, orderBy, query, startAfter, startAt, type Query } from 'firebase/firestore';
 import type { Instant } from '@domain/time';
 import { toTimestamp } from './database';
 
+/** The most that the rules allow. */
+export const MAX_PAGE_SIZE = 300;
+
+/** The id breaks ties, so nothing is skipped or repeated. */
 export function newestFirst(
   source: Query,
   pageSize: number,
@@ -14,5 +18,18 @@ export function newestFirst(
     orderBy(documentId(), 'desc'),
     ...(olderThan ? [startAfter(toTimestamp(olderThan.createdAt), olderThan.id)] : []),
     limit(pageSize),
+  );
+}
+
+/**
+ * The latest change first. Bounds, not filters: a filter would drop a document that has a write
+ * pending, and a full page would then look short.
+ */
+export function changedBetween(source: Query, after: Instant, upTo?: Instant): Query {
+  return query(
+    source,
+    orderBy('updatedAt', 'desc'),
+    ...(upTo === undefined ? [] : [startAt(toTimestamp(upTo))]),
+    endBefore(toTimestamp(after)),
   );
 }

@@ -1,34 +1,16 @@
-// Delta sync: brings the device every document of a query that changed since its sync cursor.
-// A small newest-first listener carries live changes, and paging fills whatever it could not see.
-import {
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type DocumentSnapshot,
-  type Query,
-  type QuerySnapshot,
-} from 'firebase/firestore';
-import { z } from 'zod';
-import { BUILD } from '@domain/builds';
-import { succeed, type Result } from '@domain/result';
-import { DAY_MS, hasPassed, MINUTE_MS, SECOND_MS, storedInstant, type Instant } from '@domain/time';
+// Delta sync. One listener shows a query's newest changes since the sync cursor. If there are more
+// than its window holds, the rest are a gap, which is paged through or handed to the source.
+import { limit, query, startAfter, type DocumentSnapshot, type Query } from 'firebase/firestore';
+import type { z } from 'zod';
+import { storedInstant, type Instant } from '@domain/time';
 import { takeTurns } from '@/utils/takeTurns';
-import { isConfirmed, toTimestamp } from './database';
+import { isConfirmed } from './database';
 import type { MemberContext } from './memberContext';
-import { createRecheck } from './recheck';
+import { changedBetween, MAX_PAGE_SIZE } from './paging';
 import { withRetry } from './retry';
+import { MAX_COMMIT_DELAY_MS, openSyncCursor } from './syncCursor';
 
-// Small, because the whole window is sent and billed again after a long disconnection.
-const WINDOW_SIZE = 4;
-const PAGE_SIZE = 300;
-const FIRST_PAGE_SIZE = 50;
-// Server timestamps are not in commit order, so catching up starts a little before the sync cursor.
-const OVERLAP_ON_ATTACH_MS = 2 * MINUTE_MS;
-const OVERLAP_WHILE_LIVE_MS = 2 * SECOND_MS;
-// Tombstones are kept for a little longer than this.
-const LAPSES_AFTER_MS = 30 * DAY_MS;
+const WINDOW_SIZE = 25;
 
 export interface SyncSource<Item> {
   name: string;
@@ -38,24 +20,18 @@ export interface SyncSource<Item> {
   onNewDevice: 'everything' | 'newest-page';
   /** May be given an item twice, and in any order. */
   apply(items: Item[]): void | Promise<void>;
-  onCaughtUp?(): void;
-  /** The device has lost its place, or was away for longer than tombstones last, and starts anew. */
-  onLapsed?(): Promise<void>;
+  /** The first snapshot has been applied, and with it every change after this time. */
+  onCaughtUp?(completeAfter: Instant): void;
+  /** Takes over the changes between these times, unread. `from` is null with no sync cursor. */
+  onGap?(from: Instant | null, to: Instant): void;
+  /** The device has lost its place, or was away for longer than tombstones last. */
+  onLapsed?(): Promise<unknown>;
   /** For what the member can lose the right to read. */
   onDenied?(): void;
 }
 
 function updatedAtOf(snapshot: DocumentSnapshot | undefined): Instant {
-  return snapshot ? storedInstant.parse(snapshot.get('updatedAt')) : 0;
-}
-
-function versionOf(snapshot: DocumentSnapshot): string {
-  return `${snapshot.ref.path}@${updatedAtOf(snapshot)}`;
-}
-
-function changedSince(source: Query, floor: Instant): Query {
-  const since = toTimestamp(Math.max(floor, 0));
-  return query(source, where('updatedAt', '>', since), orderBy('updatedAt', 'desc'));
+  return storedInstant.safeParse(snapshot?.get('updatedAt')).data ?? 0;
 }
 
 /** Resolves to a function that stops the sync. */
@@ -63,127 +39,122 @@ export async function startSync<Item>(
   context: MemberContext,
   syncSource: SyncSource<Item>,
 ): Promise<() => void> {
-  const { cache, clock, connection, database, scope } = context;
-  const key = `bookmarks/${syncSource.name}`;
-  // Another build may have left out fields and words that this one knows.
-  const buildKey = `syncedBy/${syncSource.name}`;
-  const [syncedBy, savedCursor] = await Promise.all([
-    cache.read(buildKey, z.int()),
-    cache.read(key, z.number()),
-  ]);
-  const isOtherBuild = syncedBy !== BUILD;
-  const mustResync =
-    (cache.isDamaged() || (isOtherBuild && savedCursor !== null)) &&
-    syncSource.onNewDevice === 'everything';
-  if (isOtherBuild) cache.write(buildKey, () => BUILD);
-  // Saved, because the damaged row may be overwritten before the device is next online.
-  if (mustResync) cache.write(key, () => 0);
-  let syncCursor = mustResync ? 0 : savedCursor;
-  const listensFrom = syncCursor ?? 0;
-  let heardUpTo = listensFrom;
-  let owedOverlapMs = 0;
-  let inWindow = new Set<string>();
-  // Not the listener's own staleness, which flickers whenever a write is confirmed ahead of it.
-  let hasDropped = (): boolean => true;
+  const { connection, database, scope } = context;
+  const { name, source, onGap, onLapsed } = syncSource;
+  const holdsEverything = syncSource.onNewDevice === 'everything';
+  const cursor = await openSyncCursor(context, name, { holdsEverything });
   const inTurn = takeTurns();
+  /** When each recent document last changed, by path. */
+  const applied = new Map<string, Instant>();
+  /** The changes after the cursor that went to `onGap`. Each gap makes a new object. */
+  let skipped = { count: 0 };
+  let window: { oldest: Instant; newest: Instant } | null = null;
+  let hasDropped = (): boolean => true;
+  let isConfirming = false;
+  let isStopped = false;
+
+  const floor = (): Instant => cursor.get() ?? 0;
+  const isApplied = (one: DocumentSnapshot): boolean =>
+    applied.get(one.ref.path) === updatedAtOf(one);
+  const countApplied = (from: Instant, to: Instant): number =>
+    [...applied.values()].filter((at) => at > from && at <= to).length;
+
+  async function countStored(from: Instant, to: Instant): Promise<number> {
+    const changes = query(changedBetween(source, from, to), limit(MAX_PAGE_SIZE));
+    const counted = await withRetry(context, () => database.count(changes));
+    return counted.ok ? counted.value : MAX_PAGE_SIZE;
+  }
 
   async function apply(snapshots: DocumentSnapshot[]): Promise<void> {
-    if (snapshots.length > 0) await syncSource.apply(database.decode(snapshots, syncSource.schema));
+    const changed = snapshots.filter((one) => !isApplied(one));
+    if (changed.length > 0) await syncSource.apply(database.decode(changed, syncSource.schema));
+    for (const one of changed) applied.set(one.ref.path, updatedAtOf(one));
   }
 
-  async function startOverIfLapsed(onLapsed: () => Promise<void>): Promise<void> {
-    const followedKey = `followedAt/${syncSource.name}`;
-    const followedAt = await cache.read(followedKey, z.number());
-    const now = clock.now();
-    // With no sync cursor, the newest page might not join up with what the device holds.
-    if (
-      followedAt !== null &&
-      (syncCursor === null || hasPassed(followedAt + LAPSES_AFTER_MS, now))
-    ) {
-      syncCursor = null;
-      await onLapsed();
-    }
-    cache.write(followedKey, () => now);
-  }
-
-  /** Resolves to the time of the newest change. */
-  async function pageThrough(changes: Query, isOnePage = false): Promise<Result<Instant>> {
-    let next = query(changes, limit(isOnePage ? FIRST_PAGE_SIZE : PAGE_SIZE));
-    let newest = 0;
-    for (;;) {
+  /** False if the server refused. */
+  async function closeGap(to: Instant): Promise<boolean> {
+    onGap?.(cursor.get(), to);
+    if (onGap || (cursor.get() === null && !holdsEverything)) return true;
+    const changes = query(changedBetween(source, floor(), to), limit(MAX_PAGE_SIZE));
+    for (let next = changes; ; ) {
       const page = await withRetry(context, () => database.fetchPage(next));
-      if (!page.ok) return page;
-      const confirmed = page.value.filter(isConfirmed);
-      await apply(confirmed);
-      newest = Math.max(newest, updatedAtOf(confirmed[0]));
-      if (page.value.length < PAGE_SIZE) return succeed(newest);
-      next = query(changes, startAfter(confirmed.at(-1)), limit(PAGE_SIZE));
+      if (!page.ok) return false;
+      // Not a short page: the SDK leaves out documents that have a write pending.
+      if (page.value.length === 0) return true;
+      await apply(page.value);
+      next = query(changes, startAfter(page.value.at(-1)));
     }
   }
 
-  async function catchUp(overlapMs: number): Promise<Result<Instant>> {
-    if (syncSource.onLapsed) await startOverIfLapsed(syncSource.onLapsed);
-    const isOnePage = syncCursor === null && syncSource.onNewDevice === 'newest-page';
-    return pageThrough(changedSince(syncSource.source, (syncCursor ?? 0) - overlapMs), isOnePage);
-  }
-
-  const recheck = createRecheck(scope, ({ from, to }) => {
-    const older = query(syncSource.source, where('updatedAt', '<=', toTimestamp(to)));
-    return inTurn(key, () => pageThrough(changedSince(older, from)));
-  });
-
-  function advanceTo(at: Instant): void {
-    if (syncCursor !== null && at <= syncCursor) return;
-    syncCursor = at;
-    // Never saved ahead of the data, or a crash in between would skip that data for good.
-    scope.run(cache.saved().then(() => cache.write(key, () => at)));
-  }
-
-  async function closeGapsThenAdvanceTo(at: Instant): Promise<void> {
-    while (owedOverlapMs > 0) {
-      const overlapMs = owedOverlapMs;
-      owedOverlapMs = 0;
-      const reached = await catchUp(overlapMs);
-      if (!reached.ok) {
-        // Catch-up failed: retry it, and do not advance the cursor.
-        owedOverlapMs = OVERLAP_ON_ATTACH_MS;
-        return;
-      }
-      advanceTo(reached.value);
-      syncSource.onCaughtUp?.();
+  // Moves the cursor up to the newest change, once a count shows that no late commit was missed.
+  // One change is left, since a listener is billed for one read anyway.
+  async function confirm(): Promise<void> {
+    isConfirming = true;
+    while (window && !isStopped && countApplied(floor(), Infinity) > 1) {
+      const [to, skippedBefore] = [Math.max(...applied.values()), skipped];
+      await scope.sleep(MAX_COMMIT_DELAY_MS);
+      const isMovingOn = window.newest > to && window.oldest <= floor();
+      if (isStopped || isMovingOn || to <= floor()) continue;
+      const expected = countApplied(floor(), to) + skipped.count;
+      const stored = await countStored(floor(), to);
+      await inTurn(name, async () => {
+        if (isStopped || skipped !== skippedBefore) return;
+        const isWhole = stored <= expected && stored < MAX_PAGE_SIZE;
+        if (!isWhole && !(await closeGap(to))) return;
+        skipped = { count: 0 };
+        cursor.advanceTo(to);
+      });
     }
-    advanceTo(at);
+    isConfirming = false;
   }
 
-  function onValue(snapshot: QuerySnapshot): void {
-    const confirmed = snapshot.docs.filter(isConfirmed);
-    const changed = confirmed.filter((document) => !inWindow.has(versionOf(document)));
-    const newest = updatedAtOf(confirmed[0]);
-    const isFull = snapshot.size === WINDOW_SIZE;
-    const seesBackTo = isFull ? updatedAtOf(confirmed.at(-1)) : listensFrom;
+  async function applyWindow(documents: DocumentSnapshot[], listensFrom: Instant): Promise<void> {
+    const confirmed = documents.filter(isConfirmed);
+    const last = documents.length === WINDOW_SIZE ? documents.at(-1) : undefined;
+    // Pending writes sort first, and can fill the window.
+    if (isStopped || (last && !isConfirmed(last))) return;
     if (hasDropped()) {
-      owedOverlapMs = OVERLAP_ON_ATTACH_MS;
-      recheck(Math.max(heardUpTo, newest, clock.now()), seesBackTo);
-    } else if (isFull && changed.length > 0) {
-      if (seesBackTo >= heardUpTo) owedOverlapMs = Math.max(owedOverlapMs, OVERLAP_WHILE_LIVE_MS);
-      recheck(heardUpTo, seesBackTo);
+      hasDropped = connection.watchForDrop();
+      if (onLapsed && (await cursor.checkLapsed())) await onLapsed();
     }
-    heardUpTo = Math.max(heardUpTo, newest);
-    inWindow = new Set(confirmed.map(versionOf));
-    hasDropped = connection.watchForDrop();
 
-    // Shown at once, even while a long catch-up is still paging. But a fresh start's page goes
-    // first, since a change to an older item needs that page to join up with.
-    const applied = syncCursor === null ? inTurn(key, () => apply(changed)) : apply(changed);
-    scope.run(inTurn(key, () => applied.then(() => closeGapsThenAdvanceTo(newest))));
+    const [oldest, newest] = [last ? updatedAtOf(last) : listensFrom, updatedAtOf(confirmed[0])];
+    const safeUpTo = Math.max(floor(), newest - MAX_COMMIT_DELAY_MS);
+    const hasGap = last !== undefined && oldest > floor() && !isApplied(last);
+    const stored = hasGap && onGap && oldest > safeUpTo ? await countStored(safeUpTo, newest) : 0;
+    if (hasGap && !(await closeGap(oldest))) return;
+    await apply(confirmed);
+    if (hasGap) skipped = { count: Math.max(0, stored - countApplied(safeUpTo, newest)) };
+    if (hasGap || oldest <= floor()) cursor.advanceTo(safeUpTo);
+
+    for (const [path, at] of applied) if (at < Math.min(floor(), oldest)) applied.delete(path);
+    if (!window) syncSource.onCaughtUp?.(oldest);
+    window = { oldest, newest };
+    if (!isConfirming) scope.run(confirm());
   }
 
-  return database.watchQuery(
-    query(changedSince(syncSource.source, listensFrom), limit(WINDOW_SIZE)),
-    {
+  function listen(): { from: Instant; stop(): void } {
+    const from = floor();
+    const onValue = ({ docs }: { docs: DocumentSnapshot[] }): void =>
+      scope.run(inTurn(name, () => applyWindow(docs, from)));
+    const stop = database.watchQuery(query(changedBetween(source, from), limit(WINDOW_SIZE)), {
       mayBeDenied: syncSource.onDenied !== undefined,
       onDenied: syncSource.onDenied,
       onValue,
-    },
-  );
+    });
+    return { from, stop };
+  }
+
+  let listener = listen();
+  // Left as it was, the listener would be sent its whole window again on reconnecting.
+  const unsubscribe = connection.store.subscribe(({ status }) => {
+    if (status === 'online' || listener.from === floor()) return;
+    listener.stop();
+    listener = listen();
+  });
+  return scope.onClose(() => {
+    isStopped = true;
+    unsubscribe();
+    listener.stop();
+  });
 }

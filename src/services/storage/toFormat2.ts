@@ -1,7 +1,8 @@
-// Format 1 kept unsent reactions and chat settings in the cache. They move to the mutation queue.
+// Turns what format 1 stored on the device into format 2.
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/types/device';
-import { openRows } from './rows';
+import { chatRowsInFormat2 } from './chatsToFormat2';
+import { openRows, type Rows } from './rows';
 
 const CACHED_TABLE = /^(members\/[^/]+\/)cache\/(?:myReactions|settings)\/\d+$/;
 
@@ -31,11 +32,11 @@ function mutationsIn(id: string, cached: unknown): [key: string, row: object][] 
   );
 }
 
-export async function toFormat2(storage: KeyValueStorage): Promise<void> {
-  const rows = openRows(storage, '');
+/** Format 1 kept unsent reactions and chat settings in the cache. They move to the mutation queue. */
+async function mutationRows(rows: Rows): Promise<[string, string][]> {
   const keys = (await rows.keys()).filter((key) => CACHED_TABLE.test(key));
   const shards = await rows.readMany(keys, z.record(z.string(), z.unknown()));
-  const queued = [...shards].flatMap(([shardKey, shard]) =>
+  return [...shards].flatMap(([shardKey, shard]) =>
     Object.entries(shard)
       .flatMap(([id, cached]) => mutationsIn(id, cached))
       .map(([key, row]): [string, string] => [
@@ -43,6 +44,11 @@ export async function toFormat2(storage: KeyValueStorage): Promise<void> {
         JSON.stringify(row),
       ]),
   );
-  if (queued.length > 0 && !(await rows.writeJson(queued)))
+}
+
+export async function toFormat2(storage: KeyValueStorage): Promise<void> {
+  const rows = openRows(storage, '');
+  const changed = [...(await mutationRows(rows)), ...(await chatRowsInFormat2(rows))];
+  if (changed.length > 0 && !(await rows.writeJson(changed)))
     throw new Error('Device storage is full');
 }

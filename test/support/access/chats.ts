@@ -99,6 +99,7 @@ export const documents = {
   ],
   conversation: [[CHAT], { owner: 'get', peer: 'get' }],
   cursor: [[CHAT, 'owner'], { ...ownAffair('get create update'), peer: 'get' }, cursorData()],
+  groupList: [['owner'], SERVER_ONLY],
   invite: [['code'], SERVER_ONLY],
   member: [[CHAT, 'owner'], { owner: 'get', peer: 'get' }],
   message: [

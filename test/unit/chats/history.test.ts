@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { toInstant, toTimestampParts } from '@domain/time';
-import { trimmed, withChanges, withOlderPage } from '@/services/chats/historyMerge';
+import { justAfter, NO_HISTORY as EMPTY, trimmed, withChanges, withGap, withPage } from '@/services/chats/historyMerge';
 
-const EMPTY = { messages: [], keptFrom: 0, reachedStart: false };
 const message = (at, text = 'hi') => ({
   id: `m${at}`,
   content: { text },
@@ -31,20 +30,36 @@ test('pages that arrive in any order, some twice, leave the newest messages with
 test('after trimming, only paging back brings older messages in', () => {
   const cached = trimmed(withChanges(EMPTY, range(1, 300)));
   expect(withChanges(cached, range(10, 20))).toBe(cached);
-  expect(withOlderPage(cached, range(61, 100), false).messages).toEqual(range(61, 300));
+  const covered = { after: message(61), before: message(101) };
+  expect(withPage(cached, range(61, 100), covered).messages).toEqual(range(61, 300));
 });
 
-test('a change replaces a held message, and one from far back is left out', () => {
+test('a change replaces a held message, and one in a gap is left out', () => {
   const changed = (at) => ({ ...message(at, 'changed'), updatedAt: 999 });
-  const history = withChanges(withChanges(EMPTY, range(50, 51)), [changed(3), changed(51)]);
+  const held = withGap(withChanges(EMPTY, range(50, 51)), { after: justAfter(0), before: message(50) });
+  const history = withChanges(held, [changed(3), changed(51)]);
   expect(withChanges(history, range(51, 51)).messages).toEqual([message(50), changed(51)]);
 });
 
-test('a message that changed before it first arrived leaves no hole', () => {
-  const reactedTo = { ...message(2), updatedAt: 999 };
-  expect(withChanges(EMPTY, [message(1), reactedTo, message(3)]).messages).toHaveLength(3);
-  const inTwoPages = withChanges(withChanges(EMPTY, [reactedTo, message(3)]), [message(1)]);
-  expect(inTwoPages.messages).toEqual([message(3)]);
+test('whatever gaps open and pages come, each message is either held or in exactly one gap', () => {
+  const chat = range(1, 40);
+  const step = fc.tuple(fc.boolean(), fc.nat(40), fc.nat(15));
+  fc.assert(
+    fc.property(fc.array(step), (steps) => {
+      let history = withChanges(EMPTY, chat);
+      for (const [isPage, from, length] of steps) {
+        const stretch = { after: justAfter(from), before: justAfter(from + length) };
+        const page = chat.slice(from, from + length);
+        history = isPage ? withPage(history, page, stretch) : withGap(history, stretch);
+      }
+      for (const one of chat) {
+        const gaps = history.gaps.filter(
+          ({ after, before }) => after.createdAt < one.createdAt && one.createdAt <= before.createdAt,
+        );
+        expect(gaps.length + Number(history.messages.includes(one))).toBe(1);
+      }
+    }),
+  );
 });
 
 test('a history of the longest messages still fits a storage row', () => {

@@ -1,0 +1,155 @@
+// Looks into the chats whose changes sync skipped. A few changes are fetched. Many become a gap,
+// with the newest message after it. Each chat is saved as it is done, so a cut loses no progress.
+import { chunk, partition } from 'es-toolkit/array';
+import { Semaphore } from 'es-toolkit/promise';
+import { limit, query, where, type Query } from 'firebase/firestore';
+import { typeOfChat } from '@domain/chats/conversation';
+import { messageSchema, type Message } from '@domain/chats/message';
+import { DONE, succeed, type Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
+import type { ChatsStore, ChatSummary, Missed } from '@/stores/chatsStore';
+import { whenState } from '@/utils/whenState';
+import { toTimestamp } from '../core/database';
+import type { MemberContext } from '../core/memberContext';
+import { changedBetween, newestFirst } from '../core/paging';
+import { withRetry } from '../core/retry';
+import type { RefreshDetails } from './details';
+import { CHAT_START, justAfter, positionOf, withGap } from './historyMerge';
+import type { LocalMessages } from './localMessages';
+import { CHATS_PER_QUERY, messagesOf, messagesOfAll } from './messageQueries';
+import { changeSummaries, isSameGap, withBacklog, withCaughtUp } from './summaries';
+
+const MAX_FETCHED_CHANGES = 10;
+const MAX_CHANGES_TO_HELD = 25;
+const CHATS_AT_ONCE = 6;
+const AFTER_REFUSAL_MS = 10 * SECOND_MS;
+
+interface Behind {
+  id: string;
+  missed: Missed;
+}
+
+interface Parts {
+  localMessages: LocalMessages;
+  refreshDetails: RefreshDetails;
+  /** Whether a listener will bring whatever happens in the chat from now on. */
+  isLive(chatId: string): boolean;
+  onMessages(messages: Message[]): Promise<void>;
+}
+
+/** Returns a function that looks for work. A change to the store does so too. */
+export function createCatchUp(
+  context: MemberContext,
+  store: ChatsStore,
+  { localMessages, refreshDetails, isLive, onMessages }: Parts,
+): () => void {
+  const { database, scope } = context;
+  const busyIds = new Set<string>();
+  const turns = new Semaphore(CHATS_AT_ONCE);
+
+  async function receive(
+    source: Query,
+    size: number,
+  ): Promise<Result<{ first?: Message; chatId?: string; isAll: boolean }>> {
+    const page = await withRetry(context, () => database.fetchPage(query(source, limit(size))));
+    if (!page.ok) return page;
+    const messages = database.decode(page.value, messageSchema);
+    await onMessages(messages);
+    const chatId = page.value[0]?.ref.parent.parent?.id;
+    return succeed({ first: messages[0], chatId, isAll: page.value.length < size });
+  }
+
+  async function leaveGap({ id, missed }: Behind, lastChanged?: Message): Promise<Result> {
+    const source = messagesOf(context, id);
+    const held = query(source, where('createdAt', '<=', toTimestamp(missed.from)));
+    const [newest, changesToHeld] = await Promise.all([
+      lastChanged && lastChanged.createdAt === lastChanged.updatedAt
+        ? succeed({ first: lastChanged })
+        : receive(newestFirst(query(source, where('createdAt', '>', toTimestamp(0))), 1), 1),
+      missed.from === 0
+        ? succeed({ isAll: true })
+        : receive(changedBetween(held, missed.from), MAX_CHANGES_TO_HELD),
+    ]);
+    if (!newest.ok) return newest;
+    if (!changesToHeld.ok) return changesToHeld;
+
+    const head = positionOf(newest.value.first ?? justAfter(missed.heldUpTo));
+    const end = missed.to !== null && head.createdAt > missed.to ? justAfter(missed.to) : head;
+    // Dropping what the device holds costs less than reading so many changes to it.
+    const gap = changesToHeld.value.isAll
+      ? { after: justAfter(missed.from), before: end }
+      : { after: CHAT_START, before: end.createdAt > missed.from ? end : justAfter(missed.from) };
+    await localMessages.receivePage(id, [], (history) => withGap(history, gap));
+    changeSummaries(store, [[id, (chat) => withBacklog(chat, gap.before.createdAt)]]);
+    // A notice in the gap may have changed the name or the timer.
+    if (typeOfChat(id) !== 'direct' && missed.from > 0) scope.run(refreshDetails(id));
+    return DONE;
+  }
+
+  async function bringUpToDate(chat: Behind, lastChanged?: Message): Promise<Result> {
+    const changes = changedBetween(messagesOf(context, chat.id), chat.missed.from);
+    const counted = await withRetry(context, () =>
+      database.count(query(changes, limit(MAX_FETCHED_CHANGES + 1))),
+    );
+    if (!counted.ok) return counted;
+    if (counted.value > MAX_FETCHED_CHANGES) return leaveGap(chat, lastChanged);
+    if (counted.value <= (lastChanged ? 1 : 0)) return DONE;
+    const received = await receive(changes, 2 * MAX_FETCHED_CHANGES);
+    if (!received.ok) return received;
+    return received.value.isAll ? DONE : leaveGap(chat, lastChanged);
+  }
+
+  /** The chat on screen does not wait for its turn. */
+  async function inTurn(chatId: string, work: () => Promise<Result>): Promise<Result> {
+    let isTurn = false;
+    const turn = turns.acquire().then(() => (isTurn = true));
+    await Promise.race([turn, whenState(store, (chats) => isTurn || chats.readingChatId === chatId)]);
+    return work().finally(() => void turn.then(() => turns.release()));
+  }
+
+  async function finish(chats: Behind[], outcome: Result<unknown>): Promise<void> {
+    // A refusal means that a membership has ended, which its own sync is about to bring.
+    if (!outcome.ok) await scope.sleep(AFTER_REFUSAL_MS);
+    else
+      changeSummaries(
+        store,
+        chats.map(({ id, missed }) => [id, (chat) => withCaughtUp(chat, missed)]),
+      );
+    for (const { id } of chats) busyIds.delete(id);
+    wake();
+  }
+
+  // One read finds the chat that changed last, or shows that none did. The rest are halved.
+  async function search(chats: Behind[]): Promise<unknown> {
+    const since = Math.min(...chats.map(({ missed }) => missed.from));
+    const ids = chats.map(({ id }) => id);
+    const found = await receive(changedBetween(messagesOfAll(context, ids), since), 1);
+    const changed = found.ok && chats.find(({ id }) => id === found.value.chatId);
+    if (!changed) return finish(chats, found);
+
+    const others = chats.filter((chat) => chat !== changed);
+    const updating = inTurn(changed.id, () => bringUpToDate(changed, found.value.first));
+    return Promise.all([
+      updating.then((outcome) => finish([changed], outcome)),
+      ...chunk(others, Math.ceil(others.length / 2) || 1).map(search),
+    ]);
+  }
+
+  function isDue(chat: ChatSummary): chat is ChatSummary & Behind {
+    const { id, ended, missed } = chat;
+    if (!missed || ended !== null || busyIds.has(id) || !isLive(id)) return false;
+    // A second look at the same gap would take away the pages that the member is reading.
+    return !isSameGap(chat) || store.getState().readingChatId !== id;
+  }
+
+  function wake(): void {
+    if (scope.isClosed()) return;
+    const due = Object.values(store.getState().summaries).filter(isDue);
+    for (const { id } of due) busyIds.add(id);
+    for (const ofOneKind of partition(due, ({ id }) => typeOfChat(id) === 'direct'))
+      for (const chats of chunk(ofOneKind, CHATS_PER_QUERY)) scope.run(search(chats));
+  }
+
+  store.subscribe(wake);
+  return wake;
+}
