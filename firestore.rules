@@ -215,8 +215,11 @@ service cloud.firestore {
 
       match /messages/{messageId} {
         function isWords(text) {
-          // size() counts an emoji as two; the limit counts it as one.
-          return text is string && text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000;
+          // As in domain/text.ts: marks and joined parts are no characters, and an emoji is one.
+          return text is string && text.size() <= 32000 && text
+            .replace('\\x{200D}.|[\\p{M}\\p{Cf}\\x{1F3FB}-\\x{1F3FF}]', '')
+            .replace('[\\x{1F1E6}-\\x{1F1FF}]{2}|[\\x{10000}-\\x{10FFFF}]', '.')
+            .size() <= 4000;
         }
 
         function isCount(value) {

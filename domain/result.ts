@@ -11,6 +11,9 @@ export interface RefusalDetails {
   retryAt?: Instant;
   triesLeft?: number;
   amountIqd?: number;
+  fileFormat?: string;
+  /** An upload got further before it was cut. */
+  hasAdvanced?: boolean;
   /** Whom it concerns, when the request named several people. */
   userId?: string;
   updateUrl?: string | null;

@@ -1,4 +1,6 @@
 // Cleaning of typed and pasted text in Arabic, Sorani and English.
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
+
 export type Direction = 'ltr' | 'rtl';
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
@@ -8,6 +10,9 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{M}\u2800]/u;
 // With the u flag this matches only half of a pair, which Firestore cannot store.
 const LONE_SURROGATE = /\p{Cs}/gu;
+// One character can carry any number of marks, so its size needs a limit too. This is an average.
+const MAX_UNITS_PER_CHARACTER = 8;
+const LONGEST_EMOJI_UNITS = 16;
 
 export function stripDirectionMarks(text: string): string {
   return text.replace(DIRECTION_MARKS, '');
@@ -36,20 +41,25 @@ export function isBlank(text: string): boolean {
   return !VISIBLE.test(text);
 }
 
-/** Counts code points, so that an emoji is one character rather than two. */
+/** As a reader counts: a flag is one character, and so is a letter with its vowel marks. */
 export function characterCount(text: string): number {
-  return Array.from(text).length;
+  return countGraphemes(text);
 }
 
 export function isLongerThan(text: string, maxCharacters: number): boolean {
   if (text.length <= maxCharacters) return false;
-  return text.length > 2 * maxCharacters || characterCount(text) > maxCharacters;
+  return (
+    text.length > MAX_UNITS_PER_CHARACTER * maxCharacters || characterCount(text) > maxCharacters
+  );
 }
 
 export function firstCharacters(text: string, count: number): string {
-  return Array.from(text.slice(0, 2 * count))
-    .slice(0, count)
-    .join('');
+  if (text.length <= count) return text;
+  const start = text.slice(0, LONGEST_EMOJI_UNITS * count);
+  let taken = 0;
+  for (const { index } of graphemeSegments(start))
+    if (taken++ === count) return start.slice(0, index);
+  return start;
 }
 
 /** The direction of the first letter or direction mark, or null when there is none. */

@@ -56,6 +56,8 @@ export const browserFiles: Files = {
     return uris.get(path) ?? null;
   },
   sizeOf: async (uri) => (await blobOf(uri)).size,
+  read: async (uri, { start, length }) =>
+    new Uint8Array(await (await blobOf(uri)).slice(start, start + length).arrayBuffer()),
   copyIn: async (uri, path) => save(path, await blobOf(uri)),
   async download(url, path, progress, headers) {
     const xhr = await request(url, null, progress, headers);

@@ -45,6 +45,7 @@ export const callContentSchema = z.object({
   kind: z.literal('call'),
   media: callKindSchema,
   state: finalStateSchema,
+  ending: callRecordSchema.shape.ending.optional(),
   durationMs: z.number().nullable(),
 });
 

@@ -108,6 +108,8 @@ function onSecondCall(phase: Engaged, call: LiveCall, ringsForMs: number): Step 
   // Their app died, and they are calling again.
   const ringing: Phase = { name: 'ringing', call, ringsForMs };
   if (phase.name === 'ringing') return [ringing];
+  if (phase.name === 'connecting' && current.role === 'callee')
+    return [ringing, { type: 'end', call: current, ending: 'failed' }];
   if (phase.name !== 'reconnecting') return [phase];
   return [ringing, { type: 'end', call: current, ending: 'dropped' }];
 }

@@ -86,7 +86,10 @@ export const SAID_KINDS = Object.keys({
   text: true,
   video: true,
   voice: true,
-} satisfies Record<Exclude<Content['kind'], 'call' | 'deleted' | 'expired' | 'notice' | 'unsupported'>, true>);
+} satisfies Record<
+  Exclude<Content['kind'], 'call' | 'deleted' | 'expired' | 'notice' | 'unsupported'>,
+  true
+>);
 
 /** Something that a person sent and that is still there: not a notice, a call or a tombstone. */
 export function isSaid(content: Content): boolean {

@@ -7,6 +7,7 @@ export const MEDIA_REFUSALS = [
   'file-mislabelled',
   'file-missing',
   'file-too-large',
+  'format-unsupported',
   'location-denied',
   'location-unknown',
   'media-gone',

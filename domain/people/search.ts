@@ -23,9 +23,22 @@ export function foldForSearch(text: string): string {
   return LOOK_ALIKES.reduce((folded, [letters, plain]) => folded.replace(letters, plain), bare);
 }
 
+/** Folded, and without the article, which people leave out or add freely. */
+export function searchWordsOf(query: string): string[] {
+  return query
+    .split(/\s+/)
+    .map((word) => foldForSearch(word).replace(/^@|^ال(?=.{3})/, ''))
+    .filter((word) => word !== '');
+}
+
+/** Returns a test of folded text: does it hold every word of the query, in any order? */
+export function matcherOf(query: string): (folded: string) => boolean {
+  const words = searchWordsOf(query);
+  return (folded) => words.length > 0 && words.every((word) => folded.includes(word));
+}
+
 export function matchesSearch(query: string, text: string): boolean {
-  const wanted = foldForSearch(query).replace(/^@/, '');
-  return wanted !== '' && foldForSearch(text).includes(wanted);
+  return matcherOf(query)(foldForSearch(text));
 }
 
 export function matchesPerson(query: string, { displayName, username }: Profile): boolean {

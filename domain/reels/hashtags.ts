@@ -1,5 +1,6 @@
 // The hashtags in a caption.
 import { uniqBy } from 'es-toolkit/array';
+import { splitLinks } from '../links';
 import { foldForSearch } from '../people/search';
 import { firstCharacters } from '../text';
 
@@ -9,8 +10,8 @@ const MAX_KEY_CHARACTERS = 50;
 const HASHTAG = /(#[\u200e\u200f]?[\p{L}\p{N}][\p{L}\p{M}\p{N}_\u200c]*)/u;
 
 /** Words and hashtags by turns: each odd position is a hashtag, with its sign. */
-export function splitHashtags(caption: string): string[] {
-  return caption.split(HASHTAG);
+export function splitHashtags(words: string): string[] {
+  return words.split(HASHTAG);
 }
 
 /** The same for every spelling of one hashtag. */
@@ -19,6 +20,8 @@ export function hashtagKeyOf(hashtag: string): string {
 }
 
 export function hashtagsOf(caption: string): string[] {
-  const written = splitHashtags(caption).filter((_, position) => position % 2 === 1);
+  const written = splitLinks(caption)
+    .filter(({ url }) => url === undefined)
+    .flatMap(({ text }) => splitHashtags(text).filter((_, position) => position % 2 === 1));
   return uniqBy(written, hashtagKeyOf).slice(0, MAX_HASHTAGS);
 }

@@ -1,11 +1,14 @@
 // A call in words, as the one who made it or the one who got it would say.
-import type { CallRecord } from '@domain/calls/call';
+import type { CallRecord, Ending } from '@domain/calls/call';
 import type { IconName } from '@/types/icon';
 import type { Locale } from './locale';
 
 export const CALL_ICONS = { audio: 'call', video: 'videocam' } as const;
 
-type Facts = Pick<CallRecord, 'media' | 'state'> & { durationMs: number | null };
+type Facts = Pick<CallRecord, 'media' | 'state'> & {
+  ending?: Ending | null;
+  durationMs: number | null;
+};
 
 interface CallWords {
   icon: IconName;
@@ -14,7 +17,11 @@ interface CallWords {
   isMissed: boolean;
 }
 
-function detailOf({ state, durationMs }: Facts, isMine: boolean, { t, format }: Locale): string {
+function detailOf(
+  { state, ending, durationMs }: Facts,
+  isMine: boolean,
+  { t, format }: Locale,
+): string {
   switch (state) {
     case 'ringing':
     case 'active':
@@ -22,7 +29,12 @@ function detailOf({ state, durationMs }: Facts, isMine: boolean, { t, format }: 
     case 'declined':
       return t('calls.endReasons.declined');
     case 'missed':
-      return t(isMine ? 'calls.endReasons.unanswered' : 'calls.missed');
+      if (!isMine) return t('calls.missed');
+      return t(
+        ending === 'busy' || ending === 'cancelled'
+          ? `calls.${ending}`
+          : 'calls.endReasons.unanswered',
+      );
     case 'ended':
       return durationMs === null
         ? t('calls.endReasons.failed')

@@ -8,12 +8,13 @@ export interface Cast {
   /** A channel does not say which admin acted. */
   voice: 'byMe' | 'byOther' | 'byChannel';
   actorName: string;
+  readerId: string;
   nameOf(userId: string): string;
 }
 
 export function describeNotice(
   notice: ChatNotice,
-  { voice, actorName, nameOf }: Cast,
+  { voice, actorName, readerId, nameOf }: Cast,
   { t }: Locale,
 ): string {
   const sentences = voice === 'byMe' ? 'notices.byMe' : 'notices.byOther';
@@ -27,9 +28,12 @@ export function describeNotice(
   if (!('userIds' in notice)) return t(`${sentences}.${notice.event}`, { actor });
 
   const named = notice.userIds
+    .filter((userId) => userId !== readerId)
     .map((userId) => isolate(nameOf(userId)))
     .join(t('notices.comma') + ' ');
   const more = notice.count - notice.userIds.length;
   const names = more > 0 ? t('notices.andMore', { names: named, more }) : named;
-  return t(`${sentences}.${notice.event}`, { actor, names });
+  if (!notice.userIds.includes(readerId))
+    return t(`${sentences}.${notice.event}`, { actor, names });
+  return t(`notices.toMe.${notice.count > 1 ? 'addedWithOthers' : notice.event}`, { actor, names });
 }

@@ -62,11 +62,12 @@ export function createLocale(language: Language): Locale {
     direction,
     t,
     format,
-    explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0 }) =>
+    explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0, fileFormat }) =>
       t(`refusals.${refusalCodeSchema.parse(reason)}`, {
         triesLeft: t('common.triesLeft', { count: triesLeft }),
         time: retryAt && format.time(retryAt),
         amount: format.dinars(amountIqd),
+        fileFormat,
       }),
   };
 }

@@ -65,6 +65,7 @@ export const phoneFiles: Files = {
     return file.exists ? file.uri : null;
   },
   sizeOf: async (uri) => new File(uri).size,
+  read: async (uri, range) => readRange(uri, range),
   copyIn: (uri, path) => writeWhole(path, (scratch) => new File(uri).copy(scratch)),
   download: (url, path, { onProgress, signal }, headers) =>
     writeWhole(path, (scratch) =>

@@ -16,6 +16,7 @@ import { createMemberRequests } from './core/memberRequests';
 import { createMutationQueue } from './core/mutationQueue';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
+import { watchClock } from './core/watchClock';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
@@ -149,6 +150,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     privacy: createPrivacyService(context),
     connect: once(() => {
       context.connection.connect();
+      context.scope.run(watchClock(context));
       shared.updates.watch(context.database);
       for (const area of Object.values(areas)) area.connect();
     }),

@@ -105,6 +105,7 @@ export function createSession({
     expire: () => void signOut(getBackend().auth).catch(device.reportError),
     signOut: () =>
       inTurn(MEMBER_KEY, async () => {
+        await store.getState().member?.calls.hangUpAndWait();
         await Promise.all([leave('everything'), signOut(getBackend().auth)]);
       }),
   };

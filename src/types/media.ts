@@ -38,6 +38,7 @@ export interface MediaStore {
 export interface Files {
   uriOf(path: string): Promise<string | null>;
   sizeOf(uri: string): Promise<number>;
+  read(uri: string, range: ByteRange): Promise<Uint8Array>;
   copyIn(uri: string, path: string): Promise<void>;
   /** Leaves no file unless all of it came. */
   download(
@@ -100,8 +101,8 @@ export interface Sound {
 export interface MediaTools {
   /** Resolves to nothing when the member backs out. */
   pick(source: PickSource): Promise<PickedFile[]>;
-  /** To an upright JPEG, from any format that the device reads, HEIC included. */
-  shrinkPhoto(uri: string, longestSide: number): Promise<Picture>;
+  /** To an upright picture within `fitPhoto`, from any format that the device reads, HEIC included. */
+  shrinkPhoto(uri: string, side: number, format: 'jpeg' | 'webp'): Promise<Picture>;
   compressVideo(uri: string, progress: ProgressOptions): Promise<string>;
   thumbnailOf(videoUri: string): Promise<Picture>;
   /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */

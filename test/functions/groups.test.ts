@@ -82,7 +82,7 @@ test('the longest-serving admin, else member, takes over, and the last to leave 
     expect(await standingOf(groupId, deletedUser)).toBe('owner');
     await deletedUser.act('groups.leave', { groupId });
   }
-  expect(await reasonOf(owner.act('groups.join', { groupId, invite }))).toBe('invite-invalid');
+  expect(await reasonOf(owner.act('groups.join', { groupId, invite }))).toBe('group-closed');
 });
 
 test('a link lets people in until it is reset, but not someone who was removed', async () => {
@@ -178,4 +178,30 @@ test('a group that everyone has left loses its messages', async () => {
   must(await owner.act('groups.leave', { groupId }));
   await sweepClosedGroups(server);
   expect(await textsOnServer(groupId)).toEqual([]);
+});
+
+test('a member’s list follows their groups, and holds up to 1,000', async () => {
+  const [owner, busy] = await Promise.all([newMember(), newMember()]);
+  const groupId = await newGroup(owner, [busy], { type: 'channel' });
+  const list = db.doc(paths.groupList(busy.id));
+  expect((await list.get()).data()).toEqual({ ids: [groupId] });
+  await busy.act('groups.leave', { groupId });
+  expect((await list.get()).data()).toEqual({ ids: [] });
+
+  await list.set({ ids: Array.from({ length: 1000 }, (_, number) => `group-${number}`) });
+  const form = { groupId: `group-${busy.id}`, title: 'One more', userIds: [] };
+  expect([
+    await reasonOf(busy.act('groups.join', { groupId })),
+    await reasonOf(busy.act('groups.create', form)),
+    (await owner.act('groups.add', { groupId, userIds: [busy.id] })).value.leftOutIds,
+  ]).toEqual(['too-many-groups', 'too-many-groups', [busy.id]]);
+});
+
+test('a channel is found by its words in any order', async () => {
+  const owner = await newMember();
+  const word = owner.username.slice(2);
+  const titles = [`أخبار ${word} البصرة`, `أخبار ${word} بغداد`];
+  for (const title of titles) await newGroup(owner, [], { type: 'channel', title });
+  const found = await owner.act('groups.findChannels', { query: `بصره اخبار ${word}` });
+  expect(found.value.map(({ title }) => title)).toEqual([titles[0]]);
 });

@@ -1,8 +1,13 @@
+import sharp from 'sharp';
 import { previewKeyOf } from '@domain/media/file';
 import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
 import {
+  animation,
+  fadingVideo,
   hasLocation,
+  hdrVideo,
+  longScreenshot,
   looksOf,
   probed,
   taggedPhoto,
@@ -49,6 +54,44 @@ test.each([
   expect(await looksOf(await stored(previewKeyOf(video.mediaKey)))).toEqual({ ...size, top });
   expect(await codecsOf(await stored(video.mediaKey))).toEqual(codecs);
   expect(await hasLocation(await stored(video.mediaKey))).toBe(false);
+});
+
+async function posterColourOf(video) {
+  const { mediaKey } = must(await upload('video', video));
+  const { channels } = await sharp(await stored(previewKeyOf(mediaKey))).stats();
+  return channels.map(({ mean }) => mean);
+}
+
+test('a long screenshot stays wide enough to read', async () => {
+  expect(must(await upload('image', await longScreenshot()))).toMatchObject({
+    width: 793,
+    height: 10_576,
+  });
+});
+
+test.each(['gif', 'webp'])('an animated %s moves, in its preview too', async (format) => {
+  const { mediaKey, ...measures } = must(await upload('image', await animation(format)));
+  expect(measures).toMatchObject({ width: 120, height: 90 });
+  for (const key of [mediaKey, previewKeyOf(mediaKey)])
+    expect(await sharp(await stored(key)).metadata()).toMatchObject({
+      pages: 3,
+      height: 90,
+      delay: [300, 300, 300],
+    });
+});
+
+test.each(['arib-std-b67', 'smpte2084'])('HDR video in %s keeps its colours', async (transfer) => {
+  const near = (level) => expect.closeTo(level, -1.6);
+  expect(await posterColourOf(await hdrVideo(transfer))).toEqual([200, 100, 40].map(near));
+});
+
+test('a video that fades in has a picture for its poster', async () => {
+  expect(Math.min(...(await posterColourOf(await fadingVideo())))).toBeGreaterThan(50);
+});
+
+test.each(['mpeg4', 'libx264'])('an AVI of %s is converted', async (codec) => {
+  const { mediaKey } = must(await upload('video', await taggedVideo({ extension: 'avi', codec })));
+  expect(await codecsOf(await stored(mediaKey))).toEqual(['h264', 'aac']);
 });
 
 test('a video sent as a document keeps its codec and rotation, and loses its location', async () => {

@@ -240,7 +240,7 @@ describe('a verdict', () => {
     );
     expect(await textsOnServer(groupId)).toEqual([]);
     expect(await read(paths.member(groupId, owner.id))).toMatchObject({ ended: 'closed' });
-    expect((await colleague.act('groups.join', { groupId })).reason).toBe('invite-invalid');
+    expect((await colleague.act('groups.join', { groupId })).reason).toBe('group-closed');
 
     await age(db.doc(paths.conversation(groupId)), 32 * DAY_MS);
     await sweepClosedGroups(server);

@@ -18,6 +18,7 @@ function maySend(overrides = {}, userId = 'owner', chatId = CHAT) {
 describe('a message', () => {
   test.each([
     ['4,000 Arabic letters', saying('س'.repeat(4000))],
+    ['4,000 vowelled letters, flags and joined emoji', saying('بِّ🇮🇶👩🏽‍🍳❤️'.repeat(1000))],
     ['4,000 emoji', saying('🌹'.repeat(4000))],
     ['a first try 29 days ago', { firstTriedAt: inDays(-29) }],
   ])('may have %s', async (_name, overrides) => {
@@ -26,6 +27,7 @@ describe('a message', () => {
 
   test.each([
     ['4,001 characters', saying('س'.repeat(4001))],
+    ['32,000 marks on one letter', saying(`a${'\u0301'.repeat(32_000)}`)],
     ['4,001 emoji', saying('🌹'.repeat(4001))],
     ['no text', saying('')],
     ['a list as its text', saying(['a'])],

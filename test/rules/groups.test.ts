@@ -225,3 +225,22 @@ test('once last seen is off, another device’s heartbeat cannot bring it back',
   );
   expect(await mayMerge('owner', path, { isOnline: true, seenAt: serverTimestamp() })).toBe(false);
 });
+
+test('one query reads many groups, but only those on the member’s own list', async () => {
+  await seed({
+    [paths.groupList('peer')]: { ids: [GROUP, CHANNEL] },
+    [paths.groupList('owner')]: { ids: [GROUP, 'group-other'] },
+  });
+  const mayRead = (userId, ...constraints) =>
+    isAllowed(getDocs(query(collectionGroup(clientOf(userId), 'messages'), ...constraints)));
+  const among = (...ids) => where('conversationId', 'in', ids);
+  expect(await mayRead('peer', among(GROUP, CHANNEL), limit(25))).toBe(true);
+  const refused = await Promise.all([
+    mayRead('peer', among(GROUP, 'group-other'), limit(25)),
+    mayRead('peer', among(GROUP, 'one_another'), limit(25)),
+    mayRead('peer', among(GROUP)),
+    mayRead('peer', limit(25)),
+    mayRead('stranger', among(GROUP), limit(25)),
+  ]);
+  expect(refused).toEqual(Array(5).fill(false));
+});

@@ -10,7 +10,7 @@ import { reconcile } from '@functions/ledger/reconcile';
 import { migrate } from '@functions/migrations/migrate';
 import { describeContent } from '@/i18n/describeContent';
 import { createLocale } from '@/i18n/locale';
-import { act, must } from '../../dev/samples/builders';
+import { act, must, writeHistory } from '../../dev/samples/builders';
 import { eventually, until } from '../support/eventually';
 import { db, newChat, newMember, newMemberOf, read } from '../support/fixtures';
 import { newGroup, post } from '../support/groups';
@@ -152,6 +152,7 @@ test('all that release 1 stored opens whole, and what it had not sent goes out',
   const stored = async (path) => (await project.db.doc(path).get()).data();
   const logged = jest.spyOn(logger, 'error');
   expect((await migrate(project)).format).toBe(2);
+  expect((await stored(paths.groupList(memberId))).ids).toContain(groupId);
 
   const phone = await startPhone({ id: memberId }, device, {
     ...(await routeTo(project)),
@@ -200,8 +201,12 @@ test('all that release 1 stored opens whole, and what it had not sent goes out',
   });
   expect(linesOn(phone, chatId)).not.toContain('Update Istikan to see this');
 
+  await writeHistory(project, groupId, [
+    { senderId: friendId, text: 'Since then', at: Date.now() },
+  ]);
   phone.goOnline();
   await eventually(async () => {
+    expect(phone.shown(groupId).at(-1)).toBe('Since then');
     expect(linesOn(phone, chatId).slice(-2)).toEqual(['هلو', 'Still to send']);
     expect(phone.wallet.payment.outcome.reason).toBe('payment-abandoned');
     expect((await stored(paths.reaction(groupId, messageId, memberId))).emoji).toBe('👍');

@@ -151,11 +151,19 @@ test('a message whose acknowledgement was lost, and that fell into a gap, leaves
   await phone.send(chatId, 'mine');
   await eventually(async () => expect(await textsOnServer(chatId)).toContain('mine'));
   const at = Date.now();
-  await writeHistory(server, chatId, numbered(1, 40).map((text, index) => ({ senderId: writer.id, text, at: at + index })));
+  await writeHistory(
+    server,
+    chatId,
+    numbered(1, 40).map((text, index) => ({ senderId: writer.id, text, at: at + index })),
+  );
   phone.goOnline();
   await phone.hasSentAll();
   await phone.loadsAll(chatId);
-  expect(phone.runOf(chatId).messages.map(({ content }) => content.text)).toEqual(['first', 'mine', ...numbered(1, 40)]);
+  expect(phone.runOf(chatId).messages.map(({ content }) => content.text)).toEqual([
+    'first',
+    'mine',
+    ...numbered(1, 40),
+  ]);
 });
 
 test('a list asked for on a connection that has gone silent arrives after a reconnect', async () => {

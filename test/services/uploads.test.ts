@@ -123,6 +123,32 @@ test.each([
   },
 );
 
+test('5 MB arrive over a link that carries 150 KB between cuts, and use no attempt', async () => {
+  const { chatId, a, b } = await twoPhones();
+  const bytes = randomBytes(10 * CHUNK_BYTES);
+  const { files } = a.device;
+  const { sendRange } = files;
+  let [carriedBytes, wastedBytes, mostAttempts] = [0, 0, 0];
+  files.sendRange = async (uri, range, ...rest) => {
+    carriedBytes += range.length;
+    if (carriedBytes <= 150_000) return sendRange(uri, range, ...rest);
+    wastedBytes += 150_000 - (carriedBytes - range.length);
+    carriedBytes = 0;
+    throw new Error('Cut');
+  };
+  a.member.chats.store.subscribe(
+    ({ outbox }) => (mostAttempts = Math.max(mostAttempts, outbox[0]?.attempts ?? 0)),
+  );
+  await a.member.chats.outbox.send(
+    chatId,
+    must(await a.member.media.prepare(files.picked('document', bytes))),
+  );
+
+  const [{ content }] = await messagesOn(b, chatId, ['document']);
+  expect(bytes.equals(await server.bucket.read(content.mediaKey))).toBe(true);
+  expect([mostAttempts, wastedBytes < bytes.length / 3]).toEqual([0, true]);
+});
+
 test('a file that the server refuses stays in the outbox with its reason, across a restart', async () => {
   const { chatId, a } = await twoPhones();
   await sendFile(a, chatId, 'video');

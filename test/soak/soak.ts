@@ -2,6 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { InvalidArgumentError, program } from 'commander';
 import { chunk, range, sumBy } from 'es-toolkit';
+import { listenStream } from '../support/grpcRelay';
 import { rememberScrypt } from '../support/rememberedScrypt';
 import { FINDING_KINDS } from '../support/simulation/audit';
 import { dealFaults, shareOf } from '../support/simulation/plan';
@@ -20,13 +21,14 @@ function wholeNumber(typed) {
   return Number(typed);
 }
 
-const { seed, messages, payments, round } = program
+const { seed, messages, payments, round, bare } = program
   .name('npm run soak --')
   .description('Sends messages and payments through faults, and fails if any goes wrong.')
   .option('--seed <number>', 'decides who meets which fault, and when', wholeNumber, randomInt(1e6))
   .option('--messages <count>', 'how many are sent', wholeNumber, 10_000)
   .option('--payments <count>', 'how many are paid', wholeNumber, 2000)
   .option('--round <number>', 'run only this round', wholeNumber)
+  .option('--bare', 'make up for none of the faults in the emulator’s listen stream')
   .parse()
   .opts();
 
@@ -62,6 +64,7 @@ async function soak() {
   return reports.length > 0 && findings.length === 0;
 }
 
+listenStream.isBare = Boolean(bare);
 rememberScrypt();
 // The Firebase SDKs keep idle gRPC channels open.
 soak().then((isSound) => process.exit(isSound ? 0 : 1));

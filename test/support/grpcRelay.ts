@@ -52,9 +52,10 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
     }
 
     if (headers[':path'].endsWith('/RunAggregationQuery')) grpc.documentsRead += 1;
-    const far = headers[':path'].endsWith('/Listen') && !listenStream.isBare
-      ? createListenRelay(openStream, reply, grpc)
-      : openStream().on('data', (data) => afterLag(() => reply(data)));
+    const far =
+      headers[':path'].endsWith('/Listen') && !listenStream.isBare
+        ? createListenRelay(openStream, reply, grpc)
+        : openStream().on('data', (data) => afterLag(() => reply(data)));
     const hangUp = once(() => far.end());
     near
       .on('data', (data) => passesRequests() && far.write(data))

@@ -35,7 +35,8 @@ function differencesFor(id, grpc) {
     );
     // A query that finds nothing is billed as one read.
     const fewestBilled = Number(news.some((one) => typeOf(one) === 'ADD'));
-    if (id < FIRST_PROBE_ID) grpc.documentsRead += Math.max(news.filter(nameOf).length, fewestBilled);
+    if (id < FIRST_PROBE_ID)
+      grpc.documentsRead += Math.max(news.filter(nameOf).length, fewestBilled);
     return [
       ...gone.map((document) => ({ documentRemove: { document, removedTargetIds: [id] } })),
       ...news,

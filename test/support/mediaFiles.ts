@@ -5,6 +5,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 
 const run = promisify(execFile);
@@ -93,3 +94,37 @@ export async function hasLocation(bytes) {
   if (picture) return String(picture.xmp).includes('20.7654');
   return /"location/i.test(JSON.stringify(await probed(bytes)));
 }
+
+export function longScreenshot() {
+  const lines = range(120).map(
+    (line) =>
+      `<text x="60" y="${80 + 120 * line}" font-size="44">Line ${line + 1} of a long screenshot</text>`,
+  );
+  const page = `<svg width="1080" height="14400"><rect width="1080" height="14400" fill="white"/>${lines.join('')}</svg>`;
+  return sharp(Buffer.from(page)).png({ compressionLevel: 1 }).toBuffer();
+}
+
+/** A black H on a clear ground, in over a megabyte. */
+export function lettersOnClear() {
+  const letter = `<svg width="560" height="560"><path d="M180 140v280M180 280h200M380 140v280" stroke="black" stroke-width="50"/></svg>`;
+  return sharp(Buffer.from(letter)).png({ compressionLevel: 0 }).toBuffer();
+}
+
+export function animation(format) {
+  const frames = ['red', 'green', 'blue'].map((background) => ({
+    create: { width: 120, height: 90, channels: 3, background },
+  }));
+  return sharp(frames, { join: { animated: true } })
+    .toFormat(format, { delay: 300 })
+    .toBuffer();
+}
+
+/** An orange of (200, 100, 40), as a phone records it in HDR. */
+export const hdrVideo = (transfer) =>
+  ffmpeg(
+    'mp4',
+    `-f lavfi -i color=0xc86428:s=64x64:r=5,format=gbrp,zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:npl=203:r=tv,format=yuv420p10le -t 1 -c:v libx265 -x265-params log-level=none -color_trc ${transfer} -color_primaries bt2020 -colorspace bt2020nc`,
+  );
+
+export const fadingVideo = () =>
+  ffmpeg('mp4', '-f lavfi -i smptebars=s=160x120:r=10,fade=in:st=0.5:d=1 -t 3 -pix_fmt yuv420p');

@@ -16,6 +16,7 @@ export function createMemoryFiles() {
     },
     uriOf: async (path) => (disk.has(path) ? path : null),
     sizeOf: async (uri) => disk.get(uri).length,
+    read: async (uri, { start, length }) => disk.get(uri).subarray(start, start + length),
     copyIn: async (uri, path) => void disk.set(path, disk.get(uri)),
     async download(url, path, { signal }, headers) {
       const reply = await fetch(url, { headers, signal });

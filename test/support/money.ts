@@ -8,7 +8,7 @@ import { appointAgent } from '@functions/admin/roles';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { createServer } from '@functions/platform/server';
 import { must, adminContextOf } from '../../dev/samples/builders';
-import { CASH_POINT, newMember, newMemberOf, PIN, read, server } from './fixtures';
+import { CASH_POINT, newMember, newMemberOf, PIN, ports, read, server } from './fixtures';
 
 export { newMemberOf };
 
@@ -97,4 +97,11 @@ export function countingTransactions(project) {
     return runTransaction(...args);
   };
   return tally;
+}
+
+export function emptyProject({ projectId }) {
+  const documents = `projects/${projectId}/databases/(default)/documents`;
+  return fetch(`http://127.0.0.1:${ports.firestore}/emulator/v1/${documents}`, {
+    method: 'DELETE',
+  });
 }

@@ -55,10 +55,10 @@ function updateRecord(server: Server, { id, callerId, calleeId }: CallRecord): P
     writes.update(stored.ref, callRecordSchema.partial().encode(outcome), unchangedSince(stored));
     if (!outcome.ending || !(await checkReach(db, callerId, calleeId, 'whoCanCall')).ok) return;
 
-    const { state } = outcome;
+    const { state, ending } = outcome;
     postMessage(db, writes, await openDirectChat(server, writes, callerId, calleeId), {
       senderId: callerId,
-      content: { kind: 'call', media: call.media, state, durationMs: durationOf(outcome) },
+      content: { kind: 'call', media: call.media, state, ending, durationMs: durationOf(outcome) },
     });
   });
 }

@@ -2,10 +2,10 @@
 import { groupPreviewSchema } from '@domain/groups/group';
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
-import { termOf } from '@domain/searchTerms';
 import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { searchByName } from '../platform/searchByName';
 
 const MAX_FOUND = 30;
 
@@ -13,14 +13,8 @@ export const findChannels: Handler<'groups.findChannels'> = {
   rateLimit: perHour(600),
   allowsSuspended: true,
   async run({ db }, _caller, { query }) {
-    const term = termOf(query);
-    if (term === null) return succeed([]);
-    const { docs } = await db
-      .collection(collections.conversations)
-      .where('searchTerms', 'array-contains', term)
-      .orderBy('memberCount', 'desc')
-      .limit(MAX_FOUND)
-      .get();
+    const largestFirst = db.collection(collections.conversations).orderBy('memberCount', 'desc');
+    const docs = await searchByName(largestFirst, query, MAX_FOUND);
     return succeed(
       docs.flatMap(
         (found) => decodeItem(found, groupPreviewSchema, { ...found.data(), id: found.id }) ?? [],

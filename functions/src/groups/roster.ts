@@ -4,7 +4,12 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { Membership } from '@domain/chats/conversation';
 import { cursorSchema, NO_MARKS } from '@domain/chats/receipts';
-import { MAX_GROUP_MEMBERS, MAX_GROUPS_PER_MEMBER, plainRoleIn, typeOfGroup } from '@domain/groups/group';
+import {
+  MAX_GROUP_MEMBERS,
+  MAX_GROUPS_PER_MEMBER,
+  plainRoleIn,
+  typeOfGroup,
+} from '@domain/groups/group';
 import { collections, paths } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { membershipDocument } from '../chats/membership';
@@ -28,7 +33,11 @@ export async function mayJoinAnother(db: Firestore, userId: string): Promise<boo
 }
 
 /** The rules check this list, so that one query can ask for the messages of thirty groups. */
-export function writeGroupList({ db, writes, group }: GroupWrites, userId: string, isMember: boolean): void {
+export function writeGroupList(
+  { db, writes, group }: GroupWrites,
+  userId: string,
+  isMember: boolean,
+): void {
   const ids = isMember ? FieldValue.arrayUnion(group.id) : FieldValue.arrayRemove(group.id);
   writes.set(db.doc(paths.groupList(userId)), { ids }, { merge: true });
 }

@@ -2,14 +2,15 @@
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { chunk, isSubset } from 'es-toolkit';
-import { CHUNK_BYTES, chunksOf, previewKeyOf, type StoredFile } from '@domain/media/file';
+import { chunk } from 'es-toolkit';
+import { CHUNK_BYTES, previewKeyOf, type StoredFile } from '@domain/media/file';
 import { refuse, succeed, type Result } from '@domain/result';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import type { Bucket } from '../platform/s3Bucket';
 import type { Server } from '../platform/server';
 import { CLEANERS } from './clean/cleaners';
 import { dropUpload } from './release';
+import { chunksOfUpload } from './uploadPlan';
 import { chunkPrefixOf, readUpload, removeObjects, type UploadRecord } from './uploads';
 import { inWorkFolder } from './workFolder';
 
@@ -24,8 +25,9 @@ async function store(
   { key, kind, declaredBytes }: UploadRecord,
   folder: string,
 ): Promise<Result<StoredFile>> {
-  const names = chunksOf(declaredBytes).map(({ start }) => chunkPrefixOf(key) + start);
-  if (!isSubset(await bucket.list(chunkPrefixOf(key)), names)) return refuse('file-damaged');
+  const chunks = chunksOfUpload({ key, declaredBytes }, await bucket.list(chunkPrefixOf(key)));
+  if (!chunks.every(({ hasArrived }) => hasArrived)) return refuse('file-damaged');
+  const names = chunks.map(({ name }) => name);
   const received = path.join(folder, 'received');
   const highWaterMark = READS_AT_ONCE * CHUNK_BYTES;
   await pipeline(bytesOf(bucket, names), createWriteStream(received, { highWaterMark }));

@@ -6,18 +6,18 @@ import { planUpload } from './uploadPlan';
 import { ABANDONED_AFTER_MS, chunkPrefixOf, readOwnUpload } from './uploads';
 
 export const resumeUpload: Handler<'media.resumeUpload'> = {
-  rateLimit: perHour(1200),
+  rateLimit: perHour(3600),
   allowsNoProfile: true,
-  async run({ bucket, db, now }, { userId }, { key }) {
+  async run({ bucket, db, now }, { userId }, { key, chunkBytes }) {
     if (!bucket) return refuse('media-unavailable');
     const upload = await readOwnUpload(db, key, userId);
     if (!upload.ok) return upload;
-    if (upload.value.file) return succeed({ key, missing: [] });
+    if (upload.value.file) return succeed({ key, missing: [], missingBytes: 0 });
 
     const [arrivedNames] = await Promise.all([
       bucket.list(chunkPrefixOf(key)),
       upload.value.snapshot.ref.update({ checkAt: new Date(now() + ABANDONED_AFTER_MS) }),
     ]);
-    return succeed(await planUpload(bucket, upload.value, arrivedNames, now()));
+    return succeed(await planUpload(bucket, { ...upload.value, chunkBytes }, arrivedNames, now()));
   },
 };

@@ -13,7 +13,7 @@ export const startUpload: Handler<'media.startUpload'> = {
   rateLimit: perHour(600),
   // A profile's photo is uploaded before the profile is made.
   allowsNoProfile: true,
-  async run(server, { userId }, { kind, sizeBytes: declaredBytes }) {
+  async run(server, { userId }, { kind, sizeBytes: declaredBytes, chunkBytes }) {
     const { bucket, db, now } = server;
     if (!bucket) return refuse('media-unavailable');
     const size = checkFileSize(declaredBytes);
@@ -34,6 +34,6 @@ export const startUpload: Handler<'media.startUpload'> = {
         checkAt: now() + ABANDONED_AFTER_MS,
       }),
     );
-    return succeed(await planUpload(bucket, { key, declaredBytes }, [], now()));
+    return succeed(await planUpload(bucket, { key, declaredBytes, chunkBytes }, [], now()));
   },
 };

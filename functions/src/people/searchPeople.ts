@@ -3,8 +3,8 @@ import { accountSchema } from '@domain/account/account';
 import { isMinor } from '@domain/account/birthDate';
 import { parseUsername, type Person } from '@domain/account/profile';
 import { collections, paths } from '@domain/paths';
-import { termOf } from '@domain/searchTerms';
 import { decodeItem, readAll } from '../platform/documents';
+import { searchByName } from '../platform/searchByName';
 import type { Server } from '../platform/server';
 import { lookUpPeople } from './directory';
 import { blockedAmong } from './blocks';
@@ -17,14 +17,7 @@ export async function searchPeople(
   searcherId: string,
   query: string,
 ): Promise<Person[]> {
-  const term = termOf(query);
-  if (term === null) return [];
-  const { docs } = await db
-    .collection(collections.usernames)
-    .where('searchTerms', 'array-contains', term)
-    .select()
-    .limit(MAX_FOUND)
-    .get();
+  const docs = await searchByName(db.collection(collections.usernames), query, MAX_FOUND);
 
   const typed = parseUsername(query);
   const username = typed.ok ? typed.value : null;

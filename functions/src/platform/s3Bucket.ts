@@ -31,7 +31,6 @@ export interface Bucket {
   write(name: string, source: Buffer | string): Promise<number>;
   copy(fromName: string, toName: string): Promise<void>;
   remove(name: string): Promise<void>;
-  /** The first 1,000 names. */
   list(prefix: string): Promise<string[]>;
 }
 
@@ -60,6 +59,17 @@ export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucke
     return bytes;
   }
 
+  // An answer holds up to 1,000 names.
+  async function list(prefix: string, after?: string): Promise<string[]> {
+    const query = { 'list-type': '2', prefix, ...(after && { 'start-after': after }) };
+    const xml = String(await send('', { method: 'GET', query }));
+    // Our names hold nothing that XML escapes.
+    const names = xml.match(/(?<=<Key>)[^<]+/g) ?? [];
+    return xml.includes('<IsTruncated>true')
+      ? [...names, ...(await list(prefix, names.at(-1)))]
+      : names;
+  }
+
   return {
     sign,
     read: (name) => send(name, { method: 'GET' }),
@@ -78,10 +88,6 @@ export function createS3Bucket({ bucketUrl, ...credentials }: S3Settings): Bucke
     async remove(name) {
       await send(name, { method: 'DELETE' });
     },
-    async list(prefix) {
-      const xml = await send('', { method: 'GET', query: { 'list-type': '2', prefix } });
-      // Our names hold nothing that XML escapes.
-      return xml.toString().match(/(?<=<Key>)[^<]+/g) ?? [];
-    },
+    list: (prefix) => list(prefix),
   };
 }

@@ -4,26 +4,23 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { collections } from '@domain/paths';
 import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { succeed } from '@domain/result';
-import { termOf, termsOf } from '@domain/searchTerms';
+import { isFoundBy, termsOf } from '@domain/searchTerms';
 import { foldTyped } from '@domain/text';
 import { blockedAmong } from '../people/blocks';
 import { searchPeople } from '../people/searchPeople';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { searchByName } from '../platform/searchByName';
 
 const REELS_READ = 20;
 const MAX_HASHTAGS = 8;
 
 async function searchHashtags(db: Firestore, searcherId: string, query: string): Promise<string[]> {
-  const term = termOf(query);
-  if (term === null) return [];
-  const { docs } = await db
+  const hottestFirst = db
     .collection(collections.reels)
-    .where('searchTerms', 'array-contains', term)
     .orderBy('heat', 'desc')
-    .select('authorId', 'caption')
-    .limit(REELS_READ)
-    .get();
+    .select('authorId', 'caption', 'searchTerms');
+  const docs = await searchByName(hottestFirst, query, REELS_READ);
 
   const unwanted = await blockedAmong(
     db,
@@ -34,7 +31,7 @@ async function searchHashtags(db: Firestore, searcherId: string, query: string):
   const matching = docs
     .filter((reel) => !unwanted.has(reel.get('authorId')))
     .flatMap((reel) => hashtagsOf(String(reel.get('caption'))))
-    .filter((hashtag) => termsOf(hashtag).includes(term));
+    .filter((hashtag) => isFoundBy(query, termsOf(hashtag)));
   return uniqBy(matching, hashtagKeyOf).slice(0, MAX_HASHTAGS);
 }
 

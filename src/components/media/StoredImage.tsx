@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { previewKeyOf } from '@domain/media/file';
+import { INK } from '@/config/palette';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
 import type { MessageRef } from '@/types/media';
 
@@ -26,7 +27,12 @@ export function StoredImage({ mediaKey, isWhole, messageRef, fit = 'cover' }: Pr
       cachePolicy="memory"
       contentFit={fit}
       recyclingKey={messageRef?.messageId ?? mediaKey}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, fit === 'cover' && styles.onWhite]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // As the server will lay a see-through picture that is still on its way.
+  onWhite: { backgroundColor: INK.white },
+});

@@ -9,6 +9,7 @@ import { CORNER, SPACE } from '@/config/metrics';
 import { INK_COLOURS, plateFor } from '@/config/sceneColours';
 import { SCENE_FONTS } from '@/config/sceneFonts';
 import { useSceneFonts } from '@/hooks/statuses/useSceneFonts';
+import { forDrawing } from '@/i18n/forDrawing';
 
 const LARGEST_OVER_MEDIA = 38;
 
@@ -39,7 +40,7 @@ export function SceneLettering({ lettering, scale, isOverMedia }: Props): ReactN
   return (
     <View style={[styles.sheet, { transform }]}>
       <Text testID="lettering" allowFontScaling={false} style={[styles.text, look]}>
-        {text}
+        {forDrawing(text, look.writingDirection)}
       </Text>
     </View>
   );

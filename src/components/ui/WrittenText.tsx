@@ -18,6 +18,7 @@ export function WrittenText({
   return (
     <Text
       {...rest}
+      text={text}
       align={direction === layout ? 'start' : 'end'}
       style={[styles.block, styles[direction], style]}
     >

@@ -21,7 +21,7 @@ export function useChatSettings(chatId: string): ChatControls {
 
   function clear(options?: { andDelete: true }): void {
     for (const { id, conversationId, stage } of store.getState().outbox) {
-      if (conversationId === chatId && stage === 'failed') outbox.discard(id);
+      if (conversationId === chatId && stage !== 'sent') outbox.discard(id);
     }
     settings.clear(chatId, options);
   }
@@ -34,6 +34,7 @@ export function useChatSettings(chatId: string): ChatControls {
     clear: () => clear(),
     remove() {
       drafts.save(chatId, '');
+      drafts.replyTo(chatId, undefined);
       clear({ andDelete: true });
     },
   };

@@ -9,6 +9,7 @@ import { createRowsSelector, type MessageRow } from '@/services/chats/messageRow
 import type { Outbox } from '@/services/chats/outbox';
 import { shownRunOf } from '@/services/chats/shownRun';
 import { unreadAfterOf } from '@/services/chats/summaries';
+import type { Outgoing } from '@/stores/chatsStore';
 import { useNow } from '../useClock';
 import { useIsInForeground } from '../useIsInForeground';
 import { useIsMemberOf } from './useChat';
@@ -47,7 +48,10 @@ export function useConversation(chatId: string): Conversation {
   const selectRows = useMemo(() => {
     // The divider stays where it was on opening, though the messages below it are now read.
     const chat = store.getState().summaries[chatId];
-    const unread = chat && { after: unreadAfterOf(chat), upTo: chat.missed ? now() : chat.activeAt };
+    const unread = chat && {
+      after: unreadAfterOf(chat),
+      upTo: chat.missed ? now() : chat.activeAt,
+    };
     return createRowsSelector(chatId, { myId, unread });
   }, [store, chatId, myId, now]);
   const { rows = null, hasOlder = false, hasNewer = false } = useStore(store, selectRows) ?? {};
@@ -69,7 +73,10 @@ export function useConversation(chatId: string): Conversation {
   useEffect(() => {
     if (hasOlder || hasNewer) timeline.fillScreen(chatId);
   }, [timeline, chatId, hasOlder, hasNewer, rowCount]);
-  const markSeen = useCallback((upTo: Instant) => timeline.markSeen(chatId, upTo), [timeline, chatId]);
+  const markSeen = useCallback(
+    (upTo: Instant) => timeline.markSeen(chatId, upTo),
+    [timeline, chatId],
+  );
 
   return {
     rows,
@@ -85,6 +92,12 @@ export function useConversation(chatId: string): Conversation {
 
 export function useOutboxActions(): Pick<Outbox, 'retry' | 'discard'> {
   return useMember().chats.outbox;
+}
+
+export function useUnsentMessage(messageId: string | null): Outgoing | undefined {
+  return useStore(useMember().chats.store, ({ outbox }) =>
+    outbox.find(({ id }) => id === messageId),
+  );
 }
 
 export function useHasReceived(chatId: string): boolean {

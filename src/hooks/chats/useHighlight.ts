@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { wordsOf } from '@domain/chats/content';
 import type { Message } from '@domain/chats/message';
-import { foldForSearch } from '@domain/people/search';
+import { foldForSearch, matcherOf } from '@domain/people/search';
 import { DONE } from '@domain/result';
 import { useMember } from '@/context/services';
 import { shownRunOf } from '@/services/chats/shownRun';
@@ -36,16 +36,12 @@ export function useChatSearch(chatId: string): ChatSearch {
   );
   const folded = useMemo(
     () =>
-      messages
-        .map(({ id, content }) => ({ id, words: foldForSearch(wordsOf(content)) }))
-        .reverse(),
+      messages.map(({ id, content }) => ({ id, words: foldForSearch(wordsOf(content)) })).reverse(),
     [messages],
   );
 
-  const wanted = foldForSearch(query ?? '');
-  const matchIds = folded
-    .filter(({ words }) => wanted && words.includes(wanted))
-    .map(({ id }) => id);
+  const matches = matcherOf(query ?? '');
+  const matchIds = folded.filter(({ words }) => matches(words)).map(({ id }) => id);
   const position = Math.max(0, matchIds.indexOf(chosenId ?? ''));
   return {
     query,

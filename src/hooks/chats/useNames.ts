@@ -33,5 +33,9 @@ export function useNoticeText(chatId: string, actorId: string, notice: ChatNotic
   const nameOf = (id: string): string => names[userIds.indexOf(id)] || locale.t('notices.someone');
   const othersVoice = typeOfChat(chatId) === 'channel' ? 'byChannel' : 'byOther';
   const voice = actorId === userId ? 'byMe' : othersVoice;
-  return describeNotice(notice, { voice, actorName: nameOf(actorId), nameOf }, locale);
+  return describeNotice(
+    notice,
+    { voice, actorName: nameOf(actorId), readerId: userId, nameOf },
+    locale,
+  );
 }

@@ -30,7 +30,6 @@ export function useReplyingTo(chatId: string): string | undefined {
 }
 
 export function useSetReplyingTo(chatId: string): (messageId: string | undefined) => void {
-  const { store } = useMember().chats;
-  return (messageId) =>
-    store.setState(({ replyingTo }) => ({ replyingTo: { ...replyingTo, [chatId]: messageId } }));
+  const { drafts } = useMember().chats;
+  return (messageId) => drafts.replyTo(chatId, messageId);
 }

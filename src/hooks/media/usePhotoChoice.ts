@@ -4,7 +4,7 @@ import { refuse, type Result } from '@domain/result';
 import { useMember } from '@/context/services';
 import type { PickedFile } from '@/types/media';
 
-const PHOTO_PIXELS = 1024;
+const PHOTO_SIDE = 1024;
 
 export interface PhotoChoice {
   /** Of the photo to show. */
@@ -30,7 +30,7 @@ export function usePhotoChoice(currentKey: string | null = null): PhotoChoice {
     photoKey,
     isChanged: photoKey !== currentKey,
     async choose(picked) {
-      const photo = await media.prepare(picked, { longestSide: PHOTO_PIXELS });
+      const photo = await media.prepare(picked, { side: PHOTO_SIDE });
       if (photo.ok) setChange({ localKey: photo.value.mediaKey });
       return photo;
     },

@@ -11,11 +11,12 @@ import { useSendContent } from './useSendContent';
 
 interface FileDraft {
   files: PickedFile[];
-  caption: string;
+  /** By each file's URI. */
+  captions: Record<string, string>;
   /** Of the file being compressed. */
   progress: number;
   send: RunningAction<[]>;
-  setCaption(caption: string): void;
+  setCaption(file: PickedFile, caption: string): void;
   remove(file: PickedFile): void;
 }
 
@@ -24,7 +25,7 @@ export function useSendFiles(chatId: string, picked: PickedFile[]): FileDraft {
   const { removeTemporary } = useAppServices().device.files;
   const sendContent = useSendContent(chatId);
   const [files, setFiles] = useState(picked.slice(0, MAX_FILES_AT_ONCE));
-  const [caption, setCaption] = useState('');
+  const [captions, setCaptions] = useState<Record<string, string>>({});
   const [progress, onProgress] = useState(0);
   const stopper = useRef<AbortController | null>(null);
   useEffect(
@@ -48,12 +49,11 @@ export function useSendFiles(chatId: string, picked: PickedFile[]): FileDraft {
   }
 
   const send = useAction(async () => {
-    const text = isBlank(caption) ? succeed('') : parseMessageText(caption);
-    if (!text.ok) return text;
     for (const file of files) {
-      const sent = await sendOne(file, file === files[0] ? text.value : '');
+      const caption = captions[file.uri] ?? '';
+      const text = isBlank(caption) ? succeed('') : parseMessageText(caption);
+      const sent = text.ok ? await sendOne(file, text.value) : text;
       if (!sent.ok) return sent;
-      setCaption('');
       drop(file);
     }
     return DONE;
@@ -64,5 +64,8 @@ export function useSendFiles(chatId: string, picked: PickedFile[]): FileDraft {
     drop(file);
   }
 
-  return { files, caption, progress, send, setCaption, remove };
+  const setCaption: FileDraft['setCaption'] = ({ uri }, caption) =>
+    setCaptions((all) => ({ ...all, [uri]: caption }));
+
+  return { files, captions, progress, send, setCaption, remove };
 }

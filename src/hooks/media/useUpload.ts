@@ -8,7 +8,7 @@ export interface RunningUpload {
   cancel(): void;
 }
 
-/** Null once the message itself is on its way, when it can no longer be called back. */
+/** Null once it has failed, or the message itself is on its way. */
 export function useUpload(messageId: string, key: string): RunningUpload | null {
   const { chats, media } = useMember();
   const progress = useStore(media.store, ({ uploaded }) => uploaded[key] ?? 0);
@@ -16,7 +16,10 @@ export function useUpload(messageId: string, key: string): RunningUpload | null 
     chats.store,
     ({ outbox }) =>
       isLocalKey(key) &&
-      outbox.some(({ id, firstTriedAt }) => id === messageId && firstTriedAt === null),
+      outbox.some(
+        ({ id, stage, firstTriedAt }) =>
+          id === messageId && stage !== 'failed' && firstTriedAt === null,
+      ),
   );
   return isUploading ? { progress, cancel: () => chats.outbox.discard(messageId) } : null;
 }

@@ -12,7 +12,7 @@ import { useIsInForeground } from '../useIsInForeground';
 
 const SAVE_AFTER_MS = 300;
 // As wide as a phone's screen, and half the bytes of a chat's photo.
-const PHOTO_PIXELS = 1440;
+const PHOTO_SIDE = 1440;
 
 export interface Draft<Made> {
   work: Made;
@@ -88,7 +88,7 @@ export function useDraft<Made extends WorkOf<'post' | 'status'>>(
     },
     async addFile(picked, onProgress) {
       const { signal } = stopper.current;
-      const file = await prepare(picked, { longestSide: PHOTO_PIXELS, onProgress, signal });
+      const file = await prepare(picked, { side: PHOTO_SIDE, onProgress, signal });
       files.removeTemporary(picked.uri);
       if (!file.ok || !signal.aborted) return file;
       await uploads.release(file.value.mediaKey);

@@ -44,6 +44,8 @@ export const calls: Translation<typeof source> = {
   outgoing: 'صادرة',
   missed: 'فائتة',
   ongoing: 'جارية',
+  busy: 'الخط مشغول',
+  cancelled: 'ملغاة',
   callBack: 'معاودة الاتصال',
   emptyTitle: 'لا مكالمات بعد',
   noMatches: 'لم نجد مكالمات',

@@ -20,6 +20,8 @@ export const messages: Translation<typeof source> = {
   forwardLimit: 'اختر حتى {{max, grouped}} محادثات.',
   copy: 'نسخ',
   copied: 'تم النسخ',
+  cancelSending: 'إلغاء الإرسال',
+  readMore: 'اقرأ المزيد',
   deleteTitle: 'حذف هذه الرسالة؟',
   deleteHelp: 'لا يمكن التراجع عن ذلك.',
   deleteForMe: 'حذف لديّ',

@@ -6,7 +6,13 @@ export const notices: Translation<typeof source> = {
   generic: 'تم تحديث المحادثة',
   anAdmin: 'أحد المشرفين',
   someone: 'شخص ما',
-  addedYou: '{{actor}} أضافك',
+  toMe: {
+    added: '{{actor}} أضافك',
+    addedWithOthers: '{{actor}} أضافك مع {{names}}',
+    demoted: '{{actor}} أعفاك من الإشراف',
+    promoted: '{{actor}} عيّنك مشرفاً',
+    removed: '{{actor}} أزالك',
+  },
   comma: '،',
   andMore: '{{names}} و{{more, grouped}} غيرهم',
   byMe: {

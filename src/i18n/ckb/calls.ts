@@ -44,6 +44,8 @@ export const calls: Translation<typeof source> = {
   outgoing: 'دەرچوو',
   missed: 'لەدەستچوو',
   ongoing: 'بەردەوامە',
+  busy: 'سەرقاڵ بوو',
+  cancelled: 'هەڵوەشێنرایەوە',
   callBack: 'پەیوەندیکردنەوە',
   emptyTitle: 'هێشتا هیچ پەیوەندییەک نییە',
   noMatches: 'هیچ پەیوەندییەک نەدۆزرایەوە',

@@ -20,6 +20,8 @@ export const messages: Translation<typeof source> = {
   forwardLimit: 'تا {{max, grouped}} گفتوگۆ هەڵبژێرە.',
   copy: 'کۆپی',
   copied: 'کۆپی کرا',
+  cancelSending: 'هەڵوەشاندنەوەی ناردن',
+  readMore: 'زیاتر بخوێنەوە',
   deleteTitle: 'ئەم نامەیە بسڕدرێتەوە؟',
   deleteHelp: 'ئەمە ناگەڕێتەوە.',
   deleteForMe: 'سڕینەوە بۆ خۆم',

@@ -6,7 +6,13 @@ export const notices: Translation<typeof source> = {
   generic: 'گفتوگۆکە نوێ کرایەوە',
   anAdmin: 'بەڕێوەبەرێک',
   someone: 'کەسێک',
-  addedYou: '{{actor}} تۆی زیاد کرد',
+  toMe: {
+    added: '{{actor}} تۆی زیاد کرد',
+    addedWithOthers: '{{actor}} تۆی لەگەڵ {{names}} زیاد کرد',
+    demoted: '{{actor}} تۆی لە بەڕێوەبەری لابرد',
+    promoted: '{{actor}} تۆی کرد بە بەڕێوەبەر',
+    removed: '{{actor}} تۆی دەرکرد',
+  },
   comma: '،',
   andMore: '{{names}} و {{more, grouped}} کەسی تر',
   byMe: {

@@ -41,6 +41,8 @@ export const calls = {
   outgoing: 'Outgoing',
   missed: 'Missed',
   ongoing: 'In progress',
+  busy: 'Busy',
+  cancelled: 'Cancelled',
   callBack: 'Call back',
   emptyTitle: 'No calls yet',
   noMatches: 'No calls found',

@@ -53,6 +53,8 @@ export const media = {
     'file-mislabelled': 'This file is not the photo, video or sound that it claims to be.',
     'file-missing': 'This file is no longer on the phone.',
     'file-too-large': 'A file can be up to 100 MB.',
+    'format-unsupported':
+      '{{fileFormat}} files cannot be converted here. In a chat, send it as a document.',
     'location-denied': 'Istikan needs your location to show where you are. Allow it in Settings.',
     'location-unknown': 'Your position could not be found. Turn location on and try again.',
     'media-gone': 'This file is no longer available.',

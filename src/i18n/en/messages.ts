@@ -17,6 +17,8 @@ export const messages = {
   forwardLimit: 'Choose up to {{max, grouped}} chats.',
   copy: 'Copy',
   copied: 'Copied',
+  cancelSending: 'Cancel sending',
+  readMore: 'Read more',
   deleteTitle: 'Delete this message?',
   deleteHelp: 'This cannot be undone.',
   deleteForMe: 'Delete for me',

@@ -3,7 +3,13 @@ export const notices = {
   generic: 'The chat was updated',
   anAdmin: 'An admin',
   someone: 'Someone',
-  addedYou: '{{actor}} added you',
+  toMe: {
+    added: '{{actor}} added you',
+    addedWithOthers: '{{actor}} added you, with {{names}}',
+    demoted: '{{actor}} dismissed you as admin',
+    promoted: '{{actor}} made you an admin',
+    removed: '{{actor}} removed you',
+  },
   comma: ',',
   andMore: '{{names}} and {{more, grouped}} more',
   byMe: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useChat } from '@/hooks/chats/useChat';
-import { useConversation, useHasReceived } from '@/hooks/chats/useConversation';
+import { useConversation, useHasReceived, useUnsentMessage } from '@/hooks/chats/useConversation';
 import { useTypistId } from '@/hooks/chats/usePeerPresence';
 import { useCachedMessage } from '@/hooks/chats/useQuote';
 import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useHighlight';
@@ -21,6 +21,7 @@ import { MessageToolbar } from './MessageToolbar';
 import { OfflineNotice } from './OfflineNotice';
 import { SearchHeader, SearchSteps } from './SearchInChat';
 import { StrangerNotice } from './StrangerNotice';
+import { UnsentToolbar } from './UnsentToolbar';
 
 function Messages(emphasis: Emphasis): ReactNode {
   const { t } = useLocale();
@@ -29,7 +30,9 @@ function Messages(emphasis: Emphasis): ReactNode {
   const { hasOlder, hasNewer } = conversation;
   if (rows?.length) return <MessageList {...emphasis} {...conversation} rows={rows} />;
   if (!rows || isCatchingUp || hasOlder || hasNewer)
-    return <View style={styles.waiting}>{rows && <GapHint side={hasNewer ? 'newer' : 'older'} />}</View>;
+    return (
+      <View style={styles.waiting}>{rows && <GapHint side={hasNewer ? 'newer' : 'older'} />}</View>
+    );
   return (
     <EmptyState
       icon="chatbubble-ellipses-outline"
@@ -48,6 +51,7 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
   const { quotedId, jumpTo } = useJumpToQuoted();
   const [selectedId, select] = useState<string | null>(null);
   const selected = useCachedMessage(chatId, selectedId);
+  const unsent = useUnsentMessage(selectedId);
   const [billAnswer, answerBill] = useState<BillAnswer | null>(null);
 
   const namesSenders = chat.type === 'group';
@@ -71,13 +75,14 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
         <OfflineNotice />
         {isFromStranger && chat.peerId && <StrangerNotice peerId={chat.peerId} />}
         <Messages
-          selectedId={selected?.id}
+          selectedId={(selected ?? unsent)?.id}
           spotlitId={quotedId ?? search.matchIds[search.position]}
           isSomeoneTyping={typistId !== null}
         />
         {selected && (
           <MessageToolbar key={selected.id} message={selected} onClose={() => select(null)} />
         )}
+        {unsent && !selected && <UnsentToolbar message={unsent} onClose={() => select(null)} />}
         <ConversationFoot chat={chat} isBlocked={isBlocked} />
         {billAnswer && <BillPrompt {...billAnswer} onClose={() => answerBill(null)} />}
       </SubPage>

@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RefusalCode } from '@domain/refusals';
-import { isTransient } from '@domain/result';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
@@ -20,17 +19,13 @@ export function FailureActions({ messageId, failure, words }: Props): ReactNode 
   const { t, explain } = useLocale();
   const { retry, discard } = useOutboxActions();
   const copy = useCopy();
-  // An unanswered write may still land, so only a refused message can honestly be deleted.
-  const wasRefused = !isTransient(failure);
   return (
     <View style={styles.failure}>
       <Text variant="subtitle" tone="danger" align="end">
         {explain({ reason: failure })}
       </Text>
       <View style={styles.actions}>
-        {wasRefused && (
-          <Pill label={t('common.delete')} tone="danger" onPress={() => discard(messageId)} />
-        )}
+        <Pill label={t('common.delete')} tone="danger" onPress={() => discard(messageId)} />
         {words !== '' && <Pill label={t('messages.copy')} onPress={() => copy(words)} />}
         <Pill isBlue label={t('chats.retry')} onPress={() => retry(messageId)} />
       </View>

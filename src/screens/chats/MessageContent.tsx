@@ -1,7 +1,9 @@
 // What is inside a bubble, by the kind of message.
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Content } from '@domain/chats/content';
 import type { MoneyCard } from '@domain/wallet/cards';
+import { LongText } from '@/components/LongText';
 import { GiftCard } from '@/components/wallet/GiftCard';
 import { CallBody } from '../calls/CallBody';
 import { DocumentBody } from '../media/DocumentBody';
@@ -9,7 +11,8 @@ import { LocationBody } from '../media/LocationBody';
 import { PictureBody } from '../media/PictureBody';
 import { VoiceBody } from '../media/VoiceBody';
 import { CardBody } from './CardBody';
-import { LinkedText } from './LinkedText';
+
+const OPENING = { characters: 700, lines: 16 };
 
 interface Props {
   chatId: string;
@@ -28,6 +31,14 @@ export function MessageContent({
   onLongPress,
 }: Props): ReactNode {
   const body = { messageRef: { conversationId: chatId, messageId }, isMine, onLongPress };
+  const words = 'text' in content && content.text !== '' && (
+    <LongText
+      {...OPENING}
+      text={content.text}
+      tone={isMine ? 'text' : 'onBlue'}
+      style={styles.words}
+    />
+  );
   switch (content.kind) {
     case 'deleted':
     case 'expired':
@@ -42,20 +53,20 @@ export function MessageContent({
       return (
         <>
           <CardBody {...content.subject} onLongPress={onLongPress} />
-          {content.text !== '' && <LinkedText text={content.text} isOnBlue={!isMine} />}
+          {words}
         </>
       );
     case 'gift':
       return <GiftCard gift={content.gift} isMine={isMine} onLongPress={onLongPress} />;
     case 'text':
-      return <LinkedText text={content.text} isOnBlue={!isMine} />;
+      return words;
     case 'document':
       return <DocumentBody {...body} content={content} />;
     case 'image':
     case 'video':
       return (
         <PictureBody {...body} content={content}>
-          {content.text !== '' && <LinkedText text={content.text} isOnBlue={!isMine} />}
+          {words}
         </PictureBody>
       );
     case 'location':
@@ -64,3 +75,7 @@ export function MessageContent({
       return <VoiceBody {...body} content={content} />;
   }
 }
+
+const styles = StyleSheet.create({
+  words: { alignSelf: 'stretch', overflow: 'hidden' },
+});

@@ -8,38 +8,19 @@ import { EMOJI } from '@domain/chats/reactions';
 import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Dock } from '@/components/ui/Dock';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CORNER, MIN_TARGET } from '@/config/metrics';
-import { INK, type Tone } from '@/config/palette';
+import { CORNER } from '@/config/metrics';
+import { INK } from '@/config/palette';
 import { useMe } from '@/hooks/account/useMe';
 import { useSetReplyingTo } from '@/hooks/chats/useQuote';
 import { useReactions } from '@/hooks/chats/useReactions';
 import { useCopy } from '@/hooks/useCopy';
 import { useLocale } from '@/i18n/locale';
-import type { IconName } from '@/types/icon';
 import { useConversationControls } from './conversationContext';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
-
-interface ToolProps {
-  icon: IconName;
-  label: string;
-  tone?: Tone;
-  onPress(): void;
-}
-
-function Tool({ icon, label, tone, onPress }: ToolProps): ReactNode {
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tool}>
-      <Icon name={icon} size={22} tone={tone} />
-      <Text variant="badge" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+import { Tool, toolStyles } from './Tool';
 
 export function MessageToolbar({
   message,
@@ -65,7 +46,7 @@ export function MessageToolbar({
   return (
     <>
       <Dock label={t('messages.actions')} onClose={onClose}>
-        <View style={styles.row}>
+        <View style={toolStyles.row}>
           {mayReact &&
             isSaid(content) &&
             EMOJI.map((emoji) => (
@@ -75,7 +56,7 @@ export function MessageToolbar({
                 aria-checked={emoji === mine}
                 aria-label={t('messages.reactWith', { emoji })}
                 onPress={closeAnd(() => toggle(emoji))}
-                style={[styles.tool, emoji === mine && styles.chosen]}
+                style={[toolStyles.tool, emoji === mine && styles.chosen]}
               >
                 <Text variant="digit" align="center" allowFontScaling={false}>
                   {emoji}
@@ -83,7 +64,7 @@ export function MessageToolbar({
               </Touchable>
             ))}
         </View>
-        <View style={styles.row}>
+        <View style={toolStyles.row}>
           {mayReply && isSaid(content) && (
             <Tool
               icon="arrow-undo-outline"
@@ -138,7 +119,5 @@ export function MessageToolbar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  tool: { flex: 1, minHeight: MIN_TARGET + 4, alignItems: 'center', justifyContent: 'center' },
   chosen: { borderRadius: CORNER.round, backgroundColor: INK.accentLine },
 });

@@ -15,9 +15,12 @@ import { SPACE } from '@/config/metrics';
 import { useHandOver, useMediaFile } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { LongPhoto } from './LongPhoto';
 import { MediaFrame } from './MediaFrame';
 import { VideoPane } from './VideoPane';
 import { ZoomablePhoto } from './ZoomablePhoto';
+
+const LONG_PHOTO_RATIO = 1 / 3;
 
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactNode {
   const { content, messageRef } = route.params;
@@ -27,6 +30,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
   const name = `Istikan-${messageRef.messageId.slice(0, 8)}${extensionOf(content.mediaKey)}`;
   const handOver = useHandOver(file, name);
   const isVideo = content.kind === 'video';
+  const aspectRatio = content.width / content.height || 1;
   const isGone = refusal?.reason === 'media-gone';
 
   return (
@@ -47,7 +51,14 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactN
         )
       }
     >
-      {uri && (isVideo ? <VideoPane uri={uri} startsItself /> : <ZoomablePhoto uri={uri} />)}
+      {uri && isVideo && <VideoPane uri={uri} startsItself />}
+      {uri &&
+        !isVideo &&
+        (aspectRatio < LONG_PHOTO_RATIO ? (
+          <LongPhoto uri={uri} aspectRatio={aspectRatio} />
+        ) : (
+          <ZoomablePhoto uri={uri} />
+        ))}
       {!uri && (
         <View style={styles.waiting}>
           {refusal && <Icon name={isVideo ? 'videocam-outline' : 'image-outline'} size={48} />}

@@ -1,4 +1,4 @@
-// Shows what was picked before it is sent, and takes a caption.
+// Shows what was picked before it is sent, and takes a caption for each.
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ function Preview({ kind, uri, name }: PickedFile): ReactNode {
 export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>): ReactNode {
   const { chatId, picked } = route.params;
   const { t, format } = useLocale();
-  const { files, caption, progress, send, setCaption, remove } = useSendFiles(chatId, picked);
+  const { files, captions, progress, send, setCaption, remove } = useSendFiles(chatId, picked);
   const [chosen, setChosen] = useState<PickedFile>();
   const shown = files.find((file) => file === chosen) ?? files[0];
   useEffect(() => {
@@ -77,7 +77,7 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
         />
       }
     >
-      <DiscardGuard hasTyping={caption !== '' || send.isBusy} />
+      <DiscardGuard hasTyping={files.some(({ uri }) => captions[uri]) || send.isBusy} />
       <Preview key={shown.uri} {...shown} />
       <View style={styles.foot}>
         {picked.length > MAX_FILES_AT_ONCE && (
@@ -95,8 +95,8 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
           {shown.kind !== 'document' && (
             <NoteInput
               label={t('media.caption')}
-              value={caption}
-              onChangeText={setCaption}
+              value={captions[shown.uri] ?? ''}
+              onChangeText={(caption) => setCaption(shown, caption)}
               readOnly={send.isBusy}
             />
           )}

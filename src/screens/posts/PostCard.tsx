@@ -2,15 +2,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownPost } from '@domain/posts/post';
-import { firstCharacters } from '@domain/text';
 import { AuthorTotals } from '@/components/engagement/AuthorTotals';
 import { EngagementButtons } from '@/components/engagement/EngagementButtons';
+import { LinkedText } from '@/components/LinkedText';
+import { LongText } from '@/components/LongText';
 import { Glass } from '@/components/ui/Glass';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { WrittenText } from '@/components/ui/WrittenText';
 import { CORNER, SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
 import { useEngagement } from '@/hooks/engagement/useEngagement';
@@ -23,17 +21,10 @@ import { PostMenu } from './PostMenu';
 const OPENING = { characters: 140, lines: 3 };
 
 function Caption({ text, isBrief }: { text: string; isBrief: boolean }): ReactNode {
-  const { t } = useLocale();
-  const [isWhole, setWhole] = useState(!isBrief);
-  const opening = firstCharacters(text, OPENING.characters).split('\n', OPENING.lines).join('\n');
-  if (isWhole || opening === text) return <WrittenText selectable text={text} />;
-  return (
-    <Touchable onPress={() => setWhole(true)}>
-      <WrittenText text={`${opening}…`} />
-      <Text variant="label" tone="link">
-        {t('groups.showMore')}
-      </Text>
-    </Touchable>
+  return isBrief ? (
+    <LongText selectable {...OPENING} text={text} />
+  ) : (
+    <LinkedText selectable text={text} />
   );
 }
 

@@ -5,7 +5,7 @@ import type { Ending } from '@domain/calls/call';
 import { callOnAir, type CallEvent, type LiveCall } from '@domain/calls/machine';
 import { BLANK_REPORT, HEARTBEAT_MS, type SideReport, type Signal } from '@domain/calls/side';
 import { refuse, type Refusal } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
+import { SECOND_MS, type Instant } from '@domain/time';
 import type { CallsState, CallsStore } from '@/stores/callsStore';
 import type { CallMedia, Facing, LinkEvents, MediaLink } from '@/types/calls';
 import type { Clock } from '../core/clock';
@@ -49,6 +49,7 @@ export function openSession(
   let peerSignal: Signal | null = null;
   let lastTold: unknown;
   let stopHeartbeat: (() => void) | undefined;
+  let lostAt: Instant | null = null;
   let isOnAir = false;
   let isClosed = false;
 
@@ -60,7 +61,9 @@ export function openSession(
 
   function report(): SideReport {
     const { isMuted, isCameraOn, startedAt } = store.getState();
-    const talkedMs = startedAt === null ? null : Math.max(0, Math.round(clock.now() - startedAt));
+    // Waiting for a link that never comes back is not talking.
+    const until = lostAt ?? clock.now();
+    const talkedMs = startedAt === null ? null : Math.max(0, Math.round(until - startedAt));
     return { ...BLANK_REPORT, signal: signalToShare(), isMuted, isCameraOn, talkedMs };
   }
 
@@ -125,6 +128,7 @@ export function openSession(
 
   const unsubscribe = store.subscribe((state, before) => {
     if (!isOnAir) return watchPhase();
+    lostAt = state.phase.name === 'reconnecting' ? (lostAt ?? clock.now()) : null;
     if (state.isMuted !== before.isMuted) link?.setMuted(state.isMuted);
     if (cameraOf(state) !== cameraOf(before)) link?.setCamera(cameraOf(state));
     if (state.startedAt !== null) stopHeartbeat ??= scope.after(FIRST_BEAT_MS, beat);

@@ -2,9 +2,10 @@
 import { query, where } from 'firebase/firestore';
 import { isSuspended } from '@domain/account/account';
 import { callRecordSchema, type CallKind } from '@domain/calls/call';
-import { isEngaged, type LiveCall } from '@domain/calls/machine';
+import { callOnAir, isEngaged, type LiveCall } from '@domain/calls/machine';
 import { collections } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
 import { createCallsStore, type CallsStore } from '@/stores/callsStore';
 import type { AccountService } from '../account/accountService';
 import { withRetry } from '../core/retry';
@@ -19,6 +20,8 @@ import { openOwnSide } from './ownSide';
 import { alertToRings } from './ringAlerts';
 import { createCallDispatcher } from './callDispatcher';
 
+const HANG_UP_WAIT_MS = 3 * SECOND_MS;
+
 export interface CallsService extends AreaService {
   store: CallsStore;
   log: LiveList;
@@ -28,6 +31,8 @@ export interface CallsService extends AreaService {
   accept(callId: string, withCamera: boolean): void;
   /** Also declines, cancels, and closes a call that is over. */
   hangUp(): void;
+  /** Before signing out. It waits a moment for the server to hear of it. */
+  hangUpAndWait(): Promise<void>;
   setLoudspeaker(isOn: boolean): void;
 }
 
@@ -124,6 +129,12 @@ export function createCallsService(
     },
     accept: (callId, withCamera) => runner.dispatch({ type: 'accept', callId, withCamera }),
     hangUp,
+    async hangUpAndWait() {
+      if (!callOnAir(store.getState().phase)) return;
+      const recorded = new Promise((resolve) => context.onSuccess('calls.record', resolve));
+      hangUp();
+      await Promise.race([recorded, scope.sleep(HANG_UP_WAIT_MS)]);
+    },
     setLoudspeaker(isOnLoudspeaker) {
       device.calls.audio.setLoudspeaker(isOnLoudspeaker);
       store.setState({ isOnLoudspeaker });

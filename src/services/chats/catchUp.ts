@@ -6,7 +6,7 @@ import { limit, query, where, type Query } from 'firebase/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { DONE, succeed, type Result } from '@domain/result';
-import { SECOND_MS } from '@domain/time';
+import { SECOND_MS, type Instant } from '@domain/time';
 import type { ChatsStore, ChatSummary, Missed } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
 import { toTimestamp } from '../core/database';
@@ -14,7 +14,7 @@ import type { MemberContext } from '../core/memberContext';
 import { changedBetween, newestFirst } from '../core/paging';
 import { withRetry } from '../core/retry';
 import type { RefreshDetails } from './details';
-import { CHAT_START, justAfter, positionOf, withGap } from './historyMerge';
+import { justAfter, positionOf, withGap } from './historyMerge';
 import type { LocalMessages } from './localMessages';
 import { CHATS_PER_QUERY, messagesOf, messagesOfAll } from './messageQueries';
 import { changeSummaries, isSameGap, withBacklog, withCaughtUp } from './summaries';
@@ -59,28 +59,36 @@ export function createCatchUp(
     return succeed({ first: messages[0], chatId, isAll: page.value.length < size });
   }
 
-  async function leaveGap({ id, missed }: Behind, lastChanged?: Message): Promise<Result> {
-    const source = messagesOf(context, id);
-    const held = query(source, where('createdAt', '<=', toTimestamp(missed.from)));
-    const [newest, changesToHeld] = await Promise.all([
+  /** Resolves to the time up to which the device's messages stand, which is earlier if many changed. */
+  async function refreshHeld(chat: Behind, upTo: Instant): Promise<Result<Instant>> {
+    if (upTo === 0) return succeed(0);
+    const { from } = chat.missed;
+    const held = query(messagesOf(context, chat.id), where('createdAt', '<=', toTimestamp(upTo)));
+    const changes = await receive(changedBetween(held, from), MAX_CHANGES_TO_HELD);
+    if (!changes.ok) return changes;
+    return changes.value.isAll ? succeed(upTo) : refreshHeld(chat, upTo > from ? from : 0);
+  }
+
+  async function leaveGap(chat: Behind, lastChanged?: Message): Promise<Result> {
+    const { id, missed } = chat;
+    const unexpired = query(messagesOf(context, id), where('createdAt', '>', toTimestamp(0)));
+    const [newest, keptUpTo] = await Promise.all([
       lastChanged && lastChanged.createdAt === lastChanged.updatedAt
         ? succeed({ first: lastChanged })
-        : receive(newestFirst(query(source, where('createdAt', '>', toTimestamp(0))), 1), 1),
-      missed.from === 0
-        ? succeed({ isAll: true })
-        : receive(changedBetween(held, missed.from), MAX_CHANGES_TO_HELD),
+        : receive(newestFirst(unexpired, 1), 1),
+      refreshHeld(chat, Math.max(missed.from, missed.heldUpTo)),
     ]);
     if (!newest.ok) return newest;
-    if (!changesToHeld.ok) return changesToHeld;
+    if (!keptUpTo.ok) return keptUpTo;
 
-    const head = positionOf(newest.value.first ?? justAfter(missed.heldUpTo));
+    const heldEnd = justAfter(missed.heldUpTo);
+    const head = positionOf(newest.value.first ?? heldEnd);
     const end = missed.to !== null && head.createdAt > missed.to ? justAfter(missed.to) : head;
-    // Dropping what the device holds costs less than reading so many changes to it.
-    const gap = changesToHeld.value.isAll
-      ? { after: justAfter(missed.from), before: end }
-      : { after: CHAT_START, before: end.createdAt > missed.from ? end : justAfter(missed.from) };
+    // If the newest held message has gone from the server, the gap takes it too.
+    const before = head.createdAt < missed.heldUpTo ? heldEnd : end;
+    const gap = { after: justAfter(keptUpTo.value), before };
     await localMessages.receivePage(id, [], (history) => withGap(history, gap));
-    changeSummaries(store, [[id, (chat) => withBacklog(chat, gap.before.createdAt)]]);
+    changeSummaries(store, [[id, (summary) => withBacklog(summary, before.createdAt)]]);
     // A notice in the gap may have changed the name or the timer.
     if (typeOfChat(id) !== 'direct' && missed.from > 0) scope.run(refreshDetails(id));
     return DONE;
@@ -103,7 +111,10 @@ export function createCatchUp(
   async function inTurn(chatId: string, work: () => Promise<Result>): Promise<Result> {
     let isTurn = false;
     const turn = turns.acquire().then(() => (isTurn = true));
-    await Promise.race([turn, whenState(store, (chats) => isTurn || chats.readingChatId === chatId)]);
+    await Promise.race([
+      turn,
+      whenState(store, (chats) => isTurn || chats.readingChatId === chatId),
+    ]);
     return work().finally(() => void turn.then(() => turns.release()));
   }
 

@@ -14,7 +14,13 @@ import { watchGroupReceipts } from './groupReceipts';
 import { syncGroups, type MessageSync } from './groupSync';
 import type { LocalMessages } from './localMessages';
 import { inMyDirectChats } from './messageQueries';
-import { changeSummaries, withCompleteAfter, withCursor, withMembership, withMissed } from './summaries';
+import {
+  changeSummaries,
+  withCompleteAfter,
+  withCursor,
+  withMembership,
+  withMissed,
+} from './summaries';
 
 interface Parts {
   localMessages: LocalMessages;
@@ -38,7 +44,10 @@ export async function syncChats<Settings, Reaction>(
   });
 
   const changeEach = (ids: string[], change: (chat: ChatSummary) => ChatSummary): void =>
-    changeSummaries(store, ids.map((id) => [id, change]));
+    changeSummaries(
+      store,
+      ids.map((id) => [id, change]),
+    );
 
   const messageSync: MessageSync = (chatIds) => ({
     schema: messageSchema,

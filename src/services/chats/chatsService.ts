@@ -24,6 +24,7 @@ import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
+import { createExplainDenial } from './explainDenial';
 import { forgetClearedFiles } from './forgetClearedFiles';
 import { isHiddenByBlock, watchBlocks } from './hideBlocked';
 import { createHistories } from './histories';
@@ -70,16 +71,20 @@ export function createChatsService(
   const timeline = createTimeline(context, store, { histories, localMessages });
   const alerts = createMessageAlerts(context, store, areas.people);
   const drafts = createDrafts(context, store);
-  const expiry = createExpiry(context, store, { prune: localMessages.prune, reload: localMessages.reset });
+  const expiry = createExpiry(context, store, {
+    prune: localMessages.prune,
+    reload: localMessages.reset,
+  });
   const presence = createPresence(context, store);
   const quotes = createQuotes(context, store, localMessages.keeps);
-  const reactions = createReactions(context, store);
+  const explainDenial = createExplainDenial(context, areas);
+  const reactions = createReactions(context, store, explainDenial);
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, localMessages.prune);
   const queue = createOutboxQueue(context, store, attachments.close);
   const writeMessage = withConfirmation(
     context,
-    createMessageWriter(context, store, { ...areas, refreshDetails, onMessages }),
+    createMessageWriter(context, store, { explainDenial, refreshDetails, onMessages }),
     { localMessages, queue },
   );
   const outbox = createOutbox(context, queue, writeMessage, attachments.deliver);
@@ -148,7 +153,10 @@ export function createChatsService(
       scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
-      watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload: localMessages.reset });
+      watchBlocks(scope, store, areas.people, {
+        prune: localMessages.prune,
+        reload: localMessages.reset,
+      });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       outbox.resume();

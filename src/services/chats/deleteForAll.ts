@@ -1,7 +1,8 @@
 // Turns one of the member's own messages into a tombstone.
 import { deleteField, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { typeOfChat } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
-import { DONE, refuse, type Result } from '@domain/result';
+import { DONE, isTransient, refuse, type Result } from '@domain/result';
 import { confirmWrite } from '../core/confirmWrite';
 import type { MemberContext } from '../core/memberContext';
 
@@ -23,7 +24,14 @@ export async function deleteForAll(
   );
   if (deleted.ok || deleted.reason !== 'not-allowed') return deleted;
 
-  // A repeat is denied too.
+  // A repeat is denied too, and so is the deletion of a message that never landed.
   const stored = await context.database.fetchDocument(path);
-  return stored.ok && stored.value.get('sweepAt') ? DONE : refuse('too-late-to-delete');
+  if (!stored.ok) {
+    if (isTransient(stored.reason)) return stored;
+    // Nobody leaves a direct chat, so this one was never started.
+    return typeOfChat(chatId) === 'direct' ? DONE : refuse('not-a-member');
+  }
+  return !stored.value.exists() || stored.value.get('sweepAt')
+    ? DONE
+    : refuse('too-late-to-delete');
 }

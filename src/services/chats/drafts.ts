@@ -1,21 +1,40 @@
-// Text that was typed in a chat and not sent.
+// Text that was typed in a chat and not sent, and the message that it answers.
 import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { isBlank } from '@domain/text';
-import type { ChatsStore } from '@/stores/chatsStore';
+import type { ChatsState, ChatsStore } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';
 
 export interface Drafts {
   restore(): Promise<void>;
   save(chatId: string, text: string): void;
+  replyTo(chatId: string, messageId: string | undefined): void;
 }
 
 export function createDrafts({ scope, durableStore }: MemberContext, store: ChatsStore): Drafts {
   const table = durableStore.table('drafts', z.string());
+  const replies = durableStore.table('draftReplies', z.string());
+
+  // By watching the store, since the outbox also takes a quote away when it uses it.
+  function saveReplies({ replyingTo }: ChatsState, { replyingTo: before }: ChatsState): void {
+    if (replyingTo === before) return;
+    for (const [chatId, messageId] of Object.entries(replyingTo)) {
+      if (messageId !== before[chatId])
+        scope.run(messageId ? replies.put(chatId, messageId) : replies.remove(chatId));
+    }
+  }
+
   return {
     async restore() {
-      store.setState({ drafts: Object.fromEntries(await table.readAll()) });
+      const [drafts, replyingTo] = await Promise.all([table.readAll(), replies.readAll()]);
+      store.setState({
+        drafts: Object.fromEntries(drafts),
+        replyingTo: Object.fromEntries(replyingTo),
+      });
+      store.subscribe(saveReplies);
     },
+    replyTo: (chatId, messageId) =>
+      store.setState(({ replyingTo }) => ({ replyingTo: { ...replyingTo, [chatId]: messageId } })),
     save(chatId, typed) {
       const { drafts } = store.getState();
       const text = isBlank(typed) ? undefined : typed;

@@ -12,7 +12,10 @@ import { changeSummaries } from './summaries';
 const MAX_WATCHED_GROUPS = 5;
 const MARKS = ['deliveredUpTo', 'readUpTo'] as const;
 
-export function watchGroupReceipts({ userId, database, scope }: MemberContext, store: ChatsStore): void {
+export function watchGroupReceipts(
+  { userId, database, scope }: MemberContext,
+  store: ChatsStore,
+): void {
   const listeners = createListenerSet(scope);
 
   // The two hindmost cursors include the hindmost of the others, however large the group.
@@ -40,7 +43,9 @@ export function watchGroupReceipts({ userId, database, scope }: MemberContext, s
     const groups = Object.values(summaries).filter(
       ({ id, ended }) => typeOfChat(id) === 'group' && ended === null,
     );
-    const awaited = groups.filter(awaitsReading).sort((one, other) => other.activeAt - one.activeAt);
+    const awaited = groups
+      .filter(awaitsReading)
+      .sort((one, other) => other.activeAt - one.activeAt);
     const watched = [
       ...awaited.slice(0, MAX_WATCHED_GROUPS),
       ...groups.filter(({ id }) => id === readingChatId),

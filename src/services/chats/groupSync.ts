@@ -16,11 +16,13 @@ import { changeSummaries, withMissed, type SummaryChange } from './summaries';
 const AFTER_DENIAL_MS = 30 * SECOND_MS;
 
 /** What every listener on messages does with the chats that it covers. */
-export type MessageSync = (
-  chatIds: () => string[],
-) => Omit<SyncSource<Message>, 'name' | 'source'>;
+export type MessageSync = (chatIds: () => string[]) => Omit<SyncSource<Message>, 'name' | 'source'>;
 
-export function syncGroups(context: MemberContext, store: ChatsStore, messageSync: MessageSync): void {
+export function syncGroups(
+  context: MemberContext,
+  store: ChatsStore,
+  messageSync: MessageSync,
+): void {
   const { userId, database, scope } = context;
   const listeners = createListenerSet(scope);
 
@@ -72,6 +74,8 @@ export function syncGroups(context: MemberContext, store: ChatsStore, messageSyn
     );
   }
 
-  scope.onClose(store.subscribe((now, before) => now.summaries !== before.summaries && reconcile()));
+  scope.onClose(
+    store.subscribe((now, before) => now.summaries !== before.summaries && reconcile()),
+  );
   reconcile();
 }

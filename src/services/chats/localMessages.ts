@@ -105,9 +105,7 @@ export function createLocalMessages(
     async reset(chatId) {
       await histories.change(chatId, () => ({ ...NO_HISTORY }));
       const emptied = { lastMessage: null, backlog: null, unreadAt: [], timedUnread: [] };
-      changeSummaries(store, [
-        [chatId, (chat) => withMissed({ ...chat, ...emptied }, 0, null)],
-      ]);
+      changeSummaries(store, [[chatId, (chat) => withMissed({ ...chat, ...emptied }, 0, null)]]);
     },
   };
 }

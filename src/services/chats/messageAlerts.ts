@@ -31,7 +31,10 @@ export function createMessageAlerts(
   store: ChatsStore,
   people: PeopleService,
 ): MessageAlerts {
-  const startedOnDeviceAt = Date.now();
+  const [startedOnDeviceAt, startedAtUptimeMs] = [Date.now(), performance.now()];
+  // The phone's clock can be set back, and its uptime stands still while it sleeps.
+  const runningMs = (): number =>
+    Math.max(Date.now() - startedOnDeviceAt, performance.now() - startedAtUptimeMs);
   let shown: Message[] = [];
 
   function invitesMe({ content }: Message): boolean {
@@ -52,7 +55,7 @@ export function createMessageAlerts(
     const { conversationId, senderId, content, createdAt } = message;
     const { settings, summaries } = store.getState();
     // What came while the app was closed is shown by the counts alone.
-    const startedAt = clock.now() - (Date.now() - startedOnDeviceAt);
+    const startedAt = clock.now() - runningMs();
     return (
       senderId !== userId &&
       createdAt > startedAt &&
@@ -74,7 +77,7 @@ export function createMessageAlerts(
     const sender = people.store.getState().people[senderId]?.displayName ?? t('notices.someone');
     const title = store.getState().summaries[conversationId]?.group?.title ?? t('common.appName');
     if (content.kind === 'notice')
-      return { title, body: t('notices.addedYou', { actor: isolate(sender) }) };
+      return { title, body: t('notices.toMe.added', { actor: isolate(sender) }) };
     const { text } = describeContent(shortened(content, PREVIEW_CHARACTERS), locale);
     const type = typeOfChat(conversationId);
     return {

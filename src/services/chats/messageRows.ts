@@ -86,9 +86,7 @@ export function messageRowsOf(sources: Sources): MessageRow[] {
       : undefined;
   return bubbles.map((bubble, position) => {
     const above = bubbles[position - 1];
-    const startsDay = above
-      ? bubble.at > above.at && !isSameDay(above.at, bubble.at)
-      : !run.older;
+    const startsDay = above ? bubble.at > above.at && !isSameDay(above.at, bubble.at) : !run.older;
     const startsUnread = bubble === firstUnread;
     const followsSameSender =
       above?.senderId === bubble.senderId && above.content.kind !== 'notice';

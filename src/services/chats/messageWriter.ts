@@ -1,6 +1,5 @@
 // Takes one message to the server, and finds out for certain whether it is there.
 import { serverTimestamp, setDoc } from 'firebase/firestore';
-import { isSuspended } from '@domain/account/account';
 import { isSaid } from '@domain/chats/content';
 import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/message';
@@ -10,19 +9,17 @@ import { DONE, isTransient, refuse, type Refusal, type Result } from '@domain/re
 import { anyShard } from '@domain/shards';
 import { hasPassed, type Instant } from '@domain/time';
 import type { ChatsStore, Outgoing } from '@/stores/chatsStore';
-import type { AccountService } from '../account/accountService';
 import { refusalOf, toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
-import type { PeopleService } from '../people/peopleService';
 import type { RefreshDetails } from './details';
+import type { ExplainDenial } from './explainDenial';
 
 type StampedMessage = Outgoing & { firstTriedAt: Instant };
 
 export type MessageWriter = (message: StampedMessage) => Promise<Result>;
 
 interface Helpers {
-  account: AccountService;
-  people: PeopleService;
+  explainDenial: ExplainDenial;
   refreshDetails: RefreshDetails;
   onMessages(messages: Message[]): Promise<void>;
 }
@@ -32,20 +29,13 @@ export function createMessageWriter(
   store: ChatsStore,
   helpers: Helpers,
 ): MessageWriter {
-  // The rules give no reason, so it is worked out from what the sender is allowed to know.
   function explainDenial(
     { conversationId: chatId, firstTriedAt }: StampedMessage,
     isMember: boolean,
   ): Refusal {
-    const { account } = helpers.account.store.getState();
-    if (account && isSuspended(account, clock.now())) return refuse('suspended');
     if (hasPassed(firstTriedAt + RESEND_WINDOW_MS, clock.now())) return refuse('message-too-old');
-    if (typeOfChat(chatId) === 'direct') {
-      const edge = helpers.people.store.getState().edges[peerOf(chatId, userId)];
-      return refuse(edge?.isBlocked ? 'you-blocked' : 'cannot-reach');
-    }
-    if (!isMember) return refuse('not-a-member');
-    return refuse(typeOfChat(chatId) === 'channel' ? 'admins-only' : 'not-allowed');
+    const ofThisChat = refuse(typeOfChat(chatId) === 'channel' ? 'admins-only' : 'not-allowed');
+    return helpers.explainDenial(chatId, isMember) ?? ofThisChat;
   }
 
   const timerOf = ({ conversationId, timerSeconds }: StampedMessage): TimerSeconds | undefined =>

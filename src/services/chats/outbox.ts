@@ -1,4 +1,5 @@
 // Sends queued messages: one lane a chat, in order, with three attempts each.
+import { z } from 'zod';
 import { hasFile, type Content } from '@domain/chats/content';
 import { SEND_ATTEMPTS, type Envelope } from '@domain/chats/message';
 import { isTransient, refuse, succeed, type Result } from '@domain/result';
@@ -8,6 +9,7 @@ import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
 import { backoffMs } from '../core/retry';
 import type { Attachments } from '../media/attachments';
+import { deleteForAll } from './deleteForAll';
 import type { MessageWriter } from './messageWriter';
 import type { OutboxQueue } from './outboxQueue';
 
@@ -26,20 +28,32 @@ export interface Outbox {
     envelope?: Envelope,
   ): Promise<Result<'sent' | 'queued'>>;
   retry(id: string): void;
+  /** If an earlier attempt has landed, or still does, the message is deleted for all. */
   discard(id: string): void;
 }
 
 export function createOutbox(
-  { clock, connection, device, scope }: MemberContext,
+  context: MemberContext,
   queue: OutboxQueue,
   writeMessage: MessageWriter,
   deliverFile: Attachments['deliver'],
 ): Outbox {
+  const { clock, connection, device, mutations, scope } = context;
   const inLane = takeTurns();
   // A deadline cancels nothing, so a later attempt waits on the write already under way.
   const underWay = new Map<string, Promise<Result>>();
   // By the device's own clock, for the messages first tried in this run of the app.
   const startedAt = new Map<string, Instant>();
+  const cancellations = mutations.define({
+    name: 'cancelledMessages',
+    schema: z.object({ chatId: z.string(), id: z.string() }),
+    keyOf: ({ id }) => id,
+    async send({ chatId, id }) {
+      await Promise.allSettled([underWay.get(id)]);
+      const deleted = await deleteForAll(context, chatId, id);
+      return !deleted.ok && deleted.reason === 'offline' ? refuse('unreachable') : deleted;
+    },
+  });
 
   async function stampAndWrite(entry: Outgoing): Promise<Result> {
     const since = startedAt.get(entry.id) ?? Date.now();
@@ -92,6 +106,7 @@ export function createOutbox(
     if (answer !== 'silence' && answer.ok) return;
     const failure = answer === 'silence' ? 'unreachable' : answer.reason;
     if (!isTransient(failure)) return queue.update(entry.id, { stage: 'failed', failure });
+    if (answer !== 'silence' && answer.hasAdvanced) return queue.update(entry.id, { attempts: 0 });
     // Time spent offline uses no attempt.
     if (hasDropped()) return;
 
@@ -150,6 +165,11 @@ export function createOutbox(
       scope.run(queue.update(id, { stage: 'queued', failure: null, attempts: 0, firstTriedAt }));
       wake(entry.conversationId);
     },
-    discard: (id) => scope.run(queue.discard(id)),
+    discard(id) {
+      const entry = queue.find(id);
+      const mayLand = entry?.firstTriedAt && (!entry.failure || isTransient(entry.failure));
+      if (mayLand) cancellations.add({ chatId: entry.conversationId, id });
+      scope.run(queue.discard(id));
+    },
   };
 }

@@ -3,7 +3,7 @@ import { query, where } from 'firebase/firestore';
 import type { z } from 'zod';
 import { reactionSchema, type Reaction } from '@domain/chats/reactions';
 import { collectionGroups, collections, paths } from '@domain/paths';
-import { refuse } from '@domain/result';
+import { refuse, type Refusal } from '@domain/result';
 import { storedInstant } from '@domain/time';
 import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
 import { toTimestamp } from '../core/database';
@@ -11,6 +11,7 @@ import type { MemberContext } from '../core/memberContext';
 import type { Mutations } from '../core/mutationQueue';
 import { pagesOf, type FetchPage } from '../core/pages';
 import type { SyncSource } from '../core/sync';
+import type { ExplainDenial } from './explainDenial';
 import { writeChoice } from './writeChoice';
 
 const MAX_REMEMBERED = 500;
@@ -31,7 +32,16 @@ const keyOf = ({ conversationId, messageId }: ReactionChoice): string =>
 export function createReactions(
   { userId, database, mutations }: MemberContext,
   store: ChatsStore,
+  explainDenial: ExplainDenial,
 ): Reactions {
+  function whyDenied({ conversationId: chatId, messageId }: ReactionChoice): Refusal {
+    const { histories, summaries } = store.getState();
+    const message = histories[chatId]?.messages.find(({ id }) => id === messageId);
+    const isMember = summaries[chatId]?.ended === null;
+    const denial = message?.content.kind === 'deleted' ? null : explainDenial(chatId, isMember);
+    return denial ?? refuse('message-gone');
+  }
+
   function remember(reactions: Reaction[]): void {
     const all = { ...store.getState().myReactions };
     for (const reaction of reactions) all[keyOf(reaction)] = reaction;
@@ -61,7 +71,7 @@ export function createReactions(
           { ...choice, userId, isCounted: false, chosenAt: toTimestamp(chosenAt) },
           (stored) => {
             const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
-            return refuse(storedAt > chosenAt ? 'superseded' : 'not-allowed');
+            return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
           },
         );
         const counted = store.getState().myReactions[keyOf(choice)]?.counted ?? null;

@@ -33,7 +33,10 @@ export function readingRunOf(history: History, summary: ChatSummary | undefined)
   const known = withPossibleGap(history, summary?.missed ?? null);
   const mayHaveUnread = summary && (summary.missed ?? summary.backlog ?? summary.unreadAt[0]);
   const unreadAfter = mayHaveUnread ? unreadAfterOf(summary) : Infinity;
-  return runBefore(known, known.gaps.find(({ before }) => before.createdAt > unreadAfter));
+  return runBefore(
+    known,
+    known.gaps.find(({ before }) => before.createdAt > unreadAfter),
+  );
 }
 
 /** The newest run stands in while the device holds nothing of that one. */

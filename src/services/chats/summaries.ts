@@ -68,7 +68,11 @@ function stale(backlog: Backlog): Backlog {
   return { ...backlog, isStale: true, revision: backlog.revision + 1 };
 }
 
-function withMyMarks(summary: ChatSummary, marks: Marks, skippedUpTo = summary.skippedUpTo): ChatSummary {
+function withMyMarks(
+  summary: ChatSummary,
+  marks: Marks,
+  skippedUpTo = summary.skippedUpTo,
+): ChatSummary {
   const marked = { ...summary, myMarks: furthestMarks(summary.myMarks, marks), skippedUpTo };
   const unreadAfter = unreadAfterOf(marked);
   const backlog = summary.backlog && summary.backlog.upTo > unreadAfter ? summary.backlog : null;
@@ -94,7 +98,11 @@ export function withBacklog(summary: ChatSummary, gapEnd: Instant): ChatSummary 
   return withMyMarks({ ...summary, backlog, activeAt }, NO_MARKS);
 }
 
-export function withBacklogCount(summary: ChatSummary, counted: Backlog, count: number): ChatSummary {
+export function withBacklogCount(
+  summary: ChatSummary,
+  counted: Backlog,
+  count: number,
+): ChatSummary {
   if (summary.backlog?.revision !== counted.revision) return summary;
   if (count === 0) return withSkippedUpTo(summary, counted.upTo);
   return withMyMarks(
@@ -104,7 +112,11 @@ export function withBacklogCount(summary: ChatSummary, counted: Backlog, count: 
 }
 
 /** A null `from` means since the newest message known, and a null `to` until now. */
-export function withMissed(summary: ChatSummary, from: Instant | null, to: Instant | null): ChatSummary {
+export function withMissed(
+  summary: ChatSummary,
+  from: Instant | null,
+  to: Instant | null,
+): ChatSummary {
   const { missed: earlier, activeAt } = summary;
   const since = from ?? earlier?.from ?? Math.max(0, activeAt - MAX_COMMIT_DELAY_MS);
   const missed = {
@@ -120,7 +132,9 @@ export function withMissed(summary: ChatSummary, from: Instant | null, to: Insta
 export function withCompleteAfter(summary: ChatSummary, at: Instant): ChatSummary {
   const { missed } = summary;
   if (missed?.to !== null) return summary;
-  return at > missed.from ? { ...summary, missed: { ...missed, to: at } } : withCaughtUp(summary, missed);
+  return at > missed.from
+    ? { ...summary, missed: { ...missed, to: at } }
+    : withCaughtUp(summary, missed);
 }
 
 export function withCaughtUp(summary: ChatSummary, { from, revision }: Missed): ChatSummary {

@@ -52,8 +52,10 @@ export function createTimeline(
 
   // A chat that nobody has written in has no summary, and no documents to ask for.
   const whenPageable = (chatId: string): Promise<void> =>
-    whenState(store, ({ summaries: { [chatId]: chat } }) =>
-      chat?.ended === null && (!chat.missed || isSameGap(chat)),
+    whenState(
+      store,
+      ({ summaries: { [chatId]: chat } }) =>
+        chat?.ended === null && (!chat.missed || isSameGap(chat)),
     );
 
   /** False if the server refused. */
@@ -72,7 +74,9 @@ export function createTimeline(
     const last = fetched?.value.length === size ? page.at(-1) : undefined;
     const [near, far] = side === 'newer' ? ['after', 'before'] : ['before', 'after'];
     const covered = last ? { ...gap, [far]: positionOf(last) } : gap;
-    await localMessages.receivePage(chatId, page, (history, kept) => withPage(history, kept, covered));
+    await localMessages.receivePage(chatId, page, (history, kept) =>
+      withPage(history, kept, covered),
+    );
     // A whole page may have vanished, which would leave nothing to scroll on from.
     if (!last || page.some(localMessages.keeps)) return true;
     return fetchPage(chatId, { ...gap, [near]: positionOf(last) }, side, Math.max(size, PAGE_SIZE));
@@ -110,7 +114,9 @@ export function createTimeline(
     await histories.load(chatId);
     await whenPageable(chatId);
     const [{ messages, newer }, summary] = [await runOf(chatId), summaryOf(chatId)];
-    const unread = messages.filter(({ createdAt }) => summary && createdAt > unreadAfterOf(summary));
+    const unread = messages.filter(
+      ({ createdAt }) => summary && createdAt > unreadAfterOf(summary),
+    );
     if (newer && unread.length === 0) await load(chatId, 'newer');
     else if (messages.length < SCREENFUL) await load(chatId, newer ? 'newer' : 'older');
   }
@@ -141,7 +147,11 @@ export function createTimeline(
     markSeen(chatId, upTo) {
       const [history, summary] = [store.getState().histories[chatId], summaryOf(chatId)];
       if (!history || !summary) return;
-      const lastShownAt = readingRunOf(history, summary).messages.at(-1)?.createdAt ?? 0;
+      const { messages, newer } = readingRunOf(history, summary);
+      // A mark covers a whole moment, and the gap may hold more of the one at which it starts.
+      const lastShownAt =
+        messages.findLast(({ createdAt }) => !newer || !isBefore(newer.after, justAfter(createdAt)))
+          ?.createdAt ?? 0;
       changeSummaries(store, [[chatId, (chat) => withReadUpTo(chat, Math.min(upTo, lastShownAt))]]);
     },
     markRead,

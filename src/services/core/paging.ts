@@ -1,5 +1,14 @@
 // Orders a collection for paging.
-import { documentId, endBefore, limit, orderBy, query, startAfter, startAt, type Query } from 'firebase/firestore';
+import {
+  documentId,
+  endBefore,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  startAt,
+  type Query,
+} from 'firebase/firestore';
 import type { Instant } from '@domain/time';
 import { toTimestamp } from './database';
 

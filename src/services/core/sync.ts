@@ -76,7 +76,7 @@ export async function startSync<Item>(
     onGap?.(cursor.get(), to);
     if (onGap || (cursor.get() === null && !holdsEverything)) return true;
     const changes = query(changedBetween(source, floor(), to), limit(MAX_PAGE_SIZE));
-    for (let next = changes; ; ) {
+    for (let next = changes; ;) {
       const page = await withRetry(context, () => database.fetchPage(next));
       if (!page.ok) return false;
       // Not a short page: the SDK leaves out documents that have a write pending.

@@ -50,6 +50,14 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
     (_, { groupId }) => Promise.race([catchUp(groupId), scope.sleep(CATCH_UP_MS)]),
   );
 
+  // The last to leave was told that the group would be deleted.
+  async function deleteIfClosed(groupId: string): Promise<void> {
+    await whenState(chats.store, ({ summaries }) => summaries[groupId]?.ended !== null);
+    if (chats.store.getState().summaries[groupId]?.ended === 'closed')
+      chats.settings.clear(groupId, { andDelete: true });
+  }
+  onSuccess('groups.leave', (_, { groupId }) => scope.run(deleteIfClosed(groupId)));
+
   return {
     async create(form) {
       const { groupId, title, photoKey = null, userIds } = form;

@@ -27,13 +27,12 @@ export function createAttachments(
       if (!attached.ok) return attached;
 
       const key = attached.value;
-      if (localKey) {
-        const preview = { key: previewKeyOf(key), messageRef };
-        const hasPreview = await downloads.adopt(previewKeyOf(localKey), preview);
-        // A video that gave no thumbnail will not play here either, but its converted form will.
-        if (hasPreview || content.kind !== 'video')
-          await downloads.adopt(localKey, { key, messageRef });
-      }
+      // The server chooses a video's poster. One that gave no thumbnail will not play
+      // here either, but its converted form will.
+      if (localKey && content.kind === 'image')
+        await downloads.adopt(previewKeyOf(localKey), { key: previewKeyOf(key), messageRef });
+      if (localKey && (content.kind !== 'video' || (await uploads.hasPreview(localKey))))
+        await downloads.adopt(localKey, { key, messageRef });
       // The server's measures replace the device's guesses.
       return succeed(contentSchema.parse({ ...content, ...file.value, mediaKey: key }));
     },

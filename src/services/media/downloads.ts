@@ -1,6 +1,7 @@
 // Files on their way in. Each is fetched once and kept by its key, so it opens offline afterwards.
 import { mapValues } from 'es-toolkit/object';
 import { isLocalKey, kindOfKey } from '@domain/media/file';
+import { mayBeSeeThrough } from '@domain/media/format';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { FileState, MediaStateStore } from '@/stores/mediaStore';
 import type { MediaStore, ProgressOptions } from '@/types/media';
@@ -9,6 +10,7 @@ import type { MemberContext } from '../core/memberContext';
 import { createCacheTrimmer } from './cacheTrimmer';
 import { downloadInParts } from './downloadInParts';
 import { cacheFolder, pathOf, type FileRef } from './filePaths';
+import { readSignature } from './readSignature';
 import { unlessStalled } from './unlessStalled';
 
 const GONE = refuse('media-gone');
@@ -113,7 +115,12 @@ export function createDownloads(
     async adopt(localKey, file) {
       const path = pathOf(userId, file);
       const source = await files.uriOf(pathOf(userId, { key: localKey }));
-      if (!source) return false;
+      // The server lays a see-through picture on white, and everyone should see the same.
+      if (
+        !source ||
+        (file.key.endsWith('.jpg') && mayBeSeeThrough(await readSignature(files, source)))
+      )
+        return false;
       // On a full phone the message still goes, and the file can be downloaded later.
       const saved = await files.copyIn(source, path).then(
         () => noteSaved(path),

@@ -1,33 +1,46 @@
 // Turns a picked file into a message's content: compressed, checked, and copied somewhere durable.
 import { noop } from 'es-toolkit/function';
 import type { FileContent } from '@domain/chats/content';
-import { KILOBYTE, MAX_PHOTO_PIXELS } from '@domain/media/file';
+import { KILOBYTE } from '@domain/media/file';
 import { tidyFileName } from '@domain/media/fileName';
-import { refuse, succeed, type Result } from '@domain/result';
+import { formatOf, mayBeAnimated, mayBeSeeThrough, type Format } from '@domain/media/format';
+import { PHOTO_SIDE } from '@domain/media/photoSize';
+import { refuse, succeed, type Refusal, type Result } from '@domain/result';
 import type { Device } from '@/types/device';
 import type { PickedFile, ProgressOptions } from '@/types/media';
+import { readSignature } from './readSignature';
 import type { Uploads } from './uploads';
 
-// A phone turns see-through parts black in a JPEG. The server lays them on white.
-const MAY_BE_SEE_THROUGH = /\.(png|webp)$/i;
 const SMALL_PICTURE_BYTES = 500 * KILOBYTE;
+// The server takes none of these, so they go only if the device can convert them.
+const DEVICE_ONLY_FORMATS: Format[] = ['avif', 'flv', 'heic', 'mpeg', 'tiff', 'wmv'];
 
 export type PrepareFile = (
   picked: PickedFile,
-  options?: Partial<ProgressOptions> & { caption?: string; longestSide?: number },
+  options?: Partial<ProgressOptions> & { caption?: string; side?: number },
 ) => Promise<Result<FileContent>>;
+
+function refusalOfFormat(signature: Uint8Array): Refusal | null {
+  const format = formatOf(signature);
+  if (!format || !DEVICE_ONLY_FORMATS.includes(format)) return null;
+  return refuse('format-unsupported', { fileFormat: format.toUpperCase() });
+}
 
 export function createPrepareFile({ files, mediaTools }: Device, uploads: Uploads): PrepareFile {
   const preparePhoto: PrepareFile = async (picked, options = {}) => {
-    const { caption: text = '', longestSide = MAX_PHOTO_PIXELS } = options;
-    const goesAsItIs =
+    const { caption: text = '', side = PHOTO_SIDE } = options;
+    const signature = await readSignature(files, picked.uri);
+    const isSmallDrawing =
       picked.width > 0 &&
-      MAY_BE_SEE_THROUGH.test(picked.name) &&
+      ['png', 'webp'].includes(formatOf(signature) ?? '') &&
       (await files.sizeOf(picked.uri)) <= SMALL_PICTURE_BYTES;
-    const photo = goesAsItIs
-      ? picked
-      : await mediaTools.shrinkPhoto(picked.uri, longestSide).catch(() => null);
-    if (!photo) return refuse('file-damaged');
+    // A phone keeps one frame, and turns see-through parts black in a JPEG. The server does neither.
+    const format = mayBeSeeThrough(signature) ? 'webp' : 'jpeg';
+    const photo =
+      isSmallDrawing || mayBeAnimated(signature)
+        ? picked
+        : await mediaTools.shrinkPhoto(picked.uri, side, format).catch(() => null);
+    if (!photo) return refusalOfFormat(signature) ?? refuse('file-damaged');
 
     const { uri, width, height } = photo;
     const kept = await uploads.keep('image', uri, uri);
@@ -45,6 +58,8 @@ export function createPrepareFile({ files, mediaTools }: Device, uploads: Upload
       .compressVideo(picked.uri, { onProgress, signal })
       .catch(() => null);
     if (!uri) return refuse('compression-failed');
+    const unsupported = refusalOfFormat(await readSignature(files, uri));
+    if (unsupported) return unsupported;
     // A video that this device cannot show still goes: the server converts it.
     const thumbnail = await mediaTools.thumbnailOf(uri).catch(() => null);
     const kept = await uploads.keep('video', uri, thumbnail?.uri);

@@ -1,5 +1,4 @@
 // Sends the chunks that an upload lacks, until all have gone or one fails.
-import { sumBy } from 'es-toolkit/math';
 import type { UploadPlan } from '@domain/media/contracts';
 import { DONE, refuse, type Result } from '@domain/result';
 import type { ProgressOptions } from '@/types/media';
@@ -12,14 +11,14 @@ const CHUNKS_IN_FLIGHT = 2;
 export async function sendChunks(
   { device: { files, reportError }, scope }: Pick<MemberContext, 'device' | 'scope'>,
   uri: string,
-  missing: UploadPlan['missing'],
+  { missing, missingBytes }: UploadPlan,
   { onProgress, signal }: ProgressOptions,
-): Promise<{ outcome: Result; hasAdvanced: boolean }> {
+): Promise<{ outcome: Result; sentBytes: number }> {
   const sizeBytes = await files.sizeOf(uri);
   const waiting = [...missing];
-  let doneBytes = sizeBytes - sumBy(missing, ({ length }) => length);
+  let doneBytes = sizeBytes - missingBytes;
   let outcome: Result = DONE;
-  let hasAdvanced = false;
+  let sentBytes = 0;
 
   async function send({ url, ...range }: UploadPlan['missing'][number]): Promise<void> {
     let countedBytes = 0;
@@ -32,7 +31,7 @@ export async function sendChunks(
       files.sendRange(uri, range, url, progress),
     ).catch(() => null);
     if (status === 200) {
-      hasAdvanced = true;
+      sentBytes += range.length;
       count(1);
     } else if (status && status >= 500) {
       reportError(new Error(`The bucket answered a chunk with ${status}`));
@@ -48,5 +47,5 @@ export async function sendChunks(
 
   onProgress(doneBytes / sizeBytes);
   await Promise.all(Array.from({ length: CHUNKS_IN_FLIGHT }, work));
-  return { outcome, hasAdvanced };
+  return { outcome, sentBytes };
 }

@@ -19,6 +19,7 @@ import { keptFolder, pathOf } from './filePaths';
 export interface Uploads {
   /** Resolves to the local key of a durable copy. */
   keep(kind: MediaKind, uri: string, previewUri?: string): Promise<Result<string>>;
+  hasPreview(localKey: string): Promise<boolean>;
   /** Goes on from where an earlier call stopped, in this run of the app or another. */
   send(localKey: string): Promise<Result<StoredFile>>;
   /** Removes the copy of a file that has been used. */
@@ -83,6 +84,8 @@ export function createUploads(
         return refuse('storage-full');
       }
     },
+    hasPreview: async (key) =>
+      (await files.uriOf(pathOf(userId, { key: previewKeyOf(key) }))) !== null,
     send(key) {
       const stopper = new AbortController();
       running.set(key, stopper);

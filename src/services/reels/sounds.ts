@@ -3,14 +3,14 @@ import { orderBy, query, where, type Query } from 'firebase/firestore';
 import { collections, paths } from '@domain/paths';
 import { librarySoundSchema, type LibrarySound } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
-import { termOf } from '@domain/searchTerms';
+import { isFoundBy, searchesFor, termsOf } from '@domain/searchTerms';
 import type { Database } from '../core/database';
 import { pagesOf, type FetchPage } from '../core/pages';
 
 /** All that are offered, until enough has been typed to search by. */
 export function searchSounds(database: Database, typed: string): FetchPage<LibrarySound> {
-  const term = termOf(typed);
-  const matching = term === null ? [] : [where('searchTerms', 'array-contains', term)];
+  const terms = [...new Set(searchesFor(typed).flat())];
+  const matching = terms.length === 0 ? [] : [where('searchTerms', 'array-contains-any', terms)];
   const offered = (): Query =>
     query(
       database.collection(collections.sounds),
@@ -18,7 +18,12 @@ export function searchSounds(database: Database, typed: string): FetchPage<Libra
       ...matching,
       orderBy('title'),
     );
-  return pagesOf(database, offered, librarySoundSchema);
+  return pagesOf(
+    database,
+    offered,
+    librarySoundSchema,
+    ({ title, artist }) => terms.length === 0 || isFoundBy(typed, [title, artist].flatMap(termsOf)),
+  );
 }
 
 export async function fetchOfferedSound(

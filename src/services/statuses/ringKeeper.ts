@@ -1,7 +1,7 @@
 // Keeps the rings true: takes in the server's, and drops each status that expires or is withdrawn.
 import { mapValues, omit } from 'es-toolkit/object';
 import type { Ring, StatusPointer } from '@domain/statuses/status';
-import { hasPassed, MINUTE_MS } from '@domain/time';
+import { hasPassed, MINUTE_MS, SECOND_MS } from '@domain/time';
 import type { StatusesStore } from '@/stores/statusesStore';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import type { MemberContext } from '../core/memberContext';
@@ -9,6 +9,7 @@ import type { Downloads } from '../media/downloads';
 
 // A timer knows nothing of a sleeping phone or a corrected clock, so none is set for long.
 const MAX_WAIT_MS = MINUTE_MS;
+const AWAIT_CLOCK_CHECK_MS = 3 * SECOND_MS;
 
 export interface RingKeeper {
   apply(rings: Ring[]): void;
@@ -19,7 +20,7 @@ export interface RingKeeper {
 }
 
 export function createRingKeeper(
-  { clock, scope }: MemberContext,
+  { clock, connection, scope }: MemberContext,
   store: StatusesStore,
   downloads: Downloads,
 ): RingKeeper {
@@ -57,8 +58,14 @@ export function createRingKeeper(
 
   function expire(): void {
     const now = clock.now();
-    dropWhere(({ expiresAt }) => hasPassed(expiresAt, now));
+    const isOverdue = ({ expiresAt }: StatusPointer): boolean => hasPassed(expiresAt, now);
     disarm?.();
+    // A status that is dropped does not come back, so the server is heard on the time first.
+    if (clock.hasJumped() && !connection.isOffline() && cached().some(isOverdue)) {
+      disarm = scope.after(AWAIT_CLOCK_CHECK_MS, expire);
+      return;
+    }
+    dropWhere(isOverdue);
     const nearest = cached().reduce((at, { expiresAt }) => Math.min(at, expiresAt), Infinity);
     if (nearest < Infinity) disarm = scope.after(Math.min(nearest - now, MAX_WAIT_MS), expire);
   }

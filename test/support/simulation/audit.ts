@@ -1,13 +1,21 @@
 // Holds what people were told against the server and against every phone. A finding is
 // { kind, ...where }, and a sound round has none.
-import { countBy, groupBy, isEqual, sumBy } from 'es-toolkit';
+import { countBy, groupBy, isEqual, partition, sumBy } from 'es-toolkit';
 import { wantsAttention } from '@domain/chats/content';
 import { collections, paths } from '@domain/paths';
+import { toInstant } from '@domain/time';
 import { reconcile } from '@functions/ledger/reconcile';
 import { MAX_COUNTED_UNREAD } from '@/services/chats/summaries';
 import { until } from '../eventually';
 
-export const FINDING_KINDS = ['lost', 'doubled', 'reordered', 'misreported', 'unbalanced'];
+export const FINDING_KINDS = [
+  'lost',
+  'doubled',
+  'reordered',
+  'read unseen',
+  'misreported',
+  'unbalanced',
+];
 
 const isText = ({ content }) => content.kind === 'text';
 const labelOf = (message) => (isText(message) ? message.content.text : message.id);
@@ -44,31 +52,42 @@ function auditStoredMessages(people, chatId, stored) {
   });
 }
 
-function auditScreen({ id, phone }, chatId, stored) {
+function auditScreen({ id, phones, seenIds }, phone, chatId, stored) {
+  phone.member.chats.timeline.loadNewer(chatId);
   phone.member.chats.timeline.loadOlder(chatId);
   const labels = stored.map(labelOf);
-  const shown = phone.chats.histories[chatId]?.messages.map(labelOf);
-  const { unreadAt, lastMessage } = phone.chats.summaries[chatId];
+  const shown = phone.runOf(chatId).messages.map(labelOf);
+  const { lastMessage } = phone.chats.summaries[chatId];
+  const readUpTo = Math.max(...phones.map(({ chats }) => chats.summaries[chatId].myMarks.readUpTo));
   const received = stored.filter(
     ({ senderId, content }) => senderId !== id && wantsAttention(content),
   );
+  const [read, unread] = partition(received, ({ createdAt }) => toInstant(createdAt) <= readUpTo);
   return [
-    ...compareInOrder(`the phone of ${id}`, labels, shown ?? []).map((finding) => {
+    ...read
+      .filter((message) => !seenIds.has(message.id))
+      .map((message) => ({
+        kind: 'read unseen',
+        place: chatId,
+        item: labelOf(message),
+        commitDelayMs: message.commitDelayMs,
+      })),
+    ...compareInOrder(`the phone of ${id}`, labels, shown).map((finding) => {
       const { senderId, commitDelayMs } = stored[labels.indexOf(finding.item)] ?? {};
       return { ...finding, chatId, senderId, commitDelayMs };
     }),
     ...unlessEqual(
       'misreported',
       `the row of ${chatId} for ${id}`,
-      [labels.at(-1), Math.min(received.length, MAX_COUNTED_UNREAD)],
-      [lastMessage && labelOf(lastMessage), unreadAt.length],
+      [labels.at(-1) ?? null, Math.min(unread.length, MAX_COUNTED_UNREAD)],
+      [lastMessage && labelOf(lastMessage), phone.unreadIn(chatId)],
     ),
   ];
 }
 
-function auditRefusals({ id, phone, failures }) {
+function auditRefusals({ id, phones, failures }) {
   const refusals = [...failures].filter(([, reason]) => reason !== 'unreachable');
-  const errors = phone.device.errors.map(String);
+  const errors = phones.flatMap(({ device }) => device.errors.map(String));
   return unlessEqual('misreported', `the errors of ${id}`, [], [...refusals, ...errors]);
 }
 
@@ -94,9 +113,9 @@ async function auditLedger({ db }, people, person) {
   );
 }
 
-export async function audit({ project, people, chats, openingIqd }) {
+export async function audit({ project, people, chatIds, busyChatsOf: chatsOf, openingIqd }) {
   const stored = {};
-  for (const chatId of Object.keys(chats)) {
+  for (const chatId of chatIds) {
     const messages = project.db.collection(collections.messages(chatId)).orderBy('createdAt');
     const { docs } = await messages.get();
     stored[chatId] = docs.map((one) => ({
@@ -104,9 +123,10 @@ export async function audit({ project, people, chats, openingIqd }) {
       commitDelayMs: one.createTime.toMillis() - one.get('createdAt').toMillis(),
     }));
   }
-  const chatsOf = (person) => Object.keys(chats).filter((id) => chats[id].includes(person));
   const auditPhone = (person) => [
-    ...chatsOf(person).flatMap((chatId) => auditScreen(person, chatId, stored[chatId])),
+    ...chatsOf(person).flatMap((chatId) =>
+      person.phones.flatMap((phone) => auditScreen(person, phone, chatId, stored[chatId])),
+    ),
     ...auditLeftovers(person),
     ...unlessEqual(
       'unbalanced',
@@ -117,13 +137,14 @@ export async function audit({ project, people, chats, openingIqd }) {
   ];
 
   // The phones get time and are scrolled back, but are not reconnected, which would mend much.
-  for (const person of people) chatsOf(person).forEach(person.phone.member.chats.timeline.open);
+  for (const person of people)
+    for (const { member } of person.phones) chatsOf(person).forEach(member.chats.timeline.open);
   await until(() => people.flatMap(auditPhone).length === 0).catch(() => {});
 
   const ledgers = await Promise.all(people.map((person) => auditLedger(project, people, person)));
   const { differences } = await reconcile(project);
   return [
-    ...Object.keys(chats).flatMap((id) => auditStoredMessages(people, id, stored[id])),
+    ...chatIds.flatMap((id) => auditStoredMessages(people, id, stored[id])),
     ...people.flatMap(auditPhone),
     ...people.flatMap(auditRefusals),
     ...ledgers.flat(),

@@ -1,6 +1,9 @@
 // What can befall someone while they send and pay. Each fault is over when it resolves.
 import { setTimeout as wait } from 'node:timers/promises';
+import { directChatId } from '@domain/chats/conversation';
 import { DAY_MS } from '@domain/time';
+import { MAX_COMMIT_DELAY_MS } from '@/services/core/syncCursor';
+import { until } from '../eventually';
 import { KILLS } from './kills';
 
 async function restartIf(isWanted, person, proxyState) {
@@ -47,7 +50,29 @@ const wrongClock = (byMs) => async (person) => {
   host.repair();
 };
 
+// The deletions come first, so that more than a window of changes and a whole overlap bury them.
+async function longAbsence(person, { neighbour, busyGroupIds, restarts, lastsMs }) {
+  const chatIds = [directChatId(person.id, neighbour.id), ...busyGroupIds];
+  const regrets = await Promise.all(chatIds.map((chatId) => neighbour.say(chatId)));
+  await until(
+    () => regrets.every(([id]) => JSON.stringify(person.phone.chats).includes(id)),
+    5000,
+  ).catch(() => {});
+  for (const phone of person.phones) phone.goOffline();
+  await person.tryTasks();
+  for (const [index, chatId] of chatIds.entries()) {
+    await neighbour.deleteForAll(chatId, regrets[index][0]);
+    // Some chats miss few enough to be fetched, and the others get a gap.
+    await neighbour.say(chatId, (lastsMs + index) % 3 === 0 ? 3 : 26);
+  }
+  await wait(MAX_COMMIT_DELAY_MS + lastsMs);
+  await Promise.all(chatIds.map((chatId) => neighbour.say(chatId)));
+  await restartIf(restarts, person, 'down');
+  for (const phone of person.phones) phone.goOnline();
+}
+
 export const FAULTS = {
+  'a long absence, with deletions': longAbsence,
   async 'airplane mode'(person, { lastsMs, restarts }) {
     person.phone.goOffline();
     await person.tryTasks();

@@ -58,7 +58,7 @@ const TRAPS = {
   'as its write commits': onUnheardCommit,
   'as its write is confirmed': onOutbox((now, before) => countUnsent(now) < countUnsent(before)),
   ...around('the history is saved', 'multiSet', /cache\/history\//),
-  ...around('a bookmark is saved', 'multiSet', /cache\/bookmarks\/messages/),
+  ...around('a bookmark is saved', 'multiSet', /cache\/bookmarks\/(messages|groupMessages)/),
   ...around('a message leaves the durable store', 'multiRemove', /vault\/outbox\//),
   ...around('a payment is saved', 'multiSet', /vault\/payments\//),
   'as a payment reaches the server': onTransfer((deliver, spring) => {

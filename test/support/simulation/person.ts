@@ -1,20 +1,23 @@
 // Someone with a phone, messages to send and payments to make. They believe only what the app tells them: they type a
 // message again if it was not taken, and pay again if it says that they have not paid.
 import { setTimeout as wait } from 'node:timers/promises';
-import { compact } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import { eventually } from '../eventually';
 import { launchPhone } from '../launchPhone';
 import { createMemoryDevice } from '../memoryDevice';
 import { PIN } from '../fixtures';
 import { startFunctionsHost } from './functionsHost';
 
-export async function startPerson(project, member) {
+const GLANCE_MS = 500;
+
+export async function startPerson(project, member, { hasTablet = false } = {}) {
   const host = await startFunctionsHost(project);
-  const phone = await launchPhone(member, createMemoryDevice(), {
-    projectId: project.projectId,
-    functionsPort: host.port,
-  });
-  await phone.synced();
+  const route = { projectId: project.projectId, functionsPort: host.port };
+  const phones = await Promise.all(
+    range(hasTablet ? 2 : 1).map(() => launchPhone(member, createMemoryDevice(), route)),
+  );
+  await Promise.all(phones.map((one) => one.synced()));
+  const [phone] = phones;
   const todo = { messages: [], payments: [] };
   let announceDeath;
   let death = new Promise((resolve) => (announceDeath = resolve));
@@ -61,12 +64,34 @@ export async function startPerson(project, member) {
   const person = {
     id: member.id,
     phone,
+    /** A second device only reads. */
+    phones,
     host,
     isAlive: true,
     sent: [],
     paid: [],
     /** Why each message that showed as failed did, by its text. */
     failures: new Map(),
+    /** The messages that have been on one of their screens. */
+    seenIds: new Set(),
+    /** Opens a chat, and sees what it shows as far as a few rows past the last one read. */
+    async glanceAt(chatId, rowCount) {
+      const device = phones[rowCount % phones.length];
+      const { timeline } = device.member.chats;
+      const close = timeline.open(chatId);
+      await wait(GLANCE_MS);
+      const { messages } = device.runOf(chatId);
+      const readUpTo = device.chats.summaries[chatId]?.myMarks.readUpTo;
+      const seen = messages.slice(
+        0,
+        messages.findLastIndex(({ createdAt }) => createdAt <= readUpTo) + 1 + rowCount,
+      );
+      // A mark is a time, so it covers every message of that moment.
+      const upTo = seen.at(-1)?.createdAt ?? 0;
+      for (const { id, createdAt } of messages) if (createdAt <= upTo) person.seenIds.add(id);
+      timeline.markSeen(chatId, upTo);
+      close();
+    },
     takeOn({ messages, payments }) {
       todo.messages.push(...messages);
       todo.payments.push(...payments);

@@ -5,17 +5,20 @@ import { directChatId } from '@domain/chats/conversation';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { must } from '../../../dev/samples/builders';
 import { until } from '../eventually';
-import { newGroup } from '../groups';
-import { makeAgent, newMemberOf, newProject } from '../money';
-import { newChat, ports } from '../fixtures';
+import { newGroups } from '../groups';
+import { emptyProject, makeAgent, newMemberOf, newProject } from '../money';
+import { newChat } from '../fixtures';
 import { audit } from './audit';
 import { FAULTS } from './faults';
+import { createNeighbour } from './neighbour';
 import { startPerson } from './person';
 import { PEOPLE, planRound } from './plan';
 
 const OPENING_IQD = 1_000_000;
 // Enough that a listener's window overflows.
 const MISSED_IN_AN_ABSENCE = 60;
+// More than one listener covers.
+const GROUPS = 35;
 
 async function setScene() {
   const project = newProject();
@@ -26,21 +29,36 @@ async function setScene() {
     const movement = { kind: 'topUp', actorId: agent.id, memberId: id, amountIqd: OPENING_IQD };
     must(await moveMoney(project, { movement, idempotencyKey: id, pin: null }));
   }
-  const pairs = members.flatMap((one, at) => members.slice(at + 1).map((other) => [one, other]));
+  const everyone = [...members, await newMemberOf(project, { pin: undefined })];
+  const pairs = everyone.flatMap((one, at) => everyone.slice(at + 1).map((other) => [one, other]));
   const directIds = await Promise.all(pairs.map((pair) => newChat(...pair)));
-  const groupId = await newGroup(members[0], members.slice(1));
+  const groupIds = await newGroups(project, everyone, GROUPS);
 
-  const people = await Promise.all(members.map((member) => startPerson(project, member)));
-  const chats = { [groupId]: people };
-  for (const chatId of directIds) chats[chatId] = people.filter(({ id }) => chatId.includes(id));
-  return { project, people, chats, groupId, openingIqd: OPENING_IQD };
+  const people = await Promise.all(
+    members.map((member, who) => startPerson(project, member, { hasTablet: who === 0 })),
+  );
+  const slotOf = (id) => people[0].phone.chats.summaries[id].syncSlot;
+  const [first, second, ...others] = groupIds.toSorted((one, other) => slotOf(one) - slotOf(other));
+  const busyGroupIds = [first, second, others.at(-1)];
+  return {
+    project,
+    people,
+    neighbour: createNeighbour(project, everyone.at(-1)),
+    chatIds: [...directIds, ...busyGroupIds],
+    busyGroupIds,
+    busyChatsOf: ({ id }) => [
+      ...directIds.filter((chatId) => chatId.includes(id)),
+      ...busyGroupIds,
+    ],
+    openingIqd: OPENING_IQD,
+  };
 }
 
-function tasksOf({ people, groupId }, { who, fault, messages, payments }) {
+function tasksOf({ people, busyGroupIds }, { who, fault, messages, payments }) {
   const idOf = (offset) => people[(who + offset) % PEOPLE].id;
   return {
-    messages: messages.map(({ to, pauseMs }, number) => ({
-      chatId: to === 'group' ? groupId : directChatId(idOf(0), idOf(to)),
+    messages: messages.map(({ to, group, pauseMs }, number) => ({
+      chatId: to === 'group' ? busyGroupIds[group] : directChatId(idOf(0), idOf(to)),
       text: `${fault}, message ${number}`,
       pauseMs,
     })),
@@ -69,6 +87,8 @@ async function play(scene, episodes) {
       try {
         await FAULTS[episode.fault](person, { ...scene, ...episode, othersGoOn });
         await person.finishTasks();
+        const { chat, rowCount } = episode.glance;
+        await person.glanceAt(scene.busyChatsOf(person)[chat], rowCount);
       } catch (cause) {
         throw new Error(`Stuck, and ${person.phone.status}, after "${episode.fault}"`, { cause });
       }
@@ -79,15 +99,12 @@ async function play(scene, episodes) {
 }
 
 async function clear({ project, people }) {
-  for (const { phone, host } of people) {
+  for (const phone of people.flatMap(({ phones }) => phones)) {
     phone.kill();
     phone.proxy.close();
-    host.close();
   }
-  const database = `projects/${project.projectId}/databases/(default)`;
-  await fetch(`http://127.0.0.1:${ports.firestore}/emulator/v1/${database}/documents`, {
-    method: 'DELETE',
-  });
+  for (const { host } of people) host.close();
+  await emptyProject(project);
 }
 
 export async function runRound(seed, contents) {

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { toInstant, toTimestampParts } from '@domain/time';
-import { justAfter, NO_HISTORY as EMPTY, trimmed, withChanges, withGap, withPage } from '@/services/chats/historyMerge';
+import {
+  justAfter,
+  NO_HISTORY as EMPTY,
+  trimmed,
+  withChanges,
+  withGap,
+  withPage,
+} from '@/services/chats/historyMerge';
 
 const message = (at, text = 'hi') => ({
   id: `m${at}`,
@@ -36,7 +43,10 @@ test('after trimming, only paging back brings older messages in', () => {
 
 test('a change replaces a held message, and one in a gap is left out', () => {
   const changed = (at) => ({ ...message(at, 'changed'), updatedAt: 999 });
-  const held = withGap(withChanges(EMPTY, range(50, 51)), { after: justAfter(0), before: message(50) });
+  const held = withGap(withChanges(EMPTY, range(50, 51)), {
+    after: justAfter(0),
+    before: message(50),
+  });
   const history = withChanges(held, [changed(3), changed(51)]);
   expect(withChanges(history, range(51, 51)).messages).toEqual([message(50), changed(51)]);
 });
@@ -54,7 +64,8 @@ test('whatever gaps open and pages come, each message is either held or in exact
       }
       for (const one of chat) {
         const gaps = history.gaps.filter(
-          ({ after, before }) => after.createdAt < one.createdAt && one.createdAt <= before.createdAt,
+          ({ after, before }) =>
+            after.createdAt < one.createdAt && one.createdAt <= before.createdAt,
         );
         expect(gaps.length + Number(history.messages.includes(one))).toBe(1);
       }

@@ -1,6 +1,7 @@
 import { parseInvite } from '@domain/groups/invite';
-import { termOf, termsOf } from '@domain/searchTerms';
-import { splitLinks } from '@/utils/splitLinks';
+import { splitLinks } from '@domain/links';
+import { matchesSearch } from '@domain/people/search';
+import { isFoundBy, searchesFor, termsOf } from '@domain/searchTerms';
 
 const CODE = '0123456789abcdef01234567';
 const LINK = `istikan://join?invite=${CODE}`;
@@ -34,7 +35,20 @@ test.each([
   ['هەواڵی هەولێر', 'ههولير', true],
   ['⚽ Basra-FC: news', 'fc NEWS', true],
   ['The very long name of a channel', 'the very long name of a channel', true],
+  ['أخبار البصرة', 'اخبار بصرة', true],
+  ['أخبار البصرة', 'البصره اخبار', true],
+  ['أخبار البصرة', 'اخبار بغداد', false],
+  ['عبدالله', 'عبد الله', true],
   ['Basra', 'asra', false],
 ])('%s is found by %s: %s', (title, query, isFound) => {
-  expect(termsOf(title).includes(termOf(query))).toBe(isFound);
+  const terms = termsOf(title);
+  const isCandidate = searchesFor(query)
+    .flat()
+    .some((term) => terms.includes(term));
+  expect(isCandidate && isFoundBy(query, terms)).toBe(isFound);
+});
+
+test('a search on the device takes words in any order too', () => {
+  const finds = (query) => matchesSearch(query, 'أخبار البصرة');
+  expect(['بصرة اخبار', 'اخبار بغداد'].map(finds)).toEqual([true, false]);
 });

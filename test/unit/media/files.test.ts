@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { chunksOf, MAX_FILE_BYTES, MEGABYTE } from '@domain/media/file';
+import { CHUNK_SIZES, chunksOf, MAX_FILE_BYTES, MEGABYTE } from '@domain/media/file';
 import { tidyFileName } from '@domain/media/fileName';
+import { fitPhoto } from '@domain/media/photoSize';
 import { tidyPoint } from '@domain/point';
 import { blankLocation } from '@functions/media/clean/blankLocation';
+import { chunksOfUpload } from '@functions/media/uploadPlan';
 import { createLocale } from '@/i18n/locale';
 import { createScope } from '@/services/core/scope';
 import { createCacheTrimmer } from '@/services/media/cacheTrimmer';
@@ -25,12 +27,49 @@ test('chunks cover a file exactly', () => {
   );
 });
 
+test('chunks of any sizes, arriving in any order, cover a file exactly', () => {
+  const round = fc.tuple(fc.constantFrom(...CHUNK_SIZES), fc.nat(4), fc.boolean());
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 2 * MEGABYTE }),
+      fc.array(round),
+      (declaredBytes, rounds) => {
+        const upload = { key: 'key', declaredBytes };
+        const arrived = [];
+        for (const [size, lucky, isLate] of rounds) {
+          const planned = chunksOfUpload(upload, isLate ? [] : arrived, size);
+          arrived.push(
+            ...planned.filter((_, index) => index % 5 === lucky).map(({ name }) => name),
+          );
+        }
+        const chunks = chunksOfUpload(upload, arrived);
+        expect(
+          chunks.reduce((at, { start, length }) => (at === start ? at + length : NaN), 0),
+        ).toBe(declaredBytes);
+        arrived.push(...chunks.map(({ name }) => name));
+        expect(chunksOfUpload(upload, arrived).every(({ hasArrived }) => hasArrived)).toBe(true);
+      },
+    ),
+  );
+});
+
+test.each([
+  [4000, 3000, 2048, 1536],
+  [1080, 2400, 1024, 2276],
+  [1080, 14_400, 793, 10_576],
+  [1, 60_000, 1, 16_383],
+])('a photo of %i by %i is kept at %i by %i', (width, height, ...kept) => {
+  expect(Object.values(fitPhoto({ width, height }, 2048))).toEqual(kept);
+});
+
 test.each([
   ['عقد الإيجار ٢٠٢٦.pdf', 'عقد الإيجار ٢٠٢٦.pdf'],
   ['../../secret.txt', '_.._secret.txt'],
   ['photo\u202Egpj.apk', 'photogpj.apk'],
   ['..', '_'],
-  [`${'س'.repeat(300)}.docx`, `${'س'.repeat(60)}.docx`],
+  ['50% #2.pdf', '50% #2.pdf'],
+  [`${'س'.repeat(70)}2.pdf`, `${'س'.repeat(70)}2.pdf`],
+  [`${'س'.repeat(300)}2.docx`, `${'س'.repeat(62)}…${'س'.repeat(61)}2.docx`],
 ])('the name %j is saved as %j', (given, tidy) => expect(tidyFileName(given)).toBe(tidy));
 
 test('any name becomes one that a file system takes', () => {

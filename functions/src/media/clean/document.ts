@@ -46,7 +46,8 @@ async function cleanMovie(received: string, container: string): Promise<Result<C
 export const cleanDocument: Cleaner = async (received) => {
   const format = await sniff(received);
   switch (format) {
-    case 'heif':
+    case 'avif':
+    case 'heic':
     case 'jpeg':
     case 'tiff':
     case 'webp':
@@ -56,7 +57,7 @@ export const cleanDocument: Cleaner = async (received) => {
     case 'matroska':
     case 'mov':
       return cleanMovie(received, format);
-    case undefined:
+    default:
       return succeed({ filePath: received });
   }
 };

@@ -8,8 +8,9 @@ import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { sniff } from './sniff';
 
 const TIMEOUT_MS = 8 * MINUTE_MS;
+const CONTAINERS = ['avi', 'matroska', 'mov'];
 // Without these, a playlist named as a video would be followed to other files and addresses.
-const CONFINED = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'];
+const CONFINED = ['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS.join()];
 // ffmpeg converts what there is of a cut file, and exits as if all were well.
 const CUT_SHORT = /partial file|ended prematurely|corrupt input packet|Packet corrupt/;
 
@@ -29,11 +30,16 @@ export const AS_H264 = [
 
 const tagsSchema = z.record(z.string(), z.string()).default({});
 const probeSchema = z.object({
-  format: z.object({ duration: z.coerce.number().default(0), tags: tagsSchema }),
+  format: z.object({
+    format_name: z.string(),
+    duration: z.coerce.number().default(0),
+    tags: tagsSchema,
+  }),
   streams: z.array(
     z.object({
       codec_type: z.string().optional(),
       codec_name: z.string().optional(),
+      color_transfer: z.string().optional(),
       pix_fmt: z.string().optional(),
       disposition: z.object({ attached_pic: z.number() }),
       tags: tagsSchema,
@@ -73,8 +79,7 @@ function run(
 }
 
 export async function probe(filePath: string): Promise<Result<Movie>> {
-  const container = await sniff(filePath);
-  if (container !== 'mov' && container !== 'matroska') return refuse('file-mislabelled');
+  if (!CONTAINERS.includes((await sniff(filePath)) ?? '')) return refuse('file-mislabelled');
   const json = await run('ffprobe', filePath, ['-show_format', '-show_streams', '-of', 'json']);
   if (!json.ok) return json;
   const { format, streams } = probeSchema.parse(JSON.parse(json.value));

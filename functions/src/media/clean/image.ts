@@ -1,34 +1,42 @@
-// Turns a photo into an upright JPEG with no tags.
+// Turns a photo into an upright JPEG with no tags, and an animation into a WebP.
 import type { Sharp } from 'sharp';
-import { MAX_PHOTO_PIXELS } from '@domain/media/file';
-import { refuse, succeed } from '@domain/result';
-import type { Cleaner } from './cleaner';
+import { KILOBYTE } from '@domain/media/file';
+import { fitPhoto, PHOTO_SIDE } from '@domain/media/photoSize';
+import { refuse, succeed, type Result } from '@domain/result';
+import type { Cleaned, Cleaner } from './cleaner';
 import { loadSharp } from './loadSharp';
 import { sniff } from './sniff';
 
-const PREVIEW_PIXELS = 560;
+const SIDES = { photo: PHOTO_SIDE, preview: 560, animation: 720, movingPreview: 320 };
+// A preview is downloaded unasked, so a long animation moves only once it is opened.
+const MAX_PREVIEW_BYTES = 750 * KILOBYTE;
 
-function asJpeg(filePath: string, longestSide: number, quality: number): Sharp {
+async function convert(received: string): Promise<Result<Cleaned>> {
   const sharp = loadSharp();
-  return sharp(filePath, { failOn: 'error', autoOrient: true })
-    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality });
-}
+  const { autoOrient: upright, pages = 1 } = await sharp(received).metadata();
+  const fitted = (side: number, animated: boolean): Sharp =>
+    sharp(received, { failOn: 'error', autoOrient: true, animated })
+      .resize({ ...fitPhoto(upright, side), fit: 'fill' })
+      .flatten({ background: 'white' });
+  const still = (side: number, quality: number): Sharp => fitted(side, false).jpeg({ quality });
+  const moving = (side: number, quality: number): Sharp =>
+    fitted(side, true).webp({ quality, effort: 1 });
 
-function previewOf(filePath: string): Promise<Buffer> {
-  return asJpeg(filePath, PREVIEW_PIXELS, 65).toBuffer();
+  const filePath = `${received}.cleaned`;
+  const isAnimated = pages > 1;
+  const side = isAnimated ? SIDES.animation : SIDES.photo;
+  const [stillPreview, movingPreview] = await Promise.all([
+    still(SIDES.preview, 65).toBuffer(),
+    isAnimated ? moving(SIDES.movingPreview, 50).toBuffer() : null,
+    (isAnimated ? moving(side, 70) : still(side, 82)).toFile(filePath),
+  ]);
+  const preview =
+    movingPreview && movingPreview.length <= MAX_PREVIEW_BYTES ? movingPreview : stillPreview;
+  return succeed({ filePath, preview, ...fitPhoto(upright, side) });
 }
 
 export const cleanImage: Cleaner = async (received) => {
-  const format = await sniff(received);
-  if (format !== 'jpeg' && format !== 'png' && format !== 'webp') return refuse('file-mislabelled');
-  const filePath = `${received}.jpg`;
-  return Promise.all([
-    asJpeg(received, MAX_PHOTO_PIXELS, 82).toFile(filePath),
-    previewOf(received),
-  ]).then(
-    ([{ width, height }, preview]) => succeed({ filePath, preview, width, height }),
-    () => refuse('file-damaged'),
-  );
+  const format = (await sniff(received)) ?? '';
+  if (!['gif', 'jpeg', 'png', 'webp'].includes(format)) return refuse('file-mislabelled');
+  return convert(received).catch(() => refuse('file-damaged'));
 };
