@@ -82,6 +82,10 @@ test('the 300th group is as live as the first, on a new device too, and a quiet 
     ]),
   );
 
+  // It is quiet once the memberships, which are only seconds old, are behind the sync cursors.
+  const joined = await project.db.doc(paths.member(ids[299], reader.id)).get();
+  const syncCursorOf = (name) => phone.device.storage.rows[`members/${reader.id}/cache/bookmarks/${name}`];
+  await until(() => ['memberships', 'cursors'].every((name) => syncCursorOf(name) >= joined.get('updatedAt').toMillis()));
   phone.goOffline();
   phone.proxy.grpc.documentsRead = 0;
   await say(ids[3]);

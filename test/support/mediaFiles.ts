@@ -115,7 +115,7 @@ export function animation(format) {
     create: { width: 120, height: 90, channels: 3, background },
   }));
   return sharp(frames, { join: { animated: true } })
-    .toFormat(format, { delay: 300 })
+    .toFormat(format, { delay: [300, 300, 300] })
     .toBuffer();
 }
 

@@ -1,14 +1,14 @@
 // Looks into the chats whose changes sync skipped. A few changes are fetched. Many become a gap,
 // with the newest message after it. Each chat is saved as it is done, so a cut loses no progress.
 import { chunk, partition } from 'es-toolkit/array';
-import { Semaphore } from 'es-toolkit/promise';
+import { once } from 'es-toolkit/function';
 import { limit, query, where, type Query } from 'firebase/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { DONE, succeed, type Result } from '@domain/result';
 import { SECOND_MS, type Instant } from '@domain/time';
 import type { ChatsStore, ChatSummary, Missed } from '@/stores/chatsStore';
-import { whenState } from '@/utils/whenState';
+import { limitConcurrency } from '@/utils/limitConcurrency';
 import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import { changedBetween, newestFirst } from '../core/paging';
@@ -45,7 +45,8 @@ export function createCatchUp(
 ): () => void {
   const { database, scope } = context;
   const busyIds = new Set<string>();
-  const turns = new Semaphore(CHATS_AT_ONCE);
+  const limited = limitConcurrency(CHATS_AT_ONCE);
+  const waiting = new Map<string, () => Promise<void>>();
 
   async function receive(
     source: Query,
@@ -107,17 +108,6 @@ export function createCatchUp(
     return received.value.isAll ? DONE : leaveGap(chat, lastChanged);
   }
 
-  /** The chat on screen does not wait for its turn. */
-  async function inTurn(chatId: string, work: () => Promise<Result>): Promise<Result> {
-    let isTurn = false;
-    const turn = turns.acquire().then(() => (isTurn = true));
-    await Promise.race([
-      turn,
-      whenState(store, (chats) => isTurn || chats.readingChatId === chatId),
-    ]);
-    return work().finally(() => void turn.then(() => turns.release()));
-  }
-
   async function finish(chats: Behind[], outcome: Result<unknown>): Promise<void> {
     // A refusal means that a membership has ended, which its own sync is about to bring.
     if (!outcome.ok) await scope.sleep(AFTER_REFUSAL_MS);
@@ -139,9 +129,14 @@ export function createCatchUp(
     if (!changed) return finish(chats, found);
 
     const others = chats.filter((chat) => chat !== changed);
-    const updating = inTurn(changed.id, () => bringUpToDate(changed, found.value.first));
+    const update = once(async () => {
+      waiting.delete(changed.id);
+      await finish([changed], await bringUpToDate(changed, found.value.first));
+    });
+    waiting.set(changed.id, update);
+    wake();
     return Promise.all([
-      updating.then((outcome) => finish([changed], outcome)),
+      limited(update),
       ...chunk(others, Math.ceil(others.length / 2) || 1).map(search),
     ]);
   }
@@ -155,6 +150,9 @@ export function createCatchUp(
 
   function wake(): void {
     if (scope.isClosed()) return;
+    // The chat on screen does not wait for its turn.
+    const onScreen = waiting.get(store.getState().readingChatId ?? '');
+    if (onScreen) scope.run(onScreen());
     const due = Object.values(store.getState().summaries).filter(isDue);
     for (const { id } of due) busyIds.add(id);
     for (const ofOneKind of partition(due, ({ id }) => typeOfChat(id) === 'direct'))

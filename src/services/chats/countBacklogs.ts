@@ -1,6 +1,6 @@
 // Has the server count the unread messages that the device has not fetched. A count costs one read.
-import { Semaphore } from 'es-toolkit/promise';
 import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
+import { limitConcurrency } from '@/utils/limitConcurrency';
 import type { MemberContext } from '../core/memberContext';
 import { withRetry } from '../core/retry';
 import { unreadBetween } from './messageQueries';
@@ -11,7 +11,7 @@ const COUNTS_AT_ONCE = 4;
 export function countBacklogs(context: MemberContext, store: ChatsStore): void {
   const { database, scope } = context;
   const busyIds = new Set<string>();
-  const turns = new Semaphore(COUNTS_AT_ONCE);
+  const limited = limitConcurrency(COUNTS_AT_ONCE);
 
   // The count of the chat on screen falls as it is scrolled, and is asked for on leaving.
   const isDue = ({ id, ended, backlog }: ChatSummary): boolean =>
@@ -29,8 +29,7 @@ export function countBacklogs(context: MemberContext, store: ChatsStore): void {
 
   async function countInTurn(chatId: string): Promise<void> {
     busyIds.add(chatId);
-    await turns.acquire();
-    await count(chatId).finally(() => turns.release());
+    await limited(() => count(chatId));
     busyIds.delete(chatId);
     wake();
   }

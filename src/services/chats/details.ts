@@ -3,10 +3,14 @@ import { conversationSchema, typeOfChat } from '@domain/chats/conversation';
 import { groupSchema } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import type { ChatsStore, ChatSummary } from '@/stores/chatsStore';
+import { limitConcurrency } from '@/utils/limitConcurrency';
 import { takeTurns } from '@/utils/takeTurns';
 import { withRetry } from '../core/retry';
 import type { MemberContext } from '../core/memberContext';
 import { changeSummaries } from './summaries';
+
+// Hundreds at once would hold up every other read on a slow link.
+const FETCHES_AT_ONCE = 16;
 
 export type RefreshDetails = (chatId: string) => Promise<void>;
 
@@ -18,11 +22,12 @@ const groupDetailsSchema = groupSchema.transform(({ timerSeconds, ...group }) =>
 export function createDetails(context: MemberContext, store: ChatsStore): RefreshDetails {
   const { database } = context;
   const inTurn = takeTurns();
+  const limited = limitConcurrency(FETCHES_AT_ONCE);
 
   return (chatId) =>
     inTurn(chatId, async () => {
       const fetched = await withRetry(context, () =>
-        database.fetchDocument(paths.conversation(chatId)),
+        limited(() => database.fetchDocument(paths.conversation(chatId))),
       );
       const schema = typeOfChat(chatId) === 'direct' ? conversationSchema : groupDetailsSchema;
       const [details] = fetched.ok

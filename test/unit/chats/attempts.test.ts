@@ -13,7 +13,7 @@ jest.useFakeTimers();
 
 const passMinutes = (minutes) => jest.advanceTimersByTimeAsync(minutes * 60_000);
 
-function outboxWith(writeMessage, { keepsDropping = false } = {}) {
+function outboxWith(writeMessage, { keepsDropping = false, deliverFile } = {}) {
   const device = createMemoryDevice();
   const scope = createScope(device.reportError);
   const cache = createCache(device.storage, 'cache/', scope);
@@ -22,6 +22,7 @@ function outboxWith(writeMessage, { keepsDropping = false } = {}) {
     device,
     scope,
     clock: Date,
+    mutations: { define() {} },
     durableStore: createDurableStore(openRows(device.storage, 'vault/'), cache, scope),
     connection: {
       whenOnline: async () => {},
@@ -30,7 +31,7 @@ function outboxWith(writeMessage, { keepsDropping = false } = {}) {
     },
   };
   const queue = createOutboxQueue(context, createChatsStore());
-  const outbox = createOutbox(context, queue, writeMessage);
+  const outbox = createOutbox(context, queue, writeMessage, deliverFile);
   const send = () => outbox.send('chat', { kind: 'text', text: 'hi' });
   return { device, outbox, send, entry: () => queue.entries()[0] };
 }
@@ -90,4 +91,16 @@ test('a message that the device cannot save is handed back, not sent', async () 
   expect((await send()).reason).toBe('storage-full');
   await passMinutes(1);
   expect([entry(), writeMessage.mock.calls]).toEqual([undefined, []]);
+});
+
+test('an upload that gets further each time is never failed', async () => {
+  const photo = { kind: 'image', mediaKey: 'local_1.jpg' };
+  const answers = [false, false, true, false, false, true, true].map((hasAdvanced) =>
+    refuse('unreachable', { hasAdvanced }),
+  );
+  const deliverFile = async () => answers.shift() ?? { ok: true, value: photo };
+  const { outbox, entry } = outboxWith(async () => DONE, { deliverFile });
+  await outbox.send('chat', photo);
+  await passMinutes(5);
+  expect([answers, entry().stage]).toEqual([[], 'sent']);
 });
