@@ -384,8 +384,9 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/users/$(request.auth.uid)/lists/groups).data.ids;
       }
 
-      allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
-      allow list: if isSignedIn() && resource.data.conversationId in myGroupIds() && isPaged();
+      allow list: if isSignedIn()
+        && isPaged()
+        && (request.auth.uid in resource.data.participantIds || resource.data.conversationId in myGroupIds());
     }
 
     match /{parent=**}/cursors/{userId} {

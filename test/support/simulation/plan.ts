@@ -8,7 +8,7 @@ const FAULT_NAMES = Object.keys(FAULTS);
 const anotherPerson = fc.integer({ min: 1, max: PEOPLE - 1 });
 const message = fc.record({
   to: fc.option(anotherPerson, { nil: 'group', freq: 3 }),
-  group: fc.nat(2),
+  group: fc.nat(1),
   pauseMs: fc.nat(15),
 });
 const payment = fc.record({ to: anotherPerson, amountIqd: fc.integer({ min: 250, max: 5000 }) });
@@ -41,7 +41,7 @@ export function planRound(seed, { faults, messages, payments }) {
         listenLagMs: fc.integer({ min: 50, max: 200 }),
         writeLagMs: fc.integer({ min: 100, max: 300 }),
       }),
-      glance: fc.record({ chat: fc.nat(5), rowCount: fc.nat(20) }),
+      glance: fc.record({ chat: fc.nat(4), rowCount: fc.nat(20) }),
       restarts: fc.boolean(),
       messages: exactly(shareOf(messages, faults.length, index), message),
       payments: exactly(shareOf(payments, faults.length, index), payment),

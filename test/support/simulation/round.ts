@@ -3,6 +3,7 @@
 import { range, sumBy } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { moveMoney } from '@functions/ledger/moveMoney';
+import { CHATS_PER_QUERY } from '@/services/chats/messageQueries';
 import { must } from '../../../dev/samples/builders';
 import { until } from '../eventually';
 import { newGroups } from '../groups';
@@ -17,10 +18,10 @@ import { PEOPLE, planRound } from './plan';
 const OPENING_IQD = 1_000_000;
 // Enough that a listener's window overflows.
 const MISSED_IN_AN_ABSENCE = 60;
-// More than one listener covers.
-const GROUPS = 35;
+// The emulator checks the rules for each of a member's groups at every commit, so most rounds have few.
+const MANY_GROUPS_EVERY = 4;
 
-async function setScene() {
+async function setScene({ hasManyGroups }) {
   const project = newProject();
   const agent = await newMemberOf(project, { pin: undefined });
   await makeAgent(agent, PEOPLE * OPENING_IQD, {}, project);
@@ -32,14 +33,15 @@ async function setScene() {
   const everyone = [...members, await newMemberOf(project, { pin: undefined })];
   const pairs = everyone.flatMap((one, at) => everyone.slice(at + 1).map((other) => [one, other]));
   const directIds = await Promise.all(pairs.map((pair) => newChat(...pair)));
-  const groupIds = await newGroups(project, everyone, GROUPS);
+  const busyGroupIds = await newGroups(project, everyone, 1);
+  if (hasManyGroups) await newGroups(project, [members[1]], CHATS_PER_QUERY);
 
   const people = await Promise.all(
     members.map((member, who) => startPerson(project, member, { hasTablet: who === 0 })),
   );
-  const slotOf = (id) => people[0].phone.chats.summaries[id].syncSlot;
-  const [first, second, ...others] = groupIds.toSorted((one, other) => slotOf(one) - slotOf(other));
-  const busyGroupIds = [first, second, others.at(-1)];
+  // Joined later, so that it falls to a second listener where the first is full.
+  busyGroupIds.push(...(await newGroups(project, everyone, 1)));
+  await until(() => people.every(({ phone }) => phone.chats.summaries[busyGroupIds[1]]));
   return {
     project,
     people,
@@ -109,7 +111,7 @@ async function clear({ project, people }) {
 
 export async function runRound(seed, contents) {
   const episodes = planRound(seed, contents);
-  const scene = await setScene();
+  const scene = await setScene({ hasManyGroups: seed % MANY_GROUPS_EVERY === 1 });
   await play(scene, episodes);
   const findings = await audit(scene);
   await clear(scene);
