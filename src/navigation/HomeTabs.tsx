@@ -1,6 +1,7 @@
 // Home and its five tabs. Each tab's code loads when it is first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useIncomingShares } from '@/hooks/chats/useIncomingShares';
 import { useAttention } from '@/hooks/notifications/useAttention';
 import { useRefreshPeople } from '@/hooks/people/usePerson';
 import { useMutationRefusals } from '@/hooks/useMutationRefusals';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactNode {
   useAttention();
+  useIncomingShares();
   useMutationRefusals();
   const refreshPeople = useRefreshPeople();
   return (

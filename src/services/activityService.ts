@@ -34,6 +34,7 @@ export function createActivityService(
     query: () => database.collection(collections.activity(userId)),
     schema: anyActivitySchema,
     idOf: ({ id }) => id,
+    runsOffScreen: true,
   });
 
   const seen = mutations.define({
@@ -56,7 +57,11 @@ export function createActivityService(
 
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
-    notifier.notify({ id, ...describeActivity(activity, people.store.getState().people[actorId]) });
+    notifier.notify({
+      id,
+      channel: activity.kind === 'money' ? 'money' : 'other',
+      ...describeActivity(activity, people.store.getState().people[actorId]),
+    });
   }
 
   return {

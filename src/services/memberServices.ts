@@ -14,6 +14,7 @@ import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createMemberRequests } from './core/memberRequests';
 import { createMutationQueue } from './core/mutationQueue';
+import { pauseOffScreen } from './core/pauseOffScreen';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
 import { watchClock } from './core/watchClock';
@@ -47,7 +48,10 @@ interface Areas {
 export interface MemberServices
   extends
     Areas,
-    Pick<MemberContext, 'userId' | 'connection' | 'mutations' | 'queries' | 'request'> {
+    Pick<
+      MemberContext,
+      'userId' | 'connection' | 'database' | 'mutations' | 'queries' | 'request'
+    > {
   engagement: EngagementService;
   groups: GroupsService;
   pieces: PiecesService;
@@ -60,7 +64,7 @@ export interface MemberServices
 
 interface Shared extends Pick<
   MemberContext,
-  'attention' | 'request' | 'clock' | 'device' | 'notifier' | 'openPushChannel'
+  'attention' | 'request' | 'clock' | 'device' | 'notifier'
 > {
   getBackend(): Backend;
   pinLock: PinLock;
@@ -68,7 +72,7 @@ interface Shared extends Pick<
 }
 
 function createContext(userId: string, shared: Shared): MemberContext {
-  const { attention, request, clock, device, getBackend, notifier, openPushChannel } = shared;
+  const { attention, request, clock, device, getBackend, notifier } = shared;
   const { network, reportError, storage } = device;
   const scope = createScope(reportError);
   scope.onClose(notifier.withdrawAll);
@@ -98,11 +102,10 @@ function createContext(userId: string, shared: Shared): MemberContext {
     userId,
     attention,
     cache,
-    database,
+    database: pauseOffScreen(database, attention, scope),
     device,
     mutations: createMutationQueue(core),
     notifier,
-    openPushChannel,
     queries: createQueries(core, reportError),
   };
 }
@@ -141,7 +144,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
 
   return {
     ...areas,
-    ...pick(context, ['userId', 'connection', 'mutations', 'queries', 'request']),
+    ...pick(context, ['userId', 'connection', 'database', 'mutations', 'queries', 'request']),
     engagement,
     groups: createGroupsService(context, areas.chats),
     pieces,

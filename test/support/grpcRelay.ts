@@ -56,6 +56,8 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
       headers[':path'].endsWith('/Listen') && !listenStream.isBare
         ? createListenRelay(openStream, reply, grpc)
         : openStream().on('data', (data) => afterLag(() => reply(data)));
+    if (/\/(Write|Commit)$/.test(headers[':path']))
+      near.on('data', (data) => (grpc.writeCount += Number(data.includes('/documents/'))));
     const hangUp = once(() => far.end());
     near
       .on('data', (data) => passesRequests() && far.write(data))

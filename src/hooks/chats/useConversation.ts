@@ -1,5 +1,4 @@
 // An open conversation: its rows, and reading it.
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { typeOfChat } from '@domain/chats/conversation';
@@ -11,7 +10,7 @@ import { shownRunOf } from '@/services/chats/shownRun';
 import { unreadAfterOf } from '@/services/chats/summaries';
 import type { Outgoing } from '@/stores/chatsStore';
 import { useNow } from '../useClock';
-import { useIsInForeground } from '../useIsInForeground';
+import { useIsInView } from '../useIsInView';
 import { useIsMemberOf } from './useChat';
 
 export interface Conversation {
@@ -56,8 +55,7 @@ export function useConversation(chatId: string): Conversation {
   }, [store, chatId, myId, now]);
   const { rows = null, hasOlder = false, hasNewer = false } = useStore(store, selectRows) ?? {};
 
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsInForeground() && isFocused;
+  const isOnScreen = useIsInView();
   useLayoutEffect(() => timeline.open(chatId), [timeline, chatId]);
   useEffect(
     () => (isOnScreen ? timeline.startReading(chatId) : undefined),

@@ -19,7 +19,7 @@ export function Tool({ icon, label, tone, onPress }: Props): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={toolStyles.tool}>
       <Icon name={icon} size={22} tone={tone} />
-      <Text variant="badge" align="center">
+      <Text variant="badge" align="center" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Touchable>

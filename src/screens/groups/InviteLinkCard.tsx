@@ -6,7 +6,7 @@ import { Glass } from '@/components/ui/Glass';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
-import { inviteLinkOf } from '@/hooks/groups/useInviteLinks';
+import { useInviteLink } from '@/hooks/groups/useInviteLinks';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useDevice } from '@/hooks/useDevice';
@@ -29,7 +29,7 @@ export function InviteLinkCard({ groupId, title, inviteCode, mayReset }: Props):
   const reset = useAction(useRequest('groups.resetInvite'), {
     success: () => setConfirming(false),
   });
-  const link = inviteLinkOf(inviteCode);
+  const link = useInviteLink(inviteCode);
   const invitation = `${t('groups.inviteText', { title: isolate(title) })}\n${link}`;
 
   return (

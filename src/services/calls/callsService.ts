@@ -17,7 +17,7 @@ import { createCallRunner } from './callRunner';
 import { soundCalls } from './callSounds';
 import { createIceServers } from './iceServers';
 import { openOwnSide } from './ownSide';
-import { alertToRings } from './ringAlerts';
+import { alertToRings, keepCallsRunning } from './ringAlerts';
 import { createCallDispatcher } from './callDispatcher';
 
 const HANG_UP_WAIT_MS = 3 * SECOND_MS;
@@ -104,6 +104,7 @@ export function createCallsService(
 
   soundCalls(scope, store, device.calls.audio, audioFocus);
   alertToRings(context, store, people);
+  keepCallsRunning(context, store);
   people.store.subscribe(() => {
     const { phase } = store.getState();
     if (isEngaged(phase) && hasBlocked(phase.call.peerId)) hangUp();

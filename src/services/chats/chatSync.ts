@@ -52,6 +52,7 @@ export async function syncChats<Settings, Reaction>(
   const messageSync: MessageSync = (chatIds) => ({
     schema: messageSchema,
     onNewDevice: 'newest-page',
+    runsOffScreen: true,
     apply: parts.onMessages,
     onGap: (from, to) => changeEach(chatIds(), (chat) => withMissed(chat, from, to)),
     onLapsed: () => Promise.all(chatIds().map(parts.localMessages.reset)),
@@ -73,6 +74,7 @@ export async function syncChats<Settings, Reaction>(
     source: query(database.group(collectionGroups.members), where('userId', '==', userId)),
     schema: membershipSchema,
     onNewDevice: 'everything',
+    runsOffScreen: true,
     apply(changes) {
       changeSummaries(
         store,
@@ -87,6 +89,7 @@ export async function syncChats<Settings, Reaction>(
     source: inMyDirectChats(context, collectionGroups.cursors),
     schema: cursorSchema,
     onNewDevice: 'everything',
+    runsOffScreen: true,
     apply: (changes) =>
       changeSummaries(
         store,

@@ -10,7 +10,6 @@ import {
   createChatsStore,
   type ChatsStore,
 } from '@/stores/chatsStore';
-import { whenState } from '@/utils/whenState';
 import type { AccountService } from '../account/accountService';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import type { FetchPage } from '../core/pages';
@@ -40,6 +39,7 @@ import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
+import { showUnreadBadge } from './unreadChats';
 
 export interface ChatsService extends AreaService {
   store: ChatsStore;
@@ -52,6 +52,8 @@ export interface ChatsService extends AreaService {
   settings: ChatSettingsService;
   timeline: Timeline;
   typing: TypingService;
+  /** Alerts to a message that a push has brought ahead of sync. */
+  announce(message: Message): void;
   deleteForAll(chatId: string, messageId: string): Promise<Result>;
 
   sharedMedia(chatId: string): FetchPage<Message>;
@@ -70,6 +72,7 @@ export function createChatsService(
   );
   const timeline = createTimeline(context, store, { histories, localMessages });
   const alerts = createMessageAlerts(context, store, areas.people);
+  showUnreadBadge(context, store);
   const drafts = createDrafts(context, store);
   const expiry = createExpiry(context, store, {
     prune: localMessages.prune,
@@ -113,16 +116,6 @@ export function createChatsService(
     }
   }
 
-  async function connectOnceSynced(): Promise<void> {
-    await whenState(store, ({ hasSynced }) => hasSynced);
-    const push = context.openPushChannel?.(context);
-    if (!push) return;
-    scope.onClose(
-      push.onMessage((message) => alerts.consider([message].filter(localMessages.keeps))),
-    );
-    await push.register();
-  }
-
   return {
     store,
     drafts,
@@ -134,6 +127,7 @@ export function createChatsService(
     settings,
     timeline,
     typing: createTyping(context),
+    announce: (message) => alerts.consider([message].filter(localMessages.keeps)),
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
     sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),
     restore: () =>
@@ -150,7 +144,6 @@ export function createChatsService(
       const sources = { settings: settings.syncSource(), reactions: reactions.syncSource() };
       const parts = { localMessages, refreshDetails, onMembership, onMessages };
       scope.run(syncChats(context, store, sources, parts));
-      scope.run(connectOnceSynced());
       reportReceipts(context, store);
       presence.connect();
       watchBlocks(scope, store, areas.people, {

@@ -8,6 +8,7 @@ import type { MemberContext } from '../core/memberContext';
 export interface Drafts {
   restore(): Promise<void>;
   save(chatId: string, text: string): void;
+  append(chatId: string, text: string): void;
   replyTo(chatId: string, messageId: string | undefined): void;
 }
 
@@ -24,6 +25,14 @@ export function createDrafts({ scope, durableStore }: MemberContext, store: Chat
     }
   }
 
+  function save(chatId: string, typed: string): void {
+    const { drafts } = store.getState();
+    const text = isBlank(typed) ? undefined : typed;
+    if (text === drafts[chatId]) return;
+    store.setState({ drafts: text ? { ...drafts, [chatId]: text } : omit(drafts, [chatId]) });
+    scope.run(text ? table.put(chatId, text) : table.remove(chatId));
+  }
+
   return {
     async restore() {
       const [drafts, replyingTo] = await Promise.all([table.readAll(), replies.readAll()]);
@@ -35,12 +44,8 @@ export function createDrafts({ scope, durableStore }: MemberContext, store: Chat
     },
     replyTo: (chatId, messageId) =>
       store.setState(({ replyingTo }) => ({ replyingTo: { ...replyingTo, [chatId]: messageId } })),
-    save(chatId, typed) {
-      const { drafts } = store.getState();
-      const text = isBlank(typed) ? undefined : typed;
-      if (text === drafts[chatId]) return;
-      store.setState({ drafts: text ? { ...drafts, [chatId]: text } : omit(drafts, [chatId]) });
-      scope.run(text ? table.put(chatId, text) : table.remove(chatId));
-    },
+    save,
+    append: (chatId, text) =>
+      save(chatId, [store.getState().drafts[chatId], text].filter(Boolean).join('\n')),
   };
 }

@@ -40,6 +40,8 @@ interface Watcher<Value> {
   /** For what the member can lose the right to read. A denial then ends the listener quietly. */
   mayBeDenied?: boolean;
   onDenied?(): void;
+  /** For what alerts or sending depend on. Other listeners pause while the app is off screen. */
+  runsOffScreen?: boolean;
 }
 
 export interface Database {

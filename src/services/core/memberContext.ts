@@ -2,7 +2,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { Device } from '@/types/device';
-import type { PushChannel } from '@/types/notifications';
 import type { Notifier } from '../notifications/notifier';
 import type { Cache } from '../storage/cache';
 import type { DurableStore } from '../storage/durableStore';
@@ -12,8 +11,6 @@ import type { Database } from './database';
 import type { MemberRequests } from './memberRequests';
 import type { MutationQueue } from './mutationQueue';
 import type { Scope } from './scope';
-
-export type OpenPushChannel = (context: MemberContext) => PushChannel;
 
 export interface MemberContext extends MemberRequests {
   userId: string;
@@ -25,7 +22,6 @@ export interface MemberContext extends MemberRequests {
   device: Device;
   mutations: MutationQueue;
   notifier: Notifier;
-  openPushChannel?: OpenPushChannel;
   queries: QueryClient;
   scope: Scope;
   durableStore: DurableStore;

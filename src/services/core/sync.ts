@@ -18,6 +18,7 @@ export interface SyncSource<Item> {
   source: Query;
   schema: z.ZodType<Item>;
   onNewDevice: 'everything' | 'newest-page';
+  runsOffScreen?: boolean;
   /** May be given an item twice, and in any order. */
   apply(items: Item[]): void | Promise<void>;
   /** The first snapshot has been applied, and with it every change after this time. */
@@ -140,6 +141,7 @@ export async function startSync<Item>(
     const stop = database.watchQuery(query(changedBetween(source, from), limit(WINDOW_SIZE)), {
       mayBeDenied: syncSource.onDenied !== undefined,
       onDenied: syncSource.onDenied,
+      runsOffScreen: syncSource.runsOffScreen,
       onValue,
     });
     return { from, stop };

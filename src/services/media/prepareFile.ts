@@ -54,9 +54,10 @@ export function createPrepareFile({ files, mediaTools }: Device, uploads: Upload
       onProgress = noop,
       signal = new AbortController().signal,
     } = options;
+    // A video that the phone cannot compress goes as it is, if it fits.
     const uri = await mediaTools
       .compressVideo(picked.uri, { onProgress, signal })
-      .catch(() => null);
+      .catch(() => (signal.aborted ? null : picked.uri));
     if (!uri) return refuse('compression-failed');
     const unsupported = refusalOfFormat(await readSignature(files, uri));
     if (unsupported) return unsupported;
