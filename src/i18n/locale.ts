@@ -73,12 +73,13 @@ export function createLocale(language: Language, digits: DigitStyle = 'arabic'):
     direction,
     t,
     format,
-    explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0 }) =>
+    explain: ({ reason, triesLeft = 0, retryAt, amountIqd = 0, fileFormat }) =>
       t(`refusals.${refusalCodeSchema.parse(reason)}`, {
         triesLeft: t('common.triesLeft', { count: triesLeft }),
         time: retryAt && format.time(retryAt),
         date: retryAt && format.dateAndTime(retryAt),
         amount: format.dinars(amountIqd),
+        fileFormat,
       }),
   };
 }

@@ -18,6 +18,7 @@ import { createMutationQueue } from './core/mutationQueue';
 import { pauseOffScreen } from './core/pauseOffScreen';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
+import { watchClock } from './core/watchClock';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
@@ -158,6 +159,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     privacy: createPrivacyService(context),
     connect: once(() => {
       context.connection.connect();
+      context.scope.run(watchClock(context));
       shared.updates.watch(context.database);
       for (const area of Object.values(areas)) area.connect();
     }),

@@ -91,6 +91,7 @@ export function createSession({
 
   const signOutAndWipe = (): Promise<void> =>
     inTurn(MEMBER_KEY, async () => {
+      await store.getState().member?.calls.hangUpAndWait();
       // Not awaited, so that signing out works offline. The device then stays on the list.
       if (store.getState().member) void request('account.signOut', {});
       await leave('everything').finally(() => signOut(getBackend().auth));

@@ -6,6 +6,9 @@ import { createListenRelay } from './listenRelay';
 
 const ignore = () => {};
 
+/** Bare, the app hears the emulator's own listen stream, with none of its faults made up for. */
+export const listenStream = { isBare: false };
+
 export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
   let upstream;
 
@@ -48,9 +51,11 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
         .on('error', ignore);
     }
 
-    const far = headers[':path'].endsWith('/Listen')
-      ? createListenRelay(openStream, reply, grpc)
-      : openStream().on('data', (data) => afterLag(() => reply(data)));
+    if (headers[':path'].endsWith('/RunAggregationQuery')) grpc.documentsRead += 1;
+    const far =
+      headers[':path'].endsWith('/Listen') && !listenStream.isBare
+        ? createListenRelay(openStream, reply, grpc)
+        : openStream().on('data', (data) => afterLag(() => reply(data)));
     if (/\/(Write|Commit)$/.test(headers[':path']))
       near.on('data', (data) => (grpc.writeCount += Number(data.includes('/documents/'))));
     const hangUp = once(() => far.end());

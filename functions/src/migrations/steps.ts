@@ -1,7 +1,9 @@
 // What turns the data of each format into the next.
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
-import { collections } from '@domain/paths';
+import { typeOfChat } from '@domain/chats/conversation';
+import { collectionGroups, collections } from '@domain/paths';
 import { billSchema, withDueIds } from '@domain/wallet/bill';
+import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
 import { unchangedSince, type Writes } from '../platform/commit';
 import { decodeItem } from '../platform/documents';
@@ -34,6 +36,19 @@ export const MIGRATION_STEPS: MigrationStep[] = [
     migrate(_server, writes, stored) {
       const bill = decodeItem(stored, billSchema);
       if (bill) writes.update(stored.ref, withDueIds(bill), unchangedSince(stored));
+    },
+  },
+  {
+    // Format 1 kept no list of each member's groups.
+    name: 'group-lists',
+    toFormat: 2,
+    documents: (db) => db.collectionGroup(collectionGroups.members),
+    migrate({ db }, writes, member) {
+      const id: string = member.get('conversationId');
+      if (typeOfChat(id) === 'direct' || member.get('ended') !== null) return;
+      // Changes nothing, but fails if they have left meanwhile.
+      writes.update(member.ref, { ended: null }, unchangedSince(member));
+      writeGroupList({ db, writes, group: { id } }, member.id, true);
     },
   },
 ];

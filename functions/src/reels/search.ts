@@ -3,12 +3,13 @@ import { uniqBy } from 'es-toolkit';
 import { collections } from '@domain/paths';
 import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { succeed } from '@domain/result';
-import { termOf, termsOf } from '@domain/searchTerms';
+import { isFoundBy, termsOf } from '@domain/searchTerms';
 import { foldTyped } from '@domain/text';
 import { searchPeople } from '../people/searchPeople';
 import { barriersTo } from '../people/visibility';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import { searchByName } from '../platform/searchByName';
 import type { Server } from '../platform/server';
 
 const REELS_READ = 20;
@@ -19,16 +20,11 @@ async function searchHashtags(
   searcherId: string,
   query: string,
 ): Promise<string[]> {
-  const { db } = server;
-  const term = termOf(query);
-  if (term === null) return [];
-  const { docs } = await db
+  const hottestFirst = server.db
     .collection(collections.reels)
-    .where('searchTerms', 'array-contains', term)
     .orderBy('heat', 'desc')
-    .select('authorId', 'caption')
-    .limit(REELS_READ)
-    .get();
+    .select('authorId', 'caption', 'searchTerms');
+  const docs = await searchByName(hottestFirst, query, REELS_READ);
 
   const unwanted = await barriersTo(
     server,
@@ -39,7 +35,7 @@ async function searchHashtags(
   const matching = docs
     .filter((reel) => !unwanted.has(reel.get('authorId')))
     .flatMap((reel) => hashtagsOf(String(reel.get('caption'))))
-    .filter((hashtag) => termsOf(hashtag).includes(term));
+    .filter((hashtag) => isFoundBy(query, termsOf(hashtag)));
   return uniqBy(matching, hashtagKeyOf).slice(0, MAX_HASHTAGS);
 }
 

@@ -10,7 +10,6 @@ import {
   createChatsStore,
   type ChatsStore,
 } from '@/stores/chatsStore';
-import { whenState } from '@/utils/whenState';
 import type { AccountService } from '../account/accountService';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import type { FetchPage } from '../core/pages';
@@ -24,8 +23,8 @@ import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
 import { createExpiry } from './expiry';
+import { createExplainDenial } from './explainDenial';
 import { forgetClearedFiles } from './forgetClearedFiles';
-import { createGroupSync, type GroupSync } from './groupSync';
 import { isHiddenByBlock, watchBlocks } from './hideBlocked';
 import { createHistories } from './histories';
 import { createLocalMessages } from './localMessages';
@@ -38,7 +37,6 @@ import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
 import { sharedMediaOf } from './sharedMedia';
-import { changeSummaries, withAllRead } from './summaries';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
 import { showUnreadBadge } from './unreadChats';
@@ -46,7 +44,6 @@ import { showUnreadBadge } from './unreadChats';
 export interface ChatsService extends AreaService {
   store: ChatsStore;
   drafts: Drafts;
-  groupSync: GroupSync;
   outbox: Outbox;
   presence: PresenceService;
   quotes: Quotes;
@@ -57,7 +54,6 @@ export interface ChatsService extends AreaService {
   typing: TypingService;
   /** Alerts to a message that a push has brought ahead of sync. */
   announce(message: Message): void;
-  markRead(chatId: string): void;
   deleteForAll(chatId: string, messageId: string): Promise<Result>;
 
   sharedMedia(chatId: string): FetchPage<Message>;
@@ -78,25 +74,23 @@ export function createChatsService(
   const alerts = createMessageAlerts(context, store, areas.people);
   showUnreadBadge(context, store);
   const drafts = createDrafts(context, store);
-  const expiry = createExpiry(context, store, { prune: localMessages.prune, reload });
-  const groupSync = createGroupSync(context, store, { onMessages, onLapsed: localMessages.reset });
+  const expiry = createExpiry(context, store, {
+    prune: localMessages.prune,
+    reload: localMessages.reset,
+  });
   const presence = createPresence(context, store);
   const quotes = createQuotes(context, store, localMessages.keeps);
-  const reactions = createReactions(context, store);
+  const explainDenial = createExplainDenial(context, areas);
+  const reactions = createReactions(context, store, explainDenial);
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, localMessages.prune);
   const queue = createOutboxQueue(context, store, attachments.close);
   const writeMessage = withConfirmation(
     context,
-    createMessageWriter(context, store, { ...areas, refreshDetails, onMessages }),
-    { histories, localMessages, queue },
+    createMessageWriter(context, store, { explainDenial, refreshDetails, onMessages }),
+    { localMessages, queue },
   );
   const outbox = createOutbox(context, queue, writeMessage, attachments.deliver);
-
-  async function reload(chatId: string): Promise<void> {
-    await localMessages.reset(chatId);
-    timeline.loadOlder(chatId);
-  }
 
   function onVanished(chatId: string, messages: Message[]): void {
     alerts.withdraw(messages);
@@ -122,20 +116,9 @@ export function createChatsService(
     }
   }
 
-  async function onLapsed(): Promise<void> {
-    const chatIds = Object.keys(store.getState().summaries);
-    await Promise.all(chatIds.filter((id) => typeOfChat(id) === 'direct').map(localMessages.reset));
-  }
-
-  async function connectOnceSynced(): Promise<void> {
-    await whenState(store, ({ hasSynced }) => hasSynced);
-    groupSync.start();
-  }
-
   return {
     store,
     drafts,
-    groupSync,
     outbox,
     presence,
     quotes,
@@ -145,9 +128,6 @@ export function createChatsService(
     timeline,
     typing: createTyping(context),
     announce: (message) => alerts.consider([message].filter(localMessages.keeps)),
-    markRead(chatId) {
-      if (store.getState().summaries[chatId]) changeSummaries(store, [[chatId, withAllRead]]);
-    },
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
     sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),
     restore: () =>
@@ -162,11 +142,14 @@ export function createChatsService(
       ]).then(expiry.start),
     connect() {
       const sources = { settings: settings.syncSource(), reactions: reactions.syncSource() };
-      scope.run(syncChats(context, store, sources, { onMembership, onMessages, onLapsed }));
-      scope.run(connectOnceSynced());
+      const parts = { localMessages, refreshDetails, onMembership, onMessages };
+      scope.run(syncChats(context, store, sources, parts));
       reportReceipts(context, store);
       presence.connect();
-      watchBlocks(scope, store, areas.people, { prune: localMessages.prune, reload });
+      watchBlocks(scope, store, areas.people, {
+        prune: localMessages.prune,
+        reload: localMessages.reset,
+      });
       forgetClearedFiles(scope, store, downloads);
       scope.run(areas.media.tidy(queue.entries().map(({ content }) => content)));
       outbox.resume();

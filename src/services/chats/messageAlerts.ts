@@ -13,6 +13,7 @@ import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
 import type { MemberContext } from '../core/memberContext';
 import type { PeopleService } from '../people/peopleService';
+import { unreadAfterOf } from './summaries';
 
 const PREVIEW_CHARACTERS = 160;
 const WAIT_FOR_NAMES_MS = 3 * SECOND_MS;
@@ -35,7 +36,10 @@ export function createMessageAlerts(
   store: ChatsStore,
   people: PeopleService,
 ): MessageAlerts {
-  const startedOnDeviceAt = Date.now();
+  const [startedOnDeviceAt, startedAtUptimeMs] = [Date.now(), performance.now()];
+  // The phone's clock can be set back, and its uptime stands still while it sleeps.
+  const runningMs = (): number =>
+    Math.max(Date.now() - startedOnDeviceAt, performance.now() - startedAtUptimeMs);
   let shown: Message[] = [];
 
   function invitesMe({ content }: Message): boolean {
@@ -48,7 +52,8 @@ export function createMessageAlerts(
   function isSeen({ conversationId, createdAt }: Message): boolean {
     const { readingChatId, summaries } = store.getState();
     const isOpen = readingChatId === conversationId && attention.getState().isInForeground;
-    return isOpen || createdAt <= (summaries[conversationId]?.myMarks.readUpTo ?? 0);
+    const summary = summaries[conversationId];
+    return isOpen || createdAt <= (summary ? unreadAfterOf(summary) : 0);
   }
 
   function isNew(message: Message): boolean {
@@ -56,7 +61,7 @@ export function createMessageAlerts(
     const { hasSynced, settings, summaries } = store.getState();
     // What came before the app started is shown by the counts alone, if there is a screen for them.
     const isWoken = hasSynced && !attention.getState().isOnScreen;
-    const startedAt = clock.now() - (Date.now() - startedOnDeviceAt);
+    const startedAt = clock.now() - runningMs();
     return (
       senderId !== userId &&
       (createdAt > startedAt || isWoken) &&
@@ -65,6 +70,7 @@ export function createMessageAlerts(
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
       !summaries[conversationId]?.unreadAt.includes(createdAt) &&
+      createdAt > (summaries[conversationId]?.backlog?.upTo ?? 0) &&
       !isMuted(settings[conversationId] ?? NO_SETTINGS, clock.now()) &&
       !people.store.getState().edges[senderId]?.isBlocked
     );
@@ -83,7 +89,7 @@ export function createMessageAlerts(
       return { title: t('eidiya.name'), body: t('eidiya.from', { name }) };
     const title = store.getState().summaries[conversationId]?.group?.title ?? t('common.appName');
     if (content.kind === 'notice')
-      return { title, body: t('notices.addedYou', { actor: isolate(sender) }) };
+      return { title, body: t('notices.toMe.added', { actor: isolate(sender) }) };
     const { text } = describeContent(shortened(content, PREVIEW_CHARACTERS), locale);
     if (content.kind === 'bill') return { title: name, body: text };
     const type = typeOfChat(conversationId);

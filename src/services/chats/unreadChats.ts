@@ -4,10 +4,11 @@ import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
 import type { Instant } from '@domain/time';
 import type { ChatsState, ChatsStore } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';
+import { unreadCountOf } from './summaries';
 
 export function unreadChatIds({ summaries, settings }: ChatsState, now: Instant): string[] {
   return Object.values(summaries)
-    .filter(({ id, unreadAt }) => unreadAt.length > 0 && !isMuted(settings[id] ?? NO_SETTINGS, now))
+    .filter((chat) => unreadCountOf(chat) > 0 && !isMuted(settings[chat.id] ?? NO_SETTINGS, now))
     .map(({ id }) => id);
 }
 

@@ -1,6 +1,7 @@
 // The one way to notify the member: a toast in the app, the phone's tray outside it.
 import { noop } from 'es-toolkit/function';
 import type { Instant } from '@domain/time';
+import { forDrawing } from '@/i18n/forDrawing';
 import type { Locale } from '@/i18n/locale';
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { ToastStore } from '@/stores/toastStore';
@@ -95,7 +96,11 @@ export function createNotifier({
         const line = { id, groupId, channel, route, sentAt: message?.sentAt ?? 0 };
         tray.add({
           ...line,
-          ...markedForTray(isMoney, title, body),
+          ...markedForTray(
+            isMoney,
+            forDrawing(title, locale.direction),
+            body && forDrawing(body, locale.direction),
+          ),
           buttons: buttons.filter(isOffered),
         });
       }

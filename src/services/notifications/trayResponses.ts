@@ -58,7 +58,7 @@ export function respondToTray({ attention, background, device, notifier }: Parts
     if (button === 'answer' && isRinging) calls.store.setState({ isAnswerWanted: true });
     if (button === 'hangUp' || (button === 'decline' && isRinging)) calls.hangUp();
     if (chatId && (button === 'markRead' || button === 'reply')) {
-      chats.markRead(chatId);
+      chats.timeline.markRead(chatId);
       await (button === 'reply' ? reply(member, chatId, text) : background.catchUp(member));
     }
   }

@@ -3,21 +3,25 @@
 import { range, sumBy } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { moveMoney } from '@functions/ledger/moveMoney';
+import { CHATS_PER_QUERY } from '@/services/chats/messageQueries';
 import { must } from '../../../dev/samples/builders';
 import { until } from '../eventually';
-import { newGroup } from '../groups';
-import { makeAgent, newMemberOf, newProject } from '../money';
-import { newChat, ports } from '../fixtures';
+import { newGroups } from '../groups';
+import { emptyProject, makeAgent, newMemberOf, newProject } from '../money';
+import { newChat } from '../fixtures';
 import { audit } from './audit';
 import { FAULTS } from './faults';
+import { createNeighbour } from './neighbour';
 import { startPerson } from './person';
 import { PEOPLE, planRound } from './plan';
 
 const OPENING_IQD = 1_000_000;
 // Enough that a listener's window overflows.
 const MISSED_IN_AN_ABSENCE = 60;
+// The emulator checks the rules for each of a member's groups at every commit, so most rounds have few.
+const MANY_GROUPS_EVERY = 4;
 
-async function setScene() {
+async function setScene({ hasManyGroups }) {
   const project = newProject();
   const agent = await newMemberOf(project, { pin: undefined });
   await makeAgent(agent, PEOPLE * OPENING_IQD, {}, project);
@@ -26,21 +30,37 @@ async function setScene() {
     const movement = { kind: 'topUp', actorId: agent.id, memberId: id, amountIqd: OPENING_IQD };
     must(await moveMoney(project, { movement, idempotencyKey: id, pin: null }));
   }
-  const pairs = members.flatMap((one, at) => members.slice(at + 1).map((other) => [one, other]));
+  const everyone = [...members, await newMemberOf(project, { pin: undefined })];
+  const pairs = everyone.flatMap((one, at) => everyone.slice(at + 1).map((other) => [one, other]));
   const directIds = await Promise.all(pairs.map((pair) => newChat(...pair)));
-  const groupId = await newGroup(members[0], members.slice(1));
+  const busyGroupIds = await newGroups(project, everyone, 1);
+  if (hasManyGroups) await newGroups(project, [members[1]], CHATS_PER_QUERY);
 
-  const people = await Promise.all(members.map((member) => startPerson(project, member)));
-  const chats = { [groupId]: people };
-  for (const chatId of directIds) chats[chatId] = people.filter(({ id }) => chatId.includes(id));
-  return { project, people, chats, groupId, openingIqd: OPENING_IQD };
+  const people = await Promise.all(
+    members.map((member, who) => startPerson(project, member, { hasTablet: who === 0 })),
+  );
+  // Joined later, so that it falls to a second listener where the first is full.
+  busyGroupIds.push(...(await newGroups(project, everyone, 1)));
+  await until(() => people.every(({ phone }) => phone.chats.summaries[busyGroupIds[1]]));
+  return {
+    project,
+    people,
+    neighbour: createNeighbour(project, everyone.at(-1)),
+    chatIds: [...directIds, ...busyGroupIds],
+    busyGroupIds,
+    busyChatsOf: ({ id }) => [
+      ...directIds.filter((chatId) => chatId.includes(id)),
+      ...busyGroupIds,
+    ],
+    openingIqd: OPENING_IQD,
+  };
 }
 
-function tasksOf({ people, groupId }, { who, fault, messages, payments }) {
+function tasksOf({ people, busyGroupIds }, { who, fault, messages, payments }) {
   const idOf = (offset) => people[(who + offset) % PEOPLE].id;
   return {
-    messages: messages.map(({ to, pauseMs }, number) => ({
-      chatId: to === 'group' ? groupId : directChatId(idOf(0), idOf(to)),
+    messages: messages.map(({ to, group, pauseMs }, number) => ({
+      chatId: to === 'group' ? busyGroupIds[group] : directChatId(idOf(0), idOf(to)),
       text: `${fault}, message ${number}`,
       pauseMs,
     })),
@@ -69,6 +89,8 @@ async function play(scene, episodes) {
       try {
         await FAULTS[episode.fault](person, { ...scene, ...episode, othersGoOn });
         await person.finishTasks();
+        const { chat, rowCount } = episode.glance;
+        await person.glanceAt(scene.busyChatsOf(person)[chat], rowCount);
       } catch (cause) {
         throw new Error(`Stuck, and ${person.phone.status}, after "${episode.fault}"`, { cause });
       }
@@ -79,20 +101,17 @@ async function play(scene, episodes) {
 }
 
 async function clear({ project, people }) {
-  for (const { phone, host } of people) {
+  for (const phone of people.flatMap(({ phones }) => phones)) {
     phone.kill();
     phone.proxy.close();
-    host.close();
   }
-  const database = `projects/${project.projectId}/databases/(default)`;
-  await fetch(`http://127.0.0.1:${ports.firestore}/emulator/v1/${database}/documents`, {
-    method: 'DELETE',
-  });
+  for (const { host } of people) host.close();
+  await emptyProject(project);
 }
 
 export async function runRound(seed, contents) {
   const episodes = planRound(seed, contents);
-  const scene = await setScene();
+  const scene = await setScene({ hasManyGroups: seed % MANY_GROUPS_EVERY === 1 });
   await play(scene, episodes);
   const findings = await audit(scene);
   await clear(scene);
