@@ -12,6 +12,8 @@ export const chatSettingsSchema = z.object({
   clearedAt: storedInstant.default(0),
   /** The chat is out of the list until something later happens in it. */
   deletedAt: storedInstant.default(0),
+  /** With read receipts off, this is how the member's other devices learn what has been read. */
+  readUpTo: storedInstant.default(0),
   /** Messages deleted "for me". */
   hiddenIds: z.array(z.string()).default([]),
 });

@@ -85,7 +85,9 @@ export const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
-export const cachedSettingsSchema = z.output(chatSettingsSchema);
+export const cachedSettingsSchema = z.output(
+  chatSettingsSchema.extend({ readUpTo: z.number().default(0) }),
+);
 export const cachedReactionSchema = z.output(reactionSchema);
 
 /** A sender picks a message's id, so it is unique only within its chat. */

@@ -9,7 +9,8 @@ import { withLease } from '../platform/lease';
 import { runEach } from '../platform/runEach';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
-import { MIGRATION_STEPS, type MigrationStep } from './steps';
+import type { MigrationStep } from './step';
+import { MIGRATION_STEPS } from './steps';
 
 const progressSchema = z.object({
   format: z.int(),

@@ -1,23 +1,13 @@
 // What turns the data of each format into the next.
-import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { collectionGroups, collections } from '@domain/paths';
 import { billSchema, withDueIds } from '@domain/wallet/bill';
 import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
-import { unchangedSince, type Writes } from '../platform/commit';
+import { unchangedSince } from '../platform/commit';
 import { decodeItem } from '../platform/documents';
-import type { Server } from '../platform/server';
-
-export interface MigrationStep {
-  /** Stored with the progress, so it never changes. */
-  name: string;
-  toFormat: number;
-  /** Equality filters only, since it is paged by path. */
-  documents(db: Firestore): Query;
-  /** Members are at work meanwhile, and it may meet a document twice. */
-  migrate(server: Server, writes: Writes, document: DocumentSnapshot): void | Promise<void>;
-}
+import { PRIVACY_STEPS } from './privacySteps';
+import type { MigrationStep } from './step';
 
 export const MIGRATION_STEPS: MigrationStep[] = [
   {
@@ -51,4 +41,5 @@ export const MIGRATION_STEPS: MigrationStep[] = [
       writeGroupList({ db, writes, group: { id } }, member.id, true);
     },
   },
+  ...PRIVACY_STEPS,
 ];

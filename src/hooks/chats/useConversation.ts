@@ -98,7 +98,7 @@ export function useUnsentMessage(messageId: string | null): Outgoing | undefined
   );
 }
 
-export function useHasReceived(chatId: string): boolean {
+export function useHasMessages(chatId: string): boolean {
   const { store } = useMember().chats;
-  return useStore(store, ({ summaries }) => (summaries[chatId]?.myMarks.deliveredUpTo ?? 0) > 0);
+  return useStore(store, ({ summaries }) => (summaries[chatId]?.activeAt ?? 0) > 0);
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SubPage } from '@/components/SubPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useChat } from '@/hooks/chats/useChat';
-import { useConversation, useHasReceived, useUnsentMessage } from '@/hooks/chats/useConversation';
+import { useConversation, useHasMessages, useUnsentMessage } from '@/hooks/chats/useConversation';
 import { useTypistId } from '@/hooks/chats/usePeerPresence';
 import { useCachedMessage } from '@/hooks/chats/useQuote';
 import { useChatSearch, useJumpToQuoted } from '@/hooks/chats/useHighlight';
@@ -45,7 +45,7 @@ function Messages(emphasis: Emphasis): ReactNode {
 function Conversation({ chatId }: { chatId: string }): ReactNode {
   const chat = useChat(chatId);
   const { isContact, isBlocked } = useEdge(chat.peerId ?? '');
-  const isFromStranger = useHasReceived(chatId) && !isContact && !isBlocked;
+  const isWithStranger = useHasMessages(chatId) && !isContact && !isBlocked;
   const typistId = useTypistId(chatId);
   const search = useChatSearch(chatId);
   const { quotedId, jumpTo } = useJumpToQuoted();
@@ -73,7 +73,7 @@ function Conversation({ chatId }: { chatId: string }): ReactNode {
       <SubPage title={header}>
         {search.query !== null && <SearchSteps {...search} />}
         <OfflineNotice />
-        {isFromStranger && chat.peerId && <StrangerNotice peerId={chat.peerId} />}
+        {isWithStranger && chat.peerId && <StrangerNotice peerId={chat.peerId} />}
         <Messages
           selectedId={(selected ?? unsent)?.id}
           spotlitId={quotedId ?? search.matchIds[search.position]}

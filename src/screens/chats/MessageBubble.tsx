@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { INK, type Tone } from '@/config/palette';
 import { useSetReplyingTo } from '@/hooks/chats/useQuote';
+import { useIsFromStranger } from '@/hooks/media/useCover';
 import { describeTimer } from '@/i18n/describeTimer';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
@@ -50,6 +51,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
   const { chatId, namesSenders, mayReply, select } = useConversationControls();
   const replyTo = useSetReplyingTo(chatId);
   const { id, content, isMine, state, timerSeconds } = row;
+  const isFromStranger = useIsFromStranger(chatId, row.senderId);
   const quiet = isMine ? 'secondary' : 'onBlue';
   const canBeAnswered = mayReply && isSaid(content) && state !== 'queued' && state !== 'failed';
   const onLongPress = (): void => select(id);
@@ -90,6 +92,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
               messageId={id}
               content={content}
               isMine={isMine}
+              isFromStranger={isFromStranger}
               onLongPress={onLongPress}
             />
           )}

@@ -19,6 +19,7 @@ interface Props {
   messageId: string;
   content: Exclude<Content, MoneyCard>;
   isMine: boolean;
+  isFromStranger?: boolean;
   /** Content that can be pressed passes a long press on to the bubble through this. */
   onLongPress?(): void;
 }
@@ -28,6 +29,7 @@ export function MessageContent({
   messageId,
   content,
   isMine,
+  isFromStranger,
   onLongPress,
 }: Props): ReactNode {
   const body = { messageRef: { conversationId: chatId, messageId }, isMine, onLongPress };
@@ -52,7 +54,7 @@ export function MessageContent({
     case 'card':
       return (
         <>
-          <CardBody {...content.subject} onLongPress={onLongPress} />
+          <CardBody {...content.subject} isCovered={isFromStranger} onLongPress={onLongPress} />
           {words}
         </>
       );
@@ -65,7 +67,7 @@ export function MessageContent({
     case 'image':
     case 'video':
       return (
-        <PictureBody {...body} content={content}>
+        <PictureBody {...body} isFromStranger={isFromStranger} content={content}>
           {words}
         </PictureBody>
       );

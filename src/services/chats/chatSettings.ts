@@ -21,6 +21,7 @@ export interface ChatSettingsService {
   syncSource(): SyncSource<SettingsDocument>;
   mute(chatId: string, until: Instant): void;
   pin(chatId: string, isPinned: boolean): void;
+  markReadPrivately(chatId: string, upTo: Instant): void;
   hide(chatId: string, messageId: string): void;
   clear(chatId: string, options?: { andDelete: true }): void;
 }
@@ -42,9 +43,12 @@ export function createChatSettings(
       ...change,
       clearedAt: Math.max(before.clearedAt, change.clearedAt ?? 0),
       deletedAt: Math.max(before.deletedAt, change.deletedAt ?? 0),
+      readUpTo: Math.max(before.readUpTo, change.readUpTo ?? 0),
       hiddenIds: union(before.hiddenIds, change.hiddenIds ?? []),
     };
     store.setState(({ settings }) => ({ settings: { ...settings, [chatId]: after } }));
+    if (after.readUpTo > before.readUpTo)
+      changeSummaries(store, [[chatId, (chat) => withSkippedUpTo(chat, after.readUpTo)]]);
     const hidesMore =
       after.clearedAt > before.clearedAt || after.hiddenIds.length > before.hiddenIds.length;
     if (hidesMore && chatId in store.getState().summaries) scope.run(prune(chatId));
@@ -113,6 +117,9 @@ export function createChatSettings(
     mute: (chatId, value) => changes.add({ chatId, field: 'mutedUntil', value }),
     pin: (chatId, isPinned) =>
       changes.add({ chatId, field: 'pinnedAt', value: isPinned ? clock.now() : 0 }),
+    markReadPrivately(chatId, value) {
+      if (value > settingsOf(chatId).readUpTo) changes.add({ chatId, field: 'readUpTo', value });
+    },
     hide: (chatId, messageId) => hiddenMessages.add({ chatId, messageId }),
     clear(chatId, options) {
       const summary = store.getState().summaries[chatId];

@@ -12,6 +12,7 @@ import { countBacklogs } from './countBacklogs';
 import type { RefreshDetails } from './details';
 import { watchGroupReceipts } from './groupReceipts';
 import { syncGroups, type MessageSync } from './groupSync';
+import { syncLeftGroups } from './leftGroupSync';
 import type { LocalMessages } from './localMessages';
 import { inMyDirectChats } from './messageQueries';
 import {
@@ -111,6 +112,7 @@ export async function syncChats<Settings, Reaction>(
   // A new device learns what has been read first, or every old message would count as unread.
   if (!store.getState().hasSynced) await Promise.all([memberships, cursors, settings]);
   syncGroups(context, store, messageSync);
+  syncLeftGroups(context, store, parts.localMessages);
   watchGroupReceipts(context, store);
   countBacklogs(context, store);
   await catchUpWith({

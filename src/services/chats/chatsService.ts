@@ -16,6 +16,7 @@ import type { FetchPage } from '../core/pages';
 import type { MediaService } from '../media/mediaService';
 import type { PeopleService } from '../people/peopleService';
 import { mirrorTable, mirrorValue } from '../storage/mirror';
+import { withAnswerAllowed } from './allowAnswer';
 import { createChatSettings, type ChatSettingsService } from './chatSettings';
 import { syncChats } from './chatSync';
 import { withConfirmation } from './confirmAfterSend';
@@ -87,7 +88,11 @@ export function createChatsService(
   const queue = createOutboxQueue(context, store, attachments.close);
   const writeMessage = withConfirmation(
     context,
-    createMessageWriter(context, store, { explainDenial, refreshDetails, onMessages }),
+    withAnswerAllowed(
+      context,
+      areas.people,
+      createMessageWriter(context, store, { explainDenial, refreshDetails, onMessages }),
+    ),
     { localMessages, queue },
   );
   const outbox = createOutbox(context, queue, writeMessage, attachments.deliver);
@@ -144,7 +149,7 @@ export function createChatsService(
       const sources = { settings: settings.syncSource(), reactions: reactions.syncSource() };
       const parts = { localMessages, refreshDetails, onMembership, onMessages };
       scope.run(syncChats(context, store, sources, parts));
-      reportReceipts(context, store);
+      reportReceipts(context, store, { account: areas.account, settings });
       presence.connect();
       watchBlocks(scope, store, areas.people, {
         prune: localMessages.prune,

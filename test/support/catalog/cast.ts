@@ -33,6 +33,8 @@ export const WORDS = {
   ownPost: 'استكان العصر',
   invitation: 'We climbed the Malwiya!',
   fraud: 'مبروك! ربحت مليون دينار. دزلي الرمز السري حتى أحوّلها إلك',
+  complaint: 'يدزلي هذا كل يوم ويطلب رقمي السري',
+  appeal: 'هذا اسم محلي، وما انتحلت أحد',
   spam: 'اشترك واربح سيارة',
 };
 

@@ -4,9 +4,11 @@ import { collections, paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
 import { PROJECT_ID } from '../../../dev/ports';
 import { must } from '../../../dev/samples/builders';
-import { fileReport, makeModerator } from '../moderation';
+import { decide, fileReport, makeModerator, newCase } from '../moderation';
 import { newProject } from '../money';
 import { ports } from '../fixtures';
+import { follow, setPrivate } from '../privacy';
+import { WORDS } from './cast';
 import { seedChats } from './seeds/chats';
 import { seedMoney } from './seeds/money';
 import { each, seedPeople } from './seeds/people';
@@ -23,11 +25,27 @@ async function seedCases(fixtures) {
   };
   await makeModerator(moderator, project);
   must(await fileReport(member, fraud, { reason: 'fraud' }));
-  must(await fileReport(newcomer, spam, { reason: 'spam' }));
+  must(await fileReport(newcomer, spam, { reason: 'spam', words: WORDS.complaint }));
   await each(outcasts, async ({ id }, index) => {
     must(await fileReport(crowd[index], { type: 'user', id }));
     await project.db.doc(paths.account(id)).update({ suspension });
   });
+
+  const { stranger, ali } = fixtures;
+  const appealed = await newCase(
+    ali,
+    { type: 'user', id: stranger.id },
+    { reason: 'impersonation' },
+    project,
+  );
+  const sentence = { term: 'day', reason: 'impersonation' };
+  await project.db.doc(paths.case(appealed.id)).update({
+    state: 'actioned',
+    decision: { removesContent: false, sentence, moderatorId: 'another' },
+    appeal: { words: WORDS.appeal, state: 'open' },
+  });
+  must(await decide(moderator, await newCase(ali, { type: 'user', id: crowd[0].id }, {}, project)));
+  await Promise.all([setPrivate(stranger), follow(stranger, newcomer)]);
 }
 
 async function askEmulator(projectId, method, request) {

@@ -2,7 +2,7 @@
 import { purgeEdges, purgeOwnTrees } from '@functions/deletion/commonSteps';
 import { server } from '../../fixtures';
 import { NAMES, REMARKS, WORDS } from '../cast';
-import { BACK, CLOSE, longPressOn, row, saying, tab, type } from '../moves';
+import { BACK, CLOSE, control, longPressOn, row, saying, tab, type } from '../moves';
 import { css, item, labelled, PERSON, REPORT_FORM } from '../signs';
 import { dialog, inNewChat, screen, sheet, state, tabScreen } from '../entry';
 
@@ -68,6 +68,12 @@ const inList = [
         {
           back: [BACK],
           onward: [
+            screen(
+              'Person',
+              control('people.moreAbout', { name: NAMES.stranger }),
+              'profiles.private',
+              { name: 'private-profile' },
+            ),
             state('failed', [type('chats.message', 'منو حضرتك؟'), 'chats.send'], 'chats.retry', {
               back: ['common.delete'],
             }),

@@ -91,7 +91,9 @@ async function chatWithOthers({ member, stranger, crowd, outcasts }, scale) {
   await each(crowd.slice(0, 6 * scale), async (other, index) =>
     writeTalk(await startChat(other, member), [other], 2, (index + 1) * 9 * HOUR_MS, index),
   );
-  const conversationId = await startChat(stranger, member);
+  const photo = await upload(stranger, 'image', picture('dusk'));
+  const { conversationId } = await send(stranger, member, { ...photo, kind: 'image', text: '' });
+  await ageChat(member.project, conversationId, 75 * MINUTE_MS);
   const id = await say(conversationId, stranger, WORDS.fraud, minutesAgo(70));
   await member.project.db.doc(paths.settings(stranger.id)).update({ whoCanMessage: 'nobody' });
   return { fraud: { type: 'message', conversationId, id } };
