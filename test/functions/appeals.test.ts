@@ -60,7 +60,7 @@ test('blackmail and minors’ cases share the top of the queue, oldest first', a
   const cases = [
     await caseOn(author, 'spam'),
     await caseOn(author, 'blackmail', { reason: 'blackmail' }),
-    await caseOn(teenager, 'minor'),
+    await caseOn(author, 'minor', {}, teenager),
   ].map((one) => ({ ...one, openedAt: one.openedAt.toMillis() }));
   expect(inQueueOrder([...cases, ...cases]).map(({ excerpt }) => excerpt)).toEqual([
     'blackmail',

@@ -105,8 +105,8 @@ const SHOW_NOTHING = `
 test('every action, feed and list of posts has a row', () => {
   const rows = Object.keys(WAYS);
   const kindsOf = (action, field) =>
-    contracts[action].input.shape[field].options.map(
-      ({ shape }) => `${action} ${shape.kind.value}`,
+    contracts[action].input.shape[field].options.flatMap(({ shape }) =>
+      (shape.kind.options ?? [shape.kind.value]).map((kind) => `${action} ${kind}`),
     );
   const wanted = [
     ...ACTION_NAMES.filter((name) => !OTHER_AREAS.test(name) && !SHOW_NOTHING.includes(name)),

@@ -2,7 +2,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
-import { succeed } from '@domain/result';
+import { refuse, succeed } from '@domain/result';
 import { storedInstant } from '@domain/time';
 import { decodeItem, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
