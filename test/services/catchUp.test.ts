@@ -84,8 +84,13 @@ test('the 300th group is as live as the first, on a new device too, and a quiet 
 
   // It is quiet once the memberships, which are only seconds old, are behind the sync cursors.
   const joined = await project.db.doc(paths.member(ids[299], reader.id)).get();
-  const syncCursorOf = (name) => phone.device.storage.rows[`members/${reader.id}/cache/bookmarks/${name}`];
-  await until(() => ['memberships', 'cursors'].every((name) => syncCursorOf(name) >= joined.get('updatedAt').toMillis()));
+  const syncCursorOf = (name) =>
+    phone.device.storage.rows[`members/${reader.id}/cache/bookmarks/${name}`];
+  await until(() =>
+    ['memberships', 'cursors'].every(
+      (name) => syncCursorOf(name) >= joined.get('updatedAt').toMillis(),
+    ),
+  );
   phone.goOffline();
   phone.proxy.grpc.documentsRead = 0;
   await say(ids[3]);
@@ -93,7 +98,6 @@ test('the 300th group is as live as the first, on a new device too, and a quiet 
   await until(
     () => phone.chats.summaries[ids[3]].reportedMarks.deliveredUpTo > Date.now() - DAY_MS,
   );
-  console.log('QUIET', phone.proxy.grpc.documentsRead);
   expect(phone.proxy.grpc.documentsRead).toBeLessThanOrEqual(60);
 });
 
@@ -122,7 +126,6 @@ test('returning to 5,000 unread reads at most 200, opens at the first, and marks
     expect(chatIds.map(phone.unreadIn)).toEqual(counts.map((count) => Math.min(count, 100))),
   );
   expect(orderedChatIds(phone.chats)).toEqual(chatIds.toReversed());
-  console.log('RETURN', phone.proxy.grpc.documentsRead);
   expect(phone.proxy.grpc.documentsRead).toBeLessThanOrEqual(200);
   expect([...shownInTurn].filter((shown) => shown.includes('m3000'))).toEqual([]);
   expect(phone.runOf(chatId).newer).toBeDefined();

@@ -1,10 +1,11 @@
 // `npm run soak`: rounds of the simulation, until every message and payment is made.
 import { randomInt } from 'node:crypto';
 import { InvalidArgumentError, program } from 'commander';
-import { chunk, range, sumBy } from 'es-toolkit';
+import { chunk, range, sumBy, union } from 'es-toolkit';
 import { listenStream } from '../support/grpcRelay';
 import { rememberScrypt } from '../support/rememberedScrypt';
 import { FINDING_KINDS } from '../support/simulation/audit';
+import { LONG_ABSENCE } from '../support/simulation/faults';
 import { dealFaults, shareOf } from '../support/simulation/plan';
 import { runRound } from '../support/simulation/round';
 
@@ -42,7 +43,7 @@ async function soak() {
   async function takeRounds() {
     for (let number; (number = waiting.shift());) {
       const report = await runRound(seed * ROUNDS_A_SEED + number, {
-        faults: hands[number - 1],
+        faults: union(hands[number - 1], number % 2 === 1 ? [LONG_ABSENCE] : []),
         messages: shareOf(messages, count, number - 1),
         payments: shareOf(payments, count, number - 1),
       }).catch((cause) => Promise.reject(new Error(`Round ${number} did not end`, { cause })));

@@ -102,7 +102,8 @@ export async function syncChats<Settings, Reaction>(
 
   // An earlier run may have ended before it had every group's name.
   for (const { id, ended, group } of Object.values(store.getState().summaries))
-    if (typeOfChat(id) !== 'direct' && ended === null && !group) scope.run(parts.refreshDetails(id));
+    if (typeOfChat(id) !== 'direct' && ended === null && !group)
+      scope.run(parts.refreshDetails(id));
 
   const settings = catchUpWith(sources.settings);
   scope.run(catchUpWith(sources.reactions));

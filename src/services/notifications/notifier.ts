@@ -75,7 +75,10 @@ export function createNotifier({
         toasts.setState({ toast: { id, icon, title, body, onPress } });
       } else {
         const groupId = channel === 'messages' && message ? message.chatId : id;
-        const words = { title: forDrawing(title, locale.direction), body: body && forDrawing(body, locale.direction) };
+        const words = {
+          title: forDrawing(title, locale.direction),
+          body: body && forDrawing(body, locale.direction),
+        };
         const line = { id, groupId, channel, ...words, route, sentAt: message?.sentAt ?? 0 };
         tray.add({ ...line, buttons: buttons.filter(isOffered) });
       }

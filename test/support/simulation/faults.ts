@@ -71,8 +71,10 @@ async function longAbsence(person, { neighbour, busyGroupIds, restarts, lastsMs 
   for (const phone of person.phones) phone.goOnline();
 }
 
+export const LONG_ABSENCE = 'a long absence, with deletions';
+
 export const FAULTS = {
-  'a long absence, with deletions': longAbsence,
+  [LONG_ABSENCE]: longAbsence,
   async 'airplane mode'(person, { lastsMs, restarts }) {
     person.phone.goOffline();
     await person.tryTasks();
