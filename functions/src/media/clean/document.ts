@@ -57,7 +57,12 @@ export const cleanDocument: Cleaner = async (received) => {
     case 'matroska':
     case 'mov':
       return cleanMovie(received, format);
-    default:
+    case 'avi':
+    case 'flv':
+    case 'gif':
+    case 'mpeg':
+    case 'wmv':
+    case undefined:
       return succeed({ filePath: received });
   }
 };
