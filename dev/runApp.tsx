@@ -14,6 +14,12 @@ import { createDevServerClient } from './panel/devServerClient';
 import { DevPanel } from './panel/DevPanel';
 import { portsFrom } from './ports';
 
+const SAMPLE_SUPPORT = {
+  contact: 'mailto:support@istikan.example',
+  terms: 'https://istikan.example/terms',
+  privacy: 'https://istikan.example/privacy',
+};
+
 interface Surroundings {
   /** A browser has no push channel of its own. */
   device: Omit<Device, 'push'>;
@@ -33,7 +39,7 @@ export function runApp({
   });
   const push = createListenerPushChannel(() => services);
   const services: AppServices = createAppServices(
-    { push, ...device, calls: withLoopback(device.calls) },
+    { push, ...device, calls: withLoopback(device.calls), support: SAMPLE_SUPPORT },
     getBackend,
   );
   const devServer = createDevServerClient(

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import cors from 'cors';
 import express from 'express';
 import { findOrOpenAccount } from '@functions/account/openAccount';
+import { startSession } from '@functions/account/startSession';
 import type { Server } from '@functions/platform/server';
 import type { DevServerState, SentCode } from '../devServerState';
 import type { Ports } from '../ports';
@@ -27,7 +28,12 @@ export async function startDevServer(
   const state: DevServerState = { codes: [], daysPassed: await readDaysPassed(server) };
 
   function receive({ to, text }: Delivery): void {
-    const sent = { to, code: /\d{6}/.exec(text)?.[0] ?? text };
+    const code = /\d{6}/.exec(text)?.[0];
+    if (!code) {
+      state.notice = `${to}\n${text.trim()}`;
+      return;
+    }
+    const sent = { to, code };
     state.codes = [sent, ...state.codes].slice(0, CODES_KEPT);
     onCode?.(sent);
   }
@@ -44,7 +50,7 @@ export async function startDevServer(
         return response.sendStatus(404);
       }
       const userId = await findOrOpenAccount(server, { kind: 'phone', value: phone });
-      return response.json({ token: await server.auth.createCustomToken(userId) });
+      return response.json({ token: await startSession(server, userId, { gavePin: true }) });
     })
     .post('/pass-a-day', async (_request, response) => {
       await passADay(server);

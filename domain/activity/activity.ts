@@ -16,8 +16,15 @@ export const activitySchema = z.discriminatedUnion('kind', [
     entry: ledgerEntrySchema,
     /** What a gift was given on. */
     piece: pieceSchema.optional(),
-    /** A card in their chat tells of it too. */
-    hasCard: z.literal(true).optional(),
+  }),
+  happeningSchema.extend({
+    kind: z.enum(['returnAsked', 'returnDeclined']),
+    refId: z.string(),
+    amountIqd: z.int(),
+  }),
+  happeningSchema.extend({
+    kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
+    amountIqd: z.int(),
   }),
   happeningSchema.extend({ kind: z.enum(['follow', 'unsupported']) }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
@@ -35,4 +42,8 @@ export const anyActivitySchema: z.ZodType<Activity> = z.union([
 /** Fixed, so that unfollowing can take it back. */
 export function followActivityIdOf(followerId: string): string {
   return `follow_${followerId}`;
+}
+
+export function isAboutMoney(activity: Activity): boolean {
+  return activity.kind === 'money' || 'amountIqd' in activity;
 }

@@ -5,6 +5,7 @@ import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
+import { claimsOf } from '@domain/account/sessions';
 import {
   CALLABLE_NAMES,
   callableOf,
@@ -35,7 +36,7 @@ function requestContextOf({ auth, rawRequest }: CallableRequest<unknown>): Reque
   const forwardedFor = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
     userId: auth?.uid ?? null,
-    authTime: auth?.token.auth_time ?? 0,
+    ...claimsOf(auth?.token),
     ip: forwardedFor ?? 'direct',
   };
 }

@@ -1,5 +1,6 @@
 // Reports anything to the moderators, and can block its author too.
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { REPORT_REASONS, type ReportReason } from '@domain/moderation/reason';
 import type { ReportTarget } from '@domain/moderation/report';
 import { useEdge, usePerson } from '@/hooks/people/usePerson';
@@ -8,10 +9,13 @@ import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import { Button } from './ui/Button';
 import { ErrorLine } from './ui/ErrorLine';
+import { Field } from './ui/Field';
 import { PillChoice } from './ui/PillChoice';
 import { SettingRow } from './ui/SettingRow';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
+
+const PAYMENT_REASONS = ['fraud', 'other'] as const;
 
 interface Props {
   target: ReportTarget;
@@ -24,21 +28,32 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const author = usePerson(authorId);
   const { isBlocked } = useEdge(authorId ?? '');
-  const [reason, setReason] = useState<ReportReason | null>(null);
+  const isPayment = target.type === 'payment';
+  const [reason, setReason] = useState<ReportReason | null>(isPayment ? 'fraud' : null);
   const [alsoBlock, setAlsoBlock] = useState(false);
+  const [words, setWords] = useState('');
   const report = useReport(onClose);
 
   return (
     <Sheet title={t('moderation.report')} layout="form" onClose={onClose}>
-      <Text tone="secondary">{t('moderation.help')}</Text>
+      <Text tone="secondary">{t(isPayment ? 'recourse.reportHelp' : 'moderation.help')}</Text>
       <PillChoice
         fillsRow
         label={t('moderation.reason')}
-        options={REPORT_REASONS}
+        options={isPayment ? PAYMENT_REASONS : REPORT_REASONS}
         chosen={reason}
         nameOf={(option) => t(`moderation.reasons.${option}`)}
         onChoose={setReason}
       />
+      {isPayment && (
+        <Field
+          multiline
+          style={styles.words}
+          label={t('recourse.whatHappened')}
+          value={words}
+          onChangeText={setWords}
+        />
+      )}
       {author && (alsoBlock || !isBlocked) && (
         <SettingRow
           icon="ban-outline"
@@ -53,8 +68,14 @@ export function ReportSheet({ target, authorId, onClose }: Props): ReactNode {
         label={report.buttonLabel(t('moderation.send'))}
         isBusy={report.isBusy}
         disabled={reason === null}
-        onPress={() => reason && report.run({ target, reason, alsoBlock })}
+        onPress={() =>
+          reason && report.run({ target, reason, alsoBlock, ...(isPayment && { words }) })
+        }
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { height: 96, textAlignVertical: 'top' },
+});

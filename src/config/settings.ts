@@ -1,7 +1,10 @@
 // The app's settings, checked by `npm run build` and again at start.
 import { z } from 'zod';
+import type { SupportLinks } from '@/types/device';
 
 const required = z.string('is not set').trim().min(1, 'is not set');
+const optionalUrl = (protocol: RegExp): z.ZodType<string | undefined> =>
+  z.url({ protocol }).or(z.literal('')).optional();
 
 /** Empty when it is not set. */
 export const optionalSetting = (pattern: RegExp, help: string): z.ZodType<string> =>
@@ -20,10 +23,10 @@ const settingsSchema = z.object({
     /^https:\/\/[a-z0-9-]+(\.[a-z0-9-]+)+\/?$/i,
     'must be an https address with no port or path',
   ),
-  EXPO_PUBLIC_SENTRY_DSN: z
-    .url({ protocol: /^https$/ })
-    .or(z.literal(''))
-    .optional(),
+  EXPO_PUBLIC_SENTRY_DSN: optionalUrl(/^https$/),
+  EXPO_PUBLIC_SUPPORT_URL: optionalUrl(/^(https|mailto|tel)$/),
+  EXPO_PUBLIC_TERMS_URL: optionalUrl(/^https$/),
+  EXPO_PUBLIC_PRIVACY_URL: optionalUrl(/^https$/),
 });
 
 export type SettingValues = Record<string, string | undefined>;
@@ -32,6 +35,7 @@ export interface Settings {
   firebase: { apiKey: string; appId: string; projectId: string };
   linksUrl: string | null;
   sentryDsn: string | null;
+  support: SupportLinks;
 }
 
 export function parseSettings<Parsed>(schema: z.ZodType<Parsed>, values: SettingValues): Parsed {
@@ -52,5 +56,10 @@ export function readSettings(values: SettingValues): Settings {
     },
     linksUrl: data.EXPO_PUBLIC_LINKS_URL.toLowerCase().replace(/\/$/, '') || null,
     sentryDsn: data.EXPO_PUBLIC_SENTRY_DSN || null,
+    support: {
+      contact: data.EXPO_PUBLIC_SUPPORT_URL,
+      terms: data.EXPO_PUBLIC_TERMS_URL,
+      privacy: data.EXPO_PUBLIC_PRIVACY_URL,
+    },
   };
 }

@@ -17,11 +17,19 @@ interface Parties {
   owner?: Profile | null;
 }
 
+export function noteAndReference({ note, refId }: LedgerEntry, { t }: Locale): ReceiptDetail[] {
+  return [
+    ...(note ? [{ label: t('wallet.note'), lines: [note] }] : []),
+    { label: t('wallet.reference'), lines: [leftToRight(shortReference(refId))] },
+  ];
+}
+
 export function receiptDetails(
   entry: LedgerEntry,
   { counterparty, owner }: Parties,
-  { t, format }: Locale,
+  locale: Locale,
 ): ReceiptDetail[] {
+  const { t, format } = locale;
   const isPaidOut = entry.amountIqd < 0;
   const other = { userId: entry.counterpartyId };
   const [payer, payee] = isPaidOut ? [owner, counterparty] : [counterparty, owner];
@@ -30,9 +38,8 @@ export function receiptDetails(
   return [
     { label: t('wallet.from'), lines: linesOf(payer), ...(!isPaidOut && other) },
     { label: t('wallet.to'), lines: linesOf(payee), ...(isPaidOut && other) },
-    { label: t('wallet.note'), lines: entry.note ? [entry.note] : [] },
     { label: t('wallet.time'), lines: [format.dateAndTime(entry.createdAt)] },
-    { label: t('wallet.reference'), lines: [leftToRight(shortReference(entry.refId))] },
+    ...noteAndReference(entry, locale),
   ].filter(({ lines }) => lines.length > 0);
 }
 

@@ -6,14 +6,14 @@ import { createContext, use } from 'react';
 import { directionOfLanguage, type Language } from '@domain/language';
 import { refusalCodeSchema } from '@domain/refusals';
 import type { Refusal } from '@domain/result';
-import type { Direction } from '@domain/text';
+import { foldTyped, type Direction } from '@domain/text';
 import { ar } from './ar/strings';
 import { anchored } from './bidi';
 import { ckb } from './ckb/strings';
 import { createDateFormats, type DateFormats } from './dates';
 import { en } from './en/strings';
 import { createFileSizeFormat } from './fileSize';
-import { createNumberFormats, type NumberFormats } from './numbers';
+import { createNumberFormats, type DigitStyle, type NumberFormats } from './numbers';
 
 /** Each in its own script, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -33,8 +33,17 @@ export interface Locale {
   explain(refusal: Omit<Refusal, 'ok'>): string;
 }
 
-export function createLocale(language: Language): Locale {
-  const numbers = createNumberFormats(language);
+/** For the figures that are written into the sentences themselves. */
+function withLatinDigits(strings: object): object {
+  const text = JSON.stringify(strings).replace(/[٠-٩٬]+/g, (figure) =>
+    foldTyped(figure).replaceAll('٬', ','),
+  );
+  return JSON.parse(text) as object;
+}
+
+export function createLocale(language: Language, digits: DigitStyle = 'arabic'): Locale {
+  const numbers = createNumberFormats(language, digits);
+  const strings = STRINGS[language]();
   const direction = directionOfLanguage(language);
   const i18n = createInstance().use({
     type: 'postProcessor',
@@ -43,7 +52,9 @@ export function createLocale(language: Language): Locale {
   });
   void i18n.init({
     lng: language,
-    resources: { [language]: { translation: STRINGS[language]() } },
+    resources: {
+      [language]: { translation: digits === 'latin' ? withLatinDigits(strings) : strings },
+    },
     initAsync: false,
     postProcess: 'anchor',
     // React Native draws text, never markup.
@@ -66,6 +77,7 @@ export function createLocale(language: Language): Locale {
       t(`refusals.${refusalCodeSchema.parse(reason)}`, {
         triesLeft: t('common.triesLeft', { count: triesLeft }),
         time: retryAt && format.time(retryAt),
+        date: retryAt && format.dateAndTime(retryAt),
         amount: format.dinars(amountIqd),
         fileFormat,
       }),

@@ -12,6 +12,7 @@ import { phoneFiles } from './files';
 import { onShare } from './incomingShares';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
 import { limitStreamCache, phoneMediaTools } from './mediaTools';
+import { playMoneyTone } from './moneyTone';
 import { createNetwork } from './network';
 import { createPhoneNotifications } from './notifications/phoneNotifications';
 import { openInMaps } from './otherApps';
@@ -21,6 +22,11 @@ import { readPosition } from './position';
 import { hideFromRecents } from './recents';
 import { createSecureStore } from './secureStore';
 
+function nameOfPhone(): string {
+  if (Platform.OS === 'android') return `${Platform.constants.Brand} ${Platform.constants.Model}`;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
 export function createPhoneDevice(
   reportError: Device['reportError'],
   linksUrl: string | null = null,
@@ -28,6 +34,7 @@ export function createPhoneDevice(
   const { push, tray } = createPhoneNotifications(reportError);
   limitStreamCache().catch(reportError);
   return {
+    name: nameOfPhone(),
     storage: AsyncStorage,
     secureStore: createSecureStore(),
     calls: createPhoneCallTools(reportError),
@@ -53,6 +60,7 @@ export function createPhoneDevice(
       const { Success, Error: Failure } = NotificationFeedbackType;
       notificationAsync(feeling === 'success' ? Success : Failure).catch(reportError);
     },
+    playMoneyTone,
     reportError,
     // A service that outlived the restart would have lost the task that keeps the timers going.
     switchDirection: (direction) => switchDirection(direction, push.unregister),

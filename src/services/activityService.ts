@@ -2,13 +2,11 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { anyActivitySchema, type Activity } from '@domain/activity/activity';
-import { directChatId } from '@domain/chats/conversation';
 import { collections } from '@domain/paths';
 import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
-import type { ChatsService } from './chats/chatsService';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
 import type { PeopleService } from './people/peopleService';
@@ -19,16 +17,11 @@ export interface ActivityService extends AreaService {
   markSeen(upTo: Instant): void;
 }
 
-function isShownInChat(activity: Activity): boolean {
-  if (activity.kind !== 'money') return false;
-  return activity.hasCard ?? (activity.entry.type === 'giftIn' && !activity.piece);
-}
-
 export function createActivityService(
   context: MemberContext,
-  { chats, people }: { chats: ChatsService; people: PeopleService },
+  people: PeopleService,
 ): ActivityService {
-  const { userId, request, clock, database, device, mutations, notifier, queries, scope } = context;
+  const { userId, request, clock, database, mutations, notifier, queries, scope } = context;
   const store = createActivityStore();
   const list = createLiveList(context, store, 'activity', {
     query: () => database.collection(collections.activity(userId)),
@@ -48,13 +41,6 @@ export function createActivityService(
     const { id, actorId } = activity;
     if (activity.kind === 'follow')
       scope.run(queries.invalidateQueries({ queryKey: ['people.count'] }));
-    // Money in a chat is announced by its message, and felt if the chat is open.
-    if (isShownInChat(activity)) {
-      if (chats.store.getState().readingChatId === directChatId(userId, actorId))
-        device.vibrate('success');
-      return;
-    }
-
     people.profiles.refresh(actorId);
     await whenState(people.store, (state) => actorId in state.people);
     notifier.notify({

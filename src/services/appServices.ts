@@ -1,5 +1,6 @@
 // The services that outlive any one member. An entry builds them and hands them to `App`.
 import { once } from 'es-toolkit/function';
+import type { DeviceDetails } from '@domain/account/sessions';
 import { createAttentionStore, type AttentionStore } from '@/stores/attentionStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import type { Device } from '@/types/device';
@@ -47,9 +48,12 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
     refusal(refusal): void {
       if (refusal.reason === 'update-required') updates.require(refusal.updateUrl ?? null);
       pinLock.noteRefusal(refusal);
-      if (refusal.reason === 'session-ended') session.expire();
-      if (refusal.reason === 'account-deleted') session.signOut().catch(device.reportError);
+      session.noteRefusal(refusal);
     },
+  });
+  const describeDevice = (): DeviceDetails => ({
+    name: device.name,
+    language: preferences.language(),
   });
   const updates = createUpdates(rows, request);
   const attention = createAttentionStore();
@@ -60,12 +64,14 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
     device,
     getBackend,
     pinLock,
+    request,
     updates,
     openMember: (userId) =>
       openMember(userId, {
         attention,
         request,
         clock,
+        describeDevice,
         device,
         getBackend,
         notifier,
@@ -101,7 +107,7 @@ export function createAppServices(device: Device, openBackend: () => Backend): A
     pinLock,
     preferences,
     session,
-    signIn: createSignIn(request, getBackend, preferences),
+    signIn: createSignIn(request, getBackend, { describeDevice, pinLock }),
     toasts,
     updates,
     restore,

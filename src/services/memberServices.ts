@@ -1,6 +1,7 @@
 // The services of one signed-in member. They are closed at sign-out, so nothing carries over.
 import { once } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
+import type { DeviceDetails } from '@domain/account/sessions';
 import { createAccountService, type AccountService } from './account/accountService';
 import type { PinLock } from './account/pinLock';
 import { createPrivacyService, type PrivacyService } from './account/privacy';
@@ -66,6 +67,7 @@ interface Shared extends Pick<
   MemberContext,
   'attention' | 'request' | 'clock' | 'device' | 'notifier'
 > {
+  describeDevice(): DeviceDetails;
   getBackend(): Backend;
   pinLock: PinLock;
   updates: Updates;
@@ -112,7 +114,7 @@ function createContext(userId: string, shared: Shared): MemberContext {
 
 export async function openMember(userId: string, shared: Shared): Promise<MemberServices> {
   const context = createContext(userId, shared);
-  const account = createAccountService(context, shared.pinLock);
+  const account = createAccountService(context, shared);
   const media = createMediaService(context);
   const people = createPeopleService(context);
   people.onBlockedOrDeleted((otherId) =>
@@ -122,7 +124,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const wallet = createWalletService(context);
   const areas = {
     account,
-    activity: createActivityService(context, { chats, people }),
+    activity: createActivityService(context, people),
     agents: createAgentsService(context, wallet.payments),
     calls: createCallsService(context, { account, people, audioFocus: media.audioFocus }),
     chats,

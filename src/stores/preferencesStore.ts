@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { languageSchema } from '@domain/language';
 import { BACKDROP_NAMES, THEME_CHOICES } from '@/config/palette';
+import { DIGIT_STYLES } from '@/i18n/numbers';
 
 export const preferencesSchema = z.object({
   /** Null follows the device. */
@@ -13,6 +14,10 @@ export const preferencesSchema = z.object({
   staysConnected: z.boolean().default(true),
   hasReadDeliveryNotice: z.boolean().default(false),
   savesData: z.boolean().default(false),
+  /** In Arabic and Sorani. */
+  digits: z.enum(DIGIT_STYLES).catch('arabic'),
+  hidesBalance: z.boolean().default(false),
+  hidesMailAdvice: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -25,5 +30,8 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     staysConnected: true,
     hasReadDeliveryNotice: false,
     savesData: false,
+    digits: 'arabic',
+    hidesBalance: false,
+    hidesMailAdvice: false,
   }));
 }

@@ -38,13 +38,16 @@ export type Routes = {
   ProfileSetup: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
-  AddAddress: { kind: AddressKind };
+  Address: { kind: AddressKind };
   Deletion: undefined;
+  Devices: undefined;
   EditProfile: undefined;
   ForgotPin: undefined;
+  Help: undefined;
   Look: undefined;
   NewPin: undefined;
   Privacy: undefined;
+  SecureAccount: undefined;
   SettingsMenu: undefined;
 
   AddressBook: { toDo: PickPurpose };
@@ -85,7 +88,7 @@ export type Routes = {
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };
-  Scan: undefined;
+  Scan: { side: 'scan' | 'myCode' };
   SendMoney: { payeeId: string; isFromChat?: boolean };
   TopUp: undefined;
   Withdraw: undefined;

@@ -3,14 +3,9 @@ import { expect, test } from '../support/browser';
 import { drawnOrder } from '../support/drawnOrder';
 import { anotherCode, newMember, newNumber, newUsername } from '../support/fixtures';
 import { Phone } from '../support/phone';
+import { setUpProfile } from '../support/steps/account';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
-
-async function setUpProfile(phone, { username = newUsername(), year = '1995' } = {}) {
-  const fields = { Name: 'نور الهدى', Username: username, Day: '٧', Month: '3', Year: year };
-  for (const [label, text] of Object.entries(fields)) await phone.field(label).fill(text);
-  await phone.tap('Continue');
-}
 
 test('check 1: a fresh install reaches "Start a chat" by number, code and profile @account @core', async ({
   newPhone,
@@ -103,8 +98,8 @@ test('Arabic mirrors the screen, and a number and a code keep their order @accou
   expect((await phone.button('رجوع').boundingBox()).x).toBeGreaterThan(300);
   expect(await drawnOrder(phone.text('أرسلنا رمزاً'))).toContain(inArabicDigits(number));
 
-  await phone.field('الرمز').fill('48291');
-  expect(await drawnOrder(phone.field('الرمز').locator('..'))).toBe('٤٨٢٩١');
+  await phone.field('رمز التحقق').fill('48291');
+  expect(await drawnOrder(phone.field('رمز التحقق').locator('..'))).toBe('٤٨٢٩١');
 });
 
 test('two tabs of one browser are two people @account', async ({ newPerson }) => {

@@ -7,10 +7,11 @@ import { appointAgent } from '@functions/admin/roles';
 import { createServer } from '@functions/platform/server';
 import {
   act,
+  adminContextOf,
   cashIn,
   enrol,
   must,
-  adminContextOf,
+  turnOnTwoFactor,
   writeHistory,
   writeReadMark,
 } from '../../dev/samples/builders';
@@ -43,6 +44,7 @@ export const CASH_POINT = {
 const getAgent = once(async () => {
   const { id, pin } = await newMember({ displayName: 'Test agent', pin: PIN });
   must(await appointAgent(adminContextOf(server), id, CASH_POINT));
+  await turnOnTwoFactor(server, id);
   return { agentId: id, pin };
 });
 

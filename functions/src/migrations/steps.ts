@@ -2,9 +2,11 @@
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { collectionGroups, collections } from '@domain/paths';
+import { billSchema, withDueIds } from '@domain/wallet/bill';
 import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
 import { unchangedSince, type Writes } from '../platform/commit';
+import { decodeItem } from '../platform/documents';
 import type { Server } from '../platform/server';
 
 export interface MigrationStep {
@@ -25,6 +27,16 @@ export const MIGRATION_STEPS: MigrationStep[] = [
     documents: (db) => db.collection(collections.reels).where('state', '==', 'processing'),
     migrate: (server, writes, reel) =>
       startEncoding(server, writes, reel.get('authorId'), { kind: 'reel', id: reel.id }),
+  },
+  {
+    // In format 1, a bill could not be found by who still owes it.
+    name: 'due-bills',
+    toFormat: 2,
+    documents: (db) => db.collection(collections.bills).where('isClosed', '==', false),
+    migrate(_server, writes, stored) {
+      const bill = decodeItem(stored, billSchema);
+      if (bill) writes.update(stored.ref, withDueIds(bill), unchangedSince(stored));
+    },
   },
   {
     // Format 1 kept no list of each member's groups.

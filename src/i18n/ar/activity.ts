@@ -7,7 +7,6 @@ export const activity: Translation<typeof source> = {
   unseen: 'جديد',
   newFollower: 'متابعة جديدة',
   emptyTitle: 'لا شيء بعد',
-  emptyHelp: 'تظهر هنا الأموال والهدايا والإعجابات والتعليقات والإشارات.',
   transferIn: {
     title: 'وصلك مبلغ',
     body: '{{amount}} من {{name}}',
@@ -25,11 +24,35 @@ export const activity: Translation<typeof source> = {
     body: '{{amount}} إلى {{name}}',
   },
   topup: {
-    title: 'تمت تعبئة محفظتك',
+    title: 'تم الإيداع في محفظتك',
     body: 'أُضيف {{amount}} عن طريق {{name}}',
   },
   withdrawal: {
     title: 'اكتمل السحب',
     body: '{{amount}} نقداً من {{name}}',
+  },
+  lists: {
+    money: 'الأموال',
+    social: 'التفاعلات',
+  },
+  emptyHelp: {
+    money: 'تظهر هنا التحويلات والهدايا والإيداعات.',
+    social: 'تظهر هنا الإعجابات والتعليقات والإشارات.',
+  },
+  returnAsked: {
+    title: 'طلب إعادة مبلغ',
+    body: 'طلب من {{name}} لإعادة {{amount}}',
+  },
+  returnDeclined: {
+    title: 'رُفضت إعادة المبلغ',
+    body: 'بقي {{amount}} لدى {{name}}',
+  },
+  eidiyaExpired: {
+    title: 'انتهى وقت عيديتك',
+    body: 'لم يُفتح {{amount}}، وعاد متاحاً لك',
+  },
+  withdrawalExpired: {
+    title: 'انتهت صلاحية طلب السحب',
+    body: 'عاد {{amount}} متاحاً لك',
   },
 };

@@ -8,7 +8,7 @@ export const common: Translation<typeof source> = {
   cancel: 'إلغاء',
   close: 'إغلاق',
   clear: 'مسح',
-  continue: 'متابعة',
+  continue: 'التالي',
   delete: 'حذف',
   done: 'تم',
   keep: 'أبقِه',

@@ -14,12 +14,12 @@ import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
-import { receiptDetails, receiptText } from '@/i18n/describeReceipt';
+import { noteAndReference, receiptDetails, receiptText } from '@/i18n/describeReceipt';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
   entry: LedgerEntry;
-  /** Leaves out the tick and the amount, where something above has said them. */
+  /** Leaves out who, how much and when, where a verdict above has said them. */
   isBrief?: boolean;
 }
 
@@ -45,7 +45,10 @@ export function ReceiptCard({ entry, isBrief }: Props): ReactNode {
           </Text>
         </View>
       )}
-      {receiptDetails(entry, { counterparty }, locale).map((detail) => (
+      {(isBrief
+        ? noteAndReference(entry, locale)
+        : receiptDetails(entry, { counterparty }, locale)
+      ).map((detail) => (
         <Detail key={detail.label} {...detail} />
       ))}
       <ErrorLine>{sharing.error}</ErrorLine>

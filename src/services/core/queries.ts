@@ -21,6 +21,7 @@ const MADE_STALE: [changes: ActionName[], reads: ActionName[]][] = [
     ['people.count', 'posts.list'],
   ],
   [['publishReel'], ['reels.list']],
+  [['wallet.payBill', 'wallet.transfer'], ['wallet.checkPayee']],
   [['moderation.lift'], ['moderation.getRecord', 'moderation.listSuspended']],
 ];
 

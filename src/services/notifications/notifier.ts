@@ -14,6 +14,22 @@ import { createTrayGroups } from './trayGroups';
 
 const MAX_REMEMBERED = 500;
 
+const MONEY_MARK = '💰';
+const LIKE_THE_MONEY_MARK = /[💰💲💳💴💵💶💷💸🤑🪙👛🏦]/gu;
+
+/** The tray has no seal, so money gets a mark that no name or message may carry there. */
+function markedForTray(
+  isMoney: boolean,
+  title: string,
+  body?: string,
+): { title: string; body?: string } {
+  if (isMoney) return { title: `${MONEY_MARK} ${title}`, body };
+  return {
+    title: title.replace(LIKE_THE_MONEY_MARK, ''),
+    body: body?.replace(LIKE_THE_MONEY_MARK, ''),
+  };
+}
+
 export interface LocalNotification {
   /** A notification that arrives twice is shown once. */
   id: string;
@@ -70,17 +86,20 @@ export function createNotifier({
       const { title, body: preview } = describe(locale);
       const { showsPreviews } = preferences.store.getState();
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
+      const isMoney = channel === 'money';
       if (attention.getState().isInForeground) {
         const onPress = (): void => attention.setState({ wantedRoute: route });
-        toasts.setState({ toast: { id, icon, title, body, onPress } });
+        toasts.setState({ toast: { id, icon, title, body, isMoney, onPress } });
+        if (isMoney) device.playMoneyTone();
       } else {
         const groupId = channel === 'messages' && message ? message.chatId : id;
-        const words = {
-          title: forDrawing(title, locale.direction),
-          body: body && forDrawing(body, locale.direction),
-        };
-        const line = { id, groupId, channel, ...words, route, sentAt: message?.sentAt ?? 0 };
-        tray.add({ ...line, buttons: buttons.filter(isOffered) });
+        const drawn = (words: string): string => forDrawing(words, locale.direction);
+        const line = { id, groupId, channel, route, sentAt: message?.sentAt ?? 0 };
+        tray.add({
+          ...line,
+          ...markedForTray(isMoney, drawn(title), body && drawn(body)),
+          buttons: buttons.filter(isOffered),
+        });
       }
     },
     withdraw(ids) {
