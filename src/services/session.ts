@@ -91,7 +91,6 @@ export function createSession({
 
   const signOutAndWipe = (): Promise<void> =>
     inTurn(MEMBER_KEY, async () => {
-      await store.getState().member?.calls.hangUpAndWait();
       // Not awaited, so that signing out works offline. The device then stays on the list.
       if (store.getState().member) void request('account.signOut', {});
       await leave('everything').finally(() => signOut(getBackend().auth));
@@ -125,6 +124,9 @@ export function createSession({
       const leaving = reason === 'account-deleted' ? signOutAndWipe() : signOut(getBackend().auth);
       leaving.catch(device.reportError);
     },
-    signOut: signOutAndWipe,
+    async signOut() {
+      await store.getState().member?.calls.hangUpAndWait();
+      await signOutAndWipe();
+    },
   };
 }

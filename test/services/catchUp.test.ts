@@ -98,7 +98,6 @@ test('the 300th group is as live as the first, on a new device too, and a quiet 
   await until(
     () => phone.chats.summaries[ids[3]].reportedMarks.deliveredUpTo > Date.now() - DAY_MS,
   );
-  console.log('QUIET', phone.proxy.grpc.documentsRead);
   expect(phone.proxy.grpc.documentsRead).toBeLessThanOrEqual(60);
 });
 
@@ -127,7 +126,6 @@ test('returning to 5,000 unread reads at most 200, opens at the first, and marks
     expect(chatIds.map(phone.unreadIn)).toEqual(counts.map((count) => Math.min(count, 100))),
   );
   expect(orderedChatIds(phone.chats)).toEqual(chatIds.toReversed());
-  console.log('RETURN', phone.proxy.grpc.documentsRead);
   expect(phone.proxy.grpc.documentsRead).toBeLessThanOrEqual(200);
   expect([...shownInTurn].filter((shown) => shown.includes('m3000'))).toEqual([]);
   expect(phone.runOf(chatId).newer).toBeDefined();

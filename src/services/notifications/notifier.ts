@@ -93,14 +93,11 @@ export function createNotifier({
         if (isMoney) device.playMoneyTone();
       } else {
         const groupId = channel === 'messages' && message ? message.chatId : id;
+        const drawn = (words: string): string => forDrawing(words, locale.direction);
         const line = { id, groupId, channel, route, sentAt: message?.sentAt ?? 0 };
         tray.add({
           ...line,
-          ...markedForTray(
-            isMoney,
-            forDrawing(title, locale.direction),
-            body && forDrawing(body, locale.direction),
-          ),
+          ...markedForTray(isMoney, drawn(title), body && drawn(body)),
           buttons: buttons.filter(isOffered),
         });
       }
