@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const shared = require('./jest.shared');
 
 process.env.TZ = 'Asia/Baghdad';
@@ -18,7 +19,7 @@ const screensOn = (platform) => ({
 
 module.exports = {
   testTimeout: 180_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     screensOn('android'),
