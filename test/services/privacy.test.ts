@@ -54,7 +54,7 @@ test('with read receipts off, the sender sees "delivered" and the reader’s oth
   await post(chatId, sender, 'hello');
   await eventually(() => expect(unread()).toEqual([1, 1]));
 
-  phones[0].member.chats.markRead(chatId);
+  phones[0].member.chats.timeline.markRead(chatId);
   await eventually(async () => {
     const { deliveredUpTo, readUpTo } = await read(paths.cursor(chatId, reader.id));
     expect([unread(), deliveredUpTo.toMillis() > 0, readUpTo.toMillis()]).toEqual([
