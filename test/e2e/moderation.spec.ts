@@ -66,7 +66,7 @@ test('a report leads to removal and a suspension, which is then lifted @moderati
   await expect(bully.field('Message')).toHaveCount(0);
 
   await teenager.seesToast('Your report was reviewed');
-  await teenager.tap('Back');
+  for (const label of ['Back', 'Back']) await teenager.tap(label);
   await teenager.openSettings();
   await teenager.tap('Blocked people');
   await teenager.tap('Unblock Bully');
