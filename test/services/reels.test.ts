@@ -1,6 +1,7 @@
 import { paths } from '@domain/paths';
+import { consumeRateLimit, perDay } from '@functions/platform/rateLimit';
 import { eventually, until } from '../support/eventually';
-import { db, newMember, read, suspend } from '../support/fixtures';
+import { newMember, read, server } from '../support/fixtures';
 import { startPhone } from '../support/headlessPhone';
 import { taggedPhoto, taggedVideo } from '../support/mediaFiles';
 import { newPost } from '../support/posts';
@@ -51,11 +52,13 @@ test('a post that landed unanswered, was then refused and is edited, shows the e
     taggedUserIds: [],
     coAuthorId: null,
   };
-  await suspend(author);
+  const spend = (count) =>
+    consumeRateLimit(server, `posts.publish:${author.id}`, perDay(100), count);
+  await spend(100);
   await publisher.publish(work);
   await until(() => publisher.store.getState().publications[postId].refusal);
 
-  await db.doc(paths.account(author.id)).update({ suspension: null });
+  await spend(-100);
   const edited = { ...work, caption: 'Edited' };
   publisher.saveDraft(edited);
   await publisher.publish(edited);
