@@ -7,6 +7,7 @@ import { probed } from '../support/mediaFiles';
 import { decide, exhibitsOf, newCase, newModerator } from '../support/moderation';
 import { newGift, newMemberOf, newProject, signed } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
+import { admit } from '../support/privacy';
 import { fillShelves, listReels, newComment, newReel, oneReel, wholeFeed } from '../support/reels';
 import { rollUpAll } from '../support/rollUps';
 
@@ -200,6 +201,8 @@ describe('engagement', () => {
       newMember(),
     ]);
     const [teens, { piece }] = await Promise.all([newReel(teen), newReel(author)]);
+    await expect(newComment(rude, teens.piece)).rejects.toThrow('piece-gone');
+    await admit(teen, rude);
     await expect(newComment(rude, teens.piece)).rejects.toThrow('comments-limited');
     await expect(newComment(rude, piece, '\u200f ')).rejects.toThrow('comment-empty');
 
