@@ -10,6 +10,8 @@ const GROUPED_NUMBER = new RegExp(
 );
 // Fewer are more likely two numbers, as in "10-12 people", which read in the sentence's direction.
 const MIN_GROUPED_DIGITS = 6;
+// A card number, which fits a bubble's line.
+const MAX_UNBROKEN_LENGTH = 19;
 const AFTER_EASTERN_GROUP = /[\u0660-\u0669]\)?[ \u00a0-]/g;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 // The Quran's script stacks up to four.
@@ -19,8 +21,10 @@ const BLANK_LINES = /\n(?:[^\S\n]*\n){3,}/g;
 function inOrder(number: string): string {
   const isLeftAlone =
     number.startsWith('\u2066') || number.replace(/\P{Nd}/gu, '').length < MIN_GROUPED_DIGITS;
+  if (isLeftAlone) return number;
+  const unbroken = number.length <= MAX_UNBROKEN_LENGTH ? number.replace(/ /g, '\u00a0') : number;
   // A space between eastern digits runs right to left even inside the isolate.
-  return isLeftAlone ? number : `\u2066${number.replace(AFTER_EASTERN_GROUP, '$&\u200e')}\u2069`;
+  return `\u2066${unbroken.replace(AFTER_EASTERN_GROUP, '$&\u200e')}\u2069`;
 }
 
 /** `whole` is the text that `part` belongs to, when links or hashtags have cut it up. */

@@ -40,8 +40,8 @@ test('a long chat opens at its newest, pages back to its first, and jumps back @
 
 test('an older page arrives without moving what is being read @chats', async ({ newPhone }) => {
   const { phone, friend } = await longChat(newPhone, { count: 90, unread: 0 });
-  // Opened any sooner, the chat would hold so little that it fetched the older page at once.
-  await phone.hasStored('m41');
+  // Cut off any sooner, the device would not know that there are earlier messages.
+  await phone.hasStored('gaps\\":[{');
   await openChat(phone, friend);
   await phone.setAirplaneMode(true);
   await phone.page.mouse.move(200, 400);
@@ -53,8 +53,8 @@ test('an older page arrives without moving what is being read @chats', async ({ 
   }).toPass({ intervals: [50] });
 
   await phone.setAirplaneMode(false);
-  await expect(messageOn(phone, 'm40')).toBeAttached();
-  await expect(messageOn(phone, 'm41')).toBeInViewport();
+  await expect(messageOn(phone, 'm66')).toBeAttached();
+  await expect(messageOn(phone, 'm67')).toBeInViewport();
 });
 
 test('a chat opens at its first unread message, and sending goes to the end @chats', async ({

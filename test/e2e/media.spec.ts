@@ -19,6 +19,7 @@ test('a photo and a video arrive upright with no location, and open offline afte
     await photoFile(),
     file('garden.mp4', 'video/mp4', await taggedVideo({ isRotated: true })),
   ]);
+  await zainab.page.getByRole('radio', { name: '2 of 3' }).click();
   await zainab.field('Add a caption').fill('من الحديقة');
   await zainab.tap('Send');
   await zainab.sees('This file is empty.');

@@ -123,7 +123,7 @@ describe('statuses and posts', () => {
     await renderApp();
     const assets = Array.from({ length: 11 }, (_, index) => {
       const file = new File(Paths.cache, `${index}.png`);
-      file.write('photo');
+      file.write(Buffer.from('\x89PNG', 'latin1'));
       return { type: 'image', uri: file.uri, fileName: file.name, width: 40, height: 30 };
     });
     launchImageLibraryAsync.mockResolvedValue({ assets });
