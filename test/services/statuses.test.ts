@@ -61,17 +61,17 @@ test('a ring follows the author’s choices at once: close friend, contact, bloc
   const about = async (action, change) =>
     must(await author.act(action, { userId: friend.id, ...change }));
 
-  await newStatus(author, { audience: 'closeFriends' });
+  const earlier = await newStatus(author, { audience: 'closeFriends' });
   await about('statuses.setCloseFriend', { isCloseFriend: true });
   const close = await newStatus(author, { audience: 'closeFriends' });
   const open = await newStatus(author);
-  await expectRings(phone, [close, open]);
+  await expectRings(phone, [earlier, close, open]);
   await about('statuses.setCloseFriend', { isCloseFriend: false });
   await expectRings(phone, [open]);
   await about('people.setContact', { isContact: false });
   await expectRings(phone, []);
   await about('people.setContact', { isContact: true });
-  await expectRings(phone, [await newStatus(author)]);
+  await expectRings(phone, [open, await newStatus(author)]);
   await about('people.setBlocked', { isBlocked: true });
   await expectRings(phone, []);
 });
