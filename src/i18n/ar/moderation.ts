@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof source> = {
   report: 'إبلاغ',
-  help: 'تصل إلى فريق الإشراف نسخة مما تبلغ عنه، ولا يُخبَر أحد غيرهم.',
+  help: 'تصل إلى فريق الإشراف نسخة مما تبلغ عنه، ولا يُكشف اسمك لأحد.',
   reason: 'السبب',
   reasons: {
     spam: 'رسائل مزعجة',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof source> = {
   report: 'سکاڵا',
-  help: 'کۆپییەک لەوەی سکاڵای لێ دەکەیت دەگاتە چاودێران. کەسی تر ئاگادار ناکرێتەوە.',
+  help: 'کۆپییەک لەوەی سکاڵای لێ دەکەیت دەگاتە چاودێران. ناوت بە کەس ناوترێت.',
   reason: 'هۆکار',
   reasons: {
     spam: 'سپام',

@@ -1,7 +1,7 @@
 // Reports, in English.
 export const moderation = {
   report: 'Report',
-  help: 'Moderators get a copy of what you report. Nobody else is told.',
+  help: 'Moderators get a copy of what you report. Nobody is told who reported it.',
   reason: 'Reason',
   reasons: {
     spam: 'Spam',

@@ -1,4 +1,5 @@
 // What the screen catalog does on a phone, in any language.
+import { expect } from '@playwright/test';
 import { paths } from '@domain/paths';
 import { longPress } from '../steps/groups';
 import { choose } from '../steps/media';
@@ -70,6 +71,14 @@ export const longPressOn = (target, untilRole) => (phone, fixtures) =>
 
 export const scrollTo = (target) => (phone, fixtures) =>
   locate(target, phone, fixtures).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+
+/** For a row that a long list has not drawn yet. */
+export const scrollUntil = (target) => (phone, fixtures) =>
+  expect(async () => {
+    await phone.page.mouse.move(180, 400);
+    await phone.page.mouse.wheel(0, 300);
+    await expect(locate(target, phone, fixtures)).toBeAttached({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
 
 export const pick = (key, filesOf) => async (phone) => choose(phone, phone.t(key), await filesOf());
 

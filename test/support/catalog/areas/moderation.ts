@@ -1,9 +1,12 @@
 // The moderator console.
 import { WORDS } from '../cast';
-import { BACK, counted, row, scrollTo, tab } from '../moves';
+import { BACK, counted, row, scrollTo, scrollUntil, tab } from '../moves';
 import { noDocuments, noItems, stubbed } from '../stubs';
 import { css, item, PERSON, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
 import { dialog, pill, screen, sheet, state } from '../entry';
+
+const paymentCase = row('case', WORDS.cheated);
+const appealedCase = (phone) => phone.row('case', phone.t('cases.appeals.open')).last();
 
 const inConsole = [
   screen('Case', row('case', WORDS.spam), css('img[alt]:not([alt=""])'), {
@@ -11,18 +14,15 @@ const inConsole = [
     error: UNREACHABLE,
     onward: [
       state('record', [scrollTo(row('detail'))], 'cases.cleanRecord'),
+      screen('Case', appealedCase, 'cases.authorSays', { name: 'appeal' }),
       dialog('dismiss', 'cases.dismiss', 'cases.dismissHelp'),
       dialog('remove', 'cases.remove', 'cases.removeTitle'),
       sheet('suspend', 'cases.suspend', PERSON),
     ],
   }),
-  state('payment-case', [row('case', WORDS.cheated)], 'recourse.payersWords', { back: [BACK] }),
-  state(
-    'appeal',
-    [(phone) => phone.row('case', phone.t('cases.appeals.open')).first()],
-    'cases.authorSays',
-    { back: [BACK] },
-  ),
+  state('payment-case', [scrollUntil(paymentCase), paymentCase], 'recourse.payersWords', {
+    back: [BACK],
+  }),
   pill('decided', ['cases.lists.queue', 'cases.lists.decided'], item('case'), SERVED),
   pill('suspended', ['cases.lists.queue', 'cases.lists.suspended'], item('suspended'), {
     ...SERVED,
