@@ -15,6 +15,8 @@ const MESSAGES_A_ROUND = 200;
 const FAULTS_A_ROUND = 6;
 // One waits out its faults while another works.
 const ROUNDS_AT_ONCE = 3;
+// The emulator checks the rules for each of a member's groups at every commit, so most rounds have few.
+const MANY_GROUPS_EVERY = 4;
 const ROUNDS_A_SEED = 1000;
 
 function wholeNumber(typed) {
@@ -44,6 +46,7 @@ async function soak() {
     for (let number; (number = waiting.shift());) {
       const report = await runRound(seed * ROUNDS_A_SEED + number, {
         faults: union(hands[number - 1], number % 2 === 1 ? [LONG_ABSENCE] : []),
+        hasManyGroups: number % MANY_GROUPS_EVERY === 1,
         messages: shareOf(messages, count, number - 1),
         payments: shareOf(payments, count, number - 1),
       }).catch((cause) => Promise.reject(new Error(`Round ${number} did not end`, { cause })));

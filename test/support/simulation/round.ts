@@ -18,8 +18,6 @@ import { PEOPLE, planRound } from './plan';
 const OPENING_IQD = 1_000_000;
 // Enough that a listener's window overflows.
 const MISSED_IN_AN_ABSENCE = 60;
-// The emulator checks the rules for each of a member's groups at every commit, so most rounds have few.
-const MANY_GROUPS_EVERY = 4;
 
 async function setScene({ hasManyGroups }) {
   const project = newProject();
@@ -112,7 +110,7 @@ async function clear({ project, people }) {
 
 export async function runRound(seed, contents) {
   const episodes = planRound(seed, contents);
-  const scene = await setScene({ hasManyGroups: seed % MANY_GROUPS_EVERY === 1 });
+  const scene = await setScene(contents);
   await play(scene, episodes);
   const findings = await audit(scene);
   await clear(scene);
