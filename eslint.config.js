@@ -134,7 +134,10 @@ module.exports = defineConfig(
   },
   {
     files: ['domain/**/*.ts'],
-    rules: banning({ regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|unicode-segmenter)', message: 'The domain is pure.' }),
+    rules: banning({
+      regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|unicode-segmenter)',
+      message: 'The domain is pure.',
+    }),
   },
   {
     files: ['src/**/*.{ts,tsx}'],

@@ -69,8 +69,11 @@ function OpenedList(props: Props): ReactNode {
   function markVisibleRows(): void {
     if (isOpening || !list.current) return;
     // FlashList measures from its last scroll, and a list that fits the screen never scrolls.
-    const fits = list.current.getChildContainerDimensions().height <= list.current.getWindowSize().height;
-    const last = fits ? stableRows.at(-1) : stableRows[list.current.computeVisibleIndices().endIndex];
+    const fits =
+      list.current.getChildContainerDimensions().height <= list.current.getWindowSize().height;
+    const last = fits
+      ? stableRows.at(-1)
+      : stableRows[list.current.computeVisibleIndices().endIndex];
     // An unsent message has only the phone's time, and stands after all that is stored.
     if (last) markSeen?.(last.state === 'queued' ? Infinity : last.at);
   }

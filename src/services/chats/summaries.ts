@@ -235,9 +235,10 @@ export function withSkippedUpTo(summary: ChatSummary, at: Instant): ChatSummary 
   return withMyMarks(summary, NO_MARKS, Math.max(summary.skippedUpTo, at));
 }
 
-export function withReadUpTo(summary: ChatSummary, at: Instant): ChatSummary {
-  const readUpTo = Math.min(at, summary.myMarks.deliveredUpTo);
-  return withMyMarks(summary, { ...NO_MARKS, readUpTo });
+/** `receivedAt` is for a message that is on screen a moment before its summary has counted it. */
+export function withReadUpTo(summary: ChatSummary, at: Instant, receivedAt = 0): ChatSummary {
+  const deliveredUpTo = Math.max(summary.myMarks.deliveredUpTo, receivedAt);
+  return withMyMarks(summary, { deliveredUpTo, readUpTo: Math.min(at, deliveredUpTo) });
 }
 
 export function withAllRead(summary: ChatSummary): ChatSummary {

@@ -1,4 +1,5 @@
 // Opens chats, fills their gaps page by page, and notes how far the member has read.
+import { wantsAttention } from '@domain/chats/content';
 import { messageSchema, type Message } from '@domain/chats/message';
 import type { Instant } from '@domain/time';
 import type { ChatsStore, ChatSummary, Gap } from '@/stores/chatsStore';
@@ -44,7 +45,7 @@ export function createTimeline(
   store: ChatsStore,
   { histories, localMessages }: { histories: Histories; localMessages: LocalMessages },
 ): Timeline {
-  const { database, scope } = context;
+  const { userId, database, scope } = context;
   const paging = new Map<string, Promise<boolean>>();
   const summaryOf = (chatId: string): ChatSummary | undefined => store.getState().summaries[chatId];
   const runOf = async (chatId: string): Promise<Run> =>
@@ -152,7 +153,12 @@ export function createTimeline(
       const lastShownAt =
         messages.findLast(({ createdAt }) => !newer || !isBefore(newer.after, justAfter(createdAt)))
           ?.createdAt ?? 0;
-      changeSummaries(store, [[chatId, (chat) => withReadUpTo(chat, Math.min(upTo, lastShownAt))]]);
+      const seenAt = Math.min(upTo, lastShownAt);
+      const receivedAt = messages.findLast(
+        ({ senderId, content, createdAt }) =>
+          createdAt <= seenAt && senderId !== userId && wantsAttention(content),
+      )?.createdAt;
+      changeSummaries(store, [[chatId, (chat) => withReadUpTo(chat, seenAt, receivedAt)]]);
     },
     markRead,
     fillScreen: (chatId) => scope.run(fillScreen(chatId)),
