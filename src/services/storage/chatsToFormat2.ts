@@ -28,7 +28,7 @@ function withGaps({ messages, reachedStart }: z.infer<typeof historySchema>): ob
 }
 
 export async function chatRowsInFormat2(rows: Rows): Promise<Row[]> {
-  const keys = await rows.keys();
+  const keys = await rows.listKeys();
   const read = <Value>(pattern: RegExp, schema: z.ZodType<Value>): Promise<Map<string, Value>> =>
     rows.readMany(
       keys.filter((key) => pattern.test(key)),

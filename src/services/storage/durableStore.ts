@@ -22,7 +22,7 @@ export function createDurableStore(rows: Rows, cache: Cache, scope: Scope): Dura
   // Many tables are read together at the start, and share one listing.
   let listing: Promise<string[]> | null = null;
   const listKeys = (): Promise<string[]> =>
-    (listing ??= rows.keys().finally(() => (listing = null)));
+    (listing ??= rows.listKeys().finally(() => (listing = null)));
 
   async function write(key: string, value: unknown): Promise<Result> {
     do {

@@ -6,7 +6,7 @@ export interface Rows {
   read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
   /** Leaves out rows that are missing or unreadable. */
   readMany<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>>;
-  keys(): Promise<string[]>;
+  listKeys(): Promise<string[]>;
   /** False when the device refused, as it does when storage is full. */
   write(key: string, value: unknown): Promise<boolean>;
   writeJson(rows: [key: string, json: string][]): Promise<boolean>;
@@ -37,7 +37,7 @@ export function openRows(storage: KeyValueStorage, prefix: string, onDamage?: ()
       }
       return values;
     },
-    async keys() {
+    async listKeys() {
       const keys = await storage.getAllKeys();
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
@@ -50,7 +50,7 @@ export function openRows(storage: KeyValueStorage, prefix: string, onDamage?: ()
     async remove(keys) {
       if (keys.length > 0) await storage.multiRemove(keys.map(fullKey));
     },
-    clear: async () => rows.remove(await rows.keys()),
+    clear: async () => rows.remove(await rows.listKeys()),
   };
   return rows;
 }

@@ -34,7 +34,7 @@ function mutationsIn(id: string, cached: unknown): [key: string, row: object][] 
 
 /** Format 1 kept unsent reactions and chat settings in the cache. They move to the mutation queue. */
 async function mutationRows(rows: Rows): Promise<[string, string][]> {
-  const keys = (await rows.keys()).filter((key) => CACHED_TABLE.test(key));
+  const keys = (await rows.listKeys()).filter((key) => CACHED_TABLE.test(key));
   const shards = await rows.readMany(keys, z.record(z.string(), z.unknown()));
   return [...shards].flatMap(([shardKey, shard]) =>
     Object.entries(shard)
