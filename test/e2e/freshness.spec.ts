@@ -109,8 +109,7 @@ test('a forward or a status reply that is refused says so there @chats', async (
   await forward();
   await phone.seesToast('Waiting to be sent');
   await phone.setAirplaneMode(false);
-  // A reply sent before it has reconnected would be said to wait too.
-  await phone.doesNotSee('You are offline');
+  await phone.seesToast(/Not sent to .?Sara/);
 
   await phone.tap('Back');
   await phone.openTab('statuses');

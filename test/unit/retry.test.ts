@@ -52,6 +52,7 @@ test('a payment that meets a server fault is in doubt, and is settled but never 
   const payments = createPayments(
     {
       ...newContext(),
+      clock: Date,
       device: { newId: () => 'key' },
       durableStore: { table: () => table },
       request: async () => ({ ok: true, value: { outcome } }),

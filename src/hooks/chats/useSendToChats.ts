@@ -36,7 +36,12 @@ export function useSendToChats(sentTitle: string): SendToChats {
 
   return async (chatIds, content, envelope) => {
     const outcomes = await Promise.all(
-      chatIds.map((chatId) => chats.outbox.sendAndWait(chatId, content, envelope)),
+      chatIds.map((chatId) =>
+        chats.outbox.sendAndWait(chatId, content, {
+          envelope,
+          onLateFailure: (refusal) => toasts.setState({ toast: toastOf([chatId], [refusal]) }),
+        }),
+      ),
     );
     const unsaved = outcomes
       .filter((outcome) => !outcome.ok)

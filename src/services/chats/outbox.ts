@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { hasFile, type Content } from '@domain/chats/content';
 import { SEND_ATTEMPTS, type Envelope } from '@domain/chats/message';
-import { isTransient, refuse, succeed, type Result } from '@domain/result';
+import { isTransient, refuse, succeed, type Refusal, type Result } from '@domain/result';
 import { SECOND_MS, type Instant } from '@domain/time';
 import type { Outgoing } from '@/stores/chatsStore';
 import { takeTurns } from '@/utils/takeTurns';
@@ -25,7 +25,7 @@ export interface Outbox {
   sendAndWait(
     conversationId: string,
     content: Content,
-    envelope?: Envelope,
+    options: { envelope?: Envelope; onLateFailure(refusal: Refusal): void },
   ): Promise<Result<'sent' | 'queued'>>;
   retry(id: string): void;
   /** If an earlier attempt has landed, or still does, the message is deleted for all. */
@@ -147,15 +147,19 @@ export function createOutbox(
       for (const { conversationId } of queue.entries()) wake(conversationId);
     },
     send,
-    async sendAndWait(conversationId, content, envelope) {
+    async sendAndWait(conversationId, content, { envelope, onLateFailure }) {
       const id = device.newId();
       const saved = await send(conversationId, content, { ...envelope, id });
       if (!saved.ok) return saved;
-      if (!connection.isOffline())
-        await Promise.race([queue.whenAnswered(id), scope.sleep(OUTCOME_WAIT_MS)]);
-      const entry = queue.find(id);
-      if (entry?.failure) return refuse(entry.failure);
-      return succeed(entry?.stage === 'queued' ? 'queued' : 'sent');
+      const answer = queue.whenAnswered(id).then((): Result<'sent'> => {
+        const failure = queue.find(id)?.failure;
+        return failure ? refuse(failure) : succeed('sent');
+      });
+      const soon =
+        !connection.isOffline() && (await Promise.race([answer, scope.sleep(OUTCOME_WAIT_MS)]));
+      if (soon) return soon;
+      scope.run(answer.then((late) => late.ok || onLateFailure(late)));
+      return succeed('queued');
     },
     retry(id) {
       const entry = queue.find(id);
