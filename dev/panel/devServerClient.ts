@@ -23,7 +23,7 @@ export function createDevServerClient(
 
   async function ask<Answer>(method: 'GET' | 'POST', path: string): Promise<Answer> {
     const reply = await fetch(devServerUrl + path, { method });
-    if (!reply.ok) throw new Error(`The desk answered ${reply.status} to ${path}`);
+    if (!reply.ok) throw new Error(`The dev server answered ${reply.status} to ${path}`);
     return reply.json() as Promise<Answer>;
   }
 

@@ -21,7 +21,7 @@ test('the panel shows a code just sent, and signs a funded sample person in @dev
   await phone.sees(`${await phone.askForCode(number)} for ${number}`);
 
   await phone.tap(/@sample_zainab/);
-  await expect(phone.row('chat', 'علي (تجريبي)')).toBeVisible();
+  await expect(phone.row('chat', 'علي (تجريبي)').first()).toBeVisible();
   await phone.openTab('wallet');
   await expectBalance(phone, /\d{3},\d{3}\sIQD/);
 
