@@ -131,5 +131,5 @@ export async function* visitEntries(newPhone, seeded, options = {}) {
     }
     await phone?.page.goto('about:blank');
   }
-  if (missed.length > 0) throw new Error(`The tour missed ${missed.join(', ')}`);
+  if (missed.length > 0) throw new Error(`The catalog's walk missed ${missed.join(', ')}`);
 }
