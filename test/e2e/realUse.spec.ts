@@ -56,8 +56,11 @@ test('numbers and lines are drawn in order, a huge text is clipped, and a queued
   };
   for (const text of Object.keys(drawn)) await post(chatId, friend, text);
   await openChat(phone, friend);
-  for (const [text, order] of Object.entries(drawn))
-    expect(await drawnOrder(phone.row('message', '').getByText(text.split(/\s/)[0]))).toBe(order);
+  // A list that is opening replaces its rows, and a replaced row has no place to measure.
+  for (const [text, order] of Object.entries(drawn)) {
+    const message = phone.row('message', '').getByText(text.split(/\s/)[0]);
+    await expect.poll(() => drawnOrder(message)).toBe(order);
+  }
 
   await post(chatId, friend, `Top${'\n'.repeat(3990)}Foot`);
   const huge = phone.row('message', 'Top');
