@@ -6,8 +6,8 @@ module.exports = {
   testMatch: ['<rootDir>/test/{rules,functions,services}/**/*.test.ts'],
   transformIgnorePatterns: ['/node_modules/(?!react-native)'],
   testTimeout: 240_000,
-  // They share one emulator, which needs a processor too.
-  maxWorkers: Math.min(availableParallelism(), 3),
+  // Each waits about half of its time, which leaves processors for the emulator that they share.
+  maxWorkers: Math.min(availableParallelism(), 4),
   globals: { CHEAP_PIN_COST: 2 ** 6 },
   // The Firebase SDKs keep idle gRPC channels open.
   forceExit: true,
