@@ -1,4 +1,4 @@
-// Cuts text into plain spans and links: to the web, and invites.
+// Cuts text into plain spans and links: to the web, invites and profiles.
 import { once } from 'es-toolkit/function';
 import { find, registerCustomProtocol } from 'linkifyjs';
 import { characterCount, firstCharacters, stripDirectionMarks } from './text';
@@ -15,7 +15,7 @@ const NEVER_IN_A_LINK =
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Pi}\p{Pf}„…•﴾﴿]|\u200d|\ufe0f|\u20e3/gu;
 // It belongs to a link only within the Arabic words of a path, as in Wikipedia's titles.
 const ARABIC_PUNCTUATION = /[،؛؟](?:(?![\p{L}_-])|(?<!\/\S{0,200}\p{Script=Arabic}.))/gu;
-const OPENABLE = /^(https?:|istikan:.*[?&]invite=)/i;
+const OPENABLE = /^(https?:|istikan:.*[?&](invite|member)=)/i;
 
 const learnOwnScheme = once(() => registerCustomProtocol('istikan'));
 const asSpaces = (found: string): string => ' '.repeat(found.length);

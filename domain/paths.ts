@@ -37,6 +37,10 @@ export const collections = {
   messages: (conversationId: string) => `conversations/${conversationId}/messages`,
   reactions: (conversationId: string, messageId: string) =>
     `conversations/${conversationId}/messages/${messageId}/reactions`,
+  versions: (conversationId: string, messageId: string) =>
+    `conversations/${conversationId}/messages/${messageId}/versions`,
+  votes: (conversationId: string, messageId: string) =>
+    `conversations/${conversationId}/messages/${messageId}/votes`,
   typing: (conversationId: string) => `conversations/${conversationId}/typing`,
   exhibits: (caseId: string) => `cases/${caseId}/exhibits`,
   reports: (caseId: string) => `cases/${caseId}/reports`,
@@ -62,7 +66,9 @@ export const collectionGroups = {
   messages: 'messages',
   reactions: 'reactions',
   rings: 'rings',
+  versions: 'versions',
   viewings: 'viewings',
+  votes: 'votes',
   tallies: 'tallies',
   watchers: 'watchers',
 } as const;
@@ -95,6 +101,10 @@ export const paths = {
     `${collections.messages(conversationId)}/${messageId}`,
   reaction: (conversationId: string, messageId: string, userId: string) =>
     `${collections.reactions(conversationId, messageId)}/${userId}`,
+  version: (conversationId: string, messageId: string, editCount: number) =>
+    `${collections.versions(conversationId, messageId)}/${editCount}`,
+  vote: (conversationId: string, messageId: string, userId: string) =>
+    `${collections.votes(conversationId, messageId)}/${userId}`,
   typing: (conversationId: string, userId: string) =>
     `${collections.typing(conversationId)}/${userId}`,
 

@@ -18,13 +18,15 @@ export function stripDirectionMarks(text: string): string {
   return text.replace(DIRECTION_MARKS, '');
 }
 
+export function withLatinDigits(text: string): string {
+  return text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** For numbers and identifiers: Latin digits, plain spaces and nothing invisible. */
 export function foldTyped(typed: string): string {
-  return stripDirectionMarks(typed)
-    .replace(ZERO_WIDTH, '')
-    .normalize('NFKC')
-    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .trim();
+  return withLatinDigits(
+    stripDirectionMarks(typed).replace(ZERO_WIDTH, '').normalize('NFKC'),
+  ).trim();
 }
 
 /** For messages: the writer's own text, trimmed and storable. */

@@ -1,8 +1,9 @@
-// The page that an invite link shows where the phone has not handed it to the app.
+// The page that an invite or a profile's link shows where the phone has not handed it to the app.
 import { readFileSync } from 'node:fs';
 import { escape } from 'es-toolkit/string';
 import { INVITE_PARAMETER } from '@domain/groups/invite';
 import { LANGUAGES, type Language } from '@domain/language';
+import { MEMBER_PARAMETER } from '@domain/people/profileLink';
 import { createLocale } from '@/i18n/locale';
 
 const STYLE = `
@@ -38,8 +39,10 @@ ${LANGUAGES.map(invitationIn).join('\n')}
 ${storeLinks.join('\n')}
 </main>
 <script>
-  const code = encodeURIComponent(new URLSearchParams(location.search).get('${INVITE_PARAMETER}'));
-  for (const link of document.querySelectorAll('section a')) link.href = '${scheme}://join?${INVITE_PARAMETER}=' + code;
+  const query = new URLSearchParams(location.search);
+  const parameter = query.has('${MEMBER_PARAMETER}') ? '${MEMBER_PARAMETER}' : '${INVITE_PARAMETER}';
+  const href = '${scheme}://join?' + parameter + '=' + encodeURIComponent(query.get(parameter));
+  for (const link of document.querySelectorAll('section a')) link.href = href;
 </script>
 </html>
 `;

@@ -1,4 +1,5 @@
 // A browser tab standing in for a phone.
+import crypto from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { DONE, refuse, succeed } from '@domain/result';
@@ -23,6 +24,14 @@ const tabStore: SecureStore = {
 };
 
 const network: Network = {
+  // Only a browser on a phone tells the kind of its connection.
+  watchMobileData(listener) {
+    const { connection } = navigator as { connection?: EventTarget & { type?: string } };
+    const tell = (): void => listener(connection?.type === 'cellular');
+    tell();
+    connection?.addEventListener('change', tell);
+    return () => connection?.removeEventListener('change', tell);
+  },
   onChange(listener) {
     const listening = new AbortController();
     for (const event of ['online', 'offline']) {

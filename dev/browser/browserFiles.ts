@@ -1,5 +1,6 @@
 // Files in a browser: blobs in its cache storage, which outlives the tab.
 import { CHUNK_TYPE } from '@domain/media/file';
+import { DONE } from '@domain/result';
 import type { Files, ProgressOptions } from '@/types/media';
 
 const uris = new Map<string, string>();
@@ -99,4 +100,5 @@ export const browserFiles: Files = {
   removeTemporary: (uri) => URL.revokeObjectURL(uri),
   open: saveAs,
   share: saveAs,
+  saveToGallery: (uri, name) => saveAs(uri, name).then(() => DONE),
 };

@@ -2,6 +2,7 @@
 // video compressor, so the server converts what it must.
 import { withTimeout } from 'es-toolkit/promise';
 import { SECOND_MS } from '@domain/time';
+import { cropPhoto } from '@/native/cropPhoto';
 import { pick } from '@/native/pickers';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
 import { openSound } from '@/native/sound';
@@ -31,6 +32,7 @@ export const browserMediaTools: MediaTools = {
       durationMs: Number.isFinite(seconds) ? seconds * SECOND_MS : 0,
     })),
   shrinkPhoto,
+  cropPhoto,
   compressVideo: async (uri) => uri,
   // A hidden tab draws no frames.
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),

@@ -32,6 +32,10 @@ export const accountContracts = {
     input: signInSchema,
     output: z.object({ token: z.string() }),
   },
+  'account.suggestUsername': {
+    input: profileFormSchema.pick({ displayName: true }),
+    output: z.string(),
+  },
   'account.checkUsername': {
     input: profileFormSchema.pick({ username: true }),
     output: z.null(),

@@ -59,5 +59,7 @@ export const personSchema = profileSchema.extend({
   id: z.string(),
   /** The device's mark on someone whose profile has gone. Their names are then empty. */
   isDeleted: z.literal(true).optional(),
+  /** Their own name, where the device shows the one from its address book as `displayName`. */
+  profileName: z.string().optional(),
 });
 export type Person = z.infer<typeof personSchema>;

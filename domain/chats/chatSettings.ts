@@ -8,6 +8,8 @@ export const MUTED_FOR_GOOD: Instant = Date.UTC(2200, 0);
 export const chatSettingsSchema = z.object({
   mutedUntil: storedInstant.default(0),
   pinnedAt: storedInstant.default(0),
+  archivedAt: storedInstant.default(0),
+  markedUnreadAt: storedInstant.default(0),
   /** Messages up to this one are gone for the member. */
   clearedAt: storedInstant.default(0),
   /** The chat is out of the list until something later happens in it. */
@@ -16,6 +18,7 @@ export const chatSettingsSchema = z.object({
   readUpTo: storedInstant.default(0),
   /** Messages deleted "for me". */
   hiddenIds: z.array(z.string()).default([]),
+  starredIds: z.array(z.string()).default([]),
 });
 export type ChatSettings = z.infer<typeof chatSettingsSchema>;
 
@@ -23,4 +26,9 @@ export const NO_SETTINGS: ChatSettings = chatSettingsSchema.parse({});
 
 export function isMuted({ mutedUntil }: ChatSettings, now: Instant): boolean {
   return !hasPassed(mutedUntil, now);
+}
+
+/** A muted or archived chat raises no notification and no badge, except for a mention. */
+export function isSilent(settings: ChatSettings, now: Instant): boolean {
+  return isMuted(settings, now) || settings.archivedAt > 0;
 }

@@ -12,16 +12,20 @@ import { firstCharacters } from '../text';
 import { moneyCardSchema, type MoneyCard } from '../wallet/cards';
 import { giftContentSchema } from '../wallet/gift';
 import { cardContentSchema } from './card';
+import { contactCardSchema } from './contactCard';
 import { noticeSchema } from './notice';
+import { pollSchema } from './poll';
 
 const anyContentSchema = z.looseObject({ kind: z.string() });
 
 export const contentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
   cardContentSchema,
+  contactCardSchema,
   documentContentSchema,
   imageContentSchema,
   locationContentSchema,
+  pollSchema,
   videoContentSchema,
   voiceContentSchema,
   callContentSchema,
@@ -29,13 +33,14 @@ export const contentSchema = z.discriminatedUnion('kind', [
   moneyCardSchema,
   noticeSchema,
   // Tombstones.
-  z.object({ kind: z.literal('deleted') }),
+  z.object({ kind: z.literal('deleted'), byAdmin: z.literal(true).optional() }),
   z.object({ kind: z.literal('expired') }),
   // From a newer build. Only ever on a device, which keeps the original for after its update.
   z.object({ kind: z.literal('unsupported'), original: anyContentSchema }),
 ]);
 export type Content = z.infer<typeof contentSchema>;
 export type ContentOf<Kind extends Content['kind']> = Extract<Content, { kind: Kind }>;
+export type EditableContent = ContentOf<'card' | 'image' | 'text' | 'video'>;
 export type FileContent = Extract<Content, { mediaKey: string }>;
 
 /** Reads content of any kind, from a document or the cache. */
@@ -54,6 +59,9 @@ export const storedContentSchema = z.codec(anyContentSchema, z.custom<Content>()
 export function wordsOf(content: Content): string {
   if (content.kind === 'document') return content.name;
   if (content.kind === 'bill') return content.bill.note;
+  if (content.kind === 'poll') return [content.question, ...content.options].join('\n');
+  if (content.kind === 'contact' && 'name' in content.contact)
+    return `${content.contact.name}\n${content.contact.number}`;
   return 'text' in content ? content.text : '';
 }
 
@@ -67,6 +75,14 @@ export function hasFile(content: Content): content is FileContent {
   return 'mediaKey' in content;
 }
 
+export function isPicture(content: Content): content is ContentOf<'image' | 'video'> {
+  return content.kind === 'image' || content.kind === 'video';
+}
+
+export function isEditable(content: Content): content is EditableContent {
+  return content.kind === 'text' || content.kind === 'card' || isPicture(content);
+}
+
 export function isMoneyCard(content: Content): content is MoneyCard {
   return content.kind === 'payment' || content.kind === 'bill' || content.kind === 'eidiya';
 }
@@ -77,12 +93,14 @@ const UNSAID_KINDS = ['call', 'deleted', 'expired', 'notice'];
 export const SAID_KINDS = Object.keys({
   bill: true,
   card: true,
+  contact: true,
   document: true,
   eidiya: true,
   gift: true,
   image: true,
   location: true,
   payment: true,
+  poll: true,
   text: true,
   video: true,
   voice: true,
@@ -102,7 +120,12 @@ export function wantsAttention(content: Content): boolean {
   return content.kind === 'call' ? content.state === 'missed' : isSaid(content);
 }
 
-/** Only what a phone may write can be forwarded, or deleted for all by its sender. */
+/** Only what a phone may write can be deleted for all. */
 export function isWrittenByPhones(content: Content): boolean {
-  return ['card', 'location', 'text'].includes(content.kind) || hasFile(content);
+  return ['card', 'contact', 'location', 'poll', 'text'].includes(content.kind) || hasFile(content);
+}
+
+/** A poll belongs to the group that votes in it. */
+export function isForwardable(content: Content): boolean {
+  return isWrittenByPhones(content) && content.kind !== 'poll';
 }

@@ -25,6 +25,12 @@ export function participantsOf(directId: string): string[] {
   return directId.split(PAIR_SEPARATOR);
 }
 
+/** A member's notes are a direct chat in which they are both people. */
+export function isChatWithSelf(chatId: string): boolean {
+  const [oneId, otherId] = participantsOf(chatId);
+  return oneId === otherId;
+}
+
 export function peerOf(directId: string, myId: string): string {
   return participantsOf(directId).find((userId) => userId !== myId) ?? myId;
 }
@@ -42,7 +48,12 @@ export function isAdmin(role: ChatRole): boolean {
   return role === 'owner' || role === 'admin';
 }
 
-export const conversationSchema = z.object({ timerSeconds: timerSchema.nullable().default(null) });
+export const conversationSchema = z.object({
+  timerSeconds: timerSchema.nullable().default(null),
+  /** Never a copy of its words, which would outlive them. */
+  pinnedMessageId: z.string().nullable().default(null),
+});
+export type ChatDetails = z.infer<typeof conversationSchema>;
 
 export const membershipSchema = z.object({
   conversationId: z.string(),
@@ -52,7 +63,8 @@ export const membershipSchema = z.object({
   ended: openEnum(z.enum(['closed', 'left', 'removed']), 'removed')
     .nullable()
     .default(null),
-  /** A direct chat's timer is copied here, so that it needs no listener of its own. */
+  /** A direct chat's timer and pin are copied here, so that it needs no listener of its own. */
   timerSeconds: timerSchema.nullable().optional(),
+  pinnedMessageId: z.string().nullable().optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;

@@ -7,7 +7,21 @@ export const MAX_NAMED_IN_NOTICE = 3;
 const kind = z.literal('notice');
 
 export const noticeSchema = z.discriminatedUnion('event', [
-  z.object({ kind, event: z.enum(['joined', 'left', 'linkReset', 'photoChanged', 'tookOver']) }),
+  z.object({
+    kind,
+    event: z.enum([
+      'descriptionChanged',
+      'everyoneWrites',
+      'joined',
+      'left',
+      'linkReset',
+      'onlyAdminsWrite',
+      'photoChanged',
+      'pinned',
+      'tookOver',
+      'unpinned',
+    ]),
+  }),
   z.object({ kind, event: z.enum(['created', 'renamed']), title: z.string() }),
   z.object({
     kind,

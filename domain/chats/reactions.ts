@@ -2,9 +2,8 @@
 import { z } from 'zod';
 import { storedInstant } from '../time';
 
-/** firestore.rules holds the same list. */
+/** Offered first. The rules accept any one emoji. */
 export const EMOJI = ['👍', '❤️', '😂', '😮', '😢', '🌹'] as const;
-// Any, since a newer build may offer more.
 const emojiSchema = z.string();
 export type Emoji = z.infer<typeof emojiSchema>;
 

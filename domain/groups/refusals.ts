@@ -1,6 +1,7 @@
 // Why something in a group or a channel is refused.
 export const GROUP_REFUSALS = [
   'admins-only',
+  'description-too-long',
   'group-closed',
   'group-full',
   'invite-invalid',

@@ -18,6 +18,9 @@ export const MAX_FILES_AT_ONCE = 10;
 export const mediaKindSchema = z.enum(['document', 'image', 'video', 'voice']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
+/** A chat shows a photo by its small picture, and a minute of voice is 240 KB. */
+export const SMALL_KINDS: MediaKind[] = ['image', 'voice'];
+
 // iOS plays a local file only if its name ends as its format does.
 const EXTENSIONS: Record<MediaKind, string> = {
   document: 'bin',

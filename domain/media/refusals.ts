@@ -8,6 +8,7 @@ export const MEDIA_REFUSALS = [
   'file-missing',
   'file-too-large',
   'format-unsupported',
+  'gallery-denied',
   'location-denied',
   'location-unknown',
   'media-gone',

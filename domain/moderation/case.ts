@@ -13,6 +13,8 @@ export const CASE_RETENTION_MS = 90 * DAY_MS;
 export const exhibitSchema = z.object({
   text: z.string(),
   mediaKeys: z.array(z.string()),
+  /** What an edited message said before, oldest first. */
+  earlierTexts: z.array(z.string()).optional(),
   /** Whatever else that kind of thing needs to be shown as it was. */
   detail: z.unknown().optional(),
 });

@@ -8,6 +8,7 @@ import { parseLookup } from './lookup';
 import { parseMobileNumber } from './phone';
 
 export const MAX_NUMBERS_PER_MATCH = 500;
+export const MAX_CONTACTS_AT_ONCE = 50;
 
 export const peopleContracts = {
   'people.find': {
@@ -19,6 +20,10 @@ export const peopleContracts = {
       numbers: z.array(typedInput(parseMobileNumber)).min(1).max(MAX_NUMBERS_PER_MATCH),
     }),
     output: z.array(z.object({ number: z.string(), person: personSchema })),
+  },
+  'people.addContacts': {
+    input: z.strictObject({ userIds: z.array(idSchema).min(1).max(MAX_CONTACTS_AT_ONCE) }),
+    output: z.object({ addedIds: z.array(z.string()) }),
   },
   'people.setContact': {
     input: z.strictObject({ userId: idSchema, isContact: z.boolean() }),

@@ -1,6 +1,6 @@
 // Iraqi mobile numbers, however they were typed or pasted.
 import { refuse, succeed, type Result } from '../result';
-import { foldTyped } from '../text';
+import { foldTyped, withLatinDigits } from '../text';
 
 export const IRAQ_CALLING_CODE = '+964';
 
@@ -9,6 +9,9 @@ const NATIONAL_DIGITS = 10;
 // One country needs one pattern, not 150 KB of metadata. A test holds it to libphonenumber's.
 const MOBILE_PREFIX = /^7[3-9]/;
 const PUNCTUATION = /[\s().\u2010-\u2015\u2212-]/g;
+
+const NUMBER_IN_TEXT =
+  /(?<![\w+])(?:(?:(?:\+|00)964[ -]?0?|0)7[3-9](?:[ -]?\d){8}|(?:\+|00)(?!964)[1-9](?:[ -]?\d){9,13})(?!\d)/g;
 
 /** Returns the number in E.164 form. */
 export function parseMobileNumber(typed: string): Result<string> {
@@ -27,6 +30,26 @@ export function parseMobileNumber(typed: string): Result<string> {
   if (national.length < NATIONAL_DIGITS) return refuse('phone-too-short');
   if (national.length > NATIONAL_DIGITS) return refuse('phone-too-long');
   return succeed(IRAQ_CALLING_CODE + national);
+}
+
+/** Any number that a phone can dial, such as a landline or one abroad. Null if it is none. */
+export function diallable(typed: string): string | null {
+  const mobile = parseMobileNumber(typed);
+  const compact = mobile.ok ? mobile.value : foldTyped(typed).replace(PUNCTUATION, '');
+  return /^\+?\d{3,20}$/.test(compact) ? compact : null;
+}
+
+/** Cuts text into plain spans and phone numbers: Iraqi mobiles, and any with a country's code. */
+export function splitNumbers(text: string): { text: string; number?: string }[] {
+  const spans: ReturnType<typeof splitNumbers> = [];
+  let position = 0;
+  for (const { 0: found, index } of withLatinDigits(text).matchAll(NUMBER_IN_TEXT)) {
+    const end = index + found.length;
+    const number = diallable(found) ?? undefined;
+    spans.push({ text: text.slice(position, index) }, { text: text.slice(index, end), number });
+    position = end;
+  }
+  return [...spans, { text: text.slice(position) }];
 }
 
 /** `+9647700000123` as `+964`, `770`, `000`, `0123`. */

@@ -1,6 +1,9 @@
 // Matching that forgives the spellings and keyboards of Arabic and Sorani.
-import type { Profile } from '../account/profile';
-import { foldTyped } from '../text';
+import type { Person } from '../account/profile';
+import { firstCharacters, foldTyped } from '../text';
+
+const WORDS_BEFORE_MATCH = 4;
+const EXCERPT_CHARACTERS = 160;
 
 const LOOK_ALIKES: readonly [RegExp, string][] = [
   [/[ٱٲٳ]/g, 'ا'],
@@ -41,6 +44,21 @@ export function matchesSearch(query: string, text: string): boolean {
   return matcherOf(query)(foldForSearch(text));
 }
 
-export function matchesPerson(query: string, { displayName, username }: Profile): boolean {
-  return matchesSearch(query, displayName) || matchesSearch(query, username);
+/** A line of the text that starts just before the first word that the query finds. */
+export function excerptFor(query: string, text: string): string {
+  const wanted = searchWordsOf(query);
+  const words = text.split(/\s+/);
+  const foundAt = words.findIndex((word) =>
+    wanted.some((one) => foldForSearch(word).includes(one)),
+  );
+  const start = Math.max(0, foundAt - WORDS_BEFORE_MATCH);
+  return (start > 0 ? '…' : '') + firstCharacters(words.slice(start).join(' '), EXCERPT_CHARACTERS);
+}
+
+export function namesOf({ displayName, username, profileName = '' }: Omit<Person, 'id'>): string[] {
+  return [displayName, username, profileName];
+}
+
+export function matchesPerson(query: string, person: Omit<Person, 'id'>): boolean {
+  return namesOf(person).map(foldForSearch).some(matcherOf(query));
 }

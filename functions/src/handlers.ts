@@ -16,6 +16,7 @@ import { addAddress, changeAddress } from './account/setAddress';
 import { setGovernorate } from './account/setGovernorate';
 import { setTwoFactor } from './account/setTwoFactor';
 import { signOut } from './account/signOut';
+import { suggestUsername } from './account/suggestUsername';
 import { undoPin } from './account/undoPin';
 import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
@@ -32,10 +33,13 @@ import { returnPayment } from './chatMoney/returnPayment';
 import { askForReturn, declineReturn } from './chatMoney/returnRequests';
 import { sendBill } from './chatMoney/sendBill';
 import { sendEidiya } from './chatMoney/sendEidiya';
+import { editMessage } from './chats/editMessage';
+import { pinMessage } from './chats/pinMessage';
 import { setReadReceipts } from './chats/setReadReceipts';
 import { setTimer } from './chats/setTimer';
 import { startDirect } from './chats/startDirect';
 import { tellTime } from './chats/tellTime';
+import { addContacts } from './contacts/addContacts';
 import { setBlocked } from './contacts/setBlocked';
 import { setContact } from './contacts/setContact';
 import { setPrivate } from './contacts/setPrivate';
@@ -50,12 +54,17 @@ import { setLiked } from './engagement/setLiked';
 import { addMembers } from './groups/addMembers';
 import { changeMember } from './groups/changeMember';
 import { createGroup } from './groups/createGroup';
+import { deleteMessages } from './groups/deleteMessages';
 import { editGroup } from './groups/editGroup';
 import { findChannels } from './groups/findChannels';
 import { joinGroup } from './groups/joinGroup';
 import { leaveGroup } from './groups/leaveGroup';
+import { listCommon } from './groups/listCommon';
 import { previewInvite } from './groups/previewInvite';
+import { readChannel } from './groups/readChannel';
 import { resetInvite } from './groups/resetInvite';
+import { setWhoWrites } from './groups/setWhoWrites';
+import { suggestChannels } from './groups/suggestChannels';
 import { discard } from './media/discard';
 import { finishUpload } from './media/finishUpload';
 import { resumeUpload } from './media/resumeUpload';
@@ -118,6 +127,7 @@ export const handlers: Handlers = {
   'account.changePin': changePin,
   'account.checkSession': checkSession,
   'account.checkUsername': checkUsername,
+  'account.suggestUsername': suggestUsername,
   'account.createPin': createPin,
   'account.createProfile': createProfile,
   'account.endOtherSessions': endOtherSessions,
@@ -141,6 +151,8 @@ export const handlers: Handlers = {
   'calls.getIceServers': getIceServers,
   'calls.record': recordCall,
 
+  'chats.editMessage': editMessage,
+  'chats.pinMessage': pinMessage,
   'chats.setReadReceipts': setReadReceipts,
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
@@ -156,7 +168,12 @@ export const handlers: Handlers = {
   'groups.add': addMembers,
   'groups.changeMember': changeMember,
   'groups.create': createGroup,
+  'groups.deleteMessages': deleteMessages,
   'groups.edit': editGroup,
+  'groups.listCommon': listCommon,
+  'groups.readChannel': readChannel,
+  'groups.setWhoWrites': setWhoWrites,
+  'groups.suggestChannels': suggestChannels,
   'groups.findChannels': findChannels,
   'groups.join': joinGroup,
   'groups.leave': leaveGroup,
@@ -187,6 +204,7 @@ export const handlers: Handlers = {
   'people.matchNumbers': matchNumbers,
   'people.removeFollower': removeFollower,
   'people.setBlocked': setBlocked,
+  'people.addContacts': addContacts,
   'people.setContact': setContact,
   'people.setFollowed': setFollowed,
   'people.setPrivate': setPrivate,

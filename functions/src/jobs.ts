@@ -1,7 +1,7 @@
 // The work done every five minutes. Each job is safe to run twice.
 import { collections } from '@domain/paths';
 import { sweepCalls } from './calls/recordCall';
-import { reactionRollUp } from './chats/reactionRollUp';
+import { reactionRollUp, voteRollUp } from './chats/messageRollUps';
 import { sweepMessages } from './chats/sweepMessages';
 import { purgeAccounts } from './deletion/purge';
 import { finishRemovals } from './engagement/removePiece';
@@ -26,6 +26,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.guestLists),
   ({ db }) => rollUpWaiting(db, reactionRollUp),
   ({ db }) => rollUpWaiting(db, tallyRollUp),
+  ({ db }) => rollUpWaiting(db, voteRollUp),
   clearServedSuspensions,
   expireHolds,
   finishRelisting,

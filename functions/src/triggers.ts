@@ -5,7 +5,7 @@ import {
   type DocumentOptions,
 } from 'firebase-functions/v2/firestore';
 import { paths } from '@domain/paths';
-import { reactionRollUp } from './chats/reactionRollUp';
+import { reactionRollUp } from './chats/messageRollUps';
 import { encodeTask } from './encoders';
 import { tallyRollUp } from './engagement/totals';
 import { isWaiting, runEncoding } from './media/encodings';

@@ -37,12 +37,13 @@ interface Options {
   visit?: number;
   /** Nothing of it stays in memory once its screen has closed. */
   isForgotten?: boolean;
+  enabled?: boolean;
 }
 
 function usePages<Item, Cursor>(
   key: QueryKey,
   fetchPage: (after: Cursor | null) => Promise<Result<ServedPage<Item, Cursor>>>,
-  { isRanked = false, visit = 0, isForgotten = false }: Options = {},
+  { isRanked = false, visit = 0, isForgotten = false, enabled = true }: Options = {},
 ): Pages<Item> {
   const { connection, queries } = useMember();
   const isOffline = useIsOffline();
@@ -58,7 +59,7 @@ function usePages<Item, Cursor>(
         },
         initialPageParam: null as Cursor | null,
         getNextPageParam: ({ next }) => next,
-        enabled: useIsInView(),
+        enabled: useIsInView() && enabled,
         staleTime({ state }) {
           const [first, ...rest] = state.data?.pages ?? [];
           if (isRanked && first?.items.length) return 'static';
@@ -119,6 +120,10 @@ export function useActionPages<Name extends PagedAction>(
 }
 
 /** For a Firestore query. While a changed key is being read, the earlier items stay. */
-export function useDocumentPages<Item>(key: QueryKey, fetchPage: FetchPage<Item>): Pages<Item> {
-  return usePages(key, fetchPage, { isForgotten: true });
+export function useDocumentPages<Item>(
+  key: QueryKey,
+  fetchPage: FetchPage<Item>,
+  enabled = true,
+): Pages<Item> {
+  return usePages(key, fetchPage, { isForgotten: true, enabled });
 }

@@ -45,6 +45,13 @@ export function describeContent(content: Content, locale: Locale, isMine = false
       const { kind } = content.subject;
       return { icon: CARD_ICONS[kind], text: content.text || t(`engagement.cards.${kind}`) };
     }
+    case 'contact':
+      return {
+        icon: 'person',
+        text: 'name' in content.contact ? content.contact.name : t('people.card'),
+      };
+    case 'poll':
+      return { icon: 'stats-chart', text: content.question };
     case 'document':
       return { icon: 'document-text', text: content.name };
     case 'gift':

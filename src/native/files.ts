@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { CHUNK_TYPE, type ByteRange } from '@domain/media/file';
 import type { Files } from '@/types/media';
 import { downloadResuming } from './download';
-import { openInAnotherApp, shareWithAnotherApp } from './otherApps';
+import { openInAnotherApp, saveToGallery, shareWithAnotherApp } from './otherApps';
 import { withScratchFile } from './scratchFile';
 
 type Listing = Awaited<ReturnType<Files['list']>>;
@@ -89,4 +89,5 @@ export const phoneFiles: Files = {
   },
   open: (uri, name) => openInAnotherApp(uri, name),
   share: (uri, name) => shareWithAnotherApp(uri, name),
+  saveToGallery: (uri, name) => saveToGallery(uri, name),
 };

@@ -5,6 +5,7 @@ import { MEGABYTE } from '@domain/media/file';
 import type { MediaTools } from '@/types/media';
 import { captureView } from './captureView';
 import { compressVideo } from './compressVideo';
+import { cropPhoto } from './cropPhoto';
 import { pick } from './pickers';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
@@ -18,6 +19,7 @@ export const limitStreamCache = (): Promise<void> => setVideoCacheSizeAsync(STRE
 export const phoneMediaTools: MediaTools = {
   pick,
   shrinkPhoto,
+  cropPhoto,
   compressVideo,
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   captureView,

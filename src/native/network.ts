@@ -8,6 +8,12 @@ export function createNetwork(): Network {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
+    // Another phone's hotspot is Wi-Fi, but it is paid for by the megabyte too.
+    watchMobileData: (listener) =>
+      NetInfo.addEventListener(({ type, details }) =>
+        listener(type === 'cellular' || details?.isConnectionExpensive === true),
+      ),
+
     onChange(listener) {
       let known: { type: string; isConnected: boolean } | undefined;
       const stopNetInfo = NetInfo.addEventListener((state) => {

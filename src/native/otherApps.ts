@@ -1,9 +1,11 @@
 // Hands a file or a place to another app.
 import { Directory, File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import type { Point } from '@domain/point';
+import { DONE, refuse, type Result } from '@domain/result';
 
 const GRANT_READ_URI_PERMISSION = 1;
 
@@ -20,6 +22,14 @@ async function copyNamed(uri: string, name: string): Promise<File> {
 
 export async function shareWithAnotherApp(uri: string, name: string): Promise<void> {
   await shareAsync((await copyNamed(uri, name)).uri);
+}
+
+export async function saveToGallery(uri: string, name: string): Promise<Result> {
+  // Only to add: the app never reads the gallery.
+  const { granted } = await requestPermissionsAsync(true, []);
+  if (!granted) return refuse('gallery-denied');
+  await Asset.create((await copyNamed(uri, name)).uri);
+  return DONE;
 }
 
 /** On iOS the share sheet is the way to open a file. On Android it is, when no app views the type. */

@@ -30,9 +30,13 @@ import { CollectScreen } from '@/screens/chatMoney/CollectScreen';
 import { EidiyaScreen } from '@/screens/chatMoney/EidiyaScreen';
 import { NewEidiyaScreen } from '@/screens/chatMoney/NewEidiyaScreen';
 import { RequestScreen } from '@/screens/chatMoney/RequestScreen';
+import { ArchivedChatsScreen } from '@/screens/chats/ArchivedChatsScreen';
+import { ChatInfoScreen } from '@/screens/chats/ChatInfoScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { IncomingShareScreen } from '@/screens/chats/IncomingShareScreen';
 import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
+import { StarredScreen } from '@/screens/chats/StarredScreen';
+import { ChannelPreviewScreen } from '@/screens/groups/ChannelPreviewScreen';
 import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
 import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
 import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
@@ -42,17 +46,21 @@ import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
 import { PlaceScreen } from '@/screens/media/PlaceScreen';
 import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
 import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
+import { StorageScreen } from '@/screens/media/StorageScreen';
 import { CaseScreen } from '@/screens/moderation/CaseScreen';
 import { ModeratorConsoleScreen } from '@/screens/moderation/ModeratorConsoleScreen';
 import { SanctionsScreen } from '@/screens/moderation/SanctionsScreen';
 import { AddressBookScreen } from '@/screens/people/AddressBookScreen';
 import { BlockedListScreen } from '@/screens/people/BlockedListScreen';
 import { ContactListScreen } from '@/screens/people/ContactListScreen';
+import { LookupScreen } from '@/screens/people/LookupScreen';
+import { NewPollScreen } from '@/screens/polls/NewPollScreen';
 import { PostComposerScreen } from '@/screens/posts/composer/PostComposerScreen';
 import { EditCaptionScreen } from '@/screens/posts/EditCaptionScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
 import { PersonScreen } from '@/screens/profiles/PersonScreen';
+import { ProfileQrScreen } from '@/screens/profiles/ProfileQrScreen';
 import { ExploreScreen } from '@/screens/reels/ExploreScreen';
 import { HashtagScreen } from '@/screens/reels/HashtagScreen';
 import { HiddenAccountsScreen } from '@/screens/reels/HiddenAccountsScreen';
@@ -105,22 +113,30 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="SecureAccount" getComponent={() => SecureAccountScreen} />
       <Stack.Screen name="SettingsMenu" getComponent={() => SettingsMenuScreen} />
+      <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
 
       <Stack.Screen name="AddressBook" getComponent={() => AddressBookScreen} />
       <Stack.Screen name="BlockedList" getComponent={() => BlockedListScreen} />
       <Stack.Screen name="ContactList" getComponent={() => ContactListScreen} />
       <Stack.Screen name="FollowList" getComponent={() => FollowListScreen} />
+      <Stack.Screen name="Lookup" getComponent={() => LookupScreen} />
       <Stack.Screen name="Person" getComponent={() => PersonScreen} />
+      <Stack.Screen name="ProfileQr" getComponent={() => ProfileQrScreen} />
 
       <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+      <Stack.Screen name="ArchivedChats" getComponent={() => ArchivedChatsScreen} />
+      <Stack.Screen name="ChatInfo" getComponent={() => ChatInfoScreen} />
       <Stack.Screen name="IncomingShare" getComponent={() => IncomingShareScreen} />
       <Stack.Screen name="SharedMedia" getComponent={() => SharedMediaScreen} />
+      <Stack.Screen name="Starred" getComponent={() => StarredScreen} />
 
       <Stack.Screen name="EditGroup" getComponent={() => EditGroupScreen} />
+      <Stack.Screen name="ChannelPreview" getComponent={() => ChannelPreviewScreen} />
       <Stack.Screen name="FindChannels" getComponent={() => FindChannelsScreen} />
       <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
       <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
       <Stack.Screen name="NewGroup" getComponent={() => NewGroupScreen} />
+      <Stack.Screen name="NewPoll" getComponent={() => NewPollScreen} />
 
       <Stack.Group screenOptions={OVER_THE_CHAT}>
         <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />

@@ -5,6 +5,7 @@ import { chatSettingsSchema, type ChatSettings } from '@domain/chats/chatSetting
 import { contentSchema } from '@domain/chats/content';
 import { chatRoleSchema, membershipSchema } from '@domain/chats/conversation';
 import { envelopeSchema, messageSchema, type Message } from '@domain/chats/message';
+import type { Vote } from '@domain/chats/poll';
 import { reactionSchema, type Reaction } from '@domain/chats/reactions';
 import { marksSchema } from '@domain/chats/receipts';
 import { groupSchema } from '@domain/groups/group';
@@ -42,8 +43,9 @@ export const chatSummarySchema = z.object({
   role: chatRoleSchema.default('member'),
   ended: membershipSchema.shape.ended,
   timerSeconds: groupSchema.shape.timerSeconds,
+  pinnedMessageId: groupSchema.shape.pinnedMessageId,
   /** Null for a direct chat, and until it has been fetched. */
-  group: groupSchema.omit({ timerSeconds: true }).nullable().default(null),
+  group: groupSchema.omit({ timerSeconds: true, pinnedMessageId: true }).nullable().default(null),
   /** When the newest message seen was sent, even if it has gone since. */
   activeAt: z.number().default(0),
   /** When the next message that the device holds will expire. */
@@ -66,6 +68,8 @@ export const chatSummarySchema = z.object({
   timedUnread: z
     .array(z.object({ id: z.string(), at: z.number(), expiresAt: z.number() }))
     .default([]),
+  /** When those were sent that mention the member. Some may have been read since. */
+  mentionedAt: z.array(z.number()).optional(),
   myMarks: cachedMarksSchema,
   /** How much of `myMarks` the server knows. */
   reportedMarks: cachedMarksSchema,
@@ -86,7 +90,11 @@ export const historySchema = z.object({
 export type History = z.infer<typeof historySchema>;
 
 export const cachedSettingsSchema = z.output(
-  chatSettingsSchema.extend({ readUpTo: z.number().default(0) }),
+  chatSettingsSchema.extend({
+    archivedAt: z.number().default(0),
+    markedUnreadAt: z.number().default(0),
+    readUpTo: z.number().default(0),
+  }),
 );
 export const cachedReactionSchema = z.output(reactionSchema);
 
@@ -127,8 +135,10 @@ export interface ChatsState {
   settings: Record<string, ChatSettings>;
   /** The member's newest, by `keyOfMessage`. */
   myReactions: Record<string, Reaction>;
-  /** Quoted messages from before the history, by `keyOfMessage`. Null when one has gone. */
-  quoted: Record<string, Message | null>;
+  /** In the polls that the member has seen lately, by `keyOfMessage`. */
+  myVotes: Record<string, Vote>;
+  /** What quotes, stars and pins point at, by `keyOfMessage`. Null when one has gone. */
+  referenced: Record<string, Message | null>;
   sharesPresence: boolean;
   /** The chat that is on screen in the foreground. */
   readingChatId: string | null;
@@ -145,7 +155,8 @@ export function createChatsStore(): ChatsStore {
     replyingTo: {},
     settings: {},
     myReactions: {},
-    quoted: {},
+    myVotes: {},
+    referenced: {},
     sharesPresence: true,
     readingChatId: null,
   }));

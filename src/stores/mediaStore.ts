@@ -23,6 +23,7 @@ export interface MediaState {
   uploaded: Record<string, number>;
   listening: Listening | null;
   speed: number;
+  isOnMobileData: boolean;
   /** Voice messages that were recorded and not sent, by chat. */
   recordings: Record<string, ContentOf<'voice'>>;
 }
@@ -34,6 +35,7 @@ export function createMediaStateStore(): MediaStateStore {
     uploaded: {},
     listening: null,
     speed: 1,
+    isOnMobileData: true,
     recordings: {},
   }));
 }

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { languageSchema } from '@domain/language';
+import { mediaKindSchema, SMALL_KINDS } from '@domain/media/file';
 import { BACKDROP_NAMES, THEME_CHOICES } from '@/config/palette';
 import { DIGIT_STYLES } from '@/i18n/numbers';
 
@@ -14,6 +15,9 @@ export const preferencesSchema = z.object({
   staysConnected: z.boolean().default(true),
   hasReadDeliveryNotice: z.boolean().default(false),
   savesData: z.boolean().default(false),
+  /** What a chat downloads by itself on mobile data. */
+  autoDownloads: z.array(mediaKindSchema).catch(SMALL_KINDS),
+  recentEmoji: z.array(z.string()).catch([]),
   /** In Arabic and Sorani. */
   digits: z.enum(DIGIT_STYLES).catch('arabic'),
   hidesBalance: z.boolean().default(false),
@@ -30,6 +34,8 @@ export function createPreferencesStore(): StoreApi<Preferences> {
     staysConnected: true,
     hasReadDeliveryNotice: false,
     savesData: false,
+    autoDownloads: SMALL_KINDS,
+    recentEmoji: [],
     digits: 'arabic',
     hidesBalance: false,
     hidesMailAdvice: false,

@@ -25,6 +25,8 @@ export interface SecureStore {
 export interface Network {
   /** Reports a lost network, and each moment at which open connections may have gone stale. */
   onChange(listener: (isConnected: boolean) => void): () => void;
+  /** Reports as soon as it is known, and at each change. */
+  watchMobileData(listener: (isOnMobileData: boolean) => void): () => void;
 }
 
 export interface AddressBookEntry {

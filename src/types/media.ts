@@ -1,5 +1,6 @@
 // Where files are stored, and what the device does with them.
 import type { View } from 'react-native';
+import type { PhotoEdit } from '@domain/media/crop';
 import type { ByteRange, MediaKind, StoredFile } from '@domain/media/file';
 import type { Result } from '@domain/result';
 
@@ -59,6 +60,8 @@ export interface Files {
   /** In the app that handles its type. */
   open(uri: string, name: string): Promise<void>;
   share(uri: string, name: string): Promise<void>;
+  /** Adds a photo or a video to the phone's gallery. It asks for permission at first use. */
+  saveToGallery(uri: string, name: string): Promise<Result>;
 }
 
 export interface Picture {
@@ -108,6 +111,8 @@ export interface MediaTools {
   pick(source: PickSource): Promise<PickedFile[]>;
   /** To an upright picture within `fitPhoto`, from any format that the device reads, HEIC included. */
   shrinkPhoto(uri: string, side: number, format: 'jpeg' | 'webp'): Promise<Picture>;
+  /** Resolves to a temporary picture. */
+  cropPhoto(uri: string, edit: PhotoEdit, format: 'jpeg' | 'webp'): Promise<Picture>;
   compressVideo(uri: string, progress: ProgressOptions): Promise<string>;
   thumbnailOf(videoUri: string): Promise<Picture>;
   /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */

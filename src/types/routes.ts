@@ -3,7 +3,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
 import type { ContentOf } from '@domain/chats/content';
-import type { GroupType } from '@domain/groups/group';
+import type { Position } from '@domain/chats/message';
+import type { GroupPreview, GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
 import type { FollowList } from '@domain/profiles/contracts';
@@ -49,23 +50,35 @@ export type Routes = {
   Privacy: undefined;
   SecureAccount: undefined;
   SettingsMenu: undefined;
+  Storage: undefined;
 
-  AddressBook: { toDo: PickPurpose };
+  /** `isExplained` when the screen before has said what happens to the numbers. */
+  AddressBook: { toDo: PickPurpose; isExplained?: true };
   BlockedList: undefined;
   ContactList: { toDo: PickPurpose };
   /** With no `userId`, the member's own. */
   FollowList: { userId?: string; side: FollowList };
+  /** A number or a username that was tapped in a message. */
+  Lookup: { query: string; name?: string };
   Person: { userId: string };
+  ProfileQr: { userId: string };
 
-  Conversation: { chatId: string };
+  ArchivedChats: undefined;
+  ChatInfo: { chatId: string };
+  /** `target` and `opensSearch` are acted on once. */
+  Conversation: { chatId: string; target?: Position; opensSearch?: true };
   IncomingShare: IncomingShare;
   SharedMedia: { chatId: string };
+  /** With no `chatId`, those of every chat. */
+  Starred: { chatId?: string };
 
+  ChannelPreview: { card: GroupPreview };
   EditGroup: { chatId: string };
   FindChannels: undefined;
   GroupInfo: { chatId: string };
   Invite: { code: string };
   NewGroup: { type: GroupType };
+  NewPoll: { chatId: string };
 
   MediaViewer: { content: ContentOf<'image' | 'video'>; messageRef: MessageRef };
   Place: Point;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '../support/browser';
+import { expect } from '@playwright/test';
+import { test } from '../support/browser';
 import { newChat, newMember } from '../support/fixtures';
 import { taggedPhoto } from '../support/mediaFiles';
 import { routeAction } from '../support/routeAction';
@@ -65,7 +66,7 @@ test('three people take a group from creation to removal @groups @core', async (
   await seesSentence(rojan, 'Zainab made Ali an admin');
   for (const step of ['More about Picnic', 'Shared media']) await ali.tap(step);
   await expectDrawn(ali.button('Photo'));
-  for (const step of ['Back', 'Edit name and photo']) await ali.tap(step);
+  for (const step of ['Back', 'Edit details']) await ali.tap(step);
   await ali.field('Group name').fill('Shaqlawa');
   await ali.tap('Save');
   await expect(rojan.button('More about Shaqlawa')).toContainText('3 members');

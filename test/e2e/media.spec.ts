@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
 import { MAX_FILE_BYTES, MEGABYTE } from '@domain/media/file';
-import { expect, test } from '../support/browser';
-import { newNumber, newUsername } from '../support/fixtures';
+import { test } from '../support/browser';
+import { newNumber } from '../support/fixtures';
 import { hasLocation, looksOf, taggedPhoto, taggedVideo, UPRIGHT } from '../support/mediaFiles';
+import { setUpProfile } from '../support/steps/account';
 import { openChat } from '../support/steps/chats';
 import { attach, choose, expectDrawn, record, saved, twoInAChat } from '../support/steps/media';
 
@@ -56,7 +58,7 @@ test('a photo and a video arrive upright with no location, and open offline afte
     .toEqual([true, 320]);
 });
 
-test('voice: hold to send, slide to cancel, lock, survive leaving, then play, seek and speed up @media', async ({
+test('voice: hold to send, slide to cancel, lock, survive leaving, then play, seek, speed up and play on in turn @media @everyday', async ({
   newPerson,
 }) => {
   const [zainab, ali] = await twoInAChat(newPerson, { permissions: ['microphone'] });
@@ -104,6 +106,8 @@ test('voice: hold to send, slide to cancel, lock, survive leaving, then play, se
     .poll(() => ali.page.evaluate(() => window.started.map(({ audio, ...how }) => how)))
     .toEqual([
       { othersPlaying: 0, speed: 1, isFromStart: false },
+      { othersPlaying: 0, speed: 2, isFromStart: true },
+      // The second follows by itself.
       { othersPlaying: 0, speed: 2, isFromStart: true },
     ]);
   await expect(ali.button('Play')).toHaveCount(2);
@@ -191,9 +195,7 @@ test('a new member picks a photo while setting up their profile @media', async (
   await phone.tap('Add photo');
   await choose(phone, 'Gallery', await photoFile());
   await expectDrawn(phone.button('Change photo'));
-  const fields = { Name: 'Noor', Username: newUsername(), Day: '7', Month: '3', Year: '1995' };
-  for (const [label, text] of Object.entries(fields)) await phone.field(label).fill(text);
-  await phone.tap('Continue');
+  await setUpProfile(phone);
   await phone.openTab('account');
   await phone.tap('Edit profile');
   await expectDrawn(phone.button('Change photo'));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { paths } from '@domain/paths';
 import { BLANK_SCENE } from '@domain/statuses/scene';
 import { DAY_MS } from '@domain/time';
@@ -7,7 +8,7 @@ import { purgeAccounts } from '@functions/deletion/purge';
 import { must } from '../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { age } from '../../dev/server/passTime';
-import { expect, test } from '../support/browser';
+import { test } from '../support/browser';
 import { db, newChat, newMember, PIN, server, textsOnServer, yearsAgo } from '../support/fixtures';
 import { post } from '../support/groups';
 import { taggedVideo } from '../support/mediaFiles';
@@ -122,7 +123,7 @@ test('check 4: after a block, a call fails, statuses go and a shared reel is emp
   await openChat(zainab, ali.member);
   await zainab.sees('My reel');
 
-  for (const label of ['More about Ali', 'More options', 'Block']) await zainab.tap(label);
+  for (const label of ['More about Ali', 'Block']) await zainab.tap(label);
   await zainab.sees('They are not told.');
   await zainab.tap('Block');
   await expect(ali.row('ring', 'Zainab')).toHaveCount(0);
@@ -131,7 +132,7 @@ test('check 4: after a block, a call fails, statuses go and a shared reel is emp
   await ali.tap('Voice call');
   await ali.sees(UNREACHABLE);
 
-  for (const label of ['Close', 'Back']) await zainab.tap(label);
+  await zainab.tap('Back');
   await zainab.sees('This is no longer available.');
   await zainab.doesNotSee('My reel');
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { must } from '../../dev/samples/builders';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
-import { expect, test } from '../support/browser';
+import { test } from '../support/browser';
 import { newMember, server, yearsAgo } from '../support/fixtures';
 import { taggedPhoto } from '../support/mediaFiles';
 import { decide, makeModerator, newCase, newModerator } from '../support/moderation';
@@ -23,7 +24,7 @@ test('a woman goes private, approves a follower, removes him and closes her comm
   ]);
   await newPost(huda.member, { caption: 'At the river' });
   await startChat(omar, huda.member);
-  await omar.tap('More about Huda');
+  for (const label of ['More about Huda', 'View profile']) await omar.tap(label);
   await expect(shown(omar, 'post-tile')).toHaveCount(1);
 
   await huda.openSettings();

@@ -11,8 +11,8 @@ import { must } from '../../dev/samples/builders';
 import { age } from '../../dev/server/passTime';
 import { everythingIn, MARK, newDeletedUser } from '../support/deletedUser';
 import { exhibitsOf, newCase } from '../support/moderation';
-import { newMemberOf, newProject } from '../support/money';
-import { PIN } from '../support/fixtures';
+import { newProject } from '../support/money';
+import { newMemberOf, PIN } from '../support/fixtures';
 
 const wait = ({ db }, { id }, days) => age(db.doc(paths.account(id)), days * DAY_MS);
 const accountOf = async ({ db }, { id }) => (await db.doc(paths.account(id)).get()).data();
@@ -151,6 +151,7 @@ describe('a purge that was cut off and resumed', () => {
     expect(left[paths.conversation(groupId)]).toMatchObject({ memberCount: 1, photoKey: null });
     const { content, reactions } = left[paths.message(groupId, messageId)];
     expect([content.text, reactions]).toEqual(['Mine stays', {}]);
+    expect(left[paths.message(groupId, scene.pollId)].votes).toEqual([0, 0]);
   });
 
   test('keeps the books balanced, and every dinar claimable', async () => {

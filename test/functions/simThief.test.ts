@@ -34,6 +34,7 @@ const INPUTS = {
   'account.changePin': () => ({ pin, newPin: pin }),
   'account.checkSession': nothing,
   'account.checkUsername': () => ({ username: newUsername() }),
+  'account.suggestUsername': () => ({ displayName: 'Thief' }),
   'account.createPin': () => ({ pin }),
   'account.createProfile': () => ({
     displayName: 'Thief',

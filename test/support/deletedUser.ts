@@ -1,5 +1,6 @@
 // A member who has used every part of the app, in a project of their own. All that they wrote holds MARK.
 import { randomUUID } from 'node:crypto';
+import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
 import { issueCode } from '@functions/account/codes';
@@ -9,9 +10,10 @@ import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
 import { newBill, newEidiya } from './chatMoney';
-import { newChat, PIN } from './fixtures';
+import { newChat, newMemberOf, PIN } from './fixtures';
+import { postPoll, writeVote } from './groups';
 import { taggedPhoto } from './mediaFiles';
-import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
+import { makeAgent, newProject, newWithdrawal, signed } from './money';
 import { newReel } from './reels';
 import { rollUpAll } from './rollUps';
 
@@ -66,7 +68,13 @@ async function chat({ project, deletedUser, friend, chatId }) {
     }),
   );
   must(await deletedUser.act('groups.create', { groupId: soloId, title: MARK, userIds: [] }));
-  for (const id of [chatId, groupId, soloId]) await say(id, deletedUser, MARK);
+  must(await deletedUser.act('chats.startDirect', { userId: deletedUser.id }));
+  for (const id of [chatId, groupId, soloId, directChatId(deletedUser.id, deletedUser.id)])
+    await say(id, deletedUser, MARK);
+  const edit = { chatId, messageId: await say(chatId, deletedUser, MARK), text: 'Edited' };
+  must(await deletedUser.act('chats.editMessage', edit));
+  const pollId = await postPoll(groupId, friend, { options: ['Yes', 'No'] }, project);
+  await writeVote(groupId, pollId, deletedUser, [0], project);
 
   const paper = must(await uploadAs(project, deletedUser.id, 'document', Buffer.from(MARK)));
   await sendAs(project, pair, { ...paper, kind: 'document', name: `${MARK}.txt` });
@@ -81,7 +89,7 @@ async function chat({ project, deletedUser, friend, chatId }) {
   await db.doc(paths.chatSettings(deletedUser.id, chatId)).set({ conversationId: chatId });
   const call = callData(...pair, { createdAt: new Date(), state: 'ended', ending: 'hung-up' });
   await db.doc(paths.call(call.id)).set(call);
-  return { groupId, messageId, photoId };
+  return { groupId, messageId, photoId, pollId };
 }
 
 /** Each publishes one of everything, names the other in it, and has it answered. */

@@ -1,8 +1,9 @@
-// Groups, single messages and reactions, made on the server side of a test.
+// Groups, single messages, reactions and votes, made on the server side of a test.
 import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import { collections, paths } from '@domain/paths';
 import { DAY_MS } from '@domain/time';
+import { postMessage } from '@functions/chats/serverMessages';
 import { issueInvite } from '@functions/groups/invites';
 import { addToRoster } from '@functions/groups/roster';
 import { act, must, writeHistory } from '../../dev/samples/builders';
@@ -52,6 +53,29 @@ export const writeReaction = (conversationId, messageId, { id: userId }, emoji, 
     .doc(paths.reaction(conversationId, messageId, userId))
     .set(
       { conversationId, messageId, userId, emoji, isCounted: false, updatedAt: new Date() },
+      { merge: true },
+    );
+
+/** Resolves to the message's id. */
+export async function postPoll(groupId, sender, { id = randomUUID(), ...poll }, on = server) {
+  const writes = on.db.batch();
+  const content = { kind: 'poll', question: 'Which?', allowsSeveral: true, ...poll };
+  postMessage(
+    on.db,
+    writes,
+    { id: groupId, timerSeconds: null },
+    { id, senderId: sender.id, content },
+  );
+  await writes.commit();
+  return id;
+}
+
+/** As the app writes it. */
+export const writeVote = (conversationId, messageId, { id: userId }, positions, on = server) =>
+  on.db
+    .doc(paths.vote(conversationId, messageId, userId))
+    .set(
+      { conversationId, messageId, userId, positions, isCounted: false, updatedAt: new Date() },
       { merge: true },
     );
 

@@ -49,6 +49,7 @@ export function createMemoryDevice(storage = createMemoryStorage()) {
       removeItem: async (key) => void secrets.delete(key),
     },
     network: {
+      watchMobileData: () => () => {},
       onChange(listener) {
         networkListeners.add(listener);
         return () => networkListeners.delete(listener);

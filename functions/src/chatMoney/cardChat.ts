@@ -3,7 +3,7 @@ import { directChatId, peerOf, typeOfChat } from '@domain/chats/conversation';
 import { collections } from '@domain/paths';
 import { refuse, succeed, type Result } from '@domain/result';
 import type { MoneyCard } from '@domain/wallet/cards';
-import { readMembership } from '../chats/membership';
+import { checkMayWrite } from '../chats/mayWrite';
 import { findChat, openDirectChat, postMessage } from '../chats/serverMessages';
 import { checkReach } from '../people/checkReach';
 import type { Writes } from '../platform/commit';
@@ -42,11 +42,12 @@ async function enterGroup(
   senderId: string,
   chatId: string,
 ): Promise<Result<CardChat>> {
-  const [membership, chat] = await Promise.all([
-    readMembership(db, chatId, senderId),
+  const [allowed, chat] = await Promise.all([
+    checkMayWrite(db, chatId, senderId),
     findChat(db, chatId),
   ]);
-  if (!membership || !chat) return refuse('not-a-member');
+  if (!allowed.ok) return allowed;
+  if (!chat) return refuse('not-a-member');
   const roster = await db.collection(collections.members(chatId)).orderBy('rank').select().get();
   return succeed({
     otherIds: roster.docs.map(({ id }) => id).filter((id) => id !== senderId),

@@ -10,7 +10,15 @@ import { commitOptimistically, unchangedSince, type Writes } from '../platform/c
 import { decode, readAll } from '../platform/documents';
 
 // Subscribers never learn of one another, so a channel tells nothing of its roster.
-const TOLD_IN_CHANNELS: ChatNotice['event'][] = ['created', 'photoChanged', 'renamed', 'timerSet'];
+const TOLD_IN_CHANNELS: ChatNotice['event'][] = [
+  'created',
+  'descriptionChanged',
+  'photoChanged',
+  'pinned',
+  'renamed',
+  'timerSet',
+  'unpinned',
+];
 
 export interface GroupWrites {
   db: Firestore;

@@ -6,6 +6,7 @@ import {
   directChatId,
   participantsOf,
   typeOfChat,
+  type ChatDetails,
 } from '@domain/chats/conversation';
 import type { Content } from '@domain/chats/content';
 import type { TimerSeconds } from '@domain/chats/timer';
@@ -22,9 +23,11 @@ export interface Destination {
   timerSeconds: TimerSeconds | null;
 }
 
-export async function findChat(db: Firestore, id: string): Promise<Destination | null> {
+type FoundChat = Destination & ChatDetails;
+
+export async function findChat(db: Firestore, id: string): Promise<FoundChat | null> {
   const chat = await readOne(db, paths.conversation(id), conversationSchema);
-  return chat && { id, timerSeconds: chat.timerSeconds };
+  return chat && { id, ...chat };
 }
 
 /** Finds the chat of two people, or creates it. The caller has checked "may A reach B". */
@@ -33,7 +36,7 @@ export async function openDirectChat(
   writes: Writes,
   starterId: string,
   peerId: string,
-): Promise<Destination> {
+): Promise<FoundChat> {
   const id = directChatId(starterId, peerId);
   const existing = await findChat(db, id);
   if (existing) return existing;
@@ -45,12 +48,13 @@ export async function openDirectChat(
     updatedAt: FieldValue.serverTimestamp(),
   });
   const membership = { conversationId: id, role: 'member', joinedAt: now(), ended: null } as const;
-  for (const userId of participantsOf(id)) {
+  for (const userId of new Set([starterId, peerId])) {
     writes.create(db.doc(paths.member(id, userId)), membershipDocument({ ...membership, userId }));
   }
   // Or a teenager who opened the chat could not be answered.
-  writeEdge(db, writes, { ownerId: starterId, otherId: peerId, mayAnswer: true });
-  return { id, timerSeconds: null };
+  if (peerId !== starterId)
+    writeEdge(db, writes, { ownerId: starterId, otherId: peerId, mayAnswer: true });
+  return { id, ...conversationSchema.parse({}) };
 }
 
 export function postMessage(

@@ -1,5 +1,6 @@
 // Takes a message's content away. Its tombstone tells every phone to drop its copy too.
 import { FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
+import { MESSAGE_DETAILS } from '@domain/chats/message';
 import { collectionGroups } from '@domain/paths';
 import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
@@ -15,15 +16,14 @@ export function replaceWithTombstone(
   { now }: Server,
   message: DocumentReference,
   kind: 'deleted' | 'expired',
+  cause: { byAdmin?: true } = {},
 ): Promise<unknown> {
   return message
     .update({
-      content: { kind },
+      content: { kind, ...cause },
       // Dated to 1970, it is out of the way of readers who page back through the chat.
       ...(kind === 'expired' && { createdAt: new Date(0), timerSeconds: FieldValue.delete() }),
-      isForwarded: FieldValue.delete(),
-      reactions: FieldValue.delete(),
-      replyToId: FieldValue.delete(),
+      ...Object.fromEntries(MESSAGE_DETAILS.map((field) => [field, FieldValue.delete()])),
       sweepAt: new Date(now()),
       updatedAt: FieldValue.serverTimestamp(),
     })
@@ -32,5 +32,6 @@ export function replaceWithTombstone(
 
 export async function removeAttachments(server: Server, message: DocumentReference): Promise<void> {
   await releaseMedia(server, message.path);
-  await deleteAll(message.collection(collectionGroups.reactions));
+  const { reactions, versions, votes } = collectionGroups;
+  await Promise.all([reactions, versions, votes].map((id) => deleteAll(message.collection(id))));
 }

@@ -2,10 +2,10 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { membershipSchema, typeOfChat } from '@domain/chats/conversation';
 import { collectionGroups, paths } from '@domain/paths';
-import { reactionRollUp } from '../chats/reactionRollUp';
+import { reactionRollUp, voteRollUp } from '../chats/messageRollUps';
 import { replaceWithTombstone } from '../chats/tombstones';
 import { leave } from '../groups/leaveGroup';
-import { rollUp } from '../platform/rollUp';
+import { rollUp, type RollUp } from '../platform/rollUp';
 import type { Server } from '../platform/server';
 import { drain } from '../platform/sweep';
 
@@ -14,12 +14,20 @@ function ownedBy({ db }: Server, group: string, userId: string): Query {
 }
 
 /** Each is taken back and counted first, so that the totals stay true. */
-export function purgeReactions(server: Server, userId: string): Promise<void> {
-  return drain(ownedBy(server, collectionGroups.reactions, userId), async ({ ref }) => {
-    await ref.update({ emoji: null, isCounted: false, updatedAt: FieldValue.serverTimestamp() });
-    await rollUp(reactionRollUp, ref);
+function purgeChoices(server: Server, userId: string, kind: RollUp, none: object): Promise<void> {
+  return drain(ownedBy(server, kind.collectionId, userId), async ({ ref }) => {
+    await ref.update({ ...none, isCounted: false, updatedAt: FieldValue.serverTimestamp() });
+    await rollUp(kind, ref);
     await ref.delete();
   });
+}
+
+export function purgeReactions(server: Server, userId: string): Promise<void> {
+  return purgeChoices(server, userId, reactionRollUp, { emoji: null });
+}
+
+export function purgeVotes(server: Server, userId: string): Promise<void> {
+  return purgeChoices(server, userId, voteRollUp, { positions: [] });
 }
 
 export function purgeMemberships(server: Server, userId: string): Promise<void> {

@@ -2,7 +2,7 @@
 import { purgeAudit } from './purgeAudit';
 import { purgeCalls } from '../calls/purgeCalls';
 import { purgeChatMoney } from '../chatMoney/takeDown';
-import { purgeMemberships, purgeMessages, purgeReactions } from './purgeChats';
+import { purgeMemberships, purgeMessages, purgeReactions, purgeVotes } from './purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
 import { finishRemovals } from '../engagement/removePiece';
 import { purgeHolds, purgeNotes } from './purgeLedger';
@@ -23,6 +23,7 @@ export const PURGE_STEPS: Record<string, PurgeStep> = {
   engagement: purgeEngagement,
   reels: purgeReels,
   reactions: purgeReactions,
+  votes: purgeVotes,
   posts: purgePosts,
   removals: finishRemovals,
   statuses: purgeStatuses,

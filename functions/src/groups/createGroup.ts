@@ -15,7 +15,7 @@ import { addToRoster, mayJoinAnother, sortByReach } from './roster';
 
 export const createGroup: Handler<'groups.create'> = {
   rateLimit: perDay(50),
-  async run(server, { userId }, { groupId, title, photoKey, userIds }) {
+  async run(server, { userId }, { groupId, title, description, photoKey, userIds }) {
     const { db, now } = server;
     const [welcomeIds, leftOutIds] = await sortByReach(db, userId, userIds);
     return commitOptimistically(db, async (writes) => {
@@ -41,6 +41,9 @@ export const createGroup: Handler<'groups.create'> = {
         photoKey,
         memberCount: welcomeIds.length + 1,
         inviteCode: issueInvite(to),
+        description: description ?? '',
+        onlyAdminsWrite: false,
+        pinnedMessageId: null,
         timerSeconds: null,
       };
       writes.create(existing.ref, {

@@ -1,4 +1,4 @@
-// Changes the name or the photo of a group or a channel.
+// Changes the name, description or photo of a group or a channel.
 import { typeOfGroup } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { DONE } from '@domain/result';
@@ -18,7 +18,7 @@ export function titleFields(
 
 export const editGroup: Handler<'groups.edit'> = {
   rateLimit: perHour(60),
-  run: (server, { userId }, { groupId, title, photoKey }) =>
+  run: (server, { userId }, { groupId, title, description: typed, photoKey }) =>
     changeGroup(server.db, { groupId, userId }, 'admins', async (change) => {
       const { group, writes } = change;
       const photo = await replacePhoto(server, writes, {
@@ -29,7 +29,10 @@ export const editGroup: Handler<'groups.edit'> = {
       });
       if (!photo.ok) return photo;
 
-      change.updateGroup({ ...titleFields(groupId, title), photoKey });
+      const description = typed ?? group.description;
+      change.updateGroup({ ...titleFields(groupId, title), description, photoKey });
+      if (description !== group.description)
+        announce(change, userId, { kind: 'notice', event: 'descriptionChanged' });
       if (title !== group.title)
         announce(change, userId, { kind: 'notice', event: 'renamed', title });
       if (photoKey !== group.photoKey)

@@ -27,9 +27,13 @@ export async function findOwnerId(db: Firestore, groupId: string): Promise<strin
   return (await roster.limit(1).get()).docs[0]?.id ?? null;
 }
 
-export async function mayJoinAnother(db: Firestore, userId: string): Promise<boolean> {
+export async function readGroupIds(db: Firestore, userId: string): Promise<string[]> {
   const list = await readOne(db, paths.groupList(userId), z.object({ ids: z.array(z.string()) }));
-  return (list?.ids.length ?? 0) < MAX_GROUPS_PER_MEMBER;
+  return list?.ids ?? [];
+}
+
+export async function mayJoinAnother(db: Firestore, userId: string): Promise<boolean> {
+  return (await readGroupIds(db, userId)).length < MAX_GROUPS_PER_MEMBER;
 }
 
 /** The rules check this list, so that one query can ask for the messages of thirty groups. */

@@ -4,7 +4,7 @@ import { checkRole, isSuspended } from '@domain/account/account';
 import { typeOfChat } from '@domain/chats/conversation';
 import { hasExpired, timerSchema } from '@domain/chats/timer';
 import { storedInstant } from '@domain/time';
-import { readMembership } from '../chats/membership';
+import { mayRead } from '../chats/membership';
 import { maySeePiece } from '../engagement/pieces';
 import { isBlockedEitherWay } from '../people/blocks';
 import { checkReach } from '../people/checkReach';
@@ -38,7 +38,7 @@ const ACCESS_POLICIES: Record<ShowingCollection, AccessPolicy> = {
       const createdAt = storedInstant.parse(message.get('createdAt'));
       const timerSeconds = timerSchema.safeParse(message.get('timerSeconds')).data;
       if (hasExpired({ createdAt, timerSeconds }, now())) return false;
-      return (await readMembership(db, String(message.get('conversationId')), userId)) !== null;
+      return mayRead(db, String(message.get('conversationId')), userId);
     },
   },
   posts: {

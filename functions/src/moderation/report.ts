@@ -61,7 +61,10 @@ function file(
     const [earlier, copy, author] = await readAll(
       db,
       paths.report(id, reporterId),
-      paths.exhibit(id, digest(JSON.stringify([exhibit.text, exhibit.mediaKeys]))),
+      paths.exhibit(
+        id,
+        digest(JSON.stringify([exhibit.text, exhibit.mediaKeys, ...(exhibit.earlierTexts ?? [])])),
+      ),
       paths.account(authorId),
     );
     if (!copy.exists) {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useChat } from '@/hooks/chats/useChat';
 import { useLocale } from '@/i18n/locale';
 import type { ChoiceRowProps } from '../ChoiceSheet';
+import { InvitePill } from '../people/InvitePill';
 import { EmptyState } from '../ui/EmptyState';
 import { RowCard } from '../ui/RowCard';
 import { ChatAvatar, ChatName } from './ChatIdentity';
@@ -19,10 +20,8 @@ export function ChatTarget({ chatId, ...row }: ChoiceRowProps & { chatId: string
 export function NoChatTargets(): ReactNode {
   const { t } = useLocale();
   return (
-    <EmptyState
-      icon="search-outline"
-      title={t('chats.noMatches')}
-      help={t('chats.noMatchesHelp')}
-    />
+    <EmptyState icon="search-outline" title={t('chats.noMatches')} help={t('chats.noMatchesHelp')}>
+      <InvitePill />
+    </EmptyState>
   );
 }

@@ -26,7 +26,8 @@ function OneReader({ userId }: { userId: string }): ReactNode {
 
 function Readers({ chatId }: { chatId: string }): ReactNode {
   const { t } = useLocale();
-  const { type, peerId, group } = useChat(chatId);
+  const { type, isWithSelf, peerId, group } = useChat(chatId);
+  if (isWithSelf) return <Notice icon="bookmark-outline" text={t('chats.withSelfHelp')} />;
   if (peerId !== null) return <OneReader userId={peerId} />;
   const text = t(type === 'channel' ? 'privacy.seenBy.channel' : 'privacy.seenBy.group', {
     name: isolate(group?.title ?? '…'),

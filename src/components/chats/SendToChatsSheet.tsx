@@ -1,4 +1,4 @@
-// Sends one thing to several chats: a message that is forwarded, or a card that is shared.
+// Sends to several chats: messages that are forwarded, or a card that is shared.
 import { useState, type ReactNode } from 'react';
 import type { Content } from '@domain/chats/content';
 import { useIsUnderAge } from '@/hooks/account/useIsUnderAge';
@@ -23,7 +23,7 @@ const SHARING = {
 } as const;
 
 interface Props {
-  content: Content;
+  content: Content | Content[];
   isForwarded?: true;
   onClose(): void;
 }
@@ -31,7 +31,7 @@ interface Props {
 export function SendToChatsSheet({ content, onClose, ...envelope }: Props): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
-  const needsWarning = useIsUnderAge() && content.kind === 'location';
+  const needsWarning = useIsUnderAge() && [content].flat().some(({ kind }) => kind === 'location');
   const [warnedOf, setWarnedOf] = useState<string[] | null>(null);
   const words = envelope.isForwarded ? FORWARDING : SHARING;
   const sendTo = useSendToChats(t(words.sent));

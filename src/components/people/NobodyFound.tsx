@@ -6,6 +6,7 @@ import { useLocale } from '@/i18n/locale';
 import { NotLoaded } from '../NotLoaded';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/SkeletonRows';
+import { InvitePill } from './InvitePill';
 
 interface Props {
   query: string;
@@ -24,6 +25,8 @@ export function NobodyFound({ query, lookup, isLookingUp }: Props): ReactNode {
       icon={isBlank(query) ? 'people-outline' : 'search-outline'}
       title={t(isBlank(query) ? 'people.emptyTitle' : 'people.nobodyFound')}
       help={refusal ? explain(refusal) : t('people.emptyHelp')}
-    />
+    >
+      {refusal?.reason !== 'yourself' && <InvitePill />}
+    </EmptyState>
   );
 }

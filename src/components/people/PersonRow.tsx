@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import type { Person } from '@domain/account/profile';
 import { handleOf, isolate } from '@/i18n/bidi';
+import { otherNameOf } from '@/i18n/describePerson';
 import { RowCard, type RowCardProps } from '../ui/RowCard';
 import { Text } from '../ui/Text';
 import { LinkedAvatar } from './LinkedAvatar';
@@ -13,7 +14,7 @@ interface Props extends Omit<RowCardProps, 'leading'> {
   detail?: string;
 }
 
-export function PersonRow({ person, detail, ...row }: Props): ReactNode {
+export function PersonRow({ person, detail = otherNameOf(person), ...row }: Props): ReactNode {
   // Leaving for a profile would lose what has been ticked so far.
   const isLinked = row.role !== 'checkbox';
   const Avatar = isLinked ? LinkedAvatar : PersonAvatar;

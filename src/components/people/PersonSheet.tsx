@@ -30,6 +30,11 @@ export function PersonSheet({
     navigation.navigate('SendMoney', { payeeId: person.id });
   }
 
+  function showQr(): void {
+    onClose();
+    navigation.navigate('ProfileQr', { userId: person.id });
+  }
+
   return (
     <Sheet title={t('people.about')} onClose={onClose}>
       <Portrait person={person} size={84} />
@@ -51,6 +56,7 @@ export function PersonSheet({
             isBusy={toggleContact.isBusy}
             onPress={toggleContact.run}
           />
+          <SettingRow icon="qr-code-outline" label={t('profiles.qr')} onPress={showQr} />
           <SettingRow
             icon="ban-outline"
             label={t('people.block')}

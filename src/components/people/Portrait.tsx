@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@domain/account/profile';
 import { SPACE } from '@/config/metrics';
-import { handleOf } from '@/i18n/bidi';
+import { handleOf, isolate } from '@/i18n/bidi';
+import { otherNameOf } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import { Text } from '../ui/Text';
 import { PersonAvatar } from './PersonAvatar';
@@ -11,6 +12,7 @@ import { ProfileLink } from './ProfileLink';
 
 export function Portrait({ person, size }: { person: Person; size: number }): ReactNode {
   const { t } = useLocale();
+  const otherName = otherNameOf(person);
   return (
     <ProfileLink userId={person.id} aria-label={undefined}>
       <View style={styles.avatar}>
@@ -21,6 +23,7 @@ export function Portrait({ person, size }: { person: Person; size: number }): Re
       </Text>
       <Text tone="secondary" align="center" selectable>
         {handleOf(person.username)}
+        {otherName ? ` · ${isolate(otherName)}` : null}
       </Text>
       {person.isAgent && (
         <Text variant="label" tone="link" align="center">

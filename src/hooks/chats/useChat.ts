@@ -1,24 +1,35 @@
 // What a chat is, and where the member stands in it.
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isAdmin, peerOf, typeOfChat, type ChatType } from '@domain/chats/conversation';
+import {
+  isAdmin,
+  isChatWithSelf,
+  peerOf,
+  typeOfChat,
+  type ChatType,
+} from '@domain/chats/conversation';
 import { useMember } from '@/context/services';
 import type { ChatsState, ChatSummary } from '@/stores/chatsStore';
 
 export interface Chat extends Pick<
   ChatSummary,
-  'id' | 'ended' | 'group' | 'role' | 'timerSeconds'
+  'id' | 'ended' | 'group' | 'pinnedMessageId' | 'role' | 'timerSeconds'
 > {
   type: ChatType;
-  /** Null in a group or a channel. */
+  isWithSelf: boolean;
+  /** Null in a group, a channel and the chat with oneself. */
   peerId: string | null;
   isAdmin: boolean;
   mayPost: boolean;
+  /** The timer and the pinned message. */
+  mayChange: boolean;
 }
 
 export function chatOf({ summaries }: ChatsState, id: string, myId: string): Chat {
   const { ended = null, group = null, role = 'member', timerSeconds = null } = summaries[id] ?? {};
   const type = typeOfChat(id);
+  const isWithSelf = isChatWithSelf(id);
+  const onlyAdminsWrite = type === 'channel' || group?.onlyAdminsWrite;
   return {
     id,
     type,
@@ -26,9 +37,12 @@ export function chatOf({ summaries }: ChatsState, id: string, myId: string): Cha
     group,
     role,
     timerSeconds,
-    peerId: type === 'direct' ? peerOf(id, myId) : null,
+    pinnedMessageId: summaries[id]?.pinnedMessageId ?? null,
+    isWithSelf,
+    peerId: type === 'direct' && !isWithSelf ? peerOf(id, myId) : null,
     isAdmin: isAdmin(role),
-    mayPost: ended === null && (type !== 'channel' || isAdmin(role)),
+    mayPost: ended === null && (!onlyAdminsWrite || isAdmin(role)),
+    mayChange: type === 'direct' || isAdmin(role),
   };
 }
 

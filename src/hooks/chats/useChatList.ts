@@ -2,52 +2,74 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Person } from '@domain/account/profile';
-import { wordsOf } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { GroupType } from '@domain/groups/group';
-import { matchesPerson, matchesSearch } from '@domain/people/search';
+import { foldForSearch, matcherOf, namesOf } from '@domain/people/search';
 import { isBlank } from '@domain/text';
 import { useMember } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
 import { chatRowOf, orderedChatIds, type ChatRow } from '@/services/chats/chatRows';
-import { unreadChatIds } from '@/services/chats/unreadChats';
+import { isUnread, unreadChatIds } from '@/services/chats/unreadChats';
 import { useNow } from '../useClock';
-import { chatOf, type Chat } from './useChat';
+import { chatOf } from './useChat';
 
 export type ChatFilter = 'all' | GroupType;
 
-export function matchesChatName(
-  query: string,
-  { peerId, group }: Chat,
-  people: Record<string, Person>,
-): boolean {
-  const peer = peerId === null ? undefined : people[peerId];
-  return peer ? matchesPerson(query, peer) : matchesSearch(query, group?.title ?? '');
+export function passesFilter(chatId: string, filter: ChatFilter): boolean {
+  return filter === 'all' || typeOfChat(chatId) === filter;
 }
 
-export function useChatIds(
-  query: string,
-  filter: ChatFilter,
-): { chatIds: string[]; hasSynced: boolean } {
+/** Those whose name matches. A blank query matches all. */
+export function useChatsNamed(chatIds: string[], query: string): string[] {
   const { chats, people, userId } = useMember();
-  const hasSynced = useStore(chats.store, (state) => state.hasSynced);
-  const allIds = useStore(chats.store, useShallow(orderedChatIds));
-  const searched = useStore(people.store, (state) => (isBlank(query) ? null : state.people));
+  const { t } = useLocale();
+  const known = useStore(people.store, (state) => state.people);
 
-  const chatIds = useMemo(() => {
-    const ofType = filter === 'all' ? allIds : allIds.filter((id) => typeOfChat(id) === filter);
-    if (!searched) return ofType;
-    const state = chats.store.getState();
-    return ofType.filter((chatId) => {
-      const { content } = chatRowOf(state, chatId, userId);
-      return (
-        matchesChatName(query, chatOf(state, chatId, userId), searched) ||
-        matchesSearch(query, content ? wordsOf(content) : '')
-      );
-    });
-  }, [allIds, filter, searched, query, chats, userId]);
+  const foldedNames = useMemo(
+    () =>
+      chatIds.map((chatId) => {
+        const { isWithSelf, peerId, group } = chatOf(chats.store.getState(), chatId, userId);
+        const peer = known[peerId ?? ''];
+        const title = isWithSelf ? t('chats.withSelf') : (group?.title ?? '');
+        return (peer ? namesOf(peer) : [title]).map(foldForSearch);
+      }),
+    [chatIds, chats, known, t, userId],
+  );
+  const matches = matcherOf(query);
+  return isBlank(query) ? chatIds : chatIds.filter((_, at) => foldedNames[at]?.some(matches));
+}
 
-  return { chatIds, hasSynced };
+/** With the archived ones. */
+export function useAllChatIds(): string[] {
+  return useStore(useMember().chats.store, useShallow(orderedChatIds));
+}
+
+export function useChatIds(filter: ChatFilter | 'archived'): {
+  chatIds: string[];
+  hasSynced: boolean;
+} {
+  const { store } = useMember().chats;
+  const chatIds = useStore(
+    store,
+    useShallow((state) =>
+      orderedChatIds(state).filter((id) =>
+        filter === 'archived'
+          ? state.settings[id]?.archivedAt
+          : !state.settings[id]?.archivedAt && passesFilter(id, filter),
+      ),
+    ),
+  );
+  return { chatIds, hasSynced: useStore(store, (state) => state.hasSynced) };
+}
+
+/** How many archived chats are unread. Null when none is archived. */
+export function useUnreadInArchive(): number | null {
+  return useStore(useMember().chats.store, ({ settings, summaries }) => {
+    const archived = Object.entries(settings).filter(([, { archivedAt }]) => archivedAt > 0);
+    if (archived.length === 0) return null;
+    return archived.filter(([id, chosen]) => summaries[id] && isUnread(summaries[id], chosen))
+      .length;
+  });
 }
 
 export function useChatRow(chatId: string): ChatRow {

@@ -1,9 +1,9 @@
-// The message that a conversation scrolls to and lights up: a search's match, or a quoted one.
+// The message that a conversation scrolls to and lights up: a search's match, or one that was jumped to.
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { wordsOf } from '@domain/chats/content';
-import type { Message } from '@domain/chats/message';
+import type { Position } from '@domain/chats/message';
 import { foldForSearch, matcherOf } from '@domain/people/search';
 import { DONE } from '@domain/result';
 import { useMember } from '@/context/services';
@@ -53,20 +53,22 @@ export function useChatSearch(chatId: string): ChatSearch {
   };
 }
 
-export function useJumpToQuoted(): {
-  quotedId: string | undefined;
-  jumpTo(message: Message): void;
+export function useJump(chatId: string): {
+  litId: string | undefined;
+  jumpTo(message: Position): void;
 } {
   const { timeline } = useMember().chats;
-  const [quotedId, setQuotedId] = useState<string>();
+  const [litId, setLitId] = useState<string>();
+
   useEffect(() => {
-    if (quotedId === undefined) return undefined;
-    const timer = setTimeout(() => setQuotedId(undefined), LIT_FOR_MS);
+    if (litId === undefined) return undefined;
+    const timer = setTimeout(() => setLitId(undefined), LIT_FOR_MS);
     return () => clearTimeout(timer);
-  }, [quotedId]);
+  }, [litId]);
+
   const jumpTo = useCallback(
-    (message: Message) => void timeline.reach(message).then(() => setQuotedId(message.id)),
-    [timeline],
+    (message: Position) => void timeline.reach(chatId, message).then(() => setLitId(message.id)),
+    [timeline, chatId],
   );
-  return { quotedId, jumpTo };
+  return { litId, jumpTo };
 }

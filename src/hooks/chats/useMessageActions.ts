@@ -1,47 +1,88 @@
-// Deleting and forwarding one message.
+// Deleting, editing and forwarding messages.
+import { union } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { isWrittenByPhones, type EditableContent } from '@domain/chats/content';
 import { directChatId } from '@domain/chats/conversation';
+import { checkEdit, parseEdit } from '@domain/chats/edit';
 import { mayDeleteForAll, type Message } from '@domain/chats/message';
-import type { Result } from '@domain/result';
-import { isBlank } from '@domain/text';
+import { DONE, type Result } from '@domain/result';
 import { useMember } from '@/context/services';
-import { orderedChatIds } from '@/services/chats/chatRows';
+import type { Outgoing } from '@/stores/chatsStore';
 import { useSortedContacts } from '../people/useContactSearch';
 import { useNow } from '../useClock';
-import { chatOf, useIsMemberOf } from './useChat';
-import { matchesChatName } from './useChatList';
+import { chatOf, useChat, useIsMemberOf } from './useChat';
+import { useAllChatIds, useChatsNamed } from './useChatList';
 
-interface MessageActions {
+interface Deletion {
   deleteForMe(): void;
-  mayDeleteForAll: boolean;
-  deleteForAll(): Promise<Result>;
+  /** Null unless every one of them can be. */
+  deleteForAll: (() => Promise<Result>) | null;
 }
 
-export function useMessageActions(message: Message): MessageActions {
-  const { chats, userId } = useMember();
+export function useDeletion(chatId: string, messages: Message[]): Deletion {
+  const { chats, request, userId } = useMember();
   const now = useNow();
-  const { id, conversationId } = message;
-  const isMember = useIsMemberOf(conversationId);
+  const isMember = useIsMemberOf(chatId);
+  const { isAdmin } = useChat(chatId);
+  const messageIds = messages.map(({ id }) => id);
+
+  async function deleteOwn(): Promise<Result> {
+    const outcomes = await Promise.all(messageIds.map((id) => chats.deleteForAll(chatId, id)));
+    return outcomes.find(({ ok }) => !ok) ?? DONE;
+  }
+  const areOwn = isMember && messages.every((message) => mayDeleteForAll(message, userId, now()));
+  const deleteAsAdmin =
+    isAdmin && messages.every(({ content }) => isWrittenByPhones(content))
+      ? () => request('groups.deleteMessages', { groupId: chatId, messageIds })
+      : null;
+
   return {
-    deleteForMe: () => chats.settings.hide(conversationId, id),
-    mayDeleteForAll: isMember && mayDeleteForAll(message, userId, now()),
-    deleteForAll: () => chats.deleteForAll(conversationId, id),
+    deleteForMe: () => messageIds.forEach((id) => chats.settings.hide(chatId, id)),
+    deleteForAll: areOwn ? deleteOwn : deleteAsAdmin,
   };
 }
 
-/** The chats that the member can write in, then contacts with whom they have none yet. */
+/** For one of the member's own messages, sent or still in the outbox. */
+export function useEdit(message: Message | Outgoing): {
+  mayEdit: boolean;
+  save(typed: string): Result;
+} {
+  const { editMessage } = useMember().chats;
+  const now = useNow();
+  const check = (): Result<EditableContent> => checkEdit({ createdAt: now(), ...message }, now());
+
+  return {
+    mayEdit: check().ok,
+    save(typed) {
+      const content = check();
+      if (!content.ok) return content;
+      const text = parseEdit(content.value, typed);
+      if (!text.ok) return text;
+      const { conversationId: chatId, id: messageId } = message;
+      const earlierText = content.value.text;
+      if (text.value !== earlierText)
+        editMessage({ chatId, messageId, text: text.value, earlierText });
+      return DONE;
+    },
+  };
+}
+
+/** The chats that the member can write in, then those that they have not begun yet. */
 export function useForwardTargets(query: string): string[] {
   const { chats, people, userId } = useMember();
-  const listedIds = useStore(chats.store, useShallow(orderedChatIds));
+  const listedIds = useAllChatIds();
   const contacts = useSortedContacts();
-  return useMemo(() => {
-    const { edges, people: known } = people.store.getState();
-    return [...new Set([...listedIds, ...contacts.map(({ id }) => directChatId(userId, id))])]
+
+  const targetIds = useMemo(() => {
+    const { edges } = people.store.getState();
+    const peerIds = [...contacts.map(({ id }) => id), userId];
+    return union(
+      listedIds,
+      peerIds.map((id) => directChatId(userId, id)),
+    )
       .map((chatId) => chatOf(chats.store.getState(), chatId, userId))
       .filter(({ mayPost, peerId }) => mayPost && !(peerId && edges[peerId]?.isBlocked))
-      .filter((chat) => isBlank(query) || matchesChatName(query, chat, known))
       .map(({ id }) => id);
-  }, [chats, people, userId, listedIds, contacts, query]);
+  }, [chats, people, userId, listedIds, contacts]);
+  return useChatsNamed(targetIds, query);
 }

@@ -1,4 +1,4 @@
-// The names that a message or a notice mentions.
+// The names of a chat, of a message's author, and in a notice.
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,7 +8,14 @@ import { useMember } from '@/context/services';
 import { describeNotice } from '@/i18n/describeNotice';
 import { useLocale } from '@/i18n/locale';
 import { usePerson } from '../people/usePerson';
-import { useChat } from './useChat';
+import { useChat, type Chat } from './useChat';
+
+/** Undefined until it has been fetched. */
+export function useChatTitle({ isWithSelf, peerId, group }: Chat): string | undefined {
+  const { t } = useLocale();
+  const peer = usePerson(peerId);
+  return isWithSelf ? t('chats.withSelf') : (peer?.displayName ?? group?.title);
+}
 
 /** A channel speaks under its own name. */
 export function useAuthorName(chatId: string, senderId: string): string {

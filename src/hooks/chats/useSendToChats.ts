@@ -1,23 +1,29 @@
 // Sends from outside a chat, where no ticks show, and says what has really happened.
-import type { Content } from '@domain/chats/content';
+import { isPicture, type Content } from '@domain/chats/content';
+import { isChatWithSelf } from '@domain/chats/conversation';
 import type { Envelope } from '@domain/chats/message';
-import { DONE, type Result } from '@domain/result';
+import { DONE, succeed, type Result } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { ToastContent } from '@/stores/toastStore';
 import { chatOf } from './useChat';
 
-type SendToChats = (chatIds: string[], content: Content, envelope?: Envelope) => Promise<Result>;
+type SendToChats = (
+  chatIds: string[],
+  content: Content | Content[],
+  envelope?: Envelope,
+) => Promise<Result>;
 
 /** It refuses only when nothing was saved. A message that fails later stays in its chat. */
 export function useSendToChats(sentTitle: string): SendToChats {
-  const { toasts } = useAppServices();
+  const { device, toasts } = useAppServices();
   const { chats, people, userId } = useMember();
   const { t, explain } = useLocale();
 
   function nameOf(chatId: string): string {
     const { group, peerId } = chatOf(chats.store.getState(), chatId, userId);
+    if (isChatWithSelf(chatId)) return t('chats.withSelf');
     const name = group?.title ?? people.store.getState().people[peerId ?? '']?.displayName;
     return isolate(name ?? t('notices.someone'));
   }
@@ -34,14 +40,28 @@ export function useSendToChats(sentTitle: string): SendToChats {
       : { icon: 'checkmark', title: sentTitle };
   }
 
-  return async (chatIds, content, envelope) => {
+  /** Resolves to the outcome of the message that got least far. */
+  async function sendAll(
+    chatId: string,
+    contents: Content[],
+    envelope?: Envelope,
+  ): Promise<Result<'sent' | 'queued'>> {
+    const albumId = contents.filter(isPicture).length > 1 ? device.newId() : undefined;
     const outcomes = await Promise.all(
-      chatIds.map((chatId) =>
+      contents.map((content) =>
         chats.outbox.sendAndWait(chatId, content, {
-          envelope,
+          envelope: { ...envelope, ...(isPicture(content) && { albumId }) },
           onLateFailure: (refusal) => toasts.setState({ toast: toastOf([chatId], [refusal]) }),
         }),
       ),
+    );
+    const isWaiting = outcomes.some((outcome) => outcome.ok && outcome.value === 'queued');
+    return outcomes.find(({ ok }) => !ok) ?? succeed(isWaiting ? 'queued' : 'sent');
+  }
+
+  return async (chatIds, content, envelope) => {
+    const outcomes = await Promise.all(
+      chatIds.map((chatId) => sendAll(chatId, [content].flat(), envelope)),
     );
     const unsaved = outcomes
       .filter((outcome) => !outcome.ok)

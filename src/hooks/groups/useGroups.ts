@@ -2,6 +2,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Membership } from '@domain/chats/conversation';
+import type { Message } from '@domain/chats/message';
+import type { Cursor } from '@domain/chats/receipts';
 import { groupIdOf, type GroupType } from '@domain/groups/group';
 import { useAppServices, useMember } from '@/context/services';
 import { isolate } from '@/i18n/bidi';
@@ -56,6 +58,14 @@ export function useIsInGroup(groupId: string, userId: string): boolean {
     { gcTime: 0 },
   );
   return result?.ok === true && result.value;
+}
+
+export function useRecipients(message: Message): Pages<Cursor> {
+  const { groups } = useMember();
+  return useDocumentPages(
+    ['recipients', message.conversationId, message.id],
+    groups.recipients(message),
+  );
 }
 
 export function useRoster(groupId: string): Pages<Membership> {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { tidyFileName } from '@domain/media/fileName';
 import { DONE } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
+import { useLocale } from '@/i18n/locale';
 import { pathOf, type FileRef } from '@/services/media/filePaths';
 import type { FileState } from '@/stores/mediaStore';
 import { useAction, type RunningAction } from '../useAction';
@@ -32,16 +33,25 @@ export function useMediaFile(file: FileRef): FileState & { retry(): void } {
   return { ...useFileState(file), retry: () => void downloads.fetch(file).catch(reportError) };
 }
 
-/** Fetches a file if need be, and hands it to another app. */
-export function useHandOver(file: FileRef, name: string): RunningAction<['open' | 'share']> {
+/** Fetches a file if need be, and hands it to another app or to the gallery. */
+export function useHandOver(
+  file: FileRef,
+  name: string,
+): RunningAction<['open' | 'save' | 'share']> {
   const { media, userId } = useMember();
   const { files } = useAppServices().device;
+  const { t } = useLocale();
+  const toaster = useToaster();
   return useAction(
     async (how) => {
       const isCleaned = how === 'share' && file.key.startsWith(`${userId}_`);
       const uri = await media.downloads.fetch({ ...file, isCleaned });
-      return uri.ok ? files[how](uri.value, tidyFileName(name)).then(() => DONE) : uri;
+      if (!uri.ok) return uri;
+      if (how !== 'save') return files[how](uri.value, tidyFileName(name)).then(() => DONE);
+      const saved = await files.saveToGallery(uri.value, tidyFileName(name));
+      if (saved.ok) toaster.confirm(t('media.saved'));
+      return saved;
     },
-    { refusal: useToaster().explain },
+    { refusal: toaster.explain },
   );
 }

@@ -18,6 +18,13 @@ export function usePerson(userId: string | null): Person | undefined {
   );
 }
 
+/** Among those whom the device knows. */
+export function usePersonNamed(username: string): Person | undefined {
+  return useStore(useMember().people.store, ({ people }) =>
+    Object.values(people).find((person) => person.username === username),
+  );
+}
+
 export function useRefreshPeople(): () => void {
   return useMember().people.profiles.refreshWatched;
 }

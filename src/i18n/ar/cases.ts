@@ -76,6 +76,7 @@ export const cases: Translation<typeof source> = {
   forGood: 'الحساب موقوف نهائياً. السبب: {{reason}}.',
   limits: 'يمكنك القراءة، لا النشر أو الإرسال أو الاتصال أو تحويل الأموال.',
   brokeRules: 'مخالفة قواعد استكان',
+  beforeEditing: 'قبل التعديل',
   refusals: {
     'case-closed': 'أغلق مشرف آخر هذا البلاغ.',
     'own-case': 'هذا البلاغ عنك، فيجب أن يبتّ فيه مشرف آخر.',

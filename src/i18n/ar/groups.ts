@@ -58,7 +58,7 @@ export const groups: Translation<typeof source> = {
   leftOut: 'تعذّرت إضافة: {{names}}',
   leftOutHelp: 'لا يمكن الوصول إليهم الآن.',
   onlyAdminsPost: 'لا ينشر هنا إلا المشرفون. اضغط مطولاً على منشور لتتفاعل معه.',
-  edit: 'تعديل الاسم والصورة',
+  edit: 'تعديل المعلومات',
   showMore: 'عرض المزيد',
   roles: {
     owner: 'المالك',
@@ -92,6 +92,15 @@ export const groups: Translation<typeof source> = {
   findField: 'اسم القناة أو رابط الدعوة',
   findHelp: 'اكتب اسم قناة، أو الصق رابط مجموعة أو قناة.',
   nothingFound: 'لا توجد نتائج',
+  description: 'الوصف (اختياري)',
+  onlyAdminsWrite: 'الكتابة للمشرفين فقط',
+  onlyAdminsWriteHere: 'الكتابة هنا للمشرفين فقط. يمكنك التفاعل والتصويت.',
+  inCommon: 'المجموعات المشتركة',
+  noneInCommon: 'لا تجمعكما أي مجموعة.',
+  suggested: 'قنوات رائجة',
+  readFirst: 'اقرأ منشوراتها',
+  noPosts: 'لا توجد منشورات بعد',
+  noPostsHelp: 'اشترك ليصلك أول منشور.',
   refusals: {
     'admins-only': 'هذا للمشرفين فقط.',
     'group-full': 'لا تتسع المجموعة لأكثر من ١٬٠٢٤ شخصاً.',
@@ -104,5 +113,6 @@ export const groups: Translation<typeof source> = {
     'title-too-long': 'لا يزيد الاسم على ٦٤ حرفاً.',
     'group-closed': 'هذه المجموعة أو القناة لم تعد موجودة.',
     'too-many-groups': 'الحد الأقصى ١٬٠٠٠ مجموعة وقناة. غادر إحداها أولاً.',
+    'description-too-long': 'لا يزيد الوصف على ٥٠٠ حرف.',
   },
 };

@@ -46,6 +46,11 @@ export const media: Translation<typeof source> = {
   addPhoto: 'إضافة صورة',
   changePhoto: 'تغيير الصورة',
   removePhoto: 'إزالة الصورة',
+  crop: 'قص وتدوير',
+  rotate: 'تدوير',
+  previous: 'السابق',
+  next: 'التالي',
+  saved: 'حُفظ في المعرض',
   refusals: {
     'camera-denied': 'يحتاج استكان إلى الكاميرا للتصوير ومسح الرموز. اسمح بها من الإعدادات.',
     'compression-failed': 'تعذّر تجهيز هذا الملف للإرسال. حاول مجدداً أو اختر غيره.',
@@ -68,5 +73,6 @@ export const media: Translation<typeof source> = {
     'upload-refused': 'رفض الخادم رفع الملف.',
     'voice-too-long': 'لا تزيد الرسالة الصوتية على ٥ دقائق.',
     'voice-too-short': 'أبقِ إصبعك على الميكروفون وأنت تتكلم، وارفعه للإرسال.',
+    'gallery-denied': 'لا يُسمح لاستكان بالحفظ في معرضك. اسمح بذلك من الإعدادات.',
   },
 };

@@ -29,6 +29,11 @@ export const notices: Translation<typeof source> = {
     timerOff: 'أوقفت الرسائل المؤقتة',
     timerOn: 'جعلت الرسائل الجديدة تختفي بعد {{timer}}',
     tookOver: 'أصبحت المالك',
+    descriptionChanged: 'غيّرت الوصف',
+    everyoneWrites: 'سمحت للجميع بالكتابة',
+    onlyAdminsWrite: 'جعلت الكتابة للمشرفين فقط',
+    pinned: 'ثبّتَّ رسالة',
+    unpinned: 'ألغيت تثبيت رسالة',
   },
   byOther: {
     added: '{{actor}} أضاف {{names}}',
@@ -44,5 +49,10 @@ export const notices: Translation<typeof source> = {
     timerOff: '{{actor}} أوقف الرسائل المؤقتة',
     timerOn: '{{actor}} جعل الرسائل الجديدة تختفي بعد {{timer}}',
     tookOver: '{{actor}} أصبح المالك',
+    descriptionChanged: '{{actor}} غيّر الوصف',
+    everyoneWrites: '{{actor}} سمح للجميع بالكتابة',
+    onlyAdminsWrite: '{{actor}} جعل الكتابة للمشرفين فقط',
+    pinned: '{{actor}} ثبّت رسالة',
+    unpinned: '{{actor}} ألغى تثبيت رسالة',
   },
 };

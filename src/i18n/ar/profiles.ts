@@ -36,6 +36,13 @@ export const profiles: Translation<typeof source> = {
     followers: 'يظهر هنا من يتابعون هذا الحساب.',
     following: 'يظهر هنا من يتابعهم هذا الحساب.',
   },
+  qr: 'رمز QR',
+  qrTitle: 'رابط الملف الشخصي',
+  scan: 'مسح',
+  scanHelp: 'وجّه الكاميرا إلى رمز QR لملف صديقك.',
+  notAProfileQr: 'هذا ليس رمز ملف شخصي على استكان.',
+  shareLink: 'مشاركة الرابط',
+  view: 'عرض الملف الشخصي',
   refusals: {
     'bio-too-long': 'لا تزيد النبذة على ١٥٠ حرفاً في ٥ أسطر.',
     'follow-request-gone': 'أُلغي هذا الطلب.',

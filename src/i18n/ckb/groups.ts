@@ -50,7 +50,7 @@ export const groups: Translation<typeof source> = {
   leftOut: 'زیاد نەکران: {{names}}',
   leftOutHelp: 'ئێستا ناتوانرێت پەیوەندییان پێوە بکرێت.',
   onlyAdminsPost: 'لێرە تەنها بەڕێوەبەران بڵاو دەکەنەوە. بۆ کاردانەوە پەنجە لەسەر بابەتێک ڕابگرە.',
-  edit: 'گۆڕینی ناو و وێنە',
+  edit: 'دەستکاریی زانیارییەکان',
   showMore: 'زیاتر پیشان بدە',
   roles: {
     owner: 'خاوەن',
@@ -84,6 +84,15 @@ export const groups: Translation<typeof source> = {
   findField: 'ناوی کەناڵ یان بەستەری بانگهێشت',
   findHelp: 'ناوی کەناڵێک بنووسە، یان بەستەری گرووپ یان کەناڵێک دابنێ.',
   nothingFound: 'هیچ نەدۆزرایەوە',
+  description: 'پێناسە (ئارەزوومەندانە)',
+  onlyAdminsWrite: 'تەنها بەڕێوەبەران دەنووسن',
+  onlyAdminsWriteHere: 'لێرە تەنها بەڕێوەبەران دەنووسن. دەتوانیت کاردانەوە و دەنگ بدەیت.',
+  inCommon: 'گرووپە هاوبەشەکان',
+  noneInCommon: 'پێکەوە لە هیچ گرووپێکدا نین.',
+  suggested: 'کەناڵە بەناوبانگەکان',
+  readFirst: 'پۆستەکانی بخوێنەوە',
+  noPosts: 'هێشتا هیچ پۆستێک نییە',
+  noPostsHelp: 'بەشدار بە تا یەکەمیانت پێ بگات.',
   refusals: {
     'admins-only': 'تەنها بەڕێوەبەران دەتوانن ئەمە بکەن.',
     'group-full': 'گرووپ لە ١٬٠٢٤ کەس زیاتر ناگرێت.',
@@ -96,5 +105,6 @@ export const groups: Translation<typeof source> = {
     'title-too-long': 'ناو نابێت لە ٦٤ پیت زیاتر بێت.',
     'group-closed': 'ئەم گرووپ یان کەناڵە نەماوە.',
     'too-many-groups': 'دەتوانیت لە ١٬٠٠٠ گرووپ و کەناڵدا بیت. سەرەتا یەکێکیان جێبهێڵە.',
+    'description-too-long': 'پێناسە تا ٥٠٠ پیت دەبێت.',
   },
 };

@@ -46,6 +46,11 @@ export const media: Translation<typeof source> = {
   addPhoto: 'زیادکردنی وێنە',
   changePhoto: 'گۆڕینی وێنە',
   removePhoto: 'لابردنی وێنە',
+  crop: 'بڕین و سووڕاندن',
+  rotate: 'سووڕاندن',
+  previous: 'پێشوو',
+  next: 'دواتر',
+  saved: 'لە گەلەری پاشەکەوت کرا',
   refusals: {
     'camera-denied':
       'ئیستیکان بۆ وێنەگرتن و سکانکردنی کۆد پێویستی بە کامێرایە. لە ڕێکخستنەکان ڕێگەی پێ بدە.',
@@ -73,5 +78,7 @@ export const media: Translation<typeof source> = {
     'upload-refused': 'سێرڤەر بارکردنەکەی ڕەت کردەوە.',
     'voice-too-long': 'نامەی دەنگی نابێت لە ٥ خولەک درێژتر بێت.',
     'voice-too-short': 'کاتی قسەکردن پەنجەت لەسەر مایکرۆفۆنەکە ڕابگرە و بۆ ناردن بەری بدە.',
+    'gallery-denied':
+      'ئیستیکان ڕێگەی پێ نەدراوە لە گەلەرییەکەت پاشەکەوت بکات. لە ڕێکخستنەکان ڕێگەی پێ بدە.',
   },
 };

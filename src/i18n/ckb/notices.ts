@@ -29,6 +29,11 @@ export const notices: Translation<typeof source> = {
     timerOff: 'تۆ نامە کاتییەکانت کوژاندەوە',
     timerOn: 'تۆ وات کرد نامە نوێیەکان دوای {{timer}} ون ببن',
     tookOver: 'ئێستا تۆ خاوەنیت',
+    descriptionChanged: 'تۆ پێناسەکەت گۆڕی',
+    everyoneWrites: 'تۆ ڕێگەت دا هەمووان بنووسن',
+    onlyAdminsWrite: 'تۆ وات کرد تەنها بەڕێوەبەران بنووسن',
+    pinned: 'تۆ نامەیەکت جێگیر کرد',
+    unpinned: 'تۆ جێگیریی نامەیەکت لابرد',
   },
   byOther: {
     added: '{{actor}}، {{names}}ی زیاد کرد',
@@ -44,5 +49,10 @@ export const notices: Translation<typeof source> = {
     timerOff: '{{actor}} نامە کاتییەکانی کوژاندەوە',
     timerOn: '{{actor}} وای کرد نامە نوێیەکان دوای {{timer}} ون ببن',
     tookOver: 'ئێستا {{actor}} خاوەنە',
+    descriptionChanged: '{{actor}} پێناسەکەی گۆڕی',
+    everyoneWrites: '{{actor}} ڕێگەی دا هەمووان بنووسن',
+    onlyAdminsWrite: '{{actor}} وای کرد تەنها بەڕێوەبەران بنووسن',
+    pinned: '{{actor}} نامەیەکی جێگیر کرد',
+    unpinned: '{{actor}} جێگیریی نامەیەکی لابرد',
   },
 };

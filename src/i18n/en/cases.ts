@@ -65,6 +65,7 @@ export const cases = {
   forGood: 'Suspended permanently. Reason: {{reason}}.',
   limits: 'You can read, but not post, send, call or move money.',
   brokeRules: 'Breaking Istikan’s rules',
+  beforeEditing: 'Before it was edited',
   refusals: {
     'case-closed': 'Another moderator has closed this case.',
     'own-case': 'This case is about you, so another moderator must decide it.',

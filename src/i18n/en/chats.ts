@@ -5,7 +5,6 @@ export const chats = {
   noMatches: 'No chats match',
   noMatchesHelp: 'Try another name, or look in your contacts.',
   emptyTitle: 'Start a chat',
-  emptyHelp: 'Find a friend by username or number, and say hello.',
   new: 'New',
   newChat: 'New chat',
   offlineHelp: 'You are offline. Messages wait here and go when you reconnect.',
@@ -30,6 +29,19 @@ export const chats = {
     read: 'Read',
     failed: 'Failed',
   },
+  withSelf: 'Notes to self',
+  withSelfHelp: 'Keep notes, photos and files here. Only you can see them.',
+  onlyYou: 'Only you',
+  archived: 'Archived',
+  archivedHelp:
+    'Archived chats stay here, and notify you only of a mention. Hold a chat to move it in or out.',
+  noneArchived: 'No archived chats',
+  markedUnread: 'Marked as unread',
+  mentioned: 'You were mentioned',
+  messages: 'Messages',
+  olderNotSearched: 'Older messages have not been searched.',
+  searchingOlder: 'Searching older messages. Chats done: {{done, grouped}} of {{total, grouped}}',
+  stopSearching: 'Stop',
   refusals: {
     'message-empty': 'Write a message first.',
     'message-too-long':

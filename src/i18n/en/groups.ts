@@ -47,7 +47,7 @@ export const groups = {
   leftOut: 'Not added: {{names}}',
   leftOutHelp: 'They cannot be reached right now.',
   onlyAdminsPost: 'Only admins post here. Hold a post to react.',
-  edit: 'Edit name and photo',
+  edit: 'Edit details',
   showMore: 'Show more',
   roles: {
     owner: 'Owner',
@@ -81,6 +81,15 @@ export const groups = {
   findField: 'Channel name or invite link',
   findHelp: 'Type a channel’s name, or paste a link to a group or a channel.',
   nothingFound: 'Nothing found',
+  description: 'Description (optional)',
+  onlyAdminsWrite: 'Only admins write',
+  onlyAdminsWriteHere: 'Only admins write here. You can still react and vote.',
+  inCommon: 'Groups in common',
+  noneInCommon: 'You are in no group together.',
+  suggested: 'Popular channels',
+  readFirst: 'Read its posts',
+  noPosts: 'No posts yet',
+  noPostsHelp: 'Subscribe to get the first one.',
   refusals: {
     'admins-only': 'Only admins can do this.',
     'group-full': 'A group holds up to 1,024 people.',
@@ -93,5 +102,6 @@ export const groups = {
     'title-too-long': 'A name can have up to 64 characters.',
     'group-closed': 'This group or channel no longer exists.',
     'too-many-groups': 'You can be in up to 1,000 groups and channels. Leave one first.',
+    'description-too-long': 'A description can have up to 500 characters.',
   },
 };

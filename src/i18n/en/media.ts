@@ -43,6 +43,11 @@ export const media = {
   addPhoto: 'Add photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',
+  crop: 'Crop and rotate',
+  rotate: 'Rotate',
+  previous: 'Previous',
+  next: 'Next',
+  saved: 'Saved to your gallery',
   refusals: {
     'camera-denied':
       'Istikan needs the camera to take photos and videos and to scan codes. Allow it in Settings.',
@@ -68,5 +73,6 @@ export const media = {
     'upload-refused': 'The server refused the upload.',
     'voice-too-long': 'A voice message can be up to 5 minutes long.',
     'voice-too-short': 'Hold the microphone while you speak, and let go to send.',
+    'gallery-denied': 'Istikan is not allowed to add to your gallery. Allow it in Settings.',
   },
 };

@@ -26,6 +26,11 @@ export const notices = {
     timerOff: 'You turned off disappearing messages',
     timerOn: 'You set new messages to disappear after {{timer}}',
     tookOver: 'You are now the owner',
+    descriptionChanged: 'You changed the description',
+    everyoneWrites: 'You let everyone write',
+    onlyAdminsWrite: 'You let only admins write',
+    pinned: 'You pinned a message',
+    unpinned: 'You unpinned a message',
   },
   byOther: {
     added: '{{actor}} added {{names}}',
@@ -41,5 +46,10 @@ export const notices = {
     timerOff: '{{actor}} turned off disappearing messages',
     timerOn: '{{actor}} set new messages to disappear after {{timer}}',
     tookOver: '{{actor}} is now the owner',
+    descriptionChanged: '{{actor}} changed the description',
+    everyoneWrites: '{{actor}} let everyone write',
+    onlyAdminsWrite: '{{actor}} let only admins write',
+    pinned: '{{actor}} pinned a message',
+    unpinned: '{{actor}} unpinned a message',
   },
 };

@@ -33,6 +33,13 @@ export const profiles = {
     followers: 'People who follow this account show here.',
     following: 'People whom this account follows show here.',
   },
+  qr: 'QR code',
+  qrTitle: 'Profile link',
+  scan: 'Scan',
+  scanHelp: 'Point the camera at the QR code of a friend’s profile.',
+  notAProfileQr: 'That is not the QR code of an Istikan profile.',
+  shareLink: 'Share link',
+  view: 'View profile',
   refusals: {
     'bio-too-long': 'A bio can have up to 150 characters, on 5 lines.',
     'follow-request-gone': 'This request has been withdrawn.',

@@ -1,7 +1,7 @@
 // A new member gives their name, username and birth date.
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { contracts } from '@domain/api';
 import type { RefusalCode } from '@domain/refusals';
 import { refusalCodeOf } from '@domain/validation';
@@ -17,6 +17,7 @@ import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { BirthDateField } from './BirthDateField';
 import { ProfileFields } from './ProfileFields';
+import { useSuggestedUsername } from './useSuggestedUsername';
 
 const FIELD_AT_FAULT: Partial<Record<RefusalCode, 'username' | 'birthDate'>> = {
   'username-taken': 'username',
@@ -30,6 +31,10 @@ export function ProfileSetupScreen(): ReactNode {
   const form = useForm({
     resolver: zodResolver(contracts['account.createProfile'].input),
     defaultValues: { displayName: '', username: '', birthDate: '' },
+  });
+  useSuggestedUsername(useWatch({ control: form.control, name: 'displayName' }), {
+    get: () => form.getValues('username'),
+    set: (username) => form.setValue('username', username, { shouldValidate: true }),
   });
   const photo = usePhotoChoice();
   const createProfile = useRequest('account.createProfile');

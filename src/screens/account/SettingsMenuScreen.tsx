@@ -85,6 +85,16 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'SettingsMenu'>):
         />
         <NotificationRows />
         <SettingRow
+          icon="star-outline"
+          label={t('messages.starredTitle')}
+          onPress={() => navigation.navigate('Starred', {})}
+        />
+        <SettingRow
+          icon="server-outline"
+          label={t('storage.title')}
+          onPress={() => navigation.navigate('Storage')}
+        />
+        <SettingRow
           icon="help-circle-outline"
           label={t('help.title')}
           onPress={() => navigation.navigate('Help')}

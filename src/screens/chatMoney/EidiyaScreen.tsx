@@ -13,7 +13,7 @@ import { SPACE } from '@/config/metrics';
 import { MONEY_PALETTES } from '@/config/palette';
 import { PaletteContext } from '@/config/paletteContext';
 import { useMe } from '@/hooks/account/useMe';
-import { useQuoted } from '@/hooks/chats/useQuote';
+import { useReferenced } from '@/hooks/chats/useMessage';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
 import { useRequest } from '@/hooks/useRequest';
@@ -30,7 +30,7 @@ export function EidiyaScreen({ route: { params } }: ScreenProps<'Eidiya'>): Reac
   const { userId } = useMe();
   const openEidiya = useRequest('wallet.openEidiya');
   const sender = usePerson(params.senderId);
-  const card = useQuoted(params.chatId, params.id)?.content;
+  const card = useReferenced(params.chatId, params.id)?.content;
   const known = card?.kind === 'eidiya' ? card : params.eidiya;
   // The reply can come before the card's change does.
   const [hasJustOpened, setJustOpened] = useState(false);

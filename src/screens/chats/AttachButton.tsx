@@ -2,16 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { typeOfChat } from '@domain/chats/conversation';
 import { RefusalNotice } from '@/components/RefusalNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { GiftSheet } from '@/components/wallet/GiftSheet';
+import { useChat } from '@/hooks/chats/useChat';
 import { usePeerId } from '@/hooks/chats/useDirectChat';
 import { usePick } from '@/hooks/media/usePick';
 import { BILL_ICONS } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 import { AttachTile } from './AttachTile';
+import { ContactCardSheet } from './ContactCardSheet';
 
 const PICKERS = [
   { source: 'gallery', icon: 'images', label: 'media.gallery' },
@@ -25,17 +26,19 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
   const { t } = useLocale();
   const peerId = usePeerId(chatId);
   const [isGifting, setGifting] = useState(false);
+  const [isChoosingContact, setChoosingContact] = useState(false);
   // It stays open under a picker or the gifts, because iOS shows neither while a sheet is closing.
   const pick = usePick((picked) => {
     onClose();
     navigation.navigate('SendFiles', { chatId, picked });
   });
 
-  const type = typeOfChat(chatId);
-  const leaveFor = (screen: 'PlacePicker' | 'Request' | 'Collect' | 'NewEidiya') => (): void => {
-    onClose();
-    navigation.navigate(screen, { chatId });
-  };
+  const { type, isWithSelf } = useChat(chatId);
+  const leaveFor =
+    (screen: 'PlacePicker' | 'NewPoll' | 'Request' | 'Collect' | 'NewEidiya') => (): void => {
+      onClose();
+      navigation.navigate(screen, { chatId });
+    };
 
   function pay(): void {
     onClose();
@@ -50,7 +53,15 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
           <AttachTile key={source} icon={icon} label={t(label)} onPress={() => pick.run(source)} />
         ))}
         <AttachTile icon="location" label={t('media.location')} onPress={leaveFor('PlacePicker')} />
-        {type === 'direct' && (
+        <AttachTile
+          icon="person"
+          label={t('people.card')}
+          onPress={() => setChoosingContact(true)}
+        />
+        {type === 'group' && (
+          <AttachTile icon="stats-chart" label={t('polls.poll')} onPress={leaveFor('NewPoll')} />
+        )}
+        {type === 'direct' && !isWithSelf && (
           <>
             <AttachTile icon="gift" label={t('gifts.gift')} onPress={() => setGifting(true)} />
             <AttachTile icon="wallet" label={t('bills.pay')} onPress={pay} />
@@ -68,10 +79,11 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
             onPress={leaveFor('Collect')}
           />
         )}
-        {type !== 'channel' && (
+        {type !== 'channel' && !isWithSelf && (
           <AttachTile icon="moon" label={t('eidiya.name')} onPress={leaveFor('NewEidiya')} />
         )}
       </View>
+      {isChoosingContact && <ContactCardSheet chatId={chatId} onClose={onClose} />}
       {isGifting && (
         <GiftSheet recipientId={peerId} target={{ kind: 'chat', peerId }} onClose={onClose} />
       )}

@@ -78,7 +78,7 @@ export const ChatListRow = memo(function ChatListRow({
   const { t, format } = locale;
   const chat = useChat(chatId);
   const row = useChatRow(chatId);
-  const { isMuted, isPinned } = useChatSettings(chatId);
+  const { isMuted, isPinned, isUnread } = useChatSettings(chatId);
   const { at, state, unreadCount, draft } = row;
   const showsDraft = draft !== undefined && unreadCount === 0 && chat.mayPost;
   const isMoney = !showsDraft && !chat.ended && MONEY_KINDS.includes(row.content?.kind ?? '');
@@ -130,6 +130,10 @@ export const ChatListRow = memo(function ChatListRow({
           <Icon name="notifications-off" size={15} tone="secondary" label={t('messages.muted')} />
         )}
         {isPinned && <Icon name="pin" size={15} tone="secondary" label={t('messages.pinned')} />}
+        {row.mentionsMe && <Icon name="at" size={18} tone="success" label={t('chats.mentioned')} />}
+        {isUnread && unreadCount === 0 && (
+          <Icon name="ellipse" size={16} tone="success" label={t('chats.markedUnread')} />
+        )}
         <CountBadge count={unreadCount} colour="unread" />
       </View>
     </RowCard>

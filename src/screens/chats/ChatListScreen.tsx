@@ -7,37 +7,47 @@ import { TabPage } from '@/components/TabPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { SPACE } from '@/config/metrics';
-import { useChatIds, type ChatFilter } from '@/hooks/chats/useChatList';
+import { useChatIds, useUnreadInArchive, type ChatFilter } from '@/hooks/chats/useChatList';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { CallLog } from '../calls/CallLog';
+import { ArchiveRow } from './ArchiveRow';
 import { ChatListRow } from './ChatListRow';
 import { ChatMenuSheet } from './ChatMenuSheet';
 import { DeliveryNotice } from './DeliveryNotice';
 import { NewChatSheet } from './NewChatSheet';
 import { OfflineNotice } from './OfflineNotice';
+import { SearchAllChats } from './SearchAllChats';
 
 const PLUS_SIZE = 56;
 const FILTERS = ['all', 'group', 'channel', 'calls'] as const;
 
 interface ChatsProps {
-  query: string;
   filter: ChatFilter;
   onLongPress(chatId: string): void;
 }
 
-const Chats = memo(function Chats({ query, filter, onLongPress }: ChatsProps): ReactNode {
+const Chats = memo(function Chats({ filter, onLongPress }: ChatsProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useToday();
-  const { chatIds, hasSynced } = useChatIds(query, filter);
+  const { chatIds, hasSynced } = useChatIds(filter);
+  const unreadInArchive = useUnreadInArchive();
+  const showsArchive = filter === 'all' && unreadInArchive !== null;
 
-  if (chatIds.length > 0) {
+  if (chatIds.length > 0 || showsArchive) {
+    const header = (
+      <>
+        <DeliveryNotice />
+        {showsArchive && <ArchiveRow unreadCount={unreadInArchive} />}
+      </>
+    );
     return (
       <CardList
         data={chatIds}
@@ -46,13 +56,13 @@ const Chats = memo(function Chats({ query, filter, onLongPress }: ChatsProps): R
         renderItem={({ item }) => (
           <ChatListRow chatId={item} today={today} onLongPress={onLongPress} />
         )}
-        ListHeaderComponent={DeliveryNotice}
+        ListHeaderComponent={header}
         ListFooterComponent={<View style={styles.clearOfPlus} />}
       />
     );
   }
   if (!hasSynced) return <SkeletonRows style={styles.skeleton} />;
-  if (filter !== 'all' && isBlank(query)) {
+  if (filter !== 'all') {
     const action =
       filter === 'group'
         ? {
@@ -71,14 +81,19 @@ const Chats = memo(function Chats({ query, filter, onLongPress }: ChatsProps): R
   }
   return (
     <EmptyState
-      icon={isBlank(query) ? 'chatbubbles-outline' : 'search-outline'}
-      title={t(isBlank(query) ? 'chats.emptyTitle' : 'chats.noMatches')}
-      help={t(isBlank(query) ? 'chats.emptyHelp' : 'chats.noMatchesHelp')}
+      icon="chatbubbles-outline"
+      title={t('chats.emptyTitle')}
+      help={t('people.addressBookHelp')}
       action={{
-        label: t('people.contacts'),
-        onPress: () => navigation.navigate('ContactList', { toDo: 'chat' }),
+        label: t('people.addressBook'),
+        onPress: () => navigation.navigate('AddressBook', { toDo: 'chat', isExplained: true }),
       }}
-    />
+    >
+      <Pill
+        label={t('people.contacts')}
+        onPress={() => navigation.navigate('ContactList', { toDo: 'chat' })}
+      />
+    </EmptyState>
   );
 });
 
@@ -89,6 +104,7 @@ export function ChatListScreen(): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isSearching = query !== null;
+  const foot = <View style={styles.clearOfPlus} />;
   useBackButton(() => setQuery(null), isSearching);
 
   return (
@@ -118,10 +134,12 @@ export function ChatListScreen(): ReactNode {
       />
       <OfflineNotice />
       <View style={styles.body}>
-        {filter === 'calls' ? (
-          <CallLog query={query ?? ''} foot={<View style={styles.clearOfPlus} />} />
-        ) : (
-          <Chats query={query ?? ''} filter={filter} onLongPress={setSelectedId} />
+        {filter === 'calls' && <CallLog query={query ?? ''} foot={foot} />}
+        {filter !== 'calls' && isBlank(query ?? '') && (
+          <Chats filter={filter} onLongPress={setSelectedId} />
+        )}
+        {filter !== 'calls' && isSearching && (
+          <SearchAllChats query={query} filter={filter} foot={foot} onLongPress={setSelectedId} />
         )}
         <IconButton
           look="floating"

@@ -1,23 +1,15 @@
 // What can be done with a whole chat, from its header or its row in the list.
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { MUTED_FOR_GOOD } from '@domain/chats/chatSettings';
-import { DAY_MS, HOUR_MS } from '@domain/time';
 import { Dialog } from '@/components/ui/Dialog';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChat } from '@/hooks/chats/useChat';
 import { useChatSettings } from '@/hooks/chats/useChatSettings';
-import { usePerson } from '@/hooks/people/usePerson';
-import { useNow } from '@/hooks/useClock';
+import { useChatTitle } from '@/hooks/chats/useNames';
 import { describeTimer } from '@/i18n/describeTimer';
 import { useLocale } from '@/i18n/locale';
-
-const MUTE_CHOICES = [
-  ['hours', 8 * HOUR_MS],
-  ['week', 7 * DAY_MS],
-  ['always', Infinity],
-] as const;
+import { MuteSheet } from './MuteSheet';
 
 interface Props {
   chatId: string;
@@ -30,9 +22,9 @@ interface Props {
 export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const now = useNow();
-  const { type, ended, timerSeconds, group, peerId } = useChat(chatId);
-  const name = usePerson(peerId)?.displayName ?? group?.title;
+  const chat = useChat(chatId);
+  const { type, ended, timerSeconds } = chat;
+  const name = useChatTitle(chat);
   const settings = useChatSettings(chatId);
   const [step, setStep] = useState<'menu' | 'mute' | 'clear' | 'remove'>('menu');
 
@@ -46,22 +38,7 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
     onDeleted?.();
   }
 
-  if (step === 'mute') {
-    return (
-      <Sheet title={t('messages.mute')} onClose={onClose}>
-        {MUTE_CHOICES.map(([name, durationMs]) => (
-          <SettingRow
-            key={name}
-            icon="notifications-off-outline"
-            label={t(`messages.muteFor.${name}`)}
-            onPress={closeAnd(() =>
-              settings.muteUntil(Math.min(now() + durationMs, MUTED_FOR_GOOD)),
-            )}
-          />
-        ))}
-      </Sheet>
-    );
-  }
+  if (step === 'mute') return <MuteSheet chatId={chatId} onClose={onClose} />;
   return (
     <Sheet title={name ?? t('messages.menu')} onClose={onClose}>
       {onTimer && (
@@ -72,7 +49,7 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
           onPress={onTimer}
         />
       )}
-      {onSearch && (
+      {onSearch ? (
         <>
           <SettingRow
             icon="search-outline"
@@ -85,6 +62,12 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
             onPress={closeAnd(() => navigation.navigate('SharedMedia', { chatId }))}
           />
         </>
+      ) : (
+        <SettingRow
+          icon={settings.isUnread ? 'mail-open-outline' : 'mail-unread-outline'}
+          label={t(settings.isUnread ? 'messages.markRead' : 'messages.markUnread')}
+          onPress={closeAnd(() => settings.markUnread(!settings.isUnread))}
+        />
       )}
       <SettingRow
         icon={settings.isMuted ? 'notifications-outline' : 'notifications-off-outline'}
@@ -95,6 +78,11 @@ export function ChatMenuSheet({ chatId, onSearch, onTimer, onDeleted, onClose }:
         icon="pin-outline"
         label={t(settings.isPinned ? 'messages.unpin' : 'messages.pin')}
         onPress={closeAnd(() => settings.pin(!settings.isPinned))}
+      />
+      <SettingRow
+        icon="archive-outline"
+        label={t(settings.isArchived ? 'messages.unarchive' : 'messages.archive')}
+        onPress={closeAnd(() => settings.archive(!settings.isArchived))}
       />
       <SettingRow
         isDanger

@@ -1,4 +1,4 @@
-// The composer with the reply being written, or why the member cannot write here.
+// The composer with the reply being written, the message being edited, or why the member cannot write here.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typeOfGroup } from '@domain/groups/group';
@@ -8,25 +8,30 @@ import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/config/metrics';
 import { useSuspension } from '@/hooks/account/useSuspension';
 import type { Chat } from '@/hooks/chats/useChat';
+import { useUnsentMessage } from '@/hooks/chats/useConversation';
+import { useCachedMessage } from '@/hooks/chats/useMessage';
 import { useReplyingTo, useSetReplyingTo } from '@/hooks/chats/useQuote';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 import { BlockedNotice } from './BlockedNotice';
 import { Composer } from './Composer';
+import { MessageEditor } from './MessageEditor';
 import { Quote } from './Quote';
 
-export function ConversationFoot({
-  chat,
-  isBlocked,
-}: {
+interface Props {
   chat: Chat;
   isBlocked: boolean;
-}): ReactNode {
+  editedId: string | null;
+}
+
+export function ConversationFoot({ chat, isBlocked, editedId }: Props): ReactNode {
   const { t } = useLocale();
   const replyToId = useReplyingTo(chat.id);
   const replyTo = useSetReplyingTo(chat.id);
   const peer = usePerson(chat.peerId);
   const suspension = useSuspension();
+  const unsent = useUnsentMessage(editedId);
+  const edited = useCachedMessage(chat.id, editedId) ?? unsent;
 
   if (peer?.isDeleted)
     return <Notice isInset icon="person-remove-outline" text={t('refusals.account-deleted')} />;
@@ -40,8 +45,15 @@ export function ConversationFoot({
       />
     );
   if (!chat.mayPost)
-    return <Notice isInset icon="megaphone-outline" text={t('groups.onlyAdminsPost')} />;
+    return (
+      <Notice
+        isInset
+        icon="megaphone-outline"
+        text={t(chat.type === 'channel' ? 'groups.onlyAdminsPost' : 'groups.onlyAdminsWriteHere')}
+      />
+    );
   if (suspension) return <SuspensionNotice isInset />;
+  if (edited) return <MessageEditor key={edited.id} message={edited} />;
   return (
     <>
       {replyToId !== undefined && (

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isChatWithSelf } from '@domain/chats/conversation';
 import { typeOfGroup } from '@domain/groups/group';
 import { ChatAvatar, ChatName } from '@/components/chats/ChatIdentity';
 import { Blue } from '@/components/ui/Blue';
@@ -11,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import type { Chat } from '@/hooks/chats/useChat';
+import { useChatTitle } from '@/hooks/chats/useNames';
 import { usePresenceLine } from '@/hooks/chats/usePeerPresence';
-import { useOpenProfile } from '@/hooks/people/useOpenProfile';
 import { usePerson } from '@/hooks/people/usePerson';
 import { handleOf, isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
@@ -36,6 +37,7 @@ function PeerLine({ peerId, isTyping }: { peerId: string; isTyping: boolean }): 
 function GroupLine({ chat: { id, group, ended }, typistId }: Omit<Props, 'onSearch'>): ReactNode {
   const { t } = useLocale();
   const typist = usePerson(typistId);
+  if (isChatWithSelf(id)) return t('chats.onlyYou');
   if (typist) return t('messages.isTyping', { name: isolate(typist.displayName) });
   return group && !ended && t(`groups.${typeOfGroup(id)}.size`, { count: group.memberCount });
 }
@@ -45,17 +47,17 @@ export function ConversationHeader({ chat, typistId, onSearch }: Props): ReactNo
   const { t } = useLocale();
   const { id: chatId, peerId } = chat;
   const peer = usePerson(peerId);
-  const openProfile = useOpenProfile();
-  const maySetTimer = (peerId !== null || chat.isAdmin) && !peer?.isDeleted;
+  const name = useChatTitle(chat);
+  const maySetTimer = chat.mayChange && !peer?.isDeleted;
   const [open, setOpen] = useState<'timer' | 'menu' | null>(null);
   const close = (): void => setOpen(null);
   const showDetails = (): void =>
-    peerId ? openProfile(peerId) : navigation.navigate('GroupInfo', { chatId });
+    navigation.navigate(chat.type === 'direct' ? 'ChatInfo' : 'GroupInfo', { chatId });
 
   return (
     <>
       <Touchable
-        aria-label={t('people.moreAbout', { name: peer?.displayName ?? chat.group?.title ?? '' })}
+        aria-label={t('people.moreAbout', { name: name ?? '' })}
         onPress={showDetails}
         style={styles.header}
       >

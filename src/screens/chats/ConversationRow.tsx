@@ -11,10 +11,14 @@ import type { MessageRow } from '@/services/chats/messageRows';
 import { useConversationControls } from './conversationContext';
 import { MessageBubble } from './MessageBubble';
 import { NoticeWords } from './NoticeWords';
+import { TickBox } from './TickBox';
 
 interface Props extends MessageRow {
   today: Instant;
-  isWashed: boolean;
+  /** The row's message, or the one of its album, that is lit up. */
+  washedId: string | undefined;
+  /** Undefined unless several are being selected. */
+  isTicked: boolean | undefined;
 }
 
 function CentredPill({ children }: PropsWithChildren): ReactNode {
@@ -45,7 +49,9 @@ export const ConversationRow = memo(function ConversationRow(row: Props): ReactN
           <NoticeWords chatId={chatId} actorId={senderId} notice={content} />
         </CentredPill>
       ) : (
-        <MessageBubble {...row} />
+        <MessageBubble {...row}>
+          {row.isTicked !== undefined && <TickBox {...row} isTicked={row.isTicked} />}
+        </MessageBubble>
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 // One message. Holding it opens the toolbar, and pulling it replies.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { isMoneyCard, isSaid, wordsOf } from '@domain/chats/content';
+import { hasFile, isMoneyCard, isSaid, wordsOf } from '@domain/chats/content';
 import { ProfileLink } from '@/components/people/ProfileLink';
 import { Bubble } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
@@ -10,18 +10,20 @@ import { SPACE } from '@/config/metrics';
 import { INK, type Tone } from '@/config/palette';
 import { useSetReplyingTo } from '@/hooks/chats/useQuote';
 import { useIsFromStranger } from '@/hooks/media/useCover';
-import { describeTimer } from '@/i18n/describeTimer';
 import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import type { IconName } from '@/types/icon';
 import { MoneyBubble } from '../chatMoney/MoneyBubble';
 import { MoneyContent } from '../chatMoney/MoneyContent';
+import { AutoDownload } from '../media/AutoDownload';
+import { PollBody } from '../polls/PollBody';
+import { AlbumBody } from './AlbumBody';
+import { BubbleFoot } from './BubbleFoot';
 import { useConversationControls } from './conversationContext';
 import { FailureActions } from './FailureActions';
 import { MessageContent } from './MessageContent';
 import { AuthorName, Quote } from './Quote';
 import { ReactionChips } from './ReactionChips';
-import { StateIcon } from './StateIcon';
 import { SwipeToReply } from './SwipeToReply';
 
 function Remark({ icon, text, tone }: { icon: IconName; text: string; tone: Tone }): ReactNode {
@@ -46,12 +48,51 @@ function Shape({
   );
 }
 
-export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNode {
-  const { t, format } = useLocale();
+type Props = PropsWithChildren<MessageRow & { washedId: string | undefined }>;
+
+function Body(row: Props): ReactNode {
+  const { chatId, select } = useConversationControls();
+  const { id, content, isMine } = row;
+  const isFromStranger = useIsFromStranger(chatId, row.senderId);
+
+  if (isMoneyCard(content)) return <MoneyContent card={content} row={row} />;
+  if (content.kind === 'poll') return <PollBody poll={content} row={row} />;
+  return (
+    <>
+      {row.album ? (
+        <AlbumBody album={row.album} washedId={row.washedId} isFromStranger={isFromStranger} />
+      ) : (
+        <MessageContent
+          chatId={chatId}
+          messageId={id}
+          content={content}
+          isMine={isMine}
+          isFromStranger={isFromStranger}
+          onLongPress={() => select(id)}
+        />
+      )}
+      {!isMine &&
+        !isFromStranger &&
+        (row.album ?? [row]).map(
+          (one) =>
+            hasFile(one.content) && (
+              <AutoDownload
+                key={one.id}
+                content={one.content}
+                messageRef={{ conversationId: chatId, messageId: one.id }}
+              />
+            ),
+        )}
+    </>
+  );
+}
+
+/** The children lie over it. */
+export function MessageBubble(row: Props): ReactNode {
+  const { t } = useLocale();
   const { chatId, namesSenders, mayReply, select } = useConversationControls();
   const replyTo = useSetReplyingTo(chatId);
-  const { id, content, isMine, state, timerSeconds } = row;
-  const isFromStranger = useIsFromStranger(chatId, row.senderId);
+  const { id, content, isMine, state } = row;
   const quiet = isMine ? 'secondary' : 'onBlue';
   const canBeAnswered = mayReply && isSaid(content) && state !== 'queued' && state !== 'failed';
   const onLongPress = (): void => select(id);
@@ -62,7 +103,7 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
         testID="message"
         accessible={false}
         onLongPress={onLongPress}
-        style={[styles.row, row.isWashed && styles.washed]}
+        style={[styles.row, row.washedId !== undefined && styles.washed]}
       >
         <Shape content={content} isMine={isMine}>
           {namesSenders && !isMine && !row.joinsRun && (
@@ -79,43 +120,25 @@ export function MessageBubble(row: MessageRow & { isWashed: boolean }): ReactNod
             <Quote messageId={row.replyToId} isOnBlue={!isMine} onLongPress={onLongPress} />
           )}
           {content.kind === 'deleted' && (
-            <Remark icon="ban" text={t('messages.deleted')} tone={quiet} />
+            <Remark
+              icon="ban"
+              text={t(content.byAdmin ? 'messages.deletedByAdmin' : 'messages.deleted')}
+              tone={quiet}
+            />
           )}
           {content.kind === 'unsupported' && (
             <Remark icon="arrow-up-circle" text={t('refusals.unsupported')} tone={quiet} />
           )}
-          {isMoneyCard(content) ? (
-            <MoneyContent card={content} row={row} />
-          ) : (
-            <MessageContent
-              chatId={chatId}
-              messageId={id}
-              content={content}
-              isMine={isMine}
-              isFromStranger={isFromStranger}
-              onLongPress={onLongPress}
-            />
-          )}
-          <View style={styles.foot}>
-            {timerSeconds && (
-              <Icon
-                name="timer-outline"
-                size={13}
-                tone={quiet}
-                label={t('messages.disappears', { timer: describeTimer(timerSeconds, t) })}
-              />
-            )}
-            <Text variant="caption" tone={quiet}>
-              {format.time(row.at)}
-            </Text>
-            {state && <StateIcon state={state} />}
-          </View>
+          <Body {...row} />
+          <BubbleFoot row={row} tone={quiet} />
         </Shape>
-        {isSaid(content) && <ReactionChips {...row} />}
+        {isSaid(content) &&
+          (row.album ?? [row]).map((one, position) => <ReactionChips key={position} {...one} />)}
         {row.failure && (
           <FailureActions messageId={id} failure={row.failure} words={wordsOf(content)} />
         )}
       </Pressable>
+      {row.children}
     </SwipeToReply>
   );
 }
@@ -130,5 +153,4 @@ const styles = StyleSheet.create({
   washed: { backgroundColor: INK.accentLine },
   remark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   remarkText: { flexShrink: 1 },
-  foot: { flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'center', gap: SPACE.tight },
 });

@@ -1,9 +1,7 @@
 // What is inside a bubble, by the kind of message.
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Content } from '@domain/chats/content';
 import type { MoneyCard } from '@domain/wallet/cards';
-import { LongText } from '@/components/LongText';
 import { GiftCard } from '@/components/wallet/GiftCard';
 import { CallBody } from '../calls/CallBody';
 import { DocumentBody } from '../media/DocumentBody';
@@ -11,8 +9,8 @@ import { LocationBody } from '../media/LocationBody';
 import { PictureBody } from '../media/PictureBody';
 import { VoiceBody } from '../media/VoiceBody';
 import { CardBody } from './CardBody';
-
-const OPENING = { characters: 700, lines: 16 };
+import { ContactBody } from './ContactBody';
+import { MessageText } from './MessageText';
 
 interface Props {
   chatId: string;
@@ -33,18 +31,12 @@ export function MessageContent({
   onLongPress,
 }: Props): ReactNode {
   const body = { messageRef: { conversationId: chatId, messageId }, isMine, onLongPress };
-  const words = 'text' in content && content.text !== '' && (
-    <LongText
-      {...OPENING}
-      text={content.text}
-      tone={isMine ? 'text' : 'onBlue'}
-      style={styles.words}
-    />
-  );
+  const words = 'text' in content && <MessageText text={content.text} isMine={isMine} />;
   switch (content.kind) {
     case 'deleted':
     case 'expired':
     case 'notice':
+    case 'poll':
     case 'unsupported':
       return null;
     case 'call':
@@ -58,6 +50,8 @@ export function MessageContent({
           {words}
         </>
       );
+    case 'contact':
+      return <ContactBody {...body} content={content} />;
     case 'gift':
       return <GiftCard gift={content.gift} isMine={isMine} onLongPress={onLongPress} />;
     case 'text':
@@ -77,7 +71,3 @@ export function MessageContent({
       return <VoiceBody {...body} content={content} />;
   }
 }
-
-const styles = StyleSheet.create({
-  words: { alignSelf: 'stretch', overflow: 'hidden' },
-});

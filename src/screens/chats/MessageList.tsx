@@ -11,6 +11,7 @@ import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { ConversationRow } from './ConversationRow';
 import { GapHint } from './GapHint';
+import { messageIdsOf } from './messageIdsOf';
 import { TypingBubble } from './TypingBubble';
 import { useListKey } from './useListKey';
 import { useStableRows } from './useStableRows';
@@ -26,6 +27,8 @@ const STAY_IN_PLACE = { startRenderingFromBottom: true };
 
 export interface Emphasis {
   selectedId: string | undefined;
+  /** Null unless several are being selected. */
+  tickedIds: string[] | null;
   /** The list jumps to this one. */
   spotlitId: string | undefined;
   isSomeoneTyping: boolean;
@@ -36,11 +39,11 @@ interface Props extends Emphasis, Omit<Conversation, 'isCatchingUp'> {
 }
 
 const idOf = ({ id }: MessageRow): string => id;
-const typeOf = ({ content, state }: MessageRow): string =>
-  `${state === null ? 'received' : 'my'} ${content.kind}`;
+const typeOf = ({ album, content, state }: MessageRow): string =>
+  `${state === null ? 'received' : 'my'} ${album ? 'album' : content.kind}`;
 
 function OpenedList(props: Props): ReactNode {
-  const { rows, hasOlder, hasNewer, selectedId, spotlitId, isSomeoneTyping, markSeen } = props;
+  const { rows, hasOlder, hasNewer, selectedId, tickedIds, spotlitId, markSeen } = props;
   const { t } = useLocale();
   const today = useToday();
   const list = useRef<FlashListRef<MessageRow>>(null);
@@ -49,7 +52,7 @@ function OpenedList(props: Props): ReactNode {
   const [isAway, setAway] = useState(false);
   const { stableRows, isOpening, onLoad } = useStableRows(rows);
   const [opensAt] = useState(() =>
-    rows.findIndex((row) => (spotlitId ? row.id === spotlitId : row.startsUnread)),
+    rows.findIndex((row) => (spotlitId ? messageIdsOf(row).includes(spotlitId) : row.startsUnread)),
   );
 
   // Sending brings the member down to what they sent, from wherever they had scrolled.
@@ -89,9 +92,14 @@ function OpenedList(props: Props): ReactNode {
 
   const renderRow = useCallback(
     ({ item }: { item: MessageRow }) => (
-      <ConversationRow {...item} today={today} isWashed={item.id === washedId} />
+      <ConversationRow
+        {...item}
+        today={today}
+        washedId={messageIdsOf(item).find((id) => id === washedId)}
+        isTicked={tickedIds?.includes(item.id)}
+      />
     ),
-    [today, washedId],
+    [today, washedId, tickedIds],
   );
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -110,7 +118,7 @@ function OpenedList(props: Props): ReactNode {
     else list.current?.scrollToEnd({ animated: false });
   }
 
-  const typing = isSomeoneTyping ? <TypingBubble onLayout={stayAtEnd} /> : null;
+  const typing = props.isSomeoneTyping ? <TypingBubble onLayout={stayAtEnd} /> : null;
 
   return (
     <View onLayout={stayAtEnd} style={styles.frame}>

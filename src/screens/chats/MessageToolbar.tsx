@@ -1,25 +1,22 @@
 // What can be done with the selected message. It docks above the composer.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { isSaid, isWrittenByPhones, wordsOf } from '@domain/chats/content';
+import { View } from 'react-native';
+import { isForwardable, isSaid, wordsOf } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
-import { EMOJI } from '@domain/chats/reactions';
 import { SendToChatsSheet } from '@/components/chats/SendToChatsSheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Dock } from '@/components/ui/Dock';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { CORNER } from '@/config/metrics';
-import { INK } from '@/config/palette';
 import { useMe } from '@/hooks/account/useMe';
+import { useEdit } from '@/hooks/chats/useMessageActions';
 import { useSetReplyingTo } from '@/hooks/chats/useQuote';
-import { useReactions } from '@/hooks/chats/useReactions';
 import { useCopy } from '@/hooks/useCopy';
 import { useLocale } from '@/i18n/locale';
 import { useConversationControls } from './conversationContext';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
+import { MessageMenuSheet } from './MessageMenuSheet';
+import { ReactionChoice } from './ReactionChoice';
 import { Tool, toolStyles } from './Tool';
 
 export function MessageToolbar({
@@ -31,12 +28,12 @@ export function MessageToolbar({
 }): ReactNode {
   const { t } = useLocale();
   const { id, content, senderId } = message;
-  const { chatId, mayReact, mayReply } = useConversationControls();
+  const { chatId, mayReact, mayReply, edit } = useConversationControls();
   const isMine = senderId === useMe().userId;
-  const { mine, toggle } = useReactions(chatId, id);
+  const { mayEdit } = useEdit(message);
   const replyTo = useSetReplyingTo(chatId);
   const copy = useCopy();
-  const [open, setOpen] = useState<'forward' | 'delete' | 'report' | null>(null);
+  const [open, setOpen] = useState<'forward' | 'delete' | 'report' | 'more' | null>(null);
 
   const closeAnd = (act: () => void) => (): void => {
     onClose();
@@ -46,24 +43,7 @@ export function MessageToolbar({
   return (
     <>
       <Dock label={t('messages.actions')} onClose={onClose}>
-        <View style={toolStyles.row}>
-          {mayReact &&
-            isSaid(content) &&
-            EMOJI.map((emoji) => (
-              <Touchable
-                key={emoji}
-                role="checkbox"
-                aria-checked={emoji === mine}
-                aria-label={t('messages.reactWith', { emoji })}
-                onPress={closeAnd(() => toggle(emoji))}
-                style={[toolStyles.tool, emoji === mine && styles.chosen]}
-              >
-                <Text variant="digit" align="center" allowFontScaling={false}>
-                  {emoji}
-                </Text>
-              </Touchable>
-            ))}
-        </View>
+        {mayReact && isSaid(content) && <ReactionChoice message={message} onChosen={onClose} />}
         <View style={toolStyles.row}>
           {mayReply && isSaid(content) && (
             <Tool
@@ -72,7 +52,14 @@ export function MessageToolbar({
               onPress={closeAnd(() => replyTo(id))}
             />
           )}
-          {isWrittenByPhones(content) && (
+          {isMine && mayReply && mayEdit && (
+            <Tool
+              icon="create-outline"
+              label={t('messages.edit')}
+              onPress={closeAnd(() => edit(id))}
+            />
+          )}
+          {isForwardable(content) && (
             <Tool
               icon="arrow-redo-outline"
               label={t('messages.forward')}
@@ -100,13 +87,19 @@ export function MessageToolbar({
               onPress={() => setOpen('report')}
             />
           )}
+          <Tool
+            icon="ellipsis-horizontal"
+            label={t('messages.more')}
+            onPress={() => setOpen('more')}
+          />
           <IconButton icon="close-circle" label={t('common.close')} onPress={onClose} />
         </View>
       </Dock>
-      {open === 'forward' && isWrittenByPhones(content) && (
+      {open === 'forward' && isForwardable(content) && (
         <SendToChatsSheet content={content} isForwarded onClose={onClose} />
       )}
-      {open === 'delete' && <DeleteMessageDialog message={message} onClose={onClose} />}
+      {open === 'delete' && <DeleteMessageDialog messages={[message]} onClose={onClose} />}
+      {open === 'more' && <MessageMenuSheet message={message} onClose={onClose} />}
       {open === 'report' && (
         <ReportSheet
           target={{ type: 'message', conversationId: chatId, id }}
@@ -117,7 +110,3 @@ export function MessageToolbar({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chosen: { borderRadius: CORNER.round, backgroundColor: INK.accentLine },
-});

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
+import { useMe } from '@/hooks/account/useMe';
 import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSortedContacts } from '@/hooks/people/useContactSearch';
 import { useLocale } from '@/i18n/locale';
@@ -20,6 +21,7 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
   const { navigate } = useNavigation();
   const { t } = useLocale();
   const openChatWith = useOpenChatWith();
+  const { userId } = useMe();
   const contacts = useScreenfulFirst(useSortedContacts().slice(0, MAX_CONTACTS_SHOWN));
 
   const closeAnd = (go: () => void) => (): void => {
@@ -29,9 +31,11 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
 
   const starts: [IconName, string, () => void][] = [
     ['chatbubble', t('chats.newChat'), () => navigate('ContactList', { toDo: 'chat' })],
+    ['phone-portrait', t('people.addressBook'), () => navigate('AddressBook', { toDo: 'chat' })],
     ['people', t('groups.group.new'), () => navigate('NewGroup', { type: 'group' })],
     ['megaphone', t('groups.channel.new'), () => navigate('NewGroup', { type: 'channel' })],
     ['link', t('groups.find'), () => navigate('FindChannels')],
+    ['bookmark', t('chats.withSelf'), () => openChatWith(userId)],
   ];
 
   return (

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
+import { useReferenced } from '@/hooks/chats/useMessage';
 import { useAuthorName } from '@/hooks/chats/useNames';
-import { useQuoted } from '@/hooks/chats/useQuote';
 import { describeContent } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 import { useConversationControls } from './conversationContext';
@@ -25,7 +25,7 @@ export function AuthorName({ senderId }: Pick<Message, 'senderId'>): ReactNode {
 export function Quote({ messageId, isOnBlue, onLongPress }: Props): ReactNode {
   const locale = useLocale();
   const { chatId, jumpTo } = useConversationControls();
-  const quoted = useQuoted(chatId, messageId);
+  const quoted = useReferenced(chatId, messageId);
   const absence = quoted === null ? 'messages.quoteGone' : 'messages.quoteUnknown';
 
   return (

@@ -17,6 +17,8 @@ import { useLocale } from '@/i18n/locale';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { useConversationControls } from './conversationContext';
 
+const MAX_CHIPS = 8;
+
 function Reactor({ userId, emoji }: Reaction): ReactNode {
   const person = usePerson(userId);
   return (
@@ -42,7 +44,11 @@ export function ReactionChips({ id, reactions, isMine }: MessageRow): ReactNode 
   const { chatId, mayReact } = useConversationControls();
   const { totals, mine, toggle } = useReactions(chatId, id, reactions);
   const [isListing, setListing] = useState(false);
-  const shown = Object.keys(totals);
+  const all = Object.keys(totals);
+  const commonest = [...all]
+    .sort((one, other) => (totals[other] ?? 0) - (totals[one] ?? 0))
+    .slice(0, MAX_CHIPS);
+  const shown = all.filter((emoji) => emoji === mine || commonest.includes(emoji));
   if (shown.length === 0) return null;
 
   return (

@@ -39,7 +39,15 @@ function SharedItem({ id, conversationId, senderId, content }: Message): ReactNo
     );
   }
   if (content.kind !== 'image' && content.kind !== 'video') return null;
-  if (uncover) return <Cover kind={content.kind} onPress={uncover} style={styles.tile} />;
+  if (uncover)
+    return (
+      <Cover
+        kind={content.kind}
+        isFromStranger={isFromStranger}
+        onPress={uncover}
+        style={styles.tile}
+      />
+    );
   return (
     <Touchable
       testID="shared-tile"

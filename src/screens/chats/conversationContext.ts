@@ -1,6 +1,6 @@
 // What every row of an open conversation can ask of the screen around it.
 import { createContext, use } from 'react';
-import type { Message } from '@domain/chats/message';
+import type { Position } from '@domain/chats/message';
 import type { BillAnswer } from '../chatMoney/BillPrompt';
 
 export interface ConversationControls {
@@ -9,7 +9,10 @@ export interface ConversationControls {
   mayReply: boolean;
   mayReact: boolean;
   select(messageId: string): void;
-  jumpTo(message: Message): void;
+  /** Null ends the selecting of several. */
+  setTickedIds(change: (tickedIds: string[] | null) => string[] | null): void;
+  edit(messageId: string | null): void;
+  jumpTo(message: Position): void;
   answerBill(answer: BillAnswer): void;
 }
 

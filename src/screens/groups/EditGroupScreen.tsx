@@ -1,4 +1,4 @@
-// An admin changes the name or the photo.
+// An admin changes the name, description or photo.
 import type { ReactNode } from 'react';
 import { SubPage } from '@/components/SubPage';
 import { useChat } from '@/hooks/chats/useChat';

@@ -1,6 +1,6 @@
-// The name and photo of a group or a channel, new or not.
+// The name, description and photo of a group or a channel, new or not.
 import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { parseTitle, typeOfGroup, type Group } from '@domain/groups/group';
+import { parseDescription, parseTitle, typeOfGroup, type Group } from '@domain/groups/group';
 import type { Result } from '@domain/result';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { PhotoField } from '@/components/media/PhotoField';
@@ -13,7 +13,7 @@ import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/i18n/locale';
 
-type Fields = Pick<Group, 'title' | 'photoKey'>;
+type Fields = Pick<Group, 'title' | 'description' | 'photoKey'>;
 
 interface Props extends PropsWithChildren {
   groupId: string;
@@ -27,20 +27,22 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
   const { t } = useLocale();
   const type = typeOfGroup(groupId);
   const [title, setTitle] = useState(initial.title);
+  const [description, setDescription] = useState(initial.description);
   const photo = usePhotoChoice(initial.photoKey);
   const [isSaved, setSaved] = useState(false);
   const save = useAction(
     async () => {
-      const parsed = parseTitle(title);
-      return parsed.ok
-        ? photo.withKey((photoKey) => on.save({ title: parsed.value, photoKey }))
-        : parsed;
+      const refusal = [parseTitle(title), parseDescription(description)].find(({ ok }) => !ok);
+      return refusal ?? photo.withKey((photoKey) => on.save({ title, description, photoKey }));
     },
     { success: () => setSaved(true) },
   );
   const isAboutTitle = save.refusal?.reason.startsWith('title-');
+  const isAboutDescription = save.refusal?.reason === 'description-too-long';
+  const isChanged =
+    title !== initial.title || description !== initial.description || photo.isChanged;
 
-  // Leaves one render later, once the PIN record knows that nothing is unsaved.
+  // Leaves one render later, once the navigator knows that nothing is unsaved.
   const leave = useEffectEvent(on.onSaved);
   useEffect(() => {
     if (isSaved) leave();
@@ -48,7 +50,7 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
 
   return (
     <Scroller layout="form">
-      <DiscardGuard hasTyping={(title !== initial.title || photo.isChanged) && !isSaved} />
+      <DiscardGuard hasTyping={isChanged && !isSaved} />
       <Card>
         <PhotoField
           photo={photo}
@@ -66,9 +68,19 @@ export function GroupForm({ groupId, initial, buttonLabel, children, ...on }: Pr
           }}
           error={isAboutTitle ? save.error : null}
         />
+        <Field
+          multiline
+          label={t('groups.description')}
+          value={description}
+          onChangeText={(typed) => {
+            setDescription(typed);
+            save.reset();
+          }}
+          error={isAboutDescription ? save.error : null}
+        />
       </Card>
       {children}
-      <ErrorLine>{isAboutTitle ? null : save.error}</ErrorLine>
+      <ErrorLine>{isAboutTitle || isAboutDescription ? null : save.error}</ErrorLine>
       <Button label={save.buttonLabel(buttonLabel)} isBusy={save.isBusy} onPress={save.run} />
     </Scroller>
   );

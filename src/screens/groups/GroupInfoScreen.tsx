@@ -13,9 +13,11 @@ import type { Chat } from '@/hooks/chats/useChat';
 import { useLiveGroup } from '@/hooks/groups/useGroups';
 import { useAction } from '@/hooks/useAction';
 import { useRequest } from '@/hooks/useRequest';
+import { useToaster } from '@/hooks/useToasts';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { ChatShortcuts } from '../chats/ChatShortcuts';
 import { GroupPortrait } from './GroupPortrait';
 import { InviteLinkCard } from './InviteLinkCard';
 import { Roster } from './Roster';
@@ -62,6 +64,26 @@ function WaysOut({ chat: { id: groupId, group, role } }: { chat: Chat }): ReactN
   );
 }
 
+function WhoWritesRow({
+  groupId,
+  onlyAdminsWrite,
+}: {
+  groupId: string;
+  onlyAdminsWrite: boolean;
+}): ReactNode {
+  const { t } = useLocale();
+  const change = useAction(useRequest('groups.setWhoWrites'), { refusal: useToaster().explain });
+  return (
+    <SettingRow
+      icon="megaphone-outline"
+      label={t('groups.onlyAdminsWrite')}
+      isOn={onlyAdminsWrite}
+      isBusy={change.isBusy}
+      onPress={() => change.run({ groupId, onlyAdminsWrite: !onlyAdminsWrite })}
+    />
+  );
+}
+
 export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>): ReactNode {
   const { chatId } = route.params;
   const { t } = useLocale();
@@ -74,6 +96,7 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
       <Scroller layout="rows">
         {group ? <GroupPortrait card={{ ...group, id: chatId }} /> : <SkeletonRows count={1} />}
         {ended && <Notice icon="exit-outline" text={t(`groups.${type}.${ended}`)} />}
+        <ChatShortcuts chat={chat} />
         {group && !ended && <InviteLinkCard {...group} groupId={chatId} mayReset={isAdmin} />}
         {isAdmin && (
           <SettingRow
@@ -82,11 +105,9 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
             onPress={() => navigation.navigate('EditGroup', { chatId })}
           />
         )}
-        <SettingRow
-          icon="images-outline"
-          label={t('groups.sharedMedia')}
-          onPress={() => navigation.navigate('SharedMedia', { chatId })}
-        />
+        {isAdmin && group && type === 'group' && (
+          <WhoWritesRow groupId={chatId} onlyAdminsWrite={group.onlyAdminsWrite} />
+        )}
         {!ended && (type === 'group' || isAdmin) && <Roster chat={chat} />}
         {!ended && <WaysOut chat={chat} />}
       </Scroller>

@@ -1,6 +1,9 @@
 // What an invite leads to, or why it leads nowhere.
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { typeOfGroup } from '@domain/groups/group';
 import { isTransient } from '@domain/result';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
@@ -10,6 +13,7 @@ import { useLocale } from '@/i18n/locale';
 import { JoinCard } from './JoinCard';
 
 export function InvitePreview({ code }: { code: string }): ReactNode {
+  const navigation = useNavigation();
   const { t, explain } = useLocale();
   const { result: preview, refresh } = useActionAnswer(
     'groups.previewInvite',
@@ -22,6 +26,13 @@ export function InvitePreview({ code }: { code: string }): ReactNode {
       {preview?.ok && (
         <Card>
           <JoinCard card={preview.value} invite={code} />
+          {typeOfGroup(preview.value.id) === 'channel' && (
+            <Button
+              look="secondary"
+              label={t('groups.readFirst')}
+              onPress={() => navigation.navigate('ChannelPreview', { card: preview.value })}
+            />
+          )}
         </Card>
       )}
       {!preview && <Spinner />}

@@ -26,7 +26,7 @@ export function NewGroupScreen({ navigation, route }: ScreenProps<'NewGroup'>): 
     <SubPage title={t(`groups.${type}.new`)}>
       <GroupForm
         groupId={groupId}
-        initial={{ title: '', photoKey: null }}
+        initial={{ title: '', description: '', photoKey: null }}
         buttonLabel={t(`groups.${type}.create`)}
         save={async (fields) => {
           const created = await create({ ...fields, groupId, userIds });

@@ -1,4 +1,4 @@
-// Stands in for a stranger's photo or video until it is tapped.
+// Stands in for a photo or a video until it is tapped: a stranger's, or one that would use mobile data.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -8,18 +8,28 @@ import { SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
 
-export function Cover({
-  kind,
-  style,
-  ...press
-}: TouchableProps & { kind: 'image' | 'video' }): ReactNode {
+interface Props extends TouchableProps {
+  kind: 'image' | 'video';
+  isFromStranger?: boolean;
+  /** There is no room for words. */
+  isSmall?: boolean;
+}
+
+export function Cover({ kind, isFromStranger, isSmall, style, ...press }: Props): ReactNode {
   const { t } = useLocale();
+  const label = t(isFromStranger ? `privacy.uncover.${kind}` : 'storage.tapToDownload');
   return (
-    <Touchable {...press} style={[style, styles.cover]}>
-      <Icon name="eye-off-outline" size={30} tone="onBlue" />
-      <Text variant="label" tone="onBlue" align="center">
-        {t(`privacy.uncover.${kind}`)}
-      </Text>
+    <Touchable {...press} aria-label={label} style={[style, styles.cover]}>
+      <Icon
+        name={isFromStranger ? 'eye-off-outline' : 'arrow-down-circle-outline'}
+        size={30}
+        tone="onBlue"
+      />
+      {!isSmall && (
+        <Text variant="label" tone="onBlue" align="center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

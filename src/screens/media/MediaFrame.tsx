@@ -33,5 +33,5 @@ export function MediaFrame({ title, button, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  button: { minWidth: MIN_TARGET },
+  button: { minWidth: MIN_TARGET, flexDirection: 'row', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit/math';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { Icon } from '@/components/ui/Icon';
@@ -17,52 +17,67 @@ import { BODY_WIDTH, type BodyProps } from './bubbleProps';
 import { CancelUploadButton } from './CancelUploadButton';
 import { Cover } from './Cover';
 
-/** The children are its caption. */
-export function PictureBody(props: PropsWithChildren<BodyProps<'image' | 'video'>>): ReactNode {
-  const { content, messageRef, onLongPress, children } = props;
+interface TileProps extends BodyProps<'image' | 'video'> {
+  isSmall?: boolean;
+  style: ViewProps['style'];
+}
+
+export function PictureTile(props: TileProps): ReactNode {
+  const { content, messageRef, isFromStranger, isSmall, onLongPress, style } = props;
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const upload = useUpload(messageRef.messageId, content.mediaKey);
-  const uncover = useUncover(content.mediaKey, messageRef, props.isFromStranger);
+  const uncover = useUncover(content.mediaKey, messageRef, isFromStranger);
   const isVideo = content.kind === 'video';
-  const aspectRatio = clamp(content.width / content.height || 1, 0.7, 2);
+  return (
+    <View style={[styles.frame, style]}>
+      {uncover ? (
+        <Cover
+          kind={content.kind}
+          isFromStranger={isFromStranger}
+          isSmall={isSmall}
+          onPress={uncover}
+          onLongPress={onLongPress}
+          style={[StyleSheet.absoluteFill, styles.picture]}
+        />
+      ) : (
+        <Touchable
+          aria-label={t(isVideo ? 'media.video' : 'media.photo')}
+          onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
+          onLongPress={onLongPress}
+          style={[StyleSheet.absoluteFill, styles.picture]}
+        >
+          {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
+          <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
+          {isVideo && !upload && <ProgressCircle icon="play" />}
+          {isVideo && !isSmall && (
+            <View style={styles.facts}>
+              {[
+                format.minutesAndSeconds(content.durationMs),
+                format.fileSize(content.sizeBytes),
+              ].map((fact) => (
+                <Text key={fact} variant="caption" tone="onBlue" style={styles.fact}>
+                  {fact}
+                </Text>
+              ))}
+            </View>
+          )}
+        </Touchable>
+      )}
+      {upload && <CancelUploadButton {...upload} />}
+    </View>
+  );
+}
 
+/** The children are its caption. */
+export function PictureBody({
+  children,
+  ...picture
+}: PropsWithChildren<BodyProps<'image' | 'video'>>): ReactNode {
+  const { width, height } = picture.content;
   return (
     <View style={styles.body}>
-      <View style={[styles.frame, { aspectRatio }]}>
-        {uncover ? (
-          <Cover
-            kind={content.kind}
-            onPress={uncover}
-            onLongPress={onLongPress}
-            style={[StyleSheet.absoluteFill, styles.picture]}
-          />
-        ) : (
-          <Touchable
-            aria-label={t(isVideo ? 'media.video' : 'media.photo')}
-            onPress={() => navigation.navigate('MediaViewer', { content, messageRef })}
-            onLongPress={onLongPress}
-            style={[StyleSheet.absoluteFill, styles.picture]}
-          >
-            {!isVideo && <Icon name="image-outline" size={36} tone="onBlue" />}
-            <StoredImage mediaKey={content.mediaKey} messageRef={messageRef} />
-            {isVideo && !upload && <ProgressCircle icon="play" />}
-            {isVideo && (
-              <View style={styles.facts}>
-                {[
-                  format.minutesAndSeconds(content.durationMs),
-                  format.fileSize(content.sizeBytes),
-                ].map((fact) => (
-                  <Text key={fact} variant="caption" tone="onBlue" style={styles.fact}>
-                    {fact}
-                  </Text>
-                ))}
-              </View>
-            )}
-          </Touchable>
-        )}
-        {upload && <CancelUploadButton {...upload} />}
-      </View>
+      <PictureTile {...picture} style={{ aspectRatio: clamp(width / height || 1, 0.7, 2) }} />
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-// Shows what was picked before it is sent, and takes a caption for each.
+// Shows what was picked before it is sent, and takes a caption and a crop for each.
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import { leftToRight } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { PickedFile } from '@/types/media';
 import type { ScreenProps } from '@/types/routes';
+import { CropEditor } from './CropEditor';
 import { PickedStrip } from './PickedStrip';
 import { MediaFrame } from './MediaFrame';
 import { VideoPane } from './VideoPane';
@@ -49,9 +50,13 @@ function Preview({ kind, uri, name }: PickedFile): ReactNode {
 export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>): ReactNode {
   const { chatId, picked } = route.params;
   const { t, format } = useLocale();
-  const { files, captions, progress, send, setCaption, remove } = useSendFiles(chatId, picked);
+  const { files, captions, progress, send, setCaption, crop, remove } = useSendFiles(
+    chatId,
+    picked,
+  );
   const [chosen, setChosen] = useState<PickedFile>();
   const shown = files.find((file) => file === chosen) ?? files[0];
+  const [isCropping, setCropping] = useState(false);
   useEffect(() => {
     if (!shown) navigation.goBack();
   }, [shown, navigation]);
@@ -65,19 +70,46 @@ export function SendFilesScreen({ navigation, route }: ScreenProps<'SendFiles'>)
 
   const position = { position: files.indexOf(shown) + 1, total: files.length };
   const percent = t('media.percent', { percent: format.digits(Math.round(progress * 100)) });
+  const guard = <DiscardGuard hasTyping={files.some(({ uri }) => captions[uri]) || send.isBusy} />;
+  if (isCropping) {
+    return (
+      <>
+        {guard}
+        <CropEditor
+          file={shown}
+          save={(edit) => crop(shown, edit)}
+          onClose={(file) => {
+            setChosen(file);
+            setCropping(false);
+          }}
+        />
+      </>
+    );
+  }
+
   return (
     <MediaFrame
       title={files.length > 1 ? t('media.position', position) : t('media.preview')}
       button={
-        <IconButton
-          icon="trash-outline"
-          label={t('media.remove')}
-          disabled={send.isBusy}
-          onPress={() => remove(shown)}
-        />
+        <>
+          {shown.kind === 'image' && (
+            <IconButton
+              icon="crop-outline"
+              label={t('media.crop')}
+              disabled={send.isBusy}
+              onPress={() => setCropping(true)}
+            />
+          )}
+          <IconButton
+            icon="trash-outline"
+            label={t('media.remove')}
+            disabled={send.isBusy}
+            onPress={() => remove(shown)}
+          />
+        </>
       }
     >
-      <DiscardGuard hasTyping={files.some(({ uri }) => captions[uri]) || send.isBusy} />
+      {guard}
       <Preview key={shown.uri} {...shown} />
       <View style={styles.foot}>
         {picked.length > MAX_FILES_AT_ONCE && (

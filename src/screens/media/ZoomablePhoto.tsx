@@ -1,14 +1,16 @@
 // A photo that can be pinched, dragged and double-tapped.
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useLocale } from '@/i18n/locale';
 
 const MAX_ZOOM = 5;
@@ -27,12 +29,21 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  // Until it is zoomed, a drag belongs to the viewer around it.
+  const [takesDrags, setTakesDrags] = useState(false);
+  useAnimatedReaction(
+    () => zoom.get() > 1,
+    (isZoomed, wasZoomed) => {
+      if (isZoomed !== Boolean(wasZoomed)) scheduleOnRN(setTakesDrags, isZoomed);
+    },
+  );
 
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) => {
       zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM));
     }),
     Gesture.Pan()
+      .enabled(takesDrags)
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         x.set(withinEdges(x.get() + changeX, width, zoom.get()));

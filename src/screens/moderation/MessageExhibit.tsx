@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { contentSchema, isMoneyCard } from '@domain/chats/content';
 import { Blue } from '@/components/ui/Blue';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { WrittenText } from '@/components/ui/WrittenText';
 import { CORNER, SPACE } from '@/config/metrics';
 import { describeContent } from '@/i18n/describeContent';
 import { useLocale } from '@/i18n/locale';
 import { MessageContent } from '../chats/MessageContent';
 import { PlainExhibit, type ExhibitProps } from './PlainExhibit';
 
-const PLAIN_KINDS = ['image', 'text', 'video'];
+const PLAIN_KINDS = ['image', 'poll', 'text', 'video'];
 
-export function MessageExhibit({ exhibit, messageRef }: ExhibitProps): ReactNode {
+function Copy({ exhibit, messageRef }: ExhibitProps): ReactNode {
   const locale = useLocale();
   const { data: content } = contentSchema.safeParse(
     Object.assign({}, exhibit.detail, { mediaKey: exhibit.mediaKeys[0] }),
@@ -32,6 +34,20 @@ export function MessageExhibit({ exhibit, messageRef }: ExhibitProps): ReactNode
         isMine={false}
       />
     </Blue>
+  );
+}
+
+export function MessageExhibit(props: ExhibitProps): ReactNode {
+  const { t } = useLocale();
+  const { earlierTexts = [] } = props.exhibit;
+  return (
+    <>
+      <Copy {...props} />
+      {earlierTexts.length > 0 && <SectionLabel>{t('cases.beforeEditing')}</SectionLabel>}
+      {earlierTexts.map((text, position) => (
+        <WrittenText key={position} selectable text={text} />
+      ))}
+    </>
   );
 }
 

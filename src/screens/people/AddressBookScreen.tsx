@@ -1,38 +1,35 @@
 // Finds members among the phone's contacts. It explains itself before the phone asks permission.
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { SubPage } from '@/components/SubPage';
-import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { useAddressBook } from '@/hooks/people/useAddressBook';
-import { usePickPerson } from '@/hooks/people/usePickPerson';
 import { useDevice } from '@/hooks/useDevice';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { ContactRow } from './ContactRow';
+import { AddressBookList } from './AddressBookList';
 
 export function AddressBookScreen({ route }: ScreenProps<'AddressBook'>): ReactNode {
+  const { toDo, isExplained } = route.params;
   const { t } = useLocale();
   const { openSettings } = useDevice();
-  const { matches, match } = useAddressBook();
-  const pick = usePickPerson(route.params.toDo);
-  const label = t(match.refusal || matches ? 'common.tryAgain' : 'people.findFriends');
+  const { book, match } = useAddressBook();
+  const label = t(match.refusal ? 'common.tryAgain' : 'people.findFriends');
+
+  const start = useEffectEvent(match.run);
+  useEffect(() => {
+    if (isExplained) start();
+  }, [isExplained]);
 
   return (
     <SubPage title={t('people.addressBookTitle')}>
-      {matches?.length ? (
-        <CardList
-          data={matches}
-          keyExtractor={({ person }) => person.id}
-          renderItem={({ item }) => (
-            <ContactRow person={item.person} detail={item.savedAs} onPick={pick} />
-          )}
-        />
+      {book ? (
+        <AddressBookList {...book} toDo={toDo} />
       ) : (
         <EmptyState
           icon="phone-portrait-outline"
-          title={t(matches ? 'people.nobodyFound' : 'people.addressBook')}
-          help={match.error ?? t(matches ? 'people.addressBookEmpty' : 'people.addressBookHelp')}
+          title={t('people.addressBook')}
+          help={match.error ?? t('people.addressBookHelp')}
           action={{ label, onPress: match.run, isBusy: match.isBusy }}
         >
           {match.refusal?.reason === 'address-book-denied' && (

@@ -5,16 +5,16 @@ import { AddContactPill } from '@/components/people/AddContactPill';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useEdge } from '@/hooks/people/usePerson';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useEdge, usePerson } from '@/hooks/people/usePerson';
 import { useLocale } from '@/i18n/locale';
 
 interface Props {
   person: Person;
-  detail?: string;
   onPick(personId: string): void;
 }
 
-export function ContactRow({ person, detail, onPick }: Props): ReactNode {
+export function ContactRow({ person, onPick }: Props): ReactNode {
   const { t } = useLocale();
   const { isContact, isBlocked } = useEdge(person.id);
   // The person is kept, not a flag: the list may hand this row to someone else meanwhile.
@@ -31,11 +31,18 @@ export function ContactRow({ person, detail, onPick }: Props): ReactNode {
     <>
       <PersonRow
         person={person}
-        detail={detail}
         onPress={() => onPick(person.id)}
         action={isContact || isBlocked ? menu : <AddContactPill person={person} />}
       />
       {inSheet && <PersonSheet person={inSheet} onClose={() => setInSheet(null)} />}
     </>
   );
+}
+
+export function ContactRowById({
+  userId,
+  onPick,
+}: Omit<Props, 'person'> & { userId: string }): ReactNode {
+  const person = usePerson(userId);
+  return person ? <ContactRow person={person} onPick={onPick} /> : <SkeletonRows count={1} />;
 }

@@ -29,6 +29,11 @@ export function OwnActions(): ReactNode {
           label={t('people.contacts')}
           onPress={() => navigation.navigate('ContactList', { toDo: 'chat' })}
         />
+        <Button
+          look="secondary"
+          label={t('profiles.qr')}
+          onPress={() => navigation.navigate('ProfileQr', { userId })}
+        />
       </ButtonRow>
       {requests !== undefined && (
         <SettingRow

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { NotLoaded } from '@/components/NotLoaded';
+import { InvitePill } from '@/components/people/InvitePill';
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Scroller } from '@/components/ui/Scroller';
@@ -29,7 +30,9 @@ export function SearchResults({ query }: { query: string }): ReactNode {
           icon="search-outline"
           title={t('reels.nothingFound')}
           help={t('reels.nothingFoundHelp')}
-        />
+        >
+          <InvitePill />
+        </EmptyState>
       )}
       {hashtags.length > 0 && <SectionLabel>{t('reels.hashtags')}</SectionLabel>}
       {hashtags.map((hashtag) => (

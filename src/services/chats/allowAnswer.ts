@@ -1,5 +1,5 @@
 // Writing to someone who is no contact lets them answer, also in a chat that they started.
-import { peerOf, typeOfChat } from '@domain/chats/conversation';
+import { isChatWithSelf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import type { MemberContext } from '../core/memberContext';
 import { withRetry } from '../core/retry';
 import type { PeopleService } from '../people/peopleService';
@@ -24,7 +24,7 @@ export function withAnswerAllowed(
   return async (message) => {
     const { conversationId: chatId } = message;
     const written = await write(message);
-    if (written.ok && typeOfChat(chatId) === 'direct')
+    if (written.ok && typeOfChat(chatId) === 'direct' && !isChatWithSelf(chatId))
       context.scope.run(allow(peerOf(chatId, context.userId)));
     return written;
   };

@@ -6,7 +6,7 @@ import { stateOfSent } from '@domain/chats/receipts';
 import type { Instant } from '@domain/time';
 import type { ChatsState, ChatSummary } from '@/stores/chatsStore';
 import { stateOfOutgoing } from './messageRows';
-import { newestKnownAt, unreadCountOf } from './summaries';
+import { hasUnreadMention, newestKnownAt, unreadCountOf } from './summaries';
 
 export interface ChatRow {
   /** On a new device, until the row has been filled. */
@@ -17,6 +17,7 @@ export interface ChatRow {
   /** Of the member's own last message, unless an earlier one has failed. */
   state: MessageState | undefined;
   unreadCount: number;
+  mentionsMe: boolean;
   draft: string | undefined;
 }
 
@@ -25,6 +26,7 @@ export function chatRowOf(chats: ChatsState, chatId: string, myId: string): Chat
   const common = {
     isLoading: summary?.lastMessage === null && summary.activeAt === 0 && !summary.isEmpty,
     unreadCount: summary ? unreadCountOf(summary) : 0,
+    mentionsMe: summary !== undefined && hasUnreadMention(summary),
     draft: chats.drafts[chatId],
   };
   const waiting = chats.outbox.filter(({ conversationId }) => conversationId === chatId);

@@ -1,6 +1,6 @@
-// Mute, pin, clear and delete. They take effect at once, and reach the server when they can.
-import { union } from 'es-toolkit/array';
-import { arrayUnion } from 'firebase/firestore';
+// What the member decides about a chat. It takes effect at once, and reaches the server when it can.
+import { difference, union } from 'es-toolkit/array';
+import { arrayRemove, arrayUnion } from 'firebase/firestore';
 import { z } from 'zod';
 import { chatSettingsSchema, NO_SETTINGS, type ChatSettings } from '@domain/chats/chatSettings';
 import { collections, paths } from '@domain/paths';
@@ -14,13 +14,25 @@ import type { SyncSource } from '../core/sync';
 import { changeSummaries, newestKnownAt, withSkippedUpTo } from './summaries';
 import { writeChoice } from './writeChoice';
 
+/** The rest only ever grow. */
+const CAN_BE_UNDONE = ['archivedAt', 'markedUnreadAt', 'mutedUntil', 'pinnedAt'];
+
 const documentSchema = chatSettingsSchema.extend({ conversationId: z.string() });
 type SettingsDocument = z.infer<typeof documentSchema>;
+
+const starSchema = z.object({ chatId: z.string(), messageId: z.string(), isStarred: z.boolean() });
+
+function withStar(ids: string[], { messageId, isStarred }: z.infer<typeof starSchema>): string[] {
+  return (isStarred ? union : difference)(ids, [messageId]);
+}
 
 export interface ChatSettingsService {
   syncSource(): SyncSource<SettingsDocument>;
   mute(chatId: string, until: Instant): void;
   pin(chatId: string, isPinned: boolean): void;
+  archive(chatId: string, isArchived: boolean): void;
+  markUnread(chatId: string, isUnread: boolean): void;
+  star(chatId: string, messageId: string, isStarred: boolean): void;
   markReadPrivately(chatId: string, upTo: Instant): void;
   hide(chatId: string, messageId: string): void;
   clear(chatId: string, options?: { andDelete: true }): void;
@@ -56,10 +68,14 @@ export function createChatSettings(
 
   function apply(documents: SettingsDocument[]): void {
     const unsent = Object.values(changes.pending.getState());
+    const unsentStars = Object.values(stars.pending.getState());
     for (const { conversationId, ...stored } of documents) {
       const own = unsent.filter(({ chatId }) => chatId === conversationId);
       show(conversationId, {
         ...stored,
+        starredIds: unsentStars
+          .filter(({ chatId }) => chatId === conversationId)
+          .reduce(withStar, stored.starredIds),
         ...Object.fromEntries(own.map(({ field, value }) => [field, value])),
       });
     }
@@ -77,13 +93,13 @@ export function createChatSettings(
     name: 'chatSettings',
     schema: z.object({
       chatId: z.string(),
-      field: chatSettingsSchema.keyof().exclude(['hiddenIds']),
+      field: chatSettingsSchema.keyof().exclude(['hiddenIds', 'starredIds']),
       value: z.number(),
     }),
     keyOf: ({ chatId, field }) => `${chatId}/${field}`,
     onQueued: ({ chatId, field, value }) => show(chatId, { [field]: value }),
     send({ chatId, field, value }, chosenAt) {
-      const canBeUndone = field === 'mutedUntil' || field === 'pinnedAt';
+      const canBeUndone = CAN_BE_UNDONE.includes(field);
       return write(chatId, {
         [field]: toTimestamp(value),
         ...(canBeUndone && { chosenAt: { [field]: toTimestamp(chosenAt) } }),
@@ -105,6 +121,30 @@ export function createChatSettings(
     send: ({ chatId, messageId }) => write(chatId, { hiddenIds: arrayUnion(messageId) }),
   });
 
+  const stars = mutations.define({
+    name: 'stars',
+    schema: starSchema,
+    keyOf: ({ chatId, messageId }) => keyOfMessage(chatId, messageId),
+    onQueued: (star) =>
+      show(star.chatId, { starredIds: withStar(settingsOf(star.chatId).starredIds, star) }),
+    send: ({ chatId, messageId, isStarred }) =>
+      write(chatId, { starredIds: (isStarred ? arrayUnion : arrayRemove)(messageId) }),
+  });
+
+  function turn(
+    chatId: string,
+    field: 'archivedAt' | 'markedUnreadAt' | 'pinnedAt',
+    isOn: boolean,
+  ): void {
+    if (isOn || settingsOf(chatId)[field] > 0)
+      changes.add({ chatId, field, value: isOn ? clock.now() : 0 });
+  }
+
+  store.subscribe(({ readingChatId }, before) => {
+    if (readingChatId && readingChatId !== before.readingChatId)
+      turn(readingChatId, 'markedUnreadAt', false);
+  });
+
   return {
     syncSource: () => ({
       name: 'chatSettings',
@@ -117,6 +157,12 @@ export function createChatSettings(
     mute: (chatId, value) => changes.add({ chatId, field: 'mutedUntil', value }),
     pin: (chatId, isPinned) =>
       changes.add({ chatId, field: 'pinnedAt', value: isPinned ? clock.now() : 0 }),
+    archive(chatId, isArchived) {
+      turn(chatId, 'archivedAt', isArchived);
+      if (isArchived) turn(chatId, 'pinnedAt', false);
+    },
+    markUnread: (chatId, isUnread) => turn(chatId, 'markedUnreadAt', isUnread),
+    star: (chatId, messageId, isStarred) => stars.add({ chatId, messageId, isStarred }),
     markReadPrivately(chatId, value) {
       if (value > settingsOf(chatId).readUpTo) changes.add({ chatId, field: 'readUpTo', value });
     },
@@ -130,7 +176,8 @@ export function createChatSettings(
       changes.add({ chatId, field: 'clearedAt', value: clearedAt });
       if (!options?.andDelete) return;
       changes.add({ chatId, field: 'deletedAt', value: Math.max(clearedAt, summary.joinedAt) });
-      if (settingsOf(chatId).pinnedAt > 0) changes.add({ chatId, field: 'pinnedAt', value: 0 });
+      for (const field of ['archivedAt', 'markedUnreadAt', 'pinnedAt'] as const)
+        turn(chatId, field, false);
     },
   };
 }

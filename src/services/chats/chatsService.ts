@@ -1,7 +1,9 @@
 // Puts the parts of chats together for one member.
 import { z } from 'zod';
 import { peerOf, typeOfChat, type Membership } from '@domain/chats/conversation';
+import { mentions } from '@domain/chats/mentions';
 import type { Message } from '@domain/chats/message';
+import { voteSchema } from '@domain/chats/poll';
 import type { Result } from '@domain/result';
 import {
   cachedReactionSchema,
@@ -23,6 +25,7 @@ import { withConfirmation } from './confirmAfterSend';
 import { deleteForAll } from './deleteForAll';
 import { createDetails, type RefreshDetails } from './details';
 import { createDrafts, type Drafts } from './drafts';
+import { createEdits, type EditMessage } from './edits';
 import { createExpiry } from './expiry';
 import { createExplainDenial } from './explainDenial';
 import { forgetClearedFiles } from './forgetClearedFiles';
@@ -30,29 +33,36 @@ import { isHiddenByBlock, watchBlocks } from './hideBlocked';
 import { createHistories } from './histories';
 import { createLocalMessages } from './localMessages';
 import { createMessageAlerts } from './messageAlerts';
+import { createMessageSearch, type MessageSearch } from './messageSearch';
 import { createMessageWriter } from './messageWriter';
+import { noteMentions } from './noteMentions';
 import { createOutbox, type Outbox } from './outbox';
 import { createOutboxQueue } from './outboxQueue';
 import { createPresence, type PresenceService } from './presence';
-import { createQuotes, type Quotes } from './quotes';
 import { createReactions, type Reactions } from './reactions';
 import { reportReceipts } from './receiptReporter';
+import { createReferences, type FetchReferenced } from './references';
 import { sharedMediaOf } from './sharedMedia';
 import { createTimeline, type Timeline } from './timeline';
 import { createTyping, type TypingService } from './typing';
 import { showUnreadBadge } from './unreadChats';
+import { createVotes, type Votes } from './votes';
+import { createWriteCounted } from './writeCounted';
 
 export interface ChatsService extends AreaService {
   store: ChatsStore;
   drafts: Drafts;
   outbox: Outbox;
   presence: PresenceService;
-  quotes: Quotes;
   reactions: Reactions;
   refreshDetails: RefreshDetails;
   settings: ChatSettingsService;
   timeline: Timeline;
   typing: TypingService;
+  votes: Votes;
+  editMessage: EditMessage;
+  fetchReferenced: FetchReferenced;
+  createSearch(): MessageSearch;
   /** Alerts to a message that a push has brought ahead of sync. */
   announce(message: Message): void;
   deleteForAll(chatId: string, messageId: string): Promise<Result>;
@@ -72,7 +82,10 @@ export function createChatsService(
     isHiddenByBlock(areas.people, message),
   );
   const timeline = createTimeline(context, store, { histories, localMessages });
-  const alerts = createMessageAlerts(context, store, areas.people);
+  const mentionsMe = (message: Message): boolean =>
+    mentions(message, areas.account.store.getState().profile?.username);
+  const alerts = createMessageAlerts(context, store, areas.people, mentionsMe);
+  noteMentions(store, localMessages, mentionsMe);
   showUnreadBadge(context, store);
   const drafts = createDrafts(context, store);
   const expiry = createExpiry(context, store, {
@@ -80,8 +93,8 @@ export function createChatsService(
     reload: localMessages.reset,
   });
   const presence = createPresence(context, store);
-  const quotes = createQuotes(context, store, localMessages.keeps);
   const explainDenial = createExplainDenial(context, areas);
+  const writeCounted = createWriteCounted(context, store, explainDenial);
   const reactions = createReactions(context, store, explainDenial);
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, localMessages.prune);
@@ -99,7 +112,6 @@ export function createChatsService(
 
   function onVanished(chatId: string, messages: Message[]): void {
     alerts.withdraw(messages);
-    quotes.forget(messages);
     for (const { id } of messages) scope.run(downloads.forget(chatId, id));
     scope.run(expiry.doubleCheck(chatId, messages));
   }
@@ -126,12 +138,15 @@ export function createChatsService(
     drafts,
     outbox,
     presence,
-    quotes,
     reactions,
     refreshDetails,
     settings,
     timeline,
     typing: createTyping(context),
+    votes: createVotes(context, store, writeCounted),
+    editMessage: createEdits(context, store, { histories, localMessages, queue }),
+    fetchReferenced: createReferences(context, store, { histories, localMessages }),
+    createSearch: () => createMessageSearch(context, store, { histories, localMessages }),
     announce: (message) => alerts.consider([message].filter(localMessages.keeps)),
     deleteForAll: (chatId, messageId) => deleteForAll(context, chatId, messageId),
     sharedMedia: (chatId) => sharedMediaOf(context, chatId, localMessages.keeps),
@@ -139,6 +154,7 @@ export function createChatsService(
       Promise.all([
         mirrorValue(cache, store, 'hasSynced', z.boolean()),
         mirrorValue(cache, store, 'sharesPresence', z.boolean()),
+        mirrorValue(cache, store, 'myVotes', z.record(z.string(), voteSchema)),
         mirrorTable(cache, store, 'myReactions', cachedReactionSchema),
         mirrorTable(cache, store, 'settings', cachedSettingsSchema),
         mirrorTable(cache, store, 'summaries', chatSummarySchema),

@@ -14,8 +14,9 @@ const FETCHES_AT_ONCE = 16;
 
 export type RefreshDetails = (chatId: string) => Promise<void>;
 
-const groupDetailsSchema = groupSchema.transform(({ timerSeconds, ...group }) => ({
+const groupDetailsSchema = groupSchema.transform(({ timerSeconds, pinnedMessageId, ...group }) => ({
   timerSeconds,
+  pinnedMessageId,
   group,
 }));
 

@@ -9,6 +9,8 @@ const MAX_CLOSED_IN_MEMORY = 12;
 
 export interface Histories {
   load(chatId: string): Promise<History>;
+  /** Reads it without keeping it in memory. */
+  peek(chatId: string): Promise<History>;
   change(chatId: string, change: (history: History) => History): Promise<History>;
   /** Keeps a history in memory, however long it grows, until the returned function is called. */
   retain(chatId: string): () => void;
@@ -54,6 +56,7 @@ export function createHistories({ cache }: MemberContext, store: ChatsStore): Hi
 
   return {
     load: (chatId) => change(chatId, (history) => history),
+    peek: (chatId) => inTurn(chatId, () => read(chatId)),
     change,
     retain(chatId) {
       retainedIds.push(chatId);

@@ -17,11 +17,17 @@ import {
   type SummaryChange,
 } from './summaries';
 
+/** Gets what has come in, kept or not. With nothing, what `keeps` says may have changed. */
+export type MessagesListener = (chatId: string, incoming: Message[]) => void;
+
 export interface LocalMessages {
   /** False for what has expired, or what the member cleared, deleted for themselves or blocked. */
   keeps(message: Message): boolean;
   receive(messages: Message[]): Promise<void>;
   receivePage(chatId: string, page: Message[], merge: Merge): Promise<void>;
+  /** Takes this form of a message even if it is no newer, for an edit that the server has not made. */
+  replace(message: Message): Promise<void>;
+  subscribe(listener: MessagesListener): () => void;
   /** Drops what the device holds and no longer keeps. */
   prune(chatId: string): Promise<void>;
   /** Forgets the messages, which catching up will bring again. */
@@ -44,6 +50,8 @@ export function createLocalMessages(
   onVanished: (chatId: string, messages: Message[]) => void,
   isBlocked: (message: Message) => boolean,
 ): LocalMessages {
+  const listeners = new Set<MessagesListener>();
+
   function keeps(message: Message): boolean {
     const { clearedAt, hiddenIds } =
       store.getState().settings[message.conversationId] ?? NO_SETTINGS;
@@ -70,6 +78,7 @@ export function createLocalMessages(
     });
     const vanished = [...gone, ...kept.filter(({ content }) => content.kind === 'deleted')];
     if (vanished.length > 0) onVanished(chatId, vanished);
+    for (const listener of listeners) listener(chatId, incoming);
 
     return [
       chatId,
@@ -100,6 +109,16 @@ export function createLocalMessages(
       changeSummaries(store, await Promise.all(applying));
     },
     receivePage,
+    replace: (message) =>
+      receivePage(message.conversationId, [message], (cached, kept) =>
+        withChanges(without(cached, kept), kept),
+      ),
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
     // The copy forces a save, which also overwrites a row that was too stale to be loaded.
     prune: (chatId) => receivePage(chatId, [], (cached) => ({ ...cached })),
     async reset(chatId) {

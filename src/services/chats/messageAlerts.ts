@@ -1,6 +1,6 @@
 // Decides which messages raise a notification, and withdraws it once they are read or gone.
-import { difference, groupBy, intersection, sortBy } from 'es-toolkit/array';
-import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
+import { difference, differenceBy, groupBy, intersection, sortBy, uniq } from 'es-toolkit/array';
+import { isSilent, NO_SETTINGS } from '@domain/chats/chatSettings';
 import { shortened, wantsAttention } from '@domain/chats/content';
 import { typeOfChat } from '@domain/chats/conversation';
 import type { Message } from '@domain/chats/message';
@@ -35,6 +35,7 @@ export function createMessageAlerts(
   { userId, attention, clock, notifier, scope }: MemberContext,
   store: ChatsStore,
   people: PeopleService,
+  mentionsMe: (message: Message) => boolean,
 ): MessageAlerts {
   const [startedOnDeviceAt, startedAtUptimeMs] = [Date.now(), performance.now()];
   // The phone's clock can be set back, and its uptime stands still while it sleeps.
@@ -71,7 +72,7 @@ export function createMessageAlerts(
       !shown.some((one) => idOf(one) === idOf(message)) &&
       !summaries[conversationId]?.unreadAt.includes(createdAt) &&
       createdAt > (summaries[conversationId]?.backlog?.upTo ?? 0) &&
-      !isMuted(settings[conversationId] ?? NO_SETTINGS, clock.now()) &&
+      (!isSilent(settings[conversationId] ?? NO_SETTINGS, clock.now()) || mentionsMe(message)) &&
       !people.store.getState().edges[senderId]?.isBlocked
     );
   }
@@ -116,6 +117,7 @@ export function createMessageAlerts(
       route: { name: 'Conversation', params: { chatId } },
       buttons: type === 'channel' ? ['markRead'] : ['reply', 'markRead'],
       message: { chatId, sentAt: message.createdAt },
+      isReworded: Boolean(message.editCount),
       describe: (locale) => describe(message, locale),
     });
   }
@@ -126,10 +128,32 @@ export function createMessageAlerts(
     notifier.withdraw([...ids]);
   }
 
+  /** An earlier run of the app may have left their words in the tray, under their chat's id. */
+  function withdrawLeftOver(messages: Message[]): void {
+    const { summaries } = store.getState();
+    const leftOver = differenceBy(messages, shown, idOf).filter(({ conversationId, createdAt }) =>
+      summaries[conversationId]?.unreadAt.includes(createdAt),
+    );
+    notifier.withdraw(uniq(leftOver.map(({ conversationId }) => conversationId)));
+  }
+
+  function reword(edited: Message[]): void {
+    withdrawLeftOver(edited);
+    for (const message of edited) {
+      const position = shown.findIndex(
+        (one) => idOf(one) === idOf(message) && one.updatedAt < message.updatedAt,
+      );
+      if (position < 0) continue;
+      shown[position] = message;
+      scope.run(notify(message));
+    }
+  }
+
   store.subscribe(() => withdraw(shown.filter(isSeen)));
 
   return {
     consider(messages) {
+      reword(messages.filter(({ editCount }) => editCount));
       const arrivals = messages.filter(isNew);
       const byChat = groupBy(
         sortBy([...shown, ...arrivals], ['createdAt']),
@@ -140,6 +164,10 @@ export function createMessageAlerts(
       shown = newest;
       for (const message of intersection(newest, arrivals)) scope.run(notify(message));
     },
-    withdraw,
+
+    withdraw(messages) {
+      withdrawLeftOver(messages);
+      withdraw(messages);
+    },
   };
 }

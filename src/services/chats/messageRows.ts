@@ -3,10 +3,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { shallow } from 'zustand/vanilla/shallow';
-import { isSaid, wantsAttention, type Content } from '@domain/chats/content';
+import { isPicture, isSaid, wantsAttention, type Content } from '@domain/chats/content';
 import type { Envelope, Message, MessageState } from '@domain/chats/message';
 import type { Totals } from '@domain/chats/reactions';
 import { NO_MARKS, stateOfSent, type Marks } from '@domain/chats/receipts';
+import { MAX_FILES_AT_ONCE } from '@domain/media/file';
 import type { RefusalCode } from '@domain/refusals';
 import { MINUTE_MS, type Instant } from '@domain/time';
 import type { ChatsState, Outgoing } from '@/stores/chatsStore';
@@ -21,6 +22,8 @@ interface Bubble extends Envelope {
   isMine: boolean;
   content: Content;
   reactions?: Totals;
+  votes?: number[];
+  editCount?: number;
   at: Instant;
   /** Null for a received message, a notice and a tombstone. */
   state: MessageState | null;
@@ -32,6 +35,8 @@ export interface MessageRow extends Bubble {
   startsUnread: boolean;
   /** It closely follows another from the same person. */
   joinsRun: boolean;
+  /** Every picture that this row stands for. It has the first one's id, and the last one's time. */
+  album?: MessageRow[];
 }
 
 interface Sources {
@@ -95,6 +100,35 @@ export function messageRowsOf(sources: Sources): MessageRow[] {
   });
 }
 
+// A picture that has failed stands alone, with its reason.
+const mayBeInAlbum = ({ albumId, content, failure }: MessageRow): boolean =>
+  albumId !== undefined && isPicture(content) && !failure;
+
+function joinsAlbum(above: MessageRow, row: MessageRow): boolean {
+  return (
+    mayBeInAlbum(row) &&
+    mayBeInAlbum(above) &&
+    row.albumId === above.albumId &&
+    row.senderId === above.senderId &&
+    !row.startsDay &&
+    !row.startsUnread &&
+    above.album?.length !== MAX_FILES_AT_ONCE
+  );
+}
+
+export function withAlbums(rows: MessageRow[]): MessageRow[] {
+  const joined: MessageRow[] = [];
+  for (const row of rows) {
+    const above = joined.at(-1);
+    if (above && joinsAlbum(above, row)) {
+      const album = [...(above.album ?? [above]), row];
+      const editCount = above.editCount ?? row.editCount;
+      joined.splice(-1, 1, { ...above, album, editCount, at: row.at, state: row.state });
+    } else joined.push(row);
+  }
+  return joined;
+}
+
 function reusing(drawn: MessageRow[], rows: MessageRow[]): MessageRow[] {
   const drawnById = new Map(drawn.map((row) => [row.id, row]));
   const reused = rows.map((row) => {
@@ -128,7 +162,10 @@ export function createRowsSelector(
 
     const run = shownRunOf(history, summary);
     const peerMarks = summary?.peerMarks ?? NO_MARKS;
-    const rows = reusing(shown?.rows ?? [], messageRowsOf({ ...reader, run, outgoing, peerMarks }));
+    const rows = reusing(
+      shown?.rows ?? [],
+      withAlbums(messageRowsOf({ ...reader, run, outgoing, peerMarks })),
+    );
     const next = { rows, hasOlder: Boolean(run.older), hasNewer: Boolean(run.newer) };
     if (!shallow(next, shown)) shown = next;
     return shown;

@@ -24,6 +24,7 @@ function blankSummary(id: string): ChatSummary {
     role: 'member',
     ended: null,
     timerSeconds: null,
+    pinnedMessageId: null,
     group: null,
     activeAt: 0,
     nextExpiryAt: null,
@@ -62,6 +63,10 @@ export function unreadAfterOf({ myMarks, skippedUpTo }: ChatSummary): Instant {
 
 export function unreadCountOf({ backlog, unreadAt }: ChatSummary): number {
   return Math.min((backlog?.count ?? 0) + unreadAt.length, MAX_COUNTED_UNREAD);
+}
+
+export function hasUnreadMention({ mentionedAt = [], unreadAt }: ChatSummary): boolean {
+  return mentionedAt.some((at) => unreadAt.includes(at));
 }
 
 function stale(backlog: Backlog): Backlog {
@@ -225,8 +230,9 @@ export function newestKnownAt({ id, activeAt, myMarks, peerMarks }: ChatSummary)
 }
 
 export function withMembership(summary: ChatSummary, membership: Membership): ChatSummary {
-  const { joinedAt, role, ended, timerSeconds = null } = membership;
-  if (typeOfChat(summary.id) === 'direct') return { ...summary, joinedAt, timerSeconds };
+  const { joinedAt, role, ended, timerSeconds = null, pinnedMessageId = null } = membership;
+  if (typeOfChat(summary.id) === 'direct')
+    return { ...summary, joinedAt, timerSeconds, pinnedMessageId };
   const syncSlot = ended === null ? summary.syncSlot : null;
   return withSkippedUpTo({ ...summary, joinedAt, role, ended, syncSlot }, joinedAt);
 }

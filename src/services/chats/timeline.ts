@@ -1,6 +1,6 @@
 // Opens chats, fills their gaps page by page, and notes how far the member has read.
 import { wantsAttention } from '@domain/chats/content';
-import { messageSchema, type Message } from '@domain/chats/message';
+import { messageSchema, type Position } from '@domain/chats/message';
 import type { Instant } from '@domain/time';
 import type { ChatsStore, ChatSummary, Gap } from '@/stores/chatsStore';
 import { whenState } from '@/utils/whenState';
@@ -34,8 +34,8 @@ export interface Timeline extends Pick<LocalMessages, 'receive'> {
   loadNewer(chatId: string): void;
   /** For a search, which wants many at once. */
   loadMuchOlder(chatId: string): Promise<unknown>;
-  /** Pages back as far as a message, for as long as its chat is being read. */
-  reach(message: Message): Promise<void>;
+  /** Pages as far as a message, for as long as its chat is being read. */
+  reach(chatId: string, message: Position): Promise<void>;
   /** Gives a row of the chats list a preview, when its last message has vanished. */
   fillSummary(chatId: string): void;
 }
@@ -165,12 +165,12 @@ export function createTimeline(
     loadOlder: (chatId) => scope.run(load(chatId, 'older')),
     loadNewer: (chatId) => scope.run(load(chatId, 'newer')),
     loadMuchOlder: (chatId) => load(chatId, 'older', MAX_PAGE_SIZE),
-    async reach(message) {
-      const { conversationId: chatId } = message;
+    async reach(chatId, message) {
       while (store.getState().readingChatId === chatId) {
-        const { older } = await runOf(chatId);
-        if (!older || !isBefore(message, older.before)) return;
-        if (!(await load(chatId, 'older', MAX_PAGE_SIZE))) return;
+        const { older, newer } = await runOf(chatId);
+        const isOlder = older && isBefore(message, older.before);
+        if (!isOlder && !(newer && isBefore(newer.after, message))) return;
+        if (!(await load(chatId, isOlder ? 'older' : 'newer', MAX_PAGE_SIZE))) return;
       }
     },
     fillSummary: (chatId) => scope.run(fillSummary(chatId)),

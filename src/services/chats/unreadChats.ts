@@ -1,14 +1,21 @@
 // The chats that count as unread, on the Chats tab and on the app's icon.
 import { difference } from 'es-toolkit/array';
-import { isMuted, NO_SETTINGS } from '@domain/chats/chatSettings';
+import { isSilent, NO_SETTINGS, type ChatSettings } from '@domain/chats/chatSettings';
 import type { Instant } from '@domain/time';
-import type { ChatsState, ChatsStore } from '@/stores/chatsStore';
+import type { ChatsState, ChatsStore, ChatSummary } from '@/stores/chatsStore';
 import type { MemberContext } from '../core/memberContext';
-import { unreadCountOf } from './summaries';
+import { hasUnreadMention, unreadCountOf } from './summaries';
+
+export function isUnread(chat: ChatSummary, { markedUnreadAt }: ChatSettings): boolean {
+  return unreadCountOf(chat) > 0 || markedUnreadAt > 0;
+}
 
 export function unreadChatIds({ summaries, settings }: ChatsState, now: Instant): string[] {
   return Object.values(summaries)
-    .filter((chat) => unreadCountOf(chat) > 0 && !isMuted(settings[chat.id] ?? NO_SETTINGS, now))
+    .filter((chat) => {
+      const chosen = settings[chat.id] ?? NO_SETTINGS;
+      return isUnread(chat, chosen) && (!isSilent(chosen, now) || hasUnreadMention(chat));
+    })
     .map(({ id }) => id);
 }
 

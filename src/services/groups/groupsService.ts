@@ -1,14 +1,17 @@
 // Creating, joining and running groups and channels. Their messages belong to `chats`.
 import { difference, union } from 'es-toolkit/array';
-import { orderBy, query } from 'firebase/firestore';
+import { orderBy, query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import type { ActionInput, ActionOutput } from '@domain/api';
 import { membershipSchema, type Membership } from '@domain/chats/conversation';
+import type { Message } from '@domain/chats/message';
+import { cursorSchema, type Cursor } from '@domain/chats/receipts';
 import { collections, paths } from '@domain/paths';
 import { isTransient, succeed, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { whenState } from '@/utils/whenState';
 import type { ChatsService } from '../chats/chatsService';
+import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import { pagesOf, type FetchPage } from '../core/pages';
 import { watchOnceOnline } from '../core/watchOnceOnline';
@@ -23,6 +26,8 @@ export interface GroupsService {
   hasMember(groupId: string, userId: string): Promise<Result<boolean>>;
   /** The owner, then admins, then the rest. */
   roster(groupId: string): FetchPage<Membership>;
+  /** The cursors of the others whom a message has reached. */
+  recipients(message: Message): FetchPage<Cursor>;
   /** Keeps even the size current, which in a channel changes with no notice. */
   watch(groupId: string): () => void;
 }
@@ -46,6 +51,7 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
       'groups.edit',
       'groups.join',
       'groups.resetInvite',
+      'groups.setWhoWrites',
     ],
     (_, { groupId }) => Promise.race([catchUp(groupId), scope.sleep(CATCH_UP_MS)]),
   );
@@ -60,13 +66,13 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
 
   return {
     async create(form) {
-      const { groupId, title, photoKey = null, userIds } = form;
+      const { groupId, userIds, ...details } = form;
       const earlierIds = triedIds.get(groupId);
       triedIds.set(groupId, union(earlierIds ?? [], userIds));
       const created = await request('groups.create', form);
       if (!created.ok || !earlierIds) return created;
 
-      const edited = await request('groups.edit', { groupId, title, photoKey });
+      const edited = await request('groups.edit', { groupId, ...details });
       if (!edited.ok) return edited;
       for (const userId of difference(earlierIds, userIds)) {
         const removed = await request('groups.changeMember', { groupId, userId, change: 'remove' });
@@ -86,6 +92,18 @@ export function createGroupsService(context: MemberContext, chats: ChatsService)
       const member = await database.fetchDocument(paths.member(groupId, userId));
       return member.ok ? succeed(member.value.get('ended') === null) : member;
     },
+    recipients: ({ conversationId, createdAt, senderId }) =>
+      pagesOf(
+        database,
+        () =>
+          query(
+            database.collection(collections.cursors(conversationId)),
+            where('deliveredUpTo', '>=', toTimestamp(createdAt)),
+          ),
+        cursorSchema,
+        ({ userId }) => userId !== senderId,
+      ),
+
     roster: (groupId) =>
       pagesOf(
         database,

@@ -1,5 +1,7 @@
 // Files on their way in. Each is fetched once and kept by its key, so it opens offline afterwards.
-import { mapValues } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { mapValues, omit } from 'es-toolkit/object';
 import { typeOfChat } from '@domain/chats/conversation';
 import { isLocalKey, kindOfKey, originalKeyOf } from '@domain/media/file';
 import { mayBeSeeThrough } from '@domain/media/format';
@@ -19,6 +21,12 @@ const GONE = refuse('media-gone');
 export interface Downloads {
   /** Resolves to the file's URI on the device. */
   fetch(file: FileRef): Promise<Result<string>>;
+  /** Shows the file if it is on the device, and never uses the network. */
+  find(file: FileRef): Promise<void>;
+  /** What is on the device, by chat. Files of no chat are under other keys. */
+  measure(): Promise<Record<string, number>>;
+  /** Frees the room that a chat's files take. They can be fetched again. */
+  clear(conversationId: string): Promise<void>;
   /** Fills the cache from a file that the member sent, so that they never download it. */
   adopt(localKey: string, file: FileRef): Promise<boolean>;
   /** Removes the files of a message that has gone, or of a whole chat. */
@@ -131,6 +139,28 @@ export function createDownloads(
       running.set(path, download);
       return download.uri;
     },
+    async find(file) {
+      const path = pathOf(userId, file);
+      const uri = await files.uriOf(path);
+      if (uri) show(path, { uri });
+    },
+
+    async measure() {
+      const root = cacheFolder(userId);
+      const byFolder = groupBy(await files.list(root), ({ path }) =>
+        path.slice(root.length + 1).replace(/\/.*/, ''),
+      );
+      return mapValues(byFolder, (within) => sumBy(within, ({ sizeBytes }) => sizeBytes));
+    },
+
+    async clear(conversationId) {
+      const folder = cacheFolder(userId, conversationId);
+      await forgetFolder(folder);
+      const shown = store.getState().files;
+      const cleared = Object.keys(shown).filter((path) => path.startsWith(`${folder}/`));
+      store.setState({ files: omit(shown, cleared) });
+    },
+
     async adopt(localKey, file) {
       const path = pathOf(userId, file);
       const source = await files.uriOf(pathOf(userId, { key: localKey }));

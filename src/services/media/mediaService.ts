@@ -38,6 +38,9 @@ export function createMediaService(context: MemberContext): MediaService {
   const recordings = createRecordings(context, store, uploads);
   const publisher = createPublisher(context, { downloads, uploads });
   const audioFocus = createAudioFocus();
+  context.scope.onClose(
+    device.network.watchMobileData((isOnMobileData) => store.setState({ isOnMobileData })),
+  );
 
   return {
     store,

@@ -9,9 +9,11 @@ import type { AudioFocus } from './audioFocus';
 
 const SPEEDS = [1, 1.5, 2] as const;
 
+type NextAfter = (ended: FileRef) => FileRef | undefined;
+
 export interface VoicePlayer {
-  /** From where it was paused, unless a position is given. */
-  play(file: FileRef, fromMs?: number): Promise<Result>;
+  /** From where it was paused, unless a position is given. Then each that `nextAfter` gives. */
+  play(file: FileRef, fromMs?: number, nextAfter?: NextAfter): Promise<Result>;
   pause(): void;
   stop(): void;
   nextSpeed(): void;
@@ -40,14 +42,16 @@ export function createVoicePlayer(
     store.setState({ listening: null });
   }
 
-  async function load(file: FileRef, path: string): Promise<Result> {
+  async function load(file: FileRef, path: string, nextAfter?: NextAfter): Promise<Result> {
     stop();
     const turn: NonNullable<typeof current> = (current = { path });
     store.setState({ listening: { path, isPlaying: true, positionMs: 0 } });
     const onStatus = ({ hasEnded, ...status }: SoundStatus): void => {
       if (current !== turn) return;
-      if (hasEnded) stop();
-      else show(status);
+      if (!hasEnded) return show(status);
+      stop();
+      const next = nextAfter?.(file);
+      if (next) scope.run(player.play(next, undefined, nextAfter));
     };
 
     const uri = await downloads.fetch(file);
@@ -64,13 +68,13 @@ export function createVoicePlayer(
     if (path && files[path]?.refusal && files !== before.files) stop();
   });
 
-  return {
-    async play(file, fromMs) {
+  const player: VoicePlayer = {
+    async play(file, fromMs, nextAfter) {
       if (audioFocus.isReserved()) return refuse('in-call');
       const path = pathOf(userId, file);
       audioFocus.acquire(pause);
       show({ isPlaying: true });
-      const loaded = current?.path === path ? DONE : await load(file, path);
+      const loaded = current?.path === path ? DONE : await load(file, path, nextAfter);
       const sound = current?.path === path ? current.sound : undefined;
       if (!sound || !store.getState().listening?.isPlaying) return loaded;
       if (fromMs !== undefined) await sound.seekTo(fromMs);
@@ -87,4 +91,5 @@ export function createVoicePlayer(
       if (store.getState().listening?.isPlaying) current?.sound?.setSpeed(speed);
     },
   };
+  return player;
 }

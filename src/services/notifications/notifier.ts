@@ -40,6 +40,8 @@ export interface LocalNotification {
   buttons?: TrayButton[];
   /** On the `messages` channel, the tray joins those of one chat. Money always stands alone. */
   message?: { chatId: string; sentAt: Instant };
+  /** If it has been shown already, only its words change, with no sound. */
+  isReworded?: boolean;
   /** The body is left out when previews are off, so whatever is private belongs there. */
   describe(locale: Locale): { title: string; body?: string };
 }
@@ -78,8 +80,9 @@ export function createNotifier({
   let toldIds: string[] = [];
 
   return {
-    notify({ id, channel, icon, route, buttons = [], message, describe }) {
-      if (toldIds.includes(id)) return;
+    notify({ id, channel, icon, route, buttons = [], message, isReworded, describe }) {
+      const isRepeat = toldIds.includes(id);
+      if (isRepeat && !isReworded) return;
       toldIds = [...toldIds, id].slice(-MAX_REMEMBERED);
 
       const locale = preferences.locale();
@@ -87,17 +90,22 @@ export function createNotifier({
       const { showsPreviews } = preferences.store.getState();
       const body = showsPreviews ? preview : locale.t('notifications.withoutPreview');
       const isMoney = channel === 'money';
-      if (attention.getState().isInForeground) {
+      const drawn = (words: string): string => forDrawing(words, locale.direction);
+      const trayWords = markedForTray(isMoney, drawn(title), body && drawn(body));
+      if (isRepeat) {
+        const { toast } = toasts.getState();
+        if (toast?.id === id) toasts.setState({ toast: { ...toast, body } });
+        tray.reword(id, trayWords.body);
+      } else if (attention.getState().isInForeground) {
         const onPress = (): void => attention.setState({ wantedRoute: route });
         toasts.setState({ toast: { id, icon, title, body, isMoney, onPress } });
         if (isMoney) device.playMoneyTone();
       } else {
         const groupId = channel === 'messages' && message ? message.chatId : id;
-        const drawn = (words: string): string => forDrawing(words, locale.direction);
         const line = { id, groupId, channel, route, sentAt: message?.sentAt ?? 0 };
         tray.add({
           ...line,
-          ...markedForTray(isMoney, drawn(title), body && drawn(body)),
+          ...trayWords,
           buttons: buttons.filter(isOffered),
         });
       }

@@ -14,11 +14,15 @@ interface Line extends Omit<TrayNotification, 'count' | 'isCorrection'> {
 
 export interface TrayGroups {
   add(line: Line): void;
+  reword(id: string, body: string | undefined): void;
   remove(id: string): void;
   clear(): void;
 }
 
 const MAX_LINES = 500;
+
+// So that a text cannot pass for several messages.
+const onOneLine = (body: string | undefined): string | undefined => body?.replace(/\s*\n\s*/g, ' ');
 
 export function createTrayGroups(
   { tray, reportError }: Device,
@@ -55,9 +59,14 @@ export function createTrayGroups(
 
   return {
     add(line) {
-      // One line each, so that a text cannot pass for several messages.
-      lines = [...lines, { ...line, body: line.body?.replace(/\s*\n\s*/g, ' ') }].slice(-MAX_LINES);
+      lines = [...lines, { ...line, body: onOneLine(line.body) }].slice(-MAX_LINES);
       redraw(line.groupId, true);
+    },
+    reword(id, body) {
+      const line = lines.find((one) => one.id === id);
+      if (!line) return;
+      line.body = onOneLine(body);
+      redraw(line.groupId, false);
     },
     remove(id) {
       redraw(lines.find((line) => line.id === id)?.groupId ?? id, false);

@@ -1,17 +1,19 @@
 // Finding, adding and blocking people.
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { personSchema } from '@domain/account/profile';
 import { collections } from '@domain/paths';
+import { MAX_CONTACTS_AT_ONCE } from '@domain/people/contracts';
 import { edgeSchema, NO_EDGE, type Edge } from '@domain/people/reach';
-import type { Result } from '@domain/result';
+import { DONE, type Result } from '@domain/result';
 import { createPeopleStore, type PeopleState } from '@/stores/peopleStore';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import type { Mutations } from '../core/mutationQueue';
 import { startSync } from '../core/sync';
 import { mirrorTable } from '../storage/mirror';
 import { watchAccessChanges } from './accessChanges';
-import { matchAddressBook, type AddressBookMatch } from './addressBook';
+import { matchAddressBook, type AddressBook } from './addressBook';
 import { watchBlockedOrDeleted } from './blockChanges';
 import { createProfiles, type Profiles } from './profiles';
 
@@ -26,7 +28,8 @@ export interface PeopleService extends AreaService {
   follows: Mutations<{ userId: string; isFollowed: boolean }>;
   /** "Don't show this account". */
   hidings: Mutations<{ userId: string; isHidden: boolean }>;
-  matchAddressBook(): Promise<Result<AddressBookMatch[]>>;
+  matchAddressBook(): Promise<Result<AddressBook>>;
+  addContacts(userIds: string[]): Promise<Result>;
   /** Tells an area to drop what it holds of someone who has just been blocked or deleted. */
   onBlockedOrDeleted(drop: (userId: string) => void): void;
   /** The same for someone who has gone private, or has removed or blocked the member. */
@@ -57,6 +60,9 @@ export function createPeopleService(context: MemberContext): PeopleService {
   // Sync brings these too, but later than the screen that asked should show them.
   onSuccess(['people.setBlocked', 'people.setContact'], (_, { userId, ...change }) =>
     applyEdges([{ otherId: userId, ...change }]),
+  );
+  onSuccess('people.addContacts', ({ addedIds }) =>
+    applyEdges(addedIds.map((otherId) => ({ otherId, isContact: true }))),
   );
   onSuccess('people.setFollowed', (state, { userId, isFollowed }) => {
     const isRequested = state === 'requested';
@@ -106,7 +112,15 @@ export function createPeopleService(context: MemberContext): PeopleService {
       keyOf: ({ userId }) => userId,
       send: (hiding, chosenAt) => request('reels.setHidden', { ...hiding, chosenAt }),
     }),
-    matchAddressBook: () => matchAddressBook(context),
+    matchAddressBook: () => matchAddressBook(context, profiles),
+
+    async addContacts(allIds) {
+      for (const userIds of chunk(allIds, MAX_CONTACTS_AT_ONCE)) {
+        const added = await request('people.addContacts', { userIds });
+        if (!added.ok) return added;
+      }
+      return DONE;
+    },
     onBlockedOrDeleted: (drop) => void droppers.push(drop),
     onAccessLost: (drop) => void accessDroppers.push(drop),
   };

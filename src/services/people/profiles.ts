@@ -7,6 +7,7 @@ import { Semaphore } from 'es-toolkit/promise';
 import type { StoreApi } from 'zustand/vanilla';
 import { profileSchema, type Person } from '@domain/account/profile';
 import { paths } from '@domain/paths';
+import { isBlank } from '@domain/text';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import type { PeopleState } from '@/stores/peopleStore';
 import type { MemberContext } from '../core/memberContext';
@@ -21,6 +22,8 @@ export interface Profiles {
   /** For people who have just come from the server. */
   remember(people: Person[]): void;
   noteDeleted(userId: string): void;
+  /** From now on these people are shown by these names, and everyone else by their own. */
+  setSavedNames(namesById: Map<string, string>): void;
   /** For someone on screen, until the returned function is called. */
   watch(userId: string): () => void;
   /** For someone whose reels or posts are on screen: listens, to hear at once if they are withdrawn. */
@@ -40,6 +43,13 @@ interface PersonQuery {
   queryFn(): Promise<null>;
 }
 
+function withSavedName({ profileName, ...person }: Person, savedName = ''): Person {
+  const ownName = profileName ?? person.displayName;
+  return isBlank(savedName) || person.isDeleted
+    ? { ...person, displayName: ownName }
+    : { ...person, displayName: savedName, profileName: ownName };
+}
+
 export function createProfiles(
   { connection, database, queries, scope }: MemberContext,
   store: StoreApi<PeopleState>,
@@ -47,9 +57,16 @@ export function createProfiles(
   const background = new Semaphore(BACKGROUND_FETCHES_AT_ONCE);
   queries.setQueryDefaults(['person'], { staleTime: FRESH_FOR_MS, gcTime: FRESH_FOR_MS });
 
-  function set(people: Person[]): void {
+  function savedNameOf(id: string): string | undefined {
+    const known = store.getState().people[id];
+    return known?.profileName === undefined ? undefined : known.displayName;
+  }
+
+  function set(people: Person[], nameOf = savedNameOf): void {
     const known = store.getState().people;
-    const changed = people.filter((person) => !isEqual(person, known[person.id]));
+    const changed = people
+      .map((person) => withSavedName(person, nameOf(person.id)))
+      .filter((person) => !isEqual(person, known[person.id]));
     if (changed.length > 0)
       store.setState({ people: { ...known, ...keyBy(changed, ({ id }) => id) } });
   }
@@ -104,6 +121,8 @@ export function createProfiles(
       for (const { id } of people) queries.setQueryData(queryOf(id).queryKey, null);
     },
     noteDeleted,
+    setSavedNames: (namesById) =>
+      set(Object.values(store.getState().people), (id) => namesById.get(id)),
     watch: (userId) => new QueryObserver(queries, queryOf(userId)).subscribe(noop),
     listen,
     refreshWatched: () =>

@@ -38,6 +38,7 @@ export const actions = {
   'account.changePin': { input: () => ({ pin: PIN, newPin: PIN }), suspended: 'ok' },
   'account.checkSession': { ...NO_INPUT, suspended: 'ok' },
   'account.checkUsername': { input: () => ({ username: newUsername() }) },
+  'account.suggestUsername': { input: () => ({ displayName: 'زينب' }) },
   'account.createPin': {
     input: () => ({ pin: PIN }),
     ...alwaysRefused('pin-already-set'),
@@ -72,6 +73,10 @@ export const actions = {
   },
   'people.setBlocked': {
     input: ({ owner }) => ({ userId: owner.id, isBlocked: false }),
+    suspended: 'ok',
+  },
+  'people.addContacts': {
+    input: ({ owner, me }) => ({ userIds: [me.isFriend ? owner.id : me.id] }),
     suspended: 'ok',
   },
   'people.setContact': {

@@ -4,9 +4,9 @@ import { serverTimestamp } from 'firebase/firestore';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { callData, sideData } from '../callData';
-import { CHAT, cursorData, messageData } from '../chatData';
+import { CHAT, cursorData, groupWithPoll, messageData, voteData } from '../chatData';
 import { db } from '../fixtures';
-import { groupOf, newGroup } from '../groups';
+import { groupOf, newGroup, post } from '../groups';
 import { NO_INPUT, ownAffair, ownerOnly, SERVER_ONLY } from './rows';
 
 const RINGING = callData('peer', 'owner', { id: 'c0' });
@@ -15,6 +15,11 @@ const ADMINS_ONLY = { ...ownerOnly('admins-only'), stranger: 'not-a-member' };
 async function ownersGroup({ owner, friends }) {
   const groupId = await newGroup(owner, friends);
   return { groupId, invite: (await groupOf(groupId)).inviteCode };
+}
+
+async function withMessage(cast) {
+  const { groupId } = await ownersGroup(cast);
+  return { groupId, messageId: await post(groupId, cast.owner, 'Hello') };
 }
 
 export const actions = {
@@ -29,6 +34,17 @@ export const actions = {
     suspended: 'ok',
   },
 
+  'chats.editMessage': {
+    ...ownerOnly('not-allowed'),
+    stranger: 'not-a-member',
+    given: withMessage,
+    input: ({ groupId, messageId }) => ({ chatId: groupId, messageId, text: 'Edited' }),
+  },
+  'chats.pinMessage': {
+    ...ADMINS_ONLY,
+    given: withMessage,
+    input: ({ groupId, messageId }) => ({ chatId: groupId, messageId }),
+  },
   'chats.setTimer': {
     input: ({ owner, me }) => ({ chatId: directChatId(owner.id, me.id), timerSeconds: null }),
     blocked: 'cannot-reach',
@@ -50,6 +66,11 @@ export const actions = {
   'groups.create': {
     input: () => ({ groupId: `group-${randomUUID()}`, title: 'Picnic', userIds: [] }),
   },
+  'groups.deleteMessages': {
+    ...ADMINS_ONLY,
+    given: withMessage,
+    input: ({ groupId, messageId }) => ({ groupId, messageIds: [messageId] }),
+  },
   'groups.edit': {
     ...ADMINS_ONLY,
     given: ownersGroup,
@@ -68,6 +89,24 @@ export const actions = {
     stranger: 'not-a-member',
     suspended: 'ok',
   },
+  'groups.listCommon': {
+    given: ownersGroup,
+    input: ({ owner }) => ({ userId: owner.id }),
+    isEmpty: (ids) => ids.length === 0,
+    stranger: 'empty',
+    suspended: 'ok',
+  },
+  'groups.readChannel': {
+    given: async ({ owner }) => ({ groupId: await newGroup(owner, [], { type: 'channel' }) }),
+    input: ({ groupId }) => ({ groupId, after: null }),
+    suspended: 'ok',
+  },
+  'groups.setWhoWrites': {
+    ...ADMINS_ONLY,
+    given: ownersGroup,
+    input: ({ groupId }) => ({ groupId, onlyAdminsWrite: true }),
+  },
+  'groups.suggestChannels': { ...NO_INPUT, suspended: 'ok' },
   'groups.previewInvite': {
     given: ownersGroup,
     input: ({ invite }) => ({ invite }),
@@ -125,5 +164,17 @@ export const documents = {
     [CHAT, 'owner'],
     { owner: 'list create update', peer: 'list', blocked: 'list', suspended: 'list' },
     { userId: 'owner', typedAt: serverTimestamp() },
+  ],
+  version: [[CHAT, 'm0', 0], SERVER_ONLY],
+  vote: [
+    ['group-1', 'poll', 'owner'],
+    {
+      owner: 'get list create update',
+      peer: 'list',
+      blocked: 'get list create update',
+      suspended: 'get list',
+    },
+    voteData(),
+    groupWithPoll(),
   ],
 };

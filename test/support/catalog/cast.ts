@@ -24,6 +24,8 @@ export const WORDS = {
   cheated: 'دفعت العربون وما وصلني الموبايل',
   question: 'الجمعة نروح لشارع المتنبي؟',
   newest: 'ونشرب چاي بالشابندر ☕',
+  number: '07300000000',
+  poll: 'يا يوم نطلع؟',
   photo: 'کۆڕەک، ئەم بەیانییە',
   request: 'Book fair tickets',
   collection: 'أجرة الكوستر',

@@ -1,7 +1,11 @@
+import { expect } from '@playwright/test';
 import { newUsername } from '../fixtures';
 
 export async function setUpProfile(phone, { username = newUsername(), year = '1995' } = {}) {
-  const fields = { Name: 'نور الهدى', Username: username, Day: '٧', Month: '3', Year: year };
+  await phone.field('Name').fill('نور الهدى');
+  // The suggestion must not arrive while the field is being filled.
+  await expect(phone.field('Username')).not.toBeEmpty();
+  const fields = { Username: username, Day: '٧', Month: '3', Year: year };
   for (const [label, text] of Object.entries(fields)) await phone.field(label).fill(text);
   await phone.tap('Continue');
 }

@@ -16,7 +16,8 @@ export const reportableGroup: Reportable<'group'> = {
     const authorId = group && (await findOwnerId(db, id));
     if (!group || !authorId) return refuse('not-a-member');
     const mediaKeys = group.photoKey ? [group.photoKey] : [];
-    return succeed({ authorId, exhibit: { text: group.title, mediaKeys } });
+    const text = `${group.title}\n${group.description}`.trimEnd();
+    return succeed({ authorId, exhibit: { text, mediaKeys } });
   },
   remove: (server, { id }) => closeDown(server, id),
 };

@@ -1,25 +1,28 @@
 // A message, as it is reported and removed.
 import { isSaid, hasFile, wordsOf } from '@domain/chats/content';
 import { messageSchema } from '@domain/chats/message';
-import { hasExpired } from '@domain/chats/timer';
 import { paths } from '@domain/paths';
-import { refuse, succeed } from '@domain/result';
+import { succeed } from '@domain/result';
 import { takeDownMoney } from '../../chatMoney/takeDown';
+import { readEarlierTexts } from '../../chats/editMessage';
+import { readSaid } from '../../chats/readSaid';
 import type { Reportable } from '../reportable';
 import { readOne } from '../../platform/documents';
-import { readMembership } from '../../chats/membership';
 import { replaceWithTombstone, removeAttachments } from '../../chats/tombstones';
 
 export const reportableMessage: Reportable<'message'> = {
-  async examine({ db, now }, { userId }, { conversationId, id }) {
-    if (!(await readMembership(db, conversationId, userId))) return refuse('not-a-member');
-    const message = await readOne(db, paths.message(conversationId, id), messageSchema);
-    if (!message || !isSaid(message.content) || hasExpired(message, now())) {
-      return refuse('message-gone');
-    }
+  async examine(server, { userId }, { conversationId, id }) {
+    const found = await readSaid(server, userId, conversationId, id);
+    if (!found.ok) return found;
+    const { message } = found.value;
     const { senderId: authorId, content } = message;
-    const mediaKeys = hasFile(content) ? [content.mediaKey] : [];
-    return succeed({ authorId, exhibit: { text: wordsOf(content), mediaKeys, detail: content } });
+    const exhibit = {
+      text: wordsOf(content),
+      mediaKeys: hasFile(content) ? [content.mediaKey] : [],
+      detail: content,
+      ...(message.editCount && { earlierTexts: await readEarlierTexts(server.db, message) }),
+    };
+    return succeed({ authorId, exhibit });
   },
   async remove(server, { conversationId, id }) {
     const path = paths.message(conversationId, id);

@@ -3,8 +3,8 @@ import { purgeEdges, purgeOwnTrees } from '@functions/deletion/commonSteps';
 import { server } from '../../fixtures';
 import { NAMES, REMARKS, WORDS } from '../cast';
 import { BACK, CLOSE, control, longPressOn, row, saying, tab, type } from '../moves';
-import { css, item, labelled, PERSON, REPORT_FORM } from '../signs';
-import { dialog, inNewChat, screen, sheet, state, tabScreen } from '../entry';
+import { css, item, labelled, PERSON, REPORT_FORM, written } from '../signs';
+import { dialog, inNewChat, passage, screen, sheet, state, tabScreen } from '../entry';
 
 const longPressMessage = longPressOn(row('message', WORDS.newest), 'toolbar');
 const fromMenu = { before: ['messages.menu'] };
@@ -30,6 +30,19 @@ const inConversation = [
     ...fromToolbar,
     onward: [state('forward-no-matches', [type('chats.search', 'zzz')], 'chats.noMatches')],
   }),
+  sheet('more', 'messages.more', 'messages.select', fromToolbar),
+  state(
+    'several',
+    [longPressMessage, 'messages.more', 'messages.select'],
+    css('[aria-checked=true]'),
+    { back: [CLOSE] },
+  ),
+  { name: 'emoji', tap: 'emoji.title', shows: written('😀'), back: ['emoji.keyboard'] },
+  screen('ChatInfo', control('people.moreAbout', { name: NAMES.ali }), item('common-group'), {
+    isMain: true,
+    onward: [screen('Starred', 'messages.starred', 'messages.noneStarred')],
+  }),
+  screen('Lookup', saying(WORDS.number), 'people.dial'),
   sheet('report', 'moderation.report', REPORT_FORM, fromToolbar),
   dialog('delete-message', 'common.delete', 'messages.deleteHelp', fromToolbar),
   state('reply', [longPressMessage, 'messages.reply'], labelled('messages.cancelReply'), {
@@ -49,6 +62,11 @@ const inList = [
   state('row-menu', [longPressOn(row('chat', NAMES.sara), 'dialog')], 'messages.pin', {
     back: [CLOSE],
   }),
+  passage(
+    [longPressOn(row('chat', NAMES.sara), 'dialog'), 'messages.archive'],
+    [row('archive'), longPressOn(row('chat', NAMES.sara), 'dialog'), 'messages.unarchive', BACK],
+    [screen('ArchivedChats', row('archive'), 'chats.archivedHelp')],
+  ),
   screen('Conversation', row('chat', WORDS.newest), item('message', WORDS.question), {
     isMain: true,
     offline: 'chats.offlineHelp',
@@ -60,6 +78,7 @@ const inList = [
     shows: css('[role=searchbox]'),
     back: [CLOSE],
     onward: [
+      state('found', [type('chats.search', 'المتنبي')], item('found-message')),
       state('no-matches', [type('chats.search', 'zzz')], 'chats.noMatches'),
       state(
         'stranger',
@@ -68,11 +87,10 @@ const inList = [
         {
           back: [BACK],
           onward: [
-            screen(
-              'Person',
-              control('people.moreAbout', { name: NAMES.stranger }),
-              'profiles.private',
-              { name: 'private-profile' },
+            passage(
+              [control('people.moreAbout', { name: NAMES.stranger })],
+              [BACK],
+              [screen('Person', 'profiles.view', 'profiles.private', { name: 'private-profile' })],
             ),
             state('failed', [type('chats.message', 'منو حضرتك؟'), 'chats.send'], 'chats.retry', {
               back: ['common.delete'],
@@ -97,7 +115,9 @@ const inList = [
         {
           back: [BACK],
           onward: [
-            state('deleted-profile', [deletedName], 'refusals.piece-gone', { back: [BACK] }),
+            state('deleted-profile', [deletedName, deletedName], 'refusals.piece-gone', {
+              back: [BACK, BACK],
+            }),
           ],
         },
       ),

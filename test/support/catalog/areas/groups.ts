@@ -31,7 +31,9 @@ export const groups = {
           name: 'group',
           isMain: true,
           onward: [
-            screen('GroupInfo', infoOf(TITLES.picnic), PERSON, {
+            screen('NewPoll', 'polls.poll', 'polls.allowSeveral', { before: ['media.attach'] }),
+            sheet('votes', 'polls.seeVotes', PERSON),
+            screen('GroupInfo', infoOf(TITLES.picnic), item('invite-link'), {
               isMain: true,
               offline: WHEN_ONLINE,
               onward: inInfo,
@@ -64,7 +66,7 @@ export const groups = {
       onward: [
         state('found', [find(TITLES.unjoined)], item('channel'), {
           error: UNREACHABLE,
-          onward: [sheet('channel-preview', row('channel'), written(TITLES.unjoined))],
+          onward: [screen('ChannelPreview', row('channel'), item('message'))],
         }),
         state('none-found', [find('zzzz')], 'groups.nothingFound'),
         state('dead-link', [find(linkTo('0'.repeat(24)))], 'groups.cannotJoin'),

@@ -5,7 +5,7 @@ import { NAMES, WORDS } from '../cast';
 import { BACK, CLOSE, pick, row, scrollTo } from '../moves';
 import { noItems, stubbed } from '../stubs';
 import { css, heading, item, labelled, pictureIn, written } from '../signs';
-import { dialog, inNewChat, passage, screen, sheet, state } from '../entry';
+import { dialog, inNewChat, inTab, passage, screen, sheet, state } from '../entry';
 
 const fromAttach = { before: ['media.attach'] };
 const closed = { back: [CLOSE] };
@@ -42,7 +42,13 @@ export const media = {
           'send-files',
           ['media.attach', pick('media.gallery', photos)],
           labelled('media.caption'),
-          { ...closed, route: 'SendFiles' },
+          {
+            ...closed,
+            route: 'SendFiles',
+            onward: [
+              state('crop', ['media.crop'], labelled('media.rotate'), { back: ['common.cancel'] }),
+            ],
+          },
         ),
         state(
           'send-document',
@@ -66,6 +72,9 @@ export const media = {
         }),
       ],
     }),
+    inTab('account', [
+      passage(['account.settings'], [BACK], [screen('Storage', 'storage.title', 'storage.onWifi')]),
+    ]),
   ],
   newcomer: [
     inNewChat([

@@ -1,7 +1,7 @@
 // Contacts, profiles and followers.
 import { succeed } from '@domain/result';
 import { NAMES } from '../cast';
-import { control, profileOf, tab, type } from '../moves';
+import { BACK, control, profileOf, tab, type } from '../moves';
 import { answer, stubbed } from '../stubs';
 import { item, PERSON, pictureIn, SERVED, UNREACHABLE } from '../signs';
 import { dialog, pill, screen, sheet, state, tabScreen } from '../entry';
@@ -34,6 +34,7 @@ const inOwnProfile = [
   screen('EditProfile', 'account.editProfile', 'account.usernameHelp', {
     onward: [sheet('photo', 'media.changePhoto', 'media.camera')],
   }),
+  screen('ProfileQr', 'profiles.qr', 'profiles.shareLink'),
   screen('Activity', 'activity.title', item('activity'), {
     isMain: true,
     empty: 'activity.emptyTitle',
@@ -48,10 +49,11 @@ const inOwnProfile = [
             'address-book-empty',
             [answer('people.matchNumbers', () => succeed([])), 'people.findFriends'],
             'people.addressBookEmpty',
+            { back: [BACK, 'people.addressBook'] },
           ),
           stubbed(
             'address-book-matches',
-            [inAddressBook('uncle', 'agent', 'rojan'), 'common.tryAgain'],
+            [inAddressBook('uncle', 'agent', 'rojan'), 'people.findFriends'],
             PERSON,
           ),
         ],

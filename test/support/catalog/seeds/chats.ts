@@ -11,7 +11,7 @@ import { RENDERED } from '../../../../dev/samples/reels/catalog';
 import { sendAs } from '../../../../dev/samples/uploadAs';
 import { age } from '../../../../dev/server/passTime';
 import { callData } from '../../callData';
-import { newGroup, WEEK_SECONDS, writeReaction } from '../../groups';
+import { newGroup, postPoll, WEEK_SECONDS, writeReaction, writeVote } from '../../groups';
 import { REMARKS, TITLES, WORDS } from '../cast';
 import { does, each, nth, nthPicture, picture, upload } from './people';
 
@@ -54,7 +54,10 @@ async function chatInWords({ member, ali }, scale) {
   await ageChat(member.project, chatId, 9 * MINUTE_MS);
   await writeTalk(chatId, [member, ali], 30 * scale, DAY_MS);
   const replyToId = await say(chatId, ali, WORDS.question, minutesAgo(8));
-  await say(chatId, member, 'أكيد! الساعة عشرة', { ...minutesAgo(3), replyToId });
+  await say(chatId, member, `أكيد! الساعة عشرة. رقم السايق ${WORDS.number}`, {
+    ...minutesAgo(3),
+    replyToId,
+  });
   const messageId = await say(chatId, ali, WORDS.newest, minutesAgo(2));
   await writeReaction(chatId, messageId, member, '❤️', member.project);
   await each([member, ali], (reader) => readChat(reader, chatId));
@@ -119,7 +122,15 @@ async function gather({ member, ali, rojan, sara, uncle, crowd }, scale) {
   // On the roster's first page, however large the crowd.
   await member.project.db.doc(paths.member(picnicId, uncle.id)).update({ rankedAt: new Date(0) });
   const unjoined = await member.project.db.doc(paths.conversation(unjoinedId)).get();
-  return { picnicId, familyId, inviteCode: unjoined.get('inviteCode') };
+  const poll = { question: WORDS.poll, options: ['الجمعة', 'السبت'], allowsSeveral: false };
+  const pollId = await postPoll(picnicId, member, poll, member.project);
+  await each([ali, rojan, sara], (voter) =>
+    writeVote(picnicId, pollId, voter, [voter === sara ? 1 : 0], member.project),
+  );
+  await member.project.db
+    .doc(paths.message(picnicId, pollId))
+    .update({ createdAt: new Date(Date.now() - HOUR_MS) });
+  return { picnicId, familyId, unjoinedId, inviteCode: unjoined.get('inviteCode') };
 }
 
 function logCalls({ member, ali, uncle, crowd }, scale) {

@@ -1,0 +1,52 @@
+// How reactions and votes are added up into their message's totals.
+import { FieldValue } from 'firebase-admin/firestore';
+import { isSaid } from '@domain/chats/content';
+import { messageSchema, type Message } from '@domain/chats/message';
+import { voteSchema, withVotes } from '@domain/chats/poll';
+import { reactionSchema, tallied } from '@domain/chats/reactions';
+import { collectionGroups } from '@domain/paths';
+import { unchangedSince } from '../platform/commit';
+import { decode } from '../platform/documents';
+import type { RollUp } from '../platform/rollUp';
+
+/** `field` holds a member's choice. `totalsOf` gives null when the message takes no such choice. */
+function rollUpOf(
+  collectionId: string,
+  field: string,
+  totalsOf: (message: Message, changes: unknown[]) => Partial<Message> | null,
+): RollUp {
+  return {
+    collectionId,
+    isWaiting: (choice) => choice.get('isCounted') === false,
+    waiting: (choices) => choices.where('isCounted', '==', false),
+
+    apply(writes, stored, changed) {
+      const message = decode(stored, messageSchema);
+      const changes = changed.map((choice) => choice.data());
+      const totals = message && isSaid(message.content) && totalsOf(message, changes);
+      if (!totals) {
+        for (const { ref } of changed) writes.delete(ref);
+        return;
+      }
+      const updatedAt = FieldValue.serverTimestamp();
+      writes.update(stored.ref, { ...totals, updatedAt }, unchangedSince(stored));
+      for (const choice of changed) {
+        const counted: unknown = choice.get(field);
+        writes.update(choice.ref, { counted, isCounted: true, updatedAt }, unchangedSince(choice));
+      }
+    },
+  };
+}
+
+export const reactionRollUp = rollUpOf(collectionGroups.reactions, 'emoji', (message, changes) => ({
+  reactions: tallied(message.reactions ?? {}, reactionSchema.array().parse(changes)),
+}));
+
+export const voteRollUp = rollUpOf(
+  collectionGroups.votes,
+  'positions',
+  ({ content, votes }, changes) =>
+    content.kind === 'poll'
+      ? { votes: withVotes(content, votes, voteSchema.array().parse(changes)) }
+      : null,
+);

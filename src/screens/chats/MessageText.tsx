@@ -1,0 +1,94 @@
+// The words of a bubble, with their links, phone numbers and mentions tappable.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { splitMentions } from '@domain/chats/mentions';
+import { splitNumbers } from '@domain/people/phone';
+import { LongText } from '@/components/LongText';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/config/palette';
+import { useOpenProfile } from '@/hooks/people/useOpenProfile';
+import { usePersonNamed } from '@/hooks/people/usePerson';
+import { isolate, leftToRight } from '@/i18n/bidi';
+
+const OPENING = { characters: 700, lines: 16 };
+
+interface PartProps {
+  written: string;
+  tone: Tone;
+}
+
+function Mention({ written, tone }: PartProps): ReactNode {
+  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
+  const person = usePersonNamed(written.slice(1).toLowerCase());
+  return (
+    <Text
+      role="link"
+      variant="title"
+      tone={tone}
+      onPress={() =>
+        person ? openProfile(person.id) : navigation.navigate('Lookup', { query: written })
+      }
+    >
+      {person ? isolate(`@${person.displayName}`) : leftToRight(written)}
+    </Text>
+  );
+}
+
+function PhoneNumber({
+  written,
+  tone,
+  number,
+  whole,
+}: PartProps & { number: string; whole: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Text
+      role="link"
+      text={whole}
+      tone={tone}
+      onPress={() => navigation.navigate('Lookup', { query: number })}
+      style={styles.number}
+    >
+      {written}
+    </Text>
+  );
+}
+
+export function MessageText({ text, isMine }: { text: string; isMine: boolean }): ReactNode {
+  if (text === '') return null;
+  const tone = isMine ? 'link' : 'onBlue';
+
+  const withNumbers = (words: string): ReactNode =>
+    splitNumbers(words).map(({ text: written, number }, position) =>
+      number ? (
+        <PhoneNumber key={position} written={written} number={number} whole={text} tone={tone} />
+      ) : (
+        written
+      ),
+    );
+  const withMentions = (words: string): ReactNode =>
+    splitMentions(words).map((part, position) =>
+      position % 2 === 1 ? (
+        <Mention key={position} written={part} tone={tone} />
+      ) : (
+        withNumbers(part)
+      ),
+    );
+
+  return (
+    <LongText
+      {...OPENING}
+      text={text}
+      tone={isMine ? 'text' : 'onBlue'}
+      renderWords={withMentions}
+      style={styles.words}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { alignSelf: 'stretch', overflow: 'hidden' },
+  number: { textDecorationLine: 'underline' },
+});
