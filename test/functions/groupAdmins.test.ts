@@ -24,7 +24,8 @@ test('an admin deletes anyone’s message at any age, but no money card', async 
 
   expect((await remove(id, bill.id)).reason).toBe('not-allowed');
   expect((await contentOf(groupId, id)).text).toBe('spam');
-  for (const _ of range(2)) must(await remove(id));
+  must(await remove(id));
+  must(await remove(id));
   expect(await contentOf(groupId, id)).toEqual({ kind: 'deleted', byAdmin: true });
 });
 
@@ -38,8 +39,8 @@ test('where only admins write, a member neither edits nor posts through the serv
     ]);
     return answers.map(({ reason }) => reason);
   };
-  for (const _ of range(2))
-    must(await owner.act('groups.setWhoWrites', { groupId, onlyAdminsWrite: true }));
+  for (const onlyAdminsWrite of [false, true, true])
+    must(await owner.act('groups.setWhoWrites', { groupId, onlyAdminsWrite }));
   expect(await attempts()).toEqual(['admins-only', 'admins-only']);
   must(await owner.act('groups.setWhoWrites', { groupId, onlyAdminsWrite: false }));
   expect(await attempts()).toEqual([undefined, undefined]);

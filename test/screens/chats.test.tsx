@@ -154,6 +154,29 @@ describe('media', () => {
     await waitFor(async () => expect(await phoneFiles.list('kept')).toEqual([]));
   });
 
+  test('a photo is turned before it is sent', async () => {
+    const expectQueued = await openChat();
+    let size = { width: 300, height: 400 };
+    const crop = jest.fn();
+    ImageManipulator.manipulate.mockReturnValue({
+      rotate: (degrees) => degrees === 90 && (size = { width: 400, height: 300 }),
+      crop,
+      renderAsync: async () => ({
+        ...size,
+        saveAsync: async ({ format, compress }) => ({
+          ...size,
+          uri: temporary(`saved-${compress}`, format),
+        }),
+        release: jest.fn(),
+      }),
+      release: jest.fn(),
+    });
+    await pickFromGallery({ type: 'image', uri: temporary('1.jpg', 'jpeg'), ...size });
+    for (const label of ['Crop and rotate', 'Rotate', 'Done', 'Send']) await press(label);
+    await expectQueued({ kind: 'image', width: 400, height: 300 });
+    expect(crop).toHaveBeenCalledWith({ originX: 0, originY: 0, width: 400, height: 300 });
+  });
+
   test('a denied camera is explained, with a link to Settings', async () => {
     await openChat();
     await press('Camera');

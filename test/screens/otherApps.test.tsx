@@ -1,6 +1,8 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { requestPermissionsAsync } from 'expo-contacts';
 import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
+import { Asset, requestPermissionsAsync as askForGallery } from 'expo-media-library';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
@@ -9,6 +11,7 @@ import {
 import { Linking, Platform } from 'react-native';
 import { AppServicesContext } from '@/context/services';
 import { useInviteLink } from '@/hooks/groups/useInviteLinks';
+import { phoneFiles } from '@/native/files';
 import { expectText, press, renderApp, setAppState } from '../support/renderApp';
 
 const SHARED_FILE = Platform.OS === 'android' ? 'content://files/1' : 'file:///group/bill.pdf';
@@ -73,4 +76,16 @@ test('with the operator’s site, an invite is an https link that opens its prev
   const { functions, member } = await renderApp({ opensOn: 'Invitation' });
   act(() => member.connection.store.setState({ status: 'online' }));
   await waitFor(() => expect(JSON.stringify(functions.mock.calls)).toContain(code));
+});
+
+test('a photo is saved under its name, with leave only to add to the gallery', async () => {
+  const photo = new File(Paths.cache, 'key.jpg');
+  photo.write('photo');
+  askForGallery.mockResolvedValueOnce({ granted: false });
+  expect((await phoneFiles.saveToGallery(photo.uri, 'Istikan-1.jpg')).reason).toBe(
+    'gallery-denied',
+  );
+  expect((await phoneFiles.saveToGallery(photo.uri, 'Istikan-1.jpg')).ok).toBe(true);
+  expect(askForGallery).toHaveBeenLastCalledWith(true, []);
+  expect(Asset.create.mock.calls).toEqual([[expect.stringMatching(/\/Istikan-1\.jpg$/)]]);
 });
