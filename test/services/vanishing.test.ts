@@ -2,9 +2,9 @@ import { paths } from '@domain/paths';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { orderedChatIds } from '@/services/chats/chatRows';
 import { eventually } from '../support/eventually';
+import { db, newChat, newMember, read } from '../support/fixtures';
 import { DAY_SECONDS, post, WEEK_SECONDS } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
-import { db, newChat, newMember, read } from '../support/fixtures';
 
 async function pair() {
   const [one, other] = await Promise.all([newMember(), newMember()]);
@@ -26,6 +26,17 @@ const hasForgotten = (phone, text) =>
     ).not.toContain(text),
   );
 const moveClock = (phone, byMs) => phone.app.clock.correct(Date.now() + byMs, Date.now());
+
+// Not by moving its clock, which the server's next reply would put right.
+async function restartAfter(phone, awayMs) {
+  await phone.hasSaved('followedAt/messages');
+  phone.kill();
+  const { rows } = phone.device.storage;
+  for (const key of Object.keys(rows).filter((one) => one.includes('/followedAt/')))
+    rows[key] = String(rows[key] - awayMs);
+  await phone.launch();
+  await eventually(() => expect(phone.member).toBeTruthy());
+}
 
 test('from a phone two days slow, a timed message comes last and lives 24 hours', async () => {
   const { one, other, chatId } = await pair();
@@ -135,7 +146,7 @@ test('a phone away for longer than tombstones last drops what it held', async ()
   await phone.hasSaved('regret');
   phone.goOffline();
   await db.doc(paths.message(chatId, id)).delete();
-  moveClock(phone, 33 * DAY_MS);
+  await restartAfter(phone, 33 * DAY_MS);
   phone.goOnline();
   await holds(phone, chatId, ['lasting']);
   await hasForgotten(phone, 'regret');
@@ -147,7 +158,7 @@ test('a deletion that comes while a feed starts anew leaves the chat whole', asy
   const id = await post(chatId, other, 'regret');
   const [phone, theirs] = await Promise.all([startPhone(one), startPhone(other)]);
   phone.goOffline();
-  moveClock(phone, 33 * DAY_MS);
+  await restartAfter(phone, 33 * DAY_MS);
   phone.proxy.grpc.listenLagMs = 1000;
   phone.goOnline();
   await holds(phone, chatId, []);
