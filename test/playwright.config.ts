@@ -4,12 +4,32 @@ import { portsFromEnvironment } from '../dev/stack/environment';
 import { stackDir } from '../dev/stack/folders';
 import { findChromium } from '../dev/stack/prerequisites';
 
+const DISABLED_FEATURES = [
+  // Plain Chromium spends a second on these for each new phone.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The flag replaces Playwright's own list, which keeps the browser steady and off the internet.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+];
+
 const ports = portsFromEnvironment();
 const launchOptions = {
   executablePath: findChromium(),
   args: [
     '--disable-background-networking',
     '--disable-component-update',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     '--disable-sync',
     '--disable-quic',
     '--use-fake-device-for-media-stream',

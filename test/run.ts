@@ -1,6 +1,7 @@
 // Runs one suite, or all that `npm test` covers, against a throw-away stack on the block of ports after development's.
 import { once } from 'node:events';
 import path from 'node:path';
+import { build } from 'esbuild';
 import express from 'express';
 import { BLOCK_SIZE, portsFrom } from '../dev/ports';
 import { startBackEnd } from '../dev/stack/backEnd';
@@ -29,14 +30,38 @@ const WITHOUT_BROWSER = {
 };
 
 const [suite, ...extraArgs] = process.argv.slice(2);
+// A larger young heap spares Node much of its garbage collection.
+if (suite !== 'bench') process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+
+// Without Metro's workers and minifier, a first export takes a third of the processor time.
+async function exportWeb(supervisor, folder) {
+  const isTimed = suite === 'bench';
+  const flags = isTimed ? [] : ['--no-minify', '--max-workers', '1'];
+  await supervisor.runToEnd(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', folder, ...flags],
+    {
+      cwd: 'dev',
+      env: { ...process.env, ...QUIET_EXPO },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  if (isTimed) return;
+  const scripts = path.join(folder, '_expo/static/js/web');
+  const entryPoints = [path.join(scripts, '*.js')];
+  await build({
+    entryPoints,
+    outdir: scripts,
+    allowOverwrite: true,
+    minify: true,
+    logLevel: 'error',
+    tsconfigRaw: {},
+  });
+}
 
 async function serveWebExport(supervisor, ports) {
   const folder = path.join(stackDir(ports), 'web');
-  await supervisor.runToEnd('expo', ['export', '--platform', 'web', '--output-dir', folder], {
-    cwd: 'dev',
-    env: { ...process.env, ...QUIET_EXPO },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await exportWeb(supervisor, folder);
   const site = express()
     .use(express.static(folder, { maxAge: '1h' }))
     .get('/join', (_, response) => response.sendFile('index.html', { root: folder }));
@@ -78,15 +103,17 @@ supervise(async (supervisor) => {
   const conduct = conductorOf(suite);
   const usesBrowser = !(suite in WITHOUT_BROWSER);
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
-  if (suite === 'all') await supervisor.runToEnd('jest', UNIT);
 
   const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
   const backEnd = startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' });
   const site = usesBrowser && serveWebExport(supervisor, ports);
   process.env.ISTIKAN_STACK_PID = String(process.pid);
-  await backEnd;
-  if (suite === 'all') await runSuite(supervisor, ports, 'server');
-  await site;
+  await Promise.all([
+    site,
+    // One worker for each phone platform, or several would compile the same files at once.
+    suite === 'all' && supervisor.runToEnd('jest', [...UNIT, '--maxWorkers=2']),
+    backEnd.then(() => suite === 'all' && runSuite(supervisor, ports, 'server')),
+  ]);
   if (suite in BROWSER_TESTS && extraArgs.length === 0)
     await runBrowserTests(supervisor, ports, BROWSER_TESTS[suite]);
   else await runSuite(supervisor, ports, suite, conduct);

@@ -56,7 +56,7 @@ export function createNetworkProxy() {
     });
     near.on('data', (data) => (documents.written += occurrences(data, '%22update%22')));
     far.on('data', (data) => {
-      documents.read += occurrences(data, '"documentChange"') - sentToProbes(data);
+      if (isBreakable) documents.read += occurrences(data, '"documentChange"') - sentToProbes(data);
     });
     near.on('data', (data) => meter(near, data));
     far
