@@ -53,7 +53,7 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
   await zainab.page.getByRole('radio', { name: sound.title }).click();
   await zainab.field('Caption').fill('x'.repeat(301));
   await zainab.sees('A caption can be up to 300 characters.');
-  await zainab.field('Caption').fill(`Red and blue ${hashtag}`);
+  await zainab.field('Caption').fill(`Red and blue ${hashtag} https://example.com/menu#prices`);
   await zainab.page.getByRole('checkbox', { name: 'Art' }).click();
 
   await zainab.page.route(/-chunk-/, (route) => route.fulfill({ status: 403 }));
@@ -74,6 +74,7 @@ test('a clip is published with a sound, and someone else plays, likes, gifts and
   await ali.tap(new RegExp(hashtag));
   await ali.tap(/^Red and blue/);
   await expectPlaying(ali, sound.title);
+  await expect(ali.page.getByRole('link', { name: /example.com\/menu#prices/ })).toHaveCount(1);
   expect((await playersOf(ali))[0].audioBytes).toBeGreaterThan(0);
   await ali.page.mouse.dblclick(150, 300);
   await expect(ali.button('Unlike, 1')).toBeVisible();

@@ -1,4 +1,5 @@
 // What members do in chats and calls, and what the others are told of it.
+import { mayDeleteForAll } from '@domain/chats/message';
 import { collections, paths } from '@domain/paths';
 import { HOUR_MS } from '@domain/time';
 import { describeCall } from '@/i18n/describeCall';
@@ -109,8 +110,8 @@ test('the last to leave a group loses it and its messages, and its link says tha
   expect((await friend.act('groups.previewInvite', { invite })).reason).toBe('group-closed');
 });
 
-test('a clock that jumps 49 hours is put right, and costs no status', async () => {
-  const { friend, phone } = await phoneWithAFriend();
+test('a clock that jumps 49 hours is put right, and costs no status and no Delete for all', async () => {
+  const { friend, chatId, phone } = await phoneWithAFriend();
   const { statusId } = await newStatus(friend);
   await phone.hasSaved(statusId);
   const { now } = Date;
@@ -120,6 +121,10 @@ test('a clock that jumps 49 hours is put right, and costs no status', async () =
   expect(phone.member.statuses.store.getState().rings[friend.id].pointers).toHaveProperty([
     statusId,
   ]);
+  await phone.send(chatId, 'new');
+  await until(() => phone.chats.summaries[chatId].lastMessage);
+  const { lastMessage } = phone.chats.summaries[chatId];
+  expect(mayDeleteForAll(lastMessage, phone.member.userId, phone.app.clock.now())).toBe(true);
 });
 
 test('a caller who restarts and dials again rings at once, and signing out hangs up', async () => {
