@@ -95,6 +95,31 @@ service cloud.firestore {
       return timeIn(resource == null ? {} : resource.data, field);
     }
 
+    // Pacing. Whatever others receive is written together with its writer's count, which names it.
+
+    function isPaced(kind, subject) {
+      let pacing = getAfter(/databases/$(database)/documents/users/$(request.auth.uid)/pacing/$(kind)).data;
+      return pacing.subject == subject.join('/') && pacing.updatedAt == request.time;
+    }
+
+    match /users/{userId}/pacing/{kind} {
+      // As in domain/pacing.ts
+      function countsThisWrite(data) {
+        let elapsedMs = request.time.toMillis() - storedTime('updatedAt').toMillis();
+        return data.recentWrites >= 1 && data.recentWrites <= 60
+          && (resource == null || data.recentWrites >= resource.data.recentWrites - elapsedMs / 500.0 + 1);
+      }
+
+      allow get: if isMe(userId);
+      allow create, update: if isMe(userId)
+        && kind in ['calls', 'messages', 'reactions']
+        && hasExactly(request.resource.data, ['recentWrites', 'subject', 'writeId', 'updatedAt'])
+        && request.resource.data.subject.matches('.{1,400}')
+        && isId(request.resource.data.writeId)
+        && request.resource.data.updatedAt == request.time
+        && countsThisWrite(request.resource.data);
+    }
+
     match /system/minimumBuild {
       allow get: if request.auth != null;
     }
@@ -138,11 +163,22 @@ service cloud.firestore {
       allow update: if isMe(userId) && isPrivacy(request.resource.data);
 
       match /chats/{conversationId} {
+        // One real message at a time, so that the list cannot be used as free storage.
+        function hidesAtMostOne(data) {
+          let before = resource == null ? [] : resource.data.get('hiddenIds', []);
+          let after = data.get('hiddenIds', []);
+          return after == before
+            || after.size() <= 10000 && after == before.concat([after[before.size()]])
+              && exists(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(after[before.size()]));
+        }
+
         function isChatSettings(data) {
           return data.keys().hasOnly([
               'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'readUpTo', 'hiddenIds', 'chosenAt', 'updatedAt'
             ])
             && data.conversationId == conversationId
+            // Also one that has ended.
+            && membership(conversationId).userId == userId
             && data.get('mutedUntil', request.time) is timestamp
             && data.get('pinnedAt', request.time) is timestamp
             && timeIn(data, 'clearedAt') >= storedTime('clearedAt')
@@ -151,7 +187,7 @@ service cloud.firestore {
             && data.get('chosenAt', {}).keys().hasOnly(['mutedUntil', 'pinnedAt'])
             && isLatestChoice(timeIn(data, ['chosenAt', 'mutedUntil']), storedTime(['chosenAt', 'mutedUntil']))
             && isLatestChoice(timeIn(data, ['chosenAt', 'pinnedAt']), storedTime(['chosenAt', 'pinnedAt']))
-            && data.get('hiddenIds', []).join('').size() <= 360000
+            && hidesAtMostOne(data)
             && data.updatedAt == request.time;
         }
 
@@ -317,6 +353,7 @@ service cloud.firestore {
           && resource.data.content.kind == 'deleted'
           && resource.data.createdAt <= membership(conversationId).updatedAt;
         allow create: if isMe(request.resource.data.senderId)
+          && isPaced('messages', ['conversations', conversationId, 'messages', messageId])
           && isNewMessage(request.resource.data)
           && mayTakePart()
           && (!isChannel() || isAdmin());
@@ -328,6 +365,7 @@ service cloud.firestore {
           function isMyReaction(data, changedFields) {
             let message = get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
             return isMe(userId)
+              && isPaced('reactions', ['conversations', conversationId, 'messages', messageId, 'reactions', userId])
               && changedFields.hasOnly(['conversationId', 'messageId', 'userId', 'emoji', 'isCounted', 'chosenAt', 'updatedAt'])
               && isLatestChoice(timeIn(data, 'chosenAt'), storedTime('chosenAt'))
               && data.conversationId == conversationId
@@ -428,7 +466,10 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && request.auth.uid in resource.data.participantIds;
       allow list: if isSignedIn() && request.auth.uid in resource.data.participantIds && isPaged();
-      allow create: if isSignedIn() && isNewCall(request.resource.data) && mayCall(request.resource.data.calleeId);
+      allow create: if isSignedIn()
+        && isPaced('calls', ['calls', callId])
+        && isNewCall(request.resource.data)
+        && mayCall(request.resource.data.calleeId);
 
       match /sides/{userId} {
         // The caller's side is first written together with the call.

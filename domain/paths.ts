@@ -1,5 +1,6 @@
 // Where each document lives. docs/data.md says who may read and write it.
 import type { Piece } from './engagement/piece';
+import type { PacedKind } from './pacing';
 const piecePath = ({ kind, id }: Piece): string => `${kind}s/${id}`;
 
 export const collections = {
@@ -81,6 +82,7 @@ export const paths = {
   activity: (userId: string, id: string) => `${collections.activity(userId)}/${id}`,
   choice: (userId: string, subject: string) => `users/${userId}/choices/${subject}`,
   edge: (ownerId: string, otherId: string) => `${collections.edges(ownerId)}/${otherId}`,
+  pacing: (userId: string, kind: PacedKind) => `users/${userId}/pacing/${kind}`,
 
   chatSettings: (userId: string, conversationId: string) =>
     `${collections.chatSettings(userId)}/${conversationId}`,

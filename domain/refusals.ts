@@ -25,6 +25,7 @@ const COMMON_REFUSALS = [
   'storage-full',
   'superseded',
   'suspended',
+  'too-fast',
   'too-many-requests',
   'unexpected',
   'unknown-refusal',

@@ -28,9 +28,9 @@ export type Result<Value = null> = Success<Value> | Refusal;
 
 export const DONE: Success<null> = { ok: true, value: null };
 
-/** Nothing is known of what the request did, and asking again may help. */
+/** The request has no final answer, and asking again may help. */
 export function isTransient(reason: RefusalCode | undefined): boolean {
-  return reason === 'unreachable' || reason === 'server-fault';
+  return reason === 'unreachable' || reason === 'server-fault' || reason === 'too-fast';
 }
 
 export function succeed<Value>(value: Value): Success<Value> {

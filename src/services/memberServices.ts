@@ -15,6 +15,7 @@ import { createDatabase } from './core/database';
 import type { MemberContext } from './core/memberContext';
 import { createMemberRequests } from './core/memberRequests';
 import { createMutationQueue } from './core/mutationQueue';
+import { createPacers } from './core/pacer';
 import { pauseOffScreen } from './core/pauseOffScreen';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
@@ -108,6 +109,7 @@ function createContext(userId: string, shared: Shared): MemberContext {
     device,
     mutations: createMutationQueue(core),
     notifier,
+    pacers: createPacers({ userId, database, device }),
     queries: createQueries(core, reportError),
   };
 }

@@ -1,9 +1,9 @@
 // Tries every read and write on every kind of document in the access table.
 import { intersection, mapValues, memoize } from 'es-toolkit';
-import { deleteDoc, doc, getDoc, getDocs, limit, query, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, getDocs, limit, query } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { DOCUMENTS } from '../support/access/table';
-import { clientOf, isAllowed, remove, seed } from '../support/rules';
+import { clientOf, commitAs, isAllowed, remove, seed } from '../support/rules';
 
 const ABILITIES = ['get', 'list', 'list-without-limit', 'create', 'update', 'delete'];
 const CAST = {
@@ -17,12 +17,14 @@ const CAST = {
 const clientFor = memoize((userId) => clientOf(userId));
 
 /** What each of `userIds` can do to the document, by their name in the table. */
-async function abilitiesOf(userIds, path, data) {
-  const present = () => seed({ [path]: data });
+async function abilitiesOf(userIds, path, data, stored = data) {
+  const present = () => seed({ [path]: stored });
+  const write = (document, userId) =>
+    commitAs(clientFor(userId), userId, path, (batch) => batch.set(document, data));
   // Each is a request, and what to do before it so that it meets the state that it needs.
   const attempts = {
-    create: [(document) => setDoc(document, data), () => remove(path)],
-    update: [(document) => setDoc(document, data), present],
+    create: [write, () => remove(path)],
+    update: [write, present],
     get: [getDoc],
     list: [({ parent }) => getDocs(query(parent, limit(10)))],
     'list-without-limit': [({ parent }) => getDocs(parent)],
@@ -30,7 +32,7 @@ async function abilitiesOf(userIds, path, data) {
   };
   const allowed = mapValues(userIds, () => []);
   for (const [ability, [request, prepare]] of Object.entries(attempts)) {
-    const tries = (userId) => isAllowed(request(doc(clientFor(userId), path)));
+    const tries = (userId) => isAllowed(request(doc(clientFor(userId), path), userId));
     await prepare?.();
     const atOnce = await Promise.all(Object.values(userIds).map(tries));
     // A write that got through has changed what the others met, so they take turns.
@@ -50,15 +52,16 @@ test.each(Object.keys(DOCUMENTS))('%s', async (name) => {
     [paths.account('moderator')]: { role: 'moderator', twoFactorEnabled: true, suspension: null },
     ...others,
   });
-  const found = await abilitiesOf(CAST, path, data);
+  const tryAs = (cast) => abilitiesOf(cast, path, data, others?.[path]);
+  const found = await tryAs(CAST);
   if (/create|update|delete/.test(found.owner)) {
     await seed({ [paths.account('owner')]: { role: 'member', suspension: { until: null } } });
-    Object.assign(found, await abilitiesOf({ suspended: 'owner' }, path, data));
+    Object.assign(found, await tryAs({ suspended: 'owner' }));
     await seed({
       [paths.account('owner')]: { role: 'member', suspension: null },
       [paths.edge('peer', 'owner')]: { isBlocked: true },
     });
-    Object.assign(found, await abilitiesOf({ blocked: 'owner' }, path, data));
+    Object.assign(found, await tryAs({ blocked: 'owner' }));
   }
   expect(found).toEqual({ moderator: expected.stranger, ...expected });
 });

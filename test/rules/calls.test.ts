@@ -1,4 +1,4 @@
-import { collection, doc, getDocs, limit, query, where, writeBatch } from 'firebase/firestore';
+import { collection, doc, getDocs, limit, query, where } from 'firebase/firestore';
 import { RING_MS } from '@domain/calls/call';
 import { MAX_CANDIDATES } from '@domain/calls/side';
 import { paths } from '@domain/paths';
@@ -6,7 +6,7 @@ import { defaultPrivacy } from '@domain/people/reach';
 import { callData, sideData } from '../support/callData';
 import { ADDRESS } from '../support/memoryCalls';
 import { REACH_CASES } from '../support/reachCases';
-import { clientOf, isAllowed, mayWrite, seed } from '../support/rules';
+import { clientOf, commitAs, isAllowed, mayWrite, seed } from '../support/rules';
 
 const SUSPENDED = { suspension: { until: null } };
 const signalling = (candidates, sdp = 'v=0') => ({ signal: { round: 1, sdp, candidates } });
@@ -15,10 +15,11 @@ function mayPlace(overrides = {}, side = {}) {
   const db = clientOf('owner');
   const call = callData('owner', 'peer', overrides);
   return isAllowed(
-    writeBatch(db)
-      .set(doc(db, paths.call(call.id)), call)
-      .set(doc(db, paths.callSide(call.id, 'owner')), sideData(call, side))
-      .commit(),
+    commitAs(db, 'owner', paths.call(call.id), (batch) =>
+      batch
+        .set(doc(db, paths.call(call.id)), call)
+        .set(doc(db, paths.callSide(call.id, 'owner')), sideData(call, side)),
+    ),
   );
 }
 

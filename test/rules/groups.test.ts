@@ -8,7 +8,6 @@ import {
   limit,
   query,
   serverTimestamp,
-  setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore';
@@ -37,8 +36,7 @@ function maySend(userId, chatId, overrides) {
 const mayGet = (userId, path) => isAllowed(getDoc(doc(clientOf(userId), path)));
 const mayList = (userId, path) =>
   isAllowed(getDocs(query(collection(clientOf(userId), path), limit(10))));
-const mayMerge = (userId, path, data) =>
-  isAllowed(setDoc(doc(clientOf(userId), path), data, { merge: true }));
+const mayMerge = (userId, path, data) => mayWrite(userId, path, data, { merge: true });
 
 const mayReact = (userId, conversationId, overrides = {}) =>
   mayMerge(userId, paths.reaction(conversationId, 'm1', overrides.userId ?? userId), {

@@ -1,8 +1,8 @@
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 import { claimsOf, findSession } from '@domain/account/sessions';
 import { paths } from '@domain/paths';
 import { CHAT, messageData } from '../support/chatData';
-import { clientOf, isAllowed, seed } from '../support/rules';
+import { clientOf, isAllowed, mayWrite, seed } from '../support/rules';
 
 const ENDED = { before: 2000, except: 1000 };
 
@@ -27,7 +27,7 @@ test.each([
     ...[paths.account('owner'), paths.wallet('owner'), paths.conversation(CHAT)].map((path) =>
       isAllowed(getDoc(doc(client, path))),
     ),
-    isAllowed(setDoc(doc(client, paths.message(CHAT, message.id)), message)),
+    mayWrite('owner', paths.message(CHAT, message.id), message, { claims: token }),
     findSession({ sessions: {}, ...account }, claimsOf(token)) !== null,
   ]);
   expect(answers).toEqual(Array(5).fill(isAlive));

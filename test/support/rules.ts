@@ -2,15 +2,25 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  deleteDoc,
+  doc,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
+import { takeTurns } from '@/utils/takeTurns';
 import { portsFromEnvironment } from '../../dev/stack/environment';
 import { CHAT } from './chatData';
 import { createNetworkProxy } from './networkProxy';
 
 // Reads are listen streams too, which must not close under another test's commit.
 const proxy = createNetworkProxy();
+const inTurn = takeTurns();
+const counts = new Map();
 let environment;
 
 /** `null` is a signed-out client. */
@@ -37,11 +47,36 @@ export const isAllowed = (request) =>
     (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
   );
 
-export const mayWrite = (userId, path, data) =>
-  isAllowed(setDoc(doc(clientOf(userId), path), data));
+export const pacingData = (subject, recentWrites) => ({
+  subject,
+  recentWrites,
+  writeId: randomUUID(),
+  updatedAt: serverTimestamp(),
+});
+
+/** Commits what `fill` writes, with an honest count if `path` is paced. */
+export function commitAs(db, userId, path, fill) {
+  const kind = path.split('/').at(-2);
+  if (!userId || !['calls', 'messages', 'reactions'].includes(kind))
+    return fill(writeBatch(db)).commit();
+  const pacing = paths.pacing(userId, kind);
+  return inTurn(pacing, async () => {
+    const count = (counts.get(pacing) ?? 0) + 1;
+    await fill(writeBatch(db)).set(doc(db, pacing), pacingData(path, count)).commit();
+    counts.set(pacing, count);
+  });
+}
+
+export function mayWrite(userId, path, data, { claims, merge = false } = {}) {
+  const db = clientOf(userId, claims);
+  return isAllowed(
+    commitAs(db, userId, path, (batch) => batch.set(doc(db, path), data, { merge })),
+  );
+}
 
 export async function resetProject() {
   await environment.clearFirestore();
+  counts.clear();
   const documents = { [paths.conversation(CHAT)]: { type: 'direct' } };
   for (const userId of ['owner', 'peer', 'stranger']) {
     documents[paths.account(userId)] = { role: 'member', suspension: null };

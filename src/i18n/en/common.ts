@@ -41,6 +41,7 @@ export const common = {
     'signed-out': 'Sign in again to continue.',
     'storage-full': 'This phone is out of storage. Free some space and try again.',
     suspended: 'Your account is suspended, so it cannot post, send messages, call or move money.',
+    'too-fast': 'That was too fast. Try again in a moment.',
     'too-many-requests': 'Too many requests. Try again after {{time}}.',
     unexpected: 'Something went wrong in the app. Try again.',
     unreachable: 'Istikan could not be reached. Check your connection.',

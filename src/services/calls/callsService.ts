@@ -4,21 +4,21 @@ import { isSuspended } from '@domain/account/account';
 import { callRecordSchema, type CallKind } from '@domain/calls/call';
 import { callOnAir, isEngaged, type LiveCall } from '@domain/calls/machine';
 import { collections } from '@domain/paths';
-import { DONE, refuse, type Result } from '@domain/result';
+import { DONE, refuse, type Refusal, type Result } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { createCallsStore, type CallsStore } from '@/stores/callsStore';
 import type { AccountService } from '../account/accountService';
-import { withRetry } from '../core/retry';
 import { createLiveList, type LiveList } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { withRetry } from '../core/retry';
 import type { AudioFocus } from '../media/audioFocus';
 import type { PeopleService } from '../people/peopleService';
+import { createCallDispatcher } from './callDispatcher';
 import { createCallRunner } from './callRunner';
 import { soundCalls } from './callSounds';
 import { createIceServers } from './iceServers';
 import { openOwnSide } from './ownSide';
 import { alertToRings, keepCallsRunning } from './ringAlerts';
-import { createCallDispatcher } from './callDispatcher';
 
 const HANG_UP_WAIT_MS = 3 * SECOND_MS;
 
@@ -60,14 +60,19 @@ export function createCallsService(
     return connection.isOffline() ? refuse('offline') : DONE;
   }
 
-  async function onDenied({ id: callId, peerId }: LiveCall, wasPlacing: boolean): Promise<void> {
+  async function onDenied(
+    { id: callId, peerId }: LiveCall,
+    denial: Refusal,
+    wasPlacing: boolean,
+  ): Promise<void> {
     if (!wasPlacing) {
       await dispatcher.checkOn(callId);
       runner.dispatch({ type: 'broken', callId });
     } else if (runner.dispatch({ type: 'refused', callId })) {
       // The rules give no reason, so it is worked out from what the caller is allowed to know.
       const allowed = mayDial(peerId);
-      store.setState({ refusal: allowed.ok ? refuse('cannot-reach') : allowed });
+      const otherwise = denial.reason === 'not-allowed' ? refuse('cannot-reach') : denial;
+      store.setState({ refusal: allowed.ok ? otherwise : allowed });
     }
   }
 
@@ -80,7 +85,7 @@ export function createCallsService(
     isContact: (peerId) => Boolean(people.store.getState().edges[peerId]?.isContact),
     openSide: (call) =>
       openOwnSide(context, deviceId, call, {
-        onDenied: (wasPlacing) => scope.run(onDenied(call, wasPlacing)),
+        onDenied: (denial, wasPlacing) => scope.run(onDenied(call, denial, wasPlacing)),
         onMilestone: () => record(call.id),
       }),
   });

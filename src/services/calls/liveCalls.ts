@@ -8,6 +8,7 @@ import { sideSchema, type Side } from '@domain/calls/side';
 import { collections, paths } from '@domain/paths';
 import type { CallsStore } from '@/stores/callsStore';
 import { whileState } from '@/utils/whileState';
+import { isConfirmed } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
 
@@ -77,7 +78,8 @@ export function watchLiveCalls(
 
   function onListed({ docs }: QuerySnapshot): void {
     const formerIds = listedIds;
-    listedIds = docs.map(({ id }) => id);
+    // A call that is still being placed may be denied once, and has not gone for that.
+    listedIds = docs.filter(isConfirmed).map(({ id }) => id);
     for (const goneId of difference(formerIds, listedIds)) {
       forget(goneId);
       onGone(goneId);

@@ -1,21 +1,22 @@
 // Writes this phone's side of one call. The caller's first write places the call.
-import { serverTimestamp, writeBatch } from 'firebase/firestore';
+import { serverTimestamp, type WriteBatch } from 'firebase/firestore';
 import type { LiveCall } from '@domain/calls/machine';
 import type { SideReport } from '@domain/calls/side';
 import { paths } from '@domain/paths';
+import type { Refusal, Result } from '@domain/result';
 import type { MemberContext } from '../core/memberContext';
 
 /** A report with an ending is the last. */
 export type TellPeer = (report: SideReport) => void;
 
 interface Listeners {
-  onDenied(wasPlacing: boolean): void;
+  onDenied(refusal: Refusal, wasPlacing: boolean): void;
   /** The server now holds something that belongs in the call's record. */
   onMilestone(): void;
 }
 
 export function openOwnSide(
-  { userId, database, scope }: MemberContext,
+  { userId, database, pacers, scope }: MemberContext,
   deviceId: string,
   { id, peerId, role, media }: LiveCall,
   { onDenied, onMilestone }: Listeners,
@@ -24,13 +25,16 @@ export function openOwnSide(
   let written: SideReport | null = null;
   let waiting: SideReport | null = null;
   let isWriting = false;
+  let isPlaced = role !== 'caller';
 
-  function commit(report: SideReport, isPlacing: boolean): Promise<void> {
-    const side = database.doc(paths.callSide(id, userId));
-    const batch = writeBatch(side.firestore);
+  function commit(report: SideReport, isPlacing: boolean): Promise<Result> {
     const now = serverTimestamp();
-    if (isPlacing) {
-      batch.set(database.doc(paths.call(id)), {
+    const side = { deviceId, participantIds, updatedAt: now, ...report };
+    const setSide = (batch: WriteBatch): WriteBatch =>
+      batch.set(database.doc(paths.callSide(id, userId)), side);
+    if (!isPlacing) return database.commit(setSide);
+    return pacers.calls(paths.call(id), (batch) =>
+      setSide(batch).set(database.doc(paths.call(id)), {
         id,
         callerId: userId,
         calleeId: peerId,
@@ -41,10 +45,8 @@ export function openOwnSide(
         createdAt: now,
         startedAt: null,
         endedAt: null,
-      });
-    }
-    batch.set(side, { deviceId, participantIds, updatedAt: now, ...report });
-    return batch.commit();
+      }),
+    );
   }
 
   async function write(report: SideReport): Promise<void> {
@@ -52,25 +54,26 @@ export function openOwnSide(
     const hasJustStarted =
       role === 'caller' && report.talkedMs !== null && written?.talkedMs === null;
     written = report;
-    waiting = null;
     isWriting = true;
-    const isAccepted = await commit(report, isPlacing).then(
-      () => true,
-      () => false,
-    );
+    const answer = await commit(report, isPlacing);
     isWriting = false;
-    if (!isAccepted) return report.ending ? undefined : onDenied(isPlacing);
+    if (!answer.ok) return report.ending ? undefined : onDenied(answer, isPlacing);
+    isPlaced = true;
     if (report.ending || hasJustStarted) onMilestone();
-    if (waiting) tell(waiting);
+    const next = waiting;
+    waiting = null;
+    if (next) tell(next);
   }
 
   function tell(report: SideReport): void {
-    if (scope.isClosed() || written?.ending) return;
+    if (scope.isClosed() || (waiting ?? written)?.ending) return;
     // A call that ends before it has an offer was never placed.
     if (!report.signal && (role === 'caller' || !report.ending)) return;
-    // Addresses come in bursts, and one document takes few writes a second.
-    if (isWriting && !report.ending) waiting = report;
-    else scope.run(write(report));
+    // Addresses come in bursts, and one document takes few writes a second. An ending waits only
+    // for the call to be placed, which may take two tries.
+    const mustWait = isWriting && !(report.ending && isPlaced);
+    waiting = mustWait ? report : null;
+    if (!mustWait) scope.run(write(report));
   }
 
   return tell;

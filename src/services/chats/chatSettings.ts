@@ -70,7 +70,7 @@ export function createChatSettings(
       database,
       paths.chatSettings(userId, chatId),
       { ...fields, conversationId: chatId },
-      () => refuse('superseded'),
+      { explainDenial: () => refuse('superseded') },
     );
 
   const changes = mutations.define({

@@ -1,5 +1,5 @@
 // Takes one message to the server, and finds out for certain whether it is there.
-import { serverTimestamp, setDoc } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 import { isSaid } from '@domain/chats/content';
 import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/message';
@@ -9,7 +9,7 @@ import { DONE, isTransient, refuse, type Refusal, type Result } from '@domain/re
 import { anyShard } from '@domain/shards';
 import { hasPassed, type Instant } from '@domain/time';
 import type { ChatsStore, Outgoing } from '@/stores/chatsStore';
-import { refusalOf, toTimestamp } from '../core/database';
+import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import type { RefreshDetails } from './details';
 import type { ExplainDenial } from './explainDenial';
@@ -25,7 +25,7 @@ interface Helpers {
 }
 
 export function createMessageWriter(
-  { userId, request, clock, database }: MemberContext,
+  { userId, request, clock, database, pacers }: MemberContext,
   store: ChatsStore,
   helpers: Helpers,
 ): MessageWriter {
@@ -45,7 +45,7 @@ export function createMessageWriter(
     const { id, conversationId, content, replyToId, isForwarded } = outgoing;
     const timerSeconds = timerOf(outgoing);
     const path = paths.message(conversationId, id);
-    const written = await setDoc(database.doc(path), {
+    const message = {
       id,
       conversationId,
       ...(typeOfChat(conversationId) === 'direct' && {
@@ -60,7 +60,8 @@ export function createMessageWriter(
       firstTriedAt: toTimestamp(outgoing.firstTriedAt),
       createdAt: serverTimestamp(),
       updatedAt: serverTimestamp(),
-    }).then(() => DONE, refusalOf);
+    };
+    const written = await pacers.messages(path, (batch) => batch.set(database.doc(path), message));
     if (written.ok || written.reason !== 'not-allowed') return written;
 
     // A resend of a write whose acknowledgement was lost is denied too: it would be a rewrite.

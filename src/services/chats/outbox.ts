@@ -107,7 +107,8 @@ export function createOutbox(
     const failure = answer === 'silence' ? 'unreachable' : answer.reason;
     if (!isTransient(failure)) return queue.update(entry.id, { stage: 'failed', failure });
     if (answer !== 'silence' && answer.hasAdvanced) return queue.update(entry.id, { attempts: 0 });
-    // Time spent offline uses no attempt.
+    // Time spent waiting for a turn, or offline, uses no attempt.
+    if (failure === 'too-fast') return scope.sleep(backoffMs(1, failure));
     if (hasDropped()) return;
 
     const attempts = entry.attempts + 1;

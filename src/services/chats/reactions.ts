@@ -30,7 +30,7 @@ const keyOf = ({ conversationId, messageId }: ReactionChoice): string =>
   keyOfMessage(conversationId, messageId);
 
 export function createReactions(
-  { userId, database, mutations }: MemberContext,
+  { userId, database, mutations, pacers }: MemberContext,
   store: ChatsStore,
   explainDenial: ExplainDenial,
 ): Reactions {
@@ -69,9 +69,12 @@ export function createReactions(
           database,
           paths.reaction(choice.conversationId, choice.messageId, userId),
           { ...choice, userId, isCounted: false, chosenAt: toTimestamp(chosenAt) },
-          (stored) => {
-            const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
-            return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
+          {
+            pacer: pacers.reactions,
+            explainDenial(stored) {
+              const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
+              return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
+            },
           },
         );
         const counted = store.getState().myReactions[keyOf(choice)]?.counted ?? null;

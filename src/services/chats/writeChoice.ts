@@ -1,20 +1,20 @@
 // Merges a queued choice into one of the member's own documents.
-import { serverTimestamp, setDoc, type DocumentSnapshot } from 'firebase/firestore';
-import { DONE, refuse, type Refusal, type Result } from '@domain/result';
-import { refusalOf, type Database } from '../core/database';
+import { serverTimestamp, type DocumentSnapshot, type WriteBatch } from 'firebase/firestore';
+import { refuse, type Refusal, type Result } from '@domain/result';
+import type { Database } from '../core/database';
+import type { Pacer } from '../core/pacer';
 
 /** The rules give no reason, so `explainDenial` works it out from what is stored. */
 export async function writeChoice(
   database: Database,
   path: string,
   fields: object,
-  explainDenial: (stored: DocumentSnapshot) => Refusal,
+  { explainDenial, pacer }: { explainDenial(stored: DocumentSnapshot): Refusal; pacer?: Pacer },
 ): Promise<Result> {
-  const written = await setDoc(
-    database.doc(path),
-    { ...fields, updatedAt: serverTimestamp() },
-    { merge: true },
-  ).then(() => DONE, refusalOf);
+  const document = database.doc(path);
+  const fill = (batch: WriteBatch): WriteBatch =>
+    batch.set(document, { ...fields, updatedAt: serverTimestamp() }, { merge: true });
+  const written = await (pacer ? pacer(path, fill) : database.commit(fill));
   if (written.ok || written.reason !== 'not-allowed') return written;
 
   const stored = await database.fetchDocument(path);

@@ -13,15 +13,17 @@ import {
   onSnapshot,
   terminate,
   Timestamp,
+  writeBatch,
   type DocumentReference,
   type DocumentSnapshot,
   type FirestoreError,
   type Query,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
+  type WriteBatch,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { refuse, succeed, type Refusal, type Result } from '@domain/result';
+import { DONE, refuse, succeed, type Refusal, type Result } from '@domain/result';
 import { SECOND_MS, toTimestampParts, type Instant } from '@domain/time';
 import type { Backend } from './backend';
 import type { Scope } from './scope';
@@ -54,6 +56,8 @@ export interface Database {
   fetchPage(query: Query): Promise<Result<QueryDocumentSnapshot[]>>;
   /** Billed as one read for up to a thousand documents. */
   count(query: Query): Promise<Result<number>>;
+  /** Stays unanswered while offline. */
+  commit(fill: (batch: WriteBatch) => unknown): Promise<Result>;
   watchDocument<Value>(
     path: string,
     schema: z.ZodType<Value>,
@@ -170,6 +174,12 @@ export function createDatabase(
     fetchDocument: (path) => read(getDocFromServer(doc(getFirestore(), path))),
     fetchPage: (query) => read(getDocsFromServer(query).then(({ docs }) => docs)),
     count: (query) => read(getCountFromServer(query).then((counted) => counted.data().count)),
+    commit(fill) {
+      const batch = writeBatch(getFirestore());
+      fill(batch);
+      return batch.commit().then(() => DONE, refusalOf);
+    },
+
     watchDocument: (path, schema, { onValue, ...rest }) =>
       watch<DocumentSnapshot>(
         (onNext, onError) => onSnapshot(doc(getFirestore(), path), WITH_METADATA, onNext, onError),

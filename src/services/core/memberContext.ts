@@ -1,5 +1,6 @@
 // What every service of one signed-in member is built from.
 import type { QueryClient } from '@tanstack/react-query';
+import type { PacedKind } from '@domain/pacing';
 import type { AttentionStore } from '@/stores/attentionStore';
 import type { Device } from '@/types/device';
 import type { Notifier } from '../notifications/notifier';
@@ -10,6 +11,7 @@ import type { Connection } from './connection';
 import type { Database } from './database';
 import type { MemberRequests } from './memberRequests';
 import type { MutationQueue } from './mutationQueue';
+import type { Pacer } from './pacer';
 import type { Scope } from './scope';
 
 export interface MemberContext extends MemberRequests {
@@ -22,6 +24,7 @@ export interface MemberContext extends MemberRequests {
   device: Device;
   mutations: MutationQueue;
   notifier: Notifier;
+  pacers: Record<PacedKind, Pacer>;
   queries: QueryClient;
   scope: Scope;
   durableStore: DurableStore;

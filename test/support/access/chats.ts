@@ -97,6 +97,7 @@ export const documents = {
     ['owner', CHAT],
     ownAffair('get list create update'),
     { conversationId: CHAT, hiddenIds: ['m1'], updatedAt: serverTimestamp() },
+    { [paths.message(CHAT, 'm1')]: messageData() },
   ],
   conversation: [[CHAT], { owner: 'get', peer: 'get' }],
   cursor: [[CHAT, 'owner'], { ...ownAffair('get create update'), peer: 'get' }, cursorData()],
@@ -107,6 +108,12 @@ export const documents = {
     [CHAT, 'm1'],
     { owner: 'get list create', peer: 'get list', blocked: 'get list', suspended: 'get list' },
     messageData({ id: 'm1' }),
+  ],
+  pacing: [
+    ['owner', 'messages'],
+    ownAffair('get create update'),
+    { subject: 'any', recentWrites: 2, writeId: 'w1', updatedAt: serverTimestamp() },
+    { [paths.pacing('owner', 'messages')]: { recentWrites: 1, updatedAt: serverTimestamp() } },
   ],
   reaction: [
     [CHAT, 'm0', 'owner'],
