@@ -2,7 +2,7 @@
 import { mapValues } from 'es-toolkit';
 import type { CloudEvent, CloudFunction } from 'firebase-functions/v2';
 import { defineFunctions } from '@functions/defineFunctions';
-import { createServer } from '@functions/platform/server';
+import type { Adapters } from '@functions/platform/server';
 import { devAdapters } from './server/devAdapters';
 import { portsFromEnvironment } from './stack/environment';
 
@@ -16,7 +16,12 @@ function withoutWaiting(deployed: unknown): unknown {
   });
 }
 
+const getAdapters = (): Adapters => devAdapters(portsFromEnvironment());
+
 module.exports = mapValues(
-  defineFunctions(() => createServer(devAdapters(portsFromEnvironment()))),
+  defineFunctions({
+    main: { getAdapters },
+    files: { getAdapters: () => ({ bucket: getAdapters().bucket }) },
+  }),
   withoutWaiting,
 );

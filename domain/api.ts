@@ -59,7 +59,7 @@ export interface ActionReply<Value = unknown> {
 export const CALLABLE_NAMES = ['requestCode', 'verifyCode', 'wallet', 'media', 'api'] as const;
 export type CallableName = (typeof CALLABLE_NAMES)[number];
 
-/** By the part of an action's name before its dot. `api` serves the rest. */
+/** By an action's name, or the part before its dot. `api` serves the rest. */
 const CALLABLES: Record<string, CallableName> = {
   requestCode: 'requestCode',
   verifyCode: 'verifyCode',
@@ -69,8 +69,10 @@ const CALLABLES: Record<string, CallableName> = {
   flattenStatus: 'media',
   media: 'media',
   publishReel: 'media',
+  // A copy's key comes from the pepper, which `media` lacks.
+  'media.attach': 'api',
 };
 
 export function callableOf(action: ActionName): CallableName {
-  return CALLABLES[action.replace(/\..*/, '')] ?? 'api';
+  return CALLABLES[action] ?? CALLABLES[action.replace(/\..*/, '')] ?? 'api';
 }

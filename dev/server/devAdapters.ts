@@ -33,7 +33,14 @@ export function devAdapters(ports: Ports): Adapters {
     pepper: 'a pepper for development, known to all',
     bucket: createS3Bucket({ ...DEV_BUCKET.credentials, bucketUrl }),
     issueIceServers: createIceIssuer(calls ? iceSettingsSchema.parse(JSON.parse(calls)) : {}),
-    mail: createSmtpMailSender({ host: '127.0.0.1', port: ports.mail, from: 'codes@istikan.test' }),
+    mail: {
+      sender: createSmtpMailSender({
+        host: '127.0.0.1',
+        port: ports.mail,
+        from: 'codes@istikan.test',
+      }),
+      dailyCap: 10_000,
+    },
     sms: { sender: createDevSmsSender(ports.devServer), dailyCap: 10_000 },
   };
 }

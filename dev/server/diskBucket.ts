@@ -74,7 +74,7 @@ export async function startDiskBucket(
     .put('/:name', async (request, response) => {
       const [file, source] = [fileOf(request.params.name), request.header('x-amz-copy-source')];
       await (source ? copyFile(fileOf(source), file) : receive(request, file)).then(
-        () => response.end(),
+        () => response.end(source && '<CopyObjectResult/>'),
         () => response.sendStatus(source ? 404 : 400),
       );
     })

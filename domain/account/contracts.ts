@@ -26,7 +26,8 @@ const pinIfAnySchema = z.strictObject({ pin: sixDigitsSchema.nullish() });
 export const accountContracts = {
   requestCode: {
     input: z.strictObject({ address: addressSchema, language: languageSchema }),
-    output: z.object({ resendAt: z.number() }),
+    // Once the day's cap is spent, a code goes only to an address that has an account.
+    output: z.object({ resendAt: z.number(), isForMembersOnly: z.boolean().optional() }),
   },
   verifyCode: {
     input: signInSchema,

@@ -11,6 +11,7 @@ export const CHUNK_BYTES = 512 * KILOBYTE;
 /** A link that keeps dropping gets smaller chunks. */
 export const CHUNK_SIZES = [16, 8, 4, 2, 1].map((parts) => CHUNK_BYTES / parts);
 export const CHUNK_TYPE = 'application/octet-stream';
+export const MAX_VIDEO_MS = 60 * MINUTE_MS;
 export const MAX_VOICE_MS = 5 * MINUTE_MS;
 export const MAX_VIDEO_PIXELS = 1280;
 export const MAX_FILES_AT_ONCE = 10;

@@ -19,6 +19,7 @@ export const MEDIA_REFUSALS = [
   'upload-cancelled',
   'upload-expired',
   'upload-refused',
+  'video-too-long',
   'voice-too-long',
   'voice-too-short',
 ] as const;

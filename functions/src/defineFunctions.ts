@@ -1,33 +1,23 @@
 // The deployed functions: the callables, the triggers and the schedules. Both entries export these.
-import { once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
+import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/core';
-import { onCall, type CallableRequest } from 'firebase-functions/https';
-import type { GlobalOptions } from 'firebase-functions/options';
+import { onCall, type CallableRequest, type HttpsFunction } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { claimsOf } from '@domain/account/sessions';
-import {
-  CALLABLE_NAMES,
-  callableOf,
-  REGION,
-  type ActionReply,
-  type CallableName,
-} from '@domain/api';
+import { CALLABLE_NAMES, callableOf, type ActionReply, type CallableName } from '@domain/api';
 import { DONE, refuse, type Result } from '@domain/result';
+import { planDeployment, type DeploymentOf, type Entry } from './deployment';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
 import { reconcileDaily } from './ledger/reconcile';
 import { passGate, requestSchema } from './platform/gate';
 import type { RequestContext } from './platform/handler';
 import { createBuildCheck } from './platform/minimumBuild';
+import { networkOf } from './platform/rateLimit';
 import { screenRequests } from './platform/screenRequests';
-import type { Server } from './platform/server';
 import { defineTriggers } from './triggers';
-
-const EXTRA_RESOURCES: Partial<Record<CallableName, GlobalOptions>> = {
-  // It cleans photos and voice messages itself.
-  media: { memory: '2GiB', cpu: 2, concurrency: 16 },
-};
 
 const buildSchema = z.object({ build: requestSchema.shape.build });
 
@@ -37,56 +27,46 @@ function requestContextOf({ auth, rawRequest }: CallableRequest<unknown>): Reque
   return {
     userId: auth?.uid ?? null,
     ...claimsOf(auth?.token),
-    ip: forwardedFor ?? 'direct',
+    ip: networkOf(forwardedFor ?? 'direct'),
   };
 }
 
-export function defineFunctions(
-  buildServer: () => Server,
-  secrets: GlobalOptions['secrets'] = [],
-): Record<string, unknown> {
-  const getServer = once(buildServer);
-  // Secrets cannot be read while the CLI lists the functions, only once an instance starts.
-  onInit(getServer);
-  const options = { region: REGION, memory: '512MiB', secrets } satisfies GlobalOptions;
+function defineCallable(name: CallableName, deploymentOf: DeploymentOf): HttpsFunction {
+  const { options, getServer } = deploymentOf(name);
+  const getBuildCheck = memoize(() => createBuildCheck(getServer()));
 
-  const getBuildCheck = once(() => createBuildCheck(getServer()));
-
-  async function run(
-    callable: CallableName,
-    incoming: CallableRequest<unknown>,
-  ): Promise<Result<unknown>> {
+  async function run(incoming: CallableRequest<unknown>): Promise<Result<unknown>> {
     // The build comes first, since an old one may ask for an action that has gone.
     const build = buildSchema.safeParse(incoming.data).data?.build;
     const supported = build ? await getBuildCheck()(build) : DONE;
     if (!supported.ok) return supported;
     const request = requestSchema.safeParse(incoming.data).data;
-    return request && callableOf(request.action) === callable
+    return request && callableOf(request.action) === name
       ? passGate(getServer(), handlers, requestContextOf(incoming), request)
       : refuse('invalid-request');
   }
 
-  async function answer(
-    callable: CallableName,
-    incoming: CallableRequest<unknown>,
-  ): Promise<ActionReply> {
-    return { result: await run(callable, incoming), serverNow: getServer().now() };
+  async function answer(incoming: CallableRequest<unknown>): Promise<ActionReply> {
+    return { result: await run(incoming), serverNow: getServer().now() };
   }
 
-  const callables = CALLABLE_NAMES.map((name) => {
-    const callable = onCall({ ...options, ...EXTRA_RESOURCES[name] }, (incoming) =>
-      answer(name, incoming),
-    );
-    return [name, screenRequests(callable)] as const;
-  });
-  const schedule = `every ${JOB_INTERVAL_MINUTES} minutes`;
+  return screenRequests(onCall(options, answer));
+}
+
+export function defineFunctions(entry: Entry): Record<string, unknown> {
+  // Before a trigger's event is decoded, so that its document belongs to the same app.
+  onInit(() => initializeApp());
+  const deploymentOf = planDeployment(entry);
+  const [sweep, reconcile] = [deploymentOf('sweep'), deploymentOf('reconcile')];
   return {
-    ...Object.fromEntries(callables),
-    ...defineTriggers(getServer, options),
-    sweep: onSchedule({ ...options, schedule, timeoutSeconds: 280 }, () => runJobs(getServer())),
+    ...Object.fromEntries(CALLABLE_NAMES.map((name) => [name, defineCallable(name, deploymentOf)])),
+    ...defineTriggers(deploymentOf),
+    sweep: onSchedule({ ...sweep.options, schedule: `every ${JOB_INTERVAL_MINUTES} minutes` }, () =>
+      runJobs(sweep.getServer()),
+    ),
     reconcile: onSchedule(
-      { ...options, schedule: 'every day 03:00', timeZone: 'Asia/Baghdad', timeoutSeconds: 1800 },
-      () => reconcileDaily(getServer()),
+      { ...reconcile.options, schedule: 'every day 03:00', timeZone: 'Asia/Baghdad' },
+      () => reconcileDaily(reconcile.getServer()),
     ),
   };
 }

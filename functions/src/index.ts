@@ -1,12 +1,17 @@
-// Release entry of the functions: real adapters, from the operator's secret.
-import { defineJsonSecret } from 'firebase-functions/params';
+// Release entry of the functions: real adapters, from the operator's secrets.
+import { defineJsonSecret, expr, projectID } from 'firebase-functions/params';
 import { defineFunctions } from './defineFunctions';
-import { createServer } from './platform/server';
-import { adaptersFromSettings } from './platform/settings';
+import { adaptersFromSettings, bucketFromSettings } from './platform/settings';
 
 const settings = defineJsonSecret<unknown>('ISTIKAN_SETTINGS');
+const mediaSettings = defineJsonSecret<unknown>('ISTIKAN_MEDIA_SETTINGS');
 
-module.exports = defineFunctions(
-  () => createServer(adaptersFromSettings(settings.value())),
-  [settings],
-);
+module.exports = defineFunctions({
+  main: { secrets: [settings], getAdapters: () => adaptersFromSettings(settings.value()) },
+  files: {
+    secrets: [mediaSettings],
+    // In full, since the CLI does not expand the short form when it grants a secret.
+    serviceAccount: expr`istikan-media@${projectID}.iam.gserviceaccount.com`,
+    getAdapters: () => ({ bucket: bucketFromSettings(mediaSettings.value()) }),
+  },
+});

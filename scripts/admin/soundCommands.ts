@@ -1,6 +1,6 @@
 // Commands that keep the library of sounds.
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -18,6 +18,7 @@ import { devAdapters } from '../../dev/server/devAdapters';
 import { portsFromEnvironment } from '../../dev/stack/environment';
 import { demand } from '../../dev/stack/prerequisites';
 import { openAdminContext } from './adminContext';
+import { readSettings } from './settingsCommand';
 import { checked, orFail } from './wording';
 
 interface AddOptions {
@@ -30,7 +31,7 @@ interface AddOptions {
 async function openBucket({ dev, settings }: AddOptions): Promise<Bucket | null> {
   if (dev) return devAdapters(portsFromEnvironment()).bucket;
   if (!settings) throw new Error('Say where files are stored: --settings <file>.');
-  const json: unknown = JSON.parse(await readFile(settings, 'utf8'));
+  const json = await readSettings(settings);
   return createS3Bucket(checked(z.object({ media: s3SettingsSchema }), json).media);
 }
 

@@ -2,6 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
+import type { ActionOutput } from '@domain/api';
 import type { ContentOf } from '@domain/chats/content';
 import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
@@ -16,9 +17,8 @@ import type { Withdrawal } from '@domain/wallet/hold';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import type { IncomingShare, MessageRef, PickedFile } from './media';
 
-export interface SentCode {
+export interface SentCode extends ActionOutput<'requestCode'> {
   address: Address;
-  resendAt: Instant;
 }
 
 export type PickPurpose = 'chat' | 'pay' | 'visit';

@@ -1,7 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
+import { commitOptimistically } from '@functions/platform/commit';
 import { fieldOverrides } from '../../firestore.indexes.json';
 import { everythingIn, newDeletedUser } from '../support/deletedUser';
+import { db } from '../support/fixtures';
 
 // Each takes under 500 writes a second with ten million members: see docs/performance.md.
 const SELDOM_WRITTEN = [
@@ -31,4 +33,11 @@ test('no busy collection has an index that is ordered by time alone', async () =
       .map((field) => `${group}.${field}`);
   });
   expect(uniq(sequential).sort()).toEqual(SELDOM_WRITTEN);
+});
+
+test('a query that lacks its index is not tried again as a conflict', async () => {
+  const missing = Object.assign(new Error('The query requires an index'), { code: 9 });
+  const attempt = jest.fn().mockRejectedValue(missing);
+  await expect(commitOptimistically(db, attempt)).rejects.toThrow('requires an index');
+  expect(attempt).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,11 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import sharp from 'sharp';
 import { previewKeyOf } from '@domain/media/file';
+import { collections } from '@domain/paths';
 import { must } from '../../dev/samples/builders';
 import { uploadAs } from '../../dev/samples/uploadAs';
+import { db, newMember, server } from '../support/fixtures';
 import {
   animation,
   fadingVideo,
@@ -12,10 +16,11 @@ import {
   probed,
   taggedPhoto,
   taggedVideo,
+  tenHourVideo,
   tone,
   UPRIGHT,
+  videoWithXmp,
 } from '../support/mediaFiles';
-import { newMember, server } from '../support/fixtures';
 
 let member;
 beforeAll(async () => (member = await newMember()));
@@ -102,6 +107,32 @@ test('a video sent as a document keeps its codec and rotation, and loses its loc
     codec_name: 'hevc',
     side_data_list: [{ rotation: -90 }],
   });
+});
+
+test('a video sent as a document loses the location in its XMP', async () => {
+  const original = await videoWithXmp();
+  expect(await hasLocation(original)).toBe(true);
+  const { mediaKey } = must(await upload('document', original));
+  expect(await hasLocation(await stored(mediaKey))).toBe(false);
+});
+
+test('a small file that lasts ten hours is refused', async () => {
+  expect((await upload('video', await tenHourVideo())).reason).toBe('video-too-long');
+});
+
+test('a failure of ffmpeg’s own is a fault, and the upload waits for another try', async () => {
+  const [sender, voice] = await Promise.all([newMember(), tone('m4a', 1)]);
+  const folder = await mkdtemp(`${tmpdir()}/istikan-`);
+  const failing = '#!/bin/sh\necho "No space left on device" >&2\nexit 1';
+  await writeFile(`${folder}/ffprobe`, failing, { mode: 0o755 });
+  const replaced = jest.replaceProperty(process, 'env', { ...process.env, PATH: folder });
+  await expect(
+    uploadAs(server, sender.id, 'voice', voice).finally(() => replaced.restore()),
+  ).rejects.toThrow('ffprobe failed with 1: No space left');
+  await rm(folder, { recursive: true });
+
+  const { docs } = await db.collection(collections.uploads).where('ownerId', '==', sender.id).get();
+  expect(must(await sender.act('finishUpload', { key: docs[0].id })).durationMs).toBeGreaterThan(0);
 });
 
 test.each(['webm', 'm4a'])('a voice message in %s becomes AAC', async (extension) => {

@@ -202,9 +202,13 @@ test('check-settings takes the manual’s example, and says which services are u
   const example = JSON.parse(json.replaceAll('…', 's'.repeat(32)));
   const folder = await mkdtemp(`${tmpdir()}/istikan-`);
   const file = `${folder}/settings.json`;
-  await writeFile(file, JSON.stringify({ ...example, calls: undefined }));
+  await writeFile(file, `\ufeff${JSON.stringify({ ...example, calls: undefined })}`);
   expect(await admin('check-settings', file)).toMatch(
     /^0: calls: not set.*\nmail: set\nmedia: set\nsms: set/,
+  );
+  await writeFile(file, `\ufeff${JSON.stringify(example)}`, 'utf16le');
+  expect((await admin('print-secret', 'ISTIKAN_MEDIA_SETTINGS', file)).trim()).toBe(
+    `0: ${JSON.stringify({ media: example.media })}`,
   );
   await rm(folder, { recursive: true });
 });

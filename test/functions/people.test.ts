@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
+import { handlers } from '@functions/handlers';
+import { passGate } from '@functions/platform/gate';
+import { consumeRateLimit, perDay } from '@functions/platform/rateLimit';
 import { must } from '../../dev/samples/builders';
+import { db, newMember, newNumber, read, serverAt, yearsAgo } from '../support/fixtures';
 import { outcomesAtOnce } from '../support/outcomes';
-import { newMember, newNumber, read, yearsAgo } from '../support/fixtures';
 
 const two = () => Promise.all([newMember(), newMember()]);
 const publicSide = ({ id, displayName, username }) => ({
@@ -42,6 +46,25 @@ test('an address book is matched 500 numbers at a time, and adds nobody', async 
   expect((await seeker.act('people.matchNumbers', { numbers: tooMany })).reason).toBe(
     'invalid-request',
   );
+});
+
+test('accounts with no SIM share one limit on numbers for their network', async () => {
+  const [withSim, withoutSim] = await two();
+  await db.doc(paths.account(withoutSim.id)).update({ phone: null });
+  const [on, ip] = [serverAt(Date.now()), randomUUID()];
+  await consumeRateLimit(on, `numbers-from:${ip}`, perDay(20_000), 20_000);
+  const reasonsOf = ({ id: userId }) =>
+    Promise.all(
+      [
+        { action: 'people.matchNumbers', input: { numbers: [newNumber()] } },
+        { action: 'people.find', input: { query: newNumber() } },
+      ].map(async (request) => {
+        const context = { userId, ip, authTime: Math.ceil(Date.now() / 1000) };
+        return (await passGate(on, handlers, context, request)).reason;
+      }),
+    );
+  expect(await reasonsOf(withoutSim)).toEqual(['too-many-requests', 'too-many-requests']);
+  expect(await reasonsOf(withSim)).toEqual([undefined, 'person-not-found']);
 });
 
 test('starting a chat lets the other person answer, and adds nobody', async () => {

@@ -64,9 +64,9 @@ async function signIn({ request }, address, language) {
   });
   afterAll(() => release?.remove());
 
-  test('list every function for a deploy, each bound to the one secret', async () => {
+  test('list every function for a deploy, and keep the pepper from those that open files', async () => {
     const { endpoints, params } = await release.describe();
-    expect(params).toEqual([{ type: 'secret', name: 'ISTIKAN_SETTINGS', format: 'json' }]);
+    expect(params.map(({ name }) => name)).toEqual(['ISTIKAN_SETTINGS', 'ISTIKAN_MEDIA_SETTINGS']);
     expect(Object.keys(endpoints)).toEqual([
       ...CALLABLE_NAMES,
       'encode',
@@ -75,8 +75,17 @@ async function signIn({ request }, address, language) {
       'sweep',
       'reconcile',
     ]);
-    for (const { secretEnvironmentVariables } of Object.values(endpoints)) {
-      expect(secretEnvironmentVariables).toEqual([{ key: 'ISTIKAN_SETTINGS' }]);
+    for (const [name, endpoint] of Object.entries(endpoints)) {
+      const opensFiles = ['media', 'encode'].includes(name);
+      expect(endpoint).toMatchObject({
+        maxInstances: expect.any(Number),
+        secretEnvironmentVariables: [
+          { key: opensFiles ? 'ISTIKAN_MEDIA_SETTINGS' : 'ISTIKAN_SETTINGS' },
+        ],
+        serviceAccountEmail: opensFiles
+          ? 'istikan-media@{{ params.PROJECT_ID }}.iam.gserviceaccount.com'
+          : null,
+      });
     }
   });
 

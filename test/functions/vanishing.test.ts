@@ -1,11 +1,14 @@
+import { range } from 'es-toolkit';
 import { directChatId } from '@domain/chats/conversation';
 import { collections, paths } from '@domain/paths';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import { sweepMessages } from '@functions/chats/sweepMessages';
 import { replaceWithTombstone } from '@functions/chats/tombstones';
+import { sweepStatuses } from '@functions/statuses/removeStatus';
 import { age } from '../../dev/server/passTime';
-import { DAY_SECONDS, noticesIn, post, WEEK_SECONDS, writeReaction } from '../support/groups';
 import { db, newChat, newMember, read, server } from '../support/fixtures';
+import { DAY_SECONDS, noticesIn, post, WEEK_SECONDS, writeReaction } from '../support/groups';
+import { newProject } from '../support/money';
 
 async function pair() {
   const [sender, reader] = await Promise.all([newMember(), newMember()]);
@@ -38,6 +41,28 @@ test('the sweep takes what is due, leaves a bare tombstone, and drops that after
   expect(await kinds()).toEqual(['expired', 'expired', 'text']);
   await pass(chatId, DAY_MS);
   expect(await kinds()).toEqual([undefined, 'expired', 'text']);
+});
+
+test('one message or status that cannot be swept holds back no later one', async () => {
+  const project = newProject();
+  const batch = project.db.batch();
+  for (const number of range(302)) {
+    const updatedAt = number === 0 ? 'spoiled' : new Date(0);
+    const tombstone = { shard: 0, sweepAt: new Date(number), updatedAt };
+    batch.set(project.db.doc(paths.message('chat', `m${number}`)), tombstone);
+  }
+  for (const number of range(12)) {
+    const status = { authorId: number === 0 ? 'spoiled' : 'author', expiresAt: new Date(number) };
+    batch.set(project.db.doc(paths.status(`s${number}`)), status);
+  }
+  batch.set(project.db.doc(paths.ring('viewer', 'spoiled')), { authorId: 'spoiled' });
+  await batch.commit();
+
+  await expect(sweepMessages(project)).rejects.toThrow();
+  await expect(sweepStatuses(project)).rejects.toThrow();
+  const idsIn = async (path) => (await project.db.collection(path).get()).docs.map(({ id }) => id);
+  expect(await idsIn(collections.messages('chat'))).toEqual(['m0']);
+  expect(await idsIn(collections.statuses)).toEqual(['s0']);
 });
 
 test('either person sets the timer, even before a first message, unless blocked', async () => {

@@ -20,7 +20,7 @@ export async function newTimedProject() {
   const project = {
     ...newProject(),
     now: () => now,
-    mail: { send },
+    mail: { sender: { send }, dailyCap: 10_000 },
     sms: { sender: { send }, dailyCap: 10_000 },
   };
   const read = async (path) => (await project.db.doc(path).get()).data();

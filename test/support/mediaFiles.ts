@@ -126,5 +126,19 @@ export const hdrVideo = (transfer) =>
     `-f lavfi -i color=0xc86428:s=64x64:r=5,format=gbrp,zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:npl=203:r=tv,format=yuv420p10le -t 1 -c:v libx265 -x265-params log-level=none -color_trc ${transfer} -color_primaries bt2020 -colorspace bt2020nc`,
   );
 
+export const tenHourVideo = () =>
+  ffmpeg('mp4', '-f lavfi -i color=blue:s=16x16:r=1/60 -t 36000 -pix_fmt yuv420p');
+
+/** With its coordinates only in an XMP box, as editing programs leave them. */
+export async function videoWithXmp() {
+  const box = Buffer.concat([
+    Buffer.from('....uuid'),
+    Buffer.from('be7acfcb97a942e89c71999491e3afac', 'hex'),
+    Buffer.from(XMP),
+  ]);
+  box.writeUInt32BE(box.length);
+  return Buffer.concat([await fadingVideo(), box]);
+}
+
 export const fadingVideo = () =>
   ffmpeg('mp4', '-f lavfi -i smptebars=s=160x120:r=10,fade=in:st=0.5:d=1 -t 3 -pix_fmt yuv420p');

@@ -15,7 +15,11 @@ async function startInstance(folder, settings) {
   const child = fork(path.join(__dirname, 'releaseHost.cjs'), {
     cwd: folder,
     // Cloud Functions hands a secret over as a variable.
-    env: { ...emulatorEnvironment(ports), ISTIKAN_SETTINGS: JSON.stringify(settings) },
+    env: {
+      ...emulatorEnvironment(ports),
+      ISTIKAN_SETTINGS: JSON.stringify(settings),
+      ISTIKAN_MEDIA_SETTINGS: '{}',
+    },
     silent: true,
   });
   let log = '';

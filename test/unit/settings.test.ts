@@ -1,9 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
+import { sumBy } from 'es-toolkit';
 import { REGION } from '@domain/api';
 import { convert } from '@functions/media/clean/ffmpeg';
 import { adaptersFromSettings } from '@functions/platform/settings';
+import { RESOURCES } from '@functions/resources';
 import { readSettings } from '@/config/settings';
 import { scrubEvent } from '@/utils/scrubEvent';
 
@@ -56,14 +58,31 @@ test('the functions refuse settings that are unsafe or leave no way to sign in',
   });
 });
 
+test('a bucket is named by its path, not by its host', () => {
+  const media = {
+    bucketUrl: 'https://istikan.files.example.com',
+    accessKeyId: 'a',
+    secretAccessKey: 's',
+  };
+  expect(() => adaptersFromSettings({ pepper, sms, media })).toThrow("the bucket's name");
+});
+
+test('all the functions at their most fit in 20 vCPU', () => {
+  expect(
+    sumBy(Object.values(RESOURCES), ({ cpu, maxInstances }) => cpu * maxInstances),
+  ).toBeLessThanOrEqual(20);
+});
+
 test('a first deploy makes the database beside the functions', () => {
   expect(JSON.parse(readFileSync('firebase.json', 'utf8')).firestore.location).toBe(REGION);
 });
 
 test('ffmpeg is not handed the secret', async () => {
   const folder = mkdtempSync(`${tmpdir()}/istikan-`);
-  writeFileSync(`${folder}/ffmpeg`, '#!/bin/sh\necho "$ISTIKAN_SETTINGS/$OTHER"', { mode: 0o755 });
-  const environment = { PATH: folder, ISTIKAN_SETTINGS: pepper, OTHER: 'kept' };
+  writeFileSync(`${folder}/ffmpeg`, '#!/bin/sh\necho "$ISTIKAN_MEDIA_SETTINGS/$OTHER"', {
+    mode: 0o755,
+  });
+  const environment = { PATH: folder, ISTIKAN_MEDIA_SETTINGS: pepper, OTHER: 'kept' };
   const replaced = jest.replaceProperty(process, 'env', environment);
   const printed = await convert('clip.mp4', []).finally(() => replaced.restore());
   rmSync(folder, { recursive: true });

@@ -31,11 +31,11 @@ export function randomSixDigits(): string {
 }
 
 /** `mayIssue` is asked only once the wait is over, so impatient taps use none of the rate limit. */
-export function issueCode(
+export function issueCode<Permit>(
   server: Server,
   address: Address,
-  mayIssue: () => Promise<Result>,
-): Promise<Result<{ code: string; resendAt: Instant }>> {
+  mayIssue: () => Promise<Result<Permit>>,
+): Promise<Result<{ code: string; resendAt: Instant; permit: Permit }>> {
   return commitOptimistically(server.db, async (writes) => {
     const [snapshot] = await readAll(server.db, codePath(address));
     const unused = decode(snapshot, issuedCodeSchema);
@@ -56,7 +56,7 @@ export function issueCode(
     });
     if (unused) writes.update(snapshot.ref, issued, unchangedSince(snapshot));
     else writes.create(snapshot.ref, issued);
-    return succeed({ code, resendAt });
+    return succeed({ code, resendAt, permit: permission.value });
   });
 }
 

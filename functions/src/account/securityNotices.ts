@@ -51,7 +51,7 @@ export async function sendSecurityNotice(
   const text = `${subject}: ${news} ${advice}`;
 
   async function send({ kind, value: to }: Address): Promise<void> {
-    if (kind === 'email') return server.mail?.send({ to, subject, text });
+    if (kind === 'email') return server.mail?.sender.send({ to, subject, text });
     const allowed = await consumeRateLimit(
       server,
       `notices:${userId}:${event}:${to}`,

@@ -6,9 +6,10 @@ import { TIMERS_SECONDS } from '@domain/chats/timer';
 import { collectionGroups } from '@domain/paths';
 import { SHARDS } from '@domain/shards';
 import { hasPassed, SECOND_MS, storedInstant } from '@domain/time';
+import { runEach } from '../platform/runEach';
 import type { Server } from '../platform/server';
-import { forEachPage } from '../platform/sweep';
-import { replaceWithTombstone, removeAttachments } from './tombstones';
+import { forEachDocument } from '../platform/sweep';
+import { removeAttachments, replaceWithTombstone } from './tombstones';
 
 // A tombstone is visited twice: when it is new, and when it has served its time.
 async function tend(server: Server, tombstone: QueryDocumentSnapshot): Promise<unknown> {
@@ -23,15 +24,16 @@ export async function sweepMessages(server: Server): Promise<void> {
   const messages = server.db
     .collectionGroup(collectionGroups.messages)
     .where('shard', 'in', SHARDS);
-  for (const seconds of TIMERS_SECONDS) {
-    const due = messages
-      .where('timerSeconds', '==', seconds)
-      .where('createdAt', '<=', new Date(server.now() - seconds * SECOND_MS));
-    await forEachPage(due, (page) =>
-      Promise.all(page.map(({ ref }) => replaceWithTombstone(server, ref, 'expired'))),
+  const expire = (seconds: number): Promise<void> =>
+    forEachDocument(
+      messages
+        .where('timerSeconds', '==', seconds)
+        .where('createdAt', '<=', new Date(server.now() - seconds * SECOND_MS)),
+      ({ ref }) => replaceWithTombstone(server, ref, 'expired'),
     );
-  }
-  await forEachPage(messages.where('sweepAt', '<=', new Date(server.now())), (page) =>
-    Promise.all(page.map((tombstone) => tend(server, tombstone))),
+  await runEach([...TIMERS_SECONDS], expire).finally(() =>
+    forEachDocument(messages.where('sweepAt', '<=', new Date(server.now())), (tombstone) =>
+      tend(server, tombstone),
+    ),
   );
 }

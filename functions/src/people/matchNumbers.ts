@@ -2,18 +2,16 @@
 import { succeed } from '@domain/result';
 import { addressPath } from '../account/addresses';
 import type { Handler } from '../platform/handler';
-import { perDay, perHour, consumeRateLimit } from '../platform/rateLimit';
+import { perHour } from '../platform/rateLimit';
 import { lookUpPeople } from './directory';
 import { isFoundByNumber } from './isFoundByNumber';
-
-// Enough for a large address book twice over, and too few to walk through a carrier's range.
-const NUMBERS_PER_DAY = 10_000;
+import { consumeNumberLookups } from './numberLookups';
 
 export const matchNumbers: Handler<'people.matchNumbers'> = {
   rateLimit: perHour(60),
-  async run(server, { userId }, { numbers }) {
-    const subject = `matched-numbers:${userId}`;
-    const spent = await consumeRateLimit(server, subject, perDay(NUMBERS_PER_DAY), numbers.length);
+  async run(server, caller, { numbers }) {
+    const { userId } = caller;
+    const spent = await consumeNumberLookups(server, caller, numbers.length);
     if (!spent.ok) return spent;
 
     const indexes = numbers.map((value) => addressPath({ kind: 'phone', value }));

@@ -36,10 +36,17 @@ export async function commitOptimistically<Value>(
   attempt: (writes: Writes) => Promise<Value>,
 ): Promise<Value> {
   for (let attempts = 1; ; attempts += 1) {
+    // A query that lacks its index fails with the same code as a commit that came second.
+    let isCommitting = false;
+    const prepare = async (writes: Writes): Promise<Value> => {
+      const value = await attempt(writes);
+      isCommitting = true;
+      return value;
+    };
     try {
-      return await db.runTransaction(attempt, { maxAttempts: 1 });
+      return await db.runTransaction(prepare, { maxAttempts: 1 });
     } catch (error) {
-      if (!isConflict(error) || attempts === MAX_ATTEMPTS) throw error;
+      if (!isCommitting || !isConflict(error) || attempts === MAX_ATTEMPTS) throw error;
       await wait(Math.random() * Math.min(attempts * BACKOFF_STEP_MS, MAX_BACKOFF_MS));
     }
   }

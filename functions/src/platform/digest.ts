@@ -6,6 +6,7 @@ export function digest(text: string): string {
 }
 
 export function pepperedDigest(pepper: string, text: string): string {
+  if (!pepper) throw new Error('This function is not given the pepper');
   return createHmac('sha256', pepper).update(text).digest('hex');
 }
 

@@ -63,5 +63,7 @@ export async function passGate<Name extends ActionName>(
   const handler: Handlers[Name] = handlers[action];
   if (handler.isPublic) return handler.run(server, context, parsed.value);
   const caller = await authorize(server, context, action, handler);
-  return caller.ok ? handler.run(server, caller.value, parsed.value) : caller;
+  return caller.ok
+    ? handler.run(server, { ...caller.value, ip: context.ip }, parsed.value)
+    : caller;
 }

@@ -36,7 +36,7 @@ export interface Handler<Name extends ActionName> {
   role?: Role;
   allowsSuspended?: true;
   allowsNoProfile?: true;
-  run: Run<Name, Caller>;
+  run: Run<Name, Caller & { ip: string }>;
 }
 
 export type Handlers<Names extends ActionName = ActionName> = {

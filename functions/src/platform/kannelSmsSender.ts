@@ -6,6 +6,8 @@ import type { SmsSender } from './server';
 import { secureUrlSchema } from './transportSecurity';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
+// "Sent." is the answer with Kannel's `immediate-sendsms-reply`.
+const ACCEPTED = /^(0:|Sent\.)/;
 
 export const kannelSettingsSchema = z.strictObject({
   url: secureUrlSchema,
@@ -28,7 +30,7 @@ export function createKannelSmsSender(settings: z.infer<typeof kannelSettingsSch
         // Without UCS-2, Arabic arrives as question marks.
         coding: '2',
         charset: 'UTF-8',
-        // The gateway accepts even while its carrier link is down, and a late code is useless.
+        // The gateway queues while its carrier link is down, and a late code is useless.
         validity: String(validMinutes),
       };
       for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
@@ -38,6 +40,9 @@ export function createKannelSmsSender(settings: z.infer<typeof kannelSettingsSch
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       if (!reply.ok) throw new Error(`The SMS gateway answered ${reply.status}`);
+      const verdict = await reply.text();
+      if (verdict.startsWith('3:')) throw new Error('The SMS gateway has no link to the carrier');
+      if (!ACCEPTED.test(verdict)) throw new Error('The SMS gateway did not accept the message');
     },
   };
 }

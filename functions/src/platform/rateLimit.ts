@@ -1,5 +1,6 @@
 // Fixed-window rate limits.
 import { FieldValue } from 'firebase-admin/firestore';
+import ipaddr from 'ipaddr.js';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { DAY_MS, HOUR_MS } from '@domain/time';
@@ -17,6 +18,11 @@ export function perHour(max: number): RateLimit {
 
 export function perDay(max: number): RateLimit {
   return { max, windowMs: DAY_MS };
+}
+
+/** One subscriber may hold a whole IPv6 /48, so its addresses count as one. */
+export function networkOf(ip: string): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toNormalizedString().split(':', 3).join(':') : ip;
 }
 
 /** Counts before it reads, so a burst can be refused early but never slips past. */

@@ -20,7 +20,7 @@ export interface Adapters {
   pepper: string;
   bucket: Bucket | null;
   issueIceServers: IssueIceServers | null;
-  mail: MailSender | null;
+  mail: { sender: MailSender; dailyCap: number } | null;
   sms: { sender: SmsSender; dailyCap: number } | null;
 }
 

@@ -6,27 +6,37 @@ import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
 import type { Adapters } from './server';
 import { createSmtpMailSender, smtpSettingsSchema } from './smtpMailSender';
 
-const settingsSchema = z
-  .strictObject({
+const DEFAULT_MAIL_CAP = 20_000;
+
+const dailyCap = z.int().positive();
+const mediaSettingsSchema = z.strictObject({ media: s3SettingsSchema.optional() });
+const settingsSchema = mediaSettingsSchema
+  .extend({
     pepper: z.string().min(32),
     calls: iceSettingsSchema.optional(),
-    mail: smtpSettingsSchema.optional(),
-    media: s3SettingsSchema.optional(),
-    sms: kannelSettingsSchema.extend({ dailyCap: z.int().positive() }).optional(),
+    mail: smtpSettingsSchema.extend({ dailyCap: dailyCap.default(DEFAULT_MAIL_CAP) }).optional(),
+    sms: kannelSettingsSchema.extend({ dailyCap }).optional(),
   })
   .refine(({ mail, sms }) => mail ?? sms, 'Sign-in needs a "mail" or an "sms" section');
 
+function parseSecret<Value>(name: string, schema: z.ZodType<Value>, raw: unknown): Value {
+  const parsed = schema.safeParse(raw);
+  if (!parsed.success) throw new Error(`${name} is not valid:\n${z.prettifyError(parsed.error)}`);
+  return parsed.data;
+}
+
+export function bucketFromSettings(raw: unknown): Adapters['bucket'] {
+  const { media } = parseSecret('ISTIKAN_MEDIA_SETTINGS', mediaSettingsSchema, raw);
+  return media ? createS3Bucket(media) : null;
+}
+
 export function adaptersFromSettings(raw: unknown): Adapters {
-  const parsed = settingsSchema.safeParse(raw);
-  if (!parsed.success) {
-    throw new Error(`ISTIKAN_SETTINGS is not valid:\n${z.prettifyError(parsed.error)}`);
-  }
-  const { pepper, calls, mail, media, sms } = parsed.data;
+  const { pepper, calls, mail, media, sms } = parseSecret('ISTIKAN_SETTINGS', settingsSchema, raw);
   return {
     pepper,
-    bucket: media ? createS3Bucket(media) : null,
+    bucket: bucketFromSettings({ media }),
     issueIceServers: calls ? createIceIssuer(calls) : null,
-    mail: mail ? createSmtpMailSender(mail) : null,
+    mail: mail ? { sender: createSmtpMailSender(mail), dailyCap: mail.dailyCap } : null,
     sms: sms ? { sender: createKannelSmsSender(sms), dailyCap: sms.dailyCap } : null,
   };
 }

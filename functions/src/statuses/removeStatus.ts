@@ -1,10 +1,10 @@
 // Removes a status with its file, its viewers and its pointers: on request, at expiry, or in a purge.
-import { chunk } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { collectionGroups, collections } from '@domain/paths';
 import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
-import { deleteAll, drain, forEachPage } from '../platform/sweep';
+import { deleteAll, drain, forEachDocument } from '../platform/sweep';
 import { takeFromRings } from './rings';
 
 // Each writes to hundreds of rings.
@@ -25,11 +25,10 @@ export async function removeStatus(server: Server, status: DocumentSnapshot): Pr
 
 export function sweepStatuses(server: Server): Promise<void> {
   const statuses = server.db.collection(collections.statuses).select('authorId', 'expiresAt');
-  return forEachPage(statuses.where('expiresAt', '<=', new Date(server.now())), async (page) => {
-    for (const some of chunk(page, REMOVALS_AT_ONCE)) {
-      await Promise.all(some.map((status) => removeStatus(server, status)));
-    }
-  });
+  return forEachDocument(
+    statuses.where('expiresAt', '<=', new Date(server.now())),
+    limitAsync((status: DocumentSnapshot) => removeStatus(server, status), REMOVALS_AT_ONCE),
+  );
 }
 
 export async function purgeStatuses(server: Server, userId: string): Promise<void> {

@@ -30,6 +30,8 @@ export const account: Translation<typeof source> = {
   },
   sendCode: 'أرسل الرمز',
   codeTitle: 'أدخل رمز التحقق',
+  codeForMembersOnly:
+    'لا نستطيع إرسال رموز إلى أرقام أو عناوين جديدة لبقية اليوم. إن كان لـ {{address}} حساب فرمزه في الطريق.',
   codeHelp: 'أرسلنا رمزاً من ٦ أرقام إلى {{address}}',
   code: 'رمز التحقق',
   verify: 'تحقق',

@@ -66,6 +66,7 @@ export const media: Translation<typeof source> = {
     'upload-cancelled': 'أُلغي الرفع.',
     'upload-expired': 'تأخر الرفع كثيراً ويجب أن يبدأ من جديد.',
     'upload-refused': 'رفض الخادم رفع الملف.',
+    'video-too-long': 'لا تزيد مدة الفيديو على ساعة.',
     'voice-too-long': 'لا تزيد الرسالة الصوتية على ٥ دقائق.',
     'voice-too-short': 'أبقِ إصبعك على الميكروفون وأنت تتكلم، وارفعه للإرسال.',
   },

@@ -30,6 +30,8 @@ export const account: Translation<typeof source> = {
   },
   sendCode: 'کۆد بنێرە',
   codeTitle: 'کۆدەکە بنووسە',
+  codeForMembersOnly:
+    'تا کۆتایی ئەمڕۆ ناتوانین کۆد بۆ ژمارە یان ناونیشانی نوێ بنێرین. ئەگەر {{address}} هەژماری هەبێت، کۆدەکەی لە ڕێگایە.',
   codeHelp: 'کۆدێکی ٦ ژمارەییمان نارد بۆ {{address}}',
   code: 'کۆد',
   verify: 'پشتڕاستکردنەوە',

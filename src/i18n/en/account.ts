@@ -27,6 +27,8 @@ export const account = {
   },
   sendCode: 'Send code',
   codeTitle: 'Enter the code',
+  codeForMembersOnly:
+    'We cannot send codes to new numbers or addresses for the rest of today. If {{address}} already has an account, its code is on its way.',
   codeHelp: 'We sent a 6-digit code to {{address}}',
   code: 'Code',
   verify: 'Verify',

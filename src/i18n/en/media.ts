@@ -66,6 +66,7 @@ export const media = {
     'upload-cancelled': 'The upload was cancelled.',
     'upload-expired': 'The upload waited too long and must start again.',
     'upload-refused': 'The server refused the upload.',
+    'video-too-long': 'A video can be up to an hour long.',
     'voice-too-long': 'A voice message can be up to 5 minutes long.',
     'voice-too-short': 'Hold the microphone while you speak, and let go to send.',
   },

@@ -26,7 +26,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
   const { address } = sent;
   const { t, format } = useLocale();
   const { requestCode } = useSignIn();
-  const [resendAt, setResendAt] = useState(sent.resendAt);
+  const [{ resendAt, isForMembersOnly }, setLatest] = useState(sent);
   const [rightCode, setRightCode] = useState<string | null>(null);
   const [isPinForgotten, setPinForgotten] = useState(false);
   const isSignedIn = useAuthState().authState === 'member';
@@ -34,7 +34,7 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
   const waitMs = useCountdownMs(resendAt);
   const resend = useAction(() => requestCode(address), {
     success(again) {
-      setResendAt(again.resendAt);
+      setLatest({ address, ...again });
       setRightCode(null);
       setCodeStale(false);
     },
@@ -91,7 +91,9 @@ export function CodeCard({ sent, onProof, onDone }: Props): ReactNode {
     <Card
       key={resendAt}
       title={t('account.codeTitle')}
-      help={t('account.codeHelp', { address: format.address(address) })}
+      help={t(isForMembersOnly ? 'account.codeForMembersOnly' : 'account.codeHelp', {
+        address: format.address(address),
+      })}
     >
       {isCodeStale && <ErrorLine>{t('account.codeStale')}</ErrorLine>}
       <SecretEntry

@@ -2,7 +2,7 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import type { Address } from '@domain/account/address';
 import type { DeviceDetails } from '@domain/account/sessions';
-import type { ActionInput } from '@domain/api';
+import type { ActionInput, ActionOutput } from '@domain/api';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import type { Instant } from '@domain/time';
 import type { SendRequest } from '../core/api';
@@ -10,7 +10,7 @@ import type { Backend } from '../core/backend';
 import type { PinLock } from './pinLock';
 
 export interface SignIn {
-  requestCode(address: Address): Promise<Result<{ resendAt: Instant }>>;
+  requestCode(address: Address): Promise<Result<ActionOutput<'requestCode'>>>;
   verifyCode(proof: ActionInput<'verifyCode'>): Promise<Result>;
   /** Gives the end of the wait, or null once the PIN is new. */
   resetPin(proof: ActionInput<'account.resetPin'>): Promise<Result<{ readyAt: Instant } | null>>;
@@ -23,13 +23,17 @@ export function createSignIn(
 ): SignIn {
   // A code works once, so its token is kept in case the network drops before it is used.
   let unused: { proof: string; token: string } | null = null;
+  let isForMembersOnly: boolean | undefined;
 
   return {
     async requestCode(address) {
       const sent = await request('requestCode', { address, language: describeDevice().language });
+      if (sent.ok) ({ isForMembersOnly } = sent.value);
       // The code sent a moment ago is still good, so carry on to where it is typed.
       const wasJustSent = !sent.ok && sent.reason === 'code-too-soon';
-      return wasJustSent && sent.retryAt ? succeed({ resendAt: sent.retryAt }) : sent;
+      return wasJustSent && sent.retryAt
+        ? succeed({ resendAt: sent.retryAt, isForMembersOnly })
+        : sent;
     },
     async verifyCode(input) {
       const proof = JSON.stringify(input);

@@ -31,7 +31,7 @@ async function cleanMovie(received: string, container: string): Promise<Result<C
   const tagNames = [format, ...streams].flatMap(({ tags }) => Object.keys(tags));
   // Action cameras and drones keep their whole route in a data track.
   const hasDataTrack = video && streams.some((stream) => stream.codec_type === 'data');
-  if (!hasDataTrack && !/location|gps/i.test(tagNames.join()))
+  if (!hasDataTrack && !/location|gps|xmp/i.test(tagNames.join()))
     return succeed({ filePath: received });
 
   const filePath = `${received}.repacked`;

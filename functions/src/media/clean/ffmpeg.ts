@@ -14,6 +14,10 @@ const CONFINED = ['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS
 // ffmpeg converts what there is of a cut file, and exits as if all were well.
 const CUT_SHORT = /partial file|ended prematurely|corrupt input packet|Packet corrupt/;
 
+// Any other failure is the server's own, such as a full disk or a missing encoder.
+const DAMAGED =
+  /Invalid data found|End of file|error reading header|moov atom not found|EBML header|find codec parameters|Error while decoding|Decoder .* not found|no decoder found|Could not find tag for codec|does not contain any stream|Cannot determine format/i;
+
 export const WITHOUT_TAGS = ['-map_metadata', '-1', '-map_chapters', '-1'];
 export const AS_MP4 = [...WITHOUT_TAGS, '-movflags', '+faststart', '-f', 'mp4'];
 
@@ -63,24 +67,38 @@ function run(
 ): Promise<Result<string>> {
   return promisify(execFile)(program, ['-v', 'warning', ...CONFINED, '-i', input, ...args], {
     // A program that parses members' files is not handed the operator's secret.
-    env: { ...process.env, ISTIKAN_SETTINGS: undefined },
+    env: { ...process.env, ISTIKAN_MEDIA_SETTINGS: undefined },
     timeout: TIMEOUT_MS,
     killSignal: 'SIGKILL',
     maxBuffer: 2 ** 24,
   }).then(
     ({ stdout, stderr }) => (CUT_SHORT.test(stderr) ? refuse('file-damaged') : succeed(stdout)),
     (error: ExecFileException) => {
-      if (error.code !== 'ENOENT')
-        return refuse(error.killed ? 'compression-failed' : 'file-damaged');
-      logger.error(`${program} is not installed`);
-      return refuse('media-unavailable');
+      if (error.code === 'ENOENT') throw new Error(`${program} is not installed`);
+      if (error.killed) {
+        logger.warn(`${program} ran out of time`);
+        return refuse('compression-failed');
+      }
+      const { stderr = '' } = error;
+      if (DAMAGED.test(stderr) || CUT_SHORT.test(stderr)) return refuse('file-damaged');
+      throw new Error(
+        `${program} failed with ${error.signal ?? error.code}: ${stderr.slice(-500)}`,
+      );
     },
   );
 }
 
 export async function probe(filePath: string): Promise<Result<Movie>> {
-  if (!CONTAINERS.includes((await sniff(filePath)) ?? '')) return refuse('file-mislabelled');
-  const json = await run('ffprobe', filePath, ['-show_format', '-show_streams', '-of', 'json']);
+  const container = (await sniff(filePath)) ?? '';
+  if (!CONTAINERS.includes(container)) return refuse('file-mislabelled');
+  const withXmp = container === 'mov' ? ['-export_xmp', '1'] : [];
+  const json = await run('ffprobe', filePath, [
+    ...withXmp,
+    '-show_format',
+    '-show_streams',
+    '-of',
+    'json',
+  ]);
   if (!json.ok) return json;
   const { format, streams } = probeSchema.parse(JSON.parse(json.value));
   const firstOf = (type: string): Stream | undefined =>

@@ -1,6 +1,7 @@
 // Turns a video into H.264 and AAC in MP4, which every phone plays, with no tags.
-import { MAX_VIDEO_PIXELS } from '@domain/media/file';
+import { MAX_VIDEO_MS, MAX_VIDEO_PIXELS } from '@domain/media/file';
 import { refuse, succeed } from '@domain/result';
+import { SECOND_MS } from '@domain/time';
 import type { Cleaner } from './cleaner';
 import { AS_H264, AS_MP4, asAac, convert, probe } from './ffmpeg';
 import { cleanImage } from './image';
@@ -29,6 +30,7 @@ export const cleanVideo: Cleaner = async (received) => {
   if (!source.ok) return source;
   const { audio, video, format } = source.value;
   if (!video) return refuse('file-mislabelled');
+  if (source.value.durationMs > MAX_VIDEO_MS) return refuse('video-too-long');
 
   const filePath = `${received}.mp4`;
   const isHdr = HDR_TRANSFERS.includes(video.color_transfer ?? '');
@@ -40,6 +42,8 @@ export const cleanVideo: Cleaner = async (received) => {
     !isHdr &&
     format.format_name !== 'avi';
   const converted = await convert(received, [
+    // A header may understate the length, or give none.
+    ...['-t', String(MAX_VIDEO_MS / SECOND_MS + 60)],
     ...['-map', '0:V:0', ...(isPlayable ? ['-c:v', 'copy'] : encode)],
     ...['-map', '0:a:0?', ...asAac(audio, '96k'), ...AS_MP4, filePath],
   ]);
@@ -47,6 +51,7 @@ export const cleanVideo: Cleaner = async (received) => {
 
   const stored = await probe(filePath);
   if (!stored.ok) return stored;
+  if (stored.value.durationMs > MAX_VIDEO_MS) return refuse('video-too-long');
   const framePath = await posterOf(filePath, stored.value.durationMs);
   if (!framePath) return refuse('file-damaged');
   const frame = await cleanImage(framePath);
