@@ -76,6 +76,7 @@ export const media: Translation<typeof source> = {
     'upload-cancelled': 'بارکردنەکە هەڵوەشێنرایەوە.',
     'upload-expired': 'بارکردنەکە زۆر دواکەوت و دەبێت لە سەرەتاوە دەست پێ بکاتەوە.',
     'upload-refused': 'سێرڤەر بارکردنەکەی ڕەت کردەوە.',
+    'video-too-long': 'ڤیدیۆ نابێت لە یەک کاتژمێر درێژتر بێت.',
     'voice-too-long': 'نامەی دەنگی نابێت لە ٥ خولەک درێژتر بێت.',
     'voice-too-short': 'کاتی قسەکردن پەنجەت لەسەر مایکرۆفۆنەکە ڕابگرە و بۆ ناردن بەری بدە.',
     'gallery-denied':

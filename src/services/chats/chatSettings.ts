@@ -86,7 +86,7 @@ export function createChatSettings(
       database,
       paths.chatSettings(userId, chatId),
       { ...fields, conversationId: chatId },
-      () => refuse('superseded'),
+      { explainDenial: () => refuse('superseded') },
     );
 
   const changes = mutations.define({
