@@ -6,7 +6,7 @@ import { drawnOrder } from '../support/drawnOrder';
 import { newChat, newMember, read, textsOnServer, writeNumbered } from '../support/fixtures';
 import { post } from '../support/groups';
 import { animation, lettersOnClear, longScreenshot } from '../support/mediaFiles';
-import { messageOn, openChat, say } from '../support/steps/chats';
+import { expectState, messageOn, openChat, say } from '../support/steps/chats';
 import { fromMenu, longPressOn } from '../support/steps/groups';
 import { attach, twoInAChat } from '../support/steps/media';
 
@@ -124,7 +124,8 @@ test('a long screenshot, a see-through picture and an animation arrive as they w
   await attach(sender, 'gallery', [
     { name: 'letters.png', mimeType: 'image/png', buffer: await lettersOnClear() },
   ]);
+  await sender.field('Add a caption').fill('refused');
   await sender.tap('Send');
-  await sender.sees('Failed');
+  await expectState(sender, 'refused', 'failed');
   await expect(sender.button('Cancel upload')).toHaveCount(0);
 });
