@@ -2,7 +2,8 @@
 import { mapValues } from 'es-toolkit';
 import type { CloudEvent, CloudFunction } from 'firebase-functions/v2';
 import { defineFunctions } from '@functions/defineFunctions';
-import type { Adapters } from '@functions/platform/server';
+import { onlyStorage } from '@functions/deployment';
+import { createServer, type Adapters } from '@functions/platform/server';
 import { devAdapters } from './server/devAdapters';
 import { portsFromEnvironment } from './stack/environment';
 
@@ -20,8 +21,8 @@ const getAdapters = (): Adapters => devAdapters(portsFromEnvironment());
 
 module.exports = mapValues(
   defineFunctions({
-    main: { getAdapters },
-    files: { getAdapters: () => ({ bucket: getAdapters().bucket }) },
+    main: { buildServer: () => createServer(getAdapters()) },
+    files: { buildServer: () => createServer(onlyStorage(getAdapters().bucket)) },
   }),
   withoutWaiting,
 );

@@ -9,7 +9,8 @@ import { defineFunctions } from '@functions/defineFunctions';
 Object.assign(createRequire(__filename)('firebase-functions/logger'), { debug() {}, warn() {} });
 
 export async function startFunctionsHost(project) {
-  const callables = defineFunctions(() => project);
+  const identity = { buildServer: () => project };
+  const callables = defineFunctions({ main: identity, files: identity });
 
   async function receive(request, response) {
     const { authorization } = request.headers;
