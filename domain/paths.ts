@@ -47,7 +47,9 @@ export const collections = {
   reports: (caseId: string) => `cases/${caseId}/reports`,
   statements: (caseId: string) => `cases/${caseId}/statements`,
   operations: (userId: string) => `wallets/${userId}/operations`,
-  comments: (piece: Piece) => `${piecePath(piece)}/comments`,
+  comments: (piece: Piece, parentId?: string | null) =>
+    `${piecePath(piece)}/comments${parentId ? `/${parentId}/comments` : ''}`,
+  saves: (userId: string) => `users/${userId}/saves`,
   likes: (piece: Piece) => `${piecePath(piece)}/likes`,
   tallies: (piece: Piece) => `${piecePath(piece)}/tallies`,
 
@@ -57,6 +59,7 @@ export const collections = {
 
 export const collectionGroups = {
   activity: 'activity',
+  commentLikes: 'commentLikes',
   comments: 'comments',
   cursors: 'cursors',
   edges: 'edges',
@@ -67,6 +70,7 @@ export const collectionGroups = {
   messages: 'messages',
   reactions: 'reactions',
   rings: 'rings',
+  saves: 'saves',
   versions: 'versions',
   viewings: 'viewings',
   votes: 'votes',
@@ -113,7 +117,11 @@ export const paths = {
   call: (callId: string) => `${collections.calls}/${callId}`,
   callSide: (callId: string, userId: string) => `${collections.calls}/${callId}/sides/${userId}`,
 
-  comment: (piece: Piece, commentId: string) => `${collections.comments(piece)}/${commentId}`,
+  comment: (piece: Piece, commentId: string, parentId?: string | null) =>
+    `${collections.comments(piece, parentId)}/${commentId}`,
+  commentLike: (commentPath: string, userId: string) => `${commentPath}/commentLikes/${userId}`,
+  monthsViews: (userId: string, month: string) => `users/${userId}/views/${month}`,
+  save: (userId: string, { kind, id }: Piece) => `${collections.saves(userId)}/${kind}_${id}`,
   like: (piece: Piece, userId: string) => `${collections.likes(piece)}/${userId}`,
   piece: piecePath,
   post: (id: string) => piecePath({ kind: 'post', id }),

@@ -22,3 +22,6 @@ for (const { name, sizePx, body } of PICTURES) {
   const picture = new Resvg(svg, { fitTo: { mode: 'width', value: sizePx } }).render();
   writeFileSync(`assets/${name}.png`, picture.asPng());
 }
+
+// The functions are deployed without the assets.
+writeFileSync('functions/src/reels/mark.json', `${JSON.stringify(mark)}\n`);

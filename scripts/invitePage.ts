@@ -1,6 +1,7 @@
-// The page that an invite or a profile's link shows where the phone has not handed it to the app.
+// The page that a link to an invite, a profile, a reel or a post shows where the phone has not handed it to the app.
 import { readFileSync } from 'node:fs';
 import { escape } from 'es-toolkit/string';
+import { PIECE_KINDS } from '@domain/engagement/piece';
 import { INVITE_PARAMETER } from '@domain/groups/invite';
 import { LANGUAGES, type Language } from '@domain/language';
 import { MEMBER_PARAMETER } from '@domain/people/profileLink';
@@ -40,7 +41,7 @@ ${storeLinks.join('\n')}
 </main>
 <script>
   const query = new URLSearchParams(location.search);
-  const parameter = query.has('${MEMBER_PARAMETER}') ? '${MEMBER_PARAMETER}' : '${INVITE_PARAMETER}';
+  const parameter = ${JSON.stringify([MEMBER_PARAMETER, ...PIECE_KINDS])}.find((name) => query.has(name)) ?? '${INVITE_PARAMETER}';
   const href = '${scheme}://join?' + parameter + '=' + encodeURIComponent(query.get(parameter));
   for (const link of document.querySelectorAll('section a')) link.href = href;
 </script>

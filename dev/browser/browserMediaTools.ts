@@ -9,8 +9,12 @@ import { openSound } from '@/native/sound';
 import type { MediaTools, Picture } from '@/types/media';
 import { browserCapture } from './browserCapture';
 
-async function thumbnailOf(src: string): Promise<Picture> {
-  const video = Object.assign(document.createElement('video'), { src, preload: 'auto' });
+async function thumbnailOf(src: string, atMs = 0): Promise<Picture> {
+  const video = Object.assign(document.createElement('video'), {
+    src,
+    preload: 'auto',
+    currentTime: atMs / SECOND_MS,
+  });
   await new Promise((resolve, reject) => {
     video.requestVideoFrameCallback(resolve);
     video.onerror = reject;
@@ -35,7 +39,7 @@ export const browserMediaTools: MediaTools = {
   cropPhoto,
   compressVideo: async (uri) => uri,
   // A hidden tab draws no frames.
-  thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
+  thumbnailOf: (uri, atMs) => withTimeout(() => thumbnailOf(uri, atMs), 5 * SECOND_MS),
   // Called, not passed, so that its library does not load before the first screen.
   captureView: (view, format) => browserCapture(view, format),
   openSound,

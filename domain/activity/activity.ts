@@ -8,7 +8,12 @@ import { ledgerEntrySchema } from '../wallet/ledger';
 
 const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
 
-const postActivityKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
+const postActivityKindSchema = z.enum([
+  'coAuthorAccepted',
+  'coAuthorDeclined',
+  'coAuthorInvite',
+  'tag',
+]);
 export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
 
 export const activitySchema = z.discriminatedUnion('kind', [
@@ -37,7 +42,11 @@ export const activitySchema = z.discriminatedUnion('kind', [
   }),
   happeningSchema.extend({ kind: z.enum(['appealGranted', 'appealRefused']) }),
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
-  happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
+  happeningSchema.extend({
+    kind: z.enum(['comment', 'mention', 'reply']),
+    piece: pieceSchema,
+    text: z.string(),
+  }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;

@@ -5,11 +5,10 @@ import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
 import { pageCursorSchema, pageSchemaOf } from '../page';
 import { typedInput } from '../validation';
-import { commentSchema, parseComment } from './comment';
+import { commentRefSchema, commentSchema, parseComment, shownCommentSchema } from './comment';
 import { pieceSchema } from './piece';
 
 const pieceInput = z.strictObject({ piece: pieceSchema });
-const commentInput = pieceInput.extend({ commentId: idSchema });
 
 export const engagementContracts = {
   'engagement.setLiked': {
@@ -18,13 +17,26 @@ export const engagementContracts = {
   },
   /** The app draws the id, so a repeat adds nothing. */
   'engagement.addComment': {
-    input: commentInput.extend({ text: typedInput(parseComment) }),
+    input: commentRefSchema.extend({ text: typedInput(parseComment) }),
     output: commentSchema,
   },
-  'engagement.deleteComment': { input: commentInput, output: z.null() },
+  'engagement.deleteComment': { input: commentRefSchema, output: z.null() },
+  'engagement.setCommentLiked': {
+    input: commentRefSchema.extend({ isLiked: z.boolean(), chosenAt: chosenAtSchema }),
+    output: z.null(),
+  },
+  'engagement.pinComment': {
+    input: pieceInput.extend({ commentId: idSchema.nullable() }),
+    output: z.null(),
+  },
+  'engagement.setSaved': {
+    input: pieceInput.extend({ isSaved: z.boolean(), chosenAt: chosenAtSchema }),
+    output: z.null(),
+  },
+  /** With a `parentId`, that comment's replies. */
   'engagement.listComments': {
-    input: pieceInput.extend({ after: pageCursorSchema.nullable() }),
-    output: pageSchemaOf(commentSchema),
+    input: pieceInput.extend({ parentId: idSchema.nullish(), after: pageCursorSchema.nullable() }),
+    output: pageSchemaOf(shownCommentSchema),
   },
   'engagement.setCommentsOff': {
     input: pieceInput.extend({ areCommentsOff: z.boolean() }),

@@ -7,6 +7,14 @@ export const PIECE_KINDS = ['reel', 'post'] as const;
 export const pieceSchema = z.strictObject({ kind: z.enum(PIECE_KINDS), id: idSchema });
 export type Piece = z.infer<typeof pieceSchema>;
 
+const IN_A_LINK = /\bjoin\/?\?(reel|post)=([A-Za-z0-9-]+)/;
+
+/** Null when it is some other link. */
+export function pieceIn(link: string): Piece | null {
+  const [, kind, id] = IN_A_LINK.exec(link) ?? [];
+  return pieceSchema.safeParse({ kind, id }).data ?? null;
+}
+
 const total = z.int().default(0);
 
 export const pieceTotalsSchema = z.object({
@@ -24,6 +32,7 @@ export const NO_TOTALS: PieceTotals = pieceTotalsSchema.parse({});
 export const engagementSchema = z.object({
   totals: pieceTotalsSchema,
   isLiked: z.boolean(),
+  isSaved: z.boolean().optional(),
   areCommentsOff: z.boolean().optional(),
   /** So that the app can tell which of two copies is the later. */
   readAt: z.number(),

@@ -2,6 +2,7 @@
 
 export const ENGAGEMENT_REFUSALS = [
   'comment-empty',
+  'comment-gone',
   'comment-too-long',
   'comments-limited',
   'comments-off',

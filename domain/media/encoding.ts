@@ -5,7 +5,7 @@ import { refusalCodeSchema } from '../refusals';
 import { storedInstant } from '../time';
 
 const taskSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['upload', 'reel']), id: z.string() }),
+  z.object({ kind: z.enum(['upload', 'reel', 'export']), id: z.string() }),
   z.object({ kind: z.literal('status'), id: z.string(), overlayKey: z.string() }),
 ]);
 export type EncodingTask = z.infer<typeof taskSchema>;

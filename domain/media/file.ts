@@ -35,7 +35,7 @@ export const mediaKeySchema = z.string().regex(new RegExp(`${KEY.source}$`));
 /** A key, or the key of something made from that file. */
 export const variantKeySchema = z
   .string()
-  .regex(new RegExp(`${KEY.source}(-preview\\.jpg|-\\d{3}p\\.mp4)?$`));
+  .regex(new RegExp(`${KEY.source}(-preview\\.jpg|-(\\d{3}p|by-[0-9a-f]{8})\\.mp4)?$`));
 
 export function mediaKeyOf(ownerId: string, id: string, kind: MediaKind): string {
   return `${ownerId}_${id}.${EXTENSIONS[kind]}`;

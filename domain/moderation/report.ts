@@ -17,7 +17,12 @@ export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('post'), id: idSchema }),
   z.strictObject({ type: z.literal('status'), id: idSchema }),
   z.strictObject({ type: z.literal('payment'), id: idSchema }),
-  z.strictObject({ type: z.literal('comment'), id: idSchema, piece: pieceSchema }),
+  z.strictObject({
+    type: z.literal('comment'),
+    id: idSchema,
+    piece: pieceSchema,
+    parentId: idSchema.optional(),
+  }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export type TargetType = ReportTarget['type'];

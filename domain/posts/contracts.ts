@@ -19,11 +19,25 @@ const captioned = postInput.extend({ caption: typedInput(parsePostCaption) });
 
 export const postListSchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('feed') }),
+  z.strictObject({ kind: z.literal('saved') }),
+  z.strictObject({ kind: z.literal('hashtag'), hashtag: z.string().max(600) }),
   z.strictObject({ kind: z.enum(['posts', 'tagged']), userId: idSchema }),
 ]);
 export type PostList = z.infer<typeof postListSchema>;
 
+const named = {
+  taggedUserIds: z
+    .array(idSchema)
+    .max(MAX_TAGS, 'too-many-tags')
+    .transform((ids) => uniq(ids)),
+  coAuthorId: idSchema.nullable(),
+};
+
 export const postContracts = {
+  /** What `posts.publish` would say of these people, before any photo is uploaded. */
+  'posts.checkNamed': { input: z.strictObject(named), output: z.null() },
+  /** For a post with no co-author, or whose co-author declined or left. */
+  'posts.invite': { input: postInput.extend({ coAuthorId: idSchema }), output: z.null() },
   /** The device makes the id, so that a repeat is the same post. */
   'posts.publish': {
     input: captioned.extend({
@@ -32,11 +46,7 @@ export const postContracts = {
         .min(1, 'post-photo-count')
         .max(MAX_POST_PHOTOS, 'post-photo-count')
         .transform((keys) => uniq(keys)),
-      taggedUserIds: z
-        .array(idSchema)
-        .max(MAX_TAGS, 'too-many-tags')
-        .transform((ids) => uniq(ids)),
-      coAuthorId: idSchema.nullable(),
+      ...named,
     }),
     output: z.null(),
   },

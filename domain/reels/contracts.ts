@@ -4,8 +4,17 @@ import { personSchema } from '../account/profile';
 import { chosenAtSchema } from '../choice';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
+import { variantKeySchema } from '../media/file';
 import { pageCursorSchema, pageSchemaOf } from '../page';
-import { MAX_CAPTION_CHARACTERS, reelOrderSchema, shownReelSchema, topicSchema } from './reel';
+import { typedInput } from '../validation';
+import { insightsSchema } from './insights';
+import {
+  MAX_CAPTION_CHARACTERS,
+  parseReelCaption,
+  reelOrderSchema,
+  shownReelSchema,
+  topicSchema,
+} from './reel';
 
 export const MAX_WATCHES_AT_ONCE = 30;
 
@@ -13,6 +22,7 @@ const feedSchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('forYou') }),
   z.strictObject({ kind: z.literal('following') }),
   z.strictObject({ kind: z.literal('popular') }),
+  z.strictObject({ kind: z.literal('saved') }),
   z.strictObject({ kind: z.literal('explore'), topic: topicSchema.nullable() }),
   z.strictObject({
     kind: z.literal('hashtag'),
@@ -26,9 +36,11 @@ export type Feed = z.infer<typeof feedSchema>;
 
 const watchSchema = z.strictObject({
   reelId: idSchema,
-  signal: z.enum(['skipped', 'watched', 'finished']),
+  signal: z.enum(['dismissed', 'skipped', 'watched', 'finished']),
 });
 export type Watch = z.infer<typeof watchSchema>;
+
+const reelInput = z.strictObject({ reelId: idSchema });
 
 export const reelContracts = {
   /** Starts its encoding. A repeat retries a reel that failed. */
@@ -37,7 +49,24 @@ export const reelContracts = {
     input: z.strictObject({}),
     output: z.array(z.object({ order: reelOrderSchema, hasFailed: z.boolean() })),
   },
-  'reels.delete': { input: z.strictObject({ reelId: idSchema }), output: z.null() },
+  'reels.delete': { input: reelInput, output: z.null() },
+  'reels.editCaption': {
+    input: reelInput.extend({ caption: typedInput(parseReelCaption) }),
+    output: z.null(),
+  },
+  'reels.setAllowsExport': {
+    input: reelInput.extend({ allowsExport: z.boolean() }),
+    output: z.null(),
+  },
+  /** The key of its copy with a watermark, or null once an encoding of that has begun. */
+  'reels.export': { input: reelInput, output: variantKeySchema.nullable() },
+  'reels.getInsights': {
+    input: z.strictObject({
+      period: z.enum(['week', 'month']),
+      periodsAgo: z.int().min(0).max(520),
+    }),
+    output: insightsSchema,
+  },
   'reels.list': {
     input: z.strictObject({ feed: feedSchema, after: pageCursorSchema.nullable() }),
     output: pageSchemaOf(shownReelSchema),

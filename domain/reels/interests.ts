@@ -12,6 +12,7 @@ const STRONG_WEIGHT = 3;
 const MAX_WEIGHT = 3 * STRONG_WEIGHT;
 
 const SIGNAL_WEIGHTS = {
+  dismissed: -3,
   skipped: -0.5,
   watched: 0,
   finished: 1,

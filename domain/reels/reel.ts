@@ -7,11 +7,10 @@ import { DONE, refuse, succeed, type Result } from '../result';
 import { isBlank, isLongerThan, tidyParagraphs } from '../text';
 import { SECOND_MS, storedInstant } from '../time';
 import { typedInput } from '../validation';
+import { MAX_REEL_S, MIN_REEL_S, reelEditSchema } from './edit';
 import { renditionSchema } from './renditions';
 import { soundCreditSchema } from './sound';
 
-export const MIN_REEL_S = 3;
-export const MAX_REEL_S = 90;
 export const MAX_CAPTION_CHARACTERS = 300;
 export const MAX_TOPICS = 3;
 // An encoder may drop the last frame, and a camera stops a little after its limit.
@@ -49,6 +48,9 @@ export const reelFormSchema = z.strictObject({
   caption: typedInput(parseReelCaption),
   topics: z.array(topicSchema).max(MAX_TOPICS),
   soundId: idSchema.nullable(),
+  /** Without one, the whole video is the reel. */
+  edit: reelEditSchema.optional(),
+  allowsExport: z.boolean().optional(),
 });
 export type ReelForm = z.infer<typeof reelFormSchema>;
 
@@ -67,6 +69,8 @@ export const reelSchema = z.object({
   durationS: z.number(),
   /** Width over height. */
   aspect: z.number(),
+  /** Whether others may take the video out of the app, with a watermark. */
+  allowsExport: z.boolean().optional(),
   createdAt: storedInstant,
 });
 export type Reel = z.infer<typeof reelSchema>;

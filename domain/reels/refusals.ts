@@ -1,6 +1,7 @@
 // Why a reel is refused.
 
 export const REEL_REFUSALS = [
+  'export-not-allowed',
   'reel-caption-too-long',
   'reel-not-processed',
   'reel-too-long',

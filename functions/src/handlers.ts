@@ -46,9 +46,12 @@ import { setPrivate } from './contacts/setPrivate';
 import { cancelDeletion } from './deletion/cancelDeletion';
 import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
+import { setCommentLiked } from './engagement/commentLikes';
 import { deleteComment } from './engagement/deleteComment';
 import { listComments } from './engagement/listComments';
+import { pinComment } from './engagement/pinComment';
 import { previewPiece } from './engagement/previewPiece';
+import { setSaved } from './engagement/saves';
 import { setCommentsOff } from './engagement/setCommentsOff';
 import { setLiked } from './engagement/setLiked';
 import { addMembers } from './groups/addMembers';
@@ -87,13 +90,18 @@ import { matchNumbers } from './people/matchNumbers';
 import { setFollowed } from './people/setFollowed';
 import type { Handlers } from './platform/handler';
 import { acceptPost } from './posts/acceptPost';
+import { checkNamed } from './posts/checkNamed';
 import { deletePost } from './posts/deletePost';
 import { editPostCaption } from './posts/editPostCaption';
 import { getPost } from './posts/getPost';
+import { inviteCoAuthor } from './posts/inviteCoAuthor';
 import { listPosts } from './posts/listPosts';
 import { publishPost } from './posts/publishPost';
 import { untiePost } from './posts/untiePost';
+import { editReelCaption, setAllowsExport } from './reels/changeReel';
 import { deleteReel } from './reels/deleteReel';
+import { exportReel } from './reels/exportReel';
+import { getInsights } from './reels/getInsights';
 import { listReels } from './reels/listReels';
 import { listUnfinished } from './reels/listUnfinished';
 import { publishReel } from './reels/publishReel';
@@ -161,9 +169,12 @@ export const handlers: Handlers = {
   'engagement.addComment': addComment,
   'engagement.deleteComment': deleteComment,
   'engagement.listComments': listComments,
+  'engagement.pinComment': pinComment,
   'engagement.preview': previewPiece,
+  'engagement.setCommentLiked': setCommentLiked,
   'engagement.setCommentsOff': setCommentsOff,
   'engagement.setLiked': setLiked,
+  'engagement.setSaved': setSaved,
 
   'groups.add': addMembers,
   'groups.changeMember': changeMember,
@@ -210,9 +221,11 @@ export const handlers: Handlers = {
   'people.setPrivate': setPrivate,
 
   'posts.accept': acceptPost,
+  'posts.checkNamed': checkNamed,
   'posts.delete': deletePost,
   'posts.editCaption': editPostCaption,
   'posts.get': getPost,
+  'posts.invite': inviteCoAuthor,
   'posts.list': listPosts,
   'posts.publish': publishPost,
   'posts.untie': untiePost,
@@ -227,10 +240,14 @@ export const handlers: Handlers = {
 
   publishReel,
   'reels.delete': deleteReel,
+  'reels.editCaption': editReelCaption,
+  'reels.export': exportReel,
+  'reels.getInsights': getInsights,
   'reels.list': listReels,
   'reels.listUnfinished': listUnfinished,
   'reels.recordWatches': recordWatches,
   'reels.search': search,
+  'reels.setAllowsExport': setAllowsExport,
   'reels.setHidden': setHidden,
 
   'wallet.askForReturn': askForReturn,

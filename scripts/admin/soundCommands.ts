@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { idSchema } from '@domain/ids';
-import { MAX_REEL_S, MIN_REEL_S } from '@domain/reels/reel';
+import { MAX_REEL_S, MIN_REEL_S } from '@domain/reels/edit';
 import { soundCreditSchema } from '@domain/reels/sound';
 import { tidyLine } from '@domain/text';
 import { SECOND_MS } from '@domain/time';

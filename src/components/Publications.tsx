@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useExplanation } from '@/hooks/posts/useExplanation';
 import {
   usePublications,
   usePublisher,
@@ -12,12 +12,13 @@ import {
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useToaster } from '@/hooks/useToasts';
-import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { Publication, Work } from '@/stores/publicationsStore';
 import { Dialog } from './ui/Dialog';
 import { Notice } from './ui/Notice';
 import { Pill } from './ui/Pill';
+
+const COMPOSERS = { post: 'PostComposer', reel: 'ReelComposer', status: 'StatusEditor' } as const;
 
 type NoticeProps = ComponentProps<typeof Notice>;
 
@@ -31,20 +32,15 @@ function RowNotice(props: NoticeProps): ReactNode {
 
 function useStanding(publication: Publication): NoticeProps {
   const { work, isDraft, refusal } = publication;
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const progress = useUploadedShare(publication);
   const isOffline = useIsOffline();
-  const unreachable = usePerson(refusal?.userId ?? null);
+  const why = useExplanation(refusal);
   const words = `publishing.${work.kind}` as const;
 
-  if (refusal) {
-    const why = unreachable
-      ? t('posts.cannotTag', { name: isolate(unreachable.displayName) })
-      : explain(refusal);
+  if (why)
     return { icon: 'alert-circle-outline', tone: 'danger', text: `${t(`${words}.failed`)} ${why}` };
-  }
-  if (isDraft && work.kind !== 'reel')
-    return { icon: 'create-outline', text: t(`publishing.${work.kind}.draft`) };
+  if (isDraft) return { icon: 'create-outline', text: t(`${words}.draft`) };
 
   const step = progress === 1 ? 'processing' : 'uploading';
   const text = t(`${words}.${isOffline ? 'waiting' : step}`, {
@@ -65,14 +61,13 @@ function NextSteps({ work, isDraft, refusal }: Publication): ReactNode {
     );
   }
 
-  const composer = work.kind === 'post' ? 'PostComposer' : 'StatusEditor';
   return (
     <>
-      {work.kind !== 'reel' && (
+      {(isDraft || work.kind !== 'reel') && (
         <Pill
           isBlue={isDraft}
           label={t(isDraft ? 'common.continue' : 'publishing.edit')}
-          onPress={() => navigation.navigate(composer, { draftId: work.id })}
+          onPress={() => navigation.navigate(COMPOSERS[work.kind], { draftId: work.id })}
         />
       )}
       {refusal && <Pill isBlue label={t('common.tryAgain')} onPress={() => retry.run(work)} />}

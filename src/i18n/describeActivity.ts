@@ -36,7 +36,7 @@ function describeMoney(
   const type = isWorded(entry.type) ? entry.type : 'transferIn';
   return {
     icon: MONEY_ICONS[type],
-    route: piece ? routeOfPiece(piece) : { name: 'Receipt', params: { entry } },
+    route: { name: 'Receipt', params: { entry } },
     describe: ({ t, format }) => ({
       title: t(piece ? `engagement.gifted.${piece.kind}` : `activity.${type}.title`),
       body: t(`activity.${type}.body`, { name, amount: format.dinars(Math.abs(entry.amountIqd)) }),
@@ -67,6 +67,7 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
         }),
       };
     case 'coAuthorAccepted':
+    case 'coAuthorDeclined':
     case 'coAuthorInvite':
     case 'tag':
       return {
@@ -128,11 +129,17 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
         }),
       };
     case 'comment':
+    case 'mention':
+    case 'reply':
       return {
         icon: 'chatbubble',
         route: routeOfPiece(activity.piece),
         describe: ({ t }) => ({
-          title: t(`engagement.commented.${activity.piece.kind}`),
+          title: t(
+            activity.kind === 'comment'
+              ? `engagement.commented.${activity.piece.kind}`
+              : `engagement.told.${activity.kind}`,
+          ),
           body: t('engagement.said', { name, text: isolate(activity.text) }),
         }),
       };

@@ -21,7 +21,7 @@ export const phoneMediaTools: MediaTools = {
   shrinkPhoto,
   cropPhoto,
   compressVideo,
-  thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
+  thumbnailOf: (uri, time = 0) => getThumbnailAsync(uri, { quality: 0.7, time }),
   captureView,
   openSound,
   forgetStreams: () => clearVideoCacheAsync(),

@@ -7,7 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { MAX_FILES_AT_ONCE } from '@domain/media/file';
-import { MAX_REEL_S } from '@domain/reels/reel';
+import { MAX_REEL_S } from '@domain/reels/edit';
 import type { PickedFile, PickSource } from '@/types/media';
 
 const SEVERAL = {

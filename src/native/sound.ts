@@ -58,6 +58,9 @@ export const openSound: MediaTools['openSound'] = async (uri, onStatus) => {
     pause,
     seekTo: (positionMs) => load().seekTo(positionMs / SECOND_MS),
     setSpeed: (speed) => load().setPlaybackRate(speed, 'high'),
+    setVolume(volume) {
+      load().volume = volume;
+    },
     close() {
       leaving.remove();
       unload();

@@ -42,9 +42,10 @@ import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
 import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
 import { InviteScreen } from '@/screens/groups/InviteScreen';
 import { NewGroupScreen } from '@/screens/groups/NewGroupScreen';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
-import { PlaceScreen } from '@/screens/media/PlaceScreen';
 import { PlacePickerScreen } from '@/screens/media/PlacePickerScreen';
+import { PlaceScreen } from '@/screens/media/PlaceScreen';
 import { SendFilesScreen } from '@/screens/media/SendFilesScreen';
 import { StorageScreen } from '@/screens/media/StorageScreen';
 import { CaseScreen } from '@/screens/moderation/CaseScreen';
@@ -57,15 +58,17 @@ import { LookupScreen } from '@/screens/people/LookupScreen';
 import { NewPollScreen } from '@/screens/polls/NewPollScreen';
 import { PostComposerScreen } from '@/screens/posts/composer/PostComposerScreen';
 import { EditCaptionScreen } from '@/screens/posts/EditCaptionScreen';
+import { PostPhotosScreen } from '@/screens/posts/PostPhotosScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { FollowListScreen } from '@/screens/profiles/FollowListScreen';
 import { PersonScreen } from '@/screens/profiles/PersonScreen';
 import { ProfileQrScreen } from '@/screens/profiles/ProfileQrScreen';
+import { ReelComposerScreen } from '@/screens/reels/composer/ReelComposerScreen';
 import { ExploreScreen } from '@/screens/reels/ExploreScreen';
 import { HashtagScreen } from '@/screens/reels/HashtagScreen';
 import { HiddenAccountsScreen } from '@/screens/reels/HiddenAccountsScreen';
-import { ReelComposerScreen } from '@/screens/reels/ReelComposerScreen';
 import { ReelScreen } from '@/screens/reels/ReelScreen';
+import { SavedScreen } from '@/screens/reels/SavedScreen';
 import { SoundScreen } from '@/screens/reels/SoundScreen';
 import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
 import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
@@ -157,6 +160,9 @@ const SCREENS: Record<AuthState, ReactNode> = {
 
       <Stack.Screen name="Explore" getComponent={() => ExploreScreen} />
       <Stack.Screen name="Hashtag" getComponent={() => HashtagScreen} />
+      <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+      <Stack.Screen name="PostPhotos" getComponent={() => PostPhotosScreen} />
+      <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
       <Stack.Screen name="HiddenAccounts" getComponent={() => HiddenAccountsScreen} />
       <Stack.Screen name="Reel" getComponent={() => ReelScreen} />
       <Stack.Screen name="ReelComposer" getComponent={() => ReelComposerScreen} />

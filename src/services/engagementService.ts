@@ -1,58 +1,23 @@
-// Likes and comments, for reels and posts alike.
-import type { InfiniteData } from '@tanstack/react-query';
+// Liking and saving, for reels and posts alike.
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseComment, type Comment } from '@domain/engagement/comment';
-import { pieceSchema, withLike, withMoreComments, type Piece } from '@domain/engagement/piece';
-import type { ServedPage } from '@domain/page';
+import { pieceSchema, withLike, type Piece } from '@domain/engagement/piece';
 import { paths } from '@domain/paths';
-import type { Refusal } from '@domain/result';
+import { createCommentsService, type CommentsService } from './commentsService';
 import type { MemberContext } from './core/memberContext';
 import type { Mutations } from './core/mutationQueue';
 import type { PiecesService } from './piecesService';
 
-export interface CommentDraft {
-  text: string;
-  /** Why it was not taken. */
-  refusal: Refusal | null;
-}
-
 export interface EngagementService {
+  comments: CommentsService;
   likes: Mutations<{ piece: Piece; isLiked: boolean }>;
-  comments: Mutations<{ piece: Piece; commentId: string; text: string }>;
-  /** By the piece's path. */
-  drafts: StoreApi<Record<string, CommentDraft>>;
-  draftComment(piece: Piece, text: string): void;
-  sendComment(piece: Piece): void;
+  saves: Mutations<{ piece: Piece; isSaved: boolean }>;
 }
 
 export function createEngagementService(
-  { device, mutations, onSuccess, queries, request, scope }: MemberContext,
+  context: MemberContext,
   pieces: PiecesService,
 ): EngagementService {
-  const drafts = createStore<Record<string, CommentDraft>>(() => ({}));
-  const draftOf = (piece: Piece): string => drafts.getState()[paths.piece(piece)]?.text ?? '';
-  const draftComment = (piece: Piece, text: string, refusal: Refusal | null = null): void =>
-    drafts.setState({ [paths.piece(piece)]: { text, refusal } });
-
-  /** `added` goes first, and `id` is nowhere else. */
-  function changeListed(piece: Piece, id: string, added: Comment[]): void {
-    const list = { queryKey: ['engagement.listComments', { piece }] };
-    // A read that is under way may have begun before the change.
-    if (queries.isFetching(list))
-      scope.run(queries.cancelQueries(list).then(() => queries.invalidateQueries(list)));
-    queries.setQueriesData<InfiniteData<ServedPage<Comment>>>(
-      list,
-      (listed) =>
-        listed && {
-          ...listed,
-          pages: listed.pages.map(({ items, next }, position) => ({
-            items: [...(position === 0 ? added : []), ...items.filter((one) => one.id !== id)],
-            next,
-          })),
-        },
-    );
-  }
+  const { mutations, onSuccess, queries, request, scope } = context;
 
   onSuccess('engagement.setLiked', (_, { piece, isLiked }) =>
     pieces.changeEngagement(piece, (before) => withLike(before, isLiked)),
@@ -60,41 +25,27 @@ export function createEngagementService(
   onSuccess('engagement.setCommentsOff', (_, { piece, areCommentsOff }) =>
     pieces.changeEngagement(piece, (before) => ({ ...before, areCommentsOff })),
   );
-  onSuccess('engagement.addComment', (comment, { piece }) => {
-    changeListed(piece, comment.id, [comment]);
-    pieces.changeEngagement(piece, (before) => withMoreComments(before, 1));
-  });
-  onSuccess('engagement.deleteComment', (_, { piece, commentId }) => {
-    changeListed(piece, commentId, []);
-    pieces.changeEngagement(piece, (before) => withMoreComments(before, -1));
-  });
-
-  const comments = mutations.define({
-    name: 'comments',
-    schema: z.object({ piece: pieceSchema, commentId: z.string(), text: z.string() }),
-    keyOf: ({ commentId }) => commentId,
-    laneOf: ({ piece }) => paths.piece(piece),
-    send: (comment) => request('engagement.addComment', comment),
-    // Its words go back to the field, before whatever has been typed since.
-    onRefused: ({ piece, text }, refusal) =>
-      draftComment(piece, `${text}\n${draftOf(piece)}`.trim(), refusal),
+  onSuccess('engagement.setSaved', (_, { piece, isSaved }) => {
+    pieces.changeEngagement(piece, (before) => ({ ...before, isSaved }));
+    const saved = { kind: 'saved' };
+    const queryKey =
+      piece.kind === 'reel' ? ['reels.list', { feed: saved }] : ['posts.list', { list: saved }];
+    scope.run(queries.invalidateQueries({ queryKey }));
   });
 
   return {
+    comments: createCommentsService(context, pieces),
     likes: mutations.define({
       name: 'likes',
       schema: z.object({ piece: pieceSchema, isLiked: z.boolean() }),
       keyOf: ({ piece }) => paths.piece(piece),
       send: (like, chosenAt) => request('engagement.setLiked', { ...like, chosenAt }),
     }),
-    comments,
-    drafts,
-    draftComment,
-    sendComment(piece) {
-      const text = parseComment(draftOf(piece));
-      if (!text.ok) return draftComment(piece, draftOf(piece), text);
-      comments.add({ piece, commentId: device.newId(), text: text.value });
-      draftComment(piece, '');
-    },
+    saves: mutations.define({
+      name: 'saves',
+      schema: z.object({ piece: pieceSchema, isSaved: z.boolean() }),
+      keyOf: ({ piece }) => paths.piece(piece),
+      send: (save, chosenAt) => request('engagement.setSaved', { ...save, chosenAt }),
+    }),
   };
 }

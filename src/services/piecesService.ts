@@ -45,10 +45,13 @@ export function createPiecesService(
   onSuccess('posts.get', (post) => remember('post', [post]));
   onSuccess('posts.list', ({ items }) => remember('post', items));
   onSuccess('posts.delete', (_, { postId }) => set('post', { [postId]: null }));
-  onSuccess(['posts.accept', 'posts.editCaption', 'posts.untie'], (_, { postId }) =>
+  onSuccess(['posts.accept', 'posts.editCaption', 'posts.invite', 'posts.untie'], (_, { postId }) =>
     request('posts.get', { postId }),
   );
   onSuccess('reels.delete', (_, { reelId }) => set('reel', { [reelId]: null }));
+  onSuccess(['reels.editCaption', 'reels.setAllowsExport'], (_, { reelId }) =>
+    request('reels.list', { feed: { kind: 'one', reelId }, after: null }),
+  );
   onSuccess('reels.list', ({ items }, { feed }) => {
     if (feed.kind === 'one' && items.length === 0) set('reel', { [feed.reelId]: null });
     else remember('reel', items);

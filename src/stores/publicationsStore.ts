@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { reelFormSchema } from '@domain/reels/reel';
+import { librarySoundSchema } from '@domain/reels/sound';
 import type { Refusal } from '@domain/result';
 import { statusAudienceSchema } from '@domain/statuses/audience';
 import { storedSceneSchema } from '@domain/statuses/scene';
@@ -15,8 +16,13 @@ export const savedPublicationSchema = z.lazy(() =>
         kind: z.literal('reel'),
         id: z.string(),
         /** A local key, or the server's for a reel that another device uploaded. */
-        videoKey: z.string(),
-        form: reelFormSchema,
+        videoKey: z.string().nullable(),
+        // A draft's caption may still be too long.
+        form: reelFormSchema.extend({ caption: z.string() }),
+        /** These three are for the composer alone. */
+        durationMs: z.number().optional(),
+        scene: storedSceneSchema.optional(),
+        sound: librarySoundSchema.nullish(),
       }),
       z.object({
         kind: z.literal('status'),

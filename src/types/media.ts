@@ -103,6 +103,8 @@ export interface Sound {
   pause(): void;
   seekTo(positionMs: number): Promise<void>;
   setSpeed(speed: number): void;
+  /** From 0 to 1. */
+  setVolume(volume: number): void;
   close(): void;
 }
 
@@ -114,7 +116,7 @@ export interface MediaTools {
   /** Resolves to a temporary picture. */
   cropPhoto(uri: string, edit: PhotoEdit, format: 'jpeg' | 'webp'): Promise<Picture>;
   compressVideo(uri: string, progress: ProgressOptions): Promise<string>;
-  thumbnailOf(videoUri: string): Promise<Picture>;
+  thumbnailOf(videoUri: string, atMs?: number): Promise<Picture>;
   /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */
   captureView(view: View, format: 'jpg' | 'png'): Promise<string>;
   openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;

@@ -5,6 +5,7 @@ import type { Address, AddressKind } from '@domain/account/address';
 import type { ActionOutput } from '@domain/api';
 import type { ContentOf } from '@domain/chats/content';
 import type { Position } from '@domain/chats/message';
+import type { Piece } from '@domain/engagement/piece';
 import type { GroupPreview, GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
@@ -86,19 +87,22 @@ export type Routes = {
   SendFiles: { chatId: string; picked: PickedFile[] };
 
   Explore: undefined;
-  Hashtag: { hashtag: string };
+  Hashtag: { hashtag: string; kind?: Piece['kind'] };
   HiddenAccounts: undefined;
+  Insights: undefined;
   Reel: { reelId: string; feed?: Feed };
-  ReelComposer: { sound?: LibrarySound };
+  ReelComposer: { sound?: LibrarySound; draftId?: string };
+  Saved: undefined;
   Sound: { sound: SoundCredit };
 
   CloseFriends: undefined;
   StatusEditor: { picked?: PickedFile; draftId?: string };
   StatusPlayer: { playlist: ListedStatus[]; firstAuthorId: string };
 
-  EditCaption: { postId: string; caption: string };
+  EditCaption: { piece: Piece; caption: string };
   Post: { postId: string };
   PostComposer: { draftId: string } | undefined;
+  PostPhotos: { mediaKeys: string[]; first: number };
 
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };

@@ -1,36 +1,53 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { sumBy } from 'es-toolkit';
 import { logger } from 'firebase-functions';
+import sharp from 'sharp';
 import { previewKeyOf } from '@domain/media/file';
 import { paths } from '@domain/paths';
 import { reelIdOf } from '@domain/reels/reel';
 import { renditionKeyOf } from '@domain/reels/renditions';
 import { MINUTE_MS } from '@domain/time';
-import { withdrawSound } from '@functions/admin/sounds';
+import { addSound, withdrawSound } from '@functions/admin/sounds';
 import { encodeTask } from '@functions/encoders';
 import { runEncoding, sweepEncodings } from '@functions/media/encodings';
+import { readOne } from '@functions/platform/documents';
 import { LEASE_MS } from '@functions/platform/lease';
+import { storedReelSchema } from '@functions/reels/storedReel';
+import { storeRenditions } from '@functions/reels/storeRenditions';
 import { must } from '../../dev/samples/builders';
 import { finishEncoding } from '../../dev/samples/finishEncoding';
 import { uploadAs } from '../../dev/samples/uploadAs';
 import { until } from '../support/eventually';
 import { newMember, newMemberOf, read, server } from '../support/fixtures';
-import { hasLocation, looksOf, probed, taggedVideo, tone } from '../support/mediaFiles';
+import {
+  colourAt,
+  decoded,
+  frameOf,
+  hasLocation,
+  longVideo,
+  looksOf,
+  probed,
+  taggedVideo,
+  tone,
+} from '../support/mediaFiles';
 import { admin, newProject } from '../support/money';
 import { outcomesAtOnce } from '../support/outcomes';
-import { newSound, oneReel } from '../support/reels';
+import { newReel, newSound, oneReel } from '../support/reels';
 
 const soundId = randomUUID();
 let author, folder;
 
-async function decoded(bytes, flags) {
-  const file = path.join(folder, randomUUID());
-  await writeFile(file, bytes);
-  return execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...flags.split(' '), '-']);
+/** The strength of one pitch in half a second. */
+async function strengthOf(bytes, fromS, hertz) {
+  const samples = [...(await decoded(bytes, `-ss ${fromS} -t 0.5 -vn -ac 1 -ar 8000 -f u8`))];
+  const along = (wave) =>
+    sumBy(samples, (sample, at) => (sample - 128) * wave((2 * Math.PI * hertz * at) / 8000));
+  return Math.hypot(along(Math.sin), along(Math.cos));
 }
 
 /** Of half a second, by counting how often the wave crosses zero. */
@@ -115,6 +132,85 @@ test.each([
   const poster = await server.bucket.read(previewKeyOf(videoKey));
   for (const picture of [frame, poster])
     expect((await looksOf(picture)).top).toBe(video.isRotated ? 'red' : 'blue');
+});
+
+test('a reel has its chosen span, cover, text and mix, even when its encoding runs twice', async () => {
+  const project = newProject();
+  const member = await newMemberOf(project, { pin: undefined });
+  const upload = async (kind, bytes) =>
+    must(await uploadAs(project, member.id, kind, await bytes)).mediaKey;
+  const whiteBand =
+    '<svg width="270" height="480"><rect width="270" height="48" fill="white"/></svg>';
+  const [videoKey, overlayKey] = await Promise.all([
+    upload('video', longVideo()),
+    upload('document', sharp(Buffer.from(whiteBand)).png().toBuffer()),
+  ]);
+  // Silent for 2 s, and then 880 Hz.
+  const filePath = path.join(folder, 'late tone.m4a');
+  await writeFile(
+    filePath,
+    await decoded(
+      await tone('wav', 6),
+      '-af asetrate=16000,adelay=2000 -movflags empty_moov -f ipod',
+    ),
+  );
+  must(
+    await addSound(
+      project,
+      { id: soundId, title: 'Late', artist: 'Sine' },
+      { filePath, durationS: 5 },
+    ),
+  );
+
+  const edit = {
+    startMs: 51_000,
+    endMs: 55_000,
+    coverMs: 55_000,
+    soundStartMs: 2000,
+    soundPercent: 75,
+    overlayKey,
+  };
+  const order = { videoKey, caption: '', topics: [], soundId, edit };
+  must(await member.act('publishReel', order));
+  const reel = await readOne(project.db, paths.reel(reelIdOf(videoKey)), storedReelSchema);
+  must(await storeRenditions(project, reel));
+  must(await encoded(order, project, member));
+
+  const video = await project.bucket.read(videoKey);
+  expect(Number((await probed(video)).format.duration)).toBeCloseTo(4, 0);
+  const pictures = await Promise.all([
+    frameOf(video, 0),
+    frameOf(video, 3),
+    project.bucket.read(previewKeyOf(videoKey)),
+  ]);
+  const coloursAt = (y) => Promise.all(pictures.map((picture) => colourAt(picture, 0.5, y)));
+  expect(await coloursAt(0.5)).toEqual(['green', 'blue', 'blue']);
+  expect(await coloursAt(0.05)).toEqual(['white', 'white', 'white']);
+  expect((await strengthOf(video, 0.5, 880)) / (await strengthOf(video, 0.5, 440))).toBeCloseTo(
+    3,
+    0,
+  );
+  expect((await project.bucket.list(videoKey)).join()).not.toContain('source');
+});
+
+test('others can take a video out only if its author allows, and then with a watermark', async () => {
+  const [fan, { id: reelId, videoKey }] = await Promise.all([newMember(), newReel(author)]);
+  const exporting = () => fan.act('reels.export', { reelId });
+  expect((await exporting()).reason).toBe('export-not-allowed');
+  must(await author.act('reels.setAllowsExport', { reelId, allowsExport: true }));
+  expect(must(await exporting())).toBeNull();
+  must(await finishEncoding(server, fan.id, { kind: 'export', id: reelId }));
+
+  const key = must(await exporting());
+  expect(must(await fan.act('media.getDownloadUrls', { keys: [key] }))).toHaveProperty([key]);
+  const frame = await frameOf(await server.bucket.read(key), 1);
+  expect(await colourAt(frame, 27 / 540, 898 / 960)).toMatch(/blue|cyan/);
+  const name = await sharp(frame)
+    .extract({ left: 76, top: 890, width: 120, height: 48 })
+    .toBuffer();
+  expect((await sharp(name).stats()).channels[2].max).toBeGreaterThan(220);
+  must(await author.act('reels.delete', { reelId }));
+  expect(await server.bucket.list(videoKey)).toEqual([]);
 });
 
 test('the length, the caption and the sound are checked again', async () => {

@@ -218,18 +218,21 @@ describe('reels', () => {
 
     await press('Record video');
     await expectText(/needs the camera/);
-    launchImageLibraryAsync.mockResolvedValue(videoOf(95_000, 'content://gallery/1'));
+    launchImageLibraryAsync.mockResolvedValue(videoOf(2000, 'content://gallery/1'));
     await press('Choose from gallery');
-    await expectText(/too long/);
+    await expectText(/too short/);
 
     file.write('raw');
     requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
-    launchCameraAsync.mockResolvedValue(videoOf(90_200));
+    launchCameraAsync.mockResolvedValue(videoOf(100_000));
+    Video.compress.mockResolvedValueOnce(file.uri);
     await press('Record video');
     expect(launchCameraAsync).toHaveBeenCalledWith({ mediaTypes: 'videos', videoMaxDuration: 90 });
     await type('Caption', ' العرس #بغداد ');
 
-    Video.compress.mockResolvedValueOnce(file.uri);
+    fireEvent(await screen.findByLabelText('Start'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
     await press('Publish');
     await press(/Everyone/, 'radio');
     await waitFor(() =>
@@ -237,7 +240,7 @@ describe('reels', () => {
     );
     expect(Object.values(member.media.publisher.store.getState().publications)).toMatchObject([
       { work: { form: { caption: 'Still to publish' } } },
-      { work: { form: { caption: 'العرس #بغداد' } } },
+      { work: { form: { caption: ' العرس #بغداد ', edit: { startMs: 5000, endMs: 90_000 } } } },
     ]);
     expect(live.size).toBe(0);
   });

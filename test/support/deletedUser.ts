@@ -14,7 +14,7 @@ import { newChat, newMemberOf, PIN } from './fixtures';
 import { postPoll, writeVote } from './groups';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newProject, newWithdrawal, signed } from './money';
-import { newReel } from './reels';
+import { newComment, newReel } from './reels';
 import { rollUpAll } from './rollUps';
 
 export const MARK = 'zqleaver';
@@ -109,7 +109,20 @@ async function publish({ project, deletedUser, friend }) {
     await project.db
       .doc(paths.viewing(statusId, fan.id))
       .set({ statusId, viewerId: fan.id, viewedAt: new Date() });
+    const { id: parentId } = await newComment(author, reel.piece, caption);
     const answers = await Promise.all([
+      fan.act('engagement.addComment', {
+        piece: reel.piece,
+        commentId: randomUUID(),
+        parentId,
+        text,
+      }),
+      fan.act('engagement.setCommentLiked', {
+        piece: reel.piece,
+        commentId: parentId,
+        isLiked: true,
+      }),
+      fan.act('engagement.setSaved', { piece: reel.piece, isSaved: true }),
       fan.act('people.setFollowed', { userId: author.id, isFollowed: true }),
       fan.act('reels.recordWatches', { watches: [{ reelId: reel.id, signal: 'finished' }] }),
       ...[reel.piece, { kind: 'post', id: postId }].flatMap((piece) => [

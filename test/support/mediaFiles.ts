@@ -126,6 +126,33 @@ export const hdrVideo = (transfer) =>
     `-f lavfi -i color=0xc86428:s=64x64:r=5,format=gbrp,zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:npl=203:r=tv,format=yuv420p10le -t 1 -c:v libx265 -x265-params log-level=none -color_trc ${transfer} -color_primaries bt2020 -colorspace bt2020nc`,
   );
 
+/** 100 s with a tone of 440 Hz: red until 50 s, green until 53 s, and then blue. */
+export const longVideo = () =>
+  ffmpeg(
+    'mp4',
+    "-f lavfi -i color=red:s=90x160:r=5,drawbox=color=lime:t=fill:enable='gte(t,50)',drawbox=color=blue:t=fill:enable='gte(t,53)' -f lavfi -i sine=r=8000 -t 100 -pix_fmt yuv420p",
+  );
+
+export const decoded = (bytes, flags) =>
+  withFile('bin', async (file) => {
+    await writeFile(file, bytes);
+    const args = ['-v', 'error', '-i', file, ...flags.split(' '), '-'];
+    return (await run('ffmpeg', args, { encoding: 'buffer', maxBuffer: 2 ** 24 })).stdout;
+  });
+
+export const frameOf = (video, atS) => decoded(video, `-ss ${atS} -frames:v 1 -f mjpeg`);
+
+/** The nearest plain colour, at a place given as fractions of the width and the height. */
+export async function colourAt(picture, x, y) {
+  const { data, info } = await sharp(picture).raw().toBuffer({ resolveWithObject: true });
+  const at =
+    (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
+  const [red, green, blue] = [...data.subarray(at, at + 3)].map((value) => Number(value > 127));
+  return ['black', 'blue', 'green', 'cyan', 'red', 'pink', 'yellow', 'white'][
+    4 * red + 2 * green + blue
+  ];
+}
+
 export const tenHourVideo = () =>
   ffmpeg('mp4', '-f lavfi -i color=blue:s=16x16:r=1/60 -t 36000 -pix_fmt yuv420p');
 

@@ -11,7 +11,7 @@ import { MINUTE_MS } from '@domain/time';
 import { addSound } from '@functions/admin/sounds';
 import { encodeRenditions } from '@functions/reels/encodeRenditions';
 import { asReadyDocument } from '@functions/reels/storedReel';
-import { must, adminContextOf } from '../../dev/samples/builders';
+import { adminContextOf, must } from '../../dev/samples/builders';
 import { RENDERED } from '../../dev/samples/reels/catalog';
 import { plantReel, reelOf } from '../../dev/samples/reels/plantReel';
 import { server } from './fixtures';
@@ -81,5 +81,7 @@ export async function wholeFeed(viewer, feed, after = null) {
   return next ? [...items, ...(await wholeFeed(viewer, feed, next))] : items;
 }
 
-export const newComment = async (author, piece, text = 'Nice') =>
-  must(await author.act('engagement.addComment', { piece, commentId: randomUUID(), text }));
+export const newComment = async (author, piece, text = 'Nice', parentId = null) =>
+  must(
+    await author.act('engagement.addComment', { piece, commentId: randomUUID(), parentId, text }),
+  );

@@ -1,7 +1,7 @@
 // What each screen is opened with, for the member of the saved device.
 import { directChatId } from '@domain/chats/conversation';
-import { newHold } from '@domain/wallet/hold';
 import { DAY_MS } from '@domain/time';
+import { newHold } from '@domain/wallet/hold';
 import savedDevice from './storage/format-1.json';
 
 const me = savedDevice.secrets.signedInUserId;
@@ -52,7 +52,7 @@ export const PARAMS = {
   Collect: group,
   ContactList: { toDo: 'chat' },
   Conversation: chat,
-  EditCaption: { postId: 'post', caption: 'Tea' },
+  EditCaption: { piece: { kind: 'post', id: 'post' }, caption: 'Tea' },
   EditGroup: group,
   Eidiya: {
     id: 'eidiya',
@@ -77,6 +77,7 @@ export const PARAMS = {
   Place: { lat: 33.3, lng: 44.4 },
   PlacePicker: chat,
   Post: { postId: 'post' },
+  PostPhotos: { mediaKeys: [`${userId}_photo.jpg`], first: 0 },
   ProfileQr: { userId },
   Receipt: { refId: 'b2080089-021a-488b-88e0-49785dd7b124' },
   Reel: { reelId: 'reel' },

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { firstEditOf, withEndMoved } from '@domain/reels/edit';
 import { hashtagKeyOf, hashtagsOf } from '@domain/reels/hashtags';
 import { faded, interestMatch, taught } from '@domain/reels/interests';
 import { scoreOf } from '@domain/reels/ranking';
@@ -208,4 +210,19 @@ describe('playback', () => {
     await passing(30_000);
     expect(signals()).toEqual(['1 skipped', '3 watched', '4 watched', '4 finished']);
   });
+});
+
+test('however its ends are dragged, a span is a reel’s length, within its video and around its cover', () => {
+  const drags = fc.array(fc.tuple(fc.constantFrom('start', 'end'), fc.nat(400_000)));
+  fc.assert(
+    fc.property(fc.integer({ min: 2900, max: 400_000 }), drags, (durationMs, moves) => {
+      const { startMs, endMs, coverMs } = moves.reduce(
+        (edit, [end, toMs]) => withEndMoved(edit, end, toMs, durationMs),
+        firstEditOf(durationMs),
+      );
+      const places = [0, startMs, coverMs, endMs, durationMs];
+      expect(places).toEqual(places.toSorted((one, other) => one - other));
+      expect(checkReelLength(endMs - startMs).ok).toBe(true);
+    }),
+  );
 });

@@ -4,7 +4,11 @@ import { paths } from '@domain/paths';
 import { followsOrAsks } from '@domain/people/reach';
 import { DONE, refuse, type Result } from '@domain/result';
 import { endBillsBetween } from '../chatMoney/takeDown';
-import { clearCommentsOnShared, clearEngagementOf } from '../engagement/clearEngagement';
+import {
+  clearActivityFrom,
+  clearCommentsOnShared,
+  clearEngagementOf,
+} from '../engagement/clearEngagement';
 import { changeEdge, lockEdges, writeEdge } from '../people/edges';
 import { endFollow } from '../people/follows';
 import { readAll } from '../platform/documents';
@@ -31,9 +35,14 @@ async function block({ db, now }: Server, ownerId: string, otherId: string): Pro
     transaction.update(db.doc(paths.profile(ownerId)), { accessChangedAt: now() });
   });
   await Promise.all(
-    [clearCommentsOnShared, clearEngagementOf, endBillsBetween, refreshRing, untieAll].flatMap(
-      (end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)],
-    ),
+    [
+      clearActivityFrom,
+      clearCommentsOnShared,
+      clearEngagementOf,
+      endBillsBetween,
+      refreshRing,
+      untieAll,
+    ].flatMap((end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)]),
   );
   return DONE;
 }

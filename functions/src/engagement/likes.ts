@@ -1,4 +1,5 @@
-// Adds and removes a like, with its tally and its author's Activity item.
+// Adds and removes a like, with its tally and its owners' Activity items.
+import { without } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Piece } from '@domain/engagement/piece';
 import { paths } from '@domain/paths';
@@ -6,6 +7,7 @@ import { writeActivity } from '../activity/writeActivity';
 import { unchangedSince, type Writes } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
+import type { SeenPiece } from './pieces';
 import { writeTally } from './totals';
 
 function activityIdOf({ kind, id }: Piece, userId: string): string {
@@ -16,17 +18,17 @@ function activityIdOf({ kind, id }: Piece, userId: string): string {
 export async function addLike(
   { db, now }: Server,
   writes: Writes,
-  like: { piece: Piece; pieceAuthorId: string; userId: string },
+  { piece, authorId: pieceAuthorId, ownerIds }: SeenPiece,
+  userId: string,
 ): Promise<boolean> {
-  const { piece, pieceAuthorId, userId } = like;
   const [earlier] = await readAll(db, paths.like(piece, userId));
   if (earlier.exists) return false;
-  writes.create(earlier.ref, like);
+  const notifiedIds = without(ownerIds, userId);
+  writes.create(earlier.ref, { piece, pieceAuthorId, userId, notifiedIds });
   writeTally(db, writes, piece, { likeCount: 1 });
-  if (userId !== pieceAuthorId) {
-    const happening = { id: activityIdOf(piece, userId), actorId: userId, createdAt: now() };
-    writeActivity(db, writes, pieceAuthorId, { kind: 'like', piece, ...happening });
-  }
+  const happening = { id: activityIdOf(piece, userId), actorId: userId, createdAt: now() };
+  for (const ownerId of notifiedIds)
+    writeActivity(db, writes, ownerId, { kind: 'like', piece, ...happening });
   return true;
 }
 
@@ -40,7 +42,10 @@ export async function removeLike(
   const [like] = await readAll(db, paths.like(piece, userId));
   if (!like.exists) return false;
   writes.delete(like.ref, unchangedSince(like));
-  writes.delete(db.doc(paths.activity(like.get('pieceAuthorId'), activityIdOf(piece, userId))));
+  // Format 1 told only the piece's author.
+  const notifiedIds: string[] = like.get('notifiedIds') ?? [like.get('pieceAuthorId')];
+  for (const ownerId of notifiedIds)
+    writes.delete(db.doc(paths.activity(ownerId, activityIdOf(piece, userId))));
   writeTally(db, writes, piece, { likeCount: -1 });
   return true;
 }

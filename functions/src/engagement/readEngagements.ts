@@ -1,7 +1,7 @@
 // How each piece of a page stands for the member who asked for it.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Engagement } from '@domain/engagement/piece';
-import { collectionGroups } from '@domain/paths';
+import { collectionGroups, collections } from '@domain/paths';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { totalsOf } from './totals';
@@ -15,13 +15,20 @@ export async function readEngagements(
   pieces: DocumentSnapshot[],
 ): Promise<Engagement[]> {
   const readAt = now();
-  const likes = await readAll(
-    db,
-    ...pieces.map(({ ref }) => ref.collection(collectionGroups.likes).doc(viewerId).path),
-  );
+  if (pieces.length === 0) return [];
+  const piecePaths = pieces.map(({ ref }) => ref.path);
+  const [likes, saves] = await Promise.all([
+    readAll(
+      db,
+      ...pieces.map(({ ref }) => ref.collection(collectionGroups.likes).doc(viewerId).path),
+    ),
+    db.collection(collections.saves(viewerId)).where('piecePath', 'in', piecePaths).get(),
+  ]);
+  const savedPaths = saves.docs.map((save): unknown => save.get('piecePath'));
   return pieces.map((piece, position) => ({
     totals: { ...totalsOf(piece), ...(piece.get('authorId') !== viewerId && NO_GIFTS) },
     isLiked: likes[position]?.exists ?? false,
+    ...(savedPaths.includes(piece.ref.path) && { isSaved: true }),
     ...(piece.get('areCommentsOff') === true && { areCommentsOff: true }),
     readAt,
   }));

@@ -17,6 +17,7 @@ async function clearRemains(server: Server, piece: Piece): Promise<void> {
     releaseMedia(server, gone.path),
     clearEngagement(db, piece),
     deleteAll(gone.collection(collectionGroups.watchers)),
+    deleteAll(db.collectionGroup(collectionGroups.saves).where('piecePath', '==', gone.path)),
   ]);
   await deleteAll(db.collection(collections.tallies(piece)));
   await db.doc(paths.removal(piece)).delete();

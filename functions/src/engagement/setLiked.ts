@@ -25,8 +25,8 @@ export const setLiked: Handler<'engagement.setLiked'> = {
     }
     const seen = await readPiece(server, userId, piece);
     if (!seen.ok) return seen;
-    const like = { piece, pieceAuthorId: seen.value.authorId, userId };
-    const added = await choose((writes) => addLike(server, writes, like));
+
+    const added = await choose((writes) => addLike(server, writes, seen.value, userId));
     if (!added.ok) return added;
     if (added.value) await noteEngagement(server, userId, seen.value, 'liked');
     return DONE;

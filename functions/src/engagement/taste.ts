@@ -17,17 +17,27 @@ const tasteSchema = z.object({
   interests: z.record(z.string(), z.number()),
   /** Latest first. */
   seenIds: z.array(z.string()),
+  dismissedIds: z.array(z.string()).default([]),
   asOf: storedInstant,
 });
 export type Taste = z.infer<typeof tasteSchema>;
 
 function tasteAt(now: Instant, stored: DocumentSnapshot): Taste {
-  const { interests = {}, seenIds = [], asOf = now } = decode(stored, tasteSchema) ?? {};
-  return { interests: faded(interests, now - asOf), seenIds, asOf: now };
+  const {
+    interests = {},
+    seenIds = [],
+    dismissedIds = [],
+    asOf = now,
+  } = decode(stored, tasteSchema) ?? {};
+  return { interests: faded(interests, now - asOf), seenIds, dismissedIds, asOf: now };
 }
 
 export async function readTaste({ db, now }: Server, userId: string): Promise<Taste> {
   return tasteAt(now(), await db.doc(paths.taste(userId)).get());
+}
+
+function latestOf(lessons: { reel: DocumentSnapshot }[], earlierIds: string[]): string[] {
+  return uniq([...lessons.map(({ reel }) => reel.id), ...earlierIds]).slice(0, MAX_SEEN);
 }
 
 export function learn(
@@ -45,7 +55,11 @@ export function learn(
           taught(interests, subjectsOf(reelSchema.parse(reel.data())), signal),
         before.interests,
       ),
-      seenIds: uniq([...lessons.map(({ reel }) => reel.id), ...before.seenIds]).slice(0, MAX_SEEN),
+      seenIds: latestOf(lessons, before.seenIds),
+      dismissedIds: latestOf(
+        lessons.filter(({ signal }) => signal === 'dismissed'),
+        before.dismissedIds,
+      ),
     });
     if (stored.exists) writes.update(stored.ref, after, unchangedSince(stored));
     else writes.create(stored.ref, after);

@@ -12,6 +12,7 @@ import { collectionGroups, collections } from '@domain/paths';
 import { unchangedSince, type Writes } from '../platform/commit';
 import { decodeItem } from '../platform/documents';
 import type { RollUp } from '../platform/rollUp';
+import { addViewings, type Viewing } from './dailyViews';
 import { KINDS } from './pieces';
 
 export function totalsOf(piece: DocumentSnapshot): PieceTotals {
@@ -23,8 +24,13 @@ export function writeTally(
   writes: Writes,
   piece: Piece,
   change: Partial<PieceTotals>,
+  viewing?: Viewing,
 ): void {
-  writes.create(db.collection(collections.tallies(piece)).doc(), { piece, change });
+  writes.create(db.collection(collections.tallies(piece)).doc(), {
+    piece,
+    change,
+    ...(viewing && { viewing }),
+  });
 }
 
 export const tallyRollUp: RollUp = {
@@ -42,5 +48,11 @@ export const tallyRollUp: RollUp = {
     );
     const derived = KINDS[kind].derive?.(stored, totals);
     writes.update(stored.ref, { totals, ...derived }, unchangedSince(stored));
+    addViewings(
+      stored.ref.firestore,
+      writes,
+      stored.get('authorId'),
+      tallies.flatMap((tally): Viewing[] => tally.get('viewing') ?? []),
+    );
   },
 };

@@ -1,11 +1,13 @@
 // What turns the data of each format into the next.
 import { typeOfChat } from '@domain/chats/conversation';
 import { collectionGroups, collections } from '@domain/paths';
+import { postSchema } from '@domain/posts/post';
 import { billSchema, withDueIds } from '@domain/wallet/bill';
 import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
 import { unchangedSince } from '../platform/commit';
 import { decodeItem } from '../platform/documents';
+import { hashtagFieldOf } from '../posts/changePost';
 import { PRIVACY_STEPS } from './privacySteps';
 import type { MigrationStep } from './step';
 
@@ -39,6 +41,17 @@ export const MIGRATION_STEPS: MigrationStep[] = [
       // Changes nothing, but fails if they have left meanwhile.
       writes.update(member.ref, { ended: null }, unchangedSince(member));
       writeGroupList({ db, writes, group: { id } }, member.id, true);
+    },
+  },
+  {
+    // In format 1, a post's hashtags were only words.
+    name: 'post-hashtags',
+    toFormat: 2,
+    documents: (db) => db.collection(collections.posts),
+    migrate(_server, writes, stored) {
+      const post = decodeItem(stored, postSchema);
+      if (post?.caption.includes('#'))
+        writes.update(stored.ref, hashtagFieldOf(post), unchangedSince(stored));
     },
   },
   ...PRIVACY_STEPS,

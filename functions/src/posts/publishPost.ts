@@ -1,22 +1,15 @@
 // Stores a post, and tells those who are tagged in it or invited to share it.
-import type { Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { albumAspectOf, postSchema } from '@domain/posts/post';
-import { DONE, refuse, type Result } from '@domain/result';
+import { DONE, refuse } from '@domain/result';
 import { bindUpload } from '../media/bind';
-import { checkReach } from '../people/checkReach';
-import { maySeeProfile } from '../people/visibility';
 import { commitOptimistically } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perDay } from '../platform/rateLimit';
+import { hashtagFieldOf } from './changePost';
+import { mayName } from './checkNamed';
 import { tell } from './postActivity';
-
-async function checkNamed(db: Firestore, authorId: string, userIds: string[]): Promise<Result> {
-  const reaches = await Promise.all(userIds.map((id) => checkReach(db, authorId, id, 'whoCanTag')));
-  const userId = userIds[reaches.findIndex(({ ok }) => !ok)];
-  return userId ? refuse('cannot-tag', { userId }) : DONE;
-}
 
 export const publishPost: Handler<'posts.publish'> = {
   rateLimit: perDay(100),
@@ -27,16 +20,11 @@ export const publishPost: Handler<'posts.publish'> = {
       const shownIn = paths.post(postId);
       const [[earlier], named] = await Promise.all([
         readAll(db, shownIn),
-        checkNamed(db, authorId, taggedUserIds.concat(coAuthorId ?? [])),
+        mayName(server, authorId, draft),
       ]);
       if (earlier.exists)
         return earlier.get('authorId') === authorId ? DONE : refuse('not-allowed');
       if (!named.ok) return named;
-      // Or someone would be named on a post that they can neither see nor take their name off.
-      const seeing = await Promise.all(
-        taggedUserIds.map((id) => maySeeProfile(server, id, authorId)),
-      );
-      if (seeing.includes(false)) return refuse('tag-needs-follower');
 
       const photos = await Promise.all(
         mediaKeys.map((key) =>
@@ -55,7 +43,7 @@ export const publishPost: Handler<'posts.publish'> = {
         aspect: albumAspectOf(cover.value),
         createdAt: now(),
       });
-      writes.create(earlier.ref, post);
+      writes.create(earlier.ref, { ...post, ...hashtagFieldOf(draft) });
       const activity = { postId, actorId: authorId };
       for (const userId of taggedUserIds)
         tell(server, writes, userId, { ...activity, kind: 'tag' });

@@ -15,6 +15,7 @@ export function removePost(server: Server, postId: string): Promise<void> {
     if (!coAuthorId) return;
     takeBack(db, writes, coAuthorId, { kind: 'coAuthorInvite', postId });
     takeBack(db, writes, authorId, { kind: 'coAuthorAccepted', postId });
+    takeBack(db, writes, authorId, { kind: 'coAuthorDeclined', postId });
   });
 }
 

@@ -4,29 +4,44 @@ import { Firestore, Query } from 'firebase-admin/firestore';
 import { collections } from '@domain/paths';
 import type { PostTie } from '@domain/posts/post';
 import type { Result } from '@domain/result';
+import type { Writes } from '../platform/commit';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { drain } from '../platform/sweep';
 import { changePost } from './changePost';
-import { takeBack } from './postActivity';
+import { takeBack, tell } from './postActivity';
 
-function untie(db: Firestore, postId: string, userId: string, tie: PostTie): Promise<Result> {
-  return changePost(db, postId, async ({ authorId, coAuthorId, taggedUserIds }, writes) => {
-    if (tie === 'tag') {
-      takeBack(db, writes, userId, { kind: 'tag', postId });
-      return { taggedUserIds: without(taggedUserIds, userId) };
-    }
-    if (coAuthorId !== userId) return null;
-    takeBack(db, writes, userId, { kind: 'coAuthorInvite', postId });
-    takeBack(db, writes, authorId, { kind: 'coAuthorAccepted', postId });
-    return { coAuthorState: 'declined', ownerIds: [authorId] };
-  });
+function untie(
+  db: Firestore,
+  postId: string,
+  userId: string,
+  tie: PostTie,
+  onLeft?: (writes: Writes, authorId: string) => void,
+): Promise<Result> {
+  return changePost(
+    db,
+    postId,
+    async ({ authorId, coAuthorId, coAuthorState, taggedUserIds }, writes) => {
+      if (tie === 'tag') {
+        takeBack(db, writes, userId, { kind: 'tag', postId });
+        return { taggedUserIds: without(taggedUserIds, userId) };
+      }
+      if (coAuthorId !== userId) return null;
+      takeBack(db, writes, userId, { kind: 'coAuthorInvite', postId });
+      takeBack(db, writes, authorId, { kind: 'coAuthorAccepted', postId });
+      if (coAuthorState !== 'declined') onLeft?.(writes, authorId);
+      return { coAuthorState: 'declined', ownerIds: [authorId] };
+    },
+  );
 }
 
 export const untiePost: Handler<'posts.untie'> = {
   rateLimit: perHour(300),
   allowsSuspended: true,
-  run: ({ db }, { userId }, { postId, tie }) => untie(db, postId, userId, tie),
+  run: (server, { userId }, { postId, tie }) =>
+    untie(server.db, postId, userId, tie, (writes, authorId) =>
+      tell(server, writes, authorId, { kind: 'coAuthorDeclined', postId, actorId: userId }),
+    ),
 };
 
 /** Takes a member's name off one author's posts, or with no author, off everyone's. */

@@ -5,12 +5,13 @@ import type { Reel } from '@domain/reels/reel';
 import type { Rendition } from '@domain/reels/renditions';
 import { DONE, refuse, type Result } from '@domain/result';
 import { dropUpload } from '../media/release';
+import { removeObjects } from '../media/uploads';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll, readOne } from '../platform/documents';
 import { consumeRateLimit, perDay } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { asReadyDocument, storedReelSchema } from './storedReel';
-import { storeRenditions } from './storeRenditions';
+import { asReadyDocument, storedReelSchema, type StoredReel } from './storedReel';
+import { sourcePrefixOf, storeRenditions } from './storeRenditions';
 
 const ENCODINGS = perDay(50);
 
@@ -31,11 +32,7 @@ function saveOutcome(
   });
 }
 
-export async function encodeReel(server: Server, id: string): Promise<Result<unknown>> {
-  const reel = await readOne(server.db, paths.reel(id), storedReelSchema);
-  if (!reel) return refuse('piece-gone');
-  if (reel.state === 'ready') return DONE;
-
+async function makeReady(server: Server, reel: StoredReel): Promise<Result<unknown>> {
   const allowed = await consumeRateLimit(server, `encodings:${reel.authorId}`, ENCODINGS);
   const renditions = allowed.ok
     ? await storeRenditions(server, reel).catch((error: unknown) => {
@@ -46,4 +43,13 @@ export async function encodeReel(server: Server, id: string): Promise<Result<unk
   if (await saveOutcome(server, reel, renditions)) return renditions;
   await dropUpload(server, reel.videoKey);
   return refuse('piece-gone');
+}
+
+export async function encodeReel(server: Server, id: string): Promise<Result<unknown>> {
+  const reel = await readOne(server.db, paths.reel(id), storedReelSchema);
+  if (!reel) return refuse('piece-gone');
+  const ready = reel.state === 'ready' ? DONE : await makeReady(server, reel);
+  // What the author cut away is not kept.
+  if (ready.ok && server.bucket) await removeObjects(server.bucket, sourcePrefixOf(reel.videoKey));
+  return ready;
 }

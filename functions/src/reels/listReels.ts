@@ -1,22 +1,20 @@
 // A page of any feed, as it stands for the caller.
-import { compact, zipWith } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/api';
 import type { ServedPage } from '@domain/page';
 import { collections, paths } from '@domain/paths';
-import { reelSchema } from '@domain/reels/reel';
 import { shelf } from '@domain/reels/shelves';
 import { succeed } from '@domain/result';
 import { readPiece } from '../engagement/pieces';
-import { readEngagements } from '../engagement/readEngagements';
+import { savedPage } from '../engagement/saves';
 import { followedIdsOf } from '../people/follows';
 import { barriersTo, maySeeProfile } from '../people/visibility';
-import { decodeItem } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { containingAny, newestPage } from '../platform/paging';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { rankedPage } from './rankedPage';
+import { showReels } from './showReels';
 
 // A pager's pages are short, so that the next can use what this one taught.
 const PAGER_SIZE = 8;
@@ -34,6 +32,15 @@ async function pageOf(
       { after, size, pathOf: paths.reel },
     );
 
+  async function onlyVisible(
+    { items, next }: ServedPage<DocumentSnapshot>,
+    isFeed: boolean,
+  ): Promise<ServedPage<DocumentSnapshot>> {
+    const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
+    const unwanted = await barriersTo(server, viewerId, items.map(authorOf), { isFeed });
+    return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
+  }
+
   switch (feed.kind) {
     case 'forYou':
     case 'popular':
@@ -42,12 +49,13 @@ async function pageOf(
     case 'hashtag':
     case 'sound':
       return rankedPage(server, viewerId, { feed, after, size: GRID_SIZE });
-    case 'following': {
-      const { items, next } = await newestBy(await followedIdsOf(db, viewerId), PAGER_SIZE);
-      const authorOf = (reel: DocumentSnapshot): string => reel.get('authorId');
-      const unwanted = await barriersTo(server, viewerId, items.map(authorOf), { isFeed: true });
-      return { items: items.filter((reel) => !unwanted.has(authorOf(reel))), next };
-    }
+    case 'following':
+      return onlyVisible(await newestBy(await followedIdsOf(db, viewerId), PAGER_SIZE), true);
+    case 'saved':
+      return onlyVisible(
+        await savedPage(db, viewerId, { kind: 'reel', after, size: GRID_SIZE }),
+        false,
+      );
     case 'author': {
       const authorIds = (await maySeeProfile(server, viewerId, feed.userId)) ? [feed.userId] : [];
       return newestBy(authorIds, GRID_SIZE);
@@ -64,11 +72,6 @@ export const listReels: Handler<'reels.list'> = {
   allowsSuspended: true,
   async run(server, { userId }, request) {
     const { items, next } = await pageOf(server, userId, request);
-    const engagements = await readEngagements(server, userId, items);
-    const shown = zipWith(items, engagements, (stored, engagement) => {
-      const reel = decodeItem(stored, reelSchema);
-      return reel && { ...reel, engagement };
-    });
-    return succeed({ items: compact(shown), next });
+    return succeed({ items: await showReels(server, userId, items), next });
   },
 };

@@ -1,4 +1,5 @@
 // The caller's reels that are not ready, so that any of their devices can retry or discard them.
+import { pick } from 'es-toolkit';
 import { collections } from '@domain/paths';
 import { succeed } from '@domain/result';
 import { decodeItem } from '../platform/documents';
@@ -21,8 +22,11 @@ export const listUnfinished: Handler<'reels.listUnfinished'> = {
 
     const reels = docs.flatMap((stored) => decodeItem(stored, storedReelSchema) ?? []);
     return succeed(
-      reels.map(({ videoKey, caption, topics, sound, state }) => {
-        const order = { videoKey, caption, topics, soundId: sound?.id ?? null };
+      reels.map(({ sound, state, ...reel }) => {
+        const order = {
+          ...pick(reel, ['videoKey', 'caption', 'topics', 'edit', 'allowsExport']),
+          soundId: sound?.id ?? null,
+        };
         return { order, hasFailed: state === 'failed' };
       }),
     );

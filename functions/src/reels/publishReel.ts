@@ -3,9 +3,11 @@ import { paths } from '@domain/paths';
 import { checkReelLength, reelIdOf, type Reel, type ReelOrder } from '@domain/reels/reel';
 import { librarySoundSchema, soundCreditSchema } from '@domain/reels/sound';
 import { refuse, succeed, type Result } from '@domain/result';
+import { CANVAS } from '@domain/statuses/drawing';
 import { SECOND_MS } from '@domain/time';
 import { bindUpload } from '../media/bind';
 import { startEncoding } from '../media/encodings';
+import { readOwnUpload } from '../media/uploads';
 import { commitOptimistically, unchangedSince, type Writes } from '../platform/commit';
 import { decode, readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
@@ -30,7 +32,11 @@ async function draftReel(
     kinds: ['video'],
   });
   if (!file.ok) return file;
-  const { durationMs = 0, width = 1, height = 1 } = file.value;
+  const { durationMs: wholeMs = 0, width = 1, height = 1 } = file.value;
+  const { startMs = 0, endMs = wholeMs, overlayKey } = order.edit ?? {};
+  const durationMs = Math.min(endMs, wholeMs) - startMs;
+  const overlay = overlayKey ? await readOwnUpload(db, overlayKey, authorId) : null;
+  if (overlay && !(overlay.ok && overlay.value.file)) return refuse('upload-expired');
   const length = checkReelLength(durationMs);
   if (!length.ok) return length;
 
@@ -41,7 +47,7 @@ async function draftReel(
     sound: sound && soundCreditSchema.parse(sound),
     renditions: [],
     durationS: durationMs / SECOND_MS,
-    aspect: width / height,
+    aspect: overlay ? CANVAS.width / CANVAS.height : width / height,
     createdAt: now(),
   });
 }

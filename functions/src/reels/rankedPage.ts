@@ -2,13 +2,13 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { PageCursor, ServedPage } from '@domain/page';
 import { paths } from '@domain/paths';
+import { readTaste } from '../engagement/taste';
 import { barriersTo } from '../people/visibility';
 import { readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
-import { openFeedSession, saveFeedSession } from './feedSessions';
 import { drawFrom, hasRunOut } from './candidates';
+import { openFeedSession, saveFeedSession } from './feedSessions';
 import { strategyFor, type RankedFeed } from './strategies';
-import { readTaste } from '../engagement/taste';
 
 // These bound a page's reads, and a feed session's size.
 const MAX_DRAWS = 5;
@@ -43,7 +43,7 @@ export async function rankedPage(
     for (; draws < MAX_DRAWS && isLow() && mayDraw(); draws += 1)
       feedSession = await drawFrom(db, broad, feedSession);
 
-    const rest = sort(feedSession.waiting);
+    const rest = sort(feedSession.waiting.filter(({ id }) => !taste.dismissedIds.includes(id)));
     const picked = rest.splice(0, size - items.length);
     const [unwanted, reels] = await Promise.all([
       barriersTo(

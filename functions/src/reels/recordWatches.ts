@@ -1,23 +1,41 @@
 // Counts views and learns from how reels were watched. A member is one view, however often they look.
-import { uniq } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import { union } from 'es-toolkit';
 import { paths } from '@domain/paths';
+import type { Watch } from '@domain/reels/contracts';
 import { DONE } from '@domain/result';
+import { baghdadDate } from '@domain/time';
 import { readPiece } from '../engagement/pieces';
 import { learn } from '../engagement/taste';
 import { writeTally } from '../engagement/totals';
-import { commitOptimistically } from '../platform/commit';
+import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
 
-async function countView(db: Firestore, id: string, userId: string): Promise<void> {
+async function countView(
+  { db, now }: Server,
+  id: string,
+  userId: string,
+  hasFinished: boolean,
+): Promise<void> {
   const piece = { kind: 'reel', id } as const;
   await commitOptimistically(db, async (writes) => {
     const [earlier] = await readAll(db, paths.watcher(id, userId));
-    if (earlier.exists) return;
-    writes.create(earlier.ref, { userId });
-    writeTally(db, writes, piece, { viewCount: 1 });
+    if (!earlier.exists) {
+      const date = baghdadDate(now());
+      writes.create(earlier.ref, { userId, date, hasFinished });
+      writeTally(
+        db,
+        writes,
+        piece,
+        { viewCount: 1 },
+        { date, views: 1, finishes: Number(hasFinished) },
+      );
+    } else if (hasFinished && earlier.get('hasFinished') === false) {
+      writes.update(earlier.ref, { hasFinished }, unchangedSince(earlier));
+      writeTally(db, writes, piece, {}, { date: earlier.get('date'), views: 0, finishes: 1 });
+    }
   });
 }
 
@@ -33,13 +51,15 @@ export const recordWatches: Handler<'reels.recordWatches'> = {
         : [];
     });
     const lessons = (await Promise.all(reading)).flat();
-    const viewedIds = lessons
-      .filter(({ signal }) => signal !== 'skipped')
-      .map(({ reel }) => reel.id);
+    const idsWith = (wanted: Watch['signal']): string[] =>
+      lessons.filter(({ signal }) => signal === wanted).map(({ reel }) => reel.id);
+    const finishedIds = idsWith('finished');
 
     await Promise.all([
       learn(server, userId, lessons),
-      ...uniq(viewedIds).map((id) => countView(db, id, userId)),
+      ...union(idsWith('watched'), finishedIds).map((id) =>
+        countView(server, id, userId, finishedIds.includes(id)),
+      ),
     ]);
     return DONE;
   },

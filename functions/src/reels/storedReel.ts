@@ -1,6 +1,7 @@
 // A reel's document: what viewers get, and what only the server needs.
 import { z } from 'zod';
 import { NO_TOTALS } from '@domain/engagement/piece';
+import { reelEditSchema } from '@domain/reels/edit';
 import { hashtagsOf } from '@domain/reels/hashtags';
 import { heatOf } from '@domain/reels/ranking';
 import { reelSchema, type Reel } from '@domain/reels/reel';
@@ -10,7 +11,9 @@ import { termsOf } from '@domain/searchTerms';
 export const storedReelSchema = reelSchema.extend({
   /** processing → ready, or failed, from which a retry goes back to processing. */
   state: z.enum(['processing', 'ready', 'failed']),
+  edit: reelEditSchema.optional(),
 });
+export type StoredReel = z.infer<typeof storedReelSchema>;
 
 /** A private account's reel is found only through its author. */
 export function listingOf(

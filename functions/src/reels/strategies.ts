@@ -5,10 +5,10 @@ import { favourites } from '@domain/reels/interests';
 import { ranked, type Candidate } from '@domain/reels/ranking';
 import { shelf } from '@domain/reels/shelves';
 import type { Instant } from '@domain/time';
-import type { Source } from './candidates';
 import type { Taste } from '../engagement/taste';
+import type { Source } from './candidates';
 
-export type RankedFeed = Exclude<Feed, { kind: 'author' | 'following' | 'one' }>;
+export type RankedFeed = Exclude<Feed, { kind: 'author' | 'following' | 'one' | 'saved' }>;
 
 export interface RankingStrategy {
   /** Between them these hold every reel of the feed. They are drawn from when candidates run low. */

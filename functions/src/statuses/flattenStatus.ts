@@ -5,8 +5,7 @@ import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { CANVAS } from '@domain/statuses/drawing';
 import { hasVideo } from '@domain/statuses/scene';
 import { AS_H264, AS_MP4, convert } from '../media/clean/ffmpeg';
-import { loadSharp } from '../media/clean/loadSharp';
-import { sniff } from '../media/clean/sniff';
+import { overlayFilter, overlayInput } from '../media/clean/overlay';
 import { startEncoding } from '../media/encodings';
 import { readOwnUpload } from '../media/uploads';
 import { fetchInto, inWorkFolder } from '../media/workFolder';
@@ -16,23 +15,14 @@ import { perDay } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { liveStatusOf } from './viewStatus';
 
-const SIZE = `${CANVAS.width}:${CANVAS.height}`;
-const FITTED = `scale=${SIZE}:force_original_aspect_ratio=decrease:force_divisible_by=2`;
-const LAYERS = `[0:V:0]${FITTED},pad=${SIZE}:-1:-1,setsar=1[video];[video][1:v]overlay[flat]`;
-
 /** Resolves to the path of the new video. */
 async function layOver(videoPath: string, overlayPath: string): Promise<Result<string>> {
-  if ((await sniff(overlayPath)) !== 'png') return refuse('file-mislabelled');
-  const [fittedPath, flatPath] = [`${overlayPath}.png`, `${videoPath}-flat.mp4`];
-  const sharp = loadSharp();
-  const fitted = await sharp(overlayPath)
-    .resize({ ...CANVAS, fit: 'fill' })
-    .toFile(fittedPath)
-    .catch(() => null);
-  if (!fitted) return refuse('file-damaged');
+  const overlay = await overlayInput(overlayPath, CANVAS);
+  if (!overlay.ok) return overlay;
+  const flatPath = `${videoPath}-flat.mp4`;
 
   const converted = await convert(videoPath, [
-    ...['-f', 'png_pipe', '-i', fittedPath, '-filter_complex', LAYERS, '-map', '[flat]'],
+    ...[...overlay.value, '-filter_complex', `${overlayFilter(CANVAS)}[flat]`, '-map', '[flat]'],
     ...[...AS_H264, '-crf', '24', '-vsync', 'vfr', '-map', '0:a:0?', '-c:a', 'copy'],
     ...[...AS_MP4, flatPath],
   ]);

@@ -1,9 +1,10 @@
-// One comment, with the ways to delete or report it.
+// One comment, with the ways to like, answer, pin, report or delete it.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { mayDeleteComment, type Comment } from '@domain/engagement/comment';
+import { mayDeleteComment, refOfComment, type ShownComment } from '@domain/engagement/comment';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
+import { useCommentLike, useReplyToComment } from '@/hooks/engagement/useComments';
 import { usePieceOwnerIds } from '@/hooks/engagement/useEngagement';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
@@ -15,32 +16,20 @@ import { PersonAvatar } from '../people/PersonAvatar';
 import { PersonName } from '../people/PersonName';
 import { ProfileLink } from '../people/ProfileLink';
 import { ReportSheet } from '../ReportSheet';
+import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/ErrorLine';
 import { Glass } from '../ui/Glass';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { WrittenText } from '../ui/WrittenText';
+import { CountButton } from './CountButton';
+import { TaggedText } from './TaggedText';
 
-export function UnsentComment({ text }: { text: string }): ReactNode {
-  const { t } = useLocale();
-  const { userId } = useMe();
-  const me = usePerson(userId);
-  return (
-    <Glass testID="unsent-comment" style={styles.row}>
-      <View style={styles.head}>
-        <View style={styles.author}>
-          <PersonAvatar userId={userId} profile={me} size={30} />
-          <PersonName person={me} />
-          <Icon name="time-outline" size={14} tone="secondary" label={t('chats.states.queued')} />
-        </View>
-      </View>
-      <WrittenText text={text} style={styles.text} />
-    </Glass>
-  );
-}
-
-export function CommentRow({ comment }: { comment: Comment }): ReactNode {
-  const { id, piece, authorId, text, createdAt } = comment;
+export function CommentRow({ comment }: { comment: ShownComment }): ReactNode {
+  const { id, piece, parentId, authorId, text, isPinned, createdAt } = comment;
+  const { isLiked, likeCount, toggle } = useCommentLike(comment);
+  const reply = useReplyToComment(comment);
+  const pinning = useAction(useRequest('engagement.pinComment'));
   const { t, format } = useLocale();
   const { userId } = useMe();
   const author = usePerson(authorId);
@@ -77,10 +66,35 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
           />
         )}
       </View>
-      <WrittenText text={text} style={styles.text} />
+      <TaggedText kind={piece.kind} text={text} style={styles.text} />
+      <View style={styles.foot}>
+        <CountButton
+          layout="row"
+          icon={isLiked ? 'heart' : 'heart-outline'}
+          tone={isLiked ? 'danger' : 'secondary'}
+          label={t(isLiked ? 'engagement.unlikeComment' : 'engagement.likeComment')}
+          count={likeCount}
+          onPress={toggle}
+        />
+        <Button look="link" label={t('engagement.reply')} onPress={reply} />
+        {!parentId && pieceOwnerIds.includes(userId) && (
+          <Button
+            look="link"
+            label={t(isPinned ? 'engagement.unpin' : 'engagement.pin')}
+            isBusy={pinning.isBusy}
+            onPress={() => pinning.run({ piece, commentId: isPinned ? null : id })}
+          />
+        )}
+        {isPinned && <Icon name="pin" size={16} tone="secondary" label={t('engagement.pinned')} />}
+      </View>
+      <ErrorLine>{pinning.error}</ErrorLine>
 
       {open === 'report' && (
-        <ReportSheet target={{ type: 'comment', id, piece }} authorId={authorId} onClose={close} />
+        <ReportSheet
+          target={{ type: 'comment', id, piece, ...(parentId && { parentId }) }}
+          authorId={authorId}
+          onClose={close}
+        />
       )}
       {open === 'delete' && (
         <ActionDialog
@@ -88,7 +102,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
           help={t('engagement.deleteCommentHelp')}
           confirmLabel={t('common.delete')}
           action={removal}
-          onConfirm={() => removal.run({ piece, commentId: id })}
+          onConfirm={() => removal.run(refOfComment(comment))}
           onClose={close}
         />
       )}
@@ -97,7 +111,8 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingStart: SPACE.besideAvatar, paddingBottom: SPACE.snug },
+  row: { paddingStart: SPACE.besideAvatar },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
   head: { flexDirection: 'row', alignItems: 'center' },
   author: {
     flex: 1,

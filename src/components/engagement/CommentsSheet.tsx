@@ -1,20 +1,17 @@
 // A piece's comments, newest first, above the field for a new one.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Piece } from '@domain/engagement/piece';
-import { isBlank } from '@domain/text';
-import { SPACE } from '@/config/metrics';
-import { useComments } from '@/hooks/engagement/useComments';
+import { useAnsweredId, useComments } from '@/hooks/engagement/useComments';
+import { usePieceOwnerIds } from '@/hooks/engagement/useEngagement';
 import { useLocale } from '@/i18n/locale';
 import { PagesFooter } from '../PagesFooter';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorLine } from '../ui/ErrorLine';
-import { IconButton } from '../ui/IconButton';
-import { NoteInput } from '../ui/NoteInput';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useScreenfulFirst } from '../ui/useScreenfulFirst';
-import { CommentRow, UnsentComment } from './CommentRow';
+import { CommentComposer } from './CommentComposer';
+import { CommentThread } from './CommentThread';
+import { UnsentComment } from './UnsentComment';
 
 interface Props {
   piece: Piece;
@@ -23,32 +20,19 @@ interface Props {
 }
 
 export function CommentsSheet({ piece, areOff, onClose }: Props): ReactNode {
-  const { t, explain } = useLocale();
-  const { pages, unsent, draft, write, send } = useComments(piece);
+  const { t } = useLocale();
+  const { pages, unsent } = useComments(piece, null);
+  const answeredId = useAnsweredId(piece);
+  const ownerIds = usePieceOwnerIds(piece);
   const comments = useScreenfulFirst(pages.items);
 
   const composer = areOff ? (
     <Notice icon="lock-closed-outline" text={t('refusals.comments-off')} />
   ) : (
-    <>
-      <ErrorLine>{draft.refusal && explain(draft.refusal)}</ErrorLine>
-      <View style={styles.composer}>
-        <NoteInput
-          label={t('engagement.addComment')}
-          value={draft.text}
-          onChangeText={write}
-          isInvalid={draft.refusal !== null}
-        />
-        <IconButton
-          look="blue"
-          icon="send"
-          size={42}
-          label={t('chats.send')}
-          disabled={isBlank(draft.text)}
-          onPress={send}
-        />
-      </View>
-    </>
+    <CommentComposer
+      piece={piece}
+      authorIds={[...ownerIds, ...comments.map(({ authorId }) => authorId)]}
+    />
   );
 
   return (
@@ -57,7 +41,7 @@ export function CommentsSheet({ piece, areOff, onClose }: Props): ReactNode {
         <UnsentComment key={commentId} text={text} />
       ))}
       {comments.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} />
+        <CommentThread key={comment.id} comment={comment} isAnswered={comment.id === answeredId} />
       ))}
       {pages.items?.length === 0 && unsent.length === 0 && !pages.more && (
         <EmptyState
@@ -70,7 +54,3 @@ export function CommentsSheet({ piece, areOff, onClose }: Props): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
-});

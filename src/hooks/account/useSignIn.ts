@@ -21,7 +21,7 @@ export function useSignOutReason(): Refusal | null {
 export function useSignOut(): SignOut {
   const { device, session } = useAppServices();
   const { chats, engagement, wallet } = useMember();
-  const commentCount = Object.keys(useStore(engagement.comments.pending)).length;
+  const commentCount = Object.keys(useStore(engagement.comments.unsent.pending)).length;
   return {
     signOut: () => void session.signOut().catch(device.reportError),
     unsentCount:

@@ -25,6 +25,15 @@ export function useEngagement(
   };
 }
 
+export function useSaved(
+  piece: Piece,
+  engagement: Engagement,
+): [boolean, (isSaved: boolean) => void] {
+  const { saves } = useMember().engagement;
+  const unsent = useStore(saves.pending, (pending) => pending[paths.piece(piece)]);
+  return [(unsent ?? engagement).isSaved ?? false, (isSaved) => saves.add({ piece, isSaved })];
+}
+
 /** Its author, and a co-author who has accepted. */
 export function usePieceOwnerIds({ kind, id }: Piece): string[] {
   const shown = useStore(useMember().pieces.store, (state) => state[kind][id]);

@@ -1,11 +1,14 @@
-// Making the links of invites and profiles, and following one that opens the app.
+// Making the links of invites, profiles, reels and posts, and following one that opens the app.
 import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { pieceIn, type Piece } from '@domain/engagement/piece';
 import { INVITE_PARAMETER, parseInvite } from '@domain/groups/invite';
 import { MEMBER_PARAMETER, memberIdIn } from '@domain/people/profileLink';
 import { useAppServices } from '@/context/services';
 import type { AttentionStore } from '@/stores/attentionStore';
+import type { Route } from '@/types/notifications';
+import { routeOfPiece } from '@/utils/routeOfPiece';
 
 function useOwnLink(parameter: string, value: string): string {
   const { linksUrl } = useAppServices().device;
@@ -22,13 +25,22 @@ export function useProfileLink(userId: string): string {
   return useOwnLink(MEMBER_PARAMETER, userId);
 }
 
+export function usePieceLink({ kind, id }: Piece): string {
+  return useOwnLink(kind, id);
+}
+
+function routeOfLink(url: string): Route | null {
+  const [code, userId, piece] = [parseInvite(url), memberIdIn(url), pieceIn(url)];
+  if (code.ok) return { name: 'Invite', params: { code: code.value } };
+  if (userId) return { name: 'Person', params: { userId } };
+  return piece && routeOfPiece(piece);
+}
+
 /** False when it is some other link. */
 function openInviteLink(attention: AttentionStore, url: string | null): boolean {
-  const [code, userId] = [parseInvite(url ?? ''), memberIdIn(url ?? '')];
-  if (code.ok)
-    attention.setState({ wantedRoute: { name: 'Invite', params: { code: code.value } } });
-  else if (userId) attention.setState({ wantedRoute: { name: 'Person', params: { userId } } });
-  return code.ok || userId !== null;
+  const wantedRoute = routeOfLink(url ?? '');
+  if (wantedRoute) attention.setState({ wantedRoute });
+  return wantedRoute !== null;
 }
 
 /** Above the navigator, so that a link outlasts signing in. */

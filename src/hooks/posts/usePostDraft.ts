@@ -1,10 +1,11 @@
 // The post in the composer.
 import { albumAspectOf, MAX_POST_PHOTOS, parsePostCaption } from '@domain/posts/post';
-import { DONE, refuse, type Result } from '@domain/result';
+import { DONE, refuse, type Refusal, type Result } from '@domain/result';
 import type { WorkOf } from '@/stores/publicationsStore';
 import type { PickedFile } from '@/types/media';
 import { useDraft, type Draft } from '../publishing/useDraft';
 import { useAction, type RunningAction } from '../useAction';
+import { useActionAnswer } from '../useAnswer';
 
 type PostWork = WorkOf<'post'>;
 export type DraftPhoto = PostWork['photos'][number];
@@ -12,6 +13,19 @@ export type DraftPhoto = PostWork['photos'][number];
 export interface PostDraft extends Draft<PostWork> {
   edit(change: Partial<PostWork>): void;
   add: RunningAction<[PickedFile[]]>;
+}
+
+/** Why these people cannot be named. Offline it is null, and the server says so on publishing. */
+export function useNamingRefusal({ taggedUserIds, coAuthorId }: PostWork): Refusal | null {
+  const isAnyNamed = taggedUserIds.length > 0 || coAuthorId !== null;
+  const { result } = useActionAnswer(
+    'posts.checkNamed',
+    isAnyNamed ? { taggedUserIds, coAuthorId } : null,
+    { gcTime: 0 },
+  );
+  return result?.ok === false && ['cannot-tag', 'tag-needs-follower'].includes(result.reason)
+    ? result
+    : null;
 }
 
 export function usePostDraft(draftId: string | undefined): PostDraft {

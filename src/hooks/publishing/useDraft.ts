@@ -1,11 +1,11 @@
-// A status or a post in its composer. It is saved as it is made, so closing the app loses nothing.
+// A reel, a status or a post in its composer. It is saved as it is made, so closing the app loses nothing.
 import { debounce } from 'es-toolkit/function';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { FileContent } from '@domain/chats/content';
 import { refuse, type Result } from '@domain/result';
 import { useAppServices, useMember } from '@/context/services';
 import { isEmptyWork } from '@/services/publishing/works';
-import type { WorkOf } from '@/stores/publicationsStore';
+import type { Work } from '@/stores/publicationsStore';
 import type { OnProgress, PickedFile } from '@/types/media';
 import { useAction, type RunningAction } from '../useAction';
 import { useIsInForeground } from '../useIsInForeground';
@@ -28,7 +28,7 @@ interface DraftInHand<Made> extends Draft<Made> {
 }
 
 /** Opens the saved draft with this id, or else starts from `blank`. */
-export function useDraft<Made extends WorkOf<'post' | 'status'>>(
+export function useDraft<Made extends Work>(
   draftId: string | undefined,
   blank: Omit<Made, 'id'>,
   check: (work: Made) => Result<unknown>,

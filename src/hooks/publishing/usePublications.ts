@@ -37,6 +37,8 @@ export function useUploadedShare({ work, uploadedKeys }: Publication): number {
 /** Whether any is only on this device. The server keeps a reel once its video is there. */
 export function useHasUnpublished(): boolean {
   return useStore(useMember().media.publisher.store, ({ publications }) =>
-    Object.values(publications).some((one) => one.work.kind !== 'reel' || !publishedAs(one)),
+    Object.values(publications).some(
+      (one) => one.work.kind !== 'reel' || one.isDraft || !publishedAs(one),
+    ),
   );
 }

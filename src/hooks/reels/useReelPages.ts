@@ -1,4 +1,4 @@
-// A feed's reels, without those that have since been deleted, hidden or blocked.
+// A feed's reels, without those that have since been deleted, dismissed, hidden or blocked.
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Feed } from '@domain/reels/contracts';
@@ -14,12 +14,13 @@ export interface ReelPages extends Pages<ShownReel> {
 
 /** A grid and the pager that it opens share one list. */
 export function useReelPages(feed: Feed, visit?: number): ReelPages {
-  const { people, pieces } = useMember();
+  const { people, pieces, reels } = useMember();
+  const dismissed = useStore(reels.dismissed);
   const records = useStore(pieces.store, (state) => state.reel);
   const edges = useStore(people.store, (state) => state.edges);
   const hiddenIds = useHiddenIds();
   // Hiding an account does not shut the member out of its profile, or of a card sent to them.
-  const wasAskedFor = feed.kind === 'author' || feed.kind === 'one';
+  const wasAskedFor = ['author', 'one', 'saved'].includes(feed.kind);
   const isRanked = !wasAskedFor && feed.kind !== 'following';
   const pages = useActionPages('reels.list', { feed }, { isRanked, visit });
   const listed = pages.items;
@@ -28,10 +29,11 @@ export function useReelPages(feed: Feed, visit?: number): ReelPages {
       listed
         ?.flatMap(({ id }) => records[id] ?? [])
         .filter(
-          ({ authorId }) =>
-            !edges[authorId]?.isBlocked && (wasAskedFor || !hiddenIds.includes(authorId)),
+          ({ id, authorId }) =>
+            !edges[authorId]?.isBlocked &&
+            (wasAskedFor || !(dismissed[id] ?? hiddenIds.includes(authorId))),
         ) ?? null,
-    [listed, records, edges, hiddenIds, wasAskedFor],
+    [listed, records, edges, dismissed, hiddenIds, wasAskedFor],
   );
 
   function positionOf(reelId: string | null): number {

@@ -6,6 +6,8 @@ export const posts: Translation<typeof source> = {
   tab: 'المنشورات',
   empty: { posts: 'لا توجد منشورات بعد', tagged: 'لا توجد إشارات بعد' },
   emptyHelp: {
+    hashtag: 'تظهر هنا المنشورات التي تحمل هذا الوسم.',
+    saved: 'ما تحفظه من قائمة المقطع أو المنشور يظهر هنا لك وحدك.',
     feed: 'تظهر هنا منشورات من تتابعهم.',
     posts: 'تظهر هنا الصور والألبومات التي ينشرها هذا الحساب.',
     tagged: 'تظهر هنا المنشورات التي يشير فيها الأصدقاء إلى هذا الحساب.',
@@ -23,6 +25,7 @@ export const posts: Translation<typeof source> = {
   caption: 'الوصف',
   tagFriends: 'الإشارة إلى أصدقاء',
   inviteCoAuthor: 'دعوة شريك في المنشور',
+  sendInvitation: 'إرسال الدعوة',
   coAuthorHelp: 'يظهر في الحسابين بعد موافقته',
   oneCoAuthor: 'للمنشور شريك واحد فقط.',
   andMore: '{{name}} و{{number, grouped}} غيره',
@@ -55,10 +58,12 @@ export const posts: Translation<typeof source> = {
   },
   news: {
     coAuthorAccepted: { title: 'قُبلت دعوتك', body: 'صار منشورك مشتركاً مع {{name}}' },
+    coAuthorDeclined: { title: 'منشورك بلا شريك', body: 'اعتذار من {{name}}. يمكنك دعوة شخص آخر.' },
     coAuthorInvite: { title: 'دعوة إلى منشور مشترك', body: 'من {{name}}' },
     tag: { title: 'إشارة إليك', body: 'في منشور من {{name}}' },
   },
   refusals: {
+    'already-declined': 'سبق أن اعتذر هذا الشخص عن هذا المنشور.',
     'cannot-tag': 'لا يمكن الإشارة إلى أحد هؤلاء أو دعوته.',
     'post-caption-too-long': 'لا يزيد الوصف على ٢٬٠٠٠ حرف.',
     'post-photo-count': 'يضم المنشور من صورة واحدة إلى ١٠ صور.',

@@ -9,6 +9,7 @@ export const publishing: Translation<typeof source> = {
     processing: 'جارٍ تجهيز مقطعك…',
     failed: 'لم يُنشر مقطعك.',
     discard: 'هل تتخلى عن هذا المقطع؟',
+    draft: 'لديك مقطع غير مكتمل.',
     discardHelp: 'لن يُنشر.',
   },
   status: {

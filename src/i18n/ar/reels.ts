@@ -22,6 +22,12 @@ export const reels: Translation<typeof source> = {
   hide: 'لا تعرض هذا الحساب',
   hidden: 'لن تظهر لك مقاطع {{name}}.',
   undo: 'تراجع',
+  dismiss: 'لا يهمني',
+  dismissed: 'سترى مقاطع أقل من هذا النوع',
+  hiddenHere: 'مقاطع هذا الحساب مخفية عنك في التصفح.',
+  export: 'مشاركة الفيديو',
+  allowExport: 'السماح للآخرين بمشاركة الفيديو',
+  allowExportHelp: 'خارج استكان، وعليه اسم المستخدم الخاص بك',
   hiddenAccounts: 'الحسابات المخفية',
   showAgain: 'إظهار',
   noHidden: 'لا توجد حسابات مخفية',
@@ -66,7 +72,8 @@ export const reels: Translation<typeof source> = {
 
   new: 'مقطع جديد',
   addVideo: 'أضف فيديو',
-  addVideoHelp: 'من {{min, grouped}} إلى {{max, grouped}} ثانية. الفيديو العمودي أجمل.',
+  addVideoHelp:
+    'قُصّه إلى ما بين {{min, grouped}} و{{max, grouped}} ثانية. الفيديو العمودي هو الأفضل.',
   fromGallery: 'اختر من المعرض',
   removeVideo: 'إزالة الفيديو',
   caption: 'الوصف',
@@ -77,6 +84,7 @@ export const reels: Translation<typeof source> = {
   readyHelp: 'اضغط لمشاهدته.',
 
   refusals: {
+    'export-not-allowed': 'لا يسمح صاحب هذا الفيديو بمشاركته خارج استكان.',
     'reel-caption-too-long': 'الحد الأقصى للوصف ٣٠٠ حرف.',
     'reel-not-processed': 'تعذّر تجهيز الفيديو.',
     'reel-too-long': 'هذا الفيديو طويل جداً. الحد الأقصى ٩٠ ثانية.',

@@ -6,6 +6,8 @@ export const posts: Translation<typeof source> = {
   tab: 'پۆستەکان',
   empty: { posts: 'هێشتا هیچ پۆستێک نییە', tagged: 'هێشتا هیچ تاگێک نییە' },
   emptyHelp: {
+    hashtag: 'ئەو پۆستانەی ئەم هاشتاگەیان هەیە لێرە دەردەکەون.',
+    saved: 'ئەوەی لە لیستی ڕیڵ یان پۆستێکەوە هەڵیدەگریت لێرە تەنها بۆ خۆت دەردەکەوێت.',
     feed: 'پۆستی ئەوانەی فۆڵۆیان دەکەیت لێرە دەردەکەون.',
     posts: 'وێنە و ئەلبوومەکانی ئەم هەژمارە لێرە دەردەکەون.',
     tagged: 'ئەو پۆستانەی ئەم هەژمارەیان تێدا تاگ کراوە لێرە دەردەکەون.',
@@ -23,6 +25,7 @@ export const posts: Translation<typeof source> = {
   caption: 'نووسین',
   tagFriends: 'تاگکردنی هاوڕێیان',
   inviteCoAuthor: 'بانگهێشتی هاوبەش',
+  sendInvitation: 'ناردنی بانگهێشت',
   coAuthorHelp: 'دوای ڕازیبوونی لە هەردوو پرۆفایل دەردەکەوێت',
   oneCoAuthor: 'پۆست تەنها یەک هاوبەشی دەبێت.',
   andMore: '{{name}} و {{number, grouped}} کەسی تر',
@@ -55,10 +58,15 @@ export const posts: Translation<typeof source> = {
   },
   news: {
     coAuthorAccepted: { title: 'بانگهێشتەکەت قبووڵ کرا', body: '{{name}} بووە هاوبەشی پۆستەکەت' },
+    coAuthorDeclined: {
+      title: 'پۆستەکەت هاوبەشی نییە',
+      body: '{{name}} بەشدار نابێت. دەتوانیت کەسێکی تر بانگهێشت بکەیت.',
+    },
     coAuthorInvite: { title: 'بانگهێشت بۆ پۆستی هاوبەش', body: 'لەلایەن {{name}}' },
     tag: { title: 'تاگ کرایت', body: 'لە پۆستێکی {{name}}' },
   },
   refusals: {
+    'already-declined': 'ئەم کەسە پێشتر ئەم پۆستەی ڕەت کردووەتەوە.',
     'cannot-tag': 'یەکێک لەمانە تاگ یان بانگهێشت ناکرێت.',
     'post-caption-too-long': 'نووسین نابێت لە ٢٬٠٠٠ پیت زیاتر بێت.',
     'post-photo-count': 'پۆست ١ تا ١٠ وێنەی دەبێت.',

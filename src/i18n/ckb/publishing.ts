@@ -9,6 +9,7 @@ export const publishing: Translation<typeof source> = {
     processing: 'ڕیڵەکەت ئامادە دەکرێت…',
     failed: 'ڕیڵەکەت بڵاو نەکرایەوە.',
     discard: 'واز لەم ڕیڵە دەهێنیت؟',
+    draft: 'ڕیڵێکی تەواونەکراوت هەیە.',
     discardHelp: 'بڵاو ناکرێتەوە.',
   },
   status: {

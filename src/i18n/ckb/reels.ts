@@ -22,6 +22,12 @@ export const reels: Translation<typeof source> = {
   hide: 'ئەم هەژمارە پیشان مەدە',
   hidden: 'ڕیڵەکانی {{name}} نابینیت.',
   undo: 'گەڕاندنەوە',
+  dismiss: 'حەزم لێی نییە',
+  dismissed: 'کەمتر لەم جۆرە دەبینیت',
+  hiddenHere: 'ڕیڵەکانی ئەم هەژمارە لە تۆ شاراونەتەوە.',
+  export: 'هاوبەشکردنی ڤیدیۆکە',
+  allowExport: 'ڕێگە بدە خەڵک ڤیدیۆکە هاوبەش بکەن',
+  allowExportHelp: 'لە دەرەوەی ئیستیکان، بە ناوی بەکارهێنەرتەوە',
   hiddenAccounts: 'هەژمارە شاراوەکان',
   showAgain: 'پیشاندان',
   noHidden: 'هیچ هەژمارێکی شاراوە نییە',
@@ -66,7 +72,7 @@ export const reels: Translation<typeof source> = {
 
   new: 'ڕیڵی نوێ',
   addVideo: 'ڤیدیۆیەک زیاد بکە',
-  addVideoHelp: 'لە {{min, grouped}} تا {{max, grouped}} چرکە. ستوونی جوانترە.',
+  addVideoHelp: 'بیبڕە بۆ نێوان {{min, grouped}} و {{max, grouped}} چرکە. ڤیدیۆی ستوونی باشترە.',
   fromGallery: 'لە گەلەری هەڵبژێرە',
   removeVideo: 'لابردنی ڤیدیۆ',
   caption: 'نووسین',
@@ -77,6 +83,7 @@ export const reels: Translation<typeof source> = {
   readyHelp: 'بۆ بینینی دەستی لێ بدە.',
 
   refusals: {
+    'export-not-allowed': 'خاوەنەکەی ڕێگە نادات ئەم ڤیدیۆیە لە دەرەوەی ئیستیکان هاوبەش بکرێت.',
     'reel-caption-too-long': 'نووسینەکە دەتوانێت تا ٣٠٠ پیت بێت.',
     'reel-not-processed': 'ڤیدیۆکە ئامادە نەکرا.',
     'reel-too-long': 'ئەم ڤیدیۆیە زۆر درێژە. ڕیڵ دەتوانێت تا ٩٠ چرکە بێت.',

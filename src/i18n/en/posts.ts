@@ -3,6 +3,8 @@ export const posts = {
   tab: 'Posts',
   empty: { posts: 'No posts yet', tagged: 'No tags yet' },
   emptyHelp: {
+    hashtag: 'Posts with this hashtag show here.',
+    saved: 'What you keep from a reel’s or a post’s menu shows here, to you alone.',
     feed: 'Posts by the people you follow show here.',
     posts: 'Photos and albums shared by this account show here.',
     tagged: 'Posts in which friends tag this account show here.',
@@ -20,6 +22,7 @@ export const posts = {
   caption: 'Caption',
   tagFriends: 'Tag friends',
   inviteCoAuthor: 'Invite a co-author',
+  sendInvitation: 'Send invitation',
   coAuthorHelp: 'It shows on both profiles once they accept',
   oneCoAuthor: 'A post can have one co-author.',
   andMore: '{{name}} and {{number, grouped}} more',
@@ -52,6 +55,10 @@ export const posts = {
   },
   news: {
     coAuthorAccepted: { title: 'Invitation accepted', body: '{{name}} now shares your post' },
+    coAuthorDeclined: {
+      title: 'Your post has no co-author',
+      body: '{{name}} will not share it. You can invite someone else.',
+    },
     coAuthorInvite: {
       title: 'Invitation to co-author',
       body: '{{name}} wants to share a post with you',
@@ -59,6 +66,7 @@ export const posts = {
     tag: { title: 'You were tagged', body: 'In a post by {{name}}' },
   },
   refusals: {
+    'already-declined': 'They have already said no to this post.',
     'cannot-tag': 'Someone here cannot be tagged or invited.',
     'post-caption-too-long': 'A caption can have up to 2,000 characters.',
     'post-photo-count': 'A post has 1 to 10 photos.',

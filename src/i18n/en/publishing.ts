@@ -7,6 +7,7 @@ export const publishing = {
     processing: 'Processing your reel…',
     failed: 'Your reel was not published.',
     discard: 'Discard this reel?',
+    draft: 'You have an unfinished reel.',
     discardHelp: 'It will not be published.',
   },
   status: {

@@ -20,6 +20,12 @@ export const reels = {
   hide: "Don't show this account",
   hidden: 'You will not see reels from {{name}}.',
   undo: 'Undo',
+  dismiss: 'Not interested',
+  dismissed: 'You will see fewer like this',
+  hiddenHere: 'This account’s reels are hidden from your feeds.',
+  export: 'Share the video',
+  allowExport: 'Let others share the video',
+  allowExportHelp: 'Outside Istikan, with your username on it',
   hiddenAccounts: 'Hidden accounts',
   showAgain: 'Show',
   noHidden: 'No hidden accounts',
@@ -64,7 +70,8 @@ export const reels = {
 
   new: 'New reel',
   addVideo: 'Add a video',
-  addVideoHelp: 'From {{min, grouped}} to {{max, grouped}} seconds. Upright looks best.',
+  addVideoHelp:
+    'Cut it to between {{min, grouped}} and {{max, grouped}} seconds. Upright looks best.',
   fromGallery: 'Choose from gallery',
   removeVideo: 'Remove video',
   caption: 'Caption',
@@ -75,6 +82,7 @@ export const reels = {
   readyHelp: 'Tap to watch it.',
 
   refusals: {
+    'export-not-allowed': 'Its author does not let this video be shared outside Istikan.',
     'reel-caption-too-long': 'A caption can be up to 300 characters.',
     'reel-not-processed': 'The video could not be processed.',
     'reel-too-long': 'This video is too long. A reel can be up to 90 seconds.',

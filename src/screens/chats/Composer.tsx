@@ -19,7 +19,7 @@ import { CameraButton } from '../media/CameraButton';
 import { VoiceRow } from '../media/VoiceRow';
 import { AttachButton } from './AttachButton';
 import { EmojiPicker } from './EmojiPicker';
-import { MentionChoice } from './MentionChoice';
+import { GroupMentionChoice } from './GroupMentionChoice';
 
 const COUNT_FROM_CHARACTERS = MAX_MESSAGE_CHARACTERS - 200;
 // A long paste is kept, so that it can be cut down. This only stops one from outgrowing storage.
@@ -79,7 +79,7 @@ export function Composer({ chatId }: { chatId: string }): ReactNode {
   return (
     <View style={styles.composer}>
       {mention !== null && (
-        <MentionChoice
+        <GroupMentionChoice
           groupId={chatId}
           typed={mention}
           onChoose={(username) => putAtCaret(`${username} `, mention.length)}

@@ -5,35 +5,15 @@ import { StyleSheet } from 'react-native';
 import { splitMentions } from '@domain/chats/mentions';
 import { splitNumbers } from '@domain/people/phone';
 import { LongText } from '@/components/LongText';
+import { Mention } from '@/components/people/Mention';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/config/palette';
-import { useOpenProfile } from '@/hooks/people/useOpenProfile';
-import { usePersonNamed } from '@/hooks/people/usePerson';
-import { isolate, leftToRight } from '@/i18n/bidi';
 
 const OPENING = { characters: 700, lines: 16 };
 
 interface PartProps {
   written: string;
   tone: Tone;
-}
-
-function Mention({ written, tone }: PartProps): ReactNode {
-  const navigation = useNavigation();
-  const openProfile = useOpenProfile();
-  const person = usePersonNamed(written.slice(1).toLowerCase());
-  return (
-    <Text
-      role="link"
-      variant="title"
-      tone={tone}
-      onPress={() =>
-        person ? openProfile(person.id) : navigation.navigate('Lookup', { query: written })
-      }
-    >
-      {person ? isolate(`@${person.displayName}`) : leftToRight(written)}
-    </Text>
-  );
 }
 
 function PhoneNumber({

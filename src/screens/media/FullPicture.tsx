@@ -1,6 +1,7 @@
-// A message's photo or video at its full size, with its caption. It is fetched on being shown.
+// A photo or a video at its full size, with its caption. It is fetched on being shown.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ContentOf } from '@domain/chats/content';
 import { ProgressCircle } from '@/components/media/ProgressCircle';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Icon } from '@/components/ui/Icon';
@@ -10,14 +11,19 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useLocale } from '@/i18n/locale';
-import type { Routes } from '@/types/routes';
+import type { MessageRef } from '@/types/media';
 import { LongPhoto } from './LongPhoto';
 import { VideoPane } from './VideoPane';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 const LONG_PHOTO_RATIO = 1 / 3;
 
-export function FullPicture({ content, messageRef }: Routes['MediaViewer']): ReactNode {
+interface Props {
+  content: ContentOf<'image' | 'video'>;
+  messageRef?: MessageRef;
+}
+
+export function FullPicture({ content, messageRef }: Props): ReactNode {
   const { t, explain } = useLocale();
   const { uri, progress, refusal, retry } = useMediaFile({ key: content.mediaKey, messageRef });
   const isVideo = content.kind === 'video';

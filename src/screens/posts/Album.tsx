@@ -1,4 +1,5 @@
 // A post's photos, swiped through along the line. Only the one on show and its neighbours are fetched.
+import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +23,7 @@ interface Props {
 }
 
 export function Album({ mediaKeys, aspect, onDoubleTap }: Props): ReactNode {
+  const navigation = useNavigation();
   const { t, format, direction } = useLocale();
   const total = mediaKeys.length;
   const [width, setWidth] = useState(0);
@@ -51,13 +53,18 @@ export function Album({ mediaKeys, aspect, onDoubleTap }: Props): ReactNode {
     .maxDistance(SWIPE_AFTER)
     .runOnJS(true)
     .onStart(onDoubleTap);
+  const open = (): void => navigation.navigate('PostPhotos', { mediaKeys, first: index });
+  const tap = Gesture.Tap().maxDistance(SWIPE_AFTER).runOnJS(true).onStart(open);
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: position.get() * stride }],
   }));
 
   return (
     <GestureHandlerRootView style={{ aspectRatio: aspect }}>
-      <GestureDetector gesture={Gesture.Race(swipe, doubleTap)} touchAction="pan-y">
+      <GestureDetector
+        gesture={Gesture.Race(swipe, Gesture.Exclusive(doubleTap, tap))}
+        touchAction="pan-y"
+      >
         <View
           accessible
           collapsable={false}
@@ -67,9 +74,15 @@ export function Album({ mediaKeys, aspect, onDoubleTap }: Props): ReactNode {
           aria-valuemax={total}
           aria-valuenow={index + 1}
           aria-valuetext={t('media.position', { position: index + 1, total })}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          accessibilityActions={[
+            { name: 'activate' },
+            { name: 'increment' },
+            { name: 'decrement' },
+          ]}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            turnTo(index + (actionName === 'increment' ? 1 : -1))
+            actionName === 'activate'
+              ? open()
+              : turnTo(index + (actionName === 'increment' ? 1 : -1))
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.frame}

@@ -1,4 +1,4 @@
-// A post's caption, which says that it is too long as soon as it is.
+// A caption, which says that it is too long as soon as it is.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { parsePostCaption } from '@domain/posts/post';
@@ -6,9 +6,11 @@ import { MAX_TYPED_LENGTH } from '@domain/validation';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { useLocale } from '@/i18n/locale';
 
-export function CaptionField(props: Omit<FieldProps, 'label'> & { value: string }): ReactNode {
+type Props = Omit<FieldProps, 'label'> & { value: string; parse?: typeof parsePostCaption };
+
+export function CaptionField({ parse = parsePostCaption, ...props }: Props): ReactNode {
   const { t, explain } = useLocale();
-  const caption = parsePostCaption(props.value);
+  const caption = parse(props.value);
   return (
     <Field
       {...props}

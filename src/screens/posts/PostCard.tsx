@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ShownPost } from '@domain/posts/post';
 import { AuthorTotals } from '@/components/engagement/AuthorTotals';
 import { EngagementButtons } from '@/components/engagement/EngagementButtons';
-import { LinkedText } from '@/components/LinkedText';
-import { LongText } from '@/components/LongText';
+import { TaggedText } from '@/components/engagement/TaggedText';
 import { Glass } from '@/components/ui/Glass';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,14 +18,6 @@ import { InviteNotice } from './InviteNotice';
 import { PostMenu } from './PostMenu';
 
 const OPENING = { characters: 140, lines: 3 };
-
-function Caption({ text, isBrief }: { text: string; isBrief: boolean }): ReactNode {
-  return isBrief ? (
-    <LongText selectable {...OPENING} text={text} />
-  ) : (
-    <LinkedText selectable text={text} />
-  );
-}
 
 export function PostCard({
   post,
@@ -60,7 +51,14 @@ export function PostCard({
       </View>
       {(caption !== '' || taggedUserIds.length > 0) && (
         <View style={styles.words}>
-          {caption !== '' && <Caption text={caption} isBrief={isBrief} />}
+          {caption !== '' && (
+            <TaggedText
+              selectable
+              kind="post"
+              text={caption}
+              opening={isBrief ? OPENING : undefined}
+            />
+          )}
           {taggedUserIds.length > 0 && (
             <View testID="tags" style={styles.tags}>
               <Icon name="pricetag-outline" size={16} label={t('profiles.sections.tagged')} />

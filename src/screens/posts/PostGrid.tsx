@@ -1,7 +1,8 @@
-// The grids of a profile that hold posts: the member's own, and those in which they are tagged.
+// Posts as a grid: a member's own, those in which they are tagged, a hashtag's or the saved ones.
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PostList } from '@domain/posts/contracts';
 import type { Post } from '@domain/posts/post';
 import { firstCharacters } from '@domain/text';
 import { StoredImage } from '@/components/media/StoredImage';
@@ -43,21 +44,23 @@ interface Props {
   header: ReactElement;
 }
 
-function PostGrid({ kind, userId, header }: Props & { kind: 'posts' | 'tagged' }): ReactNode {
+export function PostGrid({ list, header }: { list: PostList; header: ReactElement }): ReactNode {
+  const { kind } = list;
   const navigation = useNavigation();
   const { t } = useLocale();
-  const mayAdd = useMe().userId === userId && kind === 'posts';
+  const myId = useMe().userId;
+  const mayAdd = kind === 'posts' && list.userId === myId;
   const compose = { label: t('posts.first'), onPress: () => navigation.navigate('PostComposer') };
   return (
     <TileGrid
       header={header}
-      pages={usePostList({ kind, userId })}
+      pages={usePostList(list)}
       keyOf={({ id }) => id}
       renderTile={(post) => <PostTile {...post} />}
       aspect={1}
       empty={{
-        icon: kind === 'posts' ? 'images-outline' : 'pricetag-outline',
-        title: t(`posts.empty.${kind}`),
+        icon: kind === 'tagged' ? 'pricetag-outline' : 'images-outline',
+        title: t(kind === 'tagged' ? 'posts.empty.tagged' : 'posts.empty.posts'),
         help: t(`posts.emptyHelp.${kind}`),
         action: mayAdd ? compose : undefined,
       }}
@@ -65,8 +68,13 @@ function PostGrid({ kind, userId, header }: Props & { kind: 'posts' | 'tagged' }
   );
 }
 
-export const OwnPostsGrid = (props: Props): ReactNode => <PostGrid kind="posts" {...props} />;
-export const TaggedPostsGrid = (props: Props): ReactNode => <PostGrid kind="tagged" {...props} />;
+export function OwnPostsGrid({ userId, header }: Props): ReactNode {
+  return <PostGrid list={{ kind: 'posts', userId }} header={header} />;
+}
+
+export function TaggedPostsGrid({ userId, header }: Props): ReactNode {
+  return <PostGrid list={{ kind: 'tagged', userId }} header={header} />;
+}
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'flex-end', padding: SPACE.tight },

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { ShownPost } from '@domain/posts/post';
 import { ActionDialog } from '@/components/ActionDialog';
 import { CommentsSwitch } from '@/components/engagement/CommentsSwitch';
+import { KeepAndShareRows } from '@/components/engagement/KeepAndShareRows';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,18 +12,20 @@ import { useMe } from '@/hooks/account/useMe';
 import { useAction } from '@/hooks/useAction';
 import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
+import { InviteSheet } from './InviteSheet';
 
 const ICONS = { coAuthor: 'exit-outline', tag: 'pricetag-outline', post: 'trash-outline' } as const;
 type Removal = keyof typeof ICONS;
 
 export function PostMenu({ post, onClose }: { post: ShownPost; onClose(): void }): ReactNode {
   const { id: postId, authorId, caption, ownerIds, taggedUserIds } = post;
+  const piece = { kind: 'post', id: postId } as const;
   const navigation = useNavigation();
   const { t } = useLocale();
   const { userId } = useMe();
   const remove = useRequest('posts.delete');
   const untie = useRequest('posts.untie');
-  const [step, setStep] = useState<Removal | 'report' | null>(null);
+  const [step, setStep] = useState<Removal | 'invite' | 'report' | null>(null);
   const removing = useAction(
     (what: Removal) => (what === 'post' ? remove({ postId }) : untie({ postId, tie: what })),
     { success: onClose },
@@ -40,17 +43,23 @@ export function PostMenu({ post, onClose }: { post: ShownPost; onClose(): void }
 
   function editCaption(): void {
     onClose();
-    navigation.navigate('EditCaption', { postId, caption });
+    navigation.navigate('EditCaption', { piece, caption });
   }
 
   return (
     <Sheet title={t('posts.options')} onClose={onClose}>
-      {ownerIds.includes(userId) && (
-        <CommentsSwitch piece={{ kind: 'post', id: postId }} engagement={post.engagement} />
-      )}
+      <KeepAndShareRows piece={piece} engagement={post.engagement} />
+      {ownerIds.includes(userId) && <CommentsSwitch piece={piece} engagement={post.engagement} />}
       {isMine ? (
         <>
           <SettingRow icon="create-outline" label={t('posts.editCaption')} onPress={editCaption} />
+          {(post.coAuthorState ?? 'declined') === 'declined' && (
+            <SettingRow
+              icon="people-outline"
+              label={t('posts.inviteCoAuthor')}
+              onPress={() => setStep('invite')}
+            />
+          )}
           {removalRow('post')}
         </>
       ) : (
@@ -68,7 +77,8 @@ export function PostMenu({ post, onClose }: { post: ShownPost; onClose(): void }
       {step === 'report' && (
         <ReportSheet target={{ type: 'post', id: postId }} authorId={authorId} onClose={onClose} />
       )}
-      {step && step !== 'report' && (
+      {step === 'invite' && <InviteSheet postId={postId} onClose={onClose} />}
+      {step && step !== 'invite' && step !== 'report' && (
         <ActionDialog
           title={t(`posts.remove.${step}.title`)}
           help={t(`posts.remove.${step}.help`)}

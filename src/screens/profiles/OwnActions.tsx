@@ -35,6 +35,18 @@ export function OwnActions(): ReactNode {
           onPress={() => navigation.navigate('ProfileQr', { userId })}
         />
       </ButtonRow>
+      <ButtonRow>
+        <Button
+          look="secondary"
+          label={t('insights.title')}
+          onPress={() => navigation.navigate('Insights')}
+        />
+        <Button
+          look="secondary"
+          label={t('engagement.saved')}
+          onPress={() => navigation.navigate('Saved')}
+        />
+      </ButtonRow>
       {requests !== undefined && (
         <SettingRow
           icon="person-add-outline"

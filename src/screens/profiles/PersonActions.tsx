@@ -9,6 +9,7 @@ import { useOpenChatWith } from '@/hooks/chats/useDirectChat';
 import { useSetBlocked } from '@/hooks/people/useEdgeActions';
 import { useFollow } from '@/hooks/people/useFollow';
 import { useEdge } from '@/hooks/people/usePerson';
+import { useHiddenIds, useSetHidden } from '@/hooks/reels/useHidden';
 import { useLocale } from '@/i18n/locale';
 import { ButtonRow } from './ButtonRow';
 
@@ -20,6 +21,9 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
   const [wasUnblocked, setUnblocked] = useState(false);
   const unblock = useSetBlocked(userId, false, () => setUnblocked(true));
 
+  const isHidden = useHiddenIds().includes(userId);
+  const setHidden = useSetHidden();
+
   if (useEdge(userId).isBlocked) {
     return (
       <Notice icon="ban-outline" text={unblock.error ?? t('refusals.you-blocked')}>
@@ -30,6 +34,11 @@ export function PersonActions({ userId }: { userId: string }): ReactNode {
   return (
     <>
       {wasUnblocked && <AddBackNotice userId={userId} />}
+      {isHidden && (
+        <Notice icon="eye-off-outline" text={t('reels.hiddenHere')}>
+          <Pill label={t('reels.showAgain')} onPress={() => setHidden(userId, false)} />
+        </Notice>
+      )}
       <ButtonRow>
         <Button
           look={step === 'follow' ? 'primary' : 'secondary'}

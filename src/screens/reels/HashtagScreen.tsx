@@ -1,16 +1,16 @@
-// The reels that carry one hashtag, however it is spelt.
+// The reels and posts that carry one hashtag, however it is spelt.
 import type { ReactNode } from 'react';
 import { SubPage } from '@/components/SubPage';
 import { isolate } from '@/i18n/bidi';
 import type { ScreenProps } from '@/types/routes';
-import { ReelGrid } from './ReelGrid';
+import { PieceGrids } from './PieceGrids';
 
 export function HashtagScreen({ route }: ScreenProps<'Hashtag'>): ReactNode {
-  const { hashtag } = route.params;
+  const { hashtag, kind } = route.params;
 
   return (
     <SubPage title={isolate(hashtag)}>
-      <ReelGrid key={hashtag} feed={{ kind: 'hashtag', hashtag }} />
+      <PieceGrids key={hashtag} list={{ kind: 'hashtag', hashtag }} firstKind={kind} />
     </SubPage>
   );
 }

@@ -1,7 +1,7 @@
 // A video with no controls, which plays over and over and says how it is getting on.
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { READ_AHEAD_S } from '@domain/reels/players';
 import { useMayOpenVideo } from '@/hooks/media/useMayOpenVideo';
@@ -13,18 +13,24 @@ interface Props {
   uri: string;
   /** It goes there whenever this changes, and to the start when it becomes null. */
   startS: number | null;
+  /** Plays only from `startS` to `endS`. */
+  span?: { endS: number; onLap(): void };
   isPlaying: boolean;
-  isMuted?: boolean;
+  /** From 0 to 1. */
+  volume?: number;
   needsHeadStart?: boolean;
   fit: 'contain' | 'cover';
-  onProgress(progress: { positionS: number; bufferedS: number }): void;
+  onProgress?(progress: { positionS: number; bufferedS: number }): void;
   /** What it returns is called when the wait is over. */
   onWaiting?(): () => void;
   onError?(): void;
 }
 
-function begin(player: VideoPlayer, isMuted: boolean): () => void {
-  player.muted = isMuted;
+function setVolume(player: VideoPlayer, volume: number): void {
+  player.volume = volume;
+}
+
+function begin(player: VideoPlayer): () => void {
   player.timeUpdateEventInterval = PROGRESS_EVERY_S;
   // A browser would otherwise go on downloading, and ticking, after the player has gone.
   return () => {
@@ -38,7 +44,7 @@ function seek(player: VideoPlayer, toS: number): void {
 }
 
 function Player(props: Props): ReactNode {
-  const { uri, startS, isPlaying, isMuted = false, fit, onProgress, onWaiting, onError } = props;
+  const { uri, startS, span, isPlaying, volume = 1, fit, onProgress, onWaiting, onError } = props;
   // Without the cache, a phone downloads the video again for every loop.
   const player = useVideoPlayer({ uri, useCaching: uri.startsWith('http') }, (created) => {
     created.loop = true;
@@ -51,13 +57,22 @@ function Player(props: Props): ReactNode {
   const mayStart = useHeadStart(player, status, props.needsHeadStart ?? false);
   const isWaiting = isPlaying && status !== 'readyToPlay';
 
-  useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) =>
-    onProgress({ positionS: currentTime, bufferedS: Math.max(bufferedPosition, 0) }),
-  );
+  const reachedS = useRef(0);
+
+  useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) => {
+    onProgress?.({ positionS: currentTime, bufferedS: Math.max(bufferedPosition, 0) });
+    const hasWrapped = currentTime < reachedS.current - 1;
+    reachedS.current = currentTime;
+    if (!span || !isPlaying || (currentTime < span.endS && !hasWrapped)) return;
+    reachedS.current = 0;
+    seek(player, startS ?? 0);
+    span.onLap();
+  });
   useEventListener(player, 'statusChange', ({ error }) => error && onError?.());
 
   // A layout effect ends before the library releases the player.
-  useLayoutEffect(() => begin(player, isMuted), [player, isMuted]);
+  useLayoutEffect(() => begin(player), [player]);
+  useEffect(() => setVolume(player, volume), [player, volume]);
   useEffect(() => seek(player, startS ?? 0), [player, startS]);
   useEffect(() => {
     if (isPlaying && mayStart) player.play();
@@ -79,7 +94,7 @@ function Player(props: Props): ReactNode {
   );
 }
 
-/** Give it a new `key` when `uri` or `isMuted` changes. */
+/** Give it a new `key` when `uri` changes. */
 export function LoopingVideo(props: Props): ReactNode {
   return useMayOpenVideo() && <Player {...props} />;
 }

@@ -1,41 +1,27 @@
-// A caption whose links and hashtags can be opened. A tap shows all of a long one.
-import { StackActions, useNavigation } from '@react-navigation/native';
+// The first lines of a reel's caption. A tap opens all of it.
 import { useState, type ReactNode } from 'react';
-import { splitHashtags } from '@domain/reels/hashtags';
-import { LinkedText } from '@/components/LinkedText';
-import { Text } from '@/components/ui/Text';
-import { isolate } from '@/i18n/bidi';
-
-const LINES = { folded: 2, unfolded: 12 };
+import { TaggedText } from '@/components/engagement/TaggedText';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLocale } from '@/i18n/locale';
 
 export function ReelCaption({ caption }: { caption: string }): ReactNode {
-  const navigation = useNavigation();
-  const [isFolded, setFolded] = useState(true);
+  const { t } = useLocale();
+  const [isOpen, setOpen] = useState(false);
   if (caption === '') return null;
-
-  const withHashtags = (words: string): ReactNode =>
-    splitHashtags(words).map((part, position) =>
-      position % 2 === 0 ? (
-        part
-      ) : (
-        <Text
-          key={position}
-          role="link"
-          variant="title"
-          onPress={() => navigation.dispatch(StackActions.push('Hashtag', { hashtag: part }))}
-        >
-          {isolate(part)}
-        </Text>
-      ),
-    );
-
   return (
-    <LinkedText
-      text={caption}
-      renderWords={withHashtags}
-      numberOfLines={isFolded ? LINES.folded : LINES.unfolded}
-      suppressHighlighting
-      onPress={() => setFolded(!isFolded)}
-    />
+    <>
+      <TaggedText
+        kind="reel"
+        text={caption}
+        numberOfLines={2}
+        suppressHighlighting
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('reels.caption')} layout="form" onClose={() => setOpen(false)}>
+          <TaggedText selectable kind="reel" text={caption} />
+        </Sheet>
+      )}
+    </>
   );
 }

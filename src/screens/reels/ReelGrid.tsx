@@ -18,9 +18,9 @@ import { compactCount } from '@/i18n/compactCount';
 import { useLocale } from '@/i18n/locale';
 import type { Routes } from '@/types/routes';
 
-const TILE_ASPECT = 0.62;
+export const TILE_ASPECT = 0.62;
 
-function ReelTile({ reel, onPress }: { reel: ShownReel; onPress(): void }): ReactNode {
+export function ReelTile({ reel, onPress }: { reel: ShownReel; onPress(): void }): ReactNode {
   const locale = useLocale();
   useLiveAccess(reel.authorId);
 
@@ -70,7 +70,7 @@ export function ReelGrid({ feed, header, action }: Props): ReactNode {
       empty={{
         icon: 'play-circle-outline',
         title: t('reels.emptyTitle'),
-        help: t('reels.emptyGridHelp'),
+        help: t(feed.kind === 'saved' ? 'posts.emptyHelp.saved' : 'reels.emptyGridHelp'),
         action,
       }}
     />

@@ -1,13 +1,18 @@
-// A reel's menu: hide its author or report it, or delete it if it is the member's own.
+// A reel's menu: what anyone can do with it, and then what its author or a viewer can.
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { ShownReel } from '@domain/reels/reel';
 import { ActionDialog } from '@/components/ActionDialog';
 import { CommentsSwitch } from '@/components/engagement/CommentsSwitch';
 import { CountButton } from '@/components/engagement/CountButton';
+import { KeepAndShareRows } from '@/components/engagement/KeepAndShareRows';
 import { ReportSheet } from '@/components/ReportSheet';
+import { ErrorLine } from '@/components/ui/ErrorLine';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDeleteReel } from '@/hooks/reels/useReelActions';
+import { useDeleteReel, useDismissReel, useExportReel } from '@/hooks/reels/useReelActions';
+import { useAction } from '@/hooks/useAction';
+import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { DataSaverRow } from './ReelSettingRows';
 
@@ -17,7 +22,38 @@ interface Props {
   onHide(authorId: string): void;
 }
 
-export function ReelMenu({ reel: { id, authorId, engagement }, isOwn, onHide }: Props): ReactNode {
+function AuthorRows({ reel, onLeave }: { reel: ShownReel; onLeave(): void }): ReactNode {
+  const { id, caption, engagement, allowsExport = false } = reel;
+  const piece = { kind: 'reel', id } as const;
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const allowing = useAction(useRequest('reels.setAllowsExport'));
+
+  function editCaption(): void {
+    onLeave();
+    navigation.navigate('EditCaption', { piece, caption });
+  }
+
+  return (
+    <>
+      <SettingRow icon="create-outline" label={t('posts.editCaption')} onPress={editCaption} />
+      <CommentsSwitch piece={piece} engagement={engagement} />
+      <SettingRow
+        icon="download-outline"
+        label={t('reels.allowExport')}
+        isOn={allowsExport}
+        isBusy={allowing.isBusy}
+        onPress={() => allowing.run({ reelId: id, allowsExport: !allowsExport })}
+      />
+      <ErrorLine>{allowing.error}</ErrorLine>
+    </>
+  );
+}
+
+export function ReelMenu({ reel, isOwn, onHide }: Props): ReactNode {
+  const { id, authorId, engagement } = reel;
+  const exporting = useExportReel();
+  const dismiss = useDismissReel();
   const { t } = useLocale();
   const deletion = useDeleteReel();
   const [open, setOpen] = useState<'delete' | 'menu' | 'report' | null>(null);
@@ -38,8 +74,18 @@ export function ReelMenu({ reel: { id, authorId, engagement }, isOwn, onHide }: 
       />
       {open === 'menu' && (
         <Sheet title={t('reels.more')} onClose={close}>
+          <KeepAndShareRows piece={{ kind: 'reel', id }} engagement={engagement} />
+          {(isOwn || reel.allowsExport) && (
+            <SettingRow
+              icon="share-outline"
+              label={t('reels.export')}
+              isBusy={exporting.isBusy}
+              onPress={() => exporting.run(id)}
+            />
+          )}
+          <ErrorLine>{exporting.error}</ErrorLine>
           <DataSaverRow />
-          {isOwn && <CommentsSwitch piece={{ kind: 'reel', id }} engagement={engagement} />}
+          {isOwn && <AuthorRows reel={reel} onLeave={close} />}
           {isOwn ? (
             <SettingRow
               icon="trash-outline"
@@ -49,6 +95,14 @@ export function ReelMenu({ reel: { id, authorId, engagement }, isOwn, onHide }: 
             />
           ) : (
             <>
+              <SettingRow
+                icon="thumbs-down-outline"
+                label={t('reels.dismiss')}
+                onPress={() => {
+                  close();
+                  dismiss(id);
+                }}
+              />
               <SettingRow icon="eye-off-outline" label={t('reels.hide')} onPress={hide} />
               <SettingRow
                 icon="flag-outline"

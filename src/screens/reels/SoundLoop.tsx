@@ -3,8 +3,14 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useSoundLoop } from '@/hooks/reels/useSounds';
 import { useToaster } from '@/hooks/useToasts';
 
-export function SoundLoop({ audioKey }: { audioKey: string }): ReactNode {
-  const { refusal } = useSoundLoop(audioKey);
+interface Props {
+  audioKey: string;
+  startMs?: number;
+  volume?: number;
+}
+
+export function SoundLoop({ audioKey, ...mix }: Props): ReactNode {
+  const { refusal } = useSoundLoop(audioKey, mix);
   const explain = useEffectEvent(useToaster().explain);
 
   useEffect(() => {

@@ -25,6 +25,7 @@ const MADE_STALE: [changes: ActionName[], reads: ActionName[]][] = [
     ['people.count', 'people.listFollows'],
   ],
   [['publishReel'], ['reels.list']],
+  [['engagement.pinComment'], ['engagement.listComments']],
   [['wallet.payBill', 'wallet.transfer'], ['wallet.checkPayee']],
   [['moderation.appeal'], ['moderation.listSanctions']],
   [['moderation.lift'], ['moderation.getRecord', 'moderation.listSuspended']],

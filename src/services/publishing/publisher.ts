@@ -1,6 +1,6 @@
 // Takes a reel, a status or a post from its composer to the server. It waits in the durable store, so it
 // outlasts a refusal, a lost connection and the app.
-import { difference, sortBy } from 'es-toolkit/array';
+import { difference, keyBy, sortBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { cardSubjectSchema, type CardSubject } from '@domain/chats/card';
 import { isLocalKey, kindOfKey } from '@domain/media/file';
@@ -13,7 +13,6 @@ import {
   type PublicationsStore,
   type SavedPublication,
   type Work,
-  type WorkOf,
 } from '@/stores/publicationsStore';
 import { messageRefOfStatus } from '@/utils/messageRefOfStatus';
 import { takeTurns } from '@/utils/takeTurns';
@@ -30,7 +29,7 @@ const CANCELLED = refuse('upload-cancelled');
 export interface Publisher extends AreaService {
   store: PublicationsStore;
   /** An empty one is forgotten. */
-  saveDraft(work: WorkOf<'post' | 'status'>): void;
+  saveDraft(work: Work): void;
   /** Resolves once it is safe on the device. It also retries one that has stopped. */
   publish(work: Work): Promise<Result>;
   discard(id: string): void;
@@ -177,7 +176,11 @@ export function createPublisher(
             hasFailed,
           } of unfinished.ok ? unfinished.value : []) {
             const work = { kind: 'reel', id: reelIdOf(videoKey), videoKey, form } as const;
-            const saved = { work, isDraft: false, uploadedKeys: { [videoKey]: videoKey } };
+            const saved = {
+              work,
+              isDraft: false,
+              uploadedKeys: keyBy(filesOf(work), (key) => key),
+            };
             if (knownIds.includes(work.id)) continue;
             if (hasFailed) show(saved, refuse('reel-not-processed'));
             else scope.run(run(saved));

@@ -1,9 +1,10 @@
 // What differs between publishing a reel, a status and a post.
+import { compact } from 'es-toolkit/array';
 import type { CardSubject } from '@domain/chats/card';
 import { reelIdOf } from '@domain/reels/reel';
 import { succeed, type Result } from '@domain/result';
 import { isEmptyScene } from '@domain/statuses/scene';
-import type { SavedPublication, Work, WorkOf } from '@/stores/publicationsStore';
+import type { SavedPublication, Work } from '@/stores/publicationsStore';
 import type { SendRequest } from '../core/api';
 import type { MemberContext } from '../core/memberContext';
 import { whenEncoded } from '../media/whenEncoded';
@@ -11,7 +12,7 @@ import { whenEncoded } from '../media/whenEncoded';
 export function filesOf(work: Work): string[] {
   switch (work.kind) {
     case 'reel':
-      return [work.videoKey];
+      return compact([work.videoKey, work.form.edit?.overlayKey]);
     case 'status':
       return work.scene.media ? [work.scene.media.mediaKey] : [];
     case 'post':
@@ -19,16 +20,15 @@ export function filesOf(work: Work): string[] {
   }
 }
 
-export function isEmptyWork(work: WorkOf<'post' | 'status'>): boolean {
-  return work.kind === 'status'
-    ? isEmptyScene(work.scene)
-    : work.photos.length === 0 && work.caption === '';
+export function isEmptyWork(work: Work): boolean {
+  if (work.kind === 'status') return isEmptyScene(work.scene);
+  return filesOf(work).length === 0 && (work.kind === 'reel' ? work.form : work).caption === '';
 }
 
 /** What the server will know it as. Null until its files are there. */
 export function publishedAs({ work, uploadedKeys }: SavedPublication): CardSubject | null {
   if (!filesOf(work).every((key) => key in uploadedKeys)) return null;
-  const id = work.kind === 'reel' ? reelIdOf(uploadedKeys[work.videoKey] ?? '') : work.id;
+  const id = work.kind === 'reel' ? reelIdOf(uploadedKeys[work.videoKey ?? ''] ?? '') : work.id;
   return { kind: work.kind, id };
 }
 
@@ -41,9 +41,13 @@ export function submitWork(
   const onServer = (key: string): string => uploadedKeys[key] ?? key;
   switch (work.kind) {
     case 'reel': {
-      const videoKey = onServer(work.videoKey);
+      const videoKey = onServer(work.videoKey ?? '');
+      const { edit } = work.form;
+      const overlay = edit?.overlayKey && {
+        edit: { ...edit, overlayKey: onServer(edit.overlayKey) },
+      };
       return whenEncoded(context, { kind: 'reel', id: reelIdOf(videoKey) }, async () => {
-        const state = await request('publishReel', { ...work.form, videoKey });
+        const state = await request('publishReel', { ...work.form, ...overlay, videoKey });
         return state.ok && state.value === 'processing' ? succeed(null) : state;
       });
     }

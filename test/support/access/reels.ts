@@ -23,6 +23,21 @@ export const actions = {
     input: ({ piece }) => ({ piece, after: null }),
     suspended: 'ok',
   },
+  'engagement.pinComment': {
+    ...ownerOnly('not-allowed'),
+    ...HIDDEN_BY_A_BLOCK,
+    input: ({ piece }) => ({ piece, commentId: null }),
+  },
+  'engagement.setCommentLiked': {
+    given: async ({ owner }) => newComment(owner, (await newReel(owner)).piece),
+    input: ({ piece, id }) => ({ piece, commentId: id, isLiked: true }),
+    blocked: 'piece-gone',
+  },
+  'engagement.setSaved': {
+    ...HIDDEN_BY_A_BLOCK,
+    input: ({ piece }) => ({ piece, isSaved: true }),
+    suspended: 'ok',
+  },
   'engagement.preview': {
     ...HIDDEN_BY_A_BLOCK,
     input: ({ piece }) => ({ piece }),
@@ -46,6 +61,24 @@ export const actions = {
     given: ({ owner }) => newReel(owner),
     input: ({ id }) => ({ reelId: id }),
     suspended: 'not-allowed',
+  },
+  'reels.editCaption': {
+    ...ownerOnly('piece-gone'),
+    given: ({ owner }) => newReel(owner),
+    input: ({ id }) => ({ reelId: id, caption: 'Tea' }),
+  },
+  'reels.export': {
+    ...HIDDEN_BY_A_BLOCK,
+    input: ({ id }) => ({ reelId: id }),
+    friend: 'export-not-allowed',
+    stranger: 'export-not-allowed',
+  },
+  'reels.getInsights': { input: () => ({ period: 'week', periodsAgo: 0 }), suspended: 'ok' },
+  'reels.setAllowsExport': {
+    ...ownerOnly('piece-gone'),
+    given: ({ owner }) => newReel(owner),
+    input: ({ id }) => ({ reelId: id, allowsExport: true }),
+    suspended: 'piece-gone',
   },
   'reels.list': {
     given: ({ owner }) => newReel(owner),
@@ -76,6 +109,9 @@ const ANY_MEMBER = { owner: 'get list', peer: 'get list', stranger: 'get list' }
 
 export const documents = {
   comment: [[PIECE, 'c1'], SERVER_ONLY, OWNERS],
+  commentLike: [['reels/r1/comments/c1', 'owner'], SERVER_ONLY, OWNERS],
+  monthsViews: [['owner', '2027-01'], SERVER_ONLY],
+  save: [['owner', PIECE], SERVER_ONLY],
   like: [[PIECE, 'owner'], SERVER_ONLY, OWNERS],
   piece: [[PIECE], SERVER_ONLY, OWNERS],
   reel: [['r1'], SERVER_ONLY, { ...OWNERS, totals: { likeCount: 9, giftTotalIqd: 9000 } }],

@@ -7,9 +7,9 @@ import { DAY_MS } from '@domain/time';
 import { must } from '../../../dev/samples/builders';
 import { drawPicture } from '../../../dev/samples/pictures';
 import { uploadAs } from '../../../dev/samples/uploadAs';
+import { server } from '../fixtures';
 import { newPost } from '../posts';
 import { newStatus } from '../statuses';
-import { server } from '../fixtures';
 import { ownerOnly, SERVER_ONLY } from './rows';
 
 const hasNoItems = ({ items }) => items.length === 0;
@@ -66,6 +66,15 @@ export const actions = {
     input: ({ postId }) => ({ postId, caption: 'Mine now' }),
   },
   'posts.get': { ...OWNERS_POST, blocked: 'piece-gone', suspended: 'ok' },
+  'posts.checkNamed': {
+    input: ({ owner }) => ({ taggedUserIds: [owner.id], coAuthorId: null }),
+    blocked: 'cannot-tag',
+  },
+  'posts.invite': {
+    ...ownerOnly('piece-gone'),
+    given: ({ owner }) => newPost(owner),
+    input: ({ postId, friends }) => ({ postId, coAuthorId: friends[0].id }),
+  },
   'posts.list': {
     ...OWNERS_POST,
     input: ({ owner }) => ({ list: { kind: 'posts', userId: owner.id }, after: null }),

@@ -60,12 +60,8 @@ export interface Movie extends Probe {
   durationMs: number;
 }
 
-function run(
-  program: 'ffmpeg' | 'ffprobe',
-  input: string,
-  args: string[],
-): Promise<Result<string>> {
-  return promisify(execFile)(program, ['-v', 'warning', ...CONFINED, '-i', input, ...args], {
+function run(program: 'ffmpeg' | 'ffprobe', args: string[]): Promise<Result<string>> {
+  return promisify(execFile)(program, ['-v', 'warning', ...CONFINED, ...args], {
     // A program that parses members' files is not handed the operator's secret.
     env: { ...process.env, ISTIKAN_MEDIA_SETTINGS: undefined },
     timeout: TIMEOUT_MS,
@@ -92,7 +88,9 @@ export async function probe(filePath: string): Promise<Result<Movie>> {
   const container = (await sniff(filePath)) ?? '';
   if (!CONTAINERS.includes(container)) return refuse('file-mislabelled');
   const withXmp = container === 'mov' ? ['-export_xmp', '1'] : [];
-  const json = await run('ffprobe', filePath, [
+  const json = await run('ffprobe', [
+    '-i',
+    filePath,
     ...withXmp,
     '-show_format',
     '-show_streams',
@@ -107,8 +105,9 @@ export async function probe(filePath: string): Promise<Result<Movie>> {
   return succeed({ format, streams, audio: firstOf('audio'), video: firstOf('video'), durationMs });
 }
 
-export function convert(input: string, args: string[]): Promise<Result<unknown>> {
-  return run('ffmpeg', input, ['-nostdin', ...args]);
+export function convert(input: string, args: string[], fromMs = 0): Promise<Result<unknown>> {
+  const seek = fromMs > 0 ? ['-ss', String(fromMs / SECOND_MS)] : [];
+  return run('ffmpeg', [...seek, '-i', input, '-nostdin', ...args]);
 }
 
 export function asAac(audio: Stream | undefined, bitRate: string): string[] {

@@ -1,24 +1,21 @@
 // A comment, as reports and moderators treat it.
-import { commentSchema } from '@domain/engagement/comment';
-import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
-import { removeComment } from '../../engagement/comments';
+import { readComment, removeComment } from '../../engagement/comments';
 import { readPiece } from '../../engagement/pieces';
-import { isBlockedEitherWay } from '../../people/blocks';
-import { readOne } from '../../platform/documents';
 import type { Reportable } from '../reportable';
 
 export const reportableComment: Reportable<'comment'> = {
-  async examine(server, { userId }, { piece, id }) {
-    const { db } = server;
+  async examine(server, { userId }, { piece, id: commentId, parentId }) {
     const seen = await readPiece(server, userId, piece);
-    const comment = seen.ok && (await readOne(db, paths.comment(piece, id), commentSchema));
-    if (!comment || (await isBlockedEitherWay(db, userId, comment.authorId)))
-      return refuse('piece-gone');
-    return succeed({ authorId: comment.authorId, exhibit: { text: comment.text, mediaKeys: [] } });
+    const comment = seen.ok
+      ? await readComment(server.db, userId, { piece, commentId, parentId })
+      : seen;
+    if (!comment.ok) return refuse('piece-gone');
+    const { authorId, text } = comment.value;
+    return succeed({ authorId, exhibit: { text, mediaKeys: [] } });
   },
 
-  async remove({ db }, { piece, id }) {
-    await removeComment(db, piece, id);
+  async remove({ db }, { piece, id: commentId, parentId }) {
+    await removeComment(db, { piece, commentId, parentId });
   },
 };

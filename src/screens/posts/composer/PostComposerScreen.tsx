@@ -10,7 +10,8 @@ import { SubPage } from '@/components/SubPage';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Scroller } from '@/components/ui/Scroller';
 import { SPACE } from '@/config/metrics';
-import { usePostDraft } from '@/hooks/posts/usePostDraft';
+import { useExplanation } from '@/hooks/posts/useExplanation';
+import { useNamingRefusal, usePostDraft } from '@/hooks/posts/usePostDraft';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { CaptionField } from '../CaptionField';
@@ -22,6 +23,7 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
   const draft = usePostDraft(route.params?.draftId);
   const { edit, add, share } = draft;
   const { photos, caption, taggedUserIds, coAuthorId } = draft.work;
+  const namingError = useExplanation(useNamingRefusal(draft.work));
 
   return (
     <SubPage title={t('posts.new')}>
@@ -55,11 +57,16 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
         </Scroller>
       </GestureHandlerRootView>
       <View style={styles.foot}>
-        <ErrorLine>{share.error}</ErrorLine>
+        <ErrorLine>{namingError ?? share.error}</ErrorLine>
         <PublishButton
           label={t('posts.share')}
           isBusy={share.isBusy}
-          disabled={photos.length === 0 || add.isBusy || !parsePostCaption(caption).ok}
+          disabled={
+            photos.length === 0 ||
+            namingError !== null ||
+            add.isBusy ||
+            !parsePostCaption(caption).ok
+          }
           onPress={share.run}
         />
       </View>

@@ -1,87 +1,39 @@
-// The buttons that float over the canvas: close on one side, and the tools down the other.
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+// The tools that float down one side of the canvas.
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureButton } from '@/components/ui/PictureButton';
-import { SettingRow } from '@/components/ui/SettingRow';
 import { SPACE } from '@/config/metrics';
-import type { StatusDraft } from '@/hooks/statuses/useStatusDraft';
 import { useLocale } from '@/i18n/locale';
-import { SourceSheet } from '../SourceSheet';
 
-const TOOLS = [
-  { name: 'text', icon: 'text' },
-  { name: 'pen', icon: 'brush' },
-  { name: 'ground', icon: 'color-palette' },
-] as const;
-export type Tool = (typeof TOOLS)[number]['name'];
+const ICONS = { text: 'text', pen: 'brush', ground: 'color-palette' } as const;
+export type Tool = keyof typeof ICONS;
 
-interface Props {
-  draft: StatusDraft;
-  /** Null while the status cannot be changed. */
-  tool: Tool | null;
+interface Props extends PropsWithChildren {
+  tools: readonly Tool[];
+  chosen: Tool;
   onChoose(tool: Tool): void;
 }
 
-export function ToolRail({ draft: { work, edit, attach }, tool, onChoose }: Props): ReactNode {
-  const navigation = useNavigation();
+export function ToolRail({ tools, chosen, onChoose, children }: Props): ReactNode {
   const { t } = useLocale();
-  const [isPicking, setPicking] = useState(false);
   return (
-    <>
-      <PictureButton
-        icon="close"
-        label={t('common.close')}
-        onPress={() => navigation.goBack()}
-        style={styles.close}
-      />
-      {tool && (
-        <View style={styles.rail}>
-          {TOOLS.map(({ name, icon }) => (
-            <PictureButton
-              key={name}
-              role="radio"
-              aria-checked={name === tool}
-              isBlue={name === tool}
-              icon={name === tool ? icon : `${icon}-outline`}
-              label={t(`statuses.tools.${name}`)}
-              onPress={() => onChoose(name)}
-            />
-          ))}
-          <PictureButton
-            icon="image-outline"
-            label={t('statuses.media')}
-            onPress={() => setPicking(true)}
-          />
-        </View>
-      )}
-      {isPicking && (
-        <SourceSheet
-          title={t('statuses.media')}
-          onPicked={(picked) => {
-            setPicking(false);
-            attach.run(picked);
-          }}
-          onClose={() => setPicking(false)}
-        >
-          {work.scene.media && (
-            <SettingRow
-              isDanger
-              icon="trash-outline"
-              label={t('statuses.removeMedia')}
-              onPress={() => {
-                setPicking(false);
-                edit(() => ({ media: null }));
-              }}
-            />
-          )}
-        </SourceSheet>
-      )}
-    </>
+    <View style={styles.rail}>
+      {tools.map((tool) => (
+        <PictureButton
+          key={tool}
+          role="radio"
+          aria-checked={tool === chosen}
+          isBlue={tool === chosen}
+          icon={tool === chosen ? ICONS[tool] : `${ICONS[tool]}-outline`}
+          label={t(`statuses.tools.${tool}`)}
+          onPress={() => onChoose(tool)}
+        />
+      ))}
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  close: { position: 'absolute', top: SPACE.tight, start: 0 },
   rail: { position: 'absolute', top: SPACE.tight, end: 0 },
 });

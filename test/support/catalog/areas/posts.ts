@@ -2,15 +2,18 @@
 import { refuse } from '@domain/result';
 import { photoFile } from '../../steps/social';
 import { NAMES } from '../cast';
-import { BACK, CLOSE, counted, DISCARD, pick, profileOf, row } from '../moves';
-import { answer, stubbed } from '../stubs';
-import { heading, item, labelled, PERSON, pictureIn, SERVED } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state } from '../entry';
+import { BACK, CLOSE, counted, DISCARD, pick, profileOf, row } from '../moves';
+import { heading, item, labelled, PERSON, pictureIn, SERVED } from '../signs';
+import { answer, stubbed } from '../stubs';
 
 const ALBUM = pictureIn('album-photo');
 const photos = () => Promise.all(['snow', 'dusk', 'tea'].map((name) => photoFile(name, 480, 480)));
 
 const inOwnPost = [
+  screen('PostPhotos', ({ page }) => page.getByRole('slider').click(), labelled('media.photo'), {
+    back: [CLOSE],
+  }),
   sheet('comments', counted('engagement.comments'), item('comment'), {
     onward: [dialog('delete-comment', 'engagement.deleteComment', 'engagement.deleteCommentHelp')],
   }),

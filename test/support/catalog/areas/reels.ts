@@ -2,10 +2,10 @@
 import path from 'node:path';
 import { RENDERED } from '../../../../dev/samples/reels/catalog';
 import { WORDS } from '../cast';
-import { BACK, counted, DISCARD, pick, row, saying, scrollTo, type } from '../moves';
-import { noItems, stubbed } from '../stubs';
-import { css, item, PERSON, pictureIn, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
 import { dialog, inTab, passage, pill, screen, sheet, state, tabScreen } from '../entry';
+import { BACK, counted, DISCARD, pick, row, saying, scrollTo, type } from '../moves';
+import { css, item, PERSON, pictureIn, SERVED, UNREACHABLE, WHEN_ONLINE } from '../signs';
+import { noItems, stubbed } from '../stubs';
 
 const REEL = pictureIn('reel');
 const GRID = pictureIn('reel-tile');
@@ -50,11 +50,21 @@ export const reels = {
         }),
         state('with-video', ['reels.new', pick('reels.fromGallery', clip)], 'reels.publish', {
           back: [BACK, DISCARD],
-          onward: [state('topics', [scrollTo('reels.topics.places')], 'reels.topicsLabel')],
+          onward: [
+            state(
+              'overlay',
+              ['editor.overlay', type('statuses.typeHere', 'هلا بيكم'), 'common.done'],
+              'common.save',
+              { back: ['common.save'] },
+            ),
+            state('topics', [scrollTo('reels.topics.places')], 'reels.topicsLabel'),
+          ],
         }),
       ],
     }),
     inTab('account', [
+      screen('Insights', 'insights.title', 'insights.bestReels', SERVED),
+      screen('Saved', 'engagement.saved', 'posts.emptyHelp.saved'),
       passage(
         ['profiles.sections.reels'],
         ['profiles.sections.posts'],

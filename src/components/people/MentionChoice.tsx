@@ -1,21 +1,21 @@
-// The members whom an @ in the composer could mean, found by name in any script.
+// The people whom an @ that is being typed could mean, found by name in any script.
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { PersonName } from '@/components/people/PersonName';
-import { Glass } from '@/components/ui/Glass';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
-import { useMatchingIds, useMemberIds } from '@/hooks/groups/useMemberIds';
+import { useMatchingIds } from '@/hooks/groups/useMemberIds';
 import { usePerson } from '@/hooks/people/usePerson';
 import { handleOf } from '@/i18n/bidi';
+import { Glass } from '../ui/Glass';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { PersonAvatar } from './PersonAvatar';
+import { PersonName } from './PersonName';
 
 const MAX_OFFERED = 3;
 
 interface Props {
-  groupId: string;
+  userIds: string[] | null;
   typed: string;
   onChoose(username: string): void;
 }
@@ -34,10 +34,9 @@ function Candidate({ userId, onChoose }: Pick<Props, 'onChoose'> & { userId: str
   );
 }
 
-export function MentionChoice({ groupId, typed, onChoose }: Props): ReactNode {
+export function MentionChoice({ userIds, typed, onChoose }: Props): ReactNode {
   const myId = useMe().userId;
-  const { items } = useMemberIds(groupId);
-  const otherIds = useMemo(() => items?.filter((id) => id !== myId) ?? [], [items, myId]);
+  const otherIds = useMemo(() => userIds?.filter((id) => id !== myId) ?? [], [userIds, myId]);
   const offeredIds = useMatchingIds(otherIds, typed).slice(0, MAX_OFFERED);
   if (offeredIds.length === 0) return null;
   return (

@@ -13,7 +13,7 @@ import { useScreenfulFirst } from '@/components/ui/useScreenfulFirst';
 import { useSoundSearch } from '@/hooks/reels/useSounds';
 import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
-import { ListenButton } from './ListenButton';
+import { ListenButton } from '../ListenButton';
 
 interface Props {
   chosen: LibrarySound | null;

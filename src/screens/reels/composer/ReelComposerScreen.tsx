@@ -1,0 +1,60 @@
+// Makes a reel: a video, the part of it to show, text, a sound, a caption and topics.
+import { useEffect, useState, type ReactNode } from 'react';
+import { SuspensionNotice } from '@/components/account/SuspensionNotice';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { SubPage } from '@/components/SubPage';
+import { IconButton } from '@/components/ui/IconButton';
+import { useReelDraft } from '@/hooks/reels/useReelDraft';
+import { useLocale } from '@/i18n/locale';
+import type { ScreenProps } from '@/types/routes';
+import { OverlayEditor } from './OverlayEditor';
+import { ReelEditor } from './ReelEditor';
+import { VideoChoice } from './VideoChoice';
+
+export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelComposer'>): ReactNode {
+  const { t } = useLocale();
+  const draft = useReelDraft(route.params);
+  const { videoKey, form, scene } = draft.work;
+  const [isAddingText, setAddingText] = useState(false);
+
+  // Its progress shows on the Reels tab, wherever the composer was opened from.
+  useEffect(() => {
+    if (draft.isShared) navigation.navigate('Home', { screen: 'Reels' }, { pop: true });
+  }, [draft.isShared, navigation]);
+
+  if (isAddingText && scene)
+    return (
+      <OverlayEditor scene={scene} keep={draft.keepScene} onKept={() => setAddingText(false)} />
+    );
+  return (
+    <SubPage
+      title={t('reels.new')}
+      button={
+        videoKey && (
+          <IconButton
+            icon="trash-outline"
+            label={t('reels.removeVideo')}
+            onPress={draft.removeVideo}
+          />
+        )
+      }
+    >
+      <DiscardGuard
+        hasTyping={!draft.isEmpty}
+        title={t('publishing.reel.discard')}
+        onDiscard={draft.discard}
+      />
+      <SuspensionNotice isInset />
+      {videoKey && form.edit ? (
+        <ReelEditor
+          draft={draft}
+          videoKey={videoKey}
+          edit={form.edit}
+          onAddText={() => setAddingText(true)}
+        />
+      ) : (
+        <VideoChoice draft={draft} />
+      )}
+    </SubPage>
+  );
+}
