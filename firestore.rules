@@ -82,6 +82,13 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9-]{1,64}');
     }
 
+    // A flag, a keycap, or up to four joined signs, each with its skin tone or other marks.
+    function isEmoji(value) {
+      let sign = '[\\x{A9}\\x{AE}\\x{203C}\\x{2049}\\x{2122}\\x{2139}\\x{2194}-\\x{2B55}\\x{3030}\\x{303D}\\x{3297}\\x{3299}\\x{1F000}-\\x{1FAFF}]'
+        + '[\\x{FE0F}\\x{1F3FB}-\\x{1F3FF}\\x{E0061}-\\x{E007F}]{0,6}';
+      return value.matches('[\\x{1F1E6}-\\x{1F1FF}]{2}|[0-9#*]\\x{FE0F}\\x{20E3}|' + sign + '(\\x{200D}' + sign + '){0,3}');
+    }
+
     // A choice made offline arrives late, and must not undo a later one from another device.
     function isLatestChoice(after, before) {
       return after >= before && after <= request.time + duration.value(1, 'm');
@@ -163,10 +170,23 @@ service cloud.firestore {
       allow update: if isMe(userId) && isPrivacy(request.resource.data);
 
       match /chats/{conversationId} {
+        function storedIds(field) {
+          return resource == null ? [] : resource.data.get(field, []);
+        }
+
+        function onlyRemoves(data, field) {
+          return data.get(field, []).size() < storedIds(field).size() && storedIds(field).hasAll(data.get(field, []));
+        }
+
+        function isLatestSetting(data, field) {
+          return data.get(field, request.time) is timestamp
+            && isLatestChoice(timeIn(data, ['chosenAt', field]), storedTime(['chosenAt', field]));
+        }
+
         // One real message at a time, so that the list cannot be used as free storage.
-        function hidesAtMostOne(data) {
-          let before = resource == null ? [] : resource.data.get('hiddenIds', []);
-          let after = data.get('hiddenIds', []);
+        function addsAtMostOne(data, field) {
+          let before = storedIds(field);
+          let after = data.get(field, []);
           return after == before
             || after.size() <= 10000 && after == before.concat([after[before.size()]])
               && exists(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(after[before.size()]));
@@ -174,20 +194,22 @@ service cloud.firestore {
 
         function isChatSettings(data) {
           return data.keys().hasOnly([
-              'conversationId', 'mutedUntil', 'pinnedAt', 'clearedAt', 'deletedAt', 'readUpTo', 'hiddenIds', 'chosenAt', 'updatedAt'
+              'conversationId', 'mutedUntil', 'pinnedAt', 'archivedAt', 'markedUnreadAt',
+              'clearedAt', 'deletedAt', 'readUpTo', 'hiddenIds', 'starredIds', 'chosenAt', 'updatedAt'
             ])
             && data.conversationId == conversationId
             // Also one that has ended.
             && membership(conversationId).userId == userId
-            && data.get('mutedUntil', request.time) is timestamp
-            && data.get('pinnedAt', request.time) is timestamp
             && timeIn(data, 'clearedAt') >= storedTime('clearedAt')
             && timeIn(data, 'deletedAt') >= storedTime('deletedAt')
             && timeIn(data, 'readUpTo') >= storedTime('readUpTo')
-            && data.get('chosenAt', {}).keys().hasOnly(['mutedUntil', 'pinnedAt'])
-            && isLatestChoice(timeIn(data, ['chosenAt', 'mutedUntil']), storedTime(['chosenAt', 'mutedUntil']))
-            && isLatestChoice(timeIn(data, ['chosenAt', 'pinnedAt']), storedTime(['chosenAt', 'pinnedAt']))
-            && hidesAtMostOne(data)
+            && data.get('chosenAt', {}).keys().hasOnly(['mutedUntil', 'pinnedAt', 'archivedAt', 'markedUnreadAt'])
+            && isLatestSetting(data, 'mutedUntil')
+            && isLatestSetting(data, 'pinnedAt')
+            && isLatestSetting(data, 'archivedAt')
+            && isLatestSetting(data, 'markedUnreadAt')
+            && addsAtMostOne(data, 'hiddenIds')
+            && (onlyRemoves(data, 'starredIds') || addsAtMostOne(data, 'starredIds'))
             && data.updatedAt == request.time;
         }
 
@@ -242,7 +264,7 @@ service cloud.firestore {
       function mayTakePart() {
         return isMember(conversationId)
           && !isSuspended()
-          && (!isDirect() || mayReach(pair().removeAll([request.auth.uid])[0], 'whoCanMessage'));
+          && (!isDirect() || pair() == [request.auth.uid, request.auth.uid] || mayReach(pair().removeAll([request.auth.uid])[0], 'whoCanMessage'));
       }
 
       allow get: if isMember(conversationId);
@@ -280,6 +302,21 @@ service cloud.firestore {
             && isWords(content.text) && isCount(content.width) && isCount(content.height);
         }
 
+        function isContact(contact) {
+          return hasExactly(contact, ['userId']) && isId(contact.userId)
+            || hasExactly(contact, ['name', 'number'])
+              && contact.name.matches('.{1,640}') && contact.number.matches('[+]?[0-9]{3,20}');
+        }
+
+        // As in domain/chats/poll.ts, at eight units for a character.
+        function isPoll(content) {
+          return hasExactly(content, ['kind', 'question', 'options', 'allowsSeveral'])
+            && content.question is string && content.question != '' && content.question.size() <= 1600
+            && content.options.size() >= 2 && content.options.size() <= 10
+            && content.options.join('').size() <= 4800
+            && content.allowsSeveral is bool;
+        }
+
         function isSayable(content) {
           return content.kind == 'text'
               && hasExactly(content, ['kind', 'text']) && isWords(content.text) && content.text != ''
@@ -301,12 +338,24 @@ service cloud.firestore {
               && content.name.matches('.{1,200}') && isCount(content.sizeBytes)
             || content.kind == 'location'
               && hasExactly(content, ['kind', 'lat', 'lng'])
-              && math.abs(content.lat) <= 90 && math.abs(content.lng) <= 180;
+              && math.abs(content.lat) <= 90 && math.abs(content.lng) <= 180
+            || content.kind == 'contact'
+              && hasExactly(content, ['kind', 'contact']) && isContact(content.contact)
+            || content.kind == 'poll'
+              && !isDirect() && !isChannel() && isPoll(content);
+        }
+
+        function theChat() {
+          return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+        }
+
+        function theMessage() {
+          return get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
         }
 
         // A message that waited in the outbox may keep a shorter timer, but never a longer one.
         function keepsTheTimer(data) {
-          let timer = get(/databases/$(database)/documents/conversations/$(conversationId)).data.get('timerSeconds', null);
+          let timer = theChat().get('timerSeconds', null);
           return 'timerSeconds' in data
             ? data.timerSeconds in [86400, 604800] && (timer == null || data.timerSeconds <= timer)
             : timer == null;
@@ -315,7 +364,7 @@ service cloud.firestore {
         function isNewMessage(data) {
           return data.keys().hasOnly([
               'id', 'conversationId', 'participantIds', 'senderId', 'content',
-              'timerSeconds', 'replyToId', 'isForwarded', 'shard', 'firstTriedAt', 'createdAt', 'updatedAt'
+              'timerSeconds', 'replyToId', 'isForwarded', 'albumId', 'shard', 'firstTriedAt', 'createdAt', 'updatedAt'
             ])
             && data.id == messageId
             && isId(messageId)
@@ -323,6 +372,7 @@ service cloud.firestore {
             // Reading is granted by participantIds, so it is the chat's own pair or absent.
             && (isDirect() ? data.participantIds == pair() : !('participantIds' in data))
             && isId(data.get('replyToId', messageId))
+            && isId(data.get('albumId', messageId))
             && data.get('isForwarded', true) == true
             && keepsTheTimer(data)
             // As in domain/shards.ts. The sweep would miss a message in any other.
@@ -335,7 +385,7 @@ service cloud.firestore {
 
         // Only what a phone wrote has a firstTriedAt, so the server's own messages stay.
         function isDeletion(before, after) {
-          let details = ['replyToId', 'isForwarded', 'reactions'];
+          let details = ['albumId', 'editCount', 'isForwarded', 'reactions', 'replyToId', 'votes'];
           return 'firstTriedAt' in before
             && !('sweepAt' in before)
             && request.time < before.createdAt + duration.value(48, 'h')
@@ -344,6 +394,22 @@ service cloud.firestore {
             && after.content == {'kind': 'deleted'}
             && after.sweepAt == request.time
             && after.updatedAt == request.time;
+        }
+
+        // A reaction or a vote, whose choice is in `field`. Only the server marks it as counted.
+        function isMyChoice(collectionId, userId, field) {
+          let data = request.resource.data;
+          return isMe(userId)
+            && isPaced('reactions', ['conversations', conversationId, 'messages', messageId, collectionId, userId])
+            && data.diff(resource == null ? {} : resource.data).affectedKeys()
+              .hasOnly(['conversationId', 'messageId', 'userId', field, 'isCounted', 'chosenAt', 'updatedAt'])
+            && isLatestChoice(timeIn(data, 'chosenAt'), storedTime('chosenAt'))
+            && data.conversationId == conversationId
+            && data.messageId == messageId
+            && data.userId == userId
+            && data.isCounted == false
+            && data.updatedAt == request.time
+            && mayTakePart();
         }
 
         allow get: if isMember(conversationId);
@@ -356,32 +422,31 @@ service cloud.firestore {
           && isPaced('messages', ['conversations', conversationId, 'messages', messageId])
           && isNewMessage(request.resource.data)
           && mayTakePart()
-          && (!isChannel() || isAdmin());
+          && (!isChannel() && !theChat().get('onlyAdminsWrite', false) || isAdmin());
         allow update: if isMe(resource.data.senderId)
           && isDeletion(resource.data, request.resource.data)
           && isMember(conversationId);
 
         match /reactions/{userId} {
-          function isMyReaction(data, changedFields) {
-            let message = get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
-            return isMe(userId)
-              && isPaced('reactions', ['conversations', conversationId, 'messages', messageId, 'reactions', userId])
-              && changedFields.hasOnly(['conversationId', 'messageId', 'userId', 'emoji', 'isCounted', 'chosenAt', 'updatedAt'])
-              && isLatestChoice(timeIn(data, 'chosenAt'), storedTime('chosenAt'))
-              && data.conversationId == conversationId
-              && data.messageId == messageId
-              && data.userId == userId
-              && data.emoji in [null, '👍', '❤️', '😂', '😮', '😢', '🌹']
-              && data.isCounted == false
-              && data.updatedAt == request.time
-              && !(message.content.kind in ['notice', 'call', 'deleted', 'expired'])
-              && mayTakePart();
+          allow get: if isMe(userId);
+          allow list: if seesTheOthers() && isPaged();
+          allow create, update: if isMyChoice('reactions', userId, 'emoji')
+            && (request.resource.data.emoji == null || isEmoji(request.resource.data.emoji))
+            && !(theMessage().content.kind in ['notice', 'call', 'deleted', 'expired']);
+        }
+
+        match /votes/{userId} {
+          function isVoteIn(poll, positions) {
+            return poll.kind == 'poll'
+              && positions.hasOnly([0, 1, 2, 3, 4, 5, 6, 7, 8, 9][0:poll.options.size()])
+              && positions.size() == positions.toSet().size()
+              && (poll.allowsSeveral || positions.size() <= 1);
           }
 
           allow get: if isMe(userId);
           allow list: if seesTheOthers() && isPaged();
-          allow create: if isMyReaction(request.resource.data, request.resource.data.keys());
-          allow update: if isMyReaction(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
+          allow create, update: if isMyChoice('votes', userId, 'positions')
+            && isVoteIn(theMessage().content, request.resource.data.positions);
         }
       }
 

@@ -61,6 +61,13 @@ export const channelPostSchema = messageSchema
   .extend({ createdAt: z.number() });
 export type ChannelPost = z.infer<typeof channelPostSchema>;
 
+export function isForAdminsToWrite(
+  chatId: string,
+  group?: Pick<Group, 'onlyAdminsWrite'> | null,
+): boolean {
+  return typeOfChat(chatId) === 'channel' || group?.onlyAdminsWrite === true;
+}
+
 export function plainRoleIn(groupId: string): ChatRole {
   return typeOfGroup(groupId) === 'channel' ? 'subscriber' : 'member';
 }

@@ -1,7 +1,7 @@
 // The work that a write starts. A trigger runs at least once, and jobs.ts restarts any that died.
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { paths } from '@domain/paths';
-import { reactionRollUp } from './chats/messageRollUps';
+import { reactionRollUp, voteRollUp } from './chats/messageRollUps';
 import type { DeploymentOf } from './deployment';
 import { encodeTask } from './encoders';
 import { tallyRollUp } from './engagement/totals';
@@ -17,13 +17,17 @@ export function defineTriggers(deploymentOf: DeploymentOf): Record<string, unkno
       ({ data }) =>
         data && isWaiting(data.after) && runEncoding(getServer(), data.after.ref, encodeTask),
     ),
+    // Votes too, since another function would not fit in the quota.
     rollUpReactions: onDocumentWritten(
       {
         ...deploymentOf('rollUpReactions').options,
-        document: paths.reaction('{chatId}', '{messageId}', '{userId}'),
+        document: `${paths.message('{chatId}', '{messageId}')}/{collectionId}/{userId}`,
       },
-      ({ data }) =>
-        data && reactionRollUp.isWaiting(data.after) && rollUp(reactionRollUp, data.after.ref),
+      ({ data }) => {
+        const kind =
+          data?.after.ref.parent.id === voteRollUp.collectionId ? voteRollUp : reactionRollUp;
+        return data && kind.isWaiting(data.after) && rollUp(kind, data.after.ref);
+      },
     ),
     rollUpTallies: onDocumentCreated(
       { ...deploymentOf('rollUpTallies').options, document: '{pieces}/{pieceId}/tallies/{id}' },

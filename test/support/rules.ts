@@ -56,7 +56,7 @@ export const pacingData = (subject, recentWrites) => ({
 
 /** Commits what `fill` writes, with an honest count if `path` is paced. */
 export function commitAs(db, userId, path, fill) {
-  const kind = path.split('/').at(-2);
+  const kind = path.split('/').at(-2).replace('votes', 'reactions');
   if (!userId || !['calls', 'messages', 'reactions'].includes(kind))
     return fill(writeBatch(db)).commit();
   const pacing = paths.pacing(userId, kind);

@@ -1,7 +1,6 @@
 // Takes a message's content away. Its tombstone tells every phone to drop its copy too.
 import { FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
 import { MESSAGE_DETAILS } from '@domain/chats/message';
-import { collectionGroups } from '@domain/paths';
 import { releaseMedia } from '../media/release';
 import type { Server } from '../platform/server';
 import { deleteAll } from '../platform/sweep';
@@ -32,6 +31,6 @@ export function replaceWithTombstone(
 
 export async function removeAttachments(server: Server, message: DocumentReference): Promise<void> {
   await releaseMedia(server, message.path);
-  const { reactions, versions, votes } = collectionGroups;
-  await Promise.all([reactions, versions, votes].map((id) => deleteAll(message.collection(id))));
+  // One read finds its reactions, votes and versions, and most messages have none.
+  await Promise.all((await message.listCollections()).map(deleteAll));
 }

@@ -8,6 +8,7 @@ import {
   typeOfChat,
   type ChatType,
 } from '@domain/chats/conversation';
+import { isForAdminsToWrite } from '@domain/groups/group';
 import { useMember } from '@/context/services';
 import type { ChatsState, ChatSummary } from '@/stores/chatsStore';
 
@@ -29,7 +30,6 @@ export function chatOf({ summaries }: ChatsState, id: string, myId: string): Cha
   const { ended = null, group = null, role = 'member', timerSeconds = null } = summaries[id] ?? {};
   const type = typeOfChat(id);
   const isWithSelf = isChatWithSelf(id);
-  const onlyAdminsWrite = type === 'channel' || group?.onlyAdminsWrite;
   return {
     id,
     type,
@@ -41,7 +41,7 @@ export function chatOf({ summaries }: ChatsState, id: string, myId: string): Cha
     isWithSelf,
     peerId: type === 'direct' && !isWithSelf ? peerOf(id, myId) : null,
     isAdmin: isAdmin(role),
-    mayPost: ended === null && (!onlyAdminsWrite || isAdmin(role)),
+    mayPost: ended === null && (!isForAdminsToWrite(id, group) || isAdmin(role)),
     mayChange: type === 'direct' || isAdmin(role),
   };
 }

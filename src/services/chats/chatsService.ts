@@ -95,7 +95,7 @@ export function createChatsService(
   const presence = createPresence(context, store);
   const explainDenial = createExplainDenial(context, areas);
   const writeCounted = createWriteCounted(context, store, explainDenial);
-  const reactions = createReactions(context, store, explainDenial);
+  const reactions = createReactions(context, store, writeCounted);
   const refreshDetails = createDetails(context, store);
   const settings = createChatSettings(context, store, localMessages.prune);
   const queue = createOutboxQueue(context, store, attachments.close);

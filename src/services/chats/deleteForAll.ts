@@ -1,6 +1,7 @@
 // Turns one of the member's own messages into a tombstone.
 import { deleteField, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
+import { MESSAGE_DETAILS } from '@domain/chats/message';
 import { paths } from '@domain/paths';
 import { DONE, isTransient, refuse, type Result } from '@domain/result';
 import { confirmWrite } from '../core/confirmWrite';
@@ -15,9 +16,7 @@ export async function deleteForAll(
   const deleted = await confirmWrite(context, () =>
     updateDoc(context.database.doc(path), {
       content: { kind: 'deleted' },
-      isForwarded: deleteField(),
-      reactions: deleteField(),
-      replyToId: deleteField(),
+      ...Object.fromEntries(MESSAGE_DETAILS.map((field) => [field, deleteField()])),
       sweepAt: serverTimestamp(),
       updatedAt: serverTimestamp(),
     }),

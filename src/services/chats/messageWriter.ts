@@ -4,6 +4,7 @@ import { isSaid } from '@domain/chats/content';
 import { participantsOf, peerOf, typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, RESEND_WINDOW_MS, type Message } from '@domain/chats/message';
 import { shortestTimer, type TimerSeconds } from '@domain/chats/timer';
+import { isForAdminsToWrite } from '@domain/groups/group';
 import { paths } from '@domain/paths';
 import { DONE, isTransient, refuse, type Refusal, type Result } from '@domain/result';
 import { anyShard } from '@domain/shards';
@@ -34,7 +35,8 @@ export function createMessageWriter(
     isMember: boolean,
   ): Refusal {
     if (hasPassed(firstTriedAt + RESEND_WINDOW_MS, clock.now())) return refuse('message-too-old');
-    const ofThisChat = refuse(typeOfChat(chatId) === 'channel' ? 'admins-only' : 'not-allowed');
+    const { group } = store.getState().summaries[chatId] ?? {};
+    const ofThisChat = refuse(isForAdminsToWrite(chatId, group) ? 'admins-only' : 'not-allowed');
     return helpers.explainDenial(chatId, isMember) ?? ofThisChat;
   }
 
@@ -42,7 +44,7 @@ export function createMessageWriter(
     shortestTimer(timerSeconds, store.getState().summaries[conversationId]?.timerSeconds);
 
   async function write(outgoing: StampedMessage): Promise<Result> {
-    const { id, conversationId, content, replyToId, isForwarded } = outgoing;
+    const { id, conversationId, content, replyToId, isForwarded, albumId } = outgoing;
     const timerSeconds = timerOf(outgoing);
     const path = paths.message(conversationId, id);
     const message = {
@@ -56,6 +58,7 @@ export function createMessageWriter(
       ...(timerSeconds && { timerSeconds }),
       ...(replyToId && { replyToId }),
       ...(isForwarded && { isForwarded }),
+      ...(albumId && { albumId }),
       shard: anyShard(),
       firstTriedAt: toTimestamp(outgoing.firstTriedAt),
       createdAt: serverTimestamp(),

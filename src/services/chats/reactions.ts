@@ -3,16 +3,12 @@ import { query, where } from 'firebase/firestore';
 import type { z } from 'zod';
 import { reactionSchema, type Reaction } from '@domain/chats/reactions';
 import { collectionGroups, collections, paths } from '@domain/paths';
-import { refuse, type Refusal } from '@domain/result';
-import { storedInstant } from '@domain/time';
 import { keyOfMessage, type ChatsStore } from '@/stores/chatsStore';
-import { toTimestamp } from '../core/database';
 import type { MemberContext } from '../core/memberContext';
 import type { Mutations } from '../core/mutationQueue';
 import { pagesOf, type FetchPage } from '../core/pages';
 import type { SyncSource } from '../core/sync';
-import type { ExplainDenial } from './explainDenial';
-import { writeChoice } from './writeChoice';
+import type { WriteCounted } from './writeCounted';
 
 const MAX_REMEMBERED = 500;
 
@@ -30,18 +26,10 @@ const keyOf = ({ conversationId, messageId }: ReactionChoice): string =>
   keyOfMessage(conversationId, messageId);
 
 export function createReactions(
-  { userId, database, mutations, pacers }: MemberContext,
+  { userId, database, mutations }: MemberContext,
   store: ChatsStore,
-  explainDenial: ExplainDenial,
+  writeCounted: WriteCounted,
 ): Reactions {
-  function whyDenied({ conversationId: chatId, messageId }: ReactionChoice): Refusal {
-    const { histories, summaries } = store.getState();
-    const message = histories[chatId]?.messages.find(({ id }) => id === messageId);
-    const isMember = summaries[chatId]?.ended === null;
-    const denial = message?.content.kind === 'deleted' ? null : explainDenial(chatId, isMember);
-    return denial ?? refuse('message-gone');
-  }
-
   function remember(reactions: Reaction[]): void {
     const all = { ...store.getState().myReactions };
     for (const reaction of reactions) all[keyOf(reaction)] = reaction;
@@ -65,18 +53,7 @@ export function createReactions(
       schema: choiceSchema,
       keyOf,
       async send(choice, chosenAt) {
-        const written = await writeChoice(
-          database,
-          paths.reaction(choice.conversationId, choice.messageId, userId),
-          { ...choice, userId, isCounted: false, chosenAt: toTimestamp(chosenAt) },
-          {
-            pacer: pacers.reactions,
-            explainDenial(stored) {
-              const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
-              return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
-            },
-          },
-        );
+        const written = await writeCounted(paths.reaction, choice, chosenAt);
         const counted = store.getState().myReactions[keyOf(choice)]?.counted ?? null;
         if (written.ok) remember([{ ...choice, userId, counted, updatedAt: chosenAt }]);
         return written;

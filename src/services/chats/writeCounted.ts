@@ -15,7 +15,7 @@ export type WriteCounted = (
 ) => Promise<Result>;
 
 export function createWriteCounted(
-  { userId, database }: MemberContext,
+  { userId, database, pacers }: MemberContext,
   store: ChatsStore,
   explainDenial: ExplainDenial,
 ): WriteCounted {
@@ -32,9 +32,12 @@ export function createWriteCounted(
       database,
       pathOf(choice.conversationId, choice.messageId, userId),
       { ...choice, userId, isCounted: false, chosenAt: toTimestamp(chosenAt) },
-      (stored) => {
-        const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
-        return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
+      {
+        pacer: pacers.reactions,
+        explainDenial(stored) {
+          const storedAt = storedInstant.safeParse(stored.get('chosenAt')).data ?? 0;
+          return storedAt > chosenAt ? refuse('superseded') : whyDenied(choice);
+        },
       },
     );
 }
