@@ -29,7 +29,7 @@ test('replies stand under their comment, and go with it, as do their likes and n
     expect.objectContaining({ id: reply.id, likeCount: 2, isLiked: true }),
   );
   expect(await Promise.all([author, asker, other].map(toldTo))).toEqual([
-    ['comment'],
+    ['comment', 'comment'],
     ['reply', 'reply'],
     ['mention'],
   ]);
@@ -77,7 +77,7 @@ test('across a block a comment can be neither answered nor liked, and a reply ca
   const { id: parentId } = await newComment(one, piece);
   const { id } = await newComment(other, piece, 'Rude', parentId);
   const target = { type: 'comment', id, piece, parentId };
-  must(await one.act('moderation.report', { target, reason: 'abuse' }));
+  must(await one.act('moderation.report', { target, reason: 'abuse', alsoBlock: false }));
   must(await one.act('people.setBlocked', { userId: other.id, isBlocked: true }));
   const answers = await Promise.all([
     other.act('engagement.addComment', { piece, commentId: 'again', parentId, text: 'Rude' }),

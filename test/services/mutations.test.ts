@@ -92,8 +92,8 @@ test('what was chosen offline outlives the session, and comments keep their orde
   engagement.likes.add({ piece, isLiked: true });
   people.follows.add({ userId: friend.id, isFollowed: true });
   for (const text of ['Comment one', 'Comment two']) {
-    engagement.draftComment(piece, text);
-    engagement.sendComment(piece);
+    engagement.comments.changeDraft(piece, { text });
+    engagement.comments.send(piece);
     await phone.hasSaved(text);
   }
   phone.app.session.noteRefusal({ ok: false, reason: 'session-ended' });
@@ -114,10 +114,10 @@ test('a refused comment goes back to its field, with the reason', async () => {
   const { me, friend, piece } = await memberInAChat();
   await db.doc(paths.settings(friend.id)).update({ whoCanComment: 'nobody' });
   const { engagement, mutations } = (await startPhone(me)).member;
-  engagement.draftComment(piece, 'Lovely');
-  engagement.sendComment(piece);
+  engagement.comments.changeDraft(piece, { text: 'Lovely' });
+  engagement.comments.send(piece);
   await eventually(() =>
     expect(mutations.refused.getState().refusal?.reason).toBe('comments-limited'),
   );
-  expect(Object.values(engagement.drafts.getState())).toMatchObject([{ text: 'Lovely' }]);
+  expect(Object.values(engagement.comments.drafts.getState())).toMatchObject([{ text: 'Lovely' }]);
 });
