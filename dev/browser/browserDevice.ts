@@ -1,5 +1,4 @@
 // A browser tab standing in for a phone.
-import crypto from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { DONE, refuse, succeed } from '@domain/result';

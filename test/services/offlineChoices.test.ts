@@ -20,6 +20,7 @@ test('edits show at once offline, outlast a restart, and one that nobody saw lea
   ]);
   const phone = await startPhone(me);
   await phone.loadsAll(chatId);
+  await Promise.all(['tpyo', 'too old'].map(phone.hasSaved));
   phone.goOffline();
   await phone.send(chatId, 'unsnet');
   const edit = (messageId, earlierText, text) =>
