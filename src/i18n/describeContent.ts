@@ -1,9 +1,10 @@
 // A message in one line, for previews, quotes and notifications.
 import type { CardKind } from '@domain/chats/card';
 import type { Content } from '@domain/chats/content';
+import { splitMentions } from '@domain/chats/mentions';
 import { askedShares, kindOfBill, sumOfShares } from '@domain/wallet/bill';
 import type { IconName } from '@/types/icon';
-import { isolate } from './bidi';
+import { isolate, leftToRight } from './bidi';
 import { describeCall } from './describeCall';
 import type { Locale } from './locale';
 
@@ -25,11 +26,17 @@ function moneyLine(name: string, amountIqd: number, note: string, { t, format }:
   return note ? `${line} · ${isolate(note)}` : line;
 }
 
+function withHandlesInOrder(text: string): string {
+  return splitMentions(text)
+    .map((part, position) => (position % 2 === 1 ? leftToRight(part) : part))
+    .join('');
+}
+
 export function describeContent(content: Content, locale: Locale, isMine = false): ContentLine {
   const { t, format, language } = locale;
   switch (content.kind) {
     case 'text':
-      return { icon: null, text: content.text };
+      return { icon: null, text: withHandlesInOrder(content.text) };
     case 'deleted':
     case 'expired':
       return { icon: 'ban', text: t('messages.deleted') };

@@ -94,6 +94,7 @@ export const messages: Translation<typeof source> = {
   markUnread: 'تعليم كغير مقروءة',
   archive: 'أرشفة',
   unarchive: 'إلغاء الأرشفة',
+  selected: 'المحدَّدة: {{number, grouped}}',
   refusals: {
     'message-gone': 'لم تعد هذه الرسالة موجودة.',
     'too-late-to-delete': 'لا يمكن حذف الرسالة لدى الجميع إلا خلال ٤٨ ساعة.',

@@ -96,6 +96,7 @@ export const messages: Translation<typeof source> = {
   markUnread: 'دیاریکردن وەک نەخوێندراوە',
   archive: 'ئەرشیفکردن',
   unarchive: 'دەرهێنان لە ئەرشیف',
+  selected: 'هەڵبژێردراو: {{number, grouped}}',
   refusals: {
     'message-gone': 'ئەم نامەیە نەماوە.',
     'too-late-to-delete': 'نامە تەنها لە ماوەی ٤٨ کاتژمێردا بۆ هەمووان دەسڕدرێتەوە.',

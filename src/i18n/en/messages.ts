@@ -91,6 +91,7 @@ export const messages = {
   markUnread: 'Mark as unread',
   archive: 'Archive',
   unarchive: 'Unarchive',
+  selected: 'Selected: {{number, grouped}}',
   refusals: {
     'message-gone': 'This message is no longer here.',
     'too-late-to-delete': 'A message can be deleted for all only within 48 hours.',

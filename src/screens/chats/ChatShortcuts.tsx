@@ -60,5 +60,5 @@ export function ChatShortcuts({ chat }: { chat: Chat }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tools: { alignItems: 'flex-start', paddingVertical: SPACE.snug },
+  tools: { alignItems: 'flex-start', gap: SPACE.snug, padding: SPACE.snug },
 });

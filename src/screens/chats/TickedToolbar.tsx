@@ -40,7 +40,7 @@ export function TickedToolbar({
           >
             {isTooMany
               ? t('messages.selectLimit', { max: MAX_SELECTED_MESSAGES })
-              : t('groups.chosen', { number: messages.length })}
+              : t('messages.selected', { number: messages.length })}
           </Text>
           {mayAct && contents.every(isForwardable) && (
             <Tool

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  photo: { position: 'absolute', pointerEvents: 'none' },
+  photo: { position: 'absolute', pointerEvents: 'none', userSelect: 'none' },
   foot: { gap: SPACE.snug, padding: SPACE.listGutter },
 });
