@@ -6,7 +6,7 @@ import type { SoundCredit } from '@domain/reels/sound';
 import { HOUR_MS } from '@domain/time';
 import { addSound } from '@functions/admin/sounds';
 import type { Server } from '@functions/platform/server';
-import { act, must, adminContextOf } from '../builders';
+import { act, adminContextOf, must } from '../builders';
 import type { SampleIds, SampleName } from '../people';
 import {
   CLIP_S,
@@ -48,6 +48,7 @@ async function seedReel(
     caption,
     topics,
     sound: creditOf(soundId),
+    allowsExport: true,
     createdAt: server.now() - 5 * age * HOUR_MS,
   };
   const { id } = await plantReel(server, reelOf(ids[author], details), scene);

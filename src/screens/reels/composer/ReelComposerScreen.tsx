@@ -4,23 +4,35 @@ import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { SubPage } from '@/components/SubPage';
 import { IconButton } from '@/components/ui/IconButton';
+import { SettingRow } from '@/components/ui/SettingRow';
 import { useReelDraft } from '@/hooks/reels/useReelDraft';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { OverlayEditor } from './OverlayEditor';
 import { ReelEditor } from './ReelEditor';
+import { SoundSheet } from './SoundSheet';
 import { VideoChoice } from './VideoChoice';
 
 export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelComposer'>): ReactNode {
   const { t } = useLocale();
   const draft = useReelDraft(route.params);
-  const { videoKey, form, scene } = draft.work;
+  const { videoKey, form, scene, sound = null } = draft.work;
+  const [isChoosingSound, setChoosingSound] = useState(false);
   const [isAddingText, setAddingText] = useState(false);
 
   // Its progress shows on the Reels tab, wherever the composer was opened from.
   useEffect(() => {
     if (draft.isShared) navigation.navigate('Home', { screen: 'Reels' }, { pop: true });
   }, [draft.isShared, navigation]);
+
+  const soundRow = (
+    <SettingRow
+      icon="musical-notes-outline"
+      label={t('reels.sound')}
+      detail={sound?.title ?? t('reels.originalAudio')}
+      onPress={() => setChoosingSound(true)}
+    />
+  );
 
   if (isAddingText && scene)
     return (
@@ -50,10 +62,18 @@ export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelCompo
           draft={draft}
           videoKey={videoKey}
           edit={form.edit}
+          soundRow={soundRow}
           onAddText={() => setAddingText(true)}
         />
       ) : (
-        <VideoChoice draft={draft} />
+        <VideoChoice draft={draft} soundRow={soundRow} />
+      )}
+      {isChoosingSound && (
+        <SoundSheet
+          chosen={sound}
+          onChoose={draft.chooseSound}
+          onClose={() => setChoosingSound(false)}
+        />
       )}
     </SubPage>
   );

@@ -18,7 +18,6 @@ import { useLocale } from '@/i18n/locale';
 import { CaptionField } from '../../posts/CaptionField';
 import { ClipPreview } from './ClipPreview';
 import { SoundMix } from './SoundMix';
-import { SoundRow } from './SoundRow';
 import { SpanChoice } from './SpanChoice';
 import { TopicChoice } from './TopicChoice';
 
@@ -26,10 +25,11 @@ interface Props {
   draft: ReelDraft;
   videoKey: string;
   edit: ReelEdit;
+  soundRow: ReactNode;
   onAddText(): void;
 }
 
-export function ReelEditor({ draft, videoKey, edit, onAddText }: Props): ReactNode {
+export function ReelEditor({ draft, videoKey, edit, soundRow, onAddText }: Props): ReactNode {
   const { t } = useLocale();
   const { fill, share } = draft;
   const { durationMs, form, sound } = draft.work;
@@ -66,7 +66,7 @@ export function ReelEditor({ draft, videoKey, edit, onAddText }: Props): ReactNo
             />
           ) : null}
           <SettingRow icon="text-outline" label={t('editor.overlay')} onPress={onAddText} />
-          <SoundRow draft={draft} />
+          {soundRow}
           {sound && (
             <SoundMix sound={sound} edit={edit} onChange={(change) => draft.edit(() => change)} />
           )}

@@ -9,9 +9,14 @@ import { Scroller } from '@/components/ui/Scroller';
 import { usePick } from '@/hooks/media/usePick';
 import type { ReelDraft } from '@/hooks/reels/useReelDraft';
 import { useLocale } from '@/i18n/locale';
-import { SoundRow } from './SoundRow';
 
-export function VideoChoice({ draft }: { draft: ReelDraft }): ReactNode {
+export function VideoChoice({
+  draft,
+  soundRow,
+}: {
+  draft: ReelDraft;
+  soundRow: ReactNode;
+}): ReactNode {
   const { t, format } = useLocale();
   const { attach, progress } = draft;
   const picking = usePick(([first]) => attach.run(first));
@@ -36,7 +41,7 @@ export function VideoChoice({ draft }: { draft: ReelDraft }): ReactNode {
         )}
         <RefusalNotice refusal={picking.refusal ?? attach.refusal} />
       </Card>
-      <SoundRow draft={draft} />
+      {soundRow}
     </Scroller>
   );
 }
