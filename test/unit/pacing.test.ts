@@ -1,10 +1,11 @@
 // The real outbox and pacer on a fake clock, before a server that counts as the rules do.
 import { range } from 'es-toolkit';
 import { countAfterWrite, MAX_BURST, WRITE_INTERVAL_MS } from '@domain/pacing';
-import { DONE, refuse } from '@domain/result';
+import { DONE, refuse, succeed } from '@domain/result';
 import { createOutbox } from '@/services/chats/outbox';
 import { createOutboxQueue } from '@/services/chats/outboxQueue';
 import { createPacers } from '@/services/core/pacer';
+import { withRetry } from '@/services/core/retry';
 import { createScope } from '@/services/core/scope';
 import { createChatsStore } from '@/stores/chatsStore';
 
@@ -61,4 +62,31 @@ test.each([1, 50])('an outbox of 500 for %d chats slows down, and none fails', a
   );
   expect(arrived.at(-1).at - startedAt).toBeGreaterThan((500 - MAX_BURST) * WRITE_INTERVAL_MS);
   expect(errors).toEqual([]);
+});
+
+test('on a slow link, chats that are all denied each learn of it', async () => {
+  const scope = createScope();
+  let unanswered = 0;
+  const database = {
+    async commit() {
+      unanswered += 1;
+      await scope.sleep(3 * WRITE_INTERVAL_MS);
+      unanswered -= 1;
+      return refuse('not-allowed');
+    },
+    fetchDocument: () => scope.sleep(3 * WRITE_INTERVAL_MS).then(() => succeed(unanswered)),
+    decode([pendingWrites]) {
+      expect(pendingWrites).toBe(0);
+      return [{ recentWrites: 1, writeId: 'an earlier run' }];
+    },
+  };
+  const { messages } = createPacers({ userId: 'me', database, device: { newId: String } });
+  const connection = { whenOnline: async () => {} };
+  const answers = range(5).map(async (lane) => {
+    await scope.sleep(lane * 400);
+    return (await withRetry({ connection, scope }, () => messages('subject'))).reason;
+  });
+  await jest.advanceTimersByTimeAsync(40 * WRITE_INTERVAL_MS);
+  expect(jest.getTimerCount()).toBe(0);
+  expect(await Promise.all(answers)).toEqual(Array(5).fill('not-allowed'));
 });
