@@ -23,7 +23,7 @@ const SERVER_AREAS = [
   ['admin'],
   ['deletion', 'migrations'],
   ['contacts'],
-  ['mediaAccess', 'posts', 'reels', 'wallet'],
+  ['debts', 'mediaAccess', 'posts', 'reels', 'sulfa', 'wallet'],
   ['agents', 'calls', 'chatMoney', 'engagement', 'groups', 'statuses'],
   ['chats', 'ledger'],
   ['people'],

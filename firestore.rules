@@ -593,6 +593,32 @@ service cloud.firestore {
       allow list: if isSignedIn() && request.auth.uid in resource.data.dueIds && isPaged();
     }
 
+    match /sulfas/{sulfaId} {
+      function isInCircle() {
+        return isSignedIn() && request.auth.uid in resource.data.memberIds;
+      }
+
+      allow get: if isInCircle() || isMember(resource.data.chatId);
+      allow list: if isInCircle() && isPaged();
+    }
+
+    match /debtBooks/{keeperId}/debtPages/{pageId} {
+      function isLinkedToMe() {
+        let page = get(/databases/$(database)/documents/debtBooks/$(keeperId)/debtPages/$(pageId)).data;
+        return isMe(page.customerId) && page.isLinked;
+      }
+
+      allow list: if isMe(keeperId) && isPaged();
+
+      match /debtLines/{lineId} {
+        allow list: if (isMe(keeperId) || isLinkedToMe()) && isPaged();
+      }
+    }
+
+    match /{book=**}/debtPages/{pageId} {
+      allow list: if isMe(resource.data.customerId) && isPaged();
+    }
+
     match /gifts/{giftId} {
       allow list: if isSignedIn() && isPaged();
     }

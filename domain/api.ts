@@ -4,6 +4,7 @@ import { accountContracts } from './account/contracts';
 import { agentContracts } from './agents/contracts';
 import { callContracts } from './calls/contracts';
 import { chatContracts } from './chats/contracts';
+import { debtContracts } from './debts/contracts';
 import { engagementContracts } from './engagement/contracts';
 import { groupContracts } from './groups/contracts';
 import { mediaContracts } from './media/contracts';
@@ -14,6 +15,7 @@ import { profileContracts } from './profiles/contracts';
 import { reelContracts } from './reels/contracts';
 import type { Result } from './result';
 import { statusContracts } from './statuses/contracts';
+import { sulfaContracts } from './sulfa/contracts';
 import type { Instant } from './time';
 import { walletContracts } from './wallet/contracts';
 
@@ -25,6 +27,7 @@ export const contracts = {
   ...agentContracts,
   ...callContracts,
   ...chatContracts,
+  ...debtContracts,
   ...engagementContracts,
   ...groupContracts,
   ...mediaContracts,
@@ -34,6 +37,7 @@ export const contracts = {
   ...profileContracts,
   ...statusContracts,
   ...reelContracts,
+  ...sulfaContracts,
   ...walletContracts,
 };
 

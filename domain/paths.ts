@@ -2,10 +2,13 @@
 import type { Piece } from './engagement/piece';
 const piecePath = ({ kind, id }: Piece): string => `${kind}s/${id}`;
 
+const debtBookPath = (keeperId: string): string => `debtBooks/${keeperId}`;
+
 export const collections = {
   accounts: 'accounts',
   agents: 'agents',
   audit: 'audit',
+  billingRuns: 'billingRuns',
   bills: 'bills',
   calls: 'calls',
   cases: 'cases',
@@ -24,6 +27,7 @@ export const collections = {
   removals: 'removals',
   sounds: 'sounds',
   statuses: 'statuses',
+  sulfas: 'sulfas',
   uploads: 'uploads',
   usernames: 'usernames',
   wallets: 'wallets',
@@ -46,6 +50,9 @@ export const collections = {
   likes: (piece: Piece) => `${piecePath(piece)}/likes`,
   tallies: (piece: Piece) => `${piecePath(piece)}/tallies`,
 
+  debtPages: (keeperId: string) => `${debtBookPath(keeperId)}/debtPages`,
+  debtLines: (keeperId: string, pageId: string) =>
+    `${debtBookPath(keeperId)}/debtPages/${pageId}/debtLines`,
   holds: (userId: string) => `wallets/${userId}/holds`,
   ledger: (ledgerAccountPath: string) => `${ledgerAccountPath}/ledger`,
 } as const;
@@ -54,6 +61,7 @@ export const collectionGroups = {
   activity: 'activity',
   comments: 'comments',
   cursors: 'cursors',
+  debtPages: 'debtPages',
   edges: 'edges',
   encodings: 'encodings',
   holds: 'holds',
@@ -115,6 +123,14 @@ export const paths = {
   ring: (viewerId: string, authorId: string) => `${collections.rings(viewerId)}/${authorId}`,
   status: (statusId: string) => `${collections.statuses}/${statusId}`,
   viewing: (statusId: string, viewerId: string) => `${collections.viewings(statusId)}/${viewerId}`,
+
+  billingRun: (keeperId: string, month: string) =>
+    `${collections.billingRuns}/${keeperId}_${month}`,
+  debtBook: debtBookPath,
+  debtPage: (keeperId: string, pageId: string) => `${collections.debtPages(keeperId)}/${pageId}`,
+  debtLine: (keeperId: string, pageId: string, lineId: string) =>
+    `${collections.debtLines(keeperId, pageId)}/${lineId}`,
+  sulfa: (sulfaId: string) => `${collections.sulfas}/${sulfaId}`,
 
   agent: (userId: string) => `agents/${userId}`,
   bill: (billId: string) => `${collections.bills}/${billId}`,

@@ -4,6 +4,7 @@ import { ACCOUNT_REFUSALS } from './account/refusals';
 import { openEnum } from './builds';
 import { CALL_REFUSALS } from './calls/refusals';
 import { CHAT_REFUSALS } from './chats/refusals';
+import { DEBT_REFUSALS } from './debts/refusals';
 import { ENGAGEMENT_REFUSALS } from './engagement/refusals';
 import { GROUP_REFUSALS } from './groups/refusals';
 import { MEDIA_REFUSALS } from './media/refusals';
@@ -13,6 +14,7 @@ import { POST_REFUSALS } from './posts/refusals';
 import { PROFILE_REFUSALS } from './profiles/refusals';
 import { REEL_REFUSALS } from './reels/refusals';
 import { STATUS_REFUSALS } from './statuses/refusals';
+import { SULFA_REFUSALS } from './sulfa/refusals';
 import { WALLET_REFUSALS } from './wallet/refusals';
 
 const COMMON_REFUSALS = [
@@ -38,6 +40,7 @@ export const knownRefusalSchema = z.enum([
   ...ACCOUNT_REFUSALS,
   ...CALL_REFUSALS,
   ...CHAT_REFUSALS,
+  ...DEBT_REFUSALS,
   ...ENGAGEMENT_REFUSALS,
   ...GROUP_REFUSALS,
   ...MEDIA_REFUSALS,
@@ -47,6 +50,7 @@ export const knownRefusalSchema = z.enum([
   ...PROFILE_REFUSALS,
   ...STATUS_REFUSALS,
   ...REEL_REFUSALS,
+  ...SULFA_REFUSALS,
   ...WALLET_REFUSALS,
 ]);
 

@@ -21,6 +21,20 @@ export function startOfBaghdadDay(at: Instant): Instant {
   return Date.parse(baghdadDate(at)) - BAGHDAD_OFFSET_MS;
 }
 
+/** The same day and hour in another month, or on its last day if it is too short. */
+export function addBaghdadMonths(at: Instant, months: number): Instant {
+  const moved = new Date(at + BAGHDAD_OFFSET_MS);
+  const day = moved.getUTCDate();
+  moved.setUTCMonth(moved.getUTCMonth() + months);
+  if (moved.getUTCDate() !== day) moved.setUTCDate(0);
+  return moved.getTime() - BAGHDAD_OFFSET_MS;
+}
+
+/** As `YYYY-MM`. */
+export function baghdadMonth(at: Instant, monthsLater = 0): string {
+  return baghdadDate(addBaghdadMonths(at, monthsLater)).slice(0, 7);
+}
+
 /** The one test of a deadline. Sweeps only tidy up what this already treats as over. */
 export function hasPassed(deadline: Instant, now: Instant): boolean {
   return now >= deadline;

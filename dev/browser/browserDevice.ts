@@ -7,6 +7,7 @@ import { readPosition } from '@/native/position';
 import type { Device, Network, SecureStore } from '@/types/device';
 import { SAMPLE_ADDRESS_BOOK } from '../samples/people';
 import { createBrowserCallTools } from './browserCallTools';
+import { browserDocuments } from './browserDocuments';
 import { browserFiles } from './browserFiles';
 import { BrowserFrame, NoKeyboard } from './BrowserFrame';
 import { BrowserMap } from './BrowserMap';
@@ -38,6 +39,7 @@ export function createBrowserDevice(): Omit<Device, 'push'> {
     storage: AsyncStorage,
     secureStore: tabStore,
     calls: createBrowserCallTools(),
+    documents: browserDocuments,
     files: browserFiles,
     mediaTools: browserMediaTools,
     network,

@@ -3,10 +3,12 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { SECOND_MS } from '@domain/time';
 import { pick } from '@/native/pickers';
+import { readQrCodes } from '@/native/readQrCodes';
 import { shrinkPhoto } from '@/native/shrinkPhoto';
 import { openSound } from '@/native/sound';
 import type { MediaTools, Picture } from '@/types/media';
 import { browserCapture } from './browserCapture';
+import { installQrDecoder } from './qrDecoder';
 
 async function thumbnailOf(src: string): Promise<Picture> {
   const video = Object.assign(document.createElement('video'), { src, preload: 'auto' });
@@ -36,6 +38,7 @@ export const browserMediaTools: MediaTools = {
   thumbnailOf: (uri) => withTimeout(() => thumbnailOf(uri), 5 * SECOND_MS),
   // Called, not passed, so that its library does not load before the first screen.
   captureView: (view, format) => browserCapture(view, format),
+  readQrCodes: (uri) => installQrDecoder().then(() => readQrCodes(uri)),
   openSound,
   forgetStreams: async () => undefined,
 };

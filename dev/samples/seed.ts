@@ -9,6 +9,7 @@ import { seedGroups } from './groups';
 import { seedMedia } from './media';
 import { seedModeration } from './moderation';
 import { seedChatMoney, seedMoney } from './money';
+import { seedNeighbourhood } from './neighbourhood';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
 import { seedPosts } from './posts';
 import { seedReels } from './reels/seedReels';
@@ -20,6 +21,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   groups: seedGroups,
   media: seedMedia,
   money: seedMoney,
+  neighbourhood: seedNeighbourhood,
   chatMoney: seedChatMoney,
   calls: seedCalls,
   posts: seedPosts,

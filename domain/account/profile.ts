@@ -59,5 +59,12 @@ export const personSchema = profileSchema.extend({
   id: z.string(),
   /** The device's mark on someone whose profile has gone. Their names are then empty. */
   isDeleted: z.literal(true).optional(),
+  /** A screen's mark on someone to whom nothing that it shows may lead. */
+  isNameOnly: z.literal(true).optional(),
 });
 export type Person = z.infer<typeof personSchema>;
+
+export function nameOnly(id: string, person: Person | undefined): Person {
+  const { displayName = '…', isDeleted } = person ?? {};
+  return { id, displayName, username: '', isAgent: false, isDeleted, isNameOnly: true };
+}

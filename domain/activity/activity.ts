@@ -11,6 +11,32 @@ const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdA
 const postActivityKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
 export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
 
+const debtEventSchema = z.enum([
+  'invited',
+  'linked',
+  'unlinked',
+  'reminder',
+  'took',
+  'bill',
+  'cash',
+  'correction',
+  'dispute',
+  'upheld',
+]);
+export type DebtEvent = z.infer<typeof debtEventSchema>;
+
+const sulfaEventSchema = z.enum([
+  'proposed',
+  'cancelled',
+  'stopped',
+  'roundOpened',
+  'yourTurn',
+  'reminder',
+  'swapAsked',
+  'swapped',
+]);
+export type SulfaEvent = z.infer<typeof sulfaEventSchema>;
+
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
     kind: z.literal('money'),
@@ -39,6 +65,19 @@ export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({ kind: z.literal('like'), piece: pieceSchema }),
   happeningSchema.extend({ kind: z.literal('comment'), piece: pieceSchema, text: z.string() }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
+  happeningSchema.extend({
+    kind: z.literal('debt'),
+    event: debtEventSchema,
+    keeperId: z.string(),
+    pageId: z.string(),
+    amountIqd: z.int(),
+  }),
+  happeningSchema.extend({
+    kind: z.literal('sulfa'),
+    event: sulfaEventSchema,
+    sulfaId: z.string(),
+    amountIqd: z.int(),
+  }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;
 

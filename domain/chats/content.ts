@@ -68,7 +68,7 @@ export function hasFile(content: Content): content is FileContent {
 }
 
 export function isMoneyCard(content: Content): content is MoneyCard {
-  return content.kind === 'payment' || content.kind === 'bill' || content.kind === 'eidiya';
+  return ['bill', 'eidiya', 'payment', 'sulfa'].includes(content.kind);
 }
 
 const UNSAID_KINDS = ['call', 'deleted', 'expired', 'notice'];
@@ -83,6 +83,7 @@ export const SAID_KINDS = Object.keys({
   image: true,
   location: true,
   payment: true,
+  sulfa: true,
   text: true,
   video: true,
   voice: true,

@@ -28,6 +28,10 @@ export const billSchema = z.object({
   note: z.string(),
   shares: z.array(shareSchema),
   isClosed: z.boolean(),
+  /** Set on what a sulfa pays to one of its members, who is the organiser. */
+  sulfaId: z.string().optional(),
+  /** Without it, that is a repayment after the sulfa stopped. */
+  round: z.int().optional(),
 });
 export type Bill = z.infer<typeof billSchema>;
 
@@ -90,7 +94,7 @@ export function askedShares({ shares }: Bill): Share[] {
 }
 
 /** Who can still pay. A collection is short of a share that went back; a request is over. */
-function dueIdsOf(bill: Bill): string[] {
+export function dueIdsOf(bill: Bill): string[] {
   const isDue = ({ state }: Share): boolean =>
     state === 'due' || (state === 'returned' && kindOfBill(bill) === 'collection');
   return bill.isClosed ? [] : bill.shares.filter(isDue).map(({ userId }) => userId);
@@ -144,6 +148,9 @@ function markCash(bill: Bill, userId: string, isPaid: boolean): Result<Bill> {
 
 /** None of these moves money, and each can be repeated. */
 export function applyChange(bill: Bill, actorId: string, change: BillChange): Result<Bill> {
+  // Everyone agreed to a sulfa, so a round ends only with it.
+  if (change.kind === 'decline' ? bill.sulfaId : change.kind === 'close' && bill.round)
+    return refuse('not-allowed');
   if (change.kind === 'decline') return decline(bill, actorId);
   if (actorId !== bill.organiserId) return refuse('not-allowed');
   if (change.kind === 'close') return succeed({ ...bill, isClosed: true });

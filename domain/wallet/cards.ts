@@ -1,6 +1,7 @@
 // The messages that show money in a chat. Only the server writes them. Each is a copy of a ledger
-// entry, a bill or a hold, which has the card's id and outlives it.
+// entry, a bill, a sulfa or a hold, which has the card's id and outlives it.
 import { z } from 'zod';
+import { sulfaSchema } from '../sulfa/sulfa';
 import { billSchema } from './bill';
 import { eidiyaSchema } from './eidiya';
 import { returnRequestSchema } from './ledger';
@@ -15,6 +16,7 @@ export const moneyCardSchema = z.discriminatedUnion('kind', [
     returnRequest: returnRequestSchema.optional(),
   }),
   z.object({ kind: z.literal('bill'), bill: billSchema }),
+  z.object({ kind: z.literal('sulfa'), sulfa: sulfaSchema }),
   eidiyaSchema.extend({ text: z.string() }),
 ]);
 export type MoneyCard = z.infer<typeof moneyCardSchema>;

@@ -5,6 +5,7 @@ import { sixDigitsSchema } from '../account/sixDigits';
 import { chatIdSchema } from '../chats/conversation';
 import type { Contracts } from '../contract';
 import { idSchema } from '../ids';
+import { pageCursorSchema } from '../page';
 import { typedInput } from '../validation';
 import { billChangeSchema, billSchema, billTermsSchema } from './bill';
 import { giftTargetSchema } from './gift';
@@ -13,6 +14,7 @@ import { ledgerEntrySchema } from './ledger';
 import { memberCodeSchema } from './memberCode';
 import { parseNote } from './note';
 import { outcomeSchema } from './operation';
+import { datesSchema, statementRowSchema } from './statement';
 
 /** What every action that moves money carries. */
 export const authorisationSchema = z.strictObject({
@@ -25,6 +27,8 @@ const transferSchema = z.strictObject({
   amountIqd: z.number(),
   note: typedInput(parseNote),
   opensChat: z.boolean().optional(),
+  /** The payer found the payee by their code. */
+  isScanned: z.boolean().optional(),
 });
 export type TransferDetails = z.infer<typeof transferSchema>;
 
@@ -62,6 +66,26 @@ export const walletContracts = {
       amountIqd: z.number(),
     }),
     output: ledgerEntrySchema,
+  },
+  'wallet.payDebt': {
+    input: authorisationSchema.extend({
+      pageId: idSchema,
+      payeeId: idSchema,
+      amountIqd: z.number(),
+    }),
+    output: ledgerEntrySchema,
+  },
+  'wallet.readStatement': {
+    input: z.strictObject({
+      kind: z.enum(['wallet', 'float']),
+      dates: datesSchema,
+      after: pageCursorSchema.nullable(),
+    }),
+    output: z.object({
+      openingIqd: z.int(),
+      rows: z.array(statementRowSchema),
+      next: pageCursorSchema.nullable(),
+    }),
   },
   'wallet.changeBill': {
     input: z.strictObject({ billId: idSchema, change: billChangeSchema }),

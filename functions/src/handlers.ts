@@ -39,6 +39,11 @@ import { tellTime } from './chats/tellTime';
 import { setBlocked } from './contacts/setBlocked';
 import { setContact } from './contacts/setContact';
 import { setPrivate } from './contacts/setPrivate';
+import { billMonth } from './debts/billMonth';
+import { addLine, answerLine, disputeLine } from './debts/lines';
+import { acceptLink, inviteCustomer, unlinkPage } from './debts/links';
+import { remindCustomer } from './debts/remind';
+import { savePage } from './debts/savePage';
 import { cancelDeletion } from './deletion/cancelDeletion';
 import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
@@ -98,6 +103,9 @@ import { publishStatus } from './statuses/publishStatus';
 import { setCloseFriend } from './statuses/setCloseFriend';
 import { setStatusAudience } from './statuses/setStatusAudience';
 import { setStatusMuted } from './statuses/setStatusMuted';
+import { answerSulfa } from './sulfa/answerSulfa';
+import { proposeSulfa } from './sulfa/proposeSulfa';
+import { remindOfRound } from './sulfa/rounds';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
 import { checkPayee } from './wallet/checkPayee';
 import { findMember } from './wallet/findMember';
@@ -145,6 +153,16 @@ export const handlers: Handlers = {
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
   'chats.tellTime': tellTime,
+
+  'debts.accept': acceptLink,
+  'debts.addLine': addLine,
+  'debts.answerLine': answerLine,
+  'debts.billMonth': billMonth,
+  'debts.dispute': disputeLine,
+  'debts.invite': inviteCustomer,
+  'debts.remind': remindCustomer,
+  'debts.savePage': savePage,
+  'debts.unlink': unlinkPage,
 
   'engagement.addComment': addComment,
   'engagement.deleteComment': deleteComment,
@@ -214,6 +232,10 @@ export const handlers: Handlers = {
   'reels.recordWatches': recordWatches,
   'reels.search': search,
   'reels.setHidden': setHidden,
+
+  'sulfa.change': answerSulfa,
+  'sulfa.propose': proposeSulfa,
+  'sulfa.remind': remindOfRound,
 
   'wallet.askForReturn': askForReturn,
   'wallet.cancelWithdrawal': cancelWithdrawal,

@@ -3,6 +3,7 @@ import { collections } from '@domain/paths';
 import { sweepCalls } from './calls/recordCall';
 import { reactionRollUp } from './chats/reactionRollUp';
 import { sweepMessages } from './chats/sweepMessages';
+import { finishBillingRuns } from './debts/billMonth';
 import { purgeAccounts } from './deletion/purge';
 import { finishRemovals } from './engagement/removePiece';
 import { tallyRollUp } from './engagement/totals';
@@ -18,6 +19,7 @@ import type { Server } from './platform/server';
 import { deleteExpired } from './platform/sweep';
 import { finishRelisting } from './reels/relistReels';
 import { sweepStatuses } from './statuses/removeStatus';
+import { advanceSulfas } from './sulfa/rounds';
 
 export const JOB_INTERVAL_MINUTES = 5;
 
@@ -26,8 +28,10 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   (server) => deleteExpired(server, collections.guestLists),
   ({ db }) => rollUpWaiting(db, reactionRollUp),
   ({ db }) => rollUpWaiting(db, tallyRollUp),
+  advanceSulfas,
   clearServedSuspensions,
   expireHolds,
+  finishBillingRuns,
   finishRelisting,
   finishRemovals,
   purgeAccounts,

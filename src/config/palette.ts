@@ -135,6 +135,7 @@ function gilded(backdrop: Gradient): Palette {
 export const MONEY_PALETTES = {
   payment: gilded(['#0B5D46', '#06382C']),
   bill: gilded(['#173A6B', '#0C2143']),
+  sulfa: gilded(['#0B4F5C', '#062F38']),
   eidiya: gilded(['#96142C', '#560A1E']),
 } as const;
 

@@ -10,6 +10,7 @@ const STRONG = 'Vazirmatn_600SemiBold';
 const HEAVY = 'Vazirmatn_800ExtraBold';
 
 export const TYPE_SCALE = {
+  verdict: { fontFamily: HEAVY, fontSize: 42, lineHeight: 62 },
   amount: { fontFamily: HEAVY, fontSize: 32, lineHeight: 46 },
   tabTitle: { fontFamily: HEAVY, fontSize: 26, lineHeight: 40 },
   digit: { fontFamily: HEAVY, fontSize: 24, lineHeight: 34 },

@@ -12,7 +12,10 @@ export interface DateFormats {
   day(at: Instant, now: Instant): string;
   /** The time if it is today, else the day. */
   brief(at: Instant, now: Instant): string;
+  date(at: Instant): string;
   dateAndTime(at: Instant): string;
+  /** The name of a `YYYY-MM`. */
+  month(month: string): string;
 }
 
 export function createDateFormats(t: TFunction, digits: (text: string) => string): DateFormats {
@@ -46,6 +49,8 @@ export function createDateFormats(t: TFunction, digits: (text: string) => string
   return {
     time,
     day,
+    date: (at) => date(at, 'dayMonthYear'),
+    month: (month) => months[Number(month.slice(5)) - 1] ?? month,
     brief: (at, now) => (differenceInCalendarDays(now, at) === 0 ? time(at) : day(at, now)),
     dateAndTime: (at) =>
       t('calendar.dateAndTime', { date: date(at, 'dayMonthYear'), time: time(at) }),

@@ -1,6 +1,6 @@
 // An item of activity in words, and where it leads: the same in its row and its notification.
 import type { Profile } from '@domain/account/profile';
-import type { Activity } from '@domain/activity/activity';
+import { isNameOnly, type Activity } from '@domain/activity/activity';
 import type { EntryType } from '@domain/wallet/ledger';
 import type { IconName } from '@/types/icon';
 import type { Route } from '@/types/notifications';
@@ -45,7 +45,7 @@ function describeMoney(
 }
 
 export function describeActivity(activity: Activity, actor: Profile | undefined): Description {
-  const name = nameAndHandle(actor);
+  const name = nameAndHandle(actor && isNameOnly(activity) ? { ...actor, username: '' } : actor);
 
   switch (activity.kind) {
     case 'money':
@@ -66,6 +66,28 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
           }),
         }),
       };
+    case 'debt': {
+      const { keeperId, pageId, event, amountIqd } = activity;
+      return {
+        icon: 'book',
+        route: { name: 'DebtPage', params: { keeperId, pageId } },
+        describe: ({ t, format }) => ({
+          title: t('debts.book'),
+          body: t(`debts.told.${event}`, { name, amount: format.dinars(amountIqd) }),
+        }),
+      };
+    }
+    case 'sulfa': {
+      const { sulfaId, event, amountIqd } = activity;
+      return {
+        icon: 'sync',
+        route: { name: 'Sulfa', params: { sulfaId } },
+        describe: ({ t, format }) => ({
+          title: t('sulfa.name'),
+          body: t(`sulfa.told.${event}`, { name, amount: format.dinars(amountIqd) }),
+        }),
+      };
+    }
     case 'coAuthorAccepted':
     case 'coAuthorInvite':
     case 'tag':

@@ -1,7 +1,7 @@
 // A message in one line, for previews, quotes and notifications.
 import type { CardKind } from '@domain/chats/card';
 import type { Content } from '@domain/chats/content';
-import { askedShares, kindOfBill, sumOfShares } from '@domain/wallet/bill';
+import { askedShares, kindOfBill, sumOfShares, type Bill } from '@domain/wallet/bill';
 import type { IconName } from '@/types/icon';
 import { isolate } from './bidi';
 import { describeCall } from './describeCall';
@@ -18,6 +18,11 @@ export const BILL_ICONS = { request: 'receipt', collection: 'pie-chart' } as con
 export interface ContentLine {
   icon: IconName | null;
   text: string;
+}
+
+export function nameOfBill(bill: Bill, { t }: Locale): string {
+  if (!bill.sulfaId) return t(`bills.${kindOfBill(bill)}.name`);
+  return bill.round ? t('sulfa.round', { round: bill.round }) : t('sulfa.repayment');
 }
 
 function moneyLine(name: string, amountIqd: number, note: string, { t, format }: Locale): string {
@@ -59,9 +64,14 @@ export function describeContent(content: Content, locale: Locale, isMine = false
       const kind = kindOfBill(content.bill);
       return {
         icon: BILL_ICONS[kind],
-        text: moneyLine(t(`bills.${kind}.name`), sumOfShares(shares), note, locale),
+        text: moneyLine(nameOfBill(content.bill, locale), sumOfShares(shares), note, locale),
       };
     }
+    case 'sulfa':
+      return {
+        icon: 'sync',
+        text: moneyLine(t('sulfa.name'), content.sulfa.amountIqd, '', locale),
+      };
     case 'eidiya': {
       const greeting = isolate(content.text || t('eidiya.usualGreeting'));
       return { icon: 'moon', text: t('eidiya.line', { greeting }) };

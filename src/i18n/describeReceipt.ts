@@ -31,10 +31,10 @@ export function receiptDetails(
 ): ReceiptDetail[] {
   const { t, format } = locale;
   const isPaidOut = entry.amountIqd < 0;
-  const other = { userId: entry.counterpartyId };
+  const other = { userId: entry.isNameOnly ? null : entry.counterpartyId };
   const [payer, payee] = isPaidOut ? [owner, counterparty] : [counterparty, owner];
   const linesOf = (party?: Profile | null): string[] =>
-    party ? [party.displayName, handleOf(party.username)] : [];
+    party ? [party.displayName, handleOf(party.username)].filter(Boolean) : [];
   return [
     { label: t('wallet.from'), lines: linesOf(payer), ...(!isPaidOut && other) },
     { label: t('wallet.to'), lines: linesOf(payee), ...(isPaidOut && other) },

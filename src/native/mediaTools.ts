@@ -6,6 +6,7 @@ import type { MediaTools } from '@/types/media';
 import { captureView } from './captureView';
 import { compressVideo } from './compressVideo';
 import { pick } from './pickers';
+import { readQrCodes } from './readQrCodes';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
 
@@ -21,6 +22,7 @@ export const phoneMediaTools: MediaTools = {
   compressVideo,
   thumbnailOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   captureView,
+  readQrCodes,
   openSound,
   forgetStreams: () => clearVideoCacheAsync(),
 };

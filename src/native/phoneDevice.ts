@@ -8,6 +8,7 @@ import type { Device } from '@/types/device';
 import { readAddressBook } from './addressBook';
 import { createPhoneCallTools } from './calls/phoneCallTools';
 import { confirmOwner } from './confirmOwner';
+import { phoneDocuments } from './documents';
 import { phoneFiles } from './files';
 import { onShare } from './incomingShares';
 import { PhoneFrame, PhoneKeyboardAvoider, switchDirection } from './layout';
@@ -38,6 +39,7 @@ export function createPhoneDevice(
     storage: AsyncStorage,
     secureStore: createSecureStore(),
     calls: createPhoneCallTools(reportError),
+    documents: phoneDocuments,
     files: phoneFiles,
     mediaTools: phoneMediaTools,
     network: createNetwork(),

@@ -33,6 +33,9 @@ import { RequestScreen } from '@/screens/chatMoney/RequestScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { IncomingShareScreen } from '@/screens/chats/IncomingShareScreen';
 import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
+import { DebtBookScreen } from '@/screens/debts/DebtBookScreen';
+import { DebtPageScreen } from '@/screens/debts/DebtPageScreen';
+import { MonthlyBillsScreen } from '@/screens/debts/MonthlyBillsScreen';
 import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
 import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
 import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
@@ -59,9 +62,15 @@ import { HiddenAccountsScreen } from '@/screens/reels/HiddenAccountsScreen';
 import { ReelComposerScreen } from '@/screens/reels/ReelComposerScreen';
 import { ReelScreen } from '@/screens/reels/ReelScreen';
 import { SoundScreen } from '@/screens/reels/SoundScreen';
+import { StatementScreen } from '@/screens/statement/StatementScreen';
 import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
 import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
 import { StatusPlayerScreen } from '@/screens/statuses/player/StatusPlayerScreen';
+import { NewSulfaScreen } from '@/screens/sulfa/NewSulfaScreen';
+import { SulfaScreen } from '@/screens/sulfa/SulfaScreen';
+import { PosterScreen } from '@/screens/till/PosterScreen';
+import { TillScreen } from '@/screens/till/TillScreen';
+import { MoneyToolsScreen } from '@/screens/wallet/MoneyToolsScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -160,6 +169,16 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Eidiya" getComponent={() => EidiyaScreen} />
       <Stack.Screen name="NewEidiya" getComponent={() => NewEidiyaScreen} />
       <Stack.Screen name="Request" getComponent={() => RequestScreen} />
+
+      <Stack.Screen name="DebtBook" getComponent={() => DebtBookScreen} />
+      <Stack.Screen name="DebtPage" getComponent={() => DebtPageScreen} />
+      <Stack.Screen name="MoneyTools" getComponent={() => MoneyToolsScreen} />
+      <Stack.Screen name="MonthlyBills" getComponent={() => MonthlyBillsScreen} />
+      <Stack.Screen name="NewSulfa" getComponent={() => NewSulfaScreen} />
+      <Stack.Screen name="Poster" getComponent={() => PosterScreen} />
+      <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+      <Stack.Screen name="Sulfa" getComponent={() => SulfaScreen} />
+      <Stack.Screen name="Till" getComponent={() => TillScreen} />
 
       <Stack.Screen name="AgentConsole" getComponent={() => AgentConsoleScreen} />
       <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />

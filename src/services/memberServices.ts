@@ -19,6 +19,7 @@ import { pauseOffScreen } from './core/pauseOffScreen';
 import { createQueries } from './core/queries';
 import { createScope } from './core/scope';
 import { watchClock } from './core/watchClock';
+import { createDebtsService, type DebtsService } from './debts/debtsService';
 import { createEngagementService, type EngagementService } from './engagementService';
 import { createGroupsService, type GroupsService } from './groups/groupsService';
 import { createMediaService, type MediaService } from './media/mediaService';
@@ -40,6 +41,7 @@ interface Areas {
   agents: AgentsService;
   calls: CallsService;
   chats: ChatsService;
+  debts: DebtsService;
   media: MediaService;
   people: PeopleService;
   statuses: StatusesService;
@@ -132,6 +134,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
     agents: createAgentsService(context, wallet.payments),
     calls: createCallsService(context, { account, people, audioFocus: media.audioFocus }),
     chats,
+    debts: createDebtsService(context),
     media,
     people,
     statuses: createStatusesService(context, { media, people }),

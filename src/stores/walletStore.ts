@@ -1,6 +1,7 @@
 // What the wallet screens draw.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoredSulfa } from '@domain/sulfa/sulfa';
 import type { StoredBill } from '@domain/wallet/bill';
 import type { Gift } from '@domain/wallet/gift';
 import type { EidiyaHold, Withdrawal } from '@domain/wallet/hold';
@@ -36,6 +37,7 @@ export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerE
   eidiyaHolds?: Listing<EidiyaHold>;
   bills?: Listing<StoredBill>;
   dueBills?: Listing<StoredBill>;
+  sulfas?: Listing<StoredSulfa>;
   /** Cheapest first. */
   giftCatalog: Gift[] | null;
   payment: Payment | null;

@@ -47,6 +47,14 @@ export type Step = 1 | -1;
 /** The operator's addresses, from the release's settings. */
 export type SupportLinks = Partial<Record<'contact' | 'terms' | 'privacy', string>>;
 
+/** Hands what the app has composed to another app, or to a printer. */
+export interface Documents {
+  shareAsFile(text: string, name: string): Promise<void>;
+  shareAsPdf(html: string, name: string): Promise<void>;
+  /** A PNG, as large as one sheet holds. */
+  printPicture(uri: string): Promise<void>;
+}
+
 export interface Device {
   /** Its make and model, as the list of devices shows it. */
   name: string;
@@ -54,6 +62,7 @@ export interface Device {
   storage: KeyValueStorage;
   secureStore: SecureStore;
   calls: CallTools;
+  documents: Documents;
   files: Files;
   mediaTools: MediaTools;
   /** Takes the place of the operator's storage. */

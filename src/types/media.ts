@@ -112,6 +112,8 @@ export interface MediaTools {
   thumbnailOf(videoUri: string): Promise<Picture>;
   /** Resolves to a temporary picture of the view. A PNG is see-through where the view is. */
   captureView(view: View, format: 'jpg' | 'png'): Promise<string>;
+  /** The text of each QR in a picture. */
+  readQrCodes(uri: string): Promise<string[]>;
   openSound(uri: string, onStatus: (status: SoundStatus) => void): Promise<Sound>;
   /** Empties the video player's own cache. No player may be open. */
   forgetStreams(): Promise<void>;

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Address, AddressKind } from '@domain/account/address';
 import type { ContentOf } from '@domain/chats/content';
+import type { PageRef } from '@domain/debts/page';
 import type { GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
 import type { Point } from '@domain/point';
@@ -10,10 +11,11 @@ import type { FollowList } from '@domain/profiles/contracts';
 import type { Feed } from '@domain/reels/contracts';
 import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
+import type { Sulfa } from '@domain/sulfa/sulfa';
 import type { Instant } from '@domain/time';
 import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import type { LedgerAccount, LedgerEntry } from '@domain/wallet/ledger';
 import type { IncomingShare, MessageRef, PickedFile } from './media';
 
 export interface SentCode {
@@ -90,7 +92,7 @@ export type Routes = {
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };
   Scan: { side: 'scan' | 'myCode' };
-  SendMoney: { payeeId: string; isFromChat?: boolean };
+  SendMoney: { payeeId: string; isFromChat?: boolean; isScanned?: boolean; amountIqd?: number };
   TopUp: undefined;
   Withdraw: undefined;
   Withdrawal: { hold: Withdrawal };
@@ -107,6 +109,17 @@ export type Routes = {
   };
   NewEidiya: { chatId: string };
   Request: { chatId: string };
+
+  DebtBook: undefined;
+  DebtPage: PageRef;
+  MoneyTools: undefined;
+  MonthlyBills: undefined;
+  NewSulfa: { chatId: string };
+  Poster: { amountIqd?: number };
+  Statement: { kind: LedgerAccount['kind'] };
+  /** `card` shows until the sulfa itself has been read. */
+  Sulfa: { sulfaId: string; card?: Sulfa };
+  Till: undefined;
 
   AgentConsole: undefined;
   ServeMember: undefined;

@@ -33,6 +33,7 @@ const bill = { id: 'm1', chatId: CHAT, organiserId: 'owner', note: '', shares, i
 test.each([
   { kind: 'payment', amountIqd: 1000, text: '', state: 'paid' },
   { kind: 'bill', bill },
+  { kind: 'sulfa', sulfa: { id: 's1', amountIqd: 1000, memberIds: ['owner', 'peer'] } },
   { kind: 'eidiya', shareIqd: 1000, shareCount: 1, openerIds: [], text: '' },
 ])('no phone forges, forwards, changes or deletes a $kind card', async (card) => {
   for (const more of [

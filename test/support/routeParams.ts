@@ -42,6 +42,7 @@ export const PARAMS = {
   Collect: group,
   ContactList: { toDo: 'chat' },
   Conversation: chat,
+  DebtPage: { keeperId: me, pageId: 'page' },
   EditCaption: { postId: 'post', caption: 'Tea' },
   EditGroup: group,
   Eidiya: {
@@ -61,7 +62,9 @@ export const PARAMS = {
   },
   NewEidiya: group,
   NewGroup: { type: 'group' },
+  NewSulfa: group,
   Person: { userId },
+  Poster: { amountIqd: 5000 },
   Place: { lat: 33.3, lng: 44.4 },
   PlacePicker: chat,
   Post: { postId: 'post' },
@@ -77,6 +80,8 @@ export const PARAMS = {
   SendMoney: { payeeId: userId },
   SharedMedia: chat,
   Sound: { sound: { id: 'sound', title: 'Oud', artist: 'Sample' } },
+  Statement: { kind: 'wallet' },
+  Sulfa: { sulfaId: 'sulfa' },
   StatusEditor: {},
   StatusPlayer: {
     playlist: [

@@ -1,5 +1,5 @@
 // Declines, closes, or marks a share as paid in cash. No money moves.
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { applyChange, billSchema, withDueIds, type Bill } from '@domain/wallet/bill';
@@ -8,6 +8,16 @@ import { decode, readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { updateCard } from './cards';
+
+export async function writeBill(
+  db: Firestore,
+  writes: Writes,
+  before: DocumentSnapshot,
+  bill: Bill,
+): Promise<void> {
+  writes.update(before.ref, withDueIds(bill), unchangedSince(before));
+  await updateCard(db, writes, bill, { kind: 'bill', bill });
+}
 
 export async function rewriteBill(
   db: Firestore,
@@ -19,9 +29,7 @@ export async function rewriteBill(
   const before = decode(stored, billSchema);
   const changed = before ? change(before) : refuse('bill-closed');
   if (!changed.ok) return changed;
-  const bill = changed.value;
-  writes.update(stored.ref, withDueIds(bill), unchangedSince(stored));
-  await updateCard(db, writes, bill, { kind: 'bill', bill });
+  await writeBill(db, writes, stored, changed.value);
   return DONE;
 }
 

@@ -1,11 +1,27 @@
-// Pays the member's share of a request or a collection.
-import { refuse } from '@domain/result';
+// Pays the member's share of a request, a collection or a sulfa's round.
+import { paths } from '@domain/paths';
+import { DONE, refuse, type Result } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
+import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
+import type { Server } from '../platform/server';
 import { receiptPoster, updateCard } from './cards';
 import { isUnavailable } from './isUnavailable';
+
+async function checkOrganiser(
+  server: Server,
+  payerId: string,
+  { billId, payeeId }: { billId: string; payeeId: string },
+): Promise<Result> {
+  if (await isUnavailable(server, payeeId)) return refuse('member-unavailable');
+  const reach = await checkReach(server.db, payerId, payeeId, 'whoCanPay');
+  if (reach.ok) return reach;
+  // Both agreed to a round, so neither privacy nor a block keeps its member from their money.
+  const [bill, payee] = await readAll(server.db, paths.bill(billId), paths.account(payeeId));
+  return bill.get('sulfaId') && payee.get('deletionRequestedAt') === null ? DONE : reach;
+}
 
 export const payBill: Handler<'wallet.payBill'> = {
   rateLimit: perHour(200),
@@ -16,13 +32,10 @@ export const payBill: Handler<'wallet.payBill'> = {
       movement: { kind: 'billPayment', actorId: userId, ...details },
       idempotencyKey,
       pin: { digits: pin, from: caller },
-      checkParties: async () =>
-        (await isUnavailable(server, details.payeeId))
-          ? refuse('member-unavailable')
-          : checkReach(server.db, userId, details.payeeId, 'whoCanPay'),
+      checkParties: () => checkOrganiser(server, userId, details),
       async alsoWrite(writes, receipt, { changedBill: bill }) {
         await Promise.all([
-          postReceipt(writes, receipt),
+          !bill?.sulfaId && postReceipt(writes, receipt),
           bill && updateCard(server.db, writes, bill, { kind: 'bill', bill }),
         ]);
       },

@@ -1,9 +1,7 @@
 // Asks one person, or chosen members of a group, for money.
-import type { Firestore } from 'firebase-admin/firestore';
 import { collections, paths } from '@domain/paths';
-import { DONE, refuse, succeed, type Result } from '@domain/result';
-import { billSchema, divide, storedBillSchema, withDueIds } from '@domain/wallet/bill';
-import { checkReach } from '../people/checkReach';
+import { refuse, succeed } from '@domain/result';
+import { billSchema, divide } from '@domain/wallet/bill';
 import { commitOptimistically } from '../platform/commit';
 import { pepperedDigest } from '../platform/digest';
 import { readOne } from '../platform/documents';
@@ -11,22 +9,15 @@ import type { Handler } from '../platform/handler';
 import { consumeRateLimit, perDay, perHour } from '../platform/rateLimit';
 import { enterChat } from './cardChat';
 import { rewriteBill } from './changeBill';
+import { checkPayers } from './checkPayer';
+import { createBill } from './createBill';
 
 const IN_ONE_CHAT = perDay(10);
-
-async function checkPayer(db: Firestore, organiserId: string, userId: string): Promise<Result> {
-  const [asking, paying] = await Promise.all([
-    checkReach(db, organiserId, userId, 'whoCanPay'),
-    checkReach(db, userId, organiserId, 'whoCanPay'),
-  ]);
-  if (!asking.ok) return { ...asking, userId };
-  return paying.ok ? DONE : refuse('bill-unpayable', { userId });
-}
 
 export const sendBill: Handler<'wallet.sendBill'> = {
   rateLimit: perHour(30),
   async run(server, { userId: organiserId }, input) {
-    const { db, now, pepper } = server;
+    const { db, pepper } = server;
     const { chatId, note, terms } = input;
     const shares = divide(terms, organiserId);
     if (!shares.ok) return shares;
@@ -36,10 +27,8 @@ export const sendBill: Handler<'wallet.sendBill'> = {
     const payerIds = shares.value
       .filter(({ state }) => state === 'due')
       .map(({ userId }) => userId);
-    const outsiderId = payerIds.find((userId) => !cardChat.value.otherIds.includes(userId));
-    if (outsiderId) return refuse('bill-outsider', { userId: outsiderId });
-    const verdicts = await Promise.all(payerIds.map((id) => checkPayer(db, organiserId, id)));
-    for (const verdict of verdicts) if (!verdict.ok) return verdict;
+    const reach = await checkPayers(db, organiserId, payerIds, cardChat.value.otherIds);
+    if (!reach.ok) return reach;
 
     // Sending the same form again, after a lost reply, finds the first bill.
     const id = pepperedDigest(pepper, `bill:${organiserId}:${JSON.stringify(input)}`);
@@ -56,11 +45,7 @@ export const sendBill: Handler<'wallet.sendBill'> = {
         await rewriteBill(db, writes, replacedId, (old) => succeed({ ...old, isClosed: true }));
 
       const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
-      writes.create(db.doc(paths.bill(id)), {
-        ...withDueIds(storedBillSchema.encode({ ...bill, createdAt: now() })),
-        partyIds: [organiserId, ...payerIds],
-        formKey,
-      });
+      createBill(server, writes, bill, { formKey });
       await cardChat.value.post(writes, id, { kind: 'bill', bill });
       return succeed(bill);
     });

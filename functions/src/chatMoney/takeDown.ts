@@ -21,7 +21,9 @@ export async function takeDownMoney(
   server: Server,
   { id, senderId, content }: Message,
 ): Promise<void> {
-  if (content.kind === 'bill') await server.db.doc(paths.bill(id)).delete();
+  // A round has no words, and is part of its sulfa's record.
+  if (content.kind === 'bill' && !content.bill.sulfaId)
+    await server.db.doc(paths.bill(id)).delete();
   if (content.kind === 'eidiya') await recallEidiya(server, senderId, id);
 }
 
@@ -55,7 +57,7 @@ export async function purgeChatMoney(server: Server, userId: string): Promise<vo
 
   const bills = db.collection(collections.bills).where('partyIds', 'array-contains', userId);
   await drain(bills, (stored) =>
-    stored.get('organiserId') === userId
+    stored.get('organiserId') === userId && !stored.get('sulfaId')
       ? stored.ref.delete()
       : commitOptimistically(db, (writes) =>
           rewriteBill(db, writes, stored.id, (bill) =>

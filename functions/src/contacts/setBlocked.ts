@@ -1,9 +1,10 @@
 // Blocks or unblocks someone. A block also ends being a contact and, both ways, following, tags,
-// shared posts, likes, comments, requests for money and the sight of statuses.
+// shared posts, likes, comments, requests for money, a shared debt page and the sight of statuses.
 import { paths } from '@domain/paths';
 import { followsOrAsks } from '@domain/people/reach';
 import { DONE, refuse, type Result } from '@domain/result';
 import { endBillsBetween } from '../chatMoney/takeDown';
+import { unlinkBetween } from '../debts/links';
 import { clearCommentsOnShared, clearEngagementOf } from '../engagement/clearEngagement';
 import { changeEdge, lockEdges, writeEdge } from '../people/edges';
 import { endFollow } from '../people/follows';
@@ -31,9 +32,14 @@ async function block({ db, now }: Server, ownerId: string, otherId: string): Pro
     transaction.update(db.doc(paths.profile(ownerId)), { accessChangedAt: now() });
   });
   await Promise.all(
-    [clearCommentsOnShared, clearEngagementOf, endBillsBetween, refreshRing, untieAll].flatMap(
-      (end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)],
-    ),
+    [
+      clearCommentsOnShared,
+      clearEngagementOf,
+      endBillsBetween,
+      refreshRing,
+      unlinkBetween,
+      untieAll,
+    ].flatMap((end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)]),
   );
   return DONE;
 }

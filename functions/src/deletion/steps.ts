@@ -2,6 +2,7 @@
 import { purgeAudit } from './purgeAudit';
 import { purgeCalls } from '../calls/purgeCalls';
 import { purgeChatMoney } from '../chatMoney/takeDown';
+import { purgeDebts } from '../debts/purgeDebts';
 import { purgeMemberships, purgeMessages, purgeReactions } from './purgeChats';
 import { purgeEngagement } from '../engagement/clearEngagement';
 import { finishRemovals } from '../engagement/removePiece';
@@ -10,11 +11,14 @@ import type { Server } from '../platform/server';
 import { purgePosts } from '../posts/removePost';
 import { purgeReels } from '../reels/removeReel';
 import { purgeStatuses } from '../statuses/removeStatus';
+import { purgeSulfas } from '../sulfa/endSulfa';
 
 /** It may be cut off at any point, and then runs again from its start. */
 export type PurgeStep = (server: Server, userId: string) => Promise<unknown>;
 
 export const PURGE_STEPS: Record<string, PurgeStep> = {
+  debts: purgeDebts,
+  sulfas: purgeSulfas,
   chatMoney: purgeChatMoney,
   holds: purgeHolds,
   notes: purgeNotes,

@@ -5,7 +5,7 @@ import { PhotoAvatar } from '../media/PhotoAvatar';
 
 interface Props {
   userId: string;
-  profile: (Profile & Pick<Person, 'isDeleted'>) | undefined;
+  profile: (Profile & Pick<Person, 'isDeleted' | 'isNameOnly'>) | undefined;
   size: number;
 }
 

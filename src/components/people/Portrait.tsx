@@ -11,8 +11,8 @@ import { ProfileLink } from './ProfileLink';
 
 export function Portrait({ person, size }: { person: Person; size: number }): ReactNode {
   const { t } = useLocale();
-  return (
-    <ProfileLink userId={person.id} aria-label={undefined}>
+  const portrait = (
+    <>
       <View style={styles.avatar}>
         <PersonAvatar userId={person.id} profile={person} size={size} />
       </View>
@@ -27,6 +27,12 @@ export function Portrait({ person, size }: { person: Person; size: number }): Re
           {t('people.agent')}
         </Text>
       )}
+    </>
+  );
+  if (person.isNameOnly) return <View>{portrait}</View>;
+  return (
+    <ProfileLink userId={person.id} aria-label={undefined}>
+      {portrait}
     </ProfileLink>
   );
 }

@@ -18,11 +18,12 @@ interface Props {
   label: string;
   amountIqd: number | null;
   remark?: string;
+  offlineHelp?: string;
 }
 
 const HIDDEN = '••••••';
 
-export function AmountCard({ testID, label, amountIqd, remark }: Props): ReactNode {
+export function AmountCard({ testID, label, amountIqd, remark, offlineHelp }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const { hidesBalance, choose } = usePreferences();
@@ -69,7 +70,7 @@ export function AmountCard({ testID, label, amountIqd, remark }: Props): ReactNo
       )}
       {isOffline && amountIqd !== null && (
         <Text variant="subtitle" tone="onBlue">
-          {t('wallet.offlineHelp')}
+          {offlineHelp ?? t('wallet.offlineHelp')}
         </Text>
       )}
     </Blue>

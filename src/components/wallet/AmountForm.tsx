@@ -21,31 +21,39 @@ import { AmountField } from './AmountField';
 
 const QUICK_AMOUNTS_IQD = [5000, 10_000, 25_000, 50_000];
 
+interface Typed {
+  amountIqd: number;
+  note: string;
+}
+
 interface Props {
   hint: string | undefined;
+  initialIqd?: number;
   hasNote?: boolean;
   autoFocus?: boolean;
   amountLabel?: string;
   noteLabel?: string;
   /** For a form that asks for money, which nothing about the member's own wallet can hinder. */
-  asking?: Pick<RunningAction<[]>, 'buttonLabel' | 'error' | 'isBusy'> & { label: string };
+  asking?: Partial<Pick<RunningAction<[]>, 'buttonLabel' | 'error' | 'isBusy'>> & { label: string };
   /** It can be filled in, but not yet sent. */
   isWaiting?: boolean;
   parse?(typed: string): Result<number>;
   /** What the amount comes to, said in place of the hint. */
   workOut?(amountIqd: number): string | undefined;
   precheck?(amountIqd: number): Result<unknown>;
-  onSubmit(typed: { amountIqd: number; note: string }): void;
+  onSubmit(typed: Typed): void;
+  /** A second thing to do with the amount, beside the first. */
+  other?: { label: string; onSubmit(typed: Typed): void };
 }
 
 export function AmountForm(props: Props): ReactNode {
   const { hint, hasNote, autoFocus, amountLabel, noteLabel, asking, isWaiting = false } = props;
-  const { parse = parseAmount, workOut, precheck = () => DONE, onSubmit } = props;
+  const { parse = parseAmount, workOut, precheck = () => DONE, initialIqd, other } = props;
   const { t, format, explain } = useLocale();
   const canStartPayment = useCanStartPayment();
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ amountIqd: typedInput(parse), note: typedInput(parseNote) })),
-    defaultValues: { amountIqd: '', note: '' },
+    defaultValues: { amountIqd: initialIqd ? format.grouped(initialIqd) : '', note: '' },
   });
 
   const { field, fieldState } = useController({ control, name: 'amountIqd' });
@@ -57,11 +65,12 @@ export function AmountForm(props: Props): ReactNode {
   const fill = (amountIqd: number): void =>
     setValue('amountIqd', format.grouped(amountIqd), { shouldValidate: true, shouldDirty: true });
 
-  const submit = handleSubmit((typed) => {
-    if (!foreseen?.ok) return;
-    Keyboard.dismiss();
-    onSubmit(typed);
-  });
+  const submitTo = (onSubmit: Props['onSubmit']) => (): void =>
+    void handleSubmit((typed) => {
+      if (!foreseen?.ok) return;
+      Keyboard.dismiss();
+      onSubmit(typed);
+    })();
 
   return (
     <>
@@ -97,16 +106,27 @@ export function AmountForm(props: Props): ReactNode {
         <FormField control={control} name="note" label={noteLabel ?? t('wallet.noteOptional')} />
       )}
       <ErrorLine>{asking?.error}</ErrorLine>
-      <Button
-        label={asking ? asking.buttonLabel(asking.label) : t('common.continue')}
-        isBusy={asking?.isBusy}
-        disabled={isWaiting || (!asking && !canStartPayment)}
-        onPress={() => void submit()}
-      />
+      <View style={styles.buttons}>
+        {other && (
+          <View style={styles.button}>
+            <Button look="secondary" label={other.label} onPress={submitTo(other.onSubmit)} />
+          </View>
+        )}
+        <View style={styles.button}>
+          <Button
+            label={asking?.buttonLabel?.(asking.label) ?? asking?.label ?? t('common.continue')}
+            isBusy={asking?.isBusy}
+            disabled={isWaiting || (!asking && !canStartPayment)}
+            onPress={submitTo(props.onSubmit)}
+          />
+        </View>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.snug },
+  button: { flex: 1 },
   quick: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.tight },
 });

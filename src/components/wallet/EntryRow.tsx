@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import { SPACE } from '@/config/metrics';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useCounterparty } from '@/hooks/wallet/useCounterparty';
 import { useLocale } from '@/i18n/locale';
 import { LinkedAvatar } from '../people/LinkedAvatar';
 import { PersonName } from '../people/PersonName';
@@ -23,7 +23,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
   const { counterpartyId } = entry;
   const navigation = useNavigation();
   const { t, format } = useLocale();
-  const counterparty = usePerson(counterpartyId);
+  const counterparty = useCounterparty(entry);
 
   return (
     <View style={styles.group}>

@@ -14,7 +14,7 @@ export function useChatMoney(): ChatMoney {
   return useMember().wallet.chatMoney;
 }
 
-function useWatched<Value>(watch: Watch<Value>, id: string): Value | undefined {
+export function useWatched<Value>(watch: Watch<Value>, id: string): Value | undefined {
   const [latest, setLatest] = useState<{ id: string; value: Value }>();
   useEffect(() => watch(id, (value) => setLatest({ id, value })), [watch, id]);
   return latest?.id === id ? latest.value : undefined;

@@ -17,7 +17,7 @@ export function useWallet(): Wallet | null {
   return released && released.heldIqd >= 0 ? released : wallet;
 }
 
-export function useWalletActions(): Pick<WalletService, 'transfer' | 'withdraw'> {
+export function useWalletActions(): Pick<WalletService, 'payDebt' | 'transfer' | 'withdraw'> {
   return useMember().wallet;
 }
 

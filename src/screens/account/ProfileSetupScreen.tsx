@@ -5,6 +5,7 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { contracts } from '@domain/api';
 import type { RefusalCode } from '@domain/refusals';
 import { refusalCodeOf } from '@domain/validation';
+import { DateField } from '@/components/DateField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorLine } from '@/components/ui/ErrorLine';
@@ -15,7 +16,6 @@ import { usePhotoChoice } from '@/hooks/media/usePhotoChoice';
 import { useAction } from '@/hooks/useAction';
 import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
-import { BirthDateField } from './BirthDateField';
 import { ProfileFields } from './ProfileFields';
 
 const FIELD_AT_FAULT: Partial<Record<RefusalCode, 'username' | 'birthDate'>> = {
@@ -52,7 +52,9 @@ export function ProfileSetupScreen(): ReactNode {
             control={form.control}
             name="birthDate"
             render={({ field: { value, onChange }, fieldState: { error } }) => (
-              <BirthDateField
+              <DateField
+                label={t('account.birthDate')}
+                hint={t('account.birthDateHelp')}
                 value={value}
                 onChange={onChange}
                 error={error && explain({ reason: refusalCodeOf(error.message) })}

@@ -88,7 +88,9 @@ export function BillCard({ bill }: { bill: Bill }): ReactNode {
         {bill.organiserId !== me.userId && (
           <CardLine
             icon="person-outline"
-            text={t('bills.askedBy', { name: nameAndHandle(organiser) })}
+            text={t(bill.sulfaId ? 'sulfa.paidTo' : 'bills.askedBy', {
+              name: nameAndHandle(organiser),
+            })}
           />
         )}
         <CardLine {...standingOf(bill, locale)} />

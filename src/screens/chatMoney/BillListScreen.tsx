@@ -22,7 +22,7 @@ import { usePerson } from '@/hooks/people/usePerson';
 import { useToday } from '@/hooks/useClock';
 import { useBills } from '@/hooks/wallet/useChatMoney';
 import { isolate } from '@/i18n/bidi';
-import { BILL_ICONS } from '@/i18n/describeContent';
+import { BILL_ICONS, nameOfBill } from '@/i18n/describeContent';
 import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import { standingOf } from './billLooks';
@@ -58,7 +58,7 @@ function BillRow({ bill }: { bill: StoredBill }): ReactNode {
       }
     >
       <Text variant="title" numberOfLines={1}>
-        {bill.note || t(`bills.${kind}.name`)}
+        {bill.note || nameOfBill(bill, locale)}
       </Text>
       <Text variant="subtitle" tone="secondary">
         {t(isMine ? 'bills.askedOf' : 'bills.askedBy', { name })}

@@ -8,17 +8,20 @@ import { usePalette } from '@/config/paletteContext';
 import { useLocale } from '@/i18n/locale';
 
 export function BillProgress({ bill }: { bill: Bill }): ReactNode {
+  const shares = askedShares(bill);
+  return <Collected inIqd={sumOfShares(shares.filter(isCovered))} totalIqd={sumOfShares(shares)} />;
+}
+
+export function Collected({ inIqd, totalIqd }: { inIqd: number; totalIqd: number }): ReactNode {
   const { t, format } = useLocale();
   const { glass, tones } = usePalette();
-  const shares = askedShares(bill);
-  const [inIqd, totalIqd] = [sumOfShares(shares.filter(isCovered)), sumOfShares(shares)];
   return (
     <View style={styles.progress}>
       <View style={[styles.bar, { backgroundColor: glass.borderEndColor }]}>
         <View
           style={[
             styles.bar,
-            { width: `${(100 * inIqd) / totalIqd}%`, backgroundColor: tones.link },
+            { width: `${totalIqd && (100 * inIqd) / totalIqd}%`, backgroundColor: tones.link },
           ]}
         />
       </View>

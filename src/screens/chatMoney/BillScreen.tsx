@@ -1,4 +1,4 @@
-// One request or collection in full: every share, and what the member can do about it.
+// One bill in full: every share, and what the member can do about it.
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -24,9 +24,11 @@ import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useBillChange, useLiveBill } from '@/hooks/wallet/useChatMoney';
 import { handleOf } from '@/i18n/bidi';
+import { nameOfBill } from '@/i18n/describeContent';
 import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { RoundActions } from '../sulfa/RoundActions';
 import { headlineOf, SHARE_LOOKS, standingOf } from './billLooks';
 import { BillProgress } from './BillProgress';
 import { BillPrompt, type BillAnswer } from './BillPrompt';
@@ -66,7 +68,7 @@ const ShareRow = memo(function ShareRow({
           {format.dinars(amountIqd)}
         </Text>
         <Text variant="label" tone={SHARE_LOOKS[state].tone}>
-          {t(`bills.states.${state}`)}
+          {t(state === 'own' && bill.sulfaId ? 'sulfa.receives' : `bills.states.${state}`)}
         </Text>
       </RowCard>
     </View>
@@ -95,25 +97,26 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactNode {
         </Text>
         {bill.note !== '' && <WrittenText text={bill.note} />}
         <Text variant="subtitle" tone="secondary">
-          {t('bills.askedBy', { name: nameAndHandle(organiser) })}
+          {t(bill.sulfaId ? 'sulfa.paidTo' : 'bills.askedBy', { name: nameAndHandle(organiser) })}
         </Text>
       </View>
       <CardLine {...standingOf(bill, locale)} />
       {kind === 'collection' && <BillProgress bill={bill} />}
       {due.ok && (
-        <>
-          <Button
-            label={t('bills.payAmount', { amount: format.dinars(due.value.amountIqd) })}
-            onPress={() => setAnswer('pay')}
-          />
-          <Button
-            look="secondary"
-            label={t('bills.decline.label')}
-            onPress={() => setAnswer('decline')}
-          />
-        </>
+        <Button
+          label={t('bills.payAmount', { amount: format.dinars(due.value.amountIqd) })}
+          onPress={() => setAnswer('pay')}
+        />
       )}
-      {userId === bill.organiserId && isOpen(bill) && (
+      {due.ok && applyChange(bill, userId, { kind: 'decline' }).ok && (
+        <Button
+          look="secondary"
+          label={t('bills.decline.label')}
+          onPress={() => setAnswer('decline')}
+        />
+      )}
+      {bill.sulfaId !== undefined && <RoundActions bill={bill} sulfaId={bill.sulfaId} />}
+      {isOpen(bill) && applyChange(bill, userId, { kind: 'close' }).ok && (
         <Button
           look="secondary"
           label={t(`bills.${kind}.close.label`)}
@@ -124,7 +127,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactNode {
   );
 
   return (
-    <SubPage title={t(`bills.${kind}.name`)}>
+    <SubPage title={nameOfBill(bill, locale)}>
       <CardList
         data={bill.shares}
         keyExtractor={(share) => share.userId}

@@ -10,68 +10,24 @@ import {
   type Share,
   type Split,
 } from '@domain/wallet/bill';
-import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { PagesFooter } from '@/components/PagesFooter';
-import { PersonRowById } from '@/components/people/PersonRowById';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { Scroller } from '@/components/ui/Scroller';
-import { SettingRow } from '@/components/ui/SettingRow';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { AmountForm } from '@/components/wallet/AmountForm';
 import { useMe } from '@/hooks/account/useMe';
-import { useMatchingIds, useMemberIds } from '@/hooks/groups/useMemberIds';
-import { useSendBill } from '@/hooks/wallet/useSendBill';
+import { useMemberIds } from '@/hooks/groups/useMemberIds';
+import { useAskInChat } from '@/hooks/wallet/useAskInChat';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-
-interface PayersProps {
-  memberIds: string[];
-  chosenIds: string[];
-  onChoose(userIds: string[]): void;
-}
-
-function PayersRow({ memberIds, chosenIds, onChoose }: PayersProps): ReactNode {
-  const { t } = useLocale();
-  const [query, setQuery] = useState<string | null>(null);
-  const matchingIds = useMatchingIds(memberIds, query ?? '');
-
-  function choose(userIds: string[]): void {
-    onChoose(userIds);
-    setQuery(null);
-  }
-
-  return (
-    <>
-      <SettingRow
-        icon="people-outline"
-        label={t('bills.whoPays')}
-        detail={t('bills.chosenCount', { done: chosenIds.length, all: memberIds.length })}
-        onPress={() => setQuery('')}
-      />
-      {query !== null && (
-        <ChoiceSheet
-          title={t('bills.whoPays')}
-          search={{ label: t('bills.searchMembers'), value: query, onChangeText: setQuery }}
-          ids={matchingIds}
-          chosenAtFirst={chosenIds}
-          limit={{ max: MAX_BILL_SHARES, help: t('refusals.bill-too-many') }}
-          renderRow={(userId, row) => <PersonRowById userId={userId} {...row} />}
-          whenEmpty={<Notice icon="search-outline" text={t('people.nobodyFound')} />}
-          confirm={{ label: t('common.done'), run: choose }}
-          onClose={() => setQuery(null)}
-        />
-      )}
-    </>
-  );
-}
+import { PayersRow } from './PayersRow';
 
 // A large group takes seconds to read on a slow link, so the amount can be typed meanwhile.
 function CollectForm({ chatId, onSent }: { chatId: string; onSent(): void }): ReactNode {
   const { t, format } = useLocale();
-  const sending = useSendBill(onSent);
+  const sending = useAskInChat('wallet.sendBill', onSent);
   const roster = useMemberIds(chatId);
   const memberIds = roster.items ?? [];
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
@@ -93,7 +49,13 @@ function CollectForm({ chatId, onSent }: { chatId: string; onSent(): void }): Re
   return (
     <>
       {roster.items && (
-        <PayersRow memberIds={memberIds} chosenIds={userIds} onChoose={setChosenIds} />
+        <PayersRow
+          label={t('bills.whoPays')}
+          limit={{ max: MAX_BILL_SHARES, help: t('refusals.bill-too-many') }}
+          memberIds={memberIds}
+          chosenIds={userIds}
+          onChoose={setChosenIds}
+        />
       )}
       {!roster.items && (roster.refusal ? <PagesFooter {...roster} /> : <SkeletonRows count={1} />)}
       <Card>

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import type { MoneyCard } from '@domain/wallet/cards';
 import type { MessageRow } from '@/services/chats/messageRows';
+import { SulfaCard } from '../sulfa/SulfaCard';
 import { BillCard } from './BillCard';
 import { EidiyaCard } from './EidiyaCard';
 import { PaymentCard } from './PaymentCard';
@@ -13,6 +14,8 @@ export function MoneyContent({ card, row }: { card: MoneyCard; row: MessageRow }
     case 'bill':
       // Keyed, or a recycled row would show another bill's button as busy.
       return <BillCard key={row.id} bill={card.bill} />;
+    case 'sulfa':
+      return <SulfaCard sulfa={card.sulfa} />;
     case 'eidiya':
       return <EidiyaCard eidiya={card} row={row} />;
   }

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Scroller } from '@/components/ui/Scroller';
 import { AmountForm } from '@/components/wallet/AmountForm';
 import { usePeerId } from '@/hooks/chats/useDirectChat';
-import { useSendBill } from '@/hooks/wallet/useSendBill';
+import { useAskInChat } from '@/hooks/wallet/useAskInChat';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 
@@ -14,7 +14,9 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>): Re
   const { chatId } = route.params;
   const { t } = useLocale();
   const peerId = usePeerId(chatId);
-  const sending = useSendBill(() => navigation.popTo('Conversation', { chatId }));
+  const sending = useAskInChat('wallet.sendBill', () =>
+    navigation.popTo('Conversation', { chatId }),
+  );
   return (
     <SubPage title={t('bills.request.title')}>
       <Scroller layout="rows">

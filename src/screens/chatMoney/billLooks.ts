@@ -9,6 +9,7 @@ import {
   type ShareState,
 } from '@domain/wallet/bill';
 import type { Tone } from '@/config/palette';
+import { nameOfBill } from '@/i18n/describeContent';
 import type { Locale } from '@/i18n/locale';
 import type { IconName } from '@/types/icon';
 
@@ -31,6 +32,7 @@ export function standingOf(bill: Bill, { t }: Locale): { icon: IconName; text: s
       : { icon: SHARE_LOOKS[state].icon, text: t(`bills.states.${state}`) };
   }
   const counts = { done: shares.filter(isCovered).length, all: shares.length };
+  if (counts.all === 0) return { icon: 'ban', text: t('sulfa.states.stopped') };
   if (counts.done === counts.all) return { icon: 'checkmark-circle', text: t('bills.allPaid') };
   return isOpen(bill)
     ? { icon: 'hourglass-outline', text: t('bills.paidCount', counts) }
@@ -41,12 +43,13 @@ export function standingOf(bill: Bill, { t }: Locale): { icon: IconName; text: s
 export function headlineOf(
   bill: Bill,
   userId: string,
-  { t }: Locale,
+  locale: Locale,
 ): { title: string; amountIqd: number } {
   const kind = kindOfBill(bill);
   const asked = askedShares(bill);
   const own = kind === 'collection' && asked.find((share) => share.userId === userId);
-  return own
-    ? { title: t('bills.yourShare'), amountIqd: own.amountIqd }
-    : { title: t(`bills.${kind}.name`), amountIqd: sumOfShares(asked) };
+  return {
+    title: own && !bill.sulfaId ? locale.t('bills.yourShare') : nameOfBill(bill, locale),
+    amountIqd: own ? own.amountIqd : sumOfShares(asked),
+  };
 }

@@ -32,10 +32,11 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
   });
 
   const type = typeOfChat(chatId);
-  const leaveFor = (screen: 'PlacePicker' | 'Request' | 'Collect' | 'NewEidiya') => (): void => {
-    onClose();
-    navigation.navigate(screen, { chatId });
-  };
+  const leaveFor =
+    (screen: 'PlacePicker' | 'Request' | 'Collect' | 'NewEidiya' | 'NewSulfa') => (): void => {
+      onClose();
+      navigation.navigate(screen, { chatId });
+    };
 
   function pay(): void {
     onClose();
@@ -67,6 +68,9 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
             label={t('bills.collection.tile')}
             onPress={leaveFor('Collect')}
           />
+        )}
+        {type === 'group' && (
+          <AttachTile icon="sync" label={t('sulfa.name')} onPress={leaveFor('NewSulfa')} />
         )}
         {type !== 'channel' && (
           <AttachTile icon="moon" label={t('eidiya.name')} onPress={leaveFor('NewEidiya')} />

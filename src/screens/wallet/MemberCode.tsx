@@ -9,14 +9,14 @@ import { INK } from '@/config/palette';
 import { useMe } from '@/hooks/account/useMe';
 import { useLocale } from '@/i18n/locale';
 
-export function MemberCode({ size }: { size: number }): ReactNode {
+export function MemberCode({ size, amountIqd }: { size: number; amountIqd?: number }): ReactNode {
   const { t, format } = useLocale();
   const { account } = useMe();
   if (!account) return null;
   return (
     <View style={styles.code}>
       <View role="img" aria-label={t('wallet.myCode')} style={styles.quietZone}>
-        <QRCode value={qrTextOf(account.memberCode)} size={size} />
+        <QRCode value={qrTextOf(account.memberCode, amountIqd)} size={size} />
       </View>
       <Text
         testID="member-code"

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Detail } from '@/components/wallet/Detail';
 import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useCounterparty } from '@/hooks/wallet/useCounterparty';
 import { useAction } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useDevice';
 import { noteAndReference, receiptDetails, receiptText } from '@/i18n/describeReceipt';
@@ -28,7 +28,7 @@ export function ReceiptCard({ entry, isBrief }: Props): ReactNode {
   const { t, format } = locale;
   const { shareText } = useDevice();
   const { profile: owner } = useMe();
-  const counterparty = usePerson(entry.counterpartyId);
+  const counterparty = useCounterparty(entry);
   const sharing = useAction(() =>
     shareText(receiptText(entry, { counterparty, owner }, locale)).then(succeed),
   );

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { Portrait } from '@/components/people/Portrait';
 import { SubPage } from '@/components/SubPage';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { Scroller } from '@/components/ui/Scroller';
@@ -10,7 +11,7 @@ import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { useMe } from '@/hooks/account/useMe';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
-import { MemberCode } from './MemberCode';
+import { CodeWithAmount } from '../till/CodeWithAmount';
 
 const SIDES = ['scan', 'myCode'] as const;
 
@@ -33,13 +34,20 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
           <>
             <PaymentObstacles />
             <MemberFinder
-              onFound={({ person }) => navigation.replace('SendMoney', { payeeId: person.id })}
+              onFound={({ person, amountIqd }) =>
+                navigation.replace('SendMoney', { payeeId: person.id, isScanned: true, amountIqd })
+              }
             />
           </>
         ) : (
           <Card>
             {profile && <Portrait person={{ id: userId, ...profile }} size={64} />}
-            <MemberCode size={190} />
+            <CodeWithAmount size={190} />
+            <Button
+              look="secondary"
+              label={t('till.open')}
+              onPress={() => navigation.navigate('Till')}
+            />
           </Card>
         )}
       </Scroller>

@@ -19,7 +19,7 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 
 export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>): ReactNode {
-  const { payeeId, isFromChat = false } = route.params;
+  const { payeeId, isFromChat = false, isScanned = false } = route.params;
   const { t } = useLocale();
   const payee = usePerson(payeeId);
   const { transfer } = useWalletActions();
@@ -37,10 +37,13 @@ export function SendMoneyScreen({ navigation, route }: ScreenProps<'SendMoney'>)
         <Card>
           <AmountForm
             hasNote
-            autoFocus
+            autoFocus={!route.params.amountIqd}
+            initialIqd={route.params.amountIqd}
             hint={useSpendableHint()}
             precheck={(amountIqd) => precheck({ kind: 'transfer', payeeId, amountIqd, note: '' })}
-            onSubmit={(typed) => setToConfirm({ payeeId, opensChat: isFromChat, ...typed })}
+            onSubmit={(typed) =>
+              setToConfirm({ payeeId, opensChat: isFromChat, isScanned, ...typed })
+            }
           />
         </Card>
       </Scroller>

@@ -1,8 +1,8 @@
 // The Wallet tab: the balance, its actions, what is pending, and the transactions by day.
-import { isSameDay } from 'date-fns/isSameDay';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ENTRY_FILTERS, type LedgerEntry } from '@domain/wallet/ledger';
+import { ENTRY_FILTERS } from '@domain/wallet/ledger';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
 import { ActivityButton } from '@/components/ActivityButton';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
@@ -11,12 +11,14 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MoreRows } from '@/components/ui/MoreRows';
 import { PillChoice } from '@/components/ui/PillChoice';
+import { SettingRow } from '@/components/ui/SettingRow';
 import { WaitingRows } from '@/components/WaitingRows';
 import { EntryRow } from '@/components/wallet/EntryRow';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useStatement } from '@/hooks/wallet/useStatement';
+import { dayLabelOf } from '@/i18n/describeStatement';
 import { useLocale } from '@/i18n/locale';
 import { ChatMoneyRows } from '../chatMoney/ChatMoneyRows';
 import { BalanceCard } from './BalanceCard';
@@ -34,6 +36,7 @@ function Overview({
   filter: Filter;
   onFilter(filter: Filter): void;
 }): ReactNode {
+  const navigation = useNavigation();
   const { t } = useLocale();
   const { pending } = useWithdrawals();
   return (
@@ -48,6 +51,11 @@ function Overview({
         <HoldRow key={hold.id} hold={hold} />
       ))}
       <ChatMoneyRows />
+      <SettingRow
+        icon="book-outline"
+        label={t('till.tools')}
+        onPress={() => navigation.navigate('MoneyTools')}
+      />
       <PillChoice
         label={t('wallet.filter')}
         options={FILTERS}
@@ -60,18 +68,12 @@ function Overview({
 }
 
 export function WalletScreen(): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
   const [filter, setFilter] = useState<Filter>('all');
   const { statement, loadOlder } = useStatement(filter);
   const entries = statement?.entries ?? [];
-
-  function dayLabelOf({ createdAt }: LedgerEntry, position: number): string | undefined {
-    const above = entries[position - 1];
-    return above && isSameDay(above.createdAt, createdAt)
-      ? undefined
-      : format.day(createdAt, today);
-  }
 
   const noEntries = (
     <EmptyState
@@ -87,7 +89,7 @@ export function WalletScreen(): ReactNode {
         data={entries}
         keyExtractor={({ refId }) => refId}
         renderItem={({ item, index }) => (
-          <EntryRow entry={item} dayLabel={dayLabelOf(item, index)} />
+          <EntryRow entry={item} dayLabel={dayLabelOf(item, entries[index - 1], today, locale)} />
         )}
         onEndReached={loadOlder}
         ListHeaderComponent={<Overview filter={filter} onFilter={setFilter} />}

@@ -26,6 +26,9 @@ export interface Source<Item> {
   idOf(item: Item): string;
   olderPageSize?: number;
   runsOffScreen?: boolean;
+  /** For what the member can lose the right to read. */
+  mayBeDenied?: boolean;
+  isEvictable?: true;
 }
 
 export function createLiveList<
@@ -36,7 +39,7 @@ export function createLiveList<
   context: MemberContext,
   store: StoreApi<State>,
   field: Field,
-  { query, schema, idOf, olderPageSize = PAGE_SIZE, runsOffScreen }: Source<Item>,
+  { query, schema, idOf, olderPageSize = PAGE_SIZE, isEvictable, ...watching }: Source<Item>,
 ): LiveList {
   const { cache, database, scope } = context;
   const cached = (): Listing<Item> | undefined => store.getState()[field];
@@ -88,14 +91,14 @@ export function createLiveList<
     watch: () =>
       watchOnceOnline(context, () =>
         database.watchQuery(pageAfter(), {
-          runsOffScreen,
+          ...watching,
           onValue({ docs }) {
             const newest = {
               entries: database.decode(docs, schema),
               hasOlder: docs.length === PAGE_SIZE,
             };
             set(withOlder(newest));
-            cache.write(field, () => newest);
+            cache.write(field, () => newest, isEvictable && { isEvictable });
           },
         }),
       ),

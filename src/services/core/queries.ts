@@ -25,7 +25,7 @@ const MADE_STALE: [changes: ActionName[], reads: ActionName[]][] = [
     ['people.count', 'people.listFollows'],
   ],
   [['publishReel'], ['reels.list']],
-  [['wallet.payBill', 'wallet.transfer'], ['wallet.checkPayee']],
+  [['wallet.payBill', 'wallet.payDebt', 'wallet.transfer'], ['wallet.checkPayee']],
   [['moderation.appeal'], ['moderation.listSanctions']],
   [['moderation.lift'], ['moderation.getRecord', 'moderation.listSuspended']],
 ];

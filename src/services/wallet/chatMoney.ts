@@ -1,13 +1,15 @@
-// Money in a conversation: returns, bills and Eidiyas. Their cards arrive as messages do.
+// Money in a conversation: returns, bills, sulfas and Eidiyas. Their cards arrive as messages do.
 import { query, where } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { ActionInput, ActionName } from '@domain/api';
 import { collections, paths } from '@domain/paths';
 import { succeed, type Result } from '@domain/result';
+import { storedSulfaSchema, type StoredSulfa } from '@domain/sulfa/sulfa';
 import { billSchema, storedBillSchema, type Bill, type StoredBill } from '@domain/wallet/bill';
 import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
+import { createLiveLists, type LiveLists } from '../core/liveLists';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
 import type { Payments } from './payments';
@@ -20,6 +22,10 @@ export interface ChatMoney {
   bills: LiveList;
   /** Those that wait for the member, however many have come since. */
   dueBills: LiveList;
+  sulfas: LiveList;
+  /** The rounds and repayments of each sulfa, by its id. */
+  sulfaBills: LiveLists<StoredBill>;
+  watchSulfa: Watch<StoredSulfa>;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
@@ -60,6 +66,20 @@ export function createChatMoney(
   return {
     bills: createLiveList(context, store, 'bills', billsNamingMe('partyIds')),
     dueBills: createLiveList(context, store, 'dueBills', billsNamingMe('dueIds')),
+    sulfas: createLiveList(context, store, 'sulfas', {
+      query: () =>
+        query(
+          database.collection(collections.sulfas),
+          where('memberIds', 'array-contains', userId),
+        ),
+      schema: storedSulfaSchema,
+      idOf: ({ id }) => id,
+    }),
+    sulfaBills: createLiveLists(context, 'sulfaBills', (sulfaId) => {
+      const mine = billsNamingMe('partyIds');
+      return { ...mine, query: () => query(mine.query(), where('sulfaId', '==', sulfaId)) };
+    }),
+    watchSulfa: watching(paths.sulfa, storedSulfaSchema),
     watchBill: watching(paths.bill, billSchema),
     watchEntry: watching(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),

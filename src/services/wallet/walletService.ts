@@ -12,7 +12,7 @@ import { createWalletStore, type WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
 import { mirrorValue } from '../storage/mirror';
-import { createChatMoney, type ChatMoney } from './chatMoney';
+import { createChatMoney, type ChatMoney, type Unsigned } from './chatMoney';
 import { createGifts, type Gifts } from './gifts';
 import { ledgerSource } from './ledgerSource';
 import { createPayments, type Payments } from './payments';
@@ -27,6 +27,7 @@ export interface WalletService extends AreaService {
   statement: LiveList;
   filtered: Record<EntryFilter, LiveList>;
   transfer(details: TransferDetails, pin: string): Promise<Result>;
+  payDebt(details: Unsigned<'wallet.payDebt'>, pin: string): Promise<Result>;
   withdraw(amountIqd: number, pin: string): Promise<Result>;
 }
 
@@ -77,6 +78,7 @@ export function createWalletService(context: MemberContext): WalletService {
           gifts,
           chatMoney.bills,
           chatMoney.dueBills,
+          chatMoney.sulfas,
           withdrawalHolds,
           eidiyaHolds,
           statement,
@@ -93,6 +95,11 @@ export function createWalletService(context: MemberContext): WalletService {
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
         (idempotencyKey) => request('wallet.transfer', { ...details, pin, idempotencyKey }),
+      ),
+    payDebt: (details, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
+        (idempotencyKey) => request('wallet.payDebt', { ...details, pin, idempotencyKey }),
       ),
     withdraw: (amountIqd, pin) =>
       payments.pay({ kind: 'withdrawal', counterpartyId: null, amountIqd }, (idempotencyKey) =>

@@ -23,11 +23,12 @@ import * as chats from './chats';
 import * as media from './media';
 import * as moderation from './moderation';
 import * as money from './money';
+import * as neighbourhood from './neighbourhood';
 import * as platform from './platform';
 import * as reels from './reels';
 import * as social from './social';
 
-const AREAS = [account, chats, media, moderation, money, platform, reels, social];
+const AREAS = [account, chats, media, moderation, money, neighbourhood, platform, reels, social];
 
 export const ACTIONS = Object.assign({}, ...AREAS.map((area) => area.actions));
 export const DOCUMENTS = Object.assign({}, ...AREAS.map((area) => area.documents));

@@ -7,6 +7,7 @@ import { chats } from './areas/chats';
 import { groups } from './areas/groups';
 import { media } from './areas/media';
 import { moderation } from './areas/moderation';
+import { neighbourhood } from './areas/neighbourhood';
 import { people } from './areas/people';
 import { posts } from './areas/posts';
 import { reels } from './areas/reels';
@@ -27,4 +28,5 @@ export const SCREEN_CATALOG = {
   account,
   agents,
   moderation,
+  neighbourhood,
 };

@@ -11,6 +11,7 @@ import { follow, setPrivate } from '../privacy';
 import { WORDS } from './cast';
 import { seedChats } from './seeds/chats';
 import { seedMoney } from './seeds/money';
+import { seedNeighbourhood } from './seeds/neighbourhood';
 import { each, seedPeople } from './seeds/people';
 import { seedPosts, seedReels, seedStatuses } from './seeds/pieces';
 
@@ -80,7 +81,12 @@ export async function seedFixtures({ scale = 1 } = {}) {
   // Apart, because the emulator runs each listener of a project again at every commit to it.
   const project = newProject();
   const fixtures = await seedPeople(project, scale);
-  for (const parts of [[seedPosts, seedReels, seedStatuses], [seedChats], [seedMoney, seedCases]]) {
+  for (const parts of [
+    [seedPosts, seedReels, seedStatuses],
+    [seedChats],
+    [seedNeighbourhood],
+    [seedMoney, seedCases],
+  ]) {
     Object.assign(fixtures, ...(await each(parts, (part) => part(fixtures, scale))));
   }
   await moveIn(project);

@@ -9,6 +9,7 @@ import type { Reportable } from '../reportable';
 import { readOne } from '../../platform/documents';
 import { readMembership } from '../../chats/membership';
 import { replaceWithTombstone, removeAttachments } from '../../chats/tombstones';
+import { takeDownSulfa } from '../../sulfa/endSulfa';
 
 export const reportableMessage: Reportable<'message'> = {
   async examine({ db, now }, { userId }, { conversationId, id }) {
@@ -25,6 +26,7 @@ export const reportableMessage: Reportable<'message'> = {
     const path = paths.message(conversationId, id);
     const message = await readOne(server.db, path, messageSchema);
     if (message) await takeDownMoney(server, message);
+    if (message?.content.kind === 'sulfa') await takeDownSulfa(server, id);
     if (message && isSaid(message.content))
       await replaceWithTombstone(server, server.db.doc(path), 'deleted');
     await removeAttachments(server, server.db.doc(path));

@@ -2,22 +2,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { foldTyped } from '@domain/text';
-import { ErrorLine } from '@/components/ui/ErrorLine';
-import { Input } from '@/components/ui/Input';
-import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
+import { ErrorLine } from './ui/ErrorLine';
+import { Input } from './ui/Input';
+import { Text } from './ui/Text';
 
 const PARTS = ['day', 'month', 'year'] as const;
 const PART_LENGTH = { day: 2, month: 2, year: 4 };
 
 interface Props {
+  label: string;
+  hint?: string;
   value: string;
   onChange(value: string): void;
   error: string | undefined;
 }
 
-export function BirthDateField({ value, onChange, error }: Props): ReactNode {
+export function DateField({ label, hint, value, onChange, error }: Props): ReactNode {
   const { t } = useLocale();
   const [year = '', month = '', day = ''] = value.split('-');
   const parts = { day, month, year };
@@ -29,8 +31,8 @@ export function BirthDateField({ value, onChange, error }: Props): ReactNode {
   }
 
   return (
-    <View role="group" aria-label={t('account.birthDate')} style={styles.field}>
-      <Text variant="label">{t('account.birthDate')}</Text>
+    <View role="group" aria-label={label} style={styles.field}>
+      <Text variant="label">{label}</Text>
       <View style={styles.parts}>
         {PARTS.map((part) => (
           <Input
@@ -47,9 +49,11 @@ export function BirthDateField({ value, onChange, error }: Props): ReactNode {
         ))}
       </View>
       <ErrorLine>{error}</ErrorLine>
-      <Text variant="subtitle" tone="secondary">
-        {t('account.birthDateHelp')}
-      </Text>
+      {hint !== undefined && (
+        <Text variant="subtitle" tone="secondary">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,0 +1,25 @@
+// Monthly bills, in English.
+export const monthlyBills = {
+  name: 'Monthly bills',
+  help: 'Bill a generator’s subscribers at once',
+  addSubscriber: 'Add a subscriber',
+  quantity: 'Monthly quantity (optional)',
+  quantityHelp: 'Such as amperes. With one, they get monthly bills.',
+  emptyTitle: 'No subscribers yet',
+  emptyHelp: 'Give a customer a monthly quantity, such as amperes.',
+  bill: 'Bill subscribers ({{number, grouped}})',
+  unitPrice: 'Price of one unit',
+  unitPriceHelp: 'Such as one ampere, for this month.',
+  preview: 'Check the bills',
+  previewHelp: 'Bills for {{month}}: {{number, grouped}}. Each subscriber sees only their own.',
+  send: 'Send the bills',
+  unbilled: 'Quantity {{quantity}}, not billed yet',
+  unpaid: 'Unpaid: {{amount}}',
+  paid: 'Paid: {{amount}}',
+  refusals: {
+    'month-billed': 'Everyone has already been billed for this month.',
+    'month-out-of-range': 'You can bill last month, this month or the next.',
+    'preview-changed': 'Your subscribers have changed. Nobody was billed: check the bills again.',
+    'quantity-invalid': 'Enter a number below 10,000, like 5 or 2.5.',
+  },
+};

@@ -1,0 +1,26 @@
+// The till and its poster, in English.
+export const till = {
+  tools: 'Till, debts and sulfa',
+  name: 'Till',
+  help: 'See and hear each payment as it comes',
+  open: 'Open the till',
+  today: 'Received today',
+  from: 'From {{name}}',
+  next: 'Next payment ({{number, grouped}})',
+  offlineHelp: 'New payments do not show until you are back online.',
+  emptyTitle: 'No payments today',
+  emptyHelp: 'Leave this open. Each payment fills the screen.',
+  addAmount: 'Add an amount',
+  removeAmount: 'Remove the amount',
+  amountHelp: 'Whoever scans your code finds it filled in.',
+  poster: 'Poster',
+  shopName: 'Shop name',
+  save: 'Save as a picture',
+  print: 'Print',
+  payHere: 'Pay with Istikan',
+  paysTo: 'Before you pay, check the name: {{name}}',
+  fromPhoto: 'Scan a photo',
+  refusals: {
+    'no-code-in-photo': 'No Istikan code was found in that photo. Try a sharper one.',
+  },
+};
