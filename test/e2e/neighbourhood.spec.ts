@@ -25,7 +25,7 @@ import { answer, passDays } from '../support/sulfa';
 
 // They lie over the top bar for four seconds each, and there are many here.
 const TAPS_PASS_TOASTS =
-  ':has(> [role=status]), [role=status], [role=status] * { pointer-events: none !important }';
+  ':has(> * > [role=status]), :has(> * > [role=status]) * { pointer-events: none !important }';
 
 async function sellAtTheTill({ ali, sara, t, format }) {
   await press(ali, 'till.name', 'till.addAmount');
