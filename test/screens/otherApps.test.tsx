@@ -1,14 +1,17 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
+import { printAsync, printToFileAsync } from 'expo-print';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
+  shareAsync,
 } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { AppServicesContext } from '@/context/services';
 import { useInviteLink } from '@/hooks/groups/useInviteLinks';
+import { phoneDocuments } from '@/native/documents';
 import { expectText, press, renderApp, setAppState } from '../support/renderApp';
 
 const SHARED_FILE = Platform.OS === 'android' ? 'content://files/1' : 'file:///group/bill.pdf';
@@ -61,6 +64,27 @@ test('a photo taken while the app was closed behind the camera is offered again'
   getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [photo] });
   await renderApp({ opensOn: 'Send to a chat' });
   await expectText('Files to send: 1');
+});
+
+test('a statement goes to the share sheet under its own name, and replaces the one before', async () => {
+  const lastShared = () => new File(shareAsync.mock.lastCall[0]);
+  const printed = new File(Paths.cache, 'printed.pdf');
+  printed.write('%PDF');
+  printToFileAsync.mockResolvedValueOnce({ uri: printed.uri });
+  await phoneDocuments.shareAsPdf('<p>كشف', 'March.pdf');
+  const pdf = lastShared();
+  expect([pdf.name, await pdf.text(), printed.exists]).toEqual(['March.pdf', '%PDF', false]);
+
+  await phoneDocuments.shareAsFile('كشف', 'March.csv');
+  expect([lastShared().name, await lastShared().text(), pdf.exists]).toEqual(['March.csv', 'كشف', false]);
+});
+
+test('a poster is printed from its bytes, and closing the dialog is no error', async () => {
+  const poster = new File(Paths.cache, 'poster.png');
+  poster.write('PNG');
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await phoneDocuments.printPicture(poster.uri);
+  expect(printAsync.mock.lastCall[0].html).toContain('src="data:image/png;base64,UE5H"');
 });
 
 test('with the operator’s site, an invite is an https link that opens its preview', async () => {
