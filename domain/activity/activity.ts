@@ -6,7 +6,13 @@ import { reportReasonSchema } from '../moderation/reason';
 import { storedInstant } from '../time';
 import { ledgerEntrySchema } from '../wallet/ledger';
 
-const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
+const happeningSchema = z.object({
+  id: z.string(),
+  actorId: z.string(),
+  /** As on the ledger entry that it is about. */
+  isNameOnly: z.literal(true).optional(),
+  createdAt: storedInstant,
+});
 
 const postActivityKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
 export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
@@ -90,6 +96,10 @@ export const anyActivitySchema: z.ZodType<Activity> = z.union([
 /** Fixed, so that unfollowing can take it back. */
 export function followActivityIdOf(followerId: string): string {
   return `follow_${followerId}`;
+}
+
+export function isNameOnly(activity: Activity): boolean {
+  return (activity.kind === 'money' ? activity.entry : activity).isNameOnly === true;
 }
 
 export function isAboutMoney(activity: Activity): boolean {

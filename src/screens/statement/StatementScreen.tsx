@@ -31,6 +31,7 @@ import { useDatedStatement, useShareStatement } from '@/hooks/wallet/useDatedSta
 import { dayLabelOf, describeDates, wordsOfRow } from '@/i18n/describeStatement';
 import { useLocale } from '@/i18n/locale';
 import type { Routes, ScreenProps } from '@/types/routes';
+import { DatesSheet } from './DatesSheet';
 
 const CHOICES = [...USUAL_DATES, 'other'] as const;
 
