@@ -52,7 +52,8 @@ export const sendBill: Handler<'wallet.sendBill'> = {
       // If the form was changed after a lost reply, nobody may be asked twice.
       const formKey = pepperedDigest(pepper, `form:${organiserId}:${input.idempotencyKey}`);
       const replaced = await db.collection(collections.bills).where('formKey', '==', formKey).get();
-      for (const { id: replacedId } of replaced.docs)
+      // A repeat of this request may have committed since `earlier` was read.
+      for (const { id: replacedId } of replaced.docs.filter((other) => other.id !== id))
         await rewriteBill(db, writes, replacedId, (old) => succeed({ ...old, isClosed: true }));
 
       const bill = { id, chatId, organiserId, note, shares: shares.value, isClosed: false };
