@@ -17,6 +17,11 @@ export function baghdadDate(at: Instant): string {
   return new Date(at + BAGHDAD_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** As `YYYY-MM-DD HH:mm:ss`. */
+export function baghdadDateAndTime(at: Instant): string {
+  return new Date(at + BAGHDAD_OFFSET_MS).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 export function startOfBaghdadDay(at: Instant): Instant {
   return Date.parse(baghdadDate(at)) - BAGHDAD_OFFSET_MS;
 }
