@@ -95,6 +95,10 @@ service cloud.firestore {
       return timeIn(resource == null ? {} : resource.data, field);
     }
 
+    match /system/moneyPause {
+      allow get: if request.auth != null;
+    }
+
     match /system/minimumBuild {
       allow get: if request.auth != null;
     }

@@ -36,8 +36,9 @@ export function act<Name extends ActionName>(
   >;
 }
 
+/** A new operator each time, so that no two share a day's ceiling. */
 export function adminContextOf(server: Server): AdminContext {
-  return { ...server, staffName: 'samples' };
+  return { ...server, staffName: `sample-${randomUUID().slice(0, 8)}` };
 }
 
 /** Safe to repeat. Resolves to the member's id. */

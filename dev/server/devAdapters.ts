@@ -1,5 +1,6 @@
 // Development's settings: the real SMTP and S3 adapters on stand-ins, and SMS that only reaches the
 // dev server.
+import { DEFAULT_TIERS } from '@domain/wallet/tiers';
 import { createIceIssuer, iceSettingsSchema } from '@functions/platform/iceServers';
 import { createS3Bucket } from '@functions/platform/s3Bucket';
 import type { Adapters, SmsSender } from '@functions/platform/server';
@@ -31,6 +32,7 @@ export function devAdapters(ports: Ports): Adapters {
   const calls = process.env.ISTIKAN_TEST_CALLS;
   return {
     pepper: 'a pepper for development, known to all',
+    tiers: DEFAULT_TIERS,
     bucket: createS3Bucket({ ...DEV_BUCKET.credentials, bucketUrl }),
     issueIceServers: createIceIssuer(calls ? iceSettingsSchema.parse(JSON.parse(calls)) : {}),
     mail: createSmtpMailSender({ host: '127.0.0.1', port: ports.mail, from: 'codes@istikan.test' }),

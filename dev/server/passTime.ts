@@ -4,7 +4,7 @@ import { isPlainObject, mapValues } from 'es-toolkit';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { DAY_MS, SECOND_MS } from '@domain/time';
 import { runJobs } from '@functions/jobs';
-import { reconcileDaily } from '@functions/ledger/reconcile';
+import { reconcileDaily } from '@functions/ledger/reconcileDaily';
 import { commitOptimistically, unchangedSince } from '@functions/platform/commit';
 import type { Server } from '@functions/platform/server';
 import { deleteExpired } from '@functions/platform/sweep';

@@ -46,6 +46,10 @@ export const accountSchema = z.object({
   lastUsedAt: storedInstant.nullable().default(null),
   language: languageSchema.default('ar'),
   suspension: suspensionSchema.nullable(),
+  /** Set by the operator. Nobody can sign in. */
+  isDisabled: z.boolean().optional(),
+  /** When an agent saw the member's identity card. */
+  identityCheckedAt: storedInstant.nullish(),
   deletionRequestedAt: storedInstant.nullable(),
   /** Set with the request. It leads the operator to the wallet after the purge. */
   claimReference: z.string().nullable().default(null),

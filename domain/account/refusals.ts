@@ -1,6 +1,7 @@
 // Why a sign-in, a profile or a PIN is refused.
 export const ACCOUNT_REFUSALS = [
   'account-deleted',
+  'account-disabled',
   'address-already-set',
   'address-last',
   'address-taken',

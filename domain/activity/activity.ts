@@ -11,6 +11,8 @@ const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdA
 const postActivityKindSchema = z.enum(['coAuthorAccepted', 'coAuthorInvite', 'tag']);
 export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
 
+const limitActivityKindSchema = z.enum(['limitReached', 'limitsRaised']);
+
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
     kind: z.literal('money'),
@@ -19,7 +21,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     piece: pieceSchema.optional(),
   }),
   happeningSchema.extend({
-    kind: z.enum(['returnAsked', 'returnDeclined']),
+    kind: z.enum(['returnAsked', 'returnDeclined', 'reversalAsked', 'reversalDeclined']),
     refId: z.string(),
     amountIqd: z.int(),
   }),
@@ -27,6 +29,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
     amountIqd: z.int(),
   }),
+  happeningSchema.extend({ kind: limitActivityKindSchema }),
   happeningSchema.extend({
     kind: z.enum(['follow', 'followAccepted', 'followRequest', 'unsupported']),
   }),
@@ -54,5 +57,6 @@ export function followActivityIdOf(followerId: string): string {
 }
 
 export function isAboutMoney(activity: Activity): boolean {
-  return activity.kind === 'money' || 'amountIqd' in activity;
+  const isAboutLimits = limitActivityKindSchema.safeParse(activity.kind).success;
+  return activity.kind === 'money' || 'amountIqd' in activity || isAboutLimits;
 }

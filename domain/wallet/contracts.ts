@@ -13,6 +13,7 @@ import { ledgerEntrySchema } from './ledger';
 import { memberCodeSchema } from './memberCode';
 import { parseNote } from './note';
 import { outcomeSchema } from './operation';
+import { tiersSchema } from './tiers';
 
 /** What every action that moves money carries. */
 export const authorisationSchema = z.strictObject({
@@ -40,6 +41,12 @@ export const walletContracts = {
   },
   'wallet.askForReturn': { input: z.strictObject({ refId: idSchema }), output: z.null() },
   'wallet.declineReturn': { input: z.strictObject({ refId: idSchema }), output: z.null() },
+  'wallet.approveReversal': {
+    input: authorisationSchema.extend({ refId: idSchema, payeeId: idSchema }),
+    output: ledgerEntrySchema,
+  },
+  'wallet.declineReversal': { input: z.strictObject({ refId: idSchema }), output: z.null() },
+  'wallet.getTiers': { input: z.strictObject({}), output: tiersSchema },
   'wallet.checkPayee': {
     input: z.strictObject({ payeeId: idSchema }),
     output: z.object({ isFirstPayment: z.boolean(), isNewMember: z.boolean() }),

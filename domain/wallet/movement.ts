@@ -3,9 +3,10 @@ import type { Bill } from './bill';
 import type { GiftTarget } from './gift';
 import type { EidiyaHold, Hold, PlannedHold, Withdrawal } from './hold';
 import type { LedgerEntry, LedgerAccount } from './ledger';
-import type { Wallet } from './wallet';
+import type { TierLimits } from './tiers';
+import type { DailyCash, Wallet } from './wallet';
 
-/** `actorId` makes the movement: its key is theirs, and the plan reads their wallet and float. */
+/** `actorId` makes the movement and owns its key. `payeeId` or `memberId` is the other party. */
 export type Movement = { actorId: string } & (
   | { kind: 'transfer'; amountIqd: number; payeeId: string; note: string }
   | { kind: 'gift'; amountIqd: number; payeeId: string; giftId: string; target: GiftTarget }
@@ -19,13 +20,35 @@ export type Movement = { actorId: string } & (
   | { kind: 'holdExpiry'; holdId: string }
   | { kind: 'topUp'; amountIqd: number; memberId: string }
   | { kind: 'cashOut'; amountIqd: number; memberId: string; holdId: string }
+  | { kind: 'topUpReversal'; refId: string; payeeId: string }
   | { kind: 'floatFunding'; amountIqd: number }
   | { kind: 'floatRedemption'; amountIqd: number }
   | { kind: 'balancePayout' }
+  | {
+      kind: 'reversal';
+      refId: string;
+      amountIqd: number;
+      /** Which of the actor's ledger accounts has the entry. */
+      side: LedgerAccount['kind'];
+      /** Null when the entry's other side was the operator. */
+      payeeId: string | null;
+    }
 );
 
 export type MovementKind = Movement['kind'];
 export type MovementOf<Kind extends MovementKind> = Extract<Movement, { kind: Kind }>;
+
+const OPERATOR_KINDS = ['floatFunding', 'floatRedemption', 'balancePayout', 'reversal'] as const;
+export type OperatorKind = (typeof OPERATOR_KINDS)[number];
+
+export function isOperators({ kind }: Movement): boolean {
+  return OPERATOR_KINDS.some((operatorKind) => operatorKind === kind);
+}
+
+export function counterpartyIdOf(movement: Movement): string | null {
+  if ('payeeId' in movement) return movement.payeeId;
+  return 'memberId' in movement ? movement.memberId : null;
+}
 
 interface HoldReceipts {
   withdrawal: Withdrawal;
@@ -39,9 +62,17 @@ export type ReceiptOf<Made extends Movement> = Made['kind'] extends keyof HoldRe
   ? HoldReceipts[Made['kind']]
   : LedgerEntry;
 
-export interface ActorFunds {
+export interface Funds {
   wallet: Wallet;
   floatIqd: number;
+  /** The owner's tier. A deleted member has none. */
+  limits?: TierLimits;
+}
+
+export interface ActorFunds extends Funds {
+  isPaused?: boolean;
+  /** The app plans without it, since only the server may see it. */
+  counterparty?: Funds;
   /** The actor's holds that nothing has ended yet. */
   openHolds: Hold[];
   /** What the movement names, in whatever state it is. */
@@ -52,13 +83,13 @@ export interface ActorFunds {
 
 export interface Posting extends Pick<
   LedgerEntry,
-  'type' | 'amountIqd' | 'counterpartyId' | 'note' | 'billId'
+  'type' | 'amountIqd' | 'counterpartyId' | 'note' | 'billId' | 'reversesRefId'
 > {
   ledgerAccount: LedgerAccount;
 }
 
 export interface Plan {
-  /** The actor's own posting comes first and becomes the receipt. */
+  /** The actor's own comes first and becomes the receipt. Any second is the other party's. */
   postings: Posting[];
   /** The postings' reference, if it is not to be a new one. */
   refId?: string;
@@ -66,10 +97,12 @@ export interface Plan {
   /** Each as the movement leaves it: ended, or with less in it. */
   changedHolds?: Hold[];
   changedBill?: Bill;
-  /** The actor's entry of the transfer that goes back. */
+  /** The actor's entry of the movement that goes back. */
   returnedEntry?: LedgerEntry;
   /** The actor's new total for today, when the movement counts towards the daily limit. */
   dailySentIqd?: number;
+  /** A member's new totals for today, when the movement is cash at an agent or undoes some. */
+  dailyCash?: DailyCash & { userId: string };
   /** What the movement leaves of the actor's cap, if they have one. */
   capLeftIqd?: number;
   /** Money that the operator puts into circulation, or takes out if negative. */

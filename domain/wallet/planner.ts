@@ -6,6 +6,7 @@ import { planCashOut, planTopUp } from './plans/counter';
 import { planEidiya, planEidiyaOpening, planEidiyaRecall } from './plans/eidiya';
 import { planHoldCancellation, planHoldExpiry, planWithdrawal } from './plans/holds';
 import { planBalancePayout, planFloatChange } from './plans/operator';
+import { planReversal, planTopUpReversal } from './plans/reversal';
 import { applySafeguards } from './plans/safeguards';
 import { planBillPayment, planReturn, planSending } from './plans/sending';
 
@@ -34,6 +35,10 @@ function planByKind(movement: Movement, funds: ActorFunds, now: Instant): Result
       return planTopUp(movement, funds);
     case 'cashOut':
       return planCashOut(movement, funds, now);
+    case 'topUpReversal':
+      return planTopUpReversal(movement, funds, now);
+    case 'reversal':
+      return planReversal(movement, funds, now);
     case 'floatFunding':
     case 'floatRedemption':
       return planFloatChange(movement, funds);
@@ -44,5 +49,5 @@ function planByKind(movement: Movement, funds: ActorFunds, now: Instant): Result
 
 export function planMovement(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
   const plan = planByKind(movement, funds, now);
-  return plan.ok ? applySafeguards(plan.value, funds.wallet, now) : plan;
+  return plan.ok ? applySafeguards(movement, plan.value, funds, now) : plan;
 }

@@ -4,12 +4,19 @@ import { z } from 'zod';
 import { baghdadDate, hasPassed, storedInstant, type Instant } from '../time';
 import type { Hold } from './hold';
 
+const dailyCashSchema = z.object({ inIqd: z.int(), outIqd: z.int(), at: storedInstant });
+export type DailyCash = z.infer<typeof dailyCashSchema>;
+
 export const walletSchema = z.object({
   balanceIqd: z.int(),
   heldIqd: z.int(),
   /** Sent on the Baghdad day of `lastSentAt`. No job resets it. */
   dailySentIqd: z.int(),
   lastSentAt: storedInstant.nullable(),
+  /** Topped up and paid out on the Baghdad day of `at`. */
+  dailyCash: dailyCashSchema.optional(),
+  /** Only the operator undoes it. */
+  isFrozenByOperator: z.boolean().optional(),
   /** Set while the member has frozen it, with the time at which that device signed in. */
   freeze: z.object({ signedInAt: storedInstant }).nullable().default(null),
   /** What may still leave while a first PIN is on probation. */
@@ -38,6 +45,15 @@ export function afterReleasing(wallet: Wallet, holds: Hold[]): Wallet {
   return { ...wallet, heldIqd: wallet.heldIqd - sumBy(holds, ({ amountIqd }) => amountIqd) };
 }
 
+/** Another server's clock may be ahead, so a later day counts too. */
+export function isToday(at: Instant, now: Instant): boolean {
+  return baghdadDate(at) >= baghdadDate(now);
+}
+
 export function sentTodayIqd({ dailySentIqd, lastSentAt }: Wallet, now: Instant): number {
-  return lastSentAt !== null && baghdadDate(lastSentAt) >= baghdadDate(now) ? dailySentIqd : 0;
+  return lastSentAt !== null && isToday(lastSentAt, now) ? dailySentIqd : 0;
+}
+
+export function cashToday({ dailyCash }: Wallet, now: Instant): DailyCash {
+  return dailyCash && isToday(dailyCash.at, now) ? dailyCash : { inIqd: 0, outIqd: 0, at: now };
 }

@@ -16,7 +16,7 @@ import {
 import { DONE, refuse, type Result } from '@domain/result';
 import { handlers } from './handlers';
 import { JOB_INTERVAL_MINUTES, runJobs } from './jobs';
-import { reconcileDaily } from './ledger/reconcile';
+import { reconcileDaily } from './ledger/reconcileDaily';
 import { passGate, requestSchema } from './platform/gate';
 import type { RequestContext } from './platform/handler';
 import { createBuildCheck } from './platform/minimumBuild';

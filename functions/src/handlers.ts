@@ -21,6 +21,7 @@ import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
 import { markActivitySeen } from './activity/markActivitySeen';
 import { cashOut } from './agents/cashOut';
+import { checkIdentity } from './agents/checkIdentity';
 import { findWithdrawal } from './agents/findWithdrawal';
 import { topUp } from './agents/topUp';
 import { getIceServers } from './calls/getIceServers';
@@ -29,7 +30,12 @@ import { changeBill } from './chatMoney/changeBill';
 import { openEidiya } from './chatMoney/openEidiya';
 import { payBill } from './chatMoney/payBill';
 import { returnPayment } from './chatMoney/returnPayment';
-import { askForReturn, declineReturn } from './chatMoney/returnRequests';
+import {
+  askForReturn,
+  askToReverse,
+  declineReturn,
+  declineReversal,
+} from './chatMoney/returnRequests';
 import { sendBill } from './chatMoney/sendBill';
 import { sendEidiya } from './chatMoney/sendEidiya';
 import { setReadReceipts } from './chats/setReadReceipts';
@@ -98,10 +104,12 @@ import { publishStatus } from './statuses/publishStatus';
 import { setCloseFriend } from './statuses/setCloseFriend';
 import { setStatusAudience } from './statuses/setStatusAudience';
 import { setStatusMuted } from './statuses/setStatusMuted';
+import { approveReversal } from './wallet/approveReversal';
 import { cancelWithdrawal } from './wallet/cancelWithdrawal';
 import { checkPayee } from './wallet/checkPayee';
 import { findMember } from './wallet/findMember';
 import { freezeWallet, unfreezeWallet } from './wallet/freeze';
+import { getTiers } from './wallet/getTiers';
 import { sendGift } from './wallet/sendGift';
 import { settle } from './wallet/settle';
 import { transfer } from './wallet/transfer';
@@ -134,7 +142,9 @@ export const handlers: Handlers = {
   'account.undoPin': undoPin,
   'account.updateProfile': updateProfile,
 
+  'agents.askToReverse': askToReverse,
   'agents.cashOut': cashOut,
+  'agents.checkIdentity': checkIdentity,
   'agents.findWithdrawal': findWithdrawal,
   'agents.topUp': topUp,
 
@@ -215,13 +225,16 @@ export const handlers: Handlers = {
   'reels.search': search,
   'reels.setHidden': setHidden,
 
+  'wallet.approveReversal': approveReversal,
   'wallet.askForReturn': askForReturn,
   'wallet.cancelWithdrawal': cancelWithdrawal,
   'wallet.changeBill': changeBill,
   'wallet.checkPayee': checkPayee,
   'wallet.declineReturn': declineReturn,
+  'wallet.declineReversal': declineReversal,
   'wallet.findMember': findMember,
   'wallet.freeze': freezeWallet,
+  'wallet.getTiers': getTiers,
   'wallet.openEidiya': openEidiya,
   'wallet.payBill': payBill,
   'wallet.returnPayment': returnPayment,

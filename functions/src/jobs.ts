@@ -8,6 +8,7 @@ import { finishRemovals } from './engagement/removePiece';
 import { tallyRollUp } from './engagement/totals';
 import { sweepClosedGroups } from './groups/closeGroup';
 import { expireHolds } from './ledger/expireHolds';
+import { watchReconcile } from './ledger/reconcileDaily';
 import { sweepEncodings } from './media/encodings';
 import { sweepUploads } from './media/release';
 import { clearServedSuspensions } from './moderation/listSuspended';
@@ -38,6 +39,7 @@ const jobs: ((server: Server) => Promise<void>)[] = [
   sweepMessages,
   sweepStatuses,
   sweepUploads,
+  watchReconcile,
 ];
 
 export function runJobs(server: Server): Promise<void> {

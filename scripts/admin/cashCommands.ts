@@ -1,70 +1,75 @@
 // Commands that move money against cash at the operator's office.
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { parseClaimReference } from '@domain/account/deletion';
 import type { Result } from '@domain/result';
-import { isBlank } from '@domain/text';
-import { shortReference, type LedgerEntry } from '@domain/wallet/ledger';
-import type { AdminContext } from '@functions/admin/audit';
+import type { LedgerEntry } from '@domain/wallet/ledger';
+import { askForApproval } from '@functions/admin/approvals';
 import { fundFloat, payOutBalance, redeemFloat } from '@functions/admin/cash';
 import { findMember, openAdminContext } from './adminContext';
-import { dinars, dinarsArgument, orFail } from './wording';
+import { showWaiting } from './approvalCommands';
+import { BOOKING_MEANINGS, showBooked } from './showBooked';
+import { dinarsArgument, orFail } from './wording';
 
-const VOUCHER = new Option(
-  '--voucher <number>',
-  'the cash voucher or bank slip; each is booked once for a member',
-)
+const VOUCHER = new Option('--voucher <number>', 'the cash voucher or bank slip; each works once')
   .makeOptionMandatory()
   .argParser((typed) => {
-    if (isBlank(typed)) throw new InvalidArgumentError('It cannot be empty.');
+    if (!/[\p{L}\p{Nd}]/u.test(typed))
+      throw new InvalidArgumentError('It needs a letter or a digit.');
     return typed;
   });
 
-async function book(
-  typed: string,
-  whyNotAllowed: string,
-  move: (admin: AdminContext, userId: string) => Promise<Result<LedgerEntry>>,
-): Promise<void> {
+interface Voucher {
+  voucher: string;
+}
+
+function show(booked: Result<LedgerEntry>, whyNotAllowed: string): Promise<void> {
+  return showBooked(orFail(booked, { ...BOOKING_MEANINGS, 'not-allowed': whyNotAllowed }));
+}
+
+async function fund(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
   const admin = await openAdminContext();
-  const { userId, name } = await findMember(typed);
-  const startedAt = admin.now();
-  const { amountIqd, createdAt, refId } = orFail(await move(admin, userId), {
-    'not-allowed': `${name} ${whyNotAllowed}`,
-    'key-reused': `That voucher was already used for ${name}, with other details.`,
-    'insufficient-float': `The float of ${name} was too low. Use a new voucher to try again.`,
-    'insufficient-balance': `The wallet of ${name} was empty.`,
-  });
-  // Whoever repeats a command must not hand the cash over again.
-  const verdict =
-    createdAt < startedAt ? `ALREADY booked at ${new Date(createdAt).toISOString()}` : 'Booked';
-  const direction = amountIqd > 0 ? 'to' : 'from';
-  console.log(
-    `${verdict}: ${dinars(Math.abs(amountIqd))} ${direction} ${name}, reference ${shortReference(refId)}.`,
+  const { userId: agentId, name } = await findMember(member);
+  const funding = { agentId, amountIqd, voucher };
+  const funded = await fundFloat(admin, funding);
+  if (funded.ok || funded.reason !== 'daily-limit') return show(funded, `${name} is not an agent.`);
+  console.log('NOT booked: that is above what one operator may issue in a day.');
+  process.exitCode = 1;
+  return showWaiting(await askForApproval(admin, { kind: 'floatFunding', ...funding }));
+}
+
+async function redeem(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
+  const { userId: agentId, name } = await findMember(member);
+  const change = { agentId, amountIqd, voucher };
+  return show(
+    await redeemFloat(await openAdminContext(), change, parseClaimReference(member)),
+    `${name} has no float.`,
+  );
+}
+
+async function payOut(member: string, { voucher }: Voucher): Promise<void> {
+  const { userId, name } = await findMember(member);
+  return show(
+    await payOutBalance(await openAdminContext(), userId, voucher, parseClaimReference(member)),
+    `${name} is neither banned for good nor being deleted.`,
   );
 }
 
 export function addCashCommands(program: Command): void {
   const floatCommands = [
-    ['fund-float', 'raise an agent’s float, for cash received', fundFloat, 'is not an agent.'],
-    ['redeem-float', 'lower an agent’s float, for cash paid', redeemFloat, 'has no float.'],
+    ['fund-float', 'raise an agent’s float, for cash received', fund],
+    ['redeem-float', 'lower an agent’s float, for cash paid', redeem],
   ] as const;
-  for (const [name, description, change, whyNotAllowed] of floatCommands) {
+  for (const [name, description, action] of floatCommands) {
     program
       .command(`${name} <member>`)
       .description(description)
       .argument('<amount>', 'in dinars', dinarsArgument)
       .addOption(VOUCHER)
-      .action((member: string, amountIqd: number, { voucher }: { voucher: string }) =>
-        book(member, whyNotAllowed, (admin, agentId) =>
-          change(admin, { agentId, amountIqd, voucher }),
-        ),
-      );
+      .action(action);
   }
   program
     .command('pay-out <member>')
     .description('empty a banned or deleted member’s wallet, for cash paid')
     .addOption(VOUCHER)
-    .action((member: string, { voucher }: { voucher: string }) =>
-      book(member, 'is neither banned for good nor being deleted.', (admin, userId) =>
-        payOutBalance(admin, userId, voucher),
-      ),
-    );
+    .action(payOut);
 }

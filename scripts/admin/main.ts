@@ -1,13 +1,17 @@
 // `npm run admin`: what the operator does to a deployed project, or to the development one.
 import { program } from 'commander';
 import { addTargetOptions } from './adminContext';
+import { addApprovalCommands } from './approvalCommands';
 import { addCashCommands } from './cashCommands';
 import { addGiftCommands } from './giftCommands';
 import { addReconcileCommand } from './reconcileCommand';
 import { addReleaseCommands } from './releaseCommands';
+import { addRemedyCommands } from './remedyCommands';
+import { addReportCommand } from './reportCommand';
 import { addRoleCommands } from './roleCommands';
 import { addSettingsCommand } from './settingsCommand';
 import { addSoundCommands } from './soundCommands';
+import { addStatementCommand } from './statementCommand';
 
 program
   .name('npm run admin --')
@@ -24,8 +28,12 @@ for (const add of [
   addReleaseCommands,
   addRoleCommands,
   addCashCommands,
+  addApprovalCommands,
+  addRemedyCommands,
   addGiftCommands,
   addSoundCommands,
+  addStatementCommand,
+  addReportCommand,
   addReconcileCommand,
 ]) {
   add(program);

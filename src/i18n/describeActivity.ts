@@ -20,6 +20,8 @@ const MONEY_ICONS = {
   eidiyaOut: 'moon',
   giftIn: 'gift',
   returnIn: 'arrow-undo',
+  reversalIn: 'arrow-undo',
+  reversalOut: 'arrow-undo',
   topup: 'add',
   transferIn: 'wallet',
   withdrawal: 'cash',
@@ -39,7 +41,10 @@ function describeMoney(
     route: piece ? routeOfPiece(piece) : { name: 'Receipt', params: { entry } },
     describe: ({ t, format }) => ({
       title: t(piece ? `engagement.gifted.${piece.kind}` : `activity.${type}.title`),
-      body: t(`activity.${type}.body`, { name, amount: format.dinars(Math.abs(entry.amountIqd)) }),
+      body: t(`activity.${type}.body`, {
+        name: entry.counterpartyId ? name : t('common.appName'),
+        amount: format.dinars(Math.abs(entry.amountIqd)),
+      }),
     }),
   };
 }
@@ -50,6 +55,18 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
   switch (activity.kind) {
     case 'money':
       return describeMoney(activity, name);
+    case 'limitReached':
+    case 'limitsRaised':
+      return {
+        icon: 'speedometer',
+        route: { name: 'Limits', params: undefined },
+        describe: ({ t }) => ({
+          title: t(`limits.${activity.kind}.title`),
+          body: t(`limits.${activity.kind}.body`, { name }),
+        }),
+      };
+    case 'reversalAsked':
+    case 'reversalDeclined':
     case 'returnAsked':
     case 'returnDeclined':
     case 'eidiyaExpired':

@@ -17,10 +17,13 @@ interface Parties {
   owner?: Profile | null;
 }
 
-export function noteAndReference({ note, refId }: LedgerEntry, { t }: Locale): ReceiptDetail[] {
+export function noteAndReference(entry: LedgerEntry, { t }: Locale): ReceiptDetail[] {
+  const { note, refId, reversesRefId } = entry;
+  const linesOf = (reference: string): string[] => [leftToRight(shortReference(reference))];
   return [
     ...(note ? [{ label: t('wallet.note'), lines: [note] }] : []),
-    { label: t('wallet.reference'), lines: [leftToRight(shortReference(refId))] },
+    { label: t('wallet.reference'), lines: linesOf(refId) },
+    ...(reversesRefId ? [{ label: t('remedies.reverses'), lines: linesOf(reversesRefId) }] : []),
   ];
 }
 
@@ -43,12 +46,19 @@ export function receiptDetails(
   ].filter(({ lines }) => lines.length > 0);
 }
 
+/** For an entry that has gone back. */
+export function describeReturned({ reversedIqd }: LedgerEntry, { t, format }: Locale): string {
+  return reversedIqd
+    ? t('remedies.wasReversed', { amount: format.dinars(reversedIqd) })
+    : t('wallet.wasReturned');
+}
+
 export function receiptText(entry: LedgerEntry, parties: Parties, locale: Locale): string {
   return [
     locale.t('wallet.sharedReceipt', { amount: locale.format.dinars(Math.abs(entry.amountIqd)) }),
     ...receiptDetails(entry, parties, locale).map(
       ({ label, lines }) => `${label}: ${lines.map(isolate).join(' ')}`,
     ),
-    ...(entry.isReturned ? [locale.t('wallet.wasReturned')] : []),
+    ...(entry.isReturned ? [describeReturned(entry, locale)] : []),
   ].join('\n');
 }

@@ -62,6 +62,7 @@ import { SoundScreen } from '@/screens/reels/SoundScreen';
 import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
 import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
 import { StatusPlayerScreen } from '@/screens/statuses/player/StatusPlayerScreen';
+import { LimitsScreen } from '@/screens/wallet/LimitsScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -150,6 +151,7 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
       <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
       <Stack.Screen name="SendMoney" getComponent={() => SendMoneyScreen} />
+      <Stack.Screen name="Limits" getComponent={() => LimitsScreen} />
       <Stack.Screen name="TopUp" getComponent={() => TopUpScreen} />
       <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
       <Stack.Screen name="Withdrawal" getComponent={() => WithdrawalScreen} />

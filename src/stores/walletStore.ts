@@ -31,6 +31,7 @@ export interface Payment {
 /** Each filter has a statement of its own, so a rare kind is found without paging through the rest. */
 export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerEntry>>> {
   wallet: Wallet | null;
+  isPaused?: boolean;
   statement?: Listing<LedgerEntry>;
   withdrawalHolds?: Listing<Withdrawal>;
   eidiyaHolds?: Listing<EidiyaHold>;

@@ -87,6 +87,7 @@ export type Routes = {
   Post: { postId: string };
   PostComposer: { draftId: string } | undefined;
 
+  Limits: undefined;
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };
   Scan: { side: 'scan' | 'myCode' };

@@ -131,7 +131,7 @@ test('an agent reads "Not completed" with too little float, and "Pay now" after 
   );
   await agent.tap('Done');
 
-  await fundFloat(admin, { agentId: agent.member.id, amountIqd: 1, voucher: 'one more' });
+  await fundFloat(admin, { agentId: agent.member.id, amountIqd: 1, voucher: agent.member.id });
   await serve();
   await loseRepliesOf(agent, 'wallet');
   await confirmWithPin(agent);

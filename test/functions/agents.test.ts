@@ -176,18 +176,22 @@ describe('an agent completes a withdrawal just as', () => {
     const [state, end] = ENDINGS[name];
     const { agent, member, funds } = await counterWith(1000, 1000);
     const hold = await newWithdrawal(member, 1000);
-    const paid = await moveMoney(server, {
-      movement: {
-        kind: 'cashOut',
-        actorId: agent.id,
-        memberId: member.id,
-        holdId: hold.id,
-        amountIqd: 1000,
+    // On another instance, since one instance would make the two take turns.
+    const paid = await moveMoney(
+      { ...server },
+      {
+        movement: {
+          kind: 'cashOut',
+          actorId: agent.id,
+          memberId: member.id,
+          holdId: hold.id,
+          amountIqd: 1000,
+        },
+        idempotencyKey: 'racing',
+        pin: null,
+        alsoWrite: async () => must(await end(member, hold, agent.id)),
       },
-      idempotencyKey: 'racing',
-      pin: null,
-      alsoWrite: async () => must(await end(member, hold, agent.id)),
-    });
+    );
     expect([paid.reason, (await read(paths.hold(member.id, hold.id))).state]).toEqual([
       `withdrawal-${state}`,
       state,

@@ -1,7 +1,30 @@
-import { paths } from '@domain/paths';
+import { collections, paths } from '@domain/paths';
+import { fundFloat } from '@functions/admin/cash';
+import { reconcile } from '@functions/ledger/reconcile';
 import { migrate } from '@functions/migrations/migrate';
 import { MIGRATION_STEPS } from '@functions/migrations/steps';
-import { newProject } from '../support/money';
+import { act, must } from '../../dev/samples/builders';
+import { makeAgent, newMemberOf, newProject, signed } from '../support/money';
+import { restoreRelease } from '../support/releases/restore';
+
+test('release 1’s entries get running balances beneath newer ones, and its vouchers stay used', async () => {
+  const { project, memberId, friendId } = await restoreRelease(1);
+  const transfer = signed({ payeeId: memberId, amountIqd: 250, note: '' });
+  must(await act(project, friendId, 'wallet.transfer', transfer));
+  await migrate(project);
+
+  const ledger = project.db.collection(collections.ledger(paths.wallet(memberId)));
+  const entries = (await ledger.orderBy('sequence').get()).docs.map((entry) => entry.data());
+  let runningIqd = 0;
+  expect(entries.map(({ balanceAfterIqd }) => balanceAfterIqd)).toEqual(
+    entries.map(({ amountIqd }) => (runningIqd += amountIqd)),
+  );
+  expect(entries.slice(-3).map(({ sequence }) => sequence)).toEqual([-1, 0, 1]);
+  const { id: agentId } = await makeAgent(await newMemberOf(project), 0, {}, project);
+  const funding = { agentId, amountIqd: 3000, voucher: 'Opening' };
+  expect((await fundFloat(project, funding)).reason).toBe('key-reused');
+  expect((await reconcile(project)).differences).toEqual([]);
+});
 
 test('a reel that format 1 left unfinished gets an encoding, once', async () => {
   const project = newProject();

@@ -56,15 +56,19 @@ const INPUTS = {
   'account.signOut': nothing,
   'account.undoPin': () => ({ newPin: pin }),
   'account.updateProfile': () => ({ displayName: 'Thief', username: newUsername() }),
+  'wallet.approveReversal': ({ received, accomplice }) =>
+    paying({ refId: received.refId, payeeId: accomplice.id }),
   'wallet.askForReturn': ({ received: { refId } }) => ({ refId }),
   'wallet.cancelWithdrawal': ({ seenHolds }) => ({ holdId: seenHolds.at(-1)?.id ?? 'none' }),
   'wallet.changeBill': ({ bill }) => ({ billId: bill.id, change: { kind: 'close' } }),
   'wallet.checkPayee': ({ accomplice }) => ({ payeeId: accomplice.id }),
   'wallet.declineReturn': ({ received: { refId } }) => ({ refId }),
+  'wallet.declineReversal': ({ received: { refId } }) => ({ refId }),
   'wallet.findMember': async ({ accomplice, accountOf }) => ({
     memberCode: (await accountOf(accomplice)).memberCode,
   }),
   'wallet.freeze': nothing,
+  'wallet.getTiers': nothing,
   'wallet.openEidiya': ({ seenHolds }) => ({ holdId: seenHolds.at(-1)?.id ?? 'none' }),
   'wallet.payBill': ({ bill }) => paying(paymentOf(bill)),
   'wallet.returnPayment': ({ received, accomplice }) =>

@@ -228,7 +228,9 @@ test('all that release 1 stored opens whole, and what it had not sent goes out',
   ])
     expect((await asFriend(action, { ...input, after: null })).items).toHaveLength(count);
   await runJobs(project);
-  await runJobs({ ...project, now: () => Date.now() + 2 * 86_400_000 });
+  const later = { ...project, now: () => Date.now() + 2 * 86_400_000 };
+  await reconcile(later);
+  await runJobs(later);
   await eventually(() =>
     expect(phone.wallet.wallet).toMatchObject({ balanceIqd: 8500, heldIqd: 0 }),
   );

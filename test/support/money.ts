@@ -1,9 +1,11 @@
 // Agents, withdrawals, gifts and crowds for tests of money.
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { paths } from '@domain/paths';
+import { approve } from '@functions/admin/approve';
 import { fundFloat } from '@functions/admin/cash';
 import { setGift } from '@functions/admin/gifts';
+import { proposeReversal } from '@functions/admin/reversals';
 import { appointAgent } from '@functions/admin/roles';
 import { moveMoney } from '@functions/ledger/moveMoney';
 import { createServer } from '@functions/platform/server';
@@ -23,7 +25,7 @@ export async function makeAgent(member, floatIqd, cashPoint = {}, on = admin) {
   must(await appointAgent(on, member.id, { ...CASH_POINT, ...cashPoint }));
   await turnOnTwoFactor(on, member.id);
   if (floatIqd)
-    must(await fundFloat(on, { agentId: member.id, amountIqd: floatIqd, voucher: 'opening' }));
+    must(await fundFloat(on, { agentId: member.id, amountIqd: floatIqd, voucher: randomUUID() }));
   return member;
 }
 
@@ -39,6 +41,13 @@ export const newWithdrawal = async (member, amountIqd, on = server) =>
 
 export const cashOutOf = ({ id, userId, amountIqd }) =>
   signed({ memberId: userId, holdId: id, amountIqd });
+
+export async function reverseWithApproval(project, refId, amountIqd?) {
+  const asked = await proposeReversal(project, { refId, amountIqd });
+  return asked.ok ? approve(adminContextOf(project), asked.value.id) : asked;
+}
+
+export const newCardNumber = () => String(randomInt(1e11, 1e12));
 
 export async function newGift(priceIqd, on = admin) {
   const id = randomUUID().slice(0, 8);

@@ -2,7 +2,6 @@
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { checkDue, withShare } from '../bill';
-import { isReturnable } from '../ledger';
 import type { ActorFunds, MovementOf, Plan, Posting } from '../movement';
 import { planDailySpending } from './spending';
 
@@ -59,8 +58,10 @@ export function planReturn(
   now: Instant,
 ): Result<Plan> {
   const entry = funds.namedEntry;
-  if (!entry || entry.counterpartyId !== movement.payeeId) return refuse('not-allowed');
-  if (!isReturnable(entry)) return refuse(entry.isReturned ? 'already-returned' : 'not-allowed');
+  if (entry?.type !== 'transferIn' || entry.counterpartyId !== movement.payeeId) {
+    return refuse('not-allowed');
+  }
+  if (entry.isReturned) return refuse('already-returned');
   const plan = planSending({ ...movement, amountIqd: entry.amountIqd }, funds, now);
   return plan.ok ? succeed({ ...plan.value, returnedEntry: entry }) : plan;
 }

@@ -7,17 +7,24 @@ import type { ActorFunds } from '../movement';
 import { afterReleasing, sentTodayIqd, spendableIqd } from '../wallet';
 
 /** An expired hold's money is free at once, so spending releases it without waiting for the sweep. */
-export function planSpending(
+export function planDebit(
   amountIqd: number,
   { wallet, openHolds }: ActorFunds,
   now: Instant,
 ): Result<{ changedHolds: Hold[] }> {
-  const amount = checkAmount(amountIqd);
-  if (!amount.ok) return amount;
   const lapsed = openHolds.filter((hold) => hasLapsed(hold, now));
   if (spendableIqd(afterReleasing(wallet, lapsed)) < amountIqd)
     return refuse('insufficient-balance');
   return succeed({ changedHolds: lapsed.map((hold) => ({ ...hold, state: 'expired' })) });
+}
+
+export function planSpending(
+  amountIqd: number,
+  funds: ActorFunds,
+  now: Instant,
+): Result<{ changedHolds: Hold[] }> {
+  const amount = checkAmount(amountIqd);
+  return amount.ok ? planDebit(amountIqd, funds, now) : amount;
 }
 
 /** Whatever is sent to another member shares the daily limit. */

@@ -14,6 +14,8 @@ import { mayTakeUsername, usernameEntry } from './usernames';
 export const createProfile: Handler<'account.createProfile'> = {
   rateLimit: perHour(60),
   allowsNoProfile: true,
+  // An account can open under the ban of its number's last one.
+  allowsSuspended: true,
   async run({ db, now }, { userId }, { displayName, username, birthDate, avatarKey = null }) {
     const age = checkAge(birthDate, now());
     if (!age.ok) return age;

@@ -11,13 +11,15 @@ import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { addressPath, ownerSchema } from './addresses';
 import { newPinRecord } from './pinRecord';
+import { readBan } from './bannedAddresses';
 
 function randomMemberCode(): string {
   const least = 10 ** (MEMBER_CODE_LENGTH - 2);
   return withCheckDigit(String(randomInt(least, 10 * least)));
 }
 
-export function findOrOpenAccount({ db, now }: Server, address: Address): Promise<string> {
+export function findOrOpenAccount(server: Server, address: Address): Promise<string> {
+  const { db, now } = server;
   return commitOptimistically(db, async (writes) => {
     const owner = await readOne(db, addressPath(address), ownerSchema);
     if (owner) return owner.userId;
@@ -44,7 +46,7 @@ export function findOrOpenAccount({ db, now }: Server, address: Address): Promis
       lastSignInWithoutPinAt: null,
       lastUsedAt: null,
       language: 'ar',
-      suspension: null,
+      suspension: await readBan(server, address),
       deletionRequestedAt: null,
       claimReference: null,
       createdAt: now(),

@@ -33,6 +33,7 @@ async function readProgress({ db, now }: Server, address: Address): Promise<Resu
   if (!owner) return refuse('pin-not-set');
   const [stored] = await readAll(db, paths.account(owner.userId));
   const account = accountSchema.parse(stored.data());
+  if (account.isDisabled) return refuse('account-disabled');
   if (!account.hasPin) return refuse('pin-not-set');
   const reset = pendingReset(account.pinReset, now());
   const readyAt = reset?.addressKind === address.kind ? reset.readyAt : null;

@@ -11,6 +11,7 @@ import type { Caller, Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { addressPath } from './addresses';
+import { readBan } from './bannedAddresses';
 import { changeAccount } from './changeAccount';
 import { redeemCode } from './codes';
 import { requirePin } from './pinRecord';
@@ -48,7 +49,7 @@ async function setAddress(
     const allowed = checkEstablished(account, caller.session, server.now());
     if (!allowed.ok) return allowed;
     const [index] = await readAll(server.db, addressPath(address));
-    if (index.exists) return refuse('address-taken');
+    if (index.exists || (await readBan(server, address))) return refuse('address-taken');
     if (mode === 'add' && account[kind]) return refuse('address-already-set');
     writes.create(index.ref, { userId: caller.userId });
     return succeed({ ...releaseAddress(server, writes, account, kind), [kind]: value });

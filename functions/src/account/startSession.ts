@@ -26,6 +26,8 @@ export async function startSession(
   await commitOptimistically(db, async (writes) => {
     const [stored, pinRecord] = await readAll(db, paths.account(userId), paths.pinRecord(userId));
     const account = accountSchema.parse(stored.data());
+    // Disabled since its code was checked. A token whose session is not listed opens nothing.
+    if (account.isDisabled) return;
     writeAccount(writes, stored, {
       ...withSession(account, session),
       lastSignIn: session,

@@ -4,7 +4,7 @@ import { needsPinAtSignIn } from '@domain/account/newDevice';
 import { lockRefusal, pinRecordSchema } from '@domain/account/pin';
 import type { ParsedInput } from '@domain/api';
 import { paths } from '@domain/paths';
-import { succeed, type Result } from '@domain/result';
+import { refuse, succeed, type Result } from '@domain/result';
 import { decode, readAll, readOne } from '../platform/documents';
 import type { PublicHandler } from '../platform/handler';
 import type { Server } from '../platform/server';
@@ -25,6 +25,7 @@ async function passSecondFactor(
   const [stored, storedPin] = await readAll(db, paths.account(userId), paths.pinRecord(userId));
   const [account, pinRecord] = [decode(stored, accountSchema), decode(storedPin, pinRecordSchema)];
   if (!account || !pinRecord) return succeed(false);
+  if (account.isDisabled) return refuse('account-disabled');
   const locked = lockRefusal([pinRecord, pinRecord.unconfirmed], now());
   if (locked) return locked;
   if (!needsPinAtSignIn(account, now())) return succeed(false);

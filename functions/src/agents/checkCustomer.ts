@@ -5,7 +5,7 @@ import type { CashOutDetails } from '@domain/agents/contracts';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
 import { holdSchema } from '@domain/wallet/hold';
-import { walletSchema } from '@domain/wallet/wallet';
+import { isBlockedEitherWay } from '../people/blocks';
 import { readOne } from '../platform/documents';
 import type { Server } from '../platform/server';
 
@@ -16,7 +16,13 @@ async function readCustomer({ db, now }: Server, memberId: string): Promise<Resu
 }
 
 /** An account that is being deleted can be emptied, but takes no new money. */
-export async function checkTopUp(server: Server, memberId: string): Promise<Result> {
+export async function checkTopUp(
+  server: Server,
+  agentId: string,
+  memberId: string,
+): Promise<Result> {
+  // It needs nothing from the member, so it would be a way round a block.
+  if (await isBlockedEitherWay(server.db, agentId, memberId)) return refuse('member-unavailable');
   const customer = await readCustomer(server, memberId);
   if (!customer.ok) return customer;
   return customer.value.deletionRequestedAt === null ? DONE : refuse('member-unavailable');
@@ -26,14 +32,12 @@ export async function checkCashOut(
   server: Server,
   { memberId, holdId }: CashOutDetails,
 ): Promise<Result> {
-  const [customer, wallet, hold] = await Promise.all([
+  const [customer, hold] = await Promise.all([
     readCustomer(server, memberId),
-    readOne(server.db, paths.wallet(memberId), walletSchema),
     readOne(server.db, paths.hold(memberId, holdId), holdSchema),
   ]);
   if (!customer.ok) return customer;
   // The planner says what is wrong with any other.
   if (hold?.state !== 'pending') return DONE;
-  if (wallet?.freeze) return refuse('member-unavailable');
   return isCodeExposed(customer.value, hold) ? refuse('withdrawal-exposed') : DONE;
 }

@@ -1,7 +1,5 @@
 // Credits a member's wallet from an agent's float, for cash that the agent received.
-import { refuse } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
-import { isBlockedEitherWay } from '../people/blocks';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import { checkTopUp } from './checkCustomer';
@@ -14,10 +12,6 @@ export const topUp: Handler<'agents.topUp'> = {
       movement: { kind: 'topUp', actorId: caller.userId, ...details },
       idempotencyKey,
       pin: { digits: pin, from: caller },
-      // It needs nothing from the member, so it would be a way round a block.
-      checkParties: async () =>
-        (await isBlockedEitherWay(server.db, caller.userId, details.memberId))
-          ? refuse('member-unavailable')
-          : checkTopUp(server, details.memberId),
+      checkParties: () => checkTopUp(server, caller.userId, details.memberId),
     }),
 };

@@ -1,17 +1,15 @@
 // Sends a transfer back to whoever made it, once.
 import { accountSchema } from '@domain/account/account';
-import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
-import { DONE, refuse, succeed, type Result } from '@domain/result';
-import { withShare } from '@domain/wallet/bill';
+import { DONE, refuse, type Result } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
 import { isBlockedEitherWay } from '../people/blocks';
 import { readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { receiptPoster, updateCard } from './cards';
-import { rewriteBill } from './changeBill';
+import { receiptPoster } from './cards';
+import { markReturned } from './markReturned';
 
 // Neither privacy nor a block keeps people from their own money.
 async function checkPayer({ db }: Server, payerId: string): Promise<Result> {
@@ -32,16 +30,10 @@ export const returnPayment: Handler<'wallet.returnPayment'> = {
       checkParties: () => checkPayer(server, payeeId),
       async alsoWrite(writes, receipt, { returnedEntry }) {
         const { db } = server;
-        const card = { chatId: directChatId(userId, payeeId), id: refId };
-        const billId = returnedEntry?.billId;
         const isBlocked = await isBlockedEitherWay(db, userId, payeeId);
         await Promise.all([
           !isBlocked && postReceipt(writes, receipt),
-          updateCard(db, writes, card, { kind: 'payment', state: 'returned' }),
-          billId &&
-            rewriteBill(db, writes, billId, (bill) =>
-              succeed(withShare(bill, payeeId, 'returned')),
-            ),
+          returnedEntry && markReturned(db, writes, returnedEntry),
         ]);
       },
     });

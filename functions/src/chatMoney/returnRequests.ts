@@ -1,9 +1,10 @@
-// Asking for a transfer back, and saying no. Each happens once and carries no words, so neither
-// privacy nor a block stands in its way.
+// Asking for a transfer or a top-up back, and saying no. Each happens once and carries no words,
+// so neither privacy nor a block stands in its way.
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
-import { ledgerEntrySchema } from '@domain/wallet/ledger';
+import { hasPassed } from '@domain/time';
+import { ledgerEntrySchema, reversalDeadline } from '@domain/wallet/ledger';
 import { writeActivity } from '../activity/writeActivity';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
@@ -12,25 +13,33 @@ import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
 import { updateCard } from './cards';
 
+// By what the other person is told. `sides` are the member's ledger account and the other's.
 const STEPS = {
-  asked: { ownType: 'transferOut', follows: undefined, kind: 'returnAsked' },
-  declined: { ownType: 'transferIn', follows: 'asked', kind: 'returnDeclined' },
+  returnAsked: { ownType: 'transferOut', sides: ['wallet', 'wallet'], returnRequest: 'asked' },
+  returnDeclined: { ownType: 'transferIn', sides: ['wallet', 'wallet'], returnRequest: 'declined' },
+  reversalAsked: { ownType: 'topup', sides: ['float', 'wallet'], returnRequest: 'asked' },
+  reversalDeclined: { ownType: 'topup', sides: ['wallet', 'float'], returnRequest: 'declined' },
 } as const;
 
 function markRequest(
   { db, now }: Server,
   userId: string,
   refId: string,
-  returnRequest: keyof typeof STEPS,
+  kind: keyof typeof STEPS,
 ): Promise<Result> {
-  const { ownType, follows, kind } = STEPS[returnRequest];
-  const entryPathOf = (ownerId: string): string => paths.ledgerEntry(paths.wallet(ownerId), refId);
+  const { ownType, sides, returnRequest } = STEPS[kind];
+  const [ownSide, otherSide] = sides;
+  const follows = returnRequest === 'declined' ? 'asked' : undefined;
   return commitOptimistically(db, async (writes) => {
-    const [stored] = await readAll(db, entryPathOf(userId));
+    const [stored] = await readAll(db, paths.ledgerEntry(paths[ownSide](userId), refId));
     const entry = decode(stored, ledgerEntrySchema);
     if (entry?.type !== ownType || !entry.counterpartyId) return refuse('not-allowed');
     if (entry.isReturned) return refuse('already-returned');
     if (entry.returnRequest !== follows) return entry.returnRequest ? DONE : refuse('not-allowed');
+    if (kind === 'reversalAsked' && hasPassed(reversalDeadline(entry), now())) {
+      return refuse('reversal-too-late');
+    }
+
     const otherId = entry.counterpartyId;
     const [other] = await readAll(db, paths.account(otherId));
     if (!other.exists) return refuse('person-not-found');
@@ -38,7 +47,7 @@ function markRequest(
     const card = { chatId: directChatId(userId, otherId), id: refId };
     await updateCard(db, writes, card, { kind: 'payment', returnRequest });
     writes.update(stored.ref, { returnRequest }, unchangedSince(stored));
-    writes.update(db.doc(entryPathOf(otherId)), { returnRequest });
+    writes.update(db.doc(paths.ledgerEntry(paths[otherSide](otherId), refId)), { returnRequest });
     writeActivity(db, writes, otherId, {
       kind,
       id: `${refId}-${returnRequest}`,
@@ -53,11 +62,23 @@ function markRequest(
 
 export const askForReturn: Handler<'wallet.askForReturn'> = {
   rateLimit: perHour(30),
-  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'asked'),
+  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'returnAsked'),
 };
 
 export const declineReturn: Handler<'wallet.declineReturn'> = {
   rateLimit: perHour(200),
   allowsSuspended: true,
-  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'declined'),
+  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'returnDeclined'),
+};
+
+export const askToReverse: Handler<'agents.askToReverse'> = {
+  rateLimit: perHour(30),
+  role: 'agent',
+  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'reversalAsked'),
+};
+
+export const declineReversal: Handler<'wallet.declineReversal'> = {
+  rateLimit: perHour(200),
+  allowsSuspended: true,
+  run: (server, { userId }, { refId }) => markRequest(server, userId, refId, 'reversalDeclined'),
 };

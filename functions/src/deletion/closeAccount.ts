@@ -5,11 +5,14 @@ import { profileSchema } from '@domain/account/profile';
 import { paths } from '@domain/paths';
 import { hasPassed } from '@domain/time';
 import { addressPath } from '../account/addresses';
+import { keepBan } from '../account/bannedAddresses';
+import { identityCardsOf } from '../agents/identityCards';
 import { commitOptimistically, unchangedSince } from '../platform/commit';
 import { decode, readAll } from '../platform/documents';
 import type { Server } from '../platform/server';
 
-export function closeAccount({ db, now }: Server, userId: string): Promise<void> {
+export function closeAccount(server: Server, userId: string): Promise<void> {
+  const { db, now } = server;
   return commitOptimistically(db, async (writes) => {
     const [stored, storedProfile] = await readAll(db, paths.account(userId), paths.profile(userId));
     const account = decode(stored, accountSchema);
@@ -28,6 +31,8 @@ export function closeAccount({ db, now }: Server, userId: string): Promise<void>
       ),
     ];
     for (const path of ownedDocuments) if (path) writes.delete(db.doc(path));
+    for (const card of (await identityCardsOf(db, userId).get()).docs) writes.delete(card.ref);
+    keepBan(server, writes, account);
     if (profile) writes.delete(storedProfile.ref, unchangedSince(storedProfile));
     writes.delete(stored.ref, unchangedSince(stored));
     writes.create(db.doc(paths.purge(userId)), { doneSteps: [] });

@@ -2,26 +2,31 @@
 import { flattenObject } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { DONE, refuse, succeed, type Result } from '@domain/result';
-import type { Movement, MovementKind, Plan, ReceiptOf } from '@domain/wallet/movement';
+import { baghdadDate, type Instant } from '@domain/time';
+import {
+  counterpartyIdOf,
+  type ActorFunds,
+  type Movement,
+  type MovementKind,
+  type OperatorKind,
+  type Plan,
+  type ReceiptOf,
+} from '@domain/wallet/movement';
 import { operationSchema, type Operation, type Receipt } from '@domain/wallet/operation';
 import { planMovement } from '@domain/wallet/planner';
 import { hashPinOf, verifyPin, takeDebitLock } from '../account/pinRecord';
+import { writeActivity } from '../activity/writeActivity';
 import { commitOptimistically, type Writes } from '../platform/commit';
 import { digest } from '../platform/digest';
 import type { Caller } from '../platform/handler';
+import { inTurn } from '../platform/inTurn';
 import type { Server } from '../platform/server';
 import { postPlan } from './post';
 import { readLedgerState } from './readLedgerState';
 
 type NeedsNoPin = Extract<
   MovementKind,
-  | 'holdCancellation'
-  | 'holdExpiry'
-  | 'eidiyaOpening'
-  | 'eidiyaRecall'
-  | 'floatFunding'
-  | 'floatRedemption'
-  | 'balancePayout'
+  'holdCancellation' | 'holdExpiry' | 'eidiyaOpening' | 'eidiyaRecall' | OperatorKind
 >;
 
 export interface Order<Made extends Movement> {
@@ -31,6 +36,8 @@ export interface Order<Made extends Movement> {
   pin: Made['kind'] extends NeedsNoPin ? null : { digits: string; from: Caller };
   /** Checks that do not depend on funds, such as whether the payee can be reached. */
   checkParties?(): Promise<Result<unknown>>;
+  /** A last check, made afresh at each attempt. It writes only if it passes. */
+  authorize?(writes: Writes): Promise<Result>;
   /** Further writes that must commit with the money or not at all. */
   alsoWrite?(writes: Writes, receipt: ReceiptOf<Made>, plan: Plan): void | Promise<void>;
 }
@@ -42,6 +49,26 @@ function fingerprintOf(movement: Movement): string {
 function replay(operation: Operation, fingerprint: string): Result<Receipt> {
   const isSameRequest = operation.fingerprint === null || operation.fingerprint === fingerprint;
   return isSameRequest ? operation.outcome : refuse('key-reused');
+}
+
+/** Someone who cannot be paid because of their own limit is told, once a day for each payer. */
+function planOrTell(
+  { db }: Server,
+  writes: Writes,
+  movement: Movement,
+  funds: ActorFunds,
+  now: Instant,
+): Result<Plan> {
+  const plan = planMovement(movement, funds, now);
+  if (plan.ok || !plan.userId) return plan;
+  const { actorId } = movement;
+  writeActivity(db, writes, plan.userId, {
+    kind: 'limitReached',
+    id: `limit_${actorId}_${baghdadDate(now)}`,
+    actorId,
+    createdAt: now,
+  });
+  return refuse(plan.reason);
 }
 
 export async function moveMoney<Made extends Movement>(
@@ -57,9 +84,19 @@ export async function moveMoney<Made extends Movement>(
     order.checkParties?.() ?? DONE,
   ]);
 
+  function record(writes: Writes, outcome: Result<Receipt>): Result<Receipt> {
+    const operation = db.doc(paths.operation(actorId, idempotencyKey));
+    writes.create(operation, operationSchema.encode({ fingerprint, outcome }));
+    return outcome;
+  }
+
   // Refusals are returned, not thrown, or the count of wrong PINs would roll back with them.
   async function attempt(writes: Writes): Promise<Result<Receipt>> {
-    const { pinRecord, earlier, funds, seen } = await readLedgerState(db, movement, idempotencyKey);
+    const { pinRecord, earlier, funds, seen } = await readLedgerState(
+      server,
+      movement,
+      idempotencyKey,
+    );
     if (earlier) return replay(earlier, fingerprint);
 
     // Either way the PIN record is written, which keeps two debits from sharing a balance.
@@ -70,17 +107,19 @@ export async function moveMoney<Made extends Movement>(
     if (!verdict.ok) return verdict;
 
     const now = server.now();
-    const plan = parties.ok ? planMovement(movement, funds, now) : parties;
-    const outcome = plan.ok
-      ? succeed(postPlan(db, writes, plan.value, { actorId, seen, idempotencyKey, now }))
-      : plan;
-    const operation = db.doc(paths.operation(actorId, idempotencyKey));
-    writes.create(operation, operationSchema.encode({ fingerprint, outcome }));
-    if (plan.ok && outcome.ok) {
-      await order.alsoWrite?.(writes, outcome.value as ReceiptOf<Made>, plan.value);
-    }
-    return outcome;
+    const plan = parties.ok ? planOrTell(server, writes, movement, funds, now) : parties;
+    // The server's own keys cannot be drawn again, so a pause or a limit must not use one up.
+    if (!plan.ok) return pin ? record(writes, plan) : plan;
+    const authorized = (await order.authorize?.(writes)) ?? DONE;
+    if (!authorized.ok) return authorized;
+
+    const receipt = postPlan(db, writes, plan.value, { movement, seen, idempotencyKey, now });
+    await order.alsoWrite?.(writes, receipt as ReceiptOf<Made>, plan.value);
+    return record(writes, succeed(receipt));
   }
 
-  return commitOptimistically(db, attempt) as Promise<Result<ReceiptOf<Made>>>;
+  // Many people may pay one person at the same moment.
+  const queue = counterpartyIdOf(movement) ?? actorId;
+  const outcome = await inTurn(server, queue, () => commitOptimistically(db, attempt));
+  return outcome as Result<ReceiptOf<Made>>;
 }

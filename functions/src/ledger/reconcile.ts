@@ -1,119 +1,126 @@
-// Checks that the books balance. Every read is of one moment, so payments can go on meanwhile.
-import { logger } from 'firebase-functions/logger';
-import {
-  AggregateField,
-  type Firestore,
-  type Query,
-  type QueryDocumentSnapshot,
-  type Transaction,
-} from 'firebase-admin/firestore';
-import { collectionGroups, collections, paths } from '@domain/paths';
-import { baghdadDate } from '@domain/time';
-import { eidiyaSchema, unopenedIqd } from '@domain/wallet/eidiya';
-import { BALANCE_FIELD, type LedgerAccount } from '@domain/wallet/ledger';
+// Checks the totals, and each wallet and float that has moved since the last run. It saves its
+// place after each page, so a run that is cut off goes on from there.
+import { uniqBy } from 'es-toolkit';
+import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { collections, paths } from '@domain/paths';
+import { HOUR_MS, storedInstant } from '@domain/time';
+import { readOne } from '../platform/documents';
+import { withLease } from '../platform/lease';
 import type { Server } from '../platform/server';
+import { forEachPage } from '../platform/sweep';
+import {
+  checkLedgerAccounts,
+  compare,
+  differenceSchema,
+  readTotals,
+  type Difference,
+  type Totals,
+} from './checkBooks';
+import { changedSince } from './ledgerAccounts';
 
-const PAGE_SIZE = 300;
+/** A day, and time for the daily run to finish. */
+export const RECONCILE_WITHIN_MS = 25 * HOUR_MS;
+export const MAX_STORED_DIFFERENCES = 300;
+const KINDS = ['wallet', 'float'] as const;
 
-export interface Difference {
-  check: 'balance' | 'held' | 'shares' | 'issued';
-  /** The wallet, float or hold that is wrong, or the collection of what was issued. */
-  path: string;
-  foundIqd: number;
-  expectedIqd: number;
-}
+const runSchema = z.object({
+  startedAt: storedInstant,
+  /** Null when it checks everything. */
+  since: storedInstant.nullable(),
+  kind: z.enum(KINDS),
+  /** The last one of that kind that it has checked. */
+  last: z.object({ id: z.string(), updatedAt: storedInstant }).nullable(),
+  differences: z.array(differenceSchema),
+});
+type Run = z.infer<typeof runSchema>;
 
-export interface Reconciliation {
-  walletsIqd: number;
-  floatsIqd: number;
-  issuedIqd: number;
+export const progressSchema = z.object({
+  /** Null until a run has found nothing wrong, so that a difference is reported until it is mended. */
+  checkedUpTo: storedInstant.nullable(),
+  /** When a run must next have finished. */
+  dueAt: storedInstant,
+  unfinished: runSchema.nullable(),
+});
+
+export interface Reconciliation extends Totals {
+  /** How many wallets and floats this call checked. */
+  checkedCount: number;
   differences: Difference[];
 }
 
-// Unlike a sweep, it may leave nothing for a next run.
-async function* pagesOf(
-  moment: Transaction,
-  query: Query,
-): AsyncGenerator<QueryDocumentSnapshot[]> {
-  for (let remaining = query; ;) {
-    const { docs } = await moment.get(remaining.limit(PAGE_SIZE));
-    yield docs;
-    if (docs.length < PAGE_SIZE) return;
-    remaining = query.startAfter(docs.at(-1));
-  }
+interface ReconcileOptions {
+  isFull?: boolean;
+  /** What the bank says is in the account that backs the dinars. */
+  bankBalanceIqd?: number;
 }
 
-async function checkLedger(db: Firestore, moment: Transaction): Promise<Reconciliation> {
-  const differences: Difference[] = [];
-  const heldByPath = new Map<string, number>();
-
-  function compare(
-    check: Difference['check'],
-    path: string,
-    foundIqd: number,
-    expectedIqd: number,
-  ): void {
-    if (foundIqd !== expectedIqd) differences.push({ check, path, foundIqd, expectedIqd });
-  }
-
-  async function sumOf(collection: string): Promise<number> {
-    const sum = db.collection(collection).aggregate({ totalIqd: AggregateField.sum('amountIqd') });
-    return (await moment.get(sum)).data().totalIqd;
-  }
-
-  async function checkLedgerAccounts(kind: LedgerAccount['kind']): Promise<number> {
-    let totalIqd = 0;
-    for await (const page of pagesOf(moment, db.collection(collections[`${kind}s`]))) {
-      await Promise.all(
-        page.map(async (ledgerAccount) => {
-          const { path } = ledgerAccount.ref;
-          const balanceIqd = Number(ledgerAccount.get(BALANCE_FIELD[kind]));
-          totalIqd += balanceIqd;
-          compare(
-            'held',
-            path,
-            Number(ledgerAccount.get('heldIqd') ?? 0),
-            heldByPath.get(path) ?? 0,
-          );
-          compare('balance', path, balanceIqd, await sumOf(collections.ledger(path)));
-        }),
-      );
-    }
-    return totalIqd;
-  }
-
-  const openHolds = db
-    .collectionGroup(collectionGroups.holds)
-    .where('state', '==', 'pending')
-    .orderBy('expiresAt');
-  for await (const page of pagesOf(moment, openHolds)) {
-    for (const hold of page) {
-      const path = paths.wallet(String(hold.get('userId')));
-      const heldIqd = Number(hold.get('amountIqd'));
-      heldByPath.set(path, (heldByPath.get(path) ?? 0) + heldIqd);
-      const { data: eidiya } = eidiyaSchema.safeParse(hold.data());
-      if (eidiya) compare('shares', hold.ref.path, heldIqd, unopenedIqd(eidiya));
-    }
-  }
-  const [walletsIqd, floatsIqd, issuedIqd] = await Promise.all([
-    checkLedgerAccounts('wallet'),
-    checkLedgerAccounts('float'),
-    sumOf(collections.issuance),
-  ]);
-  compare('issued', collections.issuance, walletsIqd + floatsIqd, issuedIqd);
-  return { walletsIqd, floatsIqd, issuedIqd, differences };
+function stillToCheck(db: Firestore, { kind, since, last }: Run): Query {
+  if (since !== null) return changedSince(db, kind, last?.updatedAt ?? since);
+  const all = db.collection(collections[`${kind}s`]).orderBy(FieldPath.documentId());
+  return last ? all.startAfter(last.id) : all;
 }
 
-export async function reconcile({ db }: Server): Promise<Reconciliation> {
-  // The database's own time, as this machine's may be ahead. A moment stays readable for an hour.
-  const { readTime } = await db.collection(collections.issuance).limit(1).get();
-  return db.runTransaction((moment) => checkLedger(db, moment), { readOnly: true, readTime });
+async function checkAndRecord({ db, now }: Server, isFull: boolean): Promise<Reconciliation> {
+  const record = db.doc(paths.reconcileProgress());
+  const progress = (await readOne(db, record.path, progressSchema)) ?? {
+    checkedUpTo: null,
+    dueAt: now() + RECONCILE_WITHIN_MS,
+    unfinished: null,
+  };
+  const { at: startedAt, ...totals } = await readTotals(db);
+  const { walletsIqd, floatsIqd, issuedIqd } = totals;
+  const inTotals = compare('issued', collections.issuance, walletsIqd + floatsIqd, issuedIqd);
+  // Whatever upset the totals went round the writer, and may not show as a change.
+  const since = isFull || inTotals.length > 0 ? null : progress.checkedUpTo;
+  const { unfinished } = progress;
+  let run: Run =
+    unfinished && (since !== null || unfinished.since === null)
+      ? unfinished
+      : { startedAt, since, kind: 'wallet', last: null, differences: [] };
+
+  let checkedCount = 0;
+  for (const kind of KINDS.slice(KINDS.indexOf(run.kind))) {
+    if (kind !== run.kind) run = { ...run, kind, last: null };
+    await forEachPage(
+      stillToCheck(db, run),
+      async (page) => {
+        run.differences.push(...(await checkLedgerAccounts(db, kind, page)));
+        checkedCount += page.length;
+        const [last = null] = page.slice(-1).map((stored) => ({
+          id: stored.id,
+          updatedAt: storedInstant.safeParse(stored.get('updatedAt')).data ?? 0,
+        }));
+        const differences = run.differences.slice(0, MAX_STORED_DIFFERENCES);
+        const saved = { ...progress, unfinished: { ...run, last, differences } };
+        await record.set(progressSchema.encode(saved));
+      },
+      Infinity,
+    );
+  }
+
+  // One that moves during the run is met twice.
+  const differences = uniqBy([...run.differences, ...inTotals], ({ check, path }) => check + path);
+  await record.set(
+    progressSchema.encode({
+      checkedUpTo: differences.length > 0 ? null : run.startedAt,
+      dueAt: now() + RECONCILE_WITHIN_MS,
+      unfinished: null,
+    }),
+  );
+  return { ...totals, checkedCount, differences };
 }
 
-/** Keeps the day's result, and logs an error for the operator's alerts if anything differs. */
-export async function reconcileDaily(server: Server): Promise<void> {
-  const { differences: all, ...totals } = await reconcile(server);
-  const report = { ...totals, differenceCount: all.length, differences: all.slice(0, PAGE_SIZE) };
-  if (all.length > 0) logger.error('The books do not balance', report);
-  await server.db.doc(paths.reconciliation(baghdadDate(server.now()))).set(report);
+export async function reconcile(
+  server: Server,
+  { isFull = false, bankBalanceIqd }: ReconcileOptions = {},
+): Promise<Reconciliation> {
+  let found: Reconciliation | undefined;
+  await withLease(server, 'reconcile', async () => {
+    found = await checkAndRecord(server, isFull);
+  });
+  if (!found) throw new Error('Another reconcile is running, or stopped within the last minute.');
+  const { issuedIqd, differences } = found;
+  const atBank = compare('bank', collections.issuance, bankBalanceIqd ?? issuedIqd, issuedIqd);
+  return { ...found, differences: [...differences, ...atBank] };
 }

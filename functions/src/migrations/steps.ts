@@ -6,10 +6,12 @@ import { writeGroupList } from '../groups/roster';
 import { startEncoding } from '../media/encodings';
 import { unchangedSince } from '../platform/commit';
 import { decodeItem } from '../platform/documents';
+import { LEDGER_STEPS } from './ledgerSteps';
 import { PRIVACY_STEPS } from './privacySteps';
 import type { MigrationStep } from './step';
 
 export const MIGRATION_STEPS: MigrationStep[] = [
+  ...LEDGER_STEPS,
   {
     // In format 1, only its author's phone could get an interrupted reel finished.
     name: 'unfinished-reels',

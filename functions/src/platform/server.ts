@@ -3,6 +3,7 @@ import { initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Instant } from '@domain/time';
+import type { Tiers } from '@domain/wallet/tiers';
 import type { IssueIceServers } from './iceServers';
 import type { Bucket } from './s3Bucket';
 
@@ -18,6 +19,7 @@ export interface MailSender {
 /** What the operator's settings decide. A null service is reported as unavailable. */
 export interface Adapters {
   pepper: string;
+  tiers: Tiers;
   bucket: Bucket | null;
   issueIceServers: IssueIceServers | null;
   mail: MailSender | null;

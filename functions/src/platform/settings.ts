@@ -1,5 +1,6 @@
 // Checks the operator's settings and builds the real adapters from them.
 import { z } from 'zod';
+import { tierSettingsSchema } from '@domain/wallet/tiers';
 import { createIceIssuer, iceSettingsSchema } from './iceServers';
 import { createKannelSmsSender, kannelSettingsSchema } from './kannelSmsSender';
 import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
@@ -9,6 +10,7 @@ import { createSmtpMailSender, smtpSettingsSchema } from './smtpMailSender';
 const settingsSchema = z
   .strictObject({
     pepper: z.string().min(32),
+    tiers: tierSettingsSchema,
     calls: iceSettingsSchema.optional(),
     mail: smtpSettingsSchema.optional(),
     media: s3SettingsSchema.optional(),
@@ -24,6 +26,7 @@ export function adaptersFromSettings(raw: unknown): Adapters {
   const { pepper, calls, mail, media, sms } = parsed.data;
   return {
     pepper,
+    tiers: parsed.data.tiers,
     bucket: media ? createS3Bucket(media) : null,
     issueIceServers: calls ? createIceIssuer(calls) : null,
     mail: mail ? createSmtpMailSender(mail) : null,

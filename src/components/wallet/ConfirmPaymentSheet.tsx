@@ -16,7 +16,7 @@ import { PayeeCautions } from './PayeeCautions';
 import { PaymentObstacles } from './PaymentObstacles';
 
 interface Props {
-  kind: 'transfer' | 'return' | 'topUp' | 'cashOut';
+  kind: 'transfer' | 'return' | 'reversal' | 'topUp' | 'cashOut';
   person: Person;
   amountIqd: number;
   note?: string;

@@ -70,6 +70,15 @@ export const EntryRow = memo(function EntryRow({ entry, dayLabel }: Props): Reac
             {t(`recourse.marks.${entry.returnRequest}`)}
           </Text>
         )}
+        {entry.reversedIqd !== undefined && (
+          <Text variant="label" tone="secondary">
+            {t(
+              entry.reversedIqd < Math.abs(entry.amountIqd)
+                ? 'remedies.partlyReversed'
+                : 'remedies.reversed',
+            )}
+          </Text>
+        )}
       </RowCard>
     </View>
   );

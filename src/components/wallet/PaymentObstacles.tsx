@@ -6,6 +6,7 @@ import { useLocale } from '@/i18n/locale';
 import { PinLockNotice } from '../account/PinLockNotice';
 import { SuspensionNotice } from '../account/SuspensionNotice';
 import { Notice } from '../ui/Notice';
+import { OperatorStopNotice } from './OperatorStopNotice';
 import { PaymentNotice } from './PaymentNotice';
 
 export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
@@ -16,6 +17,7 @@ export function PaymentObstacles({ onLeave }: { onLeave?(): void }): ReactNode {
         <Notice icon="cloud-offline-outline" tone="warning" text={t('refusals.offline')} />
       )}
       <SuspensionNotice />
+      <OperatorStopNotice onLeave={onLeave} />
       {useIsFrozen() && <Notice icon="snow-outline" text={t('refusals.wallet-frozen')} />}
       <PinLockNotice />
       <PaymentNotice onLeave={onLeave} />

@@ -6,6 +6,7 @@ import type { Bill, BillChange, StoredBill } from '@domain/wallet/bill';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import { useMember } from '@/context/services';
 import type { ChatMoney, Watch } from '@/services/wallet/chatMoney';
+import { useMe } from '../account/useMe';
 import { useAction, type RunningAction } from '../useAction';
 import { useRequest } from '../useRequest';
 import { useToaster } from '../useToasts';
@@ -14,9 +15,9 @@ export function useChatMoney(): ChatMoney {
   return useMember().wallet.chatMoney;
 }
 
-function useWatched<Value>(watch: Watch<Value>, id: string): Value | undefined {
+function useWatched<Value>(watch: Watch<Value> | null, id: string): Value | undefined {
   const [latest, setLatest] = useState<{ id: string; value: Value }>();
-  useEffect(() => watch(id, (value) => setLatest({ id, value })), [watch, id]);
+  useEffect(() => watch?.(id, (value) => setLatest({ id, value })), [watch, id]);
   return latest?.id === id ? latest.value : undefined;
 }
 
@@ -24,12 +25,15 @@ export function useLiveBill(opened: Bill): Bill {
   return useWatched(useChatMoney().watchBill, opened.id) ?? opened;
 }
 
-/** One of the member's own entries. Undefined until the device has it. */
+/** An entry of the member's wallet or float. Undefined until the device has it. */
 export function useLiveEntry(refId: string): LedgerEntry | undefined {
   const listed = useStore(useMember().wallet.store, ({ statement }) =>
     statement?.entries.find((entry) => entry.refId === refId),
   );
-  return useWatched(useChatMoney().watchEntry, refId) ?? listed;
+  const { watchEntry, watchFloatEntry } = useChatMoney();
+  const isAgent = useMe().account?.role === 'agent';
+  const ofFloat = useWatched(isAgent ? watchFloatEntry : null, refId);
+  return useWatched(watchEntry, refId) ?? ofFloat ?? listed;
 }
 
 interface Bills {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { DONE, type Result } from '@domain/result';
 import type { MovementOf } from '@domain/wallet/movement';
 import { planMovement } from '@domain/wallet/planner';
+import type { TierLimits } from '@domain/wallet/tiers';
 import { useMember } from '@/context/services';
 import { useNow } from '../useClock';
 import { useEidiyaHolds, useWithdrawals } from './useHolds';
@@ -10,7 +11,9 @@ import { useWallet } from './useWallet';
 
 type Own<Made> = Made extends unknown ? Omit<Made, 'actorId'> : never;
 
-export function usePrecheck(): (
+export function usePrecheck(
+  limits?: TierLimits,
+): (
   movement: Own<MovementOf<'transfer' | 'gift' | 'eidiya' | 'withdrawal' | 'topUp'>>,
 ) => Result<unknown> {
   const { userId: actorId, agents } = useMember();
@@ -22,7 +25,7 @@ export function usePrecheck(): (
     wallet
       ? planMovement(
           { ...movement, actorId },
-          { wallet, floatIqd, openHolds, namedHold: null },
+          { wallet, floatIqd, limits, openHolds, namedHold: null },
           now(),
         )
       : DONE;

@@ -1,4 +1,5 @@
 // The balance, the payment in hand, and what can be done with them.
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { afterReleasing, type Wallet } from '@domain/wallet/wallet';
 import { useMember } from '@/context/services';
@@ -35,12 +36,23 @@ export function useIsFrozen(): boolean {
   return useStore(useMember().wallet.store, ({ wallet }) => Boolean(wallet?.freeze));
 }
 
-/** The wallet is read-only offline, while it is frozen or the PIN is locked, and during a suspension. */
+/** What the operator has stopped, as the refusal that a payment would get. */
+export function useOperatorStop(): 'frozen-by-operator' | 'money-paused' | null {
+  const { store, watchPause } = useMember().wallet;
+  useEffect(() => watchPause(), [watchPause]);
+  return useStore(store, ({ wallet, isPaused }) => {
+    if (wallet?.isFrozenByOperator) return 'frozen-by-operator';
+    return isPaused ? 'money-paused' : null;
+  });
+}
+
+/** The wallet is read-only offline, during a freeze, a pause or a suspension, and while the PIN is locked. */
 export function useCanMoveMoney(): boolean {
   const { isLocked } = usePinLock();
   const suspension = useSuspension();
   const isFrozen = useIsFrozen();
-  return !useIsOffline() && !isLocked && !suspension && !isFrozen;
+  const operatorStop = useOperatorStop();
+  return !useIsOffline() && !isLocked && !suspension && !isFrozen && !operatorStop;
 }
 
 /** Nor does a payment start before the last one's outcome has been seen. */

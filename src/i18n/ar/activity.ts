@@ -49,6 +49,22 @@ export const activity: Translation<typeof source> = {
     title: 'رُفضت إعادة المبلغ',
     body: 'بقي {{amount}} لدى {{name}}',
   },
+  reversalIn: {
+    title: 'أُلغيت معاملة',
+    body: 'عاد إليك {{amount}} من {{name}}',
+  },
+  reversalOut: {
+    title: 'أُلغيت معاملة',
+    body: 'أُعيد {{amount}} إلى {{name}}',
+  },
+  reversalAsked: {
+    title: 'طلب إلغاء إيداع',
+    body: 'طلب من {{name}} لإعادة {{amount}}',
+  },
+  reversalDeclined: {
+    title: 'رُفض إلغاء الإيداع',
+    body: 'بقي {{amount}} لدى {{name}}',
+  },
   eidiyaExpired: {
     title: 'انتهى وقت عيديتك',
     body: 'لم يُفتح {{amount}}، وعاد متاحاً لك',

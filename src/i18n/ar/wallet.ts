@@ -64,8 +64,13 @@ export const wallet: Translation<typeof source> = {
     },
     topUp: {
       check: 'تأكد قبل الإيداع',
-      help: 'عُدّ النقد أولاً. لا يمكن التراجع عن الإيداع.',
+      help: 'عُدّ النقد أولاً. إلغاء الإيداع يحتاج إلى موافقة الزبون.',
       act: 'إيداع في محفظة الزبون',
+    },
+    reversal: {
+      check: 'تأكد قبل الموافقة',
+      help: 'يخرج مبلغ الإيداع كاملاً من محفظتك ويعود إلى الوكيل.',
+      act: 'إلغاء الإيداع',
     },
     cashOut: {
       check: 'تأكد من الاسم والمبلغ',
@@ -94,6 +99,8 @@ export const wallet: Translation<typeof source> = {
     returnOut: 'مبلغ أعدته',
     eidiyaIn: 'عيدية مُستلَمة',
     eidiyaOut: 'عيدية مُرسَلة',
+    reversalIn: 'إلغاء معاملة',
+    reversalOut: 'إلغاء معاملة',
     floatRedemption: 'استرداد رصيد الوكيل',
     other: 'معاملة',
     balancePayout: 'صرف الرصيد',

@@ -49,6 +49,22 @@ export const activity: Translation<typeof source> = {
     title: 'گەڕاندنەوە ڕەت کرایەوە',
     body: '{{amount}} لای {{name}} مایەوە',
   },
+  reversalIn: {
+    title: 'مامەڵەیەک هەڵوەشێنرایەوە',
+    body: '{{amount}} لە {{name}} گەڕایەوە',
+  },
+  reversalOut: {
+    title: 'مامەڵەیەک هەڵوەشێنرایەوە',
+    body: '{{amount}} گەڕایەوە بۆ {{name}}',
+  },
+  reversalAsked: {
+    title: 'داوای هەڵوەشاندنەوەی پڕکردنەوە',
+    body: '{{name}} داوای گەڕاندنەوەی {{amount}} دەکات',
+  },
+  reversalDeclined: {
+    title: 'هەڵوەشاندنەوە ڕەت کرایەوە',
+    body: '{{amount}} لای {{name}} مایەوە',
+  },
   eidiyaExpired: {
     title: 'کاتی جەژنانەکەت تەواو بوو',
     body: '{{amount}} نەکرایەوە و ئێستا بەردەستە',

@@ -64,8 +64,13 @@ export const wallet: Translation<typeof source> = {
     },
     topUp: {
       check: 'پێش پڕکردنەوە دڵنیا ببەوە',
-      help: 'سەرەتا کاشەکە بژمێرە. پڕکردنەوە ناگەڕێنرێتەوە.',
+      help: 'سەرەتا کاشەکە بژمێرە. هەڵوەشاندنەوەی پێویستی بە ڕەزامەندیی کڕیارە.',
       act: 'پڕکردنەوەی جزدانەکەی',
+    },
+    reversal: {
+      check: 'پێش ڕەزامەندی دڵنیا ببەوە',
+      help: 'هەموو بڕەکە لە جزدانەکەت دەردەچێت و دەگەڕێتەوە بۆ بریکار.',
+      act: 'هەڵوەشاندنەوەی پڕکردنەوە',
     },
     cashOut: {
       check: 'لە ناو و بڕەکە دڵنیا ببەوە',
@@ -95,6 +100,8 @@ export const wallet: Translation<typeof source> = {
     returnOut: 'گەڕاندتەوە',
     eidiyaIn: 'جەژنانەی وەرگیراو',
     eidiyaOut: 'جەژنانەی نێردراو',
+    reversalIn: 'هەڵوەشاندنەوە',
+    reversalOut: 'هەڵوەشاندنەوە',
     floatRedemption: 'وەرگرتنەوەی باڵانسی بریکار',
     other: 'مامەڵە',
     balancePayout: 'دانەوەی باڵانس',

@@ -46,6 +46,22 @@ export const activity = {
     title: 'A return was declined',
     body: '{{amount}} stays with {{name}}',
   },
+  reversalIn: {
+    title: 'A transaction was reversed',
+    body: '{{amount}} back from {{name}}',
+  },
+  reversalOut: {
+    title: 'A transaction was reversed',
+    body: '{{amount}} went back to {{name}}',
+  },
+  reversalAsked: {
+    title: 'An agent asks to reverse a top-up',
+    body: '{{name}} asks for {{amount}} back',
+  },
+  reversalDeclined: {
+    title: 'A reversal was declined',
+    body: '{{amount}} stays with {{name}}',
+  },
   eidiyaExpired: {
     title: 'Your Eidiya has ended',
     body: '{{amount}} was not opened, and is free to spend',

@@ -61,8 +61,13 @@ export const wallet = {
     },
     topUp: {
       check: 'Check before you credit',
-      help: 'Count the cash first. A top-up cannot be taken back.',
+      help: 'Count the cash first. Taking a top-up back needs their approval.',
       act: 'Credit their wallet',
+    },
+    reversal: {
+      check: 'Check before you approve',
+      help: 'The whole top-up leaves your wallet and goes back to the agent.',
+      act: 'Reverse the top-up',
     },
     cashOut: {
       check: 'Check the name and amount',
@@ -94,6 +99,8 @@ export const wallet = {
     returnOut: 'Returned by you',
     eidiyaIn: 'Eidiya received',
     eidiyaOut: 'Eidiya given',
+    reversalIn: 'Reversal',
+    reversalOut: 'Reversal',
     floatRedemption: 'Float redemption',
     other: 'Transaction',
     balancePayout: 'Balance paid out',

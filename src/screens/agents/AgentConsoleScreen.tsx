@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { EntryRow } from '@/components/wallet/EntryRow';
+import { OperatorStopNotice } from '@/components/wallet/OperatorStopNotice';
 import { PaymentNotice } from '@/components/wallet/PaymentNotice';
 import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
@@ -38,6 +39,7 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
     <View style={styles.head}>
       <AmountCard testID="float" label={t('agents.float')} amountIqd={useFloatIqd()} />
       <PinLockNotice />
+      <OperatorStopNotice />
       <FreezeNotice />
       <PaymentNotice />
       {isAgent ? (

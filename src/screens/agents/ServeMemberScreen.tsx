@@ -1,4 +1,4 @@
-// The member at an agent's counter: who they are, then a top-up or a withdrawal.
+// The member at an agent's counter: who they are, then a top-up, a withdrawal or their identity card.
 import { useState, type ReactNode } from 'react';
 import { Portrait } from '@/components/people/Portrait';
 import { SubPage } from '@/components/SubPage';
@@ -9,14 +9,17 @@ import { MemberFinder, type FoundMember } from '@/components/wallet/MemberFinder
 import { PaymentObstacles } from '@/components/wallet/PaymentObstacles';
 import { useLocale } from '@/i18n/locale';
 import { CashOutForm } from './CashOutForm';
+import { IdentityForm } from './IdentityForm';
 import { TopUpForm } from './TopUpForm';
 
-const SERVICES = ['topup', 'withdrawal'] as const;
+const SERVICES = ['topup', 'withdrawal', 'identity'] as const;
+const FORMS = { topup: TopUpForm, withdrawal: CashOutForm, identity: IdentityForm };
 
 export function ServeMemberScreen(): ReactNode {
   const { t } = useLocale();
   const [member, setMember] = useState<FoundMember | null>(null);
   const [service, setService] = useState<(typeof SERVICES)[number]>('topup');
+  const Form = FORMS[service];
   return (
     <SubPage title={t('agents.serve')}>
       <Scroller layout="rows">
@@ -29,10 +32,12 @@ export function ServeMemberScreen(): ReactNode {
               label={t('agents.service')}
               options={SERVICES}
               chosen={service}
-              nameOf={(option) => t(`wallet.entries.${option}`)}
+              nameOf={(option) =>
+                t(option === 'identity' ? 'limits.identity.service' : `wallet.entries.${option}`)
+              }
               onChoose={setService}
             />
-            {service === 'topup' ? <TopUpForm {...member} /> : <CashOutForm {...member} />}
+            <Form {...member} />
           </Card>
         ) : (
           <MemberFinder onFound={setMember} />

@@ -2,26 +2,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askedShares, isCovered, sumOfShares, type Bill } from '@domain/wallet/bill';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { CORNER, SPACE } from '@/config/metrics';
-import { usePalette } from '@/config/paletteContext';
+import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 
 export function BillProgress({ bill }: { bill: Bill }): ReactNode {
   const { t, format } = useLocale();
-  const { glass, tones } = usePalette();
   const shares = askedShares(bill);
   const [inIqd, totalIqd] = [sumOfShares(shares.filter(isCovered)), sumOfShares(shares)];
   return (
     <View style={styles.progress}>
-      <View style={[styles.bar, { backgroundColor: glass.borderEndColor }]}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${(100 * inIqd) / totalIqd}%`, backgroundColor: tones.link },
-          ]}
-        />
-      </View>
+      <ProgressBar fraction={inIqd / totalIqd} />
       <Text variant="subtitle" tone="secondary">
         {t('bills.collected', { amount: format.dinars(inIqd), total: format.dinars(totalIqd) })}
       </Text>
@@ -31,5 +23,4 @@ export function BillProgress({ bill }: { bill: Bill }): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { gap: SPACE.tight },
-  bar: { height: 6, borderRadius: CORNER.round },
 });

@@ -1,5 +1,6 @@
 // How the payment just made has ended: its receipt, a refusal, or "Checking" until that is known.
 import { useEffect, type ReactNode } from 'react';
+import { isPaidToMember, isTopUpFromFloat } from '@domain/wallet/ledger';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,6 +13,7 @@ import { isolate } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/locale';
 import type { Payment, PaymentIntent } from '@/stores/walletStore';
 import type { ScreenProps } from '@/types/routes';
+import { AskToReverse } from '../agents/AskToReverse';
 import { PaymentVerdict } from './PaymentVerdict';
 import { ReceiptCard } from './ReceiptCard';
 import { Recourse } from './Recourse';
@@ -52,6 +54,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>): ReactNode
   const { payment, acknowledge, noteShown } = usePayment();
   const outcome = payment?.outcome;
   const isPaid = outcome?.ok;
+  const entry = outcome?.ok && 'refId' in outcome.value ? outcome.value : null;
 
   useEffect(() => acknowledge, [acknowledge]);
   useEffect(() => {
@@ -69,8 +72,11 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>): ReactNode
       <Scroller layout="form">
         {payment && <PaymentOutcome {...payment} />}
         {outcome && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
-        {outcome?.ok && 'refId' in outcome.value && payment?.intent.kind === 'transfer' && (
-          <Recourse entry={outcome.value} />
+        {entry && isPaidToMember(entry) && payment?.intent.kind === 'transfer' && (
+          <Recourse entry={entry} />
+        )}
+        {entry && isTopUpFromFloat(entry) && (
+          <AskToReverse entry={entry} onAsked={() => navigation.replace('Receipt', { entry })} />
         )}
       </Scroller>
     </SubPage>

@@ -1,7 +1,12 @@
 // The receipt of a past transaction, from which a payment can be returned or asked back.
 import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { isPaidToMember, isReturnable, type LedgerEntry } from '@domain/wallet/ledger';
+import {
+  isPaidToMember,
+  isReturnable,
+  isTopUpFromFloat,
+  type LedgerEntry,
+} from '@domain/wallet/ledger';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -16,8 +21,10 @@ import { useToaster } from '@/hooks/useToasts';
 import { useChatMoney, useLiveEntry } from '@/hooks/wallet/useChatMoney';
 import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { nameAndHandle } from '@/i18n/describePerson';
+import { describeReturned } from '@/i18n/describeReceipt';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
+import { AskToReverse } from '../agents/AskToReverse';
 import { ReceiptCard } from './ReceiptCard';
 import { Recourse } from './Recourse';
 
@@ -25,26 +32,31 @@ import { Recourse } from './Recourse';
 function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry }>): ReactNode {
   const navigation = useNavigation<ScreenProps<'Receipt'>['navigation']>();
   const { t } = useLocale();
-  const { returnPayment } = useChatMoney();
+  const { returnPayment, approveReversal } = useChatMoney();
+  const isTopUp = entry.type === 'topup';
   const precheck = usePrecheck();
   const payer = usePerson(entry.counterpartyId);
-  const declineReturn = useRequest('wallet.declineReturn');
+  const declineReturn = useRequest(isTopUp ? 'wallet.declineReversal' : 'wallet.declineReturn');
   const declining = useAction(() => declineReturn({ refId: entry.refId }), {
     refusal: useToaster().explain,
   });
   const [isConfirming, setConfirming] = useState(false);
-  if (entry.type !== 'transferIn' || !payer || payer.isDeleted) return children;
+  if (!payer || payer.isDeleted) return children;
 
   const details = { payeeId: payer.id, amountIqd: entry.amountIqd };
   const isAsked = entry.returnRequest === 'asked';
-  const returning = { label: t('wallet.confirm.return.act'), onPress: () => setConfirming(true) };
+  const kind = isTopUp ? 'reversal' : 'return';
+  const giveBack = isTopUp ? approveReversal : returnPayment;
+  const returning = { label: t(`wallet.confirm.${kind}.act`), onPress: () => setConfirming(true) };
   return (
     <>
       {isReturnable(entry) && isAsked && (
         <Notice
           icon="arrow-undo"
           tone="warning"
-          text={t('recourse.askedOfYou', { name: nameAndHandle(payer) })}
+          text={t(isTopUp ? 'remedies.askedOfYou' : 'recourse.askedOfYou', {
+            name: nameAndHandle(payer),
+          })}
         >
           <Pill
             label={t('bills.decline.label')}
@@ -58,12 +70,12 @@ function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry 
       {isReturnable(entry) && !isAsked && <Button look="secondary" {...returning} />}
       {isConfirming && (
         <ConfirmPaymentSheet
-          kind="return"
-          isChecked={isAsked}
+          kind={kind}
+          isChecked={isAsked && !isTopUp}
           person={payer}
           amountIqd={entry.amountIqd}
-          foreseen={precheck({ kind: 'transfer', note: '', ...details })}
-          onPin={(pin) => returnPayment({ refId: entry.refId, ...details }, pin)}
+          foreseen={isTopUp ? undefined : precheck({ kind: 'transfer', note: '', ...details })}
+          onPin={(pin) => giveBack({ refId: entry.refId, ...details }, pin)}
           onSent={() => navigation.replace('Payment')}
           onClose={() => setConfirming(false)}
         />
@@ -72,13 +84,14 @@ function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry 
   );
 }
 
-function ReturnState({
-  entry: { type, isReturned, returnRequest },
-}: {
-  entry: LedgerEntry;
-}): ReactNode {
-  const { t } = useLocale();
-  if (isReturned) return <Notice icon="arrow-undo" text={t('wallet.wasReturned')} />;
+function ReturnState({ entry }: { entry: LedgerEntry }): ReactNode {
+  const { type, isReturned, returnRequest } = entry;
+  const locale = useLocale();
+  const { t } = locale;
+  if (isReturned) return <Notice icon="arrow-undo" text={describeReturned(entry, locale)} />;
+  if (isTopUpFromFloat(entry) && returnRequest) {
+    return <Notice icon="arrow-undo" tone="warning" text={t(`remedies.${returnRequest}`)} />;
+  }
   if (type === 'transferOut' && returnRequest) {
     return <Notice icon="arrow-undo" tone="warning" text={t(`recourse.${returnRequest}`)} />;
   }
@@ -105,6 +118,7 @@ export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): Re
           <WaitingRows />
         )}
         {entry && isPaidToMember(entry) && <Recourse entry={entry} />}
+        {entry && isTopUpFromFloat(entry) && <AskToReverse entry={entry} />}
       </Scroller>
     </SubPage>
   );

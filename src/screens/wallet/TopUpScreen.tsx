@@ -4,6 +4,7 @@ import { AgentDirectory } from '@/components/agents/AgentDirectory';
 import { SubPage } from '@/components/SubPage';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { OperatorStopNotice } from '@/components/wallet/OperatorStopNotice';
 import { useLocale } from '@/i18n/locale';
 import { MemberCode } from './MemberCode';
 
@@ -12,6 +13,7 @@ export function TopUpScreen(): ReactNode {
   return (
     <SubPage title={t('wallet.topUp')}>
       <AgentDirectory>
+        <OperatorStopNotice />
         <Card>
           <MemberCode size={150} />
           <Text variant="subtitle" tone="secondary" align="center">

@@ -13,6 +13,7 @@ import { MoreRows } from '@/components/ui/MoreRows';
 import { PillChoice } from '@/components/ui/PillChoice';
 import { WaitingRows } from '@/components/WaitingRows';
 import { EntryRow } from '@/components/wallet/EntryRow';
+import { OperatorStopNotice } from '@/components/wallet/OperatorStopNotice';
 import { SPACE } from '@/config/metrics';
 import { useToday } from '@/hooks/useClock';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
@@ -21,6 +22,7 @@ import { useLocale } from '@/i18n/locale';
 import { ChatMoneyRows } from '../chatMoney/ChatMoneyRows';
 import { BalanceCard } from './BalanceCard';
 import { HoldRow } from './HoldRow';
+import { LimitsRow } from './LimitsRow';
 import { WalletActions } from './WalletActions';
 import { FreezeNotice, WalletAdvice } from './WalletNotices';
 
@@ -41,9 +43,11 @@ function Overview({
       <AgentConsoleRow />
       <BalanceCard />
       <PinLockNotice />
+      <OperatorStopNotice />
       <FreezeNotice />
       <WalletActions />
       <WalletAdvice />
+      <LimitsRow />
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}

@@ -17,6 +17,7 @@ import { usePrecheck } from '@/hooks/wallet/usePrecheck';
 import { useWithdrawals } from '@/hooks/wallet/useHolds';
 import { useShowOutcome } from '@/hooks/wallet/useShowOutcome';
 import { useSpendableHint } from '@/hooks/wallet/useSpendableHint';
+import { useTier, useTiers } from '@/hooks/wallet/useTier';
 import { useWalletActions } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { HoldRow } from './HoldRow';
@@ -25,7 +26,9 @@ export function WithdrawScreen(): ReactNode {
   const { t } = useLocale();
   const { holds, hasOlder, loadOlder } = useWithdrawals();
   const { withdraw } = useWalletActions();
-  const precheck = usePrecheck();
+  const tier = useTier();
+  const tiers = useTiers().result;
+  const precheck = usePrecheck(tier && tiers?.ok ? tiers.value[tier] : undefined);
   const showOutcome = useShowOutcome('Wallet');
   const [toConfirmIqd, setToConfirmIqd] = useState<number | null>(null);
 

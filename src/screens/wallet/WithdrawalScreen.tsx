@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { Detail } from '@/components/wallet/Detail';
+import { OperatorStopNotice } from '@/components/wallet/OperatorStopNotice';
 import { useMe } from '@/hooks/account/useMe';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useAction } from '@/hooks/useAction';
@@ -47,6 +48,7 @@ function PendingCard({
       {account && isCodeExposed(account, hold) && (
         <Notice icon="warning-outline" tone="danger" text={t('refusals.withdrawal-exposed')} />
       )}
+      <OperatorStopNotice />
       <FreezeNotice />
       <View>
         <Text variant="title" align="center">

@@ -22,11 +22,13 @@ export interface ChatMoney {
   dueBills: LiveList;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
+  watchFloatEntry: Watch<LedgerEntry>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
   returnPayment(
     details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
     pin: string,
   ): Promise<Result>;
+  approveReversal: ChatMoney['returnPayment'];
   sendEidiya(
     details: Unsigned<'wallet.sendEidiya'>,
     pin: string,
@@ -57,6 +59,14 @@ export function createChatMoney(
     idOf: ({ id }) => id,
   });
 
+  const givingBack =
+    (action: 'wallet.returnPayment' | 'wallet.approveReversal'): ChatMoney['returnPayment'] =>
+    ({ amountIqd, ...details }, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
+        (idempotencyKey) => request(action, { ...details, pin, idempotencyKey }),
+      );
+
   return {
     bills: createLiveList(context, store, 'bills', billsNamingMe('partyIds')),
     dueBills: createLiveList(context, store, 'dueBills', billsNamingMe('dueIds')),
@@ -65,16 +75,17 @@ export function createChatMoney(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
       ledgerEntrySchema,
     ),
+    watchFloatEntry: watching(
+      (refId) => paths.ledgerEntry(paths.float(userId), refId),
+      ledgerEntrySchema,
+    ),
     payBill: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
         (idempotencyKey) => request('wallet.payBill', { ...details, pin, idempotencyKey }),
       ),
-    returnPayment: ({ amountIqd, ...details }, pin) =>
-      payments.pay(
-        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
-        (idempotencyKey) => request('wallet.returnPayment', { ...details, pin, idempotencyKey }),
-      ),
+    returnPayment: givingBack('wallet.returnPayment'),
+    approveReversal: givingBack('wallet.approveReversal'),
     async sendEidiya(details, pin) {
       const sent = await payments.pay(
         { kind: 'eidiya', counterpartyId: null, amountIqd: details.shareIqd * details.shareCount },

@@ -7,10 +7,12 @@ import type { Result } from '@domain/result';
 import type { TransferDetails } from '@domain/wallet/contracts';
 import { eidiyaHoldSchema, withdrawalSchema, type Hold } from '@domain/wallet/hold';
 import { TYPES_OF_FILTER, type EntryFilter } from '@domain/wallet/ledger';
+import { moneyPauseSchema } from '@domain/wallet/pause';
 import { walletSchema } from '@domain/wallet/wallet';
 import { createWalletStore, type WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 import { mirrorValue } from '../storage/mirror';
 import { createChatMoney, type ChatMoney } from './chatMoney';
 import { createGifts, type Gifts } from './gifts';
@@ -26,6 +28,7 @@ export interface WalletService extends AreaService {
   eidiyaHolds: LiveList;
   statement: LiveList;
   filtered: Record<EntryFilter, LiveList>;
+  watchPause(): () => void;
   transfer(details: TransferDetails, pin: string): Promise<Result>;
   withdraw(amountIqd: number, pin: string): Promise<Result>;
 }
@@ -89,6 +92,12 @@ export function createWalletService(context: MemberContext): WalletService {
       payments.connect();
       statement.watch();
     },
+    watchPause: () =>
+      watchOnceOnline(context, () =>
+        database.watchDocument(paths.moneyPause(), moneyPauseSchema, {
+          onValue: (pause) => store.setState({ isPaused: pause?.isPaused }),
+        }),
+      ),
     transfer: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },

@@ -42,7 +42,10 @@ export const actions = {
     input: () => ({ pin: PIN }),
     ...alwaysRefused('pin-already-set'),
   },
-  'account.createProfile': { input: (scene) => ({ ...names(scene), birthDate: yearsAgo(30) }) },
+  'account.createProfile': {
+    input: (scene) => ({ ...names(scene), birthDate: yearsAgo(30) }),
+    suspended: 'ok',
+  },
   'account.endOtherSessions': { input: () => ({ pin: PIN }), suspended: 'ok' },
   'account.endSession': { input: () => ({ sessionId: 'a', pin: PIN }), suspended: 'ok' },
   'account.markActivitySeen': { input: () => ({ upTo: 1 }), suspended: 'ok' },

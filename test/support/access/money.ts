@@ -2,12 +2,22 @@
 import { randomUUID } from 'node:crypto';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
+import { moveMoney } from '@functions/ledger/moveMoney';
 import { must } from '../../../dev/samples/builders';
 import { CHAT } from '../chatData';
 import { billOf, newBill, newEidiya, paymentOf } from '../chatMoney';
-import { PIN } from '../fixtures';
+import { newMember, PIN, server } from '../fixtures';
 import { newGroup } from '../groups';
-import { cashOutOf, givingOf, memberCodeOf, newGift, newWithdrawal, signed } from '../money';
+import {
+  cashOutOf,
+  givingOf,
+  memberCodeOf,
+  newAgent,
+  newCardNumber,
+  newGift,
+  newWithdrawal,
+  signed,
+} from '../money';
 import { NO_INPUT, OWNER_LISTS, OWNER_READS, ownerOnly, SERVER_ONLY } from './rows';
 
 const ownersWithdrawal = async ({ owner }) => ({
@@ -22,7 +32,41 @@ const ownersBill = async ({ owner, friends }) => ({
 const ownersTransferTo = async (owner, { id: payeeId }) =>
   must(await owner.act('wallet.transfer', signed({ payeeId, amountIqd: 250, note: '' })));
 
+// Past the gate, since the cast are not agents yet.
+async function topUpOf(agent, member) {
+  const movement = { kind: 'topUp', actorId: agent.id, memberId: member.id, amountIqd: 250 };
+  return must(await moveMoney(server, { movement, idempotencyKey: randomUUID(), pin: null }));
+}
+
+const askedToReverse = {
+  given: async () => ({ agent: await newAgent(5000) }),
+  async input({ agent, me, friends }) {
+    const { refId } = await topUpOf(agent, me.isFriend ? me : friends[0]);
+    must(await agent.act('agents.askToReverse', { refId }));
+    return { refId };
+  },
+  stranger: 'not-allowed',
+};
+
 export const actions = {
+  'agents.askToReverse': {
+    role: 'agent',
+    async input({ owner, me, friends }) {
+      const { refId } = await topUpOf(me.isFriend ? me : friends[0], owner);
+      return { refId };
+    },
+    stranger: 'not-allowed',
+  },
+  'agents.checkIdentity': {
+    role: 'agent',
+    // A wallet takes one card, so the strangers serve someone else.
+    input: async ({ owner, me }) => ({
+      memberId: (me.isFriend ? owner : await newMember()).id,
+      cardNumber: newCardNumber(),
+      pin: PIN,
+    }),
+    blocked: 'member-unavailable',
+  },
   // A withdrawal takes the member's own code, so a block does not keep them from their cash.
   'agents.cashOut': {
     role: 'agent',
@@ -41,6 +85,11 @@ export const actions = {
     blocked: 'member-unavailable',
   },
 
+  'wallet.approveReversal': {
+    ...askedToReverse,
+    input: async (scene) =>
+      signed({ ...(await askedToReverse.input(scene)), payeeId: scene.agent.id }),
+  },
   'wallet.askForReturn': {
     ...ownerOnly('not-allowed'),
     given: ({ owner, friends }) => ownersTransferTo(owner, friends[0]),
@@ -68,6 +117,8 @@ export const actions = {
     stranger: 'not-allowed',
     suspended: 'ok',
   },
+  'wallet.declineReversal': { ...askedToReverse, suspended: 'ok' },
+  'wallet.getTiers': { ...NO_INPUT, suspended: 'ok' },
   'wallet.freeze': { ...NO_INPUT, suspended: 'ok' },
   'wallet.unfreeze': { input: () => ({ pin: PIN }), suspended: 'ok' },
   'wallet.findMember': {
@@ -125,17 +176,25 @@ export const actions = {
 
 export const documents = {
   agent: [['owner'], { owner: 'get list', peer: 'get list', stranger: 'get list' }],
+  approval: [['id'], SERVER_ONLY],
+  bannedAddress: [['key'], SERVER_ONLY],
   // Bills are listed by party, which gifts.test.ts covers.
   bill: [['b1'], { owner: 'get', peer: 'get' }, { chatId: CHAT, partyIds: ['owner'] }],
   float: [['owner'], OWNER_READS],
   gift: [['tea'], { owner: 'list', peer: 'list', stranger: 'list' }],
   guestList: [['hold'], SERVER_ONLY],
   hold: [['owner', 'hold'], { owner: 'list' }],
+  identityCard: [['key'], SERVER_ONLY],
   issuance: [['ref'], SERVER_ONLY],
+  issuer: [['key'], SERVER_ONLY],
+  issuingCeiling: [[], SERVER_ONLY],
   ledgerEntry: [[paths.wallet('owner'), 'ref'], OWNER_LISTS],
   'ledgerEntry of a float': [[paths.float('owner'), 'ref'], OWNER_LISTS],
   memberCode: [['code'], SERVER_ONLY],
+  moneyPause: [[], { owner: 'get', peer: 'get', stranger: 'get' }],
   operation: [['owner', 'key'], OWNER_READS],
+  reconcileProgress: [[], SERVER_ONLY],
   reconciliation: [['2027-03-10'], SERVER_ONLY],
+  voucher: [['key'], SERVER_ONLY],
   wallet: [['owner'], OWNER_READS],
 };

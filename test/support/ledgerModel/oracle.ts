@@ -13,8 +13,24 @@ export class Oracle {
   issuedIqd = 0;
   holds = [];
   sent = [];
-  transfers = [];
   bills = [];
+  /** Every movement that has entries, and what it added to each balance and float. */
+  moved = [];
+  restrictions = [];
+
+  isRestricted = (wanted, who) =>
+    this.restrictions.some(
+      ({ how, actor }) => how === wanted && (how === 'pause' || actor === who),
+    );
+  limitOf = (owner) => (this.isRestricted('basic', owner) ? 500_000 : 5_000_000);
+  cashToday = (wanted, member) =>
+    sumBy(
+      this.moved.filter(
+        ({ kind, other, at }) =>
+          kind === wanted && other === member && dayInBaghdad(at) === dayInBaghdad(this.now),
+      ),
+      ({ amountIqd, reversedIqd = 0 }) => amountIqd - reversedIqd,
+    );
 
   stateOf = ({ state, expiresAt }) =>
     state === 'pending' && this.now >= expiresAt ? 'expired' : state;
@@ -30,7 +46,47 @@ export class Oracle {
   }
 
   /** The reason for refusing a request, or undefined if it should go through. */
-  verify({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
+  verify(request) {
+    const reason = request.original ? this.verifyReversal(request) : this.verifyFunds(request);
+    return reason ?? this.verifyRestrictions(request);
+  }
+
+  verifyReversal({ original, amountIqd }) {
+    if (original.isReturned) return 'already-returned';
+    for (const who of PEOPLE) {
+      if (original.floats[who] > 0 && this.floats[who] < amountIqd) return 'insufficient-float';
+      if (original.balances[who] > 0 && this.balances[who] - total(this.pendingOf(who)) < amountIqd)
+        return 'insufficient-balance';
+    }
+    return undefined;
+  }
+
+  verifyRestrictions({ kind, actor, other, amountIqd }) {
+    if (kind === 'reversal' || kind === 'holdCancellation') return undefined;
+    const frozen = this.isRestricted('operatorFreeze', actor) ? 'frozen-by-operator' : undefined;
+    if (kind === 'floatFunding' || kind === 'floatRedemption') return frozen;
+    if (this.isRestricted('pause')) return 'money-paused';
+    if (frozen) return frozen;
+
+    const overflows = (owner) => this.balances[owner] + amountIqd > this.limitOf(owner);
+    const isOtherFrozen = this.isRestricted('operatorFreeze', other);
+    if (kind === 'eidiyaOpening' && overflows(actor)) return 'wallet-limit';
+    if (kind === 'eidiyaOpening' || kind === 'cashOut')
+      return isOtherFrozen || this.isRestricted('ownFreeze', other)
+        ? 'member-unavailable'
+        : undefined;
+    if (this.isRestricted('ownFreeze', actor)) return 'wallet-frozen';
+    if (kind === 'withdrawal') {
+      const usedIqd = this.cashToday('cashOut', actor) + total(this.withdrawalsOf(actor));
+      return usedIqd + amountIqd > this.limitOf(actor) ? 'cash-out-limit' : undefined;
+    }
+    if (['eidiya', 'return', 'topUpReversal'].includes(kind)) return undefined;
+    const isTooMuchCash =
+      kind === 'topUp' && this.cashToday(kind, other) + amountIqd > this.limitOf(other);
+    return isOtherFrozen || overflows(other) || isTooMuchCash ? 'member-unavailable' : undefined;
+  }
+
+  verifyFunds({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
     if (kind === 'eidiyaOpening')
       return { completed: 'eidiya-empty', expired: 'eidiya-over' }[this.stateOf(hold)];
     if (transfer?.isReturned) return 'already-returned';
@@ -57,7 +113,31 @@ export class Oracle {
     return total(today) + amountIqd > 3_000_000 ? 'daily-limit' : undefined;
   }
 
-  apply({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }, receipt) {
+  apply(request, receipt) {
+    const { kind, actor, other, amountIqd, original } = request;
+    if (original) return this.reverse(original, amountIqd);
+    const [balances, floats] = [[...this.balances], [...this.floats]];
+    this.move(request, receipt);
+    if (!receipt?.refId) return undefined;
+    return this.moved.push({
+      ...{ kind, actor, other, amountIqd, refId: receipt.refId, at: this.now },
+      balances: PEOPLE.map((who) => this.balances[who] - balances[who]),
+      floats: PEOPLE.map((who) => this.floats[who] - floats[who]),
+    });
+  }
+
+  reverse(original, amountIqd) {
+    for (const side of ['balances', 'floats']) {
+      for (const who of PEOPLE) {
+        const takenIqd = Math.sign(original[side][who]) * amountIqd;
+        this[side][who] -= takenIqd;
+        this.issuedIqd -= takenIqd;
+      }
+    }
+    Object.assign(original, { isReturned: true, reversedIqd: amountIqd });
+  }
+
+  move({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }, receipt) {
     const signedIqd = kind === 'cashOut' || kind === 'floatRedemption' ? -amountIqd : amountIqd;
     const isSending = ['transfer', 'gift', 'return', 'billPayment'].includes(kind);
     if (isSending) {
@@ -89,8 +169,6 @@ export class Oracle {
 
     if (isSending || kind === 'eidiya')
       this.sent.push({ actor, amountIqd, day: dayInBaghdad(this.now) });
-    if (kind === 'transfer')
-      this.transfers.push({ refId: receipt.refId, payer: actor, payee: other, amountIqd });
     if (transfer) transfer.isReturned = true;
     bill?.paidBy.push(actor);
     if (kind === 'holdCancellation') hold.state = 'cancelled';

@@ -27,7 +27,8 @@ async function expectBalancedLedger(ledgerState, oracle) {
 const pick = (items, { earlier }) => items.at(-1 - (earlier % items.length));
 
 /** What a step takes from earlier in the story, or nothing if the step cannot be made. */
-function detailsOf(step, { holds, bills, transfers }) {
+function detailsOf(step, { holds, bills, moved }) {
+  const movedBy = (wanted) => moved.filter(({ kind }) => kind === wanted);
   const holdOf = (wanted) =>
     pick(
       holds.filter(({ kind }) => kind === wanted),
@@ -57,15 +58,29 @@ function detailsOf(step, { holds, bills, transfers }) {
       return bill && { bill, ...guestOf(bill), amountIqd: bill.amountIqd };
     }
     case 'return': {
-      const transfer = pick(transfers, step);
+      const transfer = pick(movedBy('transfer'), step);
       return (
         transfer && {
           transfer,
-          actor: transfer.payee,
-          other: transfer.payer,
+          actor: transfer.other,
+          other: transfer.actor,
           amountIqd: transfer.amountIqd,
         }
       );
+    }
+    case 'reversal':
+    case 'topUpReversal': {
+      const original = pick(step.kind === 'reversal' ? moved : movedBy('topUp'), step);
+      // Its agent could no longer ask.
+      if (!original || (step.kind === 'topUpReversal' && original.isReturned)) return null;
+      const { actor, other, amountIqd, balances, floats } = original;
+      const wentToOther = balances[other] > 0;
+      return {
+        original,
+        ...(wentToOther ? { actor: other, other: actor } : { actor, other: other ?? null }),
+        side: !wentToOther && floats[actor] ? 'float' : 'wallet',
+        amountIqd: step.isWhole === false ? Math.ceil(amountIqd / 3) : amountIqd,
+      };
     }
     case 'eidiya':
       return { amountIqd: step.shareIqd * step.shareCount };
@@ -100,9 +115,16 @@ export async function runStory(ledgerState, steps) {
     } else if (step.kind === 'billClosing') {
       const bill = pick(oracle.bills, step);
       if (bill) await ledgerState.closeBill(Object.assign(bill, { isClosed: true }));
+    } else if (step.kind === 'restrict') {
+      oracle.restrictions.push(step);
+      await ledgerState.restrict(step, true);
+    } else if (step.kind === 'lift') {
+      for (const lifted of oracle.restrictions.splice(0)) await ledgerState.restrict(lifted, false);
     } else if (step.kind === 'repeat') {
       const { request, outcome } = made.at(-1 - (step.earlier % made.length));
-      expect(await ledgerState.submit(request, oracle.now)).toEqual(outcome);
+      // Only a key that came from an app keeps a refusal.
+      if (outcome.ok || request.delivery)
+        expect(await ledgerState.submit(request, oracle.now)).toEqual(outcome);
     } else {
       const details = detailsOf(step, oracle);
       if (details) {

@@ -31,7 +31,7 @@ const step = (weight, kind, fields = {}) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
 });
 
-const anyStep = fc.oneof(
+const PAYMENT_STEPS = [
   step(14, 'transfer', { actor: person, other: person, amountIqd, delivery }),
   step(5, 'gift', {
     actor: person,
@@ -57,7 +57,18 @@ const anyStep = fc.oneof(
     until: fc.constantFrom('midnight', 'expiry'),
     offsetMs: fc.constantFrom(-1, 0, HOUR_MS),
   }),
-);
+];
+
+/** `lift` ends every restriction. `basic` is the lowest tier, whatever the wallet already holds. */
+export const REMEDY_STEPS = [
+  step(7, 'restrict', {
+    actor: person,
+    how: fc.constantFrom('pause', 'ownFreeze', 'operatorFreeze', 'basic', 'basic'),
+  }),
+  step(4, 'lift'),
+  step(6, 'reversal', { earlier: fc.nat(8), isWhole: fc.boolean() }),
+  step(3, 'topUpReversal', { earlier, delivery }),
+];
 
 const OPENING = [
   ...AGENTS.map((actor) => ({ kind: 'floatFunding', actor, amountIqd: 6_000_000 })),
@@ -69,7 +80,7 @@ const OPENING = [
   })),
 ];
 
-export const stories = (length) =>
+export const stories = (length, moreSteps = []) =>
   fc
-    .array(anyStep, { minLength: length, maxLength: length })
+    .array(fc.oneof(...PAYMENT_STEPS, ...moreSteps), { minLength: length, maxLength: length })
     .map((steps) => [...OPENING, ...steps]);

@@ -3,9 +3,10 @@ import { refuse, succeed } from '@domain/result';
 import { divide } from '@domain/wallet/bill';
 import { heldIqdOf } from '@domain/wallet/hold';
 import { planMovement } from '@domain/wallet/planner';
+import { DEFAULT_TIERS } from '@domain/wallet/tiers';
 import { EMPTY_WALLET } from '@domain/wallet/wallet';
 import { runStory } from '../../support/ledgerModel/runStory';
-import { PEOPLE, stories } from '../../support/ledgerModel/steps';
+import { PEOPLE, REMEDY_STEPS, stories } from '../../support/ledgerModel/steps';
 
 /** Books in memory, which do whatever the planner says and nothing else. */
 function plannedLedger() {
@@ -18,26 +19,35 @@ function plannedLedger() {
   };
   const openHoldsOf = (owner) =>
     holds.filter(({ userId, state }) => userId === owner && state === 'pending');
+  const fundsOf = (owner) => ({
+    wallet: ledgerAccounts.wallet[owner],
+    floatIqd: ledgerAccounts.float[owner].balanceIqd,
+    limits: DEFAULT_TIERS[ledgerAccounts.wallet[owner].isBasic ? 'basic' : 'standard'],
+  });
   let issuedIqd = 0;
+  let isPaused = false;
 
   function move(movement, now) {
-    const { actorId, holdId, billId, refId } = movement;
+    const { actorId, payeeId, holdId, billId, refId, side = 'wallet' } = movement;
     const wallet = ledgerAccounts.wallet[actorId];
     const funds = {
-      wallet,
-      floatIqd: ledgerAccounts.float[actorId].balanceIqd,
+      ...fundsOf(actorId),
+      isPaused,
+      counterparty: PEOPLE.includes(payeeId) ? fundsOf(payeeId) : undefined,
       openHolds: openHoldsOf(actorId),
       namedHold: holds[holdId],
       namedBill: bills[billId],
-      namedEntry: wallet.entries.find((entry) => entry.refId === refId),
+      namedEntry: ledgerAccounts[side][actorId].entries.find((entry) => entry.refId === refId),
     };
+    if (movement.kind === 'topUpReversal') funds.namedEntry.returnRequest = 'asked';
     const planned = planMovement(movement, funds, now);
     if (!planned.ok) return planned;
 
-    const { changedBill, returnedEntry } = planned.value;
+    const { changedBill, returnedEntry, dailyCash } = planned.value;
     const postings = planned.value.postings.map((posting) => ({
       ...posting,
-      refId: outcomes.size,
+      createdAt: now,
+      refId: `ref-${outcomes.size}`,
     }));
     const { opensHold, changedHolds = [], dailySentIqd } = planned.value;
     for (const { ledgerAccount, ...entry } of postings) {
@@ -55,6 +65,7 @@ function plannedLedger() {
     if (changedBill) bills[changedBill.id] = changedBill;
     if (returnedEntry) returnedEntry.isReturned = true;
     if (dailySentIqd) Object.assign(wallet, { dailySentIqd, lastSentAt: now });
+    if (dailyCash) ledgerAccounts.wallet[dailyCash.userId].dailyCash = dailyCash;
     issuedIqd += planned.value.issuedIqd ?? 0;
     return succeed(opensHold ? holds.at(-1) : postings[0]);
   }
@@ -71,7 +82,7 @@ function plannedLedger() {
             memberId: other,
             holdId: hold?.id,
             billId: bill?.id,
-            refId: transfer?.refId,
+            refId: (transfer ?? rest.original)?.refId,
           },
           now,
         ),
@@ -79,6 +90,13 @@ function plannedLedger() {
     sendBill({ actor, amountIqd }) {
       const shares = divide({ userIds: PEOPLE, split: 'each', amountIqd }, actor).value;
       return bills.push({ id: bills.length, organiserId: actor, shares }) - 1;
+    },
+    restrict({ how, actor }, isOn) {
+      const field = { ownFreeze: 'freeze', operatorFreeze: 'isFrozenByOperator', basic: 'isBasic' }[
+        how
+      ];
+      if (field) ledgerAccounts.wallet[actor][field] = isOn;
+      else isPaused = isOn;
     },
     closeBill: ({ id }) => (bills[id].isClosed = true),
     settle: ({ key }) => onceFor(key, () => refuse('payment-abandoned')),
@@ -100,7 +118,7 @@ function plannedLedger() {
 test('the planner keeps the books balanced through 6,000 mixed operations', async () => {
   const seen = new Set();
   await fc.assert(
-    fc.asyncProperty(stories(200), async (steps) => {
+    fc.asyncProperty(stories(200, REMEDY_STEPS), async (steps) => {
       for (const outcome of await runStory(plannedLedger(), steps)) seen.add(outcome);
     }),
     { seed: 964, numRuns: 30 },
@@ -113,6 +131,7 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
     'bill-closed',
     'bill-paid',
     'billPayment',
+    'cash-out-limit',
     'cashOut',
     'daily-limit',
     'eidiya',
@@ -121,16 +140,23 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
     'eidiyaOpening',
     'floatFunding',
     'floatRedemption',
+    'frozen-by-operator',
     'gift',
     'holdCancellation',
     'insufficient-balance',
     'insufficient-float',
+    'member-unavailable',
+    'money-paused',
     'payment-abandoned',
     'return',
+    'reversal',
     'share-too-small',
     'too-many-withdrawals',
     'topUp',
+    'topUpReversal',
     'transfer',
+    'wallet-frozen',
+    'wallet-limit',
     'withdrawal',
     'withdrawal-cancelled',
     'withdrawal-completed',

@@ -12,6 +12,7 @@ const atCounter = [
     [type('wallet.memberCode', ({ customer }) => customer.memberCode), 'wallet.findMember'],
     labelled('wallet.amount'),
   ),
+  state('identity-card', ['limits.identity.service'], 'limits.identity.help'),
   state('cash-out', ['wallet.entries.withdrawal'], 'agents.askForCode'),
   state(
     'confirm',

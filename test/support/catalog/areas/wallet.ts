@@ -100,6 +100,13 @@ const safeguards = [
     onward: [sheet('unfreeze', 'safeguards.unfreeze', 'account.currentPinHelp')],
   }),
   state(
+    'frozen-by-operator',
+    [setWallet({ isFrozenByOperator: true })],
+    'refusals.frozen-by-operator',
+    { back: [setWallet({ isFrozenByOperator: false })] },
+  ),
+  screen('Limits', 'limits.title', item('limit'), { isMain: true }),
+  state(
     'capped',
     [setWallet({ cap: { leftIqd: 25_000, until: new Date(Date.now() + 3 * DAY_MS) } })],
     beforeTime('safeguards.capped'),
