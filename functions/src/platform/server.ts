@@ -22,7 +22,7 @@ export interface Adapters {
   tiers: Tiers;
   bucket: Bucket | null;
   issueIceServers: IssueIceServers | null;
-  mail: MailSender | null;
+  mail: { sender: MailSender; dailyCap: number } | null;
   sms: { sender: SmsSender; dailyCap: number } | null;
 }
 
