@@ -598,6 +598,10 @@ service cloud.firestore {
 
     // Money
 
+    match /system/moneyPause {
+      allow get: if request.auth != null;
+    }
+
     match /wallets/{userId} {
       allow get: if isMe(userId);
 

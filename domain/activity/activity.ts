@@ -42,6 +42,7 @@ const sulfaEventSchema = z.enum([
   'swapped',
 ]);
 export type SulfaEvent = z.infer<typeof sulfaEventSchema>;
+const limitActivityKindSchema = z.enum(['limitReached', 'limitsRaised']);
 
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
@@ -51,7 +52,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     piece: pieceSchema.optional(),
   }),
   happeningSchema.extend({
-    kind: z.enum(['returnAsked', 'returnDeclined']),
+    kind: z.enum(['returnAsked', 'returnDeclined', 'reversalAsked', 'reversalDeclined']),
     refId: z.string(),
     amountIqd: z.int(),
   }),
@@ -59,6 +60,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
     amountIqd: z.int(),
   }),
+  happeningSchema.extend({ kind: limitActivityKindSchema }),
   happeningSchema.extend({
     kind: z.enum(['follow', 'followAccepted', 'followRequest', 'unsupported']),
   }),
@@ -103,5 +105,6 @@ export function isNameOnly(activity: Activity): boolean {
 }
 
 export function isAboutMoney(activity: Activity): boolean {
-  return activity.kind === 'money' || 'amountIqd' in activity;
+  const isAboutLimits = limitActivityKindSchema.safeParse(activity.kind).success;
+  return activity.kind === 'money' || 'amountIqd' in activity || isAboutLimits;
 }

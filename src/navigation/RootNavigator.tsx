@@ -71,6 +71,7 @@ import { SulfaScreen } from '@/screens/sulfa/SulfaScreen';
 import { PosterScreen } from '@/screens/till/PosterScreen';
 import { TillScreen } from '@/screens/till/TillScreen';
 import { MoneyToolsScreen } from '@/screens/wallet/MoneyToolsScreen';
+import { LimitsScreen } from '@/screens/wallet/LimitsScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -159,6 +160,7 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
       <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
       <Stack.Screen name="SendMoney" getComponent={() => SendMoneyScreen} />
+      <Stack.Screen name="Limits" getComponent={() => LimitsScreen} />
       <Stack.Screen name="TopUp" getComponent={() => TopUpScreen} />
       <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
       <Stack.Screen name="Withdrawal" getComponent={() => WithdrawalScreen} />

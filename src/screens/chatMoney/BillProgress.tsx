@@ -2,9 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askedShares, isCovered, sumOfShares, type Bill } from '@domain/wallet/bill';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { CORNER, SPACE } from '@/config/metrics';
-import { usePalette } from '@/config/paletteContext';
+import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
 
 export function BillProgress({ bill }: { bill: Bill }): ReactNode {
@@ -14,17 +14,10 @@ export function BillProgress({ bill }: { bill: Bill }): ReactNode {
 
 export function Collected({ inIqd, totalIqd }: { inIqd: number; totalIqd: number }): ReactNode {
   const { t, format } = useLocale();
-  const { glass, tones } = usePalette();
+
   return (
     <View style={styles.progress}>
-      <View style={[styles.bar, { backgroundColor: glass.borderEndColor }]}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${totalIqd && (100 * inIqd) / totalIqd}%`, backgroundColor: tones.link },
-          ]}
-        />
-      </View>
+      <ProgressBar fraction={totalIqd && inIqd / totalIqd} />
       <Text variant="subtitle" tone="secondary">
         {t('bills.collected', { amount: format.dinars(inIqd), total: format.dinars(totalIqd) })}
       </Text>
@@ -34,5 +27,4 @@ export function Collected({ inIqd, totalIqd }: { inIqd: number; totalIqd: number
 
 const styles = StyleSheet.create({
   progress: { gap: SPACE.tight },
-  bar: { height: 6, borderRadius: CORNER.round },
 });
