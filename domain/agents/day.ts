@@ -2,22 +2,16 @@
 import { sum } from 'es-toolkit/math';
 import { DAY_MS, type Instant } from '../time';
 import type { LedgerEntry } from '../wallet/ledger';
+import { totalsOf, type Totals } from '../wallet/statement';
 
-export interface FloatDay {
+export interface FloatDay extends Totals {
   entries: LedgerEntry[];
-  openingIqd: number;
-  inIqd: number;
-  outIqd: number;
-  closingIqd: number;
 }
 
 /** Works back from the float as it is now, so `ledger` must hold every entry since `startsAt`. */
 export function floatDay(floatIqd: number, ledger: LedgerEntry[], startsAt: Instant): FloatDay {
-  const endsAt = startsAt + DAY_MS;
-  const later = ledger.filter(({ createdAt }) => createdAt >= endsAt);
-  const entries = ledger.filter(({ createdAt }) => createdAt >= startsAt && createdAt < endsAt);
-  const closingIqd = floatIqd - sum(later.map(({ amountIqd }) => amountIqd));
-  const inIqd = sum(entries.map(({ amountIqd }) => Math.max(amountIqd, 0)));
-  const outIqd = sum(entries.map(({ amountIqd }) => Math.max(-amountIqd, 0)));
-  return { entries, openingIqd: closingIqd - inIqd + outIqd, inIqd, outIqd, closingIqd };
+  const since = ledger.filter(({ createdAt }) => createdAt >= startsAt);
+  const entries = since.filter(({ createdAt }) => createdAt < startsAt + DAY_MS);
+  const openingIqd = floatIqd - sum(since.map(({ amountIqd }) => amountIqd));
+  return { entries, ...totalsOf(openingIqd, entries) };
 }

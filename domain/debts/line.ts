@@ -4,6 +4,7 @@ import { openEnum } from '../builds';
 import { refuse, succeed, type Result } from '../result';
 import { storedInstant, type Instant } from '../time';
 import { readDinars } from '../wallet/amount';
+import type { LedgerEntry } from '../wallet/ledger';
 import { MIN_AMOUNT_IQD } from '../wallet/limits';
 
 const MAX_LINE_IQD = 100_000_000;
@@ -68,6 +69,14 @@ export function newLine(
 ): DebtLine {
   const sign = line.kind === 'cash' || line.kind === 'wallet' ? -1 : 1;
   return { note: '', writtenAt: now, createdAt: now, ...line, amountIqd: sign * amountIqd };
+}
+
+/** From either side's entry. */
+export function lineOfEntry(entry: LedgerEntry, keeperId: string): DebtLine {
+  const toKeeperIqd = entry.walletUserId === keeperId ? entry.amountIqd : -entry.amountIqd;
+  const kind = toKeeperIqd > 0 ? 'wallet' : 'returned';
+  const id = `${kind}_${entry.refId}`;
+  return newLine({ id, kind, amountIqd: Math.abs(toKeeperIqd) }, entry.createdAt);
 }
 
 export type AnswerKind = Extract<LineKind, 'correction' | 'dispute' | 'upheld'>;

@@ -68,6 +68,10 @@ export const ledgerEntrySchema = z.object({
   note: z.string(),
   /** The request or collection that a transfer paid. */
   billId: z.string().optional(),
+  /** The debt that a transfer paid, also on whatever takes that transfer back. */
+  debtPagePath: z.string().optional(),
+  /** The other party is a stranger who paid by scanning, so nothing may lead to their profile. */
+  isNameOnly: z.literal(true).optional(),
   /** It has gone back, by a return or a reversal. */
   isReturned: z.literal(true).optional(),
   /** How much of it a reversal took back. */

@@ -1,4 +1,5 @@
 // The kinds of money movement, and what the planner makes of one.
+import type { DebtPage } from '../debts/page';
 import type { Bill } from './bill';
 import type { GiftTarget } from './gift';
 import type { EidiyaHold, Hold, PlannedHold, Withdrawal } from './hold';
@@ -8,10 +9,11 @@ import type { DailyCash, Wallet } from './wallet';
 
 /** `actorId` makes the movement and owns its key. `payeeId` or `memberId` is the other party. */
 export type Movement = { actorId: string } & (
-  | { kind: 'transfer'; amountIqd: number; payeeId: string; note: string }
+  | { kind: 'transfer'; amountIqd: number; payeeId: string; note: string; isNameOnly?: true }
   | { kind: 'gift'; amountIqd: number; payeeId: string; giftId: string; target: GiftTarget }
   | { kind: 'return'; refId: string; payeeId: string }
   | { kind: 'billPayment'; billId: string; amountIqd: number; payeeId: string }
+  | { kind: 'debtPayment'; pageId: string; amountIqd: number; payeeId: string }
   | { kind: 'eidiya'; chatId: string; shareIqd: number; shareCount: number }
   | { kind: 'eidiyaOpening'; memberId: string; holdId: string }
   | { kind: 'eidiyaRecall'; holdId: string }
@@ -78,12 +80,20 @@ export interface ActorFunds extends Funds {
   /** What the movement names, in whatever state it is. */
   namedHold: Hold | null;
   namedBill?: Bill | null;
+  namedPage?: DebtPage | null;
   namedEntry?: LedgerEntry | null;
 }
 
 export interface Posting extends Pick<
   LedgerEntry,
-  'type' | 'amountIqd' | 'counterpartyId' | 'note' | 'billId' | 'reversesRefId'
+  | 'type'
+  | 'amountIqd'
+  | 'counterpartyId'
+  | 'note'
+  | 'billId'
+  | 'debtPagePath'
+  | 'isNameOnly'
+  | 'reversesRefId'
 > {
   ledgerAccount: LedgerAccount;
 }

@@ -8,7 +8,7 @@ import { planHoldCancellation, planHoldExpiry, planWithdrawal } from './plans/ho
 import { planBalancePayout, planFloatChange } from './plans/operator';
 import { planReversal, planTopUpReversal } from './plans/reversal';
 import { applySafeguards } from './plans/safeguards';
-import { planBillPayment, planReturn, planSending } from './plans/sending';
+import { planBillPayment, planDebtPayment, planReturn, planSending } from './plans/sending';
 
 function planByKind(movement: Movement, funds: ActorFunds, now: Instant): Result<Plan> {
   switch (movement.kind) {
@@ -19,6 +19,8 @@ function planByKind(movement: Movement, funds: ActorFunds, now: Instant): Result
       return planReturn(movement, funds, now);
     case 'billPayment':
       return planBillPayment(movement, funds, now);
+    case 'debtPayment':
+      return planDebtPayment(movement, funds, now);
     case 'eidiya':
       return planEidiya(movement, funds, now);
     case 'eidiyaOpening':

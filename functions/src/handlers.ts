@@ -48,6 +48,7 @@ import { setPrivate } from './contacts/setPrivate';
 import { billMonth } from './debts/billMonth';
 import { addLine, answerLine, disputeLine } from './debts/lines';
 import { acceptLink, inviteCustomer, unlinkPage } from './debts/links';
+import { payDebt } from './debts/payDebt';
 import { remindCustomer } from './debts/remind';
 import { savePage } from './debts/savePage';
 import { cancelDeletion } from './deletion/cancelDeletion';
@@ -118,6 +119,7 @@ import { checkPayee } from './wallet/checkPayee';
 import { findMember } from './wallet/findMember';
 import { freezeWallet, unfreezeWallet } from './wallet/freeze';
 import { getTiers } from './wallet/getTiers';
+import { readStatement } from './wallet/readStatement';
 import { sendGift } from './wallet/sendGift';
 import { settle } from './wallet/settle';
 import { transfer } from './wallet/transfer';
@@ -259,6 +261,8 @@ export const handlers: Handlers = {
   'wallet.getTiers': getTiers,
   'wallet.openEidiya': openEidiya,
   'wallet.payBill': payBill,
+  'wallet.payDebt': payDebt,
+  'wallet.readStatement': readStatement,
   'wallet.returnPayment': returnPayment,
   'wallet.sendBill': sendBill,
   'wallet.sendEidiya': sendEidiya,

@@ -1,6 +1,6 @@
 // The command that checks the books.
 import type { Command } from 'commander';
-import type { Difference } from '@functions/ledger/checkBooks';
+import type { Difference } from '@functions/ledger/differences';
 import { reconcile } from '@functions/ledger/reconcile';
 import { openAdminContext } from './adminContext';
 import { balanceArgument, dinars } from './wording';
@@ -18,6 +18,10 @@ function describe({ check, path, foundIqd, expectedIqd }: Difference): string {
       return `${path} has ${found} held, but its open holds add up to ${expected}.`;
     case 'shares':
       return `${path} holds ${found}, but its unopened shares come to ${expected}.`;
+    case 'debt':
+      return `${path} owes ${found}, but its lines add up to ${expected}.`;
+    case 'paid':
+      return `${path} shows ${found} paid from wallets, but the ledger has ${expected}.`;
     case 'issued':
       return `Wallets and floats add up to ${found}, but ${expected} was issued.`;
   }

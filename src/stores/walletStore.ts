@@ -15,6 +15,7 @@ export const paymentIntentSchema = z.object({
   kind: z.enum(['transfer', 'gift', 'eidiya', 'withdrawal', 'topUp', 'cashOut']),
   idempotencyKey: z.string(),
   counterpartyId: z.string().nullable(),
+  isNameOnly: z.literal(true).optional(),
   amountIqd: z.int(),
   startedAt: z.number().optional(),
   /** Set if its outcome was on the screen before the app last started. */

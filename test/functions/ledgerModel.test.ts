@@ -1,16 +1,18 @@
 import { sortBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { paths } from '@domain/paths';
+import { roundIdOf } from '@domain/sulfa/rounds';
 import { fundFloat, redeemFloat } from '@functions/admin/cash';
 import { setFrozen, setMoneyPaused } from '@functions/admin/remedies';
 import { expireHolds } from '@functions/ledger/expireHolds';
 import { reconcile } from '@functions/ledger/reconcile';
 import { must } from '../../dev/samples/builders';
 import { newBill } from '../support/chatMoney';
+import { newPage, writeLine } from '../support/debts';
 import { PIN } from '../support/fixtures';
 import { newGroup } from '../support/groups';
 import { runStory } from '../support/ledgerModel/runStory';
-import { AGENTS, GIFT_PRICE_IQD, PEOPLE, stories } from '../support/ledgerModel/steps';
+import { AGENTS, GIFT_PRICE_IQD, PAGES, PEOPLE, stories } from '../support/ledgerModel/steps';
 import {
   givingOf,
   makeAgent,
@@ -20,6 +22,7 @@ import {
   reverseWithApproval,
   signed,
 } from '../support/money';
+import { startSulfa } from '../support/sulfa';
 
 async function realLedger(project) {
   const people = await Promise.all(PEOPLE.map(() => newMemberOf(project)));
@@ -28,10 +31,24 @@ async function realLedger(project) {
   const chatId = await newGroup(people[0], people);
   const at = (now) => ({ ...project, now: () => now });
   const reversals = new Map();
+  const pages = [];
 
   return {
     submit(
-      { key, kind, actor, other, amountIqd, shareIqd, shareCount, hold, bill, transfer, original },
+      {
+        key,
+        kind,
+        actor,
+        other,
+        amountIqd,
+        shareIqd,
+        shareCount,
+        hold,
+        bill,
+        page,
+        transfer,
+        original,
+      },
       now,
     ) {
       const pay = (action, input) =>
@@ -43,6 +60,8 @@ async function realLedger(project) {
         gift: () => pay('wallet.sendGift', givingOf(gift, people[other])),
         return: () => pay('wallet.returnPayment', { payeeId: otherId, refId: transfer.refId }),
         billPayment: () => pay('wallet.payBill', { payeeId: otherId, amountIqd, billId: bill.id }),
+        debtPayment: () =>
+          pay('wallet.payDebt', { payeeId: otherId, amountIqd, pageId: pages[page].pageId }),
         eidiya: () => pay('wallet.sendEidiya', { chatId, shareIqd, shareCount, greeting: '' }),
         eidiyaOpening: () => people[actor].act('wallet.openEidiya', { holdId: hold.id }, at(now)),
         withdrawal: () => pay('wallet.withdraw', { amountIqd }),
@@ -74,13 +93,21 @@ async function realLedger(project) {
     },
     sendBill: async ({ actor, amountIqd }) =>
       (await newBill(people[actor], chatId, people, amountIqd)).id,
+    async openRound({ actor, amountIqd }) {
+      const circle = [...people.slice(actor), ...people.slice(0, actor)];
+      return roundIdOf((await startSulfa(chatId, circle, { amountIqd })).id, 1);
+    },
+    async writeLine(page, ...line) {
+      const [keeper, customer] = [people[PAGES[page].keeper], people[PAGES[page].customer]];
+      await writeLine(keeper, (pages[page] ??= await newPage(keeper, { customer })), ...line);
+    },
     closeBill: async ({ id: billId, owner }) =>
       must(await people[owner].act('wallet.changeBill', { billId, change: { kind: 'close' } })),
     settle: async ({ key, actor }) =>
       must(await people[actor].act('wallet.settle', { idempotencyKey: key })).outcome,
     sweep: (now) => expireHolds(at(now)),
     async read() {
-      const groups = ['wallets', 'floats', 'ledger', 'holds', 'issuance'];
+      const groups = ['wallets', 'floats', 'ledger', 'holds', 'issuance', 'debtPages', 'debtLines'];
       const stored = (
         await Promise.all(groups.map((group) => project.db.collectionGroup(group).get()))
       ).flatMap(({ docs }) => docs);
@@ -100,7 +127,13 @@ async function realLedger(project) {
         );
         return { balanceIqd: balanceIqd ?? floatIqd, heldIqd, openHolds, entries };
       }
+      function debtOn({ keeperId, pageId }) {
+        const [{ owedIqd }, ...lines] = under(paths.debtPage(keeperId, pageId));
+        expect(owedIqd).toBe(sumBy(lines, ({ amountIqd }) => amountIqd));
+        return owedIqd;
+      }
       return {
+        debts: PAGES.map((_, page) => (pages[page] ? debtOn(pages[page]) : 0)),
         wallets: people.map(({ id }) => ledgerAccountAt(paths.wallet(id))),
         floats: people.map(({ id }) => ledgerAccountAt(paths.float(id))),
         issuedIqd: sumBy(under('issuance/'), ({ amountIqd }) => amountIqd),
@@ -131,6 +164,18 @@ test('the real functions keep the books balanced through 70 mixed operations', a
   );
   expect((await reconcile(project)).differences).toEqual([]);
 });
+
+/** Each line of the script is a step, with its outcome if it is a request. */
+async function expectOutcomes(script) {
+  const project = newProject();
+  const [opening] = fc.sample(stories(0), 1);
+  const steps = [...opening, ...script.map(([step]) => step)];
+  expect((await runStory(await realLedger(project), steps)).slice(opening.length)).toEqual(
+    script.flatMap(([, outcome]) => outcome ?? []),
+  );
+  expect((await reconcile(project)).differences).toEqual([]);
+  return project;
+}
 
 test('the real functions obey pauses, freezes and tiers, and reverse each kind of movement', async () => {
   const pay = (kind, actor, other, amountIqd) => ({ kind, actor, other, amountIqd });
@@ -172,11 +217,44 @@ test('the real functions obey pauses, freezes and tiers, and reverse each kind o
     [open, 'eidiyaOpening'],
     [latest('reversal'), 'reversal'],
   ];
-  const project = newProject();
-  const [opening] = fc.sample(stories(0), 1);
-  const steps = [...opening, ...script.map(([step]) => step)];
-  expect((await runStory(await realLedger(project), steps)).slice(opening.length)).toEqual(
-    script.flatMap(([, outcome]) => outcome ?? []),
-  );
-  expect((await reconcile(project)).differences).toEqual([]);
+  await expectOutcomes(script);
+});
+
+test('the real functions keep debts and rounds in step with the ledger, which reconcile checks', async () => {
+  const line = (amountIqd, isCash?) => [{ kind: 'line', actor: 2, guest: 1, amountIqd, isCash }];
+  const payDebt = (overIqd, delivery?) => ({ kind: 'debtPayment', earlier: 0, overIqd, delivery });
+  const payRound = (guest) => ({ kind: 'billPayment', earlier: 0, guest });
+  const reversal = (isWhole) => [{ kind: 'reversal', earlier: 0, isWhole }, 'reversal'];
+  const project = await expectOutcomes([
+    line(90_000),
+    [payDebt(1), 'more-than-owed'],
+    [payDebt(-60_000, 'reply lost'), 'debtPayment'],
+    reversal(false),
+    [payDebt(0, 'request late'), 'payment-abandoned'],
+    line(10_000, true),
+    [payDebt(0), 'debtPayment'],
+    [payDebt(0), 'nothing-owed'],
+    [{ kind: 'return', of: 'debtPayment', earlier: 0 }, 'return'],
+    [{ kind: 'round', actor: 1, amountIqd: 50_000 }],
+    [{ kind: 'restrict', how: 'pause' }],
+    [payDebt(0), 'money-paused'],
+    [payRound(1), 'money-paused'],
+    reversal(true),
+    [{ kind: 'lift' }],
+    [payRound(1), 'billPayment'],
+    [payRound(1), 'bill-paid'],
+    [payRound(2), 'billPayment'],
+    reversal(true),
+  ]);
+
+  const first = async (query) => (await query.limit(1).get()).docs[0].ref;
+  const lines = project.db.collectionGroup('debtLines');
+  await (await first(lines.where('kind', '==', 'wallet'))).delete();
+  await (await first(project.db.collection('bills'))).update({ shares: [] });
+  const { differences } = await reconcile(project, { isFull: true });
+  expect(differences.map(({ check, path }) => `${check} ${path.split('/')[0]}`)).toEqual([
+    'paid bills',
+    'debt debtBooks',
+    'paid debtBooks',
+  ]);
 });

@@ -3,6 +3,7 @@ import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import type { LedgerAccount, LedgerEntry } from '../ledger';
 import type { ActorFunds, MovementOf, Plan, Posting } from '../movement';
+import { undoing } from './sending';
 import { planDebit } from './spending';
 
 /** Cash at an agent has a float on one side. Everything else is between wallets. */
@@ -42,10 +43,10 @@ export function planReversal(
     reversesRefId: entry.refId,
   });
   const own = postingTo({ kind: side, ownerId: actorId }, -takenIqd, payeeId);
-  const plan = { ...debit.value, returnedEntry: entry };
-  if (payeeId === null) return succeed({ ...plan, postings: [own], issuedIqd: -takenIqd });
+  if (payeeId === null)
+    return succeed(undoing(entry, { ...debit.value, postings: [own], issuedIqd: -takenIqd }));
   const other = postingTo({ kind: otherSide(entry, side), ownerId: payeeId }, takenIqd, actorId);
-  return succeed({ ...plan, postings: [own, other] });
+  return succeed(undoing(entry, { ...debit.value, postings: [own, other] }));
 }
 
 /** The member gives back a top-up that its agent has asked to reverse. */

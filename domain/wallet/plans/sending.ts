@@ -1,4 +1,6 @@
-// From one wallet to another: a transfer, a gift, the share of a bill, or a return.
+// From one wallet to another: a transfer, a gift, the share of a bill, a debt, or a return.
+import { checkDebtPayment, isLinkedTo } from '../../debts/page';
+import { paths } from '../../paths';
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { checkDue, withShare } from '../bill';
@@ -11,6 +13,7 @@ interface Sending {
   payeeId: string;
   amountIqd: number;
   note?: string;
+  isNameOnly?: true;
 }
 
 export function betweenWallets(
@@ -39,17 +42,29 @@ export function betweenWallets(
 }
 
 export function planSending(
-  { kind, actorId, payeeId, amountIqd, note }: Sending,
+  { kind, actorId, payeeId, amountIqd, note, isNameOnly }: Sending,
   funds: ActorFunds,
   now: Instant,
 ): Result<Plan> {
   if (actorId === payeeId) return refuse('yourself');
   const spending = planDailySpending(amountIqd, funds, now);
   if (!spending.ok) return spending;
+  const [debit, credit] = betweenWallets(kind, actorId, payeeId, amountIqd, note);
   return succeed({
     ...spending.value,
-    postings: betweenWallets(kind, actorId, payeeId, amountIqd, note),
+    postings: [debit, { ...credit, ...(isNameOnly && { isNameOnly }) }],
   });
+}
+
+/** What goes back is about the same debt, and shows no more of the other party than the entry did. */
+export function undoing(entry: LedgerEntry, plan: Plan): Plan {
+  const { debtPagePath, isNameOnly } = entry;
+  const postings = plan.postings.map((posting, position) => ({
+    ...posting,
+    ...(debtPagePath && { debtPagePath }),
+    ...(isNameOnly && position === 0 && { isNameOnly }),
+  }));
+  return { ...plan, postings, returnedEntry: entry };
 }
 
 export function planReturn(
@@ -63,7 +78,23 @@ export function planReturn(
   }
   if (entry.isReturned) return refuse('already-returned');
   const plan = planSending({ ...movement, amountIqd: entry.amountIqd }, funds, now);
-  return plan.ok ? succeed({ ...plan.value, returnedEntry: entry }) : plan;
+  return plan.ok ? succeed(undoing(entry, plan.value)) : plan;
+}
+
+export function planDebtPayment(
+  { actorId, pageId, payeeId, amountIqd }: MovementOf<'debtPayment'>,
+  funds: ActorFunds,
+  now: Instant,
+): Result<Plan> {
+  const page = funds.namedPage;
+  if (!page || !isLinkedTo(page, actorId)) return refuse('page-unavailable');
+  const owed = checkDebtPayment(page, amountIqd);
+  if (!owed.ok) return owed;
+  const plan = planSending({ kind: 'transfer', actorId, payeeId, amountIqd }, funds, now);
+  if (!plan.ok) return plan;
+  const debtPagePath = paths.debtPage(payeeId, pageId);
+  const postings = plan.value.postings.map((posting) => ({ ...posting, debtPagePath }));
+  return succeed({ ...plan.value, postings });
 }
 
 export function planBillPayment(

@@ -41,7 +41,11 @@ function markRequest(
     }
 
     const otherId = entry.counterpartyId;
-    const [other] = await readAll(db, paths.account(otherId));
+    const [other, theirs] = await readAll(
+      db,
+      paths.account(otherId),
+      paths.ledgerEntry(paths.wallet(otherId), refId),
+    );
     if (!other.exists) return refuse('person-not-found');
 
     const card = { chatId: directChatId(userId, otherId), id: refId };
@@ -52,6 +56,7 @@ function markRequest(
       kind,
       id: `${refId}-${returnRequest}`,
       actorId: userId,
+      ...(theirs.get('isNameOnly') && { isNameOnly: true }),
       refId,
       amountIqd: Math.abs(entry.amountIqd),
       createdAt: now(),

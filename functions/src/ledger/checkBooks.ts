@@ -1,48 +1,17 @@
 // Compares what the books say in two places. Each check reads one moment, so payments can go on.
 import { sumBy } from 'es-toolkit';
-import {
-  AggregateField,
-  type Firestore,
-  type Query,
-  type QueryDocumentSnapshot,
-  type Transaction,
-} from 'firebase-admin/firestore';
-import { z } from 'zod';
+import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { collections } from '@domain/paths';
 import { toInstant, type Instant } from '@domain/time';
 import { eidiyaSchema, unopenedIqd } from '@domain/wallet/eidiya';
 import { BALANCE_FIELD, type LedgerAccount } from '@domain/wallet/ledger';
-
-// A damaged document may hold anything where a figure should be.
-const figureSchema = z.union([z.number(), z.nan()]);
-
-export const differenceSchema = z.object({
-  check: z.enum(['balance', 'running', 'held', 'shares', 'issued', 'bank']),
-  /** The wallet, float, entry or hold that is wrong, or the collection of what was issued. */
-  path: z.string(),
-  foundIqd: figureSchema,
-  expectedIqd: figureSchema,
-});
-export type Difference = z.infer<typeof differenceSchema>;
+import { checkDebtPage, checkRounds } from './checkDebts';
+import { compare, sumOf, type Difference } from './differences';
 
 export interface Totals {
   walletsIqd: number;
   floatsIqd: number;
   issuedIqd: number;
-}
-
-export function compare(
-  check: Difference['check'],
-  path: string,
-  foundIqd: number,
-  expectedIqd: number,
-): Difference[] {
-  return foundIqd === expectedIqd ? [] : [{ check, path, foundIqd, expectedIqd }];
-}
-
-async function sumOf(moment: Transaction, query: Query, field: string): Promise<number> {
-  const sum = query.aggregate({ totalIqd: AggregateField.sum(field) });
-  return (await moment.get(sum)).data().totalIqd;
 }
 
 /** Firestore adds these up from its indexes, at one read for a thousand documents. */
@@ -96,18 +65,22 @@ async function checkHolds(
   ];
 }
 
+type Check = (moment: Transaction, stored: QueryDocumentSnapshot) => Promise<Difference[]>;
+
+const CHECKS: Record<LedgerAccount['kind'] | 'debtPage', Check[]> = {
+  wallet: [(moment, stored) => checkEntries(moment, stored, 'wallet'), checkHolds, checkRounds],
+  float: [(moment, stored) => checkEntries(moment, stored, 'float')],
+  debtPage: [checkDebtPage],
+};
+
 /** As they were when the page was read. */
-export async function checkLedgerAccounts(
+export async function checkDocuments(
   db: Firestore,
-  kind: LedgerAccount['kind'],
+  kind: keyof typeof CHECKS,
   page: QueryDocumentSnapshot[],
 ): Promise<Difference[]> {
   const found = await db.runTransaction(
-    (moment) =>
-      Promise.all([
-        ...page.map((stored) => checkEntries(moment, stored, kind)),
-        ...(kind === 'wallet' ? page.map((wallet) => checkHolds(moment, wallet)) : []),
-      ]),
+    (moment) => Promise.all(CHECKS[kind].flatMap((check) => page.map((one) => check(moment, one)))),
     { readOnly: true, readTime: page[0]?.readTime },
   );
   return found.flat();

@@ -22,6 +22,7 @@ import type { Caller } from '../platform/handler';
 import { inTurn } from '../platform/inTurn';
 import type { Server } from '../platform/server';
 import { postPlan } from './post';
+import { postToPage } from './postToPage';
 import { readLedgerState } from './readLedgerState';
 
 type NeedsNoPin = Extract<
@@ -66,6 +67,7 @@ function planOrTell(
     kind: 'limitReached',
     id: `limit_${actorId}_${baghdadDate(now)}`,
     actorId,
+    ...('isNameOnly' in movement && { isNameOnly: true }),
     createdAt: now,
   });
   return refuse(plan.reason);
@@ -114,6 +116,7 @@ export async function moveMoney<Made extends Movement>(
     if (!authorized.ok) return authorized;
 
     const receipt = postPlan(db, writes, plan.value, { movement, seen, idempotencyKey, now });
+    if ('refId' in receipt) await postToPage(db, writes, receipt, seen);
     await order.alsoWrite?.(writes, receipt as ReceiptOf<Made>, plan.value);
     return record(writes, succeed(receipt));
   }

@@ -2,6 +2,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { accountSchema } from '@domain/account/account';
+import { debtPageSchema } from '@domain/debts/page';
 import { collections, paths } from '@domain/paths';
 import { billSchema } from '@domain/wallet/bill';
 import { holdSchema } from '@domain/wallet/hold';
@@ -24,7 +25,7 @@ interface LedgerState {
   /** What the key came to, if it has been used. */
   earlier: Operation | null;
   funds: ActorFunds;
-  /** The ledger accounts, holds, bill or entry that a plan may rely on. */
+  /** The ledger accounts, holds, bill, page or entry that a plan may rely on. */
   seen: DocumentSnapshot[];
 }
 
@@ -32,6 +33,7 @@ function namedPaths(movement: Movement): string[] {
   const ownerId = 'memberId' in movement ? movement.memberId : movement.actorId;
   if ('holdId' in movement) return [paths.hold(ownerId, movement.holdId)];
   if ('billId' in movement) return [paths.bill(movement.billId)];
+  if ('pageId' in movement) return [paths.debtPage(movement.payeeId, movement.pageId)];
   const side = 'side' in movement ? movement.side : 'wallet';
   return 'refId' in movement ? [paths.ledgerEntry(paths[side](ownerId), movement.refId)] : [];
 }
@@ -87,6 +89,7 @@ export async function readLedgerState(
       openHolds: open.map((snapshot) => holdSchema.parse(snapshot.data())),
       namedHold: named && 'holdId' in movement ? decode(named, holdSchema) : null,
       namedBill: named && 'billId' in movement ? decode(named, billSchema) : null,
+      namedPage: named && 'pageId' in movement ? decode(named, debtPageSchema) : null,
       namedEntry: named && 'refId' in movement ? decode(named, ledgerEntrySchema) : null,
     },
   };

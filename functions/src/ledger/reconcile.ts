@@ -1,4 +1,4 @@
-// Checks the totals, and each wallet and float that has moved since the last run. It saves its
+// Checks the totals, and each wallet, float and debt that has moved since the last run. It saves its
 // place after each page, so a run that is cut off goes on from there.
 import { uniqBy } from 'es-toolkit';
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
@@ -9,20 +9,14 @@ import { readOne } from '../platform/documents';
 import { withLease } from '../platform/lease';
 import type { Server } from '../platform/server';
 import { forEachPage } from '../platform/sweep';
-import {
-  checkLedgerAccounts,
-  compare,
-  differenceSchema,
-  readTotals,
-  type Difference,
-  type Totals,
-} from './checkBooks';
-import { changedSince } from './ledgerAccounts';
+import { checkDocuments, readTotals, type Totals } from './checkBooks';
+import { compare, differenceSchema, type Difference } from './differences';
+import { allOf, changedSince } from './ledgerAccounts';
 
 /** A day, and time for the daily run to finish. */
 export const RECONCILE_WITHIN_MS = 25 * HOUR_MS;
 export const MAX_STORED_DIFFERENCES = 300;
-const KINDS = ['wallet', 'float'] as const;
+const KINDS = ['wallet', 'float', 'debtPage'] as const;
 
 const runSchema = z.object({
   startedAt: storedInstant,
@@ -30,7 +24,7 @@ const runSchema = z.object({
   since: storedInstant.nullable(),
   kind: z.enum(KINDS),
   /** The last one of that kind that it has checked. */
-  last: z.object({ id: z.string(), updatedAt: storedInstant }).nullable(),
+  last: z.object({ path: z.string(), updatedAt: storedInstant }).nullable(),
   differences: z.array(differenceSchema),
 });
 type Run = z.infer<typeof runSchema>;
@@ -57,8 +51,8 @@ interface ReconcileOptions {
 
 function stillToCheck(db: Firestore, { kind, since, last }: Run): Query {
   if (since !== null) return changedSince(db, kind, last?.updatedAt ?? since);
-  const all = db.collection(collections[`${kind}s`]).orderBy(FieldPath.documentId());
-  return last ? all.startAfter(last.id) : all;
+  const all = allOf(db, kind).orderBy(FieldPath.documentId());
+  return last ? all.startAfter(db.doc(last.path)) : all;
 }
 
 async function checkAndRecord({ db, now }: Server, isFull: boolean): Promise<Reconciliation> {
@@ -85,10 +79,10 @@ async function checkAndRecord({ db, now }: Server, isFull: boolean): Promise<Rec
     await forEachPage(
       stillToCheck(db, run),
       async (page) => {
-        run.differences.push(...(await checkLedgerAccounts(db, kind, page)));
-        checkedCount += page.length;
+        run.differences.push(...(await checkDocuments(db, kind, page)));
+        if (kind !== 'debtPage') checkedCount += page.length;
         const [last = null] = page.slice(-1).map((stored) => ({
-          id: stored.id,
+          path: stored.ref.path,
           updatedAt: storedInstant.safeParse(stored.get('updatedAt')).data ?? 0,
         }));
         const differences = run.differences.slice(0, MAX_STORED_DIFFERENCES);

@@ -5,6 +5,7 @@ import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { debtLineSchema, type DebtLine } from '@domain/debts/line';
 import { debtPageSchema, type DebtPage } from '@domain/debts/page';
 import { paths } from '@domain/paths';
+import { anyShard } from '@domain/shards';
 import { unchangedSince, type Writes } from '../platform/commit';
 
 export function writePage(
@@ -16,7 +17,11 @@ export function writePage(
   const addedIqd = page.owedIqd - Number(before.get('owedIqd') ?? 0);
   invariant(addedIqd === (line?.amountIqd ?? 0), 'A debt changed by more or less than its line');
 
-  const fields = { ...debtPageSchema.encode(page), updatedAt: FieldValue.serverTimestamp() };
+  const fields = {
+    ...debtPageSchema.encode(page),
+    shard: anyShard(),
+    updatedAt: FieldValue.serverTimestamp(),
+  };
   if (before.exists) writes.update(before.ref, fields, unchangedSince(before));
   else writes.create(before.ref, fields);
   if (line) {

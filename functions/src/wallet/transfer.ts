@@ -1,4 +1,5 @@
 // Sends dinars to another member.
+import { paths } from '@domain/paths';
 import { receiptPoster } from '../chatMoney/cards';
 import { moveMoney } from '../ledger/moveMoney';
 import { checkReach } from '../people/checkReach';
@@ -7,12 +8,22 @@ import { perHour } from '../platform/rateLimit';
 
 export const transfer: Handler<'wallet.transfer'> = {
   rateLimit: perHour(200),
-  run: (server, caller, { idempotencyKey, pin, payeeId, amountIqd, note, opensChat }) =>
-    moveMoney(server, {
-      movement: { kind: 'transfer', actorId: caller.userId, payeeId, amountIqd, note },
+  async run(server, caller, { idempotencyKey, pin, opensChat, isScanned, ...details }) {
+    const { userId } = caller;
+    const { payeeId } = details;
+    const edge = isScanned && (await server.db.doc(paths.edge(userId, payeeId)).get());
+    const isNameOnly = edge && !edge.get('isContact');
+    return moveMoney(server, {
+      movement: {
+        kind: 'transfer',
+        actorId: userId,
+        ...details,
+        ...(isNameOnly && { isNameOnly }),
+      },
       idempotencyKey,
       pin: { digits: pin, from: caller },
-      checkParties: () => checkReach(server.db, caller.userId, payeeId, 'whoCanPay'),
-      alsoWrite: receiptPoster(server, caller.userId, payeeId, { opensChat }),
-    }),
+      checkParties: () => checkReach(server.db, userId, payeeId, 'whoCanPay'),
+      alsoWrite: receiptPoster(server, userId, payeeId, { opensChat }),
+    });
+  },
 };

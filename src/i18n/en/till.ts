@@ -2,7 +2,7 @@
 export const till = {
   tools: 'Till, debts and sulfa',
   name: 'Till',
-  help: 'See and hear each payment as it comes',
+  help: 'See and hear each payment',
   open: 'Open the till',
   today: 'Received today',
   from: 'From {{name}}',

@@ -6,6 +6,7 @@ import { PinLockNotice } from '@/components/account/PinLockNotice';
 import { LiveRows } from '@/components/LiveRows';
 import { SubPage } from '@/components/SubPage';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { EntryRow } from '@/components/wallet/EntryRow';
@@ -27,7 +28,8 @@ const NOON_MS = 12 * HOUR_MS;
 
 export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>): ReactNode {
   const { t, format } = useLocale();
-  const isAgent = useMe().account?.role === 'agent';
+  const { account } = useMe();
+  const isAgent = account?.role === 'agent';
   const canMoveMoney = useCanMoveMoney();
   const { payment } = usePayment();
   const today = useBaghdadToday();
@@ -60,8 +62,16 @@ export function AgentConsoleScreen({ navigation }: ScreenProps<'AgentConsole'>):
     </View>
   );
 
+  const statement = (
+    <IconButton
+      icon="document-text-outline"
+      label={t('statement.titles.float')}
+      onPress={() => navigation.navigate('Statement', { kind: 'float' })}
+    />
+  );
+
   return (
-    <SubPage title={t('agents.console')}>
+    <SubPage title={t('agents.console')} button={account?.twoFactorEnabled && statement}>
       <TwoFactorGate>
         <LiveRows
           header={head}

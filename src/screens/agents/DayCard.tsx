@@ -5,11 +5,9 @@ import type { FloatDay } from '@domain/agents/day';
 import { Glass } from '@/components/ui/Glass';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { Detail } from '@/components/wallet/Detail';
+import { TotalLines } from '@/components/wallet/TotalLines';
 import { SPACE } from '@/config/metrics';
 import { useLocale } from '@/i18n/locale';
-
-const TOTALS = ['opening', 'in', 'out', 'closing'] as const;
 
 interface Props {
   title: string;
@@ -19,7 +17,7 @@ interface Props {
 }
 
 export function DayCard({ title, day, isToday, onStep }: Props): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   return (
     <Glass>
       <View style={styles.stepper}>
@@ -36,13 +34,7 @@ export function DayCard({ title, day, isToday, onStep }: Props): ReactNode {
       </View>
       {day && (
         <View style={styles.totals}>
-          {TOTALS.map((total) => (
-            <Detail
-              key={total}
-              label={t(`agents.totals.${total}`)}
-              lines={[format.dinars(day[`${total}Iqd`])]}
-            />
-          ))}
+          <TotalLines totals={day} />
         </View>
       )}
     </Glass>

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useCounterparty } from '@/hooks/wallet/useCounterparty';
 import { amountInWords } from '@/i18n/amountInWords';
 import { nameAndHandle } from '@/i18n/describePerson';
 import { useLocale, type Locale } from '@/i18n/locale';
@@ -61,7 +61,7 @@ export function PaymentVerdict(props: Props): ReactNode {
   const { amountIqd, counterpartyId, startedAt } = props.intent;
   const locale = useLocale();
   const { format } = locale;
-  const person = usePerson(counterpartyId);
+  const person = useCounterparty(props.intent);
   const { look, title, help } = wordingOf(props, locale);
   const { icon, backgroundColor } = LOOKS[look];
   const facts = [

@@ -14,7 +14,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Scroller } from '@/components/ui/Scroller';
 import { WaitingRows } from '@/components/WaitingRows';
 import { ConfirmPaymentSheet } from '@/components/wallet/ConfirmPaymentSheet';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useCounterparty } from '@/hooks/wallet/useCounterparty';
 import { useAction } from '@/hooks/useAction';
 import { useRequest } from '@/hooks/useRequest';
 import { useToaster } from '@/hooks/useToasts';
@@ -35,7 +35,7 @@ function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry 
   const { returnPayment, approveReversal } = useChatMoney();
   const isTopUp = entry.type === 'topup';
   const precheck = usePrecheck();
-  const payer = usePerson(entry.counterpartyId);
+  const payer = useCounterparty(entry);
   const declineReturn = useRequest(isTopUp ? 'wallet.declineReversal' : 'wallet.declineReturn');
   const declining = useAction(() => declineReturn({ refId: entry.refId }), {
     refusal: useToaster().explain,
@@ -75,7 +75,9 @@ function Returnable({ entry, children }: PropsWithChildren<{ entry: LedgerEntry 
           person={payer}
           amountIqd={entry.amountIqd}
           foreseen={isTopUp ? undefined : precheck({ kind: 'transfer', note: '', ...details })}
-          onPin={(pin) => giveBack({ refId: entry.refId, ...details }, pin)}
+          onPin={(pin) =>
+            giveBack({ refId: entry.refId, isNameOnly: entry.isNameOnly, ...details }, pin)
+          }
           onSent={() => navigation.replace('Payment')}
           onClose={() => setConfirming(false)}
         />

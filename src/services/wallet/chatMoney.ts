@@ -31,7 +31,7 @@ export interface ChatMoney {
   watchFloatEntry: Watch<LedgerEntry>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
   returnPayment(
-    details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
+    details: Unsigned<'wallet.returnPayment'> & Pick<LedgerEntry, 'amountIqd' | 'isNameOnly'>,
     pin: string,
   ): Promise<Result>;
   approveReversal: ChatMoney['returnPayment'];
@@ -67,9 +67,9 @@ export function createChatMoney(
 
   const givingBack =
     (action: 'wallet.returnPayment' | 'wallet.approveReversal'): ChatMoney['returnPayment'] =>
-    ({ amountIqd, ...details }, pin) =>
+    ({ amountIqd, isNameOnly, ...details }, pin) =>
       payments.pay(
-        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
+        { kind: 'transfer', counterpartyId: details.payeeId, isNameOnly, amountIqd },
         (idempotencyKey) => request(action, { ...details, pin, idempotencyKey }),
       );
 

@@ -1,6 +1,6 @@
 // The rules of money said again, naively and with none of the product's code, to compare it with.
 import { sumBy } from 'es-toolkit';
-import { PEOPLE } from './steps';
+import { PAGES, PEOPLE } from './steps';
 
 const DAY_MS = 86_400_000;
 const dayInBaghdad = (at) => Math.floor((at + DAY_MS / 8) / DAY_MS);
@@ -10,6 +10,9 @@ export class Oracle {
   now = Date.parse('2040-03-10T09:00:00+03:00');
   balances = PEOPLE.map(() => 0);
   floats = PEOPLE.map(() => 0);
+  debts = PAGES.map(() => 0);
+  /** The page of each line that a keeper wrote. */
+  written = [];
   issuedIqd = 0;
   holds = [];
   sent = [];
@@ -86,12 +89,14 @@ export class Oracle {
     return isOtherFrozen || overflows(other) || isTooMuchCash ? 'member-unavailable' : undefined;
   }
 
-  verifyFunds({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }) {
+  verifyFunds({ kind, actor, other, amountIqd, shareIqd, hold, bill, page, transfer }) {
     if (kind === 'eidiyaOpening')
       return { completed: 'eidiya-empty', expired: 'eidiya-over' }[this.stateOf(hold)];
     if (transfer?.isReturned) return 'already-returned';
     if (bill?.paidBy.includes(actor)) return 'bill-paid';
     if (bill?.isClosed) return 'bill-closed';
+    if (kind === 'debtPayment' && this.debts[page] <= 0) return 'nothing-owed';
+    if (kind === 'debtPayment' && this.debts[page] < amountIqd) return 'more-than-owed';
     if (shareIqd < 250) return 'share-too-small';
     if (hold && this.stateOf(hold) !== 'pending') return `withdrawal-${this.stateOf(hold)}`;
     if (kind === 'holdCancellation' || kind === 'floatFunding') return undefined;
@@ -114,15 +119,16 @@ export class Oracle {
   }
 
   apply(request, receipt) {
-    const { kind, actor, other, amountIqd, original } = request;
+    const { kind, actor, other, amountIqd, original, page } = request;
     if (original) return this.reverse(original, amountIqd);
-    const [balances, floats] = [[...this.balances], [...this.floats]];
+    const [balances, floats, debts] = [[...this.balances], [...this.floats], [...this.debts]];
     this.move(request, receipt);
     if (!receipt?.refId) return undefined;
     return this.moved.push({
-      ...{ kind, actor, other, amountIqd, refId: receipt.refId, at: this.now },
+      ...{ kind, actor, other, amountIqd, page, refId: receipt.refId, at: this.now },
       balances: PEOPLE.map((who) => this.balances[who] - balances[who]),
       floats: PEOPLE.map((who) => this.floats[who] - floats[who]),
+      debts: debts.map((before, which) => this.debts[which] - before),
     });
   }
 
@@ -134,12 +140,13 @@ export class Oracle {
         this.issuedIqd -= takenIqd;
       }
     }
+    this.debts = this.debts.map((owed, page) => owed - Math.sign(original.debts[page]) * amountIqd);
     Object.assign(original, { isReturned: true, reversedIqd: amountIqd });
   }
 
-  move({ kind, actor, other, amountIqd, shareIqd, hold, bill, transfer }, receipt) {
+  move({ kind, actor, other, amountIqd, shareIqd, hold, bill, page, transfer }, receipt) {
     const signedIqd = kind === 'cashOut' || kind === 'floatRedemption' ? -amountIqd : amountIqd;
-    const isSending = ['transfer', 'gift', 'return', 'billPayment'].includes(kind);
+    const isSending = ['transfer', 'gift', 'return', 'billPayment', 'debtPayment'].includes(kind);
     if (isSending) {
       this.balances[actor] -= amountIqd;
       this.balances[other] += amountIqd;
@@ -170,6 +177,7 @@ export class Oracle {
     if (isSending || kind === 'eidiya')
       this.sent.push({ actor, amountIqd, day: dayInBaghdad(this.now) });
     if (transfer) transfer.isReturned = true;
+    if (page !== undefined) this.debts[page] += kind === 'return' ? amountIqd : -amountIqd;
     bill?.paidBy.push(actor);
     if (kind === 'holdCancellation') hold.state = 'cancelled';
     if (kind === 'cashOut' || hold?.amountIqd === 0) hold.state = 'completed';

@@ -1,12 +1,13 @@
 // Takes some books through a story beside the oracle, checking the invariants after every step.
 import { sum, sumBy } from 'es-toolkit';
 import { Oracle } from './oracle';
-import { PEOPLE } from './steps';
+import { PAGES, PEOPLE } from './steps';
 
 const total = (items) => sumBy(items, ({ amountIqd }) => amountIqd);
 
 async function expectBalancedLedger(ledgerState, oracle) {
-  const { wallets, floats, issuedIqd } = await ledgerState.read();
+  const { wallets, floats, debts, issuedIqd } = await ledgerState.read();
+  expect(debts).toEqual(oracle.debts);
   const ledgerAccounts = [...wallets, ...floats];
   const balances = ledgerAccounts.map(({ balanceIqd }) => balanceIqd);
   expect(balances).toEqual(ledgerAccounts.map(({ entries }) => total(entries)));
@@ -27,7 +28,7 @@ async function expectBalancedLedger(ledgerState, oracle) {
 const pick = (items, { earlier }) => items.at(-1 - (earlier % items.length));
 
 /** What a step takes from earlier in the story, or nothing if the step cannot be made. */
-function detailsOf(step, { holds, bills, moved }) {
+function detailsOf(step, { holds, bills, moved, written, debts }) {
   const movedBy = (wanted) => moved.filter(({ kind }) => kind === wanted);
   const holdOf = (wanted) =>
     pick(
@@ -57,11 +58,18 @@ function detailsOf(step, { holds, bills, moved }) {
       const bill = pick(bills, step);
       return bill && { bill, ...guestOf(bill), amountIqd: bill.amountIqd };
     }
+    case 'debtPayment': {
+      const page = pick(written, step);
+      if (page === undefined) return null;
+      const amountIqd = Math.max(250, debts[page] + step.overIqd);
+      return { page, actor: PAGES[page].customer, other: PAGES[page].keeper, amountIqd };
+    }
     case 'return': {
-      const transfer = pick(movedBy('transfer'), step);
+      const transfer = pick(movedBy(step.of ?? 'transfer'), step);
       return (
         transfer && {
           transfer,
+          page: transfer.page,
           actor: transfer.other,
           other: transfer.actor,
           amountIqd: transfer.amountIqd,
@@ -109,8 +117,15 @@ export async function runStory(ledgerState, steps) {
       oracle.wait(step);
     } else if (step.kind === 'sweep') {
       await ledgerState.sweep(oracle.now);
-    } else if (step.kind === 'bill') {
-      const id = await ledgerState.sendBill(step);
+    } else if (step.kind === 'line') {
+      const page = step.actor * PEOPLE.length + ((step.actor + step.guest) % PEOPLE.length);
+      await ledgerState.writeLine(page, step.isCash ? 'cash' : 'took', step.amountIqd);
+      oracle.debts[page] += step.isCash ? -step.amountIqd : step.amountIqd;
+      oracle.written.push(page);
+    } else if (step.kind === 'bill' || step.kind === 'round') {
+      const id = await (step.kind === 'bill'
+        ? ledgerState.sendBill(step)
+        : ledgerState.openRound(step));
       oracle.bills.push({ id, owner: step.actor, amountIqd: step.amountIqd, paidBy: [] });
     } else if (step.kind === 'billClosing') {
       const bill = pick(oracle.bills, step);

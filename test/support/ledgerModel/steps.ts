@@ -4,6 +4,8 @@ import { HOUR_MS } from '@domain/time';
 
 export const PEOPLE = [0, 1, 2, 3];
 export const AGENTS = [0, 1];
+/** Everyone has a page in everyone's book. */
+export const PAGES = PEOPLE.flatMap((keeper) => PEOPLE.map((customer) => ({ keeper, customer })));
 export const GIFT_PRICE_IQD = 600_000;
 
 const person = fc.constantFrom(...PEOPLE);
@@ -68,6 +70,19 @@ export const REMEDY_STEPS = [
   step(4, 'lift'),
   step(6, 'reversal', { earlier: fc.nat(8), isWhole: fc.boolean() }),
   step(3, 'topUpReversal', { earlier, delivery }),
+];
+
+/** `line` is written by `actor` on the page of a guest. A `round` is paid as a bill. */
+export const NEIGHBOURHOOD_STEPS = [
+  step(8, 'line', {
+    actor: person,
+    guest,
+    amountIqd: fc.integer({ min: 250, max: 900_000 }),
+    isCash: fc.constantFrom(false, false, true),
+  }),
+  step(12, 'debtPayment', { earlier, overIqd: fc.constantFrom(0, 0, -5000, 1), delivery }),
+  step(4, 'return', { of: fc.constant('debtPayment'), earlier, delivery }),
+  step(3, 'round', { actor: person, amountIqd: fc.integer({ min: 250, max: 1_000_000 }) }),
 ];
 
 const OPENING = [

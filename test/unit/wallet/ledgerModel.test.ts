@@ -1,17 +1,32 @@
 import fc from 'fast-check';
+import { lineOfEntry, newLine } from '@domain/debts/line';
+import { blankPage, withLine } from '@domain/debts/page';
+import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
+import { roundOf } from '@domain/sulfa/rounds';
 import { divide } from '@domain/wallet/bill';
 import { heldIqdOf } from '@domain/wallet/hold';
 import { planMovement } from '@domain/wallet/planner';
 import { DEFAULT_TIERS } from '@domain/wallet/tiers';
 import { EMPTY_WALLET } from '@domain/wallet/wallet';
 import { runStory } from '../../support/ledgerModel/runStory';
-import { PEOPLE, REMEDY_STEPS, stories } from '../../support/ledgerModel/steps';
+import {
+  NEIGHBOURHOOD_STEPS,
+  PAGES,
+  PEOPLE,
+  REMEDY_STEPS,
+  stories,
+} from '../../support/ledgerModel/steps';
 
 /** Books in memory, which do whatever the planner says and nothing else. */
 function plannedLedger() {
   const holds = [];
   const bills = [];
+  const pages = PAGES.map(({ keeper, customer }, pageId) => ({
+    ...blankPage({ keeperId: keeper, pageId }, 0),
+    customerId: customer,
+    isLinked: true,
+  }));
   const outcomes = new Map();
   const ledgerAccounts = {
     wallet: PEOPLE.map(() => ({ ...EMPTY_WALLET, entries: [] })),
@@ -37,6 +52,7 @@ function plannedLedger() {
       openHolds: openHoldsOf(actorId),
       namedHold: holds[holdId],
       namedBill: bills[billId],
+      namedPage: pages[movement.pageId],
       namedEntry: ledgerAccounts[side][actorId].entries.find((entry) => entry.refId === refId),
     };
     if (movement.kind === 'topUpReversal') funds.namedEntry.returnRequest = 'asked';
@@ -62,6 +78,11 @@ function plannedLedger() {
       wallet.heldIqd += opensHold.amountIqd;
       holds.push({ ...opensHold, id: holds.length });
     }
+    const page = pages.find(
+      ({ keeperId, id }) => paths.debtPage(keeperId, id) === postings[0]?.debtPagePath,
+    );
+    const receipt = { ...postings[0], walletUserId: actorId, createdAt: now };
+    if (page) pages[page.id] = withLine(page, lineOfEntry(receipt, page.keeperId));
     if (changedBill) bills[changedBill.id] = changedBill;
     if (returnedEntry) returnedEntry.isReturned = true;
     if (dailySentIqd) Object.assign(wallet, { dailySentIqd, lastSentAt: now });
@@ -82,6 +103,7 @@ function plannedLedger() {
             memberId: other,
             holdId: hold?.id,
             billId: bill?.id,
+            pageId: rest.page,
             refId: (transfer ?? rest.original)?.refId,
           },
           now,
@@ -91,6 +113,13 @@ function plannedLedger() {
       const shares = divide({ userIds: PEOPLE, split: 'each', amountIqd }, actor).value;
       return bills.push({ id: bills.length, organiserId: actor, shares }) - 1;
     },
+    openRound: ({ actor, amountIqd }) =>
+      bills.push({
+        ...roundOf({ id: 's', chatId: 'group-g', memberIds: PEOPLE, amountIqd }, actor),
+        id: bills.length,
+      }) - 1,
+    writeLine: (page, kind, amountIqd) =>
+      (pages[page] = withLine(pages[page], newLine({ kind, amountIqd }, 0))),
     restrict({ how, actor }, isOn) {
       const field = { ownFreeze: 'freeze', operatorFreeze: 'isFrozenByOperator', basic: 'isBasic' }[
         how
@@ -110,6 +139,7 @@ function plannedLedger() {
         openHolds: openHoldsOf(owner),
       })),
       floats: ledgerAccounts.float,
+      debts: pages.map(({ owedIqd }) => owedIqd),
       issuedIqd,
     }),
   };
@@ -162,6 +192,26 @@ test('the planner keeps the books balanced through 6,000 mixed operations', asyn
     'withdrawal-expired',
     'yourself',
   ]);
+});
+
+test('it also keeps every debt right, among book payments and rounds', async () => {
+  const seen = new Set();
+  await fc.assert(
+    fc.asyncProperty(stories(200, [...REMEDY_STEPS, ...NEIGHBOURHOOD_STEPS]), async (steps) => {
+      for (const outcome of await runStory(plannedLedger(), steps)) seen.add(outcome);
+    }),
+    { seed: 1, numRuns: 10 },
+  );
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      'billPayment',
+      'debtPayment',
+      'more-than-owed',
+      'nothing-owed',
+      'return',
+      'reversal',
+    ]),
+  );
 });
 
 test('a sixth withdrawal waits until one of the five has expired', async () => {
