@@ -2,7 +2,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAboutMoney, type Activity } from '@domain/activity/activity';
+import { isAboutMoney, isNameOnly, type Activity } from '@domain/activity/activity';
 import { LiveRows } from '@/components/LiveRows';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { SubPage } from '@/components/SubPage';
@@ -12,7 +12,7 @@ import { PillChoice } from '@/components/ui/PillChoice';
 import { RowCard } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/config/metrics';
-import { usePerson } from '@/hooks/people/usePerson';
+import { useCounterparty } from '@/hooks/wallet/useCounterparty';
 import { useActivity } from '@/hooks/useActivity';
 import { useToday } from '@/hooks/useClock';
 import { describeActivity } from '@/i18n/describeActivity';
@@ -27,7 +27,10 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
   const navigation = useNavigation();
   const locale = useLocale();
   const today = useToday();
-  const actor = usePerson(activity.actorId);
+  const actor = useCounterparty({
+    counterpartyId: activity.actorId,
+    isNameOnly: isNameOnly(activity),
+  });
   const { icon, route, describe } = describeActivity(activity, actor);
   const { title, body } = describe(locale);
   return (

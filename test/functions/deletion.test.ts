@@ -47,8 +47,8 @@ const KEEP_THE_ID = {
   reports: ['cases', 'cases/exhibits', 'cases/reports'],
   // The id of a direct chat is made of its two members' ids.
   othersChats: ['conversations', 'conversations/members'],
-  // A request that was sent to them, and a guest list, which goes within a day.
-  othersMoney: ['bills', 'guestLists'],
+  // A request that was sent to them, a sulfa's record, and a guest list, which goes within a day.
+  othersMoney: ['bills', 'guestLists', 'sulfas'],
   endedTies: ['posts', 'users/edges', 'users/rings'],
   tombstones: ['conversations/messages', 'uploads'],
 };

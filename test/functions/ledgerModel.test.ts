@@ -236,7 +236,7 @@ test('the real functions keep debts and rounds in step with the ledger, which re
     [payDebt(0), 'nothing-owed'],
     [{ kind: 'return', of: 'debtPayment', earlier: 0 }, 'return'],
     [{ kind: 'round', actor: 1, amountIqd: 50_000 }],
-    [{ kind: 'restrict', how: 'pause' }],
+    [{ kind: 'restrict', how: 'pause', actor: 0 }],
     [payDebt(0), 'money-paused'],
     [payRound(1), 'money-paused'],
     reversal(true),

@@ -9,11 +9,13 @@ import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
 import { newBill, newEidiya } from './chatMoney';
+import { newPage } from './debts';
 import { newChat, PIN } from './fixtures';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newMemberOf, newProject, newWithdrawal, signed } from './money';
 import { newReel } from './reels';
 import { rollUpAll } from './rollUps';
+import { startSulfa } from './sulfa';
 
 export const MARK = 'zqleaver';
 
@@ -44,6 +46,8 @@ async function payAndHold({ project, deletedUser, friend, chatId }) {
   await newWithdrawal(deletedUser, 500, project);
   await newEidiya(deletedUser, chatId, 750, 1, MARK);
   await newBill(deletedUser, chatId, [friend], 250, { note: MARK });
+  await newPage(deletedUser, { name: MARK, owedIqd: 250, customer: friend });
+  await newPage(friend, { name: 'Mine stays', owedIqd: 250, customer: deletedUser });
   return { friendsBill: await newBill(friend, chatId, [deletedUser], 250, { note: 'Mine stays' }) };
 }
 
@@ -66,6 +70,7 @@ async function chat({ project, deletedUser, friend, chatId }) {
     }),
   );
   must(await deletedUser.act('groups.create', { groupId: soloId, title: MARK, userIds: [] }));
+  await startSulfa(groupId, [deletedUser, friend]);
   for (const id of [chatId, groupId, soloId]) await say(id, deletedUser, MARK);
 
   const paper = must(await uploadAs(project, deletedUser.id, 'document', Buffer.from(MARK)));

@@ -7,6 +7,7 @@ import { foldForSearch, matcherOf } from '@domain/people/search';
 import { isBlank } from '@domain/text';
 import { useAppServices, useMember } from '@/context/services';
 import { withChanges } from '@/services/debts/bookChanges';
+import type { DebtsService } from '@/services/debts/debtsService';
 import { useNow } from '../useClock';
 
 export function useDebtBook(): { pages: DebtPage[]; isWhole: boolean; unsentCount: number } {
@@ -35,7 +36,7 @@ export function useMatchingPages(pages: DebtPage[], query: string): DebtPage[] {
   return isSearching ? pages.filter((_, position) => matches(names[position] ?? '')) : pages;
 }
 
-interface BookActions {
+interface BookActions extends Pick<DebtsService, 'billMonth'> {
   /** With no `pageId`, on a new page. */
   saveCustomer(customer: Customer, pageId?: string): void;
   write(pageId: string, line: { kind: 'took' | 'cash'; amountIqd: number; note: string }): void;
@@ -43,10 +44,11 @@ interface BookActions {
 }
 
 export function useBookActions(): BookActions {
-  const { changes } = useMember().debts;
+  const { billMonth, changes } = useMember().debts;
   const { newId } = useAppServices().device;
   const now = useNow();
   return {
+    billMonth,
     saveCustomer: (customer, pageId = newId()) =>
       changes.add({ pageId, id: newId(), at: now(), customer }),
     write: (pageId, line) =>

@@ -9,8 +9,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { AmountForm } from '@/components/wallet/AmountForm';
 import { LargeAmount } from '@/components/wallet/LargeAmount';
+import { useBookActions } from '@/hooks/debts/useDebtBook';
 import { useAction } from '@/hooks/useAction';
-import { useRequest } from '@/hooks/useRequest';
 import { describeRate } from '@/i18n/describeDebt';
 import { useLocale } from '@/i18n/locale';
 
@@ -28,7 +28,7 @@ export function BillMonthSheet({ month, unbilled, onClose }: Props): ReactNode {
   // A copy, since the book changes beneath it while the bills go out.
   const [draft, setDraft] = useState<{ unitPriceIqd: number; pages: DebtPage[] } | null>(null);
   const [shownCount, setShownCount] = useState(ROWS_AT_ONCE);
-  const billing = useAction(useRequest('debts.billMonth'), {
+  const billing = useAction(useBookActions().billMonth, {
     success: onClose,
     refusal: ({ reason }) => reason === 'preview-changed' && setDraft(null),
   });

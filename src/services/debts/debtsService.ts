@@ -1,11 +1,12 @@
 // A keeper's whole book on the device, and the member's own pages in other books.
-import { once } from 'es-toolkit/function';
 import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import type { ActionInput } from '@domain/api';
 import { debtLineSchema, type DebtLine } from '@domain/debts/line';
 import { debtPageSchema, type DebtPage } from '@domain/debts/page';
 import { collectionGroups, collections, paths } from '@domain/paths';
+import { refuse, type Result } from '@domain/result';
 import { createDebtsStore, type DebtsState } from '@/stores/debtsStore';
 import { createLiveList, type LiveList } from '../core/liveList';
 import { createLiveLists, type LiveLists } from '../core/liveLists';
@@ -23,10 +24,11 @@ export interface DebtsService extends AreaService {
   ownDebts: LiveList;
   /** Most members keep no book, so its sync waits until one is opened. */
   syncBook(): void;
+  billMonth(billing: ActionInput<'debts.billMonth'>): Promise<Result>;
 }
 
 export function createDebtsService(context: MemberContext): DebtsService {
-  const { userId, cache, connection, database, onSuccess, scope } = context;
+  const { userId, cache, connection, database, onSuccess, request, scope } = context;
   const store = createDebtsStore();
   const ownDebts = createLiveList(context, store, 'ownDebts', {
     query: () =>
@@ -34,6 +36,8 @@ export function createDebtsService(context: MemberContext): DebtsService {
     schema: debtPageSchema,
     idOf: ({ keeperId, id }) => paths.debtPage(keeperId, id),
   });
+
+  let syncing: Promise<() => void> | null = null;
 
   function applyPages(incoming: DebtPage[]): void {
     const debtPages = { ...store.getState().debtPages };
@@ -44,20 +48,29 @@ export function createDebtsService(context: MemberContext): DebtsService {
     store.setState({ debtPages });
   }
 
-  const syncBook = once(() =>
-    scope.run(
-      connection.whenOnline().then(() =>
-        startSync(context, {
-          name: 'debtPages',
-          source: database.collection(collections.debtPages(userId)),
-          schema: debtPageSchema,
-          onNewDevice: 'everything',
-          apply: applyPages,
-          onCaughtUp: () => store.setState({ hasWholeBook: true }),
-        }),
-      ),
-    ),
-  );
+  function syncBook(): void {
+    syncing ??= connection.whenOnline().then(() =>
+      startSync(context, {
+        name: 'debtPages',
+        source: database.collection(collections.debtPages(userId)),
+        schema: debtPageSchema,
+        onNewDevice: 'everything',
+        apply: applyPages,
+        onCaughtUp: () => store.setState({ hasWholeBook: true }),
+      }),
+    );
+    scope.run(syncing);
+  }
+
+  // The sync waits, or each of the run's commits would have it read all the earlier ones again.
+  async function billMonth(billing: ActionInput<'debts.billMonth'>): Promise<Result> {
+    if (connection.isOffline()) return refuse('offline');
+    (await syncing)?.();
+    const billed = await request('debts.billMonth', billing);
+    syncing = null;
+    syncBook();
+    return billed;
+  }
 
   onSuccess(
     [
@@ -82,6 +95,7 @@ export function createDebtsService(context: MemberContext): DebtsService {
     })),
     ownDebts,
     syncBook,
+    billMonth,
     restore: () =>
       Promise.all([
         mirrorTable(cache, store, 'debtPages', z.output(debtPageSchema)),
