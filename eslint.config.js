@@ -135,7 +135,7 @@ module.exports = defineConfig(
   {
     files: ['domain/**/*.ts'],
     rules: banning({
-      regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|unicode-segmenter)',
+      regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|papaparse|unicode-segmenter)',
       message: 'The domain is pure.',
     }),
   },
