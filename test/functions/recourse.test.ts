@@ -115,7 +115,9 @@ test('a reported payment gives moderators its entry and the payer’s words', as
   );
   const reported = await newCase(ali, target, { words: 'The phone never came' }, project);
   expect(reported.authorId).toBe(sara.id);
-  expect(await exhibitsOf(reported, project)).toMatchObject([
+  const exhibits = await exhibitsOf(reported, project);
+  expect(exhibits[0].detail).not.toHaveProperty('balanceAfterIqd');
+  expect(exhibits).toMatchObject([
     { text: 'The phone never came', detail: { refId: id, amountIqd: -1000, note: 'Taxi' } },
   ]);
 });

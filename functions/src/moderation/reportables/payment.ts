@@ -1,4 +1,5 @@
 // A payment, as its payer reports it. The ledger is never changed, so there is nothing to remove.
+import { omit } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { refuse, succeed } from '@domain/result';
 import { isPaidToMember, ledgerEntrySchema } from '@domain/wallet/ledger';
@@ -9,7 +10,9 @@ export const reportablePayment: Reportable<'payment'> = {
   async examine({ db }, { userId }, { id }, words = '') {
     const entry = await readOne(db, paths.ledgerEntry(paths.wallet(userId), id), ledgerEntrySchema);
     if (!entry?.counterpartyId || !isPaidToMember(entry)) return refuse('not-allowed');
-    const exhibit = { text: words, mediaKeys: [], detail: entry };
+    // Moderators may see the payment, but not the reporter's balance.
+    const detail = omit(entry, ['balanceAfterIqd', 'sequence']);
+    const exhibit = { text: words, mediaKeys: [], detail };
     return succeed({ authorId: entry.counterpartyId, exhibit });
   },
   remove: async () => undefined,
