@@ -29,17 +29,17 @@ async function agentCells({ agentId, agent }: AgentDay): Promise<CsvCell[]> {
 
 async function issuedTable({ issues }: DayReport, day: string): Promise<Table> {
   const rows = orderBy(issues, ['createdAt'], ['asc']).map(
-    async ({ createdAt, action, staffName, details }) => [
+    async ({ createdAt, refId, amountIqd, audit }) => [
       new Date(createdAt),
-      shortReference(details.refId),
-      action,
-      staffName,
-      await nameOf(details.userId),
-      details.voucher ?? null,
-      details.amountIqd,
+      shortReference(refId),
+      audit?.action ?? 'NOT IN THE AUDIT',
+      audit?.staffName ?? null,
+      audit ? await nameOf(audit.details.userId) : null,
+      audit?.details.voucher ?? null,
+      amountIqd,
     ],
   );
-  const netIqd = sumBy(issues, ({ details }) => details.amountIqd);
+  const netIqd = sumBy(issues, ({ amountIqd }) => amountIqd);
   return {
     title: `Money issued on ${day}`,
     head: ['Baghdad time', 'Reference', 'Kind', 'Operator', 'Member', 'Voucher', 'IQD'],

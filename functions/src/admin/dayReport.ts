@@ -13,15 +13,17 @@ import { readEntries, type Period } from './readEntries';
 import { unusualPatterns, type Pattern } from './unusualPatterns';
 
 const issueSchema = z.object({
-  action: z.string(),
-  staffName: z.string(),
+  refId: z.string(),
+  amountIqd: z.int(),
   createdAt: storedInstant,
-  details: z.object({
-    userId: z.string(),
-    refId: z.string(),
-    amountIqd: z.int(),
-    voucher: z.string().optional(),
-  }),
+  /** Missing only if someone went round the commands. */
+  audit: z
+    .object({
+      action: z.string(),
+      staffName: z.string(),
+      details: z.object({ userId: z.string(), voucher: z.string().optional() }),
+    })
+    .optional(),
 });
 
 interface AgentDay {
@@ -44,7 +46,7 @@ interface UnusualWallet {
 }
 
 export interface DayReport {
-  /** The audit's record of each time that money was issued or taken out. */
+  /** Each time that money was issued or taken out. */
   issues: z.infer<typeof issueSchema>[];
   agents: AgentDay[];
   unusual: UnusualWallet[];
@@ -56,10 +58,11 @@ async function readIssues(db: Firestore, { from, until }: Period): Promise<DayRe
     .collection(collections.issuance)
     .where('createdAt', '>=', new Date(from))
     .where('createdAt', '<', new Date(until));
-  await drain(issuance, async ({ id }) => {
-    const { docs } = await db.collection(collections.audit).where('details.refId', '==', id).get();
-    if (!docs[0]) throw new Error(`${paths.issuance(id)} has no record in the audit.`);
-    issues.push(issueSchema.parse(docs[0].data()));
+  await drain(issuance, async (issue) => {
+    const refId = issue.id;
+    const audited = db.collection(collections.audit).where('details.refId', '==', refId);
+    const audit = (await audited.get()).docs[0]?.data();
+    issues.push(issueSchema.parse({ ...issue.data(), refId, audit }));
   });
   return issues;
 }
