@@ -50,7 +50,7 @@ test('a new phone’s first PIN is capped, and the old phone undoes it @recovery
   await old.sees('A newer device has set a PIN');
   await old.tap('This wasn’t me');
   await choosePin(old, PIN);
-  await fresh.sees('This device was signed out from another one.');
+  await fresh.sees('This device was signed out from another one');
   await fillTransfer(old, payee, '100000');
   await confirmWithPin(old);
   await old.sees('100,000 IQD sent');
@@ -72,7 +72,7 @@ test('after a lost phone, the wallet is frozen and that phone signed out @recove
   await fresh.row('device', 'Last used').getByRole('button').click();
   await fresh.field('PIN').fill(PIN);
   await fresh.seesToast('That device is signed out');
-  await lost.sees('This device was signed out from another one.');
+  await lost.sees('This device was signed out from another one');
 
   await fresh.tap('Back');
   await fresh.tap('Back');

@@ -18,7 +18,7 @@ test('an agent’s extra zero is reversed, a card raises the limits, and a freez
     await agent.tap('Find member');
   }
   await zainab.openTab('wallet');
-  await zainab.tap(/Wallet limits/);
+  await zainab.tap('Limits');
   await zainab.sees('Show any agent your national card');
 
   await openConsole(agent);
@@ -52,6 +52,7 @@ test('an agent’s extra zero is reversed, a card raises the limits, and a freez
   await expect(zainab.row('limit', 'Most it can hold')).toContainText('25,000,000 IQD');
 
   await zainab.restart();
+  await zainab.openTab('wallet');
   await expectBalance(zainab, '0 IQD');
   await setFrozen(admin, zainab.member.id, true);
   await zainab.sees('Istikan has frozen this wallet');

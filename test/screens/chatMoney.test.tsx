@@ -45,6 +45,14 @@ test('a request that the wallet cannot cover says so before the PIN', async () =
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 
+test('during the operator’s pause a request says why it cannot be paid', async () => {
+  const { member } = await receiving(requestOf(2000));
+  act(() => member.wallet.store.setState({ isPaused: true }));
+  await press('Pay');
+  await expectText(/has paused payments/);
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
 test('a held card can be answered but not forwarded', async () => {
   await receiving(() => ({ kind: 'payment', amountIqd: 2000, text: 'Taxi', state: 'paid' }));
   fireEvent(await screen.findByText('Taxi'), 'longPress');

@@ -1,9 +1,12 @@
+import { setMoneyPaused } from '@functions/admin/remedies';
 import { must } from '../../dev/samples/builders';
 import { newBill } from '../support/chatMoney';
 import { eventually } from '../support/eventually';
 import { post } from '../support/groups';
 import { startPhone } from '../support/headlessPhone';
 import { balanceOf, fund, newChat, newMember, PIN } from '../support/fixtures';
+import { newMemberOf, newProject } from '../support/money';
+import { startFunctionsHost } from '../support/simulation/functionsHost';
 
 async function payersPhone() {
   const [payer, payee] = await Promise.all([newMember({ balanceIqd: 5000 }), newMember()]);
@@ -31,6 +34,19 @@ test('a lost reply, a restart and a retry give one debit and the first receipt',
     expect(phone.wallet.payment.outcome).toMatchObject({ ok: true, value: { amountIqd: -3000 } }),
   );
   expect([await balanceOf(payer), await balanceOf(payee)]).toEqual([2000, 3000]);
+});
+
+test('the app hears of the operator’s pause, and of its end', async () => {
+  const project = newProject();
+  const host = await startFunctionsHost(project);
+  const route = { projectId: project.projectId, functionsPort: host.port };
+  const phone = await startPhone(await newMemberOf(project, { pin: undefined }), undefined, route);
+  await setMoneyPaused(project, true);
+  phone.member.wallet.watchPause();
+  await eventually(() => expect(phone.wallet.isPaused).toBe(true));
+  await setMoneyPaused(project, false);
+  await eventually(() => expect(phone.wallet.isPaused).toBe(false));
+  host.close();
 });
 
 test('a request that never arrived is "Checking", then not paid, and can be made anew', async () => {

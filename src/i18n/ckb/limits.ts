@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 
 export const limits: Translation<typeof source> = {
   title: 'سنوورەکانی جزدان',
+  open: 'سنوورەکان',
   tiers: {
     basic: 'جزدانی سەرەتایی',
     standard: 'جزدانی ئاسایی',

@@ -123,7 +123,7 @@ export const account = {
     'pin-new-required': 'Choose a new PIN.',
     'pin-reset-cancelled': 'This reset was stopped. A new one takes another 7 days.',
     'pin-wrong': 'Wrong PIN. {{triesLeft}}',
-    'session-ended': 'This device was signed out from another one.',
+    'session-ended': 'This device was signed out from another one, or by Istikan.',
     'sms-unavailable': 'Codes by SMS are unavailable. Use an e-mail address.',
     'too-young': 'You must be at least 13 to use Istikan.',
     'username-characters': 'Use only a–z, 0–9 and _.',

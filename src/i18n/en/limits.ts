@@ -1,6 +1,7 @@
 // Tiers, their limits, and the identity card that raises them, in English.
 export const limits = {
   title: 'Wallet limits',
+  open: 'Limits',
   tiers: {
     basic: 'Starter wallet',
     standard: 'Standard wallet',
@@ -46,7 +47,7 @@ export const limits = {
       'This wallet already has another card. Only Istikan’s support can change it.',
     'identity-card-taken': 'This card is already recorded for another wallet.',
     'identity-not-eligible':
-      'A card cannot raise this wallet’s limits yet. Wallet limits, on their phone, says why.',
+      'A card cannot raise this wallet’s limits yet. Limits, in their Wallet, says why.',
     'wallet-limit':
       'That would pass the most that your wallet can hold. Spend some, or raise your limits.',
   },

@@ -39,6 +39,7 @@ export function AskToReverse({ entry, onAsked }: Props): ReactNode {
           title={t('remedies.ask')}
           help={t('remedies.askHelp', { amount: format.dinars(-entry.amountIqd) })}
           confirmLabel={t('remedies.send')}
+          isCancellation
           action={asking}
           onConfirm={asking.run}
           onClose={() => setAsking(false)}

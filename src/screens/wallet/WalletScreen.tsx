@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ENTRY_FILTERS, type LedgerEntry } from '@domain/wallet/ledger';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
-import { ActivityButton } from '@/components/ActivityButton';
 import { AgentConsoleRow } from '@/components/agents/AgentConsoleRow';
 import { TabPage } from '@/components/TabPage';
 import { CardList } from '@/components/ui/CardList';
@@ -22,8 +21,8 @@ import { useLocale } from '@/i18n/locale';
 import { ChatMoneyRows } from '../chatMoney/ChatMoneyRows';
 import { BalanceCard } from './BalanceCard';
 import { HoldRow } from './HoldRow';
-import { LimitsRow } from './LimitsRow';
 import { WalletActions } from './WalletActions';
+import { WalletButtons } from './WalletButtons';
 import { FreezeNotice, WalletAdvice } from './WalletNotices';
 
 const FILTERS = ['all', ...ENTRY_FILTERS] as const;
@@ -47,7 +46,6 @@ function Overview({
       <FreezeNotice />
       <WalletActions />
       <WalletAdvice />
-      <LimitsRow />
       {pending.map((hold) => (
         <HoldRow key={hold.id} hold={hold} />
       ))}
@@ -86,7 +84,7 @@ export function WalletScreen(): ReactNode {
   );
 
   return (
-    <TabPage title={t('wallet.tab')} buttons={<ActivityButton />}>
+    <TabPage title={t('wallet.tab')} buttons={<WalletButtons />}>
       <CardList
         data={entries}
         keyExtractor={({ refId }) => refId}

@@ -105,7 +105,7 @@ const safeguards = [
     'refusals.frozen-by-operator',
     { back: [setWallet({ isFrozenByOperator: false })] },
   ),
-  screen('Limits', 'limits.title', item('limit'), { isMain: true }),
+  screen('Limits', 'limits.open', item('limit'), { isMain: true }),
   state(
     'capped',
     [setWallet({ cap: { leftIqd: 25_000, until: new Date(Date.now() + 3 * DAY_MS) } })],
