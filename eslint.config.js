@@ -23,7 +23,7 @@ const SERVER_AREAS = [
   ['admin'],
   ['deletion', 'migrations'],
   ['contacts'],
-  ['mediaAccess', 'posts', 'reels', 'wallet'],
+  ['debts', 'mediaAccess', 'posts', 'reels', 'sulfa', 'wallet'],
   ['agents', 'calls', 'chatMoney', 'engagement', 'groups', 'statuses'],
   ['chats', 'ledger'],
   ['people'],
@@ -135,7 +135,7 @@ module.exports = defineConfig(
   {
     files: ['domain/**/*.ts'],
     rules: banning({
-      regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|unicode-segmenter)',
+      regex: '^(?!\\.|zod$|es-toolkit|date-fns|linkifyjs|papaparse|unicode-segmenter)',
       message: 'The domain is pure.',
     }),
   },

@@ -663,6 +663,10 @@ service cloud.firestore {
 
     // Money
 
+    match /system/moneyPause {
+      allow get: if request.auth != null;
+    }
+
     match /wallets/{userId} {
       allow get: if isMe(userId);
 
@@ -697,6 +701,32 @@ service cloud.firestore {
       allow get: if isParty() || isMember(resource.data.chatId);
       allow list: if isParty() && isPaged();
       allow list: if isSignedIn() && request.auth.uid in resource.data.dueIds && isPaged();
+    }
+
+    match /sulfas/{sulfaId} {
+      function isInCircle() {
+        return isSignedIn() && request.auth.uid in resource.data.memberIds;
+      }
+
+      allow get: if isInCircle() || isMember(resource.data.chatId);
+      allow list: if isInCircle() && isPaged();
+    }
+
+    match /debtBooks/{keeperId}/debtPages/{pageId} {
+      function isLinkedToMe() {
+        let page = get(/databases/$(database)/documents/debtBooks/$(keeperId)/debtPages/$(pageId)).data;
+        return isMe(page.customerId) && page.isLinked;
+      }
+
+      allow list: if isMe(keeperId) && isPaged();
+
+      match /debtLines/{lineId} {
+        allow list: if (isMe(keeperId) || isLinkedToMe()) && isPaged();
+      }
+    }
+
+    match /{book=**}/debtPages/{pageId} {
+      allow list: if isMe(resource.data.customerId) && isPaged();
     }
 
     match /gifts/{giftId} {

@@ -3,10 +3,14 @@ import type { Piece } from './engagement/piece';
 import type { PacedKind } from './pacing';
 const piecePath = ({ kind, id }: Piece): string => `${kind}s/${id}`;
 
+const debtBookPath = (keeperId: string): string => `debtBooks/${keeperId}`;
+
 export const collections = {
   accounts: 'accounts',
   agents: 'agents',
+  approvals: 'approvals',
   audit: 'audit',
+  billingRuns: 'billingRuns',
   bills: 'bills',
   calls: 'calls',
   cases: 'cases',
@@ -15,6 +19,7 @@ export const collections = {
   floats: 'floats',
   gifts: 'gifts',
   guestLists: 'guestLists',
+  identityCards: 'identityCards',
   invites: 'invites',
   issuance: 'issuance',
   purges: 'purges',
@@ -25,6 +30,7 @@ export const collections = {
   removals: 'removals',
   sounds: 'sounds',
   statuses: 'statuses',
+  sulfas: 'sulfas',
   uploads: 'uploads',
   usernames: 'usernames',
   wallets: 'wallets',
@@ -53,6 +59,9 @@ export const collections = {
   likes: (piece: Piece) => `${piecePath(piece)}/likes`,
   tallies: (piece: Piece) => `${piecePath(piece)}/tallies`,
 
+  debtPages: (keeperId: string) => `${debtBookPath(keeperId)}/debtPages`,
+  debtLines: (keeperId: string, pageId: string) =>
+    `${debtBookPath(keeperId)}/debtPages/${pageId}/debtLines`,
   holds: (userId: string) => `wallets/${userId}/holds`,
   ledger: (ledgerAccountPath: string) => `${ledgerAccountPath}/ledger`,
 } as const;
@@ -62,9 +71,11 @@ export const collectionGroups = {
   commentLikes: 'commentLikes',
   comments: 'comments',
   cursors: 'cursors',
+  debtPages: 'debtPages',
   edges: 'edges',
   encodings: 'encodings',
   holds: 'holds',
+  ledger: 'ledger',
   likes: 'likes',
   members: 'members',
   messages: 'messages',
@@ -136,6 +147,14 @@ export const paths = {
   status: (statusId: string) => `${collections.statuses}/${statusId}`,
   viewing: (statusId: string, viewerId: string) => `${collections.viewings(statusId)}/${viewerId}`,
 
+  billingRun: (keeperId: string, month: string) =>
+    `${collections.billingRuns}/${keeperId}_${month}`,
+  debtBook: debtBookPath,
+  debtPage: (keeperId: string, pageId: string) => `${collections.debtPages(keeperId)}/${pageId}`,
+  debtLine: (keeperId: string, pageId: string, lineId: string) =>
+    `${collections.debtLines(keeperId, pageId)}/${lineId}`,
+  sulfa: (sulfaId: string) => `${collections.sulfas}/${sulfaId}`,
+
   agent: (userId: string) => `agents/${userId}`,
   bill: (billId: string) => `${collections.bills}/${billId}`,
   float: (agentId: string) => `floats/${agentId}`,
@@ -161,6 +180,14 @@ export const paths = {
 
   audit: (entryId: string) => `audit/${entryId}`,
   reconciliation: (date: string) => `reconciliations/${date}`,
+  reconcileProgress: () => 'system/reconcile',
+  moneyPause: () => 'system/moneyPause',
+  approval: (id: string) => `${collections.approvals}/${id}`,
+  voucher: (voucherKey: string) => `vouchers/${voucherKey}`,
+  issuer: (staffKey: string) => `issuers/${staffKey}`,
+  issuingCeiling: () => 'system/issuingCeiling',
+  identityCard: (cardKey: string) => `${collections.identityCards}/${cardKey}`,
+  bannedAddress: (addressKey: string) => `bannedAddresses/${addressKey}`,
   lease: (key: string) => `leases/${key}`,
   minimumBuild: () => 'system/minimumBuild',
   serverFormat: () => 'system/format',

@@ -61,5 +61,12 @@ export const personSchema = profileSchema.extend({
   isDeleted: z.literal(true).optional(),
   /** Their own name, where the device shows the one from its address book as `displayName`. */
   profileName: z.string().optional(),
+  /** A screen's mark on someone to whom nothing that it shows may lead. */
+  isNameOnly: z.literal(true).optional(),
 });
 export type Person = z.infer<typeof personSchema>;
+
+export function nameOnly(id: string, person: Person | undefined): Person {
+  const { displayName = '…', isDeleted } = person ?? {};
+  return { id, displayName, username: '', isAgent: false, isDeleted, isNameOnly: true };
+}

@@ -6,7 +6,13 @@ import { reportReasonSchema } from '../moderation/reason';
 import { storedInstant } from '../time';
 import { ledgerEntrySchema } from '../wallet/ledger';
 
-const happeningSchema = z.object({ id: z.string(), actorId: z.string(), createdAt: storedInstant });
+const happeningSchema = z.object({
+  id: z.string(),
+  actorId: z.string(),
+  /** As on the ledger entry that it is about. */
+  isNameOnly: z.literal(true).optional(),
+  createdAt: storedInstant,
+});
 
 const postActivityKindSchema = z.enum([
   'coAuthorAccepted',
@@ -16,6 +22,33 @@ const postActivityKindSchema = z.enum([
 ]);
 export type PostActivityKind = z.infer<typeof postActivityKindSchema>;
 
+const debtEventSchema = z.enum([
+  'invited',
+  'linked',
+  'unlinked',
+  'reminder',
+  'took',
+  'bill',
+  'cash',
+  'correction',
+  'dispute',
+  'upheld',
+]);
+export type DebtEvent = z.infer<typeof debtEventSchema>;
+
+const sulfaEventSchema = z.enum([
+  'proposed',
+  'cancelled',
+  'stopped',
+  'roundOpened',
+  'yourTurn',
+  'reminder',
+  'swapAsked',
+  'swapped',
+]);
+export type SulfaEvent = z.infer<typeof sulfaEventSchema>;
+const limitActivityKindSchema = z.enum(['limitReached', 'limitsRaised']);
+
 export const activitySchema = z.discriminatedUnion('kind', [
   happeningSchema.extend({
     kind: z.literal('money'),
@@ -24,7 +57,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     piece: pieceSchema.optional(),
   }),
   happeningSchema.extend({
-    kind: z.enum(['returnAsked', 'returnDeclined']),
+    kind: z.enum(['returnAsked', 'returnDeclined', 'reversalAsked', 'reversalDeclined']),
     refId: z.string(),
     amountIqd: z.int(),
   }),
@@ -32,6 +65,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     kind: z.enum(['eidiyaExpired', 'withdrawalExpired']),
     amountIqd: z.int(),
   }),
+  happeningSchema.extend({ kind: limitActivityKindSchema }),
   happeningSchema.extend({
     kind: z.enum(['follow', 'followAccepted', 'followRequest', 'unsupported']),
   }),
@@ -48,6 +82,19 @@ export const activitySchema = z.discriminatedUnion('kind', [
     text: z.string(),
   }),
   happeningSchema.extend({ kind: postActivityKindSchema, postId: z.string() }),
+  happeningSchema.extend({
+    kind: z.literal('debt'),
+    event: debtEventSchema,
+    keeperId: z.string(),
+    pageId: z.string(),
+    amountIqd: z.int(),
+  }),
+  happeningSchema.extend({
+    kind: z.literal('sulfa'),
+    event: sulfaEventSchema,
+    sulfaId: z.string(),
+    amountIqd: z.int(),
+  }),
 ]);
 export type Activity = z.infer<typeof activitySchema>;
 
@@ -62,6 +109,11 @@ export function followActivityIdOf(followerId: string): string {
   return `follow_${followerId}`;
 }
 
+export function isNameOnly(activity: Activity): boolean {
+  return (activity.kind === 'money' ? activity.entry : activity).isNameOnly === true;
+}
+
 export function isAboutMoney(activity: Activity): boolean {
-  return activity.kind === 'money' || 'amountIqd' in activity;
+  const isAboutLimits = limitActivityKindSchema.safeParse(activity.kind).success;
+  return activity.kind === 'money' || 'amountIqd' in activity || isAboutLimits;
 }

@@ -84,7 +84,7 @@ export function isEditable(content: Content): content is EditableContent {
 }
 
 export function isMoneyCard(content: Content): content is MoneyCard {
-  return content.kind === 'payment' || content.kind === 'bill' || content.kind === 'eidiya';
+  return ['bill', 'eidiya', 'payment', 'sulfa'].includes(content.kind);
 }
 
 const UNSAID_KINDS = ['call', 'deleted', 'expired', 'notice'];
@@ -101,6 +101,7 @@ export const SAID_KINDS = Object.keys({
   location: true,
   payment: true,
   poll: true,
+  sulfa: true,
   text: true,
   video: true,
   voice: true,

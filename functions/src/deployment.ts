@@ -3,6 +3,7 @@
 import { memoize } from 'es-toolkit';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { REGION } from '@domain/api';
+import { DEFAULT_TIERS } from '@domain/wallet/tiers';
 import type { Adapters, Server } from './platform/server';
 import { RESOURCES, type FunctionName } from './resources';
 
@@ -15,7 +16,7 @@ interface Identity extends Pick<GlobalOptions, 'secrets' | 'serviceAccount'> {
 export type Entry = Record<'main' | 'files', Identity>;
 
 export function onlyStorage(bucket: Adapters['bucket']): Adapters {
-  return { bucket, pepper: '', issueIceServers: null, mail: null, sms: null };
+  return { bucket, pepper: '', tiers: DEFAULT_TIERS, issueIceServers: null, mail: null, sms: null };
 }
 
 export type DeploymentOf = (name: FunctionName) => { options: GlobalOptions; getServer(): Server };

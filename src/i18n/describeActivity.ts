@@ -1,6 +1,6 @@
 // An item of activity in words, and where it leads: the same in its row and its notification.
 import type { Profile } from '@domain/account/profile';
-import type { Activity } from '@domain/activity/activity';
+import { isNameOnly, type Activity } from '@domain/activity/activity';
 import type { EntryType } from '@domain/wallet/ledger';
 import type { IconName } from '@/types/icon';
 import type { Route } from '@/types/notifications';
@@ -20,6 +20,8 @@ const MONEY_ICONS = {
   eidiyaOut: 'moon',
   giftIn: 'gift',
   returnIn: 'arrow-undo',
+  reversalIn: 'arrow-undo',
+  reversalOut: 'arrow-undo',
   topup: 'add',
   transferIn: 'wallet',
   withdrawal: 'cash',
@@ -39,17 +41,32 @@ function describeMoney(
     route: { name: 'Receipt', params: { entry } },
     describe: ({ t, format }) => ({
       title: t(piece ? `engagement.gifted.${piece.kind}` : `activity.${type}.title`),
-      body: t(`activity.${type}.body`, { name, amount: format.dinars(Math.abs(entry.amountIqd)) }),
+      body: t(`activity.${type}.body`, {
+        name: entry.counterpartyId ? name : t('common.appName'),
+        amount: format.dinars(Math.abs(entry.amountIqd)),
+      }),
     }),
   };
 }
 
 export function describeActivity(activity: Activity, actor: Profile | undefined): Description {
-  const name = nameAndHandle(actor);
+  const name = nameAndHandle(actor && isNameOnly(activity) ? { ...actor, username: '' } : actor);
 
   switch (activity.kind) {
     case 'money':
       return describeMoney(activity, name);
+    case 'limitReached':
+    case 'limitsRaised':
+      return {
+        icon: 'speedometer',
+        route: { name: 'Limits', params: undefined },
+        describe: ({ t }) => ({
+          title: t(`limits.${activity.kind}.title`),
+          body: t(`limits.${activity.kind}.body`, { name }),
+        }),
+      };
+    case 'reversalAsked':
+    case 'reversalDeclined':
     case 'returnAsked':
     case 'returnDeclined':
     case 'eidiyaExpired':
@@ -66,6 +83,28 @@ export function describeActivity(activity: Activity, actor: Profile | undefined)
           }),
         }),
       };
+    case 'debt': {
+      const { keeperId, pageId, event, amountIqd } = activity;
+      return {
+        icon: 'book',
+        route: { name: 'DebtPage', params: { keeperId, pageId } },
+        describe: ({ t, format }) => ({
+          title: t('debts.book'),
+          body: t(`debts.told.${event}`, { name, amount: format.dinars(amountIqd) }),
+        }),
+      };
+    }
+    case 'sulfa': {
+      const { sulfaId, event, amountIqd } = activity;
+      return {
+        icon: 'sync',
+        route: { name: 'Sulfa', params: { sulfaId } },
+        describe: ({ t, format }) => ({
+          title: t('sulfa.name'),
+          body: t(`sulfa.told.${event}`, { name, amount: format.dinars(amountIqd) }),
+        }),
+      };
+    }
     case 'coAuthorAccepted':
     case 'coAuthorDeclined':
     case 'coAuthorInvite':

@@ -7,6 +7,7 @@ import { captureView } from './captureView';
 import { compressVideo } from './compressVideo';
 import { cropPhoto } from './cropPhoto';
 import { pick } from './pickers';
+import { readQrCodes } from './readQrCodes';
 import { shrinkPhoto } from './shrinkPhoto';
 import { openSound } from './sound';
 
@@ -23,6 +24,7 @@ export const phoneMediaTools: MediaTools = {
   compressVideo,
   thumbnailOf: (uri, time = 0) => getThumbnailAsync(uri, { quality: 0.7, time }),
   captureView,
+  readQrCodes,
   openSound,
   forgetStreams: () => clearVideoCacheAsync(),
 };

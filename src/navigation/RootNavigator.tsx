@@ -36,6 +36,9 @@ import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { IncomingShareScreen } from '@/screens/chats/IncomingShareScreen';
 import { SharedMediaScreen } from '@/screens/chats/SharedMediaScreen';
 import { StarredScreen } from '@/screens/chats/StarredScreen';
+import { DebtBookScreen } from '@/screens/debts/DebtBookScreen';
+import { DebtPageScreen } from '@/screens/debts/DebtPageScreen';
+import { MonthlyBillsScreen } from '@/screens/debts/MonthlyBillsScreen';
 import { ChannelPreviewScreen } from '@/screens/groups/ChannelPreviewScreen';
 import { EditGroupScreen } from '@/screens/groups/EditGroupScreen';
 import { FindChannelsScreen } from '@/screens/groups/FindChannelsScreen';
@@ -70,9 +73,16 @@ import { HiddenAccountsScreen } from '@/screens/reels/HiddenAccountsScreen';
 import { ReelScreen } from '@/screens/reels/ReelScreen';
 import { SavedScreen } from '@/screens/reels/SavedScreen';
 import { SoundScreen } from '@/screens/reels/SoundScreen';
+import { StatementScreen } from '@/screens/statement/StatementScreen';
 import { CloseFriendsScreen } from '@/screens/statuses/CloseFriendsScreen';
 import { StatusEditorScreen } from '@/screens/statuses/editor/StatusEditorScreen';
 import { StatusPlayerScreen } from '@/screens/statuses/player/StatusPlayerScreen';
+import { NewSulfaScreen } from '@/screens/sulfa/NewSulfaScreen';
+import { SulfaScreen } from '@/screens/sulfa/SulfaScreen';
+import { PosterScreen } from '@/screens/till/PosterScreen';
+import { TillScreen } from '@/screens/till/TillScreen';
+import { LimitsScreen } from '@/screens/wallet/LimitsScreen';
+import { MoneyToolsScreen } from '@/screens/wallet/MoneyToolsScreen';
 import { PaymentScreen } from '@/screens/wallet/PaymentScreen';
 import { ReceiptScreen } from '@/screens/wallet/ReceiptScreen';
 import { ScanScreen } from '@/screens/wallet/ScanScreen';
@@ -172,6 +182,7 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
       <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
       <Stack.Screen name="SendMoney" getComponent={() => SendMoneyScreen} />
+      <Stack.Screen name="Limits" getComponent={() => LimitsScreen} />
       <Stack.Screen name="TopUp" getComponent={() => TopUpScreen} />
       <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
       <Stack.Screen name="Withdrawal" getComponent={() => WithdrawalScreen} />
@@ -182,6 +193,16 @@ const SCREENS: Record<AuthState, ReactNode> = {
       <Stack.Screen name="Eidiya" getComponent={() => EidiyaScreen} />
       <Stack.Screen name="NewEidiya" getComponent={() => NewEidiyaScreen} />
       <Stack.Screen name="Request" getComponent={() => RequestScreen} />
+
+      <Stack.Screen name="DebtBook" getComponent={() => DebtBookScreen} />
+      <Stack.Screen name="DebtPage" getComponent={() => DebtPageScreen} />
+      <Stack.Screen name="MoneyTools" getComponent={() => MoneyToolsScreen} />
+      <Stack.Screen name="MonthlyBills" getComponent={() => MonthlyBillsScreen} />
+      <Stack.Screen name="NewSulfa" getComponent={() => NewSulfaScreen} />
+      <Stack.Screen name="Poster" getComponent={() => PosterScreen} />
+      <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+      <Stack.Screen name="Sulfa" getComponent={() => SulfaScreen} />
+      <Stack.Screen name="Till" getComponent={() => TillScreen} />
 
       <Stack.Screen name="AgentConsole" getComponent={() => AgentConsoleScreen} />
       <Stack.Screen name="ServeMember" getComponent={() => ServeMemberScreen} />

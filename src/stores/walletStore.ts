@@ -1,6 +1,7 @@
 // What the wallet screens draw.
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoredSulfa } from '@domain/sulfa/sulfa';
 import type { StoredBill } from '@domain/wallet/bill';
 import type { Gift } from '@domain/wallet/gift';
 import type { EidiyaHold, Withdrawal } from '@domain/wallet/hold';
@@ -14,6 +15,7 @@ export const paymentIntentSchema = z.object({
   kind: z.enum(['transfer', 'gift', 'eidiya', 'withdrawal', 'topUp', 'cashOut']),
   idempotencyKey: z.string(),
   counterpartyId: z.string().nullable(),
+  isNameOnly: z.literal(true).optional(),
   amountIqd: z.int(),
   startedAt: z.number().optional(),
   /** Set if its outcome was on the screen before the app last started. */
@@ -31,11 +33,13 @@ export interface Payment {
 /** Each filter has a statement of its own, so a rare kind is found without paging through the rest. */
 export interface WalletState extends Partial<Record<EntryFilter, Listing<LedgerEntry>>> {
   wallet: Wallet | null;
+  isPaused?: boolean;
   statement?: Listing<LedgerEntry>;
   withdrawalHolds?: Listing<Withdrawal>;
   eidiyaHolds?: Listing<EidiyaHold>;
   bills?: Listing<StoredBill>;
   dueBills?: Listing<StoredBill>;
+  sulfas?: Listing<StoredSulfa>;
   /** Cheapest first. */
   giftCatalog: Gift[] | null;
   payment: Payment | null;

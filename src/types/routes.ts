@@ -5,6 +5,7 @@ import type { Address, AddressKind } from '@domain/account/address';
 import type { ActionOutput } from '@domain/api';
 import type { ContentOf } from '@domain/chats/content';
 import type { Position } from '@domain/chats/message';
+import type { PageRef } from '@domain/debts/page';
 import type { Piece } from '@domain/engagement/piece';
 import type { GroupPreview, GroupType } from '@domain/groups/group';
 import type { ModerationCase } from '@domain/moderation/case';
@@ -13,10 +14,11 @@ import type { FollowList } from '@domain/profiles/contracts';
 import type { Feed } from '@domain/reels/contracts';
 import type { LibrarySound, SoundCredit } from '@domain/reels/sound';
 import type { ListedStatus } from '@domain/statuses/playlist';
+import type { Sulfa } from '@domain/sulfa/sulfa';
 import type { Instant } from '@domain/time';
 import type { Bill } from '@domain/wallet/bill';
 import type { Withdrawal } from '@domain/wallet/hold';
-import type { LedgerEntry } from '@domain/wallet/ledger';
+import type { LedgerAccount, LedgerEntry } from '@domain/wallet/ledger';
 import type { IncomingShare, MessageRef, PickedFile } from './media';
 
 export interface SentCode extends ActionOutput<'requestCode'> {
@@ -104,10 +106,11 @@ export type Routes = {
   PostComposer: { draftId: string } | undefined;
   PostPhotos: { mediaKeys: string[]; first: number };
 
+  Limits: undefined;
   Payment: undefined;
   Receipt: { entry: LedgerEntry } | { refId: string };
   Scan: { side: 'scan' | 'myCode' };
-  SendMoney: { payeeId: string; isFromChat?: boolean };
+  SendMoney: { payeeId: string; isFromChat?: boolean; isScanned?: boolean; amountIqd?: number };
   TopUp: undefined;
   Withdraw: undefined;
   Withdrawal: { hold: Withdrawal };
@@ -124,6 +127,17 @@ export type Routes = {
   };
   NewEidiya: { chatId: string };
   Request: { chatId: string };
+
+  DebtBook: undefined;
+  DebtPage: PageRef;
+  MoneyTools: undefined;
+  MonthlyBills: undefined;
+  NewSulfa: { chatId: string };
+  Poster: { amountIqd?: number };
+  Statement: { kind: LedgerAccount['kind'] };
+  /** `card` shows until the sulfa itself has been read. */
+  Sulfa: { sulfaId: string; card?: Sulfa };
+  Till: undefined;
 
   AgentConsole: undefined;
   ServeMember: undefined;

@@ -10,12 +10,14 @@ import { shareStatusAs } from '../../dev/samples/statuses';
 import { sendAs, uploadAs } from '../../dev/samples/uploadAs';
 import { callData } from './callData';
 import { newBill, newEidiya } from './chatMoney';
+import { newPage } from './debts';
 import { newChat, newMemberOf, PIN } from './fixtures';
 import { postPoll, writeVote } from './groups';
 import { taggedPhoto } from './mediaFiles';
 import { makeAgent, newProject, newWithdrawal, signed } from './money';
 import { newComment, newReel } from './reels';
 import { rollUpAll } from './rollUps';
+import { startSulfa } from './sulfa';
 
 export const MARK = 'zqleaver';
 
@@ -46,6 +48,8 @@ async function payAndHold({ project, deletedUser, friend, chatId }) {
   await newWithdrawal(deletedUser, 500, project);
   await newEidiya(deletedUser, chatId, 750, 1, MARK);
   await newBill(deletedUser, chatId, [friend], 250, { note: MARK });
+  await newPage(deletedUser, { name: MARK, owedIqd: 250, customer: friend });
+  await newPage(friend, { name: 'Mine stays', owedIqd: 250, customer: deletedUser });
   return { friendsBill: await newBill(friend, chatId, [deletedUser], 250, { note: 'Mine stays' }) };
 }
 
@@ -75,6 +79,7 @@ async function chat({ project, deletedUser, friend, chatId }) {
   must(await deletedUser.act('chats.editMessage', edit));
   const pollId = await postPoll(groupId, friend, { options: ['Yes', 'No'] }, project);
   await writeVote(groupId, pollId, deletedUser, [0], project);
+  await startSulfa(groupId, [deletedUser, friend]);
 
   const paper = must(await uploadAs(project, deletedUser.id, 'document', Buffer.from(MARK)));
   await sendAs(project, pair, { ...paper, kind: 'document', name: `${MARK}.txt` });

@@ -53,6 +53,7 @@ export const PARAMS = {
   ContactList: { toDo: 'chat' },
   Conversation: chat,
   EditCaption: { piece: { kind: 'post', id: 'post' }, caption: 'Tea' },
+  DebtPage: { keeperId: me, pageId: 'page' },
   EditGroup: group,
   Eidiya: {
     id: 'eidiya',
@@ -73,7 +74,9 @@ export const PARAMS = {
   NewEidiya: group,
   NewGroup: { type: 'group' },
   NewPoll: group,
+  NewSulfa: group,
   Person: { userId },
+  Poster: { amountIqd: 5000 },
   Place: { lat: 33.3, lng: 44.4 },
   PlacePicker: chat,
   Post: { postId: 'post' },
@@ -92,6 +95,8 @@ export const PARAMS = {
   SharedMedia: chat,
   Sound: { sound: { id: 'sound', title: 'Oud', artist: 'Sample' } },
   Starred: {},
+  Statement: { kind: 'wallet' },
+  Sulfa: { sulfaId: 'sulfa' },
   StatusEditor: {},
   StatusPlayer: {
     playlist: [

@@ -1,9 +1,10 @@
 // Blocks or unblocks someone. A block also ends being a contact and, both ways, following, tags,
-// shared posts, likes, comments, requests for money and the sight of statuses.
+// shared posts, likes, comments, requests for money, a shared debt page and the sight of statuses.
 import { paths } from '@domain/paths';
 import { followsOrAsks } from '@domain/people/reach';
 import { DONE, refuse, type Result } from '@domain/result';
 import { endBillsBetween } from '../chatMoney/takeDown';
+import { unlinkBetween } from '../debts/links';
 import {
   clearActivityFrom,
   clearCommentsOnShared,
@@ -41,6 +42,7 @@ async function block({ db, now }: Server, ownerId: string, otherId: string): Pro
       clearEngagementOf,
       endBillsBetween,
       refreshRing,
+      unlinkBetween,
       untieAll,
     ].flatMap((end) => [end(db, ownerId, otherId), end(db, otherId, ownerId)]),
   );

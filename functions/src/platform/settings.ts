@@ -1,5 +1,6 @@
 // Checks the operator's settings and builds the real adapters from them.
 import { z } from 'zod';
+import { tierSettingsSchema } from '@domain/wallet/tiers';
 import { createIceIssuer, iceSettingsSchema } from './iceServers';
 import { createKannelSmsSender, kannelSettingsSchema } from './kannelSmsSender';
 import { createS3Bucket, s3SettingsSchema } from './s3Bucket';
@@ -13,6 +14,7 @@ const mediaSettingsSchema = z.strictObject({ media: s3SettingsSchema.optional() 
 const settingsSchema = mediaSettingsSchema
   .extend({
     pepper: z.string().min(32),
+    tiers: tierSettingsSchema,
     calls: iceSettingsSchema.optional(),
     mail: smtpSettingsSchema.extend({ dailyCap: dailyCap.default(DEFAULT_MAIL_CAP) }).optional(),
     sms: kannelSettingsSchema.extend({ dailyCap }).optional(),
@@ -31,9 +33,11 @@ export function bucketFromSettings(raw: unknown): Adapters['bucket'] {
 }
 
 export function adaptersFromSettings(raw: unknown): Adapters {
-  const { pepper, calls, mail, media, sms } = parseSecret('ISTIKAN_SETTINGS', settingsSchema, raw);
+  const settings = parseSecret('ISTIKAN_SETTINGS', settingsSchema, raw);
+  const { pepper, tiers, calls, mail, media, sms } = settings;
   return {
     pepper,
+    tiers,
     bucket: bucketFromSettings({ media }),
     issueIceServers: calls ? createIceIssuer(calls) : null,
     mail: mail ? { sender: createSmtpMailSender(mail), dailyCap: mail.dailyCap } : null,

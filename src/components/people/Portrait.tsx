@@ -13,8 +13,8 @@ import { ProfileLink } from './ProfileLink';
 export function Portrait({ person, size }: { person: Person; size: number }): ReactNode {
   const { t } = useLocale();
   const otherName = otherNameOf(person);
-  return (
-    <ProfileLink userId={person.id} aria-label={undefined}>
+  const portrait = (
+    <>
       <View style={styles.avatar}>
         <PersonAvatar userId={person.id} profile={person} size={size} />
       </View>
@@ -30,6 +30,12 @@ export function Portrait({ person, size }: { person: Person; size: number }): Re
           {t('people.agent')}
         </Text>
       )}
+    </>
+  );
+  if (person.isNameOnly) return <View>{portrait}</View>;
+  return (
+    <ProfileLink userId={person.id} aria-label={undefined}>
+      {portrait}
     </ProfileLink>
   );
 }

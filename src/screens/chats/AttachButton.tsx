@@ -35,7 +35,8 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
 
   const { type, isWithSelf } = useChat(chatId);
   const leaveFor =
-    (screen: 'PlacePicker' | 'NewPoll' | 'Request' | 'Collect' | 'NewEidiya') => (): void => {
+    (screen: 'PlacePicker' | 'NewPoll' | 'Request' | 'Collect' | 'NewEidiya' | 'NewSulfa') =>
+    (): void => {
       onClose();
       navigation.navigate(screen, { chatId });
     };
@@ -78,6 +79,9 @@ function AttachSheet({ chatId, onClose }: { chatId: string; onClose(): void }): 
             label={t('bills.collection.tile')}
             onPress={leaveFor('Collect')}
           />
+        )}
+        {type === 'group' && (
+          <AttachTile icon="sync" label={t('sulfa.name')} onPress={leaveFor('NewSulfa')} />
         )}
         {type !== 'channel' && !isWithSelf && (
           <AttachTile icon="moon" label={t('eidiya.name')} onPress={leaveFor('NewEidiya')} />

@@ -26,7 +26,7 @@ const MADE_STALE: [changes: ActionName[], reads: ActionName[]][] = [
   ],
   [['publishReel'], ['reels.list']],
   [['engagement.pinComment'], ['engagement.listComments']],
-  [['wallet.payBill', 'wallet.transfer'], ['wallet.checkPayee']],
+  [['wallet.payBill', 'wallet.payDebt', 'wallet.transfer'], ['wallet.checkPayee']],
   [['moderation.appeal'], ['moderation.listSanctions']],
   [['moderation.lift'], ['moderation.getRecord', 'moderation.listSuspended']],
 ];

@@ -1,13 +1,15 @@
-// Money in a conversation: returns, bills and Eidiyas. Their cards arrive as messages do.
+// Money in a conversation: returns, bills, sulfas and Eidiyas. Their cards arrive as messages do.
 import { query, where } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { ActionInput, ActionName } from '@domain/api';
 import { collections, paths } from '@domain/paths';
 import { succeed, type Result } from '@domain/result';
+import { storedSulfaSchema, type StoredSulfa } from '@domain/sulfa/sulfa';
 import { billSchema, storedBillSchema, type Bill, type StoredBill } from '@domain/wallet/bill';
 import { ledgerEntrySchema, type LedgerEntry } from '@domain/wallet/ledger';
 import type { WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
+import { createLiveLists, type LiveLists } from '../core/liveLists';
 import type { MemberContext } from '../core/memberContext';
 import { watchOnceOnline } from '../core/watchOnceOnline';
 import type { Payments } from './payments';
@@ -20,13 +22,19 @@ export interface ChatMoney {
   bills: LiveList;
   /** Those that wait for the member, however many have come since. */
   dueBills: LiveList;
+  sulfas: LiveList;
+  /** The rounds and repayments of each sulfa, by its id. */
+  sulfaBills: LiveLists<StoredBill>;
+  watchSulfa: Watch<StoredSulfa>;
   watchBill: Watch<Bill>;
   watchEntry: Watch<LedgerEntry>;
+  watchFloatEntry: Watch<LedgerEntry>;
   payBill(details: Unsigned<'wallet.payBill'>, pin: string): Promise<Result>;
   returnPayment(
-    details: Unsigned<'wallet.returnPayment'> & { amountIqd: number },
+    details: Unsigned<'wallet.returnPayment'> & Pick<LedgerEntry, 'amountIqd' | 'isNameOnly'>,
     pin: string,
   ): Promise<Result>;
+  approveReversal: ChatMoney['returnPayment'];
   sendEidiya(
     details: Unsigned<'wallet.sendEidiya'>,
     pin: string,
@@ -57,12 +65,38 @@ export function createChatMoney(
     idOf: ({ id }) => id,
   });
 
+  const givingBack =
+    (action: 'wallet.returnPayment' | 'wallet.approveReversal'): ChatMoney['returnPayment'] =>
+    ({ amountIqd, isNameOnly, ...details }, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, isNameOnly, amountIqd },
+        (idempotencyKey) => request(action, { ...details, pin, idempotencyKey }),
+      );
+
   return {
     bills: createLiveList(context, store, 'bills', billsNamingMe('partyIds')),
     dueBills: createLiveList(context, store, 'dueBills', billsNamingMe('dueIds')),
+    sulfas: createLiveList(context, store, 'sulfas', {
+      query: () =>
+        query(
+          database.collection(collections.sulfas),
+          where('memberIds', 'array-contains', userId),
+        ),
+      schema: storedSulfaSchema,
+      idOf: ({ id }) => id,
+    }),
+    sulfaBills: createLiveLists(context, 'sulfaBills', (sulfaId) => {
+      const mine = billsNamingMe('partyIds');
+      return { ...mine, query: () => query(mine.query(), where('sulfaId', '==', sulfaId)) };
+    }),
+    watchSulfa: watching(paths.sulfa, storedSulfaSchema),
     watchBill: watching(paths.bill, billSchema),
     watchEntry: watching(
       (refId) => paths.ledgerEntry(paths.wallet(userId), refId),
+      ledgerEntrySchema,
+    ),
+    watchFloatEntry: watching(
+      (refId) => paths.ledgerEntry(paths.float(userId), refId),
       ledgerEntrySchema,
     ),
     payBill: (details, pin) =>
@@ -70,11 +104,8 @@ export function createChatMoney(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
         (idempotencyKey) => request('wallet.payBill', { ...details, pin, idempotencyKey }),
       ),
-    returnPayment: ({ amountIqd, ...details }, pin) =>
-      payments.pay(
-        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd },
-        (idempotencyKey) => request('wallet.returnPayment', { ...details, pin, idempotencyKey }),
-      ),
+    returnPayment: givingBack('wallet.returnPayment'),
+    approveReversal: givingBack('wallet.approveReversal'),
     async sendEidiya(details, pin) {
       const sent = await payments.pay(
         { kind: 'eidiya', counterpartyId: null, amountIqd: details.shareIqd * details.shareCount },

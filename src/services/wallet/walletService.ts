@@ -7,12 +7,14 @@ import type { Result } from '@domain/result';
 import type { TransferDetails } from '@domain/wallet/contracts';
 import { eidiyaHoldSchema, withdrawalSchema, type Hold } from '@domain/wallet/hold';
 import { TYPES_OF_FILTER, type EntryFilter } from '@domain/wallet/ledger';
+import { moneyPauseSchema } from '@domain/wallet/pause';
 import { walletSchema } from '@domain/wallet/wallet';
 import { createWalletStore, type WalletStore } from '@/stores/walletStore';
 import { createLiveList, type LiveList, type Source } from '../core/liveList';
 import type { AreaService, MemberContext } from '../core/memberContext';
+import { watchOnceOnline } from '../core/watchOnceOnline';
 import { mirrorValue } from '../storage/mirror';
-import { createChatMoney, type ChatMoney } from './chatMoney';
+import { createChatMoney, type ChatMoney, type Unsigned } from './chatMoney';
 import { createGifts, type Gifts } from './gifts';
 import { ledgerSource } from './ledgerSource';
 import { createPayments, type Payments } from './payments';
@@ -26,7 +28,9 @@ export interface WalletService extends AreaService {
   eidiyaHolds: LiveList;
   statement: LiveList;
   filtered: Record<EntryFilter, LiveList>;
+  watchPause(): () => void;
   transfer(details: TransferDetails, pin: string): Promise<Result>;
+  payDebt(details: Unsigned<'wallet.payDebt'>, pin: string): Promise<Result>;
   withdraw(amountIqd: number, pin: string): Promise<Result>;
 }
 
@@ -77,6 +81,7 @@ export function createWalletService(context: MemberContext): WalletService {
           gifts,
           chatMoney.bills,
           chatMoney.dueBills,
+          chatMoney.sulfas,
           withdrawalHolds,
           eidiyaHolds,
           statement,
@@ -89,10 +94,21 @@ export function createWalletService(context: MemberContext): WalletService {
       payments.connect();
       statement.watch();
     },
+    watchPause: () =>
+      watchOnceOnline(context, () =>
+        database.watchDocument(paths.moneyPause(), moneyPauseSchema, {
+          onValue: (pause) => store.setState({ isPaused: pause?.isPaused }),
+        }),
+      ),
     transfer: (details, pin) =>
       payments.pay(
         { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
         (idempotencyKey) => request('wallet.transfer', { ...details, pin, idempotencyKey }),
+      ),
+    payDebt: (details, pin) =>
+      payments.pay(
+        { kind: 'transfer', counterpartyId: details.payeeId, amountIqd: details.amountIqd },
+        (idempotencyKey) => request('wallet.payDebt', { ...details, pin, idempotencyKey }),
       ),
     withdraw: (amountIqd, pin) =>
       payments.pay({ kind: 'withdrawal', counterpartyId: null, amountIqd }, (idempotencyKey) =>

@@ -1,12 +1,13 @@
 // Takes some books through a story beside the oracle, checking the invariants after every step.
 import { sum, sumBy } from 'es-toolkit';
 import { Oracle } from './oracle';
-import { PEOPLE } from './steps';
+import { PAGES, PEOPLE } from './steps';
 
 const total = (items) => sumBy(items, ({ amountIqd }) => amountIqd);
 
 async function expectBalancedLedger(ledgerState, oracle) {
-  const { wallets, floats, issuedIqd } = await ledgerState.read();
+  const { wallets, floats, debts, issuedIqd } = await ledgerState.read();
+  expect(debts).toEqual(oracle.debts);
   const ledgerAccounts = [...wallets, ...floats];
   const balances = ledgerAccounts.map(({ balanceIqd }) => balanceIqd);
   expect(balances).toEqual(ledgerAccounts.map(({ entries }) => total(entries)));
@@ -27,7 +28,8 @@ async function expectBalancedLedger(ledgerState, oracle) {
 const pick = (items, { earlier }) => items.at(-1 - (earlier % items.length));
 
 /** What a step takes from earlier in the story, or nothing if the step cannot be made. */
-function detailsOf(step, { holds, bills, transfers }) {
+function detailsOf(step, { holds, bills, moved, written, debts }) {
+  const movedBy = (wanted) => moved.filter(({ kind }) => kind === wanted);
   const holdOf = (wanted) =>
     pick(
       holds.filter(({ kind }) => kind === wanted),
@@ -56,16 +58,37 @@ function detailsOf(step, { holds, bills, transfers }) {
       const bill = pick(bills, step);
       return bill && { bill, ...guestOf(bill), amountIqd: bill.amountIqd };
     }
+    case 'debtPayment': {
+      const page = pick(written, step);
+      if (page === undefined) return null;
+      const amountIqd = Math.max(250, debts[page] + step.overIqd);
+      return { page, actor: PAGES[page].customer, other: PAGES[page].keeper, amountIqd };
+    }
     case 'return': {
-      const transfer = pick(transfers, step);
+      const transfer = pick(movedBy(step.of ?? 'transfer'), step);
       return (
         transfer && {
           transfer,
-          actor: transfer.payee,
-          other: transfer.payer,
+          page: transfer.page,
+          actor: transfer.other,
+          other: transfer.actor,
           amountIqd: transfer.amountIqd,
         }
       );
+    }
+    case 'reversal':
+    case 'topUpReversal': {
+      const original = pick(step.kind === 'reversal' ? moved : movedBy('topUp'), step);
+      // Its agent could no longer ask.
+      if (!original || (step.kind === 'topUpReversal' && original.isReturned)) return null;
+      const { actor, other, amountIqd, balances, floats } = original;
+      const wentToOther = balances[other] > 0;
+      return {
+        original,
+        ...(wentToOther ? { actor: other, other: actor } : { actor, other: other ?? null }),
+        side: !wentToOther && floats[actor] ? 'float' : 'wallet',
+        amountIqd: step.isWhole === false ? Math.ceil(amountIqd / 3) : amountIqd,
+      };
     }
     case 'eidiya':
       return { amountIqd: step.shareIqd * step.shareCount };
@@ -94,15 +117,29 @@ export async function runStory(ledgerState, steps) {
       oracle.wait(step);
     } else if (step.kind === 'sweep') {
       await ledgerState.sweep(oracle.now);
-    } else if (step.kind === 'bill') {
-      const id = await ledgerState.sendBill(step);
+    } else if (step.kind === 'line') {
+      const page = step.actor * PEOPLE.length + ((step.actor + step.guest) % PEOPLE.length);
+      await ledgerState.writeLine(page, step.isCash ? 'cash' : 'took', step.amountIqd);
+      oracle.debts[page] += step.isCash ? -step.amountIqd : step.amountIqd;
+      oracle.written.push(page);
+    } else if (step.kind === 'bill' || step.kind === 'round') {
+      const id = await (step.kind === 'bill'
+        ? ledgerState.sendBill(step)
+        : ledgerState.openRound(step));
       oracle.bills.push({ id, owner: step.actor, amountIqd: step.amountIqd, paidBy: [] });
     } else if (step.kind === 'billClosing') {
       const bill = pick(oracle.bills, step);
       if (bill) await ledgerState.closeBill(Object.assign(bill, { isClosed: true }));
+    } else if (step.kind === 'restrict') {
+      oracle.restrictions.push(step);
+      await ledgerState.restrict(step, true);
+    } else if (step.kind === 'lift') {
+      for (const lifted of oracle.restrictions.splice(0)) await ledgerState.restrict(lifted, false);
     } else if (step.kind === 'repeat') {
       const { request, outcome } = made.at(-1 - (step.earlier % made.length));
-      expect(await ledgerState.submit(request, oracle.now)).toEqual(outcome);
+      // Only a key that came from an app keeps a refusal.
+      if (outcome.ok || request.delivery)
+        expect(await ledgerState.submit(request, oracle.now)).toEqual(outcome);
     } else {
       const details = detailsOf(step, oracle);
       if (details) {

@@ -4,6 +4,8 @@ import { HOUR_MS } from '@domain/time';
 
 export const PEOPLE = [0, 1, 2, 3];
 export const AGENTS = [0, 1];
+/** Everyone has a page in everyone's book. */
+export const PAGES = PEOPLE.flatMap((keeper) => PEOPLE.map((customer) => ({ keeper, customer })));
 export const GIFT_PRICE_IQD = 600_000;
 
 const person = fc.constantFrom(...PEOPLE);
@@ -31,7 +33,7 @@ const step = (weight, kind, fields = {}) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
 });
 
-const anyStep = fc.oneof(
+const PAYMENT_STEPS = [
   step(14, 'transfer', { actor: person, other: person, amountIqd, delivery }),
   step(5, 'gift', {
     actor: person,
@@ -57,7 +59,31 @@ const anyStep = fc.oneof(
     until: fc.constantFrom('midnight', 'expiry'),
     offsetMs: fc.constantFrom(-1, 0, HOUR_MS),
   }),
-);
+];
+
+/** `lift` ends every restriction. `basic` is the lowest tier, whatever the wallet already holds. */
+export const REMEDY_STEPS = [
+  step(7, 'restrict', {
+    actor: person,
+    how: fc.constantFrom('pause', 'ownFreeze', 'operatorFreeze', 'basic', 'basic'),
+  }),
+  step(4, 'lift'),
+  step(6, 'reversal', { earlier: fc.nat(8), isWhole: fc.boolean() }),
+  step(3, 'topUpReversal', { earlier, delivery }),
+];
+
+/** `line` is written by `actor` on the page of a guest. A `round` is paid as a bill. */
+export const NEIGHBOURHOOD_STEPS = [
+  step(8, 'line', {
+    actor: person,
+    guest,
+    amountIqd: fc.integer({ min: 250, max: 900_000 }),
+    isCash: fc.constantFrom(false, false, true),
+  }),
+  step(12, 'debtPayment', { earlier, overIqd: fc.constantFrom(0, 0, -5000, 1), delivery }),
+  step(4, 'return', { of: fc.constant('debtPayment'), earlier, delivery }),
+  step(3, 'round', { actor: person, amountIqd: fc.integer({ min: 250, max: 1_000_000 }) }),
+];
 
 const OPENING = [
   ...AGENTS.map((actor) => ({ kind: 'floatFunding', actor, amountIqd: 6_000_000 })),
@@ -69,7 +95,7 @@ const OPENING = [
   })),
 ];
 
-export const stories = (length) =>
+export const stories = (length, moreSteps = []) =>
   fc
-    .array(anyStep, { minLength: length, maxLength: length })
+    .array(fc.oneof(...PAYMENT_STEPS, ...moreSteps), { minLength: length, maxLength: length })
     .map((steps) => [...OPENING, ...steps]);
