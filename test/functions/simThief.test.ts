@@ -9,6 +9,7 @@ import { HOUR_MS } from '@domain/time';
 import { newSignInOf, ownSessionOf } from '@/stores/accountStore';
 import { act, must } from '../../dev/samples/builders';
 import { billOf, newBill, paymentOf } from '../support/chatMoney';
+import { debtPaymentOf, fillBook } from '../support/debts';
 import { newTimedProject } from '../support/devices';
 import { newChat, newNumber, newUsername, PIN } from '../support/fixtures';
 import { cashOutOf, givingOf, newGift, signed } from '../support/money';
@@ -71,6 +72,12 @@ const INPUTS = {
   'wallet.getTiers': nothing,
   'wallet.openEidiya': ({ seenHolds }) => ({ holdId: seenHolds.at(-1)?.id ?? 'none' }),
   'wallet.payBill': ({ bill }) => paying(paymentOf(bill)),
+  'wallet.payDebt': ({ page }) => paying(debtPaymentOf(page, 5000)),
+  'wallet.readStatement': () => ({
+    kind: 'wallet',
+    dates: { from: '2027-01-01', to: '2027-01-31' },
+    after: null,
+  }),
   'wallet.returnPayment': ({ received, accomplice }) =>
     paying({ refId: received.refId, payeeId: accomplice.id }),
   'wallet.sendBill': ({ chatId, accomplice }) => billOf(chatId, [accomplice], 250),
@@ -92,8 +99,13 @@ async function setScene(hasPin) {
   const accomplice = await timed.newOwner({ pin: PIN });
   const chatId = await newChat(owner, accomplice);
   const bait = signed({ payeeId: owner.id, amountIqd: 12_000, note: '' });
+  const [page] = await fillBook(timed.project, accomplice, 1, () => ({
+    customerId: owner.id,
+    isLinked: true,
+  }));
   return {
     ...timed,
+    page,
     owner,
     accomplice,
     chatId,

@@ -89,7 +89,7 @@ const WAYS = {
 };
 
 // A new action belongs in the table, unless it cannot answer with another member's reel or post.
-const OTHER_AREAS = /^(account|agents|calls|chats|groups|statuses|wallet)\./;
+const OTHER_AREAS = /^(account|agents|calls|chats|debts|groups|statuses|sulfa|wallet)\./;
 const SHOW_NOTHING = `
   requestCode verifyCode flattenStatus publishReel finishUpload
   engagement.deleteComment engagement.setCommentsOff
