@@ -5,7 +5,7 @@ import type { Translation } from '../translation';
 export const sulfa: Translation<typeof source> = {
   name: 'سلفة',
   new: 'سلفة جديدة',
-  own: 'سلفي',
+  own: 'السلف التي أشارك فيها',
   howToStart: 'ادّخر بالدور مع من تثق بهم. ابدأ سلفة من زر + في أي مجموعة.',
   titles: {
     month: 'سلفة شهرية، على كل عضو',
