@@ -53,6 +53,8 @@ const WAYS = {
   'reels.list following': reels(() => ({ kind: 'following' })),
   'reels.list author': reels(({ userId }) => ({ kind: 'author', userId })),
   'reels.list one': reels(({ reel }) => ({ kind: 'one', reelId: reel.id })),
+  'reels.list saved': reels(() => ({ kind: 'saved' })),
+  'reels.export': { input: ({ reel }) => ({ reelId: reel.id }) },
   'reels.search': shared({
     input: () => ({ query: '#dolma' }),
     shows: ({ hashtags }) => hashtags.length > 0,
@@ -61,6 +63,8 @@ const WAYS = {
   'posts.list posts': posts(({ userId }) => ({ kind: 'posts', userId })),
   'posts.list co-author': posts(({ coAuthor }) => ({ kind: 'posts', userId: coAuthor.id })),
   'posts.list tagged': posts(({ coAuthor }) => ({ kind: 'tagged', userId: coAuthor.id })),
+  'posts.list hashtag': posts(() => ({ kind: 'hashtag', hashtag: 'dolma' })),
+  'posts.list saved': posts(() => ({ kind: 'saved' })),
   'posts.get': { input: ({ postId }) => ({ postId }) },
   'people.count': {
     input: ({ userId }) => ({ userId }),
@@ -74,6 +78,10 @@ const WAYS = {
   'engagement.listComments post': onPost({ after: null }),
   'engagement.addComment': onReel(() => ({ commentId: randomUUID(), text: 'Hi' })),
   'engagement.setLiked': onReel(() => ({ isLiked: true })),
+  'engagement.setSaved': onReel(() => ({ isSaved: true })),
+  'engagement.setCommentLiked': {
+    input: ({ reel, commentId }) => ({ piece: reel.piece, commentId, isLiked: true }),
+  },
   'media.getDownloadUrls reel': urls(({ reel }) => [reel.videoKey]),
   'media.getDownloadUrls post': urls(({ mediaKeys }) => mediaKeys),
   'media.attach': {
@@ -89,17 +97,18 @@ const WAYS = {
 };
 
 // A new action belongs in the table, unless it cannot answer with another member's reel or post.
-const OTHER_AREAS = /^(account|agents|calls|chats|groups|statuses|wallet)\./;
+const OTHER_AREAS = /^(account|agents|calls|chats|debts|groups|statuses|sulfa|wallet)\./;
 const SHOW_NOTHING = `
   requestCode verifyCode flattenStatus publishReel finishUpload
-  engagement.deleteComment engagement.setCommentsOff
+  engagement.deleteComment engagement.pinComment engagement.setCommentsOff
   media.discard media.resumeUpload media.startUpload
   moderation.appeal moderation.decide moderation.decideAppeal moderation.getRecord moderation.lift
   moderation.listSanctions moderation.listSuspended moderation.searchCases
   people.acceptFollower people.find people.matchNumbers people.removeFollower people.setBlocked
-  people.setContact people.setFollowed people.setPrivate
-  posts.accept posts.delete posts.editCaption posts.publish posts.untie
-  reels.delete reels.listUnfinished reels.recordWatches reels.setHidden
+  people.addContacts people.setContact people.setFollowed people.setPrivate
+  posts.accept posts.checkNamed posts.delete posts.editCaption posts.invite posts.publish posts.untie
+  reels.delete reels.editCaption reels.getInsights reels.listUnfinished reels.recordWatches
+  reels.setAllowsExport reels.setHidden
 `.split(/\s+/);
 
 test('every action, feed and list of posts has a row', () => {
@@ -136,10 +145,10 @@ describe('an account that has gone private', () => {
     cast = { stranger, pending, removed, blocked, approved };
     const reel = await newReel(
       owner,
-      { caption: '#dolma', topics: ['food'], sound: SOUND },
+      { caption: '#dolma', topics: ['food'], sound: SOUND, allowsExport: true },
       project,
     );
-    const named = { coAuthorId: coAuthor.id, taggedUserIds: [coAuthor.id] };
+    const named = { caption: '#dolma', coAuthorId: coAuthor.id, taggedUserIds: [coAuthor.id] };
     const { postId, mediaKeys } = await postAs(
       project,
       owner.id,
@@ -147,11 +156,15 @@ describe('an account that has gone private', () => {
       named,
     );
     must(await coAuthor.act('posts.accept', { postId }));
-    await newComment(coAuthor, reel.piece);
+    const { id: commentId } = await newComment(coAuthor, reel.piece);
+    for (const piece of [reel.piece, { kind: 'post', id: postId }])
+      await Promise.all(
+        Object.values(cast).map((one) => one.act('engagement.setSaved', { piece, isSaved: true })),
+      );
     // Each follows the co-author, who stays public.
     await Promise.all([owner, ...Object.values(cast)].map((one) => follow(one, coAuthor)));
     await Promise.all([removed, blocked].map((one) => follow(one, owner)));
-    scene = { userId: owner.id, coAuthor, reel, postId, mediaKeys };
+    scene = { userId: owner.id, coAuthor, reel, commentId, postId, mediaKeys };
     openWhilePublic = await waysOpenTo(removed);
 
     await setPrivate(owner);
