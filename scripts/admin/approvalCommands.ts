@@ -74,9 +74,11 @@ export async function showWaiting(asked: Result<Approval>): Promise<void> {
 }
 
 async function approveAndShow(id: string): Promise<void> {
-  const approved = await approve(await openAdminContext(), id);
+  const admin = await openAdminContext();
+  const startedAt = admin.now();
+  const approved = await approve(admin, id);
   const entry = orFail(approved, { ...BOOKING_MEANINGS, ...MEANINGS });
-  if (entry) await showBooked(entry);
+  if (entry) await showBooked(entry, startedAt);
   else console.log('Approved.');
 }
 

@@ -4,6 +4,7 @@ import { parseClaimReference } from '@domain/account/deletion';
 import type { Result } from '@domain/result';
 import type { LedgerEntry } from '@domain/wallet/ledger';
 import { askForApproval } from '@functions/admin/approvals';
+import type { AdminContext } from '@functions/admin/audit';
 import { fundFloat, payOutBalance, redeemFloat } from '@functions/admin/cash';
 import { findMember, openAdminContext } from './adminContext';
 import { showWaiting } from './approvalCommands';
@@ -22,35 +23,42 @@ interface Voucher {
   voucher: string;
 }
 
-function show(booked: Result<LedgerEntry>, whyNotAllowed: string): Promise<void> {
-  return showBooked(orFail(booked, { ...BOOKING_MEANINGS, 'not-allowed': whyNotAllowed }));
-}
-
-async function fund(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
+async function book(
+  member: string,
+  whyNotAllowed: string,
+  move: (admin: AdminContext, userId: string) => Promise<Result<LedgerEntry>>,
+): Promise<void> {
   const admin = await openAdminContext();
-  const { userId: agentId, name } = await findMember(member);
-  const funding = { agentId, amountIqd, voucher };
-  const funded = await fundFloat(admin, funding);
-  if (funded.ok || funded.reason !== 'daily-limit') return show(funded, `${name} is not an agent.`);
-  console.log('NOT booked: that is above what one operator may issue in a day.');
-  process.exitCode = 1;
-  return showWaiting(await askForApproval(admin, { kind: 'floatFunding', ...funding }));
+  const { userId, name } = await findMember(member);
+  const startedAt = admin.now();
+  const entry = orFail(await move(admin, userId), {
+    ...BOOKING_MEANINGS,
+    'daily-limit': 'NOT booked yet: that is above what one operator may issue in a day.',
+    'not-allowed': `${name} ${whyNotAllowed}`,
+  });
+  await showBooked(entry, startedAt);
 }
 
-async function redeem(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
-  const { userId: agentId, name } = await findMember(member);
-  const change = { agentId, amountIqd, voucher };
-  return show(
-    await redeemFloat(await openAdminContext(), change, parseClaimReference(member)),
-    `${name} has no float.`,
+function fund(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
+  return book(member, 'is not an agent.', async (admin, agentId) => {
+    const funding = { agentId, amountIqd, voucher };
+    const funded = await fundFloat(admin, funding);
+    if (!funded.ok && funded.reason === 'daily-limit') {
+      await showWaiting(await askForApproval(admin, { kind: 'floatFunding', ...funding }));
+    }
+    return funded;
+  });
+}
+
+function redeem(member: string, amountIqd: number, { voucher }: Voucher): Promise<void> {
+  return book(member, 'has no float.', (admin, agentId) =>
+    redeemFloat(admin, { agentId, amountIqd, voucher }, parseClaimReference(member)),
   );
 }
 
-async function payOut(member: string, { voucher }: Voucher): Promise<void> {
-  const { userId, name } = await findMember(member);
-  return show(
-    await payOutBalance(await openAdminContext(), userId, voucher, parseClaimReference(member)),
-    `${name} is neither banned for good nor being deleted.`,
+function payOut(member: string, { voucher }: Voucher): Promise<void> {
+  return book(member, 'is neither banned for good nor being deleted.', (admin, userId) =>
+    payOutBalance(admin, userId, voucher, parseClaimReference(member)),
   );
 }
 

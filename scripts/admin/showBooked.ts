@@ -1,4 +1,5 @@
 // Says what became of one of the operator's movements.
+import type { Instant } from '@domain/time';
 import { shortReference, type LedgerEntry } from '@domain/wallet/ledger';
 import { nameOf } from './adminContext';
 import { dinars } from './wording';
@@ -11,10 +12,10 @@ export const BOOKING_MEANINGS = {
   'key-reused': 'That voucher has already been used, with other details.',
 };
 
-export async function showBooked(entry: LedgerEntry): Promise<void> {
+export async function showBooked(entry: LedgerEntry, startedAt: Instant): Promise<void> {
   const { amountIqd, createdAt, refId, walletUserId } = entry;
   // Whoever repeats a command must not hand the cash over again.
-  const isRepeat = createdAt < performance.timeOrigin;
+  const isRepeat = createdAt < startedAt;
   const verdict = isRepeat ? `ALREADY booked at ${new Date(createdAt).toISOString()}` : 'Booked';
   const moved = `${dinars(Math.abs(amountIqd))} ${amountIqd > 0 ? 'to' : 'from'}`;
   console.log(

@@ -26,7 +26,7 @@ test('an agent’s extra zero is reversed, a card raises the limits, and a freez
   await agent.field('Amount').fill('500,000');
   await agent.tap('Continue');
   await confirmWithPin(agent);
-  await expect(zainab.row('limit', 'Top-ups')).toContainText('4,500,000 IQD left');
+  await expect(zainab.row('limit', 'Most it can hold')).toContainText('4,500,000 IQD left');
   await agent.tap(/Ask to reverse this top-up/);
   await agent.tap('Send the request');
   await zainab.seesToast('asks to reverse a top-up');
@@ -36,7 +36,7 @@ test('an agent’s extra zero is reversed, a card raises the limits, and a freez
   await agent.sees('500,000 IQD of this was reversed');
   expect(await floatOf(agent.member)).toBe(600_000);
   await zainab.tap('Done');
-  await expect(zainab.row('limit', 'Top-ups')).toContainText('5,000,000 IQD left');
+  await expect(zainab.row('limit', 'Most it can hold')).toContainText('5,000,000 IQD left');
 
   await agent.restart();
   await openConsole(agent);

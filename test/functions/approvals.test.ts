@@ -3,7 +3,7 @@ import express from 'express';
 import { GoogleAuth, OAuth2Client, UserRefreshClient } from 'google-auth-library';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
-import { DAY_MS } from '@domain/time';
+import { baghdadDate, DAY_MS } from '@domain/time';
 import { askForApproval, listApprovals } from '@functions/admin/approvals';
 import { approve, reject } from '@functions/admin/approve';
 import { fundFloat, redeemFloat } from '@functions/admin/cash';
@@ -13,6 +13,7 @@ import { adminContextOf, must } from '../../dev/samples/builders';
 import { nameOfCredential } from '../../scripts/admin/staffName';
 import { newBill, paymentOf } from '../support/chatMoney';
 import { reasonOf } from '../support/devices';
+import { until } from '../support/eventually';
 import { newChat } from '../support/fixtures';
 import { makeAgent, newWithdrawal, reverseWithApproval, signed } from '../support/money';
 import { smallEconomy } from '../support/operator';
@@ -38,6 +39,8 @@ test('a voucher works once in the whole system, however it is typed and whoever 
 
 test('above 100,000,000 IQD in a day, issuing waits for a second person, as does raising that', async () => {
   const { project, agent } = await smallEconomy();
+  // The ceiling goes by the database's clock, so this must not run across midnight.
+  await until(() => baghdadDate(Date.now()) === baghdadDate(Date.now() + 15_000));
   const [huda, omar] = [adminContextOf(project), adminContextOf(project)];
   const funding = (amountIqd, voucher) => ({ agentId: agent.id, amountIqd, voucher });
   expect(
