@@ -10,7 +10,7 @@ import { writeHistory } from '../../dev/samples/builders';
 import { eventually, until } from '../support/eventually';
 import { newChat, newMemberOf } from '../support/fixtures';
 import { newGroups } from '../support/groups';
-import { startPhone } from '../support/headlessPhone';
+import { isCaughtUp, startPhone } from '../support/headlessPhone';
 import { emptyProject, newProject } from '../support/money';
 import { startFunctionsHost } from '../support/simulation/functionsHost';
 
@@ -18,8 +18,6 @@ const cleanUps = [];
 afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 
 const numbered = (from, to) => range(from, to + 1).map((number) => `m${number}`);
-const isCaughtUp = (phone) =>
-  Object.values(phone.chats.summaries).every(({ missed, backlog }) => !missed && !backlog?.isStale);
 
 async function twoPeople() {
   const project = newProject();

@@ -2,9 +2,9 @@ import { collections } from '@domain/paths';
 import { HOUR_MS } from '@domain/time';
 import { answerOf } from '@/services/core/queries';
 import { writeHistory } from '../../dev/samples/builders';
-import { eventually } from '../support/eventually';
+import { eventually, until } from '../support/eventually';
 import { db, newChat, newMember, server, textsOnServer, writeNumbered } from '../support/fixtures';
-import { startPhone } from '../support/headlessPhone';
+import { isCaughtUp, startPhone } from '../support/headlessPhone';
 
 const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `m${from + index}`);
@@ -45,6 +45,7 @@ test('a late commit behind a full window arrives, and a reconnect then reads no 
   await phone.shows(quietId, ['late:sent']);
 
   await phone.hasSaved(`bookmarks/messages":"${phone.chats.summaries[chatId].activeAt}`);
+  await until(() => isCaughtUp(phone));
   phone.goOffline();
   phone.proxy.grpc.documentsRead = 0;
   await writeHistory(server, quietId, [{ senderId: reader.id, text: 'new', at: Date.now() }]);

@@ -13,6 +13,9 @@ afterEach(() => {
   expect(phones.flatMap(({ device }) => device.errors)).toEqual([]);
 });
 
+export const isCaughtUp = (phone) =>
+  Object.values(phone.chats.summaries).every(({ missed, backlog }) => !missed && !backlog?.isStale);
+
 export async function startPhone(owner, device?, options = {}) {
   const phone = await launchPhone(owner, device, options);
   running.push(phone);
