@@ -46,14 +46,16 @@ export function afterReleasing(wallet: Wallet, holds: Hold[]): Wallet {
 }
 
 /** Another server's clock may be ahead, so a later day counts too. */
-export function isToday(at: Instant, now: Instant): boolean {
+export function countsForToday(at: Instant, now: Instant): boolean {
   return baghdadDate(at) >= baghdadDate(now);
 }
 
 export function sentTodayIqd({ dailySentIqd, lastSentAt }: Wallet, now: Instant): number {
-  return lastSentAt !== null && isToday(lastSentAt, now) ? dailySentIqd : 0;
+  return lastSentAt !== null && countsForToday(lastSentAt, now) ? dailySentIqd : 0;
 }
 
 export function cashToday({ dailyCash }: Wallet, now: Instant): DailyCash {
-  return dailyCash && isToday(dailyCash.at, now) ? dailyCash : { inIqd: 0, outIqd: 0, at: now };
+  return dailyCash && countsForToday(dailyCash.at, now)
+    ? dailyCash
+    : { inIqd: 0, outIqd: 0, at: now };
 }

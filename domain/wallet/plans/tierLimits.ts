@@ -4,7 +4,7 @@ import { DONE, refuse, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { stateOf } from '../hold';
 import type { ActorFunds, Funds, Plan, Posting } from '../movement';
-import { cashToday, isToday, type DailyCash } from '../wallet';
+import { cashToday, countsForToday, type DailyCash } from '../wallet';
 
 /** Pending withdrawals count already, so an agent is never refused one that was granted. */
 export function cashOutUsedIqd(
@@ -45,7 +45,7 @@ export function dailyCashAfter(
   if (ledgerAccount.kind !== 'wallet') return null;
   const cash = cashToday(wallet, now);
   const countsAs =
-    returnedEntry && isToday(returnedEntry.createdAt, now) ? returnedEntry.type : type;
+    returnedEntry && countsForToday(returnedEntry.createdAt, now) ? returnedEntry.type : type;
   if (countsAs === 'topup') return { ...cash, inIqd: Math.max(0, cash.inIqd + amountIqd) };
   if (countsAs === 'withdrawal') return { ...cash, outIqd: Math.max(0, cash.outIqd - amountIqd) };
   return null;
