@@ -37,9 +37,9 @@ async function payAndReturn({ ali, sara, t, format }) {
   await startChat(ali, sara.member);
   await attach(ali, 'bills.pay');
   await fillAmount(ali, format.grouped(2000), 'Taxi');
-  await payAndLeaveReceipt(ali);
+  // A toast leaves by itself, so it is watched for from the start.
+  await Promise.all([sara.seesToast(t('activity.transferIn.title')), payAndLeaveReceipt(ali)]);
   await expect(cardOn(ali, 'Taxi')).toContainText(format.dinars(2000));
-  await sara.seesToast(t('activity.transferIn.title'));
   await sara.tap(t('common.back'));
   await expect(sara.row('chat', 'Ali').getByRole('img', { name: t('wallet.seal') })).toBeVisible();
   await sara.doesNotSee('Taxi');

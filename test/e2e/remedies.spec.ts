@@ -28,8 +28,7 @@ test('an agent’s extra zero is reversed, a card raises the limits, and a freez
   await confirmWithPin(agent);
   await expect(zainab.row('limit', 'Most it can hold')).toContainText('4,500,000 IQD left');
   await agent.tap(/Ask to reverse this top-up/);
-  await agent.tap('Send the request');
-  await zainab.seesToast('asks to reverse a top-up');
+  await Promise.all([zainab.seesToast('asks to reverse a top-up'), agent.tap('Send the request')]);
   await agent.sees('Nothing moves until they approve');
   await zainab.tap('Reverse the top-up');
   await confirmWithPin(zainab);
