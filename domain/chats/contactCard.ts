@@ -9,4 +9,3 @@ export const contactCardSchema = z.object({
     z.object({ name: z.string(), number: z.string() }),
   ]),
 });
-export type ContactCard = z.infer<typeof contactCardSchema>;
