@@ -1,5 +1,4 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { requestPermissionsAsync } from 'expo-contacts';
 import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync as askForGallery } from 'expo-media-library';
