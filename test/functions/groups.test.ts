@@ -93,6 +93,7 @@ test('a link lets people in until it is reset, but not someone who was removed',
   expect((await guest.act('groups.previewInvite', { invite })).value).toEqual({
     id: groupId,
     title: 'Picnic',
+    description: '',
     photoKey: null,
     memberCount: 1,
   });
@@ -136,7 +137,7 @@ test('a channel is found by name, counts each subscriber once, and names none of
   await newGroup(owner, [], { title });
   await Promise.all([...crowd, ...crowd].map((one) => one.act('groups.join', { groupId })));
   expect((await admin.act('groups.findChannels', { query: `کراده ${mark}` })).value).toEqual([
-    { id: groupId, title, photoKey: null, memberCount: 10 },
+    { id: groupId, title, description: '', photoKey: null, memberCount: 10 },
   ]);
 
   await change(owner, groupId, admin, 'promote');

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { limitAsync, range } from 'es-toolkit';
 import { paths } from '@domain/paths';
 import { voteRollUp } from '@functions/chats/messageRollUps';
 import { rollUp } from '@functions/platform/rollUp';
@@ -11,12 +11,14 @@ test('100 votes at once count exactly, and so do 100 changes of mind', async () 
   const voters = range(100).map((index) => ({ id: `voter-${index}` }));
   await postPoll('group-1', voters[0], { id: 'poll', options: ['a', 'b', 'c'] }, project);
 
-  // As the trigger does for each, and it may fire twice.
+  // The emulator's locks time out when too many large commits meet.
+  const trigger = limitAsync((vote) => rollUp(voteRollUp, vote), 4);
+  // A trigger may fire twice.
   async function voteAll(positionsOf) {
     const voting = voters.map(async (voter, index) => {
       await writeVote('group-1', 'poll', voter, positionsOf(index), project);
       const vote = poll.collection('votes').doc(voter.id);
-      await Promise.all(range(index % 10 ? 1 : 2).map(() => rollUp(voteRollUp, vote)));
+      await Promise.all(range(index % 10 ? 1 : 2).map(() => trigger(vote)));
     });
     await Promise.all(voting);
     return (await poll.get()).get('votes');
