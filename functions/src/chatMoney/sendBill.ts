@@ -1,6 +1,6 @@
 // Asks one person, or chosen members of a group, for money.
 import { collections, paths } from '@domain/paths';
-import { refuse, succeed } from '@domain/result';
+import { succeed } from '@domain/result';
 import { billSchema, divide } from '@domain/wallet/bill';
 import { commitOptimistically } from '../platform/commit';
 import { pepperedDigest } from '../platform/digest';

@@ -12,7 +12,7 @@ import { readMembership } from '../chats/membership';
 import { findChat, postMessage } from '../chats/serverMessages';
 import { blockedAmong } from '../people/blocks';
 import { commitOptimistically, type Writes } from '../platform/commit';
-import { decode, readAll, readOne } from '../platform/documents';
+import { readAll, readOne } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { consumeRateLimit, perDay, perHour } from '../platform/rateLimit';
 import { runEach } from '../platform/runEach';
