@@ -45,6 +45,7 @@ export const agents = {
                 }),
               ],
             },
+            screen('Statement', 'statement.titles.float', item('statement')),
             screen('ServeMember', 'agents.serve', 'wallet.memberCodeHint', { onward: atCounter }),
           ],
         }),
