@@ -76,7 +76,11 @@ test('a statement goes to the share sheet under its own name, and replaces the o
   expect([pdf.name, await pdf.text(), printed.exists]).toEqual(['March.pdf', '%PDF', false]);
 
   await phoneDocuments.shareAsFile('كشف', 'March.csv');
-  expect([lastShared().name, await lastShared().text(), pdf.exists]).toEqual(['March.csv', 'كشف', false]);
+  expect([lastShared().name, await lastShared().text(), pdf.exists]).toEqual([
+    'March.csv',
+    'كشف',
+    false,
+  ]);
 });
 
 test('a poster is printed from its bytes, and closing the dialog is no error', async () => {

@@ -4,6 +4,7 @@ import { paths } from '../../paths';
 import { refuse, succeed, type Result } from '../../result';
 import type { Instant } from '../../time';
 import { checkDue, withShare } from '../bill';
+import type { LedgerEntry } from '../ledger';
 import type { ActorFunds, MovementOf, Plan, Posting } from '../movement';
 import { planDailySpending } from './spending';
 
