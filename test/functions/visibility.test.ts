@@ -97,7 +97,7 @@ const SHOW_NOTHING = `
   moderation.appeal moderation.decide moderation.decideAppeal moderation.getRecord moderation.lift
   moderation.listSanctions moderation.listSuspended moderation.searchCases
   people.acceptFollower people.find people.matchNumbers people.removeFollower people.setBlocked
-  people.setContact people.setFollowed people.setPrivate
+  people.addContacts people.setContact people.setFollowed people.setPrivate
   posts.accept posts.delete posts.editCaption posts.publish posts.untie
   reels.delete reels.listUnfinished reels.recordWatches reels.setHidden
 `.split(/\s+/);
