@@ -34,7 +34,7 @@ for (const language of ['en', 'ar']) {
     newPerson,
   }) => {
     const [zainab, fan, gift, buffer] = await Promise.all([
-      newPerson({ displayName: 'Zainab' }, { language }),
+      newPerson({ displayName: 'Zainab' }, { locale: language }),
       newMember({ displayName: 'Ali', balanceIqd: 5000 }),
       newGift(1000),
       longVideo(),

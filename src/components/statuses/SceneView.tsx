@@ -21,6 +21,8 @@ interface Props extends PropsWithChildren {
   messageRef?: MessageRef;
   /** A thumbnail fetches only the small picture of its photo or video. */
   mode: 'thumbnail' | 'playing' | 'paused';
+  /** Plays in place of the whole video. */
+  video?: ReactNode;
 }
 
 const StrokeLine = memo(function StrokeLine({ stroke }: { stroke: Stroke }): ReactNode {
@@ -74,7 +76,7 @@ export function SceneView({ ref, children, ...props }: Props): ReactNode {
             <StoredImage mediaKey={media.mediaKey} messageRef={messageRef} />
             {mode !== 'thumbnail' &&
               (isVideo ? (
-                <StoredVideo {...props} mediaKey={media.mediaKey} />
+                (props.video ?? <StoredVideo {...props} mediaKey={media.mediaKey} />)
               ) : (
                 <StoredImage isWhole mediaKey={media.mediaKey} messageRef={messageRef} />
               ))}

@@ -14,7 +14,7 @@ interface Props {
   /** It goes there whenever this changes, and to the start when it becomes null. */
   startS: number | null;
   /** Plays only from `startS` to `endS`. */
-  span?: { endS: number; onLap(): void };
+  span?: { endS: number; onLap?(): void };
   isPlaying: boolean;
   /** From 0 to 1. */
   volume?: number;
@@ -66,7 +66,7 @@ function Player(props: Props): ReactNode {
     if (!span || !isPlaying || (currentTime < span.endS && !hasWrapped)) return;
     reachedS.current = 0;
     seek(player, startS ?? 0);
-    span.onLap();
+    span.onLap?.();
   });
   useEventListener(player, 'statusChange', ({ error }) => error && onError?.());
 

@@ -34,9 +34,15 @@ export function ReelComposerScreen({ navigation, route }: ScreenProps<'ReelCompo
     />
   );
 
-  if (isAddingText && scene)
+  if (isAddingText && videoKey && form.edit && scene)
     return (
-      <OverlayEditor scene={scene} keep={draft.keepScene} onKept={() => setAddingText(false)} />
+      <OverlayEditor
+        videoKey={videoKey}
+        edit={form.edit}
+        scene={scene}
+        keep={draft.keepScene}
+        onKept={() => setAddingText(false)}
+      />
     );
   return (
     <SubPage

@@ -28,6 +28,7 @@ interface Props {
   refusal: Refusal | null;
   /** What a picture can be taken of. */
   canvasRef?: Ref<View>;
+  video?: ReactNode;
   leaveButton: ReactNode;
   extraTool?: ReactNode;
   /** Beneath the swatches, except while text is typed. */
@@ -58,6 +59,7 @@ export function SceneEditor({ scene, edit, progress, ...props }: Props): ReactNo
           {(width) => (
             <SceneView
               ref={props.canvasRef}
+              video={props.video}
               scene={isTyping ? { ...scene, lettering: { ...scene.lettering, text: '' } } : scene}
               width={width}
               mode={isFocused && !isBusy ? 'playing' : 'paused'}
