@@ -15,7 +15,6 @@ async function thumbnailOf(src: string, atMs = 0): Promise<Picture> {
   const video = Object.assign(document.createElement('video'), {
     src,
     preload: 'auto',
-    currentTime: atMs / SECOND_MS,
   });
   await new Promise((resolve, reject) => {
     video.requestVideoFrameCallback(resolve);
@@ -23,6 +22,10 @@ async function thumbnailOf(src: string, atMs = 0): Promise<Picture> {
     // With a codec that it lacks, such as HEVC, the browser loads only the sound.
     video.onloadeddata = () => video.videoWidth > 0 || reject(new Error('No picture'));
   });
+  if (atMs > 0) {
+    video.currentTime = atMs / SECOND_MS;
+    await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  }
   const { videoWidth: width, videoHeight: height } = video;
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(video, 0, 0);

@@ -49,6 +49,8 @@ for (const language of ['en', 'ar']) {
       buffer,
     });
     await expect(page.getByTestId('frames').locator('img')).toHaveCount(8);
+    const strip = () => page.getByTestId('frames').screenshot();
+    await expect.poll(async () => colourAt(await strip(), 0.7, 0.5)).toBe('blue');
     await dragHandle(zainab, t('editor.start'), 0.51);
     await dragHandle(zainab, t('editor.end'), 0.57);
     await dragHandle(zainab, t('editor.cover'), 0.9);

@@ -54,7 +54,7 @@ export const reels = {
             state(
               'overlay',
               ['editor.overlay', type('statuses.typeHere', 'هلا بيكم'), 'common.done'],
-              'common.save',
+              item('lettering'),
               { back: ['common.save'] },
             ),
             state('topics', [scrollTo('reels.topics.places')], 'reels.topicsLabel'),
