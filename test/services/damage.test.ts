@@ -79,6 +79,8 @@ test('a malformed account, profile or wallet leaves the device’s copy on show'
   const { owner, phone } = await phoneWithAChat();
   const shown = () => [phone.member.account.store.getState(), phone.wallet.wallet];
   await Promise.all(['account', 'profile', 'wallet'].map((row) => phone.hasSaved(`cache/${row}"`)));
+  // Recording this device's use changes the account once more.
+  await phone.hasSaved('Test phone');
   const before = shown();
   await db.doc(paths.account(owner.id)).update({ role: 7 });
   await db.doc(paths.profile(owner.id)).update({ displayName: 7 });
