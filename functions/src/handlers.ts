@@ -21,24 +21,8 @@ import { undoPin } from './account/undoPin';
 import { updateProfile } from './account/updateProfile';
 import { verifyCode } from './account/verifyCode';
 import { markActivitySeen } from './activity/markActivitySeen';
-import { cashOut } from './agents/cashOut';
-import { checkIdentity } from './agents/checkIdentity';
-import { findWithdrawal } from './agents/findWithdrawal';
-import { topUp } from './agents/topUp';
 import { getIceServers } from './calls/getIceServers';
 import { recordCall } from './calls/recordCall';
-import { changeBill } from './chatMoney/changeBill';
-import { openEidiya } from './chatMoney/openEidiya';
-import { payBill } from './chatMoney/payBill';
-import { returnPayment } from './chatMoney/returnPayment';
-import {
-  askForReturn,
-  askToReverse,
-  declineReturn,
-  declineReversal,
-} from './chatMoney/returnRequests';
-import { sendBill } from './chatMoney/sendBill';
-import { sendEidiya } from './chatMoney/sendEidiya';
 import { editMessage } from './chats/editMessage';
 import { pinMessage } from './chats/pinMessage';
 import { setReadReceipts } from './chats/setReadReceipts';
@@ -49,12 +33,6 @@ import { addContacts } from './contacts/addContacts';
 import { setBlocked } from './contacts/setBlocked';
 import { setContact } from './contacts/setContact';
 import { setPrivate } from './contacts/setPrivate';
-import { billMonth } from './debts/billMonth';
-import { addLine, answerLine, disputeLine } from './debts/lines';
-import { acceptLink, inviteCustomer, unlinkPage } from './debts/links';
-import { payDebt } from './debts/payDebt';
-import { remindCustomer } from './debts/remind';
-import { savePage } from './debts/savePage';
 import { cancelDeletion } from './deletion/cancelDeletion';
 import { requestDeletion } from './deletion/requestDeletion';
 import { addComment } from './engagement/addComment';
@@ -94,6 +72,7 @@ import { listSuspended } from './moderation/listSuspended';
 import { report } from './moderation/report';
 import { appealSanction, listSanctions } from './moderation/sanctions';
 import { searchCases } from './moderation/searchCases';
+import { moneyHandlers } from './moneyHandlers';
 import { countProfile } from './people/countProfile';
 import { find } from './people/find';
 import { acceptFollower, removeFollower } from './people/followers';
@@ -127,22 +106,10 @@ import { publishStatus } from './statuses/publishStatus';
 import { setCloseFriend } from './statuses/setCloseFriend';
 import { setStatusAudience } from './statuses/setStatusAudience';
 import { setStatusMuted } from './statuses/setStatusMuted';
-import { answerSulfa } from './sulfa/answerSulfa';
-import { proposeSulfa } from './sulfa/proposeSulfa';
-import { remindOfRound } from './sulfa/rounds';
-import { approveReversal } from './wallet/approveReversal';
-import { cancelWithdrawal } from './wallet/cancelWithdrawal';
-import { checkPayee } from './wallet/checkPayee';
-import { findMember } from './wallet/findMember';
-import { freezeWallet, unfreezeWallet } from './wallet/freeze';
-import { getTiers } from './wallet/getTiers';
-import { readStatement } from './wallet/readStatement';
-import { sendGift } from './wallet/sendGift';
-import { settle } from './wallet/settle';
-import { transfer } from './wallet/transfer';
-import { withdraw } from './wallet/withdraw';
 
 export const handlers: Handlers = {
+  ...moneyHandlers,
+
   requestCode,
   verifyCode,
 
@@ -170,12 +137,6 @@ export const handlers: Handlers = {
   'account.undoPin': undoPin,
   'account.updateProfile': updateProfile,
 
-  'agents.askToReverse': askToReverse,
-  'agents.cashOut': cashOut,
-  'agents.checkIdentity': checkIdentity,
-  'agents.findWithdrawal': findWithdrawal,
-  'agents.topUp': topUp,
-
   'calls.getIceServers': getIceServers,
   'calls.record': recordCall,
 
@@ -185,16 +146,6 @@ export const handlers: Handlers = {
   'chats.setTimer': setTimer,
   'chats.startDirect': startDirect,
   'chats.tellTime': tellTime,
-
-  'debts.accept': acceptLink,
-  'debts.addLine': addLine,
-  'debts.answerLine': answerLine,
-  'debts.billMonth': billMonth,
-  'debts.dispute': disputeLine,
-  'debts.invite': inviteCustomer,
-  'debts.remind': remindCustomer,
-  'debts.savePage': savePage,
-  'debts.unlink': unlinkPage,
 
   'engagement.addComment': addComment,
   'engagement.deleteComment': deleteComment,
@@ -279,31 +230,4 @@ export const handlers: Handlers = {
   'reels.search': search,
   'reels.setAllowsExport': setAllowsExport,
   'reels.setHidden': setHidden,
-
-  'sulfa.change': answerSulfa,
-  'sulfa.propose': proposeSulfa,
-  'sulfa.remind': remindOfRound,
-
-  'wallet.approveReversal': approveReversal,
-  'wallet.askForReturn': askForReturn,
-  'wallet.cancelWithdrawal': cancelWithdrawal,
-  'wallet.changeBill': changeBill,
-  'wallet.checkPayee': checkPayee,
-  'wallet.declineReturn': declineReturn,
-  'wallet.declineReversal': declineReversal,
-  'wallet.findMember': findMember,
-  'wallet.freeze': freezeWallet,
-  'wallet.getTiers': getTiers,
-  'wallet.openEidiya': openEidiya,
-  'wallet.payBill': payBill,
-  'wallet.payDebt': payDebt,
-  'wallet.readStatement': readStatement,
-  'wallet.returnPayment': returnPayment,
-  'wallet.sendBill': sendBill,
-  'wallet.sendEidiya': sendEidiya,
-  'wallet.sendGift': sendGift,
-  'wallet.settle': settle,
-  'wallet.transfer': transfer,
-  'wallet.unfreeze': unfreezeWallet,
-  'wallet.withdraw': withdraw,
 };

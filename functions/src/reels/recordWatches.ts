@@ -43,7 +43,6 @@ export const recordWatches: Handler<'reels.recordWatches'> = {
   rateLimit: perHour(1800),
   allowsSuspended: true,
   async run(server, { userId }, { watches }) {
-    const { db } = server;
     const reading = watches.map(async ({ reelId: id, signal }) => {
       const seen = await readPiece(server, userId, { kind: 'reel', id });
       return seen.ok && seen.value.authorId !== userId
