@@ -8,6 +8,7 @@ import { db, newChat, newMember, server } from '../support/fixtures';
 import { colourAt, frameOf, longVideo } from '../support/mediaFiles';
 import { newGift, signed } from '../support/money';
 import { newPost } from '../support/posts';
+import { follow, setPrivate } from '../support/privacy';
 import { newComment, newReel, wholeFeed } from '../support/reels';
 import { choose } from '../support/steps/media';
 import { openFollowing, shownReel } from '../support/steps/reels';
@@ -40,7 +41,9 @@ for (const language of ['en', 'ar']) {
       longVideo(),
     ]);
     const { page, t, member } = zainab;
-    must(await member.act('people.setPrivate', { isPrivate: false }));
+    await follow(fan, member);
+    // Or the people of other tests would meet the reel in their feeds, and count as views.
+    await setPrivate(member);
     await zainab.openTab('reels');
     await zainab.tap(t('reels.new'));
     await choose(zainab, t('reels.fromGallery'), {
