@@ -108,12 +108,14 @@ test('a long screenshot, a see-through picture and an animation arrive as they w
       .evaluate(async ({ src }) => [...new Uint8Array(await (await fetch(src)).arrayBuffer())]);
     return sharp(Buffer.from(bytes));
   }
-  expect((await (await pictureIn(reader.row('message', 'dance'))).metadata()).pages).toBe(3);
-  const [{ min, mean }] = (await (await pictureIn(reader.row('message', 'letters'))).stats())
-    .channels;
+  const album = reader.row('message', 'dance');
+  await expect(album).toContainText(/long.*letters.*dance/s);
+  const [long, letters, dance] = await album.getByRole('button', { name: 'Photo' }).all();
+  expect((await (await pictureIn(dance)).metadata()).pages).toBe(3);
+  const [{ min, mean }] = (await (await pictureIn(letters)).stats()).channels;
   expect([min < 50, mean > 150]).toEqual([true, true]);
 
-  await reader.row('message', 'long').getByRole('button', { name: 'Photo' }).click();
+  await long.click();
   const whole = reader.page.getByRole('img', { name: 'Photo' }).last();
   await expect.poll(() => whole.evaluate((image) => image.naturalWidth)).toBeGreaterThan(720);
   expect((await whole.boundingBox()).width).toBe(reader.page.viewportSize().width);
