@@ -27,6 +27,7 @@ export const beforeTime = (key) => (phone) => [TEXT, phone.t(key, { time: '\0' }
 
 export const ALERT = css('[role=alert]');
 export const PERSON = item('person');
+export const WHOLE_PHOTO = (phone) => [`img[alt="${phone.t('media.photo')}"]`, ''];
 export const PIN_FIELD = labelled('account.pin');
 export const PIN_LOCKED = beforeTime('account.locked');
 export const REPORT_FORM = 'moderation.help';

@@ -4,7 +4,7 @@ import { photoFile } from '../../steps/social';
 import { NAMES, WORDS } from '../cast';
 import { BACK, CLOSE, pick, row, scrollTo } from '../moves';
 import { noItems, stubbed } from '../stubs';
-import { css, heading, item, labelled, pictureIn, written } from '../signs';
+import { css, heading, item, labelled, pictureIn, written, WHOLE_PHOTO } from '../signs';
 import { dialog, inNewChat, inTab, passage, screen, sheet, state } from '../entry';
 
 const fromAttach = { before: ['media.attach'] };
@@ -24,12 +24,10 @@ export const media = {
       name: 'pictures',
       error: item('message'),
       onward: [
-        screen(
-          'MediaViewer',
-          newestPhoto,
-          (phone) => [`img[alt="${phone.t('media.photo')}"]`, ''],
-          { ...closed, error: 'refusals.unreachable' },
-        ),
+        screen('MediaViewer', newestPhoto, WHOLE_PHOTO, {
+          ...closed,
+          error: 'refusals.unreachable',
+        }),
         screen('SharedMedia', 'groups.sharedMedia', pictureIn('shared-tile'), {
           before: ['messages.menu'],
           offline: 'refusals.offline',

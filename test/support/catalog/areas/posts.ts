@@ -4,14 +4,14 @@ import { photoFile } from '../../steps/social';
 import { NAMES } from '../cast';
 import { dialog, inTab, passage, pill, screen, sheet, state } from '../entry';
 import { BACK, CLOSE, counted, DISCARD, pick, profileOf, row } from '../moves';
-import { heading, item, labelled, PERSON, pictureIn, SERVED } from '../signs';
+import { heading, item, labelled, PERSON, pictureIn, SERVED, WHOLE_PHOTO } from '../signs';
 import { answer, stubbed } from '../stubs';
 
 const ALBUM = pictureIn('album-photo');
 const photos = () => Promise.all(['snow', 'dusk', 'tea'].map((name) => photoFile(name, 480, 480)));
 
 const inOwnPost = [
-  screen('PostPhotos', ({ page }) => page.getByRole('slider'), labelled('media.photo'), {
+  screen('PostPhotos', ({ page }) => page.getByRole('slider'), WHOLE_PHOTO, {
     back: [CLOSE],
   }),
   sheet('comments', counted('engagement.comments'), item('comment'), {
