@@ -40,9 +40,10 @@ const launchOptions = {
 // These pages live for seconds, so optimising their code costs more processor time than it saves.
 const WITHOUT_OPTIMISERS =
   '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=16';
-const untimed = {
-  launchOptions: { ...launchOptions, args: [...launchOptions.args, WITHOUT_OPTIMISERS] },
-};
+const withFlag = (flag) => ({
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, flag] },
+});
+const untimed = withFlag(WITHOUT_OPTIMISERS);
 
 export default defineConfig({
   outputDir: path.join(stackDir(ports), 'results'),
@@ -68,6 +69,14 @@ export default defineConfig({
       timeout: 1_800_000,
       use: untimed,
     },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      workers: 1,
+      timeout: 900_000,
+      // As on a phone, where a reel opened by its link plays before any tap.
+      use: withFlag('--autoplay-policy=no-user-gesture-required'),
+    },
   ],
 });
