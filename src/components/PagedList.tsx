@@ -5,7 +5,6 @@ import type { Pages } from '@/hooks/usePages';
 import { PagesFooter } from './PagesFooter';
 import { CardList } from './ui/CardList';
 import { EmptyState } from './ui/EmptyState';
-import { GridCell } from './ui/GridCell';
 
 interface Props<Item> {
   header?: ReactElement;
@@ -27,7 +26,6 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
       renderItem={({ item, index }) => renderItem(item, index)}
       {...(columns && {
         numColumns: columns,
-        CellRendererComponent: GridCell,
         ItemSeparatorComponent: undefined,
       })}
       onEndReached={refusal ? undefined : () => more?.run()}

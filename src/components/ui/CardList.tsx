@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/config/metrics';
+import { ListCell } from './ListCell';
 
 // New rows arrive at the top, where they should be seen rather than scrolled past.
 const STAY_AT_TOP = { disabled: true };
@@ -26,6 +27,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
       maintainVisibleContentPosition={STAY_AT_TOP}
       contentContainerStyle={[styles.content, fill]}
       ListFooterComponentStyle={fill}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       overrideProps={SCREENFUL_AT_ONCE}
       drawDistance={DRAW_DISTANCE}

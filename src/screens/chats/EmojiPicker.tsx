@@ -4,7 +4,7 @@ import { union } from 'es-toolkit/array';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ALL_EMOJI from 'unicode-emoji-json/data-ordered-emoji.json';
-import { GridCell } from '@/components/ui/GridCell';
+import { ListCell } from '@/components/ui/ListCell';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -68,7 +68,7 @@ export function EmojiPicker({ onPick }: { onPick(emoji: string): void }): ReactN
         key={shown}
         data={emoji}
         numColumns={COLUMNS}
-        CellRendererComponent={GridCell}
+        CellRendererComponent={ListCell}
         drawDistance={MIN_TARGET}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (

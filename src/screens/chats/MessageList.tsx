@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { DRAW_DISTANCE, SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { SPACE } from '@/config/metrics';
 import type { Conversation } from '@/hooks/chats/useConversation';
 import { useToday } from '@/hooks/useClock';
@@ -131,6 +132,7 @@ function OpenedList(props: Props): ReactNode {
         keyExtractor={idOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         overrideProps={SCREENFUL_AT_ONCE}
         onCommitLayoutEffect={showArrival}
         initialScrollIndex={opensAt < 0 ? undefined : opensAt}

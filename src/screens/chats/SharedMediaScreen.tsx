@@ -11,7 +11,6 @@ import { SubPage } from '@/components/SubPage';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Glass } from '@/components/ui/Glass';
-import { GridCell } from '@/components/ui/GridCell';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
@@ -77,7 +76,6 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactN
         <CardList
           data={media.items}
           numColumns={COLUMNS}
-          CellRendererComponent={GridCell}
           overrideItemLayout={(layout, { content }) => {
             layout.span = content.kind === 'document' ? COLUMNS : 1;
           }}
