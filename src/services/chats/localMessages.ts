@@ -5,6 +5,7 @@ import { NO_SETTINGS } from '@domain/chats/chatSettings';
 import type { Message } from '@domain/chats/message';
 import { hasExpired } from '@domain/chats/timer';
 import type { ChatsStore, History } from '@/stores/chatsStore';
+import { takeTurns } from '@/utils/takeTurns';
 import type { MemberContext } from '../core/memberContext';
 import type { Histories } from './histories';
 import { newestOf, NO_HISTORY, withChanges, without } from './historyMerge';
@@ -51,6 +52,7 @@ export function createLocalMessages(
   isBlocked: (message: Message) => boolean,
 ): LocalMessages {
   const listeners = new Set<MessagesListener>();
+  const inTurn = takeTurns();
 
   function keeps(message: Message): boolean {
     const { clearedAt, hiddenIds } =
@@ -96,18 +98,20 @@ export function createLocalMessages(
     ];
   }
 
-  const receivePage: LocalMessages['receivePage'] = async (chatId, page, merge) =>
-    changeSummaries(store, [await applyIncoming(chatId, page, merge)]);
+  // In turn, or a batch that waits on one chat would later overwrite another's newer summary.
+  const applyAll = (byChat: [string, Message[]][], merge: Merge): Promise<void> =>
+    inTurn('incoming', async () => {
+      const applying = byChat.map(([chatId, incoming]) => applyIncoming(chatId, incoming, merge));
+      changeSummaries(store, await Promise.all(applying));
+    });
+
+  const receivePage: LocalMessages['receivePage'] = (chatId, page, merge) =>
+    applyAll([[chatId, page]], merge);
 
   return {
     keeps,
-    async receive(messages) {
-      const byChat = Object.entries(groupBy(messages, (message) => message.conversationId));
-      const applying = byChat.map(([chatId, changes]) =>
-        applyIncoming(chatId, changes, withChanges),
-      );
-      changeSummaries(store, await Promise.all(applying));
-    },
+    receive: (messages) =>
+      applyAll(Object.entries(groupBy(messages, (one) => one.conversationId)), withChanges),
     receivePage,
     replace: (message) =>
       receivePage(message.conversationId, [message], (cached, kept) =>

@@ -1,6 +1,6 @@
 // Changes to chat summaries. The preview and the unread count are derived here, so the server
 // writes nothing per message but the message.
-import { difference, partition, uniqBy } from 'es-toolkit/array';
+import { countBy, difference, partition, uniqBy } from 'es-toolkit/array';
 import { shortened, wantsAttention } from '@domain/chats/content';
 import { isEqual } from 'es-toolkit/predicate';
 import { typeOfChat, type Membership } from '@domain/chats/conversation';
@@ -152,7 +152,16 @@ export function isSameGap({ backlog, missed }: ChatSummary): boolean {
   return backlog !== null && missed !== null && (missed.to ?? Infinity) <= missed.heldUpTo;
 }
 
-/** `messages` holds every known message of each moment that it touches, so none is counted twice. */
+/** Each moment as often as the list that has it more often. */
+function unionOfMoments(one: Instant[], other: Instant[]): Instant[] {
+  const unmatched = countBy(one, (at) => at);
+  return [...one, ...other.filter((at) => (unmatched[at] = (unmatched[at] ?? 0) - 1) < 0)];
+}
+
+/**
+ * `messages` holds every known message of each moment that it touches, so none is counted twice.
+ * It may lack some that were counted and then evicted, so only a deletion lowers a count.
+ */
 export function withMessages(summary: ChatSummary, messages: Message[], myId: string): ChatSummary {
   const known = summary.lastMessage ? [summary.lastMessage] : [];
   const newest = [...known, ...messages]
@@ -167,8 +176,7 @@ export function withMessages(summary: ChatSummary, messages: Message[], myId: st
   const deletedAt = messages
     .filter(({ content }) => content.kind === 'deleted')
     .map(({ createdAt }) => createdAt);
-  const unreadAt = [...difference(summary.unreadAt, receivedAt), ...receivedAt]
-    .filter((at) => !deletedAt.includes(at))
+  const unreadAt = unionOfMoments(difference(summary.unreadAt, deletedAt), receivedAt)
     .sort((one, other) => one - other)
     .slice(-MAX_COUNTED_UNREAD);
   const timed = received
@@ -178,8 +186,13 @@ export function withMessages(summary: ChatSummary, messages: Message[], myId: st
     unreadAt.includes(at),
   );
   const activeAt = Math.max(summary.activeAt, newest.createdAt);
+  // One that was committed late may have missed the server's count.
+  const isInBacklog = (at: Instant): boolean =>
+    at > unreadAfterOf(summary) && at <= (summary.backlog?.upTo ?? 0);
+  const backlog =
+    summary.backlog && receivedAt.some(isInBacklog) ? stale(summary.backlog) : summary.backlog;
   return withMyMarks(
-    { ...summary, lastMessage: asPreview(newest), activeAt, unreadAt, timedUnread },
+    { ...summary, lastMessage: asPreview(newest), activeAt, backlog, unreadAt, timedUnread },
     { ...NO_MARKS, deliveredUpTo: Math.max(0, ...receivedAt) },
   );
 }

@@ -1,6 +1,6 @@
 // Holds what people were told against the server and against every phone. A finding is
 // { kind, ...where }, and a sound round has none.
-import { countBy, groupBy, isEqual, partition, sumBy } from 'es-toolkit';
+import { countBy, groupBy, isEqual, omit, partition, sumBy } from 'es-toolkit';
 import { wantsAttention } from '@domain/chats/content';
 import { collections, paths } from '@domain/paths';
 import { toInstant } from '@domain/time';
@@ -81,7 +81,11 @@ function auditScreen({ id, phones, seenIds }, phone, chatId, stored) {
       `the row of ${chatId} for ${id}`,
       [labels.at(-1) ?? null, Math.min(unread.length, MAX_COUNTED_UNREAD)],
       [lastMessage && labelOf(lastMessage), phone.unreadIn(chatId)],
-    ),
+    ).map((finding) => ({
+      ...finding,
+      unread: unread.map((one) => [toInstant(one.createdAt), one.commitDelayMs]),
+      summary: omit(phone.chats.summaries[chatId], ['lastMessage', 'group']),
+    })),
   ];
 }
 
