@@ -5,6 +5,7 @@ module.exports = {
   ...shared,
   testMatch: ['<rootDir>/test/{rules,functions,services}/**/*.test.ts'],
   transformIgnorePatterns: ['/node_modules/(?!react-native)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/shortStacks.ts'],
   testTimeout: 240_000,
   // Each waits about half of its time, which leaves processors for the emulator that they share.
   maxWorkers: Math.min(availableParallelism(), 4),

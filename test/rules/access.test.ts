@@ -1,5 +1,5 @@
 // Tries every read and write on every kind of document in the access table.
-import { intersection, mapValues, memoize } from 'es-toolkit';
+import { intersection, mapValues } from 'es-toolkit';
 import { deleteDoc, doc, getDoc, getDocs, limit, query } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { DOCUMENTS } from '../support/access/table';
@@ -14,13 +14,11 @@ const CAST = {
   signedOut: null,
 };
 
-const clientFor = memoize((userId) => clientOf(userId));
-
 /** What each of `userIds` can do to the document, by their name in the table. */
 async function abilitiesOf(userIds, path, data, stored = data) {
   const present = () => seed({ [path]: stored });
   const write = (document, userId) =>
-    commitAs(clientFor(userId), userId, path, (batch) => batch.set(document, data));
+    commitAs(clientOf(userId), userId, path, (batch) => batch.set(document, data));
   // Each is a request, and what to do before it so that it meets the state that it needs.
   const attempts = {
     create: [write, () => remove(path)],
@@ -32,7 +30,7 @@ async function abilitiesOf(userIds, path, data, stored = data) {
   };
   const allowed = mapValues(userIds, () => []);
   for (const [ability, [request, prepare]] of Object.entries(attempts)) {
-    const tries = (userId) => isAllowed(request(doc(clientFor(userId), path), userId));
+    const tries = (userId) => isAllowed(request(doc(clientOf(userId), path), userId));
     await prepare?.();
     const atOnce = await Promise.all(Object.values(userIds).map(tries));
     // A write that got through has changed what the others met, so they take turns.

@@ -2,11 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { memoize } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
+  getFirestore,
   serverTimestamp,
-  setDoc,
   setLogLevel,
   writeBatch,
 } from 'firebase/firestore';
@@ -21,25 +24,28 @@ import { createNetworkProxy } from './networkProxy';
 const proxy = createNetworkProxy();
 const inTurn = takeTurns();
 const counts = new Map();
-let environment;
+let environment, withoutRules;
+
+// Clients are kept, since making one takes longer than most requests.
+const keptClient = memoize(
+  ([userId, claims]) =>
+    (userId
+      ? environment.authenticatedContext(userId, claims)
+      : environment.unauthenticatedContext()
+    ).firestore(),
+  { getCacheKey: JSON.stringify },
+);
 
 /** `null` is a signed-out client. */
-export const clientOf = (userId, claims) =>
-  (userId
-    ? environment.authenticatedContext(userId, claims)
-    : environment.unauthenticatedContext()
-  ).firestore();
+export const clientOf = (userId, claims) => keptClient([userId, claims]);
 
-export const seed = (documents) =>
-  environment.withSecurityRulesDisabled((server) => {
-    const db = server.firestore();
-    return Promise.all(
-      Object.entries(documents).map(([path, data]) => setDoc(doc(db, path), data)),
-    );
-  });
+export function seed(documents) {
+  const batch = writeBatch(withoutRules);
+  for (const [path, data] of Object.entries(documents)) batch.set(doc(withoutRules, path), data);
+  return batch.commit();
+}
 
-export const remove = (path) =>
-  environment.withSecurityRulesDisabled((server) => deleteDoc(doc(server.firestore(), path)));
+export const remove = (path) => deleteDoc(doc(withoutRules, path));
 
 export const isAllowed = (request) =>
   request.then(
@@ -90,14 +96,15 @@ export async function resetProject() {
 
 beforeAll(async () => {
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-    firestore: {
-      host: '127.0.0.1',
-      port: await proxy.forwardGrpc(portsFromEnvironment().firestore),
-      rules: readFileSync('firestore.rules', 'utf8'),
-    },
-  });
+  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+  const [host, port] = ['127.0.0.1', await proxy.forwardGrpc(portsFromEnvironment().firestore)];
+  const rules = readFileSync('firestore.rules', 'utf8');
+  environment = await initializeTestEnvironment({ projectId, firestore: { host, port, rules } });
+  withoutRules = getFirestore(initializeApp({ projectId }, projectId));
+  // The emulator's own name for an administrator.
+  connectFirestoreEmulator(withoutRules, host, port, { mockUserToken: 'owner' });
 });
 beforeEach(resetProject);
-afterAll(() => environment.cleanup().finally(proxy.close));
+afterAll(() =>
+  Promise.all([environment.cleanup(), deleteApp(withoutRules.app)]).finally(proxy.close),
+);
