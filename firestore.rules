@@ -79,7 +79,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value.matches('[A-Za-z0-9-]{1,64}');
+      return value.size() <= 64 && value.matches('[A-Za-z0-9-]+');
     }
 
     // A flag, a keycap, or up to four joined signs, each with its skin tone or other marks.
@@ -121,7 +121,7 @@ service cloud.firestore {
       allow create, update: if isMe(userId)
         && kind in ['calls', 'messages', 'reactions']
         && hasExactly(request.resource.data, ['recentWrites', 'subject', 'writeId', 'updatedAt'])
-        && request.resource.data.subject.matches('.{1,400}')
+        && request.resource.data.subject is string && request.resource.data.subject.size() <= 400
         && isId(request.resource.data.writeId)
         && request.resource.data.updatedAt == request.time
         && countsThisWrite(request.resource.data);
@@ -281,10 +281,10 @@ service cloud.firestore {
       match /messages/{messageId} {
         function isWords(text) {
           // As in domain/text.ts: marks and joined parts are no characters, and an emoji is one.
-          return text is string && text.size() <= 32000 && text
+          return text is string && (text.size() <= 4000 || text.size() <= 32000 && text
             .replace('\\x{200D}.|[\\p{M}\\p{Cf}\\x{1F3FB}-\\x{1F3FF}]', '')
             .replace('[\\x{1F1E6}-\\x{1F1FF}]{2}|[\\x{10000}-\\x{10FFFF}]', '.')
-            .size() <= 4000;
+            .size() <= 4000);
         }
 
         function isCount(value) {
@@ -371,8 +371,8 @@ service cloud.firestore {
             && data.conversationId == conversationId
             // Reading is granted by participantIds, so it is the chat's own pair or absent.
             && (isDirect() ? data.participantIds == pair() : !('participantIds' in data))
-            && isId(data.get('replyToId', messageId))
-            && isId(data.get('albumId', messageId))
+            && (!('replyToId' in data) || isId(data.replyToId))
+            && (!('albumId' in data) || isId(data.albumId))
             && data.get('isForwarded', true) == true
             && keepsTheTimer(data)
             // As in domain/shards.ts. The sweep would miss a message in any other.
