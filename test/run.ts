@@ -20,6 +20,7 @@ const BROWSER_TESTS = {
   rest: { filter: ['--grep-invert=@core'], shards: 3 },
   e2e: { filter: [], shards: 4 },
 };
+const SERVER_TESTS = { all: ['test/rules/', 'test/functions/'], rest: ['test/services/'] };
 const UNIT = ['--config', 'test/jest.unit.config.js'];
 const PLAYWRIGHT = ['playwright', 'test', '--config', 'test/playwright.config.ts'];
 const JEST = ['jest', '--config', 'test/jest.server.config.js'];
@@ -108,11 +109,12 @@ supervise(async (supervisor) => {
   const backEnd = startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' });
   const site = usesBrowser && serveWebExport(supervisor, ports);
   process.env.ISTIKAN_STACK_PID = String(process.pid);
+  const folders = SERVER_TESTS[suite];
   await Promise.all([
     site,
     // One worker for each phone platform, or several would compile the same files at once.
     suite === 'all' && supervisor.runToEnd('jest', [...UNIT, '--maxWorkers=2']),
-    backEnd.then(() => suite === 'all' && runSuite(supervisor, ports, 'server')),
+    backEnd.then(() => folders && runSuite(supervisor, ports, 'server', (run) => run(...folders))),
   ]);
   if (suite in BROWSER_TESTS && extraArgs.length === 0)
     await runBrowserTests(supervisor, ports, BROWSER_TESTS[suite]);
