@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { DRAW_DISTANCE, SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACE } from '@/config/metrics';
+import { MIN_TARGET, SPACE } from '@/config/metrics';
 import type { Conversation } from '@/hooks/chats/useConversation';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
@@ -108,7 +108,9 @@ function OpenedList(props: Props): ReactNode {
     isAtEnd.current = !hasNewer && fromEnd < SPACE.formGutter;
     setAway(fromEnd > AWAY_FROM_END);
     // Not `onStartReached`, which also fires on opening, before the list has gone to its end.
-    if (hasOlder && contentOffset.y < layoutMeasurement.height) props.loadOlder();
+    // A reader at the end needs no older page unless its place is on show.
+    const reach = isAtEnd.current ? MIN_TARGET : layoutMeasurement.height;
+    if (hasOlder && contentOffset.y < reach) props.loadOlder();
     if (hasNewer && !isOpening && fromEnd < layoutMeasurement.height) props.loadNewer();
     markVisibleRows();
   }
