@@ -66,3 +66,13 @@ test('a name stays text, and cannot turn the sentence around it', () => {
 test.each(LANGUAGES)('the code in %s fits one SMS', (language) => {
   expect(describeCode('123456', language).text.length).toBeLessThanOrEqual(70);
 });
+
+test.each([
+  ['ar', 'a wallet is not phone credit', /تعبئة/],
+  ['ckb', 'a wallet is not phone credit', /پڕکردنەوە/],
+  ['ar', 'only a barcode is scanned, and nothing is erased with that word', /مسح(?! الباركود)/],
+  ['ar', 'whoever changed a chat has no gender', /^{{actor}}/],
+])('in %s, %s', (language, _, wording) => {
+  const sentences = Object.values(flattenObject(STRINGS[language]()));
+  expect(sentences.filter((sentence) => wording.test(sentence))).toEqual([]);
+});

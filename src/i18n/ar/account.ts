@@ -8,7 +8,7 @@ export const account: Translation<typeof source> = {
   signIn: 'تسجيل الدخول',
   phone: {
     label: 'رقم الموبايل',
-    help: 'سنرسل لك رمزاً من ٦ أرقام برسالة نصية.',
+    help: 'سنرسل لك رمز تحقق من ٦ أرقام برسالة نصية.',
     use: 'استخدم رقم الموبايل',
     add: 'إضافة رقم موبايل',
     added: 'أُضيف رقم الموبايل',
@@ -19,7 +19,7 @@ export const account: Translation<typeof source> = {
   },
   email: {
     label: 'البريد الإلكتروني',
-    help: 'سنرسل رمزاً من ٦ أرقام إلى بريدك.',
+    help: 'سنرسل رمز تحقق من ٦ أرقام إلى بريدك.',
     use: 'استخدم البريد الإلكتروني',
     add: 'إضافة بريد إلكتروني',
     added: 'أُضيف البريد الإلكتروني',
@@ -28,7 +28,7 @@ export const account: Translation<typeof source> = {
     remove: 'إزالة هذا البريد',
     removed: 'أُزيل البريد الإلكتروني',
   },
-  sendCode: 'أرسل الرمز',
+  sendCode: 'أرسل رمز التحقق',
   codeTitle: 'أدخل رمز التحقق',
   codeForMembersOnly:
     'لا نستطيع إرسال رموز إلى أرقام أو عناوين جديدة لبقية اليوم. إن كان لـ {{address}} حساب فرمزه في الطريق.',
@@ -112,7 +112,7 @@ export const account: Translation<typeof source> = {
     'birth-date-invalid': 'أدخل تاريخاً صحيحاً، والسنة بأربعة أرقام.',
     'code-expired': 'لم يعد هذا الرمز صالحاً. اطلب رمزاً جديداً.',
     'code-too-soon': 'أُرسل رمز للتو. انتظر دقيقة قبل طلب غيره.',
-    'code-undelivered': 'تعذّر إرسال الرمز. حاول مرة أخرى.',
+    'code-undelivered': 'تعذّر إرسال رمز التحقق. حاول مرة أخرى.',
     'code-wrong': 'رمز التحقق غير صحيح. {{triesLeft}}',
     'email-invalid': 'أدخل بريداً إلكترونياً كاملاً، مثل name@example.com',
     'mail-unavailable': 'إرسال الرموز بالبريد غير متاح. استخدم رقم الموبايل.',

@@ -38,7 +38,7 @@ export const cases: Translation<typeof source> = {
   removeTitle: 'هل تريد إزالة هذا المحتوى؟',
   removeHelp: {
     group: 'يُخرَج منها الجميع وتُحذف رسائلها.',
-    user: 'يُمسح الاسم والصورة والنبذة.',
+    user: 'يُحذف الاسم والصورة والنبذة.',
     other: 'يُحذف عند الجميع، ولا يمكن التراجع.',
   },
   suspend: 'إيقاف',

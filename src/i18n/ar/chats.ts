@@ -21,7 +21,7 @@ export const chats: Translation<typeof source> = {
   newerNeedConnection: 'تظهر بقية الرسائل عند عودة الاتصال.',
   notFetched: 'بعض الرسائل لم تصل إلى هذا الهاتف.',
   jumpToNewest: 'الانتقال إلى الأحدث',
-  stranger: '{{name}} ليس ضمن جهات اتصالك.',
+  stranger: 'حساب {{name}} ليس ضمن جهات اتصالك.',
   length: '{{length, grouped}} من {{max, grouped}} حرف',
   unreadDivider: 'رسائل غير مقروءة',
   unread: 'غير المقروءة: {{number}}',

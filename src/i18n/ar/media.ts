@@ -16,7 +16,7 @@ export const media: Translation<typeof source> = {
   megabytes: '{{size}} م.ب',
   percent: '{{percent}}٪',
   preview: 'معاينة',
-  caption: 'أضف تعليقاً',
+  caption: 'أضف وصفاً',
   position: '{{position, grouped}} من {{total, grouped}}',
   remove: 'إزالة',
   onlyFirst: 'يمكن إرسال {{max, grouped}} كحد أقصى في المرة الواحدة. لم يُضف الباقي.',
@@ -52,7 +52,7 @@ export const media: Translation<typeof source> = {
   next: 'التالي',
   saved: 'حُفظ في المعرض',
   refusals: {
-    'camera-denied': 'يحتاج استكان إلى الكاميرا للتصوير ومسح الرموز. اسمح بها من الإعدادات.',
+    'camera-denied': 'يحتاج استكان إلى الكاميرا للتصوير ومسح الباركود. اسمح بها من الإعدادات.',
     'compression-failed': 'تعذّر تجهيز هذا الملف للإرسال. حاول مجدداً أو اختر غيره.',
     'file-damaged': 'هذا الملف تالف أو ناقص.',
     'file-empty': 'هذا الملف فارغ.',

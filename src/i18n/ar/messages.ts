@@ -55,8 +55,8 @@ export const messages: Translation<typeof source> = {
   unpin: 'إلغاء التثبيت',
   pinned: 'مثبّتة',
   clear: {
-    label: 'مسح المحادثة',
-    title: 'مسح هذه المحادثة؟',
+    label: 'إفراغ المحادثة',
+    title: 'إفراغ هذه المحادثة؟',
     help: 'تُحذف رسائلها من كل أجهزتك، وتبقى لدى الآخرين.',
   },
   remove: {
@@ -65,9 +65,9 @@ export const messages: Translation<typeof source> = {
     help: 'تُحذف من قائمتك مع رسائلها، وتبقى لدى الآخرين.',
   },
   none: 'لا توجد رسائل',
-  typing: 'يكتب…',
-  isTyping: '{{name}} يكتب…',
-  online: 'متصل',
+  typing: 'جارٍ الكتابة…',
+  isTyping: '{{name}}: جارٍ الكتابة…',
+  online: 'أونلاين',
   lastSeen: 'آخر ظهور {{when}}',
   sharePresence: 'الاتصال وآخر ظهور',
   sharePresenceHelp: 'لا يراه إلا جهات اتصالك.',

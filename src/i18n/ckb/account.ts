@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof source> = {
   tab: 'پرۆفایل',
-  tagline: 'گفتوگۆ بکە و دینار بنێرە، هەمووی لە یەک شوێن.',
+  tagline: 'قسە بکە و پارە بنێرە، لە یەک شوێنەوە.',
   signIn: 'چوونەژوورەوە',
   phone: {
     label: 'ژمارەی مۆبایل',
@@ -29,11 +29,11 @@ export const account: Translation<typeof source> = {
     removed: 'ئیمەیڵ لابرا',
   },
   sendCode: 'کۆد بنێرە',
-  codeTitle: 'کۆدەکە بنووسە',
+  codeTitle: 'کۆدی پشتڕاستکردنەوە بنووسە',
   codeForMembersOnly:
     'تا کۆتایی ئەمڕۆ ناتوانین کۆد بۆ ژمارە یان ناونیشانی نوێ بنێرین. ئەگەر {{address}} هەژماری هەبێت، کۆدەکەی لە ڕێگایە.',
   codeHelp: 'کۆدێکی ٦ ژمارەییمان نارد بۆ {{address}}',
-  code: 'کۆد',
+  code: 'کۆدی پشتڕاستکردنەوە',
   verify: 'پشتڕاستکردنەوە',
   resendIn: 'دوای {{time}} دەتوانیت داوای کۆدی نوێ بکەیت',
   resend: 'کۆدێکی نوێ بنێرە',
@@ -83,7 +83,7 @@ export const account: Translation<typeof source> = {
   previewReceived: 'ئەمشەو چا لە ماڵی ئێمە؟',
   previewSent: 'بە هێلەوە، تکایە!',
   twoFactor: 'چوونەژوورەوەی دوو هەنگاوی',
-  twoFactorHelp: 'دوای کۆد داوای ژمارەی نهێنی بکە',
+  twoFactorHelp: 'دوای کۆدی پشتڕاستکردنەوە داوای ژمارەی نهێنی بکە',
   twoFactorOn: 'چوونەژوورەوەی دوو هەنگاوی چالاکە',
   twoFactorOff: 'چوونەژوورەوەی دوو هەنگاوی ناچالاکە',
   createPin: 'دروستکردنی ژمارەی نهێنی',

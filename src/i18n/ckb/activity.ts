@@ -26,7 +26,7 @@ export const activity: Translation<typeof source> = {
     body: '{{amount}} بۆ {{name}}',
   },
   topup: {
-    title: 'جزدانەکەت پڕ کرایەوە',
+    title: 'پارە خرایە سەر جزدانەکەت',
     body: '{{amount}} زیاد کرا لەلایەن {{name}}',
   },
   withdrawal: {
@@ -38,7 +38,7 @@ export const activity: Translation<typeof source> = {
     social: 'کارلێکەکان',
   },
   emptyHelp: {
-    money: 'پارەدان، دیاری و پڕکردنەوەکان لێرە دەردەکەون.',
+    money: 'پارەدان، دیاری و دانانی پارە لێرە دەردەکەون.',
     social: 'بەدڵبوون، لێدوان و تاگەکان لێرە دەردەکەون.',
   },
   returnAsked: {
@@ -58,7 +58,7 @@ export const activity: Translation<typeof source> = {
     body: '{{amount}} گەڕایەوە بۆ {{name}}',
   },
   reversalAsked: {
-    title: 'داوای هەڵوەشاندنەوەی پڕکردنەوە',
+    title: 'داوای هەڵوەشاندنەوەی دانانی پارە',
     body: '{{name}} داوای گەڕاندنەوەی {{amount}} دەکات',
   },
   reversalDeclined: {

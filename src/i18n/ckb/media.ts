@@ -16,7 +16,7 @@ export const media: Translation<typeof source> = {
   megabytes: '{{size}} م.ب',
   percent: '{{percent}}٪',
   preview: 'پێشبینین',
-  caption: 'نووسینێک زیاد بکە',
+  caption: 'وەسفێک زیاد بکە',
   position: '{{position, grouped}} لە {{total, grouped}}',
   remove: 'لابردن',
   onlyFirst: 'لە یەک جاردا تا {{max, grouped}} دانە دەنێردرێت. ئەوانی تر زیاد نەکران.',
@@ -53,7 +53,7 @@ export const media: Translation<typeof source> = {
   saved: 'لە گەلەری پاشەکەوت کرا',
   refusals: {
     'camera-denied':
-      'ئیستیکان بۆ وێنەگرتن و سکانکردنی کۆد پێویستی بە کامێرایە. لە ڕێکخستنەکان ڕێگەی پێ بدە.',
+      'ئیستیکان بۆ وێنەگرتن و سکانکردنی بارکۆد پێویستی بە کامێرایە. لە ڕێکخستنەکان ڕێگەی پێ بدە.',
     'compression-failed':
       'ئەم فایلە بۆ ناردن ئامادە نەکرا. دووبارە هەوڵ بدەوە یان یەکێکی تر هەڵبژێرە.',
     'file-damaged': 'ئەم فایلە تێکچووە یان ناتەواوە.',
