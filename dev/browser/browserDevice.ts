@@ -16,6 +16,7 @@ import { browserPermissions } from './browserPermissions';
 import { onDrop } from './browserShares';
 import { onStep } from './browserSteps';
 import { createBrowserTray } from './browserTray';
+import { onAutoplayRefused } from './interruptedPlay';
 
 const tabStore: SecureStore = {
   getItem: async (key) => sessionStorage.getItem(key),
@@ -56,6 +57,7 @@ export function createBrowserDevice(): Omit<Device, 'push'> {
     linksUrl: null,
     onShare: onDrop,
     onStep,
+    onAutoplayRefused,
     languageTags: navigator.languages,
     newId: () => crypto.randomUUID(),
     readAddressBook: async () => succeed(SAMPLE_ADDRESS_BOOK),

@@ -81,6 +81,8 @@ export interface Device {
   hideFromRecents?(isHidden: boolean): Promise<void>;
   /** Where there is a wheel or arrow keys. Returns a function that stops listening. */
   onStep?(listener: (step: Step) => void): () => void;
+  /** Where a video may not start before a first tap. Returns a function that stops listening. */
+  onAutoplayRefused?(listener: () => void): () => void;
   languageTags: readonly string[];
   newId(): string;
   /** Asks for permission at first use. */
