@@ -11,13 +11,14 @@ interface Props<Item> {
   header?: ReactElement;
   pages: Pages<Item>;
   columns?: number;
+  skeleton?: ReactNode;
   keyOf(item: Item): string;
   renderItem(item: Item, position: number): ReactElement;
   empty: ComponentProps<typeof EmptyState>;
 }
 
 export function PagedList<Item>(props: Props<Item>): ReactNode {
-  const { header, pages, columns, keyOf, renderItem, empty } = props;
+  const { header, pages, columns, skeleton, keyOf, renderItem, empty } = props;
   const { items, more, refusal } = pages;
   const refreshScreen = useRefreshScreen();
   return (
@@ -38,7 +39,11 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
       }}
       ListHeaderComponent={header}
       ListFooterComponent={
-        items?.length === 0 && !more ? <EmptyState {...empty} /> : <PagesFooter {...pages} />
+        items?.length === 0 && !more ? (
+          <EmptyState {...empty} />
+        ) : (
+          <PagesFooter {...pages} skeleton={skeleton} />
+        )
       }
     />
   );

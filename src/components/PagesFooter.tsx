@@ -7,10 +7,15 @@ import { Button } from './ui/Button';
 import { Notice } from './ui/Notice';
 import { SkeletonRows } from './ui/SkeletonRows';
 
-export function PagesFooter({ items, refusal, more }: Pages<unknown>): ReactNode {
+interface Props extends Pages<unknown> {
+  /** Stands in for the first page, where that is not made of rows. */
+  skeleton?: ReactNode;
+}
+
+export function PagesFooter(props: Props): ReactNode {
+  const { items, refusal, more, skeleton = <SkeletonRows count={2} /> } = props;
   const { t, explain } = useLocale();
-  if (!items)
-    return refusal ? <NotLoaded refusal={refusal} retry={more} /> : <SkeletonRows count={2} />;
+  if (!items) return refusal ? <NotLoaded refusal={refusal} retry={more} /> : skeleton;
   return (
     <>
       {refusal && <Notice icon="cloud-offline-outline" tone="warning" text={explain(refusal)} />}

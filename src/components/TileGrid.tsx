@@ -6,6 +6,7 @@ import { INK } from '@/config/palette';
 import type { Pages } from '@/hooks/usePages';
 import { PagedList } from './PagedList';
 import type { EmptyState } from './ui/EmptyState';
+import { SkeletonTiles } from './ui/SkeletonTiles';
 
 interface Props<Item> {
   header?: ReactElement;
@@ -23,6 +24,7 @@ export function TileGrid<Item>({ renderTile, aspect, ...list }: Props<Item>): Re
     <PagedList
       {...list}
       columns={3}
+      skeleton={<SkeletonTiles aspect={aspect} />}
       renderItem={(item, position) => (
         <View style={[styles.tile, { aspectRatio: aspect }]}>{renderTile(item, position)}</View>
       )}

@@ -119,6 +119,14 @@ describe('statuses and posts', () => {
     expect(errors).toEqual([]);
   });
 
+  test('a profile’s grid loads behind tiles', async () => {
+    const { functions, member } = await renderApp();
+    readyToPay(member);
+    functions.mockImplementation(() => new Promise(jest.fn()));
+    await press('Profile', 'tab');
+    expect(await screen.findAllByTestId('skeleton-tile')).toHaveLength(6);
+  });
+
   test('the composer keeps ten of eleven photos, says so, and asks before it is left', async () => {
     await renderApp();
     const assets = Array.from({ length: 11 }, (_, index) => {
@@ -174,7 +182,19 @@ describe('reels', () => {
         expect([...live].map(({ source, playing }) => [source.uri, playing])).toEqual(players),
       );
 
+    let refuseAutoplay;
+    services.device.onAutoplayRefused = (listener) => {
+      refuseAutoplay = listener;
+      return jest.fn();
+    };
+
     await press(/Reels/, 'tab');
+    await expectPlayers([['https://files/a', true]]);
+    act(() => refuseAutoplay());
+    await expectPlayers([['https://files/a', false]]);
+    fireEvent(screen.getByRole('button', { name: 'Play' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
     await expectPlayers([['https://files/a', true]]);
     const [first] = live;
     expect(first).toMatchObject({ loop: true, source: { useCaching: true } });

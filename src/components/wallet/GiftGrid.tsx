@@ -8,10 +8,12 @@ import { useCanStartPayment } from '@/hooks/wallet/useWallet';
 import { useLocale } from '@/i18n/locale';
 import { EmptyState } from '../ui/EmptyState';
 import { Glass } from '../ui/Glass';
-import { SkeletonRows } from '../ui/SkeletonRows';
+import { SkeletonTiles } from '../ui/SkeletonTiles';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { GiftIcon } from './GiftIcon';
+
+const TILE_ASPECT = 0.9;
 
 interface Props {
   catalog: Gift[] | null;
@@ -22,7 +24,7 @@ export function GiftGrid({ catalog, onPick }: Props): ReactNode {
   const { t, format, language } = useLocale();
   const canStartPayment = useCanStartPayment();
   const isOffline = useIsOffline();
-  if (!catalog) return !isOffline && <SkeletonRows count={3} />;
+  if (!catalog) return !isOffline && <SkeletonTiles aspect={TILE_ASPECT} />;
   if (catalog.length === 0) {
     return (
       <EmptyState icon="gift-outline" title={t('gifts.emptyTitle')} help={t('gifts.emptyHelp')} />

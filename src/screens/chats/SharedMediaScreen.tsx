@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Glass } from '@/components/ui/Glass';
 import { GridCell } from '@/components/ui/GridCell';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonTiles } from '@/components/ui/SkeletonTiles';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK } from '@/config/palette';
@@ -85,7 +86,7 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactN
           getItemType={({ content }) => content.kind}
           renderItem={({ item }) => <SharedItem {...item} />}
           ItemSeparatorComponent={undefined}
-          ListFooterComponent={<PagesFooter {...media} />}
+          ListFooterComponent={<PagesFooter {...media} skeleton={<SkeletonTiles aspect={1} />} />}
         />
       )}
     </SubPage>
