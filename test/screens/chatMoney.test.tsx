@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { refuse, succeed } from '@domain/result';
-import { expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
+import { dragSheet, expectText, press, readyToPay, renderApp, type } from '../support/renderApp';
 
 /** Opens the saved chat, with a card from the other person at its end. */
 async function receiving(contentFor, answers) {
@@ -107,6 +107,7 @@ test('a payment’s field rises above the keyboard, and its sheet stays while it
   await type('PIN', '000000');
   await waitFor(() => expect(reply).toBeDefined());
   fireEvent(sheet, 'requestClose');
+  dragSheet(200);
   expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
   const result = refuse('pin-wrong', { triesLeft: 4 });
   await act(async () => reply({ data: { result, serverNow: Date.now() } }));

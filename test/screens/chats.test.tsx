@@ -7,12 +7,12 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 import { Video } from 'react-native-compressor';
 import MapView from 'react-native-maps';
 import { succeed } from '@domain/result';
 import { phoneFiles } from '@/native/files';
-import { expectText, press, pressBack, renderApp, type } from '../support/renderApp';
+import { dragSheet, expectText, press, pressBack, renderApp, type } from '../support/renderApp';
 
 describe('messages and groups', () => {
   async function longPressOn(text) {
@@ -55,6 +55,26 @@ describe('messages and groups', () => {
       expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
     });
   }
+
+  test('one sheet shows at a time, and a long pull closes it', async () => {
+    await renderApp();
+    await press('Profile', 'tab');
+    await press(/Contacts/);
+    await press(/More about/);
+    const opacities = () =>
+      screen
+        .queryAllByTestId('overlay')
+        .map(({ props }) => StyleSheet.flatten(props.style).opacity);
+    await press('Block');
+    expect(opacities()).toEqual([1, 1]);
+    await press('Cancel');
+    await press('Report');
+    expect(opacities()).toEqual([0, 1]);
+    dragSheet(20);
+    expect(opacities()).toEqual([0, 1]);
+    dragSheet(120);
+    expect(opacities()).toEqual([]);
+  });
 
   test('a link that starts the app opens its preview', async () => {
     const invite = '0123456789abcdef01234567';

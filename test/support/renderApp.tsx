@@ -82,6 +82,13 @@ export async function press(name, role = 'button') {
 /** Android's back button, as the screen beneath any sheet hears it. */
 export const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
 
+/** Pulls the uppermost sheet down by its top, and lets go. */
+export function dragSheet(distance) {
+  const top = screen.getAllByTestId('sheet-top').at(-1);
+  fireEvent(top, 'responderGrant', { nativeEvent: { pageY: 300 } });
+  fireEvent(top, 'responderRelease', { nativeEvent: { pageY: 300 + distance } });
+}
+
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -1,5 +1,4 @@
 // The scrim behind a sheet or a dialog. Pressing it, or Android's back button, closes them.
-import { noop } from 'es-toolkit/function';
 import {
   createContext,
   use,
@@ -17,13 +16,15 @@ import { INK } from '@/config/palette';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { CloseOverlaysContext, HasAppearedContext } from './overlayContext';
 
+type Placement = 'flex-end' | 'center';
+
 interface Props extends PropsWithChildren {
   label: string;
-  placement: 'flex-end' | 'center';
+  placement: Placement;
   onClose(): void;
 }
 
-const CoverContext = createContext<(isCovered: boolean) => void>(noop);
+const CoverContext = createContext<((cover: Placement | null) => void) | null>(null);
 
 let openCount = 0;
 
@@ -37,14 +38,14 @@ function useFollowsAnother(): boolean {
   return followsAnother;
 }
 
-function useCoversTheOneBeneath(): void {
-  const setCovered = use(CoverContext);
+/** Tells the overlay that it opened from, if there is one. */
+function useCoversAnother(placement: Placement): boolean {
+  const setCover = use(CoverContext);
   useLayoutEffect(() => {
-    // A phone's screen reader leaves a covered window out by itself.
-    if (Platform.OS !== 'web') return undefined;
-    setCovered(true);
-    return () => setCovered(false);
-  }, [setCovered]);
+    setCover?.(placement);
+    return () => setCover?.(null);
+  }, [setCover, placement]);
+  return setCover !== null;
 }
 
 export function Overlay({ label, placement, onClose, children }: Props): ReactNode {
@@ -57,8 +58,10 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
   const [hasAppeared, setAppeared] = useState(Platform.OS !== 'android');
   const closeBeneath = use(CloseOverlaysContext);
   const followsAnother = useFollowsAnother();
-  const [isCovered, setCovered] = useState(false);
-  useCoversTheOneBeneath();
+  const [cover, setCover] = useState<Placement | null>(null);
+  // One sheet shows at a time, on the first one's scrim. The one beneath keeps what was typed in it.
+  const sharesScrim = useCoversAnother(placement) && placement === 'flex-end';
+  const opacity = cover === 'flex-end' ? 0 : 1;
 
   function closeAll(): void {
     onClose();
@@ -67,13 +70,19 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
 
   const stage = (
     <KeyboardAvoider>
-      <View style={[styles.stage, clearance, { justifyContent: placement }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <CloseOverlaysContext value={closeAll}>
-          <HasAppearedContext value={hasAppeared}>
-            <CoverContext value={setCovered}>{children}</CoverContext>
-          </HasAppearedContext>
-        </CloseOverlaysContext>
+      <View style={[styles.fill, !sharesScrim && styles.scrim]}>
+        <View
+          testID="overlay"
+          collapsable={false}
+          style={[styles.fill, clearance, { justifyContent: placement, opacity }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <CloseOverlaysContext value={closeAll}>
+            <HasAppearedContext value={hasAppeared}>
+              <CoverContext value={setCover}>{children}</CoverContext>
+            </HasAppearedContext>
+          </CloseOverlaysContext>
+        </View>
       </View>
     </KeyboardAvoider>
   );
@@ -84,7 +93,8 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
   return (
     <Modal
       aria-label={label}
-      aria-hidden={isCovered}
+      // A phone's screen reader leaves a covered window out by itself.
+      aria-hidden={Platform.OS === 'web' && cover !== null}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -98,5 +108,6 @@ export function Overlay({ label, placement, onClose, children }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: INK.scrim },
+  fill: { flex: 1 },
+  scrim: { backgroundColor: INK.scrim },
 });

@@ -1,7 +1,7 @@
 // A sheet at the foot of the screen. It is open for as long as it is mounted.
 import { noop } from 'es-toolkit/function';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SPACE } from '@/config/metrics';
 import { INK, SHADOWS } from '@/config/palette';
@@ -12,6 +12,7 @@ import { Overlay } from './Overlay';
 import { LockSheetContext } from './overlayContext';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { useDragToClose } from './useDragToClose';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -33,38 +34,45 @@ export function Sheet({
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const [isLocked, setLocked] = useState(false);
+  const drag = useDragToClose(isLocked ? undefined : onClose);
   return (
     <Overlay label={title} placement="flex-end" onClose={isLocked ? noop : onClose}>
-      <Backdrop style={[styles.sheet, { paddingBottom: bottom }]}>
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          <Text variant="barTitle" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            disabled={isLocked}
-            onPress={onClose}
-          />
-        </View>
-        {header}
-        <Scroller layout={layout}>
-          <LockSheetContext value={setLocked}>{children}</LockSheetContext>
-        </Scroller>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Backdrop>
+      <Animated.View style={[styles.frame, drag.shift]}>
+        <Backdrop style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View testID="sheet-top" {...drag.handlers} style={styles.top}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <Text variant="barTitle" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                disabled={isLocked}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+          {header}
+          <Scroller layout={layout}>
+            <LockSheetContext value={setLocked}>{children}</LockSheetContext>
+          </Scroller>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Backdrop>
+      </Animated.View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: CORNER.card,
     borderTopRightRadius: CORNER.card,
     boxShadow: SHADOWS.edge,
   },
+  top: { marginBottom: -SPACE.snug, zIndex: 1, userSelect: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,
@@ -76,10 +84,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: -SPACE.snug,
     paddingStart: SPACE.formGutter,
     paddingEnd: SPACE.snug,
-    zIndex: 1,
   },
   title: { flex: 1 },
   footer: { gap: SPACE.tight, padding: SPACE.listGutter, paddingTop: SPACE.tight },
