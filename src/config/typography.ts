@@ -9,8 +9,12 @@ const REGULAR = 'Vazirmatn_400Regular';
 const STRONG = 'Vazirmatn_600SemiBold';
 const HEAVY = 'Vazirmatn_800ExtraBold';
 
+/** How far above the middle of their line each script's letters sit, as a share of their size. */
+export const LETTER_RISE = { ltr: 0.12, rtl: 0.06 } as const;
+
 export const TYPE_SCALE = {
   verdict: { fontFamily: HEAVY, fontSize: 42, lineHeight: 62 },
+  emoji: { fontFamily: REGULAR, fontSize: 40, lineHeight: 56 },
   amount: { fontFamily: HEAVY, fontSize: 32, lineHeight: 46 },
   tabTitle: { fontFamily: HEAVY, fontSize: 26, lineHeight: 40 },
   digit: { fontFamily: HEAVY, fontSize: 24, lineHeight: 34 },

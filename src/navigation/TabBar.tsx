@@ -66,10 +66,12 @@ function Tab({ name, isCurrent, onPress }: TabProps): ReactNode {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
   const isOverReels = state.routes[state.index]?.name === 'Reels';
+  // Glass alone fades into the foot of the backdrop, so the bar takes the colour of its top.
+  const fill = !isOverReels && { backgroundColor: palette.backdrop[0], boxShadow: SHADOWS.bubble };
 
   return (
     <PaletteContext value={isOverReels ? FULL_SCREEN_PALETTE : palette}>
-      <Glass role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.snug }]}>
+      <Glass role="tablist" style={[styles.bar, fill, { bottom: insets.bottom + SPACE.snug }]}>
         {state.routes.map(({ key, name }, position) => (
           <Tab
             key={key}

@@ -6,8 +6,8 @@ import { INK } from '@/config/palette';
 import type { IconName } from '@/types/icon';
 import { bucketOf } from '@/utils/bucketOf';
 import { initialsOf } from '@/utils/initialsOf';
+import { CentredLabel } from './CentredLabel';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface Props {
   id: string;
@@ -23,15 +23,15 @@ export function Avatar({ id, name = '', size, icon = 'person' }: Props): ReactNo
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       {initials ? (
-        <Text
+        <CentredLabel
           variant="title"
           tone="onBlue"
-          align="center"
           allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size * 0.7 }}
+          fontSize={size * 0.38}
+          style={{ lineHeight: size * 0.7 }}
         >
           {initials}
-        </Text>
+        </CentredLabel>
       ) : (
         <Icon name={icon} size={size / 2} tone="onBlue" />
       )}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { INK, SHADOWS } from '@/config/palette';
 import { Blue } from './Blue';
+import { CentredLabel } from './CentredLabel';
 import { Glass } from './Glass';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const LOOKS = {
@@ -37,9 +37,9 @@ export function Button({ label, onPress, look = 'primary', isBusy, disabled }: P
         {isBusy ? (
           <Spinner tone={tone} />
         ) : (
-          <Text variant="title" tone={tone} align="center">
+          <CentredLabel variant="title" tone={tone}>
             {label}
-          </Text>
+          </CentredLabel>
         )}
       </Surface>
     </Touchable>

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER } from '@/config/metrics';
 import { INK } from '@/config/palette';
 import { useLocale } from '@/i18n/locale';
-import { Text } from './Text';
+import { CentredLabel } from './CentredLabel';
 
 const MAX_SHOWN = 99;
 
@@ -24,9 +24,9 @@ export function CountBadge({ count, colour, style }: Props): ReactNode {
       aria-label={t('chats.unread', { number })}
       style={[styles.badge, { backgroundColor: INK[colour] }, style]}
     >
-      <Text variant="badge" tone="onBlue" align="center" maxFontSizeMultiplier={1.3}>
+      <CentredLabel variant="badge" tone="onBlue" maxFontSizeMultiplier={1.3}>
         {number}
-      </Text>
+      </CentredLabel>
     </View>
   );
 }

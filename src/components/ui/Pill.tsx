@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { CORNER, MIN_TARGET, SPACE } from '@/config/metrics';
 import { SHADOWS, type Tone } from '@/config/palette';
 import { Blue } from './Blue';
+import { CentredLabel } from './CentredLabel';
 import { Glass } from './Glass';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
@@ -41,9 +41,9 @@ export function Pill({
         {isBusy ? (
           <Spinner tone={labelTone} />
         ) : (
-          <Text variant="label" tone={labelTone} align="center">
+          <CentredLabel variant="label" tone={labelTone}>
             {label}
-          </Text>
+          </CentredLabel>
         )}
       </Surface>
     </Touchable>

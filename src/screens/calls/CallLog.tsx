@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/locale';
 import { CallLogRow } from './CallLogRow';
 
-export function CallLog({ query, foot }: { query: string; foot: ReactNode }): ReactNode {
+export function CallLog({ query }: { query: string }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useToday();
@@ -45,12 +45,7 @@ export function CallLog({ query, foot }: { query: string; foot: ReactNode }): Re
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CallLogRow call={item} today={today} />}
       onEndReached={loadOlder}
-      ListFooterComponent={
-        <>
-          {hasOlder && <MoreRows />}
-          {foot}
-        </>
-      }
+      ListFooterComponent={hasOlder ? MoreRows : null}
     />
   );
 }

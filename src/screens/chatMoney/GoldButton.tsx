@@ -1,7 +1,7 @@
 // The main action on a money card's ground, where the blue gradient would not stand out.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { CentredLabel } from '@/components/ui/CentredLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER, SPACE } from '@/config/metrics';
 import { GOLD } from '@/config/palette';
@@ -15,9 +15,9 @@ interface Props {
 export function GoldButton({ label, disabled, onPress }: Props): ReactNode {
   return (
     <Touchable disabled={disabled} onPress={() => onPress()} style={styles.button}>
-      <Text variant="title" align="center" style={styles.label}>
+      <CentredLabel variant="title" style={styles.label}>
         {label}
-      </Text>
+      </CentredLabel>
     </Touchable>
   );
 }

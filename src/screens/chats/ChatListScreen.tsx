@@ -105,6 +105,12 @@ export function ChatListScreen(): ReactNode {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isSearching = query !== null;
   const foot = <View style={styles.clearOfPlus} />;
+  const plus = {
+    look: 'blue',
+    icon: 'add',
+    label: t('chats.new'),
+    onPress: () => setStarting(true),
+  } as const;
   useBackButton(() => setQuery(null), isSearching);
 
   return (
@@ -112,12 +118,16 @@ export function ChatListScreen(): ReactNode {
       isWordmark
       title={t('common.appName')}
       buttons={
-        <IconButton
-          look="glass"
-          icon={isSearching ? 'close' : 'search-outline'}
-          label={t(isSearching ? 'common.close' : 'chats.search')}
-          onPress={() => setQuery(isSearching ? null : '')}
-        />
+        <>
+          {/* Floating, it would cover a row's call-back button. */}
+          {filter === 'calls' && <IconButton {...plus} />}
+          <IconButton
+            look="glass"
+            icon={isSearching ? 'close' : 'search-outline'}
+            label={t(isSearching ? 'common.close' : 'chats.search')}
+            onPress={() => setQuery(isSearching ? null : '')}
+          />
+        </>
       }
     >
       {isSearching && (
@@ -134,21 +144,14 @@ export function ChatListScreen(): ReactNode {
       />
       <OfflineNotice />
       <View style={styles.body}>
-        {filter === 'calls' && <CallLog query={query ?? ''} foot={foot} />}
+        {filter === 'calls' && <CallLog query={query ?? ''} />}
         {filter !== 'calls' && isBlank(query ?? '') && (
           <Chats filter={filter} onLongPress={setSelectedId} />
         )}
         {filter !== 'calls' && isSearching && (
           <SearchAllChats query={query} filter={filter} foot={foot} onLongPress={setSelectedId} />
         )}
-        <IconButton
-          look="floating"
-          icon="add"
-          size={PLUS_SIZE}
-          label={t('chats.new')}
-          onPress={() => setStarting(true)}
-          style={styles.plus}
-        />
+        {filter !== 'calls' && <IconButton {...plus} size={PLUS_SIZE} style={styles.plus} />}
       </View>
       {isStarting && <NewChatSheet onClose={() => setStarting(false)} />}
       {selectedId !== null && (
