@@ -67,6 +67,8 @@ describe('the main paths', () => {
     await renderApp();
     await press(/Wallet/, 'tab');
     expect(await screen.findByTestId('balance')).toHaveTextContent('5,000 IQD');
+    await press('Hide the balance');
+    await waitFor(() => expect(screen.getByTestId('balance')).toHaveTextContent('••••••'));
     await press(/Top-up/);
     await expectText('Reference');
     await press('Back');

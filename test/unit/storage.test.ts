@@ -63,7 +63,12 @@ test.each(readdirSync(SAMPLES_DIR))('%s opens whole', async (name) => {
     statement: { entries: [{ type: 'topup', amountIqd: 5000 }] },
     payment: { intent: { amountIqd: 3000 }, outcome: null },
   });
-  expect(app.preferences.store.getState()).toMatchObject({ language: 'en', theme: 'dark' });
+  expect(app.preferences.store.getState()).toMatchObject({
+    language: 'en',
+    theme: 'dark',
+    digits: 'arabic',
+    hidesBalance: false,
+  });
   member.close();
 });
 
