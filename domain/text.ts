@@ -13,6 +13,7 @@ const LONE_SURROGATE = /\p{Cs}/gu;
 // One character can carry any number of marks, so its size needs a limit too. This is an average.
 const MAX_UNITS_PER_CHARACTER = 8;
 const LONGEST_EMOJI_UNITS = 16;
+const EMOJI = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|[#*\d]\ufe0f?\u20e3)/u;
 
 export function stripDirectionMarks(text: string): string {
   return text.replace(DIRECTION_MARKS, '');
@@ -62,6 +63,13 @@ export function firstCharacters(text: string, count: number): string {
   for (const { index } of graphemeSegments(start))
     if (taken++ === count) return start.slice(0, index);
   return start;
+}
+
+/** Whether it is nothing but emoji, and at most `maxCount` of them. */
+export function isOnlyEmoji(text: string, maxCount: number): boolean {
+  if (!EMOJI.test(text) || text.length > LONGEST_EMOJI_UNITS * maxCount) return false;
+  const characters = [...graphemeSegments(text.replaceAll(' ', ''))];
+  return characters.length <= maxCount && characters.every(({ segment }) => EMOJI.test(segment));
 }
 
 /** The direction of the first letter or direction mark, or null when there is none. */

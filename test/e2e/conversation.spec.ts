@@ -42,8 +42,8 @@ test('an older page arrives without moving what is being read @chats', async ({ 
   const { phone, friend } = await longChat(newPhone, { count: 90, unread: 0 });
   // Cut off any sooner, the device would not know that there are earlier messages.
   await phone.hasStored('gaps\\":[{');
-  await openChat(phone, friend);
   await phone.setAirplaneMode(true);
+  await openChat(phone, friend);
   await phone.page.mouse.move(200, 400);
   await expect(async () => {
     await phone.page.mouse.wheel(0, -900);

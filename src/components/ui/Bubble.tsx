@@ -7,6 +7,16 @@ import { usePalette } from '@/config/paletteContext';
 import { Blue } from './Blue';
 import { Glass } from './Glass';
 
+const PADDING = { sides: SPACE.besideAvatar, top: SPACE.snug, bottom: SPACE.tight };
+
+/** Takes a picture out into the bubble's padding, and leaves a frame as thin as its foot. */
+export const THIN_FRAME = {
+  marginHorizontal: PADDING.bottom - PADDING.sides,
+  marginTop: PADDING.bottom - PADDING.top,
+  borderRadius: CORNER.row - PADDING.bottom,
+  overflow: 'hidden',
+} as const;
+
 export function Bubble({ isMine, children }: PropsWithChildren<{ isMine: boolean }>): ReactNode {
   const backgroundColor = usePalette().ownBubble;
   return isMine ? (
@@ -19,9 +29,9 @@ export function Bubble({ isMine, children }: PropsWithChildren<{ isMine: boolean
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '75%',
-    paddingHorizontal: SPACE.besideAvatar,
-    paddingTop: SPACE.snug,
-    paddingBottom: SPACE.tight,
+    paddingHorizontal: PADDING.sides,
+    paddingTop: PADDING.top,
+    paddingBottom: PADDING.bottom,
     borderRadius: CORNER.row,
     boxShadow: SHADOWS.bubble,
   },

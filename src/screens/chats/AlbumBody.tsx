@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPicture, wordsOf } from '@domain/chats/content';
+import { THIN_FRAME } from '@/components/ui/Bubble';
 import { OPACITY, SPACE } from '@/config/metrics';
 import type { MessageRow } from '@/services/chats/messageRows';
 import { BODY_WIDTH } from '../media/bubbleProps';
@@ -28,25 +29,27 @@ export function AlbumBody({ album, washedId, isFromStranger }: Props): ReactNode
   const { select } = useConversationControls();
   return (
     <View testID="album" style={styles.album}>
-      {linesOf(album).map((line, position) => (
-        <View key={position} style={[styles.line, { aspectRatio: Math.max(1.6, line.length) }]}>
-          {line.map(
-            ({ id, conversationId, content, isMine }) =>
-              isPicture(content) && (
-                <PictureTile
-                  key={id}
-                  isSmall
-                  content={content}
-                  messageRef={{ conversationId, messageId: id }}
-                  isMine={isMine}
-                  isFromStranger={isFromStranger}
-                  onLongPress={() => select(id)}
-                  style={[styles.tile, id !== (washedId ?? id) && styles.passedOver]}
-                />
-              ),
-          )}
-        </View>
-      ))}
+      <View style={[THIN_FRAME, styles.grid]}>
+        {linesOf(album).map((line, position) => (
+          <View key={position} style={[styles.line, { aspectRatio: Math.max(1.6, line.length) }]}>
+            {line.map(
+              ({ id, conversationId, content, isMine }) =>
+                isPicture(content) && (
+                  <PictureTile
+                    key={id}
+                    isSmall
+                    content={content}
+                    messageRef={{ conversationId, messageId: id }}
+                    isMine={isMine}
+                    isFromStranger={isFromStranger}
+                    onLongPress={() => select(id)}
+                    style={[styles.tile, id !== (washedId ?? id) && styles.passedOver]}
+                  />
+                ),
+            )}
+          </View>
+        ))}
+      </View>
       {album.map(({ id, content, isMine }) => (
         <MessageText key={id} text={wordsOf(content)} isMine={isMine} />
       ))}
@@ -55,7 +58,8 @@ export function AlbumBody({ album, washedId, isFromStranger }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  album: { width: BODY_WIDTH, maxWidth: '100%', gap: 3, paddingVertical: SPACE.tight },
+  album: { width: BODY_WIDTH, maxWidth: '100%', gap: SPACE.tight },
+  grid: { gap: 3 },
   line: { flexDirection: 'row', gap: 3 },
   tile: { flex: 1 },
   passedOver: { opacity: OPACITY.disabled },

@@ -1,7 +1,7 @@
 // One message. Holding it opens the toolbar, and pulling it replies.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { hasFile, isMoneyCard, isSaid, wordsOf } from '@domain/chats/content';
+import { hasFile, isMoneyCard, isPicture, isSaid, wordsOf } from '@domain/chats/content';
 import { ProfileLink } from '@/components/people/ProfileLink';
 import { Bubble } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
@@ -18,7 +18,7 @@ import { MoneyContent } from '../chatMoney/MoneyContent';
 import { AutoDownload } from '../media/AutoDownload';
 import { PollBody } from '../polls/PollBody';
 import { AlbumBody } from './AlbumBody';
-import { BubbleFoot } from './BubbleFoot';
+import { BubbleFoot, PictureFoot } from './BubbleFoot';
 import { useConversationControls } from './conversationContext';
 import { FailureActions } from './FailureActions';
 import { MessageContent } from './MessageContent';
@@ -87,6 +87,28 @@ function Body(row: Props): ReactNode {
   );
 }
 
+function BodyAndFoot({ row, tone }: { row: Props; tone: Tone }): ReactNode {
+  if (row.content.kind === 'text') {
+    return (
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Body {...row} />
+        </View>
+        <BubbleFoot row={row} tone={tone} style={styles.atEnd} />
+      </View>
+    );
+  }
+  const isBarePicture = (row.album ?? [row]).every(
+    ({ content }) => isPicture(content) && content.text === '',
+  );
+  return (
+    <>
+      <Body {...row} />
+      {isBarePicture ? <PictureFoot row={row} /> : <BubbleFoot row={row} tone={tone} />}
+    </>
+  );
+}
+
 /** The children lie over it. */
 export function MessageBubble(row: Props): ReactNode {
   const { t } = useLocale();
@@ -95,6 +117,8 @@ export function MessageBubble(row: Props): ReactNode {
   const { id, content, isMine, state } = row;
   const quiet = isMine ? 'secondary' : 'onBlue';
   const canBeAnswered = mayReply && isSaid(content) && state !== 'queued' && state !== 'failed';
+  const isNamed = namesSenders && !isMine && !row.joinsRun;
+  const hasHead = isNamed || row.isForwarded || row.replyToId !== undefined;
   const onLongPress = (): void => select(id);
 
   return (
@@ -106,7 +130,7 @@ export function MessageBubble(row: Props): ReactNode {
         style={[styles.row, row.washedId !== undefined && styles.washed]}
       >
         <Shape content={content} isMine={isMine}>
-          {namesSenders && !isMine && !row.joinsRun && (
+          {isNamed && (
             <ProfileLink userId={row.senderId} hitSlop={SPACE.snug} onLongPress={onLongPress}>
               <Text variant="label" tone="onBlue" numberOfLines={1}>
                 <AuthorName senderId={row.senderId} />
@@ -129,8 +153,8 @@ export function MessageBubble(row: Props): ReactNode {
           {content.kind === 'unsupported' && (
             <Remark icon="arrow-up-circle" text={t('refusals.unsupported')} tone={quiet} />
           )}
-          <Body {...row} />
-          <BubbleFoot row={row} tone={quiet} />
+          {hasHead && isPicture(content) && <View style={styles.abovePicture} />}
+          <BodyAndFoot row={row} tone={quiet} />
         </Shape>
         {isSaid(content) &&
           (row.album ?? [row]).map((one, position) => <ReactionChips key={position} {...one} />)}
@@ -151,6 +175,11 @@ const styles = StyleSheet.create({
     cursor: 'auto',
   },
   washed: { backgroundColor: INK.accentLine },
+  // The time stays beside words that leave room for it, and otherwise wraps beneath them.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
+  words: { maxWidth: '100%' },
+  atEnd: { marginStart: 'auto' },
+  abovePicture: { height: SPACE.tight },
   remark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   remarkText: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export function MessageContent({
     case 'gift':
       return <GiftCard gift={content.gift} isMine={isMine} onLongPress={onLongPress} />;
     case 'text':
-      return words;
+      return <MessageText standsAlone text={content.text} isMine={isMine} />;
     case 'document':
       return <DocumentBody {...body} content={content} />;
     case 'image':

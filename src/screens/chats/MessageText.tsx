@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { splitMentions } from '@domain/chats/mentions';
 import { splitNumbers } from '@domain/people/phone';
+import { isOnlyEmoji } from '@domain/text';
 import { LongText } from '@/components/LongText';
 import { Mention } from '@/components/people/Mention';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/config/palette';
 
 const OPENING = { characters: 700, lines: 16 };
+const MAX_LARGE_EMOJI = 3;
 
 interface PartProps {
   written: string;
@@ -36,7 +38,14 @@ function PhoneNumber({
   );
 }
 
-export function MessageText({ text, isMine }: { text: string; isMine: boolean }): ReactNode {
+interface Props {
+  text: string;
+  isMine: boolean;
+  /** It is the whole message, and not a caption. */
+  standsAlone?: boolean;
+}
+
+export function MessageText({ text, isMine, standsAlone }: Props): ReactNode {
   if (text === '') return null;
   const tone = isMine ? 'link' : 'onBlue';
 
@@ -61,6 +70,7 @@ export function MessageText({ text, isMine }: { text: string; isMine: boolean })
     <LongText
       {...OPENING}
       text={text}
+      variant={standsAlone && isOnlyEmoji(text, MAX_LARGE_EMOJI) ? 'emoji' : 'body'}
       tone={isMine ? 'text' : 'onBlue'}
       renderWords={withMentions}
       style={styles.words}

@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { ProgressCircle } from '@/components/media/ProgressCircle';
+import { THIN_FRAME } from '@/components/ui/Bubble';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -77,27 +78,30 @@ export function PictureBody({
   const { width, height } = picture.content;
   return (
     <View style={styles.body}>
-      <PictureTile {...picture} style={{ aspectRatio: clamp(width / height || 1, 0.7, 2) }} />
+      <PictureTile
+        {...picture}
+        style={[THIN_FRAME, { aspectRatio: clamp(width / height || 1, 0.7, 2) }]}
+      />
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { width: BODY_WIDTH, maxWidth: '100%', gap: SPACE.tight, paddingVertical: SPACE.tight },
+  body: { width: BODY_WIDTH, maxWidth: '100%', gap: SPACE.tight },
   frame: { alignItems: 'center', justifyContent: 'center' },
   picture: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: CORNER.small,
+    borderRadius: CORNER.tail,
     backgroundColor: INK.shade,
   },
   facts: {
     position: 'absolute',
     start: 6,
     end: 6,
-    bottom: 6,
+    top: 6,
     flexDirection: 'row',
     justifyContent: 'space-between',
   },

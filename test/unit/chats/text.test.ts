@@ -2,12 +2,13 @@ import { parseDisplayName } from '@domain/account/profile';
 import { parseMessageText } from '@domain/chats/message';
 import { openingOf, splitLinks } from '@domain/links';
 import { hashtagsOf } from '@domain/reels/hashtags';
-import { characterCount, directionOfText, firstCharacters } from '@domain/text';
+import { characterCount, directionOfText, firstCharacters, isOnlyEmoji } from '@domain/text';
 import { attributed } from '@/i18n/bidi';
 import { describeCall } from '@/i18n/describeCall';
 import { describeNotice } from '@/i18n/describeNotice';
 import { forDrawing } from '@/i18n/forDrawing';
 import { createLocale } from '@/i18n/locale';
+import { initialsOf } from '@/utils/initialsOf';
 
 test('a message holds 4,000 characters, an emoji counting as one', () => {
   expect(parseMessageText('🌹'.repeat(4000)).ok).toBe(true);
@@ -114,3 +115,27 @@ test.each([
     expect([true, false].map(detailFor)).toEqual([detail, 'Missed']);
   },
 );
+
+test('up to three emoji, of any make, count as only emoji', () => {
+  const emoji = ['👍', '❤️', '❤', '🇮🇶', '👍🏽', '1️⃣', '👨‍👩‍👧‍👦', '🌹 🌹 🌹'];
+  const others = ['', '1', '#', '🌹🌹🌹🌹', '🌹 هلو', 'ok 👍', '👍1', '👍\n👍'];
+  expect([...emoji, ...others].filter((text) => isOnlyEmoji(text, 3))).toEqual(emoji);
+});
+
+test.each([
+  ['أم سارة', 'س'],
+  ['ام علي', 'ع'],
+  ['أبو كرار', 'ك'],
+  ['ابوحيدر', 'ح'],
+  ['الكرادة', 'ك'],
+  ['أبو الحسن', 'ح'],
+  ['أمل', 'أ'],
+  ['أم', 'أ'],
+  ['أبو 🌹', 'أ'],
+  ['إلهام', 'إ'],
+  ['الياس', 'ا'],
+  ['علي البصري', 'ع'],
+  ['sara aziz toma', 'SA'],
+])('the avatar of %s shows %s', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
+});
