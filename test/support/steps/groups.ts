@@ -7,7 +7,15 @@ export const longPress = (phone, target, until) =>
     if (await until.isVisible()) return;
     await target.hover({ timeout: 3000 });
     await phone.page.mouse.down();
-    await until.waitFor({ timeout: 3000 }).finally(() => phone.page.mouse.up());
+    try {
+      await until.waitFor({ timeout: 3000 });
+    } catch (error) {
+      // Let go in place, a cancelled press would be a click, which opens a photo or a map.
+      await phone.page.mouse.move(0, 0);
+      throw error;
+    } finally {
+      await phone.page.mouse.up();
+    }
   }).toPass({ timeout: 30_000 });
 
 export const bubbleOn = (phone, text) =>
