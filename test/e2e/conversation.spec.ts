@@ -38,6 +38,13 @@ test('a long chat opens at its newest, pages back to its first, and jumps back @
   await expect(phone.button('Jump to newest')).toBeHidden();
 });
 
+test('a screen taller than what the device holds is filled @chats', async ({ newPhone }) => {
+  const { phone, friend } = await longChat(newPhone, { count: 40, unread: 0 });
+  await phone.page.setViewportSize({ width: 700, height: 2400 });
+  await openChat(phone, friend);
+  await expect(messageOn(phone, 'm1')).toBeAttached();
+});
+
 test('an older page arrives without moving what is being read @chats', async ({ newPhone }) => {
   const { phone, friend } = await longChat(newPhone, { count: 90, unread: 0 });
   // Cut off any sooner, the device would not know that there are earlier messages.

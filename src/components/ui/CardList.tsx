@@ -9,7 +9,7 @@ import { ListCell } from './ListCell';
 const STAY_AT_TOP = { disabled: true };
 
 /** Left alone, FlashList fills its first screen two rows at a time, measuring after each. */
-export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 /** How far past the screen rows are drawn. Left alone, a browser draws twice as far as a phone. */
 export const DRAW_DISTANCE = 250;

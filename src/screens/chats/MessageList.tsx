@@ -2,7 +2,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { DRAW_DISTANCE, SCREENFUL_AT_ONCE } from '@/components/ui/CardList';
+import { DRAW_DISTANCE } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
 import { MIN_TARGET, SPACE } from '@/config/metrics';
@@ -18,6 +18,7 @@ import { useListKey } from './useListKey';
 import { useStableRows } from './useStableRows';
 
 const AWAY_FROM_END = 240;
+const SCREENFUL_OF_BUBBLES = { initialDrawBatchSize: 18 };
 const STAY_AT_NEWEST = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
@@ -42,6 +43,9 @@ interface Props extends Emphasis, Omit<Conversation, 'isCatchingUp'> {
 const idOf = ({ id }: MessageRow): string => id;
 const typeOf = ({ album, content, state }: MessageRow): string =>
   `${state === null ? 'received' : 'my'} ${album ? 'album' : content.kind}`;
+
+const fitsScreen = (list: FlashListRef<MessageRow>): boolean =>
+  list.getChildContainerDimensions().height <= list.getWindowSize().height;
 
 function OpenedList(props: Props): ReactNode {
   const { rows, hasOlder, hasNewer, selectedId, tickedIds, spotlitId, markSeen } = props;
@@ -73,15 +77,17 @@ function OpenedList(props: Props): ReactNode {
   function markVisibleRows(): void {
     if (isOpening || !list.current) return;
     // FlashList measures from its last scroll, and a list that fits the screen never scrolls.
-    const fits =
-      list.current.getChildContainerDimensions().height <= list.current.getWindowSize().height;
-    const last = fits
+    const last = fitsScreen(list.current)
       ? stableRows.at(-1)
       : stableRows[list.current.computeVisibleIndices().endIndex];
     // An unsent message has only the phone's time, and stands after all that is stored.
     if (last) markSeen?.(last.state === 'queued' ? Infinity : last.at);
   }
   useEffect(markVisibleRows);
+  // No scroll would ever ask for more.
+  useEffect(() => {
+    if (hasOlder && !isOpening && list.current && fitsScreen(list.current)) props.loadOlder();
+  });
 
   // FlashList follows a new message too, but only after a frame has been drawn without it.
   const laidOutId = useRef(newest?.id);
@@ -135,7 +141,7 @@ function OpenedList(props: Props): ReactNode {
         getItemType={typeOf}
         renderItem={renderRow}
         CellRendererComponent={ListCell}
-        overrideProps={SCREENFUL_AT_ONCE}
+        overrideProps={SCREENFUL_OF_BUBBLES}
         onCommitLayoutEffect={showArrival}
         initialScrollIndex={opensAt < 0 ? undefined : opensAt}
         maintainVisibleContentPosition={hasNewer ? STAY_IN_PLACE : STAY_AT_NEWEST}
