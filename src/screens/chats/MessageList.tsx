@@ -84,9 +84,14 @@ function OpenedList(props: Props): ReactNode {
     if (last) markSeen?.(last.state === 'queued' ? Infinity : last.at);
   }
   useEffect(markVisibleRows);
+
+  function loadOlder(): void {
+    // A page that is held back has yet to be shown.
+    if (hasOlder && stableRows.length === rows.length) props.loadOlder();
+  }
   // No scroll would ever ask for more.
   useEffect(() => {
-    if (hasOlder && !isOpening && list.current && fitsScreen(list.current)) props.loadOlder();
+    if (!isOpening && list.current && fitsScreen(list.current)) loadOlder();
   });
 
   // FlashList follows a new message too, but only after a frame has been drawn without it.
@@ -117,7 +122,7 @@ function OpenedList(props: Props): ReactNode {
     // Not `onStartReached`, which also fires on opening, before the list has gone to its end.
     // A reader at the end needs no older page unless its place is on show.
     const reach = isAtEnd.current ? MIN_TARGET : layoutMeasurement.height;
-    if (hasOlder && contentOffset.y < reach) props.loadOlder();
+    if (contentOffset.y < reach) loadOlder();
     if (hasNewer && !isOpening && fromEnd < layoutMeasurement.height) props.loadNewer();
     markVisibleRows();
   }
