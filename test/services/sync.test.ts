@@ -1,4 +1,5 @@
-import { collections } from '@domain/paths';
+import { serverTimestamp } from 'firebase/firestore';
+import { collections, paths } from '@domain/paths';
 import { HOUR_MS } from '@domain/time';
 import { answerOf } from '@/services/core/queries';
 import { writeHistory } from '../../dev/samples/builders';
@@ -76,6 +77,27 @@ test('paging passes messages that share one timestamp', async () => {
   const phone = await startPhone(reader);
   await phone.loadsAll(chatId);
   expect(phone.shown(chatId).sort()).toEqual(numbered(1, 120).sort());
+});
+
+test('a page that is read while one of its messages is sent again leaves no hole', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const startedAt = Date.now() - HOUR_MS;
+  const messages = numbered(1, 100).map((text, index) => ({
+    id: text,
+    senderId: text === 'm50' ? reader.id : writer.id,
+    text,
+    at: startedAt + index,
+  }));
+  await writeHistory(server, chatId, messages);
+  const phone = await startPhone(reader);
+  await until(() => isCaughtUp(phone));
+
+  phone.proxy.grpc.writeLagMs = 3000;
+  const { database } = phone.member;
+  const stamps = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  void database.commit((batch) => batch.set(database.doc(paths.message(chatId, 'm50')), stamps));
+  await phone.loadsAll(chatId);
+  expect(phone.shown(chatId)).toEqual(numbered(1, 100).with(49, 'm50:sent'));
 });
 
 test('messages of one moment each count as unread, once', async () => {

@@ -1,5 +1,4 @@
 // Who may reach the member. It is read only while a screen shows it.
-import { updateDoc } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { privacySchema, type Privacy } from '@domain/people/reach';
 import type { Result } from '@domain/result';
@@ -23,6 +22,6 @@ export function createPrivacyService(context: MemberContext): PrivacyService {
           onValue: (privacy) => privacy && onPrivacy(privacy),
         }),
       ),
-    change: (change) => confirmWrite(context, () => updateDoc(database.doc(path), change)),
+    change: (change) => confirmWrite(context, (batch) => batch.update(database.doc(path), change)),
   };
 }

@@ -1,5 +1,5 @@
 // Turns one of the member's own messages into a tombstone.
-import { deleteField, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { deleteField, serverTimestamp } from 'firebase/firestore';
 import { typeOfChat } from '@domain/chats/conversation';
 import { MESSAGE_DETAILS } from '@domain/chats/message';
 import { paths } from '@domain/paths';
@@ -13,8 +13,8 @@ export async function deleteForAll(
   messageId: string,
 ): Promise<Result> {
   const path = paths.message(chatId, messageId);
-  const deleted = await confirmWrite(context, () =>
-    updateDoc(context.database.doc(path), {
+  const deleted = await confirmWrite(context, (batch) =>
+    batch.update(context.database.doc(path), {
       content: { kind: 'deleted' },
       ...Object.fromEntries(MESSAGE_DETAILS.map((field) => [field, deleteField()])),
       sweepAt: serverTimestamp(),

@@ -56,8 +56,8 @@ export function createPresence(context: MemberContext, store: ChatsStore): Prese
         isOnline: isShared,
         seenAt: isShared ? serverTimestamp() : null,
       };
-      const saved = await confirmWrite(context, () =>
-        setDoc(database.doc(paths.presence(userId)), presence),
+      const saved = await confirmWrite(context, (batch) =>
+        batch.set(database.doc(paths.presence(userId)), presence),
       );
       if (saved.ok) store.setState({ sharesPresence: isShared });
       return saved;

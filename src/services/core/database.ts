@@ -53,6 +53,7 @@ export interface Database {
   /** Leaves out, and reports, a malformed document, so that one cannot blank a list. */
   decode<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[];
   fetchDocument(path: string): Promise<Result<DocumentSnapshot>>;
+  /** Never shortened by a commit that is under way, so a short page is the last. */
   fetchPage(query: Query): Promise<Result<QueryDocumentSnapshot[]>>;
   /** Billed as one read for up to a thousand documents. */
   count(query: Query): Promise<Result<number>>;
@@ -94,6 +95,7 @@ export function createDatabase(
   { reportError, hasSessionEnded, onSilence }: Callbacks,
 ): Database {
   let silenceMs = FIRST_SILENCE_MS;
+  const commits = { started: 0, answered: 0 };
   // Opened at first use, so that the chats list is drawn before the SDK loads.
   const getFirestore = once(() => {
     const firestore = getBackend().openFirestore();
@@ -121,6 +123,20 @@ export function createDatabase(
       },
     );
   }
+
+  const count: Database['count'] = (query) =>
+    read(getCountFromServer(query).then((counted) => counted.data().count));
+
+  // The SDK lays a pending write over the server's answer. A message that is being sent again has
+  // no time then, and drops out of the page. A count is the server's alone.
+  const fetchPage: Database['fetchPage'] = async (query) => {
+    const answeredBefore = commits.answered;
+    const page = await read(getDocsFromServer(query).then(({ docs }) => docs));
+    if (!page.ok || commits.started === answeredBefore) return page;
+    const stored = await count(query);
+    if (!stored.ok) return stored;
+    return stored.value > page.value.length ? refuse('unreachable') : page;
+  };
 
   function keepAttached(
     attach: (onError: (error: FirestoreError) => void) => () => void,
@@ -172,12 +188,16 @@ export function createDatabase(
     group: (collectionId) => collectionGroup(getFirestore(), collectionId),
     decode,
     fetchDocument: (path) => read(getDocFromServer(doc(getFirestore(), path))),
-    fetchPage: (query) => read(getDocsFromServer(query).then(({ docs }) => docs)),
-    count: (query) => read(getCountFromServer(query).then((counted) => counted.data().count)),
+    fetchPage,
+    count,
     commit(fill) {
       const batch = writeBatch(getFirestore());
       fill(batch);
-      return batch.commit().then(() => DONE, refusalOf);
+      commits.started += 1;
+      return batch
+        .commit()
+        .finally(() => (commits.answered += 1))
+        .then(() => DONE, refusalOf);
     },
 
     watchDocument: (path, schema, { onValue, ...rest }) =>
