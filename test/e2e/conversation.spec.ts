@@ -54,6 +54,8 @@ test('an older page arrives without moving what is being read @chats', async ({ 
   await phone.page.mouse.move(200, 400);
   await expect(async () => {
     await phone.page.mouse.wheel(0, -900);
+    // A list that is still opening goes back to its end.
+    await phone.page.waitForTimeout(1000);
     await expect(phone.text('Earlier messages load when you are online.')).toBeInViewport({
       timeout: 150,
     });

@@ -44,8 +44,9 @@ const idOf = ({ id }: MessageRow): string => id;
 const typeOf = ({ album, content, state }: MessageRow): string =>
   `${state === null ? 'received' : 'my'} ${album ? 'album' : content.kind}`;
 
-const fitsScreen = (list: FlashListRef<MessageRow>): boolean =>
-  list.getChildContainerDimensions().height <= list.getWindowSize().height;
+const overflowOf = (list: FlashListRef<MessageRow>): number =>
+  list.getChildContainerDimensions().height - list.getWindowSize().height;
+const fitsScreen = (list: FlashListRef<MessageRow>): boolean => overflowOf(list) <= 0;
 
 function OpenedList(props: Props): ReactNode {
   const { rows, hasOlder, hasNewer, selectedId, tickedIds, spotlitId, markSeen } = props;
@@ -127,6 +128,12 @@ function OpenedList(props: Props): ReactNode {
     markVisibleRows();
   }
 
+  function onOpened(): void {
+    // Opened at its first row, the list has not scrolled.
+    if (opensAt === 0 && list.current) setAway(overflowOf(list.current) > AWAY_FROM_END);
+    onLoad();
+  }
+
   function jumpToNewest(): void {
     if (hasNewer) props.skipToNewest();
     else list.current?.scrollToEnd({ animated: false });
@@ -140,7 +147,7 @@ function OpenedList(props: Props): ReactNode {
         ref={list}
         tabIndex={0}
         data={stableRows}
-        onLoad={onLoad}
+        onLoad={onOpened}
         drawDistance={isOpening ? 0 : DRAW_DISTANCE}
         keyExtractor={idOf}
         getItemType={typeOf}
