@@ -1,5 +1,6 @@
 // The phone's own pickers, photo scaling and sound, which also run in a browser. A browser has no
 // video compressor, so the server converts what it must.
+import { retry } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { SECOND_MS } from '@domain/time';
 import { cropPhoto } from '@/native/cropPhoto';
@@ -43,8 +44,9 @@ export const browserMediaTools: MediaTools = {
   shrinkPhoto,
   cropPhoto,
   compressVideo: async (uri) => uri,
-  // A hidden tab draws no frames.
-  thumbnailOf: (uri, atMs) => withTimeout(() => thumbnailOf(uri, atMs), 5 * SECOND_MS),
+  // A hidden tab draws no frames, and a busy one can drop the frame that is waited for.
+  thumbnailOf: (uri, atMs) =>
+    retry(() => withTimeout(() => thumbnailOf(uri, atMs), 5 * SECOND_MS), { retries: 2 }),
   // Called, not passed, so that its library does not load before the first screen.
   captureView: (view, format) => browserCapture(view, format),
   readQrCodes: (uri) => installQrDecoder().then(() => readQrCodes(uri)),
