@@ -4,6 +4,7 @@ import { clamp, range } from 'es-toolkit/math';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
 import { CORNER, MIN_TARGET } from '@/config/metrics';
 import { INK } from '@/config/palette';
 
@@ -27,7 +28,8 @@ interface Props extends PropsWithChildren {
 /** Its children, if any, are the track. Of two handles, what lies outside them is dimmed. */
 export function Slider({ handles, max, step, children }: Props): ReactNode {
   const [width, setWidth] = useState(0);
-  const [dragged, setDragged] = useState(0);
+  // Not React's state: on a slow phone the first move comes before the next render.
+  const [dragged] = useState(() => createStore(() => ({ position: 0 })));
   const travel = Math.max(1, width - HANDLE_WIDTH);
   const valueAt = (x: number): number => (max * (x - HANDLE_WIDTH / 2)) / travel;
   // From the middle and by a transform, which no language mirrors.
@@ -44,8 +46,8 @@ export function Slider({ handles, max, step, children }: Props): ReactNode {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_AFTER, DRAG_AFTER])
-    .onBegin(({ x }) => setDragged(nearestTo(x)))
-    .onUpdate(({ x }) => move(dragged, valueAt(x)));
+    .onBegin(({ x }) => dragged.setState({ position: nearestTo(x) }))
+    .onUpdate(({ x }) => move(dragged.getState().position, valueAt(x)));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x }) => move(nearestTo(x), valueAt(x)));
