@@ -6,6 +6,6 @@ const { withInlineRequires } = require('./scripts/withInlineRequires');
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 
 module.exports = {
-  ...withInlineRequires(getSentryExpoConfig(__dirname)),
+  ...withInlineRequires(getSentryExpoConfig(__dirname, { includeWebReplay: false })),
   cacheVersion: JSON.stringify(settings.sort()),
 };

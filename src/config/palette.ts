@@ -35,6 +35,7 @@ export const INK = {
   accept: '#24883D',
   hangUp: '#E52828',
   white: '#FFFFFF',
+  black: '#000000',
   scrim: 'rgba(0,0,0,0.45)',
   shade: 'rgba(0,0,0,0.22)',
   /** Dark enough for white text over any picture. */

@@ -1,7 +1,5 @@
 // A profile's link, as a QR and to share, and a scanner for someone else's.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { memberIdIn } from '@domain/people/profileLink';
 import { Portrait } from '@/components/people/Portrait';
 import { SubPage } from '@/components/SubPage';
@@ -9,10 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { PillChoice } from '@/components/ui/PillChoice';
+import { QrCode } from '@/components/ui/QrCode';
 import { Scroller } from '@/components/ui/Scroller';
 import { QrScanner } from '@/components/wallet/QrScanner';
-import { CORNER, SPACE } from '@/config/metrics';
-import { INK } from '@/config/palette';
 import { useProfileLink } from '@/hooks/groups/useInviteLinks';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useCopy } from '@/hooks/useCopy';
@@ -32,9 +29,7 @@ function ProfileQr({ userId }: { userId: string }): ReactNode {
   return (
     <Card>
       {person && <Portrait person={person} size={64} />}
-      <View role="img" aria-label={t('profiles.qr')} style={styles.quietZone}>
-        <QRCode value={link} size={170} />
-      </View>
+      <QrCode label={t('profiles.qr')} text={link} size={170} />
       <ButtonRow>
         <Button
           label={t('profiles.shareLink')}
@@ -83,13 +78,3 @@ export function ProfileQrScreen({ navigation, route }: ScreenProps<'ProfileQr'>)
     </SubPage>
   );
 }
-
-const styles = StyleSheet.create({
-  // Scanners need white around a QR, in dark mode too.
-  quietZone: {
-    alignSelf: 'center',
-    padding: SPACE.formGutter,
-    borderRadius: CORNER.field,
-    backgroundColor: INK.white,
-  },
-});

@@ -1,11 +1,10 @@
 // The member's own code, as a QR and in digits. It comes from the device, so it shows offline.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { qrTextOf } from '@domain/wallet/memberCode';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
-import { CORNER, SPACE } from '@/config/metrics';
-import { INK } from '@/config/palette';
+import { SPACE } from '@/config/metrics';
 import { useMe } from '@/hooks/account/useMe';
 import { useLocale } from '@/i18n/locale';
 
@@ -15,9 +14,11 @@ export function MemberCode({ size, amountIqd }: { size: number; amountIqd?: numb
   if (!account) return null;
   return (
     <View style={styles.code}>
-      <View role="img" aria-label={t('wallet.myCode')} style={styles.quietZone}>
-        <QRCode value={qrTextOf(account.memberCode, amountIqd)} size={size} />
-      </View>
+      <QrCode
+        label={t('wallet.myCode')}
+        text={qrTextOf(account.memberCode, amountIqd)}
+        size={size}
+      />
       <Text
         testID="member-code"
         variant="cardTitle"
@@ -33,6 +34,4 @@ export function MemberCode({ size, amountIqd }: { size: number; amountIqd?: numb
 
 const styles = StyleSheet.create({
   code: { alignItems: 'center', gap: SPACE.snug },
-  // Scanners need white around a QR, in dark mode too.
-  quietZone: { padding: SPACE.formGutter, borderRadius: CORNER.field, backgroundColor: INK.white },
 });
