@@ -82,6 +82,21 @@ describe('feeds', () => {
     expect(reads[1]).toBe(reads[0]);
   });
 
+  test('later viewers share the first one’s reading of the shelves, but not what has gone since', async () => {
+    const project = newProject();
+    const [first, second] = await peopleOf(project, 2);
+    await fillShelves(project, 100, (index) => `author-${index}`);
+    const { items } = await listReels(first, { kind: 'forYou' });
+    const page = () => chargeOf(() => listReels(second, { kind: 'forYou' }));
+    expect((await page()).reads).toBeLessThanOrEqual(30);
+
+    await project.db.doc(paths.reel(items[0].id)).delete();
+    await project.db.doc(paths.edge(items[1].authorId, second.id)).set({ isBlocked: true });
+    const ids = (await page()).outcome.items.map(({ id }) => id);
+    expect(ids).toHaveLength(items.length);
+    expect(ids.slice(0, -2)).toEqual(items.slice(2).map(({ id }) => id));
+  });
+
   test('once everything has been seen, For you shows the popular reels', async () => {
     const project = newProject();
     const [viewer, fan] = await peopleOf(project, 2);

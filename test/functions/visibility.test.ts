@@ -199,7 +199,10 @@ test('a page of For you costs no more reads when half of all authors are private
   const project = newProject();
   const [viewer, ...authors] = await members(project, 17);
   await fillShelves(project, 160, (index) => authors[index % authors.length].id);
-  const page = () => chargeOf(() => listReels(viewer, { kind: 'forYou' }));
+  // Each from an instance that has read no shelf yet.
+  const firstPage = { feed: { kind: 'forYou' }, after: null };
+  const page = () =>
+    chargeOf(async () => must(await viewer.act('reels.list', firstPage, newProject(project))));
   const before = await page();
 
   const hidden = authors.filter((_, index) => index % 2 === 0);

@@ -65,10 +65,9 @@ export const givingOf = ({ id: giftId, priceIqd }, { id: peerId }) =>
   signed({ giftId, priceIqd, target: { kind: 'chat', peerId } });
 
 /** A project of its own in the emulator, whose books no other test touches. */
-export function newProject() {
-  const projectId = `demo-books-${randomUUID().slice(0, 8)}`;
+export function newProject({ projectId = `demo-books-${randomUUID().slice(0, 8)}` } = {}) {
   return {
-    ...adminContextOf(createServer(server, initializeApp({ projectId }, projectId))),
+    ...adminContextOf(createServer(server, initializeApp({ projectId }, randomUUID()))),
     projectId,
   };
 }

@@ -2,7 +2,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Engagement } from '@domain/engagement/piece';
 import { collectionGroups, collections } from '@domain/paths';
-import { readAll } from '../platform/documents';
+import { readExisting } from '../platform/documents';
 import type { Server } from '../platform/server';
 import { totalsOf } from './totals';
 
@@ -17,17 +17,16 @@ export async function readEngagements(
   const readAt = now();
   if (pieces.length === 0) return [];
   const piecePaths = pieces.map(({ ref }) => ref.path);
+  const likePathOf = ({ ref }: DocumentSnapshot): string =>
+    ref.collection(collectionGroups.likes).doc(viewerId).path;
   const [likes, saves] = await Promise.all([
-    readAll(
-      db,
-      ...pieces.map(({ ref }) => ref.collection(collectionGroups.likes).doc(viewerId).path),
-    ),
+    readExisting(db, collectionGroups.likes, pieces.map(likePathOf)),
     db.collection(collections.saves(viewerId)).where('piecePath', 'in', piecePaths).get(),
   ]);
   const savedPaths = saves.docs.map((save): unknown => save.get('piecePath'));
-  return pieces.map((piece, position) => ({
+  return pieces.map((piece) => ({
     totals: { ...totalsOf(piece), ...(piece.get('authorId') !== viewerId && NO_GIFTS) },
-    isLiked: likes[position]?.exists ?? false,
+    isLiked: likes.has(likePathOf(piece)),
     ...(savedPaths.includes(piece.ref.path) && { isSaved: true }),
     ...(piece.get('areCommentsOff') === true && { areCommentsOff: true }),
     readAt,

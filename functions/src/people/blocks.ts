@@ -1,12 +1,13 @@
 // Whether a block stands between two members, whichever of them set it.
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { paths } from '@domain/paths';
-import { readAll } from '../platform/documents';
+import { collectionGroups, paths } from '@domain/paths';
+import { readExisting } from '../platform/documents';
 
+/** Strangers have neither. */
 export interface EdgePair {
-  own: DocumentSnapshot;
-  theirs: DocumentSnapshot;
+  own?: DocumentSnapshot;
+  theirs?: DocumentSnapshot;
 }
 
 /** What the member has decided about each of the others, and each about the member. */
@@ -16,17 +17,21 @@ export async function readEdgePairs(
   otherIds: string[],
 ): Promise<Map<string, EdgePair>> {
   const ids = uniq(otherIds).filter((id) => id !== userId);
-  const edges = await readAll(
+  const edges = await readExisting(
     db,
-    ...ids.flatMap((id) => [paths.edge(userId, id), paths.edge(id, userId)]),
+    collectionGroups.edges,
+    ids.flatMap((id) => [paths.edge(userId, id), paths.edge(id, userId)]),
   );
   return new Map(
-    chunk(edges, 2).flatMap(([own, theirs]) => (own && theirs ? [[own.id, { own, theirs }]] : [])),
+    ids.map((id) => [
+      id,
+      { own: edges.get(paths.edge(userId, id)), theirs: edges.get(paths.edge(id, userId)) },
+    ]),
   );
 }
 
 export function isBlock({ own, theirs }: EdgePair): boolean {
-  return own.get('isBlocked') === true || theirs.get('isBlocked') === true;
+  return own?.get('isBlocked') === true || theirs?.get('isBlocked') === true;
 }
 
 export async function blockedAmong(

@@ -10,7 +10,7 @@ export type Barrier = 'blocked' | 'hidden' | 'private';
 
 /** A follow from before accounts could be private counts for a teenager only if it is a contact's. */
 export function isChosenFollower({ own, theirs }: EdgePair): boolean {
-  return own.get('isApproved') === true || theirs.get('isContact') === true;
+  return own?.get('isApproved') === true || theirs?.get('isContact') === true;
 }
 
 /** What stands between the viewer and each owner. An owner with nothing in the way has no entry. */
@@ -33,10 +33,11 @@ export async function barriersTo(
     const account = decodeItem(stored, accountSchema);
     // One that cannot be read may be private.
     const isPrivate = account ? isPrivateAccount(account, now()) : stored.exists;
-    const isFollower = pair.own.get('isFollowed') && (account?.isPrivate || isChosenFollower(pair));
+    const isFollower =
+      pair.own?.get('isFollowed') && (account?.isPrivate || isChosenFollower(pair));
     if (isBlock(pair)) barriers.set(stored.id, 'blocked');
     else if (isPrivate && !isFollower) barriers.set(stored.id, 'private');
-    else if (isFeed && pair.own.get('isHidden')) barriers.set(stored.id, 'hidden');
+    else if (isFeed && pair.own?.get('isHidden')) barriers.set(stored.id, 'hidden');
   }
   return barriers;
 }

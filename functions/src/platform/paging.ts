@@ -8,9 +8,7 @@ import {
 } from 'firebase-admin/firestore';
 import type { PageCursor, ServedPage } from '@domain/page';
 import { storedInstant, toTimestampParts } from '@domain/time';
-
-// Firestore's limit on the values of one filter.
-const VALUES_PER_QUERY = 30;
+import { VALUES_PER_QUERY } from './documents';
 
 interface Paging {
   after: PageCursor | null;

@@ -1,13 +1,9 @@
 // Draws candidates from the shelves, a fixed number at a time, however many reels there are.
 import { uniqBy } from 'es-toolkit';
-import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { collections } from '@domain/paths';
-import { candidateSchema, engagementOf, type Candidate } from '@domain/reels/ranking';
-import { reelSchema } from '@domain/reels/reel';
-import { subjectsOf } from '@domain/reels/shelves';
-import { totalsOf } from '../engagement/totals';
-import { decodeItem } from '../platform/documents';
+import { candidateSchema } from '@domain/reels/ranking';
+import { readShelf, type Source } from './readShelf';
 
 /** How far one viewer has come through one ranked feed. */
 export const feedSessionSchema = z.object({
@@ -19,29 +15,10 @@ export const feedSessionSchema = z.object({
 });
 export type FeedSession = z.infer<typeof feedSessionSchema>;
 
-export interface Source {
-  shelf: string;
-  order: 'createdAt' | 'heat';
-  count: number;
-}
-
 const nameOf = ({ order, shelf }: Source): string => `${order} ${shelf}`;
 
 export function hasRunOut({ marks }: FeedSession, source: Source): boolean {
   return marks[nameOf(source)] === null;
-}
-
-function candidateOf(stored: QueryDocumentSnapshot): Candidate | null {
-  const reel = decodeItem(stored, reelSchema);
-  if (!reel) return null;
-  const { id, authorId, createdAt } = reel;
-  return {
-    id,
-    authorId,
-    createdAt,
-    subjects: subjectsOf(reel),
-    engagement: engagementOf(totalsOf(stored)),
-  };
 }
 
 export async function drawFrom(
@@ -53,18 +30,9 @@ export async function drawFrom(
   const drawing = sources
     .filter((source) => !hasRunOut(feedSession, source))
     .map(async (source) => {
-      const mark = marks[nameOf(source)];
-      const ordered = db
-        .collection(collections.reels)
-        .where('shelves', 'array-contains', source.shelf)
-        .orderBy(source.order, 'desc')
-        .orderBy(FieldPath.documentId(), 'desc');
-      const { docs } = await (mark ? ordered.startAfter(...mark) : ordered)
-        .limit(source.count)
-        .get();
-      const last = docs[source.count - 1];
-      marks[nameOf(source)] = last ? [last.get(source.order), last.id] : null;
-      return docs.flatMap((stored) => candidateOf(stored) ?? []);
+      const { candidates, next } = await readShelf(db, source, marks[nameOf(source)] ?? null);
+      marks[nameOf(source)] = next;
+      return candidates;
     });
 
   const drawn = (await Promise.all(drawing)).flat();

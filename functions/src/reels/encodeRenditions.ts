@@ -9,7 +9,7 @@ import { AS_H264, AS_MP4, convert, probe } from '../media/clean/ffmpeg';
 import { overlayFilter, overlayInput } from '../media/clean/overlay';
 
 // The smallest fits within 70% of a 400 kbit/s link.
-const CAPS_KBITS_PER_S: Record<RenditionSize, { video: number; audio: number }> = {
+export const CAPS_KBITS_PER_S: Record<RenditionSize, { video: number; audio: number }> = {
   360: { video: 220, audio: 32 },
   540: { video: 750, audio: 64 },
   720: { video: 1600, audio: 96 },

@@ -6,7 +6,7 @@ import { ranked, type Candidate } from '@domain/reels/ranking';
 import { shelf } from '@domain/reels/shelves';
 import type { Instant } from '@domain/time';
 import type { Taste } from '../engagement/taste';
-import type { Source } from './candidates';
+import type { Source } from './readShelf';
 
 export type RankedFeed = Exclude<Feed, { kind: 'author' | 'following' | 'one' | 'saved' }>;
 
