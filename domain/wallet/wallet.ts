@@ -10,6 +10,8 @@ export type DailyCash = z.infer<typeof dailyCashSchema>;
 export const walletSchema = z.object({
   balanceIqd: z.int(),
   heldIqd: z.int(),
+  /** That of its latest ledger entry. */
+  sequence: z.int().optional(),
   /** Sent on the Baghdad day of `lastSentAt`. No job resets it. */
   dailySentIqd: z.int(),
   lastSentAt: storedInstant.nullable(),

@@ -6,7 +6,7 @@ import { useMember } from '@/context/services';
 import type { ActivityService } from '@/services/activityService';
 import type { Listing } from '@/stores/listing';
 
-interface ActivityList extends Pick<ActivityService, 'loadOlder' | 'markSeen'> {
+interface ActivityList extends Pick<ActivityService, 'loadOlder' | 'markSeen' | 'watchSeen'> {
   listing: Listing<Activity> | undefined;
   seenAt: Instant;
   unseenCount: number;
@@ -22,5 +22,6 @@ export function useActivity(): ActivityList {
     unseenCount: listing?.entries.filter(({ createdAt }) => createdAt > seenAt).length ?? 0,
     loadOlder: activity.loadOlder,
     markSeen: activity.markSeen,
+    watchSeen: activity.watchSeen,
   };
 }

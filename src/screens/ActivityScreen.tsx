@@ -72,7 +72,8 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
 
 export function ActivityScreen(): ReactNode {
   const { t, format } = useLocale();
-  const { listing, seenAt, loadOlder, markSeen } = useActivity();
+  const { listing, seenAt, loadOlder, markSeen, watchSeen } = useActivity();
+  useEffect(watchSeen, [watchSeen]);
   // What was new on opening stays marked until the screen is left.
   const [seenBefore] = useState(seenAt);
   const newestAt = listing?.entries[0]?.createdAt ?? 0;

@@ -8,8 +8,10 @@ import type { Instant } from '@domain/time';
 import { describeActivity } from '@/i18n/describeActivity';
 import { createActivityStore, type ActivityState } from '@/stores/activityStore';
 import { whenState } from '@/utils/whenState';
+import type { AccountService } from './account/accountService';
 import { createLiveList } from './core/liveList';
 import type { AreaService, MemberContext } from './core/memberContext';
+import { MAX_COMMIT_DELAY_MS } from './core/syncCursor';
 import type { PeopleService } from './people/peopleService';
 
 const MADE_STALE: Partial<Record<Activity['kind'], ActionName[]>> = {
@@ -21,13 +23,15 @@ const MADE_STALE: Partial<Record<Activity['kind'], ActionName[]>> = {
 
 export interface ActivityService extends AreaService {
   store: StoreApi<ActivityState>;
+  /** Keeps what has been seen live too, until the returned function is called. */
+  watchSeen(): () => void;
   loadOlder(): void;
   markSeen(upTo: Instant): void;
 }
 
 export function createActivityService(
   context: MemberContext,
-  people: PeopleService,
+  { account, people }: { account: AccountService; people: PeopleService },
 ): ActivityService {
   const { userId, request, clock, database, mutations, notifier, queries, scope } = context;
   const store = createActivityStore();
@@ -72,8 +76,12 @@ export function createActivityService(
         );
         for (const item of arrivals?.reverse() ?? []) scope.run(announce(item));
       });
-      list.watch();
+      // The badge and the alerts need only what is unseen, and each item is billed at each start.
+      const newestAt = store.getState().activity?.entries[0]?.createdAt;
+      const seenAt = account.store.getState().account?.activitySeenAt;
+      list.watch(newestAt && seenAt ? Math.min(newestAt, seenAt) - MAX_COMMIT_DELAY_MS : undefined);
     },
+    watchSeen: () => list.watch(),
     loadOlder: list.loadOlder,
     markSeen: (upTo) => seen.add({ upTo }),
   };

@@ -132,7 +132,7 @@ export async function openMember(userId: string, shared: Shared): Promise<Member
   const wallet = createWalletService(context);
   const areas = {
     account,
-    activity: createActivityService(context, people),
+    activity: createActivityService(context, { account, people }),
     agents: createAgentsService(context, wallet.payments),
     calls: createCallsService(context, { account, people, audioFocus: media.audioFocus }),
     chats,

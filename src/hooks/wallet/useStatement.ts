@@ -12,6 +12,7 @@ export function useStatement(filter: EntryFilter | 'all'): {
   const { store, statement, filtered } = useMember().wallet;
   const all = useStore(store, (state) => state.statement);
   const ofKind = useStore(store, (state) => (filter === 'all' ? undefined : state[filter]));
+  useEffect(() => statement.watch(), [statement]);
   useEffect(() => (filter === 'all' ? undefined : filtered[filter].watch()), [filtered, filter]);
   if (filter === 'all') return { statement: all, loadOlder: statement.loadOlder };
 

@@ -1,10 +1,11 @@
 // A list that grows at its head: the newest page live and cached, older pages on request.
 import { uniqBy } from 'es-toolkit/array';
-import type { Query } from 'firebase/firestore';
+import { endAt, query as narrowed, type Query } from 'firebase/firestore';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '@domain/time';
 import type { Listing } from '@/stores/listing';
+import { toTimestamp } from './database';
 import { withRetry } from './retry';
 import type { MemberContext } from './memberContext';
 import { newestFirst } from './paging';
@@ -14,8 +15,8 @@ const PAGE_SIZE = 30;
 
 export interface LiveList {
   restore(): Promise<void>;
-  /** Returns a function that stops watching. */
-  watch(): () => void;
+  /** Returns a function that stops watching. With `since`, older items stay as the device has them. */
+  watch(since?: Instant): () => void;
   loadOlder(): void;
 }
 
@@ -29,6 +30,10 @@ export interface Source<Item> {
   /** For what the member can lose the right to read. */
   mayBeDenied?: boolean;
   isEvictable?: true;
+}
+
+function firstPageOf<Item>({ entries, hasOlder }: Listing<Item>): Listing<Item> {
+  return { entries: entries.slice(0, PAGE_SIZE), hasOlder: hasOlder || entries.length > PAGE_SIZE };
 }
 
 export function createLiveList<
@@ -64,6 +69,25 @@ export function createLiveList<
     };
   }
 
+  function listen(since?: Instant): () => void {
+    const page = pageAfter();
+    return database.watchQuery(since ? narrowed(page, endAt(toTimestamp(since))) : page, {
+      ...watching,
+      onValue({ docs }) {
+        const entries = database.decode(docs, schema);
+        const isFull = docs.length === PAGE_SIZE;
+        const known = cached();
+        const earlier = known?.entries.filter(({ createdAt }) => since && createdAt < since) ?? [];
+        const listing =
+          since && known && !isFull
+            ? { ...known, entries: uniqBy([...entries, ...earlier], idOf) }
+            : withOlder({ entries, hasOlder: isFull });
+        set(listing);
+        cache.write(field, () => firstPageOf(listing), isEvictable && { isEvictable });
+      },
+    });
+  }
+
   async function loadOlder(): Promise<void> {
     const before = cached();
     if (isLoadingOlder || !before?.hasOlder) return;
@@ -88,20 +112,7 @@ export function createLiveList<
       const saved = await cache.read(field, savedSchema);
       if (saved) set(saved);
     },
-    watch: () =>
-      watchOnceOnline(context, () =>
-        database.watchQuery(pageAfter(), {
-          ...watching,
-          onValue({ docs }) {
-            const newest = {
-              entries: database.decode(docs, schema),
-              hasOlder: docs.length === PAGE_SIZE,
-            };
-            set(withOlder(newest));
-            cache.write(field, () => newest, isEvictable && { isEvictable });
-          },
-        }),
-      ),
+    watch: (since) => watchOnceOnline(context, () => listen(since)),
     loadOlder: () => scope.run(loadOlder()),
   };
 }

@@ -27,7 +27,7 @@ export function createLiveLists<Item extends { createdAt: Instant }>(
       // Before any listener, so that the copy cannot overwrite what the server has said.
       const restored = list.restore();
       function watch(): () => void {
-        const watching = restored.then(list.watch);
+        const watching = restored.then(() => list.watch());
         return () => context.scope.run(watching.then((stop) => stop()));
       }
       return { field, watch, loadOlder: list.loadOlder };

@@ -1,4 +1,5 @@
 // Puts the parts of the wallet together for one member.
+import { once } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
@@ -88,11 +89,16 @@ export function createWalletService(context: MemberContext): WalletService {
         ].map((part) => part.restore()),
       ]),
     connect() {
+      // A page of entries is billed at each start, so it waits until the device lacks one.
+      const keepStatement = once(() => statement.watch());
       database.watchDocument(paths.wallet(userId), walletSchema, {
-        onValue: (wallet) => store.setState({ wallet }),
+        onValue(wallet) {
+          store.setState({ wallet });
+          const entries = store.getState().statement?.entries;
+          if (!entries || entries[0]?.sequence !== wallet?.sequence) keepStatement();
+        },
       });
       payments.connect();
-      statement.watch();
     },
     watchPause: () =>
       watchOnceOnline(context, () =>
