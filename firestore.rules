@@ -257,12 +257,18 @@ service cloud.firestore {
         return membership(conversationId).role in ['owner', 'admin'];
       }
 
+      // Nobody leaves a direct chat, so its id answers with no billed look-up. It does not show
+      // that the chat exists, which a write must learn from another document.
+      function isInChat() {
+        return isDirect() ? isSignedIn() && request.auth.uid in pair() : isMember(conversationId);
+      }
+
       function seesTheOthers() {
-        return !isChannel() && isMember(conversationId);
+        return !isChannel() && isInChat();
       }
 
       function mayTakePart() {
-        return isMember(conversationId)
+        return isInChat()
           && !isSuspended()
           && (!isDirect() || pair() == [request.auth.uid, request.auth.uid] || mayReach(pair().removeAll([request.auth.uid])[0], 'whoCanMessage'));
       }
@@ -412,8 +418,8 @@ service cloud.firestore {
             && mayTakePart();
         }
 
-        allow get: if isMember(conversationId);
-        allow list: if isMember(conversationId) && isPaged();
+        allow get: if isInChat();
+        allow list: if isInChat() && isPaged();
         // Someone who has left still learns which of the messages that they could have were deleted.
         allow list: if isSignedIn() && isPaged()
           && resource.data.content.kind == 'deleted'
@@ -455,6 +461,7 @@ service cloud.firestore {
         allow create, update: if isMe(userId)
           && request.resource.data == {'userId': userId, 'typedAt': request.time}
           && !isChannel()
+          && (resource != null || isMember(conversationId))
           && mayTakePart();
       }
 
@@ -471,12 +478,12 @@ service cloud.firestore {
             && (data.readUpTo <= storedTime('readUpTo') || !isDirect() || !myAccount().get('hidesReadReceipts', false))
             && data.deliveredUpTo <= request.time
             && data.updatedAt == request.time
-            && isMember(conversationId);
+            && isInChat();
         }
 
         allow get: if seesTheOthers();
         allow list: if !isDirect() && seesTheOthers() && isPaged();
-        allow create: if isMyCursor(request.resource.data);
+        allow create: if isMyCursor(request.resource.data) && isMember(conversationId);
         allow update: if isMyCursor(request.resource.data)
           && request.resource.data.deliveredUpTo >= resource.data.deliveredUpTo
           && request.resource.data.readUpTo >= resource.data.readUpTo;

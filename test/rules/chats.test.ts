@@ -1,4 +1,4 @@
-import { collectionGroup, getDocs, limit, query, where } from 'firebase/firestore';
+import { collectionGroup, getDocs, limit, query, serverTimestamp, where } from 'firebase/firestore';
 import { paths } from '@domain/paths';
 import { defaultPrivacy } from '@domain/people/reach';
 import { SHARDS } from '@domain/shards';
@@ -14,6 +14,15 @@ function maySend(overrides = {}, userId = 'owner', chatId = CHAT) {
   const message = messageData(overrides);
   return mayWrite(userId, paths.message(chatId, message.id), message);
 }
+
+test('a fitting id is not enough to type or leave a mark in a chat that nobody started', async () => {
+  const chatId = 'owner_stranger';
+  const typing = { userId: 'owner', typedAt: serverTimestamp() };
+  const cursor = cursorData({ conversationId: chatId, participantIds: ['owner', 'stranger'] });
+  expect(await mayWrite('owner', paths.typing(CHAT, 'owner'), typing)).toBe(true);
+  expect(await mayWrite('owner', paths.typing(chatId, 'owner'), typing)).toBe(false);
+  expect(await mayWrite('owner', paths.cursor(chatId, 'owner'), cursor)).toBe(false);
+});
 
 describe('a message', () => {
   test.each([

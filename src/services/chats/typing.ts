@@ -38,6 +38,8 @@ export function createTyping(context: MemberContext): TypingService {
 
     const recent = query(
       database.collection(collections.typing(chatId)),
+      // The member's own would be billed too.
+      where('userId', '!=', userId),
       where('typedAt', '>', toTimestamp(clock.now() - TYPING_EVERY_MS)),
       orderBy('typedAt', 'desc'),
       limit(MAX_TYPISTS),
@@ -47,7 +49,7 @@ export function createTyping(context: MemberContext): TypingService {
       onValue: ({ docs }) =>
         database
           .decode(docs, typingSchema)
-          .filter((one) => one.userId !== userId && one.typedAt > (seenUpTo.get(one.userId) ?? 0))
+          .filter((one) => one.typedAt > (seenUpTo.get(one.userId) ?? 0))
           .forEach(add),
     });
   }
