@@ -7,6 +7,7 @@ import { BLOCK_SIZE, portsFrom } from '../dev/ports';
 import { startBackEnd } from '../dev/stack/backEnd';
 import { portsFromEnvironment, QUIET_EXPO } from '../dev/stack/environment';
 import { stackDir } from '../dev/stack/folders';
+import { demandFreePorts } from '../dev/stack/freePorts';
 import { demand } from '../dev/stack/prerequisites';
 import { supervise } from '../dev/stack/supervisor';
 import { parseBenchArgs, runBench } from './bench/runBench';
@@ -106,6 +107,7 @@ supervise(async (supervisor) => {
   demand(['node', 'firebase', 'ffmpeg', ...(usesBrowser ? ['chromium'] : [])]);
 
   const ports = portsFrom(portsFromEnvironment().app + BLOCK_SIZE);
+  await demandFreePorts('127.0.0.1', ports);
   const backEnd = startBackEnd(supervisor, { host: '127.0.0.1', ports, data: 'throw-away' });
   const site = usesBrowser && serveWebExport(supervisor, ports);
   process.env.ISTIKAN_STACK_PID = String(process.pid);

@@ -1,5 +1,4 @@
 // Adds each set of samples that the database does not have yet.
-import { randomUUID } from 'node:crypto';
 import type { Server } from '@functions/platform/server';
 import { seedAgents } from './agents';
 import { enrol } from './builders';
@@ -31,7 +30,7 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
 };
 
 /** Resolves to an id that lasts as long as this database does. */
-export async function seedSamples(server: Server): Promise<string> {
+export async function seedSamples(server: Server, newDataId: string): Promise<string> {
   const enrolled = Object.entries(SAMPLE_PEOPLE).map(async ([name, person]) => [
     name,
     await enrol(server, person),
@@ -39,7 +38,7 @@ export async function seedSamples(server: Server): Promise<string> {
   const ids = Object.fromEntries(await Promise.all(enrolled)) as SampleIds;
 
   const record = await server.db.doc('dev/samples').get();
-  const dataId = String(record.get('dataId') ?? randomUUID());
+  const dataId = String(record.get('dataId') ?? newDataId);
   for (const [name, seed] of Object.entries(SAMPLE_SETS)) {
     if (record.get(name)) continue;
     await seed(server, ids);

@@ -1,7 +1,5 @@
 // Starts everything behind the app: the emulators, the dev server, the mail sink and the bucket.
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer as createListener } from 'node:net';
 import path from 'node:path';
 import { CALLABLE_NAMES } from '@domain/api';
 import { createServer, type Server } from '@functions/platform/server';
@@ -14,18 +12,6 @@ import { startEmulators, type EmulatorOptions } from './emulators';
 import { emulatorEnvironment } from './environment';
 import { stackDir } from './folders';
 import type { Supervisor } from './supervisor';
-
-async function demandFreePorts({ host, ports }: EmulatorOptions): Promise<void> {
-  for (const port of Object.values(ports)) {
-    const probe = createListener().listen(port, host);
-    await once(probe, 'listening').catch(() => {
-      throw new Error(
-        `Port ${port} is in use. Stop what holds it, or move the block with ISTIKAN_PORT.`,
-      );
-    });
-    await once(probe.close(), 'close');
-  }
-}
 
 // Each callable starts its own process at its first request, which takes seconds.
 async function warmUp(ports: Ports, callable: string): Promise<void> {
@@ -42,7 +28,6 @@ export async function startBackEnd(
   options: EmulatorOptions & { onCode?(sent: SentCode): void },
 ): Promise<Server> {
   const { ports } = options;
-  await demandFreePorts(options);
   Object.assign(process.env, emulatorEnvironment(ports));
   await startEmulators(supervisor, options);
 

@@ -71,11 +71,18 @@ async function copySources(
   await bundler.watch();
 }
 
-function dataFlags(folder: string, data: EmulatorOptions['data']): string[] {
+const dataDir = (ports: Ports): string => path.join(stackDir(ports), DATA_FOLDER);
+
+export const hasSavedData = (ports: Ports): boolean => existsSync(dataDir(ports));
+
+function dataFlags({ ports, data }: EmulatorOptions): string[] {
   if (data === 'throw-away') return [];
-  const saved = path.join(folder, DATA_FOLDER);
-  if (data === 'reset') rmSync(saved, { recursive: true, force: true });
-  return ['--export-on-exit', DATA_FOLDER, ...(existsSync(saved) ? ['--import', DATA_FOLDER] : [])];
+  if (data === 'reset') rmSync(dataDir(ports), { recursive: true, force: true });
+  return [
+    '--export-on-exit',
+    DATA_FOLDER,
+    ...(hasSavedData(ports) ? ['--import', DATA_FOLDER] : []),
+  ];
 }
 
 export async function startEmulators(
@@ -104,7 +111,7 @@ export async function startEmulators(
   let isReady = false;
   const cli = supervisor.keepRunning(
     'firebase',
-    [...args, ...dataFlags(folder, data)],
+    [...args, ...dataFlags(options)],
     { cwd: folder, env, stdio: ['ignore', 'pipe', 'pipe'] },
     () => ['The Firebase emulators stopped:', ...recent].join('\n'),
   );

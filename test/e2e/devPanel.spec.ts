@@ -16,7 +16,7 @@ async function signInBeforeFonts(phone) {
 test('the panel shows a code just sent, and signs a funded sample person in @dev @core', async ({
   newPhone,
 }) => {
-  const [phone] = await Promise.all([newPhone(WIDE), seedSamples(server)]);
+  const [phone] = await Promise.all([newPhone(WIDE), seedSamples(server, 'samples')]);
   const number = newNumber();
   await phone.sees(`${await phone.askForCode(number)} for ${number}`);
 
