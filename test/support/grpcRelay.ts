@@ -1,4 +1,5 @@
 // Carries Firestore's gRPC calls stream by stream, so that a cut link ends none of them abruptly.
+import { randomUUID } from 'node:crypto';
 import { connect, createServer } from 'node:http2';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { once } from 'es-toolkit';
@@ -8,6 +9,13 @@ const ignore = () => {};
 
 /** Bare, the app hears the emulator's own listen stream, with none of its faults made up for. */
 export const listenStream = { isBare: false };
+
+/** Names the stream in its token, which the emulator takes unsigned, so that the rules can log it. */
+function withStreamId(headers, streamId) {
+  const [scheme, claims] = headers.authorization.split('.');
+  const named = JSON.stringify({ ...JSON.parse(Buffer.from(claims, 'base64url')), streamId });
+  return { ...headers, authorization: `${scheme}.${Buffer.from(named).toString('base64url')}.` };
+}
 
 export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
   let upstream;
@@ -38,8 +46,11 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
       lastReply = Promise.all([lastReply, sleep(grpc.writeLagMs)]).then(deliver);
     }
 
-    function openStream() {
-      const stream = reachEmulator().request(headers);
+    function openStream(streamId) {
+      if (!grpc.answers?.has(streamId)) grpc.answers?.set(streamId, 0);
+      const stream = reachEmulator().request(
+        grpc.answers ? withStreamId(headers, streamId) : headers,
+      );
       return stream
         .on('response', toNear(respond))
         .on('trailers', (received) => (trailers = received))
@@ -51,11 +62,15 @@ export function createGrpcRelay(port, { passesRequests, passesReplies, grpc }) {
         .on('error', ignore);
     }
 
-    if (headers[':path'].endsWith('/RunAggregationQuery')) grpc.documentsRead += 1;
+    const streamId = randomUUID();
     const far =
       headers[':path'].endsWith('/Listen') && !listenStream.isBare
         ? createListenRelay(openStream, reply, grpc)
-        : openStream().on('data', (data) => afterLag(() => reply(data)));
+        : openStream(streamId).on('data', (data) => afterLag(() => reply(data)));
+    if (headers[':path'].endsWith('/RunAggregationQuery')) {
+      grpc.documentsRead += 1;
+      grpc.answers?.set(streamId, 1);
+    }
     if (/\/(Write|Commit)$/.test(headers[':path']))
       near.on('data', (data) => (grpc.writeCount += Number(data.includes('/documents/'))));
     const hangUp = once(() => far.end());

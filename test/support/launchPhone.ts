@@ -37,9 +37,10 @@ function whileAlive(storage, { signal }) {
 export async function launchPhone(
   owner,
   device = createMemoryDevice(),
-  { projectId, functionsPort = ports.functions, isOffline = false } = {},
+  { projectId, functionsPort = ports.functions, isOffline = false, isBilled = false } = {},
 ) {
   const proxy = createNetworkProxy();
+  if (isBilled) proxy.grpc.answers = new Map();
   const route = {
     ...ports,
     firestore: await proxy.forwardGrpc(ports.firestore),

@@ -3,6 +3,7 @@
 // - garbles a stream when a commit's changes meets its answer to a new target, so that a read hangs;
 // - fails anyone's commit that meets a stream as it closes;
 // - sends all of a query's documents again at each change.
+import { randomUUID } from 'node:crypto';
 import { attempt } from 'es-toolkit';
 import { FIRST_PROBE_ID, createListenWorkaround } from '../../dev/listening/listenWorkaround';
 import { frameOf, frameReader, Request, Response } from './listenFrames';
@@ -19,7 +20,8 @@ const isAfter = (one, other) => (one.seconds - other.seconds || one.nanos - othe
 function differencesFor(id, grpc) {
   let documents = new Map();
   let addCount = 0;
-  return (answer) => {
+  const streamId = randomUUID();
+  function differences(answer) {
     const isReset = (one) => typeOf(one) === 'RESET';
     const before = documents;
     documents = new Map(answer.some(isReset) ? [] : before);
@@ -35,13 +37,15 @@ function differencesFor(id, grpc) {
     );
     // A query that finds nothing is billed as one read.
     const fewestBilled = Number(news.some((one) => typeOf(one) === 'ADD'));
-    if (id < FIRST_PROBE_ID)
-      grpc.documentsRead += Math.max(news.filter(nameOf).length, fewestBilled);
+    const billed = id < FIRST_PROBE_ID ? Math.max(news.filter(nameOf).length, fewestBilled) : 0;
+    grpc.documentsRead += billed;
+    if (billed > 0) grpc.answers?.set(streamId, grpc.answers.get(streamId) + 1);
     return [
       ...gone.map((document) => ({ documentRemove: { document, removedTargetIds: [id] } })),
       ...news,
     ];
-  };
+  }
+  return Object.assign(differences, { streamId });
 }
 
 export function createListenRelay(openStream, reply, grpc) {
@@ -79,7 +83,7 @@ export function createListenRelay(openStream, reply, grpc) {
     const id = request.addTarget.targetId;
     const readResponses = frameReader(Response);
     const answer = [];
-    const stream = openStream();
+    const stream = openStream(differences.streamId);
     let patience;
 
     // A garbled stream may also just stop.

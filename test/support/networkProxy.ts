@@ -95,7 +95,10 @@ export function createNetworkProxy() {
       new Promise((resolve) => (plannedCut = { atBytes: uplink.sentBytes + bytes, resolve })),
     /** How many documents a browser has read and written, counted on Firestore's web channel. */
     documents,
-    /** Outside a browser: how long Firestore's replies are held back, and what it has read. */
+    /**
+     * Outside a browser: how long Firestore's replies are held back, and what it has read.
+     * Give it a map of `answers` to have each stream's results counted.
+     */
     grpc,
     /** Resolves to a port that leads to `port`. */
     forward: (port) => listen((near) => carry(near, port, true)),

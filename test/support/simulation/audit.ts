@@ -73,8 +73,12 @@ function auditScreen({ id, phones, seenIds }, phone, chatId, stored) {
         commitDelayMs: message.commitDelayMs,
       })),
     ...compareInOrder(`the phone of ${id}`, labels, shown).map((finding) => {
-      const { senderId, commitDelayMs } = stored[labels.indexOf(finding.item)] ?? {};
-      return { ...finding, chatId, senderId, commitDelayMs };
+      const position = labels.indexOf(finding.item);
+      const { senderId, commitDelayMs } = stored[position] ?? {};
+      const { gaps } = phone.chats.histories[chatId] ?? {};
+      const { missed } = phone.chats.summaries[chatId];
+      const state = { gaps, missed, status: phone.status };
+      return { ...finding, chatId, senderId, commitDelayMs, position, of: stored.length, ...state };
     }),
     ...unlessEqual(
       'misreported',
