@@ -8,9 +8,11 @@ const MAX_KEPT_CHARACTERS = 150_000;
 
 export const NO_HISTORY: History = { messages: [], gaps: [] };
 
+const AFTER_EVERY_ID = '~';
+
 /** Sorts after every message of that moment. */
 export function justAfter(createdAt: Instant): Position {
-  return { createdAt, id: '~' };
+  return { createdAt, id: AFTER_EVERY_ID };
 }
 
 export const CHAT_START = justAfter(0);
@@ -62,8 +64,23 @@ export function withGap(history: History, gap: Gap): History {
   };
 }
 
+/**
+ * The stretch that a page vouches for. It lacks the messages that it was asked between, so where
+ * one of those has fallen into a gap meanwhile, the stretch ends with the page itself.
+ */
+export function coveredBy(page: Message[], asked: Gap, { gaps }: History): Gap {
+  const isDropped = (end: Position): boolean =>
+    end.id !== AFTER_EVERY_ID && gaps.some((gap) => isIn(gap, end));
+  const positions = page.map(positionOf).sort(comparePositions);
+  return {
+    after: isDropped(asked.after) ? (positions[0] ?? asked.before) : asked.after,
+    before: isDropped(asked.before) ? (positions.at(-1) ?? asked.after) : asked.before,
+  };
+}
+
 /** Takes every message of a stretch of the chat, which closes the gaps there. */
 export function withPage(history: History, page: Message[], covered: Gap): History {
+  if (!isBefore(covered.after, covered.before) && page.length === 0) return history;
   const gaps = history.gaps
     .flatMap((gap) =>
       overlap(gap, covered)

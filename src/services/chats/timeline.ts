@@ -8,7 +8,7 @@ import type { MemberContext } from '../core/memberContext';
 import { MAX_PAGE_SIZE } from '../core/paging';
 import { withRetry } from '../core/retry';
 import type { Histories } from './histories';
-import { isBefore, justAfter, newestOf, positionOf, withPage } from './historyMerge';
+import { coveredBy, isBefore, justAfter, newestOf, positionOf, withPage } from './historyMerge';
 import type { LocalMessages } from './localMessages';
 import { messagesOf, pageOfGap } from './messageQueries';
 import { readingRunOf, type Run } from './shownRun';
@@ -74,9 +74,9 @@ export function createTimeline(
     const page = database.decode(fetched?.value ?? [], messageSchema);
     const last = fetched?.value.length === size ? page.at(-1) : undefined;
     const [near, far] = side === 'newer' ? ['after', 'before'] : ['before', 'after'];
-    const covered = last ? { ...gap, [far]: positionOf(last) } : gap;
+    const asked = last ? { ...gap, [far]: positionOf(last) } : gap;
     await localMessages.receivePage(chatId, page, (history, kept) =>
-      withPage(history, kept, covered),
+      withPage(history, kept, coveredBy(page, asked, history)),
     );
     // A whole page may have vanished, which would leave nothing to scroll on from.
     if (!last || page.some(localMessages.keeps)) return true;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { toInstant, toTimestampParts } from '@domain/time';
 import {
+  coveredBy,
   justAfter,
   NO_HISTORY as EMPTY,
   trimmed,
@@ -70,6 +71,37 @@ test('whatever gaps open and pages come, each message is either held or in exact
         expect(gaps.length + Number(history.messages.includes(one))).toBe(1);
       }
     }),
+  );
+});
+
+test('a page that was on its way while a gap opened leaves no message out of both', () => {
+  const chat = range(1, 30);
+  const stretch = fc.tuple(fc.nat(30), fc.nat(20));
+  const between = ([from, length]) => ({
+    after: message(from),
+    before: message(from + length + 1),
+  });
+  const isIn = ({ after, before }, { createdAt }) =>
+    after.createdAt < createdAt && createdAt < before.createdAt;
+  fc.assert(
+    fc.property(stretch, stretch, (first, second) => {
+      const asked = between(first);
+      const page = chat.filter((one) => isIn(asked, one));
+      const gapped = withGap(withGap(withChanges(EMPTY, chat), asked), between(second));
+      const { messages, gaps } = withPage(gapped, page, coveredBy(page, asked, gapped));
+      for (const one of chat)
+        expect(gaps.filter((gap) => isIn(gap, one)).length + Number(messages.includes(one))).toBe(
+          1,
+        );
+    }),
+    {
+      examples: [
+        [
+          [10, 5],
+          [5, 20],
+        ],
+      ],
+    },
   );
 });
 
