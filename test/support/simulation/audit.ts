@@ -145,15 +145,17 @@ export async function audit({ project, people, chatIds, busyChatsOf: chatsOf, op
   ];
 
   // The phones get time and are scrolled back, but are not reconnected, which would mend much.
+  // All must be whole at one moment. A later look could meet a gap that has just been opened again.
   for (const person of people)
     for (const { member } of person.phones) chatsOf(person).forEach(member.chats.timeline.open);
-  await until(() => people.flatMap(auditPhone).length === 0).catch(() => {});
+  let onPhones;
+  await until(() => (onPhones = people.flatMap(auditPhone)).length === 0).catch(() => {});
 
   const ledgers = await Promise.all(people.map((person) => auditLedger(project, people, person)));
   const { differences } = await reconcile(project);
   return [
     ...chatIds.flatMap((id) => auditStoredMessages(people, id, stored[id])),
-    ...people.flatMap(auditPhone),
+    ...onPhones,
     ...people.flatMap(auditRefusals),
     ...ledgers.flat(),
     ...differences.map((difference) => ({ kind: 'unbalanced', ...difference })),
