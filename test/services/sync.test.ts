@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { collections, paths } from '@domain/paths';
-import { HOUR_MS } from '@domain/time';
+import { DAY_MS, HOUR_MS } from '@domain/time';
 import { answerOf } from '@/services/core/queries';
 import { writeHistory } from '../../dev/samples/builders';
 import { eventually, until } from '../support/eventually';
@@ -98,6 +98,26 @@ test('a page that is read while one of its messages is sent again leaves no hole
   void database.commit((batch) => batch.set(database.doc(paths.message(chatId, 'm50')), stamps));
   await phone.loadsAll(chatId);
   expect(phone.shown(chatId)).toEqual(numbered(1, 100).with(49, 'm50:sent'));
+});
+
+test('after a month away, the newest message alone marks no earlier one as read', async () => {
+  const { reader, writer, chatId } = await readerAndWriter();
+  const phone = await startPhone(reader);
+  await writeNumbered(chatId, writer, 3);
+  await until(() => phone.unreadIn(chatId) === 3);
+
+  const { store, timeline } = phone.member.chats;
+  let looks = 0;
+  store.subscribe(({ summaries }, before) => {
+    const isFirstBack = summaries[chatId].lastMessage && !before.summaries[chatId].lastMessage;
+    if (isFirstBack && ++looks === 1) timeline.markSeen(chatId, Infinity);
+  });
+  phone.app.clock.correct(Date.now() + 45 * DAY_MS, Date.now());
+  phone.goOffline();
+  await until(() => phone.status === 'offline');
+  phone.goOnline();
+  await until(() => looks > 0 && isCaughtUp(phone));
+  expect(phone.unreadIn(chatId)).toBe(3);
 });
 
 test('messages of one moment each count as unread, once', async () => {

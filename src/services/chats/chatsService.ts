@@ -101,6 +101,7 @@ export function createChatsService(
   const queue = createOutboxQueue(context, store, attachments.close);
   const writeMessage = withConfirmation(
     context,
+    store,
     withAnswerAllowed(
       context,
       areas.people,

@@ -12,7 +12,7 @@ import { newestOf, NO_HISTORY, withChanges, without } from './historyMerge';
 import {
   changeSummaries,
   withMessages,
-  withMissed,
+  withNothingHeld,
   withSkippedUpTo,
   withoutGone,
   type SummaryChange,
@@ -127,8 +127,7 @@ export function createLocalMessages(
     prune: (chatId) => receivePage(chatId, [], (cached) => ({ ...cached })),
     async reset(chatId) {
       await histories.change(chatId, () => ({ ...NO_HISTORY }));
-      const emptied = { lastMessage: null, backlog: null, unreadAt: [], timedUnread: [] };
-      changeSummaries(store, [[chatId, (chat) => withMissed({ ...chat, ...emptied }, 0, null)]]);
+      changeSummaries(store, [[chatId, withNothingHeld]]);
     },
   };
 }

@@ -133,6 +133,12 @@ export function withMissed(
   return { ...summary, missed };
 }
 
+export function withNothingHeld(summary: ChatSummary): ChatSummary {
+  const revision = (summary.missed?.revision ?? 0) + 1;
+  const missed = { from: 0, to: null, heldUpTo: 0, revision };
+  return { ...summary, lastMessage: null, backlog: null, unreadAt: [], timedUnread: [], missed };
+}
+
 /** A listener that has just started has brought every change after this time. */
 export function withCompleteAfter(summary: ChatSummary, at: Instant): ChatSummary {
   const { missed } = summary;
