@@ -34,11 +34,18 @@ async function joinStrip() {
     .toFile(STRIP_FILE);
 }
 
-function parseAreas(args) {
+function parseArgs(args) {
   const known = readdirSync('test/support/catalog/areas').map((file) => path.parse(file).name);
   return new Command('npm run screenshots --')
     .addArgument(new Argument('[areas...]', 'picture only these').choices(known))
-    .parse(args, { from: 'user' }).args;
+    .option('--strip', 'only redraw the README’s strip')
+    .parse(args, { from: 'user' });
+}
+
+async function redrawStrip(runPlaywright) {
+  process.env.ISTIKAN_AREAS = STRIP.map(([, entry]) => path.dirname(entry)).join();
+  await runPlaywright('--grep=-large');
+  await joinStrip();
 }
 
 async function runScreenshots(areas, runPlaywright) {
@@ -51,6 +58,7 @@ async function runScreenshots(areas, runPlaywright) {
 }
 
 export function planScreenshots(args) {
-  const areas = parseAreas(args);
-  return (runPlaywright) => runScreenshots(areas, runPlaywright);
+  const command = parseArgs(args);
+  if (command.opts().strip) return redrawStrip;
+  return (runPlaywright) => runScreenshots(command.args, runPlaywright);
 }
