@@ -47,7 +47,9 @@ export const test = base.extend({
       await context.addInitScript(skipDeliveryNotice);
       context.on('request', (request) => STAYS_HERE.test(request.url()) || outward.push(request));
       const phone = new Phone(await context.newPage(), proxy, options.locale ?? 'en');
-      context.on('weberror', (report) => phone.errors.push(report.error().stack));
+      context.on('weberror', (report) =>
+        phone.errors.push(report.error().stack || String(report.error())),
+      );
       phones.push({ ...phone, hangUp: hangUpWhenGone(phone.page) });
       await phone.page.goto('/');
       return phone;

@@ -1,7 +1,7 @@
 // Reads one page of a shelf. It is the same for every viewer, so a full page is shared for a while.
+import TTLCache from '@isaacs/ttlcache';
 import { memoize } from 'es-toolkit';
 import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { LRUCache } from 'lru-cache';
 import { collections } from '@domain/paths';
 import { engagementOf, type Candidate } from '@domain/reels/ranking';
 import { reelSchema } from '@domain/reels/reel';
@@ -30,7 +30,7 @@ interface ShelfPage {
 }
 
 const sharedPagesOf = memoize(
-  (_: Firestore) => new LRUCache<string, ShelfPage>({ max: MAX_SHARED_PAGES, ttl: SHARED_FOR_MS }),
+  (_: Firestore) => new TTLCache<string, ShelfPage>({ max: MAX_SHARED_PAGES, ttl: SHARED_FOR_MS }),
 );
 
 function candidateOf(stored: QueryDocumentSnapshot): Candidate | null {
