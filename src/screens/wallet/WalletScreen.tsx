@@ -1,6 +1,6 @@
 // The Wallet tab: the balance, its actions, what is pending, and the transactions by day.
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ENTRY_FILTERS } from '@domain/wallet/ledger';
 import { PinLockNotice } from '@/components/account/PinLockNotice';
@@ -30,13 +30,8 @@ import { FreezeNotice, WalletAdvice } from './WalletNotices';
 const FILTERS = ['all', ...ENTRY_FILTERS] as const;
 type Filter = (typeof FILTERS)[number];
 
-function Overview({
-  filter,
-  onFilter,
-}: {
-  filter: Filter;
-  onFilter(filter: Filter): void;
-}): ReactNode {
+/** `children` close the overview, just above the transactions. */
+function Overview({ children }: PropsWithChildren): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { pending } = useWithdrawals();
@@ -58,13 +53,7 @@ function Overview({
         label={t('till.tools')}
         onPress={() => navigation.navigate('MoneyTools')}
       />
-      <PillChoice
-        label={t('wallet.filter')}
-        options={FILTERS}
-        chosen={filter}
-        nameOf={(option) => t(`wallet.filters.${option}`)}
-        onChoose={onFilter}
-      />
+      {children}
     </View>
   );
 }
@@ -77,6 +66,15 @@ export function WalletScreen(): ReactNode {
   const { statement, loadOlder } = useStatement(filter);
   const entries = statement?.entries ?? [];
 
+  const filters = (filter !== 'all' || entries.length > 0) && (
+    <PillChoice
+      label={t('wallet.filter')}
+      options={FILTERS}
+      chosen={filter}
+      nameOf={(option) => t(`wallet.filters.${option}`)}
+      onChoose={setFilter}
+    />
+  );
   const noEntries = (
     <EmptyState
       icon="receipt-outline"
@@ -94,7 +92,7 @@ export function WalletScreen(): ReactNode {
           <EntryRow entry={item} dayLabel={dayLabelOf(item, entries[index - 1], today, locale)} />
         )}
         onEndReached={loadOlder}
-        ListHeaderComponent={<Overview filter={filter} onFilter={setFilter} />}
+        ListHeaderComponent={<Overview>{filters}</Overview>}
         ListEmptyComponent={statement?.hasOlder === false ? noEntries : WaitingRows}
         ListFooterComponent={statement?.hasOlder && entries.length > 0 ? MoreRows : null}
       />
