@@ -84,7 +84,7 @@ export function createListenRelay(openStream, reply, grpc) {
     const readResponses = frameReader(Response);
     const answer = [];
     const stream = openStream(differences.streamId);
-    let patience;
+    let patience, isCurrent;
 
     // A garbled stream may also just stop.
     function awaitRestOfAnswer() {
@@ -94,8 +94,11 @@ export function createListenRelay(openStream, reply, grpc) {
 
     function hear(response) {
       awaitRestOfAnswer();
-      if (!isSnapshot(response) && typeOf(response) !== 'REMOVE') return answer.push(response);
-      clearTimeout(patience);
+      const type = typeOf(response);
+      if (type === 'CURRENT' || type === 'RESET') isCurrent = type === 'CURRENT';
+      if (!isSnapshot(response) && type !== 'REMOVE') return answer.push(response);
+      // The SDK would wait for ever on an answer that has lost its end.
+      if (isCurrent || type === 'REMOVE') clearTimeout(patience);
       if (isSnapshot(response)) advanceTo(response.targetChange);
       send([...differences(answer.splice(0)), ...(isSnapshot(response) ? [] : [response])]);
     }
