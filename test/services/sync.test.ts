@@ -112,9 +112,11 @@ test('after a month away, the newest message alone marks no earlier one as read'
     const isFirstBack = summaries[chatId].lastMessage && !before.summaries[chatId].lastMessage;
     if (isFirstBack && ++looks === 1) timeline.markSeen(chatId, Infinity);
   });
-  phone.app.clock.correct(Date.now() + 45 * DAY_MS, Date.now());
+  const lastConnected = `members/${reader.id}/cache/followedAt/messages`;
+  await phone.hasSaved(lastConnected);
   phone.goOffline();
   await until(() => phone.status === 'offline');
+  phone.device.storage.rows[lastConnected] = String(Date.now() - 45 * DAY_MS);
   phone.goOnline();
   await until(() => looks > 0 && isCaughtUp(phone));
   expect(phone.unreadIn(chatId)).toBe(3);
