@@ -33,8 +33,12 @@ export class Phone {
   openTab = (area) => this.page.getByRole('tab', { name: this.t(`${area}.tab`) }).click();
   restart = () => this.page.reload();
 
-  /** Checks a toast, then dismisses it: it lies over the top bar. */
-  seesToast = (words) => this.page.getByRole('status').filter({ hasText: words }).click();
+  /** Checks a toast, then taps it away: it lies over the top bar. */
+  async seesToast(words) {
+    await this.page.getByRole('status').filter({ hasText: words }).click();
+    // A notification opens its screen from a timer, and the next tap must find that screen.
+    await this.page.evaluate(() => new Promise((done) => setTimeout(requestIdleCallback, 0, done)));
+  }
 
   /** A recycled list is not in document order, so rows are sorted by where they are drawn. */
   async rowsFromTop(testId) {
