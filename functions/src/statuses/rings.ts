@@ -11,28 +11,27 @@ import {
 import { decode, decodeItem, readAll } from '../platform/documents';
 import { drain, forEachPage } from '../platform/sweep';
 
-export async function readApproaches(
+const viewersPaths = (authorId: string, viewerId: string): string[] => [
+  paths.edge(viewerId, authorId),
+  paths.settings(viewerId),
+];
+
+function approachOf([authors, viewers, settings]: DocumentSnapshot[]): Approach {
+  return {
+    sendersEdge: edgeSchema.parse(authors?.data() ?? {}),
+    recipientsEdge: edgeSchema.parse(viewers?.data() ?? {}),
+    audience: (settings && decode(settings, privacySchema))?.whoCanMessage ?? 'nobody',
+  };
+}
+
+export async function readApproach(
   db: Firestore,
   authorId: string,
-  viewerIds: string[],
-): Promise<(Approach & { viewerId: string })[]> {
-  const documents = await readAll(
-    db,
-    ...viewerIds.flatMap((id) => [
-      paths.edge(authorId, id),
-      paths.edge(id, authorId),
-      paths.settings(id),
-    ]),
+  viewerId: string,
+): Promise<Approach> {
+  return approachOf(
+    await readAll(db, paths.edge(authorId, viewerId), ...viewersPaths(authorId, viewerId)),
   );
-  return viewerIds.map((viewerId, index) => {
-    const [senders, recipients, settings] = documents.slice(3 * index, 3 * index + 3);
-    return {
-      viewerId,
-      sendersEdge: edgeSchema.parse(senders?.data() ?? {}),
-      recipientsEdge: edgeSchema.parse(recipients?.data() ?? {}),
-      audience: (settings && decode(settings, privacySchema))?.whoCanMessage ?? 'nobody',
-    };
-  });
 }
 
 async function point(db: Firestore, status: StatusPointer, viewerIds: string[]): Promise<void> {
@@ -53,19 +52,17 @@ async function point(db: Firestore, status: StatusPointer, viewerIds: string[]):
 export async function addToRings(db: Firestore, status: StatusPointer): Promise<void> {
   const { authorId, audience } = status;
   const mark = audience === 'contacts' ? 'isContact' : 'isCloseFriend';
-  const chosen = db.collection(collections.edges(authorId)).where(mark, '==', true).select();
+  const chosen = db.collection(collections.edges(authorId)).where(mark, '==', true);
   await point(db, status, [authorId]);
   await forEachPage(chosen, async (edges) => {
-    const approaches = await readApproaches(
-      db,
-      authorId,
-      edges.map(({ id }) => id),
+    const theirs = await readAll(db, ...edges.flatMap(({ id }) => viewersPaths(authorId, id)));
+    const reached = edges.filter((edge, index) =>
+      isInAudience(audience, approachOf([edge, ...theirs.slice(2 * index, 2 * index + 2)])),
     );
-    const reached = approaches.filter((approach) => isInAudience(audience, approach));
     await point(
       db,
       status,
-      reached.map(({ viewerId }) => viewerId),
+      reached.map(({ id }) => id),
     );
   });
 }
@@ -98,11 +95,10 @@ export async function refreshRing(
     .where('authorId', '==', authorId)
     .get();
   if (docs.length === 0) return;
-  const [[ring], [approach]] = await Promise.all([
+  const [[ring], approach] = await Promise.all([
     readAll(db, paths.ring(viewerId, authorId)),
-    readApproaches(db, authorId, [viewerId]),
+    readApproach(db, authorId, viewerId),
   ]);
-  if (!approach) return;
   const isSeen = ({ audience }: StatusPointer): boolean => isInAudience(audience, approach);
   await dropPointers(ring, (pointer) => !isSeen(pointer));
 

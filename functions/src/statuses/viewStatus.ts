@@ -4,7 +4,7 @@ import { refuse, succeed, type Result } from '@domain/result';
 import { isInAudience, statusSchema, type Status } from '@domain/statuses/status';
 import { hasPassed, type Instant } from '@domain/time';
 import type { Server } from '../platform/server';
-import { readApproaches } from './rings';
+import { readApproach } from './rings';
 
 /** Null for one that has expired, is being removed, or never was. */
 export function liveStatusOf(snapshot: DocumentSnapshot, now: Instant): Status | null {
@@ -20,8 +20,6 @@ export async function viewStatus(
   const status = liveStatusOf(snapshot, now());
   if (!status) return refuse('status-gone');
   if (status.authorId === viewerId) return succeed(status);
-  const [approach] = await readApproaches(db, status.authorId, [viewerId]);
-  return approach && isInAudience(status.audience, approach)
-    ? succeed(status)
-    : refuse('status-gone');
+  const approach = await readApproach(db, status.authorId, viewerId);
+  return isInAudience(status.audience, approach) ? succeed(status) : refuse('status-gone');
 }
