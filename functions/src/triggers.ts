@@ -1,7 +1,7 @@
 // The work that a write starts. A trigger runs at least once, and jobs.ts restarts any that died.
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { paths } from '@domain/paths';
-import { reactionRollUp, voteRollUp } from './chats/messageRollUps';
+import { reactionRollUp, rollUpChoice, voteRollUp } from './chats/messageRollUps';
 import type { DeploymentOf } from './deployment';
 import { encodeTask } from './encoders';
 import { tallyRollUp } from './engagement/totals';
@@ -23,10 +23,12 @@ export function defineTriggers(deploymentOf: DeploymentOf): Record<string, unkno
         ...deploymentOf('rollUpReactions').options,
         document: `${paths.message('{chatId}', '{messageId}')}/{collectionId}/{userId}`,
       },
-      ({ data }) => {
+      ({ data, params }) => {
         const kind =
           data?.after.ref.parent.id === voteRollUp.collectionId ? voteRollUp : reactionRollUp;
-        return data && kind.isWaiting(data.after) && rollUp(kind, data.after.ref);
+        return (
+          data && kind.isWaiting(data.after) && rollUpChoice(kind, params.chatId, data.after.ref)
+        );
       },
     ),
     rollUpTallies: onDocumentCreated(

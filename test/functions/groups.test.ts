@@ -6,7 +6,8 @@ import { must } from '../../dev/samples/builders';
 import { eventually } from '../support/eventually';
 import { db, newMember, read, server, textsOnServer, yearsAgo } from '../support/fixtures';
 import { groupOf, newCrowd, newGroup, noticesIn, post, writeReaction } from '../support/groups';
-import { rollUpAll } from '../support/rollUps';
+import { newMemberOf, newProject } from '../support/money';
+import { reactWithTrigger, rollUpAll } from '../support/rollUps';
 
 const CHANNEL = { type: 'channel' };
 const members = (count) => Promise.all(Array.from({ length: count }, () => newMember()));
@@ -170,6 +171,28 @@ test('totals stay right when 300 react at once, some changing their minds', asyn
   await writeReaction(chatId, messageId, crowd[0], '🌹');
   await Promise.all([rollUpAll(server), rollUpAll(server)]);
   expect(await totals()).toEqual({ '👍': 240, '❤️': 29, '🌹': 1 });
+});
+
+test('a large channel leaves a reaction to a later one or to the job, and loses none', async () => {
+  const project = newProject();
+  const owner = await newMemberOf(project);
+  const chatId = await newGroup(owner, [], CHANNEL);
+  const messageId = await post(chatId, owner, 'news', {}, project);
+  const message = project.db.doc(paths.message(chatId, messageId));
+  const totals = async () => (await message.get()).get('reactions') ?? {};
+  async function reactAmong(memberCount) {
+    await project.db.doc(paths.conversation(chatId)).update({ memberCount });
+    await reactWithTrigger(project, chatId, messageId);
+  }
+
+  await reactAmong(100_000);
+  expect(await totals()).toEqual({});
+  await reactAmong(400);
+  expect(await totals()).toEqual({ '👍': 2 });
+  await reactAmong(100_000);
+  expect(await totals()).toEqual({ '👍': 2 });
+  await rollUpAll(project);
+  expect(await totals()).toEqual({ '👍': 3 });
 });
 
 test('a group that everyone has left loses its messages', async () => {

@@ -21,9 +21,9 @@ export async function newGroup(owner, others = [], { type = 'group', title = 'Pi
 export const groupOf = (groupId) => read(paths.conversation(groupId));
 
 /** Resolves to the message's id. */
-export async function post(chatId, sender, text, more = {}) {
+export async function post(chatId, sender, text, more = {}, on = server) {
   const id = randomUUID();
-  await writeHistory(server, chatId, [{ id, senderId: sender.id, text, at: Date.now(), ...more }]);
+  await writeHistory(on, chatId, [{ id, senderId: sender.id, text, at: Date.now(), ...more }]);
   return id;
 }
 

@@ -1,13 +1,18 @@
 // How reactions and votes are added up into their message's totals.
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { isSaid } from '@domain/chats/content';
+import { typeOfChat } from '@domain/chats/conversation';
 import { messageSchema, type Message } from '@domain/chats/message';
 import { voteSchema, withVotes } from '@domain/chats/poll';
 import { reactionSchema, tallied } from '@domain/chats/reactions';
-import { collectionGroups } from '@domain/paths';
+import { collectionGroups, paths } from '@domain/paths';
+import { SECOND_MS } from '@domain/time';
 import { unchangedSince } from '../platform/commit';
-import { decode } from '../platform/documents';
-import type { RollUp } from '../platform/rollUp';
+import { decode, readAll } from '../platform/documents';
+import { rollUp, type RollUp } from '../platform/rollUp';
+
+// Every member who listens reads each new total, so a larger audience is told less often.
+const MEMBERS_TOLD_A_SECOND = 200;
 
 /** `field` holds a member's choice. `totalsOf` gives null when the message takes no such choice. */
 function rollUpOf(
@@ -50,3 +55,14 @@ export const voteRollUp = rollUpOf(
       ? { votes: withVotes(content, votes, voteSchema.array().parse(changes)) }
       : null,
 );
+
+export async function rollUpChoice(
+  kind: RollUp,
+  chatId: string,
+  choice: DocumentReference,
+): Promise<void> {
+  if (typeOfChat(chatId) === 'direct') return rollUp(kind, choice);
+  const [group] = await readAll(choice.firestore, paths.conversation(chatId));
+  const memberCount = Number(group.get('memberCount') ?? 0);
+  return rollUp(kind, choice, (memberCount / MEMBERS_TOLD_A_SECOND) * SECOND_MS);
+}
