@@ -1,6 +1,6 @@
 // Writes the cards that show money in a chat, in the commit of what they show.
 import { noop } from 'es-toolkit';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import type { MoneyCard } from '@domain/wallet/cards';
@@ -13,20 +13,48 @@ import type { Server } from '../platform/server';
 
 type CardChange = Partial<MoneyCard> & Pick<MoneyCard, 'kind'>;
 
+interface CardPlace {
+  chatId: string;
+  id: string;
+}
+
 /** A card that has expired or been removed stays gone. */
-export async function updateCard(
-  db: Firestore,
-  writes: Writes,
-  { chatId, id }: { chatId: string; id: string },
-  change: CardChange,
-): Promise<void> {
-  const [card] = await readAll(db, paths.message(chatId, id));
+function writeChange(writes: Writes, card: DocumentSnapshot, change: CardChange): void {
   if (card.get('content.kind') !== change.kind) return;
   writes.update(
     card.ref,
     { content: { ...card.get('content'), ...change }, updatedAt: FieldValue.serverTimestamp() },
     unchangedSince(card),
   );
+}
+
+export async function updateCard(
+  db: Firestore,
+  writes: Writes,
+  { chatId, id }: CardPlace,
+  change: CardChange,
+): Promise<void> {
+  const [card] = await readAll(db, paths.message(chatId, id));
+  writeChange(writes, card, change);
+}
+
+/** Reads a card at once from where it is expected, while the PIN is being hashed. */
+export function cardUpdater(
+  db: Firestore,
+  expected: CardPlace,
+): (writes: Writes, place: CardPlace, change: CardChange) => Promise<void> {
+  const reading = readAll(db, paths.message(expected.chatId, expected.id));
+  // A payment that is refused never awaits it.
+  reading.catch(noop);
+  let isFirstAttempt = true;
+
+  return async (writes, place, change) => {
+    if (!isFirstAttempt || place.chatId !== expected.chatId)
+      return updateCard(db, writes, place, change);
+    isFirstAttempt = false;
+    const [card] = await reading;
+    writeChange(writes, card, change);
+  };
 }
 
 /**

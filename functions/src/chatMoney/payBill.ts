@@ -1,4 +1,5 @@
 // Pays the member's share of a request, a collection or a sulfa's round.
+import { directChatId } from '@domain/chats/conversation';
 import { paths } from '@domain/paths';
 import { DONE, refuse, type Result } from '@domain/result';
 import { moveMoney } from '../ledger/moveMoney';
@@ -7,7 +8,7 @@ import { readAll } from '../platform/documents';
 import type { Handler } from '../platform/handler';
 import { perHour } from '../platform/rateLimit';
 import type { Server } from '../platform/server';
-import { receiptPoster, updateCard } from './cards';
+import { cardUpdater, receiptPoster } from './cards';
 import { isUnavailable } from './isUnavailable';
 
 async function checkOrganiser(
@@ -28,6 +29,9 @@ export const payBill: Handler<'wallet.payBill'> = {
   run(server, caller, { idempotencyKey, pin, ...details }) {
     const { userId } = caller;
     const postReceipt = receiptPoster(server, userId, details.payeeId);
+    // A request lies in the chat of its two people.
+    const chatId = directChatId(userId, details.payeeId);
+    const updateCard = cardUpdater(server.db, { chatId, id: details.billId });
     return moveMoney(server, {
       movement: { kind: 'billPayment', actorId: userId, ...details },
       idempotencyKey,
@@ -36,7 +40,7 @@ export const payBill: Handler<'wallet.payBill'> = {
       async alsoWrite(writes, receipt, { changedBill: bill }) {
         await Promise.all([
           !bill?.sulfaId && postReceipt(writes, receipt),
-          bill && updateCard(server.db, writes, bill, { kind: 'bill', bill }),
+          bill && updateCard(writes, bill, { kind: 'bill', bill }),
         ]);
       },
     });
