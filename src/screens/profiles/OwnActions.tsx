@@ -29,13 +29,13 @@ export function OwnActions(): ReactNode {
           label={t('people.contacts')}
           onPress={() => navigation.navigate('ContactList', { toDo: 'chat' })}
         />
+      </ButtonRow>
+      <ButtonRow>
         <Button
           look="secondary"
           label={t('profiles.qr')}
           onPress={() => navigation.navigate('ProfileQr', { userId })}
         />
-      </ButtonRow>
-      <ButtonRow>
         <Button
           look="secondary"
           label={t('insights.title')}
