@@ -11,7 +11,9 @@ const ALBUM = pictureIn('album-photo');
 const photos = () => Promise.all(['snow', 'dusk', 'tea'].map((name) => photoFile(name, 480, 480)));
 
 const inOwnPost = [
-  screen('PostPhotos', ({ page }) => page.getByRole('slider'), WHOLE_PHOTO, {
+  // It opens only once no second tap has come, so its time would be that wait.
+  state('post-photos', [({ page }) => page.getByRole('slider')], WHOLE_PHOTO, {
+    route: 'PostPhotos',
     back: [CLOSE],
   }),
   sheet('comments', counted('engagement.comments'), item('comment'), {

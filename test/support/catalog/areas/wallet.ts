@@ -47,7 +47,10 @@ const toConfirmation = [
   'common.continue',
 ];
 const filter = (name, more = {}) =>
-  pill(kebabCase(name), ['wallet.filters.all', `wallet.filters.${name}`], ENTRY, more);
+  pill(kebabCase(name), ['wallet.filters.all', `wallet.filters.${name}`], ENTRY, {
+    before: [scrollTo(`wallet.filters.${name}`)],
+    ...more,
+  });
 // By its whole name: in Sorani, a top-up's row holds the same word.
 const topUp = (phone) => phone.button(phone.t('wallet.topUp'));
 const received = (phone) => phone.row('transaction', NAMES.sara).first();
@@ -156,7 +159,7 @@ const sending = [
 
 export const wallet = {
   member: [
-    tabScreen('Wallet', 'wallet', ENTRY, {
+    tabScreen('Wallet', 'wallet', item('withdrawal'), {
       empty: 'wallet.emptyTitle',
       offline: 'common.offline',
       onward: [
