@@ -9,7 +9,7 @@ import {
   type StatusPointer,
 } from '@domain/statuses/status';
 import { decode, decodeItem, readAll } from '../platform/documents';
-import { drain, forEachPage } from '../platform/sweep';
+import { forEachPage } from '../platform/sweep';
 
 const viewersPaths = (authorId: string, viewerId: string): string[] => [
   paths.edge(viewerId, authorId),
@@ -68,20 +68,29 @@ export async function addToRings(db: Firestore, status: StatusPointer): Promise<
 }
 
 async function dropPointers(
-  ring: DocumentSnapshot,
+  db: Firestore,
+  rings: DocumentSnapshot[],
   isDropped: (pointer: StatusPointer) => boolean,
 ): Promise<void> {
-  const dropped = Object.values(decode(ring, ringSchema)?.pointers ?? {}).filter(isDropped);
-  if (dropped.length === 0) return;
-  await ring.ref.update({
-    ...Object.fromEntries(dropped.map(({ id }) => [`pointers.${id}`, FieldValue.delete()])),
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  const batch = db.batch();
+  for (const ring of rings) {
+    const dropped = Object.values(decodeItem(ring, ringSchema)?.pointers ?? {}).filter(isDropped);
+    if (dropped.length === 0) continue;
+    batch.update(ring.ref, {
+      ...Object.fromEntries(dropped.map(({ id }) => [`pointers.${id}`, FieldValue.delete()])),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+  }
+  await batch.commit();
 }
 
 export function takeFromRings(db: Firestore, authorId: string, statusId: string): Promise<void> {
   const rings = db.collectionGroup(collectionGroups.rings).where('authorId', '==', authorId);
-  return drain(rings, (ring) => dropPointers(ring, ({ id }) => id === statusId));
+  return forEachPage(
+    rings,
+    (page) => dropPointers(db, page, ({ id }) => id === statusId),
+    Infinity,
+  );
 }
 
 /** Gives one ring the statuses that its viewer may now see, and takes out the rest. */
@@ -100,7 +109,7 @@ export async function refreshRing(
     readApproach(db, authorId, viewerId),
   ]);
   const isSeen = ({ audience }: StatusPointer): boolean => isInAudience(audience, approach);
-  await dropPointers(ring, (pointer) => !isSeen(pointer));
+  await dropPointers(db, [ring], (pointer) => !isSeen(pointer));
 
   const held = decode(ring, ringSchema)?.pointers ?? {};
   // One with no scene is being removed.
