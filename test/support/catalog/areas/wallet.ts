@@ -203,10 +203,6 @@ export const wallet = {
         state('transactions', [scrollTo(row('transaction'))], ENTRY, { isMain: true }),
         filter('transfers', {
           onward: [
-            screen('Receipt', sent, 'recourse.ask', {
-              name: 'sent-receipt',
-              onward: [sheet('report-payment', 'recourse.report', 'recourse.reportHelp')],
-            }),
             screen('Receipt', received, item('detail'), {
               isMain: true,
               onward: [
@@ -216,6 +212,10 @@ export const wallet = {
                   heading('wallet.confirm.return.check'),
                 ),
               ],
+            }),
+            screen('Receipt', sent, 'recourse.ask', {
+              name: 'sent-receipt',
+              onward: [sheet('report-payment', 'recourse.report', 'recourse.reportHelp')],
             }),
           ],
         }),
