@@ -23,12 +23,10 @@ export function defineTriggers(deploymentOf: DeploymentOf): Record<string, unkno
         ...deploymentOf('rollUpReactions').options,
         document: `${paths.message('{chatId}', '{messageId}')}/{collectionId}/{userId}`,
       },
-      ({ data, params }) => {
+      ({ data }) => {
         const kind =
           data?.after.ref.parent.id === voteRollUp.collectionId ? voteRollUp : reactionRollUp;
-        return (
-          data && kind.isWaiting(data.after) && rollUpChoice(kind, params.chatId, data.after.ref)
-        );
+        return data && kind.isWaiting(data.after) && rollUpChoice(kind, data.after.ref);
       },
     ),
     rollUpTallies: onDocumentCreated(

@@ -12,5 +12,5 @@ export const rollUpAll = ({ db }) =>
 export async function reactWithTrigger(project, chatId, messageId) {
   const id = randomUUID();
   await writeReaction(chatId, messageId, { id }, '👍', project);
-  await rollUpChoice(reactionRollUp, chatId, project.db.doc(paths.reaction(chatId, messageId, id)));
+  await rollUpChoice(reactionRollUp, project.db.doc(paths.reaction(chatId, messageId, id)));
 }

@@ -56,11 +56,8 @@ export const voteRollUp = rollUpOf(
       : null,
 );
 
-export async function rollUpChoice(
-  kind: RollUp,
-  chatId: string,
-  choice: DocumentReference,
-): Promise<void> {
+export async function rollUpChoice(kind: RollUp, choice: DocumentReference): Promise<void> {
+  const [, chatId = ''] = choice.path.split('/');
   if (typeOfChat(chatId) === 'direct') return rollUp(kind, choice);
   const [group] = await readAll(choice.firestore, paths.conversation(chatId));
   const memberCount = Number(group.get('memberCount') ?? 0);
