@@ -1,5 +1,5 @@
 // Reads one thing from the server. It is read again whenever its screen comes back into view.
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { ActionInput, ActionName, ActionOutput } from '@domain/api';
 import { refuse, type Result } from '@domain/result';
@@ -11,6 +11,11 @@ import { useIsOffline } from './useIsOffline';
 import { useOnTabPress } from './useOnTabPress';
 
 const TYPING_PAUSE_MS = 350;
+const STALE_ANSWERS: QueryFilters = {
+  type: 'active',
+  stale: true,
+  predicate: ({ options }) => !('getNextPageParam' in options),
+};
 
 export interface Answer<Value> {
   /** Null while it is first being read. */
@@ -61,15 +66,11 @@ export function useActionAnswer<Name extends ActionName>(
   return useAnswer([action, input], read, { ...options, enabled: input !== null });
 }
 
-/** For a pull on a list: reads again the counts and people that are shown with it. */
+/** Reads again what the screen shows, other than its paged lists. */
 export function useRefreshScreen(): () => void {
   const { queries } = useMember();
   return () =>
-    void queries.refetchQueries({
-      type: 'active',
-      stale: true,
-      predicate: ({ options }) => !('getNextPageParam' in options),
-    });
+    void queries.cancelQueries(STALE_ANSWERS).then(() => queries.refetchQueries(STALE_ANSWERS));
 }
 
 /** Asks about what is being typed, once the typing pauses. */

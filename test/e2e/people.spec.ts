@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
 import { newMember, yearsAgo } from '../support/fixtures';
+import { routeAction } from '../support/routeAction';
 import { expectMessages, expectState, openChat, say, startChat } from '../support/steps/chats';
 
 test('contacts are found by number or username, searched, and removed @people @core', async ({
@@ -33,6 +34,17 @@ test('contacts are found by number or username, searched, and removed @people @c
   await phone.tap('Clear');
   await phone.sees('فاطمة');
   await phone.doesNotSee('أحمد');
+});
+
+test('a search that could not be made offers to try again @people', async ({ newPerson }) => {
+  const [phone, friend] = await Promise.all([newPerson(), newMember({ displayName: 'Hadeel' })]);
+  let isDown = true;
+  await routeAction(phone, 'people.find', (route) => (isDown ? route.abort() : route.fallback()));
+  await phone.tap('Contacts');
+  await phone.field('Name, username or number').fill(friend.username);
+  await phone.tap('Try again');
+  isDown = false;
+  await expect(phone.button('Add Hadeel')).toBeVisible();
 });
 
 test('a stranger can be blocked, unblocked and added, and their failed message retried @people @chats', async ({

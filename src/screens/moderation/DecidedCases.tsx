@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { LiveRows } from '@/components/LiveRows';
 import { NotLoaded } from '@/components/NotLoaded';
 import { SearchField } from '@/components/ui/SearchField';
-import { useAnswerAsTyped, useRefreshScreen } from '@/hooks/useAnswer';
+import { useAnswerAsTyped } from '@/hooks/useAnswer';
 import { useLocale } from '@/i18n/locale';
 import { CaseRow } from './CaseRow';
 
@@ -11,12 +11,11 @@ export function DecidedCases(): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const found = useAnswerAsTyped('moderation.searchCases', { query });
-  const retry = { run: useRefreshScreen() };
   return (
     <>
       <SearchField label={t('cases.search')} value={query} onChangeText={setQuery} />
       {found?.ok === false ? (
-        <NotLoaded refusal={found} retry={retry} />
+        <NotLoaded refusal={found} />
       ) : (
         <LiveRows
           items={found?.value}
