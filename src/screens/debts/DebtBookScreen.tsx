@@ -46,7 +46,9 @@ export function DebtBookScreen(): ReactNode {
 
   return (
     <SubPage title={t('debts.book')} button={<IconButton icon="person-add-outline" {...adding} />}>
-      <SearchField label={t('debts.search')} value={query} onChangeText={setQuery} />
+      {pages.length > 0 && (
+        <SearchField label={t('debts.search')} value={query} onChangeText={setQuery} />
+      )}
       <LiveRows
         header={isBlank(query) && pages.length > 0 ? head : undefined}
         items={isWhole || pages.length > 0 ? shown : undefined}

@@ -25,14 +25,15 @@ export function InvitePreview({ code }: { code: string }): ReactNode {
     <Scroller layout="centred">
       {preview?.ok && (
         <Card>
-          <JoinCard card={preview.value} invite={code} />
-          {typeOfGroup(preview.value.id) === 'channel' && (
-            <Button
-              look="secondary"
-              label={t('groups.readFirst')}
-              onPress={() => navigation.navigate('ChannelPreview', { card: preview.value })}
-            />
-          )}
+          <JoinCard card={preview.value} invite={code}>
+            {typeOfGroup(preview.value.id) === 'channel' && (
+              <Button
+                look="secondary"
+                label={t('groups.readFirst')}
+                onPress={() => navigation.navigate('ChannelPreview', { card: preview.value })}
+              />
+            )}
+          </JoinCard>
         </Card>
       )}
       {!preview && <Spinner />}

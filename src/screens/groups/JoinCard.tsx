@@ -1,5 +1,5 @@
 // The preview of a group or a channel, with the way in.
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { typeOfGroup, type GroupPreview } from '@domain/groups/group';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,10 @@ import { useRequest } from '@/hooks/useRequest';
 import { useLocale } from '@/i18n/locale';
 import { GroupPortrait } from './GroupPortrait';
 
-export function JoinCard({ card, invite }: { card: GroupPreview; invite?: string }): ReactNode {
+type Props = PropsWithChildren<{ card: GroupPreview; invite?: string }>;
+
+/** The children stand beneath the way in. */
+export function JoinCard({ card, invite, children }: Props): ReactNode {
   const { t } = useLocale();
   const openChat = useOpenChat();
   const isMember = useIsMemberOf(card.id);
@@ -29,6 +32,7 @@ export function JoinCard({ card, invite }: { card: GroupPreview; invite?: string
         isBusy={join.isBusy}
         onPress={isMember ? open : () => join.run({ groupId: card.id, invite })}
       />
+      {children}
       {typeOfGroup(card.id) === 'channel' && !isMember && (
         <Button look="link" label={t('moderation.report')} onPress={() => setReporting(true)} />
       )}
