@@ -15,7 +15,7 @@ import { forEachDocument } from './sweep';
 const MAX_AT_ONCE = 400;
 const REST_MS = SECOND_MS;
 // Waiting keeps an instance busy, so beyond this a change is left to a later one or to the job.
-const LONGEST_WAIT_MS = 5 * SECOND_MS;
+const LONGEST_WAIT_MS = 6 * SECOND_MS;
 
 export interface RollUp {
   /** The collection of changes beneath each parent. */
