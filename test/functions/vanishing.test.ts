@@ -52,10 +52,12 @@ test('one message or status that cannot be swept holds back no later one', async
     batch.set(project.db.doc(paths.message('chat', `m${number}`)), tombstone);
   }
   for (const number of range(12)) {
-    const status = { authorId: number === 0 ? 'spoiled' : 'author', expiresAt: new Date(number) };
+    const status = { authorId: 'author', expiresAt: new Date(number) };
     batch.set(project.db.doc(paths.status(`s${number}`)), status);
   }
-  batch.set(project.db.doc(paths.ring('viewer', 'spoiled')), { authorId: 'spoiled' });
+  batch.set(project.db.doc(paths.upload('spoiled')), { shownIn: paths.status('s0') });
+  // A ring that cannot be read costs no status its removal.
+  batch.set(project.db.doc(paths.ring('viewer', 'author')), { authorId: 'author' });
   await batch.commit();
 
   await expect(sweepMessages(project)).rejects.toThrow();
