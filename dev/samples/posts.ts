@@ -66,3 +66,19 @@ export async function seedPosts(server: Server, ids: SampleIds): Promise<void> {
   ]);
   must(await act(server, sara, 'posts.accept', { postId }));
 }
+
+/** A post that Zainab has saved, with a pinned comment and a reply. */
+export async function seedDiscussion(server: Server, ids: SampleIds): Promise<void> {
+  const { ali, sara, zainab } = ids;
+  const { postId } = await postAs(server, ali, [await drawPicture('dusk')], {
+    caption: 'الغروب على #شط_العرب',
+  });
+  const piece = { kind: 'post', id: postId } as const;
+  const [commentId, replyId] = [randomUUID(), randomUUID()];
+  const text = `@${SAMPLE_PEOPLE.zainab.username} we have to go here!`;
+  const reply = { piece, commentId: replyId, parentId: commentId, text: 'هلا بيكم بالبصرة' };
+  must(await act(server, sara, 'engagement.addComment', { piece, commentId, text }));
+  must(await act(server, ali, 'engagement.addComment', reply));
+  must(await act(server, ali, 'engagement.pinComment', { piece, commentId }));
+  must(await act(server, zainab, 'engagement.setSaved', { piece, isSaved: true }));
+}

@@ -4,13 +4,14 @@ import { seedAgents } from './agents';
 import { enrol } from './builders';
 import { seedCalls } from './calls';
 import { seedChats } from './chats';
+import { seedEveryday } from './everyday';
 import { seedGroups } from './groups';
 import { seedMedia } from './media';
-import { seedModeration } from './moderation';
+import { seedAppeal, seedModeration } from './moderation';
 import { seedChatMoney, seedMoney } from './money';
 import { seedNeighbourhood } from './neighbourhood';
 import { SAMPLE_PEOPLE, type SampleIds } from './people';
-import { seedPosts } from './posts';
+import { seedDiscussion, seedPosts } from './posts';
 import { seedReels } from './reels/seedReels';
 import { seedStatuses } from './statuses';
 
@@ -27,6 +28,9 @@ const SAMPLE_SETS: Record<string, (server: Server, ids: SampleIds) => Promise<vo
   statuses: seedStatuses,
   reels: seedReels,
   moderation: seedModeration,
+  everyday: seedEveryday,
+  discussion: seedDiscussion,
+  appeal: seedAppeal,
 };
 
 /** Resolves to an id that lasts as long as this database does. */
