@@ -37,7 +37,7 @@ export class Phone {
   async seesToast(words) {
     await this.page.getByRole('status').filter({ hasText: words }).click();
     // A notification opens its screen from a timer, and the next tap must find that screen.
-    await this.page.evaluate(() => new Promise((done) => setTimeout(requestIdleCallback, 0, done)));
+    await this.page.evaluate(() => new Promise((done) => setTimeout(done)));
   }
 
   /** A recycled list is not in document order, so rows are sorted by where they are drawn. */
