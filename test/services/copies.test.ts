@@ -141,3 +141,23 @@ test('only a mention gets through a mute or the archive, and an edit can take it
   );
   await eventually(() => expect(unreadChatIds(phone.chats, Date.now())).toEqual([archivedId]));
 });
+
+test('messages of the very same moment each notify once, though they arrive apart', async () => {
+  const groupId = await newGroup(sender, [reader]);
+  phone = await startPhone(reader);
+  await until(() => phone.chats.summaries[groupId]?.missed === null);
+  phone.app.attention.setState({ isInForeground: false });
+
+  const at = Date.now() + 1;
+  for (const [position, text] of ['tea', 'dates'].entries()) {
+    await post(groupId, sender, text, { at });
+    await until(() => phone.chats.summaries[groupId].unreadAt.length > position);
+  }
+  await eventually(() =>
+    expect(
+      trayText()
+        .match(/tea|dates/g)
+        .sort(),
+    ).toEqual(['dates', 'tea']),
+  );
+});

@@ -57,6 +57,15 @@ export function createMessageAlerts(
     return isOpen || createdAt <= (summary ? unreadAfterOf(summary) : 0);
   }
 
+  /** Unread messages are counted by their times, and two may have the same. */
+  function isCounted({ conversationId, createdAt }: Message): boolean {
+    const unreadAt = store.getState().summaries[conversationId]?.unreadAt ?? [];
+    const simultaneous = shown.filter(
+      (one) => one.conversationId === conversationId && one.createdAt === createdAt,
+    );
+    return unreadAt.filter((at) => at === createdAt).length > simultaneous.length;
+  }
+
   function isNew(message: Message): boolean {
     const { conversationId, senderId, content, createdAt } = message;
     const { hasSynced, settings, summaries } = store.getState();
@@ -70,7 +79,7 @@ export function createMessageAlerts(
       !PAID_KINDS.includes(content.kind) &&
       !isSeen(message) &&
       !shown.some((one) => idOf(one) === idOf(message)) &&
-      !summaries[conversationId]?.unreadAt.includes(createdAt) &&
+      !isCounted(message) &&
       createdAt > (summaries[conversationId]?.backlog?.upTo ?? 0) &&
       (!isSilent(settings[conversationId] ?? NO_SETTINGS, clock.now()) || mentionsMe(message)) &&
       !people.store.getState().edges[senderId]?.isBlocked
