@@ -35,7 +35,7 @@ export const engagement: Translation<typeof source> = {
 
   share: 'مشاركة في محادثة',
   shared: 'تم الإرسال',
-  cards: { post: 'منشور', reel: 'ريل', status: 'حالة' },
+  cards: { post: 'منشور', reel: 'مقطع', status: 'حالة' },
 
   liked: { post: 'إعجاب جديد بمنشورك', reel: 'إعجاب جديد بمقطعك' },
   commented: { post: 'تعليق جديد على منشورك', reel: 'تعليق جديد على مقطعك' },

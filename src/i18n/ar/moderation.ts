@@ -21,7 +21,7 @@ export const moderation: Translation<typeof source> = {
     group: 'مجموعة',
     message: 'رسالة',
     post: 'منشور',
-    reel: 'ريل',
+    reel: 'مقطع',
     status: 'حالة',
     user: 'ملف شخصي',
     payment: 'تحويل',

@@ -12,7 +12,7 @@ export const profiles: Translation<typeof source> = {
   unfollow: 'إلغاء المتابعة',
   requested: 'تم الطلب',
   private: 'هذا الحساب خاص',
-  privateHelp: 'لا يرى ريلزه ومنشوراته إلا المتابِعون المقبولون.',
+  privateHelp: 'لا يرى مقاطعه ومنشوراته إلا المتابِعون المقبولون.',
   followRequests: 'طلبات المتابعة',
   accept: 'قبول',
   acceptNamed: 'قبول {{name}}',
