@@ -1,5 +1,5 @@
 // The head of a post: its one or two authors, and its date.
-import { Fragment, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '@domain/posts/post';
 import { LinkedAvatar } from '@/components/people/LinkedAvatar';
@@ -45,10 +45,10 @@ export function Byline({
       <View style={styles.words}>
         <View style={styles.names}>
           {ownerIds.map((userId, place) => (
-            <Fragment key={userId}>
+            <View key={userId} style={styles.owner}>
               {place > 0 && <Text tone="secondary">{t('posts.and')}</Text>}
               <NameLink userId={userId} variant="title" />
-            </Fragment>
+            </View>
           ))}
         </View>
         <Text variant="caption" tone="secondary">
@@ -70,5 +70,7 @@ const styles = StyleSheet.create({
   overlapping: { marginStart: -SPACE.betweenRows },
   words: { flex: 1, marginStart: SPACE.betweenRows },
   names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.tight },
-  name: { maxWidth: '100%' },
+  // In Arabic, "and" belongs to the next word and never ends a line.
+  owner: { flexDirection: 'row', maxWidth: '100%', columnGap: SPACE.tight },
+  name: { maxWidth: '100%', flexShrink: 1 },
 });
