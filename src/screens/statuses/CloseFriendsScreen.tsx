@@ -1,4 +1,5 @@
 // Marks contacts as close friends. Each tap is saved at once, and nobody is told.
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { Person } from '@domain/account/profile';
 import { matchesPerson } from '@domain/people/search';
@@ -36,10 +37,15 @@ export function CloseFriendsScreen(): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const contacts = useSortedContacts();
+  const navigation = useNavigation();
   return (
     <SubPage title={t('statuses.audiences.closeFriends')}>
-      <SearchField label={t('statuses.searchContacts')} value={query} onChangeText={setQuery} />
-      <Notice isInset icon="star-outline" text={t('statuses.closeFriendsHelp')} />
+      {contacts.length > 0 && (
+        <>
+          <SearchField label={t('statuses.searchContacts')} value={query} onChangeText={setQuery} />
+          <Notice isInset icon="star-outline" text={t('statuses.closeFriendsHelp')} />
+        </>
+      )}
       <CardList
         data={isBlank(query) ? contacts : contacts.filter((one) => matchesPerson(query, one))}
         keyExtractor={({ id }) => id}
@@ -49,6 +55,10 @@ export function CloseFriendsScreen(): ReactNode {
             icon="people-outline"
             title={t(contacts.length === 0 ? 'people.emptyTitle' : 'people.nobodyFound')}
             help={t('statuses.fromContacts')}
+            action={{
+              label: t('people.findFriends'),
+              onPress: () => navigation.navigate('ContactList', { toDo: 'visit' }),
+            }}
           />
         }
       />
