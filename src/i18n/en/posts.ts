@@ -9,6 +9,10 @@ export const posts = {
     posts: 'Photos and albums shared by this account show here.',
     tagged: 'Posts in which friends tag this account show here.',
   },
+  ownEmptyHelp: {
+    posts: 'Your photos and albums show here.',
+    tagged: 'Posts in which friends tag you show here.',
+  },
   goneTitle: 'This post is not available',
   goneHelp: 'It may have been deleted.',
 

@@ -49,7 +49,7 @@ export function PostGrid({ list, header }: { list: PostList; header: ReactElemen
   const navigation = useNavigation();
   const { t } = useLocale();
   const myId = useMe().userId;
-  const mayAdd = kind === 'posts' && list.userId === myId;
+  const isMine = (kind === 'posts' || kind === 'tagged') && list.userId === myId;
   const compose = { label: t('posts.first'), onPress: () => navigation.navigate('PostComposer') };
   return (
     <TileGrid
@@ -61,8 +61,8 @@ export function PostGrid({ list, header }: { list: PostList; header: ReactElemen
       empty={{
         icon: kind === 'tagged' ? 'pricetag-outline' : 'images-outline',
         title: t(kind === 'tagged' ? 'posts.empty.tagged' : 'posts.empty.posts'),
-        help: t(`posts.emptyHelp.${kind}`),
-        action: mayAdd ? compose : undefined,
+        help: t(isMine ? `posts.ownEmptyHelp.${kind}` : `posts.emptyHelp.${kind}`),
+        action: isMine && kind === 'posts' ? compose : undefined,
       }}
     />
   );
