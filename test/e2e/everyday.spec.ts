@@ -187,3 +187,16 @@ test('a typo is mended, last month’s address is found, and chats are kept in o
   await holdChat(mother, 'شیلان', 'messages.unarchive');
   await sees(mother, 'chats.noneArchived');
 });
+
+test('many groups in common do not bury Block', async ({ newPerson }) => {
+  const [phone, other] = await Promise.all([newPerson(), newMember({ displayName: 'Sara' })]);
+  await writeNumbered(await newChat(phone.member, other), phone.member, 1);
+  await newGroups(server, [phone.member, other], 8);
+  await openChat(phone, other);
+  await tap(phone, control('people.moreAbout', { name: 'Sara' }));
+  await expect(phone.row('common-group', 'Group')).toHaveCount(3);
+  await expect(phone.button('Block')).toBeInViewport();
+  await tap(phone, 'groups.showMore');
+  await expect(phone.row('common-group', 'Group')).toHaveCount(8);
+  await expect(phone.button('Show more')).toBeHidden();
+});

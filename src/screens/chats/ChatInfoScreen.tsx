@@ -1,5 +1,5 @@
 // The page of a direct chat: the person, what the chat holds, the groups that both are in, and block.
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { Person } from '@domain/account/profile';
 import { ChatTarget } from '@/components/chats/ChatTarget';
 import { AddBackNotice } from '@/components/people/AddBackNotice';
@@ -7,6 +7,7 @@ import { BlockDialog } from '@/components/people/BlockDialog';
 import { Portrait } from '@/components/people/Portrait';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SubPage } from '@/components/SubPage';
+import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Notice } from '@/components/ui/Notice';
 import { Scroller } from '@/components/ui/Scroller';
@@ -23,22 +24,38 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/types/routes';
 import { ChatShortcuts } from './ChatShortcuts';
 
+// Few at first, so that Block and Report stay within reach.
+const GROUPS_AT_FIRST = 3;
+const GROUPS_AT_ONCE = 30;
+
+const CommonGroup = memo(function CommonGroup({ chatId }: { chatId: string }): ReactNode {
+  const openChat = useOpenChat();
+  return <ChatTarget testID="common-group" chatId={chatId} onPress={() => openChat(chatId)} />;
+});
+
 function CommonGroups({ userId }: { userId: string }): ReactNode {
   const { t, explain } = useLocale();
-  const openChat = useOpenChat();
   const { result } = useActionAnswer('groups.listCommon', { userId });
+  const [shownCount, setShownCount] = useState(GROUPS_AT_FIRST);
+  const ids = result?.ok ? result.value : [];
   return (
     <>
       <SectionLabel>{t('groups.inCommon')}</SectionLabel>
       {!result && <SkeletonRows count={1} />}
       {result?.ok === false && <Notice icon="cloud-offline-outline" text={explain(result)} />}
-      {result?.ok && result.value.length === 0 && (
+      {result?.ok && ids.length === 0 && (
         <Notice icon="people-outline" text={t('groups.noneInCommon')} />
       )}
-      {result?.ok &&
-        result.value.map((id) => (
-          <ChatTarget key={id} testID="common-group" chatId={id} onPress={() => openChat(id)} />
-        ))}
+      {ids.slice(0, shownCount).map((id) => (
+        <CommonGroup key={id} chatId={id} />
+      ))}
+      {ids.length > shownCount && (
+        <Button
+          look="link"
+          label={t('groups.showMore')}
+          onPress={() => setShownCount(shownCount + GROUPS_AT_ONCE)}
+        />
+      )}
     </>
   );
 }
