@@ -1,6 +1,6 @@
 // The Chats tab, drawn from the device's cache.
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank } from '@domain/text';
 import { TabPage } from '@/components/TabPage';
@@ -104,6 +104,8 @@ export function ChatListScreen(): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isSearching = query !== null;
+  // The field shows first, since a search starts by reading every chat.
+  const hasSearchStarted = useDeferredValue(isSearching);
   const foot = <View style={styles.clearOfPlus} />;
   const plus = {
     look: 'blue',
@@ -148,7 +150,7 @@ export function ChatListScreen(): ReactNode {
         {filter !== 'calls' && isBlank(query ?? '') && (
           <Chats filter={filter} onLongPress={setSelectedId} />
         )}
-        {filter !== 'calls' && isSearching && (
+        {filter !== 'calls' && isSearching && hasSearchStarted && (
           <SearchAllChats query={query} filter={filter} foot={foot} onLongPress={setSelectedId} />
         )}
         {filter !== 'calls' && <IconButton {...plus} size={PLUS_SIZE} style={styles.plus} />}
