@@ -1,5 +1,5 @@
 // A comment, and its replies once they are asked for or the member answers it.
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownComment } from '@domain/engagement/comment';
 import { SPACE } from '@/config/metrics';
@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { CommentRow } from './CommentRow';
 import { UnsentComment } from './UnsentComment';
 
-export function CommentThread({
+export const CommentThread = memo(function CommentThread({
   comment,
   isAnswered,
 }: {
@@ -47,7 +47,7 @@ export function CommentThread({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   replies: { gap: SPACE.snug, marginStart: SPACE.insideCard },
