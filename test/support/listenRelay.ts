@@ -84,7 +84,7 @@ export function createListenRelay(openStream, reply, grpc) {
     const readResponses = frameReader(Response);
     const answer = [];
     const stream = openStream(differences.streamId);
-    let patience, isCurrent;
+    let patience, isAdded, isCurrent;
 
     // A garbled stream may also just stop.
     function awaitRestOfAnswer() {
@@ -95,6 +95,9 @@ export function createListenRelay(openStream, reply, grpc) {
     function hear(response) {
       awaitRestOfAnswer();
       const type = typeOf(response);
+      // The SDK ignores a target until it hears that it was added, which garbling can lose.
+      isAdded ||= type === 'ADD';
+      if (!isAdded && type !== 'REMOVE') return;
       if (type === 'CURRENT' || type === 'RESET') isCurrent = type === 'CURRENT';
       if (!isSnapshot(response) && type !== 'REMOVE') return answer.push(response);
       // The SDK would wait for ever on an answer that has lost its end.
