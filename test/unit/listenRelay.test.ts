@@ -52,6 +52,17 @@ test.each([
   expect(heard('targetChange').filter((one) => one.targetChangeType === 'ADD')).toHaveLength(1);
 });
 
+test('an answer that has lost its start is dropped, and asked for again', () => {
+  const { streams, heard } = listen();
+  streams[0].say(firstAnswer(2, found(2, 1), 1).slice(1));
+  expect(heard('documentChange')).toEqual([]);
+  jest.advanceTimersByTime(10_000);
+  streams[1].say(firstAnswer(2, found(2, 1), 2));
+
+  expect(heard('targetChange')[0].targetChangeType).toBe('ADD');
+  expect(heard('documentChange')).toHaveLength(1);
+});
+
 test('a creation that the emulator never told of arrives, dated after it was held missing', () => {
   const { streams, heard } = listen();
   streams[0].say(firstAnswer(2, missing(2), 5));
